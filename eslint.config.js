@@ -1,0 +1,56 @@
+import expo from "eslint-config-expo/flat.js";
+import globals from "globals";
+import { hermesRules, throwingImports } from "./lint/phoneRules.js";
+import { layerZones } from "./lint/layers.js";
+
+const TESTS = ["**/tests/**"];
+const withoutUi = {
+	group: ["react", "react-redux", "react-native*", "@react-native*/*", "expo*"],
+	message: "This folder runs without React and without the phone's libraries.",
+};
+
+export default [
+	{ ignores: ["frontend/{dist,android,ios,.expo}/", "data/"] },
+	...expo,
+	{
+		languageOptions: { ecmaVersion: "latest" },
+		rules: {
+			"no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+			"prefer-const": "error",
+			"import/no-cycle": ["error", { ignoreExternal: true }],
+			"import/no-named-as-default": "off",
+			"import/no-named-as-default-member": "off",
+		},
+	},
+	{
+		files: ["{contract,backend,frontend}/**/*.js"],
+		ignores: TESTS,
+		rules: { "import/no-restricted-paths": ["error", { zones: layerZones }] },
+	},
+	{
+		files: ["{contract,frontend}/**/*.js"],
+		ignores: [...TESTS, "**/*.web.js"],
+		rules: {
+			...hermesRules,
+			"no-restricted-imports": [
+				"error",
+				{ paths: throwingImports, patterns: ["node:*"] },
+			],
+		},
+	},
+	{
+		files: ["contract/**/*.js", "frontend/{outbox,store,utils}/**/*.js"],
+		ignores: TESTS,
+		rules: {
+			"no-restricted-imports": [
+				"error",
+				{ patterns: [withoutUi, { group: ["node:*"] }] },
+			],
+		},
+	},
+	{
+		files: ["{backend,bench,checker,e2e,lint,scripts}/**", "**/*.cjs", ...TESTS],
+		languageOptions: { globals: globals.node },
+	},
+	{ files: ["frontend/tests/**"], languageOptions: { globals: globals.jest } },
+];
