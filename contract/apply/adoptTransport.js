@@ -1,0 +1,58 @@
+import { byTime, compact } from "./entries.js";
+import { settleStop } from "./settleStop.js";
+import { settleTransport } from "./settleTransport.js";
+
+const sorted = (list = [], timeField) => [...list].sort(byTime(timeField));
+
+const impliedVisits = ({ status = "pending", arrivedAt, departedAt }) => [
+	...(arrivedAt || departedAt || status === "arrived"
+		? [compact({ step: "arrived", at: arrivedAt })]
+		: []),
+	...(departedAt ? [{ step: "departed", at: departedAt }] : []),
+];
+
+const impliedDecisions = ({ status = "new", rejectReason }) => {
+	if (status === "new") return [];
+	if (status === "rejected") return [compact({ status, reason: rejectReason })];
+	return [{ status: "accepted" }];
+};
+
+// A dispatcher may call a stop or a transport done without the driver's records.
+const settleKeepingDone = (settle, given) => {
+	const settled = settle(given);
+	return given.status === "done" && settled.status !== "done"
+		? settle({ ...given, closedByDispatch: true })
+		: settled;
+};
+
+const adoptStop = (stop, transportId) =>
+	settleKeepingDone(settleStop, {
+		...stop,
+		transportId,
+		visits: sorted(stop.visits?.length ? stop.visits : impliedVisits(stop), "at"),
+		undos: sorted(stop.undos, "at"),
+		damages: sorted(stop.damages, "doneAt"),
+		tasks: stop.tasks.map(task => ({
+			...task,
+			stopId: stop.id,
+			results: sorted(task.results, "doneAt").map(result => ({
+				...result,
+				taskId: task.id,
+			})),
+		})),
+	});
+
+/**
+ * Gives a plan, or a transport from a service that keeps only the plain statuses and
+ * times, the history lists that records are applied to.
+ */
+export const adoptTransport = transport =>
+	settleKeepingDone(settleTransport, {
+		...transport,
+		decisions: sorted(
+			transport.decisions?.length ? transport.decisions : impliedDecisions(transport),
+			"at",
+		),
+		offPlan: [],
+		stops: transport.stops.map(stop => adoptStop(stop, transport.id)),
+	});

@@ -1,0 +1,51 @@
+import { KIND } from "../vocabulary.js";
+import { byTime, compact, compareText, indexById } from "./entries.js";
+
+const eventOf = ({ id, kind, at, payload, driverId }) =>
+	compact({ start: at, ...payload, id, driverId, manual: kind === KIND.statusEntered });
+
+/** An event comes after the one that it `follows`, even if the clock went back. */
+const placesInTrail = byId => {
+	const places = new Map();
+	for (const event of [...byId.values()].sort(byTime("start"))) {
+		const chain = new Set();
+		let link = event;
+		while (link?.start && !places.has(link.id) && !chain.has(link)) {
+			chain.add(link);
+			link = byId.get(link.follows);
+		}
+		let place = places.get(link?.id) ?? -Infinity;
+		for (const { id, start } of [...chain].reverse()) {
+			place = Math.max(place + 1, Date.parse(start));
+			places.set(id, place);
+		}
+	}
+	return places;
+};
+
+/** Takes one driver's events. Each picked status ends where the next one starts. */
+export const applyToStatuses = (statuses, records) => {
+	const byId = indexById(statuses);
+	const merge = (id, fields) => byId.set(id, { id, ...byId.get(id), ...fields });
+	for (const record of records) {
+		const removedId = record.payload.targetId ?? record.payload.replaces;
+		if (removedId) merge(removedId, { removed: true });
+		if (record.kind !== KIND.statusRemoved) merge(record.id, eventOf(record));
+	}
+
+	const places = placesInTrail(byId);
+	const placeOf = event => places.get(event.id) ?? 0;
+	const events = [...byId.values()].sort(
+		(a, b) => placeOf(a) - placeOf(b) || compareText(a.id, b.id),
+	);
+
+	let nextStart;
+	const withEnd = event => {
+		if (event.manual) return event;
+		if (event.removed) return compact({ ...event, end: undefined });
+		const end = nextStart && (nextStart > event.start ? nextStart : event.start);
+		nextStart = event.start;
+		return end === event.end ? event : compact({ ...event, end });
+	};
+	return events.reverse().map(withEnd).reverse();
+};

@@ -1,0 +1,27 @@
+export const compareText = (a = "", b = "") => (a < b ? -1 : a > b ? 1 : 0);
+
+/** Orders by a time field, and by id within one instant, so that every copy agrees. */
+export const byTime = field => (a, b) =>
+	compareText(a[field], b[field]) || compareText(a.id, b.id);
+
+export const compact = fields =>
+	Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+
+export const indexById = list => new Map(list.map(entry => [entry.id, entry]));
+
+export const groupBy = (list, keyOf) => {
+	const groups = new Map();
+	for (const entry of list) {
+		const key = keyOf(entry);
+		if (groups.has(key)) groups.get(key).push(entry);
+		else groups.set(key, [entry]);
+	}
+	return groups;
+};
+
+/** Adds the entries that the list lacks, and keeps it in time order. */
+export const addEntries = (list, entries, timeField) => {
+	const known = new Set(list.map(entry => entry.id));
+	const added = [...indexById(entries).values()].filter(entry => !known.has(entry.id));
+	return added.length === 0 ? list : [...list, ...added].sort(byTime(timeField));
+};

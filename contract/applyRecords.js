@@ -1,0 +1,55 @@
+import { applyToCouplings } from "./apply/applyToCouplings.js";
+import { applyToMessages } from "./apply/applyToMessages.js";
+import { applyToStatuses } from "./apply/applyToStatuses.js";
+import { applyToTransports } from "./apply/applyToTransports.js";
+import { addEntries, compact, groupBy } from "./apply/entries.js";
+import { KIND } from "./vocabulary.js";
+
+const refuelOf = ({ id, at, payload, driverId }) =>
+	compact({ ...payload, id, at, driverId });
+
+const APPLIERS = {
+	transports: applyToTransports,
+	statuses: applyToStatuses,
+	messages: applyToMessages,
+	refuels: (refuels, records) => addEntries(refuels, records.map(refuelOf), "at"),
+	couplings: applyToCouplings,
+};
+
+/** The list that each kind of record changes. A position changes none. */
+export const LIST_OF_KIND = {
+	[KIND.accepted]: "transports",
+	[KIND.rejected]: "transports",
+	[KIND.arrived]: "transports",
+	[KIND.departed]: "transports",
+	[KIND.undone]: "transports",
+	[KIND.result]: "transports",
+	[KIND.damage]: "transports",
+	[KIND.statusOpened]: "statuses",
+	[KIND.statusEntered]: "statuses",
+	[KIND.statusRemoved]: "statuses",
+	[KIND.message]: "messages",
+	[KIND.messagesRead]: "messages",
+	[KIND.refuel]: "refuels",
+	[KIND.coupled]: "couplings",
+	[KIND.uncoupled]: "couplings",
+};
+
+/**
+ * Applies records to whichever of the lists above `data` holds, and answers new lists.
+ * The outcome depends on which records exist, never on their order or on repeats.
+ *
+ * Transports come from `transportSchema` or `adoptTransport`. Records come from
+ * `readRecord`, with `driverId` added, and `late` if the transport had already been
+ * withdrawn or reassigned. A removal or an uncoupling that arrives before its target
+ * leaves a bare entry, with no `start` or `coupledAt`, until the target comes.
+ */
+export const applyRecords = (data, records) => {
+	const byList = groupBy(records, record => LIST_OF_KIND[record.kind]);
+	return Object.fromEntries(
+		Object.entries(data).map(([list, entries]) => [
+			list,
+			APPLIERS[list](entries, byList.get(list) ?? []),
+		]),
+	);
+};

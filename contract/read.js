@@ -1,0 +1,31 @@
+const TYPE_NAMES = {
+	string: "text in quotes",
+	number: "a plain number, such as 1250.5",
+	int: "a whole number",
+	boolean: "true or false",
+	array: "a list",
+	object: "an object",
+};
+const SHOWN_ISSUES = 3;
+
+const plainWords = issue => {
+	if (issue.code !== "invalid_type") return undefined;
+	if (issue.input === undefined) return "is missing";
+	return `must be ${TYPE_NAMES[issue.expected] ?? issue.expected}`;
+};
+
+const fieldName = path =>
+	path
+		.map(step => (typeof step === "number" ? `[${step}]` : `.${step}`))
+		.join("")
+		.replace(/^\./, "");
+
+/** Answers `{value}`, or `{error}` with a sentence that names each field at fault. */
+export const read = (schema, input) => {
+	const parsed = schema.safeParse(input, { error: plainWords });
+	if (parsed.success) return { value: parsed.data };
+	const faults = parsed.error.issues
+		.slice(0, SHOWN_ISSUES)
+		.map(({ path, message }) => `${fieldName(path) || "The data"} ${message}`);
+	return { error: faults.join("; ") };
+};

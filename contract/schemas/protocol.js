@@ -1,0 +1,103 @@
+import { z } from "zod";
+import { LIMITS } from "../limits.js";
+import { read } from "../read.js";
+import { normaliseCode } from "../vocabulary.js";
+import {
+	couplingSchema,
+	directiveSchema,
+	driverSchema,
+	messageSchema,
+	refuelSchema,
+	statusSchema,
+	tachoSnapshotSchema,
+	temperatureSchema,
+	vehicleSchema,
+} from "./entities.js";
+import { decimal, entity, flag, id, name, text, uuid } from "./fields.js";
+import { transportSchema, withdrawalSchema } from "./transports.js";
+
+export const credentialsSchema = entity({
+	companyCode: name.transform(normaliseCode),
+	username: name,
+	password: z.string().max(LIMITS.nameLength, "is too long"),
+});
+
+export const loginReplySchema = entity({
+	token: z.string(),
+	driver: driverSchema,
+	vehicles: z.array(vehicleSchema),
+});
+
+/** Each record is read alone, with `readRecord`, so that a bad one refuses no other. */
+export const batchSchema = entity({
+	records: z
+		.array(z.unknown())
+		.max(LIMITS.batchRecords, `has more than ${LIMITS.batchRecords} records`),
+});
+
+export const recordResultSchema = entity({
+	id,
+	status: decimal(z.int()),
+	error: z.string().optional().catch(undefined),
+});
+
+export const batchReplySchema = entity({ results: z.array(recordResultSchema) });
+
+export const mediaFieldsSchema = entity({ id: uuid, ownerType: name, ownerId: id });
+export const mediaReplySchema = entity({ id, remoteUrl: text });
+
+export const CHANGE_LISTS = {
+	vehicles: vehicleSchema,
+	transports: transportSchema,
+	messages: messageSchema,
+	directives: directiveSchema,
+	statuses: statusSchema,
+	refuels: refuelSchema,
+	couplings: couplingSchema,
+	tachoSnapshots: tachoSnapshotSchema,
+	temperatures: temperatureSchema,
+};
+
+const unreadList = z.array(z.unknown()).default([]);
+
+const changesSchema = entity({
+	cursor: text,
+	more: flag.default(false),
+	driver: z.unknown().optional(),
+	...Object.fromEntries(Object.keys(CHANGE_LISTS).map(list => [list, unreadList])),
+});
+
+const schemaFor = (list, entry) =>
+	list === "transports" && entry?.withdrawnAt && !entry.stops?.length
+		? withdrawalSchema
+		: CHANGE_LISTS[list];
+
+/**
+ * Reads a page of changes entry by entry. One that can't be read goes into
+ * `unreadable` as `{list, id, error}`, and hides none of the others.
+ */
+export const readChanges = input => {
+	const { value: page, error } = read(changesSchema, input);
+	if (error) return { error };
+
+	const unreadable = [];
+	const readEntry = (list, schema, entry) => {
+		const outcome = read(schema, entry);
+		if (!outcome.error) return [outcome.value];
+		unreadable.push({ list, id: read(id, entry?.id).value, error: outcome.error });
+		return [];
+	};
+
+	const value = { cursor: page.cursor, more: page.more, unreadable };
+	if (page.driver) [value.driver] = readEntry("driver", driverSchema, page.driver);
+	for (const list of Object.keys(CHANGE_LISTS)) {
+		value[list] = page[list].flatMap(entry =>
+			readEntry(list, schemaFor(list, entry), entry),
+		);
+	}
+	return { value };
+};
+
+export const temperaturesReplySchema = entity({
+	temperatures: z.array(temperatureSchema),
+});

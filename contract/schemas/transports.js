@@ -1,0 +1,159 @@
+import { z } from "zod";
+import { adoptTransport } from "../apply/adoptTransport.js";
+import { LIMITS } from "../limits.js";
+import {
+	amount,
+	decimal,
+	entity,
+	fileIds,
+	flag,
+	id,
+	name,
+	oneOf,
+	optionalPoint,
+	point,
+	positive,
+	text,
+	time,
+	word,
+} from "./fields.js";
+import { resultFields, stopStep } from "./records.js";
+
+const taskPlan = {
+	id,
+	// Any word: a kind that this app does not know can still be marked blocked.
+	kind: word(name),
+	required: flag.default(true),
+	label: name.optional(),
+	expectedCode: text.optional(),
+	expectedNumber: amount(positive).optional(),
+	unit: name.optional(),
+};
+
+const stopPlan = {
+	id,
+	seq: decimal(z.int()),
+	address: text,
+	...point,
+	windowFrom: time.optional(),
+	windowTo: time.optional(),
+	kind: oneOf(["load", "unload"]).optional(),
+	name: name.optional(),
+	contactName: name.optional(),
+	contactPhone: name.optional(),
+	instructions: text.optional(),
+};
+
+const transportPlan = {
+	id,
+	driverId: id,
+	vehicleId: id.optional(),
+	reference: name.optional(),
+	revision: decimal(z.int()).optional(),
+	cargo: text.default(""),
+	notes: text.default(""),
+	createdAt: time.optional(),
+	routePolyline: z.string().default(""),
+	speedCameras: z
+		.array(entity({ ...point, limitKmh: decimal(positive).optional() }))
+		.default([]),
+};
+
+const madeBy = {
+	driverId: id.optional(),
+	late: oneOf(["withdrawn", "reassigned"]).optional(),
+};
+const listOf = shape => z.array(entity(shape)).default([]);
+const results = listOf({ id, doneAt: time, ...resultFields, ...madeBy });
+
+const stopHistory = {
+	status: oneOf(["pending", "arrived", "done"]).default("pending"),
+	arrivedAt: time.optional(),
+	departedAt: time.optional(),
+	visits: listOf({
+		id: id.optional(),
+		step: stopStep,
+		at: time.optional(),
+		...optionalPoint,
+		outOfOrder: flag.optional(),
+		closedReason: text.optional(),
+		mediaIds: fileIds.optional(),
+		...madeBy,
+	}),
+	undos: listOf({
+		id,
+		at: time,
+		step: stopStep,
+		targetId: id.optional(),
+		targetAt: time.optional(),
+		...madeBy,
+	}),
+	damages: results,
+};
+
+const transportHistory = {
+	status: oneOf(["new", "accepted", "rejected", "in_progress", "done"]).default("new"),
+	rejectReason: text.optional(),
+	withdrawnAt: time.optional(),
+	decisions: listOf({
+		id: id.optional(),
+		at: time.optional(),
+		status: oneOf(["accepted", "rejected"]),
+		reason: text.optional(),
+		...madeBy,
+	}),
+};
+
+// The length is checked first, so that a huge list is refused before it is read.
+const atMost = (max, what, schema) =>
+	z.preprocess((list, context) => {
+		if (list?.length > max) context.addIssue(`has more than ${max} ${what}`);
+		return list;
+	}, schema);
+
+const refuseRepeatedIds = ({ stops }, context) => {
+	const seen = { stop: new Set(), task: new Set() };
+	const check = (what, item, path) => {
+		if (seen[what].has(item.id)) {
+			const message = `"${item.id}" is the id of another ${what} too`;
+			context.addIssue({ code: "custom", path: [...path, "id"], message });
+		}
+		seen[what].add(item.id);
+	};
+	stops.forEach((stop, s) => {
+		check("stop", stop, ["stops", s]);
+		stop.tasks.forEach((task, t) => check("task", task, ["stops", s, "tasks", t]));
+	});
+};
+
+const inSeqOrder = transport => ({
+	...transport,
+	stops: [...transport.stops].sort((a, b) => a.seq - b.seq),
+});
+
+const transportWith = history => {
+	const task = entity({ ...taskPlan, ...history.task });
+	const tasks = atMost(LIMITS.tasksPerStop, "tasks", z.array(task)).default([]);
+	const stop = entity({ ...stopPlan, ...history.stop, tasks });
+	const stops = z.array(stop).min(1, "needs at least one stop");
+	return entity({
+		...transportPlan,
+		...history.transport,
+		stops: atMost(LIMITS.stopsPerTransport, "stops", stops),
+	})
+		.superRefine(refuseRepeatedIds)
+		.transform(inSeqOrder);
+};
+
+/** What the dispatcher owns. Statuses and results in the input are dropped. */
+export const planSchema = transportWith({});
+
+/** A plan with what has happened so far, read into the form that `applyRecords` takes. */
+export const transportSchema = transportWith({
+	task: { results },
+	stop: stopHistory,
+	transport: transportHistory,
+}).transform(adoptTransport);
+
+/** All that a driver is told of a transport that is no longer theirs. */
+export const withdrawalSchema = entity({ id, withdrawnAt: time });

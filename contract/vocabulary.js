@@ -1,0 +1,50 @@
+export const KIND = {
+	accepted: "transport.accepted",
+	rejected: "transport.rejected",
+	arrived: "stop.arrived",
+	departed: "stop.departed",
+	undone: "stop.undone",
+	result: "task.result",
+	damage: "damage.reported",
+	statusOpened: "status.opened",
+	statusEntered: "status.entered",
+	statusRemoved: "status.removed",
+	position: "position.logged",
+	message: "message.sent",
+	messagesRead: "message.read",
+	refuel: "refuel.logged",
+	coupled: "unit.coupled",
+	uncoupled: "unit.uncoupled",
+};
+
+export const EVENT = {
+	transport: "transport:new",
+	message: "message:new",
+	directive: "directive:new",
+	sendMessage: "message:send",
+};
+
+export const TASK_KINDS = [
+	"photo",
+	"barcode",
+	"signature",
+	"quantity",
+	"weight",
+	"damage",
+];
+
+// A driver's custom activities travel as their own names.
+export const ACTIVITY = {
+	loading: "loading",
+	unloading: "unloading",
+	drivingLoaded: "driving_loaded",
+	drivingEmpty: "driving_empty",
+	waiting: "waiting",
+	break: "break",
+	offDuty: "off_duty",
+};
+
+// The `value` of a damage result that found nothing. Any other value describes damage.
+export const NO_DAMAGE = "none";
+
+export const normaliseCode = text => text.replace(/\s+/g, "").toUpperCase();
