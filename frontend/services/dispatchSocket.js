@@ -1,0 +1,50 @@
+import { io } from "socket.io-client";
+import { read } from "../../contract/read.js";
+import { recordResultSchema } from "../../contract/schemas/protocol.js";
+import { EVENT } from "../../contract/vocabulary.js";
+import { unreachableError, unreadableError } from "../../contract/apiError.js";
+
+const ACK_MS = 4000;
+const INCOMING = [EVENT.transport, EVENT.message, EVENT.directive];
+
+/**
+ * One socket for one sign-in. `onRefused` says that the service turned it away, after
+ * which it stays closed until `reconnect`.
+ */
+export const openDispatchSocket = (address, token, listeners) => {
+	const { onConnect, onEvent, onDrop, onRefused } = listeners;
+	// A path in the URL would be taken for a namespace.
+	const { origin, pathname } = new URL(address);
+	const socket = io(origin, {
+		path: `${pathname.replace(/\/$/, "")}/socket.io`,
+		auth: { token },
+		forceNew: true,
+		transports: ["websocket", "polling"],
+		tryAllTransports: true,
+	});
+
+	const lost = () => (socket.active ? onDrop?.() : onRefused?.());
+	socket.on("connect", () => onConnect?.());
+	socket.on("connect_error", lost);
+	socket.on("disconnect", reason => reason !== "io client disconnect" && lost());
+	for (const event of INCOMING) socket.on(event, payload => onEvent?.(event, payload));
+
+	return {
+		isConnected: () => socket.connected,
+
+		sendMessage: async record => {
+			const reply = await socket
+				.timeout(ACK_MS)
+				.emitWithAck(EVENT.sendMessage, record)
+				.catch(() => Promise.reject(unreachableError()));
+			const { value, error } = read(recordResultSchema, reply);
+			if (error) throw unreadableError(error);
+			return value;
+		},
+
+		// A dead link can look connected for 45 s, so this starts afresh either way.
+		reconnect: () => void socket.disconnect().connect(),
+
+		close: () => void socket.off().disconnect(),
+	};
+};

@@ -1,0 +1,133 @@
+import axios from "axios";
+import { read } from "../../contract/read.js";
+import {
+	batchReplySchema,
+	loginReplySchema,
+	mediaReplySchema,
+	readChanges,
+	temperaturesReplySchema,
+} from "../../contract/schemas/protocol.js";
+import {
+	statusError,
+	unreachableError,
+	unreadableError,
+} from "../../contract/apiError.js";
+import { openDispatchSocket } from "./dispatchSocket.js";
+
+const SHORT_CALL_MS = 20_000;
+const DOWNLOAD_MS = 120_000;
+// Android's timeout covers the whole call, so it must leave time for a 16 kbit/s link.
+const SLOWEST_BYTES_PER_MS = 2;
+
+const readRetryAfter = header => {
+	const ms = /^\d+$/.test(header) ? header * 1000 : Date.parse(header) - Date.now();
+	return ms > 0 ? ms : undefined;
+};
+
+const asApiError = ({ response }) =>
+	response
+		? statusError(response.status, {
+				detail: response.data?.error,
+				retryAfterMs: readRetryAfter(response.headers["retry-after"]),
+			})
+		: unreachableError();
+
+const by = schema => data => read(schema, data);
+
+/**
+ * The dispatch service's operations. Each rejects with an ApiError, and resolves only
+ * with a reply that has the protocol's shape. Phones pass `adapter: "xhr"`, since only
+ * that one uploads a file by its URI.
+ */
+export const createHttpApi = ({ address, adapter, shortCallMs = SHORT_CALL_MS }) => {
+	const http = axios.create({ baseURL: address, adapter });
+	const timeFor = bytes => Math.ceil(shortCallMs + bytes / SLOWEST_BYTES_PER_MS);
+
+	const call = async (token, request, readReply) => {
+		const headers = {
+			...request.headers,
+			...(token && { Authorization: `Bearer ${token}` }),
+		};
+		const { data } = await http
+			.request({ timeout: shortCallMs, ...request, headers })
+			.catch(error => Promise.reject(asApiError(error)));
+		if (!readReply) return undefined;
+		if (typeof data !== "object") throw unreadableError();
+		const { value, error } = readReply(data);
+		if (error) throw unreadableError(error);
+		return value;
+	};
+
+	return {
+		address,
+
+		login: credentials =>
+			call(
+				null,
+				{ method: "post", url: "/auth/login", data: credentials },
+				by(loginReplySchema),
+			),
+
+		logout: token => call(token, { method: "post", url: "/auth/logout" }),
+
+		fetchChanges: (token, { since, vehicleId } = {}) =>
+			call(
+				token,
+				{ url: "/changes", params: { since, vehicleId }, timeout: DOWNLOAD_MS },
+				readChanges,
+			),
+
+		fetchTemperatures: async (token, { vehicleId, from, to }) => {
+			const params = { vehicleId, from, to };
+			const request = { url: "/temperatures", params, timeout: DOWNLOAD_MS };
+			return (await call(token, request, by(temperaturesReplySchema))).temperatures;
+		},
+
+		sendRecords: async (token, records) => {
+			const data = JSON.stringify({ records });
+			const request = {
+				method: "post",
+				url: "/records",
+				data,
+				// axios would otherwise parse the text again, to see that it is JSON.
+				transformRequest: [],
+				headers: { "Content-Type": "application/json" },
+				timeout: timeFor(data.length),
+			};
+			return (await call(token, request, by(batchReplySchema))).results;
+		},
+
+		/** `file` is a form part: a Blob, or on a phone `{uri, name, type}`. */
+		uploadMedia: async (
+			token,
+			{ id, ownerType, ownerId, file, sizeBytes = file.size },
+		) => {
+			const data = new FormData();
+			data.append("id", id);
+			data.append("ownerType", ownerType);
+			data.append("ownerId", ownerId);
+			data.append("file", file);
+			const request = {
+				method: "post",
+				url: "/media",
+				data,
+				timeout: timeFor(sizeBytes),
+			};
+			const reply = await call(token, request, by(mediaReplySchema));
+			if (reply.id !== id) throw unreadableError("it names another file");
+			return reply;
+		},
+
+		/** How to download a file. The token goes to the service's own origin only. */
+		mediaRequest: (token, { id, remoteUrl = `media/${encodeURIComponent(id)}` }) => {
+			const url = new URL(remoteUrl, `${address}/`);
+			const isOurs = url.origin === new URL(address).origin;
+			return {
+				url: url.href,
+				headers: isOurs ? { Authorization: `Bearer ${token}` } : {},
+			};
+		},
+
+		openSocket: (token, listeners) => openDispatchSocket(address, token, listeners),
+	};
+};
