@@ -19,7 +19,7 @@ export const layerZones = [
 	...Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
 		target: `frontend/${folder}`,
 		from: "frontend",
-		except: [folder, ...allowed, "assets", "node_modules"].map(name => `./${name}`),
+		except: [...new Set([folder, ...allowed, "assets", "node_modules"])],
 		message: `${folder}/ may import only: ${[...allowed, "contract"].join(", ")}.`,
 	})),
 ];
