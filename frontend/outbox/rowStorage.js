@@ -1,0 +1,117 @@
+import { readRows } from "./readRows.js";
+
+// iOS keeps a longer value in a file, and deletes that file before it saves a shorter
+// one in its manifest. A kill in between would lose the row, so rows never shrink past this.
+const OWN_FILE_LENGTH = 1025;
+
+const parseRow = text => {
+	try {
+		return text === null ? undefined : JSON.parse(text);
+	} catch {
+		return undefined;
+	}
+};
+
+const sharedStart = (a, b) => {
+	let count = 0;
+	while (count < a.length && a[count] === b[count]) count++;
+	return count;
+};
+
+/**
+ * A redux-persist storage engine that writes only the rows that changed. Each field of
+ * the slice named in `tables` is a list with one row per entry; any other field is one
+ * row. `tables[field]` says whether a parsed entry is whole. A row that is not is
+ * reported to `onUnreadable` and left on disk untouched.
+ */
+export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
+	const prefix = `${name}/`;
+	const lengths = new Map();
+	const doubtfulKeys = new Set();
+	let onDisk = {};
+	let wanted = onDisk;
+	let lastWrite = Promise.resolve();
+	let nextWrite;
+
+	const rowsOf = (field, value, from = 0) => {
+		if (value === undefined) return [];
+		if (!(field in tables)) return [[prefix + field, value]];
+		return value.slice(from).map(entry => [`${prefix}${field}/${entry.id}`, entry]);
+	};
+
+	/** Maps each key to its new value, or to undefined if the row must go. */
+	const changesTo = state => {
+		const changes = new Map([...doubtfulKeys].map(key => [key, undefined]));
+		const trusted = doubtfulKeys.size === 0;
+		for (const [field, value] of Object.entries(state)) {
+			if (trusted && value === onDisk[field]) continue;
+			const from =
+				trusted && field in tables ? sharedStart(value, onDisk[field] ?? []) : 0;
+			const before = new Map(rowsOf(field, onDisk[field], from));
+			for (const [key, row] of rowsOf(field, value, from)) {
+				if (before.get(key) !== row || doubtfulKeys.has(key)) changes.set(key, row);
+				before.delete(key);
+			}
+			for (const key of before.keys()) changes.set(key, undefined);
+		}
+		return changes;
+	};
+
+	const textOf = (key, row) => {
+		const text = JSON.stringify(row);
+		if (text.length >= OWN_FILE_LENGTH) lengths.set(key, OWN_FILE_LENGTH);
+		return text.padEnd(lengths.get(key) ?? 0);
+	};
+
+	const write = async () => {
+		nextWrite = undefined;
+		const state = wanted;
+		const removals = [];
+		const pairs = [];
+		for (const [key, row] of changesTo(state)) {
+			// Until the write is known to have worked, the row could hold either value.
+			doubtfulKeys.add(key);
+			if (row === undefined) removals.push(key);
+			else pairs.push([key, textOf(key, row)]);
+		}
+		// Removals go first, so that they can make room on a full phone.
+		if (removals.length > 0) await io.storage.multiRemove(removals);
+		if (pairs.length > 0) await io.storage.multiSet(pairs);
+		for (const key of removals) lengths.delete(key);
+		doubtfulKeys.clear();
+		onDisk = state;
+	};
+
+	/** Resolves once the newest state is on disk. It also retries a write that failed. */
+	const sync = () => {
+		nextWrite ??= lastWrite = lastWrite.then(write, write);
+		return nextWrite;
+	};
+
+	const getItem = async () => {
+		const state = Object.fromEntries(Object.keys(tables).map(table => [table, []]));
+		const unreadableKeys = [];
+		for (const [key, text] of await readRows(io, prefix)) {
+			const [field] = key.slice(prefix.length).split("/");
+			const row = parseRow(text);
+			if (text?.length >= OWN_FILE_LENGTH) lengths.set(key, OWN_FILE_LENGTH);
+			if (row === undefined) unreadableKeys.push(key);
+			else if (!(field in tables)) state[field] = row;
+			else if (row?.id !== undefined && tables[field](row)) state[field].push(row);
+			else unreadableKeys.push(key);
+		}
+		for (const table of Object.keys(tables))
+			state[table].sort((a, b) => a.seq - b.seq || 0);
+		if (unreadableKeys.length > 0) onUnreadable(unreadableKeys);
+		wanted = onDisk = state;
+		return state;
+	};
+
+	const setItem = (_key, state) => {
+		wanted = { ...state };
+		// Whoever needs the write awaits `sync`. redux-persist would only log the failure.
+		return sync().catch(() => {});
+	};
+
+	return { getItem, setItem, sync };
+};

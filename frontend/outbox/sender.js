@@ -1,0 +1,134 @@
+import { createBackoff } from "./backoff.js";
+import { createLanes } from "./lanes.js";
+import { outboxActions } from "./outboxSlice.js";
+
+const TRIES_BEFORE_SUSPECTING_A_RECORD = 2;
+const SERVICE = "service";
+
+/**
+ * Sends what waits for the signed-in driver. A lane starts only while every lane above
+ * it is idle, and never waits for a request of a lane below it.
+ */
+export const createSender = ({ dispatch, getOutbox, commit, files, clock, onAnswer }) => {
+	const lanes = createLanes({ dispatch, commit, files }).map(lane => ({
+		...lane,
+		requests: [],
+	}));
+	const laneHolds = createBackoff(clock, () => pump());
+	const unitHolds = createBackoff(clock, () => pumpSoon());
+	// What the service asked for with Retry-After, which "Send now" does not cut short.
+	const retryAfter = createBackoff(clock, () => pump());
+	let link = null;
+	let pumpTimer = null;
+	let whenIdle = [];
+
+	const explainWait = reason => {
+		if (getOutbox().waitingReason !== reason)
+			dispatch(outboxActions.waitingReasonSet(reason));
+	};
+
+	const noteOutcome = (lane, units, { later, failure }) => {
+		for (const { id } of units) {
+			if (later.has(id)) unitHolds.hold(id);
+			else if (!failure) unitHolds.forget(id);
+		}
+		if (failure) {
+			laneHolds.hold(lane);
+			if (failure.retryAfterMs) retryAfter.hold(SERVICE, failure.retryAfterMs);
+		} else {
+			laneHolds.forget(lane);
+			laneHolds.releaseAll();
+			retryAfter.forget(SERVICE);
+		}
+		explainWait(failure?.message ?? [...later.values()][0] ?? null);
+		onAnswer({ failure });
+	};
+
+	const send = async (lane, units) => {
+		const usedLink = link;
+		const suspectsRecord =
+			laneHolds.triesOf(lane) >= TRIES_BEFORE_SUSPECTING_A_RECORD ||
+			units.some(({ id }) => unitHolds.triesOf(id) > 0);
+		const { requests } = lane;
+		requests.push(units);
+		const outcome = await lane.send(units, { link: usedLink, suspectsRecord });
+		requests.splice(requests.indexOf(units), 1);
+		if (link === usedLink) noteOutcome(lane, units, outcome);
+		// If this write is lost, the units go again and the service knows their ids.
+		commit().catch(() => {});
+		pump();
+	};
+
+	const dueIn = lane => {
+		const underWay = new Set(lane.requests.flat().map(unit => unit.id));
+		return lane
+			.waiting(getOutbox(), link.owner)
+			.filter(({ id }) => !underWay.has(id) && !unitHolds.isHeld(id))
+			.sort((a, b) => unitHolds.triesOf(a.id) - unitHolds.triesOf(b.id));
+	};
+
+	// After a failure the signal may be brief, so one request gets all of it.
+	const hasRoom = lane =>
+		laneHolds.triesOf(lane) > 0
+			? lane.requests.length === 0
+			: lane.hasRoom(lane.requests);
+
+	const fill = lane => {
+		if (laneHolds.isHeld(lane) || !hasRoom(lane)) return;
+		let due = dueIn(lane);
+		while (due.length > 0 && hasRoom(lane)) {
+			const units = lane.take(due);
+			due = due.slice(units.length);
+			send(lane, units);
+		}
+	};
+
+	const isBusy = lane => lane.requests.length > 0;
+
+	const pump = () => {
+		clock.clearTimeout(pumpTimer);
+		pumpTimer = null;
+		for (const lane of link && !retryAfter.isHeld(SERVICE) ? lanes : []) {
+			fill(lane);
+			if (isBusy(lane)) break;
+		}
+		if (lanes.some(isBusy)) return;
+		for (const resolve of whenIdle) resolve();
+		whenIdle = [];
+	};
+
+	// A timer, so that the screen shows a save before the sending starts.
+	const pumpSoon = () => {
+		pumpTimer ??= clock.setTimeout(pump, 0);
+	};
+
+	return {
+		/** `link` is `{owner, sendRecords, uploadMedia}`, or null while nobody is signed in. */
+		use: nextLink => {
+			link = nextLink;
+			for (const lane of lanes) lane.requests = [];
+			for (const holds of [laneHolds, unitHolds, retryAfter]) holds.forgetAll();
+			explainWait(null);
+			pump();
+		},
+
+		/** There is more to send. A driver's own record is worth a try at once. */
+		notify: ({ tryAtOnce }) => {
+			if (tryAtOnce) laneHolds.releaseAll();
+			pumpSoon();
+		},
+
+		sendNow: () => {
+			laneHolds.forgetAll();
+			unitHolds.releaseAll();
+			pump();
+		},
+
+		/** Sends all that is due, with no timer. Resolves once nothing is under way. */
+		drain: () =>
+			new Promise(resolve => {
+				whenIdle.push(resolve);
+				pump();
+			}),
+	};
+};

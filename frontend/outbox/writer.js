@@ -1,0 +1,65 @@
+import { outboxActions } from "./outboxSlice.js";
+
+const { itemsStaged, itemsSaved, itemsRemoved, positionsAdded, positionsThinned } =
+	outboxActions;
+
+// Android's SQLite, iOS's file system and a browser each say it in their own way.
+const NO_ROOM = /\bfull\b|SQLITE_FULL|space|quota|Code=640/i;
+export const isStorageFull = error => NO_ROOM.test(`${error?.name} ${error?.message}`);
+
+export const describeSaveFailure = error =>
+	isStorageFull(error)
+		? "Not saved: the phone's storage is full. Free some space, then try again."
+		: "Not saved: the phone could not write to its storage. Try again.";
+
+/** Puts records into the outbox, and resolves only once they are on disk. */
+export const createWriter = ({ dispatch, getOutbox, commit }) => {
+	let lastSave = Promise.resolve();
+
+	const commitMakingRoom = () =>
+		commit().catch(error => {
+			if (!isStorageFull(error) || getOutbox().positions.length === 0) throw error;
+			dispatch(positionsThinned());
+			return commitMakingRoom();
+		});
+
+	const saveNow = async (owner, records) => {
+		const { items } = getOutbox();
+		const lastSeq = items.at(-1)?.seq ?? 0;
+		const added = records
+			.filter(({ id }) => !items.some(item => item.id === id))
+			.map(({ files = [], ...record }, index) => ({
+				...record,
+				owner,
+				seq: lastSeq + index + 1,
+				state: "pending",
+				files: files.map(file => ({ ...file, state: "pending" })),
+			}));
+		if (added.length === 0) return;
+
+		const ids = added.map(item => item.id);
+		dispatch(itemsStaged(added));
+		try {
+			await commitMakingRoom();
+		} catch (cause) {
+			dispatch(itemsRemoved(ids));
+			await commit().catch(() => {});
+			throw new Error(describeSaveFailure(cause), { cause });
+		}
+		dispatch(itemsSaved(ids));
+	};
+
+	return {
+		/** All or none of `records` are saved. One whose id is already here is left as it is. */
+		save: (owner, records) => {
+			const save = () => saveNow(owner, records);
+			return (lastSave = lastSave.then(save, save));
+		},
+
+		/** If the write fails, the positions stay in memory and go with the next one. */
+		savePositions: (owner, records) => {
+			dispatch(positionsAdded({ shelf: { owner, state: "pending" }, records }));
+			return commitMakingRoom();
+		},
+	};
+};
