@@ -1,0 +1,156 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { NativeModules, View } from "react-native";
+import { mapboxToken } from "./settings.js";
+
+// Importing the library without its native half is fatal, as is a map with no token.
+export const canDrawMapbox = Boolean(mapboxToken) && NativeModules.RNMBXModule != null;
+const Mapbox = canDrawMapbox ? require("@rnmapbox/maps") : null;
+
+const LOAD_MS = 10_000;
+// An error is also reported for a map that goes on to load.
+const AFTER_ERROR_MS = 2000;
+const PADDING = { paddingTop: 48, paddingRight: 48, paddingBottom: 48, paddingLeft: 48 };
+const WHITE = "#FFFFFF";
+
+const PIN = {
+	circleRadius: 15,
+	circleColor: ["get", "color"],
+	circleStrokeColor: WHITE,
+	circleStrokeWidth: 2,
+};
+const PIN_LABEL = {
+	textField: ["get", "label"],
+	textColor: WHITE,
+	textSize: 15,
+	textAllowOverlap: true,
+};
+const TRUCK = {
+	circleRadius: 11,
+	circleStrokeColor: WHITE,
+	circleStrokeWidth: 4,
+	circlePitchAlignment: "map",
+};
+
+let preparing;
+// In this order: on Android, switching telemetry off makes a hidden map.
+const prepare = () =>
+	(preparing ??= Mapbox.setAccessToken(mapboxToken).then(() =>
+		Mapbox.setTelemetryEnabled(false),
+	));
+
+const toPosition = ({ lat, lon }) => [lon, lat];
+
+const toFeature = (type, coordinates, properties = {}) => ({
+	type: "Feature",
+	geometry: { type, coordinates },
+	properties,
+});
+
+const viewOf = places => {
+	if (!places.length) return undefined;
+	const corner = pick =>
+		places.map(toPosition).reduce((a, b) => [pick(a[0], b[0]), pick(a[1], b[1])]);
+	const [sw, ne] = [corner(Math.min), corner(Math.max)];
+	return String(sw) === String(ne)
+		? { centerCoordinate: sw, zoomLevel: 13 }
+		: { bounds: { sw, ne }, padding: PADDING };
+};
+
+const useLoading = onFail => {
+	const [phase, setPhase] = useState("preparing");
+	const fail = useRef(onFail);
+	useEffect(() => {
+		fail.current = onFail;
+	});
+
+	useEffect(() => {
+		prepare().then(
+			() => setPhase("loading"),
+			() => fail.current?.(),
+		);
+	}, []);
+
+	useEffect(() => {
+		if (phase === "loaded") return undefined;
+		const timer = setTimeout(
+			() => fail.current?.(),
+			phase === "erred" ? AFTER_ERROR_MS : LOAD_MS,
+		);
+		return () => clearTimeout(timer);
+	}, [phase]);
+
+	return {
+		isPrepared: phase !== "preparing",
+		onLoaded: () => setPhase("loaded"),
+		onError: () => setPhase(before => (before === "loaded" ? before : "erred")),
+	};
+};
+
+/** Mount it only where `canDrawMapbox` is true. */
+export const MapboxMap = ({
+	line = [],
+	pins = [],
+	lineColor,
+	night,
+	follow,
+	onFail,
+	style,
+}) => {
+	const { isPrepared, onLoaded, onError } = useLoading(onFail);
+	const [firstView] = useState(() => viewOf([...line, ...pins]));
+	const route = useMemo(() => toFeature("LineString", line.map(toPosition)), [line]);
+
+	if (!isPrepared) return <View style={style} />;
+
+	const features = pins.map(pin =>
+		toFeature("Point", toPosition(pin), {
+			label: String(pin.label ?? ""),
+			color: pin.color ?? lineColor,
+		}),
+	);
+	const following = follow && {
+		centerCoordinate: toPosition(follow),
+		heading: follow.heading,
+		pitch: 60,
+		zoomLevel: 16,
+		animationMode: "linearTo",
+		animationDuration: 1000,
+	};
+
+	return (
+		<Mapbox.MapView
+			style={style}
+			styleURL={night ? Mapbox.StyleURL.Dark : Mapbox.StyleURL.Street}
+			scaleBarEnabled={false}
+			onDidFinishLoadingMap={onLoaded}
+			onMapLoadingError={onError}
+		>
+			<Mapbox.Camera defaultSettings={firstView} {...following} />
+			{line.length > 1 && (
+				<Mapbox.ShapeSource id="route" shape={route}>
+					<Mapbox.LineLayer
+						id="route-line"
+						style={{
+							lineColor,
+							lineWidth: follow ? 10 : 5,
+							lineCap: "round",
+							lineJoin: "round",
+						}}
+					/>
+				</Mapbox.ShapeSource>
+			)}
+			<Mapbox.ShapeSource id="pins" shape={{ type: "FeatureCollection", features }}>
+				<Mapbox.CircleLayer id="pin-discs" style={PIN} />
+				<Mapbox.SymbolLayer id="pin-labels" style={PIN_LABEL} />
+			</Mapbox.ShapeSource>
+			{follow && (
+				<Mapbox.ShapeSource id="truck" shape={toFeature("Point", toPosition(follow))}>
+					<Mapbox.CircleLayer
+						id="truck-disc"
+						style={{ ...TRUCK, circleColor: lineColor }}
+					/>
+				</Mapbox.ShapeSource>
+			)}
+		</Mapbox.MapView>
+	);
+};

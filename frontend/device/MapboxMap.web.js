@@ -1,0 +1,3 @@
+export const canDrawMapbox = false;
+
+export const MapboxMap = () => null;

@@ -1,0 +1,1 @@
+export const discardCacheCopy = uri => URL.revokeObjectURL(uri);

@@ -1,0 +1,67 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { discardCacheCopy } from "./cacheCopy.js";
+import { newId } from "./ids.js";
+
+// A name may hold an id from the dispatcher, which must never pick a path.
+const toDiskName = name =>
+	name.replace(/^\.|[^\w.-]/g, char => `~${char.charCodeAt(0).toString(16)}~`);
+const fromDiskName = diskName =>
+	diskName.replace(/~([0-9a-f]+)~/g, (_, code) =>
+		String.fromCharCode(parseInt(code, 16)),
+	);
+
+// Looked up on each use, since iOS moves the documents folder in an update.
+const folder = () => new Directory(Paths.document, "media");
+const fileNamed = name => new File(folder(), toDiskName(name));
+
+// No write is atomic, so a file gets its name only once it is whole.
+const writeWhole = async (name, fill) => {
+	const target = fileNamed(name);
+	const draft = new File(Paths.cache, `${newId()}.part`);
+	try {
+		await fill(draft);
+		folder().create({ idempotent: true, intermediates: true });
+		await draft.move(target, { overwrite: true });
+	} catch (error) {
+		discardCacheCopy(draft.uri);
+		throw error;
+	}
+	return target.size;
+};
+
+export const files = {
+	keep: async (sourceUri, name) => {
+		const sizeBytes = await writeWhole(name, draft => new File(sourceUri).copy(draft));
+		discardCacheCopy(sourceUri);
+		return sizeBytes;
+	},
+
+	keepBase64: (base64, name) =>
+		writeWhole(name, draft => draft.write(base64, { encoding: "base64" })),
+
+	download: ({ url, headers }, name) =>
+		writeWhole(name, draft => File.downloadFileAsync(url, draft, { headers })),
+
+	exists: async name => fileNamed(name).exists,
+
+	remove: async name => {
+		const file = fileNamed(name);
+		if (file.exists) file.delete();
+	},
+
+	list: async () =>
+		folder().exists
+			? folder()
+					.list()
+					.map(file => fromDiskName(file.name))
+			: [],
+
+	uri: async name => fileNamed(name).uri,
+
+	// Android refuses a part with no type.
+	formPart: async (name, { fileName, mime } = {}) => ({
+		uri: fileNamed(name).uri,
+		name: fileName || name,
+		type: mime || "application/octet-stream",
+	}),
+};

@@ -1,0 +1,104 @@
+import { isRunningInExpoGo } from "expo";
+import * as Location from "expo-location";
+import { defineTask } from "expo-task-manager";
+import { Platform } from "react-native";
+import { createPolledTracking, FIX_TIMING, toFix } from "./fixes.js";
+import { lifecycle } from "./lifecycle.js";
+
+const TASK = "track-position";
+const IS_ANDROID = Platform.OS === "android";
+
+// Without a distance of 0, and with iOS's own pausing, a parked truck gets no fixes.
+const STEADY = { distanceInterval: 0, mayShowUserSettingsDialog: false };
+const NAVIGATING = {
+	...STEADY,
+	accuracy: Location.Accuracy.BestForNavigation,
+	timeInterval: 1000,
+};
+const TRACKING = {
+	...STEADY,
+	accuracy: Location.Accuracy.High,
+	timeInterval: FIX_TIMING.trackEveryMs,
+	// iOS has no interval, but can hand its fixes over in batches.
+	deferredUpdatesInterval: IS_ANDROID ? 0 : FIX_TIMING.trackEveryMs,
+	pausesUpdatesAutomatically: false,
+	activityType: Location.ActivityType.AutomotiveNavigation,
+	showsBackgroundLocationIndicator: true,
+	foregroundService: {
+		notificationTitle: "On duty",
+		notificationBody: "Your position is shared with dispatch until you go off duty.",
+	},
+};
+
+let onFixes = () => {};
+
+const toAccess = async ({ granted, status }) => {
+	if (!(await Location.hasServicesEnabledAsync())) return "off";
+	return granted ? "granted" : status;
+};
+const access = async () => toAccess(await Location.getForegroundPermissionsAsync());
+
+const fixOrNull = reading =>
+	reading.then(found => found && toFix(found)).catch(() => null);
+
+const currentFix = () =>
+	new Promise(resolve => {
+		const timer = setTimeout(resolve, FIX_TIMING.giveUpMs, null);
+		const options = { ...STEADY, accuracy: Location.Accuracy.High };
+		fixOrNull(Location.getCurrentPositionAsync(options)).then(fix => {
+			clearTimeout(timer);
+			resolve(fix);
+		});
+	});
+
+const backgroundTracking = {
+	// Always started anew: a registered task says nothing of whether fixes are coming.
+	start: async () => {
+		if ((await access()) !== "granted") return;
+		if (IS_ANDROID && !lifecycle.isForeground()) return;
+		await Location.startLocationUpdatesAsync(TASK, TRACKING);
+	},
+	stop: async () => {
+		if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
+			await Location.stopLocationUpdatesAsync(TASK);
+		}
+	},
+};
+
+const tracking = isRunningInExpoGo()
+	? createPolledTracking(currentFix, fixes => onFixes(fixes))
+	: backgroundTracking;
+
+// In turn, so that a slow start cannot outlast the stop that followed it.
+let lastChange = Promise.resolve();
+const inTurn = change => () => (lastChange = lastChange.then(change, change));
+
+export const location = {
+	access,
+	requestAccess: async () => toAccess(await Location.requestForegroundPermissionsAsync()),
+	lastFix: () =>
+		fixOrNull(Location.getLastKnownPositionAsync({ maxAge: FIX_TIMING.maxAgeMs })),
+	currentFix,
+
+	watch: onFix => {
+		let isWatching = true;
+		const watching = Location.watchPositionAsync(NAVIGATING, found => {
+			if (isWatching) onFix(toFix(found));
+		}).catch(() => null);
+		return () => {
+			isWatching = false;
+			watching.then(subscription => subscription?.remove());
+		};
+	},
+
+	startTracking: inTurn(tracking.start),
+	stopTracking: inTurn(tracking.stop),
+
+	/** Call it at module level: a fix for an undefined task unregisters the task. */
+	onTrackedFixes: handler => {
+		onFixes = handler;
+		defineTask(TASK, async ({ data }) => {
+			await handler(data?.locations?.map(toFix) ?? []);
+		});
+	},
+};

@@ -1,0 +1,55 @@
+import { createPolledTracking, FIX_TIMING, toFix } from "./fixes.js";
+
+// expo-location's browser half answers with a position of any age, and mixes up watches.
+const QUICK_MS = 200;
+const ACCESS = { granted: "granted", denied: "denied", prompt: "undetermined" };
+
+let onFixes = () => {};
+
+const access = async () =>
+	ACCESS[(await navigator.permissions.query({ name: "geolocation" })).state];
+
+// A browser at rest keeps repeating the time of its first fix.
+const toFixNow = ({ coords }) => toFix({ coords, timestamp: Date.now() });
+
+const locate = options =>
+	new Promise(resolve =>
+		navigator.geolocation.getCurrentPosition(
+			found => resolve(toFixNow(found)),
+			() => resolve(null),
+			options,
+		),
+	);
+
+const locateUnasked = async options =>
+	(await access()) === "granted" ? locate(options) : null;
+
+const currentFix = () =>
+	locateUnasked({ maximumAge: FIX_TIMING.trackEveryMs, timeout: FIX_TIMING.giveUpMs });
+
+const tracking = createPolledTracking(currentFix, fixes => onFixes(fixes));
+
+export const location = {
+	access,
+	requestAccess: async () => {
+		await locate({ timeout: QUICK_MS });
+		return access();
+	},
+	lastFix: () => locateUnasked({ maximumAge: FIX_TIMING.maxAgeMs, timeout: QUICK_MS }),
+	currentFix,
+	watch: onFix => {
+		const id = navigator.geolocation.watchPosition(
+			found => onFix(toFixNow(found)),
+			null,
+			{
+				enableHighAccuracy: true,
+			},
+		);
+		return () => navigator.geolocation.clearWatch(id);
+	},
+	startTracking: tracking.start,
+	stopTracking: tracking.stop,
+	onTrackedFixes: handler => {
+		onFixes = handler;
+	},
+};

@@ -1,0 +1,51 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import * as ImagePicker from "expo-image-picker";
+import { discardCacheCopy } from "./cacheCopy.js";
+
+const LONG_SIDE = 1600;
+const JPEG = { format: SaveFormat.JPEG, compress: 0.7 };
+const PICKER = { mediaTypes: ["images"], quality: 1 };
+
+// The picker hands over full-size files, some of them HEIC or with a location inside.
+const toSmallJpeg = async uri => {
+	const context = ImageManipulator.manipulate(uri);
+	const held = [context];
+	const render = async () => {
+		held.push(await context.renderAsync());
+		return held.at(-1);
+	};
+	try {
+		let image = await render();
+		if (Math.max(image.width, image.height) > LONG_SIDE) {
+			context.resize({ [image.width > image.height ? "width" : "height"]: LONG_SIDE });
+			image = await render();
+		}
+		return (await image.saveAsync(JPEG)).uri;
+	} catch (cause) {
+		throw new Error("This picture cannot be read. Take or pick another.", { cause });
+	} finally {
+		held.forEach(native => native.release());
+	}
+};
+
+const toPhoto = async result => {
+	const original = result?.assets?.[0]?.uri;
+	if (!original) return null;
+	const uri = await toSmallJpeg(original);
+	discardCacheCopy(original);
+	return { uri };
+};
+
+export const takePhoto = async () => {
+	const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+	return granted
+		? toPhoto(await ImagePicker.launchCameraAsync(PICKER))
+		: { denied: true };
+};
+
+export const pickPhoto = async () =>
+	toPhoto(await ImagePicker.launchImageLibraryAsync(PICKER));
+
+/** The photo that was being taken when Android ended the app. It comes once. */
+export const recoverPhoto = async () =>
+	toPhoto(await ImagePicker.getPendingResultAsync());

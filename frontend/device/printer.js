@@ -1,0 +1,11 @@
+import { printAsync } from "expo-print";
+import { oneAtATime } from "./oneAtATime.js";
+
+// How iOS says that the driver closed the dialogue.
+const CANCELLED = "ERR_PRINT_INCOMPLETE";
+
+export const printHtml = oneAtATime(html =>
+	printAsync({ html }).catch(error => {
+		if (error.code !== CANCELLED) throw error;
+	}),
+);

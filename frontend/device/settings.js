@@ -1,0 +1,38 @@
+import { Platform } from "react-native";
+
+const SETTING = "EXPO_PUBLIC_DISPATCH_URL";
+const IN_BROWSER = Platform.OS === "web";
+
+const parseUrl = text => {
+	try {
+		return new URL(text);
+	} catch {
+		return null;
+	}
+};
+
+const readAddress = text => {
+	if (!text) {
+		return {
+			error: `This app was built without the dispatch service's address. Set ${SETTING} and build it again.`,
+		};
+	}
+	const url = /^https?:\/\/[^\s?#@]+$/i.test(text) && parseUrl(text);
+	if (!url) {
+		return {
+			error: `${SETTING} is not a plain web address, such as https://dispatch.example.com. Correct it and build the app again.`,
+		};
+	}
+	if (url.protocol === "http:" && !__DEV__ && !IN_BROWSER) {
+		return {
+			error: `The dispatch service's address, ${url.origin}, is not encrypted. Set ${SETTING} to an https:// address and build the app again.`,
+		};
+	}
+	return { address: url.href.replace(/\/+$/, "") };
+};
+
+export const serviceAddress = readAddress(
+	process.env.EXPO_PUBLIC_DISPATCH_URL?.trim() || (IN_BROWSER && window.location.origin),
+);
+
+export const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN?.trim() || undefined;
