@@ -9,10 +9,11 @@ export const outcomeOf = status => {
 
 /** `message` is in a driver's words. There is no `status` if dispatch did not answer. */
 export class ApiError extends Error {
-	constructor(message, { status, retryAfterMs } = {}) {
+	constructor(message, { status, retryAfterMs, reached = status !== undefined } = {}) {
 		super(message);
 		this.name = "ApiError";
 		this.status = status;
+		this.reached = reached;
 		this.retryAfterMs = retryAfterMs;
 	}
 }
@@ -46,4 +47,5 @@ export const unreadableError = detail =>
 		detail
 			? `Dispatch's answer can't be read: ${detail}`
 			: "Something other than dispatch answered, perhaps a Wi-Fi sign-in page.",
+		{ reached: Boolean(detail) },
 	);

@@ -1,3 +1,5 @@
+import { KIND } from "../../contract/vocabulary.js";
+
 /*
  * An item is one record and the files that it brought, in one row so that they are
  * saved together or not at all:
@@ -6,7 +8,8 @@
  *     {id, name, fileName, mime, sizeBytes, isSignature?, state, lastError?}]}
  *
  * A `state` is "pending", "sent" or "failed". `fetchedAt` is set once the phone's copy
- * of the service's data holds the record.
+ * of the service's data holds the record. A record or file is marked `redone` once a
+ * later record has taken its place, and its failure then needs no more attention.
  */
 
 export const isWholeItem = item =>
@@ -19,12 +22,32 @@ export const isWholeItem = item =>
 
 export const recordOf = ({ id, kind, at, payload }) => ({ id, kind, at, payload });
 
+const failedPart = item =>
+	[item, ...item.files].find(part => part.state === "failed" && !part.redone);
+
+export const failureOf = item => failedPart(item)?.lastError;
+
 /** An item is delivered only once its files are too. */
 export const deliveryOf = item => {
-	const parts = [item, ...item.files];
-	if (parts.some(part => part.state === "failed")) return "failed";
-	return parts.some(part => part.state === "pending") ? "pending" : "sent";
+	if (failedPart(item)) return "failed";
+	return [item, ...item.files].some(part => part.state === "pending")
+		? "pending"
+		: "sent";
 };
 
-export const failureOf = item =>
-	[item, ...item.files].find(part => part.state === "failed")?.lastError;
+export const isDecision = ({ kind }) => kind === KIND.accepted || kind === KIND.rejected;
+
+const takesPlaceOf = (later, item) =>
+	(later.payload.replaces ?? later.payload.targetId) === item.id ||
+	(later !== item &&
+		isDecision(later) &&
+		isDecision(item) &&
+		later.payload.transportId === item.payload.transportId);
+
+export const markIfRedone = (item, laterItems) => {
+	const later = laterItems.find(other => takesPlaceOf(other, item));
+	if (!later) return item;
+	const mark = file =>
+		later.payload.mediaIds?.includes(file.id) ? file : { ...file, redone: true };
+	return { ...item, redone: true, files: item.files.map(mark) };
+};

@@ -1,19 +1,12 @@
-import { createSlice, original } from "@reduxjs/toolkit";
+import { createSlice } from "@reduxjs/toolkit";
 import { LIMITS } from "../../contract/limits.js";
-import { deliveryOf, isWholeItem } from "./items.js";
+import { plain } from "../utils/plainReducer.js";
+import { deliveryOf, isWholeItem, markIfRedone } from "./items.js";
 import { addPositions, countPositions, isWholeRow, thinOldest } from "./positionRows.js";
 
 export const OUTBOX_TABLES = { items: isWholeItem, positions: isWholeRow };
 
 const initialState = { items: [], positions: [], unsavedIds: [], waitingReason: null };
-
-// The lists can be long, so these reducers build plain copies and use no Immer drafts.
-const plain =
-	change =>
-	(draft, { payload }) => {
-		const state = original(draft);
-		return { ...state, ...change(state, payload) };
-	};
 
 const without = (ids, removed) => ids.filter(id => !removed.includes(id));
 
@@ -38,9 +31,13 @@ const slice = createSlice({
 			unsavedIds: [...unsavedIds, ...added.map(item => item.id)],
 		})),
 
-		itemsSaved: plain(({ unsavedIds }, ids) => ({
-			unsavedIds: without(unsavedIds, ids),
-		})),
+		itemsSaved: plain(({ items, unsavedIds }, ids) => {
+			const saved = items.slice(-ids.length);
+			return {
+				items: items.map(item => markIfRedone(item, saved)),
+				unsavedIds: without(unsavedIds, ids),
+			};
+		}),
 
 		itemsRemoved: plain(({ items, unsavedIds }, ids) => {
 			const removed = new Set(ids);

@@ -9,7 +9,14 @@ const SERVICE = "service";
  * Sends what waits for the signed-in driver. A lane starts only while every lane above
  * it is idle, and never waits for a request of a lane below it.
  */
-export const createSender = ({ dispatch, getOutbox, commit, files, clock, onAnswer }) => {
+export const createSender = ({
+	dispatch,
+	getOutbox,
+	commit,
+	files,
+	clock,
+	onRecordsSent,
+}) => {
 	const lanes = createLanes({ dispatch, commit, files }).map(lane => ({
 		...lane,
 		requests: [],
@@ -41,19 +48,18 @@ export const createSender = ({ dispatch, getOutbox, commit, files, clock, onAnsw
 			retryAfter.forget(SERVICE);
 		}
 		explainWait(failure?.message ?? [...later.values()][0] ?? null);
-		onAnswer({ failure });
+		if (!failure && lane === lanes[0]) onRecordsSent();
 	};
 
 	const send = async (lane, units) => {
-		const usedLink = link;
 		const suspectsRecord =
 			laneHolds.triesOf(lane) >= TRIES_BEFORE_SUSPECTING_A_RECORD ||
 			units.some(({ id }) => unitHolds.triesOf(id) > 0);
 		const { requests } = lane;
 		requests.push(units);
-		const outcome = await lane.send(units, { link: usedLink, suspectsRecord });
+		const outcome = await lane.send(units, { link, suspectsRecord });
 		requests.splice(requests.indexOf(units), 1);
-		if (link === usedLink) noteOutcome(lane, units, outcome);
+		if (lane.requests === requests) noteOutcome(lane, units, outcome);
 		// If this write is lost, the units go again and the service knows their ids.
 		commit().catch(() => {});
 		pump();
@@ -83,6 +89,11 @@ export const createSender = ({ dispatch, getOutbox, commit, files, clock, onAnsw
 		}
 	};
 
+	// A late answer to such a request still marks its units as sent.
+	const giveUpWaiting = lane => {
+		lane.requests = [];
+	};
+
 	const isBusy = lane => lane.requests.length > 0;
 
 	const pump = () => {
@@ -106,7 +117,7 @@ export const createSender = ({ dispatch, getOutbox, commit, files, clock, onAnsw
 		/** `link` is `{owner, sendRecords, uploadMedia}`, or null while nobody is signed in. */
 		use: nextLink => {
 			link = nextLink;
-			for (const lane of lanes) lane.requests = [];
+			lanes.forEach(giveUpWaiting);
 			for (const holds of [laneHolds, unitHolds, retryAfter]) holds.forgetAll();
 			explainWait(null);
 			pump();
@@ -118,7 +129,9 @@ export const createSender = ({ dispatch, getOutbox, commit, files, clock, onAnsw
 			pumpSoon();
 		},
 
-		sendNow: () => {
+		/** With `reconnected`, whatever is under way went out over a link that is gone. */
+		sendNow: ({ reconnected } = {}) => {
+			if (reconnected) lanes.forEach(giveUpWaiting);
 			laneHolds.forgetAll();
 			unitHolds.releaseAll();
 			pump();

@@ -1,0 +1,52 @@
+import { outboxActions } from "../outbox/outboxSlice.js";
+import { historyDropped } from "./copySlice.js";
+import { draftsRemoved } from "./draftsSlice.js";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+export const HISTORY_DAYS = 7;
+
+const namesIn = holders => holders.flatMap(({ files }) => files.map(file => file.name));
+
+/** Drops what dispatch has had for a week. Nothing unsent ever goes, whatever its age. */
+export const pruneHistory =
+	() =>
+	async (dispatch, getState, { clock, commit, files }) => {
+		const now = clock.now();
+		const horizon = now - HISTORY_DAYS * DAY_MS;
+		const { items } = getState().outbox;
+		const isOld = item =>
+			item.fetchedAt < horizon && item.files.every(file => file.state === "sent");
+		const old = items.filter(isOld);
+		const keptTransportIds = items
+			.filter(item => !isOld(item) && !item.redone)
+			.map(item => item.payload.transportId);
+
+		dispatch(historyDropped({ now, finishedBefore: horizon, keptTransportIds }));
+		if (old.length === 0) return;
+		dispatch(outboxActions.itemsRemoved(old.map(item => item.id)));
+		await Promise.allSettled([
+			commit("outbox").then(() => Promise.all(namesIn(old).map(files.remove))),
+		]);
+	};
+
+/**
+ * Runs at launch, before any form can be open. A kill can leave a draft whose record was
+ * saved, or a file that nothing names. Downloads are such files too.
+ */
+export const tidyAfterLaunch =
+	() =>
+	async (dispatch, getState, { commit, files }) => {
+		const { outbox, drafts, phone } = getState();
+		const savedIds = new Set(outbox.items.map(item => item.id));
+		const spent = drafts.drafts.filter(draft => savedIds.has(draft.recordId));
+		if (spent.length > 0) {
+			dispatch(draftsRemoved(spent.map(draft => draft.id)));
+			await commit("drafts");
+		}
+
+		// A row that can't be read today may name files, and may be readable tomorrow.
+		if (phone.unreadableRows.outbox || phone.unreadableRows.drafts) return;
+		const named = new Set(namesIn([...outbox.items, ...drafts.drafts]));
+		const stray = (await files.list()).filter(name => !named.has(name));
+		await Promise.all(stray.map(files.remove));
+	};

@@ -1,0 +1,86 @@
+import { ApiError, statusError } from "../../contract/apiError.js";
+import { KIND } from "../../contract/vocabulary.js";
+
+const SOCKET_RETRY_MS = 60_000;
+
+/**
+ * The way to dispatch for one sign-in: its token and its socket. Once closed it sends
+ * nothing and reports nothing, so a late answer can't touch the next driver's session.
+ */
+export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) => {
+	const { onExpired, onReach, onConnect, onNews } = listeners;
+	let socket;
+	let socketRetry;
+	let wasConnected = false;
+	let closed = false;
+
+	const lostSocket = () => {
+		// A fetch shows whether the signal has gone or the session has.
+		if (wasConnected) onNews();
+		wasConnected = false;
+	};
+
+	const openSocket = () =>
+		api.openSocket(token, {
+			onConnect: () => {
+				wasConnected = true;
+				onConnect();
+			},
+			onEvent: () => onNews(),
+			onDrop: lostSocket,
+			onRefused: () => {
+				lostSocket();
+				clock.clearTimeout(socketRetry);
+				socketRetry = clock.setTimeout(socket.reconnect, SOCKET_RETRY_MS);
+			},
+		});
+
+	const getToken = async () => {
+		token ??= await tokens.read(owner).catch(() => {
+			throw new ApiError("The phone is locked. Sending goes on once it is unlocked.");
+		});
+		if (closed) throw new ApiError("You are signed out.");
+		if (!token) throw statusError(401);
+		socket ??= openSocket();
+		return token;
+	};
+
+	const call = async request => {
+		try {
+			const answer = await request(await getToken());
+			if (!closed) onReach(true);
+			return answer;
+		} catch (error) {
+			if (!closed && error.status === 401) onExpired();
+			else if (!closed) onReach(Boolean(error.reached));
+			throw error;
+		}
+	};
+
+	// A backlog goes in one request, which is sooner than one acknowledgement each.
+	const sendRecords = (currentToken, records) => {
+		const post = () => api.sendRecords(currentToken, records);
+		const [{ kind }] = records;
+		if (records.length > 1 || kind !== KIND.message || !socket.isConnected())
+			return post();
+		return socket
+			.sendMessage(records[0])
+			.then(result => (result.status === 401 ? post() : [result]), post);
+	};
+
+	return {
+		owner,
+		getToken,
+		sendRecords: records => call(current => sendRecords(current, records)),
+		uploadMedia: media => call(current => api.uploadMedia(current, media)),
+		fetchChanges: query => call(current => api.fetchChanges(current, query)),
+		fetchTemperatures: query => call(current => api.fetchTemperatures(current, query)),
+		mediaRequest: async media => api.mediaRequest(await getToken(), media),
+		reconnectSocket: () => socket?.reconnect(),
+		close: () => {
+			closed = true;
+			clock.clearTimeout(socketRetry);
+			socket?.close();
+		},
+	};
+};

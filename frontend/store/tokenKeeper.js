@@ -1,0 +1,20 @@
+/**
+ * The token in secure storage, with whom it was given to: after a kill in mid-sign-in,
+ * one driver's token must not open another's account.
+ */
+export const createTokenKeeper = vault => {
+	let last = Promise.resolve();
+	const inTurn = step => (last = last.then(step, step));
+
+	return {
+		/** Null if there is none. It rejects if the phone will not say, as when locked. */
+		read: owner =>
+			inTurn(async () => {
+				const text = await vault.read();
+				const prefix = `${owner}\n`;
+				return text?.startsWith(prefix) ? text.slice(prefix.length) : null;
+			}),
+		keep: (owner, token) => inTurn(() => vault.write(`${owner}\n${token}`)),
+		forget: () => inTurn(() => vault.clear()),
+	};
+};

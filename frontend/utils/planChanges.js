@@ -1,0 +1,91 @@
+import isEqual from "fast-deep-equal";
+import { indexById } from "../../contract/apply/entries.js";
+import { countOf } from "./format.js";
+import { describeWindow, stopTitle, taskTitle } from "./transportWords.js";
+
+const NAMED_TASKS = 3;
+const TASK_FIELDS = [
+	"kind",
+	"required",
+	"label",
+	"expectedCode",
+	"expectedNumber",
+	"unit",
+];
+
+const TRANSPORT_CHANGES = [
+	[["cargo"], ({ cargo }) => `The cargo is now: ${cargo || "not given"}`],
+	[["notes"], ({ notes }) => `The notes are now: ${notes || "none"}`],
+	[["routePolyline"], () => "The route has changed."],
+	[["vehicleId"], () => "The vehicle has changed."],
+];
+
+const STOP_CHANGES = [
+	[["address", "lat", "lon"], ({ address }) => `new address, ${address}`],
+	[["windowFrom", "windowTo"], stop => `new time, ${describeWindow(stop, 0)}`],
+	[["name", "kind"], () => "new name or kind of stop"],
+	[["contactName", "contactPhone"], () => "new contact"],
+	[["instructions"], ({ instructions = "none" }) => `new instructions, ${instructions}`],
+];
+
+const differ = (before, after, fields) =>
+	fields.some(field => before[field] !== after[field]);
+
+const changesBy = (rules, before, after) =>
+	rules
+		.filter(([fields]) => differ(before, after, fields))
+		.map(([, words]) => words(after));
+
+const compare = (before, after) => {
+	const old = indexById(before);
+	const current = indexById(after);
+	return {
+		old,
+		added: after.filter(({ id }) => !old.has(id)),
+		removed: before.filter(({ id }) => !current.has(id)),
+		kept: after.filter(({ id }) => old.has(id)),
+		keptInOldOrder: before.filter(({ id }) => current.has(id)),
+	};
+};
+
+const taskChanges = (before, after) => {
+	const { old, added, removed, kept } = compare(before.tasks, after.tasks);
+	const changed = kept.filter(task => differ(old.get(task.id), task, TASK_FIELDS));
+	const names = tasks =>
+		tasks.length > NAMED_TASKS
+			? countOf(tasks.length, "task")
+			: tasks.map(taskTitle).join(", ");
+	return Object.entries({ added, removed, changed })
+		.filter(([, tasks]) => tasks.length > 0)
+		.map(([verb, tasks]) => `${names(tasks)} ${verb}`);
+};
+
+/** What the dispatcher changed between two versions of a transport, a line each. */
+export const describePlanChanges = (before, after) => {
+	if (after.withdrawnAt) {
+		return before.withdrawnAt
+			? []
+			: ["It is no longer yours. All that you recorded still goes to dispatch."];
+	}
+	const { old, added, removed, kept, keptInOldOrder } = compare(
+		before.stops,
+		after.stops,
+	);
+	const idsOf = stops => stops.map(stop => stop.id);
+	const stopChanges = stop =>
+		[
+			...changesBy(STOP_CHANGES, old.get(stop.id), stop),
+			...taskChanges(old.get(stop.id), stop),
+		].map(change => `${stopTitle(stop)}: ${change}`);
+
+	return [
+		...(before.withdrawnAt ? ["It is yours again."] : []),
+		...added.map(stop => `Stop added: ${stopTitle(stop)}`),
+		...removed.map(stop => `Stop removed: ${stopTitle(stop)}`),
+		...(isEqual(idsOf(kept), idsOf(keptInOldOrder))
+			? []
+			: ["The stops are in a new order."]),
+		...kept.flatMap(stopChanges),
+		...changesBy(TRANSPORT_CHANGES, before, after),
+	];
+};

@@ -1,0 +1,60 @@
+import { isDamaged } from "../../contract/results.js";
+import { countOf, formatAmount, formatSpan, formatWhen } from "./format.js";
+import { unitOf } from "./transportRules.js";
+
+const TASK_NAMES = new Map([
+	["photo", "Photo"],
+	["barcode", "Barcode"],
+	["signature", "Signature"],
+	["quantity", "Quantity"],
+	["weight", "Weight"],
+	["damage", "Damage check"],
+]);
+const STOP_KINDS = { load: "Load", unload: "Unload" };
+
+export const transportTitle = ({ reference, id }) => reference ?? `Transport ${id}`;
+
+export const stopTitle = ({ name, address }) => name ?? address;
+
+export const stopKindName = ({ kind }) => STOP_KINDS[kind];
+
+export const stopNumber = ({ stops }, stopId) =>
+	stops.findIndex(({ id }) => id === stopId) + 1;
+
+export const taskTitle = ({ label, kind }) =>
+	label ?? TASK_NAMES.get(kind) ?? `Task: ${kind}`;
+
+export const describeWindow = ({ windowFrom, windowTo }, now) => {
+	if (windowFrom && windowTo) return formatSpan(windowFrom, windowTo, now);
+	if (windowFrom) return `From ${formatWhen(windowFrom, now)}`;
+	return windowTo ? `By ${formatWhen(windowTo, now)}` : "No time window";
+};
+
+export const describeExpected = task => {
+	if (task.expectedNumber)
+		return `Expected ${formatAmount(task.expectedNumber, unitOf(task))}`;
+	return task.expectedCode ? `Expected ${task.expectedCode}` : undefined;
+};
+
+// A GS1 separator has no glyph.
+export const printableCode = code => code.replaceAll("\x1d", " ");
+
+const describeValue = (task, result) => {
+	if (result.number !== undefined)
+		return formatAmount(result.number, result.unit ?? unitOf(task));
+	if (task.kind === "damage")
+		return isDamaged(result) ? `Damage: ${result.value ?? "see photo"}` : "No damage";
+	if (task.kind === "signature")
+		return result.signerName ? `Signed by ${result.signerName}` : "Signed";
+	if (task.kind === "photo") return countOf(result.mediaIds.length, "photo");
+	return printableCode(result.value ?? "Done");
+};
+
+/** One line for a result. An unplanned damage report has no `task`. */
+export const describeOutcome = ({ task = { kind: "damage" }, result, problem }) => {
+	if (result.blockedReason) return `Not done: ${result.blockedReason}`;
+	const differs = problem === "amount" || problem === "mismatch";
+	return [describeValue(task, result), differs && describeExpected(task), result.note]
+		.filter(Boolean)
+		.join(" · ");
+};
