@@ -1,5 +1,17 @@
 import { isRunningInExpoGo } from "expo";
-import * as Location from "expo-location";
+import {
+	Accuracy,
+	ActivityType,
+	getCurrentPositionAsync,
+	getForegroundPermissionsAsync,
+	getLastKnownPositionAsync,
+	hasServicesEnabledAsync,
+	hasStartedLocationUpdatesAsync,
+	requestForegroundPermissionsAsync,
+	startLocationUpdatesAsync,
+	stopLocationUpdatesAsync,
+	watchPositionAsync,
+} from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
 import { createPolledTracking, FIX_TIMING, toFix } from "./fixes.js";
@@ -12,17 +24,17 @@ const IS_ANDROID = Platform.OS === "android";
 const STEADY = { distanceInterval: 0, mayShowUserSettingsDialog: false };
 const NAVIGATING = {
 	...STEADY,
-	accuracy: Location.Accuracy.BestForNavigation,
+	accuracy: Accuracy.BestForNavigation,
 	timeInterval: 1000,
 };
 const TRACKING = {
 	...STEADY,
-	accuracy: Location.Accuracy.High,
+	accuracy: Accuracy.High,
 	timeInterval: FIX_TIMING.trackEveryMs,
 	// iOS has no interval, but can hand its fixes over in batches.
 	deferredUpdatesInterval: IS_ANDROID ? 0 : FIX_TIMING.trackEveryMs,
 	pausesUpdatesAutomatically: false,
-	activityType: Location.ActivityType.AutomotiveNavigation,
+	activityType: ActivityType.AutomotiveNavigation,
 	showsBackgroundLocationIndicator: true,
 	foregroundService: {
 		notificationTitle: "On duty",
@@ -33,10 +45,10 @@ const TRACKING = {
 let onFixes = () => {};
 
 const toAccess = async ({ granted, status }) => {
-	if (!(await Location.hasServicesEnabledAsync())) return "off";
+	if (!(await hasServicesEnabledAsync())) return "off";
 	return granted ? "granted" : status;
 };
-const access = async () => toAccess(await Location.getForegroundPermissionsAsync());
+const access = async () => toAccess(await getForegroundPermissionsAsync());
 
 const fixOrNull = reading =>
 	reading.then(found => found && toFix(found)).catch(() => null);
@@ -44,8 +56,8 @@ const fixOrNull = reading =>
 const currentFix = () =>
 	new Promise(resolve => {
 		const timer = setTimeout(resolve, FIX_TIMING.giveUpMs, null);
-		const options = { ...STEADY, accuracy: Location.Accuracy.High };
-		fixOrNull(Location.getCurrentPositionAsync(options)).then(fix => {
+		const options = { ...STEADY, accuracy: Accuracy.High };
+		fixOrNull(getCurrentPositionAsync(options)).then(fix => {
 			clearTimeout(timer);
 			resolve(fix);
 		});
@@ -56,11 +68,11 @@ const backgroundTracking = {
 	start: async () => {
 		if ((await access()) !== "granted") return;
 		if (IS_ANDROID && !lifecycle.isForeground()) return;
-		await Location.startLocationUpdatesAsync(TASK, TRACKING);
+		await startLocationUpdatesAsync(TASK, TRACKING);
 	},
 	stop: async () => {
-		if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
-			await Location.stopLocationUpdatesAsync(TASK);
+		if (await hasStartedLocationUpdatesAsync(TASK)) {
+			await stopLocationUpdatesAsync(TASK);
 		}
 	},
 };
@@ -75,14 +87,13 @@ const inTurn = change => () => (lastChange = lastChange.then(change, change));
 
 export const location = {
 	access,
-	requestAccess: async () => toAccess(await Location.requestForegroundPermissionsAsync()),
-	lastFix: () =>
-		fixOrNull(Location.getLastKnownPositionAsync({ maxAge: FIX_TIMING.maxAgeMs })),
+	requestAccess: async () => toAccess(await requestForegroundPermissionsAsync()),
+	lastFix: () => fixOrNull(getLastKnownPositionAsync({ maxAge: FIX_TIMING.maxAgeMs })),
 	currentFix,
 
 	watch: onFix => {
 		let isWatching = true;
-		const watching = Location.watchPositionAsync(NAVIGATING, found => {
+		const watching = watchPositionAsync(NAVIGATING, found => {
 			if (isWatching) onFix(toFix(found));
 		}).catch(() => null);
 		return () => {

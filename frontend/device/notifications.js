@@ -1,10 +1,21 @@
-import * as Notifications from "expo-notifications";
+import {
+	addNotificationResponseReceivedListener,
+	AndroidImportance,
+	clearLastNotificationResponse,
+	dismissAllNotificationsAsync,
+	getLastNotificationResponse,
+	getPermissionsAsync,
+	requestPermissionsAsync,
+	scheduleNotificationAsync,
+	setNotificationChannelAsync,
+	setNotificationHandler,
+} from "expo-notifications";
 import { quietly } from "./quietly.js";
 
 const CHANNEL = "dispatch";
 
 // With no handler nothing shows in the foreground, and with no sound Android hides it.
-Notifications.setNotificationHandler({
+setNotificationHandler({
 	handleNotification: async () => ({
 		shouldShowBanner: true,
 		shouldShowList: true,
@@ -14,9 +25,9 @@ Notifications.setNotificationHandler({
 });
 
 const createChannel = () =>
-	Notifications.setNotificationChannelAsync(CHANNEL, {
+	setNotificationChannelAsync(CHANNEL, {
 		name: "From dispatch",
-		importance: Notifications.AndroidImportance.HIGH,
+		importance: AndroidImportance.HIGH,
 	});
 
 const opened = new Set();
@@ -25,32 +36,32 @@ export const notifications = {
 	requestAccess: quietly(async () => {
 		await createChannel();
 		// Android 13 says "denied" before it has ever asked.
-		const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+		const { granted, canAskAgain } = await getPermissionsAsync();
 		if (granted || !canAskAgain) return granted;
-		return (await Notifications.requestPermissionsAsync()).granted;
+		return (await requestPermissionsAsync()).granted;
 	}),
 
 	show: quietly(async ({ title, body, data }) => {
 		await createChannel();
-		await Notifications.scheduleNotificationAsync({
+		await scheduleNotificationAsync({
 			content: { title, body, data, sound: true },
 			trigger: { channelId: CHANNEL },
 		});
 	}),
 
-	clear: quietly(() => Notifications.dismissAllNotificationsAsync()),
+	clear: quietly(() => dismissAllNotificationsAsync()),
 
 	onOpened: listener => {
 		// The tap that launched the app may arrive both ways.
 		const open = quietly(({ notification: { request } }) => {
 			if (opened.has(request.identifier)) return;
 			opened.add(request.identifier);
-			Notifications.clearLastNotificationResponse();
+			clearLastNotificationResponse();
 			listener(request.content.data ?? {});
 		});
-		const subscription = Notifications.addNotificationResponseReceivedListener(open);
+		const subscription = addNotificationResponseReceivedListener(open);
 		quietly(() => {
-			const launchTap = Notifications.getLastNotificationResponse();
+			const launchTap = getLastNotificationResponse();
 			if (launchTap) open(launchTap);
 		})();
 		return () => subscription.remove();

@@ -1,8 +1,8 @@
 import { zlibSync } from "fflate";
 import encodeChunks from "png-chunks-encode";
 
-const LONG_SIDE = 900;
-const PEN_RADIUS = 2.5;
+const LONG_SIDE = 600;
+const PEN_RADIUS = 2;
 // Two bits a pixel: black, white, and two greys for a smooth edge.
 const BITS = 2;
 const WHITE = 3;

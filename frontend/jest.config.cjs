@@ -1,0 +1,50 @@
+const path = require("node:path");
+
+const PUBLISHED_AS_MODULES = [
+	"react-native",
+	"@react-native",
+	"expo",
+	"@expo",
+	"@react-navigation",
+	"standard-navigation",
+	"react-redux",
+	"@reduxjs",
+	"immer",
+	"suncalc",
+];
+
+const double = name => path.join(__dirname, "tests/doubles", name);
+const inPackage = (name, file) =>
+	path.join(path.dirname(require.resolve(`${name}/package.json`)), file);
+
+const project = platform => {
+	const preset = require(`jest-expo/${platform}/jest-preset`);
+	const [, babelOptions] = preset.transform["\\.[jt]sx?$"];
+	const { watchPlugins, ...settings } = preset;
+	return {
+		...settings,
+		displayName: platform,
+		rootDir: __dirname,
+		roots: ["<rootDir>/tests/phone"],
+		testMatch: ["**/*.test.js"],
+		transform: {
+			...preset.transform,
+			"\\.[jt]sx?$": [
+				"babel-jest",
+				{ ...babelOptions, configFile: path.join(__dirname, "babel.config.cjs") },
+			],
+		},
+		transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_AS_MODULES.join("|")})`],
+		moduleNameMapper: {
+			...preset.moduleNameMapper,
+			// What Metro picks for a phone, so both go through XMLHttpRequest and WebSocket.
+			"^axios$": inPackage("axios", "dist/browser/axios.cjs"),
+			"^(\\.{1,2}/(?:transports/)?(?:globals|polling-xhr|websocket))\\.node\\.js$":
+				"$1.js",
+		},
+		setupFiles: [double("keepNodeGlobals.js"), ...preset.setupFiles],
+		setupFilesAfterEnv: [double("install.js")],
+	};
+};
+
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 60_000 };

@@ -1,0 +1,101 @@
+import { createPhoneStorage } from "./phoneStorage.js";
+
+export const PLATFORM = process.env.EXPO_OS;
+export const IS_ANDROID = PLATFORM === "android";
+
+const ANDROID_STORAGE_BYTES = 200 * 1024 * 1024;
+const CONTAINER = "file:///app/first-install/";
+
+export const newHardware = () => ({
+	storage: createPhoneStorage({
+		platform: PLATFORM,
+		capBytes: IS_ANDROID ? ANDROID_STORAGE_BYTES : Infinity,
+	}),
+	keychain: new Map(),
+	keychainRefusals: 0,
+	container: CONTAINER,
+	files: new Map(),
+	folders: new Set([`${CONTAINER}documents/`, `${CONTAINER}cache/`]),
+	isDiskFull: false,
+	permissions: { camera: "granted", location: "granted", notifications: "granted" },
+	answers: {},
+	isExpoGo: false,
+	appState: "active",
+	isAirplaneMode: false,
+	timersFrozen: false,
+	isLocationOn: true,
+	isPositionHung: false,
+	position: null,
+	tasks: new Map(),
+	photos: [],
+	pendingPhoto: null,
+	documents: [],
+	missingApps: [],
+	cancelsPrint: false,
+	channels: new Set(),
+	lastTap: null,
+	tray: [],
+	spoken: [],
+	notified: [],
+	printed: [],
+	opened: [],
+	vibrated: [],
+	requests: [],
+});
+
+// One run of the app's process: all that a kill takes away.
+export const newRun = () => ({
+	isAlive: true,
+	listeners: new Map(),
+	definedTasks: new Map(),
+	runningTasks: 0,
+	timers: new Set(),
+	overdue: new Map(),
+	links: new Set(),
+	scanners: new Set(),
+});
+
+/** On the global object, since a relaunch loads every module anew. */
+export const world = (globalThis.phoneWorld ??= {
+	hardware: newHardware(),
+	run: newRun(),
+});
+
+export const never = () => new Promise(() => {});
+
+export const listen = (run, event, listener) => {
+	if (!run.listeners.has(event)) run.listeners.set(event, new Set());
+	run.listeners.get(event).add(listener);
+	return { remove: () => void run.listeners.get(event)?.delete(listener) };
+};
+
+export const listenersOf = event => [...(world.run.listeners.get(event) ?? [])];
+
+export const emit = (event, value) =>
+	listenersOf(event).forEach(listener => listener(value));
+
+/** An asynchronous native function. A run that was killed neither calls it nor hears back. */
+export const nativeCall =
+	(run, work) =>
+	async (...args) => {
+		if (!run.isAlive) await never();
+		try {
+			return await work(...args);
+		} finally {
+			if (!run.isAlive) await never();
+		}
+	};
+
+export const codedError = (code, message) => Object.assign(new Error(message), { code });
+
+export const readPermission = name => {
+	const status = world.hardware.permissions[name];
+	return { status, granted: status === "granted", canAskAgain: status !== "denied" };
+};
+
+export const askPermission = name => {
+	const { permissions, answers } = world.hardware;
+	if (permissions[name] === "undetermined")
+		permissions[name] = answers[name] ?? "granted";
+	return readPermission(name);
+};

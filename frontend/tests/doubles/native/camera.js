@@ -1,0 +1,18 @@
+import { useEffect } from "react";
+import { View } from "react-native";
+import { askPermission, nativeCall, readPermission, world } from "../hardware.js";
+
+const { run } = world;
+
+export const Camera = {
+	requestCameraPermissionsAsync: nativeCall(run, () => askPermission("camera")),
+	getCameraPermissionsAsync: nativeCall(run, () => readPermission("camera")),
+};
+
+export const CameraView = props => {
+	useEffect(() => {
+		run.scanners.add(props);
+		return () => void run.scanners.delete(props);
+	}, [props]);
+	return <View testID="camera" style={props.style} />;
+};

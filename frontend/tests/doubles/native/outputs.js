@@ -1,0 +1,74 @@
+import { codedError, IS_ANDROID, nativeCall, world } from "../hardware.js";
+
+const { run } = world;
+
+const open = (app, entry) => {
+	if (world.hardware.missingApps.includes(app)) throw new Error(`No app can open ${app}`);
+	world.hardware.opened.push(entry);
+};
+
+const contentOf = uri => {
+	const content = world.hardware.files.get(uri);
+	if (!content) throw new Error(`${uri} is not a local file`);
+	return content;
+};
+
+export const speech = {
+	speak: text => void (run.isAlive && world.hardware.spoken.push(text)),
+	stop: nativeCall(run, () => {}),
+};
+
+export const haptics = {
+	NotificationFeedbackType: { Success: "success", Warning: "warning" },
+	notificationAsync: nativeCall(run, type => void world.hardware.vibrated.push(type)),
+};
+
+export const print = {
+	printAsync: nativeCall(run, ({ html }) => {
+		world.hardware.printed.push(html);
+		if (world.hardware.cancelsPrint && !IS_ANDROID) {
+			throw codedError("ERR_PRINT_INCOMPLETE", "Printing did not complete");
+		}
+	}),
+};
+
+export const sharing = {
+	shareAsync: nativeCall(run, (uri, { mimeType }) =>
+		open("share", {
+			kind: "file",
+			via: "share",
+			uri,
+			mime: mimeType,
+			content: contentOf(uri),
+		}),
+	),
+};
+
+export const intentLauncher = {
+	startActivityAsync: nativeCall(run, (_action, { data, type, flags }) => {
+		if (!data.startsWith("content://") || !(flags & 1))
+			throw new Error("The viewer may not read it.");
+		const uri = data.replace("content://", "file://");
+		open("viewer", {
+			kind: "file",
+			via: "viewer",
+			uri,
+			mime: type,
+			content: contentOf(uri),
+		});
+	}),
+};
+
+export const linking = {
+	openURL: nativeCall(run, url => open(url.split(":")[0], { kind: "url", url })),
+	openSettings: nativeCall(run, () => open("settings", { kind: "settings" })),
+	getInitialURL: async () => null,
+	addEventListener: () => ({ remove: () => {} }),
+};
+
+export const share = {
+	share: nativeCall(run, content => {
+		open("share", { kind: "share", ...content });
+		return { action: "sharedAction" };
+	}),
+};

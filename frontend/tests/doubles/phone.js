@@ -1,0 +1,227 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import {
+	emit,
+	IS_ANDROID,
+	listenersOf,
+	newHardware,
+	newRun,
+	PLATFORM,
+	readPermission,
+	world,
+} from "./hardware.js";
+import { readPicture } from "./pictures.js";
+import { cutLinks } from "./radio.js";
+import { clearAppTimers, runOverdueTimers } from "./timers.js";
+
+const PHOTO = { width: 4032, height: 3024 };
+const UNKNOWN = IS_ANDROID ? 0 : -1;
+const SETTLING_TURNS = 5;
+
+const set = changes => void Object.assign(world.hardware, changes);
+
+const toReading = ({ lat, lon, speedKmh, heading, time = Date.now() }) => ({
+	coords: {
+		latitude: lat,
+		longitude: lon,
+		speed: speedKmh === undefined ? UNKNOWN : speedKmh / 3.6,
+		heading: heading ?? UNKNOWN,
+	},
+	timestamp: IS_ANDROID ? time : time - 0.25,
+});
+
+const toScan = (text, type) =>
+	IS_ANDROID
+		? { type, raw: text, data: text.replaceAll("\x1d", "") }
+		: { type, data: type === "ean13" ? text.replace(/^0/, "") : text };
+
+const taskNames = kind =>
+	[...world.hardware.tasks]
+		.filter(([, task]) => task.kind === kind)
+		.map(([name]) => name);
+
+/** Resolves with whether a task ran. One that is registered but not defined is dropped. */
+const runTask = async (kind, body) => {
+	const { run, hardware } = world;
+	const [name] = taskNames(kind);
+	const task = run.definedTasks.get(name);
+	if (!task) {
+		hardware.tasks.delete(name);
+		return false;
+	}
+	run.runningTasks++;
+	runOverdueTimers();
+	try {
+		await task(body);
+		return true;
+	} finally {
+		run.runningTasks--;
+	}
+};
+
+const moveTo = appState => {
+	if (world.hardware.appState === appState) return;
+	for (const state of !IS_ANDROID && appState === "background"
+		? ["inactive", appState]
+		: [appState]) {
+		set({ appState: state });
+		emit("appState:change", state);
+	}
+	runOverdueTimers();
+};
+
+const keptFolder = () => `${world.hardware.container}documents/media/`;
+
+/** The test's hand on the phone. The hardware outlives `kill`; only `reset` wipes it. */
+export const phone = {
+	platform: PLATFORM,
+
+	/** A new phone: empty, online, in the foreground, all permissions given, no position. */
+	reset: () => {
+		world.hardware = newHardware();
+	},
+
+	/**
+	 * Ends the app with no warning. Await it, then `require` the app again to relaunch it,
+	 * with React and the testing library, since every module is loaded anew.
+	 */
+	kill: async () => {
+		world.run.isAlive = false;
+		world.run.listeners.clear();
+		set({ storage: world.hardware.storage.reopen(), lastTap: null });
+		cutLinks();
+		// What the dying run still starts must count as its own.
+		for (let turn = 0; turn < SETTLING_TURNS; turn++) await nextTurn();
+		clearAppTimers();
+		world.run = newRun();
+		jest.resetModules();
+	},
+
+	/** For the next launch. */
+	runInExpoGo: () => set({ isExpoGo: true }),
+
+	goToBackground: () => moveTo("background"),
+	goToForeground: () => moveTo("active"),
+
+	/** Stops the app's timers outright. Behind another app, Android's stop by themselves. */
+	freezeTimers: (timersFrozen = true) => {
+		set({ timersFrozen });
+		runOverdueTimers();
+	},
+
+	/** Android's back button. Answers whether the app took it. */
+	pressBack: () =>
+		listenersOf("back")
+			.reverse()
+			.some(listener => listener()),
+
+	/** With `silently`, the app is not told, as in a tunnel. */
+	setAirplaneMode: (isAirplaneMode, { silently } = {}) => {
+		set({ isAirplaneMode });
+		if (isAirplaneMode) cutLinks();
+		if (silently) return;
+		emit("network", { isConnected: !isAirplaneMode });
+		if (IS_ANDROID) emit("network", { isConnected: !isAirplaneMode });
+	},
+
+	/** For camera, location or notifications. `answer` is given if the app then asks. */
+	setPermission: (name, status, { answer } = {}) => {
+		world.hardware.permissions[name] = status;
+		world.hardware.answers[name] = answer;
+	},
+
+	lockKeychain: ({ times = Infinity } = {}) => set({ keychainRefusals: times }),
+	unlockKeychain: () => set({ keychainRefusals: 0 }),
+
+	scan: (text, { type = "code128", times = 1 } = {}) => {
+		if (!phone.isScanning) throw new Error("No scanner is open.");
+		for (const { onBarcodeScanned, barcodeScannerSettings } of [...world.run.scanners]) {
+			if (!barcodeScannerSettings.barcodeTypes.includes(type)) continue;
+			for (let time = 0; time < times; time++) onBarcodeScanned(toScan(text, type));
+		}
+	},
+	breakScanner: () =>
+		world.run.scanners.forEach(({ onMountError }) =>
+			onMountError?.({ message: "Camera is in use" }),
+		),
+
+	/** `{label, width, height}`, `{bytes}` or `{staysOpen}`. With none queued, it is a cancel. */
+	queuePhoto: photo => void world.hardware.photos.push({ ...PHOTO, ...photo }),
+	/** A photo taken after the app was killed. Only Android hands it over. */
+	leavePendingPhoto: photo => set({ pendingPhoto: { ...PHOTO, ...photo } }),
+	/** `{name, mime, content}` */
+	queueDocument: document => void world.hardware.documents.push(document),
+	readPicture,
+
+	/** A fix with no `time` is always fresh. Null means that there is none. */
+	setPosition: fix => {
+		set({ position: fix && (() => toReading(fix)), isPositionHung: false });
+		if (fix) emit("position", toReading(fix));
+	},
+	hangPosition: () => set({ position: null, isPositionHung: true }),
+	switchLocation: isLocationOn => set({ isLocationOn }),
+	deliverFixes: fixes =>
+		runTask("location", { data: { locations: fixes.map(toReading) } }),
+	deliverLocationError: () =>
+		runTask("location", { error: { message: "Location unknown" } }),
+	runPeriodicTask: () => runTask("periodic", {}),
+
+	/** The last one by default. Before a launch, it is the tap that launches the app. */
+	tapNotification: ({ identifier, ...content } = world.hardware.notified.at(-1)) => {
+		const lastTap = { notification: { request: { identifier, content } } };
+		set({
+			lastTap,
+			tray: world.hardware.tray.filter(shown => shown.identifier !== identifier),
+		});
+		moveTo("active");
+		emit("tap", lastTap);
+	},
+
+	/** Link schemes, or "viewer" or "share", that nothing on this phone opens. */
+	removeApps: (...missingApps) => set({ missingApps }),
+	cancelPrinting: () => set({ cancelsPrint: true }),
+
+	/** As an iOS update does. */
+	moveDocumentsFolder: () => {
+		const { container, files, folders } = world.hardware;
+		const moved = uri => uri.replace(container, `${container.slice(0, -1)}-updated/`);
+		set({
+			container: moved(container),
+			files: new Map([...files].map(([uri, bytes]) => [moved(uri), bytes])),
+			folders: new Set([...folders].map(moved)),
+		});
+	},
+	/** For files. To fill the key-value storage, set `phone.storage.capBytes`. */
+	fillDisk: (isDiskFull = true) => set({ isDiskFull }),
+	readFile: name => world.hardware.files.get(keptFolder() + name),
+	deleteFile: name => {
+		if (!world.hardware.files.delete(keptFolder() + name))
+			throw new Error(`${name} is not kept.`);
+	},
+
+	get keptFiles() {
+		return [...world.hardware.files.keys()]
+			.filter(uri => uri.startsWith(keptFolder()))
+			.map(uri => uri.slice(keptFolder().length));
+	},
+	get cachedFiles() {
+		return [...world.hardware.files.keys()].filter(uri => uri.includes("/cache/"));
+	},
+	get isScanning() {
+		return world.run.scanners.size > 0 && readPermission("camera").granted;
+	},
+	get isTorchOn() {
+		return [...world.run.scanners].some(scanner => scanner.enableTorch);
+	},
+	get isTracking() {
+		return taskNames("location").length > 0;
+	},
+	get hasPeriodicTask() {
+		return taskNames("periodic").length > 0;
+	},
+};
+
+for (const name of "storage keychain tasks requests spoken notified tray printed opened vibrated".split(
+	" ",
+)) {
+	Object.defineProperty(phone, name, { get: () => world.hardware[name] });
+}

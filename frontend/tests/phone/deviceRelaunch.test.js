@@ -1,0 +1,158 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { phone } from "../doubles/phone.js";
+
+const launch = () => ({
+	...require("../../device/files.js"),
+	...require("../../device/lifecycle.js"),
+	...require("../../device/location.js"),
+	...require("../../device/storage.js"),
+	...require("../../device/vault.js"),
+});
+
+// Polled tracking is the app's own code, so its interval is one of the app's timers.
+const startAppTimer = () => {
+	const { createPolledTracking, FIX_TIMING } = require("../../device/fixes.js");
+	FIX_TIMING.trackEveryMs = 1;
+	const tick = jest.fn(async () => null);
+	createPolledTracking(tick, () => {}).start();
+	return async () => {
+		tick.mockClear();
+		await sleep(20);
+		await sleep(20);
+		return tick.mock.calls.length > 0;
+	};
+};
+
+beforeEach(async () => {
+	await phone.kill();
+	phone.reset();
+});
+
+test("storage, keychain, files and tasks outlive a kill; listeners and timers do not", async () => {
+	const first = launch();
+	const onBackground = jest.fn();
+	await first.storage.multiSet([["a", "1"]]);
+	await first.storage.multiSet([]);
+	await first.vault.write("token");
+	await first.files.keepBase64("AA==", "photo");
+	await first.location.startTracking();
+	first.lifecycle.onBackground(onBackground);
+	const timerRuns = startAppTimer();
+
+	await phone.kill();
+	expect(await timerRuns()).toBe(false);
+	phone.goToBackground();
+	first.storage.multiSet([["a", "from the dead run"]]);
+
+	const second = launch();
+	const handler = jest.fn();
+	second.location.onTrackedFixes(handler);
+	await phone.deliverFixes([{ lat: 1, lon: 2 }]);
+	expect(await second.storage.multiGet(["a", "b"])).toEqual([
+		["a", "1"],
+		["b", null],
+	]);
+	expect(await second.vault.read()).toBe("token");
+	expect(await second.files.list()).toEqual(["photo"]);
+	expect([handler.mock.calls.length, onBackground.mock.calls.length]).toEqual([1, 0]);
+});
+
+test("behind another app, Android runs timers only during a task", async () => {
+	const { location } = launch();
+	const timerRuns = startAppTimer();
+	let ranInTask;
+	location.onTrackedFixes(async () => (ranInTask = await timerRuns()));
+	await location.startTracking();
+	phone.goToBackground();
+	expect(await timerRuns()).toBe(phone.platform === "ios");
+	await phone.deliverFixes([]);
+	expect(ranInTask).toBe(true);
+	phone.goToForeground();
+	phone.freezeTimers();
+	expect(await timerRuns()).toBe(false);
+});
+
+test("in Expo Go, tracking polls in the foreground instead", async () => {
+	phone.runInExpoGo();
+	phone.setPosition({ lat: 1, lon: 2 });
+	const { location } = launch();
+	const delivered = new Promise(location.onTrackedFixes);
+	await location.startTracking();
+	expect(await delivered).toMatchObject([{ lat: 1, lon: 2 }]);
+	expect(phone.isTracking).toBe(false);
+});
+
+test("the token is readable behind a locked screen, and a refusal is not 'none'", async () => {
+	const { vault } = launch();
+	await vault.write("token");
+	expect([...phone.keychain.values()][0].accessible).toBe("after first unlock");
+	phone.lockKeychain({ times: 1 });
+	await expect(vault.read()).rejects.toThrow();
+	await vault.clear();
+	expect(await vault.read()).toBeNull();
+});
+
+test.each([1, 2])("the screens' libraries work in launch %i", async () => {
+	const { fireEvent, render } = require("@testing-library/react-native");
+	const { Text } = require("react-native");
+	const {
+		Gesture,
+		GestureDetector,
+		GestureHandlerRootView,
+	} = require("react-native-gesture-handler");
+	const {
+		fireGestureHandler,
+		getByGestureTestId,
+	} = require("react-native-gesture-handler/jest-utils");
+	const { SafeAreaProvider } = require("react-native-safe-area-context");
+	const { NavigationContainer } = require("@react-navigation/native");
+	const { Navigator, Screen } =
+		require("@react-navigation/native-stack").createNativeStackNavigator();
+	const { Svg, Path } = require("react-native-svg");
+	const Ionicons = require("@expo/vector-icons/Ionicons").default;
+	const { useFonts, Inter_400Regular } = require("@expo-google-fonts/inter");
+	require("@reduxjs/toolkit");
+	require("react-redux");
+	await require("expo-splash-screen").preventAutoHideAsync();
+	const { StatusBar } = require("expo-status-bar");
+
+	const onUpdate = jest.fn();
+	const First = ({ navigation }) =>
+		useFonts({ Inter_400Regular })[0] && (
+			<Text onPress={() => navigation.navigate("Pad")}>Sign</Text>
+		);
+	const Pad = () => (
+		<GestureDetector
+			gesture={Gesture.Pan().runOnJS(true).withTestId("pen").onUpdate(onUpdate)}
+		>
+			<Svg testID="pad">
+				<Path d="M0 0L1 1" />
+			</Svg>
+		</GestureDetector>
+	);
+	const screen = render(
+		<GestureHandlerRootView>
+			<SafeAreaProvider>
+				<StatusBar />
+				<Ionicons name="camera" testID="icon" />
+				<NavigationContainer>
+					<Navigator>
+						<Screen name="First" component={First} />
+						<Screen name="Pad" component={Pad} />
+					</Navigator>
+				</NavigationContainer>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>,
+	);
+
+	fireEvent.press(await screen.findByText("Sign", {}, { timeout: 20_000 }));
+	expect(screen.getByTestId("pad")).toBeOnTheScreen();
+	expect(screen.getByTestId("icon")).toBeOnTheScreen();
+	fireGestureHandler(getByGestureTestId("pen"), [
+		{ x: 1, y: 1 },
+		{ x: 2, y: 2 },
+		{ x: 3, y: 3 },
+	]);
+	expect(onUpdate).toHaveBeenCalled();
+	expect(phone.pressBack()).toBe(true);
+});

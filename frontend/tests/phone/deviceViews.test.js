@@ -1,0 +1,32 @@
+import { render, renderHook, screen, waitFor } from "@testing-library/react-native";
+import { useScreenAwake } from "../../device/keepAwake.js";
+import { Scanner, useCameraAccess } from "../../device/Scanner.js";
+import { phone } from "../doubles/phone.js";
+
+beforeEach(phone.reset);
+
+test("the scanner gives the raw code to the latest handler", () => {
+	const [first, second] = [jest.fn(), jest.fn()];
+	render(<Scanner onCode={first} />);
+	screen.rerender(<Scanner torch onCode={second} />);
+	phone.scan("10LOT7\x1d3712", { type: "datamatrix" });
+	expect([first.mock.calls, second.mock.calls]).toEqual([[], [["10LOT7\x1d3712"]]]);
+	expect(phone.isTorchOn).toBe(true);
+	screen.unmount();
+});
+
+test("camera access is asked for, and checked again after the settings", async () => {
+	phone.setPermission("camera", "undetermined", { answer: "denied" });
+	const { result, unmount } = renderHook(useCameraAccess);
+	expect(result.current.state).toBe("asking");
+	await waitFor(() => expect(result.current.state).toBe("denied"));
+	phone.goToBackground();
+	phone.setPermission("camera", "granted");
+	phone.goToForeground();
+	await waitFor(() => expect(result.current.state).toBe("granted"));
+	unmount();
+});
+
+test("keeping the screen awake mounts and lets go", () => {
+	expect(renderHook(useScreenAwake).unmount).not.toThrow();
+});
