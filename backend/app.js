@@ -1,0 +1,31 @@
+import { fileURLToPath } from "node:url";
+import compression from "compression";
+import express from "express";
+import { answerErrors, notFound } from "./middleware/answerErrors.js";
+import { noStore, securityHeaders } from "./middleware/securityHeaders.js";
+import { dispatchRoutes } from "./routes/dispatchRoutes.js";
+import { protocolRoutes } from "./routes/protocolRoutes.js";
+
+const folder = relative =>
+	express.static(fileURLToPath(new URL(relative, import.meta.url)));
+
+const appNotBuilt = (_req, res) =>
+	res
+		.status(404)
+		.type("text")
+		.send("The browser app is not built. Run npm start, or open /dispatcher/.");
+
+export const createApp = (services, { webDir }) =>
+	express()
+		.set("etag", false)
+		.use(securityHeaders(), compression(), noStore)
+		.use(protocolRoutes(services))
+		.use("/dispatch", dispatchRoutes(services))
+		.use("/dispatcher", folder("./public"))
+		// The page words a result by the same rules as the app.
+		.use("/contract", folder("../contract"))
+		.use(
+			express.static(webDir, { setHeaders: res => res.set("Cache-Control", "no-cache") }),
+		)
+		.get("/", appNotBuilt)
+		.use(notFound, answerErrors);

@@ -1,0 +1,27 @@
+import helmet from "helmet";
+
+const LOCAL = ["'self'", "blob:", "data:"];
+
+// HTTPS is a proxy's job, and the app must also open over plain HTTP on a LAN.
+export const securityHeaders = () =>
+	helmet({
+		strictTransportSecurity: false,
+		contentSecurityPolicy: {
+			directives: {
+				scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+				styleSrc: ["'self'", "'unsafe-inline'"],
+				fontSrc: LOCAL,
+				imgSrc: LOCAL,
+				mediaSrc: LOCAL,
+				connectSrc: LOCAL,
+				workerSrc: ["'self'", "blob:"],
+				frameSrc: ["'self'", "blob:"],
+				upgradeInsecureRequests: null,
+			},
+		},
+	});
+
+export const noStore = (_req, res, next) => {
+	res.set("Cache-Control", "no-store");
+	next();
+};

@@ -1,0 +1,94 @@
+const NO_LIMIT = -1;
+const AFTER_ANY_TIME = "~";
+const CHANGES_PER_QUERY = 500;
+
+const parseAll = texts => texts.map(json => JSON.parse(json));
+
+const recordQueries = db => {
+	const column = sql => db.prepare(sql).pluck();
+	const insert = db.prepare(
+		"INSERT INTO records (id, driverId, kind, topic, json) VALUES (?, ?, ?, ?, ?)",
+	);
+	const owner = column("SELECT driverId FROM records WHERE id = ?");
+	const ofTopic = column("SELECT json FROM records WHERE topic = ? ORDER BY arrival");
+	const newest = where =>
+		column(`SELECT json FROM records WHERE ${where} ORDER BY arrival DESC LIMIT @last`);
+	const ofDriver = newest("driverId = @driverId");
+	const ofKind = newest("driverId = @driverId AND kind = @kind");
+
+	return {
+		addRecord: (record, topic) =>
+			insert.run(record.id, record.driverId, record.kind, topic, JSON.stringify(record)),
+		ownerOfRecord: id => owner.get(id),
+		recordsOfTopic: topic => parseAll(ofTopic.all(topic)),
+		recordsOfDriver: (driverId, { kind, last = NO_LIMIT } = {}) =>
+			parseAll((kind ? ofKind : ofDriver).all({ driverId, kind, last })).reverse(),
+	};
+};
+
+const entryQueries = db => {
+	const select = db
+		.prepare("SELECT json FROM entries WHERE audience = ? AND list = ? AND id = ?")
+		.pluck();
+	const replace = db.prepare(
+		`REPLACE INTO entries (audience, list, id, at, currentUntil, json)
+		VALUES (?, ?, ?, ?, ?, ?)`,
+	);
+	const between = db
+		.prepare(
+			`SELECT json FROM entries WHERE audience = ? AND list = ? AND at BETWEEN ? AND ?
+			ORDER BY at DESC, id DESC LIMIT ?`,
+		)
+		.pluck();
+
+	return {
+		put: (audience, list, id, entry, { at = "", currentUntil = 0 } = {}) => {
+			const json = JSON.stringify(entry);
+			if (select.get(audience, list, id) === json) return;
+			replace.run(audience, list, id, at, currentUntil, json);
+		},
+		get: (audience, list, id) => {
+			const json = select.get(audience, list, id);
+			return json && JSON.parse(json);
+		},
+		list: (audience, list, { from = "", to = AFTER_ANY_TIME, last = NO_LIMIT } = {}) =>
+			parseAll(between.all(audience, list, from, to, last)).reverse(),
+	};
+};
+
+const changeQueries = db => {
+	const latest = db.prepare("SELECT coalesce(max(number), 0) FROM entries").pluck();
+	const numbersAfter = db
+		.prepare(
+			`SELECT number FROM entries
+			WHERE audience IN (SELECT value FROM json_each(@audiences)) AND number > @after
+				AND (number > @horizon OR currentUntil >= @now)
+			ORDER BY number LIMIT ${CHANGES_PER_QUERY}`,
+		)
+		.pluck();
+	const select = db.prepare("SELECT list, json FROM entries WHERE number = ?");
+
+	// Lazy, so that filling one page reads little more than that page.
+	function* changes({ audiences, after, horizon, now }) {
+		const query = { audiences: JSON.stringify(audiences), horizon, now };
+		let numbers = numbersAfter.all({ ...query, after });
+		while (numbers.length > 0) {
+			for (const number of numbers) {
+				const { list, json } = select.get(number);
+				yield { number, list, entry: JSON.parse(json), bytes: Buffer.byteLength(json) };
+			}
+			numbers = numbersAfter.all({ ...query, after: numbers.at(-1) });
+		}
+	}
+
+	return { latestChange: () => latest.get(), changes };
+};
+
+/** The desk's store on SQLite. It has the methods of `createMemoryStore`. */
+export const createDeskStore = (db, id) => ({
+	id,
+	transaction: db.transaction(work => work()),
+	...recordQueries(db),
+	...entryQueries(db),
+	...changeQueries(db),
+});

@@ -1,0 +1,35 @@
+import { Router } from "express";
+import { createAuthController } from "../controllers/authController.js";
+import { createDispatchController } from "../controllers/dispatchController.js";
+import { readJson } from "../middleware/readBody.js";
+import { requireRole } from "../middleware/requireRole.js";
+import { signInLimits } from "../middleware/signInLimits.js";
+
+const byId = operation => (req, res) => res.json(operation(req.params.id, req.body));
+const byBody = operation => (req, res) => res.json(operation(req.body));
+
+/** The dispatcher's side, which only the bundled service has. */
+export const dispatchRoutes = services => {
+	const { auth, desk } = services;
+	const { signInDispatcher } = createAuthController(services);
+	const controller = createDispatchController(services);
+
+	return Router()
+		.post("/login", readJson, signInLimits(), signInDispatcher)
+		.use(requireRole(auth, "dispatcher"), readJson)
+		.get("/overview", controller.overview)
+		.get("/sample", controller.sample)
+		.post("/transports", byBody(desk.putTransport))
+		.put("/transports/:id", controller.putTransport)
+		.get("/transports/:id", byId(desk.getTransport))
+		.get("/transports/:id/plan", byId(desk.getPlan))
+		.delete("/transports/:id", byId(desk.withdrawTransport))
+		.put("/drivers/:id", controller.putDriver)
+		.get("/drivers/:id", controller.getDriver)
+		.get("/drivers/:id/records", byId(desk.getRecords))
+		.post("/drivers/:id/messages", byId(desk.sendMessage))
+		.post("/drivers/:id/directives", byId(desk.sendDirective))
+		.put("/vehicles/:id", byId(desk.putVehicle))
+		.post("/vehicles/:id/tacho", byId(desk.addTacho))
+		.post("/temperatures", byBody(desk.addTemperatures));
+};

@@ -1,0 +1,28 @@
+import { Router } from "express";
+import { createAuthController } from "../controllers/authController.js";
+import { createMediaController } from "../controllers/mediaController.js";
+import { readJson, readUpload } from "../middleware/readBody.js";
+import { requireRole } from "../middleware/requireRole.js";
+import { signInLimits } from "../middleware/signInLimits.js";
+
+/** The calls that the app makes, which an operator's own service must answer too. */
+export const protocolRoutes = services => {
+	const { auth, desk, media } = services;
+	const { signInDriver, signOut } = createAuthController(services);
+	const { upload, download } = createMediaController(services);
+	const anyone = requireRole(auth);
+	const driver = requireRole(auth, "driver");
+
+	return Router()
+		.post("/auth/login", readJson, signInLimits(), signInDriver)
+		.post("/auth/logout", anyone, signOut)
+		.get("/changes", driver, (req, res) =>
+			res.json(desk.getChanges(req.session.id, req.query)),
+		)
+		.get("/temperatures", driver, (req, res) => res.json(desk.getTemperatures(req.query)))
+		.post("/records", driver, readJson, (req, res) =>
+			res.json(desk.receiveRecords(req.session.id, req.body)),
+		)
+		.post("/media", anyone, readUpload(media.incomingDir), upload)
+		.get("/media/:id", anyone, download);
+};

@@ -1,0 +1,32 @@
+import { randomUUID } from "node:crypto";
+import { DEMO_COMPANY } from "../../contract/dispatch/demoFleet.js";
+import { createDesk } from "../../contract/dispatch/desk.js";
+import { openDatabase } from "../config/database.js";
+import { createAccountModel } from "../models/account.model.js";
+import { createDeskStore } from "../models/deskStore.model.js";
+import { createSettingModel } from "../models/setting.model.js";
+import { createAuthService } from "./authService.js";
+import { createMediaService } from "./mediaService.js";
+
+export const createServices = ({ dataDir, passwordCost }, sockets) => {
+	const db = openDatabase(dataDir);
+	const settings = createSettingModel(db);
+	const store = createDeskStore(db, settings.get("storeId"));
+	const desk = createDesk({
+		store,
+		companyId: DEMO_COMPANY,
+		now: Date.now,
+		newId: randomUUID,
+		onAlert: sockets.alertDriver,
+		onChange: sockets.refreshDispatchers,
+	});
+	const auth = createAuthService({
+		accounts: createAccountModel(db),
+		settings,
+		companyId: DEMO_COMPANY,
+		passwordCost,
+		onSessionEnd: sockets.endSession,
+	});
+	const media = createMediaService({ dataDir, desk });
+	return { desk, auth, media, transaction: store.transaction, close: () => db.close() };
+};

@@ -1,0 +1,62 @@
+import { Server } from "socket.io";
+import { EVENT } from "../contract/vocabulary.js";
+import { describeError } from "./middleware/answerErrors.js";
+
+const DISPATCHERS = "dispatchers";
+const PAGE_REFRESH_MS = 200;
+
+const driverRoom = driverId => `driver:${driverId}`;
+const sessionRoom = sessionId => `session:${sessionId}`;
+
+export const createSockets = () => {
+	const io = new Server();
+	let refreshTimer;
+
+	const serve = (httpServer, { auth, desk }) => {
+		const sessionOf = socket => auth.authenticate(socket.handshake.auth.token);
+
+		const receiveMessage = (socket, record) => {
+			try {
+				return desk.receiveMessage(sessionOf(socket).id, record);
+			} catch (error) {
+				return { id: record?.id, ...describeError(error) };
+			}
+		};
+
+		io.attach(httpServer);
+		io.use((socket, next) => {
+			try {
+				socket.data.session = sessionOf(socket);
+			} catch (error) {
+				const data = describeError(error);
+				return next(Object.assign(new Error(data.error), { data }));
+			}
+			next();
+		});
+		io.on("connection", socket => {
+			const { sessionId, role, id } = socket.data.session;
+			const isDriver = role === "driver";
+			socket.join([sessionRoom(sessionId), isDriver ? driverRoom(id) : DISPATCHERS]);
+			if (!isDriver) return;
+			socket.on(EVENT.sendMessage, (record, acknowledge) => {
+				const result = receiveMessage(socket, record);
+				if (typeof acknowledge === "function") acknowledge(result);
+			});
+		});
+	};
+
+	return {
+		serve,
+		alertDriver: (driverId, event, entry) =>
+			io.to(driverRoom(driverId)).emit(event, entry),
+		endSession: sessionId => io.in(sessionRoom(sessionId)).disconnectSockets(true),
+
+		/** A burst of changes refreshes the dispatcher page once. */
+		refreshDispatchers: () => {
+			refreshTimer ??= setTimeout(() => {
+				refreshTimer = undefined;
+				io.to(DISPATCHERS).emit("changed");
+			}, PAGE_REFRESH_MS);
+		},
+	};
+};

@@ -1,0 +1,83 @@
+import { spawn } from "node:child_process";
+import { existsSync, mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { signInDispatcher } from "./dispatcherClient.js";
+
+const PASSWORD = "test-password";
+
+// Jest loads this file too, and has no import.meta.
+const findServer = folder => {
+	const server = path.join(folder, "backend", "server.js");
+	if (existsSync(server)) return server;
+	if (folder === path.dirname(folder)) throw new Error("Run tests inside the project.");
+	return findServer(path.dirname(folder));
+};
+
+const running = new Set();
+process.on("exit", () => running.forEach(child => child.kill("SIGKILL")));
+
+/** Resolves once the service listens. Rejects with what it printed if it ends first. */
+export const spawnService = env => {
+	const child = spawn(process.execPath, [findServer(process.cwd())], {
+		// Away from the project, so that a developer's .env plays no part.
+		cwd: tmpdir(),
+		env: {
+			...process.env,
+			HOST: "127.0.0.1",
+			PORT: "0",
+			DEMO_READINGS: "false",
+			PASSWORD_COST: "4",
+			...env,
+		},
+		stdio: ["ignore", "pipe", "pipe"],
+	});
+	running.add(child);
+	const ended = new Promise(resolve => child.once("close", resolve));
+	ended.then(() => running.delete(child));
+	const end = signal => {
+		child.kill(signal);
+		return ended;
+	};
+
+	let output = "";
+	return new Promise((resolve, reject) => {
+		const collect = text => {
+			output += text;
+			const url = /(http:\S+)\/dispatcher\/[^]*Data is kept/.exec(output)?.[1];
+			if (url) resolve({ url, pid: child.pid, end, output: () => output });
+		};
+		[child.stdout, child.stderr].forEach(stream => stream.on("data", collect));
+		ended.then(code => reject(new Error(`The service ended with ${code}: ${output}`)));
+	});
+};
+
+/**
+ * The bundled service as a child process, with the demo fleet and nothing else. `stop`
+ * also removes the data, unless the caller chose `dataDir`. `kill` leaves it.
+ */
+export const startService = async ({ dataDir: givenDir, port = 0, env } = {}) => {
+	const dataDir = givenDir ?? mkdtempSync(path.join(tmpdir(), "dispatch-"));
+	const password = env?.DEMO_PASSWORD ?? PASSWORD;
+	const { url, pid, end, output } = await spawnService({
+		DATA_DIR: dataDir,
+		PORT: String(port),
+		DEMO_PASSWORD: password,
+		...env,
+	});
+
+	return {
+		url,
+		port: Number(url.split(":").at(-1)),
+		password,
+		dataDir,
+		pid,
+		output,
+		dispatcher: await signInDispatcher(url, password),
+		kill: () => end("SIGKILL"),
+		stop: async () => {
+			await end("SIGTERM");
+			if (!givenDir) rmSync(dataDir, { recursive: true, force: true });
+		},
+	};
+};

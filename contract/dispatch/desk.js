@@ -1,0 +1,88 @@
+import { EVENT } from "../vocabulary.js";
+import { getChanges } from "./changes.js";
+import { getDriver, getRecords, sendDirective, sendMessage } from "./driverContact.js";
+import { addFile, getFile } from "./files.js";
+import {
+	listDrivers,
+	listVehicles,
+	putDriver,
+	putVehicle,
+	requireDriver,
+} from "./fleet.js";
+import { addTacho, addTemperatures, getTemperatures, latestReading } from "./readings.js";
+import { receiveMessage, receiveRecords } from "./receiveRecords.js";
+import {
+	getPlan,
+	getTransport,
+	putTransport,
+	withdrawTransport,
+} from "./transportOrders.js";
+import { listTransports } from "./transportViews.js";
+
+const READS = {
+	getChanges,
+	getDriver,
+	getFile,
+	getPlan,
+	getRecords,
+	getTemperatures,
+	getTransport,
+	latestReading,
+	listDrivers,
+	listTransports,
+	listVehicles,
+	requireDriver,
+};
+
+const WRITES = {
+	addFile,
+	addTacho,
+	addTemperatures,
+	putDriver,
+	putTransport,
+	putVehicle,
+	receiveMessage,
+	receiveRecords,
+	sendDirective,
+	sendMessage,
+	withdrawTransport,
+};
+
+const EVENT_OF_LIST = {
+	transports: EVENT.transport,
+	messages: EVENT.message,
+	directives: EVENT.directive,
+};
+
+const bindAll = (operations, run) =>
+	Object.fromEntries(
+		Object.entries(operations).map(([name, operation]) => [
+			name,
+			(...args) => run(operation, args),
+		]),
+	);
+
+/**
+ * A dispatch service's rules, with no I/O of their own. `store` has the methods of
+ * `createMemoryStore`. Each write is one transaction, and only after it has ended are
+ * `onAlert(driverId, event, entry)` and `onChange()` called. Bad input throws a Refusal.
+ */
+export const createDesk = ({ store, companyId, now, newId, onAlert, onChange }) => {
+	const timeNow = () => new Date(now()).toISOString();
+	const desk = { store, companyId, now, newId, timeNow };
+
+	const write = (operation, args) => {
+		const alerts = [];
+		const alert = (driverId, list, entry) =>
+			alerts.push([driverId, EVENT_OF_LIST[list], entry]);
+		const outcome = store.transaction(() => operation({ ...desk, alert }, ...args));
+		alerts.forEach(details => onAlert(...details));
+		onChange?.();
+		return outcome;
+	};
+
+	return {
+		...bindAll(READS, (operation, args) => operation(desk, ...args)),
+		...bindAll(WRITES, write),
+	};
+};

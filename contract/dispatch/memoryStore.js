@@ -1,0 +1,59 @@
+import { byTime } from "../apply/entries.js";
+
+const parsed = ({ json }) => JSON.parse(json);
+const newest = (rows, last) => (last ? rows.slice(-last) : rows);
+
+/**
+ * What a desk stores, held in memory: records as they arrived, and entries by audience,
+ * list and id. Each change to an entry takes the next number.
+ */
+export const createMemoryStore = () => {
+	const records = new Map();
+	const entries = new Map();
+	let latestChange = 0;
+	const keyOf = (...parts) => JSON.stringify(parts);
+	const where = (rows, fits) => [...rows.values()].filter(fits);
+
+	return {
+		id: "memory",
+
+		// The desk refuses before it writes, and memory does not fail halfway.
+		transaction: work => work(),
+
+		addRecord: (record, topic) => {
+			const { id, driverId, kind } = record;
+			records.set(id, { driverId, kind, topic, json: JSON.stringify(record) });
+		},
+		ownerOfRecord: id => records.get(id)?.driverId,
+		recordsOfTopic: topic => where(records, row => row.topic === topic).map(parsed),
+		recordsOfDriver: (driverId, { kind, last } = {}) => {
+			const fits = row => row.driverId === driverId && (!kind || row.kind === kind);
+			return newest(where(records, fits), last).map(parsed);
+		},
+
+		put: (audience, list, id, entry, { at = "", currentUntil = 0 } = {}) => {
+			const key = keyOf(audience, list, id);
+			const json = JSON.stringify(entry);
+			if (entries.get(key)?.json === json) return;
+			entries.delete(key);
+			const number = ++latestChange;
+			entries.set(key, { audience, list, id, at, currentUntil, json, number });
+		},
+		get: (...key) => {
+			const row = entries.get(keyOf(...key));
+			return row && parsed(row);
+		},
+		list: (audience, list, { from = "", to, last } = {}) => {
+			const rows = where(entries, row => row.audience === audience && row.list === list)
+				.filter(({ at }) => at >= from && (!to || at <= to))
+				.sort(byTime("at"));
+			return newest(rows, last).map(parsed);
+		},
+
+		latestChange: () => latestChange,
+		changes: ({ audiences, after, horizon, now }) =>
+			where(entries, row => audiences.includes(row.audience) && row.number > after)
+				.filter(row => row.number > horizon || row.currentUntil >= now)
+				.map(row => ({ ...row, entry: parsed(row), bytes: row.json.length })),
+	};
+};

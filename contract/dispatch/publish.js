@@ -1,0 +1,43 @@
+const DAY_MS = 24 * 60 * 60 * 1000;
+const ALWAYS = Number.MAX_SAFE_INTEGER;
+const NEVER = 0;
+
+const daysAfter = (time, days) => new Date(time).getTime() + days * DAY_MS;
+const isOver = ({ withdrawnAt, status }) =>
+	withdrawnAt || status === "done" || status === "rejected";
+
+const statusTiming = ({ start, end, removed }, now) => {
+	if (!start) return { currentUntil: NEVER };
+	if (removed) return { at: start, currentUntil: daysAfter(now, 7) };
+	return { at: start, currentUntil: end ? daysAfter(end, 7) : ALWAYS };
+};
+
+const readingTiming = ({ at }) => ({ at, currentUntil: daysAfter(at, 7) });
+
+// For each list: the time that orders it, and how long a new phone is sent an entry.
+const TIMING = {
+	vehicles: () => ({ currentUntil: ALWAYS }),
+	transports: (transport, now) => ({
+		currentUntil: isOver(transport) ? daysAfter(now, 30) : ALWAYS,
+	}),
+	messages: ({ from, sentAt, readAt }, now) => ({
+		at: sentAt,
+		currentUntil: from === "dispatcher" && !readAt ? ALWAYS : daysAfter(now, 30),
+	}),
+	directives: ({ validUntil }) => ({
+		at: validUntil,
+		currentUntil: daysAfter(validUntil, 7),
+	}),
+	statuses: statusTiming,
+	refuels: ({ at }) => ({ at, currentUntil: ALWAYS }),
+	couplings: ({ coupledAt, uncoupledAt }, now) => ({
+		at: coupledAt,
+		currentUntil: uncoupledAt ? daysAfter(now, 7) : ALWAYS,
+	}),
+	tachoSnapshots: readingTiming,
+	temperatures: readingTiming,
+};
+
+/** Stores an entry for phones to fetch. An entry that has not changed is not sent again. */
+export const publish = ({ store, now }, audience, list, entry, id = entry.id) =>
+	store.put(audience, list, id, entry, TIMING[list](entry, now()));

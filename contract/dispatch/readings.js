@@ -1,0 +1,48 @@
+import { compact } from "../apply/entries.js";
+import { ofVehicle } from "./audiences.js";
+import { requireVehicle } from "./fleet.js";
+import { publish } from "./publish.js";
+import { readOrRefuse, Refusal } from "./refusal.js";
+import {
+	tachoBatchSchema,
+	temperatureBatchSchema,
+	temperaturesQuerySchema,
+} from "./requests.js";
+
+const MOST_READINGS = 100_000;
+
+export const addTacho = (desk, vehicleId, body, { demo } = {}) => {
+	requireVehicle(desk, vehicleId);
+	const { snapshots } = readOrRefuse(tachoBatchSchema, body);
+	for (const snapshot of snapshots) {
+		const entry = compact({ ...snapshot, demo });
+		publish(desk, ofVehicle(vehicleId), "tachoSnapshots", entry, entry.at);
+	}
+	return { stored: snapshots.length };
+};
+
+export const addTemperatures = (desk, body, { demo } = {}) => {
+	const { temperatures } = readOrRefuse(temperatureBatchSchema, body);
+	const vehicleIds = new Set(temperatures.map(reading => reading.vehicleId));
+	vehicleIds.forEach(vehicleId => requireVehicle(desk, vehicleId));
+	for (const reading of temperatures) {
+		const { vehicleId, at, sensor } = reading;
+		const entry = compact({ ...reading, demo });
+		publish(desk, ofVehicle(vehicleId), "temperatures", entry, `${at} ${sensor}`);
+	}
+	return { stored: temperatures.length };
+};
+
+export const getTemperatures = ({ store }, query) => {
+	const { vehicleId, from, to } = readOrRefuse(temperaturesQuerySchema, query);
+	const range = { from, to, last: MOST_READINGS + 1 };
+	const temperatures = store.list(ofVehicle(vehicleId), "temperatures", range);
+	if (temperatures.length > MOST_READINGS) {
+		const advice = "Pick a shorter one.";
+		throw new Refusal(400, `This range has over ${MOST_READINGS} readings. ${advice}`);
+	}
+	return { temperatures };
+};
+
+export const latestReading = ({ store }, vehicleId, list) =>
+	store.list(ofVehicle(vehicleId), list, { last: 1 })[0];

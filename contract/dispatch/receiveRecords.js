@@ -1,0 +1,87 @@
+import { compact, groupBy } from "../apply/entries.js";
+import { LIST_OF_KIND } from "../applyRecords.js";
+import { LIMITS } from "../limits.js";
+import { batchSchema } from "../schemas/protocol.js";
+import { readRecord } from "../schemas/records.js";
+import { KIND } from "../vocabulary.js";
+import { requireDriver } from "./fleet.js";
+import { publishRecords, topicOf } from "./publishRecords.js";
+import { readOrRefuse, Refusal } from "./refusal.js";
+import { findOrder } from "./transportViews.js";
+
+const isTooHeavy = ({ plan }, { taskId, number, unit }) =>
+	number > LIMITS.weightKg &&
+	plan.stops
+		.flatMap(stop => stop.tasks)
+		.some(
+			task =>
+				task.id === taskId &&
+				task.kind === "weight" &&
+				(unit ?? task.unit ?? "kg").toLowerCase() === "kg",
+		);
+
+const checkTransportRecord = (driver, order, { kind, payload }) => {
+	if (!order?.driverIds.includes(driver.id)) {
+		throw new Refusal(403, `Transport "${payload.transportId}" was never this driver's.`);
+	}
+	if (kind === KIND.rejected && !driver.allowRouteReject) {
+		throw new Refusal(403, "This driver may not reject transports.");
+	}
+	if (isTooHeavy(order, payload)) {
+		throw new Refusal(400, `payload.number must be at most ${LIMITS.weightKg} kg`);
+	}
+};
+
+const lateness = (driver, order) => {
+	if (order.plan.driverId !== driver.id) return "reassigned";
+	return order.withdrawnAt && "withdrawn";
+};
+
+/** Stores the records that are new, and answers a result for each, in order. */
+export const receiveRecords = (desk, driverId, body) => {
+	const { records } = readOrRefuse(batchSchema, body);
+	const driver = requireDriver(desk, driverId);
+	const receivedAt = desk.timeNow();
+	const orders = new Map();
+	const stored = [];
+
+	const lateStampFor = record => {
+		if (LIST_OF_KIND[record.kind] !== "transports") return undefined;
+		const { transportId } = record.payload;
+		if (!orders.has(transportId)) orders.set(transportId, findOrder(desk, transportId));
+		checkTransportRecord(driver, orders.get(transportId), record);
+		return lateness(driver, orders.get(transportId));
+	};
+
+	const receive = input => {
+		const { value, error } = readRecord(input);
+		if (error) throw new Refusal(400, error);
+		const owner = desk.store.ownerOfRecord(value.id);
+		if (owner === driverId) return 200;
+		if (owner) throw new Refusal(409, "Another driver's record has this id.");
+		const record = compact({ ...value, driverId, late: lateStampFor(value), receivedAt });
+		desk.store.addRecord(record, topicOf(record));
+		stored.push(record);
+		return 201;
+	};
+
+	const results = records.map(input => {
+		const id = ["string", "number"].includes(typeof input?.id) ? input.id : "unknown";
+		try {
+			return { id, status: receive(input) };
+		} catch (error) {
+			if (!(error instanceof Refusal)) throw error;
+			return { id, status: error.status, error: error.message };
+		}
+	});
+
+	const byList = groupBy(stored, record => LIST_OF_KIND[record.kind] ?? "positions");
+	for (const [list, ofList] of byList) publishRecords[list](desk, ofList, driverId);
+	return { results };
+};
+
+/** The socket's way in, for messages only. */
+export const receiveMessage = (desk, driverId, record) =>
+	record?.kind === KIND.message
+		? receiveRecords(desk, driverId, { records: [record] }).results[0]
+		: { id: record?.id, status: 400, error: `kind must be ${KIND.message}` };

@@ -1,0 +1,104 @@
+import { planSchema } from "../schemas/transports.js";
+import { ofDriver, OFFICE } from "./audiences.js";
+import { describeFiles } from "./files.js";
+import { alertDriver, requireDriver } from "./fleet.js";
+import { publish } from "./publish.js";
+import { readOrRefuse, Refusal } from "./refusal.js";
+import {
+	findOrder,
+	publishTransport,
+	recordsOfTransport,
+	viewOfOrder,
+} from "./transportViews.js";
+
+const requireOrder = (desk, id) => {
+	const order = findOrder(desk, id);
+	if (!order) throw new Refusal(404, `There is no transport "${id}".`);
+	return order;
+};
+
+const saveOrder = (desk, order) => {
+	const { id, driverId } = order.plan;
+	desk.store.put(OFFICE, "orders", id, order);
+	alertDriver(desk, driverId, "transports", publishTransport(desk, order));
+};
+
+const stopsOf = plan => plan.stops.map(({ tasks, ...stop }) => stop);
+const tasksOf = plan =>
+	plan.stops.flatMap(stop => stop.tasks.map(task => ({ ...task, stopId: stop.id })));
+
+// Kept so that work on a removed stop or task can still be named.
+const removedBy = (plan, known) => {
+	const missing = (partsOf, earlier) => {
+		const planned = new Set(partsOf(plan).map(part => part.id));
+		return [...earlier, ...partsOf(known.plan)].filter(part => !planned.has(part.id));
+	};
+	return {
+		stops: missing(stopsOf, known.removed.stops),
+		tasks: missing(tasksOf, known.removed.tasks),
+	};
+};
+
+const needsNewOffer = (desk, plan, known) =>
+	!known ||
+	known.withdrawnAt !== undefined ||
+	known.plan.driverId !== plan.driverId ||
+	desk.store.get(OFFICE, "summaries", plan.id).status === "rejected";
+
+const contentOf = ({ revision, createdAt, ...content }) => JSON.stringify(content);
+
+export const getPlan = (desk, id) => requireOrder(desk, id).plan;
+
+/** The dispatcher's whole record of a transport. */
+export const getTransport = (desk, id) => {
+	const order = requireOrder(desk, id);
+	const { transport, pastDecisions, records } = viewOfOrder(desk, order);
+	const fileIds = records.flatMap(({ payload }) => payload.mediaIds ?? []);
+	const files = describeFiles(desk, fileIds);
+	return { ...transport, pastDecisions, removed: order.removed, files };
+};
+
+/** Sends a transport, or changes the one with its id. */
+export const putTransport = (desk, input) => {
+	const given = readOrRefuse(planSchema, input);
+	const { id, driverId } = given;
+	requireDriver(desk, driverId);
+	const known = findOrder(desk, id);
+	const isNewOffer = needsNewOffer(desk, given, known);
+	if (!isNewOffer && contentOf(given) === contentOf(known.plan)) {
+		return getTransport(desk, id);
+	}
+
+	const at = desk.timeNow();
+	const plan = {
+		...given,
+		createdAt: given.createdAt ?? known?.plan.createdAt ?? at,
+		revision: Math.max(given.revision ?? 0, (known?.plan.revision ?? 0) + 1),
+	};
+	if (known && !known.withdrawnAt && known.plan.driverId !== driverId) {
+		const withdrawal = { id, withdrawnAt: at };
+		publish(desk, ofDriver(known.plan.driverId), "transports", withdrawal);
+		alertDriver(desk, known.plan.driverId, "transports", withdrawal);
+	}
+	const driverIds = known?.driverIds ?? [];
+	const newOffer = () => ({
+		at,
+		recordsBefore: recordsOfTransport(desk, id).length,
+		isRepeat: driverIds.includes(driverId),
+	});
+	saveOrder(desk, {
+		plan,
+		offer: isNewOffer ? newOffer() : known.offer,
+		driverIds: [...new Set([...driverIds, driverId])],
+		removed: known ? removedBy(plan, known) : { stops: [], tasks: [] },
+	});
+	return getTransport(desk, id);
+};
+
+export const withdrawTransport = (desk, id) => {
+	const order = requireOrder(desk, id);
+	if (!order.withdrawnAt) {
+		saveOrder(desk, { ...order, withdrawnAt: desk.timeNow() });
+	}
+	return getTransport(desk, id);
+};

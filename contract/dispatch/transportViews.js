@@ -1,0 +1,53 @@
+import { adoptTransport } from "../apply/adoptTransport.js";
+import { compact } from "../apply/entries.js";
+import { applyRecords } from "../applyRecords.js";
+import { KIND } from "../vocabulary.js";
+import { ofDriver, OFFICE } from "./audiences.js";
+import { publish } from "./publish.js";
+
+// An order is the dispatcher's side of a transport: its plan, and who has had it.
+export const findOrder = ({ store }, id) => store.get(OFFICE, "orders", id);
+
+export const transportTopic = id => `transport:${id}`;
+export const recordsOfTransport = ({ store }, id) =>
+	store.recordsOfTopic(transportTopic(id));
+
+const isDecision = ({ kind }) => kind === KIND.accepted || kind === KIND.rejected;
+
+// The phone's clock is asked only when the same driver is offered a transport again.
+const answersEarlierOffer = (offer, record, place) =>
+	isDecision(record) &&
+	(place < offer.recordsBefore || (offer.isRepeat && record.at < offer.at));
+
+/** The plan with every record applied, and the decisions that no longer count. */
+export const viewOfOrder = (desk, { plan, offer, withdrawnAt }) => {
+	const records = recordsOfTransport(desk, plan.id);
+	const isPast = (record, place) => answersEarlierOffer(offer, record, place);
+	const { transports } = applyRecords(
+		{ transports: [adoptTransport(compact({ ...plan, withdrawnAt }))] },
+		records.filter((record, place) => !isPast(record, place)),
+	);
+	return { transport: transports[0], pastDecisions: records.filter(isPast), records };
+};
+
+const summaryOf = transport => {
+	const { id, reference, driverId, cargo, status, hasProblems, withdrawnAt } = transport;
+	return {
+		...{ id, reference, driverId, cargo, status, hasProblems, withdrawnAt },
+		stopCount: transport.stops.length,
+		stopsDone: transport.stops.filter(stop => stop.status === "done").length,
+	};
+};
+
+/** Brings the stored views up to date, and answers what the current driver is sent. */
+export const publishTransport = (desk, order) => {
+	const { offPlan, ...transport } = viewOfOrder(desk, order).transport;
+	const { id, driverId, withdrawnAt, createdAt } = transport;
+	const entry = withdrawnAt ? { id, withdrawnAt } : transport;
+	publish(desk, ofDriver(driverId), "transports", entry);
+	desk.store.put(OFFICE, "summaries", id, summaryOf(transport), { at: createdAt });
+	return entry;
+};
+
+export const listTransports = ({ store }, { last } = {}) =>
+	store.list(OFFICE, "summaries", { last }).reverse();
