@@ -37,8 +37,9 @@ const project = platform => {
 		transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_AS_MODULES.join("|")})`],
 		moduleNameMapper: {
 			...preset.moduleNameMapper,
-			// What Metro picks for a phone, so both go through XMLHttpRequest and WebSocket.
-			"^axios$": inPackage("axios", "dist/browser/axios.cjs"),
+			// This build has the app's XHR adapter, and Node's for a test's own dispatcher.
+			"^axios$": inPackage("axios", "dist/node/axios.cjs"),
+			// What Metro picks for socket.io on a phone: XMLHttpRequest and WebSocket.
 			"^(\\.{1,2}/(?:transports/)?(?:globals|polling-xhr|websocket))\\.node\\.js$":
 				"$1.js",
 		},

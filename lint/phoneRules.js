@@ -11,7 +11,15 @@ const MISSING_MEMBERS = {
 export const hermesRules = {
 	"no-restricted-globals": [
 		"error",
-		...["crypto", "Temporal", "Buffer", "document", "localStorage"].map(name => ({
+		...[
+			"crypto",
+			"Temporal",
+			"Buffer",
+			"document",
+			"localStorage",
+			"sessionStorage",
+			"indexedDB",
+		].map(name => ({
 			name,
 			message: notInHermes,
 		})),
@@ -19,7 +27,29 @@ export const hermesRules = {
 			name: "File",
 			message: "Import File from expo-file-system; the global is another.",
 		},
+		{
+			name: "fetch",
+			message: "Expo's fetch cannot upload a file by its URI. Use the dispatch API.",
+		},
 		{ name: "parseFloat", message: 'It reads "12,5" as 12. Use readNumber.' },
+	],
+	"no-restricted-syntax": [
+		"error",
+		{
+			selector:
+				"Property[key.name='signDisplay'], Property[key.name='notation'][value.value='compact']",
+			message: "On iOS, Hermes's NumberFormat lacks this.",
+		},
+		{
+			selector:
+				"NewExpression[callee.name='TextDecoder'] > Literal:not([value=/^utf-?8$/i])",
+			message: "The phones' TextDecoder throws for anything but UTF-8.",
+		},
+		{
+			selector:
+				"MemberExpression[property.name=/^(canOpenURL|launchScanner|scanFromURLAsync)$/]",
+			message: "This rejects on some phones. See device/links.js and device/Scanner.js.",
+		},
 	],
 	"no-restricted-properties": [
 		"error",
@@ -48,6 +78,15 @@ export const throwingImports = [
 		name: "expo-notifications",
 		importNames: ["getExpoPushTokenAsync", "getDevicePushTokenAsync"],
 		message: "The app uses no push vendor.",
+	},
+	{
+		name: "expo-camera",
+		allowImportNames: ["Camera", "CameraView"],
+		message: "Its permission functions are not top-level exports. Use device/Scanner.js.",
+	},
+	{
+		name: "@rnmapbox/maps",
+		message: "Importing it is fatal without its native half. Use device/MapboxMap.js.",
 	},
 	{
 		name: "react-native",

@@ -5,6 +5,7 @@ import { discardCacheCopy } from "./cacheCopy.js";
 const LONG_SIDE = 1600;
 const JPEG = { format: SaveFormat.JPEG, compress: 0.7 };
 const PICKER = { mediaTypes: ["images"], quality: 1 };
+const DENIED = { denied: true };
 
 // The picker hands over full-size files, some of them HEIC or with a location inside.
 const toSmallJpeg = async uri => {
@@ -38,9 +39,11 @@ const toPhoto = async result => {
 
 export const takePhoto = async () => {
 	const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-	return granted
-		? toPhoto(await ImagePicker.launchCameraAsync(PICKER))
-		: { denied: true };
+	if (!granted) return DENIED;
+	return ImagePicker.launchCameraAsync(PICKER).then(toPhoto, error =>
+		// Up to Android 9, it also asks for storage.
+		error.code === "ERR_USER_REJECTED_PERMISSIONS" ? DENIED : Promise.reject(error),
+	);
 };
 
 export const pickPhoto = async () =>
