@@ -5,6 +5,8 @@ const QUICK_MS = 200;
 const ACCESS = { granted: "granted", denied: "denied", prompt: "undetermined" };
 
 let onFixes = () => {};
+// While a watch is open, Chromium answers no other request until the position changes.
+const watched = new Map();
 
 const access = async () =>
 	ACCESS[(await navigator.permissions.query({ name: "geolocation" })).state];
@@ -21,8 +23,11 @@ const locate = options =>
 		),
 	);
 
-const locateUnasked = async options =>
-	(await access()) === "granted" ? locate(options) : null;
+const locateUnasked = async options => {
+	if ((await access()) !== "granted") return null;
+	const [latest] = watched.values();
+	return latest ? toFixNow(latest) : locate(options);
+};
 
 const currentFix = () =>
 	locateUnasked({ maximumAge: FIX_TIMING.trackEveryMs, timeout: FIX_TIMING.giveUpMs });
@@ -38,14 +43,17 @@ export const location = {
 	lastFix: () => locateUnasked({ maximumAge: FIX_TIMING.maxAgeMs, timeout: QUICK_MS }),
 	currentFix,
 	watch: onFix => {
-		const id = navigator.geolocation.watchPosition(
-			found => onFix(toFixNow(found)),
-			null,
-			{
-				enableHighAccuracy: true,
-			},
-		);
-		return () => navigator.geolocation.clearWatch(id);
+		const report = found => {
+			watched.set(id, found);
+			onFix(toFixNow(found));
+		};
+		const id = navigator.geolocation.watchPosition(report, () => watched.delete(id), {
+			enableHighAccuracy: true,
+		});
+		return () => {
+			navigator.geolocation.clearWatch(id);
+			watched.delete(id);
+		};
 	},
 	startTracking: tracking.start,
 	stopTracking: tracking.stop,
