@@ -6,10 +6,8 @@ import { fileURLToPath } from "node:url";
 import { FRONTEND, runExpo } from "./runExpo.js";
 
 const STAMP = ".sources";
-const NOT_SOURCE = /^(\..*|android|dist|ios|node_modules|tests)$/;
-const INPUTS = [".", "../contract", "../package-lock.json"].map(input =>
-	path.join(FRONTEND, input),
-);
+const NOT_SOURCE = /^(\..*|jest\..*|android|dist|ios|node_modules|plugins|tests)$/;
+const INPUTS = [FRONTEND, path.join(FRONTEND, "../contract")];
 
 const filesIn = entry =>
 	fs.statSync(entry).isDirectory()
@@ -21,8 +19,7 @@ const filesIn = entry =>
 		: [entry];
 
 const hashSources = () =>
-	INPUTS.filter(fs.existsSync)
-		.flatMap(filesIn)
+	INPUTS.flatMap(filesIn)
 		.reduce(
 			(hash, file) =>
 				hash.update(path.relative(FRONTEND, file)).update(fs.readFileSync(file)),

@@ -5,10 +5,9 @@ import { promisify } from "node:util";
 
 export const FRONTEND = fileURLToPath(new URL("../frontend", import.meta.url));
 
-const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
-
 /** Runs Expo offline and without a phone's settings. Rejects with all that it printed. */
 export const runExpo = async (args, { cwd = FRONTEND } = {}) => {
+	const cli = createRequire(import.meta.url).resolve("expo/bin/cli");
 	const inherited = Object.entries(process.env).filter(
 		([name]) => !name.startsWith("EXPO_PUBLIC_"),
 	);
@@ -19,7 +18,7 @@ export const runExpo = async (args, { cwd = FRONTEND } = {}) => {
 		EXPO_NO_TELEMETRY: "1",
 		EXPO_OFFLINE: "1",
 	};
-	await promisify(execFile)(process.execPath, [EXPO_CLI, ...args], {
+	await promisify(execFile)(process.execPath, [cli, ...args], {
 		cwd,
 		env,
 		maxBuffer: Infinity,
