@@ -61,7 +61,11 @@ const encodeForm = async form => {
 	for (const { field, uri, name, type } of form.fileParts) {
 		const bytes = world.hardware.files.get(uri);
 		if (!bytes || !type) throw new Error("The file cannot be sent.");
-		whole.append(field, new Blob([bytes], { type }), name);
+		whole.append(
+			field,
+			new Blob([bytes], { type }),
+			encodeURIComponent(name.replaceAll("/", "_")),
+		);
 	}
 	const encoded = new nodeGlobals.Response(whole);
 	return {
