@@ -1,7 +1,7 @@
 import { Router } from "express";
 import { createAuthController } from "../controllers/authController.js";
 import { createDispatchController } from "../controllers/dispatchController.js";
-import { readJson } from "../middleware/readBody.js";
+import { readJson, readPastedJson } from "../middleware/readBody.js";
 import { requireRole } from "../middleware/requireRole.js";
 import { signInLimits } from "../middleware/signInLimits.js";
 
@@ -16,11 +16,12 @@ export const dispatchRoutes = services => {
 
 	return Router()
 		.post("/login", readJson, signInLimits(), signInDispatcher)
-		.use(requireRole(auth, "dispatcher"), readJson)
+		.use(requireRole(auth, "dispatcher"))
+		.post("/transports", readPastedJson, byBody(desk.putTransport))
+		.put("/transports/:id", readPastedJson, controller.putTransport)
+		.use(readJson)
 		.get("/overview", controller.overview)
 		.get("/sample", controller.sample)
-		.post("/transports", byBody(desk.putTransport))
-		.put("/transports/:id", controller.putTransport)
 		.get("/transports/:id", byId(desk.getTransport))
 		.get("/transports/:id/plan", byId(desk.getPlan))
 		.delete("/transports/:id", byId(desk.withdrawTransport))

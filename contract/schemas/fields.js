@@ -44,7 +44,10 @@ const TRUTH = new Map([
 	["0", false],
 ]);
 export const flag = z.preprocess(
-	value => TRUTH.get(String(value).trim().toLowerCase()) ?? value,
+	value =>
+		typeof value === "object"
+			? value
+			: (TRUTH.get(String(value).trim().toLowerCase()) ?? value),
 	z.boolean(),
 );
 

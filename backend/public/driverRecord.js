@@ -1,0 +1,147 @@
+import { ACTIVITY } from "../../contract/vocabulary.js";
+import { attachments } from "./attachments.js";
+import { el } from "./dom.js";
+import {
+	amount,
+	badge,
+	capitalised,
+	card,
+	dotted,
+	empty,
+	facts,
+	line,
+	lines,
+	muted,
+	notice,
+	place,
+	row,
+	strong,
+	tierBadge,
+	typed,
+	when,
+} from "./parts.js";
+import { trailSketch } from "./trailSketch.js";
+
+const ROWS_SHOWN = 50;
+
+const activityName = activity =>
+	Object.values(ACTIVITY).includes(activity)
+		? capitalised(activity.replace("_", " "))
+		: activity;
+
+const timedLines = (entries, timeField, draw, emptyText) =>
+	lines(
+		entries
+			.slice(-ROWS_SHOWN)
+			.reverse()
+			.map(each =>
+				line(muted(when(each[timeField])), el("div", { class: "entry" }, draw(each))),
+			),
+		emptyText,
+	);
+
+export const drawDriverHeading = driver =>
+	row(
+		el("h2", {}, driver.name),
+		tierBadge(driver),
+		muted(dotted(driver.id, driver.allowRouteReject ? "may reject" : "may not reject")),
+	);
+
+export const drawMessages = ({ messages, files }) => {
+	const bubble = ({ from, text, attachmentIds, position, sentAt, readAt }) => {
+		const progress = readAt ? `read ${when(readAt)}` : "not read yet";
+		return el(
+			"li",
+			{ class: `bubble ${from}` },
+			typed(text),
+			position && typed(`Position ${place(position)}`),
+			attachments(attachmentIds, files, "Attached picture"),
+			muted(dotted(capitalised(from), when(sentAt), from === "dispatcher" && progress)),
+		);
+	};
+	return messages.length > 0
+		? el("ol", {}, messages.map(bubble))
+		: empty("No messages yet.");
+};
+
+export const drawDirectives = ({ directives, tier }) => [
+	tier === "basic" &&
+		notice("amber", "This driver's basic plan has no directives, so none is sent."),
+	lines(
+		directives.map(directive =>
+			line(
+				muted(`until ${when(directive.validUntil)}`),
+				strong(
+					dotted(directive.stationName, `up to ${amount(directive.maxLitres, "l")}`),
+				),
+			),
+		),
+	),
+];
+
+const positionCard = ({ lastPosition, positions }) =>
+	card(
+		"Last position",
+		lastPosition
+			? [
+					facts({
+						Place: place(lastPosition),
+						Time: when(lastPosition.at),
+						Speed:
+							lastPosition.speedKmh >= 0 && `${Math.round(lastPosition.speedKmh)} km/h`,
+					}),
+					trailSketch(positions),
+				]
+			: empty("No position yet."),
+	);
+
+const statusEntry = status => [
+	row(
+		strong(activityName(status.activity)),
+		!status.end && badge("green", "Now"),
+		status.manual && badge("grey", "Manual"),
+	),
+	muted(dotted(status.end && `until ${when(status.end)}`, place(status))),
+	typed(status.note),
+];
+
+export const drawDriverLog = ({ driver, vehicles }) => {
+	const plateOf = id => vehicles.find(vehicle => vehicle.id === id)?.plate ?? id;
+
+	const refuelEntry = refuel => [
+		row(
+			strong(amount(refuel.litres, "l")),
+			refuel.fullTank && badge("grey", "Full tank"),
+		),
+		muted(
+			dotted(
+				plateOf(refuel.vehicleId),
+				amount(refuel.odometerKm, "km"),
+				refuel.pricePerLitre && amount(refuel.pricePerLitre, "a litre"),
+				refuel.stationName,
+			),
+		),
+		refuel.receiptMediaId &&
+			attachments([refuel.receiptMediaId], driver.files, "Receipt"),
+	];
+
+	const couplingEntry = ({ unitType, unitId, vehicleId, uncoupledAt, ...coupling }) => [
+		row(
+			strong(`${capitalised(unitType)} ${unitId}`),
+			!uncoupledAt && badge("green", "Coupled"),
+		),
+		muted(dotted(plateOf(vehicleId), place(coupling))),
+		uncoupledAt &&
+			muted(dotted(`Uncoupled ${when(uncoupledAt)}`, place(coupling.uncoupling ?? {}))),
+	];
+
+	return [
+		positionCard(driver),
+		card("Trail", timedLines(driver.statuses, "start", statusEntry, "No status yet.")),
+		card("Refuels", timedLines(driver.refuels, "at", refuelEntry, "No refuels yet.")),
+		card(
+			"Couplings",
+			timedLines(driver.couplings, "coupledAt", couplingEntry, "No couplings yet."),
+		),
+	];
+};
