@@ -6,7 +6,7 @@ const secondOf = time => time?.slice(0, TO_THE_SECOND);
 
 // A service that keeps only `arrivedAt` and `departedAt` gives visits with no id.
 const undoes = (undo, visit) =>
-	visit.id === undefined
+	visit.id === undefined || undo.targetId === undefined
 		? undo.step === visit.step && secondOf(undo.targetAt) === secondOf(visit.at)
 		: undo.targetId === visit.id;
 

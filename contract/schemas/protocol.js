@@ -43,6 +43,16 @@ export const recordResultSchema = entity({
 
 export const batchReplySchema = entity({ results: z.array(recordResultSchema) });
 
+const unreadResults = entity({ results: z.array(z.unknown()) });
+
+/** A result that can't be read confirms nothing, and spoils none of the others. */
+export const readBatchReply = input => {
+	const { value, error } = read(unreadResults, input);
+	if (error) return { error };
+	const results = value.results.flatMap(one => read(recordResultSchema, one).value ?? []);
+	return { value: { results } };
+};
+
 export const mediaFieldsSchema = entity({ id: uuid, ownerType: name, ownerId: id });
 export const mediaReplySchema = entity({ id, remoteUrl: text });
 

@@ -64,7 +64,13 @@ const madeBy = {
 	late: oneOf(["withdrawn", "reassigned"]).optional(),
 };
 const listOf = shape => z.array(entity(shape)).default([]);
-const results = listOf({ id, doneAt: time, ...resultFields, ...madeBy });
+const results = listOf({
+	id,
+	doneAt: time,
+	...resultFields,
+	number: amount(positive).optional(),
+	...madeBy,
+});
 
 const stopHistory = {
 	status: oneOf(["pending", "arrived", "done"]).default("pending"),

@@ -17,13 +17,16 @@ const verdictOn = result => {
  * A batch that is refused whole is halved until the record at fault stands alone. With
  * `suspectsRecord`, so is one that makes the service answer 500.
  */
-export const deliverBatch = async (link, records, { suspectsRecord }) => {
+export const deliverBatch = async (records, { link, suspectsRecord, signal }) => {
 	const verdicts = {};
+	const outageAt = Math.min(FAULTS_THAT_MEAN_AN_OUTAGE, records.length);
 	let faultsInARow = 0;
 
 	const deliver = async batch => {
 		try {
-			const results = new Map((await link.sendRecords(batch)).map(one => [one.id, one]));
+			const answered = await link.sendRecords(batch, signal);
+			// Some databases give a UUID back in capitals.
+			const results = new Map(answered.map(one => [one.id.toLowerCase(), one]));
 			if (!batch.some(({ id }) => results.has(id))) {
 				throw new ApiError("Dispatch did not confirm what was sent.");
 			}
@@ -40,7 +43,7 @@ export const deliverBatch = async (link, records, { suspectsRecord }) => {
 			verdicts[batch[0].id] = refused
 				? { error: error.message }
 				: { later: error.message };
-			if (!refused && ++faultsInARow >= FAULTS_THAT_MEAN_AN_OUTAGE) throw error;
+			if (!refused && ++faultsInARow >= outageAt) throw error;
 		}
 	};
 

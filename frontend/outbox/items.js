@@ -45,7 +45,9 @@ const takesPlaceOf = (later, item) =>
 		later.payload.transportId === item.payload.transportId);
 
 export const markIfRedone = (item, laterItems) => {
-	const later = laterItems.find(other => takesPlaceOf(other, item));
+	const later = laterItems.find(
+		other => other.owner === item.owner && takesPlaceOf(other, item),
+	);
 	if (!later) return item;
 	const mark = file =>
 		later.payload.mediaIds?.includes(file.id) ? file : { ...file, redone: true };

@@ -30,6 +30,8 @@ const takeUpTo = (units, limit, sizeOf) => {
 const savedItems = ({ items, unsavedIds }, owner) =>
 	items.filter(item => item.owner === owner && !unsavedIds.includes(item.id));
 
+const idsOf = units => units.map(unit => unit.id);
+
 const isPending = part => part.state === "pending";
 
 const recordLane = ({ dispatch }) => ({
@@ -41,10 +43,8 @@ const recordLane = ({ dispatch }) => ({
 			BATCH_CHARACTERS,
 			item => JSON.stringify(recordOf(item)).length,
 		),
-	send: async (items, { link, suspectsRecord }) => {
-		const { verdicts, failure } = await deliverBatch(link, items.map(recordOf), {
-			suspectsRecord,
-		});
+	send: async (items, context) => {
+		const { verdicts, failure } = await deliverBatch(items.map(recordOf), context);
 		const later = new Map();
 		const answered = {};
 		for (const [id, verdict] of Object.entries(verdicts)) {
@@ -62,28 +62,29 @@ const positionLane = ({ dispatch, commit }) => ({
 		positions.filter(row => row.owner === owner && isPending(row)),
 	hasRoom: requests => requests.length < POSITION_BATCHES_AT_ONCE,
 	take: rows => takeUpTo(rows, LIMITS.batchRecords, row => row.count),
-	send: async (rows, { link, suspectsRecord }) => {
+	send: async (rows, context) => {
 		const packed = rows.map(row => ({ row, records: positionsIn(row) }));
 		const all = packed.flatMap(({ records }) => records);
-		const { verdicts, failure } = await deliverBatch(link, all, { suspectsRecord });
+		const { verdicts, failure } = await deliverBatch(all, context);
 
 		const later = new Map();
-		const done = [];
-		const refused = [];
 		for (const { row, records } of packed) {
 			const delayed = records.find(({ id }) => verdicts[id]?.later);
 			if (delayed) later.set(row.id, verdicts[delayed.id].later);
-			if (delayed || !records.every(({ id }) => verdicts[id])) continue;
-			done.push(row);
-			refused.push(...records.filter(({ id }) => verdicts[id].error));
 		}
+		const answered = all.filter(({ id }) => verdicts[id] && !verdicts[id].later);
+		const refused = answered.filter(({ id }) => verdicts[id].error);
 		if (refused.length > 0) {
 			const lastError = verdicts[refused[0].id].error;
-			const shelf = { owner: link.owner, state: "failed", lastError };
+			const shelf = { owner: context.link.owner, state: "failed", lastError };
 			dispatch(outboxActions.positionsAdded({ shelf, records: refused }));
 			await commit().catch(() => {});
 		}
-		if (done.length > 0) dispatch(outboxActions.positionRowsDone(done));
+		if (answered.length > 0) {
+			dispatch(
+				outboxActions.positionsAnswered({ rowIds: idsOf(rows), ids: idsOf(answered) }),
+			);
+		}
 		return { later, failure };
 	},
 });
@@ -99,7 +100,7 @@ const fileLane = ({ dispatch, files }, { signatures }) => ({
 		requests.length < UPLOADS_AT_ONCE &&
 		requests.reduce((bytes, [file]) => bytes + file.sizeBytes, 0) < UPLOAD_WINDOW_BYTES,
 	take: units => units.slice(0, 1),
-	send: async ([{ id, name, fileName, mime, sizeBytes, item }], { link }) => {
+	send: async ([{ id, name, fileName, mime, sizeBytes, item }], { link, signal }) => {
 		const answer = verdict => {
 			dispatch(outboxActions.fileAnswered({ itemId: item.id, fileId: id, ...verdict }));
 			return { later: new Map() };
@@ -110,13 +111,8 @@ const fileLane = ({ dispatch, files }, { signatures }) => ({
 				return answer({ error: "The file is no longer on this phone." });
 			}
 			const file = await files.formPart(name, { fileName, mime });
-			await link.uploadMedia({
-				id,
-				ownerType: item.kind,
-				ownerId: item.id,
-				file,
-				sizeBytes,
-			});
+			const media = { id, ownerType: item.kind, ownerId: item.id, file, sizeBytes };
+			await link.uploadMedia(media, signal);
 			return answer({});
 		} catch (failure) {
 			if (outcomeOf(failure.status) === "refused")

@@ -2,7 +2,13 @@ import { createSlice } from "@reduxjs/toolkit";
 import { LIMITS } from "../../contract/limits.js";
 import { plain } from "../utils/plainReducer.js";
 import { deliveryOf, isWholeItem, markIfRedone } from "./items.js";
-import { addPositions, countPositions, isWholeRow, thinOldest } from "./positionRows.js";
+import {
+	addPositions,
+	countPositions,
+	isWholeRow,
+	thinOldest,
+	withoutPositions,
+} from "./positionRows.js";
 
 export const OUTBOX_TABLES = { items: isWholeItem, positions: isWholeRow };
 
@@ -89,10 +95,14 @@ const slice = createSlice({
 			positions: withinLimit(addPositions(positions, shelf, records)),
 		})),
 
-		/** A row that has grown since it was sent stays, and goes again whole. */
-		positionRowsDone: plain(({ positions }, rows) => ({
-			positions: positions.filter(row => !rows.includes(row)),
-		})),
+		positionsAnswered: plain(({ positions }, { rowIds, ids }) => {
+			const answered = new Set(ids);
+			return {
+				positions: positions.flatMap(row =>
+					rowIds.includes(row.id) ? withoutPositions(row, answered) : row,
+				),
+			};
+		}),
 
 		positionsThinned: plain(({ positions }) => ({ positions: thinOldest(positions) })),
 

@@ -58,6 +58,13 @@ export const addPositions = (rows, shelf, records) => {
 	return next;
 };
 
+/** Takes the positions with these ids out of a row. Nothing is left of an emptied row. */
+export const withoutPositions = (row, ids) => {
+	const lines = linesIn(row).filter(line => !ids.has(JSON.parse(line)[0]));
+	if (lines.length === row.count) return [row];
+	return lines.length > 0 ? [withLines(row, lines)] : [];
+};
+
 const halve = rows => {
 	const kept = rows.flatMap(linesIn).filter((_, index) => index % 2 === 1);
 	return rows

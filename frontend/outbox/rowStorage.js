@@ -6,7 +6,7 @@ const OWN_FILE_LENGTH = 1025;
 
 const parseRow = text => {
 	try {
-		return text === null ? undefined : JSON.parse(text);
+		return JSON.parse(text);
 	} catch {
 		return undefined;
 	}
@@ -26,8 +26,9 @@ const sharedStart = (a, b) => {
  */
 export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
 	const prefix = `${name}/`;
-	const lengths = new Map();
+	const longKeys = new Set();
 	const doubtfulKeys = new Set();
+	let unreadableKeys = [];
 	let onDisk = {};
 	let wanted = onDisk;
 	let lastWrite = Promise.resolve();
@@ -59,13 +60,15 @@ export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
 
 	const textOf = (key, row) => {
 		const text = JSON.stringify(row);
-		if (text.length >= OWN_FILE_LENGTH) lengths.set(key, OWN_FILE_LENGTH);
-		return text.padEnd(lengths.get(key) ?? 0);
+		if (text.length >= OWN_FILE_LENGTH) longKeys.add(key);
+		return longKeys.has(key) ? text.padEnd(OWN_FILE_LENGTH) : text;
 	};
 
 	const write = async () => {
 		nextWrite = undefined;
 		const state = wanted;
+		// After a failed write, iOS's manifest can be stale on disk. Only a short row saves it.
+		if (doubtfulKeys.size > 0) doubtfulKeys.add(`${prefix}_persist`);
 		const removals = [];
 		const pairs = [];
 		for (const [key, row] of changesTo(state)) {
@@ -77,7 +80,7 @@ export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
 		// Removals go first, so that they can make room on a full phone.
 		if (removals.length > 0) await io.storage.multiRemove(removals);
 		if (pairs.length > 0) await io.storage.multiSet(pairs);
-		for (const key of removals) lengths.delete(key);
+		for (const key of removals) longKeys.delete(key);
 		doubtfulKeys.clear();
 		onDisk = state;
 	};
@@ -90,11 +93,10 @@ export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
 
 	const getItem = async () => {
 		const state = Object.fromEntries(Object.keys(tables).map(table => [table, []]));
-		const unreadableKeys = [];
 		for (const [key, text] of await readRows(io, prefix)) {
 			const [field] = key.slice(prefix.length).split("/");
 			const row = parseRow(text);
-			if (text?.length >= OWN_FILE_LENGTH) lengths.set(key, OWN_FILE_LENGTH);
+			if (text.length >= OWN_FILE_LENGTH) longKeys.add(key);
 			if (row === undefined) unreadableKeys.push(key);
 			else if (!(field in tables)) state[field] = row;
 			else if (row?.id !== undefined && tables[field](row)) state[field].push(row);
@@ -113,5 +115,15 @@ export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
 		return sync().catch(() => {});
 	};
 
-	return { getItem, setItem, sync };
+	/** Removes the rows that could not be read, for data that can be had again. */
+	const dropUnreadable = () => {
+		const drop = () => {
+			for (const key of unreadableKeys) doubtfulKeys.add(key);
+			unreadableKeys = [];
+			return write();
+		};
+		return (lastWrite = lastWrite.then(drop, drop));
+	};
+
+	return { getItem, setItem, sync, dropUnreadable };
 };

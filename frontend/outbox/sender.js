@@ -2,7 +2,6 @@ import { createBackoff } from "./backoff.js";
 import { createLanes } from "./lanes.js";
 import { outboxActions } from "./outboxSlice.js";
 
-const TRIES_BEFORE_SUSPECTING_A_RECORD = 2;
 const SERVICE = "service";
 
 /**
@@ -20,6 +19,8 @@ export const createSender = ({
 	const lanes = createLanes({ dispatch, commit, files }).map(lane => ({
 		...lane,
 		requests: [],
+		aborter: new AbortController(),
+		sawServiceFault: false,
 	}));
 	const laneHolds = createBackoff(clock, () => pump());
 	const unitHolds = createBackoff(clock, () => pumpSoon());
@@ -39,13 +40,16 @@ export const createSender = ({
 			if (later.has(id)) unitHolds.hold(id);
 			else if (!failure) unitHolds.forget(id);
 		}
+		lane.sawServiceFault = failure?.status === 500;
+		if (failure?.retryAfterMs) {
+			retryAfter.forget(SERVICE);
+			retryAfter.hold(SERVICE, failure.retryAfterMs);
+		}
 		if (failure) {
 			laneHolds.hold(lane);
-			if (failure.retryAfterMs) retryAfter.hold(SERVICE, failure.retryAfterMs);
 		} else {
 			laneHolds.forget(lane);
 			laneHolds.releaseAll();
-			retryAfter.forget(SERVICE);
 		}
 		explainWait(failure?.message ?? [...later.values()][0] ?? null);
 		if (!failure && lane === lanes[0]) onRecordsSent();
@@ -53,13 +57,13 @@ export const createSender = ({
 
 	const send = async (lane, units) => {
 		const suspectsRecord =
-			laneHolds.triesOf(lane) >= TRIES_BEFORE_SUSPECTING_A_RECORD ||
-			units.some(({ id }) => unitHolds.triesOf(id) > 0);
+			lane.sawServiceFault || units.some(({ id }) => unitHolds.triesOf(id) > 0);
 		const { requests } = lane;
+		const { signal } = lane.aborter;
 		requests.push(units);
-		const outcome = await lane.send(units, { link, suspectsRecord });
+		const outcome = await lane.send(units, { link, suspectsRecord, signal });
 		requests.splice(requests.indexOf(units), 1);
-		if (lane.requests === requests) noteOutcome(lane, units, outcome);
+		if (!signal.aborted) noteOutcome(lane, units, outcome);
 		// If this write is lost, the units go again and the service knows their ids.
 		commit().catch(() => {});
 		pump();
@@ -89,8 +93,10 @@ export const createSender = ({
 		}
 	};
 
-	// A late answer to such a request still marks its units as sent.
+	// Left open, dead requests would use up the five connections that Android allows.
 	const giveUpWaiting = lane => {
+		lane.aborter.abort();
+		lane.aborter = new AbortController();
 		lane.requests = [];
 	};
 

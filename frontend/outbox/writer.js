@@ -4,7 +4,7 @@ const { itemsStaged, itemsSaved, itemsRemoved, positionsAdded, positionsThinned 
 	outboxActions;
 
 // Android's SQLite, iOS's file system and a browser each say it in their own way.
-const NO_ROOM = /\bfull\b|SQLITE_FULL|space|quota|Code=640/i;
+const NO_ROOM = /\bfull\b|SQLITE_FULL|\bspace\b|quota|Code=640/i;
 export const isStorageFull = error => NO_ROOM.test(`${error?.name} ${error?.message}`);
 
 export const describeSaveFailure = error =>
@@ -25,19 +25,17 @@ export const createWriter = ({ dispatch, getOutbox, commit }) => {
 
 	const saveNow = async (owner, records) => {
 		const { items } = getOutbox();
+		const ids = records.map(record => record.id);
+		if (ids.length === 0 || items.some(item => ids.includes(item.id))) return;
 		const lastSeq = items.at(-1)?.seq ?? 0;
-		const added = records
-			.filter(({ id }) => !items.some(item => item.id === id))
-			.map(({ files = [], ...record }, index) => ({
-				...record,
-				owner,
-				seq: lastSeq + index + 1,
-				state: "pending",
-				files: files.map(file => ({ ...file, state: "pending" })),
-			}));
-		if (added.length === 0) return;
+		const added = records.map(({ files = [], ...record }, index) => ({
+			...record,
+			owner,
+			seq: lastSeq + index + 1,
+			state: "pending",
+			files: files.map(file => ({ ...file, state: "pending" })),
+		}));
 
-		const ids = added.map(item => item.id);
 		dispatch(itemsStaged(added));
 		try {
 			await commitMakingRoom();
@@ -50,7 +48,7 @@ export const createWriter = ({ dispatch, getOutbox, commit }) => {
 	};
 
 	return {
-		/** All or none of `records` are saved. One whose id is already here is left as it is. */
+		/** All or none are saved. If one's id is already here, the whole save is a repeat. */
 		save: (owner, records) => {
 			const save = () => saveNow(owner, records);
 			return (lastSave = lastSave.then(save, save));

@@ -1,9 +1,9 @@
 import axios from "axios";
 import { read } from "../../contract/read.js";
 import {
-	batchReplySchema,
 	loginReplySchema,
 	mediaReplySchema,
+	readBatchReply,
 	readChanges,
 	temperaturesReplySchema,
 } from "../../contract/schemas/protocol.js";
@@ -37,7 +37,7 @@ const by = schema => data => read(schema, data);
 /**
  * The dispatch service's operations. Each rejects with an ApiError, and resolves only
  * with a reply that has the protocol's shape. Phones pass `adapter: "xhr"`, since only
- * that one uploads a file by its URI.
+ * that one uploads a file by its URI. A `signal` aborts its call.
  */
 export const createHttpApi = ({ address, adapter, shortCallMs = SHORT_CALL_MS }) => {
 	const http = axios.create({ baseURL: address, adapter });
@@ -70,10 +70,10 @@ export const createHttpApi = ({ address, adapter, shortCallMs = SHORT_CALL_MS })
 
 		logout: token => call(token, { method: "post", url: "/auth/logout" }),
 
-		fetchChanges: (token, { since, vehicleId } = {}) =>
+		fetchChanges: (token, { since, vehicleId } = {}, signal) =>
 			call(
 				token,
-				{ url: "/changes", params: { since, vehicleId }, timeout: DOWNLOAD_MS },
+				{ url: "/changes", params: { since, vehicleId }, timeout: DOWNLOAD_MS, signal },
 				readChanges,
 			),
 
@@ -83,7 +83,7 @@ export const createHttpApi = ({ address, adapter, shortCallMs = SHORT_CALL_MS })
 			return (await call(token, request, by(temperaturesReplySchema))).temperatures;
 		},
 
-		sendRecords: async (token, records) => {
+		sendRecords: async (token, records, signal) => {
 			const data = JSON.stringify({ records });
 			const request = {
 				method: "post",
@@ -93,14 +93,16 @@ export const createHttpApi = ({ address, adapter, shortCallMs = SHORT_CALL_MS })
 				transformRequest: [],
 				headers: { "Content-Type": "application/json" },
 				timeout: timeFor(data.length),
+				signal,
 			};
-			return (await call(token, request, by(batchReplySchema))).results;
+			return (await call(token, request, readBatchReply)).results;
 		},
 
 		/** `file` is a form part: a Blob, or on a phone `{uri, name, type}`. */
 		uploadMedia: async (
 			token,
 			{ id, ownerType, ownerId, file, sizeBytes = file.size },
+			signal,
 		) => {
 			const data = new FormData();
 			data.append("id", id);
@@ -112,9 +114,11 @@ export const createHttpApi = ({ address, adapter, shortCallMs = SHORT_CALL_MS })
 				url: "/media",
 				data,
 				timeout: timeFor(sizeBytes),
+				signal,
 			};
 			const reply = await call(token, request, by(mediaReplySchema));
-			if (reply.id !== id) throw unreadableError("it names another file");
+			if (reply.id.toLowerCase() !== id.toLowerCase())
+				throw unreadableError("it names another file");
 			return reply;
 		},
 

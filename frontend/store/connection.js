@@ -13,6 +13,7 @@ export const createConnection = parts => {
 	const { store, commit, files, clock } = parts;
 	let link = null;
 	let fetcher = null;
+	let phoneSaidOffline = false;
 
 	const sender = createSender({
 		dispatch: store.dispatch,
@@ -69,8 +70,10 @@ export const createConnection = parts => {
 
 		/** The phone's word is a cue only: sending goes on while it says offline. */
 		networkChanged: isOnline => {
-			if (!isOnline) return setOffline(true);
-			if (store.getState().phone.offline) wake({ reconnected: true });
+			const wasOffline = phoneSaidOffline || store.getState().phone.offline;
+			phoneSaidOffline = !isOnline;
+			if (!isOnline) setOffline(true);
+			else if (wasOffline) wake({ reconnected: true });
 		},
 
 		fetchNow: options => fetcher?.fetchNow(options),
@@ -82,7 +85,10 @@ export const createConnection = parts => {
 		},
 
 		/** One round of sending and fetching that needs no timer, for background tasks. */
-		exchange: () =>
-			Promise.all([sender.drain(), fetcher?.fetchIfOlderThan(BACKGROUND_FETCH_MS)]),
+		exchange: async () => {
+			link?.stopWaitingForSocket();
+			await Promise.all([sender.drain(), fetcher?.fetchIfOlderThan(BACKGROUND_FETCH_MS)]);
+			await Promise.allSettled([commit("outbox")]);
+		},
 	};
 };

@@ -25,8 +25,8 @@ const initialState = {
 };
 
 export const COPY_TABLES = {
-	stops: row => Array.isArray(row.stop?.tasks),
-	transports: head => Boolean(head.fields) && Array.isArray(head.stopIds),
+	stops: row => Array.isArray(row.tasks),
+	transports: head => Boolean(head.fields) && Array.isArray(head.rowIds),
 	notices: notice => Array.isArray(notice.lines),
 	...forEachList(() => page => Array.isArray(page.entries)),
 };

@@ -3,7 +3,7 @@ import { createLocalPushChannel } from "../services/pushChannel.js";
 import { presentAlert } from "./alertThunks.js";
 import { createConnection } from "./connection.js";
 import { createStore } from "./createStore.js";
-import { tidyAfterLaunch } from "./housekeeping.js";
+import { mendCopy, tidyAfterLaunch } from "./housekeeping.js";
 import { phoneChanged } from "./phoneSlice.js";
 import { restoreSession } from "./sessionThunks.js";
 import { createTokenKeeper } from "./tokenKeeper.js";
@@ -15,12 +15,13 @@ import { createTokenKeeper } from "./tokenKeeper.js";
  */
 export const createRuntime = given => {
 	const parts = { ...given };
-	const { store, loaded, commit } = createStore(parts);
+	const { store, loaded, commit, dropUnreadableCopy } = createStore(parts);
 	const { dispatch, getState } = store;
 
 	Object.assign(parts, {
 		store,
 		commit,
+		dropUnreadableCopy,
 		tokens: createTokenKeeper(parts.vault),
 		pushChannel: createLocalPushChannel(parts.alerts),
 		writer: createWriter({
@@ -33,7 +34,7 @@ export const createRuntime = given => {
 	parts.pushChannel.onNotification(alert => dispatch(presentAlert(alert)));
 
 	const started = loaded.then(async () => {
-		await Promise.allSettled([dispatch(tidyAfterLaunch())]);
+		await Promise.allSettled([dispatch(tidyAfterLaunch()), dispatch(mendCopy())]);
 		await dispatch(restoreSession());
 		dispatch(phoneChanged({ started: true, storageFailing: false }));
 	});

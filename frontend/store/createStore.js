@@ -23,10 +23,19 @@ const STORED_SLICES = {
 	settings: { reducer: settingsReducer, fields: SETTING_NAMES },
 };
 
+const never = () => new Promise(() => {});
+
 /** `parts` is what thunks get as their third argument. */
 export const createStore = parts => {
 	const engines = {};
 	const reducer = { phone: phoneReducer };
+
+	// An older app would misread a newer one's rows, and then overwrite them. So it stops.
+	const migrate = async stored => {
+		if (!(stored._persist?.version > FORMAT_VERSION)) return stored;
+		store.dispatch(phoneChanged({ storageFailing: true, storageTooNew: true }));
+		return never();
+	};
 
 	for (const [name, slice] of Object.entries(STORED_SLICES)) {
 		const { tables = {}, fields = [] } = slice;
@@ -41,6 +50,7 @@ export const createStore = parts => {
 		const config = {
 			key: name,
 			version: FORMAT_VERSION,
+			migrate,
 			storage: engines[name],
 			whitelist: [...Object.keys(tables), ...fields],
 			serialize: false,
@@ -74,5 +84,5 @@ export const createStore = parts => {
 		return engines[name].sync();
 	};
 
-	return { store, loaded, commit };
+	return { store, loaded, commit, dropUnreadableCopy: engines.copy.dropUnreadable };
 };

@@ -1,11 +1,12 @@
 import { createBackoff } from "../outbox/backoff.js";
+import { outboxActions } from "../outbox/outboxSlice.js";
 import { describeSaveFailure } from "../outbox/writer.js";
 import { announceNews } from "./alertThunks.js";
 import { cursorMoved } from "./copySlice.js";
 import { pruneHistory } from "./housekeeping.js";
 import { selectOwnItems } from "./outboxSelectors.js";
 import { phoneChanged } from "./phoneSlice.js";
-import { receiveChanges, retireItems } from "./receiveChanges.js";
+import { keepWorkOnFrozenTransports, receiveChanges } from "./receiveChanges.js";
 import { selectVehicleId } from "./sessionSlice.js";
 
 // Readings have no socket event, and a socket can die without a sign.
@@ -27,36 +28,47 @@ export const createFetcher = ({ store: { dispatch, getState }, commit, clock }, 
 			throw new Error(describeSaveFailure(cause), { cause });
 		});
 
-	const fetchPages = async (vehicleId, isCurrent, news) => {
+	const fetchPages = async (vehicleId, signal, news) => {
 		const { cursor } = getState().copy;
 		let since = cursor && cursor.vehicleId === vehicleId ? cursor.since : undefined;
 		for (;;) {
-			const page = await link.fetchChanges({ since, vehicleId });
-			if (!isCurrent()) return;
+			const page = await link.fetchChanges({ since, vehicleId }, signal);
+			if (signal.aborted) return;
 			news.push(...dispatch(receiveChanges(page, vehicleId)));
 			// iOS can tear a write, so the cursor moves only after its data is safe.
 			await commitCopy();
-			if (!isCurrent() || page.cursor === since) return;
+			if (signal.aborted || page.cursor === since) return;
 			since = page.cursor;
 			dispatch(cursorMoved({ since, vehicleId }));
 			if (!page.more) return;
 		}
 	};
 
-	const fetchAll = async isCurrent => {
+	/** Lets go of records whose acknowledgement came before the fetch that is now on disk. */
+	const retire = async (items, signal) => {
+		if (items.length === 0) return;
+		dispatch(keepWorkOnFrozenTransports(items));
+		await commitCopy();
+		const ids = items.map(item => item.id);
+		if (!signal.aborted) dispatch(outboxActions.itemsFetched({ ids, at: clock.now() }));
+	};
+
+	const fetchAll = async signal => {
 		const state = getState();
 		const acknowledged = selectOwnItems(state).filter(
 			item => item.state === "sent" && !item.fetchedAt,
 		);
 		const news = [];
 		try {
-			await fetchPages(selectVehicleId(state), isCurrent, news);
+			await fetchPages(selectVehicleId(state), signal, news);
 		} finally {
 			// What was there before signing in is on Home already, and needs no alert.
-			if (!stopped) await dispatch(announceNews(state.copy.cursor ? news : []));
+			if (!stopped) {
+				await Promise.allSettled([dispatch(announceNews(state.copy.cursor ? news : []))]);
+			}
 		}
-		if (!isCurrent()) return;
-		dispatch(retireItems(acknowledged));
+		if (signal.aborted) return;
+		await retire(acknowledged, signal);
 		if (Math.abs(clock.now() - prunedAt) > PRUNE_EVERY_MS) {
 			prunedAt = clock.now();
 			await dispatch(pruneHistory());
@@ -70,13 +82,13 @@ export const createFetcher = ({ store: { dispatch, getState }, commit, clock }, 
 	};
 
 	const keepFetching = async thisRun => {
-		const isCurrent = () => run === thisRun;
+		const { signal } = thisRun.aborter;
 		let failure;
-		while (isCurrent() && thisRun.wanted) {
+		while (!signal.aborted && thisRun.wanted) {
 			thisRun.wanted = false;
-			failure = await fetchAll(isCurrent).catch(error => error);
+			failure = await fetchAll(signal).catch(error => error);
 		}
-		if (!isCurrent()) return;
+		if (signal.aborted) return;
 		run = null;
 		fetchedAt = clock.now();
 		dispatch(phoneChanged({ fetchError: failure?.message ?? null }));
@@ -94,7 +106,8 @@ export const createFetcher = ({ store: { dispatch, getState }, commit, clock }, 
 			run.wanted = true;
 			return run.done;
 		}
-		const thisRun = (run = { wanted: true });
+		run?.aborter.abort();
+		const thisRun = (run = { wanted: true, aborter: new AbortController() });
 		thisRun.done = keepFetching(thisRun);
 		return thisRun.done;
 	};
@@ -107,6 +120,7 @@ export const createFetcher = ({ store: { dispatch, getState }, commit, clock }, 
 		},
 		stop: () => {
 			stopped = true;
+			run?.aborter.abort();
 			run = null;
 			clock.clearTimeout(timer);
 			backoff.forgetAll();

@@ -1,5 +1,5 @@
 import { outboxActions } from "../outbox/outboxSlice.js";
-import { historyDropped } from "./copySlice.js";
+import { cursorMoved, historyDropped } from "./copySlice.js";
 import { draftsRemoved } from "./draftsSlice.js";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -27,6 +27,19 @@ export const pruneHistory =
 		await Promise.allSettled([
 			commit("outbox").then(() => Promise.all(namesIn(old).map(files.remove))),
 		]);
+	};
+
+/**
+ * What the copy could not read is fetched anew. The rows go, or they might turn up
+ * readable in the next driver's copy.
+ */
+export const mendCopy =
+	() =>
+	async (dispatch, getState, { commit, dropUnreadableCopy }) => {
+		if (!getState().phone.unreadableRows.copy) return;
+		dispatch(cursorMoved(null));
+		await commit("copy");
+		await dropUnreadableCopy();
 	};
 
 /**

@@ -13,6 +13,7 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 	let socketRetry;
 	let wasConnected = false;
 	let closed = false;
+	let stopWaitingForSocket;
 
 	const lostSocket = () => {
 		// A fetch shows whether the signal has gone or the session has.
@@ -45,38 +46,44 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 		return token;
 	};
 
-	const call = async request => {
+	const call = async (request, signal) => {
 		try {
 			const answer = await request(await getToken());
 			if (!closed) onReach(true);
 			return answer;
 		} catch (error) {
 			if (!closed && error.status === 401) onExpired();
-			else if (!closed) onReach(Boolean(error.reached));
+			else if (!closed && !signal?.aborted) onReach(Boolean(error.reached));
 			throw error;
 		}
 	};
 
 	// A backlog goes in one request, which is sooner than one acknowledgement each.
-	const sendRecords = (currentToken, records) => {
-		const post = () => api.sendRecords(currentToken, records);
+	const sendRecords = (currentToken, records, signal) => {
+		const post = () => api.sendRecords(currentToken, records, signal);
 		const [{ kind }] = records;
 		if (records.length > 1 || kind !== KIND.message || !socket.isConnected())
 			return post();
-		return socket
-			.sendMessage(records[0])
-			.then(result => (result.status === 401 ? post() : [result]), post);
+		return new Promise((resolve, reject) => {
+			stopWaitingForSocket = reject;
+			socket.sendMessage(records[0]).then(resolve, reject);
+		}).then(result => (result.status === 401 ? post() : [result]), post);
 	};
 
 	return {
 		owner,
 		getToken,
-		sendRecords: records => call(current => sendRecords(current, records)),
-		uploadMedia: media => call(current => api.uploadMedia(current, media)),
-		fetchChanges: query => call(current => api.fetchChanges(current, query)),
+		sendRecords: (records, signal) =>
+			call(current => sendRecords(current, records, signal), signal),
+		uploadMedia: (media, signal) =>
+			call(current => api.uploadMedia(current, media, signal), signal),
+		fetchChanges: (query, signal) =>
+			call(current => api.fetchChanges(current, query, signal), signal),
 		fetchTemperatures: query => call(current => api.fetchTemperatures(current, query)),
 		mediaRequest: async media => api.mediaRequest(await getToken(), media),
 		reconnectSocket: () => socket?.reconnect(),
+		/** Posts a message that the socket has not acknowledged: its timeout is a timer. */
+		stopWaitingForSocket: () => stopWaitingForSocket?.(),
 		close: () => {
 			closed = true;
 			clock.clearTimeout(socketRetry);

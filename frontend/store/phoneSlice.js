@@ -4,6 +4,7 @@ import { createSlice } from "@reduxjs/toolkit";
 const initialState = {
 	started: false,
 	storageFailing: false,
+	storageTooNew: false,
 	unreadableRows: {},
 	offline: false,
 	fetchError: null,

@@ -1,7 +1,6 @@
 import { indexById } from "../../contract/apply/entries.js";
 import { applyRecords } from "../../contract/applyRecords.js";
 import { recordOf } from "../outbox/items.js";
-import { outboxActions } from "../outbox/outboxSlice.js";
 import { describePlanChanges } from "../utils/planChanges.js";
 import { transportTitle } from "../utils/transportWords.js";
 import { entriesIn } from "./copyPages.js";
@@ -29,6 +28,12 @@ const wholeTransports = (received, known) =>
 		if (transport.stops) return [transport];
 		return known.has(transport.id) ? [{ ...known.get(transport.id), ...transport }] : [];
 	});
+
+// The last readable version of a transport stays in use.
+const outdatedTransports = (unreadable, known) =>
+	unreadable
+		.filter(({ list, id }) => list === "transports" && known.has(id))
+		.map(({ id }) => ({ ...known.get(id), outdated: true }));
 
 const newsOfTransport = (transport, before) => {
 	const isOffer = transport.status === "new" && !transport.withdrawnAt;
@@ -93,7 +98,7 @@ export const receiveChanges =
 			changesReceived({
 				lists: {
 					...page,
-					transports,
+					transports: [...outdatedTransports(page.unreadable, known), ...transports],
 					couplings: page.couplings.map(onVehicle),
 					tachoSnapshots: page.tachoSnapshots.map(onVehicle),
 				},
@@ -111,17 +116,16 @@ export const receiveChanges =
 		return news;
 	};
 
-/** Lets go of acknowledged records, once a fetch that began after their answer is on disk. */
-export const retireItems =
+/**
+ * The service says no more about a withdrawn transport, and nothing readable about an
+ * outdated one. The driver's work on those goes into the copy before the outbox drops it.
+ */
+export const keepWorkOnFrozenTransports =
 	items =>
 	(dispatch, getState, { clock }) => {
-		if (items.length === 0) return;
-		// The service says no more about a withdrawn transport, so its work is added here.
-		const withdrawn = selectCopiedTransports(getState()).filter(one => one.withdrawnAt);
-		const records = items.map(recordOf);
-		const now = clock.now();
-		dispatch(
-			changesReceived({ lists: applyRecords({ transports: withdrawn }, records), now }),
+		const transports = selectCopiedTransports(getState()).filter(
+			({ withdrawnAt, outdated }) => withdrawnAt || outdated,
 		);
-		dispatch(outboxActions.itemsFetched({ ids: items.map(item => item.id), at: now }));
+		const lists = applyRecords({ transports }, items.map(recordOf));
+		dispatch(changesReceived({ lists, now: clock.now() }));
 	};

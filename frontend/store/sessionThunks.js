@@ -3,7 +3,7 @@ import { credentialsSchema } from "../../contract/schemas/protocol.js";
 import { ACTIVITY } from "../../contract/vocabulary.js";
 import { describeSaveFailure } from "../outbox/writer.js";
 import { within } from "../utils/within.js";
-import { copyClaimed, copyEmptied, cursorMoved } from "./copySlice.js";
+import { copyClaimed, copyEmptied } from "./copySlice.js";
 import { phoneChanged } from "./phoneSlice.js";
 import {
 	accountChanged,
@@ -24,12 +24,13 @@ const ownerOf = (address, driver) =>
 /** The copy holds one driver's data. It is empty on disk before it gets a new owner. */
 const claimCopy =
 	owner =>
-	async (dispatch, getState, { commit }) => {
+	async (dispatch, getState, { commit, dropUnreadableCopy }) => {
 		if (getState().copy.owner === owner) return;
 		dispatch(copyClaimed(null));
 		await commit("copy");
 		dispatch(copyEmptied());
 		await commit("copy");
+		await dropUnreadableCopy();
 		dispatch(copyClaimed(owner));
 		await commit("copy");
 	};
@@ -41,16 +42,19 @@ export const endSession =
 		connection.close();
 		dispatch(signedOut({ expired }));
 		dispatch(phoneChanged({ fetchError: null, lastPingTime: null }));
-		alerts.clear();
-		return Promise.allSettled([tokens.forget(), commit("session"), commit("drafts")]);
+		return Promise.allSettled([
+			alerts.clear(),
+			tokens.forget(),
+			commit("session"),
+			commit("drafts"),
+		]);
 	};
 
 export const restoreSession =
 	() =>
 	async (dispatch, getState, { api, connection, tokens }) => {
-		const { settings, phone } = getState();
+		const { settings } = getState();
 		const account = selectAccount(getState());
-		if (phone.unreadableRows.copy) dispatch(cursorMoved(null));
 
 		const mayResume = account && account.address === api.address && settings.staySignedIn;
 		// A read that throws means a locked phone, not a missing token.
