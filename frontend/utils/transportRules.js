@@ -1,6 +1,7 @@
 import { LIMITS } from "../../contract/limits.js";
 
 const KG_PER_UNIT = { g: 0.001, kg: 1, t: 1000, lb: 0.45359237, lbs: 0.45359237 };
+const LONGEST_STOP_MS = 12 * 60 * 60 * 1000;
 const LARGEST_QUANTITY = 999_999_999;
 
 export const isFinished = ({ status, withdrawnAt }) =>
@@ -29,6 +30,13 @@ export const currentStop = ({ stops }) => {
 	const here = stops.findLast(stop => isAtStop(stop) && stop.arrivedAt === latestArrival);
 	return here ?? stops.find(stop => stop.status !== "done");
 };
+
+/** Also a transport that is done, for as long as the driver may still be at its last stop. */
+export const needsDriver = (transport, now) =>
+	isUnderWay(transport) ||
+	(transport.status === "done" &&
+		!transport.withdrawnAt &&
+		now - Date.parse(currentStop(transport)?.arrivedAt) < LONGEST_STOP_MS);
 
 /** The first stop before this one that the driver has not been to. */
 export const skippedStop = ({ stops }, stopId) => {

@@ -16,10 +16,18 @@ export const transportTitle = ({ reference, id }) => reference ?? `Transport ${i
 
 export const stopTitle = ({ name, address }) => name ?? address;
 
-export const stopKindName = ({ kind }) => STOP_KINDS[kind];
-
 export const stopNumber = ({ stops }, stopId) =>
 	stops.findIndex(({ id }) => id === stopId) + 1;
+
+export const stopKindName = ({ kind }) => STOP_KINDS[kind];
+
+export const stopHeading = (transport, stop) =>
+	[
+		stopKindName(stop),
+		`Stop ${stopNumber(transport, stop.id)} of ${transport.stops.length}`,
+	]
+		.filter(Boolean)
+		.join(" · ");
 
 export const taskTitle = ({ label, kind }) =>
 	label ?? TASK_NAMES.get(kind) ?? `Task: ${kind}`;
@@ -58,3 +66,36 @@ export const describeOutcome = ({ task = { kind: "damage" }, result, problem }) 
 		.filter(Boolean)
 		.join(" · ");
 };
+
+const PROBLEM_NAMES = {
+	blocked: "Not done",
+	damage: "Damage",
+	amount: "Amount differs",
+	mismatch: "Wrong label",
+	closed: "Stop closed",
+};
+
+export const problemName = kind => PROBLEM_NAMES[kind];
+
+/** One of a stop's `problems`, with why. */
+export const describeProblem = (stop, { kind, taskId, reason }) => {
+	const task = stop.tasks.find(({ id }) => id === taskId);
+	const what = task
+		? `${taskTitle(task)}: ${problemName(kind).toLowerCase()}`
+		: problemName(kind);
+	return reason ? `${what} (${reason})` : what;
+};
+
+const TASK_ACTIONS = new Map([
+	["photo", "Take photo"],
+	["barcode", "Scan labels"],
+	["signature", "Get signature"],
+	["quantity", "Enter quantity"],
+	["weight", "Enter weight"],
+	["damage", "Check for damage"],
+]);
+
+export const taskAction = task => TASK_ACTIONS.get(task.kind) ?? taskTitle(task);
+
+/** Among a stop's labels, "Barcode" would tell none from another. */
+export const labelTitle = task => task.label ?? task.expectedCode ?? "Any label";

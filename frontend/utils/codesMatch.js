@@ -1,0 +1,59 @@
+import { normaliseCode } from "../../contract/vocabulary.js";
+import {
+	hasCheckDigit,
+	readBracketed,
+	readDigitalLink,
+	readElementString,
+} from "./gs1.js";
+
+const SYMBOLOGY_PREFIX = /^\][A-Za-z]\d/;
+const MARKED_AS_GS1 = /^\](?:C1|d2|Q3|e0|J1)|\x1d/;
+const REMEMBERED_CODES = 20_000;
+
+const isSscc = element => element.startsWith("00");
+const isKey = element => /^0[01]/.test(element);
+
+/** A pallet's SSCC or an article's GTIN, written without its application identifier. */
+const readBareKey = text => {
+	if (!/^(?:\d{8}|\d{12,14}|\d{18})$/.test(text) || !hasCheckDigit(text)) return null;
+	return [text.length === 18 ? `00${text}` : `01${text.padStart(14, "0")}`];
+};
+
+/** `certain` is false where digits merely could be read as GS1 elements. */
+const readCode = text => {
+	const trimmed = text.trim();
+	const body = trimmed.replace(SYMBOLOGY_PREFIX, "");
+	const plain = normaliseCode(body).replace(/^\x1d+|\x1d+$/g, "");
+	const marked = MARKED_AS_GS1.test(trimmed);
+	const stated =
+		readDigitalLink(body)?.map(normaliseCode) ??
+		readBracketed(plain) ??
+		(marked ? (readElementString(plain) ?? readBareKey(plain)) : readBareKey(plain));
+	const elements = stated ?? readElementString(plain);
+	return { plain, elements, certain: Boolean(stated ?? elements?.some(isKey)) };
+};
+
+// A scan is compared with every label of a transport, many times a second.
+const remembered = new Map();
+const recall = text => {
+	if (remembered.size > REMEMBERED_CODES) remembered.clear();
+	if (!remembered.has(text)) remembered.set(text, readCode(text));
+	return remembered.get(text);
+};
+
+/** Whether a scanned or typed code is the expected one. In doubt, it is not. */
+export const codesMatch = (expected, scanned) => {
+	const wanted = recall(String(expected ?? ""));
+	const found = recall(String(scanned ?? ""));
+	if (!wanted.plain || !found.plain) return false;
+	if (wanted.plain === found.plain) return true;
+	if (!wanted.elements || !found.elements) return false;
+
+	const holdsAll = (some, of) => of.elements.every(one => some.elements.includes(one));
+	if (!wanted.certain)
+		return found.certain && holdsAll(found, wanted) && holdsAll(wanted, found);
+	// An SSCC names one pallet, and a label spreads the rest over further barcodes.
+	return (
+		holdsAll(found, wanted) || (found.elements.some(isSscc) && holdsAll(wanted, found))
+	);
+};

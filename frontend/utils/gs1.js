@@ -1,0 +1,101 @@
+/*
+ * GS1 data as a list of elements, each its application identifier (AI) and value run
+ * together. No AI is the start of another, so equal elements mean equal data.
+ */
+
+const SEPARATOR = "\x1d";
+const AI =
+	/^(?:0[0-4]|1\d|2[0-2]|30|37|9\d|(?:2[3-5]|4[0-2]|71)\d|(?:3[1-69]|43|7[02]|8[0-2])\d\d)/;
+const LINK_KEYS = /^(?:00|01|253|255|40[12]|41[47]|80(?:0[346]|1[0378]))$/;
+const WEB_LINK = /^(?:https?|HTTPS?):\/\/[^/?#]+\/([^?#]*)(?:\?([^#]*))?/;
+
+// Elements of these lengths, AI included, need no separator after them.
+const FIXED_LENGTHS = [
+	[/^00/, 20],
+	[/^0[1-3]/, 16],
+	[/^04/, 18],
+	[/^1[1-9]/, 8],
+	[/^20/, 4],
+	[/^3[1-6]/, 10],
+	[/^41/, 16],
+];
+
+const fixedLength = text => FIXED_LENGTHS.find(([start]) => start.test(text))?.[1];
+
+const isAi = text => AI.exec(text)?.[0] === text;
+
+export const hasCheckDigit = digits => {
+	const weighted = [...digits]
+		.reverse()
+		.map((digit, place) => digit * (place % 2 ? 3 : 1));
+	return weighted.reduce((sum, value) => sum + value, 0) % 10 === 0;
+};
+
+const isElement = element => {
+	const ai = AI.exec(element)?.[0];
+	if (!ai || element === ai) return false;
+	const length = fixedLength(element);
+	if (!length) return true;
+	const isKey = /^(?:0[0-2]|41)/.test(ai);
+	return (
+		element.length === length &&
+		/^\d+$/.test(element) &&
+		(!isKey || hasCheckDigit(element.slice(ai.length)))
+	);
+};
+
+const ifAllValid = elements =>
+	elements.length > 0 && elements.every(isElement) ? elements : null;
+
+const fromPairs = pairs =>
+	pairs.every(([ai]) => isAi(ai))
+		? ifAllValid(pairs.map(([ai, value]) => ai + value))
+		: null;
+
+/** As a scanner sends it: `0104012345000016` `10LOT7`, with separators where needed. */
+export const readElementString = text =>
+	ifAllValid(
+		text.split(SEPARATOR).flatMap(part => {
+			const elements = [];
+			for (let rest = part; rest; rest = rest.slice(elements.at(-1).length)) {
+				elements.push(rest.slice(0, fixedLength(rest)));
+			}
+			return elements;
+		}),
+	);
+
+/** As printed under the bars: `(01)04012345000016(10)LOT7`. `\(` is a bracket in a value. */
+export const readBracketed = text => {
+	const parts = [...text.matchAll(/\((\d+)\)((?:\\\(|[^(])*)/g)];
+	if (parts.map(([whole]) => whole).join("") !== text) return null;
+	return fromPairs(parts.map(([, ai, value]) => [ai, value.replaceAll("\\(", "(")]));
+};
+
+const decode = text => {
+	try {
+		return decodeURIComponent(text);
+	} catch {
+		return "";
+	}
+};
+
+/** A GS1 Digital Link: `https://example.com/01/04012345000016/10/LOT7?37=12`. */
+export const readDigitalLink = text => {
+	const [, path, query = ""] = WEB_LINK.exec(text) ?? [];
+	const segments = path?.split("/") ?? [];
+	const pairs = [];
+	while (segments.length >= 2 && !LINK_KEYS.test(pairs[0]?.[0])) {
+		pairs.unshift(segments.splice(-2));
+	}
+	if (!LINK_KEYS.test(pairs[0]?.[0])) return null;
+	const attributes = query
+		.split("&")
+		.map(pair => pair.split("="))
+		.filter(([name, value]) => isAi(name) && value);
+	return fromPairs(
+		[...pairs, ...attributes].map(([ai, value]) => [
+			ai,
+			ai === "01" ? value.padStart(14, "0") : decode(value),
+		]),
+	);
+};

@@ -1,0 +1,49 @@
+import { formatNumber } from "./format.js";
+
+const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
+const GROUPED = /^([1-9]\d{0,2}([ '.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+const LONGEST = 24;
+
+const numberOf = (whole, fraction = "") =>
+	Number(`0${whole.replace(/\D/g, "")}.${fraction}`);
+
+/**
+ * Reads a number above 0 as a driver types it. Answers `{value}`, `{error}`, or
+ * `{choices}` when a mark could be a decimal mark or a thousands mark and both fit.
+ * With `oneMarkIsDecimal`, as for a price per litre, there is no such doubt.
+ */
+export const readNumber = (text, { integer, max = Infinity, oneMarkIsDecimal } = {}) => {
+	const typed = String(text ?? "")
+		.normalize("NFKC")
+		.trim()
+		.replace(/\s+/g, " ")
+		.replaceAll("’", "'");
+	if (!typed) return { error: "Enter a number." };
+	if (/^[-−]/.test(typed)) return { error: "The number must be greater than 0." };
+	if (/[^\d '.,]/.test(typed) || !/\d/.test(typed)) {
+		return { error: "Use digits only, with a comma or point for decimals." };
+	}
+	if (typed.length > LONGEST) return { error: "The number has too many digits." };
+
+	const plain = PLAIN.exec(typed);
+	const grouped = !(plain && oneMarkIsDecimal) && GROUPED.exec(typed);
+	const readings = [
+		...(plain && !(grouped && integer) ? [numberOf(plain[1], plain[2])] : []),
+		...(grouped ? [numberOf(grouped[1], grouped[3])] : []),
+	];
+	if (readings.length === 0) return { error: "Check the commas, points and spaces." };
+	if (readings[0] === 0) return { error: "The number must be greater than 0." };
+	if (integer && !Number.isInteger(readings[0]))
+		return { error: "Enter a whole number." };
+
+	const fitting = readings.filter(reading => reading <= max);
+	if (fitting.length === 0)
+		return { error: `The number can be at most ${formatNumber(max)}.` };
+	return fitting.length === 1 ? { value: fitting[0] } : { choices: fitting };
+};
+
+/** Text for a field that reads back as this number and no other. */
+export const numberAsTyped = number => {
+	const text = String(number);
+	return GROUPED.test(text) ? `${text}0` : text;
+};

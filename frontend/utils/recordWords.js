@@ -1,0 +1,34 @@
+import { KIND } from "../../contract/vocabulary.js";
+import { activityName } from "./activityRules.js";
+import { formatAmount } from "./format.js";
+import { stopTitle, taskTitle, transportTitle } from "./transportWords.js";
+
+const TITLES = {
+	[KIND.accepted]: () => "Transport accepted",
+	[KIND.rejected]: () => "Transport rejected",
+	[KIND.arrived]: () => "Arrived",
+	[KIND.departed]: ({ closedReason }) => (closedReason ? "Stop closed" : "Departed"),
+	[KIND.undone]: ({ step }) =>
+		step === "arrived" ? "Arrived undone" : "Departed undone",
+	[KIND.result]: (_, task) => (task ? taskTitle(task) : "Task result"),
+	[KIND.damage]: () => "Damage report",
+	[KIND.statusOpened]: ({ activity }) => `Status: ${activityName(activity)}`,
+	[KIND.statusEntered]: ({ activity }) => `Activity record: ${activityName(activity)}`,
+	[KIND.statusRemoved]: () => "Activity deleted",
+	[KIND.message]: () => "Message",
+	[KIND.messagesRead]: () => "Messages read",
+	[KIND.refuel]: ({ litres }) => `Refuel: ${formatAmount(litres, "l")}`,
+	[KIND.coupled]: ({ unitId }) => `Coupled ${unitId}`,
+	[KIND.uncoupled]: ({ unitId }) => `Uncoupled ${unitId}`,
+};
+
+/** A record in a driver's words: `{title, about?}`. */
+export const describeRecord = ({ kind, payload }, transports) => {
+	const transport = transports.find(({ id }) => id === payload.transportId);
+	const stop = transport?.stops.find(({ id }) => id === payload.stopId);
+	const task = stop?.tasks.find(({ id }) => id === payload.taskId);
+	return {
+		title: TITLES[kind](payload, task),
+		about: stop ? stopTitle(stop) : transport ? transportTitle(transport) : payload.text,
+	};
+};

@@ -1,0 +1,67 @@
+import { format } from "date-fns";
+
+const MARGIN = { left: 44, right: 8, top: 12, bottom: 28 };
+const DAY_MS = 24 * 60 * 60 * 1000;
+const SHORTEST_GAP_MS = 30 * 60 * 1000;
+const GAP_IN_USUAL_STEPS = 4;
+
+const usualStep = times => {
+	const sample = times.slice(0, 200);
+	const steps = sample.slice(1).map((time, index) => time - sample[index]);
+	return steps.sort((a, b) => a - b)[Math.floor((steps.length - 1) / 2)] ?? 0;
+};
+
+/** Each pixel column keeps its lowest and highest reading, so that no spike is lost. */
+const columnsOf = (readings, xOf) => {
+	const times = readings.map(({ at }) => Date.parse(at));
+	const gap = Math.max(SHORTEST_GAP_MS, GAP_IN_USUAL_STEPS * usualStep(times));
+	const columns = [];
+	readings.forEach(({ celsius }, index) => {
+		const x = Math.round(xOf(times[index]));
+		const column = columns.at(-1);
+		if (column?.x === x) {
+			column.low = Math.min(column.low, celsius);
+			column.high = Math.max(column.high, celsius);
+		} else {
+			const joined = times[index] - times[index - 1] <= gap;
+			columns.push({ x, low: celsius, high: celsius, joined });
+		}
+	});
+	return columns;
+};
+
+/** One sensor's chart as an SVG path and labels, for the screen and for print. The line breaks at a gap. */
+export const layOutChart = ({ readings, min, max }, { from, to }, { width, height }) => {
+	const middle = Math.round((min + max) / 2);
+	const reach = Math.max(1, Math.ceil(Math.max(max - middle, middle - min)));
+	const [left, right] = [MARGIN.left, width - MARGIN.right];
+	const [top, bottom] = [MARGIN.top, height - MARGIN.bottom];
+	const xOf = time => left + ((time - from) / (to - from || 1)) * (right - left);
+	const yOf = celsius =>
+		Number(
+			(top + ((middle + reach - celsius) / (2 * reach)) * (bottom - top)).toFixed(1),
+		);
+	const timeLabel = time => format(time, to - from > DAY_MS ? "d MMM" : "HH:mm");
+
+	return {
+		left,
+		right,
+		path: columnsOf(readings, xOf)
+			.map(
+				({ x, low, high, joined }) =>
+					`${joined ? "L" : "M"}${x} ${yOf(low)}V${yOf(high)}`,
+			)
+			.join(""),
+		gridYs: [-1, 0, 1].map(step => yOf(middle + step * reach)),
+		labels: [
+			...[-1, 0, 1].map(step => {
+				const celsius = middle + step * reach;
+				return { text: `${celsius}°`, x: left - 6, y: yOf(celsius) + 5, anchor: "end" };
+			}),
+			...["start", "middle", "end"].map((anchor, index) => {
+				const time = from + ((to - from) * index) / 2;
+				return { text: timeLabel(time), x: xOf(time), y: height - 6, anchor };
+			}),
+		],
+	};
+};
