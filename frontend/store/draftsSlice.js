@@ -1,9 +1,9 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { selectOwner, signedOut } from "./sessionSlice.js";
+import { signedOut } from "./sessionSlice.js";
 
 /**
- * A draft is a half-filled form: `{id, owner, recordId, values, files, changedAt}`.
- * `openForm` is the route of the form on screen, which a relaunch returns to.
+ * A draft is a half-filled form: `{id, recordId, values, files, changedAt}`.
+ * `openForm` is the stack of routes under a form on screen, which a relaunch returns to.
  */
 const initialState = { drafts: [], openForm: null };
 
@@ -22,11 +22,8 @@ const slice = createSlice({
 		draftsRemoved: (state, { payload: ids }) => {
 			state.drafts = state.drafts.filter(({ id }) => !ids.includes(id));
 		},
-		formOpened: (state, { payload: route }) => {
-			state.openForm = route;
-		},
-		formClosed: (state, { payload: routeKey }) => {
-			if (state.openForm?.key === routeKey) state.openForm = null;
+		openFormChanged: (state, { payload: routes }) => {
+			state.openForm = routes;
 		},
 	},
 	extraReducers: builder =>
@@ -36,9 +33,7 @@ const slice = createSlice({
 });
 
 export const draftsReducer = slice.reducer;
-export const { draftStored, draftsRemoved, formOpened, formClosed } = slice.actions;
+export const { draftStored, draftsRemoved, openFormChanged } = slice.actions;
 
-export const selectDraft = (state, key) => {
-	const id = draftId(selectOwner(state), key);
-	return state.drafts.drafts.find(draft => draft.id === id);
-};
+export const selectDraft = (state, id) =>
+	state.drafts.drafts.find(draft => draft.id === id);

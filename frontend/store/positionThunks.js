@@ -57,12 +57,12 @@ export const checkLocationAccess =
 		return access;
 	};
 
-/** Gets a fix ready for the taps to come. Answers it, or null. */
+/** Gets a fix ready for the taps to come. Answers it, or null. `quickly` settles for a recent one. */
 export const refreshFix =
-	() =>
+	({ quickly } = {}) =>
 	async (dispatch, _getState, { location }) => {
 		if ((await dispatch(checkLocationAccess())) !== "granted") return null;
 		const keep = fix => fix && dispatch(phoneChanged({ lastFix: fix })) && fix;
 		const known = keep(await location.lastFix());
-		return keep(await location.currentFix()) ?? known;
+		return quickly && known ? known : (keep(await location.currentFix()) ?? known);
 	};

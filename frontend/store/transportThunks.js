@@ -29,6 +29,20 @@ export const arriveAtStop =
 	(dispatch, getState, { clock }) =>
 		dispatch(saveRecord(arrivalAt(getState(), place, clock.now())));
 
+const blocksFor = (place, tasks, blockedReason) =>
+	tasks.map(task => ({
+		kind: KIND.result,
+		payload: {
+			...place,
+			taskId: task.id,
+			blockedReason,
+			replaces: currentResult(task)?.id,
+		},
+	}));
+
+export const blockTasks = (place, tasks, reason) =>
+	saveRecords(blocksFor(place, tasks, reason));
+
 /**
  * Leaves a stop. `reason` blocks each required task that is still open; with `closed`
  * it is also why the whole stop could not be done.
@@ -38,10 +52,8 @@ export const departFromStop =
 	(dispatch, getState, { clock }) => {
 		const state = getState();
 		const stop = selectStop(state, place);
-		const blocked = (stop && reason ? openRequiredTasks(stop) : []).map(task => ({
-			kind: KIND.result,
-			payload: { ...place, taskId: task.id, blockedReason: reason },
-		}));
+		const blocked =
+			stop && reason ? blocksFor(place, openRequiredTasks(stop), reason) : [];
 		const payload = {
 			...place,
 			...recentPosition(state, clock.now()),
@@ -73,7 +85,7 @@ export const saveResult =
 	(dispatch, getState) => {
 		const stop = selectStop(getState(), place);
 		const task = stop?.tasks.find(({ id: candidate }) => candidate === taskId);
-		const isSigned = task?.kind === "signature" && !fields.blockedReason;
+		const isSigned = task?.kind === "signature";
 		const payload = {
 			...place,
 			taskId,
