@@ -1,0 +1,113 @@
+import { useState } from "react";
+import { StyleSheet, TextInput } from "react-native";
+import { LIMITS } from "../../contract/limits.js";
+import { usePalette } from "../context/ThemeContext.js";
+import { FONT, RADIUS, SPACE, TARGET } from "../context/theme.js";
+import { formatAmount } from "../utils/format.js";
+import { numberAsTyped, readNumber } from "../utils/readNumber.js";
+import { Chips } from "./Chips.js";
+import { Icon } from "./Icon.js";
+import { Column, Fill, Line } from "./Layout.js";
+import { Text } from "./Text.js";
+
+// Well past the limit, so that a long paste gets an error and is not quietly cut to fit.
+const LONGEST_INPUT = 4 * LIMITS.textLength;
+
+export const AS_TYPED = { autoCapitalize: "none", autoCorrect: false };
+
+export const FieldError = ({ error }) =>
+	error ? (
+		<Line gap="xs" role="alert" aria-live="polite">
+			<Icon name="alert-circle-outline" tone="red" size={20} />
+			<Fill>
+				<Text variant="small" tone="red">
+					{error}
+				</Text>
+			</Fill>
+		</Line>
+	) : null;
+
+export const Field = ({
+	label,
+	hideLabel,
+	error,
+	onChange,
+	style,
+	children,
+	...input
+}) => {
+	const palette = usePalette();
+	const [focused, setFocused] = useState(false);
+	const borderColor = error
+		? palette.tones.red.text
+		: focused
+			? palette.action
+			: palette.outline;
+
+	return (
+		<Column gap="sm">
+			{!hideLabel && (
+				<Text variant="label" tone="muted" aria-hidden>
+					{label}
+				</Text>
+			)}
+			<TextInput
+				aria-label={label}
+				aria-invalid={Boolean(error)}
+				maxLength={LONGEST_INPUT}
+				maxFontSizeMultiplier={2}
+				placeholderTextColor={palette.muted}
+				onChangeText={onChange}
+				onFocus={() => setFocused(true)}
+				onBlur={() => setFocused(false)}
+				style={[
+					styles.input,
+					input.multiline && styles.multiline,
+					{ color: palette.text, backgroundColor: palette.input, borderColor },
+					style,
+				]}
+				{...input}
+			/>
+			<FieldError error={error} />
+			{children}
+		</Column>
+	);
+};
+
+/** Where the typed text could be two numbers, it asks which. `rules` are readNumber's. */
+export const NumberField = ({ label, unit, rules, large, ...field }) => {
+	const { choices } = readNumber(field.value, rules);
+	return (
+		<Field
+			label={unit ? `${label} (${unit})` : label}
+			inputMode={rules.integer ? "numeric" : "decimal"}
+			style={large && styles.large}
+			{...field}
+		>
+			{choices && (
+				<>
+					<Text variant="small">Which do you mean?</Text>
+					<Chips
+						label="Which do you mean?"
+						options={choices.map(value => ({ value, label: formatAmount(value, unit) }))}
+						onChange={number => field.onChange(numberAsTyped(number))}
+					/>
+				</>
+			)}
+		</Field>
+	);
+};
+
+const styles = StyleSheet.create({
+	input: {
+		minHeight: TARGET.least,
+		borderRadius: RADIUS.input,
+		borderWidth: 1.5,
+		paddingHorizontal: SPACE.lg,
+		paddingVertical: SPACE.md,
+		fontFamily: FONT.regular,
+		fontSize: 18,
+	},
+	multiline: { maxHeight: 160, textAlignVertical: "top" },
+	large: { fontFamily: FONT.heavy, fontSize: 32 },
+});

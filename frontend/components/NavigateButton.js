@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { useToast } from "../context/ToastContext.js";
+import { openMaps, sharePlace } from "../device/links.js";
+import { useIsPaid } from "../hooks/useSession.js";
+import { useSettings } from "../hooks/useSettings.js";
+import { Button } from "./Button.js";
+
+/**
+ * Opens the navigation that the driver has chosen. Built-in navigation follows a
+ * transport's line, so it needs a `place` on one; anywhere else it is the maps app.
+ */
+export const NavigateButton = ({ to: { lat, lon }, name, place, ...button }) => {
+	const navigation = useNavigation();
+	const toast = useToast();
+	const isPaid = useIsPaid();
+	const { navType } = useSettings();
+
+	const navigate = async () => {
+		const target = { lat, lon, label: name };
+		if (navType === "truck" && isPaid && place)
+			navigation.navigate("TruckNavigation", place);
+		else if (navType === "other") await sharePlace(target);
+		else if (!(await openMaps(target))) toast("No maps app could be opened.");
+	};
+
+	return (
+		<Button
+			tone="blue"
+			icon="navigate-outline"
+			label="Navigate"
+			onPress={navigate}
+			{...button}
+		/>
+	);
+};

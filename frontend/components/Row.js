@@ -1,0 +1,141 @@
+import { Children, cloneElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "../context/ThemeContext.js";
+import { FIXED, RADIUS, SPACE, TARGET } from "../context/theme.js";
+import { Icon, IconTile } from "./Icon.js";
+import { Column, Fill } from "./Layout.js";
+import { Tappable } from "./Tappable.js";
+import { SectionLabel, Text } from "./Text.js";
+
+/** A row's place in its group, for a virtualised list that has no RowGroup around it. */
+export const placeInGroup = (index, count) => ({
+	first: index === 0,
+	last: index === count - 1,
+});
+
+export const Row = ({
+	icon,
+	tone,
+	leading = icon && <IconTile name={icon} tone={tone} />,
+	title,
+	detail,
+	onPress,
+	trailing = onPress && <Icon name="chevron-forward" tone="muted" />,
+	first = true,
+	last = true,
+	children,
+	...props
+}) => {
+	const { card, line } = usePalette();
+	const Frame = onPress ? Tappable : View;
+	return (
+		<Frame
+			{...(onPress && { onPress })}
+			style={[
+				styles.row,
+				first && styles.first,
+				last && styles.last,
+				{ backgroundColor: card, borderColor: line },
+			]}
+			{...props}
+		>
+			{leading}
+			<Fill>
+				<Text variant="strong">{title}</Text>
+				{detail ? (
+					<Text variant="small" tone="muted">
+						{detail}
+					</Text>
+				) : null}
+				{children ? <View style={styles.extra}>{children}</View> : null}
+			</Fill>
+			{trailing}
+		</Frame>
+	);
+};
+
+export const RowGroup = ({ label, children, ...props }) => {
+	const rows = Children.toArray(children);
+	if (rows.length === 0) return null;
+	return (
+		<Column gap="sm">
+			{label && <SectionLabel>{label}</SectionLabel>}
+			<View {...props}>
+				{rows.map((row, index) => cloneElement(row, placeInGroup(index, rows.length)))}
+			</View>
+		</Column>
+	);
+};
+
+// Drawn here because the whole row is the control, and a native switch inside would be a second one.
+const SwitchMark = ({ on }) => {
+	const { action, outline } = usePalette();
+	return (
+		<View
+			style={[
+				styles.track,
+				on && styles.trackOn,
+				{ backgroundColor: on ? action : outline },
+			]}
+		>
+			<View style={styles.thumb}>
+				{on && <Icon name="checkmark" size={18} color={action} />}
+			</View>
+		</View>
+	);
+};
+
+export const SwitchRow = ({ value, onChange, error, ...row }) => (
+	<Row
+		role="switch"
+		aria-checked={value}
+		onPress={() => onChange(!value)}
+		trailing={<SwitchMark on={value} />}
+		{...row}
+	/>
+);
+
+export const ChoiceRow = ({ selected, ...row }) => (
+	<Row
+		role="radio"
+		aria-checked={selected}
+		trailing={
+			<Icon
+				name={selected ? "checkmark-circle" : "ellipse-outline"}
+				tone={selected ? "blue" : "muted"}
+				size={28}
+			/>
+		}
+		{...row}
+	/>
+);
+
+const styles = StyleSheet.create({
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACE.md,
+		minHeight: TARGET.main,
+		borderWidth: 1,
+		borderTopWidth: 0,
+		paddingVertical: SPACE.md,
+		paddingHorizontal: SPACE.lg,
+	},
+	first: {
+		borderTopWidth: 1,
+		borderTopLeftRadius: RADIUS.group,
+		borderTopRightRadius: RADIUS.group,
+	},
+	last: { borderBottomLeftRadius: RADIUS.group, borderBottomRightRadius: RADIUS.group },
+	extra: { marginTop: SPACE.xs, gap: SPACE.sm },
+	track: { width: 56, borderRadius: 16, padding: 3 },
+	trackOn: { alignItems: "flex-end" },
+	thumb: {
+		width: 26,
+		height: 26,
+		borderRadius: 13,
+		alignItems: "center",
+		justifyContent: "center",
+		backgroundColor: FIXED.onFill,
+	},
+});

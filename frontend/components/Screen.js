@@ -1,0 +1,111 @@
+import { HeaderHeightContext } from "@react-navigation/elements";
+import { useContext } from "react";
+import {
+	FlatList,
+	KeyboardAvoidingView,
+	ScrollView,
+	StyleSheet,
+	View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePalette } from "../context/ThemeContext.js";
+import { SPACE } from "../context/theme.js";
+import { Banner } from "./Banner.js";
+import { Column } from "./Layout.js";
+
+// A list that holds only text must still be reachable by keyboard, to scroll it.
+const SCROLLING = { keyboardShouldPersistTaps: "handled", tabIndex: 0 };
+
+/** The page, clear of the keyboard and the phone's edges, over a sticky footer. `error` is a failed save. */
+export const Frame = ({ footer, error, children }) => {
+	const palette = usePalette();
+	const { bottom, left, right } = useSafeAreaInsets();
+	const hasFooter = Boolean(footer || error);
+	return (
+		<KeyboardAvoidingView
+			behavior="padding"
+			keyboardVerticalOffset={useContext(HeaderHeightContext) ?? 0}
+			style={[
+				styles.fill,
+				{ backgroundColor: palette.page, paddingLeft: left, paddingRight: right },
+			]}
+		>
+			<View style={[styles.fill, !hasFooter && { paddingBottom: bottom }]}>
+				{children}
+			</View>
+			{hasFooter && (
+				<Column
+					style={[
+						styles.footer,
+						{
+							backgroundColor: palette.card,
+							borderColor: palette.line,
+							paddingBottom: Math.max(bottom, SPACE.lg),
+						},
+					]}
+				>
+					{error ? <Banner tone="red" title={error} /> : null}
+					{footer}
+				</Column>
+			)}
+		</KeyboardAvoidingView>
+	);
+};
+
+export const Scroll = ({ children }) => (
+	<ScrollView
+		{...SCROLLING}
+		style={styles.fill}
+		contentContainerStyle={[styles.content, styles.spaced]}
+	>
+		{children}
+	</ScrollView>
+);
+
+export const Screen = ({ children, ...frame }) => (
+	<Frame {...frame}>
+		<Scroll>{children}</Scroll>
+	</Frame>
+);
+
+const idOf = entry => entry.id;
+const Gap = () => <View style={styles.gap} />;
+
+/** A virtualised list. With `grouped`, its rows touch; else they are cards with gaps between. */
+export const List = ({ above, below, empty, grouped, ...list }) => (
+	<FlatList
+		{...SCROLLING}
+		keyExtractor={idOf}
+		initialNumToRender={8}
+		maxToRenderPerBatch={6}
+		windowSize={5}
+		contentContainerStyle={styles.content}
+		ListHeaderComponent={
+			above && (
+				<Column gap="lg" style={styles.above}>
+					{above}
+				</Column>
+			)
+		}
+		ListFooterComponent={
+			below && (
+				<Column gap="lg" style={styles.below}>
+					{below}
+				</Column>
+			)
+		}
+		ListEmptyComponent={empty}
+		ItemSeparatorComponent={grouped ? undefined : Gap}
+		{...list}
+	/>
+);
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	content: { padding: SPACE.lg, width: "100%", maxWidth: 720, alignSelf: "center" },
+	spaced: { gap: SPACE.lg },
+	footer: { borderTopWidth: 1, padding: SPACE.lg, paddingTop: SPACE.md },
+	above: { marginBottom: SPACE.md },
+	below: { marginTop: SPACE.lg },
+	gap: { height: SPACE.md },
+});

@@ -1,0 +1,114 @@
+import {
+	KeyboardAvoidingView,
+	Modal,
+	Pressable,
+	ScrollView,
+	StyleSheet,
+	View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePalette } from "../context/ThemeContext.js";
+import { RADIUS, SPACE } from "../context/theme.js";
+import { useAction } from "../hooks/useAction.js";
+import { Banner } from "./Banner.js";
+import { Button } from "./Button.js";
+import { Fill, Line } from "./Layout.js";
+import { Text } from "./Text.js";
+
+/** Open for as long as it is mounted. */
+export const Sheet = ({ title, onClose, error, footer, children }) => {
+	const palette = usePalette();
+	const { top, bottom } = useSafeAreaInsets();
+	return (
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			animationType="fade"
+			supportedOrientations={["portrait", "landscape"]}
+			aria-label={title}
+			onRequestClose={onClose}
+		>
+			<KeyboardAvoidingView
+				behavior="padding"
+				style={[styles.scrim, { backgroundColor: palette.scrim }]}
+			>
+				<Pressable
+					accessible={false}
+					tabIndex={-1}
+					onPress={onClose}
+					style={[styles.outside, { minHeight: top + SPACE.lg }]}
+				/>
+				<View
+					style={[
+						styles.sheet,
+						{ backgroundColor: palette.card, paddingBottom: Math.max(bottom, SPACE.lg) },
+					]}
+				>
+					<ScrollView
+						tabIndex={0}
+						keyboardShouldPersistTaps="handled"
+						contentContainerStyle={styles.content}
+					>
+						<Line>
+							<Fill>
+								<Text variant="heading" role="heading">
+									{title}
+								</Text>
+							</Fill>
+							<Button
+								iconOnly
+								icon="close"
+								label="Close"
+								tone="grey"
+								onPress={onClose}
+								style={styles.close}
+							/>
+						</Line>
+						{children}
+						{error ? <Banner tone="red" title={error} /> : null}
+					</ScrollView>
+					{footer}
+				</View>
+			</KeyboardAvoidingView>
+		</Modal>
+	);
+};
+
+/** Asks before `onConfirm`, and closes once that has worked. */
+export const ConfirmSheet = ({ title, text, confirm, onConfirm, onClose, children }) => {
+	const action = useAction();
+	const run = () =>
+		action.run(async () => {
+			await onConfirm();
+			onClose();
+		});
+	return (
+		<Sheet
+			title={title}
+			onClose={onClose}
+			error={action.error}
+			footer={<Button {...confirm} busy={action.busy} onPress={run} />}
+		>
+			{text ? <Text>{text}</Text> : null}
+			{children}
+		</Sheet>
+	);
+};
+
+const styles = StyleSheet.create({
+	scrim: { flex: 1 },
+	outside: { flexGrow: 1 },
+	sheet: {
+		flexShrink: 1,
+		width: "100%",
+		maxWidth: 720,
+		alignSelf: "center",
+		gap: SPACE.lg,
+		borderTopLeftRadius: RADIUS.sheet,
+		borderTopRightRadius: RADIUS.sheet,
+		padding: SPACE.xl,
+	},
+	content: { gap: SPACE.lg },
+	close: { alignSelf: "flex-start" },
+});

@@ -1,0 +1,22 @@
+import { Text as NativeText } from "react-native";
+import { useInk } from "../context/ThemeContext.js";
+import { TYPE } from "../context/theme.js";
+
+const LARGEST_SCALE = 2;
+
+export const Text = ({ variant = "body", tone, center, style, ...props }) => (
+	<NativeText
+		maxFontSizeMultiplier={LARGEST_SCALE}
+		style={[
+			TYPE[variant],
+			{ color: useInk(tone) },
+			center && { textAlign: "center" },
+			style,
+		]}
+		{...props}
+	/>
+);
+
+export const SectionLabel = props => (
+	<Text variant="label" tone="muted" role="heading" {...props} />
+);

@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { readForm } from "../utils/forms.js";
+import { useAction } from "./useAction.js";
+
+const NO_ERRORS = {};
+
+/** Checks a draft against a zod schema. Errors show beside their fields from the first Save on. */
+export const useForm = (draft, schema) => {
+	const action = useAction();
+	const [attempted, setAttempted] = useState(false);
+	const { value, errors } = readForm(schema, draft.values);
+	const shownErrors = attempted ? errors : NO_ERRORS;
+
+	return {
+		errors: shownErrors,
+		// For a long form, where the field at fault may be out of sight.
+		summary: attempted && !value ? "Not saved. Check the marked fields." : undefined,
+		action,
+
+		field: name => ({
+			value: draft.values[name],
+			onChange: changed => draft.set({ [name]: changed }),
+			error: shownErrors[name],
+		}),
+
+		/** `save` gets the checked values and `{id, files}`; `then` runs once it has worked. */
+		submit: (save, then) => {
+			setAttempted(true);
+			if (!value) return;
+			action.run(async () => {
+				await draft.submit(record => save(value, record));
+				setAttempted(false);
+				then?.();
+			});
+		},
+	};
+};

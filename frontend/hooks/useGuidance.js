@@ -1,0 +1,33 @@
+import { useEffect, useMemo, useState } from "react";
+import { haptics } from "../device/haptics.js";
+import { location } from "../device/location.js";
+import { speech } from "../device/speech.js";
+import { cameraAhead, planLeg, progressOn } from "../utils/guidance.js";
+import { usePosition } from "./usePosition.js";
+import { useSettings } from "./useSettings.js";
+
+const useAnnouncement = (subject, words) => {
+	const { voice } = useSettings();
+	useEffect(() => {
+		if (!subject) return;
+		haptics.warning();
+		if (voice) speech.say(words, { urgent: true });
+	}, [subject, words, voice]);
+};
+
+/** Follows the truck along the dispatcher's line to a stop. */
+export const useGuidance = (transport, stopId) => {
+	const { radarWarnings } = useSettings();
+	const { access } = usePosition();
+	const [fix, setFix] = useState(null);
+	useEffect(() => (access === "granted" ? location.watch(setFix) : undefined), [access]);
+
+	const leg = useMemo(() => planLeg(transport, stopId), [transport, stopId]);
+	const progress = useMemo(() => fix && progressOn(leg, fix), [leg, fix]);
+	const camera =
+		fix && radarWarnings ? cameraAhead(transport.speedCameras, fix) : undefined;
+
+	useAnnouncement(camera && `${camera.lat},${camera.lon}`, "Speed camera ahead");
+	useAnnouncement(progress?.offRoute, "Off route");
+	return { fix, progress, camera };
+};

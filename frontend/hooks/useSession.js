@@ -1,0 +1,21 @@
+import { useSelector } from "react-redux";
+import { selectAccount, selectIsPaid } from "../store/sessionSlice.js";
+import { pickVehicle, signIn, signOut } from "../store/sessionThunks.js";
+import { useVerbs } from "./useVerbs.js";
+
+const VERBS = { signIn, signOut, pickVehicle };
+
+export const useSession = () => {
+	const account = useSelector(selectAccount);
+	return {
+		...useVerbs(VERBS),
+		owner: account?.owner,
+		driver: account?.driver,
+		vehicles: account?.vehicles,
+		vehicle: account?.vehicles.find(({ id }) => id === account.vehicleId),
+		companyCode: useSelector(state => state.session.companyCode),
+		expired: useSelector(state => state.session.expired),
+	};
+};
+
+export const useIsPaid = () => useSelector(selectIsPaid);

@@ -1,0 +1,22 @@
+import { useColorScheme } from "react-native";
+import { useSelector } from "react-redux";
+import { setStaySignedIn } from "../store/sessionThunks.js";
+import { settingsChanged } from "../store/settingsSlice.js";
+import { isNight } from "../utils/daylight.js";
+import { useNow } from "./useNow.js";
+import { useVerbs } from "./useVerbs.js";
+
+const VERBS = { changeSettings: settingsChanged, setStaySignedIn };
+
+export const useSettings = () => ({
+	...useSelector(state => state.settings),
+	...useVerbs(VERBS),
+});
+
+export const useIsNight = () => {
+	const time = useNow();
+	const systemIsDark = useColorScheme() === "dark";
+	return useSelector(({ settings, phone }) =>
+		isNight({ theme: settings.theme, position: phone.lastFix, time, systemIsDark }),
+	);
+};
