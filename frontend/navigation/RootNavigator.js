@@ -1,0 +1,91 @@
+import {
+	DarkTheme,
+	DefaultTheme,
+	NavigationContainer,
+	useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, useMemo, useState } from "react";
+import { CrashBoundary } from "../components/CrashBoundary.js";
+import { usePalette } from "../context/ThemeContext.js";
+import { FONT, NIGHT } from "../context/theme.js";
+import { notifications } from "../device/notifications.js";
+import { useOpenForm } from "../hooks/useLaunch.js";
+import { useSession } from "../hooks/useSession.js";
+import { SignInScreen } from "../screens/SignInScreen.js";
+import { VehicleScreen } from "../screens/VehicleScreen.js";
+import { FORM_ROUTES } from "./routes.js";
+import { WORKING_SCREENS } from "./workingScreens.js";
+
+const Stack = createNativeStackNavigator();
+
+const SIGNED_OUT = {
+	SignIn: { component: SignInScreen, options: { title: "Sign in", headerShown: false } },
+};
+const NO_VEHICLE = {
+	Vehicle: { component: VehicleScreen, options: { title: "Pick your vehicle" } },
+};
+
+const HEADER = {
+	headerTitleStyle: { fontFamily: FONT.strong, fontSize: 20, fontWeight: "normal" },
+	headerBackButtonDisplayMode: "minimal",
+};
+
+const navigationTheme = palette => ({
+	...(palette === NIGHT ? DarkTheme : DefaultTheme),
+	colors: {
+		primary: palette.text,
+		background: palette.page,
+		card: palette.card,
+		text: palette.text,
+		border: palette.line,
+		notification: palette.action,
+	},
+});
+
+const withCrashBoundary = ({ children, navigation }) => (
+	<CrashBoundary onLeave={() => navigation.canGoBack() && navigation.popToTop()}>
+		{children}
+	</CrashBoundary>
+);
+
+export const RootNavigator = () => {
+	const palette = usePalette();
+	const navigator = useNavigationContainerRef();
+	const { driver, vehicle } = useSession();
+	const { rememberedRoutes, rememberRoutes } = useOpenForm();
+	const [launchRoutes] = useState(rememberedRoutes);
+	const [isReady, setReady] = useState(false);
+	const theme = useMemo(() => navigationTheme(palette), [palette]);
+	const screens = !driver ? SIGNED_OUT : !vehicle ? NO_VEHICLE : WORKING_SCREENS;
+
+	useEffect(() => {
+		if (!isReady || screens !== WORKING_SCREENS) return undefined;
+		return notifications.onOpened(({ name, params }) => {
+			if (name in WORKING_SCREENS) navigator.navigate(name, params, { pop: true });
+		});
+	}, [isReady, screens, navigator]);
+
+	const noteOpenForm = ({ routes }) =>
+		rememberRoutes(
+			routes.some(({ name }) => FORM_ROUTES.has(name))
+				? routes.map(({ name, params }) => ({ name, params }))
+				: null,
+		);
+
+	return (
+		<NavigationContainer
+			ref={navigator}
+			theme={theme}
+			initialState={launchRoutes ? { routes: launchRoutes } : undefined}
+			onReady={() => setReady(true)}
+			onStateChange={noteOpenForm}
+		>
+			<Stack.Navigator screenOptions={HEADER} screenLayout={withCrashBoundary}>
+				{Object.entries(screens).map(([name, screen]) => (
+					<Stack.Screen key={name} name={name} {...screen} />
+				))}
+			</Stack.Navigator>
+		</NavigationContainer>
+	);
+};

@@ -1,0 +1,60 @@
+import { ActivityFormScreen } from "../screens/ActivityFormScreen.js";
+import { ActivityLogScreen } from "../screens/ActivityLogScreen.js";
+import { CloseStopScreen } from "../screens/CloseStopScreen.js";
+import { CoupleScreen } from "../screens/CoupleScreen.js";
+import { DamageScreen } from "../screens/DamageScreen.js";
+import { HomeScreen } from "../screens/HomeScreen.js";
+import { MessagesScreen } from "../screens/MessagesScreen.js";
+import { OutboxScreen } from "../screens/OutboxScreen.js";
+import { PictureScreen } from "../screens/PictureScreen.js";
+import { RefuelFormScreen } from "../screens/RefuelFormScreen.js";
+import { RefuelScreen } from "../screens/RefuelScreen.js";
+import { SettingsScreen } from "../screens/SettingsScreen.js";
+import { StatusScreen } from "../screens/StatusScreen.js";
+import { StopScreen } from "../screens/StopScreen.js";
+import { TachographScreen } from "../screens/TachographScreen.js";
+import { TaskScreen } from "../screens/TaskScreen.js";
+import { TemperatureScreen } from "../screens/TemperatureScreen.js";
+import { TrailersScreen } from "../screens/TrailersScreen.js";
+import { TransportScreen } from "../screens/TransportScreen.js";
+import { TransportsScreen } from "../screens/TransportsScreen.js";
+import { TruckNavigationScreen } from "../screens/TruckNavigationScreen.js";
+import { VehicleScreen } from "../screens/VehicleScreen.js";
+import { taskTitle } from "../utils/transportWords.js";
+
+const titled = (component, title) => ({ component, options: { title } });
+
+const taskOptions = ({ route: { params } }) => {
+	// From iOS 26 on, a pen stroke to the right would otherwise swipe the pad away.
+	const swipesBack = params.task.kind !== "signature";
+	return {
+		title: params.task.kind === "barcode" ? "Scan labels" : taskTitle(params.task),
+		...(!swipesBack && { gestureEnabled: false, fullScreenGestureEnabled: false }),
+	};
+};
+
+/** The screens of a driver who has signed in and picked a vehicle. */
+export const WORKING_SCREENS = {
+	Home: { component: HomeScreen, options: { title: "Home", headerShown: false } },
+	ChangeVehicle: titled(VehicleScreen, "Change vehicle"),
+	Outbox: titled(OutboxScreen, "Outbox"),
+	Transports: titled(TransportsScreen, "Transports"),
+	Transport: titled(TransportScreen, "Transport"),
+	Stop: titled(StopScreen, "Stop"),
+	Task: { component: TaskScreen, options: taskOptions },
+	Damage: titled(DamageScreen, "Report damage"),
+	CloseStop: titled(CloseStopScreen, "Can't do this stop"),
+	Picture: titled(PictureScreen, "Picture"),
+	TruckNavigation: titled(TruckNavigationScreen, "Truck navigation"),
+	Status: titled(StatusScreen, "Status"),
+	ActivityLog: titled(ActivityLogScreen, "Activity log"),
+	ActivityForm: titled(ActivityFormScreen, "Activity record"),
+	Messages: titled(MessagesScreen, "Messages"),
+	Refuel: titled(RefuelScreen, "Refuel"),
+	RefuelForm: titled(RefuelFormScreen, "Add refuel"),
+	Trailers: titled(TrailersScreen, "Trailers"),
+	Couple: titled(CoupleScreen, "Couple a unit"),
+	Tachograph: titled(TachographScreen, "Tachograph"),
+	Temperature: titled(TemperatureScreen, "Temperature"),
+	Settings: titled(SettingsScreen, "Settings"),
+};

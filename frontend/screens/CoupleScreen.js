@@ -1,0 +1,63 @@
+import { useRef } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "../components/Button.js";
+import { Chips } from "../components/Chips.js";
+import { Field } from "../components/Field.js";
+import { CameraBanner } from "../components/PermissionBanners.js";
+import { Screen } from "../components/Screen.js";
+import { Text } from "../components/Text.js";
+import { useCamera, Viewfinder } from "../components/Viewfinder.js";
+import { RADIUS } from "../context/theme.js";
+import { haptics } from "../device/haptics.js";
+import { useDraft } from "../hooks/useDraft.js";
+import { useForm } from "../hooks/useForm.js";
+import { useVehicleVerbs } from "../hooks/useVehicle.js";
+import { coupleForm, UNIT_TYPES } from "../utils/unitRules.js";
+
+const TYPE_OPTIONS = Object.entries(UNIT_TYPES).map(([value, label]) => ({
+	value,
+	label,
+}));
+
+export const CoupleScreen = ({ navigation }) => {
+	const camera = useCamera();
+	const { coupleUnit } = useVehicleVerbs();
+	const draft = useDraft(["couple"], { unitId: "", unitType: "trailer" });
+	const form = useForm(draft, coupleForm);
+	const lastScanned = useRef(null);
+
+	// A label that stays in view must not undo what the driver then types.
+	const fillIn = unitId => {
+		if (unitId === lastScanned.current) return;
+		lastScanned.current = unitId;
+		haptics.success();
+		draft.set({ unitId });
+	};
+	const save = () =>
+		form.submit((fields, { id }) => coupleUnit({ id, ...fields }), navigation.goBack);
+
+	return (
+		<Screen
+			footer={<Button label="Couple unit" icon="link-outline" onPress={save} />}
+			error={form.action.error}
+		>
+			<Viewfinder camera={camera} onCode={fillIn} style={styles.camera} />
+			{camera.denied && <CameraBanner instead="Or type the ID." />}
+			<Field
+				label="Unit ID"
+				autoCapitalize="characters"
+				autoCorrect={false}
+				returnKeyType="done"
+				{...form.field("unitId")}
+			/>
+			<Chips label="Kind of unit" options={TYPE_OPTIONS} {...form.field("unitType")} />
+			<Text variant="small" tone="muted">
+				A unit that is coupled to another vehicle is uncoupled from it first.
+			</Text>
+		</Screen>
+	);
+};
+
+const styles = StyleSheet.create({
+	camera: { height: 200, borderRadius: RADIUS.card },
+});

@@ -1,0 +1,18 @@
+import { DamageForm } from "../components/DamageForm.js";
+import { usePlace } from "../hooks/usePlace.js";
+import { useTransportVerbs } from "../hooks/useTransports.js";
+
+/** Damage that no task asked about. With `report` in the route, it corrects that report. */
+export const DamageScreen = ({ navigation, route }) => {
+	const place = usePlace(route);
+	const { report } = route.params;
+	const { reportDamage } = useTransportVerbs();
+	return (
+		<DamageForm
+			draftKey={["damage", place, report?.id]}
+			earlier={report}
+			onSave={damage => reportDamage(place, { ...damage, replaces: report?.id })}
+			onSaved={navigation.goBack}
+		/>
+	);
+};

@@ -1,0 +1,142 @@
+import { DELIVERY_BADGES } from "../components/Badge.js";
+import { describeDirective } from "../components/DirectiveCard.js";
+import { EmptyState, NotInPlan } from "../components/EmptyState.js";
+import { HomeBanners } from "../components/HomeBanners.js";
+import { HomeHeader } from "../components/HomeHeader.js";
+import { activityLook } from "../components/looks.js";
+import { Row, RowGroup } from "../components/Row.js";
+import { Frame, Scroll } from "../components/Screen.js";
+import { Tile, TileGrid } from "../components/Tile.js";
+import { CurrentStopCard, TransportCard } from "../components/TransportCard.js";
+import { useUnreadCount } from "../hooks/useMessages.js";
+import { useNow } from "../hooks/useNow.js";
+import { useOutboxCounts } from "../hooks/useOutbox.js";
+import { useAskForPermissions } from "../hooks/usePermissions.js";
+import { useIsPaid } from "../hooks/useSession.js";
+import { useStatuses } from "../hooks/useStatuses.js";
+import { useTransports } from "../hooks/useTransports.js";
+import { useDirectives } from "../hooks/useVehicle.js";
+import { activityName, describeSpan } from "../utils/activityRules.js";
+import { describeOutbox } from "../utils/outboxWords.js";
+import { isExpired } from "../utils/refuelRules.js";
+import { isOffer, needsDriver } from "../utils/transportRules.js";
+
+// The rest are one tap away, under Transports.
+const CARDS_OF_A_KIND = 3;
+const LOCKED = { label: "Paid", icon: "lock-closed-outline", tone: "grey" };
+
+const TILES = [
+	{ route: "Status", icon: "pulse-outline", tone: "green" },
+	{ route: "Transports", icon: "cube-outline", tone: "blue", paid: true },
+	{ route: "Messages", icon: "chatbubbles-outline", tone: "blue" },
+	{ route: "Refuel", icon: "water-outline", tone: "amber" },
+	{ route: "Trailers", icon: "link-outline", tone: "amber" },
+	{ route: "Tachograph", icon: "speedometer-outline", tone: "green", paid: true },
+	{ route: "Temperature", icon: "thermometer-outline", tone: "blue" },
+	{ route: "Settings", icon: "settings-outline", tone: "grey" },
+];
+
+const Work = ({ now }) => {
+	const transports = useTransports();
+	const active = transports.filter(transport => needsDriver(transport, now));
+	const offers = transports.filter(isOffer);
+	if (active.length + offers.length === 0) {
+		return (
+			<EmptyState
+				icon="cube-outline"
+				title="No transport assigned."
+				hint="A new one shows here as soon as dispatch sends it."
+			/>
+		);
+	}
+	const isStarted = ({ status }) => status !== "accepted";
+	return [
+		...[...active.filter(isStarted), ...active.filter(one => !isStarted(one))]
+			.slice(0, CARDS_OF_A_KIND)
+			.map(transport => <CurrentStopCard key={transport.id} transport={transport} />),
+		...offers
+			.slice(0, CARDS_OF_A_KIND)
+			.map(transport => <TransportCard key={transport.id} transport={transport} />),
+	];
+};
+
+const OutboxRow = props => {
+	const { delivery, title, detail } = describeOutbox(useOutboxCounts());
+	const { icon, tone } = DELIVERY_BADGES[delivery];
+	return <Row icon={icon} tone={tone} title={title} detail={detail} {...props} />;
+};
+
+const Tiles = ({ navigation, isPaid }) => {
+	const unread = useUnreadCount();
+	const offers = useTransports().filter(isOffer).length;
+	const badges = {
+		Messages: unread > 0 && {
+			label: `${unread} unread`,
+			icon: "mail-unread-outline",
+			tone: "red",
+		},
+		Transports: offers > 0 && {
+			label: `${offers} new`,
+			icon: "sparkles-outline",
+			tone: "blue",
+		},
+	};
+	return (
+		<TileGrid>
+			{TILES.map(({ route, paid, ...look }) => (
+				<Tile
+					key={route}
+					label={route}
+					badge={paid && !isPaid ? LOCKED : badges[route]}
+					onPress={() => navigation.navigate(route)}
+					{...look}
+				/>
+			))}
+		</TileGrid>
+	);
+};
+
+export const HomeScreen = ({ navigation }) => {
+	useAskForPermissions();
+	const now = useNow();
+	const isPaid = useIsPaid();
+	const { current } = useStatuses();
+	const directive = useDirectives().find(one => !isExpired(one, now));
+
+	return (
+		<Frame>
+			<HomeHeader />
+			<Scroll>
+				<HomeBanners now={now} />
+				<RowGroup>
+					<Row
+						{...(current
+							? activityLook(current.activity)
+							: { icon: "pulse-outline", tone: "grey" })}
+						title={current ? activityName(current.activity) : "No status yet"}
+						detail={
+							current ? describeSpan(current, now) : "Tap to say what you are doing"
+						}
+						onPress={() => navigation.navigate("Status")}
+					/>
+					<OutboxRow onPress={() => navigation.navigate("Outbox")} />
+				</RowGroup>
+				{isPaid ? (
+					<Work now={now} />
+				) : (
+					<NotInPlan feature="Transports from dispatch come" />
+				)}
+				{directive && (
+					<Row
+						icon="water-outline"
+						tone="amber"
+						title={`Refuel at ${directive.stationName}`}
+						detail={describeDirective(directive, now)}
+						onPress={() => navigation.navigate("Refuel", { tab: "directives" })}
+					/>
+				)}
+				<Tiles navigation={navigation} isPaid={isPaid} />
+			</Scroll>
+		</Frame>
+	);
+};

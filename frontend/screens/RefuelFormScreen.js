@@ -1,0 +1,62 @@
+import { Button } from "../components/Button.js";
+import { Card } from "../components/Card.js";
+import { Field, NumberField } from "../components/Field.js";
+import { DraftPhotos } from "../components/Photos.js";
+import { SwitchRow } from "../components/Row.js";
+import { Screen } from "../components/Screen.js";
+import { useDraft } from "../hooks/useDraft.js";
+import { useForm } from "../hooks/useForm.js";
+import { usePhotos } from "../hooks/usePhotos.js";
+import { useSession } from "../hooks/useSession.js";
+import { useRefuels, useVehicleVerbs } from "../hooks/useVehicle.js";
+import { formatNumber } from "../utils/format.js";
+import { REFUEL_NUMBERS, refuelForm } from "../utils/refuelRules.js";
+
+const BLANK = {
+	litres: "",
+	pricePerLitre: "",
+	odometerKm: "",
+	stationName: "",
+	fullTank: true,
+};
+
+export const RefuelFormScreen = ({ navigation }) => {
+	const { vehicle } = useSession();
+	const { logRefuel } = useVehicleVerbs();
+	const previous = useRefuels().at(-1);
+	const draft = useDraft(["refuel", vehicle?.id], BLANK);
+	const form = useForm(draft, refuelForm(previous));
+	const photos = usePhotos(draft, { most: 1 });
+
+	const number = name => ({ rules: REFUEL_NUMBERS[name], ...form.field(name) });
+	const save = () =>
+		form.submit(
+			(fields, record) => logRefuel({ ...record, fields }),
+			() => navigation.popTo("Refuel", { tab: "refuels" }),
+		);
+
+	return (
+		<Screen
+			footer={<Button label="Save refuel" icon="checkmark" onPress={save} />}
+			error={form.action.error ?? form.summary}
+		>
+			<Card>
+				<NumberField label="Litres" {...number("litres")} />
+				<NumberField
+					label="Odometer"
+					unit="km"
+					placeholder={previous && `Last: ${formatNumber(previous.odometerKm)}`}
+					{...number("odometerKm")}
+				/>
+				<NumberField label="Price per litre (optional)" {...number("pricePerLitre")} />
+				<Field
+					label="Station (optional)"
+					returnKeyType="done"
+					{...form.field("stationName")}
+				/>
+			</Card>
+			<SwitchRow title="Full tank" {...form.field("fullTank")} />
+			<DraftPhotos draft={draft} photos={photos} takeLabel="Photo of receipt" />
+		</Screen>
+	);
+};

@@ -1,0 +1,178 @@
+import { memo, useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Banner } from "../components/Banner.js";
+import { BlockSheet } from "../components/BlockTasks.js";
+import { Button, SHARE_WIDTH } from "../components/Button.js";
+import { Icon } from "../components/Icon.js";
+import { Line } from "../components/Layout.js";
+import { CameraBanner } from "../components/PermissionBanners.js";
+import { placeInGroup, Row } from "../components/Row.js";
+import { ScanFeedback, VERDICT_TONES } from "../components/ScanFeedback.js";
+import { AcceptLabelSheet, TypeCodeSheet } from "../components/ScanSheets.js";
+import { Frame, List } from "../components/Screen.js";
+import { SectionLabel, Text } from "../components/Text.js";
+import { useCamera, Viewfinder } from "../components/Viewfinder.js";
+import { useScreenAwake } from "../device/keepAwake.js";
+import { useAction } from "../hooks/useAction.js";
+import { useLabelScanner } from "../hooks/useLabelScanner.js";
+import { isScanned, labelTasks } from "../utils/scanRules.js";
+import { isOpen } from "../utils/transportRules.js";
+import { describeOutcome, labelTitle } from "../utils/transportWords.js";
+
+const MissingLabel = memo(function MissingLabel({ task, onBlock, ...place }) {
+	const detail = [task.label && task.expectedCode, !task.required && "Optional"];
+	return (
+		<Row
+			title={labelTitle(task)}
+			detail={detail.filter(Boolean).join(" · ")}
+			accessibilityHint="Marks it as blocked"
+			trailing={<Icon name="ban-outline" tone="muted" />}
+			onPress={() => onBlock([task])}
+			{...place}
+		/>
+	);
+});
+
+export const ScanTaskScreen = ({ place, stop, task, earlier, onSaved }) => {
+	useScreenAwake();
+	const camera = useCamera();
+	const action = useAction();
+	const [isCorrection] = useState(Boolean(earlier));
+	const scanner = useLabelScanner({
+		place,
+		stop,
+		openedOn: task.id,
+		onComplete: onSaved,
+	});
+	// "type", {accept: verdict} or {block: tasks}
+	const [sheet, setSheet] = useState(null);
+	const close = () => setSheet(null);
+	const block = useCallback(tasks => setSheet({ block: tasks }), []);
+
+	const { verdict } = scanner;
+	const labels = labelTasks(stop);
+	const missing = labels.filter(isOpen);
+	const stillRequired = missing.filter(label => label.required);
+	const toBlock = stillRequired.length > 0 ? stillRequired : [task];
+
+	const afterBlocking = () => {
+		close();
+		if (missing.every(label => sheet.block.some(({ id }) => id === label.id))) onSaved();
+	};
+
+	const footer = (
+		<Line wrap>
+			{verdict?.kind === "mismatch" ? (
+				<>
+					{verdict.candidates.length > 0 && (
+						<Button
+							tone="amber"
+							label="Accept with a note"
+							onPress={() => setSheet({ accept: verdict })}
+							style={SHARE_WIDTH}
+						/>
+					)}
+					<Button label="Scan again" onPress={scanner.scanAgain} style={SHARE_WIDTH} />
+				</>
+			) : (
+				<>
+					<Button
+						tone="blue"
+						icon="keypad-outline"
+						label="Type code"
+						onPress={() => setSheet("type")}
+						style={SHARE_WIDTH}
+					/>
+					{stillRequired.length === 0 && (
+						<Button label="Continue" onPress={onSaved} style={SHARE_WIDTH} />
+					)}
+					{(stillRequired.length > 0 || isCorrection) && (
+						<Button
+							tone="grey"
+							label="Can't do this"
+							onPress={() => block(toBlock)}
+							style={SHARE_WIDTH}
+						/>
+					)}
+				</>
+			)}
+		</Line>
+	);
+
+	const above = (
+		<>
+			<Text variant="figure" aria-live="polite">
+				{labels.filter(isScanned).length} of {labels.length}
+			</Text>
+			{verdict && (
+				<ScanFeedback
+					verdict={verdict}
+					place={place}
+					onCountTwin={() => action.run(() => scanner.count(verdict.twin, verdict.code))}
+				/>
+			)}
+			{camera.denied && (
+				<CameraBanner instead="Or type each code, or mark the labels as blocked." />
+			)}
+			{isCorrection && !verdict && (
+				<Banner
+					tone="blue"
+					title={`Scan ${labelTitle(task)} anew`}
+					lines={[describeOutcome({ task, result: earlier })]}
+				/>
+			)}
+			{missing.length > 0 && <SectionLabel>Still missing</SectionLabel>}
+		</>
+	);
+
+	return (
+		<Frame footer={footer} error={action.error}>
+			<Viewfinder
+				camera={camera}
+				tone={VERDICT_TONES[verdict?.kind]}
+				onCode={code => sheet || scanner.seen(code)}
+				style={styles.camera}
+			/>
+			<List
+				grouped
+				data={missing}
+				above={above}
+				initialNumToRender={4}
+				windowSize={3}
+				style={styles.list}
+				renderItem={({ item, index }) => (
+					<MissingLabel
+						task={item}
+						onBlock={block}
+						{...placeInGroup(index, missing.length)}
+					/>
+				)}
+			/>
+			{sheet === "type" && (
+				<TypeCodeSheet place={place} onCode={scanner.typed} onClose={close} />
+			)}
+			{sheet?.accept && (
+				<AcceptLabelSheet
+					place={place}
+					code={sheet.accept.code}
+					candidates={sheet.accept.candidates}
+					onAccept={scanner.count}
+					onClose={close}
+				/>
+			)}
+			{sheet?.block && (
+				<BlockSheet
+					place={place}
+					tasks={sheet.block}
+					onSaved={afterBlocking}
+					onClose={close}
+				/>
+			)}
+		</Frame>
+	);
+};
+
+const styles = StyleSheet.create({
+	camera: { flex: 2 },
+	list: { flex: 3 },
+});

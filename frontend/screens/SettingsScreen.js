@@ -1,0 +1,110 @@
+import { useState } from "react";
+import { Button } from "../components/Button.js";
+import { ChoiceRow, Row, RowGroup, SwitchRow } from "../components/Row.js";
+import { Screen } from "../components/Screen.js";
+import { SignOutSheet } from "../components/SignOutSheet.js";
+import { useAction } from "../hooks/useAction.js";
+import { useIsPaid, useSession } from "../hooks/useSession.js";
+import { useSettings } from "../hooks/useSettings.js";
+
+const navigationTypes = isPaid => [
+	{ value: "external", icon: "map-outline", title: "External maps" },
+	{
+		value: "truck",
+		icon: isPaid ? "navigate-outline" : "lock-closed-outline",
+		title: "Truck navigation",
+		detail: isPaid
+			? "Follows the dispatcher's line"
+			: "Not in your plan. External maps open instead.",
+	},
+	{
+		value: "other",
+		icon: "apps-outline",
+		title: "Other",
+		detail: "Pick an app each time",
+	},
+];
+
+const DISPLAY_MODES = [
+	{
+		value: "auto",
+		icon: "contrast-outline",
+		title: "Auto",
+		detail: "Follows sunrise and sunset",
+	},
+	{ value: "day", icon: "sunny-outline", title: "Day" },
+	{ value: "night", icon: "moon-outline", title: "Night" },
+];
+
+const Choices = ({ label, options, value: current, onChange }) => (
+	<RowGroup label={label} role="radiogroup" aria-label={label}>
+		{options.map(({ value, ...row }) => (
+			<ChoiceRow
+				key={value}
+				selected={value === current}
+				onPress={() => onChange(value)}
+				{...row}
+			/>
+		))}
+	</RowGroup>
+);
+
+export const SettingsScreen = () => {
+	const isPaid = useIsPaid();
+	const action = useAction();
+	const { driver, companyCode } = useSession();
+	const { changeSettings, setStaySignedIn, ...settings } = useSettings();
+	const [signingOut, setSigningOut] = useState(false);
+
+	const setting = name => ({
+		value: settings[name],
+		onChange: value => changeSettings({ [name]: value }),
+	});
+
+	return (
+		<Screen error={action.error}>
+			<Row
+				icon="person-outline"
+				title={driver.name}
+				detail={`${companyCode} · ${isPaid ? "Paid" : "Basic"} plan`}
+			/>
+			<Choices
+				label="Navigation"
+				options={navigationTypes(isPaid)}
+				{...setting("navType")}
+			/>
+			<RowGroup label="Alerts">
+				<SwitchRow
+					icon="camera-outline"
+					tone="amber"
+					title="Speed camera warnings"
+					detail="In truck navigation. Illegal in some countries."
+					{...setting("radarWarnings")}
+				/>
+				<SwitchRow
+					icon="volume-high-outline"
+					tone="amber"
+					title="Voice notifications"
+					{...setting("voice")}
+				/>
+			</RowGroup>
+			<Choices label="Display mode" options={DISPLAY_MODES} {...setting("theme")} />
+			<RowGroup label="Account">
+				<SwitchRow
+					icon="key-outline"
+					tone="green"
+					title="Stay signed in"
+					value={settings.staySignedIn}
+					onChange={stay => action.run(() => setStaySignedIn(stay))}
+				/>
+			</RowGroup>
+			<Button
+				tone="red"
+				icon="log-out-outline"
+				label="Sign out"
+				onPress={() => setSigningOut(true)}
+			/>
+			{signingOut && <SignOutSheet onClose={() => setSigningOut(false)} />}
+		</Screen>
+	);
+};

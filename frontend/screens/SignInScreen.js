@@ -1,0 +1,99 @@
+import { useRef, useState } from "react";
+import { Image, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import logo from "../assets/logo.png";
+import { Banner } from "../components/Banner.js";
+import { Button } from "../components/Button.js";
+import { Card } from "../components/Card.js";
+import { AS_TYPED, Field } from "../components/Field.js";
+import { Column } from "../components/Layout.js";
+import { SwitchRow } from "../components/Row.js";
+import { Screen } from "../components/Screen.js";
+import { Text } from "../components/Text.js";
+import { RADIUS, SPACE } from "../context/theme.js";
+import { useForm } from "../hooks/useForm.js";
+import { useSession } from "../hooks/useSession.js";
+import { useSettings } from "../hooks/useSettings.js";
+import { signInForm } from "../utils/signInForm.js";
+
+const LEADS_ON = { returnKeyType: "next", submitBehavior: "submit" };
+
+export const SignInScreen = () => {
+	const { top } = useSafeAreaInsets();
+	const { signIn, companyCode, expired } = useSession();
+	const { staySignedIn } = useSettings();
+	// Not a stored draft, since it holds the password.
+	const [values, setValues] = useState({
+		companyCode,
+		username: "",
+		password: "",
+		staySignedIn,
+	});
+	const set = fields => setValues(before => ({ ...before, ...fields }));
+	const form = useForm({ values, set, submit: save => save() }, signInForm);
+	const username = useRef(null);
+	const password = useRef(null);
+
+	const submit = () => form.submit(signIn);
+
+	return (
+		<Screen
+			error={form.action.error}
+			footer={<Button label="Sign in" busy={form.action.busy} onPress={submit} />}
+		>
+			<Column gap="sm" style={[styles.brand, { paddingTop: top + SPACE.xxl }]}>
+				<Image source={logo} aria-hidden style={styles.logo} />
+				<Text variant="figure" role="heading" center>
+					Fleet Driver
+				</Text>
+				<Text tone="muted" center>
+					Your transports, with or without signal
+				</Text>
+			</Column>
+			{expired && (
+				<Banner
+					title="Sign in again"
+					lines={[
+						"Your session has ended. All that you saved is kept, and goes out once you are back in.",
+					]}
+				/>
+			)}
+			<Card style={styles.form}>
+				<Field
+					label="Company code"
+					autoCapitalize="characters"
+					autoCorrect={false}
+					{...LEADS_ON}
+					onSubmitEditing={() => username.current.focus()}
+					{...form.field("companyCode")}
+				/>
+				<Field
+					ref={username}
+					label="Username"
+					autoComplete="username"
+					{...AS_TYPED}
+					{...LEADS_ON}
+					onSubmitEditing={() => password.current.focus()}
+					{...form.field("username")}
+				/>
+				<Field
+					ref={password}
+					label="Password"
+					autoComplete="current-password"
+					secureTextEntry
+					returnKeyType="go"
+					onSubmitEditing={submit}
+					{...AS_TYPED}
+					{...form.field("password")}
+				/>
+			</Card>
+			<SwitchRow title="Stay signed in" {...form.field("staySignedIn")} />
+		</Screen>
+	);
+};
+
+const styles = StyleSheet.create({
+	brand: { alignItems: "center", paddingBottom: SPACE.sm },
+	logo: { width: 80, height: 80, borderRadius: RADIUS.card },
+	form: { gap: SPACE.lg, padding: SPACE.xl },
+});

@@ -1,0 +1,107 @@
+import { useCallback } from "react";
+import { Banner } from "../components/Banner.js";
+import { Notices } from "../components/Notices.js";
+import { placeInGroup, Row } from "../components/Row.js";
+import { Frame, List } from "../components/Screen.js";
+import { StopCard } from "../components/StopCard.js";
+import { StopExceptions } from "../components/StopExceptions.js";
+import { StopFooter } from "../components/StopFooter.js";
+import { TaskRow } from "../components/TaskRow.js";
+import { SectionLabel } from "../components/Text.js";
+import { usePlace } from "../hooks/usePlace.js";
+import { useFixInAdvance } from "../hooks/usePosition.js";
+import { useTransport } from "../hooks/useTransports.js";
+import { taskRoute } from "../navigation/routes.js";
+import { countOf } from "../utils/format.js";
+import { isOpen } from "../utils/transportRules.js";
+import { describeProblem, transportTitle } from "../utils/transportWords.js";
+import { GoneScreen } from "./GoneScreen.js";
+
+const NAMED_PROBLEMS = 5;
+
+const Problems = ({ stop }) => {
+	const { problems, changedAfterSigning } = stop;
+	const more = problems.length - NAMED_PROBLEMS;
+	return (
+		<>
+			{problems.length > 0 && (
+				<Banner
+					title={countOf(problems.length, "problem")}
+					lines={[
+						...problems
+							.slice(0, NAMED_PROBLEMS)
+							.map(problem => describeProblem(stop, problem)),
+						more > 0 && `And ${more} more below`,
+					]}
+				/>
+			)}
+			{changedAfterSigning.length > 0 && (
+				<Banner
+					title="Changed after signing"
+					lines={[
+						"Dispatch sees this. Get a new signature if the signer is still there.",
+					]}
+				/>
+			)}
+		</>
+	);
+};
+
+export const StopScreen = ({ navigation, route }) => {
+	useFixInAdvance();
+	const place = usePlace(route);
+	const { transportId } = place;
+	const transport = useTransport(transportId);
+	const openTask = useCallback(
+		task => navigation.navigate(...taskRoute(place, task)),
+		[navigation, place],
+	);
+
+	const stop = transport?.stops.find(({ id }) => id === place.stopId);
+	if (!stop) return <GoneScreen what="stop" transportId={transportId} />;
+
+	const { tasks } = stop;
+	const canWork = transport.status !== "new" && transport.status !== "rejected";
+	const above = (
+		<>
+			<Notices transportId={transportId} />
+			<StopCard transport={transport} stop={stop} />
+			<Problems stop={stop} />
+			{tasks.length > 0 && (
+				<SectionLabel>
+					Tasks · {tasks.filter(task => !isOpen(task)).length} of {tasks.length} done
+				</SectionLabel>
+			)}
+		</>
+	);
+	const below = (
+		<>
+			{canWork && <StopExceptions stop={stop} place={place} />}
+			<Row
+				icon="map-outline"
+				title="All stops and route"
+				detail={transportTitle(transport)}
+				onPress={() => navigation.navigate("Transport", { transportId }, { pop: true })}
+			/>
+		</>
+	);
+
+	return (
+		<Frame footer={<StopFooter transport={transport} stop={stop} place={place} />}>
+			<List
+				grouped
+				data={tasks}
+				above={above}
+				below={below}
+				renderItem={({ item, index }) => (
+					<TaskRow
+						transportId={transportId}
+						task={item}
+						onOpen={canWork ? openTask : undefined}
+						{...placeInGroup(index, tasks.length)}
+					/>
+				)}
+			/>
+		</Frame>
+	);
+};

@@ -1,0 +1,63 @@
+import { Badge, Badges } from "../components/Badge.js";
+import { Card } from "../components/Card.js";
+import { EmptyState, NotInPlan } from "../components/EmptyState.js";
+import { Figure } from "../components/Fact.js";
+import { LimitBanners } from "../components/HomeBanners.js";
+import { Line } from "../components/Layout.js";
+import { Screen } from "../components/Screen.js";
+import { TACHO_STATES, TachoBars } from "../components/TachoBars.js";
+import { Text } from "../components/Text.js";
+import { useNow } from "../hooks/useNow.js";
+import { useIsPaid } from "../hooks/useSession.js";
+import { useTachoSnapshots } from "../hooks/useVehicle.js";
+import { formatMinutes, formatWhen } from "../utils/format.js";
+import { isStale, remainingMinutes } from "../utils/tachograph.js";
+
+const Remaining = ({ snapshot, now }) => {
+	const { untilBreak, day, week } = remainingMinutes(snapshot);
+	return (
+		<Card>
+			<Badges>
+				<Badge icon="speedometer-outline" {...TACHO_STATES[snapshot.state]} />
+				{isStale(snapshot, now) && (
+					<Badge icon="warning-outline" tone="amber" label="Stale" />
+				)}
+				<Text variant="small" tone="muted">
+					Read {formatWhen(snapshot.at, now)}
+				</Text>
+			</Badges>
+			<Figure label="Next break due in" value={formatMinutes(untilBreak)} />
+			<Line wrap>
+				<Figure variant="title" label="Left today" value={formatMinutes(day)} />
+				<Figure variant="title" label="Left this week" value={formatMinutes(week)} />
+			</Line>
+		</Card>
+	);
+};
+
+const Readings = () => {
+	const now = useNow();
+	const snapshots = useTachoSnapshots();
+	if (snapshots.length === 0) {
+		return (
+			<EmptyState
+				icon="speedometer-outline"
+				title="No data"
+				hint="No reading has arrived from this vehicle's tachograph."
+			/>
+		);
+	}
+	return (
+		<>
+			<LimitBanners now={now} />
+			<Remaining snapshot={snapshots.at(-1)} now={now} />
+			<TachoBars snapshots={snapshots} now={now} />
+		</>
+	);
+};
+
+export const TachographScreen = () => (
+	<Screen>
+		{useIsPaid() ? <Readings /> : <NotInPlan feature="Tachograph data comes" />}
+	</Screen>
+);

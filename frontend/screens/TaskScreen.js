@@ -1,0 +1,128 @@
+import { createElement } from "react";
+import { currentResult, problemWith } from "../../contract/results.js";
+import { Badges, DeliveryBadge } from "../components/Badge.js";
+import { Banner } from "../components/Banner.js";
+import { BlockButton } from "../components/BlockTasks.js";
+import { Card } from "../components/Card.js";
+import { DamageForm } from "../components/DamageForm.js";
+import { EmptyState } from "../components/EmptyState.js";
+import { PhotoGrid } from "../components/Photos.js";
+import { Screen } from "../components/Screen.js";
+import { taskDraftKey } from "../components/TaskRow.js";
+import { Text } from "../components/Text.js";
+import { usePlace } from "../hooks/usePlace.js";
+import { useStop, useTransportVerbs } from "../hooks/useTransports.js";
+import { taskRoute } from "../navigation/routes.js";
+import { nextTask } from "../utils/transportRules.js";
+import { describeOutcome } from "../utils/transportWords.js";
+import { AmountTaskScreen } from "./AmountTaskScreen.js";
+import { PhotoTaskScreen } from "./PhotoTaskScreen.js";
+import { ScanTaskScreen } from "./ScanTaskScreen.js";
+import { SignatureTaskScreen } from "./SignatureTaskScreen.js";
+
+/*
+ * Each kind of task has its own screen, which gets:
+ *   place, stop, task   where the driver is; `earlier` is the result to correct, if any
+ *   draftKey            the name of its draft
+ *   save(result)        saves `{id, fields, files?, keptMediaIds?}` as the task's result
+ *   onSaved()           leads on to the next open task
+ *   extras              what every task offers: being marked blocked, and plan warnings
+ */
+
+const DamageTaskScreen = ({ draftKey, earlier, save, onSaved, extras }) => (
+	<DamageForm
+		canBeNone
+		draftKey={draftKey}
+		earlier={earlier}
+		onSave={({ value, ...record }) => save({ ...record, fields: { value } })}
+		onSaved={onSaved}
+	>
+		{extras}
+	</DamageForm>
+);
+
+const UnknownTaskScreen = ({ task, extras }) => (
+	<Screen footer={extras}>
+		<EmptyState
+			icon="help-circle-outline"
+			title="The app can't do this task"
+			hint={`It does not know the kind "${task.kind}". Mark it as blocked, and dispatch sees why.`}
+		/>
+	</Screen>
+);
+
+const FinalResultScreen = ({ place, task, earlier }) => (
+	<Screen>
+		<Card>
+			<Text variant="heading">
+				{describeOutcome({ task, result: earlier, problem: problemWith(task, earlier) })}
+			</Text>
+			<Badges>
+				<DeliveryBadge transportId={place.transportId} taskId={task.id} />
+			</Badges>
+			<PhotoGrid pictures={earlier.mediaIds.map(id => ({ media: { id } }))} />
+		</Card>
+		<Banner
+			tone="grey"
+			title="You have departed"
+			lines={["To correct this, first undo Departed at the stop."]}
+		/>
+	</Screen>
+);
+
+const SCREENS = new Map([
+	["photo", PhotoTaskScreen],
+	["barcode", ScanTaskScreen],
+	["signature", SignatureTaskScreen],
+	["quantity", AmountTaskScreen],
+	["weight", AmountTaskScreen],
+	["damage", DamageTaskScreen],
+]);
+
+const screenFor = (stop, task) =>
+	stop.departedAt && task.results.length > 0
+		? FinalResultScreen
+		: (SCREENS.get(task.kind) ?? UnknownTaskScreen);
+
+export const TaskScreen = ({ navigation, route }) => {
+	const place = usePlace(route);
+	const { saveResult, readStop } = useTransportVerbs();
+	const plannedStop = useStop(place);
+	const plannedTask = plannedStop?.tasks.find(({ id }) => id === route.params.task.id);
+	const task = plannedTask ?? { ...route.params.task, results: [] };
+	const stop = plannedStop ?? {
+		id: place.stopId,
+		transportId: place.transportId,
+		tasks: [task],
+		damages: [],
+	};
+
+	const onSaved = () => {
+		if (!navigation.isFocused()) return;
+		const saved = readStop(place);
+		const next = saved && nextTask(saved);
+		if (next) navigation.replace(...taskRoute(place, next));
+		else navigation.goBack();
+	};
+
+	return createElement(screenFor(stop, task), {
+		place,
+		stop,
+		task,
+		earlier: currentResult(task),
+		draftKey: taskDraftKey(place.transportId, task.id),
+		save: result => saveResult(place, { ...result, taskId: task.id }),
+		onSaved,
+		extras: (
+			<>
+				{!plannedTask && (
+					<Banner
+						title="Dispatch has removed this task"
+						lines={["If you have done it, save it all the same. Dispatch still gets it."]}
+					/>
+				)}
+				<BlockButton place={place} task={task} onSaved={onSaved} />
+			</>
+		),
+	});
+};

@@ -1,0 +1,127 @@
+import { memo, useCallback } from "react";
+import { StyleSheet } from "react-native";
+import { Button, SHARE_WIDTH } from "../components/Button.js";
+import { Card } from "../components/Card.js";
+import { Decision } from "../components/Decision.js";
+import { Fact } from "../components/Fact.js";
+import { IconTile } from "../components/Icon.js";
+import { Line } from "../components/Layout.js";
+import { stopLook } from "../components/looks.js";
+import { NavigateButton } from "../components/NavigateButton.js";
+import { Notices } from "../components/Notices.js";
+import { RouteMap } from "../components/RouteMap.js";
+import { placeInGroup, Row } from "../components/Row.js";
+import { Frame, List } from "../components/Screen.js";
+import { StopBadges } from "../components/StopCard.js";
+import { SectionLabel, Text } from "../components/Text.js";
+import { TransportBadges } from "../components/TransportCard.js";
+import { useNow } from "../hooks/useNow.js";
+import { useTransport } from "../hooks/useTransports.js";
+import { countOf } from "../utils/format.js";
+import { currentStop, isOffer, needsDriver } from "../utils/transportRules.js";
+import {
+	describeWindow,
+	stopKindName,
+	stopTitle,
+	transportTitle,
+} from "../utils/transportWords.js";
+import { GoneScreen } from "./GoneScreen.js";
+
+const StopRow = memo(function StopRow({ stop, number, now, onOpen, ...place }) {
+	const { tone } = stopLook(stop);
+	const when = [stopKindName(stop), describeWindow(stop, now)]
+		.filter(Boolean)
+		.join(" · ");
+	return (
+		<Row
+			leading={
+				<IconTile tone={tone}>
+					<Text variant="heading" tone={tone}>
+						{number}
+					</Text>
+				</IconTile>
+			}
+			title={stopTitle(stop)}
+			detail={stop.name ? `${stop.address}\n${when}` : when}
+			onPress={() => onOpen(stop)}
+			{...place}
+		>
+			<StopBadges stop={stop} now={now} />
+		</Row>
+	);
+});
+
+export const TransportScreen = ({ navigation, route }) => {
+	const { transportId } = route.params;
+	const transport = useTransport(transportId);
+	const now = useNow();
+	const open = useCallback(
+		stop => navigation.navigate("Stop", { transportId, stopId: stop.id }),
+		[navigation, transportId],
+	);
+	if (!transport) return <GoneScreen what="transport" transportId={transportId} />;
+
+	const { stops } = transport;
+	const next = needsDriver(transport, now) && currentStop(transport);
+	const footer = isOffer(transport) ? (
+		<Decision transportId={transportId} />
+	) : (
+		next && (
+			<Line wrap>
+				<NavigateButton
+					to={next}
+					name={stopTitle(next)}
+					place={{ transportId, stopId: next.id }}
+					style={SHARE_WIDTH}
+				/>
+				<Button label="Open stop" onPress={() => open(next)} style={SHARE_WIDTH} />
+			</Line>
+		)
+	);
+
+	const above = (
+		<>
+			<Notices transportId={transportId} />
+			<Card>
+				<Text variant="title" role="heading">
+					{transportTitle(transport)}
+				</Text>
+				<TransportBadges transport={transport} />
+				<Fact icon="close-circle-outline" text={transport.rejectReason} />
+				<Fact icon="cube-outline" text={transport.cargo} />
+				<Fact icon="information-circle-outline" text={transport.notes} />
+			</Card>
+			<RouteMap
+				label="Map of the route"
+				polyline={transport.routePolyline}
+				places={stops}
+				style={styles.map}
+			/>
+			<SectionLabel>{countOf(stops.length, "stop")}</SectionLabel>
+		</>
+	);
+
+	return (
+		<Frame footer={footer}>
+			<List
+				grouped
+				data={stops}
+				above={above}
+				initialNumToRender={4}
+				renderItem={({ item, index }) => (
+					<StopRow
+						stop={item}
+						number={index + 1}
+						now={now}
+						onOpen={open}
+						{...placeInGroup(index, stops.length)}
+					/>
+				)}
+			/>
+		</Frame>
+	);
+};
+
+const styles = StyleSheet.create({
+	map: { height: 220 },
+});

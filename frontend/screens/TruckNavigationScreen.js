@@ -1,0 +1,86 @@
+import { StyleSheet } from "react-native";
+import { Banner } from "../components/Banner.js";
+import { Button } from "../components/Button.js";
+import { Card } from "../components/Card.js";
+import { Column } from "../components/Layout.js";
+import { LocationBanner } from "../components/PermissionBanners.js";
+import { RouteMap } from "../components/RouteMap.js";
+import { Frame } from "../components/Screen.js";
+import { Text } from "../components/Text.js";
+import { SPACE } from "../context/theme.js";
+import { useScreenAwake } from "../device/keepAwake.js";
+import { useGuidance } from "../hooks/useGuidance.js";
+import { usePlace } from "../hooks/usePlace.js";
+import { useTransport } from "../hooks/useTransports.js";
+import { formatDistance } from "../utils/format.js";
+import { stopTitle } from "../utils/transportWords.js";
+import { GoneScreen } from "./GoneScreen.js";
+
+const Guidance = ({ transport, stop }) => {
+	useScreenAwake();
+	const { fix, progress, camera } = useGuidance(transport, stop.id);
+	return (
+		<Column style={styles.page}>
+			<Card style={styles.distance}>
+				<Text variant="figure">
+					{progress ? formatDistance(progress.metres) : "No position yet"}
+				</Text>
+				<Text tone="muted" numberOfLines={2}>
+					{progress && !progress.onLine ? "In a straight line to" : "To"}{" "}
+					{stopTitle(stop)}
+				</Text>
+			</Card>
+			<LocationBanner effect="Without it, the map can't follow the truck." />
+			{camera && (
+				<Banner
+					tone="red"
+					icon="camera-outline"
+					title="Speed camera ahead"
+					lines={[
+						`In ${formatDistance(camera.metres)}${camera.limitKmh ? ` · limit ${camera.limitKmh} km/h` : ""}`,
+					]}
+				/>
+			)}
+			{progress?.offRoute && (
+				<Banner
+					title="Off route"
+					lines={["Return to the dispatcher's line. The app plans no route of its own."]}
+				/>
+			)}
+			<RouteMap
+				label="Map of the road ahead"
+				polyline={transport.routePolyline}
+				places={transport.stops}
+				follow={fix ?? undefined}
+				style={styles.map}
+			/>
+		</Column>
+	);
+};
+
+export const TruckNavigationScreen = ({ navigation, route }) => {
+	const place = usePlace(route);
+	const transport = useTransport(place.transportId);
+	const stop = transport?.stops.find(({ id }) => id === place.stopId);
+	if (!stop || transport.withdrawnAt)
+		return <GoneScreen what="stop" transportId={place.transportId} />;
+	return (
+		<Frame
+			footer={
+				<Button
+					label="Open stop"
+					icon="flag-outline"
+					onPress={() => navigation.popTo("Stop", place)}
+				/>
+			}
+		>
+			<Guidance transport={transport} stop={stop} />
+		</Frame>
+	);
+};
+
+const styles = StyleSheet.create({
+	page: { flex: 1, padding: SPACE.lg },
+	distance: { gap: 0 },
+	map: { flex: 1 },
+});

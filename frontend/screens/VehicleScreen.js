@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { normaliseCode } from "../../contract/vocabulary.js";
+import { Badge } from "../components/Badge.js";
+import { Button } from "../components/Button.js";
+import { Card } from "../components/Card.js";
+import { EmptyState } from "../components/EmptyState.js";
+import { Field } from "../components/Field.js";
+import { IconTile } from "../components/Icon.js";
+import { Fill, Line } from "../components/Layout.js";
+import { Frame, List } from "../components/Screen.js";
+import { Text } from "../components/Text.js";
+import { useSession } from "../hooks/useSession.js";
+
+const SEARCH_FROM = 8;
+
+const simplified = plate => normaliseCode(plate).replaceAll("-", "");
+
+export const VehicleScreen = ({ navigation }) => {
+	const { vehicles = [], vehicle: current, pickVehicle, signOut } = useSession();
+	const [search, setSearch] = useState("");
+
+	const pick = ({ id }) => {
+		if (current) navigation.goBack();
+		pickVehicle(id);
+	};
+
+	return (
+		<Frame footer={!current && <Button tone="grey" label="Sign out" onPress={signOut} />}>
+			<List
+				data={vehicles.filter(({ plate }) =>
+					simplified(plate).includes(simplified(search)),
+				)}
+				above={
+					vehicles.length >= SEARCH_FROM && (
+						<Field
+							label="Plate"
+							autoCapitalize="characters"
+							autoCorrect={false}
+							value={search}
+							onChange={setSearch}
+						/>
+					)
+				}
+				empty={
+					<EmptyState
+						icon="bus-outline"
+						title="No vehicle found"
+						hint="If yours is missing, ask your dispatcher to add it."
+					/>
+				}
+				renderItem={({ item }) => (
+					<Card onPress={() => pick(item)}>
+						<Line>
+							<IconTile name="bus-outline" size={56} />
+							<Fill>
+								<Text variant="title">{item.plate}</Text>
+							</Fill>
+							{item.id === current?.id && (
+								<Badge icon="checkmark" tone="green" label="Yours" />
+							)}
+						</Line>
+					</Card>
+				)}
+			/>
+		</Frame>
+	);
+};
