@@ -1,0 +1,216 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { readChanges } from "../../../contract/schemas/protocol.js";
+import { HISTORY_DAYS } from "../../store/housekeeping.js";
+import { acceptTransport, arriveAtStop, undoStep } from "../../store/transportThunks.js";
+import {
+	selectStop,
+	selectTransport,
+	selectTransports,
+} from "../../store/viewSelectors.js";
+import { FIRST_STOP, planOf } from "./support/plans.js";
+import { DAY, HOUR, MINUTE, SECOND, startShift } from "./support/world.js";
+
+const resultCount = phone => phone.select(selectStop, FIRST_STOP).tasks[0].results.length;
+const transportIds = phone => phone.select(selectTransports).map(({ id }) => id);
+const pick = (entry, fields) =>
+	Object.fromEntries(fields.map(name => [name, entry[name] ?? null]));
+
+/** Each transport comes as `rewrite` leaves it, as from another operator's service. */
+const rewriteTransports = (phone, rewrite) => {
+	phone.network = async (operation, proceed) => {
+		const answer = await proceed();
+		if (operation !== "fetchChanges") return answer;
+		const sent = JSON.stringify({
+			...answer,
+			transports: answer.transports.map(rewrite),
+		});
+		return readChanges(JSON.parse(sent)).value;
+	};
+};
+
+const watch = (phone, select) => {
+	const seen = [select()];
+	phone.runtime.store.subscribe(() => select() === seen.at(-1) || seen.push(select()));
+	return seen;
+};
+
+test("O13: the socket dies silently and a transport is sent; back in the foreground it appears once, with one alert", async () => {
+	const { phone, pass, dispatcher } = await startShift();
+	phone.isSocketDeaf = phone.areTimersFrozen = true;
+	dispatcher.putTransport(planOf({ id: "T2" }));
+	await pass(HOUR);
+	assert.deepEqual(transportIds(phone), ["T1"]);
+
+	phone.isSocketDeaf = phone.areTimersFrozen = false;
+	phone.connection.wake();
+	await pass();
+	assert.deepEqual(transportIds(phone), ["T1", "T2"]);
+	await phone.launch();
+	await pass(HOUR);
+	assert.deepEqual(
+		phone.alerts.shown.map(alert => alert.data.params),
+		[{ transportId: "T2" }],
+	);
+});
+
+test("O16: a slow fetch that began before a result was sent answers after it; the task never flips back", async () => {
+	const { api, phone, pass, dispatcher } = await startShift();
+	const counts = watch(phone, () => resultCount(phone));
+	api.setFault({ replyDelayMs: 30 * SECOND, only: ["fetchChanges"] });
+	dispatcher.putTransport(planOf({ tasks: 30, notes: "Use gate 2" }));
+	await pass(SECOND);
+	await phone.saveResult(1);
+	await pass(5 * MINUTE);
+	assert.deepEqual(counts, [0, 1]);
+	assert.deepEqual(phone.state().outbox.items, []);
+});
+
+test("a sent result is kept until the copy that holds it is on disk", async () => {
+	const { phone, pass, goOffline } = await startShift();
+	await phone.saveResult(1);
+	phone.storage.onStep = ({ key }) =>
+		key?.startsWith("copy/") && Promise.reject(new Error("I/O"));
+	await pass(MINUTE);
+	goOffline();
+	await phone.launch();
+	assert.equal(resultCount(phone), 1);
+});
+
+test("work on a withdrawn transport stays on the phone after dispatch has it", async () => {
+	const { phone, pass, dispatcher } = await startShift();
+	dispatcher.withdraw("T1");
+	await phone.saveResult(1);
+	await pass(5 * MINUTE);
+	await phone.launch();
+	assert.deepEqual(phone.state().outbox.items, []);
+	assert.equal(resultCount(phone), 1);
+});
+
+test("one bad transport hides no other, and the driver is told which field is at fault", async () => {
+	const { phone, pass, dispatcher } = await startShift();
+	rewriteTransports(phone, transport =>
+		transport.id === "bad"
+			? { ...transport, stops: [{ ...transport.stops[0], lat: "north" }] }
+			: transport,
+	);
+	for (const id of ["T2", "bad", "T3"]) dispatcher.putTransport(planOf({ id }));
+	await pass();
+	assert.deepEqual(transportIds(phone), ["T1", "T2", "T3"]);
+	assert.match(phone.state().copy.notices[0].lines[0], /"bad": stops\[0\]\.lat must be/);
+
+	phone.network = null;
+	dispatcher.putTransport(planOf({ id: "bad", notes: "Corrected" }));
+	await pass();
+	assert.ok(transportIds(phone).includes("bad"));
+	assert.deepEqual(phone.state().copy.notices, []);
+});
+
+test("a transport that turns unreadable stays in use, and its done tasks stay done", async () => {
+	const { phone, pass } = await startShift();
+	const counts = watch(phone, () => resultCount(phone));
+	rewriteTransports(phone, transport => ({ ...transport, createdAt: "yesterday" }));
+	await phone.saveResult(1);
+	await pass(5 * MINUTE);
+	assert.deepEqual(phone.state().outbox.items, []);
+	assert.deepEqual(counts, [0, 1]);
+});
+
+test("a service that keeps only the plain statuses and times shows the same progress", async () => {
+	const { phone, pass } = await startShift({ plan: planOf() });
+	rewriteTransports(phone, transport => ({
+		...pick(transport, [
+			"id",
+			"driverId",
+			"status",
+			"rejectReason",
+			"cargo",
+			"createdAt",
+		]),
+		stops: transport.stops.map(stop => ({
+			...pick(stop, [
+				"id",
+				"seq",
+				"address",
+				"lat",
+				"lon",
+				"status",
+				"arrivedAt",
+				"departedAt",
+			]),
+			tasks: stop.tasks.map(task => ({
+				...pick(task, ["id", "kind", "required"]),
+				results: task.results.map(result =>
+					pick(result, ["id", "value", "number", "doneAt"]),
+				),
+			})),
+		})),
+	}));
+	const statuses = watch(phone, () => phone.select(selectTransport, "T1").status);
+	const arrive = () => phone.dispatch(arriveAtStop(FIRST_STOP));
+	const undo = () => phone.dispatch(undoStep(FIRST_STOP, "arrived"));
+	for (const step of [
+		() => phone.dispatch(acceptTransport("T1")),
+		arrive,
+		undo,
+		arrive,
+		() => phone.saveResult(1),
+	]) {
+		await step();
+		await pass(2 * MINUTE);
+	}
+	assert.deepEqual(statuses, [
+		"new",
+		"accepted",
+		"in_progress",
+		"accepted",
+		"in_progress",
+		"done",
+	]);
+	assert.deepEqual(phone.state().outbox.items, []);
+});
+
+const finishWithPhoto = async fault => {
+	const world = await startShift({ plan: planOf() });
+	const { api, phone, pass, clock } = world;
+	api.setFault(fault);
+	const photo = await phone.keepFile();
+	await phone.dispatch(arriveAtStop(FIRST_STOP));
+	await phone.saveResult(1, { files: [photo] });
+	await pass(MINUTE);
+	const heldAfter = async ms => {
+		clock.setSystemTime(clock.now + ms);
+		await phone.launch();
+		await pass();
+		return { transports: transportIds(phone), files: await phone.files.list() };
+	};
+	return { ...world, heldAfter, everything: { transports: ["T1"], files: [photo.name] } };
+};
+
+test(`a delivered transport and its files go after ${HISTORY_DAYS} days, and not before`, async () => {
+	const { phone, heldAfter, everything } = await finishWithPhoto();
+	assert.deepEqual(await heldAfter(HISTORY_DAYS * DAY - 2 * MINUTE), everything);
+	assert.deepEqual(await heldAfter(3 * MINUTE), { transports: [], files: [] });
+	assert.doesNotMatch(JSON.stringify(await phone.storedRows()), /T1/);
+});
+
+for (const [what, fault] of Object.entries({
+	"a waiting record": { status: 503, only: ["sendRecords"] },
+	"a waiting photo": { status: 503, only: ["uploadMedia"] },
+	"a refused record": { status: 400, only: ["sendRecords"] },
+	"a refused photo": { status: 413, only: ["uploadMedia"] },
+})) {
+	test(`${what} is still there after a year, with its file and its transport`, async () => {
+		const { dispatcher, heldAfter, everything } = await finishWithPhoto(fault);
+		dispatcher.withdraw("T1");
+		await heldAfter(DAY);
+		assert.deepEqual(await heldAfter(365 * DAY), everything);
+	});
+}
+
+test("a file that nothing names goes at launch", async () => {
+	const { phone } = await startShift();
+	await phone.keepFile();
+	await phone.launch();
+	assert.deepEqual(await phone.files.list(), []);
+});
