@@ -44,7 +44,7 @@ export const drawDriverHeading = driver =>
 	row(
 		el("h2", {}, driver.name),
 		tierBadge(driver),
-		muted(dotted(driver.id, driver.allowRouteReject ? "may reject" : "may not reject")),
+		muted(`${driver.allowRouteReject ? "May" : "May not"} reject transports`),
 	);
 
 export const drawMessages = ({ messages, files }) => {

@@ -62,6 +62,7 @@
 					</form>
 					<form id="send-json" class="card">
 						<h3>Or paste your own</h3>
+						<p class="muted">An id that is already in the list changes that transport.</p>
 						<label
 							>Transport JSON
 							<textarea name="json" rows="14" spellcheck="false"></textarea>

@@ -63,7 +63,7 @@ export const drawOverview = ({ transports, drivers, vehicles, hash }) => {
 		link(
 			linkTo("driver", driver.id),
 			heading(driver.name, tierBadge(driver)),
-			muted(driver.id),
+			muted(`Signs in as ${driver.id}`),
 		);
 
 	return [

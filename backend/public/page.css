@@ -28,6 +28,13 @@
 }
 
 nav {
+	overflow: auto;
+	max-height: calc(100vh - 48px);
+	position: sticky;
+	top: 24px;
+	margin: -5px;
+	padding: 5px;
+	grid-auto-rows: max-content;
 	display: grid;
 	align-content: start;
 	gap: 20px;
@@ -37,8 +44,7 @@ nav {
 		gap: 8px;
 	}
 	ul {
-		overflow: auto;
-		max-height: 60vh;
+		overflow: hidden;
 		border: 1px solid var(--line);
 		border-radius: 18px;
 		background: var(--card);
@@ -148,6 +154,7 @@ nav {
 	gap: 4px;
 	max-width: 85%;
 	padding: 10px 14px;
+	border: 1px solid var(--line);
 	border-radius: 16px;
 	background: var(--inset);
 
@@ -189,6 +196,10 @@ dialog::backdrop {
 }
 
 @media (width < 860px) {
+	nav {
+		position: static;
+		max-height: 40vh;
+	}
 	.top {
 		padding-inline: 16px;
 	}

@@ -63,6 +63,11 @@ export const drawTransport = ({ transport, drivers, vehicles }, { onWithdraw }) 
 			),
 			!withdrawnAt && el("button", { class: "danger", click: onWithdraw }, "Withdraw"),
 		),
+		transport.offPlan.length > 0 &&
+			notice(
+				"amber",
+				"Some work was done outside the plan. It is listed after the stops.",
+			),
 		driverWith(driverId)?.tier === "basic" &&
 			notice("amber", "This driver's basic plan has no transports, so it is not sent."),
 		el(

@@ -1,0 +1,26 @@
+import { test } from "node:test";
+import { createFakeApi } from "../../frontend/services/fakeApi.js";
+import { createHttpApi } from "../../frontend/services/httpApi.js";
+import { signInDriver } from "./signInDriver.js";
+import { startService } from "./startService.js";
+
+/** A bundled service that lasts as long as the test, with the app's client for it. */
+export const useService = async (t, options) => {
+	const service = await startService(options);
+	t.after(service.stop);
+	const api = createHttpApi({ address: service.url });
+	const signIn = username => signInDriver(api, username, service.password);
+	return { ...service, api, signIn };
+};
+
+const useFake = () => {
+	const api = createFakeApi();
+	const signIn = username => signInDriver(api, username, api.credentialsFor().password);
+	return { api, dispatcher: api.dispatcher, signIn };
+};
+
+/** One test, run against the bundled service and against the fake API. */
+export const onBothApis = (title, run) => {
+	test(`${title} (service)`, async t => run(await useService(t), t));
+	test(`${title} (fake)`, t => run(useFake(), t));
+};

@@ -1,0 +1,145 @@
+import assert from "node:assert/strict";
+import { setTimeout as sleep } from "node:timers/promises";
+import { sampleTransport } from "../demo/sampleTransport.js";
+import { onBothApis } from "./onBothApis.js";
+import { workOn } from "./records.js";
+
+const PLAN = sampleTransport({ id: "T1", driverId: "paid" });
+const FOR_B = { ...PLAN, driverId: "noreject" };
+const work = workOn("T1");
+
+const seenBy = async driver => (await driver.fetch()).transports[0];
+const clockToMoveOn = () => sleep(30);
+
+onBothApis("a transport is worked to done, and every result is kept", async world => {
+	const { dispatcher, signIn } = world;
+	const driver = await signIn("paid");
+	await dispatcher.putTransport(PLAN);
+	assert.equal((await seenBy(driver)).status, "new");
+
+	const records = PLAN.stops.flatMap(stop => [
+		work.arrive(stop.id),
+		...stop.tasks.map(task =>
+			work.result(task.id, {
+				value: task.expectedCode ?? "none",
+				number: task.expectedNumber,
+			}),
+		),
+	]);
+	await driver.send(work.accept(), ...records.reverse());
+	assert.ok((await driver.send(...records)).every(status => status === 200));
+
+	for (const transport of [await seenBy(driver), await dispatcher.getTransport("T1")]) {
+		const tasks = transport.stops.flatMap(stop => stop.tasks);
+		assert.deepEqual([transport.status, transport.hasProblems], ["done", false]);
+		assert.deepEqual(
+			tasks.map(task => task.results.length),
+			Array(8).fill(1),
+		);
+	}
+});
+
+onBothApis("only a transport's own driver reaches it", async ({ dispatcher, signIn }) => {
+	const [own, other] = [await signIn("noreject"), await signIn("paid")];
+	await dispatcher.putTransport(FOR_B);
+	const arrival = work.arrive("stop-1");
+
+	assert.deepEqual((await other.fetch()).transports, []);
+	assert.deepEqual(await other.send(work.accept(), arrival), [403, 403]);
+	assert.deepEqual(await own.send(work.reject(), arrival), [403, 201]);
+	assert.deepEqual(await other.send(arrival), [409]);
+	assert.deepEqual(await dispatcher.records("paid"), []);
+});
+
+onBothApis(
+	"a weight over the limit is refused, with or without its unit",
+	async world => {
+		await world.dispatcher.putTransport(PLAN);
+		const driver = await world.signIn("paid");
+		const statuses = await driver.send(
+			work.result("load-weight", { number: 60_000 }),
+			work.result("load-weight", { number: 60_001 }),
+			work.result("unload-count", { number: 60_001 }),
+		);
+		assert.deepEqual(statuses, [201, 400, 201]);
+	},
+);
+
+onBothApis("work that comes after a reassignment is kept and flagged", async world => {
+	const { dispatcher, signIn } = world;
+	const [first, second] = [await signIn("paid"), await signIn("noreject")];
+	await dispatcher.putTransport(PLAN);
+	await first.fetch();
+	await dispatcher.putTransport(FOR_B);
+
+	const late = work.result("load-pallet-1", { value: "PAL-001" });
+	assert.deepEqual(await first.send(work.reject(), late), [201, 201]);
+	assert.deepEqual(Object.keys(await seenBy(first)), ["id", "withdrawnAt"]);
+	assert.equal((await seenBy(second)).status, "new");
+	const [result] = (await dispatcher.getTransport("T1")).stops[0].tasks[0].results;
+	assert.deepEqual([result.driverId, result.late], ["paid", "reassigned"]);
+});
+
+onBothApis("work on a removed stop is kept, and the stop can be named", async world => {
+	const { dispatcher, signIn } = world;
+	await dispatcher.putTransport(PLAN);
+	await dispatcher.putTransport({ ...PLAN, stops: [PLAN.stops[0]] });
+	await dispatcher.withdraw("T1");
+	await (await signIn("paid")).send(work.result("unload-count", { number: 3 }));
+
+	const { offPlan, removed } = await dispatcher.getTransport("T1");
+	assert.deepEqual(
+		offPlan.map(record => record.late),
+		["withdrawn"],
+	);
+	assert.equal(removed.stops[0].name, "Travetal Fresh Market");
+	assert.equal(removed.tasks[0].label, "Pallets delivered");
+
+	const restored = await dispatcher.putTransport(PLAN);
+	assert.deepEqual([restored.offPlan, restored.removed.stops], [[], []]);
+	assert.equal(restored.stops[1].tasks[0].results[0].number, 3);
+});
+
+onBothApis("an answer to an earlier offer does not count", async world => {
+	const { dispatcher, signIn } = world;
+	const driver = await signIn("paid");
+	await dispatcher.putTransport(PLAN);
+	const madeOffline = work.reject();
+	await driver.send(work.reject());
+	await clockToMoveOn();
+	await dispatcher.putTransport(FOR_B);
+	await dispatcher.putTransport(PLAN);
+	await driver.send(madeOffline);
+
+	assert.equal((await seenBy(driver)).status, "new");
+	assert.equal((await dispatcher.getTransport("T1")).pastDecisions.length, 2);
+	await driver.send(work.accept());
+	assert.equal((await seenBy(driver)).status, "accepted");
+});
+
+onBothApis(
+	"a first offer is accepted even if the phone's clock is behind",
+	async world => {
+		await world.dispatcher.putTransport(PLAN);
+		const driver = await world.signIn("paid");
+		await driver.send({ ...work.accept(), at: "2001-01-01T00:00:00Z" });
+		assert.equal((await seenBy(driver)).status, "accepted");
+	},
+);
+
+onBothApis("sending again offers afresh, and a change keeps the answer", async world => {
+	const { dispatcher, signIn } = world;
+	const driver = await signIn("paid");
+	const put = async plan => {
+		const { status, revision, withdrawnAt } = await dispatcher.putTransport(plan);
+		return [status, revision, withdrawnAt];
+	};
+	await put(PLAN);
+	await driver.send(work.reject());
+	assert.deepEqual(await put(PLAN), ["new", 2, undefined]);
+	await driver.send(work.accept());
+	assert.deepEqual(await put(PLAN), ["accepted", 2, undefined]);
+	assert.deepEqual(await put({ ...PLAN, notes: "Dock 9" }), ["accepted", 3, undefined]);
+	await dispatcher.withdraw("T1");
+	assert.deepEqual(await put(PLAN), ["new", 4, undefined]);
+});

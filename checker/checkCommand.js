@@ -1,0 +1,56 @@
+import { createInterface } from "node:readline/promises";
+import axios from "axios";
+import { createHttpApi } from "../frontend/services/httpApi.js";
+import { runChecks } from "./runChecks.js";
+import { MARK } from "./testPhone.js";
+
+const LABELS = { passed: "ok     ", failed: "FAILED ", skipped: "skipped" };
+
+const download = (url, headers) =>
+	axios.get(url, {
+		headers,
+		responseType: "arraybuffer",
+		timeout: 20_000,
+		validateStatus: null,
+	});
+
+const announcement = ({ address, credentials, testVehicleId }) =>
+	[
+		`Checking ${address} as driver "${credentials.username}". Use a test driver.`,
+		"This tries one wrong password, and will write:",
+		`  - 6 messages that start with "${MARK}", and 3 pictures of one pixel`,
+		"  - 2 statuses, Break and then Off duty, which end the driver's open status",
+		"  - on the driver's first transport with a photo task: Accept, Arrived and a result",
+		testVehicleId &&
+			`  - on vehicle ${testVehicleId}: a position at 0, 0, a refuel of 1 litre, and trailer\n` +
+				"    PROTOCOL-CHECK coupled and uncoupled",
+	]
+		.filter(Boolean)
+		.join("\n");
+
+const isAgreed = async () => {
+	const terminal = createInterface(process.stdin, process.stdout);
+	const answer = await terminal.question("Go on? [y/N] ").finally(() => terminal.close());
+	return /^y/i.test(answer.trim());
+};
+
+/** Prints what it will write and then each check's outcome. Resolves true if none failed. */
+export const checkCommand = async ({ ask, ...target }) => {
+	console.log(`${announcement(target)}\n`);
+	if (ask && !(await isAgreed())) return false;
+
+	const counts = { passed: 0, failed: 0, skipped: 0 };
+	const api = createHttpApi(target);
+	for await (const { title, outcome, detail } of runChecks({
+		...target,
+		api,
+		download,
+	})) {
+		counts[outcome] += 1;
+		console.log(`${LABELS[outcome]}  ${title}`);
+		if (detail) console.log(`         ${detail}`);
+	}
+	const tally = Object.entries(counts).map(([outcome, count]) => `${count} ${outcome}`);
+	console.log(`\n${tally.join(", ")}.`);
+	return counts.failed === 0;
+};

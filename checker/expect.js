@@ -1,0 +1,38 @@
+import { outcomeOf } from "../contract/apiError.js";
+
+/** Thrown by a check that cannot run. The message says what it needs. */
+export class Skipped extends Error {}
+
+export const skipUnless = (condition, need) => {
+	if (!condition) throw new Skipped(need);
+};
+
+export const expect = (condition, fault) => {
+	if (!condition) throw new Error(fault);
+};
+
+export const worded = ({ status, error }) => (error ? `${status} (${error})` : status);
+
+export const expectStored = (what, result) =>
+	expect(
+		outcomeOf(result.status) === "stored",
+		`${what} got ${worded(result)}, not 201.`,
+	);
+
+export const expectRefused = (what, result) =>
+	expect(
+		outcomeOf(result.status) === "refused",
+		`${what} got ${worded(result)}. It must get a 4xx, such as 400 or 403.`,
+	);
+
+export const expectOnce = (what, copies) =>
+	expect(copies.length === 1, `${what} is in /changes ${copies.length} times, not once.`);
+
+export const expectUnauthorised = async (what, call) => {
+	const error = await call.then(
+		() => new Error("It was accepted."),
+		failure => failure,
+	);
+	const outcome = error.status ? `It got ${error.status}.` : error.message;
+	expect(error.status === 401, `${what} must get 401. ${outcome}`);
+};

@@ -1,0 +1,71 @@
+#!/usr/bin/env node
+import { parseArgs } from "node:util";
+
+const USAGE = `Usage:
+  fleet-driver-dispatch
+      Starts the bundled dispatch service, with the app and the dispatcher page.
+      It reads PORT, HOST, DATA_DIR and DEMO_PASSWORD.
+
+  fleet-driver-dispatch check URL --company CODE --username NAME [options]
+      Checks a dispatch service against the protocol, as a test driver.
+      --password TEXT  The driver's password. CHECK_PASSWORD keeps it off the command line.
+      --vehicle ID     A test vehicle. Without one, no position, refuel or coupling is sent.
+      --yes            Don't ask before writing.`;
+
+const OPTIONS = {
+	company: { type: "string" },
+	username: { type: "string" },
+	password: { type: "string" },
+	vehicle: { type: "string" },
+	yes: { type: "boolean" },
+	help: { type: "boolean", short: "h" },
+};
+
+const refuse = reason => {
+	console.error(`${reason}\n\n${USAGE}`);
+	process.exit(2);
+};
+
+const readArguments = () => {
+	try {
+		return parseArgs({ options: OPTIONS, allowPositionals: true });
+	} catch (error) {
+		return refuse(error.message);
+	}
+};
+
+const start = async () => {
+	const { buildWebIfNeeded } = await import("./buildWeb.js");
+	const { runService } = await import("../backend/runService.js");
+	await buildWebIfNeeded({
+		onBuild: () => console.log("Building the browser app. This takes about a minute…"),
+	});
+	await runService();
+};
+
+const check = async (url, { company, username, vehicle, yes, ...rest }) => {
+	const password = rest.password ?? process.env.CHECK_PASSWORD;
+	if (!/^https?:\/\//i.test(url) || !URL.canParse(url)) {
+		refuse("check needs the service's address, such as https://dispatch.example.com.");
+	}
+	for (const [name, value] of Object.entries({ company, username, password })) {
+		if (!value) refuse(`check needs --${name}.`);
+	}
+	const { checkCommand } = await import("../checker/checkCommand.js");
+	const hasPassed = await checkCommand({
+		address: url.replace(/\/+$/, ""),
+		credentials: { companyCode: company, username, password },
+		testVehicleId: vehicle,
+		ask: process.stdin.isTTY && !yes,
+	});
+	process.exitCode = hasPassed ? 0 : 1;
+};
+
+const { values, positionals } = readArguments();
+const [command, url] = positionals;
+
+if (values.help) console.log(USAGE);
+else if (command === "check") await check(url, values);
+else if (command) refuse(`There is no command "${command}".`);
+else if (Object.keys(values).length > 0) refuse("Only check takes options.");
+else await start();
