@@ -7,8 +7,8 @@ const { url } = await runService({ HOST: "0.0.0.0" });
 console.log("Others on this network can reach the service, over plain HTTP.\n");
 
 const expo = createRequire(import.meta.url).resolve("expo/bin/cli");
-const args = [expo, "start", ...process.argv.slice(2)];
-const metro = spawn(process.execPath, args, {
+const options = process.argv.length > 2 ? process.argv.slice(2) : ["--go"];
+const metro = spawn(process.execPath, [expo, "start", ...options], {
 	cwd: FRONTEND,
 	stdio: "inherit",
 	env: { EXPO_PUBLIC_DISPATCH_URL: url, EXPO_NO_TELEMETRY: "1", ...process.env },
