@@ -12,7 +12,9 @@ export const settleTransport = transport => {
 		if (transport.closedByDispatch) return "done";
 		if (stops.every(stop => stop.status === "done")) return "done";
 		if (arrivals.some(byCurrentDriver)) return "in_progress";
-		return decision?.status ?? "new";
+		const hasBegun =
+			decision?.status === "accepted" && stops.some(stop => stop.closedByDispatch);
+		return hasBegun ? "in_progress" : (decision?.status ?? "new");
 	};
 
 	const status = statusNow();

@@ -91,10 +91,13 @@ export const PAYLOADS = {
 		stopId: id.optional(),
 		taskId: id,
 		...resultFields,
-	}).refine(({ unit, number }) => !(unit === "kg" && number > LIMITS.weightKg), {
-		path: ["number"],
-		error: `must be at most ${LIMITS.weightKg} kg`,
-	}),
+	}).refine(
+		({ unit, number }) => !(unit?.toLowerCase() === "kg" && number > LIMITS.weightKg),
+		{
+			path: ["number"],
+			error: `must be at most ${LIMITS.weightKg} kg`,
+		},
+	),
 	[KIND.damage]: entity({
 		...atStop,
 		value: text,

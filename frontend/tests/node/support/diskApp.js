@@ -1,0 +1,33 @@
+import { randomUUID } from "node:crypto";
+import { createRuntime } from "../../../store/createRuntime.js";
+import { selectOutboxCounts } from "../../../store/outboxSelectors.js";
+import { selectVehicleId } from "../../../store/sessionSlice.js";
+import { pickVehicle, signIn } from "../../../store/sessionThunks.js";
+import { systemClock } from "../../../utils/systemClock.js";
+import { openDiskFiles, openDiskStorage, openDiskVault } from "./diskParts.js";
+import { createAlertLog } from "./memoryParts.js";
+
+/** The real runtime in real time, with its data in `folder`. It signs `paid` in. */
+export const launchDiskApp = async ({ folder, api, password }) => {
+	const storage = openDiskStorage(folder);
+	const files = openDiskFiles(folder);
+	const { store, started, connection } = createRuntime({
+		api,
+		storage,
+		vault: openDiskVault(storage),
+		files,
+		clock: systemClock,
+		newId: randomUUID,
+		alerts: createAlertLog(),
+	});
+	await started;
+	if (!selectVehicleId(store.getState())) {
+		await store.dispatch(
+			signIn({ companyCode: "DEMO", username: "paid", password, staySignedIn: true }),
+		);
+		await store.dispatch(pickVehicle("truck-1"));
+	}
+	const unsent = () =>
+		Object.values(selectOutboxCounts(store.getState())).reduce((a, b) => a + b);
+	return { dispatch: store.dispatch, connection, files, unsent };
+};
