@@ -1,10 +1,14 @@
 import { fileURLToPath } from "node:url";
+import { constants } from "node:zlib";
 import compression from "compression";
 import express from "express";
 import { answerErrors, notFound } from "./middleware/answerErrors.js";
 import { noStore, securityHeaders } from "./middleware/securityHeaders.js";
 import { dispatchRoutes } from "./routes/dispatchRoutes.js";
 import { protocolRoutes } from "./routes/protocolRoutes.js";
+
+// Brotli's usual 4 MB window adds up when a whole fleet is answered at once.
+const SMALL_WINDOW = { brotli: { params: { [constants.BROTLI_PARAM_LGWIN]: 16 } } };
 
 const folder = relative =>
 	express.static(fileURLToPath(new URL(relative, import.meta.url)));
@@ -18,7 +22,7 @@ const appNotBuilt = (_req, res) =>
 export const createApp = (services, { webDir }) =>
 	express()
 		.set("etag", false)
-		.use(securityHeaders(), compression(), noStore)
+		.use(securityHeaders(), compression(SMALL_WINDOW), noStore)
 		.use(protocolRoutes(services))
 		.use("/dispatch", dispatchRoutes(services))
 		.use("/dispatcher", folder("./public"))

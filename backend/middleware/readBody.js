@@ -4,14 +4,13 @@ import JSON5 from "json5";
 import multer from "multer";
 import { Refusal, tooLarge } from "../../contract/dispatch/refusal.js";
 import { LIMITS } from "../../contract/limits.js";
+import { takeTurns } from "./takeTurns.js";
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 
 const fileTooLarge = () => tooLarge("A file", LIMITS.fileBytes);
 
-const notJson = error => new Refusal(400, `This is not valid JSON: ${error.message}`);
-
-const BODY_OPTIONS = {
+const bodyAsText = express.text({
 	limit: LIMITS.jsonBytes,
 	// Any content type: tokens travel in a header, so another site's form gains nothing.
 	type: () => true,
@@ -20,36 +19,36 @@ const BODY_OPTIONS = {
 			throw new Refusal(400, "The text is not UTF-8. Save or send it as UTF-8.");
 		}
 	},
+});
+
+const readText = (req, res, next) =>
+	bodyAsText(req, res, error =>
+		next(error?.status === 413 ? tooLarge("JSON", LIMITS.jsonBytes) : error),
+	);
+
+const parseWith = parse => (req, _res, next) => {
+	if (!req.body?.trim()) throw new Refusal(400, "There is no JSON in the request.");
+	try {
+		req.body = parse(req.body);
+	} catch ({ message }) {
+		const cause = message.replace(
+			/^JSON5: (.*) at (\d+):(\d+)$/s,
+			"$1 at line $2, column $3",
+		);
+		throw new Refusal(400, `This is not valid JSON: ${cause}`);
+	}
+	next();
 };
 
-const bodyRefusal = error => {
-	if (error.type === "entity.too.large") return tooLarge("JSON", LIMITS.jsonBytes);
-	return error.type === "entity.parse.failed" ? notJson(error) : error;
-};
+export const readJson = [readText, parseWith(JSON.parse)];
 
-const inPlainWords = parse => (req, res, next) =>
-	parse(req, res, error => next(error && bodyRefusal(error)));
-
-export const readJson = inPlainWords(express.json(BODY_OPTIONS));
-
-const withoutFence = text => text.trim().replace(/^```\w*|```$/g, "");
+/** A batch waits as text, which is far smaller than its parsed form. */
+export const readJsonInTurn = () => [readText, takeTurns(), parseWith(JSON.parse)];
 
 /** JSON as people keep it: with comments, trailing commas, or in a Markdown fence. */
 export const readPastedJson = [
-	inPlainWords(express.text(BODY_OPTIONS)),
-	(req, _res, next) => {
-		const text = withoutFence(req.body ?? "");
-		if (!text) throw new Refusal(400, "There is no JSON to send.");
-		try {
-			req.body = JSON5.parse(text);
-		} catch (error) {
-			const place = `at line ${error.lineNumber}, column ${error.columnNumber}`;
-			throw notJson({
-				message: error.message.replace(/^JSON5: (.*) at .*/s, `$1 ${place}`),
-			});
-		}
-		next();
-	},
+	readText,
+	parseWith(text => JSON5.parse(text.trim().replace(/^```\w*|```$/g, ""))),
 ];
 
 const formRefusal = error => {

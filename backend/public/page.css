@@ -199,6 +199,7 @@ dialog::backdrop {
 	nav {
 		position: static;
 		max-height: 40vh;
+		border-bottom: 1px solid var(--outline);
 	}
 	.top {
 		padding-inline: 16px;

@@ -56,12 +56,14 @@ export const drawTransport = ({ transport, drivers, vehicles }, { onWithdraw }) 
 		row(
 			el("h2", {}, transport.reference ?? id),
 			el("div", { class: "grow" }, transportBadge(transport)),
-			el(
-				"a",
-				{ class: "button", href: linkTo("change", id) },
-				isOver ? "Offer again" : "Change",
+			row(
+				el(
+					"a",
+					{ class: "button", href: linkTo("change", id) },
+					isOver ? "Offer again" : "Change",
+				),
+				!withdrawnAt && el("button", { class: "danger", click: onWithdraw }, "Withdraw"),
 			),
-			!withdrawnAt && el("button", { class: "danger", click: onWithdraw }, "Withdraw"),
 		),
 		transport.offPlan.length > 0 &&
 			notice(

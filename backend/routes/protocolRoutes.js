@@ -1,7 +1,7 @@
 import { Router } from "express";
 import { createAuthController } from "../controllers/authController.js";
 import { createMediaController } from "../controllers/mediaController.js";
-import { readJson, readUpload } from "../middleware/readBody.js";
+import { readJson, readJsonInTurn, readUpload } from "../middleware/readBody.js";
 import { requireRole } from "../middleware/requireRole.js";
 import { signInLimits } from "../middleware/signInLimits.js";
 
@@ -20,7 +20,7 @@ export const protocolRoutes = services => {
 			res.json(desk.getChanges(req.session.id, req.query)),
 		)
 		.get("/temperatures", driver, (req, res) => res.json(desk.getTemperatures(req.query)))
-		.post("/records", driver, readJson, (req, res) =>
+		.post("/records", driver, readJsonInTurn(), (req, res) =>
 			res.json(desk.receiveRecords(req.session.id, req.body)),
 		)
 		.post("/media", anyone, readUpload(media.incomingDir), upload)
