@@ -4,8 +4,11 @@ export const compareText = (a = "", b = "") => (a < b ? -1 : a > b ? 1 : 0);
 export const byTime = field => (a, b) =>
 	compareText(a[field], b[field]) || compareText(a.id, b.id);
 
-export const compact = fields =>
-	Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+export const compact = fields => {
+	const defined = {};
+	for (const name in fields) if (fields[name] !== undefined) defined[name] = fields[name];
+	return defined;
+};
 
 export const indexById = list => new Map(list.map(entry => [entry.id, entry]));
 

@@ -37,19 +37,20 @@ export const deliveryOf = item => {
 
 export const isDecision = ({ kind }) => kind === KIND.accepted || kind === KIND.rejected;
 
-const takesPlaceOf = (later, item) =>
-	(later.payload.replaces ?? later.payload.targetId) === item.id ||
-	(later !== item &&
-		isDecision(later) &&
-		isDecision(item) &&
-		later.payload.transportId === item.payload.transportId);
-
-export const markIfRedone = (item, laterItems) => {
-	const later = laterItems.find(
-		other => other.owner === item.owner && takesPlaceOf(other, item),
+/** Marks the items whose place `later` takes: what it corrects or undoes, or decides anew. */
+export const markRedone = (items, later) => {
+	const { replaces, targetId = replaces, transportId, mediaIds = [] } = later.payload;
+	if (!targetId && !isDecision(later)) return items;
+	const isRedone = item =>
+		isDecision(later)
+			? isDecision(item) &&
+				item.seq < later.seq &&
+				item.payload.transportId === transportId
+			: item.id === targetId;
+	const mark = file => (mediaIds.includes(file.id) ? file : { ...file, redone: true });
+	return items.map(item =>
+		item.owner === later.owner && isRedone(item)
+			? { ...item, redone: true, files: item.files.map(mark) }
+			: item,
 	);
-	if (!later) return item;
-	const mark = file =>
-		later.payload.mediaIds?.includes(file.id) ? file : { ...file, redone: true };
-	return { ...item, redone: true, files: item.files.map(mark) };
 };

@@ -1,7 +1,6 @@
-import { createSlice } from "@reduxjs/toolkit";
 import { LIMITS } from "../../contract/limits.js";
-import { plain } from "../utils/plainReducer.js";
-import { deliveryOf, isWholeItem, markIfRedone } from "./items.js";
+import { deliveryOf, isWholeItem, markRedone } from "./items.js";
+import { createPlainSlice } from "./plainSlice.js";
 import {
 	addPositions,
 	countPositions,
@@ -28,58 +27,55 @@ const reopened = part => {
 const withinLimit = rows =>
 	countPositions(rows) > LIMITS.unsentPositions ? withinLimit(thinOldest(rows)) : rows;
 
-const slice = createSlice({
+const slice = createPlainSlice({
 	name: "outbox",
 	initialState,
 	reducers: {
-		itemsStaged: plain(({ items, unsavedIds }, added) => ({
+		itemsStaged: ({ items, unsavedIds }, added) => ({
 			items: items.concat(added),
 			unsavedIds: [...unsavedIds, ...added.map(item => item.id)],
-		})),
-
-		itemsSaved: plain(({ items, unsavedIds }, ids) => {
-			const saved = items.slice(-ids.length);
-			return {
-				items: items.map(item => markIfRedone(item, saved)),
-				unsavedIds: without(unsavedIds, ids),
-			};
 		}),
 
-		itemsRemoved: plain(({ items, unsavedIds }, ids) => {
+		itemsSaved: ({ items, unsavedIds }, ids) => ({
+			items: items.slice(-ids.length).reduce(markRedone, items),
+			unsavedIds: without(unsavedIds, ids),
+		}),
+
+		itemsRemoved: ({ items, unsavedIds }, ids) => {
 			const removed = new Set(ids);
 			return {
 				items: items.filter(item => !removed.has(item.id)),
 				unsavedIds: without(unsavedIds, ids),
 			};
-		}),
+		},
 
 		/** `verdicts` maps an id to `{}` if the record was stored, or to `{error}`. */
-		recordsAnswered: plain(({ items }, verdicts) => ({
+		recordsAnswered: ({ items }, verdicts) => ({
 			items: items.map(item =>
 				verdicts[item.id] ? withVerdict(item, verdicts[item.id]) : item,
 			),
-		})),
+		}),
 
-		fileAnswered: plain(({ items }, { itemId, fileId, ...verdict }) => {
+		fileAnswered: ({ items }, { itemId, fileId, ...verdict }) => {
 			const answer = file => (file.id === fileId ? withVerdict(file, verdict) : file);
 			return {
 				items: items.map(item =>
 					item.id === itemId ? { ...item, files: item.files.map(answer) } : item,
 				),
 			};
-		}),
+		},
 
 		/** An item with files stays, so that they can still be sent and looked at. */
-		itemsFetched: plain(({ items }, { ids, at }) => {
+		itemsFetched: ({ items }, { ids, at }) => {
 			const fetched = new Set(ids);
 			return {
 				items: items
 					.filter(item => !fetched.has(item.id) || item.files.length > 0)
 					.map(item => (fetched.has(item.id) ? { ...item, fetchedAt: at } : item)),
 			};
-		}),
+		},
 
-		failuresReopened: plain(({ items, positions }, ids) => {
+		failuresReopened: ({ items, positions }, ids) => {
 			const chosen = new Set(ids);
 			return {
 				items: items.map(item =>
@@ -89,26 +85,24 @@ const slice = createSlice({
 				),
 				positions: positions.map(row => (chosen.has(row.id) ? reopened(row) : row)),
 			};
+		},
+
+		positionsAdded: ({ positions }, { shelf, records }) => ({
+			positions: withinLimit(addPositions(positions, shelf, records)),
 		}),
 
-		positionsAdded: plain(({ positions }, { shelf, records }) => ({
-			positions: withinLimit(addPositions(positions, shelf, records)),
-		})),
-
-		positionsAnswered: plain(({ positions }, { rowIds, ids }) => {
+		positionsAnswered: ({ positions }, { rowIds, ids }) => {
 			const answered = new Set(ids);
 			return {
 				positions: positions.flatMap(row =>
 					rowIds.includes(row.id) ? withoutPositions(row, answered) : row,
 				),
 			};
-		}),
-
-		positionsThinned: plain(({ positions }) => ({ positions: thinOldest(positions) })),
-
-		waitingReasonSet: (state, { payload }) => {
-			state.waitingReason = payload;
 		},
+
+		positionsThinned: ({ positions }) => ({ positions: thinOldest(positions) }),
+
+		waitingReasonSet: (_, waitingReason) => ({ waitingReason }),
 	},
 });
 

@@ -12,12 +12,6 @@ const parseRow = text => {
 	}
 };
 
-const sharedStart = (a, b) => {
-	let count = 0;
-	while (count < a.length && a[count] === b[count]) count++;
-	return count;
-};
-
 /**
  * A redux-persist storage engine that writes only the rows that changed. Each field of
  * the slice named in `tables` is a list with one row per entry; any other field is one
@@ -34,10 +28,13 @@ export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
 	let lastWrite = Promise.resolve();
 	let nextWrite;
 
-	const rowsOf = (field, value, from = 0) => {
-		if (value === undefined) return [];
+	/** A field's rows, less the entries that `other` has in the same place. */
+	const rowsOf = (field, value, other) => {
+		if (value === undefined || value === other) return [];
 		if (!(field in tables)) return [[prefix + field, value]];
-		return value.slice(from).map(entry => [`${prefix}${field}/${entry.id}`, entry]);
+		return value
+			.filter((entry, index) => entry !== other?.[index])
+			.map(entry => [`${prefix}${field}/${entry.id}`, entry]);
 	};
 
 	/** Maps each key to its new value, or to undefined if the row must go. */
@@ -45,11 +42,12 @@ export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
 		const changes = new Map([...doubtfulKeys].map(key => [key, undefined]));
 		const trusted = doubtfulKeys.size === 0;
 		for (const [field, value] of Object.entries(state)) {
-			if (trusted && value === onDisk[field]) continue;
-			const from =
-				trusted && field in tables ? sharedStart(value, onDisk[field] ?? []) : 0;
-			const before = new Map(rowsOf(field, onDisk[field], from));
-			for (const [key, row] of rowsOf(field, value, from)) {
+			const before = new Map(rowsOf(field, onDisk[field], trusted ? value : undefined));
+			for (const [key, row] of rowsOf(
+				field,
+				value,
+				trusted ? onDisk[field] : undefined,
+			)) {
 				if (before.get(key) !== row || doubtfulKeys.has(key)) changes.set(key, row);
 				before.delete(key);
 			}

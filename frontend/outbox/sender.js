@@ -129,9 +129,9 @@ export const createSender = ({
 			pump();
 		},
 
-		/** There is more to send. A driver's own record is worth a try at once. */
+		/** There is more to send. A driver's record is worth a try at once: if it goes, all do. */
 		notify: ({ tryAtOnce }) => {
-			if (tryAtOnce) laneHolds.releaseAll();
+			if (tryAtOnce) laneHolds.release(lanes[0]);
 			pumpSoon();
 		},
 

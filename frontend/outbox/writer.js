@@ -28,8 +28,11 @@ export const createWriter = ({ dispatch, getOutbox, commit }) => {
 		const ids = records.map(record => record.id);
 		if (ids.length === 0 || items.some(item => ids.includes(item.id))) return;
 		const lastSeq = items.at(-1)?.seq ?? 0;
-		const added = records.map(({ files = [], ...record }, index) => ({
-			...record,
+		const added = records.map(({ id, kind, at, payload, files = [] }, index) => ({
+			id,
+			kind,
+			at,
+			payload,
 			owner,
 			seq: lastSeq + index + 1,
 			state: "pending",

@@ -1,6 +1,5 @@
-import { createSlice } from "@reduxjs/toolkit";
 import { indexById } from "../../contract/apply/entries.js";
-import { plain } from "../utils/plainReducer.js";
+import { createPlainSlice } from "../outbox/plainSlice.js";
 import { dropOldEntries, PAGED_LISTS } from "./copyLists.js";
 import { mergeIntoPages } from "./copyPages.js";
 import { dropTransports, mergeTransports } from "./copyTransports.js";
@@ -42,32 +41,32 @@ const withNotices = (notices, added, resolvedIds) => {
 	return [...byId.values()];
 };
 
-const slice = createSlice({
+const slice = createPlainSlice({
 	name: "copy",
 	initialState,
 	reducers: {
 		copyEmptied: () => initialState,
 
-		copyClaimed: plain((_, owner) => ({ owner })),
+		copyClaimed: (_, owner) => ({ owner }),
 
 		/** `cursor` is `{since, vehicleId}`, or null to fetch everything anew. */
-		cursorMoved: plain((_, cursor) => ({ cursor })),
+		cursorMoved: (_, cursor) => ({ cursor }),
 
-		changesReceived: plain((copy, { lists, notices = [], resolvedIds = [], now }) => ({
+		changesReceived: (copy, { lists, notices = [], resolvedIds = [], now }) => ({
 			...mergeTransports(copy, lists.transports, now),
 			...forEachList((list, { keyOf }) =>
 				mergeIntoPages(copy[list], lists[list] ?? [], keyOf),
 			),
 			notices: withNotices(copy.notices, notices, resolvedIds),
-		})),
+		}),
 
-		warningsRaised: plain((_, raisedWarnings) => ({ raisedWarnings })),
+		warningsRaised: (_, raisedWarnings) => ({ raisedWarnings }),
 
-		noticeDismissed: plain(({ notices }, id) => ({
+		noticeDismissed: ({ notices }, id) => ({
 			notices: notices.filter(notice => notice.id !== id),
-		})),
+		}),
 
-		historyDropped: plain((copy, { now, finishedBefore, keptTransportIds }) => ({
+		historyDropped: (copy, { now, finishedBefore, keptTransportIds }) => ({
 			...dropTransports(
 				copy,
 				({ id, finishedAt }) =>
@@ -76,7 +75,7 @@ const slice = createSlice({
 					!keptTransportIds.includes(id),
 			),
 			...forEachList((list, rules) => dropOldEntries(copy[list], rules, now)),
-		})),
+		}),
 	},
 });
 

@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
-import { LIST_OF_KIND } from "../../contract/applyRecords.js";
+import { applyRecords, LIST_OF_KIND } from "../../contract/applyRecords.js";
 import { deliveryOf, failureOf, isDecision, recordOf } from "../outbox/items.js";
 import { countPositions } from "../outbox/positionRows.js";
 import { selectOwner } from "./sessionSlice.js";
@@ -38,6 +38,19 @@ export const selectOwnRecordsFor = list =>
 			.filter(item => LIST_OF_KIND[item.kind] === list && countsOnPhone(item))
 			.map(stableRecordOf),
 	);
+
+/** `applyRecords` for one list. When records were only added, it applies just those. */
+export const createApplier = list => {
+	let last = {};
+	return (entries, own) => {
+		const goesOn = entries === last.entries && last.own.every((one, i) => one === own[i]);
+		const [base, added] = goesOn
+			? [last.outcome, own.slice(last.own.length)]
+			: [entries, own];
+		last = { entries, own, outcome: applyRecords({ [list]: base }, added)[list] };
+		return last.outcome;
+	};
+};
 
 export const selectUndelivered = createListSelector([selectOwnItems], items =>
 	items.filter(item => deliveryOf(item) !== "sent"),

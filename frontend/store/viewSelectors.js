@@ -1,9 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { byTime } from "../../contract/apply/entries.js";
-import { applyRecords } from "../../contract/applyRecords.js";
 import { entriesIn } from "./copyPages.js";
 import { assembleTransports } from "./copyTransports.js";
-import { selectOwnRecordsFor } from "./outboxSelectors.js";
+import { createApplier, selectOwnRecordsFor } from "./outboxSelectors.js";
 import { selectVehicleId } from "./sessionSlice.js";
 
 /* What the screens show: the driver's records, applied to the service's copy. */
@@ -16,7 +15,7 @@ const selectCopied = (list, timeField) =>
 const withOwnRecords = (list, selectCopy) =>
 	createSelector(
 		[selectCopy, selectOwnRecordsFor(list)],
-		(entries, records) => applyRecords({ [list]: entries }, records)[list],
+		createApplier(list),
 	);
 
 // A service may leave the vehicle out of what it sends for that vehicle; the fetch adds it.
