@@ -6,10 +6,11 @@ import { Icon } from "./Icon.js";
 import { Line } from "./Layout.js";
 import { Text } from "./Text.js";
 
+// Not "delivered", which to a driver means the goods.
 export const DELIVERY_BADGES = {
 	pending: { label: "On the phone", icon: "time-outline", tone: "amber" },
-	failed: { label: "Not delivered", icon: "alert-circle-outline", tone: "red" },
-	sent: { label: "Delivered", icon: "checkmark-done", tone: "green" },
+	failed: { label: "Failed to send", icon: "alert-circle-outline", tone: "red" },
+	sent: { label: "At dispatch", icon: "checkmark-done", tone: "green" },
 };
 
 /** Always an icon and words, so that no state is told by colour alone. */

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { ActivityIndicator, Animated, Platform, StyleSheet } from "react-native";
 import { usePalette } from "../context/ThemeContext.js";
 import { FIXED, RADIUS, SPACE, TARGET } from "../context/theme.js";
+import { useIsCramped } from "../hooks/useIsCramped.js";
 import { useTapGuard } from "../hooks/useTapGuard.js";
 import { Icon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
@@ -9,8 +10,11 @@ import { Text } from "./Text.js";
 
 const PRESSED_SCALE = 0.96;
 
-const coloursOf = ({ action, tones }, tone) =>
-	tone ? tones[tone] : { text: FIXED.onFill, fill: action, border: action };
+const coloursOf = ({ action, text, tones }, tone) => {
+	if (!tone) return { text: FIXED.onFill, fill: action, border: action };
+	// Grey words on grey would look disabled.
+	return tone === "grey" ? { ...tones.grey, text } : tones[tone];
+};
 
 /**
  * Solid blue for a screen's one next action; with a `tone`, tinted for the others. With
@@ -27,6 +31,7 @@ export const Button = ({
 	...props
 }) => {
 	const { text, fill, border } = coloursOf(usePalette(), tone);
+	const showsIcon = !useIsCramped() || iconOnly;
 	const { guarded, press } = useTapGuard(onPress);
 	const [scale] = useState(() => new Animated.Value(1));
 	const springTo = toValue => () =>
@@ -54,7 +59,9 @@ export const Button = ({
 				{...props}
 			>
 				{busy && <ActivityIndicator aria-hidden color={text} />}
-				{!busy && icon && <Icon name={icon} color={text} size={iconOnly ? 26 : 22} />}
+				{!busy && icon && showsIcon && (
+					<Icon name={icon} color={text} size={iconOnly ? 26 : 22} />
+				)}
 				{!iconOnly && (
 					<Text variant="strong" center style={[styles.label, { color: text }]}>
 						{label}

@@ -93,7 +93,7 @@ export const Composer = () => {
 						hideLabel
 						multiline
 						label="Message"
-						placeholder="Message to dispatch"
+						placeholder="Message"
 						{...form.field("text")}
 					/>
 				</Fill>

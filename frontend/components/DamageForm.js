@@ -9,6 +9,7 @@ import { Card } from "./Card.js";
 import { Field } from "./Field.js";
 import { DraftPhotos } from "./Photos.js";
 import { Screen } from "./Screen.js";
+import { Text } from "./Text.js";
 
 /**
  * For a damage task and for a report that nobody planned. `earlier` is the result to
@@ -54,6 +55,9 @@ export const DamageForm = ({
 
 	return (
 		<Screen footer={footer} error={form.action.error}>
+			{canBeNone && (
+				<Text>Look the goods over. Describe any damage, or tap No damage.</Text>
+			)}
 			<Card>
 				<Field
 					label="What is damaged?"

@@ -9,7 +9,7 @@ import { RouteMap } from "./RouteMap.js";
 import { Text } from "./Text.js";
 
 export const describeDirective = ({ maxLitres, validUntil }, now) =>
-	`Up to ${formatAmount(maxLitres, "l")} · until ${formatWhen(validUntil, now)}`;
+	`Up to ${formatAmount(maxLitres, "L")} · until ${formatWhen(validUntil, now)}`;
 
 export const DirectiveCard = ({ directive, now }) => {
 	const places = useMemo(() => [directive], [directive]);

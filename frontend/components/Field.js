@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { LIMITS } from "../../contract/limits.js";
 import { usePalette } from "../context/ThemeContext.js";
-import { FONT, RADIUS, SPACE, TARGET } from "../context/theme.js";
+import { RADIUS, SPACE, TARGET, TYPE } from "../context/theme.js";
 import { formatAmount } from "../utils/format.js";
 import { numberAsTyped, readNumber } from "../utils/readNumber.js";
 import { Chips } from "./Chips.js";
@@ -103,11 +103,12 @@ const styles = StyleSheet.create({
 		minHeight: TARGET.least,
 		borderRadius: RADIUS.input,
 		borderWidth: 1.5,
+		outlineStyle: "solid",
+		outlineWidth: 0,
 		paddingHorizontal: SPACE.lg,
 		paddingVertical: SPACE.md,
-		fontFamily: FONT.regular,
-		fontSize: 18,
+		...TYPE.input,
 	},
 	multiline: { maxHeight: 160, textAlignVertical: "top" },
-	large: { fontFamily: FONT.heavy, fontSize: 32 },
+	large: TYPE.largeInput,
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "../context/ThemeContext.js";
 import { SPACE } from "../context/theme.js";
+import { useIsCramped } from "../hooks/useIsCramped.js";
 import { useConnection } from "../hooks/useOutbox.js";
 import { useSession } from "../hooks/useSession.js";
 import { Button } from "./Button.js";
@@ -15,6 +16,7 @@ export const HomeHeader = () => {
 	const { card, line } = usePalette();
 	const { top } = useSafeAreaInsets();
 	const { driver, vehicle } = useSession();
+	const isCramped = useIsCramped();
 	const { offline } = useConnection();
 	return (
 		<Line
@@ -26,7 +28,7 @@ export const HomeHeader = () => {
 			]}
 		>
 			<Column gap="xs" style={styles.who}>
-				<Text variant="title" role="heading" numberOfLines={1}>
+				<Text variant={isCramped ? "strong" : "title"} role="heading" numberOfLines={1}>
 					{driver?.name}
 				</Text>
 				<Line gap="xs">
@@ -42,9 +44,10 @@ export const HomeHeader = () => {
 			</Column>
 			<Button
 				tone="grey"
+				iconOnly={isCramped}
 				label={vehicle?.plate}
 				aria-label={`${vehicle?.plate}, change vehicle`}
-				icon="swap-horizontal"
+				icon="truck"
 				onPress={() => navigation.navigate("ChangeVehicle")}
 				style={styles.vehicle}
 			/>
@@ -54,6 +57,6 @@ export const HomeHeader = () => {
 
 const styles = StyleSheet.create({
 	header: { borderBottomWidth: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
-	who: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+	who: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 	vehicle: { maxWidth: "100%" },
 });

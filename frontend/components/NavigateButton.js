@@ -3,12 +3,10 @@ import { useToast } from "../context/ToastContext.js";
 import { openMaps, sharePlace } from "../device/links.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useSettings } from "../hooks/useSettings.js";
+import { navigationFor } from "../utils/drivingRules.js";
 import { Button } from "./Button.js";
 
-/**
- * Opens the navigation that the driver has chosen. Built-in navigation follows a
- * transport's line, so it needs a `place` on one; anywhere else it is the maps app.
- */
+/** Opens the navigation that the driver has chosen. `place` is the stop, if `to` is one. */
 export const NavigateButton = ({ to: { lat, lon }, name, place, ...button }) => {
 	const navigation = useNavigation();
 	const toast = useToast();
@@ -17,9 +15,9 @@ export const NavigateButton = ({ to: { lat, lon }, name, place, ...button }) => 
 
 	const navigate = async () => {
 		const target = { lat, lon, label: name };
-		if (navType === "truck" && isPaid && place)
-			navigation.navigate("TruckNavigation", place);
-		else if (navType === "other") await sharePlace(target);
+		const way = navigationFor({ navType, isPaid, hasTransport: Boolean(place) });
+		if (way === "truck") navigation.navigate("TruckNavigation", place);
+		else if (way === "other") await sharePlace(target);
 		else if (!(await openMaps(target))) toast("No maps app could be opened.");
 	};
 

@@ -1,6 +1,8 @@
-import { format, startOfDay, subDays } from "date-fns";
+import { format } from "date-fns/format";
+import { startOfDay } from "date-fns/startOfDay";
+import { subDays } from "date-fns/subDays";
 import { useState } from "react";
-import { formatSpan } from "../utils/format.js";
+import { formatWhen } from "../utils/format.js";
 import { readForm } from "../utils/forms.js";
 import { datesForm, periodOfTransport } from "../utils/temperatures.js";
 import { transportTitle } from "../utils/transportWords.js";
@@ -89,7 +91,7 @@ export const PeriodPicker = ({ transports, choice, now, onChange }) => {
 		onChange(picked);
 		onClose();
 	};
-	const span = formatSpan(choice.from, choice.to, 0);
+	const span = `${formatWhen(choice.from, 0)}\nto ${formatWhen(choice.to, 0)}`;
 
 	return (
 		<>

@@ -2,6 +2,7 @@ import { Children, cloneElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "../context/ThemeContext.js";
 import { FIXED, RADIUS, SPACE, TARGET } from "../context/theme.js";
+import { useIsCramped } from "../hooks/useIsCramped.js";
 import { Icon, IconTile } from "./Icon.js";
 import { Column, Fill } from "./Layout.js";
 import { Tappable } from "./Tappable.js";
@@ -20,27 +21,29 @@ export const Row = ({
 	title,
 	detail,
 	onPress,
-	trailing = onPress && <Icon name="chevron-forward" tone="muted" />,
+	trailing,
 	first = true,
 	last = true,
 	children,
 	...props
 }) => {
 	const { card, line } = usePalette();
+	const isCramped = useIsCramped();
 	const Frame = onPress ? Tappable : View;
 	return (
 		<Frame
 			{...(onPress && { onPress })}
 			style={[
 				styles.row,
+				isCramped && styles.stacked,
 				first && styles.first,
 				last && styles.last,
 				{ backgroundColor: card, borderColor: line },
 			]}
 			{...props}
 		>
-			{leading}
-			<Fill>
+			{!isCramped && leading}
+			<Fill style={isCramped && styles.whole}>
 				<Text variant="strong">{title}</Text>
 				{detail ? (
 					<Text variant="small" tone="muted">
@@ -49,7 +52,8 @@ export const Row = ({
 				) : null}
 				{children ? <View style={styles.extra}>{children}</View> : null}
 			</Fill>
-			{trailing}
+			{trailing ??
+				(onPress && !isCramped && <Icon name="chevron-forward" tone="muted" />)}
 		</Frame>
 	);
 };
@@ -121,6 +125,8 @@ const styles = StyleSheet.create({
 		paddingVertical: SPACE.md,
 		paddingHorizontal: SPACE.lg,
 	},
+	stacked: { flexWrap: "wrap" },
+	whole: { flexBasis: "100%" },
 	first: {
 		borderTopWidth: 1,
 		borderTopLeftRadius: RADIUS.group,

@@ -103,7 +103,7 @@ export const List = ({ above, below, empty, grouped, ...list }) => (
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	content: { padding: SPACE.lg, width: "100%", maxWidth: 720, alignSelf: "center" },
-	spaced: { gap: SPACE.lg },
+	spaced: { flexGrow: 1, gap: SPACE.lg },
 	footer: { borderTopWidth: 1, padding: SPACE.lg, paddingTop: SPACE.md },
 	above: { marginBottom: SPACE.md },
 	below: { marginTop: SPACE.lg },

@@ -66,8 +66,8 @@ export const Sheet = ({ title, onClose, error, footer, children }) => {
 							/>
 						</Line>
 						{children}
-						{error ? <Banner tone="red" title={error} /> : null}
 					</ScrollView>
+					{error ? <Banner tone="red" title={error} /> : null}
 					{footer}
 				</View>
 			</KeyboardAvoidingView>

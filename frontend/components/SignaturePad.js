@@ -1,8 +1,8 @@
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Svg, { Path } from "react-native-svg";
-import { FIXED, RADIUS } from "../context/theme.js";
+import Svg, { Path, Text as SvgText } from "react-native-svg";
+import { FIXED, FONT, RADIUS } from "../context/theme.js";
 
 // Strokes are kept in this box, whatever the pad's size, so turning the phone moves no ink.
 export const PAD = { width: 600, height: 320 };
@@ -84,6 +84,15 @@ export const SignaturePad = ({ width, strokes, onStroke }) => {
 						strokeWidth={2}
 						strokeDasharray="8 8"
 					/>
+					<SvgText
+						x={40}
+						y={292}
+						fontFamily={FONT.regular}
+						fontSize={28}
+						fill={FIXED.hint}
+					>
+						Sign here
+					</SvgText>
 					<Ink strokes={strokes} />
 					<Ink strokes={drawing} />
 				</Svg>

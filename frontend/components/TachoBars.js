@@ -1,4 +1,5 @@
-import { startOfDay, startOfWeek } from "date-fns";
+import { startOfDay } from "date-fns/startOfDay";
+import { startOfWeek } from "date-fns/startOfWeek";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";

@@ -1,4 +1,4 @@
-import { Text as NativeText } from "react-native";
+import { StyleSheet, Text as NativeText } from "react-native";
 import { useInk } from "../context/ThemeContext.js";
 import { TYPE } from "../context/theme.js";
 
@@ -7,12 +7,7 @@ const LARGEST_SCALE = 2;
 export const Text = ({ variant = "body", tone, center, style, ...props }) => (
 	<NativeText
 		maxFontSizeMultiplier={LARGEST_SCALE}
-		style={[
-			TYPE[variant],
-			{ color: useInk(tone) },
-			center && { textAlign: "center" },
-			style,
-		]}
+		style={[styles[variant], { color: useInk(tone) }, center && styles.center, style]}
 		{...props}
 	/>
 );
@@ -20,3 +15,5 @@ export const Text = ({ variant = "body", tone, center, style, ...props }) => (
 export const SectionLabel = props => (
 	<Text variant="label" tone="muted" role="heading" {...props} />
 );
+
+const styles = StyleSheet.create({ ...TYPE, center: { textAlign: "center" } });

@@ -50,7 +50,7 @@ const TASK_ICONS = new Map([
 export const taskIcon = task => TASK_ICONS.get(task.kind) ?? "help-circle-outline";
 
 const ACTIVITIES = new Map([
-	[ACTIVITY.drivingLoaded, { icon: "cube-outline", tone: "blue" }],
+	[ACTIVITY.drivingLoaded, { icon: "truck", tone: "blue" }],
 	[ACTIVITY.drivingEmpty, { icon: "navigate-outline", tone: "blue" }],
 	[ACTIVITY.loading, { icon: "arrow-up-circle-outline", tone: "amber" }],
 	[ACTIVITY.unloading, { icon: "arrow-down-circle-outline", tone: "amber" }],

@@ -1,3 +1,5 @@
+import { scalable } from "../device/textSize.js";
+
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
 
 export const RADIUS = {
@@ -21,20 +23,22 @@ export const FONT = {
 
 const type = (fontFamily, fontSize, lineHeight, more) => ({
 	fontFamily,
-	fontSize,
-	lineHeight,
+	fontSize: scalable(fontSize),
+	lineHeight: scalable(lineHeight),
 	...more,
 });
 
 export const TYPE = {
 	figure: type(FONT.heavy, 32, 38, {
-		letterSpacing: -0.5,
+		letterSpacing: -0.3,
 		fontVariant: ["tabular-nums"],
 	}),
-	title: type(FONT.heavy, 24, 30, { letterSpacing: -0.5 }),
-	heading: type(FONT.strong, 20, 26, { letterSpacing: -0.3 }),
-	strong: type(FONT.strong, 18, 24, { letterSpacing: -0.2 }),
+	title: type(FONT.heavy, 24, 30, { letterSpacing: -0.3 }),
+	heading: type(FONT.strong, 20, 26),
+	strong: type(FONT.strong, 18, 24),
 	body: type(FONT.regular, 17, 24),
+	input: { fontFamily: FONT.regular, fontSize: scalable(18) },
+	largeInput: { fontFamily: FONT.heavy, fontSize: scalable(32) },
 	small: type(FONT.regular, 15, 21),
 	badge: type(FONT.strong, 14, 18),
 	label: type(FONT.strong, 14, 18, { letterSpacing: 0.7, textTransform: "uppercase" }),
@@ -44,6 +48,7 @@ export const TYPE = {
 export const FIXED = {
 	paper: "#FFFFFF",
 	ink: "#111111",
+	hint: "#554E46",
 	guide: "#948776",
 	viewfinder: "#000000",
 	aim: { green: "#34D399", amber: "#F5A214", red: "#F87171", blue: "#78B3FB" },
@@ -71,9 +76,9 @@ export const DAY = {
 	finished: "#0A7351",
 	toast: "#1F2937",
 	tones: {
-		blue: tone("#003FB1", "26, 107, 255", 0.07, 0.18),
-		green: tone("#07533A", "11, 123, 86", 0.08, 0.18),
-		amber: tone("#6A4000", "184, 112, 0", 0.08, 0.18),
+		blue: { text: "#003FB1", fill: "#EFF5FF", border: "#C8DBFF" },
+		green: { text: "#07533A", fill: "#EBF4F1", border: "#C4DFD6" },
+		amber: { text: "#6A4000", fill: "#F9F4EB", border: "#EEDDC2" },
 		red: { text: "#97211A", fill: "#FEF2F2", border: "#FECACA" },
 		grey: { text: "#554E46", fill: "#F7F4EF", border: "#E2DDD6" },
 	},

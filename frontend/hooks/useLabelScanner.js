@@ -6,7 +6,9 @@ import { systemClock } from "../utils/systemClock.js";
 import { isOpen } from "../utils/transportRules.js";
 import { useTransportVerbs } from "./useTransports.js";
 
-const createScanner = ({ verbs, place, openedOn, getLatest, show }) => {
+const createScanner = ({ verbs, place, correctedTaskId, getLatest, show }) => {
+	let correcting = correctedTaskId;
+
 	const finishIfComplete = () => {
 		const stop = verbs.readStop(place);
 		if (!stop || !labelTasks(stop).some(isOpen)) getLatest().onComplete();
@@ -18,6 +20,7 @@ const createScanner = ({ verbs, place, openedOn, getLatest, show }) => {
 			taskId: task.id,
 			fields: { value: code, ...fields },
 		});
+		if (task.id === correcting) correcting = undefined;
 		haptics.success();
 		show({ kind: "counted", task, code });
 		finishIfComplete();
@@ -27,7 +30,10 @@ const createScanner = ({ verbs, place, openedOn, getLatest, show }) => {
 		if (verdict.kind === "match" || verdict.kind === "free")
 			return count(verdict.task, verdict.code);
 		if (verdict.kind === "mismatch") haptics.warning();
-		show(verdict);
+		// A counted pallet in view must not wipe a warning that waits for an answer.
+		show(shown =>
+			verdict.kind === "repeat" && shown?.kind === "mismatch" ? shown : verdict,
+		);
 	};
 
 	const onFailure = (code, error) => {
@@ -39,7 +45,7 @@ const createScanner = ({ verbs, place, openedOn, getLatest, show }) => {
 		judgeScan(code, {
 			stop: verbs.readStop(place) ?? getLatest().stop,
 			transports: verbs.readTransports(),
-			correcting: openedOn,
+			correcting,
 		});
 
 	return {
@@ -52,7 +58,7 @@ const createScanner = ({ verbs, place, openedOn, getLatest, show }) => {
  * One scanner for all of a stop's labels. `verdict` is the last from `judgeScan` with its
  * `code`, or `{kind: "counted" | "unsaved"}`. `onComplete` runs when no label is left.
  */
-export const useLabelScanner = ({ place, stop, openedOn, onComplete }) => {
+export const useLabelScanner = ({ place, stop, correctedTaskId, onComplete }) => {
 	const verbs = useTransportVerbs();
 	const [verdict, setVerdict] = useState(null);
 	const latest = useRef(null);
@@ -67,16 +73,16 @@ export const useLabelScanner = ({ place, stop, openedOn, onComplete }) => {
 		scanner.current = createScanner({
 			verbs,
 			place,
-			openedOn,
+			correctedTaskId,
 			getLatest,
 			show: setVerdict,
 		});
 		return scanner.current.session.reset;
-	}, [verbs, place, openedOn]);
+	}, [verbs, place, correctedTaskId]);
 
 	return {
 		verdict,
-		seen: code => scanner.current.session.seen(code),
+		seen: (...args) => scanner.current.session.seen(...args),
 		typed: code => scanner.current.session.typed(code),
 		count: (...args) => scanner.current.count(...args),
 		scanAgain: () => {

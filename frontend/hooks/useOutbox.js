@@ -29,6 +29,8 @@ export const useOutbox = () => ({
 export const useConnection = () => ({
 	offline: useSelector(state => state.phone.offline),
 	fetchError: useSelector(state => state.phone.fetchError),
-	hasFetched: useSelector(state => state.copy.cursor !== null),
+	isFirstFetch: useSelector(
+		({ copy, phone }) => !copy.cursor && !phone.offline && !phone.fetchError,
+	),
 	unreadableRecords: useSelector(state => state.phone.unreadableRows.outbox ?? 0),
 });

@@ -10,7 +10,7 @@ import { Tile, TileGrid } from "../components/Tile.js";
 import { CurrentStopCard, TransportCard } from "../components/TransportCard.js";
 import { useUnreadCount } from "../hooks/useMessages.js";
 import { useNow } from "../hooks/useNow.js";
-import { useOutboxCounts } from "../hooks/useOutbox.js";
+import { useConnection, useOutboxCounts } from "../hooks/useOutbox.js";
 import { useAskForPermissions } from "../hooks/usePermissions.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
@@ -37,9 +37,19 @@ const TILES = [
 ];
 
 const Work = ({ now }) => {
+	const { isFirstFetch } = useConnection();
 	const transports = useTransports();
 	const active = transports.filter(transport => needsDriver(transport, now));
 	const offers = transports.filter(isOffer);
+	if (isFirstFetch && transports.length === 0) {
+		return (
+			<EmptyState
+				icon="cloud-download-outline"
+				title="Asking dispatch…"
+				hint="Your transports show here in a moment."
+			/>
+		);
+	}
 	if (active.length + offers.length === 0) {
 		return (
 			<EmptyState

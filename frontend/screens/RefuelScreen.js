@@ -48,7 +48,7 @@ const Directives = ({ tabs }) => {
 const MonthTotals = ({ month, litres, cost, allPriced }) => (
 	<Card tone="blue">
 		<Line wrap>
-			<Figure variant="title" label={month} value={`${formatNumber(litres, 1)} l`} />
+			<Figure variant="title" label={month} value={`${formatNumber(litres, 1)} L`} />
 			{cost > 0 && (
 				<Figure
 					variant="title"
@@ -79,7 +79,7 @@ const RefuelRow = ({ refuel, onOpenReceipt }) => {
 	];
 	return (
 		<Row
-			title={[formatAmount(litres, "l"), stationName].filter(Boolean).join(" · ")}
+			title={[formatAmount(litres, "L"), stationName].filter(Boolean).join(" · ")}
 			detail={facts.filter(Boolean).join(" · ")}
 			onPress={receiptMediaId && (() => onOpenReceipt(receiptMediaId))}
 		>
@@ -93,7 +93,7 @@ const RefuelRow = ({ refuel, onOpenReceipt }) => {
 					<Badge
 						icon="analytics-outline"
 						tone="blue"
-						label={`${per100Km.toFixed(1)} l/100 km`}
+						label={`${per100Km.toFixed(1)} L/100 km`}
 					/>
 				)}
 				<DeliveryBadge recordId={refuel.id} />

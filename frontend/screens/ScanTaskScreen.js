@@ -41,7 +41,7 @@ export const ScanTaskScreen = ({ place, stop, task, earlier, onSaved }) => {
 	const scanner = useLabelScanner({
 		place,
 		stop,
-		openedOn: task.id,
+		correctedTaskId: isCorrection ? task.id : undefined,
 		onComplete: onSaved,
 	});
 	// "type", {accept: verdict} or {block: tasks}
@@ -130,7 +130,7 @@ export const ScanTaskScreen = ({ place, stop, task, earlier, onSaved }) => {
 			<Viewfinder
 				camera={camera}
 				tone={VERDICT_TONES[verdict?.kind]}
-				onCode={code => sheet || scanner.seen(code)}
+				onCode={code => scanner.seen(code, { paused: Boolean(sheet) })}
 				style={styles.camera}
 			/>
 			<List
@@ -174,5 +174,5 @@ export const ScanTaskScreen = ({ place, stop, task, earlier, onSaved }) => {
 
 const styles = StyleSheet.create({
 	camera: { flex: 2 },
-	list: { flex: 3 },
+	list: { flexGrow: 3, flexBasis: 0 },
 });

@@ -9,6 +9,7 @@ import { Column, Line } from "../components/Layout.js";
 import { Frame, Scroll } from "../components/Screen.js";
 import { PAD, SignaturePad } from "../components/SignaturePad.js";
 import { SectionLabel } from "../components/Text.js";
+import { usePalette } from "../context/ThemeContext.js";
 import { SPACE } from "../context/theme.js";
 import { exportSignature } from "../device/signatureImage.js";
 import { useDraft } from "../hooks/useDraft.js";
@@ -75,6 +76,7 @@ export const SignatureTaskScreen = ({
 	});
 	const form = useForm(draft, signatureForm);
 	const { sideways, width } = usePadSize();
+	const { card, line } = usePalette();
 	const isTyping = useKeyboardShown();
 	const { strokes } = draft.values;
 
@@ -130,7 +132,10 @@ export const SignatureTaskScreen = ({
 					<Field label="Remark" returnKeyType="done" {...form.field("note")} />
 					{extras}
 				</Scroll>
-				<Column gap="xs" style={styles.pad}>
+				<Column
+					gap="xs"
+					style={[styles.pad, { backgroundColor: card, borderColor: line }]}
+				>
 					<FieldError error={form.errors.strokes} />
 					{!isTyping && (
 						<SignaturePad
@@ -151,6 +156,7 @@ const styles = StyleSheet.create({
 	pad: {
 		alignItems: "center",
 		justifyContent: "center",
+		borderTopWidth: 1,
 		paddingHorizontal: SPACE.lg,
 		paddingVertical: SPACE.sm,
 	},

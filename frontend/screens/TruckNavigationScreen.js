@@ -2,12 +2,10 @@ import { StyleSheet } from "react-native";
 import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
-import { Column } from "../components/Layout.js";
 import { LocationBanner } from "../components/PermissionBanners.js";
 import { RouteMap } from "../components/RouteMap.js";
-import { Frame } from "../components/Screen.js";
+import { Frame, Scroll } from "../components/Screen.js";
 import { Text } from "../components/Text.js";
-import { SPACE } from "../context/theme.js";
 import { useScreenAwake } from "../device/keepAwake.js";
 import { useGuidance } from "../hooks/useGuidance.js";
 import { usePlace } from "../hooks/usePlace.js";
@@ -20,7 +18,7 @@ const Guidance = ({ transport, stop }) => {
 	useScreenAwake();
 	const { fix, progress, camera } = useGuidance(transport, stop.id);
 	return (
-		<Column style={styles.page}>
+		<Scroll>
 			<Card style={styles.distance}>
 				<Text variant="figure">
 					{progress ? formatDistance(progress.metres) : "No position yet"}
@@ -54,7 +52,7 @@ const Guidance = ({ transport, stop }) => {
 				follow={fix ?? undefined}
 				style={styles.map}
 			/>
-		</Column>
+		</Scroll>
 	);
 };
 
@@ -80,7 +78,6 @@ export const TruckNavigationScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-	page: { flex: 1, padding: SPACE.lg },
 	distance: { gap: 0 },
-	map: { flex: 1 },
+	map: { flexGrow: 1, minHeight: 240 },
 });

@@ -43,7 +43,7 @@ export const VehicleScreen = ({ navigation }) => {
 				}
 				empty={
 					<EmptyState
-						icon="bus-outline"
+						icon="truck"
 						title="No vehicle found"
 						hint="If yours is missing, ask your dispatcher to add it."
 					/>
@@ -51,7 +51,7 @@ export const VehicleScreen = ({ navigation }) => {
 				renderItem={({ item }) => (
 					<Card onPress={() => pick(item)}>
 						<Line>
-							<IconTile name="bus-outline" size={56} />
+							<IconTile name="truck" size={56} />
 							<Fill>
 								<Text variant="title">{item.plate}</Text>
 							</Fill>

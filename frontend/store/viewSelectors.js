@@ -13,10 +13,7 @@ const selectCopied = (list, timeField) =>
 	);
 
 const withOwnRecords = (list, selectCopy) =>
-	createSelector(
-		[selectCopy, selectOwnRecordsFor(list)],
-		createApplier(list),
-	);
+	createSelector([selectCopy, selectOwnRecordsFor(list)], createApplier(list));
 
 // A service may leave the vehicle out of what it sends for that vehicle; the fetch adds it.
 const ofThisVehicle = selectAll =>

@@ -1,4 +1,7 @@
-import { addDays, set, startOfDay, subDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { set } from "date-fns/set";
+import { startOfDay } from "date-fns/startOfDay";
+import { subDays } from "date-fns/subDays";
 import { z } from "zod";
 import { ACTIVITY } from "../../contract/vocabulary.js";
 import { formatSpan, formatWhen } from "./format.js";

@@ -15,3 +15,7 @@ export const isPingDue = (lastPingTime, time, driving) =>
 	lastPingTime === null ||
 	Math.abs(time - lastPingTime) >
 		(driving ? DRIVING_PING_MS : STOPPED_PING_MS) - SLACK_MS;
+
+/** Truck navigation is paid, and needs a transport's line to follow. */
+export const navigationFor = ({ navType, isPaid, hasTransport }) =>
+	navType === "truck" && !(isPaid && hasTransport) ? "external" : navType;

@@ -10,18 +10,29 @@ const CAMERA_WARNING_METRES = 500;
 const AHEAD_DEGREES = 60;
 // Where the line passes a place twice, the first pass counts unless the second is clearly nearer.
 const CLEARLY_NEARER_METRES = 30;
+const LINE_START = { index: 0, along: 0 };
 
-const nearestOnLine = ({ line, distances }, point, from = 0, to = line.length - 2) => {
-	const candidates = [];
-	for (let index = from; index <= to; index++) {
+/** Looks between two places on the line, each `{index, along}`, or on all of it. */
+const nearestOnLine = (
+	{ line, distances },
+	point,
+	from = LINE_START,
+	to = { index: line.length - 2 },
+) => {
+	const candidates = [{ ...from, metresOff: Infinity }];
+	for (let index = from.index; index <= to.index; index++) {
 		const { share, metresOff } = nearestOnSegment(line[index], line[index + 1], point);
-		if (metresOff >= (candidates.at(-1)?.metresOff ?? Infinity)) continue;
 		const along = distances[index] + share * (distances[index + 1] - distances[index]);
-		candidates.push({ index, along, metresOff });
+		if (
+			metresOff < candidates.at(-1).metresOff &&
+			along >= from.along - OFF_ROUTE_METRES
+		) {
+			candidates.push({ index, along, metresOff });
+		}
 	}
 	const nearest = candidates.at(-1);
 	return candidates.find(
-		one => one.metresOff < nearest.metresOff + CLEARLY_NEARER_METRES,
+		one => one.metresOff <= nearest.metresOff + CLEARLY_NEARER_METRES,
 	);
 };
 
@@ -35,10 +46,10 @@ export const planLeg = ({ routePolyline, stops }, stopId) => {
 	for (let i = 1; i < line.length; i++)
 		distances.push(distances[i - 1] + metresBetween(line[i - 1], line[i]));
 	const route = { line, distances };
-	let start = 0;
-	let end = { index: 0 };
+	let start;
+	let end = LINE_START;
 	for (const each of stops.slice(0, stops.indexOf(stop) + 1)) {
-		start = end.index;
+		start = end;
 		end = nearestOnLine(route, each, start);
 	}
 	return { ...route, stop, start, end };
@@ -49,7 +60,7 @@ export const progressOn = (leg, fix) => {
 	const straight = metresBetween(fix, leg.stop);
 	if (leg.line.length === 0) return { metres: straight, onLine: false, offRoute: false };
 
-	const here = nearestOnLine(leg, fix, leg.start, leg.end.index);
+	const here = nearestOnLine(leg, fix, leg.start, leg.end);
 	if (here.metresOff <= OFF_ROUTE_METRES) {
 		const metres = Math.max(leg.end.along - here.along, straight);
 		return { metres, onLine: true, offRoute: false };

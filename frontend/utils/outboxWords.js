@@ -8,8 +8,8 @@ export const describeOutbox = ({
 	failedPositions,
 }) => {
 	const [title = "Dispatch has everything", ...rest] = [
-		failed > 0 && `${failed} not delivered`,
-		failedPositions > 0 && `${countOf(failedPositions, "position")} not delivered`,
+		failed > 0 && `${failed} failed to send`,
+		failedPositions > 0 && `${countOf(failedPositions, "position")} failed to send`,
 		waiting > 0 && `${waiting} waiting to send`,
 		waitingPositions > 0 && `${countOf(waitingPositions, "position")} waiting`,
 	].filter(Boolean);

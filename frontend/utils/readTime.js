@@ -1,4 +1,5 @@
-import { getYear, isExists } from "date-fns";
+import { getYear } from "date-fns/getYear";
+import { isExists } from "date-fns/isExists";
 
 const CLOCK = /^(\d{1,2}?)(?:[:.,h ]?(\d\d))?h? ?(am|pm)?$/;
 const YEAR_FIRST = /^(\d{4})[-./ ](\d\d?)[-./ ](\d\d?)$/;

@@ -17,7 +17,7 @@ const TITLES = {
 	[KIND.statusRemoved]: () => "Activity deleted",
 	[KIND.message]: () => "Message",
 	[KIND.messagesRead]: () => "Messages read",
-	[KIND.refuel]: ({ litres }) => `Refuel: ${formatAmount(litres, "l")}`,
+	[KIND.refuel]: ({ litres }) => `Refuel: ${formatAmount(litres, "L")}`,
 	[KIND.coupled]: ({ unitId }) => `Coupled ${unitId}`,
 	[KIND.uncoupled]: ({ unitId }) => `Uncoupled ${unitId}`,
 };

@@ -44,7 +44,8 @@ export const createScanSession = ({ judge, act, onFailure, clock }) => {
 	};
 
 	return {
-		seen: code => {
+		/** While `paused`, a label in view stays known, and a new one waits. */
+		seen: (code, { paused } = {}) => {
 			const now = clock.now();
 			const last = sightings.get(code);
 			if (last && Math.abs(now - last.at) < OUT_OF_VIEW_MS) {
@@ -52,6 +53,7 @@ export const createScanSession = ({ judge, act, onFailure, clock }) => {
 				if (last.isRight) rightOneSeenAt = now;
 				return;
 			}
+			if (paused) return;
 			const sighting = { firstAt: now, at: now };
 			sightings.set(code, sighting);
 			fromCamera(code, () => consider(code, sighting));

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 const MARGIN = { left: 44, right: 8, top: 12, bottom: 28 };
 const DAY_MS = 24 * 60 * 60 * 1000;

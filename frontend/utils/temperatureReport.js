@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import escape from "escape-html";
 import { groupBy } from "../../contract/apply/entries.js";
 import { countOf } from "./format.js";

@@ -1,4 +1,4 @@
-import { endOfDay } from "date-fns";
+import { endOfDay } from "date-fns/endOfDay";
 import { z } from "zod";
 import { groupBy } from "../../contract/apply/entries.js";
 import { refuse, typedWith } from "./forms.js";
