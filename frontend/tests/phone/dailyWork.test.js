@@ -1,0 +1,146 @@
+import { phone } from "../doubles/phone.js";
+import { DEPOT, driverWithPhone, eventually } from "./support/driver.js";
+import { transportWith } from "./support/transports.js";
+
+const driver = driverWithPhone();
+
+const driverShows = expected =>
+	eventually(async () => {
+		const record = await driver.dispatcher.getDriver("paid");
+		expect(record).toMatchObject(expected);
+		return record;
+	});
+
+test("messages carry text, files and positions both ways", async () => {
+	const file = await driver.dispatcher.uploadFile({
+		bytes: "%PDF permit",
+		name: "permit.pdf",
+		mime: "application/pdf",
+	});
+	await driver.dispatcher.sendMessage("paid", {
+		text: "Your permit",
+		attachmentIds: [file.id],
+	});
+	await driver.start();
+	await driver.tap("Messages, 1 unread");
+	await driver.tap("permit.pdf");
+	await eventually(() => expect(String(phone.opened[0].content)).toBe("%PDF permit"));
+
+	phone.queueDocument({ name: "toll.csv", mime: "text/csv", content: "12,50" });
+	await driver.tap("Attach");
+	await driver.tap(/Choose file/);
+	await driver.sees("toll.csv");
+	await driver.type("Message", "Toll receipt");
+	await driver.tap("Send");
+	await driver.tap("Send my position");
+	const { messages } = await driverShows({
+		messages: [
+			{ readAt: expect.any(String) },
+			{ text: "Toll receipt", attachments: [{ name: "toll.csv" }] },
+			{ position: DEPOT },
+		],
+	});
+	const sent = await eventually(() =>
+		driver.dispatcher.getMedia(messages[1].attachmentIds[0]),
+	);
+	expect(Buffer.from(sent).toString()).toBe("12,50");
+	await driver.back();
+	await driver.seesNo(/unread/);
+});
+
+test("an unsent activity can be edited or deleted, also once it has left in the meantime", async () => {
+	const enter = async (activity, start, end) => {
+		await driver.tap(new RegExp(activity), "radio");
+		await driver.type("Start time", start);
+		await driver.type("End time", end);
+		await driver.tap("Save record");
+	};
+	await driver.start();
+	phone.setAirplaneMode(true);
+	await driver.tap("Status");
+	await driver.tap("Activity log");
+	await driver.tap("Log: day before");
+	await driver.tap("New record");
+	await enter("Waiting", "8", "9.30");
+	await driver.tap("New record");
+	await enter("Loading", "9:00", "10:00");
+	await driver.sees(/This overlaps Waiting/);
+	await enter("Loading", "930", "10:00");
+	await driver.tap(/09:30 – 10:00/);
+	await driver.tap("Delete");
+	await driver.tap("Delete record");
+
+	await driver.tap(/08:00 – 09:30/);
+	phone.setAirplaneMode(false);
+	await driverShows({ statuses: [{ activity: "waiting", manual: true }] });
+	await enter("Break", "8", "8:45");
+	await driver.sees("08:00 – 08:45", "At dispatch");
+	await driverShows({ statuses: [{ activity: "break" }] });
+	expect(driver.view.queryByRole("button", { name: /Break/ })).toBeNull();
+});
+
+test("without location, the buttons explain and link to settings, and the trail has no coordinates", async () => {
+	phone.setPermission("location", "denied");
+	await driver.start();
+	await driver.tap("Status");
+	await driver.sees("The app may not use your location");
+	await driver.tap("Open settings");
+	await driver.type("Note (optional)", "Gate 3");
+	await driver.tap("Customs");
+	const { statuses } = await driverShows({
+		statuses: [{ activity: "Customs", note: "Gate 3" }],
+	});
+	expect(statuses[0].lat).toBeUndefined();
+
+	await driver.tap("Messages");
+	await driver.tap("Send my position");
+	await driver.sees(/your position can't be sent/, "Open settings");
+	expect([phone.opened, phone.isTracking]).toEqual([[{ kind: "settings" }], false]);
+});
+
+test("Navigate follows the setting, and truck navigation copes with a broken line", async () => {
+	const navigateWith = async navType => {
+		await driver.tap("Settings");
+		await driver.tap(navType, "radio");
+		await driver.back();
+		await driver.tap("Open stop");
+		await driver.tap("Navigate");
+	};
+	await driver.dispatcher.putTransport({
+		...transportWith([]),
+		routePolyline: "broken!",
+	});
+	await driver.start();
+	await driver.tap("Accept");
+	await navigateWith(/Other/);
+	await eventually(() =>
+		expect(JSON.stringify(phone.opened)).toMatch(/geo:50\.0|"share"/),
+	);
+	await driver.back();
+	await navigateWith(/Truck navigation/);
+	await driver.sees(/In a straight line to 1 Quay Road/, "1.1 km");
+});
+
+test("older temperatures are fetched, and say so when they can't be", async () => {
+	await driver.dispatcher.addTemperatures([
+		{ vehicleId: "truck-1", sensor: "Front", at: "2025-03-14T12:00:00Z", celsius: -18 },
+	]);
+	await driver.start();
+	await driver.tap("Tachograph");
+	await driver.sees("No data");
+	await driver.back();
+	phone.setAirplaneMode(true);
+	await driver.tap("Temperature");
+	await driver.tap(/Dates/, "radio");
+	await driver.type("First day", "03/04/2025");
+	await driver.type("Last day", "15.3.25");
+	await driver.tap("Show readings");
+	await driver.sees(/either way round/);
+	await driver.type("First day", "13/03/2025");
+	await driver.tap("Show readings");
+	await driver.sees("These readings are not on the phone");
+	expect(driver.shows("Print")).toBe(false);
+	phone.setAirplaneMode(false);
+	await driver.tap("Try again");
+	await driver.sees("-18.0 °C", "Print");
+});
