@@ -49,6 +49,8 @@ export const createFetcher = ({ store: { dispatch, getState }, commit, clock }, 
 		if (items.length === 0) return;
 		dispatch(keepWorkOnFrozenTransports(items));
 		await commitCopy();
+		// Only while its record is in the outbox can a launch tell that a draft is spent.
+		await commit("drafts");
 		const ids = items.map(item => item.id);
 		if (!signal.aborted) dispatch(outboxActions.itemsFetched({ ids, at: clock.now() }));
 	};

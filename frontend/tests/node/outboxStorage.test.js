@@ -204,14 +204,19 @@ for (const platform of PLATFORMS) {
 			assert.equal(phone.requestsOf("sendRecords")[0].args[1][0].id, await saving);
 		});
 
-		test("a kill at any step of removing sent rows loses nothing and raises no alarm", async () => {
+		test("a kill at any step of removing or shortening sent rows loses nothing and raises no alarm", async () => {
 			const killAt = async lastStep => {
 				const { phone, pass, goOnline, receivedIds } = await offlineShift({ platform });
 				await phone.drive(250);
+				// The first position is left unconfirmed, so its row shrinks and the others go.
+				phone.network = (operation, proceed, token, records) =>
+					operation === "sendRecords" ? proceed(token, records.slice(1)) : proceed();
+				await pass();
 				let steps = 0;
 				phone.storage.onStep = () => ++steps === lastStep && phone.kill();
 				goOnline();
 				await pass();
+				phone.network = null;
 				await phone.launch();
 				await pass();
 				assert.deepEqual(phone.state().phone.unreadableRows, {});

@@ -1,0 +1,98 @@
+import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
+import { test } from "node:test";
+import { KIND } from "../../../contract/vocabulary.js";
+import { FORMAT_VERSION } from "../../store/createStore.js";
+import { retryFailed } from "../../store/recordThunks.js";
+import { selectVehicleId } from "../../store/sessionSlice.js";
+import {
+	selectMessages,
+	selectOpenStatus,
+	selectStop,
+	selectTransport,
+} from "../../store/viewSelectors.js";
+import { FIRST_STOP, planOf } from "./support/plans.js";
+import { createWorld, HOUR, MINUTE, NOTHING_UNSENT, PLATFORMS } from "./support/world.js";
+
+// A fixture is never edited. A new format gets a new one, and the old ones must still open.
+const fixtureOf = version =>
+	JSON.parse(
+		readFileSync(new URL(`fixtures/phoneFormat${version}.json`, import.meta.url)),
+	);
+
+const phoneHolding = async ({ vault, files, rows }, platform) => {
+	const world = createWorld({ platform });
+	const { api, phone } = world;
+	const { token } = await api.login(api.credentialsFor("paid"));
+	await phone.vault.write(vault.replace("TOKEN", token));
+	for (const [name, text] of Object.entries(files)) await phone.files.put(name, text);
+	await phone.storage.multiSet(
+		Object.entries(rows).map(([key, row]) => [key, JSON.stringify(row)]),
+	);
+	return world;
+};
+
+for (const platform of PLATFORMS) {
+	test(`format 1 opens whole with no signal on ${platform}, and is then sent`, async () => {
+		const fixture = fixtureOf(1);
+		const { phone, pass, dispatcher, goOffline, goOnline, receivedIds } =
+			await phoneHolding(fixture, platform);
+		dispatcher.putTransport(planOf({ tasks: 2, kind: "photo" }));
+		goOffline();
+		await phone.launch();
+		await pass();
+
+		const { phone: run, settings, drafts } = phone.state();
+		assert.deepEqual(run.unreadableRows, {});
+		assert.equal(phone.select(selectVehicleId), "truck-1");
+		assert.deepEqual([settings.theme, settings.voice], ["night", false]);
+		assert.deepEqual(
+			drafts.drafts.map(({ values, files }) => [values, files.length]),
+			[[{ note: "Torn wrap" }, 1]],
+		);
+		assert.equal(drafts.openForm.at(-1).name, "Stop");
+		assert.equal(phone.select(selectTransport, "T1").status, "in_progress");
+		assert.equal(phone.select(selectOpenStatus).activity, "loading");
+		assert.deepEqual(
+			phone.select(selectMessages).map(({ text }) => text),
+			["Use gate 2", "Refused"],
+		);
+		assert.deepEqual(phone.counts(), {
+			waiting: 2,
+			failed: 1,
+			waitingPositions: 3,
+			failedPositions: 0,
+		});
+		assert.deepEqual(await phone.files.list(), Object.keys(fixture.files));
+		const [result] = phone.select(selectStop, FIRST_STOP).tasks[0].results;
+
+		goOnline();
+		await phone.dispatch(retryFailed());
+		await pass(MINUTE);
+		assert.deepEqual(phone.counts(), NOTHING_UNSENT);
+		assert.deepEqual(
+			[KIND.message, KIND.arrived, KIND.position].map(kind => receivedIds(kind).length),
+			[1, 1, 3],
+		);
+		assert.deepEqual(receivedIds(KIND.result), [result.id]);
+		assert.equal(
+			await dispatcher.getMedia(result.mediaIds[0]).text(),
+			fixture.files[`${result.mediaIds[0]}.jpg`],
+		);
+	});
+}
+
+test("a store of a newer format is neither read as ours nor changed, and the driver is told", async () => {
+	const fixture = fixtureOf(FORMAT_VERSION);
+	for (const [key, row] of Object.entries(fixture.rows))
+		if (key.endsWith("/_persist")) row.version++;
+	const { phone, pass } = await phoneHolding(fixture, "android");
+	phone.launch();
+	await pass(HOUR);
+	const { started, storageTooNew } = phone.state().phone;
+	assert.deepEqual({ started, storageTooNew }, { started: false, storageTooNew: true });
+	assert.deepEqual([phone.storage.bytesWritten, phone.requests], [0, []]);
+	assert.equal((await phone.storedRows()).length, Object.keys(fixture.rows).length);
+	assert.deepEqual(await phone.files.list(), Object.keys(fixture.files));
+	assert.ok(await phone.vault.read());
+});
