@@ -31,7 +31,11 @@ const project = platform => {
 			...preset.transform,
 			"\\.[jt]sx?$": [
 				"babel-jest",
-				{ ...babelOptions, configFile: path.join(__dirname, "babel.config.cjs") },
+				{
+					...babelOptions,
+					caller: { ...babelOptions.caller, supportsReactCompiler: true },
+					configFile: path.join(__dirname, "babel.config.cjs"),
+				},
 			],
 		},
 		transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_AS_MODULES.join("|")})`],

@@ -38,10 +38,9 @@ export const DamageForm = ({
 			onSaved,
 		);
 	const saveNone = () =>
-		form.action.run(async () => {
-			await draft.submit(({ id }) => onSave({ id, value: NO_DAMAGE }));
-			onSaved();
-		});
+		form.action.run(() =>
+			draft.submit(({ id }) => onSave({ id, value: NO_DAMAGE }), onSaved),
+		);
 
 	// "No damage" must never throw away a description or a photo by a slip of the thumb.
 	const isEmpty =

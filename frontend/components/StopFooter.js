@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useAction } from "../hooks/useAction.js";
 import { useTransportVerbs } from "../hooks/useTransports.js";
-import { taskRoute } from "../navigation/routes.js";
+import { taskParams } from "../navigation/routes.js";
 import {
 	currentStop,
 	hasArrived,
@@ -66,7 +66,7 @@ const NextStep = ({ transport, stop, place, run }) => {
 			<Button
 				label={taskAction(task)}
 				icon={taskIcon(task)}
-				onPress={() => navigation.navigate(...taskRoute(place, task))}
+				onPress={() => navigation.navigate("Task", taskParams(place, task))}
 			/>
 		);
 	}

@@ -35,12 +35,13 @@ export const useDraft = (key, initialValues) => {
 		addFile: source => dispatch(addDraftFile(blank, source)),
 		removeFile: file => dispatch(removeDraftFile(blank, file)),
 
-		/** Gives `save` the record's id and files. The draft goes only once that has worked. */
-		submit: async save => {
+		/** Gives `save` the record's id and files. Once that has worked, the draft goes and `then` runs. */
+		submit: async (save, then) => {
 			const { recordId: savedId, files } = selectDraft(store.getState(), id) ?? blank;
 			await save({ id: savedId, files });
 			dispatch(draftsRemoved([id]));
 			setRecordId(newId());
+			then?.();
 		},
 	};
 };

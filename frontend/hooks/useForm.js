@@ -25,13 +25,8 @@ export const useForm = (draft, schema) => {
 
 		/** `save` gets the checked values and `{id, files}`; `then` runs once it has worked. */
 		submit: (save, then) => {
-			setAttempted(true);
-			if (!value) return;
-			action.run(async () => {
-				await draft.submit(record => save(value, record));
-				setAttempted(false);
-				then?.();
-			});
+			setAttempted(!value);
+			if (value) action.run(() => draft.submit(record => save(value, record), then));
 		},
 	};
 };

@@ -14,6 +14,7 @@ import { useOpenForm } from "../hooks/useLaunch.js";
 import { useSession } from "../hooks/useSession.js";
 import { SignInScreen } from "../screens/SignInScreen.js";
 import { VehicleScreen } from "../screens/VehicleScreen.js";
+import { RestWhileCovered } from "./RestWhileCovered.js";
 import { FORM_ROUTES } from "./routes.js";
 import { WORKING_SCREENS } from "./workingScreens.js";
 
@@ -43,9 +44,9 @@ const navigationTheme = palette => ({
 	},
 });
 
-const withCrashBoundary = ({ children, navigation }) => (
+const layOutScreen = ({ children, navigation }) => (
 	<CrashBoundary onLeave={() => navigation.canGoBack() && navigation.popToTop()}>
-		{children}
+		<RestWhileCovered>{children}</RestWhileCovered>
 	</CrashBoundary>
 );
 
@@ -81,7 +82,7 @@ export const RootNavigator = () => {
 			onReady={() => setReady(true)}
 			onStateChange={noteOpenForm}
 		>
-			<Stack.Navigator screenOptions={HEADER} screenLayout={withCrashBoundary}>
+			<Stack.Navigator screenOptions={HEADER} screenLayout={layOutScreen}>
 				{Object.entries(screens).map(([name, screen]) => (
 					<Stack.Screen key={name} name={name} {...screen} />
 				))}

@@ -82,8 +82,7 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 	const remove = async () => {
 		const clash = isPicked && pickedStatusClash(statuses, original, undefined, now);
 		if (clash) throw new Error(`The status before it would take its time. ${clash}`);
-		await draft.submit(() => removeStatus(original));
-		navigation.goBack();
+		await draft.submit(() => removeStatus(original), navigation.goBack);
 	};
 
 	const setStartDay = startDay => draft.set({ startDay, endDay: startDay });

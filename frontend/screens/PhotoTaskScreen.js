@@ -21,10 +21,9 @@ export const PhotoTaskScreen = ({ task, earlier, draftKey, save, onSaved, extras
 	const isUnchanged =
 		earlier && draft.files.length === 0 && count === earlier.mediaIds.length;
 	const savePhotos = () =>
-		action.run(async () => {
-			await draft.submit(record => isUnchanged || save({ ...record, keptMediaIds }));
-			onSaved();
-		});
+		action.run(() =>
+			draft.submit(record => isUnchanged || save({ ...record, keptMediaIds }), onSaved),
+		);
 
 	const footer =
 		count === 0 ? (

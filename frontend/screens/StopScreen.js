@@ -11,7 +11,7 @@ import { SectionLabel } from "../components/Text.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useTransport } from "../hooks/useTransports.js";
-import { taskRoute } from "../navigation/routes.js";
+import { taskParams } from "../navigation/routes.js";
 import { countOf } from "../utils/format.js";
 import { isOpen } from "../utils/transportRules.js";
 import { describeProblem, transportTitle } from "../utils/transportWords.js";
@@ -53,7 +53,7 @@ export const StopScreen = ({ navigation, route }) => {
 	const { transportId } = place;
 	const transport = useTransport(transportId);
 	const openTask = useCallback(
-		task => navigation.navigate(...taskRoute(place, task)),
+		task => navigation.navigate("Task", taskParams(place, task)),
 		[navigation, place],
 	);
 

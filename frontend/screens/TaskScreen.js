@@ -12,7 +12,7 @@ import { taskDraftKey } from "../components/TaskRow.js";
 import { Text } from "../components/Text.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useStop, useTransportVerbs } from "../hooks/useTransports.js";
-import { taskRoute } from "../navigation/routes.js";
+import { taskParams } from "../navigation/routes.js";
 import { nextTask } from "../utils/transportRules.js";
 import { describeOutcome } from "../utils/transportWords.js";
 import { AmountTaskScreen } from "./AmountTaskScreen.js";
@@ -101,11 +101,12 @@ export const TaskScreen = ({ navigation, route }) => {
 		if (!navigation.isFocused()) return;
 		const saved = readStop(place);
 		const next = saved && nextTask(saved);
-		if (next) navigation.replace(...taskRoute(place, next));
+		if (next) navigation.setParams(taskParams(place, next));
 		else navigation.goBack();
 	};
 
 	return createElement(screenFor(stop, task), {
+		key: task.id,
 		place,
 		stop,
 		task,

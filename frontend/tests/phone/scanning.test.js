@@ -40,9 +40,8 @@ test("S1: a label reported five times gives one result, or one warning", async (
 
 test("S2: a label's other barcodes raise no warning", async () => {
 	await scannerFor([label(SSCC), label("B")]);
-	await driver.scan("4012345000016");
-	await driver.scan(`]C100${SSCC}`);
-	await driver.scan("CARRIER-77");
+	await eventually(() => expect(phone.isScanning).toBe(true));
+	for (const code of ["4012345000016", `]C100${SSCC}`, "CARRIER-77"]) phone.scan(code);
 	await pause(UNTIL_A_WARNING_IS_DUE_MS);
 	await driver.sees("1 of 2");
 	expect(phone.vibrated).toEqual(["success"]);
