@@ -1,0 +1,213 @@
+import assert from "node:assert/strict";
+import { describe, test } from "node:test";
+import { PNG } from "pngjs";
+import { sampleTransport } from "../backend/demo/sampleTransport.js";
+import {
+	label,
+	resultsOf,
+	task,
+	transportWith,
+} from "../frontend/tests/phone/support/transports.js";
+import { newPhonePage } from "./support/browser.js";
+import { openDriverApp } from "./support/driverApp.js";
+
+const MOST_TAPS = 7;
+
+const start = async t => {
+	const app = await openDriverApp();
+	t.after(async () => {
+		await app.close();
+		assert.deepEqual([...app.page.errors, ...app.page.blocked], []);
+	});
+	await app.signIn();
+	return app;
+};
+
+const openDispatcherPage = async ({ browser, service }) => {
+	const page = await newPhonePage(browser, { width: 1280, isMobile: false });
+	await page.goto(`${service.url}/dispatcher/`);
+	await page.getByLabel("Password").fill(service.password);
+	await page.getByRole("button", { name: "Sign in" }).click();
+	return page;
+};
+
+const sees = async (page, ...texts) => {
+	for (const text of texts)
+		await page.getByText(text).filter({ visible: true }).first().waitFor();
+};
+
+const goHomeUntilAllIsSent = async app => {
+	await app.tap("Back to Home");
+	await app.sees("Dispatch has everything");
+};
+
+describe("the core job", { concurrency: 2 }, () => {
+	test("a transport from the dispatcher page is worked, partly offline, and all of it arrives", async t => {
+		const app = await start(t);
+		const office = await openDispatcherPage(app);
+		await office.getByRole("button", { name: "Send sample transport" }).click();
+		await app.page.bringToFront();
+		await app.tap("Accept");
+		await app.tap("Open stop");
+		await app.tap("Arrived");
+		await app.holdUp("PAL-003", "PAL-001", { text: "PAL-002", symbology: "qrcode" });
+		await app.tap("Scan labels");
+		await app.type("Weight", "1 860");
+		await app.takePhoto("load", () => app.tap("Save"));
+		await app.tap("Save 1 photo");
+		await app.tap("Departed");
+		await app.tap("Next stop");
+
+		await app.setOffline(true);
+		await app.tap("Arrived");
+		await app.tap("Enter quantity");
+		await app.type("Quantity", "3");
+		await app.tap("Save");
+		await app.tap("No damage");
+		await app.type("Signer's name", "D. Aydin");
+		await app.sign();
+		await app.tap("Save signature");
+		await app.tap("Departed");
+		await app.sees("On the phone");
+		const [{ payload }] = (await app.dispatcher.records("paid")).filter(
+			({ kind }) => kind === "transport.accepted",
+		);
+		const recordNow = () => app.dispatcher.getTransport(payload.transportId);
+		assert.equal((await recordNow()).stops[1].status, "pending");
+
+		await app.setOffline(false);
+		await goHomeUntilAllIsSent(app);
+		const done = await recordNow();
+		assert.deepEqual([done.status, done.hasProblems], ["done", false]);
+		const results = done.stops.flatMap(stop =>
+			stop.tasks.flatMap(({ results }) => results),
+		);
+		assert.deepEqual(
+			results.map(
+				result =>
+					result.value ?? result.number ?? result.signerName ?? result.mediaIds.length,
+			),
+			["PAL-001", "PAL-002", "PAL-003", 1860, 1, 3, "none", "D. Aydin"],
+		);
+
+		const fileOf = async taskId =>
+			Buffer.from(await app.dispatcher.getMedia(resultsOf(done, taskId)[0].mediaIds[0]));
+		assert.equal((await fileOf("load-photo")).toString("hex", 0, 3), "ffd8ff");
+		const { data } = PNG.sync.read(await fileOf("unload-signature"));
+		const inkShare = data.filter(byte => byte === 0).length / data.length;
+		assert.ok(inkShare > 0.005 && inkShare < 0.1, `${inkShare} of the signature is ink`);
+
+		await office.bringToFront();
+		await sees(office, "PAL-003", "No damage", "Signed by D. Aydin");
+		for (const name of ["Secured load", "Receiver's signature"]) {
+			const picture = office.locator("img[src]").and(office.getByAltText(name));
+			assert.ok(
+				await picture.evaluate(image => image.decode().then(() => image.naturalWidth)),
+			);
+		}
+	});
+
+	test(`a scan, a photo and a signature take at most ${MOST_TAPS} taps from Arrived to Departed`, async t => {
+		const app = await start(t);
+		await app.dispatcher.putTransport(
+			transportWith([
+				label("PAL-001"),
+				task("photo", "photo"),
+				task("sign", "signature"),
+			]),
+		);
+		await app.holdUp("PAL-001");
+		await app.tap("Accept");
+		await app.tap("Open stop");
+
+		app.taps = 0;
+		await app.tap("Arrived");
+		await app.takePhoto("load", () => app.tap("Scan labels"));
+		await app.tap("Save 1 photo");
+		await app.sign();
+		await app.tap("Save signature");
+		await app.tap("Departed");
+		assert.ok(app.taps <= MOST_TAPS, `It took ${app.taps} taps`);
+
+		await goHomeUntilAllIsSent(app);
+		const { status, hasProblems, stops } = await app.dispatcher.getTransport("T1");
+		assert.deepEqual(
+			[status, hasProblems, Boolean(stops[0].departedAt)],
+			["done", false, true],
+		);
+	});
+
+	test("the dispatcher's record tells the story of a bad day", async t => {
+		const app = await start(t);
+		const plan = sampleTransport({ id: "TR-13", driverId: "paid" });
+		const [load, unload] = plan.stops;
+		load.tasks = [label("PAL-001"), task("loaded", "quantity", { expectedNumber: 18 })];
+		await app.dispatcher.putTransport(plan);
+		await app.tap("Accept");
+		await app.tap("Open stop");
+		await app.tap("Arrived");
+
+		await app.holdUp("PAL-900");
+		await app.tap("Scan labels");
+		await app.tap("Accept with a note");
+		await app.tap("Relabelled", "radio");
+		await app.tap("Accept label");
+		await app.setOffline(true);
+		await app.type("Quantity", "16");
+		await app.type("Why does it differ?", "Two pallets were not ready");
+		await app.tap("Save");
+		await app.tap(/^Quantity/);
+		await app.type("Quantity", "17");
+		await app.type("Why does it differ?", "One pallet was not ready");
+		await app.tap("Save");
+		await app.tap("Departed");
+
+		const depot = { ...unload, id: "depot", seq: 3, name: "Returns depot", tasks: [] };
+		await app.dispatcher.putTransport({ ...plan, stops: [load, unload, depot] });
+		await app.tap("Next stop");
+		await app.tap(/^Can't do this stop/);
+		await app.tap("Refused", "radio");
+		await app.takePhoto("gate", () => app.tap("Add photo"));
+		await app.control("Remove photo 1").waitFor();
+		await app.tap("Close stop and depart");
+		await app.sees("Stop closed (Refused)", "On the phone");
+
+		await app.setOffline(false);
+		await app.sees("Stop added: Returns depot");
+		await app.tap("Got it");
+		await app.tap("Next stop");
+		await app.tap("Arrived");
+		await app.tap("Departed");
+		await goHomeUntilAllIsSent(app);
+
+		const record = await app.dispatcher.getTransport(plan.id);
+		assert.deepEqual([record.status, record.hasProblems], ["done", true]);
+		assert.deepEqual(
+			record.stops.map(stop =>
+				stop.problems.map(({ kind, reason }) => `${kind}: ${reason}`),
+			),
+			[
+				["mismatch: Relabelled", "amount: One pallet was not ready"],
+				["closed: Refused"],
+				[],
+			],
+		);
+		const [first, correction] = resultsOf(record, "loaded");
+		assert.deepEqual(
+			[first.number, correction.number, correction.replaces],
+			[16, 17, first.id],
+		);
+
+		const office = await openDispatcherPage(app);
+		await office.getByRole("navigation").getByText(plan.id).click();
+		await sees(
+			office,
+			"Done, with problems",
+			"PAL-900",
+			"Two pallets were not ready",
+			"Replaced",
+			"Refused",
+			"Returns depot",
+		);
+	});
+});
