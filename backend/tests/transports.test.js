@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
+import { KIND } from "../../contract/vocabulary.js";
 import { sampleTransport } from "../demo/sampleTransport.js";
 import { onBothApis } from "./onBothApis.js";
-import { workOn } from "./records.js";
+import { daysAgo, record, workOn } from "./records.js";
 
 const PLAN = sampleTransport({ id: "T1", driverId: "paid" });
 const FOR_B = { ...PLAN, driverId: "noreject" };
@@ -143,3 +144,21 @@ onBothApis("sending again offers afresh, and a change keeps the answer", async w
 	await dispatcher.withdraw("T1");
 	assert.deepEqual(await put(PLAN), ["new", 4, undefined]);
 });
+
+onBothApis(
+	"a repeated offer is answered by revision, whatever the phone's clock says",
+	async world => {
+		const driver = await world.signIn("paid");
+		const plan = sampleTransport({ id: "T9", driverId: "paid" });
+		const first = await world.dispatcher.putTransport(plan);
+		await world.dispatcher.withdraw("T9");
+		const second = await world.dispatcher.putTransport(plan);
+		const answer = (kind, { revision }, at) =>
+			record(kind, { transportId: "T9", revision, reason: "Too far" }, at);
+
+		await driver.send(answer(KIND.rejected, first, daysAgo(-1)));
+		assert.equal((await world.dispatcher.getTransport("T9")).status, "new");
+		await driver.send(answer(KIND.accepted, second, daysAgo(1)));
+		assert.equal((await world.dispatcher.getTransport("T9")).status, "accepted");
+	},
+);

@@ -83,6 +83,7 @@ export const putTransport = (desk, input) => {
 	const driverIds = known?.driverIds ?? [];
 	const newOffer = () => ({
 		at,
+		revision: plan.revision,
 		recordsBefore: recordsOfTransport(desk, id).length,
 		isRepeat: driverIds.includes(driverId),
 	});

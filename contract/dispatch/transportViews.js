@@ -14,10 +14,14 @@ export const recordsOfTransport = ({ store }, id) =>
 
 const isDecision = ({ kind }) => kind === KIND.accepted || kind === KIND.rejected;
 
-// The phone's clock is asked only when the same driver is offered a transport again.
+// The phone's clock is the last resort, for a decision that names no revision.
+const wasMadeBefore = (offer, { at, payload }) =>
+	payload.revision === undefined
+		? offer.isRepeat && at < offer.at
+		: payload.revision < offer.revision;
+
 const answersEarlierOffer = (offer, record, place) =>
-	isDecision(record) &&
-	(place < offer.recordsBefore || (offer.isRepeat && record.at < offer.at));
+	isDecision(record) && (place < offer.recordsBefore || wasMadeBefore(offer, record));
 
 /** The plan with every record applied, and the decisions that no longer count. */
 export const viewOfOrder = (desk, { plan, offer, withdrawnAt }) => {

@@ -91,6 +91,7 @@ export const tachoSnapshotSchema = entity({
 	drivenWeekMin: minutes,
 	continuousDrivingMin: minutes,
 	restDueInMin: minutes,
+	demo: flag.optional(),
 });
 
 export const temperatureSchema = entity({

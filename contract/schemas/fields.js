@@ -10,12 +10,12 @@ const isPlainObject = value =>
 const withoutBlanks = value => {
 	if (!isPlainObject(value)) return value;
 	const filled = Object.entries(value).filter(
-		([, field]) => field != null && field !== "",
+		([, field]) => field != null && !(typeof field === "string" && field.trim() === ""),
 	);
 	return Object.fromEntries(filled);
 };
 
-/** An object whose null and empty fields count as absent. Unknown fields are dropped. */
+/** An object whose null and blank fields count as absent. Unknown fields are dropped. */
 export const entity = shape => z.preprocess(withoutBlanks, z.object(shape));
 
 const whenText = (change, schema) =>

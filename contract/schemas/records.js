@@ -17,6 +17,7 @@ import {
 	uuid,
 } from "./fields.js";
 
+const onOffer = { transportId: id, revision: z.int().optional() };
 const atStop = { transportId: id, stopId: id };
 const activity = name.pipe(z.string().min(1, "is empty"));
 
@@ -71,8 +72,8 @@ export const refuelFields = {
 };
 
 export const PAYLOADS = {
-	[KIND.accepted]: entity({ transportId: id }),
-	[KIND.rejected]: entity({ transportId: id, reason: rejectReason }),
+	[KIND.accepted]: entity(onOffer),
+	[KIND.rejected]: entity({ ...onOffer, reason: rejectReason }),
 	[KIND.arrived]: entity({ ...atStop, ...optionalPoint, outOfOrder: flag.optional() }),
 	[KIND.departed]: entity({
 		...atStop,

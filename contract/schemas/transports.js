@@ -106,6 +106,7 @@ const transportHistory = {
 		at: time.optional(),
 		status: oneOf(["accepted", "rejected"]),
 		reason: text.optional(),
+		revision: decimal(z.int()).optional(),
 		...madeBy,
 	}),
 };

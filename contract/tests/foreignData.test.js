@@ -37,7 +37,7 @@ for (const [how, ...changes] of [
 			speedCameras: null,
 			withdrawnAt: null,
 		}),
-		onStop({ windowTo: null, arrivedAt: null }),
+		onStop({ name: " ", windowTo: null, arrivedAt: null }),
 		onTask({ expectedCode: null, required: null }),
 	],
 	[

@@ -9,11 +9,19 @@ import { selectStop, selectTransport } from "./viewSelectors.js";
 
 const idsOf = files => files.map(file => file.id);
 
+// The revision tells dispatch which offer is meant, if the transport is offered again.
+const decide =
+	({ payload, ...record }) =>
+	(dispatch, getState) => {
+		const revision = selectTransport(getState(), payload.transportId)?.revision;
+		return dispatch(saveRecord({ ...record, payload: { ...payload, revision } }));
+	};
+
 export const acceptTransport = transportId =>
-	saveRecord({ kind: KIND.accepted, payload: { transportId } });
+	decide({ kind: KIND.accepted, payload: { transportId } });
 
 export const rejectTransport = ({ id, transportId, reason }) =>
-	saveRecord({ id, kind: KIND.rejected, payload: { transportId, reason } });
+	decide({ id, kind: KIND.rejected, payload: { transportId, reason } });
 
 const arrivalAt = (state, place, now) => {
 	const transport = selectTransport(state, place.transportId);
