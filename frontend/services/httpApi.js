@@ -24,8 +24,9 @@ const readRetryAfter = header => {
 	return ms > 0 ? ms : undefined;
 };
 
+// A reply that breaks off in mid-body fails with its status still 200.
 const asApiError = ({ response }) =>
-	response
+	response?.status >= 300
 		? statusError(response.status, {
 				detail: response.data?.error,
 				retryAfterMs: readRetryAfter(response.headers["retry-after"]),

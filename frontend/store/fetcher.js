@@ -64,10 +64,7 @@ export const createFetcher = ({ store: { dispatch, getState }, commit, clock }, 
 		try {
 			await fetchPages(selectVehicleId(state), signal, news);
 		} finally {
-			// What was there before signing in is on Home already, and needs no alert.
-			if (!stopped) {
-				await Promise.allSettled([dispatch(announceNews(state.copy.cursor ? news : []))]);
-			}
+			if (!stopped) await Promise.allSettled([dispatch(announceNews(news))]);
 		}
 		if (signal.aborted) return;
 		await retire(acknowledged, signal);

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { readForm } from "../../utils/forms.js";
 import {
 	isExpired,
+	odometerDoubt,
 	refuelForm,
 	refuelsByMonth,
 	withConsumption,
@@ -76,4 +77,9 @@ test("a directive expires once its time has passed", () => {
 		[isExpired(directive, 1000), isExpired(directive, 1001)],
 		[false, true],
 	);
+});
+
+test("a reading far past the last one is questioned", () => {
+	assert.equal(odometerDoubt("126000", fill(120_000)), undefined);
+	assert.match(odometerDoubt("1.210.000", fill(120_000)), /1\s090\s000\skm since/);
 });

@@ -64,6 +64,19 @@ test("signing out names what is unsent and keeps it for that driver alone", asyn
 	expect(phone.isTracking).toBe(false);
 });
 
+test("a 401 returns to Sign-in, and what was saved goes out after signing in again", async () => {
+	await driver.start();
+	phone.setAirplaneMode(true);
+	await sendMessage("Before the session ended");
+	await driver.dispatcher.updateDriver("paid", { password: "a-new-password" });
+	phone.setAirplaneMode(false);
+	await driver.sees("Sign in again");
+	await driver.submitSignIn("paid", "a-new-password");
+	await eventually(async () =>
+		expect(await driver.recordsOf("message.sent")).toHaveLength(1),
+	);
+});
+
 test("the outbox lists what waits and what failed, with Send now and Retry", async () => {
 	await driver.arriveWith(
 		transportWith([task("photo", "photo", { label: "Delivery note" })]),

@@ -72,7 +72,7 @@ export const startShift = async ({ plan = planOf({ tasks: 30 }), ...options } = 
 	await world.phone.launch();
 	await world.phone.signIn();
 	await world.pass();
-	world.phone.requests.length = 0;
+	world.phone.requests.length = world.phone.alerts.shown.length = 0;
 	return world;
 };
 
