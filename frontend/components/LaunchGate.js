@@ -8,11 +8,21 @@ import { Centred } from "./Centred.js";
 /** Holds the app back until what is stored has been read. */
 export const LaunchGate = ({ fonts, children }) => {
 	const { action } = usePalette();
-	const { hasFonts, started, storageFailing } = useLaunch(fonts);
-	if (hasFonts && serviceAddress.error) {
+	const { hasFonts, started, storageFailing, storageTooNew } = useLaunch(fonts);
+	const deadEnd = storageTooNew
+		? {
+				title: "Update the app",
+				lines: ["A newer version has saved data on this phone. It is all kept."],
+			}
+		: serviceAddress.error && {
+				title: "The app is not set up",
+				lines: [serviceAddress.error],
+			};
+
+	if (hasFonts && deadEnd) {
 		return (
 			<Centred>
-				<Banner tone="red" title="The app is not set up" lines={[serviceAddress.error]} />
+				<Banner tone="red" {...deadEnd} />
 			</Centred>
 		);
 	}

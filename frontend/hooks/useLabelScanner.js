@@ -1,17 +1,23 @@
 import { useEffect, useRef, useState } from "react";
 import { haptics } from "../device/haptics.js";
-import { judgeScan, labelTasks } from "../utils/scanRules.js";
+import { judgeScan, labelTasks, latestScan } from "../utils/scanRules.js";
 import { createScanSession } from "../utils/scanSession.js";
 import { systemClock } from "../utils/systemClock.js";
 import { isOpen } from "../utils/transportRules.js";
 import { useTransportVerbs } from "./useTransports.js";
 
-const createScanner = ({ verbs, place, correctedTaskId, getLatest, show }) => {
+const createScanner = ({ verbs, place, correctedTaskId, getLatest, setRemark }) => {
 	let correcting = correctedTaskId;
 
-	const finishIfComplete = () => {
-		const stop = verbs.readStop(place);
-		if (!stop || !labelTasks(stop).some(isOpen)) getLatest().onComplete();
+	const stopNow = () => verbs.readStop(place) ?? getLatest().stop;
+
+	const remark = verdict => {
+		const afterId = latestScan(stopNow())?.id;
+		// A counted pallet in view must not wipe a warning that waits for an answer.
+		const isWaiting = shown => shown?.kind === "mismatch" && shown.afterId === afterId;
+		setRemark(shown =>
+			verdict.kind === "repeat" && isWaiting(shown) ? shown : { ...verdict, afterId },
+		);
 	};
 
 	const count = async (task, code, { id, ...fields } = {}) => {
@@ -22,36 +28,30 @@ const createScanner = ({ verbs, place, correctedTaskId, getLatest, show }) => {
 		});
 		if (task.id === correcting) correcting = undefined;
 		haptics.success();
-		show({ kind: "counted", task, code });
-		finishIfComplete();
+		const stop = verbs.readStop(place);
+		if (!stop || !labelTasks(stop).some(isOpen)) getLatest().onComplete();
 	};
 
-	const act = async verdict => {
-		if (verdict.kind === "match" || verdict.kind === "free")
-			return count(verdict.task, verdict.code);
-		if (verdict.kind === "mismatch") haptics.warning();
-		// A counted pallet in view must not wipe a warning that waits for an answer.
-		show(shown =>
-			verdict.kind === "repeat" && shown?.kind === "mismatch" ? shown : verdict,
-		);
-	};
-
-	const onFailure = (code, error) => {
-		haptics.warning();
-		show({ kind: "unsaved", code, error: error.message });
-	};
-
-	const judge = code =>
-		judgeScan(code, {
-			stop: verbs.readStop(place) ?? getLatest().stop,
-			transports: verbs.readTransports(),
-			correcting,
-		});
-
-	return {
-		session: createScanSession({ judge, act, onFailure, clock: systemClock }),
-		count,
-	};
+	const session = createScanSession({
+		clock: systemClock,
+		judge: code =>
+			judgeScan(code, {
+				stop: stopNow(),
+				transports: verbs.readTransports(),
+				correcting,
+			}),
+		act: async verdict => {
+			if (verdict.kind === "match" || verdict.kind === "free")
+				return count(verdict.task, verdict.code);
+			if (verdict.kind === "mismatch") haptics.warning();
+			remark(verdict);
+		},
+		onFailure: (code, error) => {
+			haptics.warning();
+			remark({ kind: "unsaved", code, error: error.message });
+		},
+	});
+	return { session, count };
 };
 
 /**
@@ -60,7 +60,8 @@ const createScanner = ({ verbs, place, correctedTaskId, getLatest, show }) => {
  */
 export const useLabelScanner = ({ place, stop, correctedTaskId, onComplete }) => {
 	const verbs = useTransportVerbs();
-	const [verdict, setVerdict] = useState(null);
+	const scan = latestScan(stop);
+	const [remark, setRemark] = useState({ afterId: scan?.id });
 	const latest = useRef(null);
 	const scanner = useRef(null);
 
@@ -75,19 +76,23 @@ export const useLabelScanner = ({ place, stop, correctedTaskId, onComplete }) =>
 			place,
 			correctedTaskId,
 			getLatest,
-			show: setVerdict,
+			setRemark,
 		});
 		return scanner.current.session.reset;
 	}, [verbs, place, correctedTaskId]);
 
+	// "Counted" is read off the saved result, so that it shows in the same frame as the count.
+	const verdict =
+		scan && scan.id !== remark.afterId ? { kind: "counted", code: scan.value } : remark;
+
 	return {
-		verdict,
+		verdict: verdict.kind && verdict,
 		seen: (...args) => scanner.current.session.seen(...args),
 		typed: code => scanner.current.session.typed(code),
 		count: (...args) => scanner.current.count(...args),
 		scanAgain: () => {
 			scanner.current.session.reset();
-			setVerdict(null);
+			setRemark({ afterId: scan?.id });
 		},
 	};
 };

@@ -9,6 +9,7 @@ export const useLaunch = fonts => {
 	return {
 		hasFonts: loaded || Boolean(failed),
 		started: useSelector(state => state.phone.started),
+		storageTooNew: useSelector(state => state.phone.storageTooNew),
 		storageFailing: useSelector(state => state.phone.storageFailing),
 	};
 };

@@ -1,7 +1,9 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { LIMITS } from "../../contract/limits.js";
 import { pickPhoto, recoverPhoto, takePhoto } from "../device/photos.js";
 
+// iOS drops a camera that opens over a closing sheet, and a double tap would hit its shutter.
+const SETTLE_MS = 350;
 const LOST = "The app was closed while the camera was open. Take the photo again.";
 
 /**
@@ -13,7 +15,6 @@ export const usePhotos = (
 	{ keptCount = 0, most = LIMITS.filesPerRecord, startAtOnce } = {},
 ) => {
 	const [state, setState] = useState({});
-	const hasStarted = useRef(false);
 	const isFull = draft.files.length + keptCount >= most;
 
 	const keep = async photo => {
@@ -37,12 +38,13 @@ export const usePhotos = (
 	};
 
 	const start = useEffectEvent(() => {
-		if (hasStarted.current) return;
-		hasStarted.current = true;
 		if (draft.values.awaitsPhoto) collect(recoverPhoto, LOST);
 		else if (startAtOnce) open(takePhoto)();
 	});
-	useEffect(() => start(), []);
+	useEffect(() => {
+		const timer = setTimeout(() => start(), SETTLE_MS);
+		return () => clearTimeout(timer);
+	}, []);
 
 	return { ...state, isFull, take: open(takePhoto), pick: open(pickPhoto) };
 };

@@ -1,3 +1,4 @@
+import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Field, NumberField } from "../components/Field.js";
@@ -10,7 +11,7 @@ import { usePhotos } from "../hooks/usePhotos.js";
 import { useSession } from "../hooks/useSession.js";
 import { useRefuels, useVehicleVerbs } from "../hooks/useVehicle.js";
 import { formatNumber } from "../utils/format.js";
-import { REFUEL_NUMBERS, refuelForm } from "../utils/refuelRules.js";
+import { odometerDoubt, REFUEL_NUMBERS, refuelForm } from "../utils/refuelRules.js";
 
 const BLANK = {
 	litres: "",
@@ -28,6 +29,7 @@ export const RefuelFormScreen = ({ navigation }) => {
 	const form = useForm(draft, refuelForm(previous));
 	const photos = usePhotos(draft, { most: 1 });
 
+	const doubt = odometerDoubt(draft.values.odometerKm, previous);
 	const number = name => ({ rules: REFUEL_NUMBERS[name], ...form.field(name) });
 	const save = () =>
 		form.submit(
@@ -48,6 +50,7 @@ export const RefuelFormScreen = ({ navigation }) => {
 					placeholder={previous && `Last: ${formatNumber(previous.odometerKm)}`}
 					{...number("odometerKm")}
 				/>
+				{doubt && <Banner title={doubt} />}
 				<NumberField label="Price per litre (optional)" {...number("pricePerLitre")} />
 				<Field
 					label="Station (optional)"

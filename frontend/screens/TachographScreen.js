@@ -22,6 +22,7 @@ const Remaining = ({ snapshot, now }) => {
 				{isStale(snapshot, now) && (
 					<Badge icon="warning-outline" tone="amber" label="Stale" />
 				)}
+				{snapshot.demo && <Badge icon="flask-outline" tone="grey" label="Demo data" />}
 				<Text variant="small" tone="muted">
 					Read {formatWhen(snapshot.at, now)}
 				</Text>

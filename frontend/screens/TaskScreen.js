@@ -1,4 +1,5 @@
 import { createElement } from "react";
+import { AccessibilityInfo } from "react-native";
 import { currentResult, problemWith } from "../../contract/results.js";
 import { Badges, DeliveryBadge } from "../components/Badge.js";
 import { Banner } from "../components/Banner.js";
@@ -14,7 +15,7 @@ import { usePlace } from "../hooks/usePlace.js";
 import { useStop, useTransportVerbs } from "../hooks/useTransports.js";
 import { taskParams } from "../navigation/routes.js";
 import { nextTask } from "../utils/transportRules.js";
-import { describeOutcome } from "../utils/transportWords.js";
+import { describeOutcome, taskTitle } from "../utils/transportWords.js";
 import { AmountTaskScreen } from "./AmountTaskScreen.js";
 import { PhotoTaskScreen } from "./PhotoTaskScreen.js";
 import { ScanTaskScreen } from "./ScanTaskScreen.js";
@@ -101,8 +102,10 @@ export const TaskScreen = ({ navigation, route }) => {
 		if (!navigation.isFocused()) return;
 		const saved = readStop(place);
 		const next = saved && nextTask(saved);
-		if (next) navigation.setParams(taskParams(place, next));
-		else navigation.goBack();
+		if (!next) return navigation.goBack();
+		// The screen stays and only its task changes, which spares a transition.
+		navigation.setParams(taskParams(place, next));
+		AccessibilityInfo.announceForAccessibility(`Saved. Next: ${taskTitle(next)}`);
 	};
 
 	return createElement(screenFor(stop, task), {

@@ -4,7 +4,9 @@ import { groupBy } from "../../contract/apply/entries.js";
 import { LIMITS } from "../../contract/limits.js";
 import { formatAmount } from "./format.js";
 import { typedName, typedNumber } from "./forms.js";
+import { readNumber } from "./readNumber.js";
 
+const FURTHEST_BETWEEN_FILLS_KM = 6000;
 const LARGEST_ODOMETER_KM = 9_999_999;
 
 export const REFUEL_NUMBERS = {
@@ -26,6 +28,14 @@ export const refuelForm = previous => {
 		stationName: typedName,
 		fullTank: z.boolean(),
 	});
+};
+
+/** A reading that is too high by a slip would refuse every true one after it. */
+export const odometerDoubt = (typed, previous) => {
+	const km = readNumber(typed, REFUEL_NUMBERS.odometerKm).value - previous?.odometerKm;
+	return km > FURTHEST_BETWEEN_FILLS_KM
+		? `That is ${formatAmount(km, "km")} since the last refuel. Check it: it can't be changed later.`
+		: undefined;
 };
 
 export const isExpired = (directive, now) => Date.parse(directive.validUntil) < now;

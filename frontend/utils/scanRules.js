@@ -1,3 +1,4 @@
+import { byTime } from "../../contract/apply/entries.js";
 import { currentResult, problemWith } from "../../contract/results.js";
 import { codesMatch } from "./codesMatch.js";
 import { isFinished, isOpen } from "./transportRules.js";
@@ -5,6 +6,13 @@ import { isFinished, isOpen } from "./transportRules.js";
 export const labelTasks = stop => stop.tasks.filter(task => task.kind === "barcode");
 
 export const isScanned = task => !isOpen(task) && !currentResult(task).blockedReason;
+
+export const latestScan = stop =>
+	labelTasks(stop)
+		.map(currentResult)
+		.filter(result => result?.value)
+		.sort(byTime("doneAt"))
+		.at(-1);
 
 const expects = (task, code) =>
 	Boolean(task.expectedCode) && codesMatch(task.expectedCode, code);
