@@ -24,15 +24,6 @@ export const EVENT = {
 	sendMessage: "message:send",
 };
 
-export const TASK_KINDS = [
-	"photo",
-	"barcode",
-	"signature",
-	"quantity",
-	"weight",
-	"damage",
-];
-
 // A driver's custom activities travel as their own names.
 export const ACTIVITY = {
 	loading: "loading",

@@ -6,7 +6,7 @@ import { startService } from "../../backend/tests/startService.js";
 import { launchBrowser, newPhonePage } from "./browser.js";
 import { writeCameraFile } from "./fakeCamera.js";
 
-export const HAMBURG = { latitude: 53.5228, longitude: 10.0712 };
+const HAMBURG = { latitude: 53.5228, longitude: 10.0712 };
 
 // A postal code, which the scanner does not read.
 const NO_LABEL = { text: "12345", symbology: "postnet" };
@@ -57,7 +57,6 @@ export const openDriverApp = async ({ env, ...pageOptions } = {}) => {
 		permissions: ["camera"],
 		...pageOptions,
 	});
-	page.setDefaultTimeout(Number(process.env.STEP_TIMEOUT_MS ?? 30_000));
 	const shown = locator => locator.filter({ visible: true });
 	const control = (name, role = "button") =>
 		shown(page.getByRole(role, { name, exact: true }));

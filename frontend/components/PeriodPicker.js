@@ -9,7 +9,8 @@ import { transportTitle } from "../utils/transportWords.js";
 import { Button } from "./Button.js";
 import { Chips } from "./Chips.js";
 import { AS_TYPED, Field } from "./Field.js";
-import { ChoiceRow, Row, RowGroup } from "./Row.js";
+import { ChoiceRow } from "./ChoiceRows.js";
+import { Row, RowGroup } from "./Row.js";
 import { Sheet } from "./Sheet.js";
 
 /* A choice is `{kind, from, to, transport?}`. */

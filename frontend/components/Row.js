@@ -1,7 +1,7 @@
 import { Children, cloneElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "../context/ThemeContext.js";
-import { FIXED, RADIUS, SPACE, TARGET } from "../context/theme.js";
+import { RADIUS, SPACE, TARGET } from "../context/theme.js";
 import { useIsCramped } from "../hooks/useIsCramped.js";
 import { Icon, IconTile } from "./Icon.js";
 import { Column, Fill } from "./Layout.js";
@@ -71,49 +71,6 @@ export const RowGroup = ({ label, children, ...props }) => {
 	);
 };
 
-// Drawn here because the whole row is the control, and a native switch inside would be a second one.
-const SwitchMark = ({ on }) => {
-	const { action, outline } = usePalette();
-	return (
-		<View
-			style={[
-				styles.track,
-				on && styles.trackOn,
-				{ backgroundColor: on ? action : outline },
-			]}
-		>
-			<View style={styles.thumb}>
-				{on && <Icon name="checkmark" size={18} color={action} />}
-			</View>
-		</View>
-	);
-};
-
-export const SwitchRow = ({ value, onChange, error, ...row }) => (
-	<Row
-		role="switch"
-		aria-checked={value}
-		onPress={() => onChange(!value)}
-		trailing={<SwitchMark on={value} />}
-		{...row}
-	/>
-);
-
-export const ChoiceRow = ({ selected, ...row }) => (
-	<Row
-		role="radio"
-		aria-checked={selected}
-		trailing={
-			<Icon
-				name={selected ? "checkmark-circle" : "ellipse-outline"}
-				tone={selected ? "blue" : "muted"}
-				size={28}
-			/>
-		}
-		{...row}
-	/>
-);
-
 const styles = StyleSheet.create({
 	row: {
 		flexDirection: "row",
@@ -134,14 +91,4 @@ const styles = StyleSheet.create({
 	},
 	last: { borderBottomLeftRadius: RADIUS.group, borderBottomRightRadius: RADIUS.group },
 	extra: { marginTop: SPACE.xs, gap: SPACE.sm },
-	track: { width: 56, borderRadius: 16, padding: 3 },
-	trackOn: { alignItems: "flex-end" },
-	thumb: {
-		width: 26,
-		height: 26,
-		borderRadius: 13,
-		alignItems: "center",
-		justifyContent: "center",
-		backgroundColor: FIXED.onFill,
-	},
 });

@@ -5,7 +5,7 @@ const { itemsStaged, itemsSaved, itemsRemoved, positionsAdded, positionsThinned 
 
 // Android's SQLite, iOS's file system and a browser each say it in their own way.
 const NO_ROOM = /\bfull\b|SQLITE_FULL|\bspace\b|quota|Code=640/i;
-export const isStorageFull = error => NO_ROOM.test(`${error?.name} ${error?.message}`);
+const isStorageFull = error => NO_ROOM.test(`${error?.name} ${error?.message}`);
 
 export const describeSaveFailure = error =>
 	isStorageFull(error)

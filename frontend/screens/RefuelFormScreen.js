@@ -3,7 +3,7 @@ import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Field, NumberField } from "../components/Field.js";
 import { DraftPhotos } from "../components/Photos.js";
-import { SwitchRow } from "../components/Row.js";
+import { SwitchRow } from "../components/ChoiceRows.js";
 import { Screen } from "../components/Screen.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Button } from "../components/Button.js";
-import { ChoiceRow, Row, RowGroup, SwitchRow } from "../components/Row.js";
+import { ChoiceRow, SwitchRow } from "../components/ChoiceRows.js";
+import { Row, RowGroup } from "../components/Row.js";
 import { Screen } from "../components/Screen.js";
 import { SignOutSheet } from "../components/SignOutSheet.js";
 import { useAction } from "../hooks/useAction.js";

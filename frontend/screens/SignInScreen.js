@@ -7,7 +7,7 @@ import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { AS_TYPED, Field } from "../components/Field.js";
 import { Column } from "../components/Layout.js";
-import { SwitchRow } from "../components/Row.js";
+import { SwitchRow } from "../components/ChoiceRows.js";
 import { Screen } from "../components/Screen.js";
 import { Text } from "../components/Text.js";
 import { RADIUS, SPACE } from "../context/theme.js";

@@ -2,7 +2,7 @@ import { Badge, Badges } from "../components/Badge.js";
 import { Card } from "../components/Card.js";
 import { EmptyState, NotInPlan } from "../components/EmptyState.js";
 import { Figure } from "../components/Fact.js";
-import { LimitBanners } from "../components/HomeBanners.js";
+import { LimitBanners } from "../components/LimitBanners.js";
 import { Line } from "../components/Layout.js";
 import { Screen } from "../components/Screen.js";
 import { TACHO_STATES, TachoBars } from "../components/TachoBars.js";

@@ -52,7 +52,7 @@ export const createApplier = list => {
 	};
 };
 
-export const selectUndelivered = createListSelector([selectOwnItems], items =>
+const selectUndelivered = createListSelector([selectOwnItems], items =>
 	items.filter(item => deliveryOf(item) !== "sent"),
 );
 

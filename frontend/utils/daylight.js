@@ -4,7 +4,7 @@ import { getPosition } from "suncalc";
 // also answers in polar day and night.
 const HORIZON_DEGREES = -0.35;
 
-export const isSunDown = ({ lat, lon }, time) =>
+const isSunDown = ({ lat, lon }, time) =>
 	getPosition(new Date(time), lat, lon).altitude < HORIZON_DEGREES;
 
 export const isNight = ({ theme, position, time, systemIsDark }) => {

@@ -3,7 +3,7 @@ import { formatMinutes } from "./format.js";
 const MINUTE_MS = 60_000;
 const STALE_AFTER_MS = 10 * MINUTE_MS;
 
-export const DRIVING_LIMITS_MIN = { continuous: 270, day: 9 * 60, week: 56 * 60 };
+const DRIVING_LIMITS_MIN = { continuous: 270, day: 9 * 60, week: 56 * 60 };
 const WARNING_AHEAD_MIN = 15;
 
 export const isStale = (snapshot, now) => now - Date.parse(snapshot.at) > STALE_AFTER_MS;

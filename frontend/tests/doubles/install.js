@@ -3,10 +3,7 @@ import { phone } from "./phone.js";
 import { radioGlobals } from "./radio.js";
 import { timerGlobals } from "./timers.js";
 
-const { fetch, Response } = globalThis.nodeGlobals;
-
-// The app never calls `fetch`, so it is the tests' own line, which airplane mode leaves open.
-const replacements = { ...radioGlobals, ...timerGlobals, fetch, Response };
+const replacements = { ...radioGlobals, ...timerGlobals };
 for (const [name, value] of Object.entries(replacements)) {
 	Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }

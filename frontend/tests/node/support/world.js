@@ -15,7 +15,7 @@ export const NOTHING_UNSENT = {
 	failedPositions: 0,
 };
 
-export const createIds = () => {
+const createIds = () => {
 	let made = 0;
 	return () => `abcdef00-0000-4000-8000-${String(++made).padStart(12, "0")}`;
 };

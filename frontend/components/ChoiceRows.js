@@ -1,0 +1,61 @@
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "../context/ThemeContext.js";
+import { FIXED } from "../context/theme.js";
+import { Icon } from "./Icon.js";
+import { Row } from "./Row.js";
+
+// Drawn here because the whole row is the control, and a native switch inside would be a second one.
+const SwitchMark = ({ on }) => {
+	const { action, outline } = usePalette();
+	return (
+		<View
+			style={[
+				styles.track,
+				on && styles.trackOn,
+				{ backgroundColor: on ? action : outline },
+			]}
+		>
+			<View style={styles.thumb}>
+				{on && <Icon name="checkmark" size={18} color={action} />}
+			</View>
+		</View>
+	);
+};
+
+export const SwitchRow = ({ value, onChange, error, ...row }) => (
+	<Row
+		role="switch"
+		aria-checked={value}
+		onPress={() => onChange(!value)}
+		trailing={<SwitchMark on={value} />}
+		{...row}
+	/>
+);
+
+export const ChoiceRow = ({ selected, ...row }) => (
+	<Row
+		role="radio"
+		aria-checked={selected}
+		trailing={
+			<Icon
+				name={selected ? "checkmark-circle" : "ellipse-outline"}
+				tone={selected ? "blue" : "muted"}
+				size={28}
+			/>
+		}
+		{...row}
+	/>
+);
+
+const styles = StyleSheet.create({
+	track: { width: 56, borderRadius: 16, padding: 3 },
+	trackOn: { alignItems: "flex-end" },
+	thumb: {
+		width: 26,
+		height: 26,
+		borderRadius: 13,
+		alignItems: "center",
+		justifyContent: "center",
+		backgroundColor: FIXED.onFill,
+	},
+});
