@@ -33,11 +33,17 @@ const applyToStop = (stop, records) => {
 		visits: addEntries(stop.visits, visits, "at"),
 		undos: addEntries(stop.undos, ofKind(KIND.undone).map(undoOf), "at"),
 		damages: addEntries(stop.damages, ofKind(KIND.damage).map(resultOf), "doneAt"),
-		tasks: stop.tasks.map(task =>
-			results.has(task.id)
-				? { ...task, results: addEntries(task.results, results.get(task.id), "doneAt") }
-				: task,
-		),
+		tasks:
+			results.size === 0
+				? stop.tasks
+				: stop.tasks.map(task =>
+						results.has(task.id)
+							? {
+									...task,
+									results: addEntries(task.results, results.get(task.id), "doneAt"),
+								}
+							: task,
+					),
 	});
 };
 

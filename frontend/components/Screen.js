@@ -78,7 +78,7 @@ export const List = ({ above, below, empty, grouped, ...list }) => (
 		keyExtractor={idOf}
 		initialNumToRender={8}
 		maxToRenderPerBatch={6}
-		windowSize={5}
+		windowSize={3}
 		contentContainerStyle={styles.content}
 		ListHeaderComponent={
 			above && (

@@ -1,4 +1,5 @@
-import { useSyncExternalStore } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useCallback, useContext, useSyncExternalStore } from "react";
 
 const DOUBLE_TAP_MS = 400;
 
@@ -11,19 +12,31 @@ const setTimer = next => {
 	listeners.forEach(listener => listener());
 };
 
-const subscribe = listener => {
-	listeners.add(listener);
-	return () => listeners.delete(listener);
-};
-
-const isGuarded = () => timer !== null;
-
 /** Wraps a press so that the second tap of a double tap does nothing, on any button. */
-export const useTapGuard = onPress => ({
-	guarded: useSyncExternalStore(subscribe, isGuarded),
-	press: () => {
-		if (isGuarded()) return;
-		setTimer(setTimeout(() => setTimer(null), DOUBLE_TAP_MS));
-		onPress();
-	},
-});
+export const useTapGuard = onPress => {
+	const screen = useContext(NavigationContext);
+	const subscribe = useCallback(
+		listener => {
+			listeners.add(listener);
+			const stopListening = screen?.addListener("focus", listener);
+			return () => {
+				listeners.delete(listener);
+				stopListening?.();
+			};
+		},
+		[screen],
+	);
+
+	return {
+		// The buttons of a covered screen are not redrawn for it.
+		guarded: useSyncExternalStore(
+			subscribe,
+			() => timer !== null && screen?.isFocused() !== false,
+		),
+		press: () => {
+			if (timer !== null) return;
+			setTimer(setTimeout(() => setTimer(null), DOUBLE_TAP_MS));
+			onPress();
+		},
+	};
+};

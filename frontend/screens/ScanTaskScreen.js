@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from "react";
+import { memo, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Banner } from "../components/Banner.js";
 import { BlockSheet } from "../components/BlockTasks.js";
@@ -15,6 +15,7 @@ import { useCamera, Viewfinder } from "../components/Viewfinder.js";
 import { useScreenAwake } from "../device/keepAwake.js";
 import { useAction } from "../hooks/useAction.js";
 import { useLabelScanner } from "../hooks/useLabelScanner.js";
+import { useStop } from "../hooks/useTransports.js";
 import { isScanned, labelTasks } from "../utils/scanRules.js";
 import { isOpen } from "../utils/transportRules.js";
 import { describeOutcome, labelTitle } from "../utils/transportWords.js";
@@ -33,7 +34,14 @@ const MissingLabel = memo(function MissingLabel({ task, onBlock, ...place }) {
 	);
 });
 
-export const ScanTaskScreen = ({ place, stop, task, earlier, onSaved }) => {
+export const ScanTaskScreen = ({
+	place,
+	stop: lastKnownStop,
+	task,
+	earlier,
+	onSaved,
+}) => {
+	const stop = useStop(place) ?? lastKnownStop;
 	useScreenAwake();
 	const camera = useCamera();
 	const action = useAction();
@@ -50,8 +58,10 @@ export const ScanTaskScreen = ({ place, stop, task, earlier, onSaved }) => {
 	const block = useCallback(tasks => setSheet({ block: tasks }), []);
 
 	const { verdict } = scanner;
-	const labels = labelTasks(stop);
-	const missing = labels.filter(isOpen);
+	const labels = useMemo(() => labelTasks(stop), [stop]);
+	const missing = useMemo(() => labels.filter(isOpen), [labels]);
+	// The count comes first; the list follows a frame later.
+	const listed = useDeferredValue(missing);
 	const stillRequired = missing.filter(label => label.required);
 	const toBlock = stillRequired.length > 0 ? stillRequired : [task];
 
@@ -135,16 +145,15 @@ export const ScanTaskScreen = ({ place, stop, task, earlier, onSaved }) => {
 			/>
 			<List
 				grouped
-				data={missing}
+				data={listed}
 				above={above}
 				initialNumToRender={4}
-				windowSize={3}
 				style={styles.list}
 				renderItem={({ item, index }) => (
 					<MissingLabel
 						task={item}
 						onBlock={block}
-						{...placeInGroup(index, missing.length)}
+						{...placeInGroup(index, listed.length)}
 					/>
 				)}
 			/>

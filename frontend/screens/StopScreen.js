@@ -1,4 +1,5 @@
-import { useCallback } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { memo, useCallback, useDeferredValue } from "react";
 import { Banner } from "../components/Banner.js";
 import { Notices } from "../components/Notices.js";
 import { placeInGroup, Row } from "../components/Row.js";
@@ -13,7 +14,7 @@ import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { taskParams } from "../navigation/routes.js";
 import { countOf } from "../utils/format.js";
-import { isOpen } from "../utils/transportRules.js";
+import { isOpen, stopAt } from "../utils/transportRules.js";
 import { describeProblem, transportTitle } from "../utils/transportWords.js";
 import { GoneScreen } from "./GoneScreen.js";
 
@@ -47,18 +48,15 @@ const Problems = ({ stop }) => {
 	);
 };
 
-export const StopScreen = ({ navigation, route }) => {
-	useFixInAdvance();
-	const place = usePlace(route);
+const Checklist = memo(function Checklist({ transport, place }) {
+	const navigation = useNavigation();
 	const { transportId } = place;
-	const transport = useTransport(transportId);
 	const openTask = useCallback(
 		task => navigation.navigate("Task", taskParams(place, task)),
 		[navigation, place],
 	);
-
-	const stop = transport?.stops.find(({ id }) => id === place.stopId);
-	if (!stop) return <GoneScreen what="stop" transportId={transportId} />;
+	const stop = stopAt(transport, place);
+	if (!stop) return null;
 
 	const { tasks } = stop;
 	const canWork = transport.status !== "new" && transport.status !== "rejected";
@@ -87,21 +85,35 @@ export const StopScreen = ({ navigation, route }) => {
 	);
 
 	return (
+		<List
+			grouped
+			data={tasks}
+			initialNumToRender={6}
+			above={above}
+			below={below}
+			renderItem={({ item, index }) => (
+				<TaskRow
+					transportId={transportId}
+					task={item}
+					onOpen={canWork ? openTask : undefined}
+					{...placeInGroup(index, tasks.length)}
+				/>
+			)}
+		/>
+	);
+});
+
+export const StopScreen = ({ route }) => {
+	useFixInAdvance();
+	const place = usePlace(route);
+	const transport = useTransport(place.transportId);
+	// The footer answers a tap at once; the long list follows a frame later.
+	const listed = useDeferredValue(transport);
+	const stop = stopAt(transport, place);
+	if (!stop) return <GoneScreen what="stop" transportId={place.transportId} />;
+	return (
 		<Frame footer={<StopFooter transport={transport} stop={stop} place={place} />}>
-			<List
-				grouped
-				data={tasks}
-				above={above}
-				below={below}
-				renderItem={({ item, index }) => (
-					<TaskRow
-						transportId={transportId}
-						task={item}
-						onOpen={canWork ? openTask : undefined}
-						{...placeInGroup(index, tasks.length)}
-					/>
-				)}
-			/>
+			<Checklist transport={listed} place={place} />
 		</Frame>
 	);
 };

@@ -1,5 +1,4 @@
-import { createElement } from "react";
-import { AccessibilityInfo } from "react-native";
+import { createElement, useDeferredValue, useState } from "react";
 import { currentResult, problemWith } from "../../contract/results.js";
 import { Badges, DeliveryBadge } from "../components/Badge.js";
 import { Banner } from "../components/Banner.js";
@@ -8,6 +7,7 @@ import { Card } from "../components/Card.js";
 import { DamageForm } from "../components/DamageForm.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { PhotoGrid } from "../components/Photos.js";
+import { SavedMark } from "../components/SavedMark.js";
 import { Screen } from "../components/Screen.js";
 import { taskDraftKey } from "../components/TaskRow.js";
 import { Text } from "../components/Text.js";
@@ -15,7 +15,7 @@ import { usePlace } from "../hooks/usePlace.js";
 import { useStop, useTransportVerbs } from "../hooks/useTransports.js";
 import { taskParams } from "../navigation/routes.js";
 import { nextTask } from "../utils/transportRules.js";
-import { describeOutcome, taskTitle } from "../utils/transportWords.js";
+import { describeOutcome } from "../utils/transportWords.js";
 import { AmountTaskScreen } from "./AmountTaskScreen.js";
 import { PhotoTaskScreen } from "./PhotoTaskScreen.js";
 import { ScanTaskScreen } from "./ScanTaskScreen.js";
@@ -88,9 +88,12 @@ const screenFor = (stop, task) =>
 export const TaskScreen = ({ navigation, route }) => {
 	const place = usePlace(route);
 	const { saveResult, readStop } = useTransportVerbs();
-	const plannedStop = useStop(place);
-	const plannedTask = plannedStop?.tasks.find(({ id }) => id === route.params.task.id);
-	const task = plannedTask ?? { ...route.params.task, results: [] };
+	// Deferred, so that a form is not redrawn for its own save just before it closes.
+	const plannedStop = useDeferredValue(useStop(place));
+	const { params } = route;
+	const [isSaved, setSaved] = useState(false);
+	const plannedTask = plannedStop?.tasks.find(({ id }) => id === params.task.id);
+	const task = plannedTask ?? { ...params.task, results: [] };
 	const stop = plannedStop ?? {
 		id: place.stopId,
 		transportId: place.transportId,
@@ -98,16 +101,17 @@ export const TaskScreen = ({ navigation, route }) => {
 		damages: [],
 	};
 
-	const onSaved = () => {
-		if (!navigation.isFocused()) return;
+	const leadOn = () => {
 		const saved = readStop(place);
 		const next = saved && nextTask(saved);
 		if (!next) return navigation.goBack();
 		// The screen stays and only its task changes, which spares a transition.
 		navigation.setParams(taskParams(place, next));
-		AccessibilityInfo.announceForAccessibility(`Saved. Next: ${taskTitle(next)}`);
+		setSaved(false);
 	};
+	if (isSaved) return <SavedMark onShown={leadOn} />;
 
+	const onSaved = () => setSaved(true);
 	return createElement(screenFor(stop, task), {
 		key: task.id,
 		place,

@@ -11,6 +11,7 @@ import { useGuidance } from "../hooks/useGuidance.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { formatDistance } from "../utils/format.js";
+import { stopAt } from "../utils/transportRules.js";
 import { stopTitle } from "../utils/transportWords.js";
 import { GoneScreen } from "./GoneScreen.js";
 
@@ -59,7 +60,7 @@ const Guidance = ({ transport, stop }) => {
 export const TruckNavigationScreen = ({ navigation, route }) => {
 	const place = usePlace(route);
 	const transport = useTransport(place.transportId);
-	const stop = transport?.stops.find(({ id }) => id === place.stopId);
+	const stop = stopAt(transport, place);
 	if (!stop || transport.withdrawnAt)
 		return <GoneScreen what="stop" transportId={place.transportId} />;
 	return (

@@ -1,5 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { byTime } from "../../contract/apply/entries.js";
+import { stopAt } from "../utils/transportRules.js";
 import { entriesIn } from "./copyPages.js";
 import { assembleTransports } from "./copyTransports.js";
 import { createApplier, selectOwnRecordsFor } from "./outboxSelectors.js";
@@ -31,8 +32,8 @@ export const selectTransports = withOwnRecords("transports", selectCopiedTranspo
 export const selectTransport = (state, id) =>
 	selectTransports(state).find(transport => transport.id === id);
 
-export const selectStop = (state, { transportId, stopId }) =>
-	selectTransport(state, transportId)?.stops.find(stop => stop.id === stopId);
+export const selectStop = (state, place) =>
+	stopAt(selectTransport(state, place.transportId), place);
 
 export const selectStatuses = createSelector(
 	[withOwnRecords("statuses", selectCopied("statuses", "start"))],

@@ -11,6 +11,9 @@ export const isOffer = transport => transport.status === "new" && !transport.wit
 
 export const isUnderWay = transport => !isFinished(transport) && !isOffer(transport);
 
+export const stopAt = (transport, { stopId }) =>
+	transport?.stops.find(({ id }) => id === stopId);
+
 export const hasArrived = stop => stop.status !== "pending";
 
 export const isOpen = task => task.results.length === 0;
