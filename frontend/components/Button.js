@@ -47,7 +47,7 @@ export const Button = ({
 				aria-label={label}
 				aria-busy={busy}
 				disabled={guarded || busy}
-				onPress={press}
+				onPress={() => press()}
 				onPressIn={springTo(PRESSED_SCALE)}
 				onPressOut={springTo(1)}
 				style={[

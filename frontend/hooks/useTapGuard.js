@@ -33,10 +33,10 @@ export const useTapGuard = onPress => {
 			subscribe,
 			() => timer !== null && screen?.isFocused() !== false,
 		),
-		press: () => {
+		press: subject => {
 			if (timer !== null) return;
 			setTimer(setTimeout(() => setTimer(null), DOUBLE_TAP_MS));
-			onPress();
+			onPress(subject);
 		},
 	};
 };

@@ -9,6 +9,7 @@ import { useForm } from "../hooks/useForm.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
+import { useTapGuard } from "../hooks/useTapGuard.js";
 import { activitiesOf, activityName, noteForm } from "../utils/activityRules.js";
 
 export const StatusScreen = ({ navigation }) => {
@@ -17,11 +18,12 @@ export const StatusScreen = ({ navigation }) => {
 	const { current, openStatus } = useStatuses();
 	const form = useForm(useDraft(["status"], { note: "" }), noteForm);
 
-	const pick = activity =>
+	const { guarded, press: pick } = useTapGuard(activity =>
 		form.submit(
 			({ note }, { id }) => openStatus({ id, activity, note }),
 			() => navigation.popToTop(),
-		);
+		),
+	);
 
 	return (
 		<Screen
@@ -47,6 +49,7 @@ export const StatusScreen = ({ navigation }) => {
 							label={activityName(activity)}
 							selected={selected}
 							badge={selected && { label: "Now", icon: "checkmark", tone: look.tone }}
+							disabled={guarded}
 							onPress={() => pick(activity)}
 							{...look}
 						/>

@@ -10,6 +10,7 @@ import { Fill, Line } from "../components/Layout.js";
 import { Frame, List } from "../components/Screen.js";
 import { Text } from "../components/Text.js";
 import { useSession } from "../hooks/useSession.js";
+import { useTapGuard } from "../hooks/useTapGuard.js";
 
 const SEARCH_FROM = 8;
 
@@ -19,10 +20,10 @@ export const VehicleScreen = ({ navigation }) => {
 	const { vehicles = [], vehicle: current, pickVehicle, signOut } = useSession();
 	const [search, setSearch] = useState("");
 
-	const pick = ({ id }) => {
+	const { guarded, press: pick } = useTapGuard(({ id }) => {
 		if (current) navigation.goBack();
 		pickVehicle(id);
-	};
+	});
 
 	return (
 		<Frame footer={!current && <Button tone="grey" label="Sign out" onPress={signOut} />}>
@@ -49,7 +50,7 @@ export const VehicleScreen = ({ navigation }) => {
 					/>
 				}
 				renderItem={({ item }) => (
-					<Card onPress={() => pick(item)}>
+					<Card disabled={guarded} onPress={() => pick(item)}>
 						<Line>
 							<IconTile name="truck" size={56} />
 							<Fill>

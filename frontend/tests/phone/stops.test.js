@@ -31,6 +31,9 @@ test("S4: Arrived is saved with the tap's time while the position never answers"
 test("S7: a double tap makes one record, and does not trigger the next action", async () => {
 	await driver.dispatcher.putTransport(transportWith([count("count")]));
 	await driver.start();
+	await driver.tap("Status");
+	await driver.doubleTap("Loading", "Accept");
+	await driver.sees("Tachograph", "Loading", "New");
 	await driver.doubleTap("Accept", "Open stop");
 	await driver.sees("Accepted", "Tachograph");
 	await driver.tap("Open stop");
@@ -42,6 +45,7 @@ test("S7: a double tap makes one record, and does not trigger the next action", 
 	await driver.sees("Done", "Departed", "At dispatch");
 	await driver.dispatchShows({ status: "done" });
 	expect(await kindsAtDispatch()).toEqual([
+		"status.opened",
 		"transport.accepted",
 		"stop.arrived",
 		"task.result",
