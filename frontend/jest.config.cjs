@@ -52,4 +52,5 @@ const project = platform => {
 	};
 };
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 60_000 };
+// On a fresh machine, a file's first test also waits for Babel to compile the app.
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 240_000 };

@@ -1,7 +1,7 @@
 import { startService } from "../../../../backend/tests/startService.js";
 import { phone } from "../../doubles/phone.js";
 
-const PATIENCE_MS = 20_000;
+const PATIENCE_MS = 40_000;
 const POLL_MS = 30;
 export const DEPOT = { lat: 49.99, lon: 8 };
 
