@@ -17,6 +17,10 @@ export const KIND = {
 	uncoupled: "unit.uncoupled",
 };
 
+export const isDecision = ({ kind }) => kind === KIND.accepted || kind === KIND.rejected;
+
+export const isUnread = ({ from, readAt }) => from === "dispatcher" && !readAt;
+
 export const EVENT = {
 	transport: "transport:new",
 	message: "message:new",

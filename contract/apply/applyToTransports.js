@@ -1,4 +1,4 @@
-import { KIND } from "../vocabulary.js";
+import { isDecision, KIND } from "../vocabulary.js";
 import { addEntries, compact, groupBy } from "./entries.js";
 import { settleStop } from "./settleStop.js";
 import { settleTransport } from "./settleTransport.js";
@@ -59,8 +59,8 @@ const applyToTransport = (transport, records) => {
 		return stopIds.has(stopId) ? stopId : undefined;
 	};
 
-	const decisions = records.filter(record => record.kind in DECISIONS).map(decisionOf);
-	const work = records.filter(record => !(record.kind in DECISIONS));
+	const decisions = records.filter(isDecision).map(decisionOf);
+	const work = records.filter(record => !isDecision(record));
 	const workByStop = groupBy(work, plannedStopId);
 	return settleTransport({
 		...transport,

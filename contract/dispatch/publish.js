@@ -1,3 +1,5 @@
+import { isUnread } from "../vocabulary.js";
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 const ALWAYS = Number.MAX_SAFE_INTEGER;
 const NEVER = 0;
@@ -20,9 +22,9 @@ const TIMING = {
 	transports: (transport, now) => ({
 		currentUntil: isOver(transport) ? daysAfter(now, 30) : ALWAYS,
 	}),
-	messages: ({ from, sentAt, readAt }, now) => ({
-		at: sentAt,
-		currentUntil: from === "dispatcher" && !readAt ? ALWAYS : daysAfter(now, 30),
+	messages: (message, now) => ({
+		at: message.sentAt,
+		currentUntil: isUnread(message) ? ALWAYS : daysAfter(now, 30),
 	}),
 	directives: ({ validUntil }) => ({
 		at: validUntil,

@@ -1,7 +1,7 @@
 import { adoptTransport } from "../apply/adoptTransport.js";
 import { compact } from "../apply/entries.js";
 import { applyRecords } from "../applyRecords.js";
-import { KIND } from "../vocabulary.js";
+import { isDecision } from "../vocabulary.js";
 import { ofDriver, OFFICE } from "./audiences.js";
 import { publish } from "./publish.js";
 
@@ -11,8 +11,6 @@ export const findOrder = ({ store }, id) => store.get(OFFICE, "orders", id);
 export const transportTopic = id => `transport:${id}`;
 export const recordsOfTransport = ({ store }, id) =>
 	store.recordsOfTopic(transportTopic(id));
-
-const isDecision = ({ kind }) => kind === KIND.accepted || kind === KIND.rejected;
 
 // The phone's clock is the last resort, for a decision that names no revision.
 const wasMadeBefore = (offer, { at, payload }) =>

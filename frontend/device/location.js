@@ -14,6 +14,7 @@ import {
 } from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
+import { createTurns } from "../utils/turns.js";
 import { createPolledTracking, FIX_TIMING, toFix } from "./fixes.js";
 import { lifecycle } from "./lifecycle.js";
 
@@ -82,8 +83,7 @@ const tracking = isRunningInExpoGo()
 	: backgroundTracking;
 
 // In turn, so that a slow start cannot outlast the stop that followed it.
-let lastChange = Promise.resolve();
-const inTurn = change => () => (lastChange = lastChange.then(change, change));
+const inTurn = createTurns();
 
 export const location = {
 	access,
@@ -102,8 +102,8 @@ export const location = {
 		};
 	},
 
-	startTracking: inTurn(tracking.start),
-	stopTracking: inTurn(tracking.stop),
+	startTracking: () => inTurn(tracking.start),
+	stopTracking: () => inTurn(tracking.stop),
 
 	/** Call it at module level: a fix for an undefined task unregisters the task. */
 	onTrackedFixes: handler => {

@@ -1,4 +1,4 @@
-import { KIND } from "../../contract/vocabulary.js";
+import { isDecision } from "../../contract/vocabulary.js";
 
 /*
  * An item is one record and the files that it brought, in one row so that they are
@@ -34,8 +34,6 @@ export const deliveryOf = item => {
 		? "pending"
 		: "sent";
 };
-
-export const isDecision = ({ kind }) => kind === KIND.accepted || kind === KIND.rejected;
 
 /** Marks the items whose place `later` takes: what it corrects or undoes, or decides anew. */
 export const markRedone = (items, later) => {

@@ -1,3 +1,4 @@
+import { createTurns } from "../utils/turns.js";
 import { readRows } from "./readRows.js";
 
 // iOS keeps a longer value in a file, and deletes that file before it saves a shorter
@@ -25,7 +26,7 @@ export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
 	let unreadableKeys = [];
 	let onDisk = {};
 	let wanted = onDisk;
-	let lastWrite = Promise.resolve();
+	const inTurn = createTurns();
 	let nextWrite;
 
 	/** A field's rows, less the entries that `other` has in the same place. */
@@ -85,7 +86,7 @@ export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
 
 	/** Resolves once the newest state is on disk. It also retries a write that failed. */
 	const sync = () => {
-		nextWrite ??= lastWrite = lastWrite.then(write, write);
+		nextWrite ??= inTurn(write);
 		return nextWrite;
 	};
 
@@ -120,7 +121,7 @@ export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
 			unreadableKeys = [];
 			return write();
 		};
-		return (lastWrite = lastWrite.then(drop, drop));
+		return inTurn(drop);
 	};
 
 	return { getItem, setItem, sync, dropUnreadable };

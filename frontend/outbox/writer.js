@@ -1,3 +1,4 @@
+import { createTurns } from "../utils/turns.js";
 import { outboxActions } from "./outboxSlice.js";
 
 const { itemsStaged, itemsSaved, itemsRemoved, positionsAdded, positionsThinned } =
@@ -14,7 +15,7 @@ export const describeSaveFailure = error =>
 
 /** Puts records into the outbox, and resolves only once they are on disk. */
 export const createWriter = ({ dispatch, getOutbox, commit }) => {
-	let lastSave = Promise.resolve();
+	const inTurn = createTurns();
 
 	const commitMakingRoom = () =>
 		commit().catch(error => {
@@ -52,10 +53,7 @@ export const createWriter = ({ dispatch, getOutbox, commit }) => {
 
 	return {
 		/** All or none are saved. If one's id is already here, the whole save is a repeat. */
-		save: (owner, records) => {
-			const save = () => saveNow(owner, records);
-			return (lastSave = lastSave.then(save, save));
-		},
+		save: (owner, records) => inTurn(() => saveNow(owner, records)),
 
 		/** If the write fails, the positions stay in memory and go with the next one. */
 		savePositions: (owner, records) => {

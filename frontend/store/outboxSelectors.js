@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { applyRecords, LIST_OF_KIND } from "../../contract/applyRecords.js";
-import { deliveryOf, failureOf, isDecision, recordOf } from "../outbox/items.js";
+import { isDecision } from "../../contract/vocabulary.js";
+import { deliveryOf, failureOf, recordOf } from "../outbox/items.js";
 import { countPositions } from "../outbox/positionRows.js";
 import { selectOwner } from "./sessionSlice.js";
 

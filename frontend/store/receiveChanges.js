@@ -1,7 +1,9 @@
 import { indexById } from "../../contract/apply/entries.js";
 import { applyRecords } from "../../contract/applyRecords.js";
+import { isUnread } from "../../contract/vocabulary.js";
 import { recordOf } from "../outbox/items.js";
 import { describePlanChanges } from "../utils/planChanges.js";
+import { isOffer } from "../utils/transportRules.js";
 import { transportTitle } from "../utils/transportWords.js";
 import { entriesIn } from "./copyPages.js";
 import { changesReceived } from "./copySlice.js";
@@ -36,9 +38,8 @@ const outdatedTransports = (unreadable, known) =>
 		.map(({ id }) => ({ ...known.get(id), outdated: true }));
 
 const newsOfTransport = (transport, before) => {
-	const isOffer = transport.status === "new" && !transport.withdrawnAt;
 	const wasOffered = before && !before.withdrawnAt && before.status !== "rejected";
-	if (isOffer && !wasOffered) return [{ kind: "transport", transport }];
+	if (isOffer(transport) && !wasOffered) return [{ kind: "transport", transport }];
 	const lines = before ? describePlanChanges(before, transport) : [];
 	return lines.length > 0 ? [{ kind: "change", transport, lines }] : [];
 };
@@ -74,9 +75,7 @@ export const receiveChanges =
 		const state = getState();
 		const known = indexById(selectCopiedTransports(state));
 		const transports = wholeTransports(page.transports, known);
-		const unread = page.messages.filter(
-			({ from, readAt }) => from === "dispatcher" && !readAt,
-		);
+		const unread = page.messages.filter(isUnread);
 		const news = [
 			...transports.flatMap(transport =>
 				newsOfTransport(transport, known.get(transport.id)),

@@ -1,10 +1,11 @@
+import { createTurns } from "../utils/turns.js";
+
 /**
  * The token in secure storage, with whom it was given to: after a kill in mid-sign-in,
  * one driver's token must not open another's account.
  */
 export const createTokenKeeper = vault => {
-	let last = Promise.resolve();
-	const inTurn = step => (last = last.then(step, step));
+	const inTurn = createTurns();
 
 	return {
 		/** Null if there is none. It rejects if the phone will not say, as when locked. */

@@ -1,5 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { byTime } from "../../contract/apply/entries.js";
+import { isUnread } from "../../contract/vocabulary.js";
 import { stopAt } from "../utils/transportRules.js";
 import { entriesIn } from "./copyPages.js";
 import { assembleTransports } from "./copyTransports.js";
@@ -50,9 +51,7 @@ export const selectMessages = withOwnRecords(
 );
 
 export const selectUnreadIds = createSelector([selectMessages], messages =>
-	messages
-		.filter(({ from, readAt }) => from === "dispatcher" && !readAt)
-		.map(({ id }) => id),
+	messages.filter(isUnread).map(({ id }) => id),
 );
 
 export const selectDirectives = selectCopied("directives", "validUntil");

@@ -1,3 +1,5 @@
+import { createTurns } from "./turns.js";
+
 // A code that the camera has not reported for this long has left the view.
 const OUT_OF_VIEW_MS = 1500;
 // A label can carry several barcodes. An unknown one waits this long for the right one,
@@ -12,11 +14,10 @@ const SAME_LABEL_MS = 300;
  */
 export const createScanSession = ({ judge, act, onFailure, clock }) => {
 	const sightings = new Map();
-	let turn = Promise.resolve();
 	let rightOneSeenAt = -Infinity;
 	let doubt = null;
 
-	const inTurn = step => (turn = turn.then(step, step));
+	const inTurn = createTurns();
 	const fromCamera = (code, step) => inTurn(step).catch(error => onFailure(code, error));
 	const settle = code => act({ ...judge(code), code });
 
