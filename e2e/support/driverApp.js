@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import bwip from "bwip-js";
 import { startService } from "../../backend/tests/startService.js";
+import { DOUBLE_TAP_MS } from "../../frontend/utils/tapGuard.js";
 import { launchBrowser, newPhonePage } from "./browser.js";
 import { writeCameraFile } from "./fakeCamera.js";
 
@@ -61,6 +62,15 @@ export const openDriverApp = async ({ env, ...pageOptions } = {}) => {
 	const control = (name, role = "button") =>
 		shown(page.getByRole(role, { name, exact: true }));
 
+	// By the page's own timers, so that its double-tap guard is sure to have ended.
+	let readyToTap;
+	const startPause = () => {
+		readyToTap = page
+			.evaluate(ms => new Promise(resolve => setTimeout(resolve, ms)), DOUBLE_TAP_MS)
+			// A page that has been left or closed has no guard to wait for.
+			.catch(() => {});
+	};
+
 	const app = {
 		page,
 		browser,
@@ -71,9 +81,13 @@ export const openDriverApp = async ({ env, ...pageOptions } = {}) => {
 		lookAway: () => holdUp(NO_LABEL),
 		control,
 
-		tap: async (name, role) => {
+		/** Resolves with what `press` makes of the control, which by default is a click. */
+		tap: async (name, role, press = target => target.click()) => {
 			app.taps++;
-			await control(name, role).last().click();
+			await readyToTap;
+			const outcome = await press(control(name, role).last());
+			startPause();
+			return outcome;
 		},
 
 		type: (label, text) => shown(page.getByRole("textbox", { name: label })).fill(text),

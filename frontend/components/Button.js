@@ -1,19 +1,20 @@
 import { useState } from "react";
-import { ActivityIndicator, Animated, Platform, StyleSheet } from "react-native";
-import { usePalette } from "../context/ThemeContext.js";
-import { FIXED, RADIUS, SPACE, TARGET } from "../context/theme.js";
+import { ActivityIndicator, Animated, Platform } from "react-native";
+import useLatestCallback from "use-latest-callback";
+import { themedStyles, useInk, useTint } from "../context/ThemeContext.js";
+import { RADIUS, SPACE, TARGET } from "../context/theme.js";
 import { useIsCramped } from "../hooks/useIsCramped.js";
-import { useTapGuard } from "../hooks/useTapGuard.js";
+import { guardTap } from "../utils/tapGuard.js";
 import { Icon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
 import { Text } from "./Text.js";
 
 const PRESSED_SCALE = 0.96;
 
-const coloursOf = ({ action, text, tones }, tone) => {
-	if (!tone) return { text: FIXED.onFill, fill: action, border: action };
+const inkFor = tone => {
+	if (!tone) return "onFill";
 	// Grey words on grey would look disabled.
-	return tone === "grey" ? { ...tones.grey, text } : tones[tone];
+	return tone === "grey" ? undefined : tone;
 };
 
 /**
@@ -28,11 +29,15 @@ export const Button = ({
 	busy,
 	onPress,
 	style,
-	...props
+	"aria-label": spokenLabel,
 }) => {
-	const { text, fill, border } = coloursOf(usePalette(), tone);
+	const styles = useStyles();
+	const tint = useTint(tone) ?? styles.solid;
+	const ink = inkFor(tone);
+	const { color } = useInk(ink);
 	const showsIcon = !useIsCramped() || iconOnly;
-	const { guarded, press } = useTapGuard(onPress);
+	// The same function each time, so that a new `onPress` redraws nothing.
+	const press = useLatestCallback(() => guardTap(onPress));
 	const [scale] = useState(() => new Animated.Value(1));
 	const springTo = toValue => () =>
 		Animated.spring(scale, {
@@ -44,26 +49,25 @@ export const Button = ({
 	return (
 		<Animated.View style={[!iconOnly && styles.frame, { transform: [{ scale }] }, style]}>
 			<Tappable
-				aria-label={label}
+				aria-label={spokenLabel ?? label}
 				aria-busy={busy}
-				disabled={guarded || busy}
-				onPress={() => press()}
+				disabled={busy}
+				onPress={press}
 				onPressIn={springTo(PRESSED_SCALE)}
 				onPressOut={springTo(1)}
 				style={[
 					styles.button,
 					!iconOnly && styles.padded,
 					!tone && !iconOnly && styles.main,
-					{ backgroundColor: fill, borderColor: border },
+					tint,
 				]}
-				{...props}
 			>
-				{busy && <ActivityIndicator aria-hidden color={text} />}
+				{busy && <ActivityIndicator aria-hidden color={color} />}
 				{!busy && icon && showsIcon && (
-					<Icon name={icon} color={text} size={iconOnly ? 26 : 22} />
+					<Icon name={icon} tone={ink} size={iconOnly ? 26 : 22} />
 				)}
 				{!iconOnly && (
-					<Text variant="strong" center style={[styles.label, { color: text }]}>
+					<Text variant="strong" tone={ink} center style={styles.label}>
 						{label}
 					</Text>
 				)}
@@ -75,7 +79,7 @@ export const Button = ({
 /** For buttons in a wrapping Line: they share its width. */
 export const SHARE_WIDTH = { flexGrow: 1, flexShrink: 1 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ action }) => ({
 	frame: { alignSelf: "stretch" },
 	button: {
 		flexDirection: "row",
@@ -86,7 +90,8 @@ const styles = StyleSheet.create({
 		borderRadius: RADIUS.button,
 		borderWidth: 1,
 	},
+	solid: { backgroundColor: action, borderColor: action },
 	padded: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md },
 	main: { minHeight: TARGET.main },
 	label: { flexShrink: 1 },
-});
+}));

@@ -1,21 +1,11 @@
-import { StyleSheet, View } from "react-native";
-import { usePalette } from "../context/ThemeContext.js";
+import { View } from "react-native";
+import { themedStyles, useTint } from "../context/ThemeContext.js";
 import { RADIUS, SPACE } from "../context/theme.js";
 import { Tappable } from "./Tappable.js";
 
 export const Card = ({ tone, onPress, style, ...props }) => {
-	const palette = usePalette();
-	const colours = tone
-		? {
-				backgroundColor: palette.tones[tone].fill,
-				borderColor: palette.tones[tone].border,
-			}
-		: {
-				backgroundColor: palette.card,
-				borderColor: palette.line,
-				boxShadow: `0 4px 10px ${palette.shadow}`,
-			};
-	const look = [styles.card, colours, style];
+	const styles = useStyles();
+	const look = [styles.card, useTint(tone) ?? styles.plain, style];
 	return onPress ? (
 		<Tappable onPress={onPress} style={look} {...props} />
 	) : (
@@ -23,6 +13,7 @@ export const Card = ({ tone, onPress, style, ...props }) => {
 	);
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ card, line, shadow }) => ({
 	card: { borderRadius: RADIUS.card, borderWidth: 1, padding: SPACE.lg, gap: SPACE.md },
-});
+	plain: { backgroundColor: card, borderColor: line, boxShadow: `0 4px 10px ${shadow}` },
+}));

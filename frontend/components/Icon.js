@@ -24,7 +24,7 @@ const Truck = ({ size, color }) => (
 
 /** Always beside words that say the same, so screen readers pass over it. */
 export const Icon = ({ name, size = 22, tone, color }) => {
-	const ink = useInk(tone);
+	const { color: ink } = useInk(tone);
 	if (name === "truck") return <Truck size={size} color={color ?? ink} />;
 	return <Ionicons aria-hidden name={name} size={size} color={color ?? ink} />;
 };

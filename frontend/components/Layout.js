@@ -2,19 +2,13 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../context/theme.js";
 
 export const Column = ({ gap = "md", style, ...props }) => (
-	<View style={[{ gap: SPACE[gap] }, style]} {...props} />
+	<View style={[gaps[gap], style]} {...props} />
 );
 
 /** With `wrap`, what does not fit beside the rest goes below it, as with large text. */
 export const Line = ({ gap = "md", wrap, spread, style, ...props }) => (
 	<View
-		style={[
-			styles.line,
-			{ gap: SPACE[gap] },
-			wrap && styles.wrap,
-			spread && styles.spread,
-			style,
-		]}
+		style={[styles.line, gaps[gap], wrap && styles.wrap, spread && styles.spread, style]}
 		{...props}
 	/>
 );
@@ -22,6 +16,10 @@ export const Line = ({ gap = "md", wrap, spread, style, ...props }) => (
 /** The part of a Line that takes the remaining width. */
 export const Fill = ({ style, ...props }) => (
 	<View style={[styles.fill, style]} {...props} />
+);
+
+const gaps = StyleSheet.create(
+	Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
 );
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { Children, cloneElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { usePalette } from "../context/ThemeContext.js";
+import { View } from "react-native";
+import { themedStyles } from "../context/ThemeContext.js";
 import { RADIUS, SPACE, TARGET } from "../context/theme.js";
 import { useIsCramped } from "../hooks/useIsCramped.js";
 import { Icon, IconTile } from "./Icon.js";
@@ -27,7 +27,7 @@ export const Row = ({
 	children,
 	...props
 }) => {
-	const { card, line } = usePalette();
+	const styles = useStyles();
 	const isCramped = useIsCramped();
 	const Frame = onPress ? Tappable : View;
 	return (
@@ -38,7 +38,6 @@ export const Row = ({
 				isCramped && styles.stacked,
 				first && styles.first,
 				last && styles.last,
-				{ backgroundColor: card, borderColor: line },
 			]}
 			{...props}
 		>
@@ -71,7 +70,7 @@ export const RowGroup = ({ label, children, ...props }) => {
 	);
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ card, line }) => ({
 	row: {
 		flexDirection: "row",
 		alignItems: "center",
@@ -81,6 +80,8 @@ const styles = StyleSheet.create({
 		borderTopWidth: 0,
 		paddingVertical: SPACE.md,
 		paddingHorizontal: SPACE.lg,
+		backgroundColor: card,
+		borderColor: line,
 	},
 	stacked: { flexWrap: "wrap" },
 	whole: { flexBasis: "100%" },
@@ -91,4 +92,4 @@ const styles = StyleSheet.create({
 	},
 	last: { borderBottomLeftRadius: RADIUS.group, borderBottomRightRadius: RADIUS.group },
 	extra: { marginTop: SPACE.xs, gap: SPACE.sm },
-});
+}));

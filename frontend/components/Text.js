@@ -7,7 +7,7 @@ const LARGEST_SCALE = 2;
 export const Text = ({ variant = "body", tone, center, style, ...props }) => (
 	<NativeText
 		maxFontSizeMultiplier={LARGEST_SCALE}
-		style={[styles[variant], { color: useInk(tone) }, center && styles.center, style]}
+		style={[styles[variant], useInk(tone), center && styles.center, style]}
 		{...props}
 	/>
 );

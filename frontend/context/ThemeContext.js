@@ -1,7 +1,8 @@
 import { StatusBar } from "expo-status-bar";
 import { createContext, useContext } from "react";
+import { StyleSheet } from "react-native";
 import { useIsNight } from "../hooks/useSettings.js";
-import { DAY, NIGHT } from "./theme.js";
+import { DAY, FIXED, NIGHT } from "./theme.js";
 
 const PaletteContext = createContext(DAY);
 
@@ -17,13 +18,32 @@ export const ThemeProvider = ({ children }) => {
 
 export const usePalette = () => useContext(PaletteContext);
 
-/** The colour of text or an icon: a tone's name, "muted", or nothing for the main one. */
-export const useInk = tone => {
-	const palette = usePalette();
-	return palette.tones[tone]?.text ?? palette[tone ?? "text"];
+/** Makes a hook for styles that take their colours from the palette. Each sheet is made once. */
+export const themedStyles = define => {
+	const sheets = new Map(
+		[DAY, NIGHT].map(palette => [palette, StyleSheet.create(define(palette))]),
+	);
+	return function useThemedStyles() {
+		return sheets.get(usePalette());
+	};
 };
 
-export const useTint = tone => {
-	const { fill, border } = usePalette().tones[tone];
-	return { backgroundColor: fill, borderColor: border };
-};
+const byTone = (tones, define) =>
+	Object.fromEntries(Object.entries(tones).map(([name, tone]) => [name, define(tone)]));
+
+const useInks = themedStyles(({ tones, text, muted }) => ({
+	...byTone(tones, tone => ({ color: tone.text })),
+	main: { color: text },
+	muted: { color: muted },
+	onFill: { color: FIXED.onFill },
+}));
+
+const useTints = themedStyles(({ tones }) =>
+	byTone(tones, ({ fill, border }) => ({ backgroundColor: fill, borderColor: border })),
+);
+
+/** The style for text or an icon in a tone, "muted", "onFill", or with nothing the main colour. */
+export const useInk = tone => useInks()[tone ?? "main"];
+
+/** The style for a tone's fill and border. */
+export const useTint = tone => useTints()[tone];

@@ -1,5 +1,6 @@
 import { Camera, CameraView } from "expo-camera";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 import "./barcodeDecoder.js";
 import { lifecycle } from "./lifecycle.js";
 
@@ -34,16 +35,11 @@ export const useCameraAccess = () => {
 
 /** Calls `onCode` many times a second while a label is in view. */
 export const Scanner = ({ torch = false, onCode, onError, style }) => {
-	const latestOnCode = useRef(onCode);
-	useEffect(() => {
-		latestOnCode.current = onCode;
-	});
-
 	// Android rebuilds the camera if the handler goes away.
-	const handleScan = useCallback(scan => {
+	const handleScan = useLatestCallback(scan => {
 		const code = readCode(scan);
-		if (code) latestOnCode.current?.(code);
-	}, []);
+		if (code) onCode(code);
+	});
 
 	return (
 		<CameraView

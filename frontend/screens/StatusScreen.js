@@ -9,8 +9,8 @@ import { useForm } from "../hooks/useForm.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
-import { useTapGuard } from "../hooks/useTapGuard.js";
 import { activitiesOf, activityName, noteForm } from "../utils/activityRules.js";
+import { guardTap } from "../utils/tapGuard.js";
 
 export const StatusScreen = ({ navigation }) => {
 	useFixInAdvance();
@@ -18,12 +18,11 @@ export const StatusScreen = ({ navigation }) => {
 	const { current, openStatus } = useStatuses();
 	const form = useForm(useDraft(["status"], { note: "" }), noteForm);
 
-	const { guarded, press: pick } = useTapGuard(activity =>
+	const pick = activity =>
 		form.submit(
 			({ note }, { id }) => openStatus({ id, activity, note }),
 			() => navigation.popToTop(),
-		),
-	);
+		);
 
 	return (
 		<Screen
@@ -49,8 +48,7 @@ export const StatusScreen = ({ navigation }) => {
 							label={activityName(activity)}
 							selected={selected}
 							badge={selected && { label: "Now", icon: "checkmark", tone: look.tone }}
-							disabled={guarded}
-							onPress={() => pick(activity)}
+							onPress={() => guardTap(() => pick(activity))}
 							{...look}
 						/>
 					);

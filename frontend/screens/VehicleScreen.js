@@ -10,7 +10,7 @@ import { Fill, Line } from "../components/Layout.js";
 import { Frame, List } from "../components/Screen.js";
 import { Text } from "../components/Text.js";
 import { useSession } from "../hooks/useSession.js";
-import { useTapGuard } from "../hooks/useTapGuard.js";
+import { guardTap } from "../utils/tapGuard.js";
 
 const SEARCH_FROM = 8;
 
@@ -20,10 +20,10 @@ export const VehicleScreen = ({ navigation }) => {
 	const { vehicles = [], vehicle: current, pickVehicle, signOut } = useSession();
 	const [search, setSearch] = useState("");
 
-	const { guarded, press: pick } = useTapGuard(({ id }) => {
+	const pick = ({ id }) => {
 		if (current) navigation.goBack();
 		pickVehicle(id);
-	});
+	};
 
 	return (
 		<Frame footer={!current && <Button tone="grey" label="Sign out" onPress={signOut} />}>
@@ -50,7 +50,7 @@ export const VehicleScreen = ({ navigation }) => {
 					/>
 				}
 				renderItem={({ item }) => (
-					<Card disabled={guarded} onPress={() => pick(item)}>
+					<Card onPress={() => guardTap(() => pick(item))}>
 						<Line>
 							<IconTile name="truck" size={56} />
 							<Fill>

@@ -1,4 +1,5 @@
 import { startService } from "../../../../backend/tests/startService.js";
+import { DOUBLE_TAP_MS } from "../../../utils/tapGuard.js";
 import { phone } from "../../doubles/phone.js";
 
 const PATIENCE_MS = 40_000;
@@ -31,16 +32,24 @@ export const eventually = async (check, patience = PATIENCE_MS) => {
 export const driverWithPhone = () => {
 	let library;
 	let view;
+	let readyToTap;
 
 	const control = (name, role = "button") =>
 		view.queryAllByRole(role, { name }).at(-1) ?? missing(`${role} ${name}`);
-	const enabledControl = (name, role) =>
-		eventually(() => {
+	const enabledControl = async (name, role) => {
+		await readyToTap;
+		return eventually(() => {
 			const found = control(name, role);
 			if (found.props.accessibilityState?.disabled)
 				throw new Error(`${name} is disabled.`);
 			return found;
 		});
+	};
+
+	const press = target => {
+		library.fireEvent.press(target);
+		readyToTap = pause(DOUBLE_TAP_MS);
+	};
 
 	const driver = {
 		get view() {
@@ -72,16 +81,16 @@ export const driverWithPhone = () => {
 			driver.launch();
 		},
 
-		tap: async (name, role) => library.fireEvent.press(await enabledControl(name, role)),
+		tap: async (name, role) => press(await enabledControl(name, role)),
 
 		/** The second tap lands on whichever button then has the first one's place. */
 		doubleTap: async (name, thenThere = name) => {
 			const first = await enabledControl(name);
-			library.fireEvent.press(first);
-			library.fireEvent.press(first);
+			press(first);
+			press(first);
 			await pause(POLL_MS);
 			const [second] = view.queryAllByRole("button", { name: thenThere });
-			if (second) library.fireEvent.press(second);
+			if (second) press(second);
 		},
 
 		field: name =>
