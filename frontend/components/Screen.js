@@ -1,5 +1,5 @@
 import { HeaderHeightContext } from "@react-navigation/elements";
-import { useContext } from "react";
+import { createContext, useContext } from "react";
 import {
 	FlatList,
 	KeyboardAvoidingView,
@@ -71,33 +71,38 @@ export const Screen = ({ children, ...frame }) => (
 const idOf = entry => entry.id;
 const Gap = () => <View style={styles.gap} />;
 
+// Not FlatList's props, or it would go through all its rows for each change above them.
+const ListEnds = createContext({});
+
+const Above = () => (
+	<Column gap="lg" style={styles.above}>
+		{useContext(ListEnds).above}
+	</Column>
+);
+
+const Below = () => (
+	<Column gap="lg" style={styles.below}>
+		{useContext(ListEnds).below}
+	</Column>
+);
+
 /** A virtualised list. With `grouped`, its rows touch; else they are cards with gaps between. */
 export const List = ({ above, below, empty, grouped, ...list }) => (
-	<FlatList
-		{...SCROLLING}
-		keyExtractor={idOf}
-		initialNumToRender={8}
-		maxToRenderPerBatch={6}
-		windowSize={3}
-		contentContainerStyle={styles.content}
-		ListHeaderComponent={
-			above && (
-				<Column gap="lg" style={styles.above}>
-					{above}
-				</Column>
-			)
-		}
-		ListFooterComponent={
-			below && (
-				<Column gap="lg" style={styles.below}>
-					{below}
-				</Column>
-			)
-		}
-		ListEmptyComponent={empty}
-		ItemSeparatorComponent={grouped ? undefined : Gap}
-		{...list}
-	/>
+	<ListEnds value={{ above, below }}>
+		<FlatList
+			{...SCROLLING}
+			keyExtractor={idOf}
+			initialNumToRender={8}
+			maxToRenderPerBatch={6}
+			windowSize={3}
+			contentContainerStyle={styles.content}
+			ListHeaderComponent={above ? Above : undefined}
+			ListFooterComponent={below ? Below : undefined}
+			ListEmptyComponent={empty}
+			ItemSeparatorComponent={grouped ? undefined : Gap}
+			{...list}
+		/>
+	</ListEnds>
 );
 
 const styles = StyleSheet.create({

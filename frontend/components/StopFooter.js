@@ -19,25 +19,70 @@ import { taskIcon } from "./looks.js";
 import { NavigateButton } from "./NavigateButton.js";
 import { ConfirmSheet } from "./Sheet.js";
 
-const Arrival = ({ transport, stop, place, run }) => {
-	const { arriveAtStop } = useTransportVerbs();
+const isOurs = transport => !transport.withdrawnAt && transport.status !== "rejected";
+
+/** The Button's props for the step after Arrived. */
+const stepAfterArrival = ({ transport, stop, place, navigation, depart }) => {
+	const task = stop.status === "arrived" && nextTask(stop);
+	if (task) {
+		return {
+			label: taskAction(task),
+			icon: taskIcon(task),
+			onPress: () => navigation.navigate("Task", taskParams(place, task)),
+		};
+	}
+	if (hasArrived(stop) && !stop.departedAt && !stop.closedByDispatch)
+		return { label: "Departed", icon: "exit-outline", onPress: depart };
+
+	const next = isOurs(transport) && currentStop(transport);
+	if (next && next.id !== stop.id) {
+		return {
+			label: "Next stop",
+			icon: "arrow-forward",
+			onPress: () => navigation.replace("Stop", { ...place, stopId: next.id }),
+		};
+	}
+	return {
+		label: "Back to Home",
+		icon: "home-outline",
+		onPress: () => navigation.popToTop(),
+	};
+};
+
+/** The one next action at a stop. One button takes each in turn, and so keeps a screen reader's focus. */
+export const StopFooter = ({ transport, stop, place }) => {
+	const navigation = useNavigation();
+	const { arriveAtStop, departFromStop } = useTransportVerbs();
+	const { run, error } = useAction();
 	const [warning, setWarning] = useState(false);
-	const skipped = skippedStop(transport, stop.id);
+	if (isOffer(transport)) return <Decision transportId={transport.id} />;
+
+	const isAhead = !hasArrived(stop) && isOurs(transport);
+	const skipped = isAhead && skippedStop(transport, stop.id);
 	const arrive = () => arriveAtStop(place);
+	const depart = () => run(() => departFromStop(place));
+	const step = isAhead
+		? {
+				label: "Arrived",
+				icon: "flag-outline",
+				onPress: () => (skipped ? setWarning(true) : run(arrive)),
+			}
+		: stepAfterArrival({ transport, stop, place, navigation, depart });
+
 	return (
-		<Line wrap>
-			<NavigateButton
-				to={stop}
-				name={stopTitle(stop)}
-				place={place}
-				style={SHARE_WIDTH}
-			/>
-			<Button
-				label="Arrived"
-				icon="flag-outline"
-				onPress={() => (skipped ? setWarning(true) : run(arrive))}
-				style={SHARE_WIDTH}
-			/>
+		<>
+			{error && <Banner tone="red" title={error} />}
+			<Line wrap>
+				{isAhead && (
+					<NavigateButton
+						to={stop}
+						name={stopTitle(stop)}
+						place={place}
+						style={SHARE_WIDTH}
+					/>
+				)}
+				<Button {...step} style={SHARE_WIDTH} />
+			</Line>
 			{warning && skipped && (
 				<ConfirmSheet
 					title="This stop is out of order"
@@ -47,61 +92,6 @@ const Arrival = ({ transport, stop, place, run }) => {
 					onClose={() => setWarning(false)}
 				/>
 			)}
-		</Line>
-	);
-};
-
-const NextStep = ({ transport, stop, place, run }) => {
-	const navigation = useNavigation();
-	const { departFromStop } = useTransportVerbs();
-	const isOurs = !transport.withdrawnAt && transport.status !== "rejected";
-
-	if (isOffer(transport)) return <Decision transportId={transport.id} />;
-	if (!hasArrived(stop) && isOurs)
-		return <Arrival {...{ transport, stop, place, run }} />;
-
-	const task = stop.status === "arrived" && nextTask(stop);
-	if (task) {
-		return (
-			<Button
-				label={taskAction(task)}
-				icon={taskIcon(task)}
-				onPress={() => navigation.navigate("Task", taskParams(place, task))}
-			/>
-		);
-	}
-	if (hasArrived(stop) && !stop.departedAt && !stop.closedByDispatch) {
-		return (
-			<Button
-				label="Departed"
-				icon="exit-outline"
-				onPress={() => run(() => departFromStop(place))}
-			/>
-		);
-	}
-	const next = isOurs && currentStop(transport);
-	return next && next.id !== stop.id ? (
-		<Button
-			label="Next stop"
-			icon="arrow-forward"
-			onPress={() => navigation.replace("Stop", { ...place, stopId: next.id })}
-		/>
-	) : (
-		<Button
-			label="Back to Home"
-			icon="home-outline"
-			onPress={() => navigation.popToTop()}
-		/>
-	);
-};
-
-/** The one next action at a stop. */
-export const StopFooter = props => {
-	const { run, error } = useAction();
-	return (
-		<>
-			{error && <Banner tone="red" title={error} />}
-			<NextStep {...props} run={run} />
 		</>
 	);
 };

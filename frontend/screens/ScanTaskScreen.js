@@ -1,5 +1,6 @@
 import { memo, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { Banner } from "../components/Banner.js";
 import { BlockSheet } from "../components/BlockTasks.js";
 import { Button, SHARE_WIDTH } from "../components/Button.js";
@@ -46,7 +47,7 @@ export const ScanTaskScreen = ({
 	const camera = useCamera();
 	const action = useAction();
 	const [isCorrection] = useState(Boolean(earlier));
-	const scanner = useLabelScanner({
+	const { verdict, seen, typed, count, scanAgain } = useLabelScanner({
 		place,
 		stop,
 		correctedTaskId: isCorrection ? task.id : undefined,
@@ -57,13 +58,13 @@ export const ScanTaskScreen = ({
 	const close = () => setSheet(null);
 	const block = useCallback(tasks => setSheet({ block: tasks }), []);
 
-	const { verdict } = scanner;
 	const labels = useMemo(() => labelTasks(stop), [stop]);
 	const missing = useMemo(() => labels.filter(isOpen), [labels]);
 	// The count comes first; the list follows a frame later.
 	const listed = useDeferredValue(missing);
 	const stillRequired = missing.filter(label => label.required);
-	const toBlock = stillRequired.length > 0 ? stillRequired : [task];
+	const isEnough = stillRequired.length === 0;
+	const blockTheRest = useLatestCallback(() => block(isEnough ? [task] : stillRequired));
 
 	const afterBlocking = () => {
 		close();
@@ -82,7 +83,7 @@ export const ScanTaskScreen = ({
 							style={SHARE_WIDTH}
 						/>
 					)}
-					<Button label="Scan again" onPress={scanner.scanAgain} style={SHARE_WIDTH} />
+					<Button label="Scan again" onPress={scanAgain} style={SHARE_WIDTH} />
 				</>
 			) : (
 				<>
@@ -93,14 +94,12 @@ export const ScanTaskScreen = ({
 						onPress={() => setSheet("type")}
 						style={SHARE_WIDTH}
 					/>
-					{stillRequired.length === 0 && (
-						<Button label="Continue" onPress={onSaved} style={SHARE_WIDTH} />
-					)}
-					{(stillRequired.length > 0 || isCorrection) && (
+					{isEnough && <Button label="Continue" onPress={onSaved} style={SHARE_WIDTH} />}
+					{(!isEnough || isCorrection) && (
 						<Button
 							tone="grey"
 							label="Can't do this"
-							onPress={() => block(toBlock)}
+							onPress={blockTheRest}
 							style={SHARE_WIDTH}
 						/>
 					)}
@@ -118,7 +117,7 @@ export const ScanTaskScreen = ({
 				<ScanFeedback
 					verdict={verdict}
 					place={place}
-					onCountTwin={() => action.run(() => scanner.count(verdict.twin, verdict.code))}
+					onCountTwin={() => action.run(() => count(verdict.twin, verdict.code))}
 				/>
 			)}
 			{camera.denied && (
@@ -140,7 +139,7 @@ export const ScanTaskScreen = ({
 			<Viewfinder
 				camera={camera}
 				tone={VERDICT_TONES[verdict?.kind]}
-				onCode={code => scanner.seen(code, { paused: Boolean(sheet) })}
+				onCode={code => seen(code, { paused: Boolean(sheet) })}
 				style={styles.camera}
 			/>
 			<List
@@ -157,15 +156,13 @@ export const ScanTaskScreen = ({
 					/>
 				)}
 			/>
-			{sheet === "type" && (
-				<TypeCodeSheet place={place} onCode={scanner.typed} onClose={close} />
-			)}
+			{sheet === "type" && <TypeCodeSheet place={place} onCode={typed} onClose={close} />}
 			{sheet?.accept && (
 				<AcceptLabelSheet
 					place={place}
 					code={sheet.accept.code}
 					candidates={sheet.accept.candidates}
-					onAccept={scanner.count}
+					onAccept={count}
 					onClose={close}
 				/>
 			)}
