@@ -49,9 +49,10 @@ const applyToStop = (stop, records) => {
 
 const applyToTransport = (transport, records) => {
 	const stopIds = new Set(transport.stops.map(stop => stop.id));
+	const taskIds = new Set(records.map(record => record.payload.taskId));
 	const stopIdByTask = new Map();
 	for (const stop of transport.stops) {
-		for (const task of stop.tasks) stopIdByTask.set(task.id, stop.id);
+		for (const { id } of stop.tasks) if (taskIds.has(id)) stopIdByTask.set(id, stop.id);
 	}
 	const plannedStopId = ({ kind, payload }) => {
 		const stopId =
