@@ -8,10 +8,12 @@ import {
 	task,
 	transportWith,
 } from "../frontend/tests/phone/support/transports.js";
-import { newPhonePage } from "./support/browser.js";
+import { newPhonePage, sees } from "./support/browser.js";
 import { openDriverApp } from "./support/driverApp.js";
 
 const MOST_TAPS = 7;
+const MOST_ROWS_DRAWN = 20;
+const LIST_SETTLES_MS = 600;
 
 const start = async t => {
 	const app = await openDriverApp();
@@ -29,11 +31,6 @@ const openDispatcherPage = async ({ browser, service }) => {
 	await page.getByLabel("Password").fill(service.password);
 	await page.getByRole("button", { name: "Sign in" }).click();
 	return page;
-};
-
-const sees = async (page, ...texts) => {
-	for (const text of texts)
-		await page.getByText(text).filter({ visible: true }).first().waitFor();
 };
 
 const goHomeUntilAllIsSent = async app => {
@@ -209,5 +206,31 @@ describe("the core job", { concurrency: 2 }, () => {
 			"Refused",
 			"Returns depot",
 		);
+	});
+
+	test("of 200 missing labels, the scanner draws those near the screen, and scrolls to the last", async t => {
+		const app = await start(t);
+		const codes = Array.from({ length: 200 }, (_, index) => `PAL-${index + 1}`);
+		await app.dispatcher.putTransport(transportWith(codes.map(label)));
+		for (const step of ["Accept", "Open stop", "Arrived", "Scan labels"])
+			await app.tap(step);
+		const rows = app.control(/^PAL-/);
+
+		for (const code of codes.slice(0, 4)) {
+			await app.tap("Type code");
+			await app.type("Code", code);
+			await app.tap("Check code");
+			await app.sees(`Scanned ${code}`);
+			await app.page.waitForTimeout(LIST_SETTLES_MS);
+			assert.ok((await rows.count()) <= MOST_ROWS_DRAWN);
+		}
+
+		assert.match(await rows.first().textContent(), /^PAL-5\b/);
+		await rows.first().hover();
+		for (let turns = 0; !(await app.control(/^PAL-200/).isVisible()); turns++) {
+			assert.ok(turns < codes.length);
+			await app.page.mouse.wheel(0, 600);
+			await app.page.waitForTimeout(100);
+		}
 	});
 });

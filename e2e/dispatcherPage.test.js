@@ -9,7 +9,7 @@ import { photo, signInDriver } from "../backend/tests/signInDriver.js";
 import { startService } from "../backend/tests/startService.js";
 import { KIND } from "../contract/vocabulary.js";
 import { createHttpApi } from "../frontend/services/httpApi.js";
-import { launchBrowser, newPhonePage } from "./support/browser.js";
+import { launchBrowser, newPhonePage, sees } from "./support/browser.js";
 
 const MARKUP = "<img src=x onerror=alert(1)><b>bold</b>";
 const DESKTOP = {
@@ -52,12 +52,6 @@ const openPage = async (t, { env, ...options } = {}) => {
 		service.password,
 	);
 	return { ...service, page, press, signIn, driver };
-};
-
-const sees = async (scope, ...texts) => {
-	for (const text of texts) {
-		await scope.getByText(text).filter({ visible: true }).first().waitFor();
-	}
 };
 
 const showsPicture = async (scope, name) => {

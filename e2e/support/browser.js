@@ -103,3 +103,9 @@ export const newPhonePage = async (
 	});
 	return Object.assign(await context.newPage(), { errors, blocked });
 };
+
+/** Waits until each text is visible in `scope`, a page or a locator. */
+export const sees = async (scope, ...texts) => {
+	for (const text of texts)
+		await scope.getByText(text).filter({ visible: true }).first().waitFor();
+};

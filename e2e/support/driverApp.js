@@ -4,7 +4,7 @@ import path from "node:path";
 import bwip from "bwip-js";
 import { startService } from "../../backend/tests/startService.js";
 import { DOUBLE_TAP_MS } from "../../frontend/utils/tapGuard.js";
-import { launchBrowser, newPhonePage } from "./browser.js";
+import { launchBrowser, newPhonePage, sees } from "./browser.js";
 import { writeCameraFile } from "./fakeCamera.js";
 
 const HAMBURG = { latitude: 53.5228, longitude: 10.0712 };
@@ -92,9 +92,7 @@ export const openDriverApp = async ({ env, ...pageOptions } = {}) => {
 
 		type: (label, text) => shown(page.getByRole("textbox", { name: label })).fill(text),
 
-		sees: async (...texts) => {
-			for (const text of texts) await shown(page.getByText(text)).first().waitFor();
-		},
+		sees: (...texts) => sees(page, ...texts),
 
 		back: () => shown(page.getByLabel(/back$/i)).click(),
 

@@ -35,6 +35,10 @@ const MissingLabel = memo(function MissingLabel({ task, onBlock, ...place }) {
 	);
 });
 
+// Each scan takes a row out. Keyed by task, the rest would move, the list would lose their
+// measurements, and it would then draw rows far beyond the screen.
+const byPosition = (_task, index) => String(index);
+
 export const ScanTaskScreen = ({
 	place,
 	stop: lastKnownStop,
@@ -145,6 +149,7 @@ export const ScanTaskScreen = ({
 			<List
 				grouped
 				data={listed}
+				keyExtractor={byPosition}
 				above={above}
 				initialNumToRender={4}
 				style={styles.list}
