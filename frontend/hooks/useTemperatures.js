@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { useEffect, useMemo, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { byTime } from "../../contract/apply/entries.js";
@@ -6,7 +7,7 @@ import { fetchTemperatures } from "../store/vehicleThunks.js";
 import { selectAllTemperatures } from "../store/viewSelectors.js";
 import { bySensor, readingsIn } from "../utils/temperatures.js";
 
-const KEPT_ON_PHONE_MS = 7 * 24 * 60 * 60 * 1000;
+const KEPT_ON_PHONE_MS = 7 * millisecondsInDay;
 
 const iso = time => new Date(time).toISOString();
 

@@ -1,6 +1,6 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { entriesIn, filterPages } from "./copyPages.js";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const byId = entry => entry.id;
 
 /** The lists that the phone keeps in pages: each entry's key, its time, and for how long. */
@@ -35,7 +35,7 @@ export const dropOldEntries = (pages, { timeOf, days, setsAge = () => true }, no
 		.reduce((latest, entry) => (timeOf(entry) > latest ? timeOf(entry) : latest), "");
 	if (!newest) return pages;
 	const horizon = new Date(
-		Math.min(now, Date.parse(newest)) - days * DAY_MS,
+		Math.min(now, Date.parse(newest)) - days * millisecondsInDay,
 	).toISOString();
 	return filterPages(pages, entry => !(timeOf(entry) < horizon));
 };

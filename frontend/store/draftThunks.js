@@ -1,8 +1,9 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { LIMITS } from "../../contract/limits.js";
 import { describeSaveFailure } from "../outbox/writer.js";
 import { draftsRemoved, draftStored, selectDraft } from "./draftsSlice.js";
 
-const ABANDONED_AFTER_MS = 30 * 24 * 60 * 60 * 1000;
+const ABANDONED_AFTER_MS = 30 * millisecondsInDay;
 const MEGABYTE = 1024 * 1024;
 
 /* `blank` is the draft as it starts, which is stored only once something changes. */

@@ -1,8 +1,8 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { outboxActions } from "../outbox/outboxSlice.js";
 import { cursorMoved, historyDropped } from "./copySlice.js";
 import { draftsRemoved } from "./draftsSlice.js";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 export const HISTORY_DAYS = 7;
 
 const namesIn = holders => holders.flatMap(({ files }) => files.map(file => file.name));
@@ -12,7 +12,7 @@ export const pruneHistory =
 	() =>
 	async (dispatch, getState, { clock, commit, files }) => {
 		const now = clock.now();
-		const horizon = now - HISTORY_DAYS * DAY_MS;
+		const horizon = now - HISTORY_DAYS * millisecondsInDay;
 		const { items } = getState().outbox;
 		const isOld = item =>
 			item.fetchedAt < horizon && item.files.every(file => file.state === "sent");

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { addDays } from "date-fns/addDays";
 import { set } from "date-fns/set";
 import { startOfDay } from "date-fns/startOfDay";
@@ -9,7 +10,6 @@ import { refuse, typedText, typedWith } from "./forms.js";
 import { readClockTime } from "./readTime.js";
 
 export const DAYS_BACK = 7;
-const MINUTE_MS = 60_000;
 
 const NAMES = new Map([
 	[ACTIVITY.drivingLoaded, "Driving loaded"],
@@ -67,7 +67,7 @@ export const manualRecordForm = (statuses, now) =>
 			// A status ends to the second, and the driver types the minute that the log shows.
 			const endsInMinute = others
 				.map(endOf)
-				.filter(at => at >= minute && at < minute + MINUTE_MS);
+				.filter(at => at >= minute && at < minute + millisecondsInMinute);
 			const start = Math.max(minute, ...endsInMinute);
 			const end = set(startOfDay(typed.endDay), typed.endTime).getTime();
 

@@ -1,7 +1,7 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { formatMinutes } from "./format.js";
 
-const MINUTE_MS = 60_000;
-const STALE_AFTER_MS = 10 * MINUTE_MS;
+const STALE_AFTER_MS = 10 * millisecondsInMinute;
 
 const DRIVING_LIMITS_MIN = { continuous: 270, day: 9 * 60, week: 56 * 60 };
 const WARNING_AHEAD_MIN = 15;
@@ -78,6 +78,7 @@ export const clipStretches = (stretches, from, to) =>
 
 export const minutesByState = stretches => {
 	const minutes = { driving: 0, work: 0, available: 0, rest: 0, unknown: 0 };
-	for (const { state, from, to } of stretches) minutes[state] += (to - from) / MINUTE_MS;
+	for (const { state, from, to } of stretches)
+		minutes[state] += (to - from) / millisecondsInMinute;
 	return minutes;
 };

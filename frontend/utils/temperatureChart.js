@@ -1,7 +1,7 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { format } from "date-fns/format";
 
 const MARGIN = { left: 44, right: 8, top: 12, bottom: 28 };
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SHORTEST_GAP_MS = 30 * 60 * 1000;
 const GAP_IN_USUAL_STEPS = 4;
 
@@ -41,7 +41,8 @@ export const layOutChart = ({ readings, min, max }, { from, to }, { width, heigh
 		Number(
 			(top + ((middle + reach - celsius) / (2 * reach)) * (bottom - top)).toFixed(1),
 		);
-	const timeLabel = time => format(time, to - from > DAY_MS ? "d MMM" : "HH:mm");
+	const timeLabel = time =>
+		format(time, to - from > millisecondsInDay ? "d MMM" : "HH:mm");
 
 	return {
 		left,
