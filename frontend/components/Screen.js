@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "../context/ThemeContext.js";
 import { SPACE } from "../context/theme.js";
+import { ListCell } from "../device/ListCell.js";
 import { Banner } from "./Banner.js";
 import { Column } from "./Layout.js";
 
@@ -96,6 +97,7 @@ export const List = ({ above, below, empty, grouped, ...list }) => (
 			maxToRenderPerBatch={6}
 			windowSize={3}
 			contentContainerStyle={styles.content}
+			CellRendererComponent={ListCell}
 			ListHeaderComponent={above ? Above : undefined}
 			ListFooterComponent={below ? Below : undefined}
 			ListEmptyComponent={empty}

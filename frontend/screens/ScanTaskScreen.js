@@ -35,10 +35,6 @@ const MissingLabel = memo(function MissingLabel({ task, onBlock, ...place }) {
 	);
 });
 
-// Each scan takes a row out. Keyed by task, the rest would move, the list would lose their
-// measurements, and it would then draw rows far beyond the screen.
-const byPosition = (_task, index) => String(index);
-
 export const ScanTaskScreen = ({
 	place,
 	stop: lastKnownStop,
@@ -149,7 +145,6 @@ export const ScanTaskScreen = ({
 			<List
 				grouped
 				data={listed}
-				keyExtractor={byPosition}
 				above={above}
 				initialNumToRender={4}
 				style={styles.list}
