@@ -3,7 +3,10 @@ import { phone } from "./phone.js";
 import { radioGlobals } from "./radio.js";
 import { timerGlobals } from "./timers.js";
 
-const replacements = { ...radioGlobals, ...timerGlobals };
+// As on a phone. Without it, libraries take this for a server and put off their layout effects.
+const navigator = { product: "ReactNative" };
+
+const replacements = { ...radioGlobals, ...timerGlobals, navigator };
 for (const [name, value] of Object.entries(replacements)) {
 	Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
