@@ -52,5 +52,10 @@ const project = platform => {
 	};
 };
 
-// On a fresh machine, a file's first test also waits for Babel to compile the app.
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 240_000 };
+module.exports = {
+	projects: ["ios", "android"].map(project),
+	// The tests mostly wait, so this many also pay on two cores.
+	maxWorkers: 4,
+	// On a fresh machine, a file's first test also waits for Babel to compile the app.
+	testTimeout: 240_000,
+};
