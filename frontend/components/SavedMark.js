@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 import { Centred } from "./Centred.js";
@@ -11,11 +12,14 @@ const SHOWN_MS = 300;
 /** A moment between two tasks, whose forms can look alike, to show that the first is saved. */
 export const SavedMark = ({ onShown }) => {
 	const finish = useEffectEvent(onShown);
+	// Leading on from under another screen would close that one.
+	const isFocused = useIsFocused();
 	useEffect(() => {
+		if (!isFocused) return undefined;
 		AccessibilityInfo.announceForAccessibility("Saved");
 		const timer = setTimeout(() => finish(), SHOWN_MS);
 		return () => clearTimeout(timer);
-	}, []);
+	}, [isFocused]);
 
 	return (
 		<Centred>

@@ -1,5 +1,5 @@
 import { phone } from "../doubles/phone.js";
-import { driverWithPhone, eventually } from "./support/driver.js";
+import { driverWithPhone, eventually, pause } from "./support/driver.js";
 import { resultsOf, task, transportWith } from "./support/transports.js";
 
 const driver = driverWithPhone();
@@ -216,4 +216,17 @@ test("a rejection needs three characters, and two accepted transports run side b
 		);
 		expect(transports.map(({ status }) => status)).toEqual(["accepted", "in_progress"]);
 	});
+});
+
+test("a notification that is opened during a save stays open, and the task leads on afterwards", async () => {
+	await driver.arriveWith(transportWith([count("count")]));
+	await driver.dispatcher.sendMessage("paid", { text: "Call me" });
+	await eventually(() => expect(phone.notified.at(-1).body).toBe("Call me"));
+	await enterQuantity("3");
+	phone.tapNotification();
+	await driver.sees("Send my position");
+	await pause(1000);
+	expect(driver.shows("Send my position")).toBe(true);
+	await driver.back();
+	await driver.sees("Done", "Departed");
 });
