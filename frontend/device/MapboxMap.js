@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { NativeModules, View } from "react-native";
 import { mapboxToken } from "./settings.js";
 
@@ -58,24 +58,18 @@ const viewOf = places => {
 
 const useLoading = onFail => {
 	const [phase, setPhase] = useState("preparing");
-	const fail = useRef(onFail);
-	useEffect(() => {
-		fail.current = onFail;
-	});
+	const fail = useEffectEvent(() => onFail?.());
 
 	useEffect(() => {
 		prepare().then(
 			() => setPhase("loading"),
-			() => fail.current?.(),
+			() => fail(),
 		);
 	}, []);
 
 	useEffect(() => {
 		if (phase === "loaded") return undefined;
-		const timer = setTimeout(
-			() => fail.current?.(),
-			phase === "erred" ? AFTER_ERROR_MS : LOAD_MS,
-		);
+		const timer = setTimeout(() => fail(), phase === "erred" ? AFTER_ERROR_MS : LOAD_MS);
 		return () => clearTimeout(timer);
 	}, [phase]);
 

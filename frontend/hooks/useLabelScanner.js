@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 import { haptics } from "../device/haptics.js";
 import { judgeScan, labelTasks, latestScan } from "../utils/scanRules.js";
 import { createScanSession } from "../utils/scanSession.js";
@@ -62,15 +63,10 @@ export const useLabelScanner = ({ place, stop, correctedTaskId, onComplete }) =>
 	const verbs = useTransportVerbs();
 	const scan = latestScan(stop);
 	const [remark, setRemark] = useState({ afterId: scan?.id });
-	const latest = useRef(null);
+	const getLatest = useLatestCallback(() => ({ stop, onComplete }));
 	const scanner = useRef(null);
 
 	useEffect(() => {
-		latest.current = { stop, onComplete };
-	});
-
-	useEffect(() => {
-		const getLatest = () => latest.current;
 		scanner.current = createScanner({
 			verbs,
 			place,
@@ -79,7 +75,7 @@ export const useLabelScanner = ({ place, stop, correctedTaskId, onComplete }) =>
 			setRemark,
 		});
 		return scanner.current.session.reset;
-	}, [verbs, place, correctedTaskId]);
+	}, [verbs, place, correctedTaskId, getLatest]);
 
 	// "Counted" is read off the saved result, so that it shows in the same frame as the count.
 	const verdict =

@@ -1,6 +1,5 @@
 import { memo, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
-import useLatestCallback from "use-latest-callback";
 import { Banner } from "../components/Banner.js";
 import { BlockSheet } from "../components/BlockTasks.js";
 import { Button, SHARE_WIDTH } from "../components/Button.js";
@@ -64,7 +63,7 @@ export const ScanTaskScreen = ({
 	const listed = useDeferredValue(missing);
 	const stillRequired = missing.filter(label => label.required);
 	const isEnough = stillRequired.length === 0;
-	const blockTheRest = useLatestCallback(() => block(isEnough ? [task] : stillRequired));
+	const blockTheRest = () => block(isEnough ? [task] : stillRequired);
 
 	const afterBlocking = () => {
 		close();
