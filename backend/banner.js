@@ -1,9 +1,5 @@
 import { networkInterfaces } from "node:os";
-import {
-	DEMO_COMPANY,
-	DEMO_DISPATCHER,
-	DEMO_DRIVERS,
-} from "../contract/dispatch/demoFleet.js";
+import { DEMO_COMPANY, DEMO_DISPATCHER, DEMO_DRIVERS } from "../desk/demoFleet.js";
 
 const lanAddress = () =>
 	Object.values(networkInterfaces())

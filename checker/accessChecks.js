@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { isInPlan } from "../contract/dispatch/audiences.js";
+import { isInPlan } from "../desk/audiences.js";
 import { CHANGE_LISTS } from "../contract/schemas/protocol.js";
 import { expect, expectUnauthorised } from "./expect.js";
 import { newPicture, trySocket } from "./testPhone.js";

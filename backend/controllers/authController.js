@@ -1,4 +1,4 @@
-import { readOrRefuse } from "../../contract/dispatch/refusal.js";
+import { readOrRefuse } from "../../desk/refusal.js";
 import { credentialsSchema } from "../../contract/schemas/protocol.js";
 
 export const createAuthController = ({ auth, desk }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { z } from "zod";
-import { readOrRefuse, Refusal } from "../../contract/dispatch/refusal.js";
+import { readOrRefuse, Refusal } from "../../desk/refusal.js";
 import { decimal, entity, id } from "../../contract/schemas/fields.js";
 import { sampleTransport } from "../demo/sampleTransport.js";
 import { passwordSchema } from "../services/passwords.js";

@@ -1,5 +1,5 @@
-import { describeFile } from "../../contract/dispatch/files.js";
-import { readOrRefuse, Refusal } from "../../contract/dispatch/refusal.js";
+import { describeFile } from "../../desk/files.js";
+import { readOrRefuse, Refusal } from "../../desk/refusal.js";
 import { mediaFieldsSchema } from "../../contract/schemas/protocol.js";
 
 // A browser runs none of these as a page, even once it has made a blob of one.

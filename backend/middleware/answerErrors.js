@@ -1,4 +1,4 @@
-import { Refusal } from "../../contract/dispatch/refusal.js";
+import { Refusal } from "../../desk/refusal.js";
 
 export const notFound = req => {
 	throw new Refusal(404, `There is no ${req.method} ${req.path} here.`);

@@ -2,7 +2,7 @@ import { isUtf8 } from "node:buffer";
 import express from "express";
 import JSON5 from "json5";
 import multer from "multer";
-import { Refusal, tooLarge } from "../../contract/dispatch/refusal.js";
+import { Refusal, tooLarge } from "../../desk/refusal.js";
 import { LIMITS } from "../../contract/limits.js";
 import { takeTurns } from "./takeTurns.js";
 

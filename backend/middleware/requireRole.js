@@ -1,4 +1,4 @@
-import { Refusal } from "../../contract/dispatch/refusal.js";
+import { Refusal } from "../../desk/refusal.js";
 
 const tokenOf = req => /^Bearer +(\S+)$/i.exec(req.get("Authorization"))?.[1];
 

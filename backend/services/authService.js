@@ -1,7 +1,7 @@
 import { createSecretKey, randomBytes, randomUUID } from "node:crypto";
 import bcrypt from "bcryptjs";
 import jwt from "jsonwebtoken";
-import { notSignedIn, Refusal, wrongSignIn } from "../../contract/dispatch/refusal.js";
+import { notSignedIn, Refusal, wrongSignIn } from "../../desk/refusal.js";
 
 const SESSION_SECONDS = { driver: 90 * 24 * 3600, dispatcher: 24 * 3600 };
 const HASH_LENGTH = 60;

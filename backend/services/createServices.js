@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { DEMO_COMPANY } from "../../contract/dispatch/demoFleet.js";
-import { createDesk } from "../../contract/dispatch/desk.js";
+import { DEMO_COMPANY } from "../../desk/demoFleet.js";
+import { createDesk } from "../../desk/desk.js";
 import { openDatabase } from "../config/database.js";
 import { createAccountModel } from "../models/account.model.js";
 import { createDeskStore } from "../models/deskStore.model.js";

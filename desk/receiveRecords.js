@@ -1,9 +1,9 @@
-import { compact, groupBy } from "../apply/entries.js";
-import { LIST_OF_KIND } from "../applyRecords.js";
-import { LIMITS } from "../limits.js";
-import { batchSchema } from "../schemas/protocol.js";
-import { readRecord } from "../schemas/records.js";
-import { KIND } from "../vocabulary.js";
+import { compact, groupBy } from "../contract/apply/entries.js";
+import { LIST_OF_KIND } from "../contract/applyRecords.js";
+import { LIMITS } from "../contract/limits.js";
+import { batchSchema } from "../contract/schemas/protocol.js";
+import { readRecord } from "../contract/schemas/records.js";
+import { KIND } from "../contract/vocabulary.js";
 import { requireDriver } from "./fleet.js";
 import { publishRecords, topicOf } from "./publishRecords.js";
 import { readOrRefuse, Refusal } from "./refusal.js";

@@ -1,4 +1,4 @@
-import { planSchema } from "../schemas/transports.js";
+import { planSchema } from "../contract/schemas/transports.js";
 import { ofDriver, OFFICE } from "./audiences.js";
 import { describeFiles } from "./files.js";
 import { alertDriver, requireDriver } from "./fleet.js";

@@ -1,5 +1,5 @@
-import { LIMITS } from "../limits.js";
-import { CHANGE_LISTS } from "../schemas/protocol.js";
+import { LIMITS } from "../contract/limits.js";
+import { CHANGE_LISTS } from "../contract/schemas/protocol.js";
 import { FLEET, isInPlan, ofDriver, ofVehicle } from "./audiences.js";
 import { requireDriver } from "./fleet.js";
 import { readOrRefuse } from "./refusal.js";

@@ -1,7 +1,7 @@
-import { byTime } from "../apply/entries.js";
-import { directiveSchema } from "../schemas/entities.js";
-import { PAYLOADS } from "../schemas/records.js";
-import { KIND } from "../vocabulary.js";
+import { byTime } from "../contract/apply/entries.js";
+import { directiveSchema } from "../contract/schemas/entities.js";
+import { PAYLOADS } from "../contract/schemas/records.js";
+import { KIND } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE, ofVehicle } from "./audiences.js";
 import { describeFiles, shareFile } from "./files.js";
 import { alertDriver, requireDriver } from "./fleet.js";

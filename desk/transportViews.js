@@ -1,7 +1,7 @@
-import { adoptTransport } from "../apply/adoptTransport.js";
-import { compact } from "../apply/entries.js";
-import { applyRecords } from "../applyRecords.js";
-import { isDecision } from "../vocabulary.js";
+import { adoptTransport } from "../contract/apply/adoptTransport.js";
+import { compact } from "../contract/apply/entries.js";
+import { applyRecords } from "../contract/applyRecords.js";
+import { isDecision } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE } from "./audiences.js";
 import { publish } from "./publish.js";
 

@@ -1,4 +1,4 @@
-import { compact } from "../apply/entries.js";
+import { compact } from "../contract/apply/entries.js";
 import { ofVehicle } from "./audiences.js";
 import { requireVehicle } from "./fleet.js";
 import { publish } from "./publish.js";

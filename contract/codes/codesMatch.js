@@ -1,4 +1,4 @@
-import { normaliseCode } from "../../contract/vocabulary.js";
+import { normaliseCode } from "../vocabulary.js";
 import {
 	hasCheckDigit,
 	readBracketed,

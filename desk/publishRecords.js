@@ -1,5 +1,5 @@
-import { byTime } from "../apply/entries.js";
-import { applyRecords, LIST_OF_KIND } from "../applyRecords.js";
+import { byTime } from "../contract/apply/entries.js";
+import { applyRecords, LIST_OF_KIND } from "../contract/applyRecords.js";
 import { ofDriver, OFFICE, ofVehicle } from "./audiences.js";
 import { publish } from "./publish.js";
 import { findOrder, publishTransport, transportTopic } from "./transportViews.js";

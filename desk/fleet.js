@@ -1,4 +1,4 @@
-import { driverSchema, vehicleSchema } from "../schemas/entities.js";
+import { driverSchema, vehicleSchema } from "../contract/schemas/entities.js";
 import { FLEET, isInPlan, OFFICE } from "./audiences.js";
 import { publish } from "./publish.js";
 import { readOrRefuse, Refusal } from "./refusal.js";

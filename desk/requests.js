@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { tachoSnapshotSchema, temperatureSchema } from "../schemas/entities.js";
-import { entity, id, text, time } from "../schemas/fields.js";
+import { tachoSnapshotSchema, temperatureSchema } from "../contract/schemas/entities.js";
+import { entity, id, text, time } from "../contract/schemas/fields.js";
 
 export const changesQuerySchema = entity({
 	since: text.optional(),

@@ -1,4 +1,4 @@
-import { read } from "../read.js";
+import { read } from "../contract/read.js";
 
 /** A request that dispatch turns down. `message` is a sentence for whoever sent it. */
 export class Refusal extends Error {

@@ -1,4 +1,4 @@
-import { EVENT } from "../vocabulary.js";
+import { EVENT } from "../contract/vocabulary.js";
 import { getChanges } from "./changes.js";
 import { getDriver, getRecords, sendDirective, sendMessage } from "./driverContact.js";
 import { addFile, getFile } from "./files.js";

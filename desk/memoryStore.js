@@ -1,4 +1,4 @@
-import { byTime } from "../apply/entries.js";
+import { byTime } from "../contract/apply/entries.js";
 
 const parsed = ({ json }) => JSON.parse(json);
 const newest = (rows, last) => (last ? rows.slice(-last) : rows);

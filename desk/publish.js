@@ -1,4 +1,4 @@
-import { isUnread } from "../vocabulary.js";
+import { isUnread } from "../contract/vocabulary.js";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const ALWAYS = Number.MAX_SAFE_INTEGER;
