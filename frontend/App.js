@@ -10,7 +10,7 @@ import { LaunchGate } from "./components/LaunchGate.js";
 import { ThemeProvider } from "./context/ThemeContext.js";
 import { ToastProvider } from "./context/ToastContext.js";
 import { RootNavigator } from "./navigation/RootNavigator.js";
-import { runtime } from "./store/appRuntime.js";
+import { runtime } from "./runtime/appRuntime.js";
 
 const FONTS = { Inter_500Medium, Inter_700Bold, Inter_800ExtraBold, ...Ionicons.font };
 

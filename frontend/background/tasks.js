@@ -1,7 +1,7 @@
 import { location } from "../device/location.js";
 import { periodicTask } from "../device/periodicTask.js";
-import { runtime } from "../store/appRuntime.js";
-import { logFixes } from "../store/positionThunks.js";
+import { runtime } from "../runtime/appRuntime.js";
+import { logFixes } from "../store/thunks/positionThunks.js";
 
 /*
  * While the driver is in another app, Android runs our timers only during a task. So each

@@ -1,9 +1,13 @@
 import { useState } from "react";
 import { useDispatch, useSelector, useStore } from "react-redux";
 import { newId } from "../device/ids.js";
-import { draftId, draftsRemoved, selectDraft } from "../store/draftsSlice.js";
-import { addDraftFile, changeDraft, removeDraftFile } from "../store/draftThunks.js";
-import { selectOwner } from "../store/sessionSlice.js";
+import { draftId, draftsRemoved, selectDraft } from "../store/slices/draftsSlice.js";
+import {
+	addDraftFile,
+	changeDraft,
+	removeDraftFile,
+} from "../store/thunks/draftThunks.js";
+import { selectOwner } from "../store/slices/sessionSlice.js";
 
 const NO_FILES = [];
 

@@ -2,8 +2,8 @@ import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { files } from "../device/files.js";
 import { openFile } from "../device/viewer.js";
-import { keepFile } from "../store/draftThunks.js";
-import { obtainFile } from "../store/fileThunks.js";
+import { keepFile } from "../store/thunks/draftThunks.js";
+import { obtainFile } from "../store/thunks/fileThunks.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = {

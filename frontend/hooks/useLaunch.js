@@ -1,6 +1,6 @@
 import { useFonts } from "expo-font";
 import { useSelector, useStore } from "react-redux";
-import { openFormChanged } from "../store/draftsSlice.js";
+import { openFormChanged } from "../store/slices/draftsSlice.js";
 import { useVerbs } from "./useVerbs.js";
 
 export const useLaunch = fonts => {

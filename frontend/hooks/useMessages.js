@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { useSelector } from "react-redux";
 import { lifecycle } from "../device/lifecycle.js";
-import { markMessagesRead, sendMessage } from "../store/messageThunks.js";
-import { selectMessages, selectUnreadIds } from "../store/viewSelectors.js";
+import { markMessagesRead, sendMessage } from "../store/thunks/messageThunks.js";
+import { selectMessages, selectUnreadIds } from "../store/selectors/viewSelectors.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = { sendMessage, markMessagesRead };

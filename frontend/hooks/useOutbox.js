@@ -4,8 +4,8 @@ import {
 	selectOutboxCounts,
 	selectOutboxEntries,
 	selectOwnPositionRows,
-} from "../store/outboxSelectors.js";
-import { retryFailed, sendNow } from "../store/recordThunks.js";
+} from "../store/selectors/outboxSelectors.js";
+import { retryFailed, sendNow } from "../store/thunks/recordThunks.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = { sendNow, retryFailed };

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useDispatch } from "react-redux";
-import { checkLocationAccess } from "../store/positionThunks.js";
+import { checkLocationAccess } from "../store/thunks/positionThunks.js";
 
 // One system question at a time: Android drops the second of two.
 const askInTurn =

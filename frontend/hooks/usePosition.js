@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useSelector } from "react-redux";
-import { checkLocationAccess, refreshFix } from "../store/positionThunks.js";
+import { checkLocationAccess, refreshFix } from "../store/thunks/positionThunks.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = { refreshFix, checkLocationAccess };

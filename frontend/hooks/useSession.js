@@ -1,6 +1,6 @@
 import { useSelector } from "react-redux";
-import { selectAccount, selectIsPaid } from "../store/sessionSlice.js";
-import { pickVehicle, signIn, signOut } from "../store/sessionThunks.js";
+import { selectAccount, selectIsPaid } from "../store/slices/sessionSlice.js";
+import { pickVehicle, signIn, signOut } from "../store/thunks/sessionThunks.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = { signIn, signOut, pickVehicle };

@@ -4,8 +4,8 @@ import {
 	enterActivity,
 	openStatus,
 	removeStatus,
-} from "../store/statusThunks.js";
-import { selectOpenStatus, selectStatuses } from "../store/viewSelectors.js";
+} from "../store/thunks/statusThunks.js";
+import { selectOpenStatus, selectStatuses } from "../store/selectors/viewSelectors.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = { openStatus, enterActivity, correctStatus, removeStatus };

@@ -2,9 +2,9 @@ import { millisecondsInDay } from "date-fns/constants";
 import { useEffect, useMemo, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { byTime } from "../../contract/apply/entries.js";
-import { selectVehicleId } from "../store/sessionSlice.js";
-import { fetchTemperatures } from "../store/vehicleThunks.js";
-import { selectAllTemperatures } from "../store/viewSelectors.js";
+import { selectVehicleId } from "../store/slices/sessionSlice.js";
+import { fetchTemperatures } from "../store/thunks/vehicleThunks.js";
+import { selectAllTemperatures } from "../store/selectors/viewSelectors.js";
 import { bySensor, readingsIn } from "../utils/temperatures.js";
 
 const KEPT_ON_PHONE_MS = 7 * millisecondsInDay;

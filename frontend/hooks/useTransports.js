@@ -1,5 +1,5 @@
 import { useSelector } from "react-redux";
-import { noticeDismissed } from "../store/copySlice.js";
+import { noticeDismissed } from "../store/slices/copySlice.js";
 import {
 	acceptTransport,
 	arriveAtStop,
@@ -9,8 +9,12 @@ import {
 	reportDamage,
 	saveResult,
 	undoStep,
-} from "../store/transportThunks.js";
-import { selectStop, selectTransport, selectTransports } from "../store/viewSelectors.js";
+} from "../store/thunks/transportThunks.js";
+import {
+	selectStop,
+	selectTransport,
+	selectTransports,
+} from "../store/selectors/viewSelectors.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = {

@@ -1,12 +1,12 @@
 import { useSelector } from "react-redux";
-import { selectIsPaid } from "../store/sessionSlice.js";
-import { coupleUnit, logRefuel, uncoupleUnit } from "../store/vehicleThunks.js";
+import { selectIsPaid } from "../store/slices/sessionSlice.js";
+import { coupleUnit, logRefuel, uncoupleUnit } from "../store/thunks/vehicleThunks.js";
 import {
 	selectCoupledUnits,
 	selectDirectives,
 	selectRefuels,
 	selectTachoSnapshots,
-} from "../store/viewSelectors.js";
+} from "../store/selectors/viewSelectors.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = { logRefuel, coupleUnit, uncoupleUnit };

@@ -3,11 +3,14 @@ import { test } from "node:test";
 import { statusError } from "../../../contract/apiError.js";
 import { LIMITS } from "../../../contract/limits.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { sendMessage } from "../../store/messageThunks.js";
-import { selectDelivery, selectOutboxEntries } from "../../store/outboxSelectors.js";
-import { retryFailed } from "../../store/recordThunks.js";
-import { acceptTransport, rejectTransport } from "../../store/transportThunks.js";
-import { selectTransport } from "../../store/viewSelectors.js";
+import { sendMessage } from "../../store/thunks/messageThunks.js";
+import {
+	selectDelivery,
+	selectOutboxEntries,
+} from "../../store/selectors/outboxSelectors.js";
+import { retryFailed } from "../../store/thunks/recordThunks.js";
+import { acceptTransport, rejectTransport } from "../../store/thunks/transportThunks.js";
+import { selectTransport } from "../../store/selectors/viewSelectors.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import {
 	HOUR,

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { statusError } from "../../../contract/apiError.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { sendMessage } from "../../store/messageThunks.js";
-import { sendNow } from "../../store/recordThunks.js";
+import { sendMessage } from "../../store/thunks/messageThunks.js";
+import { sendNow } from "../../store/thunks/recordThunks.js";
 import {
 	DAY,
 	HOUR,

@@ -2,17 +2,17 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { statusError } from "../../../contract/apiError.js";
 import { ACTIVITY, KIND } from "../../../contract/vocabulary.js";
-import { sendMessage } from "../../store/messageThunks.js";
-import { selectDriver } from "../../store/sessionSlice.js";
-import { setStaySignedIn, signOut } from "../../store/sessionThunks.js";
-import { openStatus } from "../../store/statusThunks.js";
-import { acceptTransport, rejectTransport } from "../../store/transportThunks.js";
+import { sendMessage } from "../../store/thunks/messageThunks.js";
+import { selectDriver } from "../../store/slices/sessionSlice.js";
+import { setStaySignedIn, signOut } from "../../store/thunks/sessionThunks.js";
+import { openStatus } from "../../store/thunks/statusThunks.js";
+import { acceptTransport, rejectTransport } from "../../store/thunks/transportThunks.js";
 import {
 	selectMessages,
 	selectOpenStatus,
 	selectTransport,
 	selectTransports,
-} from "../../store/viewSelectors.js";
+} from "../../store/selectors/viewSelectors.js";
 import { planOf } from "./support/plans.js";
 import {
 	createWorld,

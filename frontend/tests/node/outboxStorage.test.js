@@ -5,15 +5,19 @@ import path from "node:path";
 import { describe, test } from "node:test";
 import { LIMITS } from "../../../contract/limits.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { positionsIn } from "../../outbox/positionRows.js";
-import { selectOwnItems } from "../../store/outboxSelectors.js";
-import { endSession } from "../../store/sessionThunks.js";
-import { arriveAtStop, departFromStop, saveResult } from "../../store/transportThunks.js";
+import { positionsIn } from "../../store/slices/positionRows.js";
+import { selectOwnItems } from "../../store/selectors/outboxSelectors.js";
+import { endSession } from "../../store/thunks/sessionThunks.js";
+import {
+	arriveAtStop,
+	departFromStop,
+	saveResult,
+} from "../../store/thunks/transportThunks.js";
 import {
 	selectStop,
 	selectTransport,
 	selectTransports,
-} from "../../store/viewSelectors.js";
+} from "../../store/selectors/viewSelectors.js";
 import { openDiskFiles } from "./support/diskParts.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import {

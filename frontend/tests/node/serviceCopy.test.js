@@ -1,13 +1,17 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { readChanges } from "../../../contract/schemas/protocol.js";
-import { HISTORY_DAYS } from "../../store/housekeeping.js";
-import { acceptTransport, arriveAtStop, undoStep } from "../../store/transportThunks.js";
+import { HISTORY_DAYS } from "../../store/thunks/housekeeping.js";
+import {
+	acceptTransport,
+	arriveAtStop,
+	undoStep,
+} from "../../store/thunks/transportThunks.js";
 import {
 	selectStop,
 	selectTransport,
 	selectTransports,
-} from "../../store/viewSelectors.js";
+} from "../../store/selectors/viewSelectors.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import { DAY, HOUR, MINUTE, SECOND, startShift } from "./support/world.js";
 

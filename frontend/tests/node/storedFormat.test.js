@@ -2,15 +2,15 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { KIND } from "../../../contract/vocabulary.js";
-import { FORMAT_VERSION } from "../../store/createStore.js";
-import { retryFailed } from "../../store/recordThunks.js";
-import { selectVehicleId } from "../../store/sessionSlice.js";
+import { FORMAT_VERSION } from "../../runtime/createStore.js";
+import { retryFailed } from "../../store/thunks/recordThunks.js";
+import { selectVehicleId } from "../../store/slices/sessionSlice.js";
 import {
 	selectMessages,
 	selectOpenStatus,
 	selectStop,
 	selectTransport,
-} from "../../store/viewSelectors.js";
+} from "../../store/selectors/viewSelectors.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import { createWorld, HOUR, MINUTE, NOTHING_UNSENT, PLATFORMS } from "./support/world.js";
 

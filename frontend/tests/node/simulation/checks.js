@@ -7,7 +7,7 @@ import {
 	selectStatuses,
 	selectStop,
 	selectTransports,
-} from "../../../store/viewSelectors.js";
+} from "../../../store/selectors/viewSelectors.js";
 import { NOTHING_UNSENT } from "../support/world.js";
 import { DRIVERS, TRANSPORT_IDS } from "./steps.js";
 

@@ -1,6 +1,6 @@
-import { selectOwnItems } from "../../../store/outboxSelectors.js";
-import { selectDriver, selectVehicleId } from "../../../store/sessionSlice.js";
-import { pickVehicle } from "../../../store/sessionThunks.js";
+import { selectOwnItems } from "../../../store/selectors/outboxSelectors.js";
+import { selectDriver, selectVehicleId } from "../../../store/slices/sessionSlice.js";
+import { pickVehicle } from "../../../store/thunks/sessionThunks.js";
 import { createWorld, inTurn } from "../support/world.js";
 
 const ignore = () => {};

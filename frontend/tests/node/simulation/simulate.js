@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import fc from "fast-check";
-import { retryFailed } from "../../../store/recordThunks.js";
-import { endSession } from "../../../store/sessionThunks.js";
+import { retryFailed } from "../../../store/thunks/recordThunks.js";
+import { endSession } from "../../../store/thunks/sessionThunks.js";
 import { planOf } from "../support/plans.js";
 import { MINUTE, PLATFORMS } from "../support/world.js";
 import { checkAllArrived, checkNothingFlippedBack, checkPhoneAgrees } from "./checks.js";

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { ACTIVITY } from "../../../../contract/vocabulary.js";
-import { markMessagesRead, sendMessage } from "../../../store/messageThunks.js";
-import { retryFailed } from "../../../store/recordThunks.js";
-import { signOut } from "../../../store/sessionThunks.js";
-import { openStatus } from "../../../store/statusThunks.js";
+import { markMessagesRead, sendMessage } from "../../../store/thunks/messageThunks.js";
+import { retryFailed } from "../../../store/thunks/recordThunks.js";
+import { signOut } from "../../../store/thunks/sessionThunks.js";
+import { openStatus } from "../../../store/thunks/statusThunks.js";
 import {
 	acceptTransport,
 	arriveAtStop,
@@ -11,9 +11,16 @@ import {
 	rejectTransport,
 	saveResult,
 	undoStep,
-} from "../../../store/transportThunks.js";
-import { coupleUnit, logRefuel, uncoupleUnit } from "../../../store/vehicleThunks.js";
-import { selectCoupledUnits, selectTransports } from "../../../store/viewSelectors.js";
+} from "../../../store/thunks/transportThunks.js";
+import {
+	coupleUnit,
+	logRefuel,
+	uncoupleUnit,
+} from "../../../store/thunks/vehicleThunks.js";
+import {
+	selectCoupledUnits,
+	selectTransports,
+} from "../../../store/selectors/viewSelectors.js";
 import { planOf } from "../support/plans.js";
 import { DAY, MINUTE, SECOND } from "../support/world.js";
 

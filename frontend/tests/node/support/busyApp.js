@@ -4,9 +4,9 @@ import { randomUUID } from "node:crypto";
 import { writeSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 import { createHttpApi } from "../../../services/httpApi.js";
-import { sendMessage } from "../../../store/messageThunks.js";
-import { logFixes } from "../../../store/positionThunks.js";
-import { saveResult } from "../../../store/transportThunks.js";
+import { sendMessage } from "../../../store/thunks/messageThunks.js";
+import { logFixes } from "../../../store/thunks/positionThunks.js";
+import { saveResult } from "../../../store/thunks/transportThunks.js";
 import { launchDiskApp } from "./diskApp.js";
 import { fixesFrom } from "./plans.js";
 

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { createRuntime } from "../../../store/createRuntime.js";
-import { selectOutboxCounts } from "../../../store/outboxSelectors.js";
-import { selectVehicleId } from "../../../store/sessionSlice.js";
-import { pickVehicle, signIn } from "../../../store/sessionThunks.js";
+import { createRuntime } from "../../../runtime/createRuntime.js";
+import { selectOutboxCounts } from "../../../store/selectors/outboxSelectors.js";
+import { selectVehicleId } from "../../../store/slices/sessionSlice.js";
+import { pickVehicle, signIn } from "../../../store/thunks/sessionThunks.js";
 import { systemClock } from "../../../utils/systemClock.js";
 import { openDiskFiles, openDiskStorage, openDiskVault } from "./diskParts.js";
 import { createAlertLog } from "./memoryParts.js";

@@ -1,0 +1,35 @@
+import { files } from "../device/files.js";
+import { newId } from "../device/ids.js";
+import { location } from "../device/location.js";
+import { notifications } from "../device/notifications.js";
+import { serviceAddress } from "../device/settings.js";
+import { speech } from "../device/speech.js";
+import { storage } from "../device/storage.js";
+import { vault } from "../device/vault.js";
+import { createHttpApi } from "../services/httpApi.js";
+import { systemClock } from "../utils/systemClock.js";
+import { createRuntime } from "./createRuntime.js";
+import { dropAbandonedDrafts } from "../store/thunks/draftThunks.js";
+import { followPhone } from "./followPhone.js";
+
+/** The one runtime, shared by the screens and the background tasks. */
+export const runtime = createRuntime({
+	api: createHttpApi({ address: serviceAddress.address, adapter: "xhr" }),
+	storage,
+	vault,
+	files,
+	clock: systemClock,
+	newId,
+	location,
+	alerts: {
+		requestAccess: notifications.requestAccess,
+		show: notifications.show,
+		say: speech.say,
+		clear: () => Promise.all([notifications.clear(), speech.stop()]),
+	},
+});
+
+runtime.started.then(() => {
+	runtime.store.dispatch(dropAbandonedDrafts());
+	followPhone(runtime);
+});

@@ -1,0 +1,92 @@
+import { configureStore } from "@reduxjs/toolkit";
+import { persistReducer, persistStore } from "redux-persist";
+import { OUTBOX_TABLES, outboxReducer } from "../store/slices/outboxSlice.js";
+import { createRowStorage } from "../sync/storage/rowStorage.js";
+import { COPY_TABLES, copyReducer } from "../store/slices/copySlice.js";
+import { DRAFT_TABLES, draftsReducer } from "../store/slices/draftsSlice.js";
+import {
+	phoneChanged,
+	phoneReducer,
+	rowsUnreadable,
+} from "../store/slices/phoneSlice.js";
+import { sessionReducer } from "../store/slices/sessionSlice.js";
+import { SETTING_NAMES, settingsReducer } from "../store/slices/settingsSlice.js";
+
+// Stored in each slice's `_persist` row. Raise it, with a migration, when a row changes shape.
+export const FORMAT_VERSION = 1;
+
+const STORED_SLICES = {
+	outbox: { reducer: outboxReducer, tables: OUTBOX_TABLES },
+	copy: {
+		reducer: copyReducer,
+		tables: COPY_TABLES,
+		fields: ["owner", "cursor", "raisedWarnings"],
+	},
+	drafts: { reducer: draftsReducer, tables: DRAFT_TABLES, fields: ["openForm"] },
+	session: { reducer: sessionReducer, fields: ["account", "companyCode"] },
+	settings: { reducer: settingsReducer, fields: SETTING_NAMES },
+};
+
+const never = () => new Promise(() => {});
+
+/** `parts` is what thunks get as their third argument. */
+export const createStore = parts => {
+	const engines = {};
+	const reducer = { phone: phoneReducer };
+
+	// An older app would misread a newer one's rows, and then overwrite them. So it stops.
+	const migrate = async stored => {
+		if (!(stored._persist?.version > FORMAT_VERSION)) return stored;
+		store.dispatch(phoneChanged({ storageFailing: true, storageTooNew: true }));
+		return never();
+	};
+
+	for (const [name, slice] of Object.entries(STORED_SLICES)) {
+		const { tables = {}, fields = [] } = slice;
+		engines[name] = createRowStorage({
+			name,
+			tables,
+			storage: parts.storage,
+			clock: parts.clock,
+			onReadFailure: () => store.dispatch(phoneChanged({ storageFailing: true })),
+			onUnreadable: keys => store.dispatch(rowsUnreadable({ name, count: keys.length })),
+		});
+		const config = {
+			key: name,
+			version: FORMAT_VERSION,
+			migrate,
+			storage: engines[name],
+			whitelist: [...Object.keys(tables), ...fields],
+			serialize: false,
+			deserialize: false,
+			// With a timeout, a slow read would start the app empty.
+			timeout: 0,
+		};
+		reducer[name] = persistReducer(config, slice.reducer);
+	}
+
+	const store = configureStore({
+		reducer,
+		devTools: false,
+		middleware: defaults =>
+			defaults({
+				thunk: { extraArgument: parts },
+				immutableCheck: false,
+				serializableCheck: false,
+			}),
+	});
+
+	let persistor;
+	const loaded = new Promise(resolve => {
+		persistor = persistStore(store, null, resolve);
+	});
+
+	/** Resolves once the slice is on disk, and rejects if it could not be written. */
+	const commit = name => {
+		// redux-persist hands state to the engine from a timer, and Android freezes timers.
+		persistor.flush();
+		return engines[name].sync();
+	};
+
+	return { store, loaded, commit, dropUnreadableCopy: engines.copy.dropUnreadable };
+};

@@ -1,0 +1,123 @@
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { applyRecords, LIST_OF_KIND } from "../../../contract/applyRecords.js";
+import { isDecision } from "../../../contract/vocabulary.js";
+import { deliveryOf, failureOf, recordOf } from "../slices/outboxItems.js";
+import { countPositions } from "../slices/positionRows.js";
+import { selectOwner } from "../slices/sessionSlice.js";
+
+const sameEntries = (a, b) =>
+	a.length === b.length && a.every((entry, i) => entry === b[i]);
+
+/** Answers the same array as before while it holds the same entries. */
+const createListSelector = (inputs, pick) =>
+	createSelector(inputs, pick, {
+		memoize: lruMemoize,
+		memoizeOptions: { resultEqualityCheck: sameEntries },
+	});
+
+export const selectOwnItems = createListSelector(
+	[state => state.outbox.items, state => state.outbox.unsavedIds, selectOwner],
+	(items, unsavedIds, owner) =>
+		items.filter(item => item.owner === owner && !unsavedIds.includes(item.id)),
+);
+
+// Keyed by the payload, which stays the same object while the item's state changes.
+const records = new WeakMap();
+const stableRecordOf = item => {
+	if (!records.has(item.payload)) records.set(item.payload, recordOf(item));
+	return records.get(item.payload);
+};
+
+// A refused Accept or Reject did not happen: the driver must be able to decide again.
+const countsOnPhone = item =>
+	!item.fetchedAt && !(item.state === "failed" && isDecision(item));
+
+/** The driver's records for one list that the phone's copy does not hold yet. */
+export const selectOwnRecordsFor = list =>
+	createListSelector([selectOwnItems], items =>
+		items
+			.filter(item => LIST_OF_KIND[item.kind] === list && countsOnPhone(item))
+			.map(stableRecordOf),
+	);
+
+/** `applyRecords` for one list. When records were only added, it applies just those. */
+export const createApplier = list => {
+	let last = {};
+	return (entries, own) => {
+		const goesOn = entries === last.entries && last.own.every((one, i) => one === own[i]);
+		const [base, added] = goesOn
+			? [last.outcome, own.slice(last.own.length)]
+			: [entries, own];
+		last = { entries, own, outcome: applyRecords({ [list]: base }, added)[list] };
+		return last.outcome;
+	};
+};
+
+const selectUndelivered = createListSelector([selectOwnItems], items =>
+	items.filter(item => deliveryOf(item) !== "sent"),
+);
+
+const subjectKey = ({ recordId, transportId, stopId, taskId }) =>
+	recordId ??
+	JSON.stringify(taskId ? [transportId, null, taskId] : [transportId, stopId]);
+
+const subjectsOf = ({
+	id,
+	payload: { transportId, stopId, taskId, couplingId },
+	kind,
+}) => [
+	{ recordId: id },
+	...(couplingId ? [{ recordId: couplingId }] : []),
+	...(LIST_OF_KIND[kind] === "transports"
+		? [{ transportId }, { transportId, stopId }, { transportId, stopId, taskId }]
+		: []),
+];
+
+const selectDeliveries = createSelector([selectUndelivered], items => {
+	const deliveries = new Map();
+	for (const item of items) {
+		for (const key of subjectsOf(item).map(subjectKey)) {
+			if (deliveries.get(key) !== "failed") deliveries.set(key, deliveryOf(item));
+		}
+	}
+	return deliveries;
+});
+
+/** "pending", "failed" or "sent", for a record or all that concerns a transport, stop or task. */
+export const selectDelivery = (state, subject) =>
+	selectDeliveries(state).get(subjectKey(subject)) ?? "sent";
+
+export const selectOwnPositionRows = createListSelector(
+	[state => state.outbox.positions, selectOwner],
+	(rows, owner) => rows.filter(row => row.owner === owner),
+);
+
+export const selectOutboxCounts = createSelector(
+	[selectUndelivered, selectOwnPositionRows],
+	(items, rows) => {
+		const failed = items.filter(failureOf).length;
+		const failedPositions = countPositions(rows.filter(row => row.state === "failed"));
+		return {
+			waiting: items.length - failed,
+			failed,
+			waitingPositions: countPositions(rows) - failedPositions,
+			failedPositions,
+		};
+	},
+);
+
+/** What the outbox list shows of each item that dispatch does not have whole. */
+export const selectOutboxEntries = createSelector([selectUndelivered], items =>
+	items.map(item => ({
+		record: stableRecordOf(item),
+		failure: failureOf(item),
+		onlyFilesLeft: item.state === "sent",
+	})),
+);
+
+const selectOwnFiles = createSelector(
+	[selectOwnItems],
+	items => new Map(items.flatMap(item => item.files.map(file => [file.id, file]))),
+);
+
+export const selectOwnFile = (state, id) => selectOwnFiles(state).get(id);

@@ -1,0 +1,70 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { byTime } from "../../../contract/apply/entries.js";
+import { isUnread } from "../../../contract/vocabulary.js";
+import { stopAt } from "../../utils/transportRules.js";
+import { entriesIn } from "../slices/copyPages.js";
+import { assembleTransports } from "../slices/copyTransports.js";
+import { createApplier, selectOwnRecordsFor } from "./outboxSelectors.js";
+import { selectVehicleId } from "../slices/sessionSlice.js";
+
+/* What the screens show: the driver's records, applied to the service's copy. */
+
+const selectCopied = (list, timeField) =>
+	createSelector([state => state.copy[list]], pages =>
+		entriesIn(pages).sort(byTime(timeField)),
+	);
+
+const withOwnRecords = (list, selectCopy) =>
+	createSelector([selectCopy, selectOwnRecordsFor(list)], createApplier(list));
+
+// A service may leave the vehicle out of what it sends for that vehicle; the fetch adds it.
+const ofThisVehicle = selectAll =>
+	createSelector([selectAll, selectVehicleId], (entries, vehicleId) =>
+		entries.filter(entry => entry.vehicleId === vehicleId),
+	);
+
+export const selectCopiedTransports = createSelector(
+	[state => state.copy.transports, state => state.copy.stops],
+	(heads, stops) => assembleTransports(heads, stops).sort(byTime("createdAt")),
+);
+
+export const selectTransports = withOwnRecords("transports", selectCopiedTransports);
+
+export const selectTransport = (state, id) =>
+	selectTransports(state).find(transport => transport.id === id);
+
+export const selectStop = (state, place) =>
+	stopAt(selectTransport(state, place.transportId), place);
+
+export const selectStatuses = createSelector(
+	[withOwnRecords("statuses", selectCopied("statuses", "start"))],
+	statuses => statuses.filter(status => !status.removed),
+);
+
+export const selectOpenStatus = createSelector([selectStatuses], statuses =>
+	statuses.findLast(status => !status.manual),
+);
+
+export const selectMessages = withOwnRecords(
+	"messages",
+	selectCopied("messages", "sentAt"),
+);
+
+export const selectUnreadIds = createSelector([selectMessages], messages =>
+	messages.filter(isUnread).map(({ id }) => id),
+);
+
+export const selectDirectives = selectCopied("directives", "validUntil");
+
+export const selectRefuels = ofThisVehicle(
+	withOwnRecords("refuels", selectCopied("refuels", "at")),
+);
+
+export const selectCoupledUnits = createSelector(
+	[ofThisVehicle(withOwnRecords("couplings", selectCopied("couplings", "coupledAt")))],
+	couplings => couplings.filter(coupling => !coupling.uncoupledAt),
+);
+
+export const selectTachoSnapshots = ofThisVehicle(selectCopied("tachoSnapshots", "at"));
+
+export const selectAllTemperatures = selectCopied("temperatures", "at");

@@ -1,0 +1,110 @@
+import { LIMITS } from "../../../contract/limits.js";
+import { deliveryOf, isWholeItem, markRedone } from "./outboxItems.js";
+import { createPlainSlice } from "./plainSlice.js";
+import {
+	addPositions,
+	countPositions,
+	isWholeRow,
+	thinOldest,
+	withoutPositions,
+} from "./positionRows.js";
+
+export const OUTBOX_TABLES = { items: isWholeItem, positions: isWholeRow };
+
+const initialState = { items: [], positions: [], unsavedIds: [], waitingReason: null };
+
+const without = (ids, removed) => ids.filter(id => !removed.includes(id));
+
+const withVerdict = ({ lastError, ...part }, { error }) =>
+	error ? { ...part, state: "failed", lastError: error } : { ...part, state: "sent" };
+
+const reopened = part => {
+	if (part.state !== "failed") return part;
+	const { lastError, ...rest } = part;
+	return { ...rest, state: "pending" };
+};
+
+const withinLimit = rows =>
+	countPositions(rows) > LIMITS.unsentPositions ? withinLimit(thinOldest(rows)) : rows;
+
+const slice = createPlainSlice({
+	name: "outbox",
+	initialState,
+	reducers: {
+		itemsStaged: ({ items, unsavedIds }, added) => ({
+			items: items.concat(added),
+			unsavedIds: [...unsavedIds, ...added.map(item => item.id)],
+		}),
+
+		itemsSaved: ({ items, unsavedIds }, ids) => ({
+			items: items.slice(-ids.length).reduce(markRedone, items),
+			unsavedIds: without(unsavedIds, ids),
+		}),
+
+		itemsRemoved: ({ items, unsavedIds }, ids) => {
+			const removed = new Set(ids);
+			return {
+				items: items.filter(item => !removed.has(item.id)),
+				unsavedIds: without(unsavedIds, ids),
+			};
+		},
+
+		/** `verdicts` maps an id to `{}` if the record was stored, or to `{error}`. */
+		recordsAnswered: ({ items }, verdicts) => ({
+			items: items.map(item =>
+				verdicts[item.id] ? withVerdict(item, verdicts[item.id]) : item,
+			),
+		}),
+
+		fileAnswered: ({ items }, { itemId, fileId, ...verdict }) => {
+			const answer = file => (file.id === fileId ? withVerdict(file, verdict) : file);
+			return {
+				items: items.map(item =>
+					item.id === itemId ? { ...item, files: item.files.map(answer) } : item,
+				),
+			};
+		},
+
+		/** An item with files stays, so that they can still be sent and looked at. */
+		itemsFetched: ({ items }, { ids, at }) => {
+			const fetched = new Set(ids);
+			return {
+				items: items
+					.filter(item => !fetched.has(item.id) || item.files.length > 0)
+					.map(item => (fetched.has(item.id) ? { ...item, fetchedAt: at } : item)),
+			};
+		},
+
+		failuresReopened: ({ items, positions }, ids) => {
+			const chosen = new Set(ids);
+			return {
+				items: items.map(item =>
+					chosen.has(item.id) && deliveryOf(item) === "failed"
+						? { ...reopened(item), files: item.files.map(reopened) }
+						: item,
+				),
+				positions: positions.map(row => (chosen.has(row.id) ? reopened(row) : row)),
+			};
+		},
+
+		positionsAdded: ({ positions }, { shelf, records }) => ({
+			positions: withinLimit(addPositions(positions, shelf, records)),
+		}),
+
+		positionsAnswered: ({ positions }, { rowIds, ids }) => {
+			const answered = new Set(ids);
+			return {
+				positions: positions.flatMap(row =>
+					rowIds.includes(row.id) ? withoutPositions(row, answered) : row,
+				),
+			};
+		},
+
+		positionsThinned: ({ positions }) => ({ positions: thinOldest(positions) }),
+
+		waitingReasonSet: (_, waitingReason) => ({ waitingReason }),
+	},
+});
+
+export const outboxReducer = slice.reducer;
+export const outboxActions = slice.actions;

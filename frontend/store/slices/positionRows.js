@@ -1,0 +1,86 @@
+import { groupBy } from "../../../contract/apply/entries.js";
+import { KIND } from "../../../contract/vocabulary.js";
+
+const POSITIONS_PER_ROW = 100;
+const ROWS_THINNED_AT_ONCE = 20;
+
+const lineOf = ({ id, at, payload: { vehicleId, lat, lon, speedKmh, heading } }) =>
+	JSON.stringify([id, at, vehicleId, lat, lon, speedKmh, heading]);
+
+const recordOf = ([id, at, vehicleId, lat, lon, speedKmh, heading]) => ({
+	id,
+	kind: KIND.position,
+	at,
+	payload: {
+		vehicleId,
+		lat,
+		lon,
+		speedKmh: speedKmh ?? undefined,
+		heading: heading ?? undefined,
+	},
+});
+
+const linesIn = row => row.text.split("\n");
+const withLines = (row, lines) => ({
+	...row,
+	count: lines.length,
+	text: lines.join("\n"),
+});
+
+export const positionsIn = row => linesIn(row).map(line => recordOf(JSON.parse(line)));
+
+export const countPositions = rows => rows.reduce((sum, row) => sum + row.count, 0);
+
+export const isWholeRow = row => {
+	try {
+		return typeof row.owner === "string" && positionsIn(row).length === row.count;
+	} catch {
+		return false;
+	}
+};
+
+/** `shelf` is `{owner, state, lastError?}`: positions share a row only if they share that. */
+export const addPositions = (rows, shelf, records) => {
+	const next = [...rows];
+	let open = next.findLastIndex(
+		row => row.owner === shelf.owner && row.state === shelf.state,
+	);
+	for (const record of records) {
+		const line = lineOf(record);
+		const row = next[open];
+		if (row && row.count < POSITIONS_PER_ROW) {
+			next[open] = { ...row, count: row.count + 1, text: `${row.text}\n${line}` };
+			continue;
+		}
+		const seq = (next.at(-1)?.seq ?? 0) + 1;
+		open = next.push(withLines({ ...shelf, id: `${seq}-${record.id}`, seq }, [line])) - 1;
+	}
+	return next;
+};
+
+/** Takes the positions with these ids out of a row. Nothing is left of an emptied row. */
+export const withoutPositions = (row, ids) => {
+	const lines = linesIn(row).filter(line => !ids.has(JSON.parse(line)[0]));
+	if (lines.length === row.count) return [row];
+	return lines.length > 0 ? [withLines(row, lines)] : [];
+};
+
+const halve = rows => {
+	const kept = rows.flatMap(linesIn).filter((_, index) => index % 2 === 1);
+	return rows
+		.slice(0, Math.ceil(kept.length / POSITIONS_PER_ROW))
+		.map((row, index) =>
+			withLines(
+				row,
+				kept.slice(index * POSITIONS_PER_ROW, (index + 1) * POSITIONS_PER_ROW),
+			),
+		);
+};
+
+/** Drops every other one of the oldest positions, so that the trail keeps its shape. */
+export const thinOldest = rows => {
+	const oldest = rows.slice(0, ROWS_THINNED_AT_ONCE);
+	const shelves = groupBy(oldest, row => `${row.state} ${row.owner}`);
+	const thinned = [...shelves.values()].flatMap(halve).sort((a, b) => a.seq - b.seq);
+	return [...thinned, ...rows.slice(ROWS_THINNED_AT_ONCE)];
+};

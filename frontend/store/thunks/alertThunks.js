@@ -1,0 +1,43 @@
+import { isDriving } from "../../utils/drivingRules.js";
+import { describeNews } from "../../utils/newsWords.js";
+import { isStale, limitsReached } from "../../utils/tachograph.js";
+import { warningsRaised } from "../slices/copySlice.js";
+import { selectIsPaid } from "../slices/sessionSlice.js";
+import { selectOpenStatus, selectTachoSnapshots } from "../selectors/viewSelectors.js";
+
+/** An alert is `{title, body, summary, route, urgent?}`. Driving, only its summary is spoken. */
+export const presentAlert =
+	({ title, body, summary, route, urgent }) =>
+	async (_dispatch, getState, { alerts }) => {
+		const state = getState();
+		const driving = isDriving(selectOpenStatus(state)?.activity, state.phone.lastFix);
+		if (state.settings.voice) alerts.say(driving ? summary : title, { urgent });
+		await alerts.show({ title, body, data: route });
+	};
+
+/** Each limit is announced once as it is crossed, and again only after it has cleared. */
+const announceLimits =
+	() =>
+	async (dispatch, getState, { clock }) => {
+		const state = getState();
+		const latest = selectTachoSnapshots(state).at(-1);
+		if (!latest || !selectIsPaid(state) || isStale(latest, clock.now())) return;
+		const reached = limitsReached(latest);
+		const announced = state.copy.raisedWarnings;
+		const crossed = reached.filter(({ id }) => !announced.includes(id));
+		if (crossed.length === 0 && reached.length === announced.length) return;
+		dispatch(warningsRaised(reached.map(({ id }) => id)));
+		for (const [index, limit] of crossed.entries()) {
+			await dispatch(
+				presentAlert({ ...limit, urgent: index === 0, route: { name: "Tachograph" } }),
+			);
+		}
+	};
+
+/** However much one fetch brought, it makes one alert. */
+export const announceNews =
+	news =>
+	async (dispatch, _getState, { pushChannel }) => {
+		await dispatch(announceLimits());
+		if (news.length > 0) await pushChannel.emit(describeNews(news));
+	};

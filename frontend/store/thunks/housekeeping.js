@@ -1,0 +1,65 @@
+import { millisecondsInDay } from "date-fns/constants";
+import { outboxActions } from "../slices/outboxSlice.js";
+import { cursorMoved, historyDropped } from "../slices/copySlice.js";
+import { draftsRemoved } from "../slices/draftsSlice.js";
+
+export const HISTORY_DAYS = 7;
+
+const namesIn = holders => holders.flatMap(({ files }) => files.map(file => file.name));
+
+/** Drops what dispatch has had for a week. Nothing unsent ever goes, whatever its age. */
+export const pruneHistory =
+	() =>
+	async (dispatch, getState, { clock, commit, files }) => {
+		const now = clock.now();
+		const horizon = now - HISTORY_DAYS * millisecondsInDay;
+		const { items } = getState().outbox;
+		const isOld = item =>
+			item.fetchedAt < horizon && item.files.every(file => file.state === "sent");
+		const old = items.filter(isOld);
+		const keptTransportIds = items
+			.filter(item => !isOld(item) && !item.redone)
+			.map(item => item.payload.transportId);
+
+		dispatch(historyDropped({ now, finishedBefore: horizon, keptTransportIds }));
+		if (old.length === 0) return;
+		dispatch(outboxActions.itemsRemoved(old.map(item => item.id)));
+		await Promise.allSettled([
+			commit("outbox").then(() => Promise.all(namesIn(old).map(files.remove))),
+		]);
+	};
+
+/**
+ * What the copy could not read is fetched anew. The rows go, or they might turn up
+ * readable in the next driver's copy.
+ */
+export const mendCopy =
+	() =>
+	async (dispatch, getState, { commit, dropUnreadableCopy }) => {
+		if (!getState().phone.unreadableRows.copy) return;
+		dispatch(cursorMoved(null));
+		await commit("copy");
+		await dropUnreadableCopy();
+	};
+
+/**
+ * Runs at launch, before any form can be open. A kill can leave a draft whose record was
+ * saved, or a file that nothing names. Downloads are such files too.
+ */
+export const tidyAfterLaunch =
+	() =>
+	async (dispatch, getState, { commit, files }) => {
+		const { outbox, drafts, phone } = getState();
+		const savedIds = new Set(outbox.items.map(item => item.id));
+		const spent = drafts.drafts.filter(draft => savedIds.has(draft.recordId));
+		if (spent.length > 0) {
+			dispatch(draftsRemoved(spent.map(draft => draft.id)));
+			await commit("drafts");
+		}
+
+		// A row that can't be read today may name files, and may be readable tomorrow.
+		if (phone.unreadableRows.outbox || phone.unreadableRows.drafts) return;
+		const named = new Set(namesIn([...outbox.items, ...drafts.drafts]));
+		const stray = (await files.list()).filter(name => !named.has(name));
+		await Promise.all(stray.map(files.remove));
+	};

@@ -1,0 +1,130 @@
+import { indexById } from "../../../contract/apply/entries.js";
+import { applyRecords } from "../../../contract/applyRecords.js";
+import { isUnread } from "../../../contract/vocabulary.js";
+import { recordOf } from "../slices/outboxItems.js";
+import { describePlanChanges } from "../../utils/planChanges.js";
+import { isOffer } from "../../utils/transportRules.js";
+import { transportTitle } from "../../utils/transportWords.js";
+import { entriesIn } from "../slices/copyPages.js";
+import { changesReceived } from "../slices/copySlice.js";
+import { accountChanged, selectAccount } from "../slices/sessionSlice.js";
+import { selectCopiedTransports } from "../selectors/viewSelectors.js";
+
+const UNREADABLE_NOUNS = {
+	transports: "A transport",
+	messages: "A message",
+	directives: "A refuel directive",
+};
+
+const unreadableId = (list, id) => `unreadable ${list} ${id ?? ""}`;
+
+const unreadableNotice = ({ list, id, error }) => ({
+	id: unreadableId(list, id),
+	title: `${UNREADABLE_NOUNS[list] ?? "Some data"} from dispatch can't be read`,
+	lines: [`Tell your dispatcher: ${list}${id ? ` "${id}"` : ""}: ${error}.`],
+});
+
+// Of a withdrawn transport only the id comes. The phone keeps the rest, to show what it was.
+const wholeTransports = (received, known) =>
+	received.flatMap(transport => {
+		if (transport.stops) return [transport];
+		return known.has(transport.id) ? [{ ...known.get(transport.id), ...transport }] : [];
+	});
+
+// The last readable version of a transport stays in use.
+const outdatedTransports = (unreadable, known) =>
+	unreadable
+		.filter(({ list, id }) => list === "transports" && known.has(id))
+		.map(({ id }) => ({ ...known.get(id), outdated: true }));
+
+const newsOfTransport = (transport, before) => {
+	const wasOffered = before && !before.withdrawnAt && before.status !== "rejected";
+	if (isOffer(transport) && !wasOffered) return [{ kind: "transport", transport }];
+	const lines = before ? describePlanChanges(before, transport) : [];
+	return lines.length > 0 ? [{ kind: "change", transport, lines }] : [];
+};
+
+const planNoticeId = transport => `plan ${transport.id}`;
+
+const planNotice = ({ transport, lines }) => ({
+	id: planNoticeId(transport),
+	transportId: transport.id,
+	title: `${transportTitle(transport)} ${transport.withdrawnAt ? "was withdrawn" : "has changed"}`,
+	lines,
+});
+
+const notYetIn = (pages, entries) => {
+	if (entries.length === 0) return entries;
+	const known = indexById(entriesIn(pages));
+	return entries.filter(entry => !known.has(entry.id));
+};
+
+const updateAccount = (account, { driver, vehicles }) =>
+	accountChanged({
+		driver: driver?.id === account.driver.id ? driver : account.driver,
+		vehicles:
+			vehicles.length > 0
+				? [...indexById([...account.vehicles, ...vehicles]).values()]
+				: account.vehicles,
+	});
+
+/** Takes one page of changes into the copy, and answers what in it is news to the driver. */
+export const receiveChanges =
+	(page, vehicleId) =>
+	(dispatch, getState, { clock }) => {
+		const state = getState();
+		const known = indexById(selectCopiedTransports(state));
+		const transports = wholeTransports(page.transports, known);
+		const unread = page.messages.filter(isUnread);
+		const news = [
+			...transports.flatMap(transport =>
+				newsOfTransport(transport, known.get(transport.id)),
+			),
+			...notYetIn(state.copy.messages, unread).map(message => ({
+				kind: "message",
+				message,
+			})),
+			...notYetIn(state.copy.directives, page.directives).map(directive => ({
+				kind: "directive",
+				directive,
+			})),
+		];
+		const ofKind = kind => news.filter(item => item.kind === kind);
+		const onVehicle = entry => ({ vehicleId, ...entry });
+
+		dispatch(updateAccount(selectAccount(state), page));
+		dispatch(
+			changesReceived({
+				lists: {
+					...page,
+					transports: [...outdatedTransports(page.unreadable, known), ...transports],
+					couplings: page.couplings.map(onVehicle),
+					tachoSnapshots: page.tachoSnapshots.map(onVehicle),
+				},
+				notices: [
+					...ofKind("change").map(planNotice),
+					...page.unreadable.map(unreadableNotice),
+				],
+				resolvedIds: [
+					...transports.map(({ id }) => unreadableId("transports", id)),
+					...ofKind("transport").map(({ transport }) => planNoticeId(transport)),
+				],
+				now: clock.now(),
+			}),
+		);
+		return news;
+	};
+
+/**
+ * The service says no more about a withdrawn transport, and nothing readable about an
+ * outdated one. The driver's work on those goes into the copy before the outbox drops it.
+ */
+export const keepWorkOnFrozenTransports =
+	items =>
+	(dispatch, getState, { clock }) => {
+		const transports = selectCopiedTransports(getState()).filter(
+			({ withdrawnAt, outdated }) => withdrawnAt || outdated,
+		);
+		const lists = applyRecords({ transports }, items.map(recordOf));
+		dispatch(changesReceived({ lists, now: clock.now() }));
+	};

@@ -1,0 +1,48 @@
+import { readRecord } from "../../../contract/schemas/records.js";
+import { outboxActions } from "../slices/outboxSlice.js";
+import { selectOwnItems, selectOwnPositionRows } from "../selectors/outboxSelectors.js";
+import { selectOwner } from "../slices/sessionSlice.js";
+
+const RECENT_FIX_MS = 2 * 60 * 1000;
+
+/** No tap waits for a position: with no recent fix, the record has no coordinates. */
+export const recentPosition = ({ phone: { lastFix } }, now) =>
+	lastFix && Math.abs(now - lastFix.time) <= RECENT_FIX_MS
+		? { lat: lastFix.lat, lon: lastFix.lon }
+		: {};
+
+/**
+ * Makes a record of each `{kind, payload, id?, files?}` and resolves once all are on disk.
+ * A form passes its draft's id, so that saving twice makes one record.
+ */
+export const saveRecords =
+	drafts =>
+	async (_dispatch, getState, { writer, connection, newId, clock }) => {
+		const owner = selectOwner(getState());
+		if (!owner) throw new Error("Not saved: you are signed out.");
+		const at = new Date(clock.now()).toISOString();
+		const records = drafts.map(({ id = newId(), kind, payload, files }) => {
+			const { value, error } = readRecord({ id, kind, at, payload });
+			if (error) throw new Error(`Not saved: ${error.replaceAll("payload.", "")}.`);
+			return { ...value, files };
+		});
+		await writer.save(owner, records);
+		connection.notify({ tryAtOnce: true });
+	};
+
+export const saveRecord = draft => saveRecords([draft]);
+
+export const sendNow =
+	() =>
+	(_dispatch, _getState, { connection }) =>
+		connection.wake();
+
+/** Retries one failed item, or with no id all that failed. */
+export const retryFailed =
+	id =>
+	async (dispatch, getState, { connection, commit }) => {
+		const all = [...selectOwnItems(getState()), ...selectOwnPositionRows(getState())];
+		dispatch(outboxActions.failuresReopened(id ? [id] : all.map(unit => unit.id)));
+		connection.sendAll();
+		await Promise.allSettled([commit("outbox")]);
+	};

@@ -1,0 +1,131 @@
+import { read } from "../../../contract/read.js";
+import { credentialsSchema } from "../../../contract/schemas/protocol.js";
+import { ACTIVITY } from "../../../contract/vocabulary.js";
+import { describeSaveFailure } from "../../sync/outbox/writer.js";
+import { within } from "../../utils/within.js";
+import { copyClaimed, copyEmptied } from "../slices/copySlice.js";
+import { phoneChanged } from "../slices/phoneSlice.js";
+import {
+	accountChanged,
+	selectAccount,
+	selectVehicleId,
+	signedIn,
+	signedOut,
+} from "../slices/sessionSlice.js";
+import { settingsChanged } from "../slices/settingsSlice.js";
+import { openStatus } from "./statusThunks.js";
+import { selectOpenStatus } from "../selectors/viewSelectors.js";
+
+const LAST_SEND_MS = 4000;
+
+const ownerOf = (address, driver) =>
+	JSON.stringify([address, driver.companyId, driver.id]);
+
+/** The copy holds one driver's data. It is empty on disk before it gets a new owner. */
+const claimCopy =
+	owner =>
+	async (dispatch, getState, { commit, dropUnreadableCopy }) => {
+		if (getState().copy.owner === owner) return;
+		dispatch(copyClaimed(null));
+		await commit("copy");
+		dispatch(copyEmptied());
+		await commit("copy");
+		await dropUnreadableCopy();
+		dispatch(copyClaimed(owner));
+		await commit("copy");
+	};
+
+/** The outbox, the drafts and the open status all stay. */
+export const endSession =
+	({ expired } = {}) =>
+	(dispatch, _getState, { connection, tokens, commit, alerts }) => {
+		connection.close();
+		dispatch(signedOut({ expired }));
+		dispatch(phoneChanged({ fetchError: null, lastPingTime: null }));
+		return Promise.allSettled([
+			alerts.clear(),
+			tokens.forget(),
+			commit("session"),
+			commit("drafts"),
+		]);
+	};
+
+export const restoreSession =
+	() =>
+	async (dispatch, getState, { api, connection, tokens }) => {
+		const { settings } = getState();
+		const account = selectAccount(getState());
+
+		const mayResume = account && account.address === api.address && settings.staySignedIn;
+		// A read that throws means a locked phone, not a missing token.
+		const token = mayResume
+			? await tokens.read(account.owner).catch(() => undefined)
+			: null;
+		if (token === null) return dispatch(endSession());
+
+		await dispatch(claimCopy(account.owner)).catch(() => dispatch(copyEmptied()));
+		connection.open({ owner: account.owner, token });
+	};
+
+const explainRefusal = error => {
+	if (error.status === 401) return "The company code, username or password is wrong.";
+	if (error.status === 429) return "Too many tries. Wait a few minutes, then try again.";
+	return error.message;
+};
+
+export const signIn =
+	({ staySignedIn, ...typed }) =>
+	async (dispatch, _getState, { api, connection, tokens, commit }) => {
+		const { value: credentials, error } = read(credentialsSchema, typed);
+		if (error) throw new Error(error);
+		const { token, driver, vehicles } = await api.login(credentials).catch(cause => {
+			throw new Error(explainRefusal(cause), { cause });
+		});
+
+		const owner = ownerOf(api.address, driver);
+		try {
+			await dispatch(claimCopy(owner));
+			await (staySignedIn ? tokens.keep(owner, token) : tokens.forget());
+		} catch (cause) {
+			throw new Error(describeSaveFailure(cause), { cause });
+		}
+		const account = { owner, address: api.address, driver, vehicles };
+		dispatch(settingsChanged({ staySignedIn }));
+		dispatch(signedIn({ account, companyCode: credentials.companyCode }));
+		connection.open({ owner, token });
+		await Promise.allSettled([commit("settings"), commit("session")]);
+	};
+
+export const signOut =
+	() =>
+	async (dispatch, getState, { api, connection, clock }) => {
+		const link = connection.currentLink();
+		const isOnDuty = selectOpenStatus(getState())?.activity !== ACTIVITY.offDuty;
+		if (isOnDuty && selectVehicleId(getState())) {
+			// A full phone must not keep a driver signed in on a shared device.
+			await dispatch(openStatus({ activity: ACTIVITY.offDuty })).catch(() => {});
+		}
+		await within(clock, LAST_SEND_MS, connection.sendAll());
+		const token = await link?.getToken().catch(() => null);
+		if (connection.currentLink() !== link) return;
+		await dispatch(endSession());
+		if (token) api.logout(token).catch(() => {});
+	};
+
+export const pickVehicle =
+	vehicleId =>
+	(dispatch, _getState, { connection, commit }) => {
+		dispatch(accountChanged({ vehicleId }));
+		connection.fetchNow({ afresh: true });
+		return Promise.allSettled([commit("session")]);
+	};
+
+export const setStaySignedIn =
+	staySignedIn =>
+	async (dispatch, _getState, { connection, tokens, commit }) => {
+		const link = connection.currentLink();
+		const token = await link.getToken();
+		await (staySignedIn ? tokens.keep(link.owner, token) : tokens.forget());
+		dispatch(settingsChanged({ staySignedIn }));
+		await commit("settings");
+	};

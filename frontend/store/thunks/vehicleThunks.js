@@ -1,0 +1,33 @@
+import { KIND } from "../../../contract/vocabulary.js";
+import { recentPosition, saveRecord } from "./recordThunks.js";
+import { selectVehicleId } from "../slices/sessionSlice.js";
+
+const saveForVehicle =
+	({ payload, ...record }) =>
+	(dispatch, getState, { clock }) => {
+		const state = getState();
+		const whereabouts = {
+			vehicleId: selectVehicleId(state),
+			...recentPosition(state, clock.now()),
+		};
+		return dispatch(saveRecord({ ...record, payload: { ...whereabouts, ...payload } }));
+	};
+
+export const logRefuel = ({ id, fields, files = [] }) =>
+	saveForVehicle({
+		id,
+		kind: KIND.refuel,
+		payload: { ...fields, receiptMediaId: files[0]?.id },
+		files,
+	});
+
+export const coupleUnit = ({ id, unitId, unitType }) =>
+	saveForVehicle({ id, kind: KIND.coupled, payload: { unitId, unitType } });
+
+export const uncoupleUnit = ({ id, unitId }) =>
+	saveForVehicle({ kind: KIND.uncoupled, payload: { couplingId: id, unitId } });
+
+export const fetchTemperatures =
+	query =>
+	(_dispatch, _getState, { connection }) =>
+		connection.currentLink().fetchTemperatures(query);

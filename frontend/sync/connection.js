@@ -1,0 +1,94 @@
+import { createSender } from "./outbox/sender.js";
+import { createFetcher } from "./fetcher.js";
+import { createLink } from "./link.js";
+import { phoneChanged } from "../store/slices/phoneSlice.js";
+import { endSession } from "../store/thunks/sessionThunks.js";
+
+// The fetch after a send only tidies the outbox, so it waits for a pause in the work.
+const FETCH_AFTER_SEND_MS = 10_000;
+const BACKGROUND_FETCH_MS = 25_000;
+
+/** Sends and fetches for whoever is signed in, and restarts both when the signal returns. */
+export const createConnection = parts => {
+	const { store, commit, files, clock } = parts;
+	let link = null;
+	let fetcher = null;
+	let phoneSaidOffline = false;
+
+	const sender = createSender({
+		dispatch: store.dispatch,
+		getOutbox: () => store.getState().outbox,
+		commit: () => commit("outbox"),
+		files,
+		clock,
+		onRecordsSent: () => fetcher?.fetchAfter(FETCH_AFTER_SEND_MS),
+	});
+
+	const setOffline = offline => {
+		if (store.getState().phone.offline !== offline)
+			store.dispatch(phoneChanged({ offline }));
+	};
+
+	const catchUp = (options = {}) => {
+		sender.sendNow(options);
+		return fetcher?.fetchNow({ afresh: options.afresh });
+	};
+
+	const close = () => {
+		fetcher?.stop();
+		link?.close();
+		link = fetcher = null;
+		sender.use(null);
+	};
+
+	const wake = options => {
+		link?.reconnectSocket();
+		return catchUp({ afresh: true, ...options });
+	};
+
+	return {
+		currentLink: () => link,
+
+		/** With no `token`, it is read from secure storage when first needed. */
+		open: session => {
+			close();
+			link = createLink(parts, session, {
+				onExpired: () => store.dispatch(endSession({ expired: true })),
+				onReach: reached => setOffline(!reached),
+				onConnect: catchUp,
+				onNews: () => fetcher.fetchNow(),
+			});
+			fetcher = createFetcher(parts, link);
+			sender.use(link);
+			fetcher.fetchNow();
+		},
+
+		close,
+
+		/** For "Send now" and the return to the foreground. */
+		wake: () => wake(),
+
+		/** The phone's word is a cue only: sending goes on while it says offline. */
+		networkChanged: isOnline => {
+			const wasOffline = phoneSaidOffline || store.getState().phone.offline;
+			phoneSaidOffline = !isOnline;
+			if (!isOnline) setOffline(true);
+			else if (wasOffline) wake({ reconnected: true });
+		},
+
+		fetchNow: options => fetcher?.fetchNow(options),
+		notify: sender.notify,
+
+		sendAll: () => {
+			sender.sendNow();
+			return sender.drain();
+		},
+
+		/** One round of sending and fetching that needs no timer, for background tasks. */
+		exchange: async () => {
+			link?.stopWaitingForSocket();
+			await Promise.all([sender.drain(), fetcher?.fetchIfOlderThan(BACKGROUND_FETCH_MS)]);
+			await Promise.allSettled([commit("outbox")]);
+		},
+	};
+};

@@ -1,0 +1,54 @@
+import { ApiError, outcomeOf, reasonFor } from "../../../contract/apiError.js";
+
+const FAULTS_THAT_MEAN_AN_OUTAGE = 3;
+
+const verdictOn = result => {
+	if (!result) return { later: "Dispatch did not confirm it." };
+	const reason = () => reasonFor(result.status, result.error);
+	const outcome = outcomeOf(result.status);
+	if (outcome === "stored") return {};
+	return outcome === "refused" ? { error: reason() } : { later: reason() };
+};
+
+/**
+ * Sends records, and answers `{verdicts, failure?}`. A verdict is `{}` for stored,
+ * `{error}` for refused or `{later}`; `failure` is what cut the delivery short.
+ *
+ * A batch that is refused whole is halved until the record at fault stands alone. With
+ * `suspectsRecord`, so is one that makes the service answer 500.
+ */
+export const deliverBatch = async (records, { link, suspectsRecord, signal }) => {
+	const verdicts = {};
+	const outageAt = Math.min(FAULTS_THAT_MEAN_AN_OUTAGE, records.length);
+	let faultsInARow = 0;
+
+	const deliver = async batch => {
+		try {
+			const answered = await link.sendRecords(batch, signal);
+			// Some databases give a UUID back in capitals.
+			const results = new Map(answered.map(one => [one.id.toLowerCase(), one]));
+			if (!batch.some(({ id }) => results.has(id))) {
+				throw new ApiError("Dispatch did not confirm what was sent.");
+			}
+			for (const { id } of batch) verdicts[id] = verdictOn(results.get(id));
+			faultsInARow = 0;
+		} catch (error) {
+			const refused = outcomeOf(error.status) === "refused";
+			if (!refused && !(suspectsRecord && error.status === 500)) throw error;
+			if (batch.length > 1) {
+				const middle = Math.ceil(batch.length / 2);
+				await deliver(batch.slice(0, middle));
+				return deliver(batch.slice(middle));
+			}
+			verdicts[batch[0].id] = refused
+				? { error: error.message }
+				: { later: error.message };
+			if (!refused && ++faultsInARow >= outageAt) throw error;
+		}
+	};
+
+	return deliver(records).then(
+		() => ({ verdicts }),
+		failure => ({ verdicts, failure }),
+	);
+};

@@ -1,0 +1,128 @@
+import { createTurns } from "../../utils/turns.js";
+import { readRows } from "./readRows.js";
+
+// iOS keeps a longer value in a file, and deletes that file before it saves a shorter
+// one in its manifest. A kill in between would lose the row, so rows never shrink past this.
+const OWN_FILE_LENGTH = 1025;
+
+const parseRow = text => {
+	try {
+		return JSON.parse(text);
+	} catch {
+		return undefined;
+	}
+};
+
+/**
+ * A redux-persist storage engine that writes only the rows that changed. Each field of
+ * the slice named in `tables` is a list with one row per entry; any other field is one
+ * row. `tables[field]` says whether a parsed entry is whole. A row that is not is
+ * reported to `onUnreadable` and left on disk untouched.
+ */
+export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
+	const prefix = `${name}/`;
+	const longKeys = new Set();
+	const doubtfulKeys = new Set();
+	let unreadableKeys = [];
+	let onDisk = {};
+	let wanted = onDisk;
+	const inTurn = createTurns();
+	let nextWrite;
+
+	/** A field's rows, less the entries that `other` has in the same place. */
+	const rowsOf = (field, value, other) => {
+		if (value === undefined || value === other) return [];
+		if (!(field in tables)) return [[prefix + field, value]];
+		return value
+			.filter((entry, index) => entry !== other?.[index])
+			.map(entry => [`${prefix}${field}/${entry.id}`, entry]);
+	};
+
+	/** Maps each key to its new value, or to undefined if the row must go. */
+	const changesTo = state => {
+		const changes = new Map([...doubtfulKeys].map(key => [key, undefined]));
+		const trusted = doubtfulKeys.size === 0;
+		for (const [field, value] of Object.entries(state)) {
+			const before = new Map(rowsOf(field, onDisk[field], trusted ? value : undefined));
+			for (const [key, row] of rowsOf(
+				field,
+				value,
+				trusted ? onDisk[field] : undefined,
+			)) {
+				if (before.get(key) !== row || doubtfulKeys.has(key)) changes.set(key, row);
+				before.delete(key);
+			}
+			for (const key of before.keys()) changes.set(key, undefined);
+		}
+		return changes;
+	};
+
+	const textOf = (key, row) => {
+		const text = JSON.stringify(row);
+		if (text.length >= OWN_FILE_LENGTH) longKeys.add(key);
+		return longKeys.has(key) ? text.padEnd(OWN_FILE_LENGTH) : text;
+	};
+
+	const write = async () => {
+		nextWrite = undefined;
+		const state = wanted;
+		// After a failed write, iOS's manifest can be stale on disk. Only a short row saves it.
+		if (doubtfulKeys.size > 0) doubtfulKeys.add(`${prefix}_persist`);
+		const removals = [];
+		const pairs = [];
+		for (const [key, row] of changesTo(state)) {
+			// Until the write is known to have worked, the row could hold either value.
+			doubtfulKeys.add(key);
+			if (row === undefined) removals.push(key);
+			else pairs.push([key, textOf(key, row)]);
+		}
+		// Removals go first, so that they can make room on a full phone.
+		if (removals.length > 0) await io.storage.multiRemove(removals);
+		if (pairs.length > 0) await io.storage.multiSet(pairs);
+		for (const key of removals) longKeys.delete(key);
+		doubtfulKeys.clear();
+		onDisk = state;
+	};
+
+	/** Resolves once the newest state is on disk. It also retries a write that failed. */
+	const sync = () => {
+		nextWrite ??= inTurn(write);
+		return nextWrite;
+	};
+
+	const getItem = async () => {
+		const state = Object.fromEntries(Object.keys(tables).map(table => [table, []]));
+		for (const [key, text] of await readRows(io, prefix)) {
+			const [field] = key.slice(prefix.length).split("/");
+			const row = parseRow(text);
+			if (text.length >= OWN_FILE_LENGTH) longKeys.add(key);
+			if (row === undefined) unreadableKeys.push(key);
+			else if (!(field in tables)) state[field] = row;
+			else if (row?.id !== undefined && tables[field](row)) state[field].push(row);
+			else unreadableKeys.push(key);
+		}
+		for (const table of Object.keys(tables))
+			state[table].sort((a, b) => a.seq - b.seq || 0);
+		if (unreadableKeys.length > 0) onUnreadable(unreadableKeys);
+		wanted = onDisk = state;
+		return state;
+	};
+
+	const setItem = (_key, state) => {
+		wanted = { ...state };
+		// Whoever needs the write awaits `sync`. redux-persist would only log the failure.
+		return sync().catch(() => {});
+	};
+
+	/** Removes the rows that could not be read, for data that can be had again. */
+	const dropUnreadable = () => {
+		const drop = () => {
+			for (const key of unreadableKeys) doubtfulKeys.add(key);
+			unreadableKeys = [];
+			return write();
+		};
+		return inTurn(drop);
+	};
+
+	return { getItem, setItem, sync, dropUnreadable };
+};
