@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import bwip from "bwip-js";
 import { startService } from "../../backend/tests/startService.js";
-import { DOUBLE_TAP_MS } from "../../frontend/utils/tapGuard.js";
+import { DOUBLE_TAP_MS } from "../../frontend/components/tapGuard.js";
 import { launchBrowser, newPhonePage, sees } from "./browser.js";
 import { writeCameraFile } from "./fakeCamera.js";
 

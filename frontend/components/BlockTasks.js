@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTransportVerbs } from "../hooks/useTransports.js";
-import { countOf } from "../utils/format.js";
-import { taskTitle } from "../utils/transportWords.js";
+import { countOf } from "../utils/words/format.js";
+import { taskTitle } from "../utils/words/transportWords.js";
 import { Button } from "./Button.js";
 import { REASONS, ReasonSheet } from "./Reason.js";
 

@@ -4,7 +4,7 @@ import useLatestCallback from "use-latest-callback";
 import { themedStyles, useInk, useTint } from "../context/ThemeContext.js";
 import { RADIUS, SPACE, TARGET } from "../context/theme.js";
 import { useIsCramped } from "../hooks/useIsCramped.js";
-import { guardTap } from "../utils/tapGuard.js";
+import { guardTap } from "./tapGuard.js";
 import { Icon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
 import { Text } from "./Text.js";

@@ -7,7 +7,7 @@ import { useForm } from "../hooks/useForm.js";
 import { useMessageVerbs } from "../hooks/useMessages.js";
 import { usePhotos } from "../hooks/usePhotos.js";
 import { usePosition } from "../hooks/usePosition.js";
-import { typedText } from "../utils/forms.js";
+import { typedText } from "../utils/forms/formFields.js";
 import { Button, SHARE_WIDTH } from "./Button.js";
 import { Field, FieldError } from "./Field.js";
 import { Fill, Line } from "./Layout.js";

@@ -3,7 +3,7 @@ import { NO_DAMAGE } from "../../contract/vocabulary.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
 import { usePhotos } from "../hooks/usePhotos.js";
-import { damageForm } from "../utils/taskForms.js";
+import { damageForm } from "../utils/forms/taskForms.js";
 import { Button } from "./Button.js";
 import { Card } from "./Card.js";
 import { Field } from "./Field.js";

@@ -3,7 +3,7 @@ import { isSameDay } from "date-fns/isSameDay";
 import { startOfDay } from "date-fns/startOfDay";
 import { StyleSheet, View } from "react-native";
 import { TARGET } from "../context/theme.js";
-import { formatDay } from "../utils/format.js";
+import { formatDay } from "../utils/words/format.js";
 import { Icon } from "./Icon.js";
 import { Fill, Line } from "./Layout.js";
 import { Tappable } from "./Tappable.js";

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
-import { formatAmount, formatWhen } from "../utils/format.js";
-import { isExpired } from "../utils/refuelRules.js";
+import { formatAmount, formatWhen } from "../utils/words/format.js";
+import { isExpired } from "../utils/rules/refuelRules.js";
 import { Badge, Badges } from "./Badge.js";
 import { Card } from "./Card.js";
 import { NavigateButton } from "./NavigateButton.js";

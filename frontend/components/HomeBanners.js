@@ -1,5 +1,5 @@
 import { useConnection } from "../hooks/useOutbox.js";
-import { countOf } from "../utils/format.js";
+import { countOf } from "../utils/words/format.js";
 import { Banner } from "./Banner.js";
 import { LimitBanners } from "./LimitBanners.js";
 import { Notices } from "./Notices.js";

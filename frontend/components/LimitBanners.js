@@ -1,6 +1,6 @@
 import { useTachoSnapshots } from "../hooks/useVehicle.js";
-import { formatWhen } from "../utils/format.js";
-import { isStale, limitsReached } from "../utils/tachograph.js";
+import { formatWhen } from "../utils/words/format.js";
+import { isStale, limitsReached } from "../utils/rules/tachograph.js";
 import { Banner } from "./Banner.js";
 
 // After a rest of this length, an old reading says nothing of the limits.

@@ -4,7 +4,7 @@ import { SPACE } from "../context/theme.js";
 import { openMaps } from "../device/links.js";
 import { useAction } from "../hooks/useAction.js";
 import { useFileVerbs } from "../hooks/useFiles.js";
-import { formatWhen } from "../utils/format.js";
+import { formatWhen } from "../utils/words/format.js";
 import { Badges, DeliveryBadge } from "./Badge.js";
 import { Button } from "./Button.js";
 import { Card } from "./Card.js";

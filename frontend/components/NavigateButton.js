@@ -3,7 +3,7 @@ import { useToast } from "../context/ToastContext.js";
 import { openMaps, sharePlace } from "../device/links.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useSettings } from "../hooks/useSettings.js";
-import { navigationFor } from "../utils/drivingRules.js";
+import { navigationFor } from "../utils/rules/drivingRules.js";
 import { Button } from "./Button.js";
 
 /** Opens the navigation that the driver has chosen. `place` is the stop, if `to` is one. */

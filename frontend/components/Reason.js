@@ -1,6 +1,6 @@
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
-import { reasonForm } from "../utils/taskForms.js";
+import { reasonForm } from "../utils/forms/taskForms.js";
 import { Button } from "./Button.js";
 import { Chips } from "./Chips.js";
 import { Field } from "./Field.js";

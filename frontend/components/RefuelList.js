@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useRefuels } from "../hooks/useVehicle.js";
-import { formatAmount, formatNumber, formatWhen } from "../utils/format.js";
-import { refuelsByMonth } from "../utils/refuelRules.js";
+import { formatAmount, formatNumber, formatWhen } from "../utils/words/format.js";
+import { refuelsByMonth } from "../utils/rules/refuelRules.js";
 import { Badge, Badges, DeliveryBadge } from "./Badge.js";
 import { Card } from "./Card.js";
 import { EmptyState } from "./EmptyState.js";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { usePalette } from "../context/ThemeContext.js";
 import { NIGHT, RADIUS } from "../context/theme.js";
 import { canDrawMapbox, MapboxMap } from "../device/MapboxMap.js";
-import { decodeRoute } from "../utils/geometry.js";
+import { decodeRoute } from "../utils/geo/geometry.js";
 import { RouteSketch } from "./RouteSketch.js";
 
 /** `places` are `{id, lat, lon, status?}`, numbered in order. `follow` is the truck's fix. */

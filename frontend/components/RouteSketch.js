@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
 import { usePalette } from "../context/ThemeContext.js";
 import { FIXED, FONT } from "../context/theme.js";
-import { frameAround, frameFollowing, pathThrough } from "../utils/sketch.js";
+import { frameAround, frameFollowing, pathThrough } from "../utils/geo/sketch.js";
 
 const GRID_STEP = 40;
 

@@ -4,7 +4,7 @@ import {
 	stopTitle,
 	labelTitle,
 	transportTitle,
-} from "../utils/transportWords.js";
+} from "../utils/words/transportWords.js";
 import { Banner } from "./Banner.js";
 
 const describeHome = ({ transport, stop }, place) =>

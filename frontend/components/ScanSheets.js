@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
-import { codeForm } from "../utils/taskForms.js";
-import { labelTitle, printableCode } from "../utils/transportWords.js";
+import { codeForm } from "../utils/forms/taskForms.js";
+import { labelTitle, printableCode } from "../utils/words/transportWords.js";
 import { Button } from "./Button.js";
 import { Chips } from "./Chips.js";
 import { Field } from "./Field.js";

@@ -1,6 +1,6 @@
 import { useOutboxCounts } from "../hooks/useOutbox.js";
 import { useSession } from "../hooks/useSession.js";
-import { describeOutbox } from "../utils/outboxWords.js";
+import { describeOutbox } from "../utils/words/outboxWords.js";
 import { Banner } from "./Banner.js";
 import { ConfirmSheet } from "./Sheet.js";
 

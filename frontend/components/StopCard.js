@@ -1,9 +1,9 @@
 import { useToast } from "../context/ToastContext.js";
 import { callNumber } from "../device/links.js";
 import { useNow } from "../hooks/useNow.js";
-import { formatWhen } from "../utils/format.js";
-import { hasArrived, windowState } from "../utils/transportRules.js";
-import { describeWindow, stopHeading, stopTitle } from "../utils/transportWords.js";
+import { formatWhen } from "../utils/words/format.js";
+import { hasArrived, windowState } from "../utils/rules/transportRules.js";
+import { describeWindow, stopHeading, stopTitle } from "../utils/words/transportWords.js";
 import { Badge, Badges, DeliveryBadge } from "./Badge.js";
 import { Button } from "./Button.js";
 import { Card } from "./Card.js";

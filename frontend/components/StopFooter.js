@@ -9,8 +9,8 @@ import {
 	isOffer,
 	nextTask,
 	skippedStop,
-} from "../utils/transportRules.js";
-import { stopNumber, stopTitle, taskAction } from "../utils/transportWords.js";
+} from "../utils/rules/transportRules.js";
+import { stopNumber, stopTitle, taskAction } from "../utils/words/transportWords.js";
 import { Banner } from "./Banner.js";
 import { Button, SHARE_WIDTH } from "./Button.js";
 import { Decision } from "./Decision.js";

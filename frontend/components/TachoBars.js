@@ -4,8 +4,12 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { usePalette } from "../context/ThemeContext.js";
-import { formatMinutes } from "../utils/format.js";
-import { clipStretches, minutesByState, stretchesBetween } from "../utils/tachograph.js";
+import { formatMinutes } from "../utils/words/format.js";
+import {
+	clipStretches,
+	minutesByState,
+	stretchesBetween,
+} from "../utils/rules/tachograph.js";
 import { Card } from "./Card.js";
 import { Column, Line } from "./Layout.js";
 import { SectionLabel, Text } from "./Text.js";

@@ -6,7 +6,7 @@ import {
 	describeOutcome,
 	problemName,
 	taskTitle,
-} from "../utils/transportWords.js";
+} from "../utils/words/transportWords.js";
 import { Badge, Badges, DeliveryBadge } from "./Badge.js";
 import { taskIcon } from "./looks.js";
 import { Row } from "./Row.js";

@@ -2,14 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../context/theme.js";
-import { countOf } from "../utils/format.js";
-import { currentStop, isOffer } from "../utils/transportRules.js";
+import { countOf } from "../utils/words/format.js";
+import { currentStop, isOffer } from "../utils/rules/transportRules.js";
 import {
 	describeWindow,
 	stopHeading,
 	stopTitle,
 	transportTitle,
-} from "../utils/transportWords.js";
+} from "../utils/words/transportWords.js";
 import { Badge, Badges, DeliveryBadge } from "./Badge.js";
 import { Button } from "./Button.js";
 import { Card } from "./Card.js";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { readForm } from "../utils/forms.js";
+import { readForm } from "../utils/forms/formFields.js";
 import { useAction } from "./useAction.js";
 
 const NO_ERRORS = {};

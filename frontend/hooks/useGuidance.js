@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from "react";
 import { haptics } from "../device/haptics.js";
 import { location } from "../device/location.js";
 import { speech } from "../device/speech.js";
-import { cameraAhead, planLeg, progressOn } from "../utils/guidance.js";
+import { cameraAhead, planLeg, progressOn } from "../utils/geo/guidance.js";
 import { usePosition } from "./usePosition.js";
 import { useSettings } from "./useSettings.js";
 

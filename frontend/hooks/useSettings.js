@@ -2,7 +2,7 @@ import { useColorScheme } from "react-native";
 import { useSelector } from "react-redux";
 import { setStaySignedIn } from "../store/thunks/sessionThunks.js";
 import { settingsChanged } from "../store/slices/settingsSlice.js";
-import { isNight } from "../utils/daylight.js";
+import { isNight } from "../utils/rules/daylight.js";
 import { useNow } from "./useNow.js";
 import { useVerbs } from "./useVerbs.js";
 

@@ -5,7 +5,7 @@ import { byTime } from "../../contract/apply/entries.js";
 import { selectVehicleId } from "../store/slices/sessionSlice.js";
 import { fetchTemperatures } from "../store/thunks/vehicleThunks.js";
 import { selectAllTemperatures } from "../store/selectors/viewSelectors.js";
-import { bySensor, readingsIn } from "../utils/temperatures.js";
+import { bySensor, readingsIn } from "../utils/rules/temperatures.js";
 
 const KEPT_ON_PHONE_MS = 7 * millisecondsInDay;
 

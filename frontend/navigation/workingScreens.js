@@ -20,7 +20,7 @@ import { TransportScreen } from "../screens/TransportScreen.js";
 import { TransportsScreen } from "../screens/TransportsScreen.js";
 import { TruckNavigationScreen } from "../screens/TruckNavigationScreen.js";
 import { VehicleScreen } from "../screens/VehicleScreen.js";
-import { taskTitle } from "../utils/transportWords.js";
+import { taskTitle } from "../utils/words/transportWords.js";
 
 const titled = (component, title) => ({ component, options: { title } });
 

@@ -7,7 +7,7 @@ import { speech } from "../device/speech.js";
 import { storage } from "../device/storage.js";
 import { vault } from "../device/vault.js";
 import { createHttpApi } from "../services/httpApi.js";
-import { systemClock } from "../utils/systemClock.js";
+import { systemClock } from "../device/systemClock.js";
 import { createRuntime } from "./createRuntime.js";
 import { dropAbandonedDrafts } from "../store/thunks/draftThunks.js";
 import { followPhone } from "./followPhone.js";

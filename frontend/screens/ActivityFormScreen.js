@@ -20,8 +20,8 @@ import {
 	manualRecordForm,
 	pickedStatusClash,
 	pickedStatusForm,
-} from "../utils/activityRules.js";
-import { formatTime } from "../utils/format.js";
+} from "../utils/rules/activityRules.js";
+import { formatTime } from "../utils/words/format.js";
 
 const valuesOf = ({ activity = "", note = "", start, end } = {}, day) => ({
 	activity,

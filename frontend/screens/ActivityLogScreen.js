@@ -13,7 +13,7 @@ import {
 	DAYS_BACK,
 	describeSpan,
 	statusesOn,
-} from "../utils/activityRules.js";
+} from "../utils/rules/activityRules.js";
 
 const StatusRow = ({ status, day, onEdit, ...place }) => {
 	const isUnsent = useDelivery({ recordId: status.id }) !== "sent";

@@ -5,10 +5,14 @@ import { Field, NumberField } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
-import { formatAmount } from "../utils/format.js";
-import { numberAsTyped, readNumber } from "../utils/readNumber.js";
-import { amountForm, amountRules, differsFromExpected } from "../utils/taskForms.js";
-import { unitOf } from "../utils/transportRules.js";
+import { formatAmount } from "../utils/words/format.js";
+import { numberAsTyped, readNumber } from "../utils/forms/readNumber.js";
+import {
+	amountForm,
+	amountRules,
+	differsFromExpected,
+} from "../utils/forms/taskForms.js";
+import { unitOf } from "../utils/rules/transportRules.js";
 
 export const AmountTaskScreen = ({ task, earlier, draftKey, save, onSaved, extras }) => {
 	const draft = useDraft(draftKey, {

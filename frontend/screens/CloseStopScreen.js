@@ -9,7 +9,7 @@ import { useForm } from "../hooks/useForm.js";
 import { usePhotos } from "../hooks/usePhotos.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useTransportVerbs } from "../hooks/useTransports.js";
-import { reasonForm } from "../utils/taskForms.js";
+import { reasonForm } from "../utils/forms/taskForms.js";
 
 export const CloseStopScreen = ({ navigation, route }) => {
 	const place = usePlace(route);

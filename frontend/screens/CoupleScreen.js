@@ -12,7 +12,7 @@ import { haptics } from "../device/haptics.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
 import { useVehicleVerbs } from "../hooks/useVehicle.js";
-import { coupleForm, UNIT_TYPES } from "../utils/unitRules.js";
+import { coupleForm, UNIT_TYPES } from "../utils/rules/unitRules.js";
 
 const TYPE_OPTIONS = Object.entries(UNIT_TYPES).map(([value, label]) => ({
 	value,

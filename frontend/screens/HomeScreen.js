@@ -16,10 +16,10 @@ import { useIsPaid } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { useTransports } from "../hooks/useTransports.js";
 import { useDirectives } from "../hooks/useVehicle.js";
-import { activityName, describeSpan } from "../utils/activityRules.js";
-import { describeOutbox } from "../utils/outboxWords.js";
-import { isExpired } from "../utils/refuelRules.js";
-import { isOffer, needsDriver } from "../utils/transportRules.js";
+import { activityName, describeSpan } from "../utils/rules/activityRules.js";
+import { describeOutbox } from "../utils/words/outboxWords.js";
+import { isExpired } from "../utils/rules/refuelRules.js";
+import { isOffer, needsDriver } from "../utils/rules/transportRules.js";
 
 // The rest are one tap away, under Transports.
 const CARDS_OF_A_KIND = 3;

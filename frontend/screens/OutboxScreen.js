@@ -7,8 +7,8 @@ import { Frame, List } from "../components/Screen.js";
 import { Text } from "../components/Text.js";
 import { useOutbox } from "../hooks/useOutbox.js";
 import { useTransports } from "../hooks/useTransports.js";
-import { countOf, formatWhen } from "../utils/format.js";
-import { describeRecord } from "../utils/recordWords.js";
+import { countOf, formatWhen } from "../utils/words/format.js";
+import { describeRecord } from "../utils/words/recordWords.js";
 
 const Entry = ({ title, detail, failure, onRetry }) => (
 	<Card>

@@ -5,8 +5,8 @@ import { Screen } from "../components/Screen.js";
 import { useAction } from "../hooks/useAction.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { usePhotos } from "../hooks/usePhotos.js";
-import { countOf } from "../utils/format.js";
-import { taskTitle } from "../utils/transportWords.js";
+import { countOf } from "../utils/words/format.js";
+import { taskTitle } from "../utils/words/transportWords.js";
 
 export const PhotoTaskScreen = ({ task, earlier, draftKey, save, onSaved, extras }) => {
 	const draft = useDraft(draftKey, { keptMediaIds: earlier?.mediaIds ?? [] });

@@ -10,8 +10,8 @@ import { useForm } from "../hooks/useForm.js";
 import { usePhotos } from "../hooks/usePhotos.js";
 import { useSession } from "../hooks/useSession.js";
 import { useRefuels, useVehicleVerbs } from "../hooks/useVehicle.js";
-import { formatNumber } from "../utils/format.js";
-import { odometerDoubt, REFUEL_NUMBERS, refuelForm } from "../utils/refuelRules.js";
+import { formatNumber } from "../utils/words/format.js";
+import { odometerDoubt, REFUEL_NUMBERS, refuelForm } from "../utils/rules/refuelRules.js";
 
 const BLANK = {
 	litres: "",

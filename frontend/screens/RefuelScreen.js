@@ -7,7 +7,7 @@ import { Frame, List } from "../components/Screen.js";
 import { useNow } from "../hooks/useNow.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useDirectives } from "../hooks/useVehicle.js";
-import { isExpired } from "../utils/refuelRules.js";
+import { isExpired } from "../utils/rules/refuelRules.js";
 
 const TABS = [
 	{ value: "directives", label: "Directives" },

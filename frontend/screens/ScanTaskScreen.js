@@ -16,9 +16,9 @@ import { useScreenAwake } from "../device/keepAwake.js";
 import { useAction } from "../hooks/useAction.js";
 import { useLabelScanner } from "../hooks/useLabelScanner.js";
 import { useStop } from "../hooks/useTransports.js";
-import { isScanned, labelTasks } from "../utils/scanRules.js";
-import { isOpen } from "../utils/transportRules.js";
-import { describeOutcome, labelTitle } from "../utils/transportWords.js";
+import { isScanned, labelTasks } from "../utils/rules/scanRules.js";
+import { isOpen } from "../utils/rules/transportRules.js";
+import { describeOutcome, labelTitle } from "../utils/words/transportWords.js";
 
 const MissingLabel = memo(function MissingLabel({ task, onBlock, ...place }) {
 	const detail = [task.label && task.expectedCode, !task.required && "Optional"];

@@ -14,7 +14,7 @@ import { RADIUS, SPACE } from "../context/theme.js";
 import { useForm } from "../hooks/useForm.js";
 import { useSession } from "../hooks/useSession.js";
 import { useSettings } from "../hooks/useSettings.js";
-import { signInForm } from "../utils/signInForm.js";
+import { signInForm } from "../utils/forms/signInForm.js";
 
 const LEADS_ON = { returnKeyType: "next", submitBehavior: "submit" };
 

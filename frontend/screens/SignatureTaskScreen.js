@@ -17,9 +17,9 @@ import { useFileVerbs } from "../hooks/useFiles.js";
 import { useForm } from "../hooks/useForm.js";
 import { useKeyboardShown } from "../hooks/useKeyboardShown.js";
 import { useTransport } from "../hooks/useTransports.js";
-import { signedSummary } from "../utils/signedSummary.js";
-import { signatureForm } from "../utils/taskForms.js";
-import { describeOutcome, transportTitle } from "../utils/transportWords.js";
+import { signedSummary } from "../utils/words/signedSummary.js";
+import { signatureForm } from "../utils/forms/taskForms.js";
+import { describeOutcome, transportTitle } from "../utils/words/transportWords.js";
 
 // What the header and the footer take of a phone held sideways.
 const BARS_HEIGHT = 190;

@@ -9,8 +9,8 @@ import { useForm } from "../hooks/useForm.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
-import { activitiesOf, activityName, noteForm } from "../utils/activityRules.js";
-import { guardTap } from "../utils/tapGuard.js";
+import { activitiesOf, activityName, noteForm } from "../utils/rules/activityRules.js";
+import { guardTap } from "../components/tapGuard.js";
 
 export const StatusScreen = ({ navigation }) => {
 	useFixInAdvance();

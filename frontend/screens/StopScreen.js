@@ -13,9 +13,9 @@ import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { taskParams } from "../navigation/routes.js";
-import { countOf } from "../utils/format.js";
-import { isOpen, stopAt } from "../utils/transportRules.js";
-import { describeProblem, transportTitle } from "../utils/transportWords.js";
+import { countOf } from "../utils/words/format.js";
+import { isOpen, stopAt } from "../utils/rules/transportRules.js";
+import { describeProblem, transportTitle } from "../utils/words/transportWords.js";
 import { GoneScreen } from "./GoneScreen.js";
 
 const NAMED_PROBLEMS = 5;

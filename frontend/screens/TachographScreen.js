@@ -10,8 +10,8 @@ import { Text } from "../components/Text.js";
 import { useNow } from "../hooks/useNow.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useTachoSnapshots } from "../hooks/useVehicle.js";
-import { formatMinutes, formatWhen } from "../utils/format.js";
-import { isStale, remainingMinutes } from "../utils/tachograph.js";
+import { formatMinutes, formatWhen } from "../utils/words/format.js";
+import { isStale, remainingMinutes } from "../utils/rules/tachograph.js";
 
 const Remaining = ({ snapshot, now }) => {
 	const { untilBreak, day, week } = remainingMinutes(snapshot);

@@ -12,9 +12,9 @@ import { useNow } from "../hooks/useNow.js";
 import { useSession } from "../hooks/useSession.js";
 import { useTemperatures } from "../hooks/useTemperatures.js";
 import { useTransports } from "../hooks/useTransports.js";
-import { temperatureReportHtml } from "../utils/temperatureReport.js";
-import { isOffer } from "../utils/transportRules.js";
-import { transportTitle } from "../utils/transportWords.js";
+import { temperatureReportHtml } from "../utils/words/temperatureReport.js";
+import { isOffer } from "../utils/rules/transportRules.js";
+import { transportTitle } from "../utils/words/transportWords.js";
 
 const wasTaken = transport => !isOffer(transport) && transport.status !== "rejected";
 

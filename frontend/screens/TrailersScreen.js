@@ -12,8 +12,8 @@ import { Text } from "../components/Text.js";
 import { useToast } from "../context/ToastContext.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useCoupledUnits, useVehicleVerbs } from "../hooks/useVehicle.js";
-import { formatWhen } from "../utils/format.js";
-import { UNIT_TYPES } from "../utils/unitRules.js";
+import { formatWhen } from "../utils/words/format.js";
+import { UNIT_TYPES } from "../utils/rules/unitRules.js";
 
 const UnitCard = ({ coupling, onUncouple }) => (
 	<Card>

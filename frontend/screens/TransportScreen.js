@@ -17,14 +17,14 @@ import { SectionLabel, Text } from "../components/Text.js";
 import { TransportBadges } from "../components/TransportCard.js";
 import { useNow } from "../hooks/useNow.js";
 import { useTransport } from "../hooks/useTransports.js";
-import { countOf } from "../utils/format.js";
-import { currentStop, isOffer, needsDriver } from "../utils/transportRules.js";
+import { countOf } from "../utils/words/format.js";
+import { currentStop, isOffer, needsDriver } from "../utils/rules/transportRules.js";
 import {
 	describeWindow,
 	stopKindName,
 	stopTitle,
 	transportTitle,
-} from "../utils/transportWords.js";
+} from "../utils/words/transportWords.js";
 import { GoneScreen } from "./GoneScreen.js";
 
 const StopRow = memo(function StopRow({ stop, number, now, onOpen, ...place }) {

@@ -5,7 +5,7 @@ import { Frame, List, Screen } from "../components/Screen.js";
 import { TransportCard } from "../components/TransportCard.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useTransports } from "../hooks/useTransports.js";
-import { isFinished, isOffer, isUnderWay } from "../utils/transportRules.js";
+import { isFinished, isOffer, isUnderWay } from "../utils/rules/transportRules.js";
 
 const TABS = {
 	new: {

@@ -10,9 +10,9 @@ import { useScreenAwake } from "../device/keepAwake.js";
 import { useGuidance } from "../hooks/useGuidance.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useTransport } from "../hooks/useTransports.js";
-import { formatDistance } from "../utils/format.js";
-import { stopAt } from "../utils/transportRules.js";
-import { stopTitle } from "../utils/transportWords.js";
+import { formatDistance } from "../utils/words/format.js";
+import { stopAt } from "../utils/rules/transportRules.js";
+import { stopTitle } from "../utils/words/transportWords.js";
 import { GoneScreen } from "./GoneScreen.js";
 
 const Guidance = ({ transport, stop }) => {

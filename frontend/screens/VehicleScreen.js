@@ -10,7 +10,7 @@ import { Fill, Line } from "../components/Layout.js";
 import { Frame, List } from "../components/Screen.js";
 import { Text } from "../components/Text.js";
 import { useSession } from "../hooks/useSession.js";
-import { guardTap } from "../utils/tapGuard.js";
+import { guardTap } from "../components/tapGuard.js";
 
 const SEARCH_FROM = 8;
 

@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { byTime } from "../../../contract/apply/entries.js";
 import { isUnread } from "../../../contract/vocabulary.js";
-import { stopAt } from "../../utils/transportRules.js";
+import { stopAt } from "../../utils/rules/transportRules.js";
 import { entriesIn } from "../slices/copyPages.js";
 import { assembleTransports } from "../slices/copyTransports.js";
 import { createApplier, selectOwnRecordsFor } from "./outboxSelectors.js";

@@ -2,7 +2,7 @@ import isEqual from "fast-deep-equal";
 import { groupBy, indexById } from "../../../contract/apply/entries.js";
 import { settleStop } from "../../../contract/apply/settleStop.js";
 import { settleTransport } from "../../../contract/apply/settleTransport.js";
-import { isFinished } from "../../utils/transportRules.js";
+import { isFinished } from "../../utils/rules/transportRules.js";
 
 /*
  * A transport is stored as a head, `{id, fields, rowIds, finishedAt}`, and rows of a few

@@ -1,6 +1,6 @@
-import { isDriving } from "../../utils/drivingRules.js";
-import { describeNews } from "../../utils/newsWords.js";
-import { isStale, limitsReached } from "../../utils/tachograph.js";
+import { isDriving } from "../../utils/rules/drivingRules.js";
+import { describeNews } from "../../utils/words/newsWords.js";
+import { isStale, limitsReached } from "../../utils/rules/tachograph.js";
 import { warningsRaised } from "../slices/copySlice.js";
 import { selectIsPaid } from "../slices/sessionSlice.js";
 import { selectOpenStatus, selectTachoSnapshots } from "../selectors/viewSelectors.js";

@@ -1,6 +1,6 @@
 import { compact } from "../../../contract/apply/entries.js";
 import { ACTIVITY, KIND } from "../../../contract/vocabulary.js";
-import { isDriving, isPingDue } from "../../utils/drivingRules.js";
+import { isDriving, isPingDue } from "../../utils/rules/drivingRules.js";
 import { phoneChanged } from "../slices/phoneSlice.js";
 import { selectOwner, selectVehicleId } from "../slices/sessionSlice.js";
 import { selectOpenStatus } from "../selectors/viewSelectors.js";

@@ -1,5 +1,5 @@
 import { KIND } from "../../../contract/vocabulary.js";
-import { isUnderWay } from "../../utils/transportRules.js";
+import { isUnderWay } from "../../utils/rules/transportRules.js";
 import { recentPosition, saveRecord } from "./recordThunks.js";
 import { selectVehicleId } from "../slices/sessionSlice.js";
 import { selectOpenStatus, selectTransports } from "../selectors/viewSelectors.js";

@@ -1,7 +1,7 @@
 import { standingVisit, stopOutcomes } from "../../../contract/apply/settleStop.js";
 import { currentResult } from "../../../contract/results.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { openRequiredTasks, skippedStop } from "../../utils/transportRules.js";
+import { openRequiredTasks, skippedStop } from "../../utils/rules/transportRules.js";
 import { recentPosition, saveRecord, saveRecords } from "./recordThunks.js";
 import { selectStop, selectTransport } from "../selectors/viewSelectors.js";
 

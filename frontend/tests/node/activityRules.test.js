@@ -4,8 +4,8 @@ import {
 	manualRecordForm,
 	pickedStatusClash,
 	statusesOn,
-} from "../../utils/activityRules.js";
-import { readForm } from "../../utils/forms.js";
+} from "../../utils/rules/activityRules.js";
+import { readForm } from "../../utils/forms/formFields.js";
 
 const on = (day, hours = 0, minutes = 0, seconds = 0) =>
 	new Date(2030, 4, day, hours, minutes, seconds);

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { isNight } from "../../utils/daylight.js";
-import { isDriving, isPingDue, navigationFor } from "../../utils/drivingRules.js";
+import { isNight } from "../../utils/rules/daylight.js";
+import { isDriving, isPingDue, navigationFor } from "../../utils/rules/drivingRules.js";
 
 test("driving means a driving status or more than 10 km/h", () => {
 	assert.equal(isDriving("driving_empty", null), true);

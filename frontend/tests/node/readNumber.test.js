@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { numberAsTyped, readNumber } from "../../utils/readNumber.js";
+import { numberAsTyped, readNumber } from "../../utils/forms/readNumber.js";
 
 const WEIGHT = { max: 60_000 };
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { readClockTime, readDate } from "../../utils/readTime.js";
+import { readClockTime, readDate } from "../../utils/forms/readTime.js";
 
 test("a time of day is read however it is typed", () => {
 	for (const text of ["20:30", "20.30", "20,30", "2030", " 20h30 ", "8:30 PM", "830pm"]) {

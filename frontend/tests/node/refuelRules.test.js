@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { readForm } from "../../utils/forms.js";
+import { readForm } from "../../utils/forms/formFields.js";
 import {
 	isExpired,
 	odometerDoubt,
 	refuelForm,
 	refuelsByMonth,
 	withConsumption,
-} from "../../utils/refuelRules.js";
+} from "../../utils/rules/refuelRules.js";
 
 const fill = (odometerKm, litres, fullTank, more) => ({
 	odometerKm,

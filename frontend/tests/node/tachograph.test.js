@@ -6,7 +6,7 @@ import {
 	minutesByState,
 	remainingMinutes,
 	stretchesBetween,
-} from "../../utils/tachograph.js";
+} from "../../utils/rules/tachograph.js";
 
 const MINUTE = 60_000;
 const reading = (minute, fields) => ({

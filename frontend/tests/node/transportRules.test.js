@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { readForm } from "../../utils/forms.js";
-import { describePlanChanges } from "../../utils/planChanges.js";
-import { amountForm } from "../../utils/taskForms.js";
-import { windowState } from "../../utils/transportRules.js";
+import { readForm } from "../../utils/forms/formFields.js";
+import { describePlanChanges } from "../../utils/words/planChanges.js";
+import { amountForm } from "../../utils/forms/taskForms.js";
+import { windowState } from "../../utils/rules/transportRules.js";
 
 test("quantity and weight are above 0, and weight is at most 60,000 kg in any unit", () => {
 	const errorFor = (task, amount) =>

@@ -1,6 +1,6 @@
 import { encode } from "@googlemaps/polyline-codec";
-import { decodeRoute } from "../../utils/geometry.js";
-import { cameraAhead, planLeg, progressOn } from "../../utils/guidance.js";
+import { decodeRoute } from "../../utils/geo/geometry.js";
+import { cameraAhead, planLeg, progressOn } from "../../utils/geo/guidance.js";
 
 const at = (lat, lon = 0, more) => ({ lat, lon, ...more });
 const stops = [

@@ -3,7 +3,7 @@ import { createRuntime } from "../../../runtime/createRuntime.js";
 import { selectOutboxCounts } from "../../../store/selectors/outboxSelectors.js";
 import { selectVehicleId } from "../../../store/slices/sessionSlice.js";
 import { pickVehicle, signIn } from "../../../store/thunks/sessionThunks.js";
-import { systemClock } from "../../../utils/systemClock.js";
+import { systemClock } from "../../../device/systemClock.js";
 import { openDiskFiles, openDiskStorage, openDiskVault } from "./diskParts.js";
 import { createAlertLog } from "./memoryParts.js";
 

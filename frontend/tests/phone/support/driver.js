@@ -1,5 +1,5 @@
 import { startService } from "../../../../backend/tests/startService.js";
-import { DOUBLE_TAP_MS } from "../../../utils/tapGuard.js";
+import { DOUBLE_TAP_MS } from "../../../components/tapGuard.js";
 import { phone } from "../../doubles/phone.js";
 
 const PATIENCE_MS = 40_000;

@@ -1,4 +1,4 @@
-import { ACTIVITY } from "../../contract/vocabulary.js";
+import { ACTIVITY } from "../../../contract/vocabulary.js";
 
 const DRIVING_ACTIVITIES = [ACTIVITY.drivingLoaded, ACTIVITY.drivingEmpty];
 const MOVING_KMH = 10;

@@ -1,4 +1,4 @@
-import { createTurns } from "./turns.js";
+import { createTurns } from "../turns.js";
 
 // A code that the camera has not reported for this long has left the view.
 const OUT_OF_VIEW_MS = 1500;

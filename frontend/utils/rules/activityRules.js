@@ -4,10 +4,10 @@ import { set } from "date-fns/set";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { z } from "zod";
-import { ACTIVITY } from "../../contract/vocabulary.js";
-import { formatSpan, formatWhen } from "./format.js";
-import { refuse, typedText, typedWith } from "./forms.js";
-import { readClockTime } from "./readTime.js";
+import { ACTIVITY } from "../../../contract/vocabulary.js";
+import { formatSpan, formatWhen } from "../words/format.js";
+import { refuse, typedText, typedWith } from "../forms/formFields.js";
+import { readClockTime } from "../forms/readTime.js";
 
 export const DAYS_BACK = 7;
 

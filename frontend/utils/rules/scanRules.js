@@ -1,6 +1,6 @@
-import { byTime } from "../../contract/apply/entries.js";
-import { currentResult, problemWith } from "../../contract/results.js";
-import { codesMatch } from "../../contract/codes/codesMatch.js";
+import { byTime } from "../../../contract/apply/entries.js";
+import { currentResult, problemWith } from "../../../contract/results.js";
+import { codesMatch } from "../../../contract/codes/codesMatch.js";
 import { isFinished, isOpen } from "./transportRules.js";
 
 export const labelTasks = stop => stop.tasks.filter(task => task.kind === "barcode");

@@ -1,5 +1,5 @@
 import isEqual from "fast-deep-equal";
-import { indexById } from "../../contract/apply/entries.js";
+import { indexById } from "../../../contract/apply/entries.js";
 import { countOf } from "./format.js";
 import { describeWindow, stopTitle, taskTitle } from "./transportWords.js";
 

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { LIMITS } from "../../contract/limits.js";
-import { formatAmount } from "./format.js";
-import { refuse, typedName, typedNumber, typedText } from "./forms.js";
-import { largestAmount, unitOf } from "./transportRules.js";
+import { LIMITS } from "../../../contract/limits.js";
+import { formatAmount } from "../words/format.js";
+import { refuse, typedName, typedNumber, typedText } from "./formFields.js";
+import { largestAmount, unitOf } from "../rules/transportRules.js";
 
 export const amountRules = task => ({ max: largestAmount(task) });
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { typedName } from "./forms.js";
+import { typedName } from "./formFields.js";
 
 export const signInForm = z.object({
 	companyCode: typedName.min(1, "Enter your company's code."),

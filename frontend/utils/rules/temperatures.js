@@ -1,8 +1,8 @@
 import { endOfDay } from "date-fns/endOfDay";
 import { z } from "zod";
-import { groupBy } from "../../contract/apply/entries.js";
-import { refuse, typedWith } from "./forms.js";
-import { readDate } from "./readTime.js";
+import { groupBy } from "../../../contract/apply/entries.js";
+import { refuse, typedWith } from "../forms/formFields.js";
+import { readDate } from "../forms/readTime.js";
 import { isFinished } from "./transportRules.js";
 
 /* A period is `{from, to}` in ms. */

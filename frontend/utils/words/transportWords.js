@@ -1,6 +1,6 @@
-import { isDamaged } from "../../contract/results.js";
+import { isDamaged } from "../../../contract/results.js";
 import { countOf, formatAmount, formatSpan, formatWhen } from "./format.js";
-import { unitOf } from "./transportRules.js";
+import { unitOf } from "../rules/transportRules.js";
 
 const TASK_NAMES = new Map([
 	["photo", "Photo"],

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { normaliseCode } from "../../contract/vocabulary.js";
-import { typedName } from "./forms.js";
+import { normaliseCode } from "../../../contract/vocabulary.js";
+import { typedName } from "../forms/formFields.js";
 
 export const UNIT_TYPES = { trailer: "Trailer", container: "Container" };
 

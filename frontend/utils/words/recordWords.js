@@ -1,5 +1,5 @@
-import { KIND } from "../../contract/vocabulary.js";
-import { activityName } from "./activityRules.js";
+import { KIND } from "../../../contract/vocabulary.js";
+import { activityName } from "../rules/activityRules.js";
 import { formatAmount } from "./format.js";
 import { stopTitle, taskTitle, transportTitle } from "./transportWords.js";
 

@@ -1,4 +1,4 @@
-import { LIMITS } from "../../contract/limits.js";
+import { LIMITS } from "../../../contract/limits.js";
 
 const KG_PER_UNIT = { g: 0.001, kg: 1, t: 1000, lb: 0.45359237, lbs: 0.45359237 };
 const LONGEST_STOP_MS = 12 * 60 * 60 * 1000;

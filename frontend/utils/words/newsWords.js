@@ -1,4 +1,4 @@
-import { groupBy } from "../../contract/apply/entries.js";
+import { groupBy } from "../../../contract/apply/entries.js";
 import { countOf } from "./format.js";
 import { stopTitle, transportTitle } from "./transportWords.js";
 

@@ -1,9 +1,9 @@
 import { format } from "date-fns/format";
 import escape from "escape-html";
-import { groupBy } from "../../contract/apply/entries.js";
+import { groupBy } from "../../../contract/apply/entries.js";
 import { countOf } from "./format.js";
-import { layOutChart } from "./temperatureChart.js";
-import { formatCelsius, summarise } from "./temperatures.js";
+import { layOutChart } from "../temperatureChart.js";
+import { formatCelsius, summarise } from "../rules/temperatures.js";
 
 const CHART = { width: 680, height: 200 };
 const MOST_SINGLE_ROWS = 300;

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from "date-fns/constants";
-import { formatMinutes } from "./format.js";
+import { formatMinutes } from "../words/format.js";
 
 const STALE_AFTER_MS = 10 * millisecondsInMinute;
 

@@ -1,10 +1,10 @@
 import { format } from "date-fns/format";
 import { z } from "zod";
-import { groupBy } from "../../contract/apply/entries.js";
-import { LIMITS } from "../../contract/limits.js";
-import { formatAmount } from "./format.js";
-import { typedName, typedNumber } from "./forms.js";
-import { readNumber } from "./readNumber.js";
+import { groupBy } from "../../../contract/apply/entries.js";
+import { LIMITS } from "../../../contract/limits.js";
+import { formatAmount } from "../words/format.js";
+import { typedName, typedNumber } from "../forms/formFields.js";
+import { readNumber } from "../forms/readNumber.js";
 
 const FURTHEST_BETWEEN_FILLS_KM = 6000;
 const LARGEST_ODOMETER_KM = 9_999_999;
