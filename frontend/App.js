@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { CrashBoundary } from "./components/CrashBoundary.js";
-import { LaunchGate } from "./components/LaunchGate.js";
+import { LaunchGate } from "./navigation/LaunchGate.js";
 import { ThemeProvider } from "./context/ThemeContext.js";
 import { ToastProvider } from "./context/ToastContext.js";
 import { RootNavigator } from "./navigation/RootNavigator.js";

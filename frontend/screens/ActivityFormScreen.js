@@ -2,7 +2,7 @@ import { useState } from "react";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Chips } from "../components/Chips.js";
-import { DayStepper } from "../components/DayStepper.js";
+import { DayStepper } from "../components/day/DayStepper.js";
 import { AS_TYPED, Field, FieldError } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
 import { ConfirmSheet } from "../components/Sheet.js";

@@ -1,6 +1,6 @@
 import { Badge, Badges, DeliveryBadge } from "../components/Badge.js";
 import { Button } from "../components/Button.js";
-import { DayStepper } from "../components/DayStepper.js";
+import { DayStepper } from "../components/day/DayStepper.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { activityLook } from "../components/looks.js";
 import { placeInGroup, Row } from "../components/Row.js";

@@ -1,7 +1,7 @@
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
-import { DraftPhotos } from "../components/Photos.js";
-import { ReasonField, REASONS } from "../components/Reason.js";
+import { DraftPhotos } from "../components/tasks/Photos.js";
+import { ReasonField, REASONS } from "../components/tasks/Reason.js";
 import { Screen } from "../components/Screen.js";
 import { Text } from "../components/Text.js";
 import { useDraft } from "../hooks/useDraft.js";

@@ -1,4 +1,4 @@
-import { DamageForm } from "../components/DamageForm.js";
+import { DamageForm } from "../components/tasks/DamageForm.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useTransportVerbs } from "../hooks/useTransports.js";
 

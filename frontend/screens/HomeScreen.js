@@ -1,13 +1,13 @@
 import { DELIVERY_BADGES } from "../components/Badge.js";
-import { describeDirective } from "../components/DirectiveCard.js";
+import { describeDirective } from "../components/day/DirectiveCard.js";
 import { EmptyState, NotInPlan } from "../components/EmptyState.js";
-import { HomeBanners } from "../components/HomeBanners.js";
-import { HomeHeader } from "../components/HomeHeader.js";
+import { HomeBanners } from "../components/day/HomeBanners.js";
+import { HomeHeader } from "../components/day/HomeHeader.js";
 import { activityLook } from "../components/looks.js";
 import { Row, RowGroup } from "../components/Row.js";
 import { Frame, Scroll } from "../components/Screen.js";
 import { Tile, TileGrid } from "../components/Tile.js";
-import { CurrentStopCard, TransportCard } from "../components/TransportCard.js";
+import { CurrentStopCard, TransportCard } from "../components/stop/TransportCard.js";
 import { useUnreadCount } from "../hooks/useMessages.js";
 import { useNow } from "../hooks/useNow.js";
 import { useConnection, useOutboxCounts } from "../hooks/useOutbox.js";

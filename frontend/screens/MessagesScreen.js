@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo } from "react";
-import { Composer } from "../components/Composer.js";
+import { Composer } from "../components/day/Composer.js";
 import { EmptyState } from "../components/EmptyState.js";
-import { MessageBubble } from "../components/MessageBubble.js";
+import { MessageBubble } from "../components/day/MessageBubble.js";
 import { Frame, List, Scroll } from "../components/Screen.js";
 import { useThread } from "../hooks/useMessages.js";
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { Picture } from "../components/Picture.js";
+import { Picture } from "../components/tasks/Picture.js";
 import { Frame } from "../components/Screen.js";
 
 export const PictureScreen = ({ route: { params } }) => (

@@ -2,7 +2,7 @@ import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Field, NumberField } from "../components/Field.js";
-import { DraftPhotos } from "../components/Photos.js";
+import { DraftPhotos } from "../components/tasks/Photos.js";
 import { SwitchRow } from "../components/ChoiceRows.js";
 import { Screen } from "../components/Screen.js";
 import { useDraft } from "../hooks/useDraft.js";

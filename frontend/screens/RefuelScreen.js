@@ -1,8 +1,8 @@
 import { Button } from "../components/Button.js";
 import { Chips } from "../components/Chips.js";
-import { DirectiveCard } from "../components/DirectiveCard.js";
+import { DirectiveCard } from "../components/day/DirectiveCard.js";
 import { EmptyState, NotInPlan } from "../components/EmptyState.js";
-import { RefuelList } from "../components/RefuelList.js";
+import { RefuelList } from "../components/day/RefuelList.js";
 import { Frame, List } from "../components/Screen.js";
 import { useNow } from "../hooks/useNow.js";
 import { useIsPaid } from "../hooks/useSession.js";

@@ -3,7 +3,7 @@ import { Button } from "../components/Button.js";
 import { ChoiceRow, SwitchRow } from "../components/ChoiceRows.js";
 import { Row, RowGroup } from "../components/Row.js";
 import { Screen } from "../components/Screen.js";
-import { SignOutSheet } from "../components/SignOutSheet.js";
+import { SignOutSheet } from "../components/day/SignOutSheet.js";
 import { useAction } from "../hooks/useAction.js";
 import { useIsPaid, useSession } from "../hooks/useSession.js";
 import { useSettings } from "../hooks/useSettings.js";

@@ -1,7 +1,7 @@
 import { Button } from "../components/Button.js";
 import { Field } from "../components/Field.js";
 import { activityLook } from "../components/looks.js";
-import { LocationBanner } from "../components/PermissionBanners.js";
+import { LocationBanner } from "../components/day/PermissionBanners.js";
 import { Screen } from "../components/Screen.js";
 import { Tile, TileGrid } from "../components/Tile.js";
 import { useDraft } from "../hooks/useDraft.js";

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useCallback, useDeferredValue } from "react";
 import { Banner } from "../components/Banner.js";
-import { Notices } from "../components/Notices.js";
+import { Notices } from "../components/stop/Notices.js";
 import { placeInGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
-import { StopCard } from "../components/StopCard.js";
-import { StopExceptions } from "../components/StopExceptions.js";
-import { StopFooter } from "../components/StopFooter.js";
-import { TaskRow } from "../components/TaskRow.js";
+import { StopCard } from "../components/stop/StopCard.js";
+import { StopExceptions } from "../components/stop/StopExceptions.js";
+import { StopFooter } from "../components/stop/StopFooter.js";
+import { TaskRow } from "../components/stop/TaskRow.js";
 import { SectionLabel } from "../components/Text.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
@@ -16,7 +16,7 @@ import { taskParams } from "../navigation/routes.js";
 import { countOf } from "../utils/words/format.js";
 import { isOpen, stopAt } from "../utils/rules/transportRules.js";
 import { describeProblem, transportTitle } from "../utils/words/transportWords.js";
-import { GoneScreen } from "./GoneScreen.js";
+import { GoneScreen } from "../components/stop/GoneScreen.js";
 
 const NAMED_PROBLEMS = 5;
 

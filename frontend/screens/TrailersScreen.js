@@ -5,7 +5,7 @@ import { Card } from "../components/Card.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { IconTile } from "../components/Icon.js";
 import { Fill, Line } from "../components/Layout.js";
-import { LocationBanner } from "../components/PermissionBanners.js";
+import { LocationBanner } from "../components/day/PermissionBanners.js";
 import { Frame, List } from "../components/Screen.js";
 import { ConfirmSheet } from "../components/Sheet.js";
 import { Text } from "../components/Text.js";

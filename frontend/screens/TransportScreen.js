@@ -2,19 +2,19 @@ import { memo, useCallback } from "react";
 import { StyleSheet } from "react-native";
 import { Button, SHARE_WIDTH } from "../components/Button.js";
 import { Card } from "../components/Card.js";
-import { Decision } from "../components/Decision.js";
+import { Decision } from "../components/stop/Decision.js";
 import { Fact } from "../components/Fact.js";
 import { IconTile } from "../components/Icon.js";
 import { Line } from "../components/Layout.js";
 import { stopLook } from "../components/looks.js";
-import { NavigateButton } from "../components/NavigateButton.js";
-import { Notices } from "../components/Notices.js";
-import { RouteMap } from "../components/RouteMap.js";
+import { NavigateButton } from "../components/stop/NavigateButton.js";
+import { Notices } from "../components/stop/Notices.js";
+import { RouteMap } from "../components/stop/RouteMap.js";
 import { placeInGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
-import { StopBadges } from "../components/StopCard.js";
+import { StopBadges } from "../components/stop/StopCard.js";
 import { SectionLabel, Text } from "../components/Text.js";
-import { TransportBadges } from "../components/TransportCard.js";
+import { TransportBadges } from "../components/stop/TransportCard.js";
 import { useNow } from "../hooks/useNow.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { countOf } from "../utils/words/format.js";
@@ -25,7 +25,7 @@ import {
 	stopTitle,
 	transportTitle,
 } from "../utils/words/transportWords.js";
-import { GoneScreen } from "./GoneScreen.js";
+import { GoneScreen } from "../components/stop/GoneScreen.js";
 
 const StopRow = memo(function StopRow({ stop, number, now, onOpen, ...place }) {
 	const { tone } = stopLook(stop);

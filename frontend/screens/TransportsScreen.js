@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 import { Chips } from "../components/Chips.js";
 import { EmptyState, NotInPlan } from "../components/EmptyState.js";
 import { Frame, List, Screen } from "../components/Screen.js";
-import { TransportCard } from "../components/TransportCard.js";
+import { TransportCard } from "../components/stop/TransportCard.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useTransports } from "../hooks/useTransports.js";
 import { isFinished, isOffer, isUnderWay } from "../utils/rules/transportRules.js";

@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
-import { LocationBanner } from "../components/PermissionBanners.js";
-import { RouteMap } from "../components/RouteMap.js";
+import { LocationBanner } from "../components/day/PermissionBanners.js";
+import { RouteMap } from "../components/stop/RouteMap.js";
 import { Frame, Scroll } from "../components/Screen.js";
 import { Text } from "../components/Text.js";
 import { useScreenAwake } from "../device/keepAwake.js";
@@ -13,7 +13,7 @@ import { useTransport } from "../hooks/useTransports.js";
 import { formatDistance } from "../utils/words/format.js";
 import { stopAt } from "../utils/rules/transportRules.js";
 import { stopTitle } from "../utils/words/transportWords.js";
-import { GoneScreen } from "./GoneScreen.js";
+import { GoneScreen } from "../components/stop/GoneScreen.js";
 
 const Guidance = ({ transport, stop }) => {
 	useScreenAwake();

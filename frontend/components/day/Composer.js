@@ -1,0 +1,134 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { z } from "zod";
+import { pickDocument } from "../../device/documents.js";
+import { useDraft } from "../../hooks/useDraft.js";
+import { useForm } from "../../hooks/useForm.js";
+import { useMessageVerbs } from "../../hooks/useMessages.js";
+import { usePhotos } from "../../hooks/usePhotos.js";
+import { usePosition } from "../../hooks/usePosition.js";
+import { typedText } from "../../utils/forms/formFields.js";
+import { Button, SHARE_WIDTH } from "../Button.js";
+import { Field, FieldError } from "../Field.js";
+import { Fill, Line } from "../Layout.js";
+import { CameraBanner, LocationBanner } from "./PermissionBanners.js";
+import { Row, RowGroup } from "../Row.js";
+import { Sheet } from "../Sheet.js";
+
+const MESSAGE_FORM = z.object({ text: typedText });
+const MOST_FILES = 5;
+
+export const Composer = () => {
+	const { sendMessage } = useMessageVerbs();
+	const { access, refreshFix } = usePosition();
+	const draft = useDraft(["message"], { text: "" });
+	const form = useForm(draft, MESSAGE_FORM);
+	const photos = usePhotos(draft, { most: MOST_FILES });
+	const [sheet, setSheet] = useState(null);
+	const close = () => setSheet(null);
+
+	const send = () => {
+		if (!draft.values.text.trim() && draft.files.length === 0) return;
+		form.submit(({ text }, record) => sendMessage({ ...record, text }));
+	};
+
+	const sendPosition = () =>
+		form.action.run(async () => {
+			const fix = await refreshFix({ quickly: true });
+			if (!fix) throw new Error("The phone has no position yet. Try again in the open.");
+			await sendMessage({ position: { lat: fix.lat, lon: fix.lon } });
+		});
+
+	const attachFile = () =>
+		form.action.run(async () => {
+			const picked = await pickDocument();
+			if (picked) await draft.addFile({ ...picked, fileName: picked.name });
+		});
+
+	// The sheet stays under the picker: iOS drops a picker whose parent is closing.
+	const thenClose = attach => () => attach().then(close);
+
+	return (
+		<>
+			{photos.denied && (
+				<CameraBanner instead="You can still attach a photo from the gallery." />
+			)}
+			<FieldError error={form.action.error ?? photos.error} />
+			{draft.files.length > 0 && (
+				<Line wrap gap="sm">
+					{draft.files.map(file => (
+						<Button
+							key={file.id}
+							tone="grey"
+							icon="close"
+							label={file.fileName}
+							aria-label={`Remove ${file.fileName}`}
+							onPress={() => draft.removeFile(file)}
+							style={SHARE_WIDTH}
+						/>
+					))}
+				</Line>
+			)}
+			<Line>
+				<Button
+					tone="grey"
+					icon="location-outline"
+					label="Send my position"
+					onPress={access === "granted" ? sendPosition : () => setSheet("location")}
+					style={SHARE_WIDTH}
+				/>
+				{!photos.isFull && (
+					<Button
+						iconOnly
+						tone="grey"
+						icon="attach"
+						label="Attach"
+						onPress={() => setSheet("attach")}
+					/>
+				)}
+			</Line>
+			<Line style={styles.typing}>
+				<Fill>
+					<Field
+						hideLabel
+						multiline
+						label="Message"
+						placeholder="Message"
+						{...form.field("text")}
+					/>
+				</Fill>
+				<Button iconOnly icon="send" label="Send" onPress={send} />
+			</Line>
+			{sheet === "attach" && (
+				<Sheet title="Attach" onClose={close}>
+					<RowGroup>
+						<Row
+							icon="camera-outline"
+							title="Take photo"
+							onPress={thenClose(photos.take)}
+						/>
+						<Row
+							icon="images-outline"
+							title="Choose from gallery"
+							onPress={thenClose(photos.pick)}
+						/>
+						<Row
+							icon="document-outline"
+							title="Choose file"
+							onPress={thenClose(attachFile)}
+						/>
+					</RowGroup>
+				</Sheet>
+			)}
+			{sheet === "location" && access !== "granted" && (
+				<Sheet title="Send my position" onClose={close}>
+					<LocationBanner effect="Without it, your position can't be sent." />
+				</Sheet>
+			)}
+		</>
+	);
+};
+
+const styles = StyleSheet.create({
+	typing: { alignItems: "flex-end" },
+});

@@ -1,0 +1,55 @@
+import { addDays } from "date-fns/addDays";
+import { isSameDay } from "date-fns/isSameDay";
+import { startOfDay } from "date-fns/startOfDay";
+import { StyleSheet, View } from "react-native";
+import { TARGET } from "../../context/theme.js";
+import { formatDay } from "../../utils/words/format.js";
+import { Icon } from "../Icon.js";
+import { Fill, Line } from "../Layout.js";
+import { Tappable } from "../Tappable.js";
+import { Text } from "../Text.js";
+
+const Step = ({ label, icon, onPress }) =>
+	onPress ? (
+		<Tappable aria-label={label} onPress={onPress} style={styles.step}>
+			<Icon name={icon} tone="blue" size={28} />
+		</Tappable>
+	) : (
+		<View style={styles.step} />
+	);
+
+/** Steps through the days from `daysBack` ago to today. `value` is a time in ms on the day. */
+export const DayStepper = ({ label, value, onChange, daysBack, now }) => {
+	const day = startOfDay(value);
+	const stepBy = days => () => onChange(addDays(day, days).getTime());
+	const isToday = isSameDay(day, now);
+	const isFirst = day <= addDays(startOfDay(now), -daysBack);
+	return (
+		<Line>
+			<Step
+				label={`${label}: day before`}
+				icon="chevron-back"
+				onPress={!isFirst && stepBy(-1)}
+			/>
+			<Fill>
+				<Text variant="strong" center aria-live="polite">
+					{isToday ? "Today" : formatDay(day)}
+				</Text>
+			</Fill>
+			<Step
+				label={`${label}: day after`}
+				icon="chevron-forward"
+				onPress={!isToday && stepBy(1)}
+			/>
+		</Line>
+	);
+};
+
+const styles = StyleSheet.create({
+	step: {
+		width: TARGET.least,
+		height: TARGET.least,
+		alignItems: "center",
+		justifyContent: "center",
+	},
+});

@@ -1,0 +1,71 @@
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { SPACE } from "../../context/theme.js";
+import { openMaps } from "../../device/links.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useFileVerbs } from "../../hooks/useFiles.js";
+import { formatWhen } from "../../utils/words/format.js";
+import { Badges, DeliveryBadge } from "../Badge.js";
+import { Button } from "../Button.js";
+import { Card } from "../Card.js";
+import { FieldError } from "../Field.js";
+import { Thumbnail } from "../tasks/Picture.js";
+import { Text } from "../Text.js";
+
+const SHOWN_IN_APP = /^image\/(jpeg|png|gif|webp)$/;
+
+const Attachment = ({ attachment }) => {
+	const { openAttachment } = useFileVerbs();
+	const action = useAction();
+	const { id, remoteUrl, name = "File", mime } = attachment;
+	if (SHOWN_IN_APP.test(mime))
+		return <Thumbnail media={{ id, remoteUrl }} label={name} style={styles.picture} />;
+	return (
+		<>
+			<Button
+				tone="grey"
+				icon="document-outline"
+				label={name}
+				busy={action.busy}
+				onPress={() => action.run(() => openAttachment(attachment))}
+			/>
+			<FieldError error={action.error} />
+		</>
+	);
+};
+
+export const MessageBubble = memo(function MessageBubble({ message }) {
+	const { id, text, position, attachmentIds, attachments, sentAt } = message;
+	const isOwn = message.from === "driver";
+	return (
+		<Card tone={isOwn ? "blue" : undefined} style={[styles.bubble, isOwn && styles.own]}>
+			{text ? <Text selectable>{text}</Text> : null}
+			{attachmentIds.map(fileId => (
+				<Attachment
+					key={fileId}
+					attachment={attachments.find(one => one.id === fileId) ?? { id: fileId }}
+				/>
+			))}
+			{position && (
+				<Button
+					tone="grey"
+					icon="location-outline"
+					label={`${position.lat.toFixed(4)}, ${position.lon.toFixed(4)}`}
+					onPress={() => openMaps(position)}
+				/>
+			)}
+			<Badges>
+				<Text variant="small" tone="muted">
+					{isOwn ? "You" : "Dispatch"} · {formatWhen(sentAt)}
+				</Text>
+				{isOwn && <DeliveryBadge recordId={id} />}
+			</Badges>
+		</Card>
+	);
+});
+
+const styles = StyleSheet.create({
+	bubble: { alignSelf: "flex-start", maxWidth: "88%", gap: SPACE.sm, padding: SPACE.md },
+	own: { alignSelf: "flex-end" },
+	picture: { width: 220, maxWidth: "100%" },
+});

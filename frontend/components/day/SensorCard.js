@@ -1,0 +1,72 @@
+import { memo, useMemo, useState } from "react";
+import { View } from "react-native";
+import Svg, { Path, Text as SvgText } from "react-native-svg";
+import { usePalette } from "../../context/ThemeContext.js";
+import { FONT } from "../../context/theme.js";
+import { countOf } from "../../utils/words/format.js";
+import { layOutChart } from "../../utils/temperatureChart.js";
+import { formatCelsius } from "../../utils/rules/temperatures.js";
+import { Card } from "../Card.js";
+import { Figure } from "../Fact.js";
+import { Line } from "../Layout.js";
+import { Text } from "../Text.js";
+
+const HEIGHT = 170;
+
+export const SensorCard = memo(function SensorCard({ sensor, from, to }) {
+	const palette = usePalette();
+	const [width, setWidth] = useState(260);
+	const { left, right, path, gridYs, labels } = useMemo(
+		() => layOutChart(sensor, { from, to }, { width, height: HEIGHT }),
+		[sensor, from, to, width],
+	);
+	return (
+		<Card>
+			<Line wrap spread>
+				<Text variant="heading">{sensor.sensor}</Text>
+				<Text variant="small" tone="muted">
+					{countOf(sensor.readings.length, "reading")}
+				</Text>
+			</Line>
+			<View
+				accessible
+				role="img"
+				aria-label={`Temperature chart for ${sensor.sensor}`}
+				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+			>
+				<Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`}>
+					<Path
+						d={gridYs.map(y => `M${left} ${y}H${right}`).join("")}
+						stroke={palette.line}
+					/>
+					<Path
+						d={path}
+						fill="none"
+						stroke={palette.tones.blue.text}
+						strokeWidth={2.5}
+						strokeLinecap="round"
+						strokeLinejoin="round"
+					/>
+					{labels.map(({ text, x, y, anchor }, index) => (
+						<SvgText
+							key={index}
+							x={x}
+							y={y}
+							textAnchor={anchor}
+							fontFamily={FONT.regular}
+							fontSize={14}
+							fill={palette.muted}
+						>
+							{text}
+						</SvgText>
+					))}
+				</Svg>
+			</View>
+			<Line wrap>
+				<Figure variant="strong" label="Lowest" value={formatCelsius(sensor.min)} />
+				<Figure variant="strong" label="Mean" value={formatCelsius(sensor.mean)} />
+				<Figure variant="strong" label="Highest" value={formatCelsius(sensor.max)} />
+			</Line>
+		</Card>
+	);
+});

@@ -1,0 +1,83 @@
+import { startOfDay } from "date-fns/startOfDay";
+import { startOfWeek } from "date-fns/startOfWeek";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Rect } from "react-native-svg";
+import { usePalette } from "../../context/ThemeContext.js";
+import { formatMinutes } from "../../utils/words/format.js";
+import {
+	clipStretches,
+	minutesByState,
+	stretchesBetween,
+} from "../../utils/rules/tachograph.js";
+import { Card } from "../Card.js";
+import { Column, Line } from "../Layout.js";
+import { SectionLabel, Text } from "../Text.js";
+
+export const TACHO_STATES = {
+	driving: { label: "Driving", tone: "blue" },
+	work: { label: "Other work", tone: "amber" },
+	available: { label: "Availability", tone: "grey" },
+	rest: { label: "Rest", tone: "green" },
+	unknown: { label: "Unknown" },
+};
+
+const Bar = ({ label, tone, minutes, share }) => {
+	const palette = usePalette();
+	return (
+		<Column gap="xs">
+			<Line spread>
+				<Text>{label}</Text>
+				<Text variant="strong">{formatMinutes(minutes)}</Text>
+			</Line>
+			<View aria-hidden style={[styles.track, { backgroundColor: palette.line }]}>
+				<Svg width="100%" height="100%">
+					<Rect
+						width={`${share * 100}%`}
+						height="100%"
+						fill={palette.tones[tone]?.text ?? palette.outline}
+					/>
+				</Svg>
+			</View>
+		</Column>
+	);
+};
+
+const Period = ({ label, stretches }) => {
+	const minutes = minutesByState(stretches);
+	const total = Object.values(minutes).reduce((sum, part) => sum + part, 0) || 1;
+	return (
+		<Card>
+			<SectionLabel>{label}</SectionLabel>
+			{Object.entries(TACHO_STATES).map(([state, look]) => (
+				<Bar
+					key={state}
+					{...look}
+					minutes={minutes[state]}
+					share={minutes[state] / total}
+				/>
+			))}
+		</Card>
+	);
+};
+
+export const TachoBars = ({ snapshots, now }) => {
+	const monday = startOfWeek(now, { weekStartsOn: 1 }).getTime();
+	const week = useMemo(
+		() => stretchesBetween(snapshots, monday, now),
+		[snapshots, monday, now],
+	);
+	return (
+		<>
+			<Period
+				label="Today"
+				stretches={clipStretches(week, startOfDay(now).getTime(), now)}
+			/>
+			<Period label="This week, from Monday" stretches={week} />
+		</>
+	);
+};
+
+const styles = StyleSheet.create({
+	track: { height: 14, borderRadius: 7, overflow: "hidden" },
+});

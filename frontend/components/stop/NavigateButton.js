@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { useToast } from "../../context/ToastContext.js";
+import { openMaps, sharePlace } from "../../device/links.js";
+import { useIsPaid } from "../../hooks/useSession.js";
+import { useSettings } from "../../hooks/useSettings.js";
+import { navigationFor } from "../../utils/rules/drivingRules.js";
+import { Button } from "../Button.js";
+
+/** Opens the navigation that the driver has chosen. `place` is the stop, if `to` is one. */
+export const NavigateButton = ({ to: { lat, lon }, name, place, ...button }) => {
+	const navigation = useNavigation();
+	const toast = useToast();
+	const isPaid = useIsPaid();
+	const { navType } = useSettings();
+
+	const navigate = async () => {
+		const target = { lat, lon, label: name };
+		const way = navigationFor({ navType, isPaid, hasTransport: Boolean(place) });
+		if (way === "truck") navigation.navigate("TruckNavigation", place);
+		else if (way === "other") await sharePlace(target);
+		else if (!(await openMaps(target))) toast("No maps app could be opened.");
+	};
+
+	return (
+		<Button
+			tone="blue"
+			icon="navigate-outline"
+			label="Navigate"
+			onPress={navigate}
+			{...button}
+		/>
+	);
+};

@@ -1,0 +1,54 @@
+import { memo, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "../../context/ThemeContext.js";
+import { NIGHT, RADIUS } from "../../context/theme.js";
+import { canDrawMapbox, MapboxMap } from "../../device/MapboxMap.js";
+import { decodeRoute } from "../../utils/geo/geometry.js";
+import { RouteSketch } from "./RouteSketch.js";
+
+/** `places` are `{id, lat, lon, status?}`, numbered in order. `follow` is the truck's fix. */
+export const RouteMap = memo(function RouteMap({
+	label,
+	polyline = "",
+	places,
+	follow,
+	style,
+}) {
+	const palette = usePalette();
+	const [hasTiles, setHasTiles] = useState(canDrawMapbox);
+	const line = useMemo(() => decodeRoute(polyline), [polyline]);
+	const pins = useMemo(
+		() =>
+			places.map(({ id, lat, lon, status }, index) => ({
+				id,
+				lat,
+				lon,
+				label: places.length > 1 ? String(index + 1) : "•",
+				color: status === "done" ? palette.finished : palette.action,
+			})),
+		[places, palette],
+	);
+	const drawing = { line, pins, follow, style: styles.fill };
+
+	// Mapbox's own attribution button must stay within a screen reader's reach.
+	const description = !hasTiles && { accessible: true, role: "img", "aria-label": label };
+	return (
+		<View {...description} style={[styles.frame, { borderColor: palette.line }, style]}>
+			{hasTiles ? (
+				<MapboxMap
+					{...drawing}
+					lineColor={palette.action}
+					night={palette === NIGHT}
+					onFail={() => setHasTiles(false)}
+				/>
+			) : (
+				<RouteSketch {...drawing} />
+			)}
+		</View>
+	);
+});
+
+const styles = StyleSheet.create({
+	frame: { borderRadius: RADIUS.card, borderWidth: 1, overflow: "hidden" },
+	fill: { flex: 1 },
+});

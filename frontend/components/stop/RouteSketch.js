@@ -1,0 +1,93 @@
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
+import { usePalette } from "../../context/ThemeContext.js";
+import { FIXED, FONT } from "../../context/theme.js";
+import { frameAround, frameFollowing, pathThrough } from "../../utils/geo/sketch.js";
+
+const GRID_STEP = 40;
+
+const gridOf = ({ width, height }) => {
+	const steps = length =>
+		Array.from({ length: length / GRID_STEP }, (_, index) => (index + 0.5) * GRID_STEP);
+	return [
+		...steps(width + GRID_STEP).map(x => `M${x} 0V${height}`),
+		...steps(height + GRID_STEP).map(y => `M0 ${y}H${width}`),
+	].join("");
+};
+
+/** The route and its pins with no map under them, for when there is no token or no tiles. */
+export const RouteSketch = ({ line, pins, follow, style }) => {
+	const palette = usePalette();
+	const [size, setSize] = useState({ width: 320, height: 220 });
+	const place = useMemo(
+		() => (follow ? frameFollowing(follow, size) : frameAround([...line, ...pins], size)),
+		[line, pins, follow, size],
+	);
+	const hasLine = line.length > 1;
+	const path = useMemo(
+		() => pathThrough((hasLine ? line : pins).map(place)),
+		[hasLine, line, pins, place],
+	);
+	const stroke = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" };
+	const truck = follow && place(follow);
+
+	const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);
+
+	return (
+		<View onLayout={measure} style={[{ backgroundColor: palette.inset }, style]}>
+			<Svg width={size.width} height={size.height} style={{ position: "absolute" }}>
+				<Path d={gridOf(size)} stroke={palette.line} />
+				{hasLine && (
+					<Path
+						d={path}
+						{...stroke}
+						stroke={palette.tones.blue.border}
+						strokeWidth={12}
+					/>
+				)}
+				<Path
+					d={path}
+					{...stroke}
+					stroke={palette.action}
+					strokeWidth={hasLine ? 5 : 3}
+					strokeDasharray={hasLine ? undefined : "2 8"}
+				/>
+				{pins.map(pin => {
+					const { x, y } = place(pin);
+					return (
+						<G key={pin.id}>
+							<Circle
+								cx={x}
+								cy={y}
+								r={15}
+								fill={pin.color}
+								stroke={FIXED.onFill}
+								strokeWidth={2.5}
+							/>
+							<SvgText
+								x={x}
+								y={y + 5}
+								textAnchor="middle"
+								fontFamily={FONT.strong}
+								fontSize={15}
+								fill={FIXED.onFill}
+							>
+								{pin.label}
+							</SvgText>
+						</G>
+					);
+				})}
+				{truck && (
+					<Path
+						d={`M${truck.x} ${truck.y - 20}l15 36-15-9-15 9z`}
+						fill={palette.text}
+						stroke={palette.card}
+						strokeWidth={3}
+						strokeLinejoin="round"
+					/>
+				)}
+			</Svg>
+		</View>
+	);
+};

@@ -1,0 +1,46 @@
+import { memo } from "react";
+import { currentResult, problemWith } from "../../../contract/results.js";
+import { useHasDraft } from "../../hooks/useDraft.js";
+import {
+	describeExpected,
+	describeOutcome,
+	problemName,
+	taskTitle,
+} from "../../utils/words/transportWords.js";
+import { Badge, Badges, DeliveryBadge } from "../Badge.js";
+import { taskIcon } from "../looks.js";
+import { Row } from "../Row.js";
+
+export const taskDraftKey = (transportId, taskId) => ["task", transportId, taskId];
+
+export const TaskRow = memo(function TaskRow({ transportId, task, onOpen, ...place }) {
+	const hasDraft = useHasDraft(taskDraftKey(transportId, task.id));
+	const result = currentResult(task);
+	const problem = result && problemWith(task, result);
+	const toDo = [!task.required && "Optional", describeExpected(task)]
+		.filter(Boolean)
+		.join(" · ");
+
+	return (
+		<Row
+			icon={result ? (problem ? "warning-outline" : "checkmark") : taskIcon(task)}
+			tone={result ? (problem ? "amber" : "green") : "blue"}
+			title={taskTitle(task)}
+			detail={result ? describeOutcome({ task, result, problem }) : toDo}
+			onPress={onOpen && (() => onOpen(task))}
+			{...place}
+		>
+			{(result || hasDraft) && (
+				<Badges>
+					{problem && problem !== "blocked" && (
+						<Badge icon="warning-outline" tone="amber" label={problemName(problem)} />
+					)}
+					{result && <DeliveryBadge transportId={transportId} taskId={task.id} />}
+					{hasDraft && !result && (
+						<Badge icon="pencil-outline" tone="grey" label="Started, not saved" />
+					)}
+				</Badges>
+			)}
+		</Row>
+	);
+});

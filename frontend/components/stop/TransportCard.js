@@ -1,0 +1,97 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { SPACE } from "../../context/theme.js";
+import { countOf } from "../../utils/words/format.js";
+import { currentStop, isOffer } from "../../utils/rules/transportRules.js";
+import {
+	describeWindow,
+	stopHeading,
+	stopTitle,
+	transportTitle,
+} from "../../utils/words/transportWords.js";
+import { Badge, Badges, DeliveryBadge } from "../Badge.js";
+import { Button } from "../Button.js";
+import { Card } from "../Card.js";
+import { Decision } from "./Decision.js";
+import { Fact } from "../Fact.js";
+import { Icon } from "../Icon.js";
+import { Column, Fill, Line } from "../Layout.js";
+import { transportLook } from "../looks.js";
+import { Tappable } from "../Tappable.js";
+import { Text } from "../Text.js";
+
+export const TransportBadges = ({ transport }) => (
+	<Badges>
+		<Badge {...transportLook(transport)} />
+		<DeliveryBadge transportId={transport.id} hideIfSent={isOffer(transport)} />
+	</Badges>
+);
+
+const Heading = ({ transport, onPress, children }) => (
+	<Tappable onPress={onPress} style={styles.heading}>
+		<Line>
+			<Fill>
+				<Text variant="heading">{transportTitle(transport)}</Text>
+			</Fill>
+			<Icon name="chevron-forward" tone="muted" />
+		</Line>
+		<TransportBadges transport={transport} />
+		{children}
+	</Tappable>
+);
+
+export const TransportCard = memo(function TransportCard({ transport, onAccepted }) {
+	const navigation = useNavigation();
+	const { id: transportId, stops, cargo } = transport;
+	const ends = stops.length > 1 ? [stops[0], stops.at(-1)] : stops;
+	return (
+		<Card>
+			<Heading
+				transport={transport}
+				onPress={() => navigation.navigate("Transport", { transportId })}
+			>
+				<Fact
+					icon="git-commit-outline"
+					text={ends.map(stopTitle).join(" → ")}
+					lines={4}
+				/>
+				<Fact
+					icon="time-outline"
+					text={`${countOf(stops.length, "stop")} · ${describeWindow(stops[0])}`}
+				/>
+				<Fact icon="cube-outline" text={cargo} lines={2} />
+			</Heading>
+			{isOffer(transport) && (
+				<Decision transportId={transportId} onAccepted={onAccepted} />
+			)}
+		</Card>
+	);
+});
+
+/** Home's card for a transport under way. It leads straight to the current stop. */
+export const CurrentStopCard = memo(function CurrentStopCard({ transport }) {
+	const navigation = useNavigation();
+	const stop = currentStop(transport);
+	const open = () =>
+		navigation.navigate("Stop", { transportId: transport.id, stopId: stop.id });
+	return (
+		<Card>
+			<Heading transport={transport} onPress={open}>
+				<Column gap="xs">
+					<Text variant="label" tone="blue">
+						{stopHeading(transport, stop)}
+					</Text>
+					<Text variant="title">{stopTitle(stop)}</Text>
+				</Column>
+				<Fact icon="location-outline" text={stop.name && stop.address} />
+				<Fact icon="time-outline" text={describeWindow(stop)} />
+			</Heading>
+			<Button label="Open stop" icon="arrow-forward" onPress={open} />
+		</Card>
+	);
+});
+
+const styles = StyleSheet.create({
+	heading: { gap: SPACE.sm },
+});

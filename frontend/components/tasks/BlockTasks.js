@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { useTransportVerbs } from "../../hooks/useTransports.js";
+import { countOf } from "../../utils/words/format.js";
+import { taskTitle } from "../../utils/words/transportWords.js";
+import { Button } from "../Button.js";
+import { REASONS, ReasonSheet } from "./Reason.js";
+
+export const BlockSheet = ({ place, tasks, ...sheet }) => {
+	const { blockTasks } = useTransportVerbs();
+	const what = tasks.length === 1 ? taskTitle(tasks[0]) : countOf(tasks.length, "task");
+	return (
+		<ReasonSheet
+			title="Why can't it be done?"
+			text={`Dispatch will see this as not done: ${what}.`}
+			choices={REASONS.task}
+			draftKey={["block", place, tasks[0].id]}
+			confirm={{ label: "Mark as blocked" }}
+			onSave={reason => blockTasks(place, tasks, reason)}
+			{...sheet}
+		/>
+	);
+};
+
+export const BlockButton = ({ place, task, onSaved }) => {
+	const [isOpen, setOpen] = useState(false);
+	return (
+		<>
+			<Button
+				tone="grey"
+				icon="ban-outline"
+				label="Can't do this"
+				onPress={() => setOpen(true)}
+			/>
+			{isOpen && (
+				<BlockSheet
+					place={place}
+					tasks={[task]}
+					onSaved={onSaved}
+					onClose={() => setOpen(false)}
+				/>
+			)}
+		</>
+	);
+};

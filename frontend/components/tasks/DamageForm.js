@@ -1,0 +1,80 @@
+import { isDamaged } from "../../../contract/results.js";
+import { NO_DAMAGE } from "../../../contract/vocabulary.js";
+import { useDraft } from "../../hooks/useDraft.js";
+import { useForm } from "../../hooks/useForm.js";
+import { usePhotos } from "../../hooks/usePhotos.js";
+import { damageForm } from "../../utils/forms/taskForms.js";
+import { Button } from "../Button.js";
+import { Card } from "../Card.js";
+import { Field } from "../Field.js";
+import { DraftPhotos } from "./Photos.js";
+import { Screen } from "../Screen.js";
+import { Text } from "../Text.js";
+
+/**
+ * For a damage task and for a report that nobody planned. `earlier` is the result to
+ * correct; `onSave` gets `{id, value, files, keptMediaIds}`.
+ */
+export const DamageForm = ({
+	draftKey,
+	earlier,
+	canBeNone,
+	onSave,
+	onSaved,
+	children,
+}) => {
+	const described = earlier?.value && isDamaged(earlier);
+	const draft = useDraft(draftKey, {
+		description: described ? earlier.value : "",
+		keptMediaIds: earlier?.mediaIds ?? [],
+	});
+	const { description, keptMediaIds } = draft.values;
+	const photos = usePhotos(draft, { keptCount: keptMediaIds.length });
+	const form = useForm(draft, damageForm);
+
+	const save = () =>
+		form.submit(
+			(values, record) => onSave({ ...record, value: values.description, keptMediaIds }),
+			onSaved,
+		);
+	const saveNone = () =>
+		form.action.run(() =>
+			draft.submit(({ id }) => onSave({ id, value: NO_DAMAGE }), onSaved),
+		);
+
+	// "No damage" must never throw away a description or a photo by a slip of the thumb.
+	const isEmpty =
+		!description.trim() && draft.files.length === 0 && keptMediaIds.length === 0;
+	const footer =
+		canBeNone && isEmpty ? (
+			<Button label="No damage" icon="checkmark" onPress={saveNone} />
+		) : (
+			<Button label="Save damage" icon="warning-outline" onPress={save} />
+		);
+
+	return (
+		<Screen footer={footer} error={form.action.error}>
+			{canBeNone && (
+				<Text>Look the goods over. Describe any damage, or tap No damage.</Text>
+			)}
+			<Card>
+				<Field
+					label="What is damaged?"
+					multiline
+					placeholder="Which goods, and how"
+					{...form.field("description")}
+				/>
+				<DraftPhotos draft={draft} photos={photos} takeLabel="Add photo" />
+			</Card>
+			{described && (
+				<Button
+					tone="grey"
+					icon="checkmark"
+					label="No damage after all"
+					onPress={saveNone}
+				/>
+			)}
+			{children}
+		</Screen>
+	);
+};

@@ -1,0 +1,65 @@
+import { Button } from "../Button.js";
+import { EmptyState } from "../EmptyState.js";
+import { DraftPhotos } from "./Photos.js";
+import { Screen } from "../Screen.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useDraft } from "../../hooks/useDraft.js";
+import { usePhotos } from "../../hooks/usePhotos.js";
+import { countOf } from "../../utils/words/format.js";
+import { taskTitle } from "../../utils/words/transportWords.js";
+
+export const PhotoTaskScreen = ({ task, earlier, draftKey, save, onSaved, extras }) => {
+	const draft = useDraft(draftKey, { keptMediaIds: earlier?.mediaIds ?? [] });
+	const { keptMediaIds } = draft.values;
+	const count = keptMediaIds.length + draft.files.length;
+	const photos = usePhotos(draft, {
+		keptCount: keptMediaIds.length,
+		startAtOnce: count === 0 && !earlier,
+	});
+	const action = useAction();
+
+	const isUnchanged =
+		earlier && draft.files.length === 0 && count === earlier.mediaIds.length;
+	const savePhotos = () =>
+		action.run(() =>
+			draft.submit(record => isUnchanged || save({ ...record, keptMediaIds }), onSaved),
+		);
+
+	const footer =
+		count === 0 ? (
+			<Button label="Take photo" icon="camera-outline" onPress={photos.take} />
+		) : (
+			<Button
+				label={`${isUnchanged ? "Keep" : "Save"} ${countOf(count, "photo")}`}
+				icon="checkmark"
+				onPress={savePhotos}
+			/>
+		);
+
+	return (
+		<Screen footer={footer} error={action.error}>
+			{count === 0 && !photos.denied && (
+				<EmptyState
+					icon="camera-outline"
+					title={taskTitle(task)}
+					hint="Take one photo or several."
+				/>
+			)}
+			<DraftPhotos
+				draft={draft}
+				photos={photos}
+				takeLabel={count > 0 && "Take another"}
+				withoutCamera="Or choose a photo from the gallery, or mark the task as blocked."
+			/>
+			{count === 0 && (
+				<Button
+					tone="grey"
+					icon="images-outline"
+					label="Choose from gallery"
+					onPress={photos.pick}
+				/>
+			)}
+			{extras}
+		</Screen>
+	);
+};

@@ -1,0 +1,66 @@
+import { useState } from "react";
+import { useDraft } from "../../hooks/useDraft.js";
+import { useForm } from "../../hooks/useForm.js";
+import { codeForm } from "../../utils/forms/taskForms.js";
+import { labelTitle, printableCode } from "../../utils/words/transportWords.js";
+import { Button } from "../Button.js";
+import { Chips } from "../Chips.js";
+import { Field } from "../Field.js";
+import { REASONS, ReasonSheet } from "./Reason.js";
+import { Sheet } from "../Sheet.js";
+import { SectionLabel } from "../Text.js";
+
+export const TypeCodeSheet = ({ place, onCode, onClose }) => {
+	const form = useForm(useDraft(["code", place], { code: "" }), codeForm);
+	const check = () => form.submit(({ code }) => onCode(code), onClose);
+	return (
+		<Sheet
+			title="Type the code"
+			onClose={onClose}
+			error={form.action.error}
+			footer={<Button label="Check code" onPress={check} />}
+		>
+			<Field
+				label="Code"
+				autoFocus
+				autoCapitalize="characters"
+				autoCorrect={false}
+				returnKeyType="done"
+				onSubmitEditing={check}
+				{...form.field("code")}
+			/>
+		</Sheet>
+	);
+};
+
+/** Accepts a wrong label in place of one of `candidates`. */
+export const AcceptLabelSheet = ({ place, code, candidates, onAccept, onClose }) => {
+	const [taskId, setTaskId] = useState(
+		candidates.length === 1 ? candidates[0].id : undefined,
+	);
+	const save = (note, { id }) => {
+		const task = candidates.find(candidate => candidate.id === taskId);
+		if (!task) throw new Error("Pick the label that this one stands for.");
+		return onAccept(task, code, { id, note, mismatch: true });
+	};
+	return (
+		<ReasonSheet
+			title={`Accept ${printableCode(code)}?`}
+			label="Note"
+			choices={REASONS.label}
+			draftKey={["accept label", place, code.slice(0, 100)]}
+			confirm={{ label: "Accept label" }}
+			onSave={save}
+			onClose={onClose}
+		>
+			<SectionLabel>In place of</SectionLabel>
+			<Chips
+				label="In place of"
+				options={candidates.map(task => ({ value: task.id, label: labelTitle(task) }))}
+				value={taskId}
+				onChange={setTaskId}
+			/>
+			<SectionLabel>Why</SectionLabel>
+		</ReasonSheet>
+	);
+};

@@ -1,0 +1,113 @@
+import { memo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Svg, { Path, Text as SvgText } from "react-native-svg";
+import { FIXED, FONT, RADIUS } from "../../context/theme.js";
+
+// Strokes are kept in this box, whatever the pad's size, so turning the phone moves no ink.
+export const PAD = { width: 600, height: 320 };
+
+const within = (value, max) => Math.round(Math.min(max, Math.max(0, value)) * 10) / 10;
+
+// The line back to its own start makes a single point show as a dot.
+const pathOf = stroke => `M${stroke[0]}L${stroke.join("L")}`;
+
+const Ink = memo(function Ink({ strokes }) {
+	return (
+		<Path
+			d={strokes.map(pathOf).join("")}
+			fill="none"
+			stroke={FIXED.ink}
+			strokeWidth={4}
+			strokeLinecap="round"
+			strokeLinejoin="round"
+		/>
+	);
+});
+
+// Touches come faster than renders, so the stroke under the finger is kept outside React.
+const createStroke = show => {
+	let points = [];
+	return {
+		add: point => {
+			points = [...points, point];
+			show([points]);
+		},
+		finish: () => {
+			const finished = points;
+			points = [];
+			show([]);
+			return finished;
+		},
+	};
+};
+
+/** Keep it out of any ScrollView, which would compete for the finger. */
+export const SignaturePad = ({ width, strokes, onStroke }) => {
+	const [drawing, setDrawing] = useState([]);
+	const [stroke] = useState(() => createStroke(setDrawing));
+	const scale = PAD.width / width;
+
+	const extend = ({ x, y }) =>
+		stroke.add([within(x * scale, PAD.width), within(y * scale, PAD.height)]);
+	const finish = () => {
+		const points = stroke.finish();
+		if (points.length > 0) onStroke(points);
+	};
+	const pen = Gesture.Pan()
+		.withTestId("pen")
+		.runOnJS(true)
+		.minDistance(0)
+		.maxPointers(1)
+		.onBegin(extend)
+		.onUpdate(extend)
+		.onFinalize(finish);
+
+	return (
+		<GestureDetector gesture={pen}>
+			<View
+				accessible
+				role="img"
+				aria-label="Signature pad"
+				collapsable={false}
+				style={[styles.pad, { width, height: PAD.height / scale }]}
+			>
+				<Svg
+					width="100%"
+					height="100%"
+					viewBox={`0 0 ${PAD.width} ${PAD.height}`}
+					style={styles.paper}
+				>
+					<Path
+						d="M40 250H560"
+						stroke={FIXED.guide}
+						strokeWidth={2}
+						strokeDasharray="8 8"
+					/>
+					<SvgText
+						x={40}
+						y={292}
+						fontFamily={FONT.regular}
+						fontSize={28}
+						fill={FIXED.hint}
+					>
+						Sign here
+					</SvgText>
+					<Ink strokes={strokes} />
+					<Ink strokes={drawing} />
+				</Svg>
+			</View>
+		</GestureDetector>
+	);
+};
+
+const styles = StyleSheet.create({
+	pad: {
+		backgroundColor: FIXED.paper,
+		borderColor: FIXED.guide,
+		borderWidth: 1.5,
+		borderRadius: RADIUS.input,
+		overflow: "hidden",
+	},
+	paper: { pointerEvents: "none" },
+});

@@ -1,0 +1,72 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "../../context/ThemeContext.js";
+import { FIXED, RADIUS, SPACE } from "../../context/theme.js";
+import { Scanner, useCameraAccess } from "../../device/Scanner.js";
+import { Button } from "../Button.js";
+
+/** `{works, denied, onError}` for a Viewfinder. A camera that won't start counts as denied. */
+export const useCamera = () => {
+	const { state } = useCameraAccess();
+	const [broken, setBroken] = useState(false);
+	return {
+		works: state === "granted" && !broken,
+		denied: state === "denied" || broken,
+		onError: () => setBroken(true),
+	};
+};
+
+/** The camera's view with a torch. `tone` colours its frame, to confirm or warn. */
+export const Viewfinder = ({ camera, onCode, tone, style }) => {
+	const palette = usePalette();
+	const isFocused = useIsFocused();
+	const [torch, setTorch] = useState(false);
+	if (camera.denied) return null;
+
+	return (
+		<View style={[styles.view, style]}>
+			{camera.works && isFocused && (
+				<Scanner
+					torch={torch}
+					onCode={onCode}
+					onError={camera.onError}
+					style={StyleSheet.absoluteFill}
+				/>
+			)}
+			<View
+				style={[
+					styles.aim,
+					{ borderColor: FIXED.aim[tone] ?? FIXED.onFill },
+					tone && styles.aimLit,
+				]}
+			/>
+			<Button
+				iconOnly
+				icon={torch ? "flashlight" : "flashlight-outline"}
+				label={torch ? "Torch off" : "Torch on"}
+				tone={torch ? undefined : "grey"}
+				onPress={() => setTorch(!torch)}
+				style={[styles.torch, { backgroundColor: palette.card }]}
+			/>
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	view: { backgroundColor: FIXED.viewfinder, overflow: "hidden" },
+	aim: {
+		flex: 1,
+		margin: SPACE.xxl,
+		borderRadius: RADIUS.card,
+		borderWidth: 2,
+		pointerEvents: "none",
+	},
+	aimLit: { borderWidth: 8 },
+	torch: {
+		position: "absolute",
+		right: SPACE.sm,
+		bottom: SPACE.sm,
+		borderRadius: RADIUS.button,
+	},
+});
