@@ -23,12 +23,12 @@ export default [
 		},
 	},
 	{
-		files: ["{contract,backend,frontend}/**/*.js"],
+		files: ["{contract,desk,backend,frontend}/**/*.js"],
 		ignores: TESTS,
 		rules: { "import/no-restricted-paths": ["error", { zones: layerZones }] },
 	},
 	{
-		files: ["{contract,frontend}/**/*.js"],
+		files: ["{contract,desk,frontend}/**/*.js"],
 		ignores: [...TESTS, "**/*.web.js"],
 		rules: {
 			...hermesRules,
@@ -39,7 +39,7 @@ export default [
 		},
 	},
 	{
-		files: ["contract/**/*.js", "frontend/{outbox,store,utils}/**/*.js"],
+		files: ["{contract,desk}/**/*.js", "frontend/{store,sync,utils}/**/*.js"],
 		ignores: TESTS,
 		rules: {
 			"no-restricted-imports": [

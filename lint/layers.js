@@ -1,21 +1,43 @@
-const UI = ["navigation", "screens", "components", "context"];
+const FOR_THE_DRIVER = [
+	"components",
+	"context",
+	"navigation/routes.js",
+	"hooks",
+	"device",
+	"utils",
+];
+const STATE = ["store/slices", "store/selectors"];
 
 // Every folder may also import contract/, which imports nothing of ours.
 const MAY_IMPORT = {
-	...Object.fromEntries(UI.map(folder => [folder, [...UI, "hooks", "device", "utils"]])),
+	navigation: ["screens", ...FOR_THE_DRIVER],
+	screens: FOR_THE_DRIVER,
+	components: FOR_THE_DRIVER,
+	context: FOR_THE_DRIVER,
 	hooks: ["store", "device", "utils"],
-	background: ["store", "device"],
-	store: ["outbox", "services", "device", "utils"],
-	outbox: ["utils"],
+	background: ["runtime", "store", "device"],
+	runtime: ["store", "sync", "services", "device", "utils"],
+	sync: [...STATE, "utils"],
+	store: ["utils"],
 	services: ["device", "utils"],
 	device: ["utils"],
 	utils: [],
 };
 
+const FEATURES = ["stop", "tasks", "day"].map(folder => `frontend/components/${folder}`);
+
 export const layerZones = [
-	{ target: "contract", from: ["frontend", "backend"] },
+	{ target: "contract", from: ["frontend", "backend", "desk"] },
+	{ target: "desk", from: ["frontend", "backend"] },
 	{ target: "backend", from: "frontend" },
 	{ target: "frontend", from: "backend" },
+	{ target: "frontend/!(services)/**", from: "desk" },
+	{
+		target: "frontend/components/*.js",
+		from: FEATURES,
+		message: "The kit knows no feature.",
+	},
+	{ target: STATE.map(folder => `frontend/${folder}`), from: "frontend/store/thunks" },
 	...Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
 		target: `frontend/${folder}`,
 		from: "frontend",

@@ -1,37 +1,61 @@
-import { createWriter } from "../sync/outbox/writer.js";
+import { applyMiddleware } from "@reduxjs/toolkit";
+import { withExtraArgument } from "redux-thunk";
 import { createLocalPushChannel } from "../services/pushChannel.js";
-import { presentAlert } from "../store/thunks/alertThunks.js";
-import { createConnection } from "../sync/connection.js";
-import { createStore } from "./createStore.js";
-import { mendCopy, tidyAfterLaunch } from "../store/thunks/housekeeping.js";
 import { phoneChanged } from "../store/slices/phoneSlice.js";
-import { restoreSession } from "../store/thunks/sessionThunks.js";
+import { announceNews, presentAlert } from "../store/thunks/alertThunks.js";
+import { mendCopy, pruneHistory, tidyAfterLaunch } from "../store/thunks/housekeeping.js";
+import {
+	keepWorkOnFrozenTransports,
+	receiveChanges,
+} from "../store/thunks/receiveChanges.js";
+import { endSession, restoreSession } from "../store/thunks/sessionThunks.js";
+import { createConnection } from "../sync/connection.js";
+import { createWriter } from "../sync/outbox/writer.js";
 import { createTokenKeeper } from "../sync/tokenKeeper.js";
+import { createStore } from "./createStore.js";
 
 /**
  * The app without its screens: one store, one writer and one sender. It takes the API and
  * the hardware, `{api, storage, vault, files, clock, newId, location, alerts}`, and so
  * also runs in Node.
  */
-export const createRuntime = given => {
-	const parts = { ...given };
-	const { store, loaded, commit, dropUnreadableCopy } = createStore(parts);
-	const { dispatch, getState } = store;
+export const createRuntime = hardware => {
+	const { store: plainStore, loaded, commit, dropUnreadableCopy } = createStore(hardware);
+	const tokens = createTokenKeeper(hardware.vault);
+	const pushChannel = createLocalPushChannel(hardware.alerts);
+	const writer = createWriter({
+		dispatch: plainStore.dispatch,
+		getOutbox: () => plainStore.getState().outbox,
+		commit: () => commit("outbox"),
+	});
 
-	Object.assign(parts, {
-		store,
+	const run =
+		thunk =>
+		(...args) =>
+			store.dispatch(thunk(...args));
+	const connection = createConnection(
+		{ ...hardware, store: plainStore, commit, tokens },
+		{
+			onExpired: run(() => endSession({ expired: true })),
+			receivePage: run(receiveChanges),
+			announce: run(announceNews),
+			keepFrozenWork: run(keepWorkOnFrozenTransports),
+			prune: run(pruneHistory),
+		},
+	);
+	pushChannel.onNotification(run(presentAlert));
+
+	const parts = {
+		...hardware,
 		commit,
 		dropUnreadableCopy,
-		tokens: createTokenKeeper(parts.vault),
-		pushChannel: createLocalPushChannel(parts.alerts),
-		writer: createWriter({
-			dispatch,
-			getOutbox: () => getState().outbox,
-			commit: () => commit("outbox"),
-		}),
-	});
-	const connection = (parts.connection = createConnection(parts));
-	parts.pushChannel.onNotification(alert => dispatch(presentAlert(alert)));
+		tokens,
+		pushChannel,
+		writer,
+		connection,
+	};
+	const store = applyMiddleware(withExtraArgument(parts))(() => plainStore)();
+	const { dispatch } = store;
 
 	const started = loaded.then(async () => {
 		await Promise.allSettled([dispatch(tidyAfterLaunch()), dispatch(mendCopy())]);
@@ -39,5 +63,5 @@ export const createRuntime = given => {
 		dispatch(phoneChanged({ started: true, storageFailing: false }));
 	});
 
-	return { store, started, connection, pushChannel: parts.pushChannel };
+	return { store, started, connection, pushChannel };
 };

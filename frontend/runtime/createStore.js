@@ -29,8 +29,8 @@ const STORED_SLICES = {
 
 const never = () => new Promise(() => {});
 
-/** `parts` is what thunks get as their third argument. */
-export const createStore = parts => {
+/** The stored state. It takes plain actions; the runtime adds the thunks. */
+export const createStore = ({ storage, clock }) => {
 	const engines = {};
 	const reducer = { phone: phoneReducer };
 
@@ -46,8 +46,8 @@ export const createStore = parts => {
 		engines[name] = createRowStorage({
 			name,
 			tables,
-			storage: parts.storage,
-			clock: parts.clock,
+			storage,
+			clock,
 			onReadFailure: () => store.dispatch(phoneChanged({ storageFailing: true })),
 			onUnreadable: keys => store.dispatch(rowsUnreadable({ name, count: keys.length })),
 		});
@@ -65,16 +65,7 @@ export const createStore = parts => {
 		reducer[name] = persistReducer(config, slice.reducer);
 	}
 
-	const store = configureStore({
-		reducer,
-		devTools: false,
-		middleware: defaults =>
-			defaults({
-				thunk: { extraArgument: parts },
-				immutableCheck: false,
-				serializableCheck: false,
-			}),
-	});
+	const store = configureStore({ reducer, devTools: false, middleware: () => [] });
 
 	let persistor;
 	const loaded = new Promise(resolve => {

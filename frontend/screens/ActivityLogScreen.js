@@ -1,10 +1,11 @@
-import { Badge, Badges, DeliveryBadge } from "../components/Badge.js";
+import { Badge, Badges } from "../components/Badge.js";
 import { Button } from "../components/Button.js";
 import { DayStepper } from "../components/day/DayStepper.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { activityLook } from "../components/looks.js";
 import { placeInGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
+import { DeliveryBadge } from "../components/stop/DeliveryBadge.js";
 import { useNow } from "../hooks/useNow.js";
 import { useDelivery } from "../hooks/useOutbox.js";
 import { useStatuses } from "../hooks/useStatuses.js";

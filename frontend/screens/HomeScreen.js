@@ -1,13 +1,13 @@
-import { DELIVERY_BADGES } from "../components/Badge.js";
 import { describeDirective } from "../components/day/DirectiveCard.js";
-import { EmptyState, NotInPlan } from "../components/EmptyState.js";
 import { HomeBanners } from "../components/day/HomeBanners.js";
 import { HomeHeader } from "../components/day/HomeHeader.js";
+import { EmptyState, NotInPlan } from "../components/EmptyState.js";
 import { activityLook } from "../components/looks.js";
 import { Row, RowGroup } from "../components/Row.js";
 import { Frame, Scroll } from "../components/Screen.js";
-import { Tile, TileGrid } from "../components/Tile.js";
+import { DELIVERY_BADGES } from "../components/stop/DeliveryBadge.js";
 import { CurrentStopCard, TransportCard } from "../components/stop/TransportCard.js";
+import { Tile, TileGrid } from "../components/Tile.js";
 import { useUnreadCount } from "../hooks/useMessages.js";
 import { useNow } from "../hooks/useNow.js";
 import { useConnection, useOutboxCounts } from "../hooks/useOutbox.js";
@@ -17,9 +17,9 @@ import { useStatuses } from "../hooks/useStatuses.js";
 import { useTransports } from "../hooks/useTransports.js";
 import { useDirectives } from "../hooks/useVehicle.js";
 import { activityName, describeSpan } from "../utils/rules/activityRules.js";
-import { describeOutbox } from "../utils/words/outboxWords.js";
 import { isExpired } from "../utils/rules/refuelRules.js";
 import { isOffer, needsDriver } from "../utils/rules/transportRules.js";
+import { describeOutbox } from "../utils/words/outboxWords.js";
 
 // The rest are one tap away, under Transports.
 const CARDS_OF_A_KIND = 3;

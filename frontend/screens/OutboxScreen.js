@@ -1,9 +1,10 @@
-import { Badge, Badges, DELIVERY_BADGES } from "../components/Badge.js";
+import { Badge, Badges } from "../components/Badge.js";
 import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { Frame, List } from "../components/Screen.js";
+import { DELIVERY_BADGES } from "../components/stop/DeliveryBadge.js";
 import { Text } from "../components/Text.js";
 import { useOutbox } from "../hooks/useOutbox.js";
 import { useTransports } from "../hooks/useTransports.js";

@@ -1,25 +1,26 @@
 import { createElement, useDeferredValue, useState } from "react";
 import { currentResult, problemWith } from "../../contract/results.js";
-import { Badges, DeliveryBadge } from "../components/Badge.js";
+import { Badges } from "../components/Badge.js";
 import { Banner } from "../components/Banner.js";
-import { BlockButton } from "../components/tasks/BlockTasks.js";
 import { Card } from "../components/Card.js";
-import { DamageForm } from "../components/tasks/DamageForm.js";
 import { EmptyState } from "../components/EmptyState.js";
-import { PhotoGrid } from "../components/tasks/Photos.js";
-import { SavedMark } from "../components/tasks/SavedMark.js";
 import { Screen } from "../components/Screen.js";
+import { DeliveryBadge } from "../components/stop/DeliveryBadge.js";
 import { taskDraftKey } from "../components/stop/TaskRow.js";
+import { AmountTaskScreen } from "../components/tasks/AmountTaskScreen.js";
+import { BlockButton } from "../components/tasks/BlockTasks.js";
+import { DamageForm } from "../components/tasks/DamageForm.js";
+import { PhotoGrid } from "../components/tasks/Photos.js";
+import { PhotoTaskScreen } from "../components/tasks/PhotoTaskScreen.js";
+import { SavedMark } from "../components/tasks/SavedMark.js";
+import { ScanTaskScreen } from "../components/tasks/ScanTaskScreen.js";
+import { SignatureTaskScreen } from "../components/tasks/SignatureTaskScreen.js";
 import { Text } from "../components/Text.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useStop, useTransportVerbs } from "../hooks/useTransports.js";
 import { taskParams } from "../navigation/routes.js";
 import { nextTask } from "../utils/rules/transportRules.js";
 import { describeOutcome } from "../utils/words/transportWords.js";
-import { AmountTaskScreen } from "../components/tasks/AmountTaskScreen.js";
-import { PhotoTaskScreen } from "../components/tasks/PhotoTaskScreen.js";
-import { ScanTaskScreen } from "../components/tasks/ScanTaskScreen.js";
-import { SignatureTaskScreen } from "../components/tasks/SignatureTaskScreen.js";
 
 /*
  * Each kind of task has its own screen, which gets:

@@ -1,19 +1,20 @@
 import { useState } from "react";
-import { Badges, DeliveryBadge } from "../components/Badge.js";
+import { Badges } from "../components/Badge.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
+import { LocationBanner } from "../components/day/PermissionBanners.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { IconTile } from "../components/Icon.js";
 import { Fill, Line } from "../components/Layout.js";
-import { LocationBanner } from "../components/day/PermissionBanners.js";
 import { Frame, List } from "../components/Screen.js";
 import { ConfirmSheet } from "../components/Sheet.js";
+import { DeliveryBadge } from "../components/stop/DeliveryBadge.js";
 import { Text } from "../components/Text.js";
 import { useToast } from "../context/ToastContext.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useCoupledUnits, useVehicleVerbs } from "../hooks/useVehicle.js";
-import { formatWhen } from "../utils/words/format.js";
 import { UNIT_TYPES } from "../utils/rules/unitRules.js";
+import { formatWhen } from "../utils/words/format.js";
 
 const UnitCard = ({ coupling, onUncouple }) => (
 	<Card>

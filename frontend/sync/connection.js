@@ -1,15 +1,17 @@
-import { createSender } from "./outbox/sender.js";
+import { phoneChanged } from "../store/slices/phoneSlice.js";
 import { createFetcher } from "./fetcher.js";
 import { createLink } from "./link.js";
-import { phoneChanged } from "../store/slices/phoneSlice.js";
-import { endSession } from "../store/thunks/sessionThunks.js";
+import { createSender } from "./outbox/sender.js";
 
 // The fetch after a send only tidies the outbox, so it waits for a pause in the work.
 const FETCH_AFTER_SEND_MS = 10_000;
 const BACKGROUND_FETCH_MS = 25_000;
 
-/** Sends and fetches for whoever is signed in, and restarts both when the signal returns. */
-export const createConnection = parts => {
+/**
+ * Sends and fetches for whoever is signed in, and restarts both when the signal returns.
+ * `app` is what the rest of the app does about an expired session or a fetch.
+ */
+export const createConnection = (parts, app) => {
 	const { store, commit, files, clock } = parts;
 	let link = null;
 	let fetcher = null;
@@ -53,12 +55,12 @@ export const createConnection = parts => {
 		open: session => {
 			close();
 			link = createLink(parts, session, {
-				onExpired: () => store.dispatch(endSession({ expired: true })),
+				onExpired: app.onExpired,
 				onReach: reached => setOffline(!reached),
 				onConnect: catchUp,
 				onNews: () => fetcher.fetchNow(),
 			});
-			fetcher = createFetcher(parts, link);
+			fetcher = createFetcher(parts, link, app);
 			sender.use(link);
 			fetcher.fetchNow();
 		},

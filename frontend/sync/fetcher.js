@@ -1,16 +1,10 @@
-import { createBackoff } from "./backoff.js";
-import { outboxActions } from "../store/slices/outboxSlice.js";
-import { describeSaveFailure } from "./outbox/writer.js";
-import { announceNews } from "../store/thunks/alertThunks.js";
-import { cursorMoved } from "../store/slices/copySlice.js";
-import { pruneHistory } from "../store/thunks/housekeeping.js";
 import { selectOwnItems } from "../store/selectors/outboxSelectors.js";
+import { cursorMoved } from "../store/slices/copySlice.js";
+import { outboxActions } from "../store/slices/outboxSlice.js";
 import { phoneChanged } from "../store/slices/phoneSlice.js";
-import {
-	keepWorkOnFrozenTransports,
-	receiveChanges,
-} from "../store/thunks/receiveChanges.js";
 import { selectVehicleId } from "../store/slices/sessionSlice.js";
+import { describeSaveFailure } from "../utils/words/saveFailure.js";
+import { createBackoff } from "./backoff.js";
 
 // Readings have no socket event, and a socket can die without a sign.
 const POLL_MS = 60_000;
@@ -18,7 +12,11 @@ const PRUNE_EVERY_MS = 6 * 60 * 60 * 1000;
 const FETCH = "fetch";
 
 /** Keeps the phone's copy current for one sign-in, one fetch at a time. */
-export const createFetcher = ({ store: { dispatch, getState }, commit, clock }, link) => {
+export const createFetcher = (
+	{ store: { dispatch, getState }, commit, clock },
+	link,
+	app,
+) => {
 	const backoff = createBackoff(clock, () => fetchNow());
 	let run = null;
 	let timer;
@@ -37,7 +35,7 @@ export const createFetcher = ({ store: { dispatch, getState }, commit, clock }, 
 		for (;;) {
 			const page = await link.fetchChanges({ since, vehicleId }, signal);
 			if (signal.aborted) return;
-			news.push(...dispatch(receiveChanges(page, vehicleId)));
+			news.push(...app.receivePage(page, vehicleId));
 			// iOS can tear a write, so the cursor moves only after its data is safe.
 			await commitCopy();
 			if (signal.aborted || page.cursor === since) return;
@@ -50,7 +48,7 @@ export const createFetcher = ({ store: { dispatch, getState }, commit, clock }, 
 	/** Lets go of records whose acknowledgement came before the fetch that is now on disk. */
 	const retire = async (items, signal) => {
 		if (items.length === 0) return;
-		dispatch(keepWorkOnFrozenTransports(items));
+		app.keepFrozenWork(items);
 		await commitCopy();
 		// Only while its record is in the outbox can a launch tell that a draft is spent.
 		await commit("drafts");
@@ -67,13 +65,13 @@ export const createFetcher = ({ store: { dispatch, getState }, commit, clock }, 
 		try {
 			await fetchPages(selectVehicleId(state), signal, news);
 		} finally {
-			if (!stopped) await Promise.allSettled([dispatch(announceNews(news))]);
+			if (!stopped) await Promise.allSettled([app.announce(news)]);
 		}
 		if (signal.aborted) return;
 		await retire(acknowledged, signal);
 		if (Math.abs(clock.now() - prunedAt) > PRUNE_EVERY_MS) {
 			prunedAt = clock.now();
-			await dispatch(pruneHistory());
+			await app.prune();
 		}
 		await Promise.allSettled(["copy", "outbox", "session"].map(commit));
 	};

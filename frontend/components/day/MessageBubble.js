@@ -5,10 +5,11 @@ import { openMaps } from "../../device/links.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useFileVerbs } from "../../hooks/useFiles.js";
 import { formatWhen } from "../../utils/words/format.js";
-import { Badges, DeliveryBadge } from "../Badge.js";
+import { Badges } from "../Badge.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { FieldError } from "../Field.js";
+import { DeliveryBadge } from "../stop/DeliveryBadge.js";
 import { Thumbnail } from "../tasks/Picture.js";
 import { Text } from "../Text.js";
 

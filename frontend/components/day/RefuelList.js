@@ -1,15 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useRefuels } from "../../hooks/useVehicle.js";
-import { formatAmount, formatNumber, formatWhen } from "../../utils/words/format.js";
 import { refuelsByMonth } from "../../utils/rules/refuelRules.js";
-import { Badge, Badges, DeliveryBadge } from "../Badge.js";
+import { formatAmount, formatNumber, formatWhen } from "../../utils/words/format.js";
+import { Badge, Badges } from "../Badge.js";
 import { Card } from "../Card.js";
 import { EmptyState } from "../EmptyState.js";
 import { Figure } from "../Fact.js";
 import { Line } from "../Layout.js";
 import { Row } from "../Row.js";
 import { List } from "../Screen.js";
+import { DeliveryBadge } from "../stop/DeliveryBadge.js";
 
 const MonthTotals = ({ month, litres, cost, allPriced }) => (
 	<Card tone="blue">

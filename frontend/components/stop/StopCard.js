@@ -1,20 +1,21 @@
 import { useToast } from "../../context/ToastContext.js";
 import { callNumber } from "../../device/links.js";
 import { useNow } from "../../hooks/useNow.js";
-import { formatWhen } from "../../utils/words/format.js";
 import { hasArrived, windowState } from "../../utils/rules/transportRules.js";
+import { formatWhen } from "../../utils/words/format.js";
 import {
 	describeWindow,
 	stopHeading,
 	stopTitle,
 } from "../../utils/words/transportWords.js";
-import { Badge, Badges, DeliveryBadge } from "../Badge.js";
+import { Badge, Badges } from "../Badge.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { Fact } from "../Fact.js";
 import { Column } from "../Layout.js";
 import { stopLook, WINDOW_LOOKS } from "../looks.js";
 import { Text } from "../Text.js";
+import { DeliveryBadge } from "./DeliveryBadge.js";
 
 const LATE = { ...WINDOW_LOOKS.missed, label: "Arrived late" };
 

@@ -2,13 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { standingResults } from "../../../contract/results.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
-import { countOf } from "../../utils/words/format.js";
 import { isAtStop, openRequiredTasks } from "../../utils/rules/transportRules.js";
+import { countOf } from "../../utils/words/format.js";
 import { describeOutcome } from "../../utils/words/transportWords.js";
-import { DeliveryBadge, Badges } from "../Badge.js";
-import { REASONS, ReasonSheet } from "../tasks/Reason.js";
+import { Badges } from "../Badge.js";
 import { Row, RowGroup } from "../Row.js";
 import { ConfirmSheet } from "../Sheet.js";
+import { REASONS, ReasonSheet } from "../tasks/Reason.js";
+import { DeliveryBadge } from "./DeliveryBadge.js";
 
 /** All that can go differently at a stop: damage, leaving early, closing it, and undoing a tap. */
 export const StopExceptions = ({ stop, place }) => {

@@ -7,9 +7,10 @@ import {
 	problemName,
 	taskTitle,
 } from "../../utils/words/transportWords.js";
-import { Badge, Badges, DeliveryBadge } from "../Badge.js";
+import { Badge, Badges } from "../Badge.js";
 import { taskIcon } from "../looks.js";
 import { Row } from "../Row.js";
+import { DeliveryBadge } from "./DeliveryBadge.js";
 
 export const taskDraftKey = (transportId, taskId) => ["task", transportId, taskId];
 

@@ -2,24 +2,25 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../context/theme.js";
-import { countOf } from "../../utils/words/format.js";
 import { currentStop, isOffer } from "../../utils/rules/transportRules.js";
+import { countOf } from "../../utils/words/format.js";
 import {
 	describeWindow,
 	stopHeading,
 	stopTitle,
 	transportTitle,
 } from "../../utils/words/transportWords.js";
-import { Badge, Badges, DeliveryBadge } from "../Badge.js";
+import { Badge, Badges } from "../Badge.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
-import { Decision } from "./Decision.js";
 import { Fact } from "../Fact.js";
 import { Icon } from "../Icon.js";
 import { Column, Fill, Line } from "../Layout.js";
 import { transportLook } from "../looks.js";
 import { Tappable } from "../Tappable.js";
 import { Text } from "../Text.js";
+import { Decision } from "./Decision.js";
+import { DeliveryBadge } from "./DeliveryBadge.js";
 
 export const TransportBadges = ({ transport }) => (
 	<Badges>

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { LIMITS } from "../../../contract/limits.js";
-import { describeSaveFailure } from "../../sync/outbox/writer.js";
+import { describeSaveFailure } from "../../utils/words/saveFailure.js";
 import { draftsRemoved, draftStored, selectDraft } from "../slices/draftsSlice.js";
 
 const ABANDONED_AFTER_MS = 30 * millisecondsInDay;

@@ -1,8 +1,9 @@
 import { read } from "../../../contract/read.js";
 import { credentialsSchema } from "../../../contract/schemas/protocol.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
-import { describeSaveFailure } from "../../sync/outbox/writer.js";
 import { within } from "../../utils/within.js";
+import { describeSaveFailure } from "../../utils/words/saveFailure.js";
+import { selectOpenStatus } from "../selectors/viewSelectors.js";
 import { copyClaimed, copyEmptied } from "../slices/copySlice.js";
 import { phoneChanged } from "../slices/phoneSlice.js";
 import {
@@ -14,7 +15,6 @@ import {
 } from "../slices/sessionSlice.js";
 import { settingsChanged } from "../slices/settingsSlice.js";
 import { openStatus } from "./statusThunks.js";
-import { selectOpenStatus } from "../selectors/viewSelectors.js";
 
 const LAST_SEND_MS = 4000;
 

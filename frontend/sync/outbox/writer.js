@@ -1,17 +1,9 @@
-import { createTurns } from "../../utils/turns.js";
 import { outboxActions } from "../../store/slices/outboxSlice.js";
+import { createTurns } from "../../utils/turns.js";
+import { describeSaveFailure, isStorageFull } from "../../utils/words/saveFailure.js";
 
 const { itemsStaged, itemsSaved, itemsRemoved, positionsAdded, positionsThinned } =
 	outboxActions;
-
-// Android's SQLite, iOS's file system and a browser each say it in their own way.
-const NO_ROOM = /\bfull\b|SQLITE_FULL|\bspace\b|quota|Code=640/i;
-const isStorageFull = error => NO_ROOM.test(`${error?.name} ${error?.message}`);
-
-export const describeSaveFailure = error =>
-	isStorageFull(error)
-		? "Not saved: the phone's storage is full. Free some space, then try again."
-		: "Not saved: the phone could not write to its storage. Try again.";
 
 /** Puts records into the outbox, and resolves only once they are on disk. */
 export const createWriter = ({ dispatch, getOutbox, commit }) => {

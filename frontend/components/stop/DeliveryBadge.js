@@ -1,0 +1,20 @@
+import { useDelivery } from "../../hooks/useOutbox.js";
+import { Badge } from "../Badge.js";
+
+// Not "delivered", which to a driver means the goods.
+export const DELIVERY_BADGES = {
+	pending: { label: "On the phone", icon: "time-outline", tone: "amber" },
+	failed: { label: "Failed to send", icon: "alert-circle-outline", tone: "red" },
+	sent: { label: "At dispatch", icon: "checkmark-done", tone: "green" },
+};
+
+/**
+ * Whether dispatch has a record, or all that concerns a transport, stop or task.
+ * `hideIfSent` is for something of which nothing may have been recorded yet.
+ */
+export const DeliveryBadge = ({ hideIfSent, ...subject }) => {
+	const delivery = useDelivery(subject);
+	return hideIfSent && delivery === "sent" ? null : (
+		<Badge {...DELIVERY_BADGES[delivery]} />
+	);
+};
