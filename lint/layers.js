@@ -1,11 +1,4 @@
-const FOR_THE_DRIVER = [
-	"components",
-	"context",
-	"navigation/routes.js",
-	"hooks",
-	"device",
-	"utils",
-];
+const FOR_THE_DRIVER = ["components", "context", "hooks", "device", "utils"];
 const STATE = ["store/slices", "store/selectors"];
 
 // Every folder may also import contract/, which imports nothing of ours.

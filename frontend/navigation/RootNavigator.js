@@ -15,7 +15,7 @@ import { useSession } from "../hooks/useSession.js";
 import { SignInScreen } from "../screens/SignInScreen.js";
 import { VehicleScreen } from "../screens/VehicleScreen.js";
 import { RestWhileCovered } from "./RestWhileCovered.js";
-import { FORM_ROUTES } from "./routes.js";
+import { FORM_ROUTES } from "../utils/routes.js";
 import { WORKING_SCREENS } from "./workingScreens.js";
 
 const Stack = createNativeStackNavigator();

@@ -12,7 +12,7 @@ import { SectionLabel } from "../components/Text.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useTransport } from "../hooks/useTransports.js";
-import { taskParams } from "../navigation/routes.js";
+import { taskParams } from "../utils/routes.js";
 import { countOf } from "../utils/words/format.js";
 import { isOpen, stopAt } from "../utils/rules/transportRules.js";
 import { describeProblem, transportTitle } from "../utils/words/transportWords.js";

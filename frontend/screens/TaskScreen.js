@@ -18,7 +18,7 @@ import { SignatureTaskScreen } from "../components/tasks/SignatureTaskScreen.js"
 import { Text } from "../components/Text.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useStop, useTransportVerbs } from "../hooks/useTransports.js";
-import { taskParams } from "../navigation/routes.js";
+import { taskParams } from "../utils/routes.js";
 import { nextTask } from "../utils/rules/transportRules.js";
 import { describeOutcome } from "../utils/words/transportWords.js";
 

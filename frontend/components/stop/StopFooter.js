@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
-import { taskParams } from "../../navigation/routes.js";
+import { taskParams } from "../../utils/routes.js";
 import {
 	currentStop,
 	hasArrived,
