@@ -55,7 +55,7 @@ const backlogOf200 = async () => {
 	return { ...world, ids: await inTurn(200, world.phone.saveResult) };
 };
 
-test("O6: an upload gets 413, then 500, then 201; it is failed with the reason, pending after Retry, then sent", async () => {
+test("an upload gets 413, then 500, then 201; it is failed with the reason, pending after Retry, then sent", async () => {
 	const { api, phone, pass, dispatcher } = await startShift();
 	const photo = await phone.keepFile();
 	api.setFault({ status: 413, only: ["uploadMedia"] });
@@ -77,7 +77,7 @@ test("O6: an upload gets 413, then 500, then 201; it is failed with the reason, 
 	assert.equal(dispatcher.getMedia(photo.id).size, photo.sizeBytes);
 });
 
-test("O9: a signature taken after 1,000 positions and a photo arrives before them", async () => {
+test("a signature taken after 1,000 positions and a photo arrives before them", async () => {
 	const { api, phone, pass } = await offlineShift();
 	await phone.saveResult(1, { files: [await phone.keepFile()] });
 	await phone.drive(1000);
@@ -119,7 +119,7 @@ test("a new record and its signature do not wait for an upload", async () => {
 	);
 });
 
-test("O11: a waiting photo's file has gone; that item fails with a clear reason and the rest go", async () => {
+test("a waiting photo's file has gone; that item fails with a clear reason and the rest go", async () => {
 	const { phone, pass, goOnline } = await offlineShift();
 	const photos = await inTurn(3, () => phone.keepFile());
 	await inTurn(3, number => phone.saveResult(number, { files: [photos[number - 1]] }));
@@ -142,7 +142,7 @@ for (const [how, refuse] of Object.entries({
 		answerEach(phone, record => record.id === id && 422),
 	"with its whole batch": (phone, id) => failBatches(phone, 400, holding([id])),
 })) {
-	test(`O18: one malformed record among 200 is refused ${how}; it alone fails`, async () => {
+	test(`one malformed record among 200 is refused ${how}; it alone fails`, async () => {
 		const { phone, pass, goOnline, receivedIds, ids } = await backlogOf200();
 		refuse(phone, ids[77]);
 		goOnline();
@@ -153,7 +153,7 @@ for (const [how, refuse] of Object.entries({
 	});
 }
 
-test("O18: a proxy answers 413 to any batch of over 30; nothing fails", async () => {
+test("a proxy answers 413 to any batch of over 30; nothing fails", async () => {
 	const { phone, pass, goOnline, receivedIds, ids } = await backlogOf200();
 	await phone.drive(600);
 	failBatches(phone, 413, records => records.length > 30);

@@ -95,7 +95,7 @@ const startShift = async (t, { direct, shortCallMs } = {}) => {
 const options = { timeout: 2 * MINUTE };
 
 test(
-	"O2: the service stores a result but answers after the timeout, three times; there is one record, and it ends as sent",
+	"the service stores a result but answers after the timeout, three times; there is one record, and it ends as sent",
 	options,
 	async t => {
 		const { phone, untilSent, receivedIds, answerRecords } = await startShift(t, {
@@ -121,7 +121,7 @@ for (const [what, reply] of Object.entries({
 	"no body": { body: "" },
 })) {
 	test(
-		`O8: every request gets 200 and ${what}; nothing is marked sent, and nobody is signed out`,
+		`every request gets 200 and ${what}; nothing is marked sent, and nobody is signed out`,
 		options,
 		async t => {
 			const { phone, gateway, untilSent, until } = await startShift(t);

@@ -124,7 +124,7 @@ test("a Retry-After of a day waits 10 minutes", async () => {
 	assert.deepEqual(secondsBetweenTries(phone), [600]);
 });
 
-test("O7: the phone says online but the service is down for two hours; all stays pending, then arrives", async () => {
+test("the phone says online but the service is down for two hours; all stays pending, then arrives", async () => {
 	const { api, phone, pass, receivedIds, dispatcher } = await startShift();
 	api.setFault({ offline: true, only: ["sendRecords", "uploadMedia", "fetchChanges"] });
 	phone.connection.networkChanged(true);
@@ -158,7 +158,7 @@ test("sending goes on while the phone wrongly says that it is offline", async ()
 });
 
 for (const areTimersFrozen of [false, true]) {
-	test(`O17: the clock goes back a day with items waiting${areTimersFrozen ? " and timers frozen" : ""}; the order holds, and no retry waits over 10 minutes`, async () => {
+	test(`the clock goes back a day with items waiting${areTimersFrozen ? " and timers frozen" : ""}; the order holds, and no retry waits over 10 minutes`, async () => {
 		const { api, phone, pass, receivedIds } = await startShift();
 		api.setFault({ status: 503, only });
 		const before = await inTurn(3, phone.saveResult);

@@ -34,7 +34,7 @@ const switchTo = async ({ phone, pass, goOnline }, username) => {
 	await pass(MINUTE);
 };
 
-test("O12: reading the token throws, as on a locked iPhone; nobody is signed out, nothing goes without it, and all goes later", async () => {
+test("reading the token throws, as on a locked iPhone; nobody is signed out, nothing goes without it, and all goes later", async () => {
 	const { phone, pass, goOnline } = await offlineShift();
 	await phone.saveResult(1);
 	const { read } = phone.vault;
@@ -52,7 +52,7 @@ test("O12: reading the token throws, as on a locked iPhone; nobody is signed out
 	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
 });
 
-test("O14: A signs out with 5 unsent; B sees and sends none of them, and they arrive as A's when A returns", async () => {
+test("driver A signs out with 5 unsent; B sees and sends none of them, and they arrive as A's when A returns", async () => {
 	const world = await offlineShift();
 	const { phone, dispatcher, receivedIds } = world;
 	const ids = await inTurn(4, async number =>
@@ -78,7 +78,7 @@ test("O14: A signs out with 5 unsent; B sees and sends none of them, and they ar
 	assert.equal(dispatcher.getTransport("T1").files.length, 4);
 });
 
-test("O15: a 401 for A's old request arrives after B has signed in; B stays signed in", async () => {
+test("a 401 for A's old request arrives after B has signed in; B stays signed in", async () => {
 	const world = await startShift();
 	const { phone, pass, wait } = world;
 	phone.network = () => wait(10 * MINUTE).then(() => Promise.reject(statusError(401)));
@@ -103,7 +103,7 @@ test("A's fetch answers after B has signed in; B sees and hears none of it", asy
 	assert.deepEqual(phone.alerts.shown, []);
 });
 
-test("O20: A rejects offline and dispatch gives the transport to B; after A reconnects it is still new for B", async () => {
+test("driver A rejects offline and dispatch gives the transport to B; after A reconnects it is still new for B", async () => {
 	const { phone, addPhone, pass, goOnline, dispatcher, receivedIds } =
 		await offlineShift();
 	await phone.dispatch(rejectTransport({ transportId: "T1", reason: "Too far" }));

@@ -44,7 +44,7 @@ const failWhen = (phone, isChosen) => {
 
 for (const platform of PLATFORMS) {
 	describe(platform, () => {
-		test("O1: 30 results wait and the app is killed after the 10th leaves; all arrive once, with no tap", async () => {
+		test("30 results wait and the app is killed after the 10th leaves; all arrive once, with no tap", async () => {
 			const { phone, pass, goOnline, receivedIds } = await offlineShift({ platform });
 			const ids = await inTurn(30, phone.saveResult);
 			phone.network = async (operation, proceed, token, records) => {
@@ -63,7 +63,7 @@ for (const platform of PLATFORMS) {
 			assert.deepEqual(phone.counts(), NOTHING_UNSENT);
 		});
 
-		test("O3: 10,000 positions and 20 signatures survive a relaunch where no value over 2 MB can be read", async () => {
+		test("10,000 positions and 20 signatures survive a relaunch where no value over 2 MB can be read", async () => {
 			const { phone, pass, goOnline, receivedIds, dispatcher } = await offlineShift({
 				platform,
 			});
@@ -85,7 +85,7 @@ for (const platform of PLATFORMS) {
 			assert.equal(dispatcher.getTransport("T1").files.length, 20);
 		});
 
-		test("O4: storage that takes 6 s to read at launch is waited for, and nothing is overwritten", async () => {
+		test("storage that takes 6 s to read at launch is waited for, and nothing is overwritten", async () => {
 			const { phone, pass, wait } = await offlineShift({ platform });
 			const ids = await inTurn(3, phone.saveResult);
 			const isRead = ({ operation, step }) =>
@@ -98,7 +98,7 @@ for (const platform of PLATFORMS) {
 			assert.deepEqual(waitingIds(phone), ids);
 		});
 
-		test("O4: storage that fails at launch is read again, and the driver is told meanwhile", async () => {
+		test("storage that fails at launch is read again, and the driver is told meanwhile", async () => {
 			const { phone, pass } = await offlineShift({ platform });
 			const ids = await inTurn(3, phone.saveResult);
 			phone.launch({ onStorageStep: () => Promise.reject(new Error("locked")) });
@@ -110,7 +110,7 @@ for (const platform of PLATFORMS) {
 			assert.deepEqual(waitingIds(phone), ids);
 		});
 
-		test("O4: one corrupt row is reported and kept with its file, and the others load and go", async () => {
+		test("one corrupt row is reported and kept with its file, and the others load and go", async () => {
 			const { phone, pass, goOnline, receivedIds } = await offlineShift({ platform });
 			const photo = await phone.keepFile();
 			const bad = await phone.saveResult(1, { files: [photo] });
@@ -143,7 +143,7 @@ for (const platform of PLATFORMS) {
 			assert.deepEqual(phone.state().phone.unreadableRows, {});
 		});
 
-		test("O5: when storage is full, old positions make room for a result", async () => {
+		test("when storage is full, old positions make room for a result", async () => {
 			const { phone } = await offlineShift({ platform });
 			await phone.drive(3000);
 			phone.storage.capBytes = phone.storage.usedBytes();
@@ -154,7 +154,7 @@ for (const platform of PLATFORMS) {
 			assert.equal(phone.counts().waitingPositions, 2000);
 		});
 
-		test("O5: when storage is full and no positions wait, the driver is told and nothing shows as saved", async () => {
+		test("when storage is full and no positions wait, the driver is told and nothing shows as saved", async () => {
 			const { phone, pass, receivedIds } = await startShift({ platform });
 			phone.storage.capBytes = phone.storage.usedBytes();
 			await assert.rejects(phone.saveResult(1), /Not saved: the phone's storage is full/);
@@ -163,7 +163,7 @@ for (const platform of PLATFORMS) {
 			assert.deepEqual(receivedIds(KIND.result), []);
 		});
 
-		test("O19: a save fails at any step and the driver taps Save again; there is one record, with the newer input", async () => {
+		test("a save fails at any step and the driver taps Save again; there is one record, with the newer input", async () => {
 			const failSaveFrom = async firstFailingStep => {
 				const { phone, pass, newId, goOnline, dispatcher } = await offlineShift({
 					platform,
@@ -284,7 +284,7 @@ test("a double tap on Departed blocks each open task once", async () => {
 	);
 });
 
-test("O10: a waiting photo still uploads after the documents folder has moved", async t => {
+test("a waiting photo still uploads after the documents folder has moved", async t => {
 	const root = mkdtempSync(path.join(tmpdir(), "phone-"));
 	t.after(() => rmSync(root, { recursive: true }));
 	const { phone, pass, goOnline, dispatcher } = await offlineShift();

@@ -39,7 +39,7 @@ const watch = (phone, select) => {
 	return seen;
 };
 
-test("O13: the socket dies silently and a transport is sent; back in the foreground it appears once, with one alert", async () => {
+test("the socket dies silently and a transport is sent; back in the foreground it appears once, with one alert", async () => {
 	const { phone, pass, dispatcher } = await startShift();
 	phone.isSocketDeaf = phone.areTimersFrozen = true;
 	dispatcher.putTransport(planOf({ id: "T2" }));
@@ -58,7 +58,7 @@ test("O13: the socket dies silently and a transport is sent; back in the foregro
 	);
 });
 
-test("O16: a slow fetch that began before a result was sent answers after it; the task never flips back", async () => {
+test("a slow fetch that began before a result was sent answers after it; the task never flips back", async () => {
 	const { api, phone, pass, dispatcher } = await startShift();
 	const counts = watch(phone, () => resultCount(phone));
 	api.setFault({ replyDelayMs: 30 * SECOND, only: ["fetchChanges"] });

@@ -11,7 +11,7 @@ const filesOf = result =>
 const labelsOf = async result =>
 	(await filesOf(result)).map(file => phone.readPicture(file).label);
 
-test("S3: a kill with the camera open returns to the task, with the note and the photo or a retake", async () => {
+test("a kill with the camera open returns to the task, with the note and the photo or a retake", async () => {
 	await driver.arriveWith(transportWith([task("damage", "damage")]));
 	await driver.tap("Check for damage");
 	await driver.type("What is damaged?", "Two corners crushed");
@@ -42,7 +42,7 @@ test("S3: a kill with the camera open returns to the task, with the note and the
 	]);
 });
 
-test("S5: a dot and a stroke survive turning the phone, dark on white at night; an empty pad is refused", async () => {
+test("a dot and a stroke survive turning the phone, dark on white at night; an empty pad is refused", async () => {
 	await driver.startAtStop(transportWith([task("sign", "signature")]));
 	await driver.back();
 	await driver.tap("Settings");
@@ -74,7 +74,7 @@ test("S5: a dot and a stroke survive turning the phone, dark on white at night; 
 	]);
 });
 
-test("S6: a task takes several photos, to review, remove and correct", async () => {
+test("a task takes several photos, to review, remove and correct", async () => {
 	await driver.arriveWith(transportWith([task("photo", "photo")]));
 	for (const label of ["front", "blurred", "rear", "seal", "side"])
 		phone.queuePhoto({ label });

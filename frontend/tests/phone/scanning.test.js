@@ -27,7 +27,7 @@ const valuesAtDispatch = expected =>
 		);
 	});
 
-test("S1: a label reported five times gives one result, or one warning", async () => {
+test("a label reported five times gives one result, or one warning", async () => {
 	await scannerFor([label("A"), label("B")]);
 	await driver.scan("B", { times: 5 });
 	await driver.sees("1 of 2", "Scanned B");
@@ -38,7 +38,7 @@ test("S1: a label reported five times gives one result, or one warning", async (
 	expect(phone.vibrated).toEqual(["success", "warning"]);
 });
 
-test("S2: a label's other barcodes raise no warning", async () => {
+test("a label's other barcodes raise no warning", async () => {
 	await scannerFor([label(SSCC), label("B")]);
 	await eventually(() => expect(phone.isScanning).toBe(true));
 	for (const code of ["4012345000016", `]C100${SSCC}`, "CARRIER-77"]) phone.scan(code);

@@ -17,7 +17,7 @@ const kindsAtDispatch = async () =>
 		.map(record => record.kind)
 		.filter(kind => kind !== "position.logged");
 
-test("S4: Arrived is saved with the tap's time while the position never answers", async () => {
+test("Arrived is saved with the tap's time while the position never answers", async () => {
 	phone.hangPosition();
 	await driver.startAtStop(transportWith([]));
 	await driver.tap("Arrived");
@@ -28,7 +28,7 @@ test("S4: Arrived is saved with the tap's time while the position never answers"
 	expect(stops[0].visits[0].lat).toBeUndefined();
 });
 
-test("S7: a double tap makes one record, and does not trigger the next action", async () => {
+test("a double tap makes one record, and does not trigger the next action", async () => {
 	await driver.dispatcher.putTransport(transportWith([count("count")]));
 	await driver.start();
 	await driver.tap("Status");
@@ -52,7 +52,7 @@ test("S7: a double tap makes one record, and does not trigger the next action", 
 	]);
 });
 
-test("S8: the second stop first is logged, and the transport is done only with the first", async () => {
+test("the second stop first is logged, and the transport is done only with the first", async () => {
 	await driver.startAtStop(transportWith([count("first")], [count("second")]));
 	await driver.tap(/All stops and route/);
 	await driver.tap(/2 Quay Road/);
@@ -73,7 +73,7 @@ test("S8: the second stop first is logged, and the transport is done only with t
 	expect(stops[0].outOfOrder).toBeUndefined();
 });
 
-test("S9: work done offline at a removed stop reaches dispatch, flagged, and the driver is told", async () => {
+test("work done offline at a removed stop reaches dispatch, flagged, and the driver is told", async () => {
 	const plan = transportWith([count("first")], [count("second")]);
 	await driver.arriveWith(plan);
 	phone.setAirplaneMode(true);
