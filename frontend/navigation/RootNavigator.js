@@ -7,24 +7,27 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useMemo, useState } from "react";
 import { CrashBoundary } from "../components/CrashBoundary.js";
-import { usePalette } from "../context/ThemeContext.js";
 import { FONT, NIGHT } from "../context/theme.js";
+import { usePalette } from "../context/ThemeContext.js";
 import { notifications } from "../device/notifications.js";
 import { useOpenForm } from "../hooks/useLaunch.js";
 import { useSession } from "../hooks/useSession.js";
 import { SignInScreen } from "../screens/SignInScreen.js";
 import { VehicleScreen } from "../screens/VehicleScreen.js";
+import { FORM_ROUTES, ROUTE } from "../utils/routes.js";
 import { RestWhileCovered } from "./RestWhileCovered.js";
-import { FORM_ROUTES } from "../utils/routes.js";
 import { WORKING_SCREENS } from "./workingScreens.js";
 
 const Stack = createNativeStackNavigator();
 
 const SIGNED_OUT = {
-	SignIn: { component: SignInScreen, options: { title: "Sign in", headerShown: false } },
+	[ROUTE.signIn]: {
+		component: SignInScreen,
+		options: { title: "Sign in", headerShown: false },
+	},
 };
 const NO_VEHICLE = {
-	Vehicle: { component: VehicleScreen, options: { title: "Pick your vehicle" } },
+	[ROUTE.vehicle]: { component: VehicleScreen, options: { title: "Pick your vehicle" } },
 };
 
 const HEADER = {

@@ -20,6 +20,7 @@ import { TransportScreen } from "../screens/TransportScreen.js";
 import { TransportsScreen } from "../screens/TransportsScreen.js";
 import { TruckNavigationScreen } from "../screens/TruckNavigationScreen.js";
 import { VehicleScreen } from "../screens/VehicleScreen.js";
+import { ROUTE } from "../utils/routes.js";
 import { taskTitle } from "../utils/words/transportWords.js";
 
 const titled = (component, title) => ({ component, options: { title } });
@@ -35,26 +36,26 @@ const taskOptions = ({ route: { params } }) => {
 
 /** The screens of a driver who has signed in and picked a vehicle. */
 export const WORKING_SCREENS = {
-	Home: { component: HomeScreen, options: { title: "Home", headerShown: false } },
-	ChangeVehicle: titled(VehicleScreen, "Change vehicle"),
-	Outbox: titled(OutboxScreen, "Outbox"),
-	Transports: titled(TransportsScreen, "Transports"),
-	Transport: titled(TransportScreen, "Transport"),
-	Stop: titled(StopScreen, "Stop"),
-	Task: { component: TaskScreen, options: taskOptions },
-	Damage: titled(DamageScreen, "Report damage"),
-	CloseStop: titled(CloseStopScreen, "Can't do this stop"),
-	Picture: titled(PictureScreen, "Picture"),
-	TruckNavigation: titled(TruckNavigationScreen, "Truck navigation"),
-	Status: titled(StatusScreen, "Status"),
-	ActivityLog: titled(ActivityLogScreen, "Activity log"),
-	ActivityForm: titled(ActivityFormScreen, "Activity record"),
-	Messages: titled(MessagesScreen, "Messages"),
-	Refuel: titled(RefuelScreen, "Refuel"),
-	RefuelForm: titled(RefuelFormScreen, "Add refuel"),
-	Trailers: titled(TrailersScreen, "Trailers"),
-	Couple: titled(CoupleScreen, "Couple a unit"),
-	Tachograph: titled(TachographScreen, "Tachograph"),
-	Temperature: titled(TemperatureScreen, "Temperature"),
-	Settings: titled(SettingsScreen, "Settings"),
+	[ROUTE.home]: { component: HomeScreen, options: { title: "Home", headerShown: false } },
+	[ROUTE.changeVehicle]: titled(VehicleScreen, "Change vehicle"),
+	[ROUTE.outbox]: titled(OutboxScreen, "Outbox"),
+	[ROUTE.transports]: titled(TransportsScreen, "Transports"),
+	[ROUTE.transport]: titled(TransportScreen, "Transport"),
+	[ROUTE.stop]: titled(StopScreen, "Stop"),
+	[ROUTE.task]: { component: TaskScreen, options: taskOptions },
+	[ROUTE.damage]: titled(DamageScreen, "Report damage"),
+	[ROUTE.closeStop]: titled(CloseStopScreen, "Can't do this stop"),
+	[ROUTE.picture]: titled(PictureScreen, "Picture"),
+	[ROUTE.truckNavigation]: titled(TruckNavigationScreen, "Truck navigation"),
+	[ROUTE.status]: titled(StatusScreen, "Status"),
+	[ROUTE.activityLog]: titled(ActivityLogScreen, "Activity log"),
+	[ROUTE.activityForm]: titled(ActivityFormScreen, "Activity record"),
+	[ROUTE.messages]: titled(MessagesScreen, "Messages"),
+	[ROUTE.refuel]: titled(RefuelScreen, "Refuel"),
+	[ROUTE.refuelForm]: titled(RefuelFormScreen, "Add refuel"),
+	[ROUTE.trailers]: titled(TrailersScreen, "Trailers"),
+	[ROUTE.couple]: titled(CoupleScreen, "Couple a unit"),
+	[ROUTE.tachograph]: titled(TachographScreen, "Tachograph"),
+	[ROUTE.temperature]: titled(TemperatureScreen, "Temperature"),
+	[ROUTE.settings]: titled(SettingsScreen, "Settings"),
 };

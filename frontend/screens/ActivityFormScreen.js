@@ -12,6 +12,7 @@ import { useForm } from "../hooks/useForm.js";
 import { useNow } from "../hooks/useNow.js";
 import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
+import { ROUTE } from "../utils/routes.js";
 import {
 	activitiesOf,
 	activityName,
@@ -74,7 +75,7 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 					? correctStatus(original, { id, ...fields })
 					: enterActivity({ id, ...fields, replaces: original?.id }),
 			() =>
-				navigation.popTo("ActivityLog", {
+				navigation.popTo(ROUTE.activityLog, {
 					day: isPicked ? params.day : draft.values.startDay,
 				}),
 		);

@@ -9,6 +9,7 @@ import { DeliveryBadge } from "../components/stop/DeliveryBadge.js";
 import { useNow } from "../hooks/useNow.js";
 import { useDelivery } from "../hooks/useOutbox.js";
 import { useStatuses } from "../hooks/useStatuses.js";
+import { ROUTE } from "../utils/routes.js";
 import {
 	activityName,
 	DAYS_BACK,
@@ -46,7 +47,7 @@ export const ActivityLogScreen = ({ navigation, route }) => {
 				<Button
 					label="New record"
 					icon="add"
-					onPress={() => navigation.navigate("ActivityForm", { day })}
+					onPress={() => navigation.navigate(ROUTE.activityForm, { day })}
 				/>
 			}
 		>
@@ -73,7 +74,9 @@ export const ActivityLogScreen = ({ navigation, route }) => {
 					<StatusRow
 						status={item}
 						day={day}
-						onEdit={() => navigation.navigate("ActivityForm", { day, statusId: item.id })}
+						onEdit={() =>
+							navigation.navigate(ROUTE.activityForm, { day, statusId: item.id })
+						}
 						{...placeInGroup(index, listed.length)}
 					/>
 				)}

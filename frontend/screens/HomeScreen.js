@@ -16,6 +16,7 @@ import { useIsPaid } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { useTransports } from "../hooks/useTransports.js";
 import { useDirectives } from "../hooks/useVehicle.js";
+import { ROUTE } from "../utils/routes.js";
 import { activityName, describeSpan } from "../utils/rules/activityRules.js";
 import { isExpired } from "../utils/rules/refuelRules.js";
 import { isOffer, needsDriver } from "../utils/rules/transportRules.js";
@@ -26,14 +27,14 @@ const CARDS_OF_A_KIND = 3;
 const LOCKED = { label: "Paid", icon: "lock-closed-outline", tone: "grey" };
 
 const TILES = [
-	{ route: "Status", icon: "pulse-outline", tone: "green" },
-	{ route: "Transports", icon: "cube-outline", tone: "blue", paid: true },
-	{ route: "Messages", icon: "chatbubbles-outline", tone: "blue" },
-	{ route: "Refuel", icon: "water-outline", tone: "amber" },
-	{ route: "Trailers", icon: "link-outline", tone: "amber" },
-	{ route: "Tachograph", icon: "speedometer-outline", tone: "green", paid: true },
-	{ route: "Temperature", icon: "thermometer-outline", tone: "blue" },
-	{ route: "Settings", icon: "settings-outline", tone: "grey" },
+	{ route: ROUTE.status, icon: "pulse-outline", tone: "green" },
+	{ route: ROUTE.transports, icon: "cube-outline", tone: "blue", paid: true },
+	{ route: ROUTE.messages, icon: "chatbubbles-outline", tone: "blue" },
+	{ route: ROUTE.refuel, icon: "water-outline", tone: "amber" },
+	{ route: ROUTE.trailers, icon: "link-outline", tone: "amber" },
+	{ route: ROUTE.tachograph, icon: "speedometer-outline", tone: "green", paid: true },
+	{ route: ROUTE.temperature, icon: "thermometer-outline", tone: "blue" },
+	{ route: ROUTE.settings, icon: "settings-outline", tone: "grey" },
 ];
 
 const Work = ({ now }) => {
@@ -80,12 +81,12 @@ const Tiles = ({ navigation, isPaid }) => {
 	const unread = useUnreadCount();
 	const offers = useTransports().filter(isOffer).length;
 	const badges = {
-		Messages: unread > 0 && {
+		[ROUTE.messages]: unread > 0 && {
 			label: `${unread} unread`,
 			icon: "mail-unread-outline",
 			tone: "red",
 		},
-		Transports: offers > 0 && {
+		[ROUTE.transports]: offers > 0 && {
 			label: `${offers} new`,
 			icon: "sparkles-outline",
 			tone: "blue",
@@ -127,9 +128,9 @@ export const HomeScreen = ({ navigation }) => {
 						detail={
 							current ? describeSpan(current, now) : "Tap to say what you are doing"
 						}
-						onPress={() => navigation.navigate("Status")}
+						onPress={() => navigation.navigate(ROUTE.status)}
 					/>
-					<OutboxRow onPress={() => navigation.navigate("Outbox")} />
+					<OutboxRow onPress={() => navigation.navigate(ROUTE.outbox)} />
 				</RowGroup>
 				{isPaid ? (
 					<Work now={now} />
@@ -142,7 +143,7 @@ export const HomeScreen = ({ navigation }) => {
 						tone="amber"
 						title={`Refuel at ${directive.stationName}`}
 						detail={describeDirective(directive, now)}
-						onPress={() => navigation.navigate("Refuel", { tab: "directives" })}
+						onPress={() => navigation.navigate(ROUTE.refuel, { tab: "directives" })}
 					/>
 				)}
 				<Tiles navigation={navigation} isPaid={isPaid} />

@@ -1,17 +1,18 @@
 import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
-import { Field, NumberField } from "../components/Field.js";
-import { DraftPhotos } from "../components/tasks/Photos.js";
 import { SwitchRow } from "../components/ChoiceRows.js";
+import { Field, NumberField } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
+import { DraftPhotos } from "../components/tasks/Photos.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
 import { usePhotos } from "../hooks/usePhotos.js";
 import { useSession } from "../hooks/useSession.js";
 import { useRefuels, useVehicleVerbs } from "../hooks/useVehicle.js";
-import { formatNumber } from "../utils/words/format.js";
+import { ROUTE } from "../utils/routes.js";
 import { odometerDoubt, REFUEL_NUMBERS, refuelForm } from "../utils/rules/refuelRules.js";
+import { formatNumber } from "../utils/words/format.js";
 
 const BLANK = {
 	litres: "",
@@ -34,7 +35,7 @@ export const RefuelFormScreen = ({ navigation }) => {
 	const save = () =>
 		form.submit(
 			(fields, record) => logRefuel({ ...record, fields }),
-			() => navigation.popTo("Refuel", { tab: "refuels" }),
+			() => navigation.popTo(ROUTE.refuel, { tab: "refuels" }),
 		);
 
 	return (

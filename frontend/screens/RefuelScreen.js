@@ -1,12 +1,13 @@
 import { Button } from "../components/Button.js";
 import { Chips } from "../components/Chips.js";
 import { DirectiveCard } from "../components/day/DirectiveCard.js";
-import { EmptyState, NotInPlan } from "../components/EmptyState.js";
 import { RefuelList } from "../components/day/RefuelList.js";
+import { EmptyState, NotInPlan } from "../components/EmptyState.js";
 import { Frame, List } from "../components/Screen.js";
 import { useNow } from "../hooks/useNow.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useDirectives } from "../hooks/useVehicle.js";
+import { ROUTE } from "../utils/routes.js";
 import { isExpired } from "../utils/rules/refuelRules.js";
 
 const TABS = [
@@ -57,7 +58,7 @@ export const RefuelScreen = ({ navigation, route }) => {
 				<Button
 					label="Add refuel"
 					icon="add"
-					onPress={() => navigation.navigate("RefuelForm")}
+					onPress={() => navigation.navigate(ROUTE.refuelForm)}
 				/>
 			}
 		>

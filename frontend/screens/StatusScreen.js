@@ -1,16 +1,17 @@
 import { Button } from "../components/Button.js";
+import { LocationBanner } from "../components/day/PermissionBanners.js";
 import { Field } from "../components/Field.js";
 import { activityLook } from "../components/looks.js";
-import { LocationBanner } from "../components/day/PermissionBanners.js";
 import { Screen } from "../components/Screen.js";
+import { guardTap } from "../components/tapGuard.js";
 import { Tile, TileGrid } from "../components/Tile.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
+import { ROUTE } from "../utils/routes.js";
 import { activitiesOf, activityName, noteForm } from "../utils/rules/activityRules.js";
-import { guardTap } from "../components/tapGuard.js";
 
 export const StatusScreen = ({ navigation }) => {
 	useFixInAdvance();
@@ -32,7 +33,7 @@ export const StatusScreen = ({ navigation }) => {
 					tone="blue"
 					icon="list-outline"
 					label="Activity log"
-					onPress={() => navigation.navigate("ActivityLog")}
+					onPress={() => navigation.navigate(ROUTE.activityLog)}
 				/>
 			}
 		>

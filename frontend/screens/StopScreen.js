@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useCallback, useDeferredValue } from "react";
 import { Banner } from "../components/Banner.js";
-import { Notices } from "../components/stop/Notices.js";
 import { placeInGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
+import { GoneScreen } from "../components/stop/GoneScreen.js";
+import { Notices } from "../components/stop/Notices.js";
 import { StopCard } from "../components/stop/StopCard.js";
 import { StopExceptions } from "../components/stop/StopExceptions.js";
 import { StopFooter } from "../components/stop/StopFooter.js";
@@ -12,11 +13,10 @@ import { SectionLabel } from "../components/Text.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useTransport } from "../hooks/useTransports.js";
-import { taskParams } from "../utils/routes.js";
-import { countOf } from "../utils/words/format.js";
+import { ROUTE, taskParams } from "../utils/routes.js";
 import { isOpen, stopAt } from "../utils/rules/transportRules.js";
+import { countOf } from "../utils/words/format.js";
 import { describeProblem, transportTitle } from "../utils/words/transportWords.js";
-import { GoneScreen } from "../components/stop/GoneScreen.js";
 
 const NAMED_PROBLEMS = 5;
 
@@ -52,7 +52,7 @@ const Checklist = memo(function Checklist({ transport, place }) {
 	const navigation = useNavigation();
 	const { transportId } = place;
 	const openTask = useCallback(
-		task => navigation.navigate("Task", taskParams(place, task)),
+		task => navigation.navigate(ROUTE.task, taskParams(place, task)),
 		[navigation, place],
 	);
 	const stop = stopAt(transport, place);
@@ -79,7 +79,9 @@ const Checklist = memo(function Checklist({ transport, place }) {
 				icon="map-outline"
 				title="All stops and route"
 				detail={transportTitle(transport)}
-				onPress={() => navigation.navigate("Transport", { transportId }, { pop: true })}
+				onPress={() =>
+					navigation.navigate(ROUTE.transport, { transportId }, { pop: true })
+				}
 			/>
 		</>
 	);

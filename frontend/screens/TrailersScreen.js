@@ -13,6 +13,7 @@ import { Text } from "../components/Text.js";
 import { useToast } from "../context/ToastContext.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useCoupledUnits, useVehicleVerbs } from "../hooks/useVehicle.js";
+import { ROUTE } from "../utils/routes.js";
 import { UNIT_TYPES } from "../utils/rules/unitRules.js";
 import { formatWhen } from "../utils/words/format.js";
 
@@ -48,7 +49,11 @@ export const TrailersScreen = ({ navigation }) => {
 	return (
 		<Frame
 			footer={
-				<Button label="Couple" icon="add" onPress={() => navigation.navigate("Couple")} />
+				<Button
+					label="Couple"
+					icon="add"
+					onPress={() => navigation.navigate(ROUTE.couple)}
+				/>
 			}
 		>
 			<List

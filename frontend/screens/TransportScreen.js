@@ -2,30 +2,31 @@ import { memo, useCallback } from "react";
 import { StyleSheet } from "react-native";
 import { Button, SHARE_WIDTH } from "../components/Button.js";
 import { Card } from "../components/Card.js";
-import { Decision } from "../components/stop/Decision.js";
 import { Fact } from "../components/Fact.js";
 import { IconTile } from "../components/Icon.js";
 import { Line } from "../components/Layout.js";
 import { stopLook } from "../components/looks.js";
+import { placeInGroup, Row } from "../components/Row.js";
+import { Frame, List } from "../components/Screen.js";
+import { Decision } from "../components/stop/Decision.js";
+import { GoneScreen } from "../components/stop/GoneScreen.js";
 import { NavigateButton } from "../components/stop/NavigateButton.js";
 import { Notices } from "../components/stop/Notices.js";
 import { RouteMap } from "../components/stop/RouteMap.js";
-import { placeInGroup, Row } from "../components/Row.js";
-import { Frame, List } from "../components/Screen.js";
 import { StopBadges } from "../components/stop/StopCard.js";
-import { SectionLabel, Text } from "../components/Text.js";
 import { TransportBadges } from "../components/stop/TransportCard.js";
+import { SectionLabel, Text } from "../components/Text.js";
 import { useNow } from "../hooks/useNow.js";
 import { useTransport } from "../hooks/useTransports.js";
-import { countOf } from "../utils/words/format.js";
+import { ROUTE } from "../utils/routes.js";
 import { currentStop, isOffer, needsDriver } from "../utils/rules/transportRules.js";
+import { countOf } from "../utils/words/format.js";
 import {
 	describeWindow,
 	stopKindName,
 	stopTitle,
 	transportTitle,
 } from "../utils/words/transportWords.js";
-import { GoneScreen } from "../components/stop/GoneScreen.js";
 
 const StopRow = memo(function StopRow({ stop, number, now, onOpen, ...place }) {
 	const { tone } = stopLook(stop);
@@ -56,7 +57,7 @@ export const TransportScreen = ({ navigation, route }) => {
 	const transport = useTransport(transportId);
 	const now = useNow();
 	const open = useCallback(
-		stop => navigation.navigate("Stop", { transportId, stopId: stop.id }),
+		stop => navigation.navigate(ROUTE.stop, { transportId, stopId: stop.id }),
 		[navigation, transportId],
 	);
 	if (!transport) return <GoneScreen what="transport" transportId={transportId} />;

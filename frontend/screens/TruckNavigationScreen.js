@@ -3,17 +3,18 @@ import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { LocationBanner } from "../components/day/PermissionBanners.js";
-import { RouteMap } from "../components/stop/RouteMap.js";
 import { Frame, Scroll } from "../components/Screen.js";
+import { GoneScreen } from "../components/stop/GoneScreen.js";
+import { RouteMap } from "../components/stop/RouteMap.js";
 import { Text } from "../components/Text.js";
 import { useScreenAwake } from "../device/keepAwake.js";
 import { useGuidance } from "../hooks/useGuidance.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useTransport } from "../hooks/useTransports.js";
-import { formatDistance } from "../utils/words/format.js";
+import { ROUTE } from "../utils/routes.js";
 import { stopAt } from "../utils/rules/transportRules.js";
+import { formatDistance } from "../utils/words/format.js";
 import { stopTitle } from "../utils/words/transportWords.js";
-import { GoneScreen } from "../components/stop/GoneScreen.js";
 
 const Guidance = ({ transport, stop }) => {
 	useScreenAwake();
@@ -69,7 +70,7 @@ export const TruckNavigationScreen = ({ navigation, route }) => {
 				<Button
 					label="Open stop"
 					icon="flag-outline"
-					onPress={() => navigation.popTo("Stop", place)}
+					onPress={() => navigation.popTo(ROUTE.stop, place)}
 				/>
 			}
 		>

@@ -1,12 +1,40 @@
+/** The values are stored, with an open form and in notifications, so they must stay. */
+export const ROUTE = {
+	signIn: "SignIn",
+	vehicle: "Vehicle",
+	home: "Home",
+	changeVehicle: "ChangeVehicle",
+	outbox: "Outbox",
+	transports: "Transports",
+	transport: "Transport",
+	stop: "Stop",
+	task: "Task",
+	damage: "Damage",
+	closeStop: "CloseStop",
+	picture: "Picture",
+	truckNavigation: "TruckNavigation",
+	status: "Status",
+	activityLog: "ActivityLog",
+	activityForm: "ActivityForm",
+	messages: "Messages",
+	refuel: "Refuel",
+	refuelForm: "RefuelForm",
+	trailers: "Trailers",
+	couple: "Couple",
+	tachograph: "Tachograph",
+	temperature: "Temperature",
+	settings: "Settings",
+};
+
 /** The task's plan travels along, so that its form still works if dispatch removes it meanwhile. */
 export const taskParams = (place, { results, ...task }) => ({ ...place, task });
 
 // A relaunch returns to these, with what was typed.
 export const FORM_ROUTES = new Set([
-	"Task",
-	"Damage",
-	"CloseStop",
-	"RefuelForm",
-	"ActivityForm",
-	"Couple",
+	ROUTE.task,
+	ROUTE.damage,
+	ROUTE.closeStop,
+	ROUTE.refuelForm,
+	ROUTE.activityForm,
+	ROUTE.couple,
 ]);

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { usePalette } from "../../context/ThemeContext.js";
 import { SPACE } from "../../context/theme.js";
+import { usePalette } from "../../context/ThemeContext.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { useConnection } from "../../hooks/useOutbox.js";
 import { useSession } from "../../hooks/useSession.js";
+import { ROUTE } from "../../utils/routes.js";
 import { Button } from "../Button.js";
 import { Icon } from "../Icon.js";
 import { Column, Line } from "../Layout.js";
@@ -48,7 +49,7 @@ export const HomeHeader = () => {
 				label={vehicle?.plate}
 				aria-label={`${vehicle?.plate}, change vehicle`}
 				icon="truck"
-				onPress={() => navigation.navigate("ChangeVehicle")}
+				onPress={() => navigation.navigate(ROUTE.changeVehicle)}
 				style={styles.vehicle}
 			/>
 		</Line>

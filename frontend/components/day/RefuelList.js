@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useRefuels } from "../../hooks/useVehicle.js";
+import { ROUTE } from "../../utils/routes.js";
 import { refuelsByMonth } from "../../utils/rules/refuelRules.js";
 import { formatAmount, formatNumber, formatWhen } from "../../utils/words/format.js";
 import { Badge, Badges } from "../Badge.js";
@@ -81,7 +82,7 @@ export const RefuelList = ({ above }) => {
 		[refuels],
 	);
 	const openReceipt = id =>
-		navigation.navigate("Picture", { media: { id }, label: "Receipt" });
+		navigation.navigate(ROUTE.picture, { media: { id }, label: "Receipt" });
 	return (
 		<List
 			data={rows}

@@ -3,6 +3,7 @@ import { useToast } from "../../context/ToastContext.js";
 import { openMaps, sharePlace } from "../../device/links.js";
 import { useIsPaid } from "../../hooks/useSession.js";
 import { useSettings } from "../../hooks/useSettings.js";
+import { ROUTE } from "../../utils/routes.js";
 import { navigationFor } from "../../utils/rules/drivingRules.js";
 import { Button } from "../Button.js";
 
@@ -16,7 +17,7 @@ export const NavigateButton = ({ to: { lat, lon }, name, place, ...button }) => 
 	const navigate = async () => {
 		const target = { lat, lon, label: name };
 		const way = navigationFor({ navType, isPaid, hasTransport: Boolean(place) });
-		if (way === "truck") navigation.navigate("TruckNavigation", place);
+		if (way === "truck") navigation.navigate(ROUTE.truckNavigation, place);
 		else if (way === "other") await sharePlace(target);
 		else if (!(await openMaps(target))) toast("No maps app could be opened.");
 	};

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { standingResults } from "../../../contract/results.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
+import { ROUTE } from "../../utils/routes.js";
 import { isAtStop, openRequiredTasks } from "../../utils/rules/transportRules.js";
 import { countOf } from "../../utils/words/format.js";
 import { describeOutcome } from "../../utils/words/transportWords.js";
@@ -35,7 +36,7 @@ export const StopExceptions = ({ stop, place }) => {
 						onPress={
 							stop.departedAt
 								? undefined
-								: () => navigation.navigate("Damage", { ...place, report })
+								: () => navigation.navigate(ROUTE.damage, { ...place, report })
 						}
 					>
 						<Badges>
@@ -49,7 +50,7 @@ export const StopExceptions = ({ stop, place }) => {
 					icon="warning-outline"
 					tone="amber"
 					title="Report damage"
-					onPress={() => navigation.navigate("Damage", place)}
+					onPress={() => navigation.navigate(ROUTE.damage, place)}
 				/>
 				{isAtStop(stop) && openCount > 0 && (
 					<Row
@@ -66,7 +67,7 @@ export const StopExceptions = ({ stop, place }) => {
 						tone="red"
 						title="Can't do this stop"
 						detail="Closed, nobody there or refused"
-						onPress={() => navigation.navigate("CloseStop", place)}
+						onPress={() => navigation.navigate(ROUTE.closeStop, place)}
 					/>
 				)}
 				{stop.arrivedAt && (

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
-import { taskParams } from "../../utils/routes.js";
+import { ROUTE, taskParams } from "../../utils/routes.js";
 import {
 	currentStop,
 	hasArrived,
@@ -13,11 +13,11 @@ import {
 import { stopNumber, stopTitle, taskAction } from "../../utils/words/transportWords.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
-import { Decision } from "./Decision.js";
 import { Line } from "../Layout.js";
 import { taskIcon } from "../looks.js";
-import { NavigateButton } from "./NavigateButton.js";
 import { ConfirmSheet } from "../Sheet.js";
+import { Decision } from "./Decision.js";
+import { NavigateButton } from "./NavigateButton.js";
 
 const isOurs = transport => !transport.withdrawnAt && transport.status !== "rejected";
 
@@ -28,7 +28,7 @@ const stepAfterArrival = ({ transport, stop, place, navigation, depart }) => {
 		return {
 			label: taskAction(task),
 			icon: taskIcon(task),
-			onPress: () => navigation.navigate("Task", taskParams(place, task)),
+			onPress: () => navigation.navigate(ROUTE.task, taskParams(place, task)),
 		};
 	}
 	if (hasArrived(stop) && !stop.departedAt && !stop.closedByDispatch)
@@ -39,7 +39,7 @@ const stepAfterArrival = ({ transport, stop, place, navigation, depart }) => {
 		return {
 			label: "Next stop",
 			icon: "arrow-forward",
-			onPress: () => navigation.replace("Stop", { ...place, stopId: next.id }),
+			onPress: () => navigation.replace(ROUTE.stop, { ...place, stopId: next.id }),
 		};
 	}
 	return {

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../context/theme.js";
+import { ROUTE } from "../../utils/routes.js";
 import { currentStop, isOffer } from "../../utils/rules/transportRules.js";
 import { countOf } from "../../utils/words/format.js";
 import {
@@ -50,7 +51,7 @@ export const TransportCard = memo(function TransportCard({ transport, onAccepted
 		<Card>
 			<Heading
 				transport={transport}
-				onPress={() => navigation.navigate("Transport", { transportId })}
+				onPress={() => navigation.navigate(ROUTE.transport, { transportId })}
 			>
 				<Fact
 					icon="git-commit-outline"
@@ -75,7 +76,7 @@ export const CurrentStopCard = memo(function CurrentStopCard({ transport }) {
 	const navigation = useNavigation();
 	const stop = currentStop(transport);
 	const open = () =>
-		navigation.navigate("Stop", { transportId: transport.id, stopId: stop.id });
+		navigation.navigate(ROUTE.stop, { transportId: transport.id, stopId: stop.id });
 	return (
 		<Card>
 			<Heading transport={transport} onPress={open}>

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { Image, StyleSheet, View } from "react-native";
-import { usePalette } from "../../context/ThemeContext.js";
 import { RADIUS, SPACE } from "../../context/theme.js";
+import { usePalette } from "../../context/ThemeContext.js";
 import { usePictureUri } from "../../hooks/useFiles.js";
+import { ROUTE } from "../../utils/routes.js";
 import { Icon } from "../Icon.js";
 import { Tappable } from "../Tappable.js";
 import { Text } from "../Text.js";
@@ -36,7 +37,7 @@ export const Thumbnail = ({ media, label, style }) => {
 	return (
 		<Tappable
 			aria-label={`Open ${label}`}
-			onPress={() => navigation.navigate("Picture", { media, label })}
+			onPress={() => navigation.navigate(ROUTE.picture, { media, label })}
 		>
 			<Picture media={media} label={label} style={[styles.thumbnail, style]} />
 		</Tappable>

@@ -1,9 +1,10 @@
+import { ROUTE } from "../../utils/routes.js";
 import { isDriving } from "../../utils/rules/drivingRules.js";
-import { describeNews } from "../../utils/words/newsWords.js";
 import { isStale, limitsReached } from "../../utils/rules/tachograph.js";
+import { describeNews } from "../../utils/words/newsWords.js";
+import { selectOpenStatus, selectTachoSnapshots } from "../selectors/viewSelectors.js";
 import { warningsRaised } from "../slices/copySlice.js";
 import { selectIsPaid } from "../slices/sessionSlice.js";
-import { selectOpenStatus, selectTachoSnapshots } from "../selectors/viewSelectors.js";
 
 /** An alert is `{title, body, summary, route, urgent?}`. Driving, only its summary is spoken. */
 export const presentAlert =
@@ -29,7 +30,11 @@ const announceLimits =
 		dispatch(warningsRaised(reached.map(({ id }) => id)));
 		for (const [index, limit] of crossed.entries()) {
 			await dispatch(
-				presentAlert({ ...limit, urgent: index === 0, route: { name: "Tachograph" } }),
+				presentAlert({
+					...limit,
+					urgent: index === 0,
+					route: { name: ROUTE.tachograph },
+				}),
 			);
 		}
 	};

@@ -1,13 +1,17 @@
 import { groupBy } from "../../../contract/apply/entries.js";
+import { ROUTE } from "../routes.js";
 import { countOf } from "./format.js";
 import { stopTitle, transportTitle } from "./transportWords.js";
 
-const transportRoute = ({ id }) => ({ name: "Transport", params: { transportId: id } });
+const transportRoute = ({ id }) => ({
+	name: ROUTE.transport,
+	params: { transportId: id },
+});
 
 const KINDS = {
 	transport: {
 		noun: "new transport",
-		listRoute: { name: "Transports", params: { tab: "new" } },
+		listRoute: { name: ROUTE.transports, params: { tab: "new" } },
 		describe: ({ transport }) => ({
 			title: `New transport: ${transportTitle(transport)}`,
 			body: `${stopTitle(transport.stops[0])} · ${countOf(transport.stops.length, "stop")}`,
@@ -17,7 +21,7 @@ const KINDS = {
 	},
 	change: {
 		noun: "changed transport",
-		listRoute: { name: "Home" },
+		listRoute: { name: ROUTE.home },
 		describe: ({ transport, lines }) => {
 			const summary = transport.withdrawnAt ? "Transport withdrawn" : "Transport changed";
 			return {
@@ -30,7 +34,7 @@ const KINDS = {
 	},
 	message: {
 		noun: "new message",
-		listRoute: { name: "Messages" },
+		listRoute: { name: ROUTE.messages },
 		describe: ({ message }) => ({
 			title: "New message from dispatch",
 			body: message.text || (message.position ? "A position" : "A file"),
@@ -40,7 +44,7 @@ const KINDS = {
 	},
 	directive: {
 		noun: "refuel directive",
-		listRoute: { name: "Refuel", params: { tab: "directives" } },
+		listRoute: { name: ROUTE.refuel, params: { tab: "directives" } },
 		describe: ({ directive }) => ({
 			title: `Refuel at ${directive.stationName}`,
 			body: `Up to ${directive.maxLitres} litres`,
@@ -60,6 +64,6 @@ export const describeNews = news => {
 			.join(", "),
 		body: "From dispatch",
 		summary: `${news.length} updates`,
-		route: groups.length === 1 ? KINDS[news[0].kind].listRoute : { name: "Home" },
+		route: groups.length === 1 ? KINDS[news[0].kind].listRoute : { name: ROUTE.home },
 	};
 };
