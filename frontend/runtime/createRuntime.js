@@ -27,6 +27,7 @@ export const createRuntime = hardware => {
 		dispatch: plainStore.dispatch,
 		getOutbox: () => plainStore.getState().outbox,
 		commit: () => commit("outbox"),
+		newId: hardware.newId,
 	});
 
 	const run =

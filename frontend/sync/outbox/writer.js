@@ -5,8 +5,11 @@ import { describeSaveFailure, isStorageFull } from "../../utils/words/saveFailur
 const { itemsStaged, itemsSaved, itemsRemoved, positionsAdded, positionsThinned } =
 	outboxActions;
 
+const contentOf = ({ kind, payload, files = [] }) =>
+	JSON.stringify([kind, payload, files.map(file => file.id)]);
+
 /** Puts records into the outbox, and resolves only once they are on disk. */
-export const createWriter = ({ dispatch, getOutbox, commit }) => {
+export const createWriter = ({ dispatch, getOutbox, commit, newId }) => {
 	const inTurn = createTurns();
 
 	const commitMakingRoom = () =>
@@ -18,11 +21,15 @@ export const createWriter = ({ dispatch, getOutbox, commit }) => {
 
 	const saveNow = async (owner, records) => {
 		const { items } = getOutbox();
-		const ids = records.map(record => record.id);
-		if (ids.length === 0 || items.some(item => ids.includes(item.id))) return;
+		const holderOf = ({ id }) => items.find(item => item.id === id);
+		const isRepeat = record =>
+			holderOf(record)?.owner === owner &&
+			contentOf(holderOf(record)) === contentOf(record);
+		if (records.length === 0 || records.some(isRepeat)) return;
+		const ids = records.map(record => (holderOf(record) ? newId() : record.id));
 		const lastSeq = items.at(-1)?.seq ?? 0;
-		const added = records.map(({ id, kind, at, payload, files = [] }, index) => ({
-			id,
+		const added = records.map(({ kind, at, payload, files = [] }, index) => ({
+			id: ids[index],
 			kind,
 			at,
 			payload,
@@ -44,7 +51,10 @@ export const createWriter = ({ dispatch, getOutbox, commit }) => {
 	};
 
 	return {
-		/** All or none are saved. If one's id is already here, the whole save is a repeat. */
+		/**
+		 * All or none are saved. If one is already here, the whole save is a repeat. One that
+		 * only shares an id with another is new work, and gets an id of its own.
+		 */
 		save: (owner, records) => inTurn(() => saveNow(owner, records)),
 
 		/** If the write fails, the positions stay in memory and go with the next one. */
