@@ -1,3 +1,5 @@
+import { plainText } from "./codes/plainText.js";
+
 export const KIND = {
 	accepted: "transport.accepted",
 	rejected: "transport.rejected",
@@ -42,4 +44,6 @@ export const ACTIVITY = {
 // The `value` of a damage result that found nothing. Any other value describes damage.
 export const NO_DAMAGE = "none";
 
-export const normaliseCode = text => text.replace(/\s+/g, "").toUpperCase();
+// A Turkish keypad's capital i has a dot.
+export const normaliseCode = text =>
+	plainText(text).replaceAll(" ", "").toUpperCase().normalize().replaceAll("İ", "I");

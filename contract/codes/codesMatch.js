@@ -1,10 +1,12 @@
 import { normaliseCode } from "../vocabulary.js";
 import {
+	expandUpcE,
 	hasCheckDigit,
 	readBracketed,
 	readDigitalLink,
 	readElementString,
 } from "./gs1.js";
+import { plainText } from "./plainText.js";
 
 const SYMBOLOGY_PREFIX = /^\][A-Za-z]\d/;
 const MARKED_AS_GS1 = /^\](?:C1|d2|Q3|e0|J1)|\x1d/;
@@ -21,7 +23,7 @@ const readBareKey = text => {
 
 /** `certain` is false where digits merely could be read as GS1 elements. */
 const readCode = text => {
-	const trimmed = text.trim();
+	const trimmed = plainText(text);
 	const body = trimmed.replace(SYMBOLOGY_PREFIX, "");
 	const plain = normaliseCode(body).replace(/^\x1d+|\x1d+$/g, "");
 	const marked = MARKED_AS_GS1.test(trimmed);
@@ -33,18 +35,22 @@ const readCode = text => {
 	return { plain, elements, certain: Boolean(stated ?? elements?.some(isKey)) };
 };
 
+// Eight digits can be a GTIN-8, and also the short form of a UPC-A.
+const readingsOf = text => {
+	const code = readCode(text);
+	const upcA = expandUpcE(code.plain);
+	return upcA ? [code, readCode(upcA)] : [code];
+};
+
 // A scan is compared with every label of a transport, many times a second.
 const remembered = new Map();
 const recall = text => {
 	if (remembered.size > REMEMBERED_CODES) remembered.clear();
-	if (!remembered.has(text)) remembered.set(text, readCode(text));
+	if (!remembered.has(text)) remembered.set(text, readingsOf(text));
 	return remembered.get(text);
 };
 
-/** Whether a scanned or typed code is the expected one. In doubt, it is not. */
-export const codesMatch = (expected, scanned) => {
-	const wanted = recall(String(expected ?? ""));
-	const found = recall(String(scanned ?? ""));
+const isSameCode = (wanted, found) => {
 	if (!wanted.plain || !found.plain) return false;
 	if (wanted.plain === found.plain) return true;
 	if (!wanted.elements || !found.elements) return false;
@@ -55,5 +61,13 @@ export const codesMatch = (expected, scanned) => {
 	// An SSCC names one pallet, and a label spreads the rest over further barcodes.
 	return (
 		holdsAll(found, wanted) || (found.elements.some(isSscc) && holdsAll(wanted, found))
+	);
+};
+
+/** Whether a scanned or typed code is the expected one. In doubt, it is not. */
+export const codesMatch = (expected, scanned) => {
+	const readings = recall(String(scanned ?? ""));
+	return recall(String(expected ?? "")).some(wanted =>
+		readings.some(found => isSameCode(wanted, found)),
 	);
 };

@@ -31,6 +31,21 @@ export const hasCheckDigit = digits => {
 	return weighted.reduce((sum, value) => sum + value, 0) % 10 === 0;
 };
 
+// UPC-E leaves out a run of zeros, and its seventh digit says where.
+const UPC_E_FORMS = [
+	[/^(0\d\d)(\d{3})([0-2])(\d)$/, (_, a, b, c, check) => `${a}${c}0000${b}${check}`],
+	[/^(0\d\d[3-9])(\d\d)3(\d)$/, (_, a, b, check) => `${a}00000${b}${check}`],
+	[/^(0\d{3}[1-9])(\d)4(\d)$/, (_, a, b, check) => `${a}00000${b}${check}`],
+	[/^(0\d{4}[1-9])([5-9])(\d)$/, (_, a, b, check) => `${a}0000${b}${check}`],
+];
+
+/** The twelve digits that a UPC-E stands for, or null if the text is none. */
+export const expandUpcE = text => {
+	const form = UPC_E_FORMS.find(([shape]) => shape.test(text));
+	const upcA = form && text.replace(...form);
+	return upcA && hasCheckDigit(upcA) ? upcA : null;
+};
+
 const isElement = element => {
 	const ai = AI.exec(element)?.[0];
 	if (!ai || element === ai) return false;

@@ -25,6 +25,20 @@ const MATCHES = {
 		`https://example.com/01/${GTIN}/10/A%2F7`,
 	],
 	"a zero that iOS drops": ["0036000291452", "036000291452"],
+	"a closing null": ["CRATE-58", "CRATE-58\0"],
+	"invisible characters": ["PAL-001", "\ufeff]C0\u200fPAL\u00ad-0\u200b01\ufe0f\r\n"],
+	"Persian digits": ["PAL-12", "PAL-۱۲"],
+	"Bengali digits in an SSCC": [`(00)${SSCC}`, "৩৪০১২৩৪৫০০০০০০০০১৭"],
+	"full-width letters": ["PAL-12", "ｐａｌ－１２"],
+	"a typographer's dash": ["PAL-12", "PAL–12"],
+	"an accent as a character of its own": ["K\u00d6LN-1", "ko\u0308ln-1"],
+	"a Turkish capital i": ["bin-4", "BİN-4"],
+	"a UPC-A's short form": ["042100005264", "04252614"],
+	"a short form that is expected": ["04252614", "0100042100005264"],
+	"a short form with a three-digit maker": ["012300000451", "01234531"],
+	"a short form with a four-digit maker": ["012340000053", "01234543"],
+	"a short form with a five-digit maker": ["012345000065", "01234565"],
+	"a short form that is a right GTIN-8 too": ["00000001234565", "01234565"],
 	"a lot with no prefix": ["(10)4711", "104711"],
 };
 
@@ -40,6 +54,10 @@ const MISMATCHES = {
 	"the SSCC in any link": [SSCC, `https://example.com/track/${SSCC}`],
 	"a plain number that reads like a lot": ["104711", `01${GTIN}104711`],
 	"a broken escape": [`(01)${GTIN}(10)A`, `https://example.com/01/${GTIN}/10/%A`],
+	"a short form with a wrong check digit": ["042100005265", "04252615"],
+	"a missing dash": ["PAL-12", "PAL12"],
+	"Cyrillic letters that look Latin": ["PAK-12", "РАК-12"],
+	"only invisible characters": ["\u200b", "\0"],
 	nothing: ["", " "],
 };
 

@@ -34,6 +34,19 @@ test("decimal and thousands marks are read as drivers type them", () => {
 	readsAs({ integer: true }, { value: 1_200_000 }, "1.200.000");
 });
 
+test("every script's digits and marks read as Latin ones do", () => {
+	for (const numberingSystem of Intl.supportedValuesOf("numberingSystem")) {
+		const typed = (98_765.4321).toLocaleString("en", {
+			numberingSystem,
+			maximumFractionDigits: 4,
+		});
+		if (/\p{Nd}/u.test(typed)) readsAs({}, { value: 98_765.4321 }, typed);
+	}
+	readsAs(WEIGHT, { value: 1840 }, "۱۸۴۰", "\u200e1840\u200f", "１８４０", "18\u200b40");
+	readsAs(WEIGHT, { choices: [12.5, 12_500] }, "١٢٫٥٠٠");
+	readsAs({ integer: true }, { value: 120_000 }, "१,२०,०००");
+});
+
 test("the driver picks only where two readings fit the field", () => {
 	readsAs(WEIGHT, { choices: [12.5, 12_500] }, "12.500", "12,500");
 	readsAs({ max: 1500 }, { value: 45.678 }, "45.678");
@@ -46,6 +59,8 @@ test("an error names its cause", () => {
 		["0", /greater than 0/],
 		["-5", /greater than 0/],
 		["12abc", /digits only/],
+		["–۵", /greater than 0/],
+		["10²", /digits only/],
 		["1e3", /digits only/],
 		["60001", /at most 60\s000/],
 		["1,2,3", /commas, points and spaces/],

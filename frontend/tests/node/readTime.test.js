@@ -3,7 +3,17 @@ import { test } from "node:test";
 import { readClockTime, readDate } from "../../utils/forms/readTime.js";
 
 test("a time of day is read however it is typed", () => {
-	for (const text of ["20:30", "20.30", "20,30", "2030", " 20h30 ", "8:30 PM", "830pm"]) {
+	for (const text of [
+		"20:30",
+		"20.30",
+		"20,30",
+		"2030",
+		" 20h30 ",
+		"8:30 PM",
+		"830pm",
+		"٢٠٫٣٠",
+		"２０：３０",
+	]) {
 		assert.deepEqual(readClockTime(text), { value: { hours: 20, minutes: 30 } }, text);
 	}
 	assert.deepEqual(readClockTime("12am").value, { hours: 0, minutes: 0 });
@@ -22,6 +32,8 @@ test("a date is read in any spelling that has one meaning", () => {
 		"5/17/2030",
 		"17. 5.",
 		"2030/5/17",
+		"١٧\u200f/٥\u200f/٢٠٣٠",
+		"2030–05–17",
 	]) {
 		assert.deepEqual(readDate(text, now), { value: new Date(2030, 4, 17) }, text);
 	}

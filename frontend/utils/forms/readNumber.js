@@ -1,7 +1,12 @@
+import { plainText } from "../../../contract/codes/plainText.js";
 import { formatNumber } from "../words/format.js";
 
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([ '.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+// As in India: 1,20,000.
+const GROUPED_IN_PAIRS = /^([1-9]\d?(,)(?:\d\d,)+\d{3})(?:\.(\d*))?$/;
+// Such as ² and ½, which would otherwise pass as digits.
+const NOT_A_DIGIT = /\p{No}/u;
 const LONGEST = 24;
 
 const numberOf = (whole, fraction = "") =>
@@ -13,20 +18,17 @@ const numberOf = (whole, fraction = "") =>
  * With `oneMarkIsDecimal`, as for a price per litre, there is no such doubt.
  */
 export const readNumber = (text, { integer, max = Infinity, oneMarkIsDecimal } = {}) => {
-	const typed = String(text ?? "")
-		.normalize("NFKC")
-		.trim()
-		.replace(/\s+/g, " ")
-		.replaceAll("’", "'");
+	const typed = plainText(String(text ?? ""));
 	if (!typed) return { error: "Enter a number." };
-	if (/^[-−]/.test(typed)) return { error: "The number must be greater than 0." };
-	if (/[^\d '.,]/.test(typed) || !/\d/.test(typed)) {
+	if (typed.startsWith("-")) return { error: "The number must be greater than 0." };
+	if (/[^\d '.,]/.test(typed) || !/\d/.test(typed) || NOT_A_DIGIT.test(text)) {
 		return { error: "Use digits only, with a comma or point for decimals." };
 	}
 	if (typed.length > LONGEST) return { error: "The number has too many digits." };
 
 	const plain = PLAIN.exec(typed);
-	const grouped = !(plain && oneMarkIsDecimal) && GROUPED.exec(typed);
+	const grouped =
+		!(plain && oneMarkIsDecimal) && (GROUPED.exec(typed) ?? GROUPED_IN_PAIRS.exec(typed));
 	const readings = [
 		...(plain && !(grouped && integer) ? [numberOf(plain[1], plain[2])] : []),
 		...(grouped ? [numberOf(grouped[1], grouped[3])] : []),

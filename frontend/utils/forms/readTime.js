@@ -1,5 +1,6 @@
 import { getYear } from "date-fns/getYear";
 import { isExists } from "date-fns/isExists";
+import { plainText } from "../../../contract/codes/plainText.js";
 
 const CLOCK = /^(\d{1,2}?)(?:[:.,h ]?(\d\d))?h? ?(am|pm)?$/;
 const YEAR_FIRST = /^(\d{4})[-./ ](\d\d?)[-./ ](\d\d?)$/;
@@ -7,7 +8,7 @@ const YEAR_LAST = /^(\d\d?)([-./ ]) ?(\d\d?)(?:\2 ?(\d{4}|\d\d)?)?$/;
 
 /** "8", "830", "8.30" or "8:30 pm", as `{value: {hours, minutes}}` or `{error}`. */
 export const readClockTime = text => {
-	const [, hour, minute = 0, half] = CLOCK.exec(text.trim().toLowerCase()) ?? [];
+	const [, hour, minute = 0, half] = CLOCK.exec(plainText(text).toLowerCase()) ?? [];
 	const hours = half ? (hour % 12) + (half === "pm" ? 12 : 0) : Number(hour);
 	const minutes = Number(minute);
 	const isOnClock =
@@ -24,9 +25,9 @@ const dayOf = (year, month, day) =>
 
 /** "2030-05-17", "17.5.2030" or "17/05/30", as `{value: Date}` or `{error}`. */
 export const readDate = (text, now) => {
-	const iso = YEAR_FIRST.exec(text.trim());
+	const iso = YEAR_FIRST.exec(plainText(text));
 	if (iso) return dayOf(iso[1], iso[2], iso[3]);
-	const [, first, mark, second, typedYear] = YEAR_LAST.exec(text.trim()) ?? [];
+	const [, first, mark, second, typedYear] = YEAR_LAST.exec(plainText(text)) ?? [];
 	if (!first) return { error: "Enter a date as year-month-day." };
 
 	const year = typedYear?.padStart(4, "20") ?? getYear(now);
