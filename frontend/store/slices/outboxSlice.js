@@ -6,6 +6,7 @@ import {
 	countPositions,
 	isWholeRow,
 	thinOldest,
+	withNewerPositions,
 	withoutPositions,
 } from "./positionRows.js";
 
@@ -101,6 +102,10 @@ const slice = createPlainSlice({
 		},
 
 		positionsThinned: ({ positions }) => ({ positions: thinOldest(positions) }),
+
+		thinningUndone: ({ positions }, before) => ({
+			positions: withNewerPositions(before, positions),
+		}),
 
 		waitingReasonSet: (_, waitingReason) => ({ waitingReason }),
 	},

@@ -2,8 +2,14 @@ import { outboxActions } from "../../store/slices/outboxSlice.js";
 import { createTurns } from "../../utils/turns.js";
 import { describeSaveFailure, isStorageFull } from "../../utils/words/saveFailure.js";
 
-const { itemsStaged, itemsSaved, itemsRemoved, positionsAdded, positionsThinned } =
-	outboxActions;
+const {
+	itemsStaged,
+	itemsSaved,
+	itemsRemoved,
+	positionsAdded,
+	positionsThinned,
+	thinningUndone,
+} = outboxActions;
 
 const contentOf = ({ kind, payload, files = [] }) =>
 	JSON.stringify([kind, payload, files.map(file => file.id)]);
@@ -12,11 +18,16 @@ const contentOf = ({ kind, payload, files = [] }) =>
 export const createWriter = ({ dispatch, getOutbox, commit, newId }) => {
 	const inTurn = createTurns();
 
-	const commitMakingRoom = () =>
+	/** Positions are given up only for a write that then works. */
+	const commitMakingRoom = unthinned =>
 		commit().catch(error => {
-			if (!isStorageFull(error) || getOutbox().positions.length === 0) throw error;
-			dispatch(positionsThinned());
-			return commitMakingRoom();
+			const { positions } = getOutbox();
+			if (isStorageFull(error) && positions.length > 0) {
+				dispatch(positionsThinned());
+				return commitMakingRoom(unthinned ?? positions);
+			}
+			if (unthinned) dispatch(thinningUndone(unthinned));
+			throw error;
 		});
 
 	const saveNow = async (owner, records) => {
@@ -60,7 +71,7 @@ export const createWriter = ({ dispatch, getOutbox, commit, newId }) => {
 		/** If the write fails, the positions stay in memory and go with the next one. */
 		savePositions: (owner, records) => {
 			dispatch(positionsAdded({ shelf: { owner, state: "pending" }, records }));
-			return commitMakingRoom();
+			return commit();
 		},
 	};
 };

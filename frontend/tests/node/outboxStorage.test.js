@@ -196,6 +196,28 @@ for (const platform of PLATFORMS) {
 			assert.ok(step > 3);
 		});
 
+		test("a ping on a full phone thins nothing, and neither does a save that fails all the same", async () => {
+			const { phone } = await offlineShift({ platform });
+			await phone.drive(3000);
+			const { capBytes } = phone.storage;
+			phone.storage.capBytes = phone.storage.usedBytes();
+			await phone.drive(1);
+			assert.equal(phone.counts().waitingPositions, 3001);
+
+			let steps = 0;
+			phone.storage.onStep = () => {
+				if (++steps === 3) phone.drive(1);
+				throw new Error("database or disk is full");
+			};
+			await assert.rejects(phone.saveResult(1), /storage is full/);
+			assert.equal(phone.counts().waitingPositions, 3002);
+
+			Object.assign(phone.storage, { onStep: null, capBytes });
+			await phone.drive(1);
+			await phone.launch();
+			assert.equal(phone.counts().waitingPositions, 3003);
+		});
+
 		test("a save is neither shown nor sent before it is on disk", async () => {
 			const { phone, pass, wait } = await startShift({ platform });
 			phone.storage.onStep = () => wait(SECOND);
