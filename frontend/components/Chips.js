@@ -1,14 +1,13 @@
-import { StyleSheet } from "react-native";
-import { usePalette } from "../context/ThemeContext.js";
-import { FIXED, RADIUS, SPACE } from "../context/theme.js";
+import { RADIUS, SPACE } from "../context/theme.js";
+import { themedStyles } from "../context/ThemeContext.js";
 import { Icon } from "./Icon.js";
 import { Line } from "./Layout.js";
 import { Tappable } from "./Tappable.js";
 import { Text } from "./Text.js";
 
 const Chip = ({ label, selected, isTab, onPress }) => {
-	const { action, card, outline, text } = usePalette();
-	const color = selected ? FIXED.onFill : text;
+	const styles = useStyles();
+	const ink = selected ? "onFill" : undefined;
 	const state = isTab
 		? { role: "tab", "aria-selected": selected }
 		: { role: "radio", "aria-checked": selected };
@@ -16,16 +15,10 @@ const Chip = ({ label, selected, isTab, onPress }) => {
 		<Tappable
 			{...state}
 			onPress={onPress}
-			style={[
-				styles.chip,
-				{
-					backgroundColor: selected ? action : card,
-					borderColor: selected ? action : outline,
-				},
-			]}
+			style={[styles.chip, selected && styles.selected]}
 		>
-			{selected && !isTab && <Icon name="checkmark" size={18} color={color} />}
-			<Text center style={[styles.label, { color }]}>
+			{selected && !isTab && <Icon name="checkmark" size={18} tone={ink} />}
+			<Text center tone={ink} style={styles.label}>
 				{label}
 			</Text>
 		</Tappable>
@@ -47,7 +40,7 @@ export const Chips = ({ label, options, value, onChange, tabs }) => (
 	</Line>
 );
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ action, card, outline }) => ({
 	chip: {
 		flexDirection: "row",
 		flexGrow: 1,
@@ -59,6 +52,9 @@ const styles = StyleSheet.create({
 		borderWidth: 1,
 		paddingVertical: SPACE.sm,
 		paddingHorizontal: SPACE.md,
+		backgroundColor: card,
+		borderColor: outline,
 	},
+	selected: { backgroundColor: action, borderColor: action },
 	label: { flexShrink: 1 },
-});
+}));

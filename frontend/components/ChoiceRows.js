@@ -1,20 +1,15 @@
-import { StyleSheet, View } from "react-native";
-import { usePalette } from "../context/ThemeContext.js";
+import { View } from "react-native";
 import { FIXED } from "../context/theme.js";
+import { themedStyles, usePalette } from "../context/ThemeContext.js";
 import { Icon } from "./Icon.js";
 import { Row } from "./Row.js";
 
 // Drawn here because the whole row is the control, and a native switch inside would be a second one.
 const SwitchMark = ({ on }) => {
-	const { action, outline } = usePalette();
+	const styles = useStyles();
+	const { action } = usePalette();
 	return (
-		<View
-			style={[
-				styles.track,
-				on && styles.trackOn,
-				{ backgroundColor: on ? action : outline },
-			]}
-		>
+		<View style={[styles.track, on && styles.trackOn]}>
 			<View style={styles.thumb}>
 				{on && <Icon name="checkmark" size={18} color={action} />}
 			</View>
@@ -47,9 +42,9 @@ export const ChoiceRow = ({ selected, ...row }) => (
 	/>
 );
 
-const styles = StyleSheet.create({
-	track: { width: 56, borderRadius: 16, padding: 3 },
-	trackOn: { alignItems: "flex-end" },
+const useStyles = themedStyles(({ action, outline }) => ({
+	track: { width: 56, borderRadius: 16, padding: 3, backgroundColor: outline },
+	trackOn: { alignItems: "flex-end", backgroundColor: action },
 	thumb: {
 		width: 26,
 		height: 26,
@@ -58,4 +53,4 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		backgroundColor: FIXED.onFill,
 	},
-});
+}));

@@ -1,11 +1,11 @@
-import { StyleSheet, View } from "react-native";
-import { usePalette } from "../context/ThemeContext.js";
+import { View } from "react-native";
 import { RADIUS, SPACE } from "../context/theme.js";
+import { themedStyles } from "../context/ThemeContext.js";
 import { IconTile } from "./Icon.js";
 import { Text } from "./Text.js";
 
 export const EmptyState = ({ icon, title, hint }) => (
-	<View style={[styles.box, { borderColor: usePalette().outline }]}>
+	<View style={useStyles().box}>
 		<IconTile name={icon} tone="grey" size={64} />
 		<Text variant="heading" center>
 			{title}
@@ -24,13 +24,14 @@ export const NotInPlan = ({ feature }) => (
 	/>
 );
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ outline }) => ({
 	box: {
 		alignItems: "center",
 		gap: SPACE.sm,
 		borderRadius: RADIUS.card,
 		borderWidth: 1,
 		borderStyle: "dashed",
+		borderColor: outline,
 		padding: SPACE.xxl,
 	},
-});
+}));

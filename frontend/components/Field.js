@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { TextInput } from "react-native";
 import { LIMITS } from "../../contract/limits.js";
-import { usePalette } from "../context/ThemeContext.js";
 import { RADIUS, SPACE, TARGET, TYPE } from "../context/theme.js";
-import { formatAmount } from "../utils/words/format.js";
+import { themedStyles, usePalette } from "../context/ThemeContext.js";
 import { numberAsTyped, readNumber } from "../utils/forms/readNumber.js";
+import { formatAmount } from "../utils/words/format.js";
 import { Chips } from "./Chips.js";
 import { Icon } from "./Icon.js";
 import { Column, Fill, Line } from "./Layout.js";
@@ -36,13 +36,9 @@ export const Field = ({
 	children,
 	...input
 }) => {
-	const palette = usePalette();
+	const styles = useStyles();
+	const { muted } = usePalette();
 	const [focused, setFocused] = useState(false);
-	const borderColor = error
-		? palette.tones.red.text
-		: focused
-			? palette.action
-			: palette.outline;
 
 	return (
 		<Column gap="sm">
@@ -56,14 +52,15 @@ export const Field = ({
 				aria-invalid={Boolean(error)}
 				maxLength={LONGEST_INPUT}
 				maxFontSizeMultiplier={2}
-				placeholderTextColor={palette.muted}
+				placeholderTextColor={muted}
 				onChangeText={onChange}
 				onFocus={() => setFocused(true)}
 				onBlur={() => setFocused(false)}
 				style={[
 					styles.input,
 					input.multiline && styles.multiline,
-					{ color: palette.text, backgroundColor: palette.input, borderColor },
+					focused && styles.focused,
+					error && styles.invalid,
 					style,
 				]}
 				{...input}
@@ -76,6 +73,7 @@ export const Field = ({
 
 /** Where the typed text could be two numbers, it asks which. `rules` are readNumber's. */
 export const NumberField = ({ label, unit, rules, large, ...field }) => {
+	const styles = useStyles();
 	const { choices } = readNumber(field.value, rules);
 	return (
 		<Field
@@ -98,7 +96,7 @@ export const NumberField = ({ label, unit, rules, large, ...field }) => {
 	);
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ text, input, outline, action, tones }) => ({
 	input: {
 		minHeight: TARGET.least,
 		borderRadius: RADIUS.input,
@@ -107,8 +105,13 @@ const styles = StyleSheet.create({
 		outlineWidth: 0,
 		paddingHorizontal: SPACE.lg,
 		paddingVertical: SPACE.md,
+		color: text,
+		backgroundColor: input,
+		borderColor: outline,
 		...TYPE.input,
 	},
+	focused: { borderColor: action },
+	invalid: { borderColor: tones.red.text },
 	multiline: { maxHeight: 160, textAlignVertical: "top" },
 	large: TYPE.largeInput,
-});
+}));

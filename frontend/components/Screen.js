@@ -8,7 +8,7 @@ import {
 	View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { usePalette } from "../context/ThemeContext.js";
+import { themedStyles } from "../context/ThemeContext.js";
 import { SPACE } from "../context/theme.js";
 import { ListCell } from "../device/ListCell.js";
 import { Banner } from "./Banner.js";
@@ -19,17 +19,14 @@ const SCROLLING = { keyboardShouldPersistTaps: "handled", tabIndex: 0 };
 
 /** The page, clear of the keyboard and the phone's edges, over a sticky footer. `error` is a failed save. */
 export const Frame = ({ footer, error, children }) => {
-	const palette = usePalette();
+	const colours = useColours();
 	const { bottom, left, right } = useSafeAreaInsets();
 	const hasFooter = Boolean(footer || error);
 	return (
 		<KeyboardAvoidingView
 			behavior="padding"
 			keyboardVerticalOffset={useContext(HeaderHeightContext) ?? 0}
-			style={[
-				styles.fill,
-				{ backgroundColor: palette.page, paddingLeft: left, paddingRight: right },
-			]}
+			style={[styles.fill, colours.page, { paddingLeft: left, paddingRight: right }]}
 		>
 			<View style={[styles.fill, !hasFooter && { paddingBottom: bottom }]}>
 				{children}
@@ -38,11 +35,8 @@ export const Frame = ({ footer, error, children }) => {
 				<Column
 					style={[
 						styles.footer,
-						{
-							backgroundColor: palette.card,
-							borderColor: palette.line,
-							paddingBottom: Math.max(bottom, SPACE.lg),
-						},
+						colours.footer,
+						{ paddingBottom: Math.max(bottom, SPACE.lg) },
 					]}
 				>
 					{error ? <Banner tone="red" title={error} /> : null}
@@ -116,3 +110,8 @@ const styles = StyleSheet.create({
 	below: { marginTop: SPACE.lg },
 	gap: { height: SPACE.md },
 });
+
+const useColours = themedStyles(({ page, card, line }) => ({
+	page: { backgroundColor: page },
+	footer: { backgroundColor: card, borderColor: line },
+}));

@@ -1,14 +1,7 @@
-import {
-	KeyboardAvoidingView,
-	Modal,
-	Pressable,
-	ScrollView,
-	StyleSheet,
-	View,
-} from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { usePalette } from "../context/ThemeContext.js";
 import { RADIUS, SPACE } from "../context/theme.js";
+import { themedStyles } from "../context/ThemeContext.js";
 import { useAction } from "../hooks/useAction.js";
 import { Banner } from "./Banner.js";
 import { Button } from "./Button.js";
@@ -17,7 +10,7 @@ import { Text } from "./Text.js";
 
 /** Open for as long as it is mounted. */
 export const Sheet = ({ title, onClose, error, footer, children }) => {
-	const palette = usePalette();
+	const styles = useStyles();
 	const { top, bottom } = useSafeAreaInsets();
 	return (
 		<Modal
@@ -29,22 +22,14 @@ export const Sheet = ({ title, onClose, error, footer, children }) => {
 			aria-label={title}
 			onRequestClose={onClose}
 		>
-			<KeyboardAvoidingView
-				behavior="padding"
-				style={[styles.scrim, { backgroundColor: palette.scrim }]}
-			>
+			<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
 				<Pressable
 					accessible={false}
 					tabIndex={-1}
 					onPress={onClose}
 					style={[styles.outside, { minHeight: top + SPACE.lg }]}
 				/>
-				<View
-					style={[
-						styles.sheet,
-						{ backgroundColor: palette.card, paddingBottom: Math.max(bottom, SPACE.lg) },
-					]}
-				>
+				<View style={[styles.sheet, { paddingBottom: Math.max(bottom, SPACE.lg) }]}>
 					<ScrollView
 						tabIndex={0}
 						keyboardShouldPersistTaps="handled"
@@ -96,8 +81,8 @@ export const ConfirmSheet = ({ title, text, confirm, onConfirm, onClose, childre
 	);
 };
 
-const styles = StyleSheet.create({
-	scrim: { flex: 1 },
+const useStyles = themedStyles(({ scrim, card }) => ({
+	scrim: { flex: 1, backgroundColor: scrim },
 	outside: { flexGrow: 1 },
 	sheet: {
 		flexShrink: 1,
@@ -108,7 +93,8 @@ const styles = StyleSheet.create({
 		borderTopLeftRadius: RADIUS.sheet,
 		borderTopRightRadius: RADIUS.sheet,
 		padding: SPACE.xl,
+		backgroundColor: card,
 	},
 	content: { gap: SPACE.lg },
 	close: { alignSelf: "flex-start" },
-});
+}));

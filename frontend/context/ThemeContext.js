@@ -16,6 +16,7 @@ export const ThemeProvider = ({ children }) => {
 	);
 };
 
+/** For colours that are props, such as an SVG's stroke. Styles use `themedStyles`. */
 export const usePalette = () => useContext(PaletteContext);
 
 /** Makes a hook for styles that take their colours from the palette. Each sheet is made once. */

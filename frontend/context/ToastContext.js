@@ -1,9 +1,9 @@
 import { createContext, useCallback, useContext, useEffect, useState } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "../components/Text.js";
-import { usePalette } from "./ThemeContext.js";
 import { FIXED, RADIUS, SPACE } from "./theme.js";
+import { themedStyles } from "./ThemeContext.js";
 
 const SHOWN_MS = 3000;
 
@@ -11,7 +11,7 @@ const ToastContext = createContext(null);
 
 /** For confirmations only. A warning must stay, and so is a Banner. */
 export const ToastProvider = ({ children }) => {
-	const palette = usePalette();
+	const styles = useStyles();
 	const { top } = useSafeAreaInsets();
 	const [toast, setToast] = useState(null);
 
@@ -30,12 +30,7 @@ export const ToastProvider = ({ children }) => {
 			{children}
 			<View role="status" style={[styles.shelf, { top: top + SPACE.sm }]}>
 				{toast && (
-					<View
-						style={[
-							styles.toast,
-							{ backgroundColor: palette.toast, borderColor: palette.outline },
-						]}
-					>
+					<View style={styles.toast}>
 						<Text style={styles.text}>{toast.text}</Text>
 					</View>
 				)}
@@ -46,7 +41,7 @@ export const ToastProvider = ({ children }) => {
 
 export const useToast = () => useContext(ToastContext);
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ toast, outline }) => ({
 	shelf: {
 		position: "absolute",
 		left: SPACE.lg,
@@ -59,6 +54,8 @@ const styles = StyleSheet.create({
 		borderWidth: 1,
 		paddingVertical: SPACE.md,
 		paddingHorizontal: SPACE.xl,
+		backgroundColor: toast,
+		borderColor: outline,
 	},
 	text: { color: FIXED.onFill, textAlign: "center" },
-});
+}));

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "../../context/theme.js";
-import { usePalette } from "../../context/ThemeContext.js";
+import { themedStyles } from "../../context/ThemeContext.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { useConnection } from "../../hooks/useOutbox.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -14,20 +13,13 @@ import { Text } from "../Text.js";
 
 export const HomeHeader = () => {
 	const navigation = useNavigation();
-	const { card, line } = usePalette();
+	const styles = useStyles();
 	const { top } = useSafeAreaInsets();
 	const { driver, vehicle } = useSession();
 	const isCramped = useIsCramped();
 	const { offline } = useConnection();
 	return (
-		<Line
-			wrap
-			spread
-			style={[
-				styles.header,
-				{ paddingTop: top + SPACE.md, backgroundColor: card, borderColor: line },
-			]}
-		>
+		<Line wrap spread style={[styles.header, { paddingTop: top + SPACE.md }]}>
 			<Column gap="xs" style={styles.who}>
 				<Text variant={isCramped ? "strong" : "title"} role="heading" numberOfLines={1}>
 					{driver?.name}
@@ -56,8 +48,14 @@ export const HomeHeader = () => {
 	);
 };
 
-const styles = StyleSheet.create({
-	header: { borderBottomWidth: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+const useStyles = themedStyles(({ card, line }) => ({
+	header: {
+		borderBottomWidth: 1,
+		paddingHorizontal: SPACE.lg,
+		paddingBottom: SPACE.md,
+		backgroundColor: card,
+		borderColor: line,
+	},
 	who: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 	vehicle: { maxWidth: "100%" },
-});
+}));

@@ -1,15 +1,15 @@
 import { startOfDay } from "date-fns/startOfDay";
 import { startOfWeek } from "date-fns/startOfWeek";
 import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { usePalette } from "../../context/ThemeContext.js";
-import { formatMinutes } from "../../utils/words/format.js";
+import { themedStyles, usePalette } from "../../context/ThemeContext.js";
 import {
 	clipStretches,
 	minutesByState,
 	stretchesBetween,
 } from "../../utils/rules/tachograph.js";
+import { formatMinutes } from "../../utils/words/format.js";
 import { Card } from "../Card.js";
 import { Column, Line } from "../Layout.js";
 import { SectionLabel, Text } from "../Text.js";
@@ -23,6 +23,7 @@ export const TACHO_STATES = {
 };
 
 const Bar = ({ label, tone, minutes, share }) => {
+	const styles = useStyles();
 	const palette = usePalette();
 	return (
 		<Column gap="xs">
@@ -30,7 +31,7 @@ const Bar = ({ label, tone, minutes, share }) => {
 				<Text>{label}</Text>
 				<Text variant="strong">{formatMinutes(minutes)}</Text>
 			</Line>
-			<View aria-hidden style={[styles.track, { backgroundColor: palette.line }]}>
+			<View aria-hidden style={styles.track}>
 				<Svg width="100%" height="100%">
 					<Rect
 						width={`${share * 100}%`}
@@ -78,6 +79,6 @@ export const TachoBars = ({ snapshots, now }) => {
 	);
 };
 
-const styles = StyleSheet.create({
-	track: { height: 14, borderRadius: 7, overflow: "hidden" },
-});
+const useStyles = themedStyles(({ line }) => ({
+	track: { height: 14, borderRadius: 7, overflow: "hidden", backgroundColor: line },
+}));

@@ -1,7 +1,7 @@
 import { memo, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { usePalette } from "../../context/ThemeContext.js";
+import { View } from "react-native";
 import { NIGHT, RADIUS } from "../../context/theme.js";
+import { themedStyles, usePalette } from "../../context/ThemeContext.js";
 import { canDrawMapbox, MapboxMap } from "../../device/MapboxMap.js";
 import { decodeRoute } from "../../utils/geo/geometry.js";
 import { RouteSketch } from "./RouteSketch.js";
@@ -14,6 +14,7 @@ export const RouteMap = memo(function RouteMap({
 	follow,
 	style,
 }) {
+	const styles = useStyles();
 	const palette = usePalette();
 	const [hasTiles, setHasTiles] = useState(canDrawMapbox);
 	const line = useMemo(() => decodeRoute(polyline), [polyline]);
@@ -33,7 +34,7 @@ export const RouteMap = memo(function RouteMap({
 	// Mapbox's own attribution button must stay within a screen reader's reach.
 	const description = !hasTiles && { accessible: true, role: "img", "aria-label": label };
 	return (
-		<View {...description} style={[styles.frame, { borderColor: palette.line }, style]}>
+		<View {...description} style={[styles.frame, style]}>
 			{hasTiles ? (
 				<MapboxMap
 					{...drawing}
@@ -48,7 +49,12 @@ export const RouteMap = memo(function RouteMap({
 	);
 });
 
-const styles = StyleSheet.create({
-	frame: { borderRadius: RADIUS.card, borderWidth: 1, overflow: "hidden" },
+const useStyles = themedStyles(({ line }) => ({
+	frame: {
+		borderRadius: RADIUS.card,
+		borderWidth: 1,
+		borderColor: line,
+		overflow: "hidden",
+	},
 	fill: { flex: 1 },
-});
+}));

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
-import { usePalette } from "../../context/ThemeContext.js";
+import { themedStyles, usePalette } from "../../context/ThemeContext.js";
 import { FIXED, FONT } from "../../context/theme.js";
 import { frameAround, frameFollowing, pathThrough } from "../../utils/geo/sketch.js";
 
@@ -18,6 +18,7 @@ const gridOf = ({ width, height }) => {
 
 /** The route and its pins with no map under them, for when there is no token or no tiles. */
 export const RouteSketch = ({ line, pins, follow, style }) => {
+	const styles = useStyles();
 	const palette = usePalette();
 	const [size, setSize] = useState({ width: 320, height: 220 });
 	const place = useMemo(
@@ -35,8 +36,8 @@ export const RouteSketch = ({ line, pins, follow, style }) => {
 	const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);
 
 	return (
-		<View onLayout={measure} style={[{ backgroundColor: palette.inset }, style]}>
-			<Svg width={size.width} height={size.height} style={{ position: "absolute" }}>
+		<View onLayout={measure} style={[styles.ground, style]}>
+			<Svg width={size.width} height={size.height} style={styles.drawing}>
 				<Path d={gridOf(size)} stroke={palette.line} />
 				{hasLine && (
 					<Path
@@ -91,3 +92,8 @@ export const RouteSketch = ({ line, pins, follow, style }) => {
 		</View>
 	);
 };
+
+const useStyles = themedStyles(({ inset }) => ({
+	ground: { backgroundColor: inset },
+	drawing: { position: "absolute" },
+}));

@@ -1,15 +1,15 @@
-import { StyleSheet, View } from "react-native";
-import { usePalette } from "../../context/ThemeContext.js";
+import { View } from "react-native";
 import { RADIUS, SPACE } from "../../context/theme.js";
+import { themedStyles } from "../../context/ThemeContext.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
-import { Line } from "../Layout.js";
 import { CameraBanner } from "../day/PermissionBanners.js";
+import { Line } from "../Layout.js";
 import { Thumbnail } from "./Picture.js";
 
 /** `pictures` are `{media, onRemove?}`. */
 export const PhotoGrid = ({ pictures }) => {
-	const { card } = usePalette();
+	const styles = useStyles();
 	return pictures.length === 0 ? null : (
 		<Line wrap spread>
 			{pictures.map(({ media, onRemove }, index) => (
@@ -22,7 +22,7 @@ export const PhotoGrid = ({ pictures }) => {
 							tone="red"
 							label={`Remove photo ${index + 1}`}
 							onPress={onRemove}
-							style={[styles.remove, { backgroundColor: card }]}
+							style={styles.remove}
 						/>
 					)}
 				</View>
@@ -77,7 +77,7 @@ export const DraftPhotos = ({
 	);
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ card }) => ({
 	only: { width: "100%" },
 	cell: { width: "47%" },
 	remove: {
@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
 		top: SPACE.xs,
 		right: SPACE.xs,
 		borderRadius: RADIUS.button,
+		backgroundColor: card,
 	},
-});
+}));

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Image, StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "../../context/theme.js";
-import { usePalette } from "../../context/ThemeContext.js";
+import { themedStyles } from "../../context/ThemeContext.js";
 import { usePictureUri } from "../../hooks/useFiles.js";
 import { ROUTE } from "../../utils/routes.js";
 import { Icon } from "../Icon.js";
@@ -10,9 +10,10 @@ import { Text } from "../Text.js";
 
 /** `media` is `{id, remoteUrl?}`, with `keptAs` for a file that is only in a draft so far. */
 export const Picture = ({ media, label, whole, style }) => {
+	const styles = useStyles();
 	const { uri, error } = usePictureUri(media);
 	return (
-		<View style={[styles.frame, { backgroundColor: usePalette().inset }, style]}>
+		<View style={[styles.frame, style]}>
 			{uri ? (
 				<Image
 					source={{ uri }}
@@ -33,6 +34,7 @@ export const Picture = ({ media, label, whole, style }) => {
 };
 
 export const Thumbnail = ({ media, label, style }) => {
+	const styles = useStyles();
 	const navigation = useNavigation();
 	return (
 		<Tappable
@@ -44,12 +46,13 @@ export const Thumbnail = ({ media, label, style }) => {
 	);
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ inset }) => ({
 	frame: {
 		alignItems: "center",
 		justifyContent: "center",
 		gap: SPACE.md,
 		overflow: "hidden",
+		backgroundColor: inset,
 	},
 	thumbnail: { aspectRatio: 4 / 3, borderRadius: RADIUS.control },
-});
+}));

@@ -1,5 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SPACE } from "../../context/theme.js";
+import { themedStyles } from "../../context/ThemeContext.js";
+import { exportSignature } from "../../device/signatureImage.js";
+import { useDraft } from "../../hooks/useDraft.js";
+import { useFileVerbs } from "../../hooks/useFiles.js";
+import { useForm } from "../../hooks/useForm.js";
+import { useKeyboardShown } from "../../hooks/useKeyboardShown.js";
+import { useTransport } from "../../hooks/useTransports.js";
+import { signatureForm } from "../../utils/forms/taskForms.js";
+import { signedSummary } from "../../utils/words/signedSummary.js";
+import { describeOutcome, transportTitle } from "../../utils/words/transportWords.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Card } from "../Card.js";
@@ -7,19 +18,8 @@ import { Fact } from "../Fact.js";
 import { Field, FieldError } from "../Field.js";
 import { Column, Line } from "../Layout.js";
 import { Frame, Scroll } from "../Screen.js";
-import { PAD, SignaturePad } from "./SignaturePad.js";
 import { SectionLabel } from "../Text.js";
-import { usePalette } from "../../context/ThemeContext.js";
-import { SPACE } from "../../context/theme.js";
-import { exportSignature } from "../../device/signatureImage.js";
-import { useDraft } from "../../hooks/useDraft.js";
-import { useFileVerbs } from "../../hooks/useFiles.js";
-import { useForm } from "../../hooks/useForm.js";
-import { useKeyboardShown } from "../../hooks/useKeyboardShown.js";
-import { useTransport } from "../../hooks/useTransports.js";
-import { signedSummary } from "../../utils/words/signedSummary.js";
-import { signatureForm } from "../../utils/forms/taskForms.js";
-import { describeOutcome, transportTitle } from "../../utils/words/transportWords.js";
+import { PAD, SignaturePad } from "./SignaturePad.js";
 
 // What the header and the footer take of a phone held sideways.
 const BARS_HEIGHT = 190;
@@ -76,7 +76,7 @@ export const SignatureTaskScreen = ({
 	});
 	const form = useForm(draft, signatureForm);
 	const { sideways, width } = usePadSize();
-	const { card, line } = usePalette();
+	const styles = useStyles();
 	const isTyping = useKeyboardShown();
 	const { strokes } = draft.values;
 
@@ -132,10 +132,7 @@ export const SignatureTaskScreen = ({
 					<Field label="Remark" returnKeyType="done" {...form.field("note")} />
 					{extras}
 				</Scroll>
-				<Column
-					gap="xs"
-					style={[styles.pad, { backgroundColor: card, borderColor: line }]}
-				>
+				<Column gap="xs" style={styles.pad}>
 					<FieldError error={form.errors.strokes} />
 					{!isTyping && (
 						<SignaturePad
@@ -150,7 +147,7 @@ export const SignatureTaskScreen = ({
 	);
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ card, line }) => ({
 	page: { flex: 1 },
 	sideways: { flexDirection: "row" },
 	pad: {
@@ -159,5 +156,7 @@ const styles = StyleSheet.create({
 		borderTopWidth: 1,
 		paddingHorizontal: SPACE.lg,
 		paddingVertical: SPACE.sm,
+		backgroundColor: card,
+		borderColor: line,
 	},
-});
+}));

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { usePalette } from "../../context/ThemeContext.js";
+import { themedStyles } from "../../context/ThemeContext.js";
 import { FIXED, RADIUS, SPACE } from "../../context/theme.js";
 import { Scanner, useCameraAccess } from "../../device/Scanner.js";
 import { Button } from "../Button.js";
@@ -19,7 +19,7 @@ export const useCamera = () => {
 
 /** The camera's view with a torch. `tone` colours its frame, to confirm or warn. */
 export const Viewfinder = ({ camera, onCode, tone, style }) => {
-	const palette = usePalette();
+	const styles = useStyles();
 	const isFocused = useIsFocused();
 	const [torch, setTorch] = useState(false);
 	if (camera.denied) return null;
@@ -47,13 +47,13 @@ export const Viewfinder = ({ camera, onCode, tone, style }) => {
 				label={torch ? "Torch off" : "Torch on"}
 				tone={torch ? undefined : "grey"}
 				onPress={() => setTorch(!torch)}
-				style={[styles.torch, { backgroundColor: palette.card }]}
+				style={styles.torch}
 			/>
 		</View>
 	);
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ card }) => ({
 	view: { backgroundColor: FIXED.viewfinder, overflow: "hidden" },
 	aim: {
 		flex: 1,
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
 		right: SPACE.sm,
 		bottom: SPACE.sm,
 		borderRadius: RADIUS.button,
+		backgroundColor: card,
 	},
-});
+}));
