@@ -17,7 +17,7 @@ export const placeInGroup = (index, count) => ({
 export const Row = ({
 	icon,
 	tone,
-	leading = icon && <IconTile name={icon} tone={tone} />,
+	leading,
 	title,
 	detail,
 	onPress,
@@ -41,7 +41,7 @@ export const Row = ({
 			]}
 			{...props}
 		>
-			{!isCramped && leading}
+			{!isCramped && (leading ?? (icon && <IconTile name={icon} tone={tone} />))}
 			<Fill style={isCramped && styles.whole}>
 				<Text variant="strong">{title}</Text>
 				{detail ? (

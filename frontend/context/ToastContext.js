@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useEffect, useState } from "react";
+import { createContext, useContext, useEffect, useState } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "../components/Text.js";
@@ -20,10 +20,10 @@ export const ToastProvider = ({ children }) => {
 		return () => clearTimeout(timer);
 	}, [toast]);
 
-	const show = useCallback(text => {
+	const show = text => {
 		AccessibilityInfo.announceForAccessibility(text);
 		setToast({ text });
-	}, []);
+	};
 
 	return (
 		<ToastContext value={show}>

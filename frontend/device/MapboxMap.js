@@ -92,6 +92,7 @@ export const MapboxMap = ({
 }) => {
 	const { isPrepared, onLoaded, onError } = useLoading(onFail);
 	const [firstView] = useState(() => viewOf([...line, ...pins]));
+	// The compiler would send the whole line to the map again for each fix.
 	const route = useMemo(() => toFeature("LineString", line.map(toPosition)), [line]);
 
 	if (!isPrepared) return <View style={style} />;

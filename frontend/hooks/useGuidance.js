@@ -22,8 +22,9 @@ export const useGuidance = (transport, stopId) => {
 	const [fix, setFix] = useState(null);
 	useEffect(() => (access === "granted" ? location.watch(setFix) : undefined), [access]);
 
+	// The compiler would plan the leg again for each fix.
 	const leg = useMemo(() => planLeg(transport, stopId), [transport, stopId]);
-	const progress = useMemo(() => fix && progressOn(leg, fix), [leg, fix]);
+	const progress = fix && progressOn(leg, fix);
 	const camera =
 		fix && radarWarnings ? cameraAhead(transport.speedCameras, fix) : undefined;
 

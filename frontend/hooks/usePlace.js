@@ -1,5 +1,5 @@
 import { useMemo } from "react";
 
-/** The stop that a route is about, as one object that stays the same between renders. */
+/** The stop that a route is about. Memoised by hand, since a new object restarts the scanner. */
 export const usePlace = ({ params: { transportId, stopId } }) =>
 	useMemo(() => ({ transportId, stopId }), [transportId, stopId]);

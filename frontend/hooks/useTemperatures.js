@@ -1,10 +1,10 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { byTime } from "../../contract/apply/entries.js";
+import { selectAllTemperatures } from "../store/selectors/viewSelectors.js";
 import { selectVehicleId } from "../store/slices/sessionSlice.js";
 import { fetchTemperatures } from "../store/thunks/vehicleThunks.js";
-import { selectAllTemperatures } from "../store/selectors/viewSelectors.js";
 import { bySensor, readingsIn } from "../utils/rules/temperatures.js";
 
 const KEPT_ON_PHONE_MS = 7 * millisecondsInDay;
@@ -40,10 +40,7 @@ export const useTemperatures = ({ vehicleId, from, to }, now) => {
 
 	const answer = fetched.request === request ? fetched : {};
 	const readings = isKept ? kept : answer.readings;
-	const sensors = useMemo(
-		() => readings && bySensor(readingsIn(readings, vehicleId, { from, to })),
-		[readings, vehicleId, from, to],
-	);
+	const sensors = readings && bySensor(readingsIn(readings, vehicleId, { from, to }));
 	const error = isKept ? undefined : answer.error;
 	return {
 		sensors,

@@ -5,7 +5,7 @@ import {
 	useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import { CrashBoundary } from "../components/CrashBoundary.js";
 import { FONT, NIGHT } from "../context/theme.js";
 import { usePalette } from "../context/ThemeContext.js";
@@ -60,7 +60,7 @@ export const RootNavigator = () => {
 	const { rememberedRoutes, rememberRoutes } = useOpenForm();
 	const [launchRoutes] = useState(rememberedRoutes);
 	const [isReady, setReady] = useState(false);
-	const theme = useMemo(() => navigationTheme(palette), [palette]);
+	const theme = navigationTheme(palette);
 	const screens = !driver ? SIGNED_OUT : !vehicle ? NO_VEHICLE : WORKING_SCREENS;
 
 	useEffect(() => {

@@ -17,7 +17,7 @@ import {
 	statusesOn,
 } from "../utils/rules/activityRules.js";
 
-const StatusRow = ({ status, day, onEdit, ...place }) => {
+const StatusRow = ({ status, day, onEdit, first, last }) => {
 	const isUnsent = useDelivery({ recordId: status.id }) !== "sent";
 	return (
 		<Row
@@ -25,7 +25,8 @@ const StatusRow = ({ status, day, onEdit, ...place }) => {
 			title={activityName(status.activity)}
 			detail={[describeSpan(status, day), status.note].filter(Boolean).join("\n")}
 			onPress={isUnsent ? onEdit : undefined}
-			{...place}
+			first={first}
+			last={last}
 		>
 			<Badges>
 				{status.manual && <Badge icon="pencil-outline" tone="grey" label="Manual" />}

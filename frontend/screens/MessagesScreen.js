@@ -1,8 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useMemo } from "react";
 import { Composer } from "../components/day/Composer.js";
-import { EmptyState } from "../components/EmptyState.js";
 import { MessageBubble } from "../components/day/MessageBubble.js";
+import { EmptyState } from "../components/EmptyState.js";
 import { Frame, List, Scroll } from "../components/Screen.js";
 import { useThread } from "../hooks/useMessages.js";
 
@@ -10,7 +9,7 @@ const renderMessage = ({ item }) => <MessageBubble message={item} />;
 
 export const MessagesScreen = () => {
 	const messages = useThread(useIsFocused());
-	const newestFirst = useMemo(() => messages.toReversed(), [messages]);
+	const newestFirst = messages.toReversed();
 	return (
 		<Frame footer={<Composer />}>
 			{messages.length > 0 ? (

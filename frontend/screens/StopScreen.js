@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useCallback, useDeferredValue } from "react";
+import { useDeferredValue } from "react";
 import { Banner } from "../components/Banner.js";
 import { placeInGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
@@ -48,13 +48,10 @@ const Problems = ({ stop }) => {
 	);
 };
 
-const Checklist = memo(function Checklist({ transport, place }) {
+const Checklist = ({ transport, place }) => {
 	const navigation = useNavigation();
 	const { transportId } = place;
-	const openTask = useCallback(
-		task => navigation.navigate(ROUTE.task, taskParams(place, task)),
-		[navigation, place],
-	);
+	const openTask = task => navigation.navigate(ROUTE.task, taskParams(place, task));
 	const stop = stopAt(transport, place);
 	if (!stop) return null;
 
@@ -103,7 +100,7 @@ const Checklist = memo(function Checklist({ transport, place }) {
 			)}
 		/>
 	);
-});
+};
 
 export const StopScreen = ({ route }) => {
 	useFixInAdvance();

@@ -1,4 +1,3 @@
-import { memo, useCallback } from "react";
 import { StyleSheet } from "react-native";
 import { Button, SHARE_WIDTH } from "../components/Button.js";
 import { Card } from "../components/Card.js";
@@ -28,7 +27,7 @@ import {
 	transportTitle,
 } from "../utils/words/transportWords.js";
 
-const StopRow = memo(function StopRow({ stop, number, now, onOpen, ...place }) {
+const StopRow = ({ stop, number, now, onOpen, first, last }) => {
 	const { tone } = stopLook(stop);
 	const when = [stopKindName(stop), describeWindow(stop, now)]
 		.filter(Boolean)
@@ -45,21 +44,19 @@ const StopRow = memo(function StopRow({ stop, number, now, onOpen, ...place }) {
 			title={stopTitle(stop)}
 			detail={stop.name ? `${stop.address}\n${when}` : when}
 			onPress={() => onOpen(stop)}
-			{...place}
+			first={first}
+			last={last}
 		>
 			<StopBadges stop={stop} now={now} />
 		</Row>
 	);
-});
+};
 
 export const TransportScreen = ({ navigation, route }) => {
 	const { transportId } = route.params;
 	const transport = useTransport(transportId);
 	const now = useNow();
-	const open = useCallback(
-		stop => navigation.navigate(ROUTE.stop, { transportId, stopId: stop.id }),
-		[navigation, transportId],
-	);
+	const open = stop => navigation.navigate(ROUTE.stop, { transportId, stopId: stop.id });
 	if (!transport) return <GoneScreen what="transport" transportId={transportId} />;
 
 	const { stops } = transport;

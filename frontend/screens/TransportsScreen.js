@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { Chips } from "../components/Chips.js";
 import { EmptyState, NotInPlan } from "../components/EmptyState.js";
 import { Frame, List, Screen } from "../components/Screen.js";
@@ -36,10 +36,7 @@ export const TransportsScreen = ({ navigation, route }) => {
 		!transports.some(isOffer) && transports.some(isUnderWay) ? "active" : "new",
 	);
 	const showTab = tab => navigation.setParams({ tab });
-	const showActive = useCallback(
-		() => navigation.setParams({ tab: "active" }),
-		[navigation],
-	);
+	const showActive = () => navigation.setParams({ tab: "active" });
 
 	if (!isPaid) {
 		return (

@@ -1,7 +1,6 @@
-import { useMemo } from "react";
 import { StyleSheet } from "react-native";
-import { formatAmount, formatWhen } from "../../utils/words/format.js";
 import { isExpired } from "../../utils/rules/refuelRules.js";
+import { formatAmount, formatWhen } from "../../utils/words/format.js";
 import { Badge, Badges } from "../Badge.js";
 import { Card } from "../Card.js";
 import { NavigateButton } from "../stop/NavigateButton.js";
@@ -12,7 +11,7 @@ export const describeDirective = ({ maxLitres, validUntil }, now) =>
 	`Up to ${formatAmount(maxLitres, "L")} · until ${formatWhen(validUntil, now)}`;
 
 export const DirectiveCard = ({ directive, now }) => {
-	const places = useMemo(() => [directive], [directive]);
+	const places = [directive];
 	const expired = isExpired(directive, now);
 	const tone = expired ? "muted" : undefined;
 	return (

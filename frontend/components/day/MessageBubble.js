@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../context/theme.js";
 import { openMaps } from "../../device/links.js";
@@ -35,7 +34,7 @@ const Attachment = ({ attachment }) => {
 	);
 };
 
-export const MessageBubble = memo(function MessageBubble({ message }) {
+export const MessageBubble = ({ message }) => {
 	const { id, text, position, attachmentIds, attachments, sentAt } = message;
 	const isOwn = message.from === "driver";
 	return (
@@ -63,7 +62,7 @@ export const MessageBubble = memo(function MessageBubble({ message }) {
 			</Badges>
 		</Card>
 	);
-});
+};
 
 const styles = StyleSheet.create({
 	bubble: { alignSelf: "flex-start", maxWidth: "88%", gap: SPACE.sm, padding: SPACE.md },

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo } from "react";
 import { useRefuels } from "../../hooks/useVehicle.js";
 import { ROUTE } from "../../utils/routes.js";
 import { refuelsByMonth } from "../../utils/rules/refuelRules.js";
@@ -73,14 +72,10 @@ const RefuelRow = ({ refuel, onOpenReceipt }) => {
 export const RefuelList = ({ above }) => {
 	const navigation = useNavigation();
 	const refuels = useRefuels();
-	const rows = useMemo(
-		() =>
-			refuelsByMonth(refuels).flatMap(totals => [
-				{ id: totals.month, totals },
-				...totals.refuels,
-			]),
-		[refuels],
-	);
+	const rows = refuelsByMonth(refuels).flatMap(totals => [
+		{ id: totals.month, totals },
+		...totals.refuels,
+	]);
 	const openReceipt = id =>
 		navigation.navigate(ROUTE.picture, { media: { id }, label: "Receipt" });
 	return (

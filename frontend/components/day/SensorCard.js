@@ -1,11 +1,11 @@
-import { memo, useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
-import { usePalette } from "../../context/ThemeContext.js";
 import { FONT } from "../../context/theme.js";
-import { countOf } from "../../utils/words/format.js";
-import { layOutChart } from "../../utils/temperatureChart.js";
+import { usePalette } from "../../context/ThemeContext.js";
 import { formatCelsius } from "../../utils/rules/temperatures.js";
+import { layOutChart } from "../../utils/temperatureChart.js";
+import { countOf } from "../../utils/words/format.js";
 import { Card } from "../Card.js";
 import { Figure } from "../Fact.js";
 import { Line } from "../Layout.js";
@@ -13,12 +13,13 @@ import { Text } from "../Text.js";
 
 const HEIGHT = 170;
 
-export const SensorCard = memo(function SensorCard({ sensor, from, to }) {
+export const SensorCard = ({ sensor, from, to }) => {
 	const palette = usePalette();
 	const [width, setWidth] = useState(260);
-	const { left, right, path, gridYs, labels } = useMemo(
-		() => layOutChart(sensor, { from, to }, { width, height: HEIGHT }),
-		[sensor, from, to, width],
+	const { left, right, path, gridYs, labels } = layOutChart(
+		sensor,
+		{ from, to },
+		{ width, height: HEIGHT },
 	);
 	return (
 		<Card>
@@ -69,4 +70,4 @@ export const SensorCard = memo(function SensorCard({ sensor, from, to }) {
 			</Line>
 		</Card>
 	);
-});
+};

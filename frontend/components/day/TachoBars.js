@@ -1,6 +1,5 @@
 import { startOfDay } from "date-fns/startOfDay";
 import { startOfWeek } from "date-fns/startOfWeek";
-import { useMemo } from "react";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { themedStyles, usePalette } from "../../context/ThemeContext.js";
@@ -64,10 +63,7 @@ const Period = ({ label, stretches }) => {
 
 export const TachoBars = ({ snapshots, now }) => {
 	const monday = startOfWeek(now, { weekStartsOn: 1 }).getTime();
-	const week = useMemo(
-		() => stretchesBetween(snapshots, monday, now),
-		[snapshots, monday, now],
-	);
+	const week = stretchesBetween(snapshots, monday, now);
 	return (
 		<>
 			<Period

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { NIGHT, RADIUS } from "../../context/theme.js";
 import { themedStyles, usePalette } from "../../context/ThemeContext.js";
@@ -7,28 +7,18 @@ import { decodeRoute } from "../../utils/geo/geometry.js";
 import { RouteSketch } from "./RouteSketch.js";
 
 /** `places` are `{id, lat, lon, status?}`, numbered in order. `follow` is the truck's fix. */
-export const RouteMap = memo(function RouteMap({
-	label,
-	polyline = "",
-	places,
-	follow,
-	style,
-}) {
+export const RouteMap = ({ label, polyline = "", places, follow, style }) => {
 	const styles = useStyles();
 	const palette = usePalette();
 	const [hasTiles, setHasTiles] = useState(canDrawMapbox);
-	const line = useMemo(() => decodeRoute(polyline), [polyline]);
-	const pins = useMemo(
-		() =>
-			places.map(({ id, lat, lon, status }, index) => ({
-				id,
-				lat,
-				lon,
-				label: places.length > 1 ? String(index + 1) : "•",
-				color: status === "done" ? palette.finished : palette.action,
-			})),
-		[places, palette],
-	);
+	const line = decodeRoute(polyline);
+	const pins = places.map(({ id, lat, lon, status }, index) => ({
+		id,
+		lat,
+		lon,
+		label: places.length > 1 ? String(index + 1) : "•",
+		color: status === "done" ? palette.finished : palette.action,
+	}));
 	const drawing = { line, pins, follow, style: styles.fill };
 
 	// Mapbox's own attribution button must stay within a screen reader's reach.
@@ -47,7 +37,7 @@ export const RouteMap = memo(function RouteMap({
 			)}
 		</View>
 	);
-});
+};
 
 const useStyles = themedStyles(({ line }) => ({
 	frame: {

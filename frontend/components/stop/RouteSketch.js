@@ -1,8 +1,8 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
-import { themedStyles, usePalette } from "../../context/ThemeContext.js";
 import { FIXED, FONT } from "../../context/theme.js";
+import { themedStyles, usePalette } from "../../context/ThemeContext.js";
 import { frameAround, frameFollowing, pathThrough } from "../../utils/geo/sketch.js";
 
 const GRID_STEP = 40;
@@ -21,15 +21,11 @@ export const RouteSketch = ({ line, pins, follow, style }) => {
 	const styles = useStyles();
 	const palette = usePalette();
 	const [size, setSize] = useState({ width: 320, height: 220 });
-	const place = useMemo(
-		() => (follow ? frameFollowing(follow, size) : frameAround([...line, ...pins], size)),
-		[line, pins, follow, size],
-	);
+	const place = follow
+		? frameFollowing(follow, size)
+		: frameAround([...line, ...pins], size);
 	const hasLine = line.length > 1;
-	const path = useMemo(
-		() => pathThrough((hasLine ? line : pins).map(place)),
-		[hasLine, line, pins, place],
-	);
+	const path = pathThrough((hasLine ? line : pins).map(place));
 	const stroke = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" };
 	const truck = follow && place(follow);
 

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { currentResult, problemWith } from "../../../contract/results.js";
 import { useHasDraft } from "../../hooks/useDraft.js";
 import {
@@ -14,7 +13,7 @@ import { DeliveryBadge } from "./DeliveryBadge.js";
 
 export const taskDraftKey = (transportId, taskId) => ["task", transportId, taskId];
 
-export const TaskRow = memo(function TaskRow({ transportId, task, onOpen, ...place }) {
+export const TaskRow = ({ transportId, task, onOpen, first, last }) => {
 	const hasDraft = useHasDraft(taskDraftKey(transportId, task.id));
 	const result = currentResult(task);
 	const problem = result && problemWith(task, result);
@@ -29,7 +28,8 @@ export const TaskRow = memo(function TaskRow({ transportId, task, onOpen, ...pla
 			title={taskTitle(task)}
 			detail={result ? describeOutcome({ task, result, problem }) : toDo}
 			onPress={onOpen && (() => onOpen(task))}
-			{...place}
+			first={first}
+			last={last}
 		>
 			{(result || hasDraft) && (
 				<Badges>
@@ -44,4 +44,4 @@ export const TaskRow = memo(function TaskRow({ transportId, task, onOpen, ...pla
 			)}
 		</Row>
 	);
-});
+};

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../context/theme.js";
 import { ROUTE } from "../../utils/routes.js";
@@ -43,7 +42,7 @@ const Heading = ({ transport, onPress, children }) => (
 	</Tappable>
 );
 
-export const TransportCard = memo(function TransportCard({ transport, onAccepted }) {
+export const TransportCard = ({ transport, onAccepted }) => {
 	const navigation = useNavigation();
 	const { id: transportId, stops, cargo } = transport;
 	const ends = stops.length > 1 ? [stops[0], stops.at(-1)] : stops;
@@ -69,10 +68,10 @@ export const TransportCard = memo(function TransportCard({ transport, onAccepted
 			)}
 		</Card>
 	);
-});
+};
 
 /** Home's card for a transport under way. It leads straight to the current stop. */
-export const CurrentStopCard = memo(function CurrentStopCard({ transport }) {
+export const CurrentStopCard = ({ transport }) => {
 	const navigation = useNavigation();
 	const stop = currentStop(transport);
 	const open = () =>
@@ -92,7 +91,7 @@ export const CurrentStopCard = memo(function CurrentStopCard({ transport }) {
 			<Button label="Open stop" icon="arrow-forward" onPress={open} />
 		</Card>
 	);
-});
+};
 
 const styles = StyleSheet.create({
 	heading: { gap: SPACE.sm },

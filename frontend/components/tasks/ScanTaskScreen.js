@@ -1,17 +1,5 @@
-import { memo, useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
-import { Banner } from "../Banner.js";
-import { BlockSheet } from "./BlockTasks.js";
-import { Button, SHARE_WIDTH } from "../Button.js";
-import { Icon } from "../Icon.js";
-import { Line } from "../Layout.js";
-import { CameraBanner } from "../day/PermissionBanners.js";
-import { placeInGroup, Row } from "../Row.js";
-import { ScanFeedback, VERDICT_TONES } from "./ScanFeedback.js";
-import { AcceptLabelSheet, TypeCodeSheet } from "./ScanSheets.js";
-import { Frame, List } from "../Screen.js";
-import { SectionLabel, Text } from "../Text.js";
-import { useCamera, Viewfinder } from "./Viewfinder.js";
 import { useScreenAwake } from "../../device/keepAwake.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useLabelScanner } from "../../hooks/useLabelScanner.js";
@@ -19,8 +7,20 @@ import { useStop } from "../../hooks/useTransports.js";
 import { isScanned, labelTasks } from "../../utils/rules/scanRules.js";
 import { isOpen } from "../../utils/rules/transportRules.js";
 import { describeOutcome, labelTitle } from "../../utils/words/transportWords.js";
+import { Banner } from "../Banner.js";
+import { Button, SHARE_WIDTH } from "../Button.js";
+import { CameraBanner } from "../day/PermissionBanners.js";
+import { Icon } from "../Icon.js";
+import { Line } from "../Layout.js";
+import { placeInGroup, Row } from "../Row.js";
+import { Frame, List } from "../Screen.js";
+import { SectionLabel, Text } from "../Text.js";
+import { BlockSheet } from "./BlockTasks.js";
+import { ScanFeedback, VERDICT_TONES } from "./ScanFeedback.js";
+import { AcceptLabelSheet, TypeCodeSheet } from "./ScanSheets.js";
+import { useCamera, Viewfinder } from "./Viewfinder.js";
 
-const MissingLabel = memo(function MissingLabel({ task, onBlock, ...place }) {
+const MissingLabel = ({ task, onBlock, first, last }) => {
 	const detail = [task.label && task.expectedCode, !task.required && "Optional"];
 	return (
 		<Row
@@ -29,10 +29,11 @@ const MissingLabel = memo(function MissingLabel({ task, onBlock, ...place }) {
 			accessibilityHint="Marks it as blocked"
 			trailing={<Icon name="ban-outline" tone="muted" />}
 			onPress={() => onBlock([task])}
-			{...place}
+			first={first}
+			last={last}
 		/>
 	);
-});
+};
 
 export const ScanTaskScreen = ({
 	place,
@@ -55,8 +56,9 @@ export const ScanTaskScreen = ({
 	// "type", {accept: verdict} or {block: tasks}
 	const [sheet, setSheet] = useState(null);
 	const close = () => setSheet(null);
-	const block = useCallback(tasks => setSheet({ block: tasks }), []);
+	const block = tasks => setSheet({ block: tasks });
 
+	// The compiler leaves these two out, and a deferred value must keep its identity.
 	const labels = useMemo(() => labelTasks(stop), [stop]);
 	const missing = useMemo(() => labels.filter(isOpen), [labels]);
 	// The count comes first; the list follows a frame later.

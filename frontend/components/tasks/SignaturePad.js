@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
@@ -12,7 +12,7 @@ const within = (value, max) => Math.round(Math.min(max, Math.max(0, value)) * 10
 // The line back to its own start makes a single point show as a dot.
 const pathOf = stroke => `M${stroke[0]}L${stroke.join("L")}`;
 
-const Ink = memo(function Ink({ strokes }) {
+const Ink = ({ strokes }) => {
 	return (
 		<Path
 			d={strokes.map(pathOf).join("")}
@@ -23,7 +23,7 @@ const Ink = memo(function Ink({ strokes }) {
 			strokeLinejoin="round"
 		/>
 	);
-});
+};
 
 // Touches come faster than renders, so the stroke under the finger is kept outside React.
 const createStroke = show => {

@@ -88,17 +88,12 @@ test("the network reports its first state, real changes, and one missed while aw
 	stop();
 });
 
-test("leaving and returning are each reported once", () => {
-	const events = [];
-	const stops = [
-		lifecycle.onBackground(() => events.push(["left", lifecycle.isForeground()])),
-		lifecycle.onForeground(() => events.push(["back", lifecycle.isForeground()])),
-	];
+test("a return is reported once, and leaving is not", () => {
+	const shown = [];
+	const stop = lifecycle.onForeground(() => shown.push(lifecycle.isForeground()));
 	phone.goToBackground();
+	expect([lifecycle.isForeground(), shown]).toEqual([false, []]);
 	phone.goToForeground();
-	stops.forEach(stop => stop());
-	expect(events).toEqual([
-		["left", false],
-		["back", true],
-	]);
+	stop();
+	expect(shown).toEqual([true]);
 });

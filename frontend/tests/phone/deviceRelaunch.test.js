@@ -30,18 +30,19 @@ beforeEach(async () => {
 
 test("storage, keychain, files and tasks outlive a kill; listeners and timers do not", async () => {
 	const first = launch();
-	const onBackground = jest.fn();
+	const onForeground = jest.fn();
 	await first.storage.multiSet([["a", "1"]]);
 	await first.storage.multiSet([]);
 	await first.vault.write("token");
 	await first.files.keepBase64("AA==", "photo");
 	await first.location.startTracking();
-	first.lifecycle.onBackground(onBackground);
+	first.lifecycle.onForeground(onForeground);
 	const timerRuns = startAppTimer();
 
 	await phone.kill();
 	expect(await timerRuns()).toBe(false);
 	phone.goToBackground();
+	phone.goToForeground();
 	first.storage.multiSet([["a", "from the dead run"]]);
 
 	const second = launch();
@@ -54,7 +55,7 @@ test("storage, keychain, files and tasks outlive a kill; listeners and timers do
 	]);
 	expect(await second.vault.read()).toBe("token");
 	expect(await second.files.list()).toEqual(["photo"]);
-	expect([handler.mock.calls.length, onBackground.mock.calls.length]).toEqual([1, 0]);
+	expect([handler.mock.calls.length, onForeground.mock.calls.length]).toEqual([1, 0]);
 });
 
 test("behind another app, Android runs timers only during a task", async () => {
