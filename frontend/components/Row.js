@@ -8,8 +8,8 @@ import { Column, Fill } from "./Layout.js";
 import { Tappable } from "./Tappable.js";
 import { SectionLabel, Text } from "./Text.js";
 
-/** A row's place in its group, for a virtualised list that has no RowGroup around it. */
-export const placeInGroup = (index, count) => ({
+/** Whether a row is its group's first or last, for a virtualised list that has no RowGroup around it. */
+export const endsOfGroup = (index, count) => ({
 	first: index === 0,
 	last: index === count - 1,
 });
@@ -64,7 +64,7 @@ export const RowGroup = ({ label, children, ...props }) => {
 		<Column gap="sm">
 			{label && <SectionLabel>{label}</SectionLabel>}
 			<View {...props}>
-				{rows.map((row, index) => cloneElement(row, placeInGroup(index, rows.length)))}
+				{rows.map((row, index) => cloneElement(row, endsOfGroup(index, rows.length)))}
 			</View>
 		</Column>
 	);

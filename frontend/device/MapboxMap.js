@@ -46,10 +46,10 @@ const toFeature = (type, coordinates, properties = {}) => ({
 	properties,
 });
 
-const viewOf = places => {
-	if (!places.length) return undefined;
+const viewOf = points => {
+	if (!points.length) return undefined;
 	const corner = pick =>
-		places.map(toPosition).reduce((a, b) => [pick(a[0], b[0]), pick(a[1], b[1])]);
+		points.map(toPosition).reduce((a, b) => [pick(a[0], b[0]), pick(a[1], b[1])]);
 	const [sw, ne] = [corner(Math.min), corner(Math.max)];
 	return String(sw) === String(ne)
 		? { centerCoordinate: sw, zoomLevel: 13 }

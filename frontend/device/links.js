@@ -6,9 +6,9 @@ const asText = text =>
 
 const point = ({ lat, lon }) => `${Number(lat).toFixed(6)},${Number(lon).toFixed(6)}`;
 
-const geoLink = place =>
-	`geo:${point(place)}?q=${point(place)}${place.label ? `(${asText(place.label)})` : ""}`;
-const webLink = place => `https://www.openstreetmap.org/directions?to=${point(place)}`;
+const geoLink = target =>
+	`geo:${point(target)}?q=${point(target)}${target.label ? `(${asText(target.label)})` : ""}`;
+const webLink = target => `https://www.openstreetmap.org/directions?to=${point(target)}`;
 
 const open = url => Linking.openURL(url);
 
@@ -24,28 +24,28 @@ const firstThatOpens = async attempts => {
 	return false;
 };
 
-export const openMaps = place =>
+export const openMaps = target =>
 	firstThatOpens([
 		...Platform.select({
-			ios: [() => open(`maps://?daddr=${point(place)}&dirflg=d`)],
+			ios: [() => open(`maps://?daddr=${point(target)}&dirflg=d`)],
 			android: [
-				() => open(`google.navigation:q=${point(place)}`),
-				() => open(geoLink(place)),
+				() => open(`google.navigation:q=${point(target)}`),
+				() => open(geoLink(target)),
 			],
 			default: [],
 		}),
-		() => open(webLink(place)),
+		() => open(webLink(target)),
 	]);
 
 /** On Android navigation apps answer to geo:, and most are missing from the share sheet. */
-export const sharePlace = place => {
-	const message = [place.label, point(place)].filter(Boolean).join("\n");
-	const url = `https://maps.apple.com/?ll=${point(place)}`;
+export const shareTarget = target => {
+	const message = [target.label, point(target)].filter(Boolean).join("\n");
+	const url = `https://maps.apple.com/?ll=${point(target)}`;
 	return firstThatOpens(
 		Platform.select({
 			ios: [() => Share.share({ message, url })],
-			android: [() => open(geoLink(place)), () => Share.share({ message })],
-			default: [() => Share.share({ message }), () => open(webLink(place))],
+			android: [() => open(geoLink(target)), () => Share.share({ message })],
+			default: [() => Share.share({ message }), () => open(webLink(target))],
 		}),
 	);
 };

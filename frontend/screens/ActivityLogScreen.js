@@ -3,7 +3,7 @@ import { Button } from "../components/Button.js";
 import { DayStepper } from "../components/day/DayStepper.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { activityLook } from "../components/looks.js";
-import { placeInGroup, Row } from "../components/Row.js";
+import { endsOfGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
 import { DeliveryBadge } from "../components/stop/DeliveryBadge.js";
 import { useNow } from "../hooks/useNow.js";
@@ -78,7 +78,7 @@ export const ActivityLogScreen = ({ navigation, route }) => {
 						onEdit={() =>
 							navigation.navigate(ROUTE.activityForm, { day, statusId: item.id })
 						}
-						{...placeInGroup(index, listed.length)}
+						{...endsOfGroup(index, listed.length)}
 					/>
 				)}
 			/>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue } from "react";
 import { Banner } from "../components/Banner.js";
-import { placeInGroup, Row } from "../components/Row.js";
+import { endsOfGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
 import { GoneScreen } from "../components/stop/GoneScreen.js";
 import { Notices } from "../components/stop/Notices.js";
@@ -95,7 +95,7 @@ const Checklist = ({ transport, place }) => {
 					transportId={transportId}
 					task={item}
 					onOpen={canWork ? openTask : undefined}
-					{...placeInGroup(index, tasks.length)}
+					{...endsOfGroup(index, tasks.length)}
 				/>
 			)}
 		/>

@@ -5,7 +5,7 @@ import { Fact } from "../components/Fact.js";
 import { IconTile } from "../components/Icon.js";
 import { Line } from "../components/Layout.js";
 import { stopLook } from "../components/looks.js";
-import { placeInGroup, Row } from "../components/Row.js";
+import { endsOfGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
 import { Decision } from "../components/stop/Decision.js";
 import { GoneScreen } from "../components/stop/GoneScreen.js";
@@ -92,7 +92,7 @@ export const TransportScreen = ({ navigation, route }) => {
 			<RouteMap
 				label="Map of the route"
 				polyline={transport.routePolyline}
-				places={stops}
+				points={stops}
 				style={styles.map}
 			/>
 			<SectionLabel>{countOf(stops.length, "stop")}</SectionLabel>
@@ -112,7 +112,7 @@ export const TransportScreen = ({ navigation, route }) => {
 						number={index + 1}
 						now={now}
 						onOpen={open}
-						{...placeInGroup(index, stops.length)}
+						{...endsOfGroup(index, stops.length)}
 					/>
 				)}
 			/>

@@ -50,7 +50,7 @@ const Guidance = ({ transport, stop }) => {
 			<RouteMap
 				label="Map of the road ahead"
 				polyline={transport.routePolyline}
-				places={transport.stops}
+				points={transport.stops}
 				follow={fix ?? undefined}
 				style={styles.map}
 			/>

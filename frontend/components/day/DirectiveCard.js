@@ -11,7 +11,7 @@ export const describeDirective = ({ maxLitres, validUntil }, now) =>
 	`Up to ${formatAmount(maxLitres, "L")} · until ${formatWhen(validUntil, now)}`;
 
 export const DirectiveCard = ({ directive, now }) => {
-	const places = [directive];
+	const points = [directive];
 	const expired = isExpired(directive, now);
 	const tone = expired ? "muted" : undefined;
 	return (
@@ -28,7 +28,7 @@ export const DirectiveCard = ({ directive, now }) => {
 				<>
 					<RouteMap
 						label={`Map with ${directive.stationName}`}
-						places={places}
+						points={points}
 						style={styles.map}
 					/>
 					<NavigateButton to={directive} name={directive.stationName} />

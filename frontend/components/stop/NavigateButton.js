@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useToast } from "../../context/ToastContext.js";
-import { openMaps, sharePlace } from "../../device/links.js";
+import { openMaps, shareTarget } from "../../device/links.js";
 import { useIsPaid } from "../../hooks/useSession.js";
 import { useSettings } from "../../hooks/useSettings.js";
 import { ROUTE } from "../../utils/routes.js";
@@ -18,7 +18,7 @@ export const NavigateButton = ({ to: { lat, lon }, name, place, ...button }) => 
 		const target = { lat, lon, label: name };
 		const way = navigationFor({ navType, isPaid, hasTransport: Boolean(place) });
 		if (way === "truck") navigation.navigate(ROUTE.truckNavigation, place);
-		else if (way === "other") await sharePlace(target);
+		else if (way === "other") await shareTarget(target);
 		else if (!(await openMaps(target))) toast("No maps app could be opened.");
 	};
 

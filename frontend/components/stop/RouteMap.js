@@ -6,17 +6,17 @@ import { canDrawMapbox, MapboxMap } from "../../device/MapboxMap.js";
 import { decodeRoute } from "../../utils/geo/geometry.js";
 import { RouteSketch } from "./RouteSketch.js";
 
-/** `places` are `{id, lat, lon, status?}`, numbered in order. `follow` is the truck's fix. */
-export const RouteMap = ({ label, polyline = "", places, follow, style }) => {
+/** `points` are `{id, lat, lon, status?}`, numbered in order. `follow` is the truck's fix. */
+export const RouteMap = ({ label, polyline = "", points, follow, style }) => {
 	const styles = useStyles();
 	const palette = usePalette();
 	const [hasTiles, setHasTiles] = useState(canDrawMapbox);
 	const line = decodeRoute(polyline);
-	const pins = places.map(({ id, lat, lon, status }, index) => ({
+	const pins = points.map(({ id, lat, lon, status }, index) => ({
 		id,
 		lat,
 		lon,
-		label: places.length > 1 ? String(index + 1) : "•",
+		label: points.length > 1 ? String(index + 1) : "•",
 		color: status === "done" ? palette.finished : palette.action,
 	}));
 	const drawing = { line, pins, follow, style: styles.fill };

@@ -21,13 +21,13 @@ export const RouteSketch = ({ line, pins, follow, style }) => {
 	const styles = useStyles();
 	const palette = usePalette();
 	const [size, setSize] = useState({ width: 320, height: 220 });
-	const place = follow
+	const toScreen = follow
 		? frameFollowing(follow, size)
 		: frameAround([...line, ...pins], size);
 	const hasLine = line.length > 1;
-	const path = pathThrough((hasLine ? line : pins).map(place));
+	const path = pathThrough((hasLine ? line : pins).map(toScreen));
 	const stroke = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" };
-	const truck = follow && place(follow);
+	const truck = follow && toScreen(follow);
 
 	const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);
 
@@ -51,7 +51,7 @@ export const RouteSketch = ({ line, pins, follow, style }) => {
 					strokeDasharray={hasLine ? undefined : "2 8"}
 				/>
 				{pins.map(pin => {
-					const { x, y } = place(pin);
+					const { x, y } = toScreen(pin);
 					return (
 						<G key={pin.id}>
 							<Circle

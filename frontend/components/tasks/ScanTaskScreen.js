@@ -12,7 +12,7 @@ import { Button, SHARE_WIDTH } from "../Button.js";
 import { CameraBanner } from "../day/PermissionBanners.js";
 import { Icon } from "../Icon.js";
 import { Line } from "../Layout.js";
-import { placeInGroup, Row } from "../Row.js";
+import { endsOfGroup, Row } from "../Row.js";
 import { Frame, List } from "../Screen.js";
 import { SectionLabel, Text } from "../Text.js";
 import { BlockSheet } from "./BlockTasks.js";
@@ -153,7 +153,7 @@ export const ScanTaskScreen = ({
 					<MissingLabel
 						task={item}
 						onBlock={block}
-						{...placeInGroup(index, listed.length)}
+						{...endsOfGroup(index, listed.length)}
 					/>
 				)}
 			/>

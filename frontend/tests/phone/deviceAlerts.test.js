@@ -1,7 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 import { haptics } from "../../device/haptics.js";
 import { lifecycle } from "../../device/lifecycle.js";
-import { callNumber, openMaps, sharePlace } from "../../device/links.js";
+import { callNumber, openMaps, shareTarget } from "../../device/links.js";
 import { network } from "../../device/network.js";
 import { notifications } from "../../device/notifications.js";
 import { printHtml } from "../../device/printer.js";
@@ -9,7 +9,7 @@ import { speech } from "../../device/speech.js";
 import { phone } from "../doubles/phone.js";
 
 const isAndroid = phone.platform === "android";
-const PLACE = { lat: 52.5, lon: -1e-7, label: "Gate (B) & q=evil#1" };
+const TARGET = { lat: 52.5, lon: -1e-7, label: "Gate (B) & q=evil#1" };
 
 beforeEach(phone.reset);
 
@@ -46,19 +46,19 @@ test("a double tap prints once, and a cancel is no error", async () => {
 });
 
 test("maps fall back to the web, and then to false", async () => {
-	await openMaps(PLACE);
+	await openMaps(TARGET);
 	phone.removeApps("maps", "google.navigation", "geo");
-	expect(await openMaps(PLACE)).toBe(true);
+	expect(await openMaps(TARGET)).toBe(true);
 	expect(phone.opened.map(({ url }) => url.split(":")[0])).toEqual([
 		isAndroid ? "google.navigation" : "maps",
 		"https",
 	]);
 	phone.removeApps("maps", "google.navigation", "geo", "https");
-	expect(await openMaps(PLACE)).toBe(false);
+	expect(await openMaps(TARGET)).toBe(false);
 });
 
-test("a place's label stays text", async () => {
-	await sharePlace(PLACE);
+test("a target's label stays text", async () => {
+	await shareTarget(TARGET);
 	expect(phone.opened[0].url).toBe(
 		isAndroid
 			? "geo:52.500000,-0.000000?q=52.500000,-0.000000(Gate%20%28B%29%20%26%20q%3Devil%231)"

@@ -37,7 +37,7 @@ export const degreesOffHeading = (fix, point) => {
 	return Math.abs(((Math.atan2(x, y) / RADIANS - fix.heading + 540) % 360) - 180);
 };
 
-/** The place on the segment from `a` to `b` that is nearest `point`, as a share of its length. */
+/** The point on the segment from `a` to `b` that is nearest `point`, as a share of its length. */
 export const nearestOnSegment = (a, b, point) => {
 	const start = offsetFrom(point, a);
 	const end = offsetFrom(point, b);

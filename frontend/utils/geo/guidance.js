@@ -8,11 +8,11 @@ import {
 const OFF_ROUTE_METRES = 150;
 const CAMERA_WARNING_METRES = 500;
 const AHEAD_DEGREES = 60;
-// Where the line passes a place twice, the first pass counts unless the second is clearly nearer.
+// Where the line passes a point twice, the first pass counts unless the second is clearly nearer.
 const CLEARLY_NEARER_METRES = 30;
 const LINE_START = { index: 0, along: 0 };
 
-/** Looks between two places on the line, each `{index, along}`, or on all of it. */
+/** Looks between two points on the line, each `{index, along}`, or on all of it. */
 const nearestOnLine = (
 	{ line, distances },
 	point,
