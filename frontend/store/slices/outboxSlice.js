@@ -6,7 +6,6 @@ import {
 	countPositions,
 	isWholeRow,
 	thinOldest,
-	withNewerPositions,
 	withoutPositions,
 } from "./positionRows.js";
 
@@ -103,9 +102,7 @@ const slice = createPlainSlice({
 
 		positionsThinned: ({ positions }) => ({ positions: thinOldest(positions) }),
 
-		thinningUndone: ({ positions }, before) => ({
-			positions: withNewerPositions(before, positions),
-		}),
+		thinningUndone: (_, positions) => ({ positions }),
 
 		waitingReasonSet: (_, waitingReason) => ({ waitingReason }),
 	},

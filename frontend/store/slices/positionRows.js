@@ -65,14 +65,6 @@ export const withoutPositions = (row, ids) => {
 	return lines.length > 0 ? [withLines(row, lines)] : [];
 };
 
-/** `rows`, and after them the positions of `newer` that they lack. */
-export const withNewerPositions = (rows, newer) => {
-	const known = new Set(rows.flatMap(positionsIn).map(({ id }) => id));
-	return newer
-		.flatMap(row => withoutPositions(row, known))
-		.reduce((all, row) => addPositions(all, row, positionsIn(row)), rows);
-};
-
 const halve = rows => {
 	const kept = rows.flatMap(linesIn).filter((_, index) => index % 2 === 1);
 	return rows

@@ -69,9 +69,10 @@ export const createWriter = ({ dispatch, getOutbox, commit, newId }) => {
 		save: (owner, records) => inTurn(() => saveNow(owner, records)),
 
 		/** If the write fails, the positions stay in memory and go with the next one. */
-		savePositions: (owner, records) => {
-			dispatch(positionsAdded({ shelf: { owner, state: "pending" }, records }));
-			return commit();
-		},
+		savePositions: (owner, records) =>
+			inTurn(() => {
+				dispatch(positionsAdded({ shelf: { owner, state: "pending" }, records }));
+				return commit();
+			}),
 	};
 };
