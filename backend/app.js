@@ -19,9 +19,10 @@ const appNotBuilt = (_req, res) =>
 		.type("text")
 		.send("The browser app is not built. Run npm start, or open /dispatcher/.");
 
-export const createApp = (services, { webDir }) =>
+export const createApp = (services, { webDir, trustProxy }) =>
 	express()
 		.set("etag", false)
+		.set("trust proxy", trustProxy)
 		.use(securityHeaders(), compression(SMALL_WINDOW), noStore)
 		.use(protocolRoutes(services))
 		.use("/dispatch", dispatchRoutes(services))

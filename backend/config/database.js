@@ -1,6 +1,6 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
-import Database from "better-sqlite3";
+import { DatabaseSync, enhance } from "@photostructure/sqlite";
 import { StartError } from "./startError.js";
 
 // The format version is the number of steps applied. Add steps; never change one.
@@ -47,9 +47,22 @@ const MIGRATIONS = [
 
 export const FORMAT_VERSION = MIGRATIONS.length;
 
+/** Leaves all the data in the one file. Closing alone would leave some in its log. */
+export const closeDatabase = db => {
+	try {
+		db.pragma("wal_checkpoint(TRUNCATE)");
+	} catch (error) {
+		console.error(`Some data stays in dispatch.sqlite-wal: ${error.message}`);
+	}
+	db.close();
+};
+
 export const openDatabase = dataDir => {
 	mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-	const db = new Database(path.join(dataDir, "dispatch.sqlite"), { timeout: 1000 });
+	const file = path.join(dataDir, "dispatch.sqlite");
+	const db = enhance(
+		new DatabaseSync(file, { timeout: 1000, allowUnknownNamedParameters: true }),
+	);
 	// Held until the process ends, so that a second service cannot share the folder.
 	db.pragma("locking_mode = EXCLUSIVE");
 

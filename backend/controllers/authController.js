@@ -1,17 +1,26 @@
+import { ipKeyGenerator } from "express-rate-limit";
 import { readOrRefuse } from "../../desk/refusal.js";
 import { credentialsSchema } from "../../contract/schemas/protocol.js";
 
+const clientOf = ({ ip = "", app }) => ({
+	address: ipKeyGenerator(ip),
+	isProxy: app.get("trust proxy fn")(ip),
+});
+
 export const createAuthController = ({ auth, desk }) => {
 	const signIn = (role, req) =>
-		auth.signIn(role, readOrRefuse(credentialsSchema, req.body));
+		auth.signIn(role, readOrRefuse(credentialsSchema, req.body), clientOf(req));
 
 	return {
-		signInDriver: (req, res) => {
-			const { id, token } = signIn("driver", req);
+		signInDriver: async (req, res) => {
+			const { id, token } = await signIn("driver", req);
 			res.json({ token, driver: desk.requireDriver(id), vehicles: desk.listVehicles() });
 		},
 
-		signInDispatcher: (req, res) => res.json({ token: signIn("dispatcher", req).token }),
+		signInDispatcher: async (req, res) => {
+			const { token } = await signIn("dispatcher", req);
+			res.json({ token });
+		},
 
 		signOut: (req, res) => {
 			auth.signOut(req.session.sessionId);

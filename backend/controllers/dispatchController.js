@@ -8,7 +8,7 @@ import { passwordSchema } from "../services/passwords.js";
 const listQuerySchema = entity({ last: decimal(z.int().positive()).optional() });
 const optionalIdSchema = entity({ id: id.optional() });
 const sampleQuerySchema = entity({ driverId: id });
-const accountSchema = entity({ password: passwordSchema.optional() });
+const accountSchema = z.looseObject({ password: passwordSchema.nullish() });
 
 export const createDispatchController = ({ auth, desk, transaction }) => ({
 	overview: (req, res) =>
@@ -36,11 +36,12 @@ export const createDispatchController = ({ auth, desk, transaction }) => ({
 		res.json(desk.putTransport({ ...body, id: bodyId }));
 	},
 
-	putDriver: ({ params, body }, res) => {
-		const { password } = readOrRefuse(accountSchema, body);
+	putDriver: async ({ params, body }, res) => {
+		const { password, ...fields } = readOrRefuse(accountSchema, body);
+		const passwordHash = password && (await auth.hashPassword(password));
 		const driver = transaction(() => {
-			const saved = desk.putDriver(params.id, body);
-			if (password) auth.setPassword({ id: saved.id, role: "driver" }, password);
+			const saved = desk.putDriver(params.id, fields);
+			if (passwordHash) auth.saveAccount({ id: saved.id, role: "driver", passwordHash });
 			return saved;
 		});
 		res.json(driver);

@@ -16,5 +16,6 @@ export const describeError = error => {
 export const answerErrors = (error, _req, res, next) => {
 	if (res.headersSent) return next(error);
 	const { status, ...body } = describeError(error);
+	if (error.retryAfterMs) res.set("Retry-After", Math.ceil(error.retryAfterMs / 1000));
 	res.status(status).type("json").json(body);
 };

@@ -17,7 +17,7 @@ const recordQueries = db => {
 	const ofKind = newest("driverId = @driverId AND kind = @kind");
 
 	return {
-		addRecord: (record, topic) =>
+		addRecord: (record, topic = null) =>
 			insert.run(record.id, record.driverId, record.kind, topic, JSON.stringify(record)),
 		ownerOfRecord: id => owner.get(id),
 		recordsOfTopic: topic => parseAll(ofTopic.all(topic)),

@@ -3,7 +3,6 @@ import { createAuthController } from "../controllers/authController.js";
 import { createDispatchController } from "../controllers/dispatchController.js";
 import { readJson, readPastedJson } from "../middleware/readBody.js";
 import { requireRole } from "../middleware/requireRole.js";
-import { signInLimits } from "../middleware/signInLimits.js";
 
 const byId = operation => (req, res) => res.json(operation(req.params.id, req.body));
 const byBody = operation => (req, res) => res.json(operation(req.body));
@@ -15,7 +14,7 @@ export const dispatchRoutes = services => {
 	const controller = createDispatchController(services);
 
 	return Router()
-		.post("/login", readJson, signInLimits(), signInDispatcher)
+		.post("/login", readJson, signInDispatcher)
 		.use(requireRole(auth, "dispatcher"))
 		.post("/transports", readPastedJson, byBody(desk.putTransport))
 		.put("/transports/:id", readPastedJson, controller.putTransport)

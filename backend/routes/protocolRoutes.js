@@ -3,7 +3,6 @@ import { createAuthController } from "../controllers/authController.js";
 import { createMediaController } from "../controllers/mediaController.js";
 import { readJson, readJsonInTurn, readUpload } from "../middleware/readBody.js";
 import { requireRole } from "../middleware/requireRole.js";
-import { signInLimits } from "../middleware/signInLimits.js";
 
 /** The calls that the app makes, which an operator's own service must answer too. */
 export const protocolRoutes = services => {
@@ -14,7 +13,7 @@ export const protocolRoutes = services => {
 	const driver = requireRole(auth, "driver");
 
 	return Router()
-		.post("/auth/login", readJson, signInLimits(), signInDriver)
+		.post("/auth/login", readJson, signInDriver)
 		.post("/auth/logout", anyone, signOut)
 		.get("/changes", driver, (req, res) =>
 			res.json(desk.getChanges(req.session.id, req.query)),

@@ -1,12 +1,16 @@
 import { createSecretKey, randomBytes, randomUUID } from "node:crypto";
-import bcrypt from "bcryptjs";
+import bcrypt from "bcrypt";
 import jwt from "jsonwebtoken";
+import pLimit from "p-limit";
 import { notSignedIn, Refusal, wrongSignIn } from "../../desk/refusal.js";
+import { createSignInLimits } from "./signInLimits.js";
 
 const SESSION_SECONDS = { driver: 90 * 24 * 3600, dispatcher: 24 * 3600 };
 const HASH_LENGTH = 60;
+// bcrypt shares Node's four worker threads with files and compression, which keep one.
+const HASHES_AT_ONCE = 3;
 
-export const usernameKey = username => username.trim().toLowerCase();
+const usernameKey = username => username.trim().toLowerCase();
 
 export const createAuthService = options => {
 	const { accounts, settings, companyId, passwordCost, onSessionEnd } = options;
@@ -15,9 +19,12 @@ export const createAuthService = options => {
 	// An unknown username takes as long to refuse as a wrong password.
 	const nobodysHash = bcrypt.genSaltSync(passwordCost).padEnd(HASH_LENGTH, ".");
 
+	const inTurn = pLimit(HASHES_AT_ONCE);
+	const limits = createSignInLimits();
+
 	const findAccount = username => accounts.find(usernameKey(username));
 	const hasPassword = (account, password) =>
-		bcrypt.compareSync(password, account?.passwordHash ?? nobodysHash);
+		bcrypt.compare(password, account?.passwordHash ?? nobodysHash);
 
 	const sessionIdIn = token => {
 		try {
@@ -27,33 +34,47 @@ export const createAuthService = options => {
 		}
 	};
 
+	const checkCredentials = async (role, { companyCode, username, password }) => {
+		const account = findAccount(username);
+		const isRight = await hasPassword(account, password);
+		const isUnchanged = findAccount(username)?.passwordHash === account?.passwordHash;
+		const fits = account?.role === role && companyCode === companyId;
+		return isRight && isUnchanged && fits ? account : undefined;
+	};
+
+	const startSession = ({ id, role, username }) => {
+		const sessionId = randomUUID();
+		const expiresIn = SESSION_SECONDS[role];
+		const expiresAt = Date.now() + expiresIn * 1000;
+		accounts.addSession({ id: sessionId, username, expiresAt });
+		return { id, token: jwt.sign({}, secret, { jwtid: sessionId, expiresIn }) };
+	};
+
 	return {
 		findAccount,
 		hasPassword,
+		hashPassword: password => inTurn(() => bcrypt.hash(password, passwordCost)),
 
 		/** An account's username is its id. Changing its password signs it out everywhere. */
-		setPassword: ({ id, role }, password) => {
+		saveAccount: ({ id, role, passwordHash }) => {
 			const known = findAccount(id);
 			if (known && (known.id !== id || known.role !== role)) {
 				throw new Refusal(409, `The username "${id}" is taken.`);
 			}
-			const passwordHash = bcrypt.hashSync(password, passwordCost);
 			const account = { username: usernameKey(id), id, role, passwordHash };
 			accounts.save(account).forEach(onSessionEnd);
 		},
 
-		signIn: (role, { companyCode, username, password }) => {
-			const account = findAccount(username);
-			const isRight = hasPassword(account, password);
-			if (!isRight || account.role !== role || companyCode !== companyId) {
+		/** The limits are read in the sign-in's own turn, so tries that wait are not failures. */
+		signIn: (role, credentials, client) =>
+			inTurn(async () => {
+				const attempt = { ...client, username: usernameKey(credentials.username) };
+				await limits.refuseIfBlocked(attempt);
+				const account = await checkCredentials(role, credentials);
+				if (account) return startSession(account);
+				await limits.countFailure(attempt);
 				throw wrongSignIn();
-			}
-			const id = randomUUID();
-			const expiresIn = SESSION_SECONDS[role];
-			const expiresAt = Date.now() + expiresIn * 1000;
-			accounts.addSession({ id, username: account.username, expiresAt });
-			return { id: account.id, token: jwt.sign({}, secret, { jwtid: id, expiresIn }) };
-		},
+			}),
 
 		/** Answers `{sessionId, role, id}`. */
 		authenticate: token => {

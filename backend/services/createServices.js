@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DEMO_COMPANY } from "../../desk/demoFleet.js";
 import { createDesk } from "../../desk/desk.js";
-import { openDatabase } from "../config/database.js";
+import { closeDatabase, openDatabase } from "../config/database.js";
 import { createAccountModel } from "../models/account.model.js";
 import { createDeskStore } from "../models/deskStore.model.js";
 import { createSettingModel } from "../models/setting.model.js";
@@ -28,5 +28,11 @@ export const createServices = ({ dataDir, passwordCost }, sockets) => {
 		onSessionEnd: sockets.endSession,
 	});
 	const media = createMediaService({ dataDir, desk });
-	return { desk, auth, media, transaction: store.transaction, close: () => db.close() };
+	return {
+		desk,
+		auth,
+		media,
+		transaction: store.transaction,
+		close: () => closeDatabase(db),
+	};
 };

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { mkdirSync, rmSync } from "node:fs";
+import { cpSync, mkdirSync, rmSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -7,6 +7,7 @@ import { openDatabase } from "../config/database.js";
 import { sampleTransport } from "../demo/sampleTransport.js";
 import { useService } from "./onBothApis.js";
 import { message, position, workOn } from "./records.js";
+import { scratchDir } from "./scratchDir.js";
 import { photo } from "./signInDriver.js";
 import { startService } from "./startService.js";
 
@@ -103,4 +104,43 @@ test("a file that can't be written is answered with 500, and can be sent again",
 	mkdirSync(path.join(dataDir, "media"));
 	await driver.upload(file);
 	assert.equal(String(await dispatcher.getMedia(file.id)), contentOf(file.id));
+});
+
+test("on a full disk, writes are answered with 500, reads go on, and nothing is half kept", async t => {
+	const dataDir = scratchDir();
+	const full = await useService(t, { dataDir, diskBytes: 1024 * 1024 });
+	const driver = await full.signIn("paid");
+	const acknowledged = [];
+	let batch;
+	const fill = async () => {
+		for (;;) {
+			batch = Array.from({ length: 20 }, () => message("x".repeat(2000)));
+			await driver.send(...batch);
+			acknowledged.push(...batch);
+		}
+	};
+	await assert.rejects(fill(), { status: 500 });
+	await assert.rejects(driver.send(...batch), { status: 500 });
+	await assert.rejects(driver.upload(photo(Buffer.alloc(2_000_000))), { status: 500 });
+	assert.ok(acknowledged.length > 0);
+	assert.deepEqual(ids((await driver.fetch()).messages), ids(acknowledged));
+	await full.stop();
+
+	const { dispatcher } = await useService(t, { dataDir, port: full.port });
+	assert.deepEqual(await driver.send(...batch), Array(batch.length).fill(201));
+	assert.deepEqual(
+		ids(await dispatcher.records("paid")),
+		ids([...acknowledged, ...batch]),
+	);
+});
+
+test("once the service has stopped, dispatch.sqlite alone holds every record", async t => {
+	const [dataDir, copy] = [scratchDir(), scratchDir()];
+	const first = await useService(t, { dataDir });
+	const sent = message("On my way");
+	await (await first.signIn("paid")).send(sent);
+	await first.stop();
+	cpSync(path.join(dataDir, "dispatch.sqlite"), path.join(copy, "dispatch.sqlite"));
+	const { dispatcher } = await useService(t, { dataDir: copy });
+	assert.deepEqual(ids(await dispatcher.records("paid")), [sent.id]);
 });

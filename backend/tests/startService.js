@@ -17,9 +17,22 @@ const findServer = folder => {
 const running = new Set();
 process.on("exit", () => running.forEach(child => child.kill("SIGKILL")));
 
+// No file can grow past the limit, which is how a full disk looks to the service.
+const withFileLimit = bytes => [
+	"sh",
+	"-c",
+	`ulimit -f ${bytes / 512} && exec "$@"`,
+	"sh",
+];
+
 /** Resolves once the service listens. Rejects with what it printed if it ends first. */
-export const spawnService = env => {
-	const child = spawn(process.execPath, [findServer(process.cwd())], {
+export const spawnService = (env, { diskBytes } = {}) => {
+	const [command, ...args] = [
+		...(diskBytes ? withFileLimit(diskBytes) : []),
+		process.execPath,
+		findServer(process.cwd()),
+	];
+	const child = spawn(command, args, {
 		// Away from the project, so that a developer's .env plays no part.
 		cwd: tmpdir(),
 		env: {
@@ -56,15 +69,23 @@ export const spawnService = env => {
  * The bundled service as a child process, with the demo fleet and nothing else. `stop`
  * also removes the data, unless the caller chose `dataDir`. `kill` leaves it.
  */
-export const startService = async ({ dataDir: givenDir, port = 0, env } = {}) => {
+export const startService = async ({
+	dataDir: givenDir,
+	port = 0,
+	env,
+	diskBytes,
+} = {}) => {
 	const dataDir = givenDir ?? mkdtempSync(path.join(tmpdir(), "dispatch-"));
 	const password = env?.DEMO_PASSWORD ?? PASSWORD;
-	const { url, pid, end, output } = await spawnService({
-		DATA_DIR: dataDir,
-		PORT: String(port),
-		DEMO_PASSWORD: password,
-		...env,
-	});
+	const { url, pid, end, output } = await spawnService(
+		{
+			DATA_DIR: dataDir,
+			PORT: String(port),
+			DEMO_PASSWORD: password,
+			...env,
+		},
+		{ diskBytes },
+	);
 
 	return {
 		url,

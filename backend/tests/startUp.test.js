@@ -92,3 +92,28 @@ test("demo readings are marked, stay fresh, and yield to real ones", t => {
 	);
 	assert.match(desk.latestReading("truck-1", "temperatures").sensor, /demo/);
 });
+
+test("demo readings that can't be stored are reported, and added later", t => {
+	const clock = install({
+		now: new Date("2030-05-15T12:00:00Z"),
+		toFake: ["Date", "setInterval"],
+	});
+	t.after(clock.uninstall);
+	const logged = t.mock.method(console, "error", () => {});
+	const store = createMemoryStore();
+	const desk = createDesk({ store, companyId: "DEMO", now: Date.now });
+	addDemoFleet(desk);
+	const fullDisk = t.mock.method(store, "put", () => {
+		throw new Error("database or disk is full");
+	});
+	keepDemoReadingsFresh(desk);
+	clock.tick("00:10:00");
+	assert.match(logged.mock.calls.at(-1).arguments[0], /disk is full/);
+
+	fullDisk.mock.restore();
+	clock.tick("00:01:00");
+	assert.equal(
+		desk.latestReading("truck-1", "tachoSnapshots").at,
+		"2030-05-15T12:10:00.000Z",
+	);
+});

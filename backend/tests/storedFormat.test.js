@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { cpSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
-import Database from "better-sqlite3";
+import { DatabaseSync } from "@photostructure/sqlite";
 import { FORMAT_VERSION } from "../config/database.js";
 import { useService } from "./onBothApis.js";
 import { scratchDir } from "./scratchDir.js";
@@ -14,7 +14,9 @@ const restore = (format, moreSql = "") => {
 		recursive: true,
 	});
 	const sql = readFileSync(path.join(dataDir, "dispatch.sql"), "utf8");
-	new Database(path.join(dataDir, "dispatch.sqlite")).exec(sql + moreSql).close();
+	const db = new DatabaseSync(path.join(dataDir, "dispatch.sqlite"));
+	db.exec(sql + moreSql);
+	db.close();
 	return dataDir;
 };
 

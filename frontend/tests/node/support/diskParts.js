@@ -2,14 +2,14 @@ import { existsSync, mkdirSync } from "node:fs";
 import { readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import Database from "better-sqlite3";
+import { DatabaseSync, enhance } from "@photostructure/sqlite";
 
 /**
  * AsyncStorage as Android keeps it, but with no size limits: one SQLite table, and one
  * transaction per call, flushed to the disk before the call resolves.
  */
 export const openDiskStorage = folder => {
-	const db = new Database(path.join(folder, "storage.db"));
+	const db = enhance(new DatabaseSync(path.join(folder, "storage.db")));
 	db.pragma("journal_mode = WAL");
 	db.pragma("synchronous = FULL");
 	db.exec("CREATE TABLE IF NOT EXISTS rows (key TEXT PRIMARY KEY, value TEXT NOT NULL)");
