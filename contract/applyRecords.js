@@ -1,18 +1,16 @@
 import { applyToCouplings } from "./apply/applyToCouplings.js";
 import { applyToMessages } from "./apply/applyToMessages.js";
+import { applyToRefuels } from "./apply/applyToRefuels.js";
 import { applyToStatuses } from "./apply/applyToStatuses.js";
 import { applyToTransports } from "./apply/applyToTransports.js";
-import { addEntries, compact, groupBy } from "./apply/entries.js";
+import { groupBy } from "./apply/entries.js";
 import { KIND } from "./vocabulary.js";
-
-const refuelOf = ({ id, at, payload, driverId }) =>
-	compact({ ...payload, id, at, driverId });
 
 const APPLIERS = {
 	transports: applyToTransports,
 	statuses: applyToStatuses,
 	messages: applyToMessages,
-	refuels: (refuels, records) => addEntries(refuels, records.map(refuelOf), "at"),
+	refuels: applyToRefuels,
 	couplings: applyToCouplings,
 };
 
@@ -31,6 +29,9 @@ export const LIST_OF_KIND = {
 	[KIND.message]: "messages",
 	[KIND.messagesRead]: "messages",
 	[KIND.refuel]: "refuels",
+	[KIND.refuelCorrected]: "refuels",
+	[KIND.refuelRemoved]: "refuels",
+	[KIND.odometerDisputed]: "refuels",
 	[KIND.coupled]: "couplings",
 	[KIND.uncoupled]: "couplings",
 };
@@ -42,7 +43,7 @@ export const LIST_OF_KIND = {
  * Transports come from `transportSchema` or `adoptTransport`. Records come from
  * `readRecord`, with `driverId` added, and `late` if the transport had already been
  * withdrawn or reassigned. A removal or an uncoupling that arrives before its target
- * leaves a bare entry, with no `start` or `coupledAt`, until the target comes.
+ * leaves a bare entry, with no `start`, `at` or `coupledAt`, until the target comes.
  */
 export const applyRecords = (data, records) => {
 	const byList = groupBy(records, record => LIST_OF_KIND[record.kind]);

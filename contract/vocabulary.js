@@ -15,6 +15,9 @@ export const KIND = {
 	message: "message.sent",
 	messagesRead: "message.read",
 	refuel: "refuel.logged",
+	refuelCorrected: "refuel.corrected",
+	refuelRemoved: "refuel.removed",
+	odometerDisputed: "refuel.disputed",
 	coupled: "unit.coupled",
 	uncoupled: "unit.uncoupled",
 };
@@ -47,3 +50,9 @@ export const NO_DAMAGE = "none";
 // A Turkish keypad's capital i has a dot.
 export const normaliseCode = text =>
 	plainText(text).replaceAll(" ", "").toUpperCase().normalize().replaceAll("İ", "I");
+
+/** Ids and plates are written with and without marks: `HH-TR 77` is `HHTR77`. */
+export const unitKey = id => {
+	const code = normaliseCode(id);
+	return code.replace(/\p{P}/gu, "") || code;
+};

@@ -1,6 +1,7 @@
-import { byTime } from "../contract/apply/entries.js";
+import { byTime, compareText } from "../contract/apply/entries.js";
 import { directiveSchema } from "../contract/schemas/entities.js";
 import { PAYLOADS } from "../contract/schemas/records.js";
+import { timelineOf } from "../contract/timeline.js";
 import { KIND } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE, ofVehicle } from "./audiences.js";
 import { describeFiles, shareFile } from "./files.js";
@@ -49,10 +50,12 @@ export const getDriver = (desk, driverId, { last } = {}) => {
 		);
 
 	const messages = own("messages");
-	const refuels = onVehicles(KIND.refuel, "refuels");
+	const refuels = [KIND.refuel, KIND.refuelCorrected]
+		.flatMap(kind => onVehicles(kind, "refuels"))
+		.sort((a, b) => compareText(a.at, b.at));
 	return {
 		...driver,
-		statuses: own("statuses").filter(status => status.start && !status.removed),
+		statuses: timelineOf(own("statuses")),
 		positions: made(KIND.position).map(positionOf),
 		lastPosition: store.get(OFFICE, "lastPositions", driverId),
 		messages,

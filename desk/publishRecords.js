@@ -1,18 +1,24 @@
+import { amendedRefuelId } from "../contract/apply/applyToRefuels.js";
 import { byTime } from "../contract/apply/entries.js";
 import { applyRecords, LIST_OF_KIND } from "../contract/applyRecords.js";
+import { unitKey } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE, ofVehicle } from "./audiences.js";
 import { publish } from "./publish.js";
 import { findOrder, publishTransport, transportTopic } from "./transportViews.js";
 
-const unitTopic = unitId => `unit:${unitId}`;
+export const unitTopic = unitId => `unit:${unitKey(unitId)}`;
+const refuelTopic = id => `refuel:${id}`;
 const distinct = (records, field) =>
 	new Set(records.map(({ payload }) => payload[field]));
 
-/** Records of one topic are applied together, whoever made them. */
-export const topicOf = ({ kind, payload }) => {
-	if (LIST_OF_KIND[kind] === "transports") return transportTopic(payload.transportId);
-	return LIST_OF_KIND[kind] === "couplings" ? unitTopic(payload.unitId) : undefined;
+const TOPICS = {
+	transports: ({ payload }) => transportTopic(payload.transportId),
+	couplings: ({ payload }) => unitTopic(payload.unitId),
+	refuels: record => amendedRefuelId(record) && refuelTopic(amendedRefuelId(record)),
 };
+
+/** Records of one topic are applied together, whoever made them. */
+export const topicOf = record => TOPICS[LIST_OF_KIND[record.kind]]?.(record);
 
 export const positionOf = ({ id, at, payload }) => ({ id, at, ...payload });
 
@@ -48,8 +54,16 @@ export const publishRecords = {
 	},
 
 	refuels: (desk, records) => {
-		for (const refuel of changedBy(records, "refuels")) {
-			publish(desk, ofVehicle(refuel.vehicleId), "refuels", refuel);
+		for (const record of records) {
+			const audience = ofVehicle(record.payload.vehicleId);
+			for (const id of [record.id, amendedRefuelId(record)].filter(Boolean)) {
+				const known = desk.store.get(audience, "refuels", id) ?? { id };
+				const amendments = desk.store.recordsOfTopic(refuelTopic(id));
+				const refuel = changedBy([record, ...amendments], "refuels", [known]).find(
+					entry => entry.id === id,
+				);
+				if (refuel?.at) publish(desk, audience, "refuels", refuel);
+			}
 		}
 	},
 

@@ -16,7 +16,9 @@ export const addTacho = (desk, vehicleId, body, { demo } = {}) => {
 	const { snapshots } = readOrRefuse(tachoBatchSchema, body);
 	for (const snapshot of snapshots) {
 		const entry = compact({ ...snapshot, demo });
-		publish(desk, ofVehicle(vehicleId), "tachoSnapshots", entry, entry.at);
+		// A crew of two has two readings at one time.
+		const id = [entry.at, entry.driverId].join(" ").trim();
+		publish(desk, ofVehicle(vehicleId), "tachoSnapshots", entry, id);
 	}
 	return { stored: snapshots.length };
 };

@@ -1,3 +1,4 @@
+import { amendedRefuelId } from "../contract/apply/applyToRefuels.js";
 import { compact, groupBy } from "../contract/apply/entries.js";
 import { LIST_OF_KIND } from "../contract/applyRecords.js";
 import { LIMITS } from "../contract/limits.js";
@@ -32,6 +33,15 @@ const checkTransportRecord = (driver, order, { kind, payload }) => {
 	}
 };
 
+/** Any driver may dispute an odometer reading, since a wrong one stops them all. */
+const checkRefuelRecord = ({ store }, driver, record) => {
+	const targetId = record.kind !== KIND.odometerDisputed && amendedRefuelId(record);
+	const owner = targetId && store.ownerOfRecord(targetId);
+	if (owner && owner !== driver.id) {
+		throw new Refusal(403, "This refuel is another driver's.");
+	}
+};
+
 const lateness = (driver, order) => {
 	if (order.plan.driverId !== driver.id) return "reassigned";
 	return order.withdrawnAt && "withdrawn";
@@ -59,6 +69,7 @@ export const receiveRecords = (desk, driverId, body) => {
 		const owner = desk.store.ownerOfRecord(value.id);
 		if (owner === driverId) return 200;
 		if (owner) throw new Refusal(409, "Another driver's record has this id.");
+		if (LIST_OF_KIND[value.kind] === "refuels") checkRefuelRecord(desk, driver, value);
 		const record = compact({ ...value, driverId, late: lateStampFor(value), receivedAt });
 		desk.store.addRecord(record, topicOf(record));
 		stored.push(record);

@@ -108,10 +108,20 @@ const statusEntry = status => [
 export const drawDriverLog = ({ driver, vehicles }) => {
 	const plateOf = id => vehicles.find(vehicle => vehicle.id === id)?.plate ?? id;
 
-	const refuelEntry = refuel => [
+	const isCorrected = ({ id }) => driver.refuels.some(({ replaces }) => replaces === id);
+
+	const refuelEntry = ({ removal, dispute, ...refuel }) => [
 		row(
-			strong(amount(refuel.litres, "l")),
+			el(removal ? "s" : "strong", {}, amount(refuel.litres, "l")),
 			refuel.fullTank && badge("grey", "Full tank"),
+			refuel.replaces && badge("blue", "Correction"),
+			removal &&
+				badge(
+					"amber",
+					`${isCorrected(refuel) ? "Corrected" : "Taken back"} ${when(removal.at)}`,
+				),
+			dispute &&
+				badge("amber", `Odometer disputed by ${dispute.driverId}, ${when(dispute.at)}`),
 		),
 		muted(
 			dotted(
@@ -125,14 +135,19 @@ export const drawDriverLog = ({ driver, vehicles }) => {
 			attachments([refuel.receiptMediaId], driver.files, "Receipt"),
 	];
 
+	const describeEnd = (at, { takenBy, ...uncoupling } = {}) =>
+		dotted(
+			takenBy ? `Taken over by ${plateOf(takenBy)} ${when(at)}` : `Uncoupled ${when(at)}`,
+			place(uncoupling),
+		);
+
 	const couplingEntry = ({ unitType, unitId, vehicleId, uncoupledAt, ...coupling }) => [
 		row(
 			strong(`${capitalised(unitType)} ${unitId}`),
 			!uncoupledAt && badge("green", "Coupled"),
 		),
 		muted(dotted(plateOf(vehicleId), place(coupling))),
-		uncoupledAt &&
-			muted(dotted(`Uncoupled ${when(uncoupledAt)}`, place(coupling.uncoupling ?? {}))),
+		uncoupledAt && muted(describeEnd(uncoupledAt, coupling.uncoupling)),
 	];
 
 	return [

@@ -1,7 +1,20 @@
-import { KIND } from "../vocabulary.js";
-import { byTime, compact, indexById } from "./entries.js";
+import { KIND, unitKey } from "../vocabulary.js";
+import { byTime, compact, earlier, indexById } from "./entries.js";
 
-/** Coupling a unit ends its earlier coupling, on whichever vehicle that was. */
+const takeoverBy = ({ id, coupledAt, lat, lon, driverId, vehicleId }, ended) =>
+	compact({
+		id,
+		at: coupledAt,
+		lat,
+		lon,
+		driverId,
+		takenBy: vehicleId === ended.vehicleId ? undefined : vehicleId,
+	});
+
+/**
+ * A coupling's `uncoupling` is what ended it first: an uncoupling, or the unit's next
+ * coupling, on whichever vehicle that was.
+ */
 export const applyToCouplings = (couplings, records) => {
 	const byId = indexById(couplings);
 	const merge = (id, fields) => byId.set(id, { id, ...byId.get(id), ...fields });
@@ -10,20 +23,23 @@ export const applyToCouplings = (couplings, records) => {
 			merge(id, compact({ ...payload, driverId, coupledAt: at }));
 			continue;
 		}
-		const uncoupling = compact({ id, at, lat: payload.lat, lon: payload.lon });
-		const earlier = byId.get(payload.couplingId)?.uncoupling;
-		if (!earlier || byTime("at")(uncoupling, earlier) < 0) {
-			merge(payload.couplingId, { uncoupling });
-		}
+		const { couplingId, vehicleId, unitId, ...place } = payload;
+		const uncoupling = compact({ id, at, ...place, driverId });
+		merge(couplingId, {
+			uncoupling: earlier(byId.get(couplingId)?.uncoupling, uncoupling),
+		});
 	}
 
-	const nextCoupledAt = new Map();
+	const nextOfUnit = new Map();
 	const withEnd = coupling => {
-		const { unitId, coupledAt, uncoupledAt, uncoupling } = coupling;
-		const ends = [uncoupledAt, uncoupling?.at, nextCoupledAt.get(unitId)];
-		nextCoupledAt.set(unitId, coupledAt);
-		const [end] = ends.filter(Boolean).sort();
-		return end === uncoupledAt ? coupling : { ...coupling, uncoupledAt: end };
+		const unit = coupling.unitId && unitKey(coupling.unitId);
+		const next = unit && nextOfUnit.get(unit);
+		nextOfUnit.set(unit, coupling);
+		const uncoupling = earlier(coupling.uncoupling, next && takeoverBy(next, coupling));
+		const [uncoupledAt] = [coupling.uncoupledAt, uncoupling?.at].filter(Boolean).sort();
+		return uncoupling === coupling.uncoupling && uncoupledAt === coupling.uncoupledAt
+			? coupling
+			: compact({ ...coupling, uncoupling, uncoupledAt });
 	};
 	return [...byId.values()].sort(byTime("coupledAt")).reverse().map(withEnd).reverse();
 };

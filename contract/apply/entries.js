@@ -4,6 +4,9 @@ export const compareText = (a = "", b = "") => (a < b ? -1 : a > b ? 1 : 0);
 export const byTime = field => (a, b) =>
 	compareText(a[field], b[field]) || compareText(a.id, b.id);
 
+/** The earlier of two `{id, at}`, either of which may be missing. */
+export const earlier = (a, b) => (a && b ? (byTime("at")(a, b) <= 0 ? a : b) : (a ?? b));
+
 export const compact = fields => {
 	const defined = {};
 	for (const name in fields) if (fields[name] !== undefined) defined[name] = fields[name];

@@ -15,6 +15,7 @@ import {
 } from "./fields.js";
 import { messageFields, refuelFields, unitId, unitType } from "./records.js";
 
+const act = { id, at: time, driverId: id.optional() };
 const minutes = decimal(z.number()).transform(Math.round);
 
 export const driverSchema = entity({
@@ -70,6 +71,9 @@ export const refuelSchema = entity({
 	litres: amount(positive),
 	pricePerLitre: decimal(positive).optional(),
 	odometerKm: amount(z.number()),
+	replaces: id.optional(),
+	removal: entity(act).optional(),
+	dispute: entity(act).optional(),
 });
 
 export const couplingSchema = entity({
@@ -81,11 +85,12 @@ export const couplingSchema = entity({
 	coupledAt: time,
 	...optionalPoint,
 	uncoupledAt: time.optional(),
-	uncoupling: entity({ id, at: time, ...optionalPoint }).optional(),
+	uncoupling: entity({ ...act, ...optionalPoint, takenBy: id.optional() }).optional(),
 });
 
 export const tachoSnapshotSchema = entity({
 	at: time,
+	driverId: id.optional(),
 	state: oneOf(["driving", "work", "available", "rest"]),
 	drivenTodayMin: minutes,
 	drivenWeekMin: minutes,

@@ -69,6 +69,7 @@ export const refuelFields = {
 	fullTank: flag,
 	stationName: name.optional(),
 	receiptMediaId: id.optional(),
+	directiveId: id.optional(),
 };
 
 export const PAYLOADS = {
@@ -142,6 +143,9 @@ export const PAYLOADS = {
 		messageIds: z.array(id).min(1).max(LIMITS.batchRecords),
 	}),
 	[KIND.refuel]: entity(refuelFields),
+	[KIND.refuelCorrected]: entity({ ...refuelFields, replaces: id, refuelledAt: time }),
+	[KIND.refuelRemoved]: entity({ vehicleId: id, targetId: id }),
+	[KIND.odometerDisputed]: entity({ vehicleId: id, targetId: id }),
 	[KIND.coupled]: entity({ vehicleId: id, unitId, unitType, ...optionalPoint }),
 	[KIND.uncoupled]: entity({ vehicleId: id, couplingId: id, unitId, ...optionalPoint }),
 };

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { applyRecords } from "../applyRecords.js";
-import { KIND } from "../vocabulary.js";
+import { KIND, unitKey } from "../vocabulary.js";
 import { idOf, minute, planWith, readTransport, record } from "./records.js";
 
 const MOST_RECORDS = 24;
@@ -16,7 +16,13 @@ const transportId = anyOf("T1", "T1", "T1", "unknown");
 const atStop = { transportId, stopId: anyOf("s1", "s2", "gone") };
 const vehicleId = anyOf("truck-1", "truck-2");
 const status = { vehicleId, activity: anyOf("loading", "break"), replaces: maybe(anyId) };
-const unit = { vehicleId, unitId: anyOf("U1", "U2") };
+const unit = { vehicleId, unitId: anyOf("U1", "U-1", "U2") };
+const refuel = {
+	vehicleId,
+	litres: anyOf(80),
+	odometerKm: fc.nat(9),
+	fullTank: fc.boolean(),
+};
 
 const PAYLOADS = {
 	[KIND.accepted]: { transportId },
@@ -54,13 +60,15 @@ const PAYLOADS = {
 	[KIND.messagesRead]: {
 		messageIds: fc.array(fc.oneof(anyOf("m1", "m2"), anyId), { minLength: 1 }),
 	},
-	[KIND.refuel]: {
-		vehicleId,
-		litres: anyOf(80),
-		odometerKm: fc.nat(9),
-		fullTank: fc.boolean(),
+	[KIND.refuel]: refuel,
+	[KIND.refuelCorrected]: {
+		...refuel,
+		replaces: anyId,
+		refuelledAt: anyMinute.map(minute),
 	},
-	[KIND.coupled]: { ...unit, unitType: anyOf("trailer") },
+	[KIND.refuelRemoved]: { vehicleId, targetId: anyId },
+	[KIND.odometerDisputed]: { vehicleId, targetId: anyId },
+	[KIND.coupled]: { ...unit, unitType: anyOf("trailer"), lat: maybe(anyOf(52, 53)) },
 	[KIND.uncoupled]: { ...unit, couplingId: anyId, lat: maybe(anyOf(53.5, 54)) },
 };
 
@@ -122,6 +130,7 @@ for (const [subject, pattern] of Object.entries({
 	"every kind": /./,
 	transports: /^(transport|stop|task|damage)\./,
 	statuses: /^status\./,
+	refuels: /^refuel\./,
 	couplings: /^unit\./,
 })) {
 	test(`repeating, reordering or regrouping records of ${subject} changes nothing`, () => {
@@ -152,7 +161,7 @@ test("whatever the records, at most one status is open and a unit is coupled to 
 			const picked = statuses.filter(one => !one.removed && !one.manual);
 			assert.equal(picked.filter(one => !one.end).length, Math.min(picked.length, 1));
 			const coupled = couplings.filter(one => one.coupledAt && !one.uncoupledAt);
-			assert.equal(new Set(coupled.map(one => one.unitId)).size, coupled.length);
+			assert.equal(new Set(coupled.map(one => unitKey(one.unitId))).size, coupled.length);
 		}),
 		{ seed: 1, numRuns: 300 },
 	);

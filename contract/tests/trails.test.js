@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { applyRecords } from "../applyRecords.js";
+import { timelineOf } from "../timeline.js";
 import { KIND } from "../vocabulary.js";
 import { idOf, minute, record } from "./records.js";
 
@@ -46,11 +47,47 @@ test("removing the open status opens the one before, and a manual record ends no
 	]);
 });
 
+test("on the timeline, off duty is split around the manual records inside it", () => {
+	const enter = (n, from, to) =>
+		record(n, KIND.statusEntered, {
+			vehicleId,
+			activity: "Wash",
+			start: minute(from),
+			end: minute(to),
+		});
+	const spansOf = records =>
+		timelineOf(applyRecords({ statuses: [] }, records).statuses).map(
+			({ activity, start, end, lat }) => [activity, start, end, lat],
+		);
+	const offDuty = open(0, "off_duty", { lat: 53.5, lon: 9.9 });
+	assert.deepEqual(spansOf([offDuty, enter(200, 60, 90)]), [
+		["off_duty", minute(0), minute(60), 53.5],
+		["Wash", minute(60), minute(90), undefined],
+		["off_duty", minute(90), undefined, undefined],
+	]);
+	assert.deepEqual(
+		spansOf([
+			offDuty,
+			open(120, "break"),
+			enter(200, 0, 10),
+			enter(201, 10, 20),
+			enter(202, 90, 120),
+		]).map(span => span.slice(0, 3)),
+		[
+			["Wash", minute(0), minute(10)],
+			["Wash", minute(10), minute(20)],
+			["off_duty", minute(20), minute(90)],
+			["Wash", minute(90), minute(120)],
+			["break", minute(120), undefined],
+		],
+	);
+});
+
 test("coupling a unit that is coupled ends the earlier coupling, however its id was typed", () => {
 	const { couplings } = applyRecords({ couplings: [] }, [
-		couple(1, "T1"),
-		couple(2, "T2"),
-		couple(3, " t1", { vehicleId: "truck-2" }),
+		couple(1, "HH-TR77"),
+		couple(2, "HH-TR78"),
+		couple(3, " hh tr۷۷", { vehicleId: "truck-2" }),
 	]);
 	assert.deepEqual(
 		couplings.map(coupling => coupling.uncoupledAt),
@@ -71,4 +108,22 @@ test("uncoupling keeps its time and position", () => {
 		uncouple,
 	]).couplings;
 	assert.deepEqual([uncoupledAt, uncoupling.lat, uncoupling.lon], [minute(2), 53.5, 9.9]);
+});
+
+test("a takeover gives the time and the place, whatever the first driver records later", () => {
+	const [{ uncoupledAt, uncoupling }] = applyRecords({ couplings: [] }, [
+		couple(1, "T1"),
+		couple(2, "T1", { vehicleId: "truck-2", lat: 53.5, lon: 9.9 }),
+		record(3, KIND.uncoupled, {
+			vehicleId,
+			couplingId: idOf(1),
+			unitId: "T1",
+			lat: 52,
+			lon: 9,
+		}),
+	]).couplings;
+	assert.deepEqual(
+		[uncoupledAt, uncoupling.lat, uncoupling.takenBy],
+		[minute(2), 53.5, "truck-2"],
+	);
 });

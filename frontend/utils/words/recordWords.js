@@ -18,6 +18,10 @@ const TITLES = {
 	[KIND.message]: () => "Message",
 	[KIND.messagesRead]: () => "Messages read",
 	[KIND.refuel]: ({ litres }) => `Refuel: ${formatAmount(litres, "L")}`,
+	[KIND.refuelCorrected]: ({ litres }) =>
+		`Refuel corrected: ${formatAmount(litres, "L")}`,
+	[KIND.refuelRemoved]: () => "Refuel taken back",
+	[KIND.odometerDisputed]: () => "Wrong odometer reading reported",
 	[KIND.coupled]: ({ unitId }) => `Coupled ${unitId}`,
 	[KIND.uncoupled]: ({ unitId }) => `Uncoupled ${unitId}`,
 };
