@@ -1,7 +1,7 @@
 import { EVENT } from "../contract/vocabulary.js";
 import { getChanges } from "./changes.js";
 import { getDriver, getRecords, sendDirective, sendMessage } from "./driverContact.js";
-import { addFile, getFile } from "./files.js";
+import { addFile, admitFile, findOwnFile, getFile } from "./files.js";
 import {
 	listDrivers,
 	listVehicles,
@@ -20,6 +20,8 @@ import {
 import { listTransports } from "./transportViews.js";
 
 const READS = {
+	admitFile,
+	findOwnFile,
 	getChanges,
 	getDriver,
 	getFile,

@@ -1,5 +1,6 @@
+import { LIMITS } from "../contract/limits.js";
 import { ofDriver, OFFICE } from "./audiences.js";
-import { Refusal } from "./refusal.js";
+import { Refusal, tooLarge } from "./refusal.js";
 import { recordsOfTransport } from "./transportViews.js";
 
 const findFile = ({ store }, id) => store.get(OFFICE, "files", id);
@@ -17,15 +18,27 @@ export const describeFile = ({ id, name, mime, sizeBytes }) => ({
 export const describeFiles = (desk, ids) =>
 	[...new Set(ids)].flatMap(id => findFile(desk, id) ?? []).map(describeFile);
 
+export const findOwnFile = (desk, id, driverId) => {
+	const file = findFile(desk, id);
+	return file?.driverId === driverId ? file : undefined;
+};
+
+/** Refuses a file that would not be taken. An upload in pieces asks before its first byte. */
+export const admitFile = (desk, file) => {
+	if (file.sizeBytes > LIMITS.fileBytes) throw tooLarge("A file", LIMITS.fileBytes);
+	const known = findFile(desk, file.id);
+	if (known && known.driverId !== file.driverId) {
+		throw new Refusal(409, "Someone else's file has this id.");
+	}
+};
+
 /**
  * Notes a file whose bytes are stored, and answers the file that has its id from now
  * on: the first one stays. A dispatcher's file has no `driverId`.
  */
 export const addFile = (desk, file) => {
+	admitFile(desk, file);
 	const known = findFile(desk, file.id);
-	if (known && known.driverId !== file.driverId) {
-		throw new Refusal(409, "Someone else's file has this id.");
-	}
 	if (!known) desk.store.put(OFFICE, "files", file.id, file);
 	return { file: known ?? file, isNew: !known };
 };
