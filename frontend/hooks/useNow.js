@@ -1,10 +1,17 @@
 import { useEffect, useState } from "react";
+import { useSelector } from "react-redux";
 import { lifecycle } from "../device/lifecycle.js";
+import {
+	selectClockError,
+	selectServiceTime,
+} from "../store/selectors/clockSelectors.js";
 
 const TICK_MS = 15_000;
 
-/** The time in ms, kept current for things that change by the minute. */
-export const useNow = () => {
+export const useClockError = () => useSelector(selectClockError);
+
+/** The phone's time in ms, which dates the driver's own records. It moves by the minute. */
+export const usePhoneNow = () => {
 	const [now, setNow] = useState(Date.now);
 	useEffect(() => {
 		const tick = () => setNow(Date.now());
@@ -16,4 +23,10 @@ export const useNow = () => {
 		};
 	}, []);
 	return now;
+};
+
+/** The service's time in ms, for all that dispatch dates. */
+export const useNow = () => {
+	const phoneNow = usePhoneNow();
+	return useSelector(state => selectServiceTime(state, phoneNow));
 };

@@ -20,7 +20,7 @@ const STORED_SLICES = {
 	copy: {
 		reducer: copyReducer,
 		tables: COPY_TABLES,
-		fields: ["owner", "cursor", "raisedWarnings"],
+		fields: ["owner", "cursor", "clockErrorMs", "raisedWarnings"],
 	},
 	drafts: { reducer: draftsReducer, tables: DRAFT_TABLES, fields: ["openForm"] },
 	session: { reducer: sessionReducer, fields: ["account", "companyCode"] },

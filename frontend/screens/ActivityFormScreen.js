@@ -9,7 +9,7 @@ import { ConfirmSheet } from "../components/Sheet.js";
 import { SectionLabel, Text } from "../components/Text.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
-import { useNow } from "../hooks/useNow.js";
+import { usePhoneNow } from "../hooks/useNow.js";
 import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { ROUTE } from "../utils/routes.js";
@@ -54,7 +54,7 @@ const Moment = ({ name, day, time, now }) => (
 
 /** A new manual record, or with `statusId` an edit. A picked status keeps its times. */
 export const ActivityFormScreen = ({ navigation, route: { params } }) => {
-	const now = useNow();
+	const now = usePhoneNow();
 	const { driver } = useSession();
 	const { statuses, enterActivity, correctStatus, removeStatus } = useStatuses();
 	const [original] = useState(() => statuses.find(({ id }) => id === params.statusId));

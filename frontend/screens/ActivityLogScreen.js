@@ -6,7 +6,7 @@ import { activityLook } from "../components/looks.js";
 import { endsOfGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
 import { DeliveryBadge } from "../components/stop/DeliveryBadge.js";
-import { useNow } from "../hooks/useNow.js";
+import { usePhoneNow } from "../hooks/useNow.js";
 import { useDelivery } from "../hooks/useOutbox.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { ROUTE } from "../utils/routes.js";
@@ -37,7 +37,7 @@ const StatusRow = ({ status, day, onEdit, first, last }) => {
 };
 
 export const ActivityLogScreen = ({ navigation, route }) => {
-	const now = useNow();
+	const now = usePhoneNow();
 	const { statuses } = useStatuses();
 	const day = route.params?.day ?? now;
 	const listed = statusesOn(statuses, day);

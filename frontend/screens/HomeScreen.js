@@ -9,7 +9,7 @@ import { DELIVERY_BADGES } from "../components/stop/DeliveryBadge.js";
 import { CurrentStopCard, TransportCard } from "../components/stop/TransportCard.js";
 import { Tile, TileGrid } from "../components/Tile.js";
 import { useUnreadCount } from "../hooks/useMessages.js";
-import { useNow } from "../hooks/useNow.js";
+import { useNow, usePhoneNow } from "../hooks/useNow.js";
 import { useConnection, useOutboxCounts } from "../hooks/useOutbox.js";
 import { useAskForPermissions } from "../hooks/usePermissions.js";
 import { useIsPaid } from "../hooks/useSession.js";
@@ -110,6 +110,7 @@ const Tiles = ({ navigation, isPaid }) => {
 export const HomeScreen = ({ navigation }) => {
 	useAskForPermissions();
 	const now = useNow();
+	const phoneNow = usePhoneNow();
 	const isPaid = useIsPaid();
 	const { current } = useStatuses();
 	const directive = useDirectives().find(one => !isExpired(one, now));
@@ -118,7 +119,7 @@ export const HomeScreen = ({ navigation }) => {
 		<Frame>
 			<HomeHeader />
 			<Scroll>
-				<HomeBanners now={now} />
+				<HomeBanners />
 				<RowGroup>
 					<Row
 						{...(current
@@ -126,14 +127,14 @@ export const HomeScreen = ({ navigation }) => {
 							: { icon: "pulse-outline", tone: "grey" })}
 						title={current ? activityName(current.activity) : "No status yet"}
 						detail={
-							current ? describeSpan(current, now) : "Tap to say what you are doing"
+							current ? describeSpan(current, phoneNow) : "Tap to say what you are doing"
 						}
 						onPress={() => navigation.navigate(ROUTE.status)}
 					/>
 					<OutboxRow onPress={() => navigation.navigate(ROUTE.outbox)} />
 				</RowGroup>
 				{isPaid ? (
-					<Work now={now} />
+					<Work now={phoneNow} />
 				) : (
 					<NotInPlan feature="Transports from dispatch come" />
 				)}

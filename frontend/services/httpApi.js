@@ -35,6 +35,12 @@ const asApiError = ({ response }) =>
 
 const by = schema => data => read(schema, data);
 
+const readDatedChanges = (data, headers) => {
+	const { value, error } = readChanges(data);
+	const serviceTime = Date.parse(headers.date) || undefined;
+	return error ? { error } : { value: { ...value, serviceTime } };
+};
+
 /**
  * The dispatch service's operations. Each rejects with an ApiError, and resolves only
  * with a reply that has the protocol's shape. Phones pass `adapter: "xhr"`, since only
@@ -49,12 +55,12 @@ export const createHttpApi = ({ address, adapter, shortCallMs = SHORT_CALL_MS })
 			...request.headers,
 			...(token && { Authorization: `Bearer ${token}` }),
 		};
-		const { data } = await http
+		const { data, headers: replyHeaders } = await http
 			.request({ timeout: shortCallMs, ...request, headers })
 			.catch(error => Promise.reject(asApiError(error)));
 		if (!readReply) return undefined;
 		if (typeof data !== "object") throw unreadableError();
-		const { value, error } = readReply(data);
+		const { value, error } = readReply(data, replyHeaders);
 		if (error) throw unreadableError(error);
 		return value;
 	};
@@ -75,7 +81,7 @@ export const createHttpApi = ({ address, adapter, shortCallMs = SHORT_CALL_MS })
 			call(
 				token,
 				{ url: "/changes", params: { since, vehicleId }, timeout: DOWNLOAD_MS, signal },
-				readChanges,
+				readDatedChanges,
 			),
 
 		fetchTemperatures: async (token, { vehicleId, from, to }) => {

@@ -1,8 +1,10 @@
+import { selectClockError } from "../store/selectors/clockSelectors.js";
 import { selectOwnItems } from "../store/selectors/outboxSelectors.js";
-import { cursorMoved } from "../store/slices/copySlice.js";
+import { clockErrorLearnt, cursorMoved } from "../store/slices/copySlice.js";
 import { outboxActions } from "../store/slices/outboxSlice.js";
 import { phoneChanged } from "../store/slices/phoneSlice.js";
 import { selectVehicleId } from "../store/slices/sessionSlice.js";
+import { clockErrorAfter } from "../utils/rules/clockRules.js";
 import { describeSaveFailure } from "../utils/words/saveFailure.js";
 import { createBackoff } from "./backoff.js";
 
@@ -33,8 +35,11 @@ export const createFetcher = (
 		const { cursor } = getState().copy;
 		let since = cursor && cursor.vehicleId === vehicleId ? cursor.since : undefined;
 		for (;;) {
+			const askedAt = clock.now();
 			const page = await link.fetchChanges({ since, vehicleId }, signal);
 			if (signal.aborted) return;
+			const reply = { askedAt, answeredAt: clock.now(), serviceTime: page.serviceTime };
+			dispatch(clockErrorLearnt(clockErrorAfter(selectClockError(getState()), reply)));
 			news.push(...app.receivePage(page, vehicleId));
 			// iOS can tear a write, so the cursor moves only after its data is safe.
 			await commitCopy();

@@ -1,10 +1,14 @@
+import { describeClockError, isClockWrong } from "../../../contract/clocks.js";
+import { useClockError, useNow } from "../../hooks/useNow.js";
 import { useConnection } from "../../hooks/useOutbox.js";
 import { countOf } from "../../utils/words/format.js";
 import { Banner } from "../Banner.js";
-import { LimitBanners } from "./LimitBanners.js";
 import { Notices } from "../stop/Notices.js";
+import { LimitBanners } from "./LimitBanners.js";
 
-export const HomeBanners = ({ now }) => {
+export const HomeBanners = () => {
+	const now = useNow();
+	const clockErrorMs = useClockError();
 	const { offline, fetchError, unreadableRecords } = useConnection();
 	return (
 		<>
@@ -20,6 +24,15 @@ export const HomeBanners = ({ now }) => {
 			)}
 			{!offline && fetchError && (
 				<Banner title="No news from dispatch" lines={[fetchError]} />
+			)}
+			{!offline && isClockWrong(clockErrorMs) && (
+				<Banner
+					icon="time-outline"
+					title={`This phone's clock is ${describeClockError(clockErrorMs)}`}
+					lines={[
+						"Your records get the wrong time. In the phone's settings, set the date and time to automatic.",
+					]}
+				/>
 			)}
 			{unreadableRecords > 0 && (
 				<Banner

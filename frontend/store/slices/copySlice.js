@@ -16,6 +16,7 @@ const forEachList = valueOf =>
 const initialState = {
 	owner: null,
 	cursor: null,
+	clockErrorMs: 0,
 	raisedWarnings: [],
 	stops: [],
 	transports: [],
@@ -52,6 +53,8 @@ const slice = createPlainSlice({
 		/** `cursor` is `{since, vehicleId}`, or null to fetch everything anew. */
 		cursorMoved: (_, cursor) => ({ cursor }),
 
+		clockErrorLearnt: (_, clockErrorMs) => ({ clockErrorMs }),
+
 		changesReceived: (copy, { lists, notices = [], resolvedIds = [], now }) => ({
 			...mergeTransports(copy, lists.transports, now),
 			...forEachList((list, { keyOf }) =>
@@ -84,6 +87,7 @@ export const {
 	copyEmptied,
 	copyClaimed,
 	cursorMoved,
+	clockErrorLearnt,
 	changesReceived,
 	warningsRaised,
 	noticeDismissed,

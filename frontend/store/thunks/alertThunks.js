@@ -2,6 +2,7 @@ import { ROUTE } from "../../utils/routes.js";
 import { isDriving } from "../../utils/rules/drivingRules.js";
 import { isStale, limitsReached } from "../../utils/rules/tachograph.js";
 import { describeNews } from "../../utils/words/newsWords.js";
+import { selectServiceTime } from "../selectors/clockSelectors.js";
 import { selectOpenStatus, selectTachoSnapshots } from "../selectors/viewSelectors.js";
 import { warningsRaised } from "../slices/copySlice.js";
 import { selectIsPaid } from "../slices/sessionSlice.js";
@@ -22,7 +23,8 @@ const announceLimits =
 	async (dispatch, getState, { clock }) => {
 		const state = getState();
 		const latest = selectTachoSnapshots(state).at(-1);
-		if (!latest || !selectIsPaid(state) || isStale(latest, clock.now())) return;
+		const now = selectServiceTime(state, clock.now());
+		if (!latest || !selectIsPaid(state) || isStale(latest, now)) return;
 		const reached = limitsReached(latest);
 		const announced = state.copy.raisedWarnings;
 		const crossed = reached.filter(({ id }) => !announced.includes(id));

@@ -1,0 +1,19 @@
+const MINUTE_MS = 60_000;
+const UNITS = [
+	["day", 24 * 60 * MINUTE_MS],
+	["hour", 60 * MINUTE_MS],
+	["minute", MINUTE_MS],
+];
+
+export const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
+
+/* A clock's error is in ms, and positive when it is ahead of the service's. */
+
+export const isClockWrong = errorMs => Math.abs(errorMs) > CLOCK_TOLERANCE_MS;
+
+/** Such as "12 minutes fast". */
+export const describeClockError = errorMs => {
+	const size = Math.abs(errorMs);
+	const [unit, ms] = UNITS.find(([, length]) => size >= 2 * length) ?? UNITS.at(-1);
+	return `${Math.round(size / ms)} ${unit}s ${errorMs > 0 ? "fast" : "slow"}`;
+};
