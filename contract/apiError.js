@@ -7,14 +7,14 @@ export const outcomeOf = status => {
 	return status >= 400 && status < 500 && !LATER.has(status) ? "refused" : "retry";
 };
 
-/** `message` is in a driver's words. There is no `status` if dispatch did not answer. */
+/**
+ * `message` is in a driver's words. There is no `status` if dispatch did not answer.
+ * `unanswered` says that nothing did, and `intercepted` that the status is another's.
+ */
 export class ApiError extends Error {
-	constructor(message, { status, retryAfterMs, reached = status !== undefined } = {}) {
+	constructor(message, { status, reached = status !== undefined, ...details } = {}) {
 		super(message);
-		this.name = "ApiError";
-		this.status = status;
-		this.reached = reached;
-		this.retryAfterMs = retryAfterMs;
+		Object.assign(this, { name: "ApiError", status, reached }, details);
 	}
 }
 
@@ -40,7 +40,21 @@ export const reasonFor = (status, detail) => {
 export const statusError = (status, { detail, retryAfterMs } = {}) =>
 	new ApiError(reasonFor(status, detail), { status, retryAfterMs });
 
-export const unreachableError = () => new ApiError("Dispatch can't be reached.");
+/** A 4xx without the protocol's JSON, as from a proxy. */
+export const interceptedError = status =>
+	new ApiError(
+		status === 413
+			? reasonFor(status)
+			: `Something on the way to dispatch answered with error ${status}.`,
+		{ status, intercepted: true },
+	);
+
+/** Whether sending the same again is of no use. What is too large is so whoever says it. */
+export const isRefusal = ({ status, intercepted }) =>
+	outcomeOf(status) === "refused" && (!intercepted || status === 413);
+
+export const unreachableError = () =>
+	new ApiError("Dispatch can't be reached.", { unanswered: true });
 
 export const unreadableError = detail =>
 	new ApiError(

@@ -66,7 +66,7 @@ export const hermesRules = {
 export const throwingImports = [
 	{
 		name: "expo-file-system",
-		allowImportNames: ["File", "Directory", "Paths"],
+		allowImportNames: ["File", "FileMode", "Directory", "Paths"],
 		message: "Its older functions are still exported, and throw when called.",
 	},
 	{

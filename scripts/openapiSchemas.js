@@ -25,6 +25,7 @@ const changes = z.object({
 	cursor: text,
 	more: z.boolean().optional(),
 	driver: driverSchema.optional(),
+	uploadUrl: protocol.uploadUrl,
 	...Object.fromEntries(
 		Object.entries(CHANGE_LISTS).map(([list, schema]) => [list, listIn(list, schema)]),
 	),

@@ -22,10 +22,17 @@ export const credentialsSchema = entity({
 	password: z.string().max(LIMITS.nameLength, "is too long"),
 });
 
+// One that can't be read only means that files go by `POST /media`.
+export const uploadUrl = text
+	.optional()
+	.catch(undefined)
+	.describe("A tus 1.0 endpoint at the service's own origin, for uploads that resume.");
+
 export const loginReplySchema = entity({
 	token: z.string(),
 	driver: driverSchema,
 	vehicles: z.array(vehicleSchema),
+	uploadUrl,
 });
 
 /** Each record is read alone, with `readRecord`, so that a bad one refuses no other. */
@@ -53,7 +60,16 @@ export const readBatchReply = input => {
 	return { value: { results } };
 };
 
-export const mediaFieldsSchema = entity({ id: uuid, ownerType: name, ownerId: id });
+const mediaFields = { id: uuid, ownerType: name, ownerId: id };
+export const mediaFieldsSchema = entity(mediaFields);
+
+/** A tus upload's metadata. */
+export const uploadFieldsSchema = entity({
+	...mediaFields,
+	filename: text.default("file"),
+	filetype: text.default("application/octet-stream"),
+});
+
 export const mediaReplySchema = entity({ id, remoteUrl: text });
 
 export const CHANGE_LISTS = {
@@ -74,6 +90,7 @@ const changesSchema = entity({
 	cursor: text,
 	more: flag.default(false),
 	driver: z.unknown().optional(),
+	uploadUrl,
 	...Object.fromEntries(Object.keys(CHANGE_LISTS).map(list => [list, unreadList])),
 });
 
@@ -99,6 +116,7 @@ export const readChanges = input => {
 	};
 
 	const value = { cursor: page.cursor, more: page.more, unreadable };
+	if (page.uploadUrl) value.uploadUrl = page.uploadUrl;
 	if (page.driver) [value.driver] = readEntry("driver", driverSchema, page.driver);
 	for (const list of Object.keys(CHANGE_LISTS)) {
 		value[list] = page[list].flatMap(entry =>

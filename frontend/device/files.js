@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { discardCacheCopy } from "./cacheCopy.js";
 import { newId } from "./ids.js";
 
@@ -28,6 +28,33 @@ const writeWhole = async (name, fill) => {
 	}
 	return target.size;
 };
+
+/**
+ * React Native's form part, with as much of a Blob as a resumable upload reads. Its own
+ * Blob, and the `slice` of Expo's File, would hold all of a file in memory.
+ */
+class FilePart {
+	constructor(uri, name, type) {
+		Object.assign(this, { uri, name, type });
+	}
+
+	get size() {
+		return new File(this.uri).size;
+	}
+
+	slice(start, end) {
+		const arrayBuffer = async () => {
+			const handle = new File(this.uri).open(FileMode.ReadOnly);
+			try {
+				handle.offset = start;
+				return new Uint8Array(handle.readBytes(end - start)).buffer;
+			} finally {
+				handle.close();
+			}
+		};
+		return { arrayBuffer };
+	}
+}
 
 export const files = {
 	keep: async (sourceUri, name) => {
@@ -59,9 +86,10 @@ export const files = {
 	uri: async name => fileNamed(name).uri,
 
 	// Android refuses a part with no type.
-	formPart: async (name, { fileName, mime } = {}) => ({
-		uri: fileNamed(name).uri,
-		name: fileName || name,
-		type: mime || "application/octet-stream",
-	}),
+	formPart: async (name, { fileName, mime } = {}) =>
+		new FilePart(
+			fileNamed(name).uri,
+			fileName || name,
+			mime || "application/octet-stream",
+		),
 };

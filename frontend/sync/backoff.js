@@ -23,21 +23,23 @@ export const createBackoff = (clock, onDue) => {
 
 	const triesOf = key => holds.get(key)?.tries ?? 0;
 
-	const hold = (key, atLeastMs = 0) => {
-		// Requests that fail together count as one try.
-		if (isHeld(key) && atLeastMs === 0) return;
+	/** Holds for that long, in place of any other hold, and counts no try. */
+	const pause = (key, ms, tries = triesOf(key)) => {
 		release(key);
-		const tries = triesOf(key);
-		const wait = Math.min(
-			Math.max(FIRST_WAIT_MS * 2 ** tries, atLeastMs),
-			LONGEST_WAIT_MS,
-		);
 		const timer = clock.setTimeout(() => {
 			release(key);
 			onDue();
-		}, wait);
+		}, ms);
 		const from = clock.now();
-		holds.set(key, { tries: tries + 1, timer, span: { from, until: from + wait } });
+		holds.set(key, { tries, timer, span: { from, until: from + ms } });
+	};
+
+	const hold = (key, atLeastMs = 0) => {
+		// Requests that fail together count as one try.
+		if (isHeld(key) && atLeastMs === 0) return;
+		const tries = triesOf(key);
+		const wait = Math.max(FIRST_WAIT_MS * 2 ** tries, atLeastMs);
+		pause(key, Math.min(wait, LONGEST_WAIT_MS), tries + 1);
 	};
 
 	const forget = key => {
@@ -49,6 +51,8 @@ export const createBackoff = (clock, onDue) => {
 
 	return {
 		hold,
+		pause,
+		knows: key => holds.has(key),
 		isHeld,
 		triesOf,
 		release,

@@ -20,6 +20,7 @@ export const createConnection = (parts, app) => {
 	const sender = createSender({
 		dispatch: store.dispatch,
 		getOutbox: () => store.getState().outbox,
+		getUploadUrl: () => store.getState().session.account?.uploadUrl,
 		commit: () => commit("outbox"),
 		files,
 		clock,

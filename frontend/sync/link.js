@@ -61,9 +61,8 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 	// A backlog goes in one request, which is sooner than one acknowledgement each.
 	const sendRecords = (currentToken, records, signal) => {
 		const post = () => api.sendRecords(currentToken, records, signal);
-		const [{ kind }] = records;
-		if (records.length > 1 || kind !== KIND.message || !socket.isConnected())
-			return post();
+		const isOneMessage = records.length === 1 && records[0].kind === KIND.message;
+		if (!isOneMessage || !socket.isConnected()) return post();
 		return new Promise((resolve, reject) => {
 			stopWaitingForSocket = reject;
 			socket.sendMessage(records[0]).then(resolve, reject);

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { applyRecords, LIST_OF_KIND } from "../../../contract/applyRecords.js";
 import { isDecision } from "../../../contract/vocabulary.js";
-import { deliveryOf, failureOf, recordOf } from "../slices/outboxItems.js";
+import { deliveryOf, failureOf, recordOf, savedItemsOf } from "../slices/outboxItems.js";
 import { countPositions } from "../slices/positionRows.js";
 import { selectOwner } from "../slices/sessionSlice.js";
 
@@ -17,8 +17,7 @@ const createListSelector = (inputs, pick) =>
 
 export const selectOwnItems = createListSelector(
 	[state => state.outbox.items, state => state.outbox.unsavedIds, selectOwner],
-	(items, unsavedIds, owner) =>
-		items.filter(item => item.owner === owner && !unsavedIds.includes(item.id)),
+	(items, unsavedIds, owner) => savedItemsOf({ items, unsavedIds }, owner),
 );
 
 // Keyed by the payload, which stays the same object while the item's state changes.

@@ -5,11 +5,12 @@ import { isDecision } from "../../../contract/vocabulary.js";
  * saved together or not at all:
  *
  *   {id, kind, at, payload, owner, seq, state, lastError?, fetchedAt?, files: [
- *     {id, name, fileName, mime, sizeBytes, isSignature?, state, lastError?}]}
+ *     {id, name, fileName, mime, sizeBytes, isSignature?, state, lastError?, partUrl?}]}
  *
  * A `state` is "pending", "sent" or "failed". `fetchedAt` is set once the phone's copy
  * of the service's data holds the record. A record or file is marked `redone` once a
- * later record has taken its place, and its failure then needs no more attention.
+ * later record has taken its place, and its failure then needs no more attention. A file's
+ * `partUrl` is where the service has the part of it that has arrived.
  */
 
 export const isWholeItem = item =>
@@ -22,6 +23,11 @@ export const isWholeItem = item =>
 
 export const recordOf = ({ id, kind, at, payload }) => ({ id, kind, at, payload });
 
+export const isPending = part => part.state === "pending";
+
+export const savedItemsOf = ({ items, unsavedIds }, owner) =>
+	items.filter(item => item.owner === owner && !unsavedIds.includes(item.id));
+
 const failedPart = item =>
 	[item, ...item.files].find(part => part.state === "failed" && !part.redone);
 
@@ -30,9 +36,7 @@ export const failureOf = item => failedPart(item)?.lastError;
 /** An item is delivered only once its files are too. */
 export const deliveryOf = item => {
 	if (failedPart(item)) return "failed";
-	return [item, ...item.files].some(part => part.state === "pending")
-		? "pending"
-		: "sent";
+	return [item, ...item.files].some(isPending) ? "pending" : "sent";
 };
 
 /** Marks the items whose place `later` takes: what it corrects or undoes, or decides anew. */

@@ -11,12 +11,28 @@ import {
 
 export const OUTBOX_TABLES = { items: isWholeItem, positions: isWholeRow };
 
-const initialState = { items: [], positions: [], unsavedIds: [], waitingReason: null };
+const initialState = {
+	items: [],
+	positions: [],
+	unsavedIds: [],
+	waitingReason: null,
+	percentSent: {},
+};
 
 const without = (ids, removed) => ids.filter(id => !removed.includes(id));
 
 const withVerdict = ({ lastError, ...part }, { error }) =>
 	error ? { ...part, state: "failed", lastError: error } : { ...part, state: "sent" };
+
+const withFileChanged = (items, { itemId, fileId }, change) =>
+	items.map(item =>
+		item.id === itemId
+			? {
+					...item,
+					files: item.files.map(file => (file.id === fileId ? change(file) : file)),
+				}
+			: item,
+	);
 
 const reopened = part => {
 	if (part.state !== "failed") return part;
@@ -56,12 +72,20 @@ const slice = createPlainSlice({
 			),
 		}),
 
-		fileAnswered: ({ items }, { itemId, fileId, ...verdict }) => {
-			const answer = file => (file.id === fileId ? withVerdict(file, verdict) : file);
+		uploadBegun: ({ items }, { partUrl, ...which }) => ({
+			items: withFileChanged(items, which, file => ({ ...file, partUrl })),
+		}),
+
+		uploadProgressed: ({ percentSent }, { fileId, percent }) => ({
+			percentSent: { ...percentSent, [fileId]: percent },
+		}),
+
+		fileAnswered: ({ items, percentSent }, { itemId, fileId, ...verdict }) => {
+			const { [fileId]: ended, ...others } = percentSent;
+			const answer = ({ partUrl, ...file }) => withVerdict(file, verdict);
 			return {
-				items: items.map(item =>
-					item.id === itemId ? { ...item, files: item.files.map(answer) } : item,
-				),
+				items: withFileChanged(items, { itemId, fileId }, answer),
+				percentSent: others,
 			};
 		},
 

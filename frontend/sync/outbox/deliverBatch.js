@@ -1,4 +1,4 @@
-import { ApiError, outcomeOf, reasonFor } from "../../../contract/apiError.js";
+import { ApiError, isRefusal, outcomeOf, reasonFor } from "../../../contract/apiError.js";
 
 const FAULTS_THAT_MEAN_AN_OUTAGE = 3;
 
@@ -15,12 +15,20 @@ const verdictOn = result => {
  * `{error}` for refused or `{later}`; `failure` is what cut the delivery short.
  *
  * A batch that is refused whole is halved until the record at fault stands alone. With
- * `suspectsRecord`, so is one that makes the service answer 500.
+ * `suspectsRecord`, so is one that makes the service answer 500, or that a firewall stops
+ * while it lets an empty batch through.
  */
 export const deliverBatch = async (records, { link, suspectsRecord, signal }) => {
 	const verdicts = {};
 	const outageAt = Math.min(FAULTS_THAT_MEAN_AN_OUTAGE, records.length);
 	let faultsInARow = 0;
+
+	let emptyBatchPasses;
+	const mayBeOneRecord = async ({ status, intercepted }) => {
+		if (!intercepted) return status === 500;
+		emptyBatchPasses ??= await link.sendRecords([], signal).then(() => true, isRefusal);
+		return emptyBatchPasses;
+	};
 
 	const deliver = async batch => {
 		try {
@@ -33,8 +41,8 @@ export const deliverBatch = async (records, { link, suspectsRecord, signal }) =>
 			for (const { id } of batch) verdicts[id] = verdictOn(results.get(id));
 			faultsInARow = 0;
 		} catch (error) {
-			const refused = outcomeOf(error.status) === "refused";
-			if (!refused && !(suspectsRecord && error.status === 500)) throw error;
+			const refused = isRefusal(error);
+			if (!refused && !(suspectsRecord && (await mayBeOneRecord(error)))) throw error;
 			if (batch.length > 1) {
 				const middle = Math.ceil(batch.length / 2);
 				await deliver(batch.slice(0, middle));

@@ -1,24 +1,21 @@
-import { outcomeOf } from "../../../contract/apiError.js";
 import { LIMITS } from "../../../contract/limits.js";
-import { deliverBatch } from "./deliverBatch.js";
-import { recordOf } from "../../store/slices/outboxItems.js";
+import { isPending, recordOf, savedItemsOf } from "../../store/slices/outboxItems.js";
 import { outboxActions } from "../../store/slices/outboxSlice.js";
 import { positionsIn } from "../../store/slices/positionRows.js";
+import { deliverBatch } from "./deliverBatch.js";
+import { fileLane } from "./fileLane.js";
 
 /*
  * A lane is one class of traffic:
  *   waiting(outbox, owner)    its unsent units, in the order made
  *   hasRoom(requests)         whether to start a request beside those under way
  *   take(units)               the units of the next request
- *   send(units, context)      answers {later: Map of unit id to reason, failure?}
+ *   send(units, context)      answers {later: Map of unit id to reason, failure?},
+ *                             with `retryInMs` for a failure that does not count as a try
  */
 
 // A character can take three bytes, and the body must stay under the service's limit.
 const BATCH_CHARACTERS = LIMITS.jsonBytes / 4;
-// Enough under way to hide the round trips, and little enough to finish in a short
-// stretch of signal. Android opens five connections to a host; one stays free for records.
-const UPLOAD_WINDOW_BYTES = 700_000;
-const UPLOADS_AT_ONCE = 4;
 const POSITION_BATCHES_AT_ONCE = 2;
 
 const takeUpTo = (units, limit, sizeOf) => {
@@ -27,15 +24,10 @@ const takeUpTo = (units, limit, sizeOf) => {
 	return end === -1 ? units : units.slice(0, Math.max(end, 1));
 };
 
-const savedItems = ({ items, unsavedIds }, owner) =>
-	items.filter(item => item.owner === owner && !unsavedIds.includes(item.id));
-
 const idsOf = units => units.map(unit => unit.id);
 
-const isPending = part => part.state === "pending";
-
 const recordLane = ({ dispatch }) => ({
-	waiting: (outbox, owner) => savedItems(outbox, owner).filter(isPending),
+	waiting: (outbox, owner) => savedItemsOf(outbox, owner).filter(isPending),
 	hasRoom: requests => requests.length === 0,
 	take: items =>
 		takeUpTo(
@@ -86,39 +78,6 @@ const positionLane = ({ dispatch, commit }) => ({
 			);
 		}
 		return { later, failure };
-	},
-});
-
-const fileLane = ({ dispatch, files }, { signatures }) => ({
-	waiting: (outbox, owner) =>
-		savedItems(outbox, owner).flatMap(item =>
-			item.files
-				.filter(file => isPending(file) && Boolean(file.isSignature) === signatures)
-				.map(file => ({ ...file, item })),
-		),
-	hasRoom: requests =>
-		requests.length < UPLOADS_AT_ONCE &&
-		requests.reduce((bytes, [file]) => bytes + file.sizeBytes, 0) < UPLOAD_WINDOW_BYTES,
-	take: units => units.slice(0, 1),
-	send: async ([{ id, name, fileName, mime, sizeBytes, item }], { link, signal }) => {
-		const answer = verdict => {
-			dispatch(outboxActions.fileAnswered({ itemId: item.id, fileId: id, ...verdict }));
-			return { later: new Map() };
-		};
-		try {
-			// To the network layer, a missing file looks the same as no signal.
-			if (!(await files.exists(name))) {
-				return answer({ error: "The file is no longer on this phone." });
-			}
-			const file = await files.formPart(name, { fileName, mime });
-			const media = { id, ownerType: item.kind, ownerId: item.id, file, sizeBytes };
-			await link.uploadMedia(media, signal);
-			return answer({});
-		} catch (failure) {
-			if (outcomeOf(failure.status) === "refused")
-				return answer({ error: failure.message });
-			return { later: new Map([[id, failure.message]]), failure };
-		}
 	},
 });
 

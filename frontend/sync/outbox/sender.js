@@ -1,5 +1,6 @@
 import { createBackoff } from "../backoff.js";
 import { createLanes } from "./lanes.js";
+import { createResumer } from "./resumer.js";
 import { outboxActions } from "../../store/slices/outboxSlice.js";
 
 const SERVICE = "service";
@@ -8,19 +9,13 @@ const SERVICE = "service";
  * Sends what waits for the signed-in driver. A lane starts only while every lane above
  * it is idle, and never waits for a request of a lane below it.
  */
-export const createSender = ({
-	dispatch,
-	getOutbox,
-	commit,
-	files,
-	clock,
-	onRecordsSent,
-}) => {
-	const lanes = createLanes({ dispatch, commit, files }).map(lane => ({
+export const createSender = ({ onRecordsSent, ...parts }) => {
+	const { dispatch, getOutbox, commit, clock } = parts;
+	const lanes = createLanes({ ...parts, resumer: createResumer(clock) }).map(lane => ({
 		...lane,
 		requests: [],
 		aborter: new AbortController(),
-		sawServiceFault: false,
+		wasTurnedAway: false,
 	}));
 	const laneHolds = createBackoff(clock, () => pump());
 	const unitHolds = createBackoff(clock, () => pumpSoon());
@@ -35,12 +30,23 @@ export const createSender = ({
 			dispatch(outboxActions.waitingReasonSet(reason));
 	};
 
-	const noteOutcome = (lane, units, { later, failure }) => {
+	// An upload that moves forward is not one of the tries that the back-off counts.
+	const noteMoved = (lane, [{ id }]) => {
+		unitHolds.forget(id);
+		if (!laneHolds.knows(lane)) return;
+		laneHolds.forget(lane);
+		laneHolds.releaseAll();
+		explainWait(null);
+		pump();
+	};
+
+	const noteOutcome = (lane, units, { later, failure, retryInMs }) => {
+		if (retryInMs !== undefined) return laneHolds.pause(lane, retryInMs);
 		for (const { id } of units) {
 			if (later.has(id)) unitHolds.hold(id);
 			else if (!failure) unitHolds.forget(id);
 		}
-		lane.sawServiceFault = failure?.status === 500;
+		lane.wasTurnedAway = failure?.status === 500 || Boolean(failure?.intercepted);
 		if (failure?.retryAfterMs) {
 			retryAfter.forget(SERVICE);
 			retryAfter.hold(SERVICE, failure.retryAfterMs);
@@ -57,11 +63,12 @@ export const createSender = ({
 
 	const send = async (lane, units) => {
 		const suspectsRecord =
-			lane.sawServiceFault || units.some(({ id }) => unitHolds.triesOf(id) > 0);
+			lane.wasTurnedAway || units.some(({ id }) => unitHolds.triesOf(id) > 0);
 		const { requests } = lane;
 		const { signal } = lane.aborter;
 		requests.push(units);
-		const outcome = await lane.send(units, { link, suspectsRecord, signal });
+		const onMoved = () => signal.aborted || noteMoved(lane, units);
+		const outcome = await lane.send(units, { link, suspectsRecord, signal, onMoved });
 		requests.splice(requests.indexOf(units), 1);
 		if (!signal.aborted) noteOutcome(lane, units, outcome);
 		// If this write is lost, the units go again and the service knows their ids.
@@ -79,9 +86,7 @@ export const createSender = ({
 
 	// After a failure the signal may be brief, so one request gets all of it.
 	const hasRoom = lane =>
-		laneHolds.triesOf(lane) > 0
-			? lane.requests.length === 0
-			: lane.hasRoom(lane.requests);
+		laneHolds.knows(lane) ? lane.requests.length === 0 : lane.hasRoom(lane.requests);
 
 	const fill = lane => {
 		if (laneHolds.isHeld(lane) || !hasRoom(lane)) return;

@@ -1,0 +1,62 @@
+import { createPieceSize } from "./pieceSize.js";
+
+// Until the creation is answered the phone has no address to resume at, so little rides on it.
+const WITH_CREATION_BYTES = 32 * 1024;
+const LOOK_FOR_LINK_MS = 30_000;
+const FIRST_LOOK_MS = 150;
+
+/**
+ * What this run of the app knows of the uploads under way. A file's trail is `{furthest,
+ * piece?, droppedAt?}`: the most that the service has had, the piece whose fate is not yet
+ * known, and when the link went.
+ */
+export const createResumer = clock => {
+	const pieceSize = createPieceSize();
+	const trails = new Map();
+
+	const startTry = ({ id, sizeBytes, partUrl }, { onMoved, onPartUrl }) => {
+		const startsWithBytes = !partUrl && !trails.has(id);
+		if (!trails.has(id)) trails.set(id, { furthest: 0 });
+		const trail = trails.get(id);
+		let isCreating = startsWithBytes;
+		let bytesOut = 0;
+
+		const pieceAt = offset => {
+			const now = clock.now();
+			if (trail.piece) {
+				const { from, asked, startedAt, endedAt = now } = trail.piece;
+				pieceSize.learn({ asked, kept: offset - from, ms: endedAt - startedAt });
+			}
+			const asked = Math.min(
+				pieceSize.current(),
+				isCreating ? WITH_CREATION_BYTES : Infinity,
+			);
+			trail.piece = isCreating ? null : { from: offset, asked, startedAt: now };
+			isCreating = false;
+			bytesOut = Math.min(asked, sizeBytes - offset);
+			if (offset > trail.furthest) {
+				Object.assign(trail, { furthest: offset, droppedAt: null });
+				onMoved();
+			}
+			return asked;
+		};
+
+		/** How soon to try again, if sooner than the back-off would. */
+		const retryInMs = failure => {
+			const now = clock.now();
+			if (failure.status === 413 && failure.intercepted) {
+				trail.piece = null;
+				return pieceSize.askForLess(bytesOut) ? 0 : undefined;
+			}
+			if (trail.piece) trail.piece.endedAt ??= now;
+			if (!failure.unanswered || trail.furthest === 0) return undefined;
+			// A try begins with a HEAD, so it is a cheap way to find out that the link is back.
+			const downForMs = Math.abs(now - (trail.droppedAt ??= now));
+			return downForMs < LOOK_FOR_LINK_MS ? FIRST_LOOK_MS + downForMs / 15 : undefined;
+		};
+
+		return { resume: { partUrl, startsWithBytes, pieceAt, onPartUrl }, retryInMs };
+	};
+
+	return { startTry, forget: id => trails.delete(id) };
+};
