@@ -44,7 +44,8 @@ export const notifications = {
 	show: quietly(async ({ title, body, data }) => {
 		await createChannel();
 		await scheduleNotificationAsync({
-			content: { title, body, data, sound: true },
+			// Without this level, a Focus on iOS holds it back.
+			content: { title, body, data, sound: true, interruptionLevel: "timeSensitive" },
 			trigger: { channelId: CHANNEL },
 		});
 	}),

@@ -3,8 +3,8 @@ import { quietly } from "./quietly.js";
 
 // On Android, text past the engine's limit is a rejection that nothing can catch.
 const LONGEST = 500;
-// Android would read in the phone's language. iOS's own session lowers other sound.
-const VOICE = { language: "en", useApplicationAudioSession: false };
+// Android would read in the phone's language. plugins/withLastingSpeech.cjs keeps it audible.
+const VOICE = { language: "en" };
 
 export const speech = {
 	say: quietly(async (text, { urgent } = {}) => {

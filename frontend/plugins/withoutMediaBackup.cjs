@@ -1,4 +1,4 @@
-const { CodeGenerator, withAppDelegate } = require("expo/config-plugins");
+const atIosLaunch = require("./atIosLaunch.cjs");
 
 const EXCLUDE_MEDIA = `    var mediaFolder = FileManager.default
       .urls(for: .documentDirectory, in: .userDomainMask)[0]
@@ -10,15 +10,4 @@ const EXCLUDE_MEDIA = `    var mediaFolder = FileManager.default
 
 // iOS backs up the documents folder, which would put customers' signatures in a driver's
 // own iCloud. expo-file-system has no call for this. AsyncStorage excludes itself.
-module.exports = config =>
-	withAppDelegate(config, mod => {
-		mod.modResults.contents = CodeGenerator.mergeContents({
-			src: mod.modResults.contents,
-			newSrc: EXCLUDE_MEDIA,
-			tag: "media-backup",
-			anchor: /let delegate = ReactNativeDelegate\(\)/,
-			offset: 0,
-			comment: "//",
-		}).contents;
-		return mod;
-	});
+module.exports = config => atIosLaunch(config, "media-backup", EXCLUDE_MEDIA);

@@ -12,8 +12,10 @@ const plist = require("@expo/plist").default;
 
 const MODULES = path.dirname(path.dirname(require.resolve("expo/package.json")));
 const MANIFEST = "android/src/main/AndroidManifest.xml";
+const SPEECH = "node_modules/expo-speech";
 
-const project = fs.mkdtempSync(path.join(os.tmpdir(), "fleet-prebuild-"));
+const scratch = fs.mkdtempSync(path.join(os.tmpdir(), "fleet-prebuild-"));
+const project = path.join(scratch, "frontend");
 const read = file => fs.readFileSync(path.join(project, file), "utf8");
 const readManifest = async file =>
 	(await AndroidConfig.Manifest.readAndroidManifestAsync(file)).manifest;
@@ -22,20 +24,26 @@ const shortName = permission => permission["android:name"].split(".").at(-1);
 
 let manifest;
 let info;
+let appDelegate;
 
 before(async () => {
 	for (const name of ["app.json", "package.json", "assets", "plugins"]) {
 		fs.cpSync(path.join(FRONTEND, name), path.join(project, name), { recursive: true });
 	}
-	fs.symlinkSync(MODULES, path.join(project, "node_modules"), "junction");
+	fs.symlinkSync(MODULES, path.join(scratch, "node_modules"), "junction");
+	// A plugin edits this library, so the project gets a copy.
+	fs.cpSync(path.join(MODULES, "expo-speech"), path.join(project, SPEECH), {
+		recursive: true,
+	});
 	await runExpo(["prebuild", "--no-install"], { cwd: project });
 	manifest = await readManifest(
 		path.join(project, "android/app/src/main/AndroidManifest.xml"),
 	);
 	info = plist.parse(read("ios/FleetDriver/Info.plist"));
+	appDelegate = read("ios/FleetDriver/AppDelegate.swift");
 });
 
-after(() => fs.rmSync(project, { recursive: true, force: true }));
+after(() => fs.rmSync(scratch, { recursive: true, force: true }));
 
 test("Android gets only the permissions in use, counting those that libraries bring", async () => {
 	const libraries = await Promise.all(
@@ -72,18 +80,64 @@ test("iOS explains each permission in the app's own words, and has no other", ()
 	assert.deepEqual(usages.sort(), [
 		"NSCameraUsageDescription",
 		"NSLocalNetworkUsageDescription",
+		// The App Store wants "always" and motion for code in Mapbox and expo-location that is never called.
+		"NSLocationAlwaysAndWhenInUseUsageDescription",
 		"NSLocationWhenInUseUsageDescription",
+		"NSMotionUsageDescription",
 		"NSPhotoLibraryUsageDescription",
 	]);
 	for (const key of usages) assert.match(info[key], /^Fleet Driver .*dispatch/);
 });
 
-test("iOS may track and sync in the background, and has no push entitlement", () => {
-	assert.deepEqual(info.UIBackgroundModes.sort(), ["fetch", "location", "processing"]);
+test("iOS may speak, track and sync in the background, and alert through a Focus with no push", () => {
+	assert.deepEqual(info.UIBackgroundModes.sort(), [
+		"audio",
+		"fetch",
+		"location",
+		"processing",
+	]);
 	assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, [
 		"com.expo.modules.backgroundtask.processing",
 	]);
-	assert.doesNotMatch(read("ios/FleetDriver/FleetDriver.entitlements"), /<key>/);
+	assert.deepEqual(
+		Object.entries(plist.parse(read("ios/FleetDriver/FleetDriver.entitlements"))),
+		[["com.apple.developer.usernotifications.time-sensitive", true]],
+	);
+	assert.match(
+		appDelegate,
+		/^import AVFoundation$[^]*setCategory\(\.playback.*\.mixWithOthers/m,
+	);
+});
+
+test("iOS launches into a scene, and starts the app without one for a background task", () => {
+	const { UISceneConfigurations: scenes } = info.UIApplicationSceneManifest;
+	const [scene] = scenes.UIWindowSceneSessionRoleApplication;
+	assert.equal(scene.UISceneDelegateClassName, "EXExpoAppSceneDelegate");
+	assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+	assert.doesNotMatch(appDelegate, /startReactNative/);
+	assert.match(
+		appDelegate,
+		/let factory =[^]*connectedScenes\.isEmpty[^]*initializeReactHost/,
+	);
+});
+
+test("Android's speech outlives the activity, and is built from that source", () => {
+	const kotlin = read(
+		`${SPEECH}/android/src/main/java/expo/modules/speech/SpeechModule.kt`,
+	);
+	assert.doesNotMatch(kotlin, /OnActivityDestroys/);
+	assert.match(kotlin, /OnDestroy \{.*shutdown/);
+	const { autolinking } = JSON.parse(read("package.json")).expo;
+	assert.deepEqual(autolinking.android.buildFromSource, ["expo-speech"]);
+});
+
+test("an Android release is signed with the operator's key, or stops", () => {
+	const afterDebugKey = read("android/app/build.gradle")
+		.split("signingConfigs.debug")
+		.at(-1);
+	assert.match(afterDebugKey, /^android\.buildTypes\.release\.signingConfig = null$/m);
+	assert.match(afterDebugKey, /storeFile = file\(releaseKey\.FLEET_KEYSTORE\)/);
+	assert.match(afterDebugKey, /preReleaseBuild[^]*needs your own signing key/);
 });
 
 test("neither phone backs up the outbox or its files", () => {
@@ -95,10 +149,7 @@ test("neither phone backs up the outbox or its files", () => {
 		"@xml/secure_store_data_extraction_rules",
 	);
 	assert.notEqual(info.RCTAsyncStorageExcludeFromBackup, false);
-	assert.match(
-		read("ios/FleetDriver/AppDelegate.swift"),
-		/"media"[^]*isExcludedFromBackup = true/,
-	);
+	assert.match(appDelegate, /"media"[^]*isExcludedFromBackup = true/);
 });
 
 test("a release build allows no plain HTTP to the internet", () => {
