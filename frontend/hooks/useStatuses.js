@@ -1,11 +1,16 @@
 import { useSelector } from "react-redux";
 import {
+	selectIsOffDuty,
+	selectIsShiftHere,
+	selectTimeline,
+} from "../store/selectors/shiftSelectors.js";
+import { selectStatuses } from "../store/selectors/viewSelectors.js";
+import {
 	correctStatus,
 	enterActivity,
 	openStatus,
 	removeStatus,
 } from "../store/thunks/statusThunks.js";
-import { selectOpenStatus, selectStatuses } from "../store/selectors/viewSelectors.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = { openStatus, enterActivity, correctStatus, removeStatus };
@@ -13,5 +18,11 @@ const VERBS = { openStatus, enterActivity, correctStatus, removeStatus };
 export const useStatuses = () => ({
 	...useVerbs(VERBS),
 	statuses: useSelector(selectStatuses),
-	current: useSelector(selectOpenStatus),
+	timeline: useSelector(selectTimeline),
+	current: useSelector(state => selectTimeline(state).findLast(({ manual }) => !manual)),
+});
+
+export const useShift = () => ({
+	isOffDuty: useSelector(selectIsOffDuty),
+	isShiftHere: useSelector(selectIsShiftHere),
 });

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { normaliseCode } from "../../contract/vocabulary.js";
+import { unitKey } from "../../contract/vocabulary.js";
 import { Badge } from "../components/Badge.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
@@ -14,8 +14,6 @@ import { guardTap } from "../components/tapGuard.js";
 
 const SEARCH_FROM = 8;
 
-const simplified = plate => normaliseCode(plate).replaceAll("-", "");
-
 export const VehicleScreen = ({ navigation }) => {
 	const { vehicles = [], vehicle: current, pickVehicle, signOut } = useSession();
 	const [search, setSearch] = useState("");
@@ -26,11 +24,13 @@ export const VehicleScreen = ({ navigation }) => {
 	};
 
 	return (
-		<Frame footer={!current && <Button tone="grey" label="Sign out" onPress={signOut} />}>
+		<Frame
+			footer={
+				!current && <Button tone="grey" label="Sign out" onPress={() => signOut()} />
+			}
+		>
 			<List
-				data={vehicles.filter(({ plate }) =>
-					simplified(plate).includes(simplified(search)),
-				)}
+				data={vehicles.filter(({ plate }) => unitKey(plate).includes(unitKey(search)))}
 				above={
 					vehicles.length >= SEARCH_FROM && (
 						<Field

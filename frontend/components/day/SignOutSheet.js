@@ -1,20 +1,47 @@
-import { useOutboxCounts } from "../../hooks/useOutbox.js";
+import { useEffect, useState } from "react";
+import { useOutbox } from "../../hooks/useOutbox.js";
 import { useSession } from "../../hooks/useSession.js";
+import { useShift, useStatuses } from "../../hooks/useStatuses.js";
+import { activityName } from "../../utils/rules/activityRules.js";
 import { describeOutbox } from "../../utils/words/outboxWords.js";
 import { Banner } from "../Banner.js";
+import { SwitchRow } from "../ChoiceRows.js";
 import { ConfirmSheet } from "../Sheet.js";
 
 export const SignOutSheet = ({ onClose }) => {
 	const { signOut } = useSession();
-	const { delivery, title, detail } = describeOutbox(useOutboxCounts());
+	const { counts, sendNow } = useOutbox();
+	const { current } = useStatuses();
+	const { isOffDuty, isShiftHere } = useShift();
+	const [choice, setChoice] = useState();
+	const offDuty = choice ?? isShiftHere;
+	const { delivery, title, detail } = describeOutbox(counts);
+
+	// Another phone may have opened a status since the last fetch.
+	useEffect(() => {
+		sendNow();
+	}, [sendNow]);
+
 	return (
 		<ConfirmSheet
 			title="Sign out?"
-			text="You go off duty, and your position is no longer sent."
+			text="This phone no longer sends your position."
 			confirm={{ label: "Sign out now", tone: "red" }}
-			onConfirm={signOut}
+			onConfirm={() => signOut({ offDuty })}
 			onClose={onClose}
 		>
+			{!isOffDuty && (
+				<SwitchRow
+					title="Go off duty"
+					detail={
+						current &&
+						!isShiftHere &&
+						`${activityName(current.activity)} may be running on another phone.`
+					}
+					value={offDuty}
+					onChange={setChoice}
+				/>
+			)}
 			{delivery !== "sent" && (
 				<Banner
 					title={title}

@@ -3,7 +3,7 @@ import { credentialsSchema } from "../../../contract/schemas/protocol.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 import { within } from "../../utils/within.js";
 import { describeSaveFailure } from "../../utils/words/saveFailure.js";
-import { selectOpenStatus } from "../selectors/viewSelectors.js";
+import { selectIsOffDuty, selectIsShiftHere } from "../selectors/shiftSelectors.js";
 import { copyClaimed, copyEmptied } from "../slices/copySlice.js";
 import { phoneChanged } from "../slices/phoneSlice.js";
 import {
@@ -96,12 +96,14 @@ export const signIn =
 		await Promise.allSettled([commit("settings"), commit("session")]);
 	};
 
+/** Unless `offDuty` says otherwise, it ends only a shift that this phone runs. */
 export const signOut =
-	() =>
+	({ offDuty } = {}) =>
 	async (dispatch, getState, { api, connection, clock }) => {
 		const link = connection.currentLink();
-		const isOnDuty = selectOpenStatus(getState())?.activity !== ACTIVITY.offDuty;
-		if (isOnDuty && selectVehicleId(getState())) {
+		const state = getState();
+		const endsShift = (offDuty ?? selectIsShiftHere(state)) && !selectIsOffDuty(state);
+		if (endsShift && selectVehicleId(state)) {
 			// A full phone must not keep a driver signed in on a shared device.
 			await dispatch(openStatus({ activity: ACTIVITY.offDuty })).catch(() => {});
 		}

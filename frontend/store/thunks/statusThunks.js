@@ -4,10 +4,17 @@ import { recentPosition, saveRecord } from "./recordThunks.js";
 import { selectVehicleId } from "../slices/sessionSlice.js";
 import { selectOpenStatus, selectTransports } from "../selectors/viewSelectors.js";
 
+const repeats = (open, { activity, note, vehicleId }) =>
+	open?.activity === activity &&
+	(open.vehicleId ?? vehicleId) === vehicleId &&
+	(!note || note === open.note);
+
+/** Picking the open status again changes nothing, unless it brings a new note or vehicle. */
 export const openStatus =
 	({ id, activity, note }) =>
-	(dispatch, getState, { clock }) => {
+	async (dispatch, getState, { clock }) => {
 		const state = getState();
+		const open = selectOpenStatus(state);
 		const active = selectTransports(state).filter(isUnderWay);
 		const transport = active.find(({ status }) => status === "in_progress") ?? active[0];
 		const payload = {
@@ -15,10 +22,11 @@ export const openStatus =
 			transportId: transport?.id,
 			activity,
 			note,
-			follows: selectOpenStatus(state)?.id,
+			follows: open?.id,
 			...recentPosition(state, clock.now()),
 		};
-		return dispatch(saveRecord({ id, kind: KIND.statusOpened, payload }));
+		if (repeats(open, payload)) return;
+		await dispatch(saveRecord({ id, kind: KIND.statusOpened, payload }));
 	};
 
 /*
