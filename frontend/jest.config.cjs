@@ -14,6 +14,7 @@ const PUBLISHED_AS_MODULES = [
 ];
 
 const double = name => path.join(__dirname, "tests/doubles", name);
+const support = name => path.join(__dirname, "tests/phone/support", name);
 const inPackage = (name, file) =>
 	path.join(path.dirname(require.resolve(`${name}/package.json`)), file);
 
@@ -30,7 +31,7 @@ const project = platform => {
 		transform: {
 			...preset.transform,
 			"\\.[jt]sx?$": [
-				"babel-jest",
+				support("compileOnce.cjs"),
 				{
 					...babelOptions,
 					caller: { ...babelOptions.caller, supportsReactCompiler: true },
@@ -47,6 +48,7 @@ const project = platform => {
 			"^(\\.{1,2}/(?:transports/)?(?:globals|polling-xhr|websocket))\\.node\\.js$":
 				"$1.js",
 		},
+		runtime: support("keepLibraries.cjs"),
 		setupFiles: [double("keepNodeGlobals.js"), ...preset.setupFiles],
 		setupFilesAfterEnv: [double("install.js")],
 	};

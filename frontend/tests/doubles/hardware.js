@@ -49,10 +49,11 @@ export const newRun = () => ({
 	listeners: new Map(),
 	definedTasks: new Map(),
 	runningTasks: 0,
-	timers: new Set(),
+	timers: new Map(),
 	overdue: new Map(),
 	links: new Set(),
 	scanners: new Set(),
+	views: new Set(),
 });
 
 /** On the global object, since a relaunch loads every module anew. */

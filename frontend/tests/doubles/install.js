@@ -13,8 +13,10 @@ for (const [name, value] of Object.entries(replacements)) {
 
 // The app changes by itself as real replies arrive, which `act` cannot wrap.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-// So that the testing library can be loaded again in the middle of a test.
+// A kill takes the screens down, and by then they can no longer save anything.
 process.env.RNTL_SKIP_AUTO_CLEANUP = "true";
+// React takes a stack trace for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
 
 const double = (name, file, pick = exports => exports) =>
 	jest.doMock(name, () => pick(require(`./native/${file}.js`)));

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import {
 	emit,
 	IS_ANDROID,
@@ -11,11 +10,10 @@ import {
 } from "./hardware.js";
 import { readPicture } from "./pictures.js";
 import { cutLinks } from "./radio.js";
-import { clearAppTimers, runOverdueTimers } from "./timers.js";
+import { clearAppTimers, runOverdueTimers, settle } from "./timers.js";
 
 const PHOTO = { width: 4032, height: 3024 };
 const UNKNOWN = IS_ANDROID ? 0 : -1;
-const SETTLING_TURNS = 5;
 
 const set = changes => void Object.assign(world.hardware, changes);
 
@@ -80,17 +78,15 @@ export const phone = {
 		world.hardware = newHardware();
 	},
 
-	/**
-	 * Ends the app with no warning. Await it, then `require` the app again to relaunch it,
-	 * with React and the testing library, since every module is loaded anew.
-	 */
+	/** Ends the app with no warning. Await it, then `require` the app again to relaunch it. */
 	kill: async () => {
 		world.run.isAlive = false;
 		world.run.listeners.clear();
 		set({ storage: world.hardware.storage.reopen(), lastTap: null });
 		cutLinks();
+		for (const view of world.run.views) view.unmount();
 		// What the dying run still starts must count as its own.
-		for (let turn = 0; turn < SETTLING_TURNS; turn++) await nextTurn();
+		await settle();
 		clearAppTimers();
 		world.run = newRun();
 		jest.resetModules();

@@ -1,6 +1,8 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { IS_ANDROID, world } from "./hardware.js";
 
 const { nodeGlobals } = globalThis;
+const SETTLING_TURNS = 5;
 const TEST_CODE =
 	/[\\/](tests|e2e|@testing-library|@?jest[^\\/]*|scheduler|react-test-renderer)[\\/]/;
 
@@ -34,22 +36,42 @@ const clear = timer => {
 	nodeGlobals.clearTimeout(timer);
 };
 
-export const clearAppTimers = () => world.run.timers.forEach(clear);
+export const clearAppTimers = () => [...world.run.timers.keys()].forEach(clear);
+
+/** Lets the app do all that waits for neither a timer nor the network. */
+export const settle = async () => {
+	for (let turn = 0; turn < SETTLING_TURNS; turn++) await nextTurn();
+};
+
+/** Answers a function that skips what is left of `ms`, by running the app's timeouts early. */
+export const skippableWait = ms => {
+	const end = performance.now() + ms;
+	return async () => {
+		for (;;) {
+			await settle();
+			const [next] = [...world.run.timers]
+				.filter(([, { dueAt }]) => dueAt <= end)
+				.sort(([, a], [, b]) => a.dueAt - b.dueAt);
+			if (!next) return;
+			const [timer, { ring }] = next;
+			clear(timer);
+			ring();
+		}
+	};
+};
 
 // The app's timers can be frozen and killed. A test's own keep running.
 const forApp = (start, { repeats }) => {
-	const schedule = (callback, ms, ...args) => {
+	const schedule = (callback, ms = 0, ...args) => {
 		if (TEST_CODE.test(callerFile(schedule))) return start(callback, ms, ...args);
 		const { run } = world;
 		const fire = () => {
 			if (!repeats) run.timers.delete(timer);
 			if (run.isAlive) callback(...args);
 		};
-		const timer = start(
-			() => (isFrozen(run) ? run.overdue.set(timer, fire) : fire()),
-			ms,
-		);
-		run.timers.add(timer);
+		const ring = () => (isFrozen(run) ? run.overdue.set(timer, fire) : fire());
+		const timer = start(ring, ms);
+		run.timers.set(timer, { ring, dueAt: repeats ? Infinity : performance.now() + ms });
 		return timer;
 	};
 	return schedule;

@@ -1,7 +1,5 @@
 import { phone } from "../doubles/phone.js";
 
-const ORIGINAL_ENV = { ...process.env };
-
 const buildWith = async (env, { isRelease = false, hasMapbox = false } = {}) => {
 	await phone.kill();
 	Object.assign(process.env, env);
@@ -13,7 +11,8 @@ const buildWith = async (env, { isRelease = false, hasMapbox = false } = {}) => 
 };
 
 afterEach(() => {
-	process.env = { ...ORIGINAL_ENV };
+	delete process.env.EXPO_PUBLIC_DISPATCH_URL;
+	delete process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 	jest.useRealTimers();
 });
 

@@ -94,6 +94,7 @@ test("labels that expect no code take any, and a code expected twice counts only
 	await typeCode("a");
 	await driver.tap("Count another with this code");
 	await driver.sees("2 of 3");
+	await pause(TO_THE_NEXT_LABEL_MS);
 	await driver.scan("SEAL-9");
 	await driver.sees("Departed");
 	await valuesAtDispatch(["A", "a", "SEAL-9"]);

@@ -1,6 +1,11 @@
+import { act, fireEvent, render } from "@testing-library/react-native";
+import { createElement } from "react";
+import { Dimensions } from "react-native";
 import { startService } from "../../../../backend/tests/startService.js";
 import { DOUBLE_TAP_MS } from "../../../components/tapGuard.js";
+import { world } from "../../doubles/hardware.js";
 import { phone } from "../../doubles/phone.js";
+import { skippableWait } from "../../doubles/timers.js";
 
 const PATIENCE_MS = 40_000;
 const POLL_MS = 30;
@@ -30,14 +35,14 @@ export const eventually = async (check, patience = PATIENCE_MS) => {
  * of a driver who uses the real screens.
  */
 export const driverWithPhone = () => {
-	let library;
 	let view;
-	let readyToTap;
+	let liftFinger;
+	const upright = Dimensions.get("window");
 
 	const control = (name, role = "button") =>
 		view.queryAllByRole(role, { name }).at(-1) ?? missing(`${role} ${name}`);
 	const enabledControl = async (name, role) => {
-		await readyToTap;
+		await liftFinger?.();
 		return eventually(() => {
 			const found = control(name, role);
 			if (found.props.accessibilityState?.disabled)
@@ -47,8 +52,8 @@ export const driverWithPhone = () => {
 	};
 
 	const press = target => {
-		library.fireEvent.press(target);
-		readyToTap = pause(DOUBLE_TAP_MS);
+		fireEvent.press(target);
+		liftFinger = skippableWait(DOUBLE_TAP_MS);
 	};
 
 	const driver = {
@@ -66,9 +71,8 @@ export const driverWithPhone = () => {
 		},
 
 		open: () => {
-			library = require("@testing-library/react-native");
-			const { createElement } = require("react");
-			view = library.render(createElement(require("../../../App.js").default));
+			view = render(createElement(require("../../../App.js").default));
+			world.run.views.add(view);
 		},
 
 		launch: () => {
@@ -102,8 +106,10 @@ export const driverWithPhone = () => {
 				return input;
 			}),
 
-		type: async (name, text) =>
-			library.fireEvent.changeText(await driver.field(name), text),
+		type: async (name, text) => {
+			await liftFinger?.();
+			fireEvent.changeText(await driver.field(name), text);
+		},
 
 		sees: async (...texts) => {
 			for (const text of texts)
@@ -132,7 +138,7 @@ export const driverWithPhone = () => {
 			} = require("react-native-gesture-handler/jest-utils");
 			await eventually(() => view.getByLabelText("Signature pad"));
 			const events = [points[0], ...points].map(([x, y]) => ({ x, y }));
-			library.act(() => fireGestureHandler(getByGestureTestId("pen"), events));
+			act(() => fireGestureHandler(getByGestureTestId("pen"), events));
 			await pause(POLL_MS);
 		},
 
@@ -198,6 +204,7 @@ export const driverWithPhone = () => {
 
 	afterEach(async () => {
 		await phone.kill();
+		Dimensions.set({ window: upright });
 		await driver.service.stop();
 	});
 
