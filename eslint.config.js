@@ -52,5 +52,12 @@ export default [
 		files: ["{backend,bench,checker,e2e,lint,scripts}/**", "**/*.cjs", ...TESTS],
 		languageOptions: { globals: globals.node },
 	},
+	{
+		// The benchmark installs these itself, so a fresh clone lacks them.
+		files: ["bench/outbox/contenders/**"],
+		rules: {
+			"import/no-unresolved": ["error", { ignore: ["^@(redux-offline|tanstack)/"] }],
+		},
+	},
 	{ files: ["frontend/tests/**"], languageOptions: { globals: globals.jest } },
 ];

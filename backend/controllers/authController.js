@@ -1,6 +1,7 @@
 import { ipKeyGenerator } from "express-rate-limit";
 import { readOrRefuse } from "../../desk/refusal.js";
 import { credentialsSchema } from "../../contract/schemas/protocol.js";
+import { UPLOAD_URL } from "./uploadController.js";
 
 const clientOf = ({ ip = "", app }) => ({
 	address: ipKeyGenerator(ip),
@@ -14,7 +15,12 @@ export const createAuthController = ({ auth, desk }) => {
 	return {
 		signInDriver: async (req, res) => {
 			const { id, token } = await signIn("driver", req);
-			res.json({ token, driver: desk.requireDriver(id), vehicles: desk.listVehicles() });
+			res.json({
+				token,
+				driver: desk.requireDriver(id),
+				vehicles: desk.listVehicles(),
+				uploadUrl: UPLOAD_URL,
+			});
 		},
 
 		signInDispatcher: async (req, res) => {

@@ -1,6 +1,7 @@
 import { Router } from "express";
 import { createAuthController } from "../controllers/authController.js";
 import { createMediaController } from "../controllers/mediaController.js";
+import { createUploadController, UPLOAD_URL } from "../controllers/uploadController.js";
 import { readJson, readJsonInTurn, readUpload } from "../middleware/readBody.js";
 import { requireRole } from "../middleware/requireRole.js";
 
@@ -9,6 +10,7 @@ export const protocolRoutes = services => {
 	const { auth, desk, media } = services;
 	const { signInDriver, signOut } = createAuthController(services);
 	const { upload, download } = createMediaController(services);
+	const resumable = createUploadController(services);
 	const anyone = requireRole(auth);
 	const driver = requireRole(auth, "driver");
 
@@ -16,12 +18,16 @@ export const protocolRoutes = services => {
 		.post("/auth/login", readJson, signInDriver)
 		.post("/auth/logout", anyone, signOut)
 		.get("/changes", driver, (req, res) =>
-			res.json(desk.getChanges(req.session.id, req.query)),
+			res.json({ ...desk.getChanges(req.session.id, req.query), uploadUrl: UPLOAD_URL }),
 		)
 		.get("/temperatures", driver, (req, res) => res.json(desk.getTemperatures(req.query)))
 		.post("/records", driver, readJsonInTurn(), (req, res) =>
 			res.json(desk.receiveRecords(req.session.id, req.body)),
 		)
 		.post("/media", anyone, readUpload(media.incomingDir), upload)
-		.get("/media/:id", anyone, download);
+		.get("/media/:id", anyone, download)
+		.options("/uploads", resumable)
+		.post("/uploads", driver, resumable)
+		.head("/uploads/:id", driver, resumable)
+		.patch("/uploads/:id", driver, resumable);
 };

@@ -7,6 +7,7 @@ import { createDeskStore } from "../models/deskStore.model.js";
 import { createSettingModel } from "../models/setting.model.js";
 import { createAuthService } from "./authService.js";
 import { createMediaService } from "./mediaService.js";
+import { createUploadStore } from "./uploadStore.js";
 
 export const createServices = ({ dataDir, passwordCost }, sockets) => {
 	const db = openDatabase(dataDir);
@@ -32,6 +33,7 @@ export const createServices = ({ dataDir, passwordCost }, sockets) => {
 		desk,
 		auth,
 		media,
+		uploads: createUploadStore({ dataDir, desk, media }),
 		transaction: store.transaction,
 		close: () => closeDatabase(db),
 	};
