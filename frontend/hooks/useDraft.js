@@ -1,51 +1,47 @@
-import { useState } from "react";
-import { useDispatch, useSelector, useStore } from "react-redux";
-import { newId } from "../device/ids.js";
-import { draftId, draftsRemoved, selectDraft } from "../store/slices/draftsSlice.js";
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import {
-	addDraftFile,
-	changeDraft,
-	removeDraftFile,
-} from "../store/thunks/draftThunks.js";
+	draftId,
+	isArriving,
+	selectDraft,
+	selectIncoming,
+} from "../store/slices/draftsSlice.js";
 import { selectOwner } from "../store/slices/sessionSlice.js";
+import { addDraftFile, removeDraftFile } from "../store/thunks/draftFileThunks.js";
+import { saveDraft, setDraftValues } from "../store/thunks/draftThunks.js";
 
 const NO_FILES = [];
 
-const idFor = (state, key) => draftId(selectOwner(state), JSON.stringify(key));
-
 export const useHasDraft = key =>
-	useSelector(state => Boolean(selectDraft(state, idFor(state, key))));
+	useSelector(state => Boolean(selectDraft(state, draftId(selectOwner(state), key))));
 
 /**
  * A form's values and files, stored as they change so that they outlive the screen and
- * the process. `key` is a list that names the form.
+ * the process. `key` is from DRAFT.
  */
 export const useDraft = (key, initialValues) => {
 	const dispatch = useDispatch();
-	const store = useStore();
-	const id = useSelector(state => idFor(state, key));
+	const navigation = useNavigation();
+	const { key: routeKey, name, params } = useRoute();
+	const id = useSelector(state => draftId(selectOwner(state), key));
 	const stored = useSelector(state => selectDraft(state, id));
-	const [recordId, setRecordId] = useState(newId);
-
-	const blank = { id, recordId, values: {}, files: NO_FILES };
-	const draft = stored ?? blank;
-	const set = fields =>
-		dispatch(changeDraft(blank, ({ values }) => ({ values: { ...values, ...fields } })));
+	const incoming = useSelector(state => selectIncoming(state, id), shallowEqual);
+	const form = { id, route: { name, params }, initialValues };
 
 	return {
-		values: { ...initialValues, ...draft.values },
-		files: draft.files,
-		set,
-		addFile: source => dispatch(addDraftFile(blank, source)),
-		removeFile: file => dispatch(removeDraftFile(blank, file)),
+		values: { ...initialValues, ...stored?.values },
+		files: stored?.files ?? NO_FILES,
+		isStarted: Boolean(stored),
+		arriving: incoming.filter(isArriving),
+		failure: incoming.findLast(file => !isArriving(file)),
+		set: fields => dispatch(setDraftValues(form, fields)),
+		addFile: (getSource, options) => dispatch(addDraftFile(form, getSource, options)),
+		removeFile: file => dispatch(removeDraftFile(form, file)),
 
-		/** Gives `save` the record's id and files. Once that has worked, the draft goes and `then` runs. */
+		/** As `saveDraft`. `then` follows, unless the driver has left the screen meanwhile. */
 		submit: async (save, then) => {
-			const { recordId: savedId, files } = selectDraft(store.getState(), id) ?? blank;
-			await save({ id: savedId, files });
-			dispatch(draftsRemoved([id]));
-			setRecordId(newId());
-			then?.();
+			await dispatch(saveDraft(form, save));
+			if (navigation.getState().routes.some(route => route.key === routeKey)) then?.();
 		},
 	};
 };

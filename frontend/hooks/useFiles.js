@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { files } from "../device/files.js";
 import { openFile } from "../device/viewer.js";
-import { keepFile } from "../store/thunks/draftThunks.js";
+import { keepFile } from "../store/thunks/draftFileThunks.js";
 import { obtainFile } from "../store/thunks/fileThunks.js";
 import { useVerbs } from "./useVerbs.js";
 

@@ -3,6 +3,7 @@ import { readForm } from "../utils/forms/formFields.js";
 import { useAction } from "./useAction.js";
 
 const NO_ERRORS = {};
+const NOT_VALID = "Not saved. Check the marked fields.";
 
 /** Checks a draft against a zod schema. Errors show beside their fields from the first Save on. */
 export const useForm = (draft, schema) => {
@@ -14,7 +15,7 @@ export const useForm = (draft, schema) => {
 	return {
 		errors: shownErrors,
 		// For a long form, where the field at fault may be out of sight.
-		summary: attempted && !value ? "Not saved. Check the marked fields." : undefined,
+		summary: attempted && !value ? NOT_VALID : undefined,
 		action,
 
 		field: name => ({
@@ -23,10 +24,17 @@ export const useForm = (draft, schema) => {
 			error: shownErrors[name],
 		}),
 
-		/** `save` gets the checked values and `{id, files}`; `then` runs once it has worked. */
+		/** `save` gets the checked values and `{id, files, values}`; `then` runs once it has worked. */
 		submit: (save, then) => {
 			setAttempted(!value);
-			if (value) action.run(() => draft.submit(record => save(value, record), then));
+			// The fields can change while Save waits for a photo.
+			const saveLatest = record => {
+				const latest = readForm(schema, record.values).value;
+				if (latest) return save(latest, record);
+				setAttempted(true);
+				throw new Error(NOT_VALID);
+			};
+			if (value) action.run(() => draft.submit(saveLatest, then));
 		},
 	};
 };

@@ -1,50 +1,50 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { LIMITS } from "../../contract/limits.js";
 import { pickPhoto, recoverPhoto, takePhoto } from "../device/photos.js";
 
 // iOS drops a camera that opens over a closing sheet, and a double tap would hit its shutter.
 const SETTLE_MS = 350;
-const LOST = "The app was closed while the camera was open. Take the photo again.";
 
-/**
- * Photos for a draft. Android may end the app while its camera is open, so the draft
- * notes that a photo is awaited, and the photo is claimed when the form opens again.
- */
+const recoverOrExplain = async () => {
+	const photo = await recoverPhoto();
+	if (photo) return photo;
+	throw new Error("The app was closed while the camera was open. Take the photo again.");
+};
+
+/** Photos for a draft. One that was awaited when the app ended is claimed as the form opens. */
 export const usePhotos = (
 	draft,
 	{ keptCount = 0, most = LIMITS.filesPerRecord, startAtOnce } = {},
 ) => {
-	const [state, setState] = useState({});
-	const isFull = draft.files.length + keptCount >= most;
+	const add = getPhoto =>
+		draft.addFile(
+			async () => {
+				const photo = await getPhoto();
+				return photo?.uri
+					? { ...photo, fileName: "photo.jpg", mime: "image/jpeg" }
+					: photo;
+			},
+			{ isPhoto: true },
+		);
 
-	const keep = async photo => {
-		if (photo?.uri)
-			await draft.addFile({ ...photo, fileName: "photo.jpg", mime: "image/jpeg" });
-		return photo;
-	};
-
-	const collect = (getPhoto, ifNone) =>
-		getPhoto()
-			.then(keep)
-			.then(
-				photo => setState({ denied: photo?.denied, error: photo ? undefined : ifNone }),
-				error => setState({ error: error.message }),
-			)
-			.then(() => draft.set({ awaitsPhoto: false }));
-
-	const open = getPhoto => async () => {
-		await draft.set({ awaitsPhoto: true });
-		await collect(getPhoto);
-	};
-
+	const claim = useEffectEvent(() => {
+		if (draft.values.awaitsPhoto && draft.arriving.length === 0) add(recoverOrExplain);
+	});
 	const start = useEffectEvent(() => {
-		if (draft.values.awaitsPhoto) collect(recoverPhoto, LOST);
-		else if (startAtOnce) open(takePhoto)();
+		if (startAtOnce && !draft.isStarted && !draft.failure) add(takePhoto);
 	});
 	useEffect(() => {
+		claim();
 		const timer = setTimeout(() => start(), SETTLE_MS);
 		return () => clearTimeout(timer);
 	}, []);
 
-	return { ...state, isFull, take: open(takePhoto), pick: open(pickPhoto) };
+	const count = keptCount + draft.files.length + draft.arriving.length;
+	return {
+		...draft.failure,
+		count,
+		isFull: count >= most,
+		take: () => add(takePhoto),
+		pick: () => add(pickPhoto),
+	};
 };

@@ -12,6 +12,7 @@ import { endSession, restoreSession } from "../store/thunks/sessionThunks.js";
 import { createConnection } from "../sync/connection.js";
 import { createWriter } from "../sync/outbox/writer.js";
 import { createTokenKeeper } from "../sync/tokenKeeper.js";
+import { until } from "../utils/until.js";
 import { createStore } from "./createStore.js";
 
 /**
@@ -54,6 +55,7 @@ export const createRuntime = hardware => {
 		pushChannel,
 		writer,
 		connection,
+		until: test => until(plainStore, test),
 	};
 	const store = applyMiddleware(withExtraArgument(parts))(() => plainStore)();
 	const { dispatch } = store;

@@ -12,6 +12,7 @@ import { useForm } from "../hooks/useForm.js";
 import { usePhoneNow } from "../hooks/useNow.js";
 import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
+import { DRAFT } from "../utils/draftKeys.js";
 import { ROUTE } from "../utils/routes.js";
 import {
 	activitiesOf,
@@ -61,7 +62,7 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 	const [deleting, setDeleting] = useState(false);
 	const isPicked = original && !original.manual;
 
-	const draft = useDraft(["activity", original?.id], valuesOf(original, params.day));
+	const draft = useDraft(DRAFT.activity(original?.id), valuesOf(original, params.day));
 	const others = statuses.filter(({ id }) => id !== original?.id);
 	const form = useForm(
 		draft,

@@ -2,16 +2,17 @@ import { useRef } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../components/Button.js";
 import { Chips } from "../components/Chips.js";
-import { Field } from "../components/Field.js";
 import { CameraBanner } from "../components/day/PermissionBanners.js";
+import { Field } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
-import { Text } from "../components/Text.js";
 import { useCamera, Viewfinder } from "../components/tasks/Viewfinder.js";
+import { Text } from "../components/Text.js";
 import { RADIUS } from "../context/theme.js";
 import { haptics } from "../device/haptics.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
 import { useVehicleVerbs } from "../hooks/useVehicle.js";
+import { DRAFT } from "../utils/draftKeys.js";
 import { coupleForm, UNIT_TYPES } from "../utils/rules/unitRules.js";
 
 const TYPE_OPTIONS = Object.entries(UNIT_TYPES).map(([value, label]) => ({
@@ -22,7 +23,7 @@ const TYPE_OPTIONS = Object.entries(UNIT_TYPES).map(([value, label]) => ({
 export const CoupleScreen = ({ navigation }) => {
 	const camera = useCamera();
 	const { coupleUnit } = useVehicleVerbs();
-	const draft = useDraft(["couple"], { unitId: "", unitType: "trailer" });
+	const draft = useDraft(DRAFT.couple(), { unitId: "", unitType: "trailer" });
 	const form = useForm(draft, coupleForm);
 	const lastScanned = useRef(null);
 

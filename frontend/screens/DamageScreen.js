@@ -1,6 +1,7 @@
 import { DamageForm } from "../components/tasks/DamageForm.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useTransportVerbs } from "../hooks/useTransports.js";
+import { DRAFT } from "../utils/draftKeys.js";
 
 /** Damage that no task asked about. With `report` in the route, it corrects that report. */
 export const DamageScreen = ({ navigation, route }) => {
@@ -9,7 +10,7 @@ export const DamageScreen = ({ navigation, route }) => {
 	const { reportDamage } = useTransportVerbs();
 	return (
 		<DamageForm
-			draftKey={["damage", place, report?.id]}
+			draftKey={DRAFT.damage(place, report?.id)}
 			earlier={report}
 			onSave={damage => reportDamage(place, { ...damage, replaces: report?.id })}
 			onSaved={navigation.goBack}

@@ -10,6 +10,7 @@ import { useForm } from "../hooks/useForm.js";
 import { usePhotos } from "../hooks/usePhotos.js";
 import { useSession } from "../hooks/useSession.js";
 import { useRefuels, useVehicleVerbs } from "../hooks/useVehicle.js";
+import { DRAFT } from "../utils/draftKeys.js";
 import { ROUTE } from "../utils/routes.js";
 import { odometerDoubt, REFUEL_NUMBERS, refuelForm } from "../utils/rules/refuelRules.js";
 import { formatNumber } from "../utils/words/format.js";
@@ -26,7 +27,7 @@ export const RefuelFormScreen = ({ navigation }) => {
 	const { vehicle } = useSession();
 	const { logRefuel } = useVehicleVerbs();
 	const previous = useRefuels().at(-1);
-	const draft = useDraft(["refuel", vehicle?.id], BLANK);
+	const draft = useDraft(DRAFT.refuel(vehicle?.id), BLANK);
 	const form = useForm(draft, refuelForm(previous));
 	const photos = usePhotos(draft, { most: 1 });
 
@@ -40,7 +41,14 @@ export const RefuelFormScreen = ({ navigation }) => {
 
 	return (
 		<Screen
-			footer={<Button label="Save refuel" icon="checkmark" onPress={save} />}
+			footer={
+				<Button
+					label="Save refuel"
+					icon="checkmark"
+					busy={form.action.busy}
+					onPress={save}
+				/>
+			}
 			error={form.action.error ?? form.summary}
 		>
 			<Card>

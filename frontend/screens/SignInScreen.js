@@ -30,7 +30,7 @@ export const SignInScreen = () => {
 		staySignedIn,
 	});
 	const set = fields => setValues(before => ({ ...before, ...fields }));
-	const form = useForm({ values, set, submit: save => save() }, signInForm);
+	const form = useForm({ values, set, submit: save => save({ values }) }, signInForm);
 	const username = useRef(null);
 	const password = useRef(null);
 

@@ -10,6 +10,7 @@ import { useForm } from "../hooks/useForm.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
+import { DRAFT } from "../utils/draftKeys.js";
 import { ROUTE } from "../utils/routes.js";
 import { activitiesOf, activityName, noteForm } from "../utils/rules/activityRules.js";
 
@@ -17,7 +18,7 @@ export const StatusScreen = ({ navigation }) => {
 	useFixInAdvance();
 	const { driver } = useSession();
 	const { current, openStatus } = useStatuses();
-	const form = useForm(useDraft(["status"], { note: "" }), noteForm);
+	const form = useForm(useDraft(DRAFT.status(), { note: "" }), noteForm);
 
 	const pick = activity =>
 		form.submit(

@@ -6,7 +6,6 @@ import { Card } from "../components/Card.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { Screen } from "../components/Screen.js";
 import { DeliveryBadge } from "../components/stop/DeliveryBadge.js";
-import { taskDraftKey } from "../components/stop/TaskRow.js";
 import { AmountTaskScreen } from "../components/tasks/AmountTaskScreen.js";
 import { BlockButton } from "../components/tasks/BlockTasks.js";
 import { DamageForm } from "../components/tasks/DamageForm.js";
@@ -18,6 +17,7 @@ import { SignatureTaskScreen } from "../components/tasks/SignatureTaskScreen.js"
 import { Text } from "../components/Text.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useStop, useTransportVerbs } from "../hooks/useTransports.js";
+import { DRAFT } from "../utils/draftKeys.js";
 import { taskParams } from "../utils/routes.js";
 import { nextTask } from "../utils/rules/transportRules.js";
 import { describeOutcome } from "../utils/words/transportWords.js";
@@ -119,7 +119,7 @@ export const TaskScreen = ({ navigation, route }) => {
 		stop,
 		task,
 		earlier: currentResult(task),
-		draftKey: taskDraftKey(place.transportId, task.id),
+		draftKey: DRAFT.task(place.transportId, task.id),
 		save: result => saveResult(place, { ...result, taskId: task.id }),
 		onSaved,
 		extras: (

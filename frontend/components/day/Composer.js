@@ -7,13 +7,14 @@ import { useForm } from "../../hooks/useForm.js";
 import { useMessageVerbs } from "../../hooks/useMessages.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
 import { usePosition } from "../../hooks/usePosition.js";
+import { DRAFT } from "../../utils/draftKeys.js";
 import { typedText } from "../../utils/forms/formFields.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Field, FieldError } from "../Field.js";
 import { Fill, Line } from "../Layout.js";
-import { CameraBanner, LocationBanner } from "./PermissionBanners.js";
 import { Row, RowGroup } from "../Row.js";
 import { Sheet } from "../Sheet.js";
+import { CameraBanner, LocationBanner } from "./PermissionBanners.js";
 
 const MESSAGE_FORM = z.object({ text: typedText });
 const MOST_FILES = 5;
@@ -21,14 +22,14 @@ const MOST_FILES = 5;
 export const Composer = () => {
 	const { sendMessage } = useMessageVerbs();
 	const { access, refreshFix } = usePosition();
-	const draft = useDraft(["message"], { text: "" });
+	const draft = useDraft(DRAFT.message(), { text: "" });
 	const form = useForm(draft, MESSAGE_FORM);
 	const photos = usePhotos(draft, { most: MOST_FILES });
 	const [sheet, setSheet] = useState(null);
 	const close = () => setSheet(null);
 
 	const send = () => {
-		if (!draft.values.text.trim() && draft.files.length === 0) return;
+		if (!draft.values.text.trim() && photos.count === 0) return;
 		form.submit(({ text }, record) => sendMessage({ ...record, text }));
 	};
 
@@ -40,9 +41,9 @@ export const Composer = () => {
 		});
 
 	const attachFile = () =>
-		form.action.run(async () => {
+		draft.addFile(async () => {
 			const picked = await pickDocument();
-			if (picked) await draft.addFile({ ...picked, fileName: picked.name });
+			return picked && { ...picked, fileName: picked.name };
 		});
 
 	// The sheet stays under the picker: iOS drops a picker whose parent is closing.
@@ -54,7 +55,7 @@ export const Composer = () => {
 				<CameraBanner instead="You can still attach a photo from the gallery." />
 			)}
 			<FieldError error={form.action.error ?? photos.error} />
-			{draft.files.length > 0 && (
+			{photos.count > 0 && (
 				<Line wrap gap="sm">
 					{draft.files.map(file => (
 						<Button
@@ -63,6 +64,17 @@ export const Composer = () => {
 							icon="close"
 							label={file.fileName}
 							aria-label={`Remove ${file.fileName}`}
+							onPress={() => draft.removeFile(file)}
+							style={SHARE_WIDTH}
+						/>
+					))}
+					{draft.arriving.map(file => (
+						<Button
+							key={file.id}
+							tone="grey"
+							icon="hourglass-outline"
+							label="Adding…"
+							aria-label="Stop adding the file"
 							onPress={() => draft.removeFile(file)}
 							style={SHARE_WIDTH}
 						/>
@@ -97,7 +109,13 @@ export const Composer = () => {
 						{...form.field("text")}
 					/>
 				</Fill>
-				<Button iconOnly icon="send" label="Send" onPress={send} />
+				<Button
+					iconOnly
+					icon="send"
+					label="Send"
+					busy={form.action.busy}
+					onPress={send}
+				/>
 			</Line>
 			{sheet === "attach" && (
 				<Sheet title="Attach" onClose={close}>

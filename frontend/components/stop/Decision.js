@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
+import { DRAFT } from "../../utils/draftKeys.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Line } from "../Layout.js";
@@ -40,7 +41,7 @@ export const Decision = ({ transportId, onAccepted }) => {
 				<ReasonSheet
 					title="Why reject it?"
 					choices={REASONS.reject}
-					draftKey={["reject", transportId]}
+					draftKey={DRAFT.reject(transportId)}
 					confirm={{ label: "Reject transport", tone: "red" }}
 					onSave={(reason, { id }) => rejectTransport({ id, transportId, reason })}
 					onClose={() => setRejecting(false)}

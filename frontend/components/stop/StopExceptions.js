@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { standingResults } from "../../../contract/results.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
+import { DRAFT } from "../../utils/draftKeys.js";
 import { ROUTE } from "../../utils/routes.js";
 import { isAtStop, openRequiredTasks } from "../../utils/rules/transportRules.js";
 import { countOf } from "../../utils/words/format.js";
@@ -84,7 +85,7 @@ export const StopExceptions = ({ stop, place }) => {
 					title="Why are tasks open?"
 					text={`Dispatch will see ${countOf(openCount, "task")} as not done, with this reason.`}
 					choices={REASONS.task}
-					draftKey={["depart", place]}
+					draftKey={DRAFT.depart(place)}
 					confirm={{ label: "Depart anyway" }}
 					onSave={(reason, { id }) => departFromStop(place, { id, reason })}
 					onClose={close}

@@ -1,5 +1,6 @@
 import { currentResult, problemWith } from "../../../contract/results.js";
 import { useHasDraft } from "../../hooks/useDraft.js";
+import { DRAFT } from "../../utils/draftKeys.js";
 import {
 	describeExpected,
 	describeOutcome,
@@ -11,10 +12,8 @@ import { taskIcon } from "../looks.js";
 import { Row } from "../Row.js";
 import { DeliveryBadge } from "./DeliveryBadge.js";
 
-export const taskDraftKey = (transportId, taskId) => ["task", transportId, taskId];
-
 export const TaskRow = ({ transportId, task, onOpen, first, last }) => {
-	const hasDraft = useHasDraft(taskDraftKey(transportId, task.id));
+	const hasDraft = useHasDraft(DRAFT.task(transportId, task.id));
 	const result = currentResult(task);
 	const problem = result && problemWith(task, result);
 	const toDo = [!task.required && "Optional", describeExpected(task)]
@@ -37,7 +36,7 @@ export const TaskRow = ({ transportId, task, onOpen, first, last }) => {
 						<Badge icon="warning-outline" tone="amber" label={problemName(problem)} />
 					)}
 					{result && <DeliveryBadge transportId={transportId} taskId={task.id} />}
-					{hasDraft && !result && (
+					{hasDraft && (
 						<Badge icon="pencil-outline" tone="grey" label="Started, not saved" />
 					)}
 				</Badges>

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
+import { DRAFT } from "../../utils/draftKeys.js";
 import { countOf } from "../../utils/words/format.js";
 import { taskTitle } from "../../utils/words/transportWords.js";
 import { Button } from "../Button.js";
@@ -13,7 +14,7 @@ export const BlockSheet = ({ place, tasks, ...sheet }) => {
 			title="Why can't it be done?"
 			text={`Dispatch will see this as not done: ${what}.`}
 			choices={REASONS.task}
-			draftKey={["block", place, tasks[0].id]}
+			draftKey={DRAFT.block(place, tasks[0].id)}
 			confirm={{ label: "Mark as blocked" }}
 			onSave={reason => blockTasks(place, tasks, reason)}
 			{...sheet}

@@ -43,13 +43,17 @@ export const DamageForm = ({
 		);
 
 	// "No damage" must never throw away a description or a photo by a slip of the thumb.
-	const isEmpty =
-		!description.trim() && draft.files.length === 0 && keptMediaIds.length === 0;
+	const isEmpty = !description.trim() && photos.count === 0;
 	const footer =
 		canBeNone && isEmpty ? (
 			<Button label="No damage" icon="checkmark" onPress={saveNone} />
 		) : (
-			<Button label="Save damage" icon="warning-outline" onPress={save} />
+			<Button
+				label="Save damage"
+				icon="warning-outline"
+				busy={form.action.busy}
+				onPress={save}
+			/>
 		);
 
 	return (

@@ -11,18 +11,21 @@ import { taskTitle } from "../../utils/words/transportWords.js";
 export const PhotoTaskScreen = ({ task, earlier, draftKey, save, onSaved, extras }) => {
 	const draft = useDraft(draftKey, { keptMediaIds: earlier?.mediaIds ?? [] });
 	const { keptMediaIds } = draft.values;
-	const count = keptMediaIds.length + draft.files.length;
 	const photos = usePhotos(draft, {
 		keptCount: keptMediaIds.length,
-		startAtOnce: count === 0 && !earlier,
+		startAtOnce: !earlier,
 	});
+	const { count } = photos;
 	const action = useAction();
 
-	const isUnchanged =
-		earlier && draft.files.length === 0 && count === earlier.mediaIds.length;
+	const isUnchanged = earlier && !draft.isStarted;
 	const savePhotos = () =>
 		action.run(() =>
-			draft.submit(record => isUnchanged || save({ ...record, keptMediaIds }), onSaved),
+			draft.submit(({ id, files, values }) => {
+				if (files.length + values.keptMediaIds.length === 0)
+					throw new Error("Take a photo first.");
+				return isUnchanged || save({ id, files, keptMediaIds: values.keptMediaIds });
+			}, onSaved),
 		);
 
 	const footer =
@@ -32,6 +35,7 @@ export const PhotoTaskScreen = ({ task, earlier, draftKey, save, onSaved, extras
 			<Button
 				label={`${isUnchanged ? "Keep" : "Save"} ${countOf(count, "photo")}`}
 				icon="checkmark"
+				busy={action.busy}
 				onPress={savePhotos}
 			/>
 		);

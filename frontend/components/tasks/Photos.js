@@ -1,31 +1,48 @@
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { RADIUS, SPACE } from "../../context/theme.js";
-import { themedStyles } from "../../context/ThemeContext.js";
+import { themedStyles, useInk } from "../../context/ThemeContext.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { CameraBanner } from "../day/PermissionBanners.js";
-import { Line } from "../Layout.js";
+import { Column, Line } from "../Layout.js";
+import { Text } from "../Text.js";
 import { Thumbnail } from "./Picture.js";
 
-/** `pictures` are `{media, onRemove?}`. */
-export const PhotoGrid = ({ pictures }) => {
+const Arriving = () => (
+	<View role="progressbar" aria-label="Adding the photo" style={useStyles().arriving}>
+		<ActivityIndicator aria-hidden color={useInk("muted").color} />
+		<Text variant="small" tone="muted" center>
+			Adding…
+		</Text>
+	</View>
+);
+
+/** `pictures` are `{media, isArriving?, onRemove?}`. With `whole`, none is cropped. */
+export const PhotoGrid = ({ pictures, whole }) => {
 	const styles = useStyles();
 	return pictures.length === 0 ? null : (
-		<Line wrap spread>
-			{pictures.map(({ media, onRemove }, index) => (
-				<View key={media.id} style={pictures.length === 1 ? styles.only : styles.cell}>
-					<Thumbnail media={media} label={`photo ${index + 1}`} />
+		<Line wrap spread style={styles.grid}>
+			{pictures.map(({ media, isArriving, onRemove }, index) => (
+				<Column
+					key={media.id}
+					gap="sm"
+					style={pictures.length === 1 ? styles.only : styles.cell}
+				>
+					{isArriving ? (
+						<Arriving />
+					) : (
+						<Thumbnail media={media} whole={whole} label={`photo ${index + 1}`} />
+					)}
 					{onRemove && (
 						<Button
 							iconOnly
-							icon="trash-outline"
-							tone="red"
-							label={`Remove photo ${index + 1}`}
+							icon={isArriving ? "close" : "trash-outline"}
+							tone={isArriving ? "grey" : "red"}
+							label={isArriving ? "Stop adding the photo" : `Remove photo ${index + 1}`}
 							onPress={onRemove}
-							style={styles.remove}
 						/>
 					)}
-				</View>
+				</Column>
 			))}
 		</Line>
 	);
@@ -47,6 +64,11 @@ export const DraftPhotos = ({
 		})),
 		...draft.files.map(file => ({
 			media: { id: file.id, keptAs: file.name },
+			onRemove: () => draft.removeFile(file),
+		})),
+		...draft.arriving.map(file => ({
+			media: file,
+			isArriving: true,
 			onRemove: () => draft.removeFile(file),
 		})),
 	];
@@ -77,14 +99,16 @@ export const DraftPhotos = ({
 	);
 };
 
-const useStyles = themedStyles(({ card }) => ({
+const useStyles = themedStyles(({ inset }) => ({
+	grid: { alignItems: "flex-start" },
 	only: { width: "100%" },
 	cell: { width: "47%" },
-	remove: {
-		position: "absolute",
-		top: SPACE.xs,
-		right: SPACE.xs,
-		borderRadius: RADIUS.button,
-		backgroundColor: card,
+	arriving: {
+		alignItems: "center",
+		justifyContent: "center",
+		gap: SPACE.sm,
+		aspectRatio: 4 / 3,
+		borderRadius: RADIUS.control,
+		backgroundColor: inset,
 	},
 }));

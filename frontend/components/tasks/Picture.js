@@ -33,7 +33,7 @@ export const Picture = ({ media, label, whole, style }) => {
 	);
 };
 
-export const Thumbnail = ({ media, label, style }) => {
+export const Thumbnail = ({ media, label, whole, style }) => {
 	const styles = useStyles();
 	const navigation = useNavigation();
 	return (
@@ -41,7 +41,12 @@ export const Thumbnail = ({ media, label, style }) => {
 			aria-label={`Open ${label}`}
 			onPress={() => navigation.navigate(ROUTE.picture, { media, label })}
 		>
-			<Picture media={media} label={label} style={[styles.thumbnail, style]} />
+			<Picture
+				media={media}
+				label={label}
+				whole={whole}
+				style={[styles.thumbnail, style]}
+			/>
 		</Tappable>
 	);
 };

@@ -1,17 +1,18 @@
 import { useState } from "react";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
+import { DRAFT } from "../../utils/draftKeys.js";
 import { codeForm } from "../../utils/forms/taskForms.js";
 import { labelTitle, printableCode } from "../../utils/words/transportWords.js";
 import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
 import { Field } from "../Field.js";
-import { REASONS, ReasonSheet } from "./Reason.js";
 import { Sheet } from "../Sheet.js";
 import { SectionLabel } from "../Text.js";
+import { REASONS, ReasonSheet } from "./Reason.js";
 
 export const TypeCodeSheet = ({ place, onCode, onClose }) => {
-	const form = useForm(useDraft(["code", place], { code: "" }), codeForm);
+	const form = useForm(useDraft(DRAFT.code(place), { code: "" }), codeForm);
 	const check = () => form.submit(({ code }) => onCode(code), onClose);
 	return (
 		<Sheet
@@ -48,7 +49,7 @@ export const AcceptLabelSheet = ({ place, code, candidates, onAccept, onClose })
 			title={`Accept ${printableCode(code)}?`}
 			label="Note"
 			choices={REASONS.label}
-			draftKey={["accept label", place, code.slice(0, 100)]}
+			draftKey={DRAFT.acceptLabel(place, code)}
 			confirm={{ label: "Accept label" }}
 			onSave={save}
 			onClose={onClose}

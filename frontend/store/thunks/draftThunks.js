@@ -1,59 +1,131 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { LIMITS } from "../../../contract/limits.js";
-import { describeSaveFailure } from "../../utils/words/saveFailure.js";
-import { draftsRemoved, draftStored, selectDraft } from "../slices/draftsSlice.js";
+import isEqual from "fast-deep-equal";
+import {
+	draftsRemoved,
+	draftStored,
+	fileNoLongerAwaited,
+	isArriving,
+	openFormSaved,
+	savingBegan,
+	savingEnded,
+	selectDraft,
+	selectIncoming,
+} from "../slices/draftsSlice.js";
+import { selectOwner } from "../slices/sessionSlice.js";
 
 const ABANDONED_AFTER_MS = 30 * millisecondsInDay;
-const MEGABYTE = 1024 * 1024;
 
-/* `blank` is the draft as it starts, which is stored only once something changes. */
+/*
+ * The store alone makes a draft and the id of its record, so nothing that comes late can
+ * bring back an id that is spent. `form` is `{id, route, initialValues}`.
+ */
+
+const pickBy = (object, keep) => Object.fromEntries(Object.entries(object).filter(keep));
+
+const draftFor = (state, { id, route }, newId) => ({
+	id,
+	values: {},
+	files: [],
+	...(selectDraft(state, id) ?? { recordId: newId() }),
+	route,
+});
 
 export const changeDraft =
-	(blank, change) =>
-	(dispatch, getState, { clock, commit }) => {
-		const draft = selectDraft(getState(), blank.id) ?? blank;
-		dispatch(draftStored({ ...draft, ...change(draft), changedAt: clock.now() }));
+	(form, change) =>
+	(dispatch, getState, { clock, commit, newId }) => {
+		const draft = draftFor(getState(), form, newId);
+		const next = { ...draft, ...change(draft), changedAt: clock.now() };
+		const values = pickBy(
+			next.values,
+			([name, value]) => !isEqual(value, form.initialValues[name]),
+		);
+		dispatch(draftStored({ ...next, values }));
 		return Promise.allSettled([commit("drafts")]);
 	};
 
-/** Takes `{uri}` or `{base64}` into the app's own folder, and answers the file for a record. */
-export const keepFile =
-	({ uri, base64, fileName, mime, isSignature }) =>
-	async (_dispatch, _getState, { files, newId }) => {
-		const id = newId();
-		const name = id + (/\.\w{1,8}$/.exec(fileName)?.[0] ?? "");
-		const sizeBytes = await (
-			uri ? files.keep(uri, name) : files.keepBase64(base64, name)
-		).catch(cause => {
-			throw new Error(describeSaveFailure(cause), { cause });
-		});
-		if (sizeBytes > LIMITS.fileBytes) {
-			await files.remove(name);
-			throw new Error(
-				`The file is too large. The most is ${LIMITS.fileBytes / MEGABYTE} MB.`,
-			);
-		}
-		return {
-			id,
-			name,
-			fileName: fileName.slice(-LIMITS.nameLength),
-			mime,
-			sizeBytes,
-			isSignature,
-		};
+export const setDraftValues = (form, fields) =>
+	changeDraft(form, ({ values }) => ({ values: { ...values, ...fields } }));
+
+/** What came into a draft after its record was made goes on as a new one. */
+const spend =
+	(id, { files, values }) =>
+	(dispatch, getState, { newId }) => {
+		const draft = selectDraft(getState(), id);
+		if (!draft) return;
+		dispatch(
+			draftStored({
+				...draft,
+				recordId: newId(),
+				values: pickBy(draft.values, ([name, value]) => value !== values[name]),
+				files: draft.files.filter(file => !files.some(saved => saved.id === file.id)),
+			}),
+		);
 	};
 
-export const addDraftFile = (blank, source) => async dispatch => {
-	const file = await dispatch(keepFile(source));
-	await dispatch(changeDraft(blank, ({ files }) => ({ files: [...files, file] })));
-};
+/**
+ * Waits for the files that are on their way, and gives `save` the draft as it then is:
+ * `{id, files, values}`, where `id` is for the record.
+ */
+export const saveDraft =
+	(form, save) =>
+	async (dispatch, getState, { commit, newId, until }) => {
+		if (getState().drafts.saving.includes(form.id))
+			throw new Error("This is being saved already.");
+		const owner = selectOwner(getState());
+		const failuresIn = state =>
+			selectIncoming(state, form.id).filter(file => !isArriving(file));
+		const isSettled = state => !selectIncoming(state, form.id).some(isArriving);
+		dispatch(savingBegan(form.id));
+		try {
+			const known = failuresIn(getState());
+			while (!isSettled(getState())) await until(isSettled);
+			if (failuresIn(getState()).some(file => !known.includes(file)))
+				throw new Error(
+					"Not saved: a file did not come. Add it again, or save without it.",
+				);
+			if (selectOwner(getState()) !== owner)
+				throw new Error("Not saved: you are signed out.");
 
-export const removeDraftFile =
-	(blank, file) =>
-	async (dispatch, _getState, { files }) => {
-		const without = draft => ({ files: draft.files.filter(({ id }) => id !== file.id) });
-		await dispatch(changeDraft(blank, without));
-		await files.remove(file.name);
+			const draft = draftFor(getState(), form, newId);
+			const values = { ...form.initialValues, ...draft.values };
+			await save({ id: draft.recordId, files: draft.files, values });
+			dispatch(spend(form.id, draft));
+			for (const { id } of known) dispatch(fileNoLongerAwaited(id));
+			dispatch(openFormSaved());
+		} finally {
+			dispatch(savingEnded(form.id));
+		}
+		// If this write is lost, the next launch finds the draft's record in the outbox.
+		commit("drafts").catch(() => {});
+	};
+
+export const discardDrafts =
+	ids =>
+	async (dispatch, getState, { commit, files }) => {
+		const theirs = ids.flatMap(id => selectDraft(getState(), id)?.files ?? []);
+		dispatch(draftsRemoved(ids));
+		await commit("drafts");
+		await Promise.all(theirs.map(file => files.remove(file.name)));
+	};
+
+/**
+ * At launch. A kill can leave a draft whose record was saved. The others get new ids, as
+ * nothing on the phone says any longer whether dispatch once had theirs.
+ */
+export const settleDrafts =
+	() =>
+	async (dispatch, getState, { commit }) => {
+		const { outbox, drafts, phone } = getState();
+		if (drafts.drafts.length === 0) return;
+		for (const draft of drafts.drafts) {
+			const item = outbox.items.find(({ id }) => id === draft.recordId);
+			if (!item && phone.unreadableRows.outbox) continue;
+			const isWhollySaved = item && !(draft.changedAt > Date.parse(item.at));
+			const values = isWhollySaved ? draft.values : {};
+			dispatch(spend(draft.id, { files: item?.files ?? [], values }));
+			if (isWhollySaved) dispatch(openFormSaved());
+		}
+		await commit("drafts");
 	};
 
 /** Their files go at the next launch, when nothing names them any more. */

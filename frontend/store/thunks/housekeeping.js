@@ -1,7 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { outboxActions } from "../slices/outboxSlice.js";
 import { cursorMoved, historyDropped } from "../slices/copySlice.js";
-import { draftsRemoved } from "../slices/draftsSlice.js";
+import { outboxActions } from "../slices/outboxSlice.js";
+import { settleDrafts } from "./draftThunks.js";
 
 export const HISTORY_DAYS = 7;
 
@@ -48,14 +48,9 @@ export const mendCopy =
  */
 export const tidyAfterLaunch =
 	() =>
-	async (dispatch, getState, { commit, files }) => {
+	async (dispatch, getState, { files }) => {
+		await dispatch(settleDrafts());
 		const { outbox, drafts, phone } = getState();
-		const savedIds = new Set(outbox.items.map(item => item.id));
-		const spent = drafts.drafts.filter(draft => savedIds.has(draft.recordId));
-		if (spent.length > 0) {
-			dispatch(draftsRemoved(spent.map(draft => draft.id)));
-			await commit("drafts");
-		}
 
 		// A row that can't be read today may name files, and may be readable tomorrow.
 		if (phone.unreadableRows.outbox || phone.unreadableRows.drafts) return;
