@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { NativeModules, View } from "react-native";
+import { boundsOf, lonNear } from "../utils/geo/geometry.js";
 import { mapboxToken } from "./settings.js";
 
 // Importing the library without its native half is fatal, as is a map with no token.
@@ -24,6 +25,7 @@ const PIN_LABEL = {
 	textSize: 15,
 	textAllowOverlap: true,
 };
+const DOTTED = { lineWidth: 3, lineDasharray: [1, 2] };
 const TRUCK = {
 	circleRadius: 11,
 	circleStrokeColor: WHITE,
@@ -47,14 +49,24 @@ const toFeature = (type, coordinates, properties = {}) => ({
 });
 
 const viewOf = points => {
-	if (!points.length) return undefined;
-	const corner = pick =>
-		points.map(toPosition).reduce((a, b) => [pick(a[0], b[0]), pick(a[1], b[1])]);
-	const [sw, ne] = [corner(Math.min), corner(Math.max)];
-	return String(sw) === String(ne)
-		? { centerCoordinate: sw, zoomLevel: 13 }
-		: { bounds: { sw, ne }, padding: PADDING };
+	const { south, north, west, east } = boundsOf(points);
+	return south === north && west === east
+		? { centerCoordinate: [west, south], zoomLevel: 13 }
+		: { bounds: { sw: [west, south], ne: [east, north] }, padding: PADDING };
 };
+
+const viewFollowing = (fix, aim) => ({
+	...(aim
+		? { ...viewOf([fix, aim]), heading: 0, pitch: 0 }
+		: {
+				centerCoordinate: toPosition(fix),
+				heading: fix.heading,
+				pitch: 60,
+				zoomLevel: 16,
+			}),
+	animationMode: "linearTo",
+	animationDuration: 1000,
+});
 
 const useLoading = onFail => {
 	const [phase, setPhase] = useState("preparing");
@@ -82,18 +94,19 @@ const useLoading = onFail => {
 
 /** Mount it only where `canDrawMapbox` is true. */
 export const MapboxMap = ({
-	line = [],
-	pins = [],
+	route: { line },
+	pins,
 	lineColor,
 	night,
 	follow,
+	aim,
 	onFail,
 	style,
 }) => {
 	const { isPrepared, onLoaded, onError } = useLoading(onFail);
 	const [firstView] = useState(() => viewOf([...line, ...pins]));
 	// The compiler would send the whole line to the map again for each fix.
-	const route = useMemo(() => toFeature("LineString", line.map(toPosition)), [line]);
+	const shape = useMemo(() => toFeature("LineString", line.map(toPosition)), [line]);
 
 	if (!isPrepared) return <View style={style} />;
 
@@ -103,14 +116,6 @@ export const MapboxMap = ({
 			color: pin.color ?? lineColor,
 		}),
 	);
-	const following = follow && {
-		centerCoordinate: toPosition(follow),
-		heading: follow.heading,
-		pitch: 60,
-		zoomLevel: 16,
-		animationMode: "linearTo",
-		animationDuration: 1000,
-	};
 
 	return (
 		<Mapbox.MapView
@@ -120,9 +125,12 @@ export const MapboxMap = ({
 			onDidFinishLoadingMap={onLoaded}
 			onMapLoadingError={onError}
 		>
-			<Mapbox.Camera defaultSettings={firstView} {...following} />
+			<Mapbox.Camera
+				defaultSettings={firstView}
+				{...(follow && viewFollowing(follow, aim))}
+			/>
 			{line.length > 1 && (
-				<Mapbox.ShapeSource id="route" shape={route}>
+				<Mapbox.ShapeSource id="route" shape={shape}>
 					<Mapbox.LineLayer
 						id="route-line"
 						style={{
@@ -132,6 +140,17 @@ export const MapboxMap = ({
 							lineJoin: "round",
 						}}
 					/>
+				</Mapbox.ShapeSource>
+			)}
+			{aim && (
+				<Mapbox.ShapeSource
+					id="aim"
+					shape={toFeature("LineString", [
+						toPosition(follow),
+						[lonNear(follow.lon, aim.lon), aim.lat],
+					])}
+				>
+					<Mapbox.LineLayer id="aim-line" style={{ ...DOTTED, lineColor }} />
 				</Mapbox.ShapeSource>
 			)}
 			<Mapbox.ShapeSource id="pins" shape={{ type: "FeatureCollection", features }}>

@@ -13,8 +13,11 @@ import { usePlace } from "../hooks/usePlace.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { ROUTE } from "../utils/routes.js";
 import { stopAt } from "../utils/rules/transportRules.js";
-import { formatDistance } from "../utils/words/format.js";
+import { formatBearing, formatDistance } from "../utils/words/format.js";
 import { stopTitle } from "../utils/words/transportWords.js";
+
+const describeWay = ({ metres, bearing, onLine }) =>
+	onLine ? formatDistance(metres) : `${formatDistance(metres)} ${formatBearing(bearing)}`;
 
 const Guidance = ({ transport, stop }) => {
 	useScreenAwake();
@@ -23,7 +26,7 @@ const Guidance = ({ transport, stop }) => {
 		<Scroll>
 			<Card style={styles.distance}>
 				<Text variant="figure">
-					{progress ? formatDistance(progress.metres) : "No position yet"}
+					{progress ? describeWay(progress) : "No position yet"}
 				</Text>
 				<Text tone="muted" numberOfLines={2}>
 					{progress && !progress.onLine ? "In a straight line to" : "To"}{" "}
@@ -52,6 +55,7 @@ const Guidance = ({ transport, stop }) => {
 				polyline={transport.routePolyline}
 				points={transport.stops}
 				follow={fix ?? undefined}
+				aim={progress?.aim}
 				style={styles.map}
 			/>
 		</Scroll>

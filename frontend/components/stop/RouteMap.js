@@ -3,15 +3,18 @@ import { View } from "react-native";
 import { NIGHT, RADIUS } from "../../context/theme.js";
 import { themedStyles, usePalette } from "../../context/ThemeContext.js";
 import { canDrawMapbox, MapboxMap } from "../../device/MapboxMap.js";
-import { decodeRoute } from "../../utils/geo/geometry.js";
+import { routeOf } from "../../utils/geo/route.js";
 import { RouteSketch } from "./RouteSketch.js";
 
-/** `points` are `{id, lat, lon, status?}`, numbered in order. `follow` is the truck's fix. */
-export const RouteMap = ({ label, polyline = "", points, follow, style }) => {
+/**
+ * `points` are `{id, lat, lon, status?}`, numbered in order. `follow` is the truck's fix;
+ * with `aim`, the view holds both, and a dotted line joins them.
+ */
+export const RouteMap = ({ label, polyline = "", points, follow, aim, style }) => {
 	const styles = useStyles();
 	const palette = usePalette();
 	const [hasTiles, setHasTiles] = useState(canDrawMapbox);
-	const line = decodeRoute(polyline);
+	const route = routeOf(polyline, points);
 	const pins = points.map(({ id, lat, lon, status }, index) => ({
 		id,
 		lat,
@@ -19,7 +22,7 @@ export const RouteMap = ({ label, polyline = "", points, follow, style }) => {
 		label: points.length > 1 ? String(index + 1) : "•",
 		color: status === "done" ? palette.finished : palette.action,
 	}));
-	const drawing = { line, pins, follow, style: styles.fill };
+	const drawing = { route, pins, follow, aim, style: styles.fill };
 
 	// Mapbox's own attribution button must stay within a screen reader's reach.
 	const description = !hasTiles && { accessible: true, role: "img", "aria-label": label };

@@ -3,7 +3,12 @@ import { View } from "react-native";
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
 import { FIXED, FONT } from "../../context/theme.js";
 import { themedStyles, usePalette } from "../../context/ThemeContext.js";
-import { frameAround, frameFollowing, pathThrough } from "../../utils/geo/sketch.js";
+import {
+	frameAround,
+	frameFollowing,
+	pathOfRoute,
+	pathThrough,
+} from "../../utils/geo/sketch.js";
 
 const GRID_STEP = 40;
 
@@ -16,16 +21,21 @@ const gridOf = ({ width, height }) => {
 	].join("");
 };
 
+const frameFor = ({ route, pins, follow, aim }, size) => {
+	if (!follow) return frameAround([...route.line, ...pins], size);
+	return aim ? frameAround([follow, aim], size) : frameFollowing(follow, size);
+};
+
 /** The route and its pins with no map under them, for when there is no token or no tiles. */
-export const RouteSketch = ({ line, pins, follow, style }) => {
+export const RouteSketch = ({ route, pins, follow, aim, style }) => {
 	const styles = useStyles();
 	const palette = usePalette();
 	const [size, setSize] = useState({ width: 320, height: 220 });
-	const toScreen = follow
-		? frameFollowing(follow, size)
-		: frameAround([...line, ...pins], size);
-	const hasLine = line.length > 1;
-	const path = pathThrough((hasLine ? line : pins).map(toScreen));
+	const frame = frameFor({ route, pins, follow, aim }, size);
+	const { toScreen } = frame;
+	const hasLine = route.line.length > 0;
+	const path = hasLine && pathOfRoute(route, frame);
+	const straightWay = aim ? [follow, aim] : !hasLine && pins;
 	const stroke = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" };
 	const truck = follow && toScreen(follow);
 
@@ -36,20 +46,25 @@ export const RouteSketch = ({ line, pins, follow, style }) => {
 			<Svg width={size.width} height={size.height} style={styles.drawing}>
 				<Path d={gridOf(size)} stroke={palette.line} />
 				{hasLine && (
+					<>
+						<Path
+							d={path}
+							{...stroke}
+							stroke={palette.tones.blue.border}
+							strokeWidth={12}
+						/>
+						<Path d={path} {...stroke} stroke={palette.action} strokeWidth={5} />
+					</>
+				)}
+				{straightWay && (
 					<Path
-						d={path}
+						d={pathThrough(straightWay.map(toScreen))}
 						{...stroke}
-						stroke={palette.tones.blue.border}
-						strokeWidth={12}
+						stroke={palette.action}
+						strokeWidth={3}
+						strokeDasharray="2 8"
 					/>
 				)}
-				<Path
-					d={path}
-					{...stroke}
-					stroke={palette.action}
-					strokeWidth={hasLine ? 5 : 3}
-					strokeDasharray={hasLine ? undefined : "2 8"}
-				/>
 				{pins.map(pin => {
 					const { x, y } = toScreen(pin);
 					return (
@@ -78,6 +93,7 @@ export const RouteSketch = ({ line, pins, follow, style }) => {
 				{truck && (
 					<Path
 						d={`M${truck.x} ${truck.y - 20}l15 36-15-9-15 9z`}
+						transform={`rotate(${(follow.heading ?? 0) - frame.up} ${truck.x} ${truck.y})`}
 						fill={palette.text}
 						stroke={palette.card}
 						strokeWidth={3}

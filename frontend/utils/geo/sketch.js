@@ -1,51 +1,62 @@
-import { offsetFrom } from "./geometry.js";
+import { boundsOf, offsetFrom } from "./geometry.js";
 
-/* A frame is a function from `{lat, lon}` to `{x, y}` on the screen. */
+/*
+ * A frame is `{toScreen, metresPerDot, up, width, height}`. `toScreen` turns `{lat, lon}`
+ * into `{x, y}`, and `up` is the bearing of the screen's top.
+ */
 
 const MARGIN = 32;
 const SMALLEST_SPAN_METRES = 500;
 const FOLLOW_METRES_PER_DOT = 4;
-
-const rangeOf = values => [
-	values.reduce((a, b) => Math.min(a, b)),
-	values.reduce((a, b) => Math.max(a, b)),
-];
+const STEP_DOTS = 2;
 
 /** North up, with all the points in view. */
 export const frameAround = (points, { width, height }) => {
-	const [south, north] = rangeOf(points.map(point => point.lat));
-	const project = point => offsetFrom(points[0], point, (south + north) / 2);
-	const flat = points.map(project);
-	const [left, right] = rangeOf(flat.map(point => point.x));
-	const [bottom, top] = rangeOf(flat.map(point => point.y));
-	const scale = Math.min(
-		(width - 2 * MARGIN) / Math.max(right - left, SMALLEST_SPAN_METRES),
-		(height - 2 * MARGIN) / Math.max(top - bottom, SMALLEST_SPAN_METRES),
+	const { south, north, west, east } = boundsOf(points);
+	const centre = { lat: (south + north) / 2, lon: (west + east) / 2 };
+	const corner = offsetFrom(centre, { lat: north, lon: east }, centre.lat);
+	const metresPerDot = Math.max(
+		Math.max(2 * corner.x, SMALLEST_SPAN_METRES) / (width - 2 * MARGIN),
+		Math.max(2 * corner.y, SMALLEST_SPAN_METRES) / (height - 2 * MARGIN),
 	);
-	return point => {
-		const { x, y } = project(point);
-		return {
-			x: width / 2 + (x - (left + right) / 2) * scale,
-			y: height / 2 - (y - (bottom + top) / 2) * scale,
-		};
+	const toScreen = point => {
+		const { x, y } = offsetFrom(centre, point, centre.lat);
+		return { x: width / 2 + x / metresPerDot, y: height / 2 - y / metresPerDot };
 	};
+	return { toScreen, metresPerDot, up: 0, width, height };
 };
 
 /** The truck low in the middle, heading up. */
 export const frameFollowing = (fix, { width, height }) => {
-	const turn = ((fix.heading ?? 0) * Math.PI) / 180;
-	const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
-	return point => {
+	const up = fix.heading ?? 0;
+	const [sin, cos] = [Math.sin((up * Math.PI) / 180), Math.cos((up * Math.PI) / 180)];
+	const metresPerDot = FOLLOW_METRES_PER_DOT;
+	const toScreen = point => {
 		const { x, y } = offsetFrom(fix, point, fix.lat);
 		return {
-			x: width / 2 + (x * cos - y * sin) / FOLLOW_METRES_PER_DOT,
-			y: height * 0.7 - (x * sin + y * cos) / FOLLOW_METRES_PER_DOT,
+			x: width / 2 + (x * cos - y * sin) / metresPerDot,
+			y: height * 0.7 - (x * sin + y * cos) / metresPerDot,
 		};
 	};
+	return { toScreen, metresPerDot, up, width, height };
 };
 
-/** An SVG path, leaving out each point that falls on the dot of the one before. */
-export const pathThrough = points => {
-	const dots = points.map(({ x, y }) => `${Math.round(x)} ${Math.round(y)}`);
-	return `M${dots.filter((dot, index) => dot !== dots[index - 1]).join("L")}`;
+export const pathThrough = dots =>
+	`M${dots.map(({ x, y }) => `${Math.round(x)} ${Math.round(y)}`).join("L")}`;
+
+/** A route's SVG path. It strides over what is too fine to see, or too far out to come into view. */
+export const pathOfRoute = (
+	{ line, distances },
+	{ toScreen, metresPerDot, width, height },
+) => {
+	const dots = [];
+	for (let index = 0; index < line.length;) {
+		const dot = toScreen(line[index]);
+		dots.push(dot);
+		const outside = Math.max(-dot.x, dot.x - width, -dot.y, dot.y - height);
+		const until = distances[index] + Math.max(STEP_DOTS, outside / 2) * metresPerDot;
+		index++;
+		while (distances[index + 1] <= until) index++;
+	}
+	return pathThrough(dots);
 };

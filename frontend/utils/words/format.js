@@ -38,3 +38,10 @@ export const formatDistance = metres =>
 	metres < 995
 		? `${Math.round(metres / 10) * 10} m`
 		: `${formatNumber(metres / 1000, metres < 10_000 ? 1 : 0)} km`;
+
+const COMPASS = "north north-east east south-east south south-west west north-west".split(
+	" ",
+);
+
+export const formatBearing = degrees =>
+	COMPASS[Math.round(degrees / 45) % COMPASS.length];
