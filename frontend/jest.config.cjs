@@ -5,6 +5,7 @@ const PUBLISHED_AS_MODULES = [
 	"@react-native",
 	"expo",
 	"@expo",
+	"@googlemaps",
 	"@react-navigation",
 	"standard-navigation",
 	"react-redux",

@@ -3,6 +3,7 @@ import encodeChunks from "png-chunks-encode";
 
 const LONG_SIDE = 600;
 const PEN_RADIUS = 2;
+const PEN_EDGE = PEN_RADIUS + 0.5;
 // Two bits a pixel: black, white, and two greys for a smooth edge.
 const BITS = 2;
 const WHITE = 3;
@@ -36,9 +37,14 @@ const drawSegment = (sheet, [x0, y0], [x1, y1]) => {
 	for (let y = top; y <= bottom; y++) {
 		for (let x = left; x <= right; x++) {
 			const along = ((x - x0) * dx + (y - y0) * dy) / lengthSquared;
-			const nearest = Math.min(1, Math.max(0, along));
-			const distance = Math.hypot(x - x0 - nearest * dx, y - y0 - nearest * dy);
-			darken(sheet, x, y, Math.max(0, Math.round((distance - PEN_RADIUS + 0.5) * WHITE)));
+			// No calls for the many pixels that stay white: a phone has no JIT to inline them.
+			const nearest = along < 0 ? 0 : along > 1 ? 1 : along;
+			const offX = x - x0 - nearest * dx;
+			const offY = y - y0 - nearest * dy;
+			const offSquared = offX * offX + offY * offY;
+			if (offSquared > PEN_EDGE * PEN_EDGE) continue;
+			const shade = WHITE - (PEN_EDGE - Math.sqrt(offSquared)) * WHITE;
+			darken(sheet, x, y, shade < 0 ? 0 : Math.round(shade));
 		}
 	}
 };

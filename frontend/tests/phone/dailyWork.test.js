@@ -118,7 +118,7 @@ test("Navigate follows the setting, and truck navigation copes with a broken lin
 	);
 	await driver.back();
 	await navigateWith(/Truck navigation/);
-	await driver.sees(/In a straight line to 1 Quay Road/, "1.1 km");
+	await driver.sees(/In a straight line to 1 Quay Road/, "1.1 km north");
 });
 
 test("older temperatures are fetched, and say so when they can't be", async () => {

@@ -58,9 +58,13 @@ test("the map mounts with telemetry off, follows the truck, and gives up if it c
 		{ lat: 52, lon: 13 },
 		{ lat: 51, lon: 14 },
 	];
-	const view = render(
-		createElement(MapboxMap, { line, onFail, follow: { ...line[0], heading: 90 } }),
-	);
+	const props = {
+		route: { line },
+		pins: [],
+		onFail,
+		follow: { ...line[0], heading: 90 },
+	};
+	const view = render(createElement(MapboxMap, props));
 
 	const map = await view.findByTestId("mapbox", {}, { timeout: 8000 });
 	expect(map.props.sendsTelemetry).toBe(false);
@@ -69,6 +73,17 @@ test("the map mounts with telemetry off, follows the truck, and gives up if it c
 		centerCoordinate: [13, 52],
 		heading: 90,
 	});
+
+	const across = { follow: { lat: -17, lon: 179.5 }, aim: { lat: -16, lon: -179.5 } };
+	view.rerender(createElement(MapboxMap, { ...props, ...across }));
+	expect(view.getByTestId("mapbox-camera").props.bounds).toEqual({
+		sw: [179.5, -17],
+		ne: [180.5, -16],
+	});
+	expect(view.getByTestId("mapbox-aim").props.shape.geometry.coordinates).toEqual([
+		[179.5, -17],
+		[180.5, -16],
+	]);
 
 	jest.useFakeTimers();
 	fireEvent(map, "mapLoadingError");
