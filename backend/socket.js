@@ -1,5 +1,6 @@
 import { Server } from "socket.io";
 import { EVENT } from "../contract/vocabulary.js";
+import { idToAnswer } from "../desk/receiveRecords.js";
 import { describeError } from "./middleware/answerErrors.js";
 
 const DISPATCHERS = "dispatchers";
@@ -19,7 +20,7 @@ export const createSockets = () => {
 			try {
 				return desk.receiveMessage(sessionOf(socket).id, record);
 			} catch (error) {
-				return { id: record?.id, ...describeError(error) };
+				return { id: idToAnswer(record), ...describeError(error) };
 			}
 		};
 

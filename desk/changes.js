@@ -2,6 +2,7 @@ import { LIMITS } from "../contract/limits.js";
 import { CHANGE_LISTS } from "../contract/schemas/protocol.js";
 import { FLEET, isInPlan, ofDriver, ofVehicle } from "./audiences.js";
 import { requireDriver } from "./fleet.js";
+import { asSeenBy } from "./privacy.js";
 import { readOrRefuse } from "./refusal.js";
 import { changesQuerySchema } from "./requests.js";
 
@@ -49,7 +50,7 @@ export const getChanges = (desk, driverId, query) => {
 		const { list, entry } = change;
 		if (!isInPlan(driver, list) || isBare(list, entry)) continue;
 		if (bytes > 0 && bytes + change.bytes > PAGE_BYTES) return page(upTo, true);
-		lists[list].push(entry);
+		lists[list].push(asSeenBy(desk, driverId, list, entry));
 		bytes += change.bytes;
 		upTo = change.number;
 	}

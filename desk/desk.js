@@ -1,6 +1,13 @@
 import { EVENT } from "../contract/vocabulary.js";
 import { getChanges } from "./changes.js";
-import { getDriver, getRecords, sendDirective, sendMessage } from "./driverContact.js";
+import { cancelDirective, sendDirective } from "./directives.js";
+import {
+	getDriver,
+	getRecords,
+	listUnread,
+	markRead,
+	sendMessage,
+} from "./driverContact.js";
 import { addFile, admitFile, findOwnFile, getFile } from "./files.js";
 import {
 	listDrivers,
@@ -9,7 +16,14 @@ import {
 	putVehicle,
 	requireDriver,
 } from "./fleet.js";
-import { addTacho, addTemperatures, getTemperatures, latestReading } from "./readings.js";
+import { versionOfPlan } from "./planConflicts.js";
+import {
+	addTacho,
+	addTemperatures,
+	getTemperatures,
+	latestReading,
+	latestTemperatures,
+} from "./readings.js";
 import { receiveMessage, receiveRecords } from "./receiveRecords.js";
 import {
 	getPlan,
@@ -30,16 +44,21 @@ const READS = {
 	getTemperatures,
 	getTransport,
 	latestReading,
+	latestTemperatures,
 	listDrivers,
 	listTransports,
+	listUnread,
 	listVehicles,
 	requireDriver,
+	versionOfPlan,
 };
 
 const WRITES = {
 	addFile,
 	addTacho,
 	addTemperatures,
+	cancelDirective,
+	markRead,
 	putDriver,
 	putTransport,
 	putVehicle,

@@ -1,38 +1,47 @@
 import { byTime, compareText } from "../contract/apply/entries.js";
-import { directiveSchema } from "../contract/schemas/entities.js";
 import { PAYLOADS } from "../contract/schemas/records.js";
 import { timelineOf } from "../contract/timeline.js";
 import { KIND } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE, ofVehicle } from "./audiences.js";
 import { describeFiles, shareFile } from "./files.js";
-import { alertDriver, requireDriver } from "./fleet.js";
-import { publish } from "./publish.js";
+import { listDrivers, requireDriver, sendToDriver } from "./fleet.js";
 import { positionOf } from "./publishRecords.js";
 import { readOrRefuse } from "./refusal.js";
+import { messageIdSchema, readMarkSchema } from "./requests.js";
 
-const send = (desk, driverId, list, entry) => {
-	publish(desk, ofDriver(driverId), list, entry);
-	alertDriver(desk, driverId, list, entry);
-	return entry;
-};
+const wordsOf = ({ text, attachmentIds, position }) =>
+	JSON.stringify([text, attachmentIds, position]);
 
+/** A message that is sent again under its `id`, as after a lost reply, stays one. */
 export const sendMessage = (desk, driverId, body) => {
 	requireDriver(desk, driverId);
 	const content = readOrRefuse(PAYLOADS[KIND.message], body);
-	return send(desk, driverId, "messages", {
+	const { id = desk.newId() } = readOrRefuse(messageIdSchema, body);
+	const known = desk.store.get(ofDriver(driverId), "messages", id);
+	if (known && wordsOf(known) === wordsOf(content)) return known;
+	return sendToDriver(desk, driverId, "messages", {
 		...content,
-		id: desk.newId(),
+		id: known ? desk.newId() : id,
 		threadId: driverId,
 		from: "dispatcher",
 		sentAt: desk.timeNow(),
-		attachments: content.attachmentIds.map(id => shareFile(desk, driverId, id)),
+		attachments: content.attachmentIds.map(fileId => shareFile(desk, driverId, fileId)),
 	});
 };
 
-export const sendDirective = (desk, driverId, body) => {
+/** Each driver's last message to arrive, where no dispatcher has seen it yet. */
+export const listUnread = desk =>
+	listDrivers(desk).flatMap(({ id: driverId }) => {
+		const [last] = desk.store.recordsOfDriver(driverId, { kind: KIND.message, last: 1 });
+		const isUnread = last && last.id !== desk.store.get(OFFICE, "readMarks", driverId);
+		return isUnread ? { driverId, messageId: last.id } : [];
+	});
+
+export const markRead = (desk, driverId, body) => {
 	requireDriver(desk, driverId);
-	const directive = readOrRefuse(directiveSchema, { id: desk.newId(), ...body });
-	return send(desk, driverId, "directives", directive);
+	const mark = readOrRefuse(readMarkSchema, body);
+	desk.store.put(OFFICE, "readMarks", driverId, mark.messageId);
+	return mark;
 };
 
 export const getRecords = (desk, driverId) =>
@@ -63,8 +72,11 @@ export const getDriver = (desk, driverId, { last } = {}) => {
 		refuels,
 		couplings: onVehicles(KIND.coupled, "couplings"),
 		files: describeFiles(desk, [
-			...messages.flatMap(message => message.attachmentIds),
-			...refuels.flatMap(refuel => refuel.receiptMediaId ?? []),
+			...messages.map(payload => ({
+				payload,
+				driverId: payload.from === "driver" && driverId,
+			})),
+			...refuels.map(payload => ({ payload, driverId })),
 		]),
 	};
 };

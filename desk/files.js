@@ -1,10 +1,15 @@
 import { LIMITS } from "../contract/limits.js";
 import { ofDriver, OFFICE } from "./audiences.js";
 import { Refusal, tooLarge } from "./refusal.js";
-import { recordsOfTransport } from "./transportViews.js";
 
 const findFile = ({ store }, id) => store.get(OFFICE, "files", id);
 const noSuchFile = id => new Refusal(404, `There is no file "${id}".`);
+
+// Whose records name a file, as `{driverId, transportId}`, the earliest first.
+const usesOf = ({ store }, id) => store.get(OFFICE, "fileUses", id) ?? [];
+
+const fileIdsIn = ({ mediaIds, attachmentIds, receiptMediaId }) =>
+	[mediaIds, attachmentIds, receiptMediaId].flatMap(ids => ids ?? []);
 
 export const describeFile = ({ id, name, mime, sizeBytes }) => ({
 	id,
@@ -14,20 +19,35 @@ export const describeFile = ({ id, name, mime, sizeBytes }) => ({
 	remoteUrl: `media/${id}`,
 });
 
-/** Leaves out the files that have not arrived yet. */
-export const describeFiles = (desk, ids) =>
-	[...new Set(ids)].flatMap(id => findFile(desk, id) ?? []).map(describeFile);
-
-export const findOwnFile = (desk, id, driverId) => {
-	const file = findFile(desk, id);
-	return file?.driverId === driverId ? file : undefined;
+/**
+ * The files that `records` name, as far as they have arrived. A driver's record shows
+ * only that driver's own files. The dispatcher's has no `driverId`, and shows any.
+ */
+export const describeFiles = (desk, records) => {
+	const files = records.flatMap(({ driverId, payload }) =>
+		fileIdsIn(payload)
+			.flatMap(id => findFile(desk, id) ?? [])
+			.filter(file => !driverId || file.driverId === driverId),
+	);
+	return [...new Map(files.map(file => [file.id, describeFile(file)])).values()];
 };
 
-/** Refuses a file that would not be taken. An upload in pieces asks before its first byte. */
-export const admitFile = (desk, file) => {
-	if (file.sizeBytes > LIMITS.fileBytes) throw tooLarge("A file", LIMITS.fileBytes);
-	const known = findFile(desk, file.id);
-	if (known && known.driverId !== file.driverId) {
+/** A record may come before its files, and from then on their ids are its driver's. */
+export const noteFileUses = (desk, { driverId, payload }) => {
+	const { transportId } = payload;
+	for (const id of fileIdsIn(payload)) {
+		const uses = usesOf(desk, id);
+		if (uses.some(use => use.driverId === driverId && use.transportId === transportId))
+			continue;
+		desk.store.put(OFFICE, "fileUses", id, [...uses, { driverId, transportId }]);
+	}
+};
+
+/** Refuses a file that could not be kept, so that its bytes need not be sent first. */
+export const admitFile = (desk, { id, driverId, sizeBytes }) => {
+	if (sizeBytes > LIMITS.fileBytes) throw tooLarge("A file", LIMITS.fileBytes);
+	const owner = findFile(desk, id) ?? usesOf(desk, id)[0];
+	if (owner && owner.driverId !== driverId) {
 		throw new Refusal(409, "Someone else's file has this id.");
 	}
 };
@@ -43,6 +63,11 @@ export const addFile = (desk, file) => {
 	return { file: known ?? file, isNew: !known };
 };
 
+export const findOwnFile = (desk, id, driverId) => {
+	const file = findFile(desk, id);
+	return file?.driverId === driverId ? file : undefined;
+};
+
 export const shareFile = (desk, driverId, id) => {
 	const file = findFile(desk, id);
 	if (!file) throw noSuchFile(id);
@@ -50,16 +75,17 @@ export const shareFile = (desk, driverId, id) => {
 	return describeFile(file);
 };
 
+const hasTransport = ({ store }, driverId, id) => {
+	const transport = id && store.get(ofDriver(driverId), "transports", id);
+	return transport && !transport.withdrawnAt;
+};
+
 // Only the uploader's own record counts, so naming a file's id gives no access to it.
 const isOnTransportOf = (desk, driverId, file) =>
-	desk.store
-		.list(ofDriver(driverId), "transports")
-		.filter(transport => !transport.withdrawnAt)
-		.flatMap(transport => recordsOfTransport(desk, transport.id))
-		.some(
-			({ driverId: madeBy, payload }) =>
-				madeBy === file.driverId && payload.mediaIds?.includes(file.id),
-		);
+	usesOf(desk, file.id).some(
+		use =>
+			use.driverId === file.driverId && hasTransport(desk, driverId, use.transportId),
+	);
 
 const maySee = (desk, driverId, file) =>
 	file.driverId === driverId ||

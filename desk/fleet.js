@@ -1,5 +1,6 @@
+import { LIMITS } from "../contract/limits.js";
 import { driverSchema, vehicleSchema } from "../contract/schemas/entities.js";
-import { FLEET, isInPlan, OFFICE } from "./audiences.js";
+import { FLEET, isInPlan, ofDriver, OFFICE } from "./audiences.js";
 import { publish } from "./publish.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
 
@@ -18,8 +19,17 @@ export const requireVehicle = ({ store }, vehicleId) => {
 	return vehicle;
 };
 
+const DRIVER_FIELDS = Object.keys(driverSchema.out.shape);
+
 /** Adds a driver, or changes the given fields of one. */
 export const putDriver = ({ store, companyId }, id, fields) => {
+	const unknown = Object.keys(fields).find(field => !DRIVER_FIELDS.includes(field));
+	if (unknown !== undefined) {
+		throw new Refusal(
+			400,
+			`A driver has no field "${unknown.slice(0, LIMITS.nameLength)}".`,
+		);
+	}
 	const known = store.get(OFFICE, "drivers", id);
 	const driver = readOrRefuse(driverSchema, { ...known, ...fields, id, companyId });
 	store.put(OFFICE, "drivers", id, driver);
@@ -36,4 +46,10 @@ export const putVehicle = (desk, id, fields) => {
 /** Tells a driver of a new entry, unless their plan leaves its list out. */
 export const alertDriver = (desk, driverId, list, entry) => {
 	if (isInPlan(requireDriver(desk, driverId), list)) desk.alert(driverId, list, entry);
+};
+
+export const sendToDriver = (desk, driverId, list, entry) => {
+	publish(desk, ofDriver(driverId), list, entry);
+	alertDriver(desk, driverId, list, entry);
+	return entry;
 };

@@ -1,5 +1,5 @@
 import { compact } from "../contract/apply/entries.js";
-import { ofVehicle } from "./audiences.js";
+import { OFFICE, ofVehicle } from "./audiences.js";
 import { requireVehicle } from "./fleet.js";
 import { publish } from "./publish.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
@@ -10,6 +10,8 @@ import {
 } from "./requests.js";
 
 const MOST_READINGS = 100_000;
+
+const sensorsOf = vehicleId => `sensors:${vehicleId}`;
 
 export const addTacho = (desk, vehicleId, body, { demo } = {}) => {
 	requireVehicle(desk, vehicleId);
@@ -31,6 +33,9 @@ export const addTemperatures = (desk, body, { demo } = {}) => {
 		const { vehicleId, at, sensor } = reading;
 		const entry = compact({ ...reading, demo });
 		publish(desk, ofVehicle(vehicleId), "temperatures", entry, `${at} ${sensor}`);
+		const newest = desk.store.get(OFFICE, sensorsOf(vehicleId), sensor);
+		if (!newest || newest.at <= at)
+			desk.store.put(OFFICE, sensorsOf(vehicleId), sensor, entry);
 	}
 	return { stored: temperatures.length };
 };
@@ -48,3 +53,7 @@ export const getTemperatures = ({ store }, query) => {
 
 export const latestReading = ({ store }, vehicleId, list) =>
 	store.list(ofVehicle(vehicleId), list, { last: 1 })[0];
+
+/** The newest reading of each of a vehicle's sensors. */
+export const latestTemperatures = ({ store }, vehicleId) =>
+	store.list(OFFICE, sensorsOf(vehicleId));

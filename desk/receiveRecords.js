@@ -3,9 +3,11 @@ import { compact, groupBy } from "../contract/apply/entries.js";
 import { LIST_OF_KIND } from "../contract/applyRecords.js";
 import { LIMITS } from "../contract/limits.js";
 import { batchSchema } from "../contract/schemas/protocol.js";
-import { readRecord } from "../contract/schemas/records.js";
+import { recordSchema } from "../contract/schemas/records.js";
 import { KIND } from "../contract/vocabulary.js";
+import { noteFileUses } from "./files.js";
 import { requireDriver } from "./fleet.js";
+import { refuseDeepNesting, refuseHugeLists } from "./inputSize.js";
 import { publishRecords, topicOf } from "./publishRecords.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
 import { findOrder } from "./transportViews.js";
@@ -47,8 +49,13 @@ const lateness = (driver, order) => {
 	return order.withdrawnAt && "withdrawn";
 };
 
+// Whatever else stands in its place may be too deep to send back.
+export const idToAnswer = input =>
+	["string", "number"].includes(typeof input?.id) ? input.id : "unknown";
+
 /** Stores the records that are new, and answers a result for each, in order. */
 export const receiveRecords = (desk, driverId, body) => {
+	refuseHugeLists(body);
 	const { records } = readOrRefuse(batchSchema, body);
 	const driver = requireDriver(desk, driverId);
 	const receivedAt = desk.timeNow();
@@ -64,20 +71,21 @@ export const receiveRecords = (desk, driverId, body) => {
 	};
 
 	const receive = input => {
-		const { value, error } = readRecord(input);
-		if (error) throw new Refusal(400, error);
+		refuseDeepNesting(input);
+		const value = readOrRefuse(recordSchema, input);
 		const owner = desk.store.ownerOfRecord(value.id);
 		if (owner === driverId) return 200;
 		if (owner) throw new Refusal(409, "Another driver's record has this id.");
 		if (LIST_OF_KIND[value.kind] === "refuels") checkRefuelRecord(desk, driver, value);
 		const record = compact({ ...value, driverId, late: lateStampFor(value), receivedAt });
 		desk.store.addRecord(record, topicOf(record));
+		noteFileUses(desk, record);
 		stored.push(record);
 		return 201;
 	};
 
 	const results = records.map(input => {
-		const id = ["string", "number"].includes(typeof input?.id) ? input.id : "unknown";
+		const id = idToAnswer(input);
 		try {
 			return { id, status: receive(input) };
 		} catch (error) {
@@ -95,4 +103,4 @@ export const receiveRecords = (desk, driverId, body) => {
 export const receiveMessage = (desk, driverId, record) =>
 	record?.kind === KIND.message
 		? receiveRecords(desk, driverId, { records: [record] }).results[0]
-		: { id: record?.id, status: 400, error: `kind must be ${KIND.message}` };
+		: { id: idToAnswer(record), status: 400, error: `kind must be ${KIND.message}` };

@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { LIMITS } from "../contract/limits.js";
 import { tachoSnapshotSchema, temperatureSchema } from "../contract/schemas/entities.js";
-import { entity, id, text, time } from "../contract/schemas/fields.js";
+import { atMost, entity, id, text, time } from "../contract/schemas/fields.js";
 
 export const changesQuerySchema = entity({
 	since: text.optional(),
@@ -16,7 +17,12 @@ export const temperaturesQuerySchema = entity({
 	error: "must not be before from",
 });
 
-export const tachoBatchSchema = entity({ snapshots: z.array(tachoSnapshotSchema) });
+const readings = schema => atMost(LIMITS.readingsPerRequest, "readings", z.array(schema));
+
+export const tachoBatchSchema = entity({ snapshots: readings(tachoSnapshotSchema) });
 export const temperatureBatchSchema = entity({
-	temperatures: z.array(temperatureSchema),
+	temperatures: readings(temperatureSchema),
 });
+
+export const messageIdSchema = entity({ id: id.optional() });
+export const readMarkSchema = entity({ messageId: id });

@@ -2,6 +2,7 @@ import { planSchema } from "../contract/schemas/transports.js";
 import { ofDriver, OFFICE } from "./audiences.js";
 import { describeFiles } from "./files.js";
 import { alertDriver, requireDriver } from "./fleet.js";
+import { refuseConflict, refuseIfDone } from "./planConflicts.js";
 import { publish } from "./publish.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
 import {
@@ -53,13 +54,12 @@ export const getPlan = (desk, id) => requireOrder(desk, id).plan;
 export const getTransport = (desk, id) => {
 	const order = requireOrder(desk, id);
 	const { transport, pastDecisions, records } = viewOfOrder(desk, order);
-	const fileIds = records.flatMap(({ payload }) => payload.mediaIds ?? []);
-	const files = describeFiles(desk, fileIds);
+	const files = describeFiles(desk, records);
 	return { ...transport, pastDecisions, removed: order.removed, files };
 };
 
-/** Sends a transport, or changes the one with its id. */
-export const putTransport = (desk, input) => {
+/** Sends a transport, or changes the one with its id. `intent` is for `refuseConflict`. */
+export const putTransport = (desk, input, intent) => {
 	const given = readOrRefuse(planSchema, input);
 	const { id, driverId } = given;
 	requireDriver(desk, driverId);
@@ -68,6 +68,8 @@ export const putTransport = (desk, input) => {
 	if (!isNewOffer && contentOf(given) === contentOf(known.plan)) {
 		return getTransport(desk, id);
 	}
+
+	if (known) refuseConflict(desk, id, intent);
 
 	const at = desk.timeNow();
 	const plan = {
@@ -99,6 +101,7 @@ export const putTransport = (desk, input) => {
 export const withdrawTransport = (desk, id) => {
 	const order = requireOrder(desk, id);
 	if (!order.withdrawnAt) {
+		refuseIfDone(desk, id, "it can't be withdrawn.");
 		saveOrder(desk, { ...order, withdrawnAt: desk.timeNow() });
 	}
 	return getTransport(desk, id);

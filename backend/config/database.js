@@ -1,6 +1,7 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { DatabaseSync, enhance } from "@photostructure/sqlite";
+import { TO_FORMAT_2 } from "./format2.js";
 import { StartError } from "./startError.js";
 
 // The format version is the number of steps applied. Add steps; never change one.
@@ -43,7 +44,12 @@ const MIGRATIONS = [
 	);
 	CREATE INDEX entriesByChange ON entries (audience, number, currentUntil);
 	CREATE INDEX entriesByTime ON entries (audience, list, at, id);`,
+	TO_FORMAT_2,
 ];
+
+// A step is SQL, a function of the database, or a list of those.
+const run = (db, step) =>
+	[step].flat().forEach(part => (typeof part === "string" ? db.exec(part) : part(db)));
 
 export const FORMAT_VERSION = MIGRATIONS.length;
 
@@ -79,7 +85,7 @@ export const openDatabase = dataDir => {
 	// With less than FULL, a power cut could take back a commit that was acknowledged.
 	db.pragma("synchronous = FULL");
 	db.transaction(() => {
-		MIGRATIONS.slice(version).forEach(step => db.exec(step));
+		MIGRATIONS.slice(version).forEach(step => run(db, step));
 		db.pragma(`user_version = ${FORMAT_VERSION}`);
 	}).exclusive();
 	return db;

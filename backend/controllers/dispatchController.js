@@ -10,6 +10,12 @@ const optionalIdSchema = entity({ id: id.optional() });
 const sampleQuerySchema = entity({ driverId: id });
 const accountSchema = z.looseObject({ password: passwordSchema.nullish() });
 
+// A proxy that compresses marks a version as weak, and that changes nothing here.
+const intentOf = req => ({
+	mustBeNew: req.get("If-None-Match") === "*",
+	versions: req.get("If-Match")?.match(/\d[\w-]*/g) ?? undefined,
+});
+
 export const createDispatchController = ({ auth, desk, transaction }) => ({
 	overview: (req, res) =>
 		res.json({
@@ -18,7 +24,9 @@ export const createDispatchController = ({ auth, desk, transaction }) => ({
 				...vehicle,
 				tacho: desk.latestReading(vehicle.id, "tachoSnapshots"),
 				temperature: desk.latestReading(vehicle.id, "temperatures"),
+				sensors: desk.latestTemperatures(vehicle.id),
 			})),
+			unread: desk.listUnread(),
 			transports: desk.listTransports(readOrRefuse(listQuerySchema, req.query)),
 		}),
 
@@ -28,12 +36,21 @@ export const createDispatchController = ({ auth, desk, transaction }) => ({
 		res.json(sampleTransport({ id: sampleId, driverId }));
 	},
 
-	putTransport: ({ params, body }, res) => {
+	getPlan: ({ params }, res) => {
+		const plan = desk.getPlan(params.id);
+		res.set("ETag", `"${desk.versionOfPlan(params.id)}"`).json(plan);
+	},
+
+	postTransport: (req, res) =>
+		res.json(desk.putTransport(req.body, { ...intentOf(req), spareDone: true })),
+
+	putTransport: (req, res) => {
+		const { params, body } = req;
 		const { id: bodyId = params.id } = readOrRefuse(optionalIdSchema, body);
 		if (bodyId !== params.id) {
 			throw new Refusal(400, `id is "${bodyId}", but this is transport "${params.id}".`);
 		}
-		res.json(desk.putTransport({ ...body, id: bodyId }));
+		res.json(desk.putTransport({ ...body, id: bodyId }, intentOf(req)));
 	},
 
 	putDriver: async ({ params, body }, res) => {
@@ -46,6 +63,9 @@ export const createDispatchController = ({ auth, desk, transaction }) => ({
 		});
 		res.json(driver);
 	},
+
+	cancelDirective: ({ params }, res) =>
+		res.json(desk.cancelDirective(params.id, params.directiveId)),
 
 	getDriver: (req, res) =>
 		res.json(desk.getDriver(req.params.id, readOrRefuse(listQuerySchema, req.query))),

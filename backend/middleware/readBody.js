@@ -1,9 +1,12 @@
 import { isUtf8 } from "node:buffer";
+import path from "node:path";
+import { unescape } from "node:querystring";
 import express from "express";
 import JSON5 from "json5";
 import multer from "multer";
-import { Refusal, tooLarge } from "../../desk/refusal.js";
 import { LIMITS } from "../../contract/limits.js";
+import { refuseDeepNesting, refuseHugeLists } from "../../desk/inputSize.js";
+import { Refusal, tooLarge } from "../../desk/refusal.js";
 import { takeTurns } from "./takeTurns.js";
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
@@ -40,15 +43,22 @@ const parseWith = parse => (req, _res, next) => {
 	next();
 };
 
-export const readJson = [readText, parseWith(JSON.parse)];
+const checkSize = (req, _res, next) => {
+	refuseDeepNesting(req.body);
+	refuseHugeLists(req.body);
+	next();
+};
 
-/** A batch waits as text, which is far smaller than its parsed form. */
+export const readJson = [readText, parseWith(JSON.parse), checkSize];
+
+/** A batch waits as text, which is far smaller than its parsed form. The desk sizes it. */
 export const readJsonInTurn = () => [readText, takeTurns(), parseWith(JSON.parse)];
 
 /** JSON as people keep it: with comments, trailing commas, or in a Markdown fence. */
 export const readPastedJson = [
 	readText,
 	parseWith(text => JSON5.parse(text.trim().replace(/^```\w*|```$/g, ""))),
+	checkSize,
 ];
 
 const formRefusal = error => {
@@ -59,18 +69,35 @@ const formRefusal = error => {
 		: new Refusal(400, `The form can't be read: ${error.message}`);
 };
 
+// React Native percent-encodes a file's name. One that it would spell otherwise is as meant.
+const nameAsOnPhone = sent => {
+	const decoded = unescape(sent);
+	return encodeURIComponent(decoded) === sent ? path.win32.basename(decoded) : sent;
+};
+
 /** Streams the form's `file` to a random name in `folder`, and sets `req.file`. */
 export const readUpload = folder => {
 	const parseForm = multer({
 		dest: folder,
 		defParamCharset: "utf8",
-		limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 20, fieldSize: 1024 },
+		limits: {
+			fileSize: LIMITS.fileBytes,
+			files: 1,
+			fields: 20,
+			fieldNestingDepth: 0,
+			fieldSize: 1024,
+		},
 	}).single("file");
 
 	return (req, res, next) => {
 		if (req.get("Content-Length") > LIMITS.fileBytes + FORM_OVERHEAD_BYTES) {
 			throw fileTooLarge();
 		}
-		parseForm(req, res, error => next(error && formRefusal(error)));
+		parseForm(req, res, error => {
+			if (req.file && req.session.role === "driver") {
+				req.file.originalname = nameAsOnPhone(req.file.originalname);
+			}
+			next(error && formRefusal(error));
+		});
 	};
 };

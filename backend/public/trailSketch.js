@@ -10,8 +10,18 @@ const extentOf = values => {
 	return { middle: (min + max) / 2, span: Math.max(max - min, SMALLEST_SPAN_DEGREES) };
 };
 
-/** The positions' shape, north up, ending in a dot. It needs no map service. */
-export const trailSketch = positions => {
+// Each step takes the short way round, so a trail across 180° stays in one piece.
+const unwrapped = positions => {
+	let previous = positions[0].lon;
+	return positions.map(({ lat, lon }) => {
+		previous = lon + 360 * Math.round((previous - lon) / 360);
+		return { lat, lon: previous };
+	});
+};
+
+/** Each position as `[x, y]` in the sketch, north up. */
+export const sketchPoints = given => {
+	const positions = unwrapped(given);
 	const shrink = Math.cos((positions[0].lat * Math.PI) / 180);
 	const east = extentOf(positions.map(({ lon }) => lon * shrink));
 	const north = extentOf(positions.map(({ lat }) => lat));
@@ -19,10 +29,15 @@ export const trailSketch = positions => {
 		(WIDTH - 2 * MARGIN) / east.span,
 		(HEIGHT - 2 * MARGIN) / north.span,
 	);
-	const points = positions.map(({ lat, lon }) => [
+	return positions.map(({ lat, lon }) => [
 		WIDTH / 2 + (lon * shrink - east.middle) * scale,
 		HEIGHT / 2 - (lat - north.middle) * scale,
 	]);
+};
+
+/** The positions' shape, ending in a dot. It needs no map service. */
+export const trailSketch = positions => {
+	const points = sketchPoints(positions);
 	const [cx, cy] = points.at(-1);
 	return el(
 		"svg",

@@ -62,7 +62,9 @@ export const drawTransport = ({ transport, drivers, vehicles }, { onWithdraw }) 
 					{ class: "button", href: linkTo("change", id) },
 					isOver ? "Offer again" : "Change",
 				),
-				!withdrawnAt && el("button", { class: "danger", click: onWithdraw }, "Withdraw"),
+				!withdrawnAt &&
+					transport.status !== "done" &&
+					el("button", { class: "danger", click: onWithdraw }, "Withdraw"),
 			),
 		),
 		transport.offPlan.length > 0 &&

@@ -27,20 +27,6 @@ test("drivers and the dispatcher each keep to their own side", async t => {
 	await assert.rejects(dispatcher.getDriver("Dispatch"), { status: 404 });
 });
 
-test("wrong passwords lock one username, and a whole fleet still signs in", async t => {
-	const { api, signIn } = await useService(t);
-	const guess = () =>
-		api.login({ companyCode: "DEMO", username: "basic", password: "guess" });
-	for (let tries = 0; tries < 10; tries++) await assert.rejects(guess(), { status: 401 });
-	await assert.rejects(
-		signIn("BASIC"),
-		error => error.status === 429 && error.retryAfterMs > 0,
-	);
-
-	const fleet = await Promise.all(Array.from({ length: 500 }, () => signIn("paid")));
-	assert.equal(new Set(fleet.map(driver => driver.token)).size, 500);
-});
-
 test("neither a password nor a token is stored", async t => {
 	const { dataDir, password, signIn } = await useService(t);
 	const { token } = await signIn("paid");

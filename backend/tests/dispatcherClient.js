@@ -47,6 +47,8 @@ export const signInDispatcher = async (url, password) => {
 		sendMessage: (id, message) => http.post(at("drivers", id, "/messages"), message),
 		sendDirective: (id, directive) =>
 			http.post(at("drivers", id, "/directives"), directive),
+		cancelDirective: (id, directiveId) =>
+			http.delete(at("drivers", id, `/directives/${directiveId}`)),
 		addTacho: (id, snapshots) => http.post(at("vehicles", id, "/tacho"), { snapshots }),
 		addTemperatures: temperatures =>
 			http.post("/dispatch/temperatures", { temperatures }),

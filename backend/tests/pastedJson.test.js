@@ -54,7 +54,7 @@ const REFUSED = [
 		/not UTF-8/,
 	],
 	[`[${TEXT}]`, /must be an object/],
-	["[".repeat(100_000) + "]".repeat(100_000), /must be an object/],
+	["[".repeat(100_000) + "]".repeat(100_000), /nested more than 32 levels/],
 	[changed({ driverId: "nobody" }), /no driver "nobody"/],
 	[changed({ stops: [{ ...FIRST, lat: null }] }), /stops\[0\].lat is missing/],
 	[TEXT.replace("53.5", "NaN"), /stops\[0\].lat must be a plain number/],

@@ -1,10 +1,12 @@
 import assert from "node:assert/strict";
-import { cpSync, readFileSync } from "node:fs";
+import { cpSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { DatabaseSync } from "@photostructure/sqlite";
 import { FORMAT_VERSION } from "../config/database.js";
 import { useService } from "./onBothApis.js";
+import { message } from "./records.js";
+import { photo } from "./signInDriver.js";
 import { scratchDir } from "./scratchDir.js";
 import { startService } from "./startService.js";
 
@@ -20,7 +22,9 @@ const restore = (format, moreSql = "") => {
 	return dataDir;
 };
 
-for (let format = 1; format <= FORMAT_VERSION; format++) {
+const SAMPLES = readdirSync(new URL("./fixtures", import.meta.url));
+
+for (const format of SAMPLES.map(name => name.replace("format", ""))) {
 	test(`data in format ${format} opens whole`, async t => {
 		const { api, dispatcher, signIn } = await useService(t, { dataDir: restore(format) });
 		const transport = await dispatcher.getTransport("T1");
@@ -57,7 +61,7 @@ for (let format = 1; format <= FORMAT_VERSION; format++) {
 }
 
 test("a newer format is refused, and left as it is", async () => {
-	const dataDir = restore(FORMAT_VERSION, `PRAGMA user_version = ${FORMAT_VERSION + 1};`);
+	const dataDir = restore(1, `PRAGMA user_version = ${FORMAT_VERSION + 1};`);
 	const bytes = () => readFileSync(path.join(dataDir, "dispatch.sqlite"));
 	const before = bytes();
 	await assert.rejects(
@@ -65,4 +69,30 @@ test("a newer format is refused, and left as it is", async () => {
 		/holds data in format \d+.*Use a newer release/,
 	);
 	assert.ok(before.equals(bytes()));
+});
+
+test("data in format 1 gains its files' owners and its sensors", async t => {
+	const { id } = photo();
+	const waiting = { ...message("", { attachmentIds: [id] }), driverId: "paid" };
+	const dataDir = restore(
+		1,
+		`INSERT INTO records VALUES (10, '${waiting.id}', 'paid', 'message.sent', NULL, '${JSON.stringify(waiting)}');`,
+	);
+	const { url, dispatcher, signIn } = await useService(t, { dataDir });
+	const get = (path, { token }) =>
+		fetch(`${url}/${path}`, { headers: { Authorization: `Bearer ${token}` } });
+	const next = await signIn("noreject");
+	await assert.rejects(next.upload({ ...photo(), id }), { status: 409 });
+
+	const transport = await dispatcher.getTransport("T1");
+	const [{ remoteUrl }] = transport.files;
+	assert.equal((await get(remoteUrl, next)).status, 404);
+	await dispatcher.putTransport({ ...transport, driverId: "noreject" });
+	assert.equal((await get(remoteUrl, next)).status, 200);
+
+	const { vehicles } = await (await get("dispatch/overview", dispatcher)).json();
+	assert.deepEqual(
+		vehicles[0].sensors.map(({ sensor, celsius }) => [sensor, celsius]),
+		[["Front", 4.5]],
+	);
 });

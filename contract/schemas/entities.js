@@ -1,6 +1,8 @@
 import { z } from "zod";
+import { LIMITS } from "../limits.js";
 import {
 	amount,
+	atMost,
 	decimal,
 	entity,
 	flag,
@@ -24,7 +26,9 @@ export const driverSchema = entity({
 	name,
 	tier: oneOf(["basic", "paid"]),
 	allowRouteReject: flag.default(false),
-	customActivities: z.array(name).default([]),
+	customActivities: atMost(LIMITS.customActivities, "activities", z.array(name)).default(
+		[],
+	),
 });
 
 export const vehicleSchema = entity({ id, plate: name, companyId: id.optional() });
@@ -45,6 +49,7 @@ export const directiveSchema = entity({
 	...point,
 	maxLitres: amount(positive),
 	validUntil: time,
+	cancelled: flag.optional(),
 });
 
 export const statusSchema = entity({

@@ -18,6 +18,13 @@ const withoutBlanks = value => {
 /** An object whose null and blank fields count as absent. Unknown fields are dropped. */
 export const entity = shape => z.preprocess(withoutBlanks, z.object(shape));
 
+// The length is checked first, so that a huge list is refused before it is read.
+export const atMost = (max, what, schema) =>
+	z.preprocess((list, context) => {
+		if (list?.length > max) context.addIssue(`has more than ${max} ${what}`);
+		return list;
+	}, schema);
+
 const whenText = (change, schema) =>
 	z.preprocess(value => (typeof value === "string" ? change(value) : value), schema);
 
@@ -26,7 +33,12 @@ const digitsAsText = value => (Number.isSafeInteger(value) ? String(value) : val
 
 const upTo = max => z.string().max(max, `is longer than ${max} characters`);
 
-export const id = z.preprocess(digitsAsText, upTo(LIMITS.nameLength).min(1, "is empty"));
+// A database would take the text before a NUL for the whole key.
+const keyText = upTo(LIMITS.nameLength)
+	.min(1, "is empty")
+	.refine(key => !key.includes("\0"), "has a NUL character");
+
+export const id = z.preprocess(digitsAsText, keyText);
 export const uuid = z.guid("must be a UUID");
 export const name = z.preprocess(digitsAsText, upTo(LIMITS.nameLength).trim());
 export const text = z.preprocess(digitsAsText, upTo(LIMITS.textLength));

@@ -3,6 +3,7 @@ import { adoptTransport } from "../apply/adoptTransport.js";
 import { LIMITS } from "../limits.js";
 import {
 	amount,
+	atMost,
 	decimal,
 	entity,
 	fileIds,
@@ -54,9 +55,11 @@ const transportPlan = {
 	notes: text.default(""),
 	createdAt: time.optional(),
 	routePolyline: z.string().default(""),
-	speedCameras: z
-		.array(entity({ ...point, limitKmh: decimal(positive).optional() }))
-		.default([]),
+	speedCameras: atMost(
+		LIMITS.speedCameras,
+		"cameras",
+		z.array(entity({ ...point, limitKmh: decimal(positive).optional() })),
+	).default([]),
 };
 
 const madeBy = {
@@ -110,13 +113,6 @@ const transportHistory = {
 		...madeBy,
 	}),
 };
-
-// The length is checked first, so that a huge list is refused before it is read.
-const atMost = (max, what, schema) =>
-	z.preprocess((list, context) => {
-		if (list?.length > max) context.addIssue(`has more than ${max} ${what}`);
-		return list;
-	}, schema);
 
 const refuseRepeatedIds = ({ stops }, context) => {
 	const seen = { stop: new Set(), task: new Set() };

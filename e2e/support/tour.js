@@ -21,11 +21,12 @@ const dispatchADay = async dispatcher => {
 		stationName: "Truck stop Oldesloe",
 		validUntil: hoursOn(6),
 	});
-	await dispatcher.sendDirective("paid", {
+	const mistake = await dispatcher.sendDirective("paid", {
 		...station,
 		stationName: "Depot pump",
-		validUntil: hoursOn(-1),
+		validUntil: hoursOn(1),
 	});
+	await dispatcher.cancelDirective("paid", mistake.id);
 };
 
 const startTheDay = async (app, look, displayMode) => {

@@ -22,7 +22,11 @@ export const DirectiveCard = ({ directive, now }) => {
 			<Text tone={tone}>{describeDirective(directive, now)}</Text>
 			{expired ? (
 				<Badges>
-					<Badge icon="close-circle-outline" tone="grey" label="Expired" />
+					<Badge
+						icon="close-circle-outline"
+						tone="grey"
+						label={directive.cancelled ? "Cancelled" : "Expired"}
+					/>
 				</Badges>
 			) : (
 				<>

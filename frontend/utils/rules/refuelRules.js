@@ -38,7 +38,8 @@ export const odometerDoubt = (typed, previous) => {
 		: undefined;
 };
 
-export const isExpired = (directive, now) => Date.parse(directive.validUntil) < now;
+export const isExpired = (directive, now) =>
+	Boolean(directive.cancelled) || Date.parse(directive.validUntil) < now;
 
 /** Adds `per100Km` to each full tank that follows another, counting the part fills between. */
 export const withConsumption = refuels => {

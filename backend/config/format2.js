@@ -1,0 +1,25 @@
+const noteFileUses = `
+	INSERT INTO entries (audience, list, id, at, currentUntil, json)
+	SELECT 'office', 'fileUses', fileId, '', 0, json_group_array(json(use) ORDER BY arrival)
+	FROM (
+		SELECT named.atom AS fileId, min(arrival) AS arrival, json_patch('{}', json_object(
+			'driverId', driverId, 'transportId', records.json ->> '$.payload.transportId'
+		)) AS use
+		FROM records, json_each(records.json, '$.payload.' || CASE kind
+			WHEN 'message.sent' THEN 'attachmentIds'
+			WHEN 'refuel.logged' THEN 'receiptMediaId'
+			ELSE 'mediaIds' END) AS named
+		WHERE kind <> 'position.logged'
+		GROUP BY fileId, use
+	)
+	GROUP BY fileId`;
+
+const noteLatestTemperatures = `
+	INSERT INTO entries (audience, list, id, at, currentUntil, json)
+	SELECT 'office', 'sensors:' || vehicleId, sensor, '', 0, json
+	FROM (
+		SELECT json ->> 'vehicleId' AS vehicleId, json ->> 'sensor' AS sensor, max(at), json
+		FROM entries WHERE list = 'temperatures' GROUP BY vehicleId, sensor
+	)`;
+
+export const TO_FORMAT_2 = [noteFileUses, noteLatestTemperatures];

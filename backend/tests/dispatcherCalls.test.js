@@ -1,0 +1,161 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { sampleTransport } from "../demo/sampleTransport.js";
+import { onBothApis, useService } from "./onBothApis.js";
+import { daysAgo, message, workOn } from "./records.js";
+
+const DIRECTIVE = {
+	stationName: "Autohof",
+	lat: 53,
+	lon: 10,
+	maxLitres: 400,
+	validUntil: daysAgo(-1),
+};
+const STOP = { id: "s1", seq: 1, address: "Marktkamp 4", lat: 53, lon: 10 };
+const PLAN = { id: "T1", driverId: "paid", stops: [STOP] };
+
+const withCalls = async t => {
+	const service = await useService(t);
+	const call = async (method, path, body, headers) => {
+		const response = await fetch(`${service.url}/dispatch/${path}`, {
+			method,
+			headers: { Authorization: `Bearer ${service.dispatcher.token}`, ...headers },
+			body: JSON.stringify(body),
+		});
+		return {
+			status: response.status,
+			version: response.headers.get("ETag"),
+			body: await response.json(),
+		};
+	};
+	return { ...service, call };
+};
+
+test("a new transport never takes a used id, and a finished one is not withdrawn", async t => {
+	const { call, dispatcher, signIn } = await withCalls(t);
+	const post = async (...request) =>
+		(await call("POST", "transports", ...request)).status;
+	const onlyNew = { "If-None-Match": "*" };
+	const other = { ...PLAN, cargo: "Steel" };
+	assert.deepEqual(
+		[await post(PLAN, onlyNew), await post(PLAN, onlyNew), await post(other, onlyNew)],
+		[200, 200, 412],
+	);
+	assert.equal(await post({ ...PLAN, cargo: "Paper" }), 200);
+
+	const work = workOn("T1");
+	await (await signIn("paid")).send(work.arrive("s1"), work.depart("s1"));
+	assert.equal(await post(other), 409);
+	await assert.rejects(dispatcher.withdraw("T1"), /409.*is done/);
+	const { cargo, withdrawnAt } = await dispatcher.getTransport("T1");
+	assert.deepEqual([cargo, withdrawnAt], ["Paper", undefined]);
+	assert.equal((await dispatcher.putTransport(other)).cargo, "Steel");
+});
+
+test("a change that names its version is refused after another change, a withdrawal or a rejection", async t => {
+	const { call, dispatcher, signIn } = await withCalls(t);
+	const driver = await signIn("paid");
+	const plan = sampleTransport({ id: "T1", driverId: "paid" });
+	const open = async () => (await call("GET", "transports/T1/plan")).version;
+	const change = async (notes, version) =>
+		(await call("PUT", "transports/T1", { ...plan, notes }, { "If-Match": version }))
+			.status;
+	await dispatcher.putTransport(plan);
+
+	const MEANWHILE = {
+		changed: () => dispatcher.putTransport({ ...plan, cargo: "Steel" }),
+		withdrawn: () => dispatcher.withdraw("T1"),
+		rejected: () => driver.send(workOn("T1").reject()),
+	};
+	for (const [notes, happen] of Object.entries(MEANWHILE)) {
+		const stale = await open();
+		await happen();
+		assert.equal(await change(notes, stale), 412);
+		const fresh = await open();
+		assert.deepEqual(
+			[await change(notes, `W/${fresh}`), await change(notes, fresh)],
+			[200, 200],
+		);
+	}
+	const beforeWork = await open();
+	await driver.send(workOn("T1").accept());
+	assert.equal(await change("The driver's work is no conflict", beforeWork), 200);
+});
+
+onBothApis(
+	"a directive must be possible, stays one copy, and can be cancelled",
+	async ({ dispatcher, signIn }) => {
+		const send = async fields =>
+			dispatcher.sendDirective("paid", { ...DIRECTIVE, ...fields });
+		await assert.rejects(send({ maxLitres: 45_000 }), /maxLitres must be at most 1500/);
+		await assert.rejects(
+			send({ validUntil: daysAgo(0.001) }),
+			/validUntil is in the past/,
+		);
+		const { id } = await send();
+		assert.equal((await send()).id, id);
+		const driver = await signIn("paid");
+		assert.equal((await driver.fetch()).directives.length, 1);
+
+		await dispatcher.cancelDirective("paid", id);
+		const [cancelled] = (await driver.fetch()).directives;
+		assert.ok(cancelled.cancelled && cancelled.validUntil <= daysAgo(0));
+		assert.notEqual((await send()).id, id);
+		await assert.rejects(async () => dispatcher.cancelDirective("basic", id), {
+			status: 404,
+		});
+	},
+);
+
+onBothApis(
+	"a message that is sent again under its id stays one, and replaces no other",
+	async ({ dispatcher }) => {
+		for (const text of ["Dock 4", "Dock 4", "Dock 5"])
+			await dispatcher.sendMessage("paid", { id: "m1", text });
+		const { messages } = await dispatcher.getDriver("paid");
+		assert.deepEqual(messages.map(({ text }) => text).sort(), ["Dock 4", "Dock 5"]);
+	},
+);
+
+test("a driver's change that would change nothing is refused", async t => {
+	const { dispatcher, signIn } = await withCalls(t);
+	const REFUSED = [
+		[{ password: "" }, /400: password is empty/],
+		[{ password: "  " }, /400: password is empty/],
+		[{ pasword: "secret" }, /400: A driver has no field "pasword"/],
+		[
+			{ password: "new", allowRouteRejection: false },
+			/400: .* no field "allowRouteRejection"/,
+		],
+		[[], /400: The data must be an object/],
+	];
+	for (const [fields, cause] of REFUSED)
+		await assert.rejects(dispatcher.updateDriver("paid", fields), cause);
+	const { driver } = await (await signIn("paid")).fetch();
+	assert.equal(
+		(await dispatcher.updateDriver("paid", { ...driver, tier: "basic" })).tier,
+		"basic",
+	);
+});
+
+test("the overview has who wrote, by arrival, and each sensor's newest reading", async t => {
+	const { call, dispatcher, signIn } = await withCalls(t);
+	const overview = async () => (await call("GET", "overview")).body;
+	const driver = await signIn("paid");
+	const [late, seen] = [message("Written offline"), message("Breakdown")];
+	await driver.send(seen);
+	await call("POST", "drivers/paid/read", { messageId: seen.id });
+	assert.deepEqual((await overview()).unread, []);
+	await driver.send(late);
+	assert.deepEqual((await overview()).unread, [{ driverId: "paid", messageId: late.id }]);
+
+	const reading = (sensor, days, celsius) => ({
+		vehicleId: "truck-3",
+		sensor,
+		at: daysAgo(days),
+		celsius,
+	});
+	const newest = [reading("Front", 0, 4), reading("Rear", 3, -18)];
+	await dispatcher.addTemperatures([...newest, reading("Front", 1, 9)]);
+	assert.deepEqual((await overview()).vehicles[2].sensors, newest);
+});

@@ -1,0 +1,88 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { createSignInLimits } from "../services/signInLimits.js";
+import { useService } from "./onBothApis.js";
+
+const times = (length, make) =>
+	Promise.all(Array.from({ length }, (_, index) => make(index)));
+
+const behindProxy = async (t, env) => {
+	const service = await useService(t, { env });
+	const attempt = async (client, username, password = service.password) => {
+		const response = await fetch(`${service.url}/auth/login`, {
+			method: "POST",
+			headers: client ? { "X-Forwarded-For": client } : {},
+			body: JSON.stringify({ companyCode: "DEMO", username, password }),
+		});
+		await response.text();
+		return response.status;
+	};
+	const guess = async (count, make) => {
+		const statuses = await times(count, index => attempt(...make(index), "guess"));
+		return statuses.filter(status => status === 401).length;
+	};
+	return { attempt, guess };
+};
+
+test("wrong passwords lock one username, and a whole fleet still signs in", async t => {
+	const { api, signIn } = await useService(t);
+	const guess = () =>
+		api.login({ companyCode: "DEMO", username: "basic", password: "guess" });
+	for (let tries = 0; tries < 10; tries++) await assert.rejects(guess(), { status: 401 });
+	await assert.rejects(
+		signIn("BASIC"),
+		error => error.status === 429 && error.retryAfterMs > 0,
+	);
+
+	const fleet = await times(500, () => signIn("paid"));
+	assert.equal(new Set(fleet.map(driver => driver.token)).size, 500);
+});
+
+test("other calls are answered while passwords are being checked", async t => {
+	const { signIn } = await useService(t, { env: { PASSWORD_COST: "10" } });
+	const working = await signIn("paid");
+	let signedIn = 0;
+	const fleet = Array.from({ length: 24 }, () => signIn("basic").then(() => signedIn++));
+	await Promise.race(fleet);
+	await working.fetch();
+	assert.ok(signedIn < 20, `The fetch waited for ${signedIn} sign-ins`);
+	await Promise.all(fleet);
+});
+
+test("behind a proxy, one client's wrong sign-ins lock out no other", async t => {
+	const { attempt, guess } = await behindProxy(t);
+	const [guesser, driver] = ["192.0.2.1", "192.0.2.2"];
+	assert.ok((await guess(40, () => [guesser, "paid"])) <= 12);
+	assert.deepEqual(
+		[await attempt(guesser, "paid"), await attempt(driver, "paid")],
+		[429, 200],
+	);
+});
+
+test("an address that keeps guessing is blocked unless it is a proxy, and so is a username that many guess at", async () => {
+	const limits = createSignInLimits();
+	const isBlockedAfter = async (count, failure, attempt) => {
+		await times(count, index => limits.countFailure(failure(index)));
+		return limits.refuseIfBlocked(attempt).then(
+			() => false,
+			({ status }) => status === 429,
+		);
+	};
+	for (const isProxy of [false, true]) {
+		const client = { address: `client ${isProxy}`, isProxy };
+		const guess = index => ({ ...client, username: `name-${index}` });
+		assert.equal(
+			await isBlockedAfter(1000, guess, { ...client, username: "paid" }),
+			!isProxy,
+		);
+	}
+	const from = index => ({ address: `address ${index}`, username: "paid" });
+	assert.equal(await isBlockedAfter(99, from, from(100)), false);
+	assert.equal(await isBlockedAfter(1, from, from(100)), true);
+});
+
+test("only a trusted proxy may name its client", async t => {
+	const { attempt, guess } = await behindProxy(t, { TRUST_PROXY: "192.0.2.0/24" });
+	await guess(10, index => [`198.51.100.${index}`, "paid"]);
+	assert.equal(await attempt("198.51.100.99", "paid"), 429);
+});
