@@ -98,10 +98,10 @@ export const putTransport = (desk, input, intent) => {
 	return getTransport(desk, id);
 };
 
-export const withdrawTransport = (desk, id) => {
+export const withdrawTransport = (desk, id, { spareDone } = {}) => {
 	const order = requireOrder(desk, id);
 	if (!order.withdrawnAt) {
-		refuseIfDone(desk, id, "it can't be withdrawn.");
+		if (spareDone) refuseIfDone(desk, id, "it can't be withdrawn.");
 		saveOrder(desk, { ...order, withdrawnAt: desk.timeNow() });
 	}
 	return getTransport(desk, id);

@@ -1,13 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { z } from "zod";
+import { decimal, entity, flag, id } from "../../contract/schemas/fields.js";
 import { readOrRefuse, Refusal } from "../../desk/refusal.js";
-import { decimal, entity, id } from "../../contract/schemas/fields.js";
 import { sampleTransport } from "../demo/sampleTransport.js";
 import { passwordSchema } from "../services/passwords.js";
 
 const listQuerySchema = entity({ last: decimal(z.int().positive()).optional() });
 const optionalIdSchema = entity({ id: id.optional() });
 const sampleQuerySchema = entity({ driverId: id });
+const withdrawalQuerySchema = entity({ spareDone: flag.optional() });
 const accountSchema = z.looseObject({ password: passwordSchema.nullish() });
 
 // A proxy that compresses marks a version as weak, and that changes nothing here.
@@ -52,6 +53,11 @@ export const createDispatchController = ({ auth, desk, transaction }) => ({
 		}
 		res.json(desk.putTransport({ ...body, id: bodyId }, intentOf(req)));
 	},
+
+	withdrawTransport: ({ params, query }, res) =>
+		res.json(
+			desk.withdrawTransport(params.id, readOrRefuse(withdrawalQuerySchema, query)),
+		),
 
 	putDriver: async ({ params, body }, res) => {
 		const { password, ...fields } = readOrRefuse(accountSchema, body);

@@ -22,7 +22,7 @@ export const dispatchRoutes = services => {
 		.get("/sample", controller.sample)
 		.get("/transports/:id", byId(desk.getTransport))
 		.get("/transports/:id/plan", controller.getPlan)
-		.delete("/transports/:id", byId(desk.withdrawTransport))
+		.delete("/transports/:id", controller.withdrawTransport)
 		.put("/drivers/:id", readJson, controller.putDriver)
 		.get("/drivers/:id", controller.getDriver)
 		.get("/drivers/:id/records", byId(desk.getRecords))

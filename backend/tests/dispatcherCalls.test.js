@@ -14,8 +14,7 @@ const DIRECTIVE = {
 const STOP = { id: "s1", seq: 1, address: "Marktkamp 4", lat: 53, lon: 10 };
 const PLAN = { id: "T1", driverId: "paid", stops: [STOP] };
 
-const withCalls = async t => {
-	const service = await useService(t);
+const withCalls = service => {
 	const call = async (method, path, body, headers) => {
 		const response = await fetch(`${service.url}/dispatch/${path}`, {
 			method,
@@ -31,8 +30,8 @@ const withCalls = async t => {
 	return { ...service, call };
 };
 
-test("a new transport never takes a used id, and a finished one is not withdrawn", async t => {
-	const { call, dispatcher, signIn } = await withCalls(t);
+test("a new transport never takes a used id, and a withdrawal can spare a finished one", async t => {
+	const { call, dispatcher, signIn } = withCalls(await useService(t));
 	const post = async (...request) =>
 		(await call("POST", "transports", ...request)).status;
 	const onlyNew = { "If-None-Match": "*" };
@@ -46,14 +45,14 @@ test("a new transport never takes a used id, and a finished one is not withdrawn
 	const work = workOn("T1");
 	await (await signIn("paid")).send(work.arrive("s1"), work.depart("s1"));
 	assert.equal(await post(other), 409);
-	await assert.rejects(dispatcher.withdraw("T1"), /409.*is done/);
+	assert.equal((await call("DELETE", "transports/T1?spareDone=true")).status, 409);
 	const { cargo, withdrawnAt } = await dispatcher.getTransport("T1");
 	assert.deepEqual([cargo, withdrawnAt], ["Paper", undefined]);
 	assert.equal((await dispatcher.putTransport(other)).cargo, "Steel");
 });
 
 test("a change that names its version is refused after another change, a withdrawal or a rejection", async t => {
-	const { call, dispatcher, signIn } = await withCalls(t);
+	const { call, dispatcher, signIn } = withCalls(await useService(t));
 	const driver = await signIn("paid");
 	const plan = sampleTransport({ id: "T1", driverId: "paid" });
 	const open = async () => (await call("GET", "transports/T1/plan")).version;
@@ -118,7 +117,7 @@ onBothApis(
 );
 
 test("a driver's change that would change nothing is refused", async t => {
-	const { dispatcher, signIn } = await withCalls(t);
+	const { dispatcher, signIn } = withCalls(await useService(t));
 	const REFUSED = [
 		[{ password: "" }, /400: password is empty/],
 		[{ password: "  " }, /400: password is empty/],
@@ -139,7 +138,7 @@ test("a driver's change that would change nothing is refused", async t => {
 });
 
 test("the overview has who wrote, by arrival, and each sensor's newest reading", async t => {
-	const { call, dispatcher, signIn } = await withCalls(t);
+	const { call, dispatcher, signIn } = withCalls(await useService(t));
 	const overview = async () => (await call("GET", "overview")).body;
 	const driver = await signIn("paid");
 	const [late, seen] = [message("Written offline"), message("Breakdown")];

@@ -6,8 +6,7 @@ import { useService } from "./onBothApis.js";
 const times = (length, make) =>
 	Promise.all(Array.from({ length }, (_, index) => make(index)));
 
-const behindProxy = async (t, env) => {
-	const service = await useService(t, { env });
+const behindProxy = service => {
 	const attempt = async (client, username, password = service.password) => {
 		const response = await fetch(`${service.url}/auth/login`, {
 			method: "POST",
@@ -50,7 +49,7 @@ test("other calls are answered while passwords are being checked", async t => {
 });
 
 test("behind a proxy, one client's wrong sign-ins lock out no other", async t => {
-	const { attempt, guess } = await behindProxy(t);
+	const { attempt, guess } = behindProxy(await useService(t));
 	const [guesser, driver] = ["192.0.2.1", "192.0.2.2"];
 	assert.ok((await guess(40, () => [guesser, "paid"])) <= 12);
 	assert.deepEqual(
@@ -82,7 +81,9 @@ test("an address that keeps guessing is blocked unless it is a proxy, and so is 
 });
 
 test("only a trusted proxy may name its client", async t => {
-	const { attempt, guess } = await behindProxy(t, { TRUST_PROXY: "192.0.2.0/24" });
+	const { attempt, guess } = behindProxy(
+		await useService(t, { env: { TRUST_PROXY: "192.0.2.0/24" } }),
+	);
 	await guess(10, index => [`198.51.100.${index}`, "paid"]);
 	assert.equal(await attempt("198.51.100.99", "paid"), 429);
 });
