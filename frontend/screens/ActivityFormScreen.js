@@ -3,6 +3,7 @@ import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Chips } from "../components/Chips.js";
 import { DayStepper } from "../components/day/DayStepper.js";
+import { Fact } from "../components/Fact.js";
 import { AS_TYPED, Field, FieldError } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
 import { ConfirmSheet } from "../components/Sheet.js";
@@ -17,24 +18,38 @@ import { ROUTE } from "../utils/routes.js";
 import {
 	activitiesOf,
 	activityName,
+	comesTwice,
 	DAYS_BACK,
 	describeSpan,
 	manualRecordForm,
+	momentAsTyped,
 	pickedStatusClash,
 	pickedStatusForm,
+	SEASONS,
 } from "../utils/rules/activityRules.js";
-import { formatTime } from "../utils/words/format.js";
 
-const valuesOf = ({ activity = "", note = "", start, end } = {}, day) => ({
-	activity,
-	note,
-	startDay: start ? Date.parse(start) : day,
-	startTime: start ? formatTime(start) : "",
-	endDay: end ? Date.parse(end) : day,
-	endTime: end ? formatTime(end) : "",
+const NO_MOMENT = { text: "", season: "" };
+const SEASON_OPTIONS = SEASONS.map(value => ({ value, label: value }));
+
+const valuesOf = ({ activity = "", note = "", start, end } = {}) => {
+	const [from, to] = [start, end].map(time => (time ? momentAsTyped(time) : NO_MOMENT));
+	return {
+		activity,
+		note,
+		startTime: from.text,
+		startSeason: from.season,
+		endTime: to.text,
+		endSeason: to.season,
+	};
+};
+
+// The days are in the route, not the draft: a record that was abandoned opens on the log's day.
+const daysOf = ({ day, startDay, endDay }, { start, end } = {}) => ({
+	startDay: startDay ?? (start ? Date.parse(start) : day),
+	endDay: endDay ?? (end ? Date.parse(end) : day),
 });
 
-const Moment = ({ name, day, time, now }) => (
+const Moment = ({ name, day, time, season, now }) => (
 	<Card>
 		<Field
 			label={`${name} time`}
@@ -43,6 +58,14 @@ const Moment = ({ name, day, time, now }) => (
 			{...AS_TYPED}
 			{...time}
 		/>
+		{comesTwice(day.value, time.value) && (
+			<>
+				<Text variant="small">
+					The clocks went back, so this time came twice. Which do you mean?
+				</Text>
+				<Chips label={`${name}: which time?`} options={SEASON_OPTIONS} {...season} />
+			</>
+		)}
 		<DayStepper
 			label={name}
 			value={day.value}
@@ -62,11 +85,14 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 	const [deleting, setDeleting] = useState(false);
 	const isPicked = original && !original.manual;
 
-	const draft = useDraft(DRAFT.activity(original?.id), valuesOf(original, params.day));
+	const draft = useDraft(DRAFT.activity(original?.id), valuesOf(original));
+	const days = daysOf(params, original);
 	const others = statuses.filter(({ id }) => id !== original?.id);
 	const form = useForm(
 		draft,
-		isPicked ? pickedStatusForm(statuses, original, now) : manualRecordForm(others, now),
+		isPicked
+			? pickedStatusForm(statuses, original, now)
+			: manualRecordForm(others, days, now),
 	);
 
 	const save = () =>
@@ -77,7 +103,7 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 					: enterActivity({ id, ...fields, replaces: original?.id }),
 			() =>
 				navigation.popTo(ROUTE.activityLog, {
-					day: isPicked ? params.day : draft.values.startDay,
+					day: isPicked ? params.day : days.startDay,
 				}),
 		);
 
@@ -87,13 +113,18 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 		await draft.submit(() => removeStatus(original), navigation.goBack);
 	};
 
-	const setStartDay = startDay => draft.set({ startDay, endDay: startDay });
+	const setStartDay = startDay => navigation.setParams({ startDay, endDay: startDay });
+	const setEndDay = endDay => navigation.setParams({ endDay });
 
 	return (
 		<Screen
 			footer={<Button label="Save record" icon="checkmark" onPress={save} />}
 			error={form.action.error ?? form.summary}
 		>
+			<Fact
+				icon="lock-closed-outline"
+				text="Check it before you save: a record is locked as soon as dispatch has it."
+			/>
 			<SectionLabel>Activity</SectionLabel>
 			<Chips
 				label="Activity"
@@ -110,13 +141,15 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 				<>
 					<Moment
 						name="Start"
-						day={{ ...form.field("startDay"), onChange: setStartDay }}
+						day={{ value: days.startDay, onChange: setStartDay }}
+						season={form.field("startSeason")}
 						time={form.field("startTime")}
 						now={now}
 					/>
 					<Moment
 						name="End"
-						day={form.field("endDay")}
+						day={{ value: days.endDay, onChange: setEndDay }}
+						season={form.field("endSeason")}
 						time={form.field("endTime")}
 						now={now}
 					/>

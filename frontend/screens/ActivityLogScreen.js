@@ -1,11 +1,15 @@
+import { useState } from "react";
 import { Badge, Badges } from "../components/Badge.js";
 import { Button } from "../components/Button.js";
 import { DayStepper } from "../components/day/DayStepper.js";
 import { EmptyState } from "../components/EmptyState.js";
+import { Icon } from "../components/Icon.js";
 import { activityLook } from "../components/looks.js";
 import { endsOfGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
+import { Sheet } from "../components/Sheet.js";
 import { DeliveryBadge } from "../components/stop/DeliveryBadge.js";
+import { Text } from "../components/Text.js";
 import { usePhoneNow } from "../hooks/useNow.js";
 import { useDelivery } from "../hooks/useOutbox.js";
 import { useStatuses } from "../hooks/useStatuses.js";
@@ -17,20 +21,22 @@ import {
 	statusesOn,
 } from "../utils/rules/activityRules.js";
 
-const StatusRow = ({ status, day, onEdit, first, last }) => {
-	const isUnsent = useDelivery({ recordId: status.id }) !== "sent";
+const StatusRow = ({ status, day, onEdit, onLocked, first, last }) => {
+	const recordId = status.partOf ?? status.id;
+	const isUnsent = useDelivery({ recordId }) !== "sent";
 	return (
 		<Row
 			{...activityLook(status.activity)}
 			title={activityName(status.activity)}
 			detail={[describeSpan(status, day), status.note].filter(Boolean).join("\n")}
-			onPress={isUnsent ? onEdit : undefined}
+			onPress={isUnsent ? () => onEdit(recordId) : onLocked}
+			trailing={isUnsent ? undefined : <Icon name="lock-closed-outline" tone="muted" />}
 			first={first}
 			last={last}
 		>
 			<Badges>
 				{status.manual && <Badge icon="pencil-outline" tone="grey" label="Manual" />}
-				<DeliveryBadge recordId={status.id} />
+				<DeliveryBadge recordId={recordId} />
 			</Badges>
 		</Row>
 	);
@@ -38,9 +44,10 @@ const StatusRow = ({ status, day, onEdit, first, last }) => {
 
 export const ActivityLogScreen = ({ navigation, route }) => {
 	const now = usePhoneNow();
-	const { statuses } = useStatuses();
+	const { timeline } = useStatuses();
 	const day = route.params?.day ?? now;
-	const listed = statusesOn(statuses, day);
+	const listed = statusesOn(timeline, day);
+	const [isLockShown, setLockShown] = useState(false);
 
 	return (
 		<Frame
@@ -75,13 +82,22 @@ export const ActivityLogScreen = ({ navigation, route }) => {
 					<StatusRow
 						status={item}
 						day={day}
-						onEdit={() =>
-							navigation.navigate(ROUTE.activityForm, { day, statusId: item.id })
+						onEdit={statusId =>
+							navigation.navigate(ROUTE.activityForm, { day, statusId })
 						}
 						{...endsOfGroup(index, listed.length)}
+						onLocked={() => setLockShown(true)}
 					/>
 				)}
 			/>
+			{isLockShown && (
+				<Sheet title="This record is locked" onClose={() => setLockShown(false)}>
+					<Text>
+						Dispatch has it, so it can’t be changed or deleted. If it is wrong, send your
+						dispatcher a message.
+					</Text>
+				</Sheet>
+			)}
 		</Frame>
 	);
 };

@@ -27,14 +27,22 @@ export const Composer = () => {
 	const photos = usePhotos(draft, { most: MOST_FILES });
 	const [sheet, setSheet] = useState(null);
 	const close = () => setSheet(null);
+	const [lastTried, setLastTried] = useState("attach");
+	const { denied, error } = {
+		attach: photos,
+		send: form.errors.text ? {} : form.action,
+		position: form.action,
+	}[lastTried];
 
 	const send = () => {
 		if (!draft.values.text.trim() && photos.count === 0) return;
+		setLastTried("send");
 		form.submit(({ text }, record) => sendMessage({ ...record, text }));
 	};
 
 	const sendPosition = () =>
 		form.action.run(async () => {
+			setLastTried("position");
 			const fix = await refreshFix({ quickly: true });
 			if (!fix) throw new Error("The phone has no position yet. Try again in the open.");
 			await sendMessage({ position: { lat: fix.lat, lon: fix.lon } });
@@ -47,14 +55,17 @@ export const Composer = () => {
 		});
 
 	// The sheet stays under the picker: iOS drops a picker whose parent is closing.
-	const thenClose = attach => () => attach().then(close);
+	const thenClose = attach => () => {
+		setLastTried("attach");
+		return attach().then(close);
+	};
 
 	return (
 		<>
-			{photos.denied && (
+			{denied && (
 				<CameraBanner instead="You can still attach a photo from the gallery." />
 			)}
-			<FieldError error={form.action.error ?? photos.error} />
+			<FieldError error={error} />
 			{photos.count > 0 && (
 				<Line wrap gap="sm">
 					{draft.files.map(file => (

@@ -1,11 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { readForm } from "../../utils/forms/formFields.js";
 import {
+	describeSpan,
 	manualRecordForm,
+	momentAsTyped,
 	pickedStatusClash,
 	statusesOn,
 } from "../../utils/rules/activityRules.js";
-import { readForm } from "../../utils/forms/formFields.js";
+
+process.env.TZ = "Europe/Berlin";
 
 const on = (day, hours = 0, minutes = 0, seconds = 0) =>
 	new Date(2030, 4, day, hours, minutes, seconds);
@@ -20,20 +24,22 @@ const status = (activity, start, end, manual = false) => ({
 });
 const TRAIL = [
 	status("loading", on(15, 22), on(16, 2, 0, 40)),
-	status("off_duty", on(16, 2, 0, 40), on(17, 8)),
+	status("off_duty", on(16, 2, 0, 40), on(17, 8, 0, 20)),
 	status("waiting", on(16, 10), on(16, 11), true),
-	status("break", on(17, 8)),
+	status("break", on(17, 8, 0, 20)),
 ];
 
-const enter = (day, startTime, endTime, endDay = day) =>
-	readForm(manualRecordForm(TRAIL, NOW), {
+const submit = (trail, [startDay, endDay], now, fields) =>
+	readForm(manualRecordForm(trail, { startDay, endDay }, now), {
 		activity: "loading",
 		note: "",
-		startDay: on(day).getTime(),
-		endDay: on(endDay).getTime(),
-		startTime,
-		endTime,
+		startSeason: "",
+		endSeason: "",
+		...fields,
 	});
+
+const enter = (day, startTime, endTime, endDay = day) =>
+	submit(TRAIL, [on(day), on(endDay)], NOW, { startTime, endTime });
 
 test("a manual record starts at most 7 days back, and ends after its start", () => {
 	assert.deepEqual(enter(10, "12:00", "12:01").errors, {});
@@ -45,7 +51,7 @@ test("a manual record starts at most 7 days back, and ends after its start", () 
 
 test("a manual record may touch others and cut into off duty, and overlap nothing else", () => {
 	assert.equal(enter(16, "2:00", "10:00").value.start, TRAIL[0].end);
-	assert.deepEqual(enter(16, "11:00", "8:00", 17).errors, {});
+	assert.equal(enter(16, "11:00", "8:00", 17).value.end, TRAIL[3].start);
 	assert.match(enter(16, "1:59", "3:00").errors.startTime, /overlaps Loading/);
 	assert.match(enter(16, "9:00", "10:01").errors.startTime, /overlaps Waiting/);
 	assert.match(enter(17, "9:00", "10:00").errors.startTime, /overlaps Break/);
@@ -64,4 +70,29 @@ test("a status across midnight is on both days", () => {
 		["loading", "off_duty", "waiting"],
 		["off_duty", "break"],
 	]);
+});
+
+test("a time that came twice is asked about, and one that was skipped is refused", () => {
+	const enterOn = (day, fields) =>
+		submit([], [day, day], day.getTime(), {
+			startTime: "02:40",
+			endTime: "02:10",
+			...fields,
+		});
+	const autumn = new Date(2030, 9, 27, 12);
+	assert.deepEqual(Object.keys(enterOn(autumn).errors).sort(), ["endTime", "startTime"]);
+
+	const { value } = enterOn(autumn, {
+		startSeason: "Summer time",
+		endSeason: "Winter time",
+	});
+	assert.deepEqual(
+		[value.start, value.end],
+		["2030-10-27T00:40:00.000Z", "2030-10-27T01:10:00.000Z"],
+	);
+	assert.equal(describeSpan(value, autumn), "02:40 – 02:10 (30 min)");
+	assert.deepEqual(momentAsTyped(value.end), { text: "02:10", season: "Winter time" });
+
+	const spring = new Date(2030, 2, 31, 12);
+	assert.match(enterOn(spring, { endTime: "04:00" }).errors.startTime, /skipped/);
 });

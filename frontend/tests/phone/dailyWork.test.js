@@ -48,6 +48,26 @@ test("messages carry text, files and positions both ways", async () => {
 	await driver.seesNo(/unread/);
 });
 
+test("the composer shows the error of what was tried last", async () => {
+	phone.setPosition(null);
+	await driver.start();
+	await driver.tap("Messages");
+	await driver.tap("Send my position");
+	await driver.sees(/no position yet/);
+
+	phone.fillDisk();
+	phone.queueDocument({ name: "toll.csv", mime: "text/csv", content: "12,50" });
+	await driver.tap("Attach");
+	await driver.tap(/Choose file/);
+	await driver.sees(/storage is full/);
+	expect(driver.shows(/no position yet/)).toBe(false);
+
+	await driver.type("Message", "a".repeat(4001));
+	await driver.tap("Send");
+	await driver.sees(/too long/);
+	expect(driver.shows(/storage is full/)).toBe(false);
+});
+
 test("an unsent activity can be edited or deleted, also once it has left in the meantime", async () => {
 	const enter = async (activity, start, end) => {
 		await driver.tap(new RegExp(activity), "radio");
@@ -59,8 +79,14 @@ test("an unsent activity can be edited or deleted, also once it has left in the 
 	phone.setAirplaneMode(true);
 	await driver.tap("Status");
 	await driver.tap("Activity log");
-	await driver.tap("Log: day before");
 	await driver.tap("New record");
+	await driver.tap("Start: day before");
+	await driver.type("Start time", "8");
+	await driver.back();
+	await driver.tap("New record");
+	await driver.sees(/locked as soon as dispatch has it/);
+	expect(driver.view.queryByRole("button", { name: "Start: day after" })).toBeNull();
+	await driver.tap("Start: day before");
 	await enter("Waiting", "8", "9.30");
 	await driver.tap("New record");
 	await enter("Loading", "9:00", "10:00");
@@ -76,7 +102,8 @@ test("an unsent activity can be edited or deleted, also once it has left in the 
 	await enter("Break", "8", "8:45");
 	await driver.sees("08:00 – 08:45", "At dispatch");
 	await driverShows({ statuses: [{ activity: "break" }] });
-	expect(driver.view.queryByRole("button", { name: /Break/ })).toBeNull();
+	await driver.tap(/08:00 – 08:45/);
+	await driver.sees("This record is locked");
 });
 
 test("without location, the buttons explain and link to settings, and the trail has no coordinates", async () => {

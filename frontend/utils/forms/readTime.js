@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { getYear } from "date-fns/getYear";
 import { isExists } from "date-fns/isExists";
 import { plainText } from "../../../contract/codes/plainText.js";
@@ -16,6 +17,27 @@ export const readClockTime = text => {
 	return isOnClock
 		? { value: { hours, minutes } }
 		: { error: "Enter a time such as 08:30." };
+};
+
+const offsetMsAt = time => new Date(time).getTimezoneOffset() * millisecondsInMinute;
+
+/**
+ * When the clock shows a time on a day, in ms. That is twice in the hour that repeats
+ * as the clocks go back, and never in the one that they skip.
+ */
+export const momentsOn = (day, { hours, minutes }) => {
+	const date = new Date(day);
+	const shown = Date.UTC(
+		date.getFullYear(),
+		date.getMonth(),
+		date.getDate(),
+		hours,
+		minutes,
+	);
+	const offsets = [shown - millisecondsInDay, shown + millisecondsInDay].map(offsetMsAt);
+	return [...new Set(offsets)]
+		.filter(offset => offsetMsAt(shown + offset) === offset)
+		.map(offset => shown + offset);
 };
 
 const dayOf = (year, month, day) =>

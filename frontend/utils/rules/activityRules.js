@@ -1,13 +1,13 @@
-import { millisecondsInMinute } from "date-fns/constants";
 import { addDays } from "date-fns/addDays";
-import { set } from "date-fns/set";
+import { millisecondsInMinute } from "date-fns/constants";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { z } from "zod";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
-import { formatSpan, formatWhen } from "../words/format.js";
 import { refuse, typedText, typedWith } from "../forms/formFields.js";
-import { readClockTime } from "../forms/readTime.js";
+import { momentsOn, readClockTime } from "../forms/readTime.js";
+import { formatMinutes, formatSpan, formatTime, formatWhen } from "../words/format.js";
 
 export const DAYS_BACK = 7;
 
@@ -31,8 +31,14 @@ const startOf = status => Date.parse(status.start);
 const endOf = status => (status.end ? Date.parse(status.end) : Infinity);
 const overlaps = (status, from, to) => startOf(status) < to && endOf(status) > from;
 
-export const describeSpan = ({ start, end }, day) =>
-	end ? formatSpan(start, end, day) : `Since ${formatWhen(start, day)}`;
+/** Across a change of the clocks, the times alone would mislead. */
+export const describeSpan = ({ start, end }, day) => {
+	if (!end) return `Since ${formatWhen(start, day)}`;
+	const span = formatSpan(start, end, day);
+	return new Date(start).getTimezoneOffset() === new Date(end).getTimezoneOffset()
+		? span
+		: `${span} (${formatMinutes(differenceInMinutes(end, start))})`;
+};
 
 /** Includes what began the day before or ends the day after. */
 export const statusesOn = (statuses, day) => {
@@ -49,27 +55,56 @@ const takesUpTime = status => status.manual || status.activity !== ACTIVITY.offD
 const clashMessage = (status, now) =>
 	`This overlaps ${activityName(status.activity)}, ${describeSpan(status, now)}.`;
 
+/** The two passes through the hour that repeats as the clocks go back. */
+export const SEASONS = ["Summer time", "Winter time"];
+
+const momentsTyped = (day, text) => {
+	const { value } = readClockTime(text);
+	return value ? momentsOn(day, value) : [];
+};
+
+export const comesTwice = (day, text) => momentsTyped(day, text).length > 1;
+
+/** What a moment's fields hold, for a record that is edited. */
+export const momentAsTyped = time => {
+	const text = formatTime(time);
+	const [, second] = momentsTyped(time, text);
+	return { text, season: second ? SEASONS[Date.parse(time) < second ? 0 : 1] : "" };
+};
+
+const readMoment = (day, clockTime, season) => {
+	const moments = momentsOn(day, clockTime);
+	if (moments.length === 0) return { error: "The clocks skipped this time that night." };
+	const value = moments.length === 1 ? moments[0] : moments[SEASONS.indexOf(season)];
+	return value ? { value } : { error: "Pick summer or winter time." };
+};
+
+// A status changes to the second, and the driver types the minute that the log shows.
+const inMinute = (minute, times) =>
+	times.filter(at => at >= minute && at < minute + millisecondsInMinute);
+
 const clockTime = typedWith(readClockTime);
 
-export const manualRecordForm = (statuses, now) =>
+export const manualRecordForm = (statuses, { startDay, endDay }, now) =>
 	z
 		.object({
 			activity: z.string().min(1, "Pick an activity."),
-			startDay: z.number(),
 			startTime: clockTime,
-			endDay: z.number(),
+			startSeason: z.string(),
 			endTime: clockTime,
+			endSeason: z.string(),
 			note: typedText,
 		})
 		.transform(({ activity, note, ...typed }, context) => {
+			const from = readMoment(startDay, typed.startTime, typed.startSeason);
+			const to = readMoment(endDay, typed.endTime, typed.endSeason);
+			if (from.error) refuse(context, from.error, "startTime");
+			if (to.error) refuse(context, to.error, "endTime");
+			if (from.error || to.error) return z.NEVER;
+
 			const others = statuses.filter(takesUpTime);
-			const minute = set(startOfDay(typed.startDay), typed.startTime).getTime();
-			// A status ends to the second, and the driver types the minute that the log shows.
-			const endsInMinute = others
-				.map(endOf)
-				.filter(at => at >= minute && at < minute + millisecondsInMinute);
-			const start = Math.max(minute, ...endsInMinute);
-			const end = set(startOfDay(typed.endDay), typed.endTime).getTime();
+			const start = Math.max(from.value, ...inMinute(from.value, others.map(endOf)));
+			const [end = to.value] = inMinute(to.value, others.map(startOf));
 
 			if (start < subDays(now, DAYS_BACK).getTime()) {
 				return refuse(
