@@ -29,8 +29,6 @@ export const useOutbox = () => ({
 export const useConnection = () => ({
 	offline: useSelector(state => state.phone.offline),
 	fetchError: useSelector(state => state.phone.fetchError),
-	isFirstFetch: useSelector(
-		({ copy, phone }) => !copy.cursor && !phone.offline && !phone.fetchError,
-	),
+	hasFetchedAll: useSelector(state => Boolean(state.copy.cursor?.isAtEnd)),
 	unreadableRecords: useSelector(state => state.phone.unreadableRows.outbox ?? 0),
 });

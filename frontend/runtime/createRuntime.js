@@ -4,10 +4,8 @@ import { createLocalPushChannel } from "../services/pushChannel.js";
 import { phoneChanged } from "../store/slices/phoneSlice.js";
 import { announceNews, presentAlert } from "../store/thunks/alertThunks.js";
 import { mendCopy, pruneHistory, tidyAfterLaunch } from "../store/thunks/housekeeping.js";
-import {
-	keepWorkOnFrozenTransports,
-	receiveChanges,
-} from "../store/thunks/receiveChanges.js";
+import { receiveChanges } from "../store/thunks/receiveChanges.js";
+import { keepWorkLeftOut } from "../store/thunks/retireRecords.js";
 import { endSession, restoreSession } from "../store/thunks/sessionThunks.js";
 import { createConnection } from "../sync/connection.js";
 import { createWriter } from "../sync/outbox/writer.js";
@@ -41,7 +39,7 @@ export const createRuntime = hardware => {
 			onExpired: run(() => endSession({ expired: true })),
 			receivePage: run(receiveChanges),
 			announce: run(announceNews),
-			keepFrozenWork: run(keepWorkOnFrozenTransports),
+			keepWorkLeftOut: run(keepWorkLeftOut),
 			prune: run(pruneHistory),
 		},
 	);

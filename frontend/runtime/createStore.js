@@ -1,9 +1,8 @@
 import { configureStore } from "@reduxjs/toolkit";
 import { persistReducer, persistStore } from "redux-persist";
-import { OUTBOX_TABLES, outboxReducer } from "../store/slices/outboxSlice.js";
-import { createRowStorage } from "../sync/storage/rowStorage.js";
 import { COPY_TABLES, copyReducer } from "../store/slices/copySlice.js";
 import { DRAFT_TABLES, draftsReducer } from "../store/slices/draftsSlice.js";
+import { OUTBOX_TABLES, outboxReducer } from "../store/slices/outboxSlice.js";
 import {
 	phoneChanged,
 	phoneReducer,
@@ -11,9 +10,11 @@ import {
 } from "../store/slices/phoneSlice.js";
 import { sessionReducer } from "../store/slices/sessionSlice.js";
 import { SETTING_NAMES, settingsReducer } from "../store/slices/settingsSlice.js";
+import { createRowStorage } from "../sync/storage/rowStorage.js";
+import { FROM_FORMAT_1 } from "./migrations.js";
 
 // Stored in each slice's `_persist` row. Raise it, with a migration, when a row changes shape.
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 const STORED_SLICES = {
 	outbox: { reducer: outboxReducer, tables: OUTBOX_TABLES },
@@ -21,6 +22,8 @@ const STORED_SLICES = {
 		reducer: copyReducer,
 		tables: COPY_TABLES,
 		fields: ["owner", "cursor", "clockErrorMs", "raisedWarnings"],
+		movesEntries: true,
+		ownFiles: ["stops"],
 	},
 	drafts: { reducer: draftsReducer, tables: DRAFT_TABLES, fields: ["openForm"] },
 	session: { reducer: sessionReducer, fields: ["account", "companyCode"] },
@@ -35,17 +38,20 @@ export const createStore = ({ storage, clock }) => {
 	const reducer = { phone: phoneReducer };
 
 	// An older app would misread a newer one's rows, and then overwrite them. So it stops.
-	const migrate = async stored => {
-		if (!(stored._persist?.version > FORMAT_VERSION)) return stored;
+	const migrate = async (name, stored) => {
+		const version = stored._persist?.version ?? FORMAT_VERSION;
+		if (version === FORMAT_VERSION) return stored;
+		if (version < FORMAT_VERSION) return FROM_FORMAT_1[name]?.(stored) ?? stored;
 		store.dispatch(phoneChanged({ storageFailing: true, storageTooNew: true }));
 		return never();
 	};
 
 	for (const [name, slice] of Object.entries(STORED_SLICES)) {
-		const { tables = {}, fields = [] } = slice;
+		const { reducer: ofSlice, tables = {}, fields = [], ...layout } = slice;
 		engines[name] = createRowStorage({
 			name,
 			tables,
+			...layout,
 			storage,
 			clock,
 			onReadFailure: () => store.dispatch(phoneChanged({ storageFailing: true })),
@@ -54,7 +60,7 @@ export const createStore = ({ storage, clock }) => {
 		const config = {
 			key: name,
 			version: FORMAT_VERSION,
-			migrate,
+			migrate: stored => migrate(name, stored),
 			storage: engines[name],
 			whitelist: [...Object.keys(tables), ...fields],
 			serialize: false,
@@ -62,7 +68,7 @@ export const createStore = ({ storage, clock }) => {
 			// With a timeout, a slow read would start the app empty.
 			timeout: 0,
 		};
-		reducer[name] = persistReducer(config, slice.reducer);
+		reducer[name] = persistReducer(config, ofSlice);
 	}
 
 	const store = configureStore({ reducer, devTools: false, middleware: () => [] });

@@ -1,16 +1,17 @@
 import { describeDirective } from "../components/day/DirectiveCard.js";
 import { HomeBanners } from "../components/day/HomeBanners.js";
 import { HomeHeader } from "../components/day/HomeHeader.js";
-import { EmptyState, NotInPlan } from "../components/EmptyState.js";
+import { NotInPlan } from "../components/EmptyState.js";
 import { activityLook } from "../components/looks.js";
 import { Row, RowGroup } from "../components/Row.js";
 import { Frame, Scroll } from "../components/Screen.js";
 import { DELIVERY_BADGES } from "../components/stop/DeliveryBadge.js";
+import { NoTransports } from "../components/stop/NoTransports.js";
 import { CurrentStopCard, TransportCard } from "../components/stop/TransportCard.js";
 import { Tile, TileGrid } from "../components/Tile.js";
 import { useUnreadCount } from "../hooks/useMessages.js";
 import { useNow, usePhoneNow } from "../hooks/useNow.js";
-import { useConnection, useOutboxCounts } from "../hooks/useOutbox.js";
+import { useOutboxCounts } from "../hooks/useOutbox.js";
 import { useAskForPermissions } from "../hooks/usePermissions.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
@@ -38,23 +39,12 @@ const TILES = [
 ];
 
 const Work = ({ now }) => {
-	const { isFirstFetch } = useConnection();
 	const transports = useTransports();
 	const active = transports.filter(transport => needsDriver(transport, now));
 	const offers = transports.filter(isOffer);
-	if (isFirstFetch && transports.length === 0) {
-		return (
-			<EmptyState
-				icon="cloud-download-outline"
-				title="Asking dispatch…"
-				hint="Your transports show here in a moment."
-			/>
-		);
-	}
 	if (active.length + offers.length === 0) {
 		return (
-			<EmptyState
-				icon="cube-outline"
+			<NoTransports
 				title="No transport assigned."
 				hint="A new one shows here as soon as dispatch sends it."
 			/>

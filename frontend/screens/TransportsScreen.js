@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { Chips } from "../components/Chips.js";
-import { EmptyState, NotInPlan } from "../components/EmptyState.js";
+import { NotInPlan } from "../components/EmptyState.js";
 import { Frame, List, Screen } from "../components/Screen.js";
+import { NoTransports } from "../components/stop/NoTransports.js";
 import { TransportCard } from "../components/stop/TransportCard.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useTransports } from "../hooks/useTransports.js";
@@ -62,7 +63,7 @@ export const TransportsScreen = ({ navigation, route }) => {
 						onChange={showTab}
 					/>
 				}
-				empty={<EmptyState icon="cube-outline" title={title} hint={hint} />}
+				empty={<NoTransports title={title} hint={hint} />}
 				initialNumToRender={4}
 				renderItem={({ item }) => (
 					<TransportCard transport={item} onAccepted={showActive} />

@@ -1,4 +1,10 @@
 import axios from "axios";
+import {
+	statusError,
+	unreachableError,
+	unreadableError,
+} from "../../contract/apiError.js";
+import { LIMITS } from "../../contract/limits.js";
 import { read } from "../../contract/read.js";
 import {
 	loginReplySchema,
@@ -7,15 +13,11 @@ import {
 	readChanges,
 	temperaturesReplySchema,
 } from "../../contract/schemas/protocol.js";
-import {
-	statusError,
-	unreachableError,
-	unreadableError,
-} from "../../contract/apiError.js";
 import { openDispatchSocket } from "./dispatchSocket.js";
 
 const SHORT_CALL_MS = 20_000;
-const DOWNLOAD_MS = 120_000;
+const SILENCE_MS = 60_000;
+const LARGEST_DOWNLOAD_BYTES = 10 * LIMITS.jsonBytes;
 // Android's timeout covers the whole call, so it must leave time for a 16 kbit/s link.
 const SLOWEST_BYTES_PER_MS = 2;
 
@@ -46,7 +48,12 @@ const readDatedChanges = (data, headers) => {
  * with a reply that has the protocol's shape. Phones pass `adapter: "xhr"`, since only
  * that one uploads a file by its URI. A `signal` aborts its call.
  */
-export const createHttpApi = ({ address, adapter, shortCallMs = SHORT_CALL_MS }) => {
+export const createHttpApi = ({
+	address,
+	adapter,
+	shortCallMs = SHORT_CALL_MS,
+	silenceMs = SILENCE_MS,
+}) => {
 	const http = axios.create({ baseURL: address, adapter });
 	const timeFor = bytes => Math.ceil(shortCallMs + bytes / SLOWEST_BYTES_PER_MS);
 
@@ -65,6 +72,29 @@ export const createHttpApi = ({ address, adapter, shortCallMs = SHORT_CALL_MS })
 		return value;
 	};
 
+	/** A download may take as long as it needs, while bytes keep coming. */
+	const download = async (token, { signal, ...request }, readReply) => {
+		const silence = new AbortController();
+		let timer;
+		let isOver = false;
+		const waitAfresh = () => {
+			clearTimeout(timer);
+			if (!isOver) timer = setTimeout(() => silence.abort(), silenceMs);
+		};
+		waitAfresh();
+		const limits = {
+			timeout: timeFor(LARGEST_DOWNLOAD_BYTES),
+			signal: signal ? AbortSignal.any([signal, silence.signal]) : silence.signal,
+			onDownloadProgress: waitAfresh,
+		};
+		try {
+			return await call(token, { ...request, ...limits }, readReply);
+		} finally {
+			isOver = true;
+			clearTimeout(timer);
+		}
+	};
+
 	return {
 		address,
 
@@ -77,17 +107,13 @@ export const createHttpApi = ({ address, adapter, shortCallMs = SHORT_CALL_MS })
 
 		logout: token => call(token, { method: "post", url: "/auth/logout" }),
 
-		fetchChanges: (token, { since, vehicleId } = {}, signal) =>
-			call(
-				token,
-				{ url: "/changes", params: { since, vehicleId }, timeout: DOWNLOAD_MS, signal },
-				readDatedChanges,
-			),
+		fetchChanges: (token, params, signal) =>
+			download(token, { url: "/changes", params, signal }, readDatedChanges),
 
 		fetchTemperatures: async (token, { vehicleId, from, to }) => {
 			const params = { vehicleId, from, to };
-			const request = { url: "/temperatures", params, timeout: DOWNLOAD_MS };
-			return (await call(token, request, by(temperaturesReplySchema))).temperatures;
+			const request = { url: "/temperatures", params };
+			return (await download(token, request, by(temperaturesReplySchema))).temperatures;
 		},
 
 		sendRecords: async (token, records, signal) => {

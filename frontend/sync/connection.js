@@ -1,11 +1,7 @@
 import { phoneChanged } from "../store/slices/phoneSlice.js";
-import { createFetcher } from "./fetcher.js";
+import { createFetcher } from "./fetching/fetcher.js";
 import { createLink } from "./link.js";
 import { createSender } from "./outbox/sender.js";
-
-// The fetch after a send only tidies the outbox, so it waits for a pause in the work.
-const FETCH_AFTER_SEND_MS = 10_000;
-const BACKGROUND_FETCH_MS = 25_000;
 
 /**
  * Sends and fetches for whoever is signed in, and restarts both when the signal returns.
@@ -24,7 +20,7 @@ export const createConnection = (parts, app) => {
 		commit: () => commit("outbox"),
 		files,
 		clock,
-		onRecordsSent: () => fetcher?.fetchAfter(FETCH_AFTER_SEND_MS),
+		onRecordsSent: () => fetcher?.recordsSent(),
 	});
 
 	const setOffline = offline => {
@@ -90,7 +86,7 @@ export const createConnection = (parts, app) => {
 		/** One round of sending and fetching that needs no timer, for background tasks. */
 		exchange: async () => {
 			link?.stopWaitingForSocket();
-			await Promise.all([sender.drain(), fetcher?.fetchIfOlderThan(BACKGROUND_FETCH_MS)]);
+			await Promise.all([sender.drain(), fetcher?.fetchIfDue()]);
 			await Promise.allSettled([commit("outbox")]);
 		},
 	};

@@ -80,6 +80,7 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 			call(current => api.fetchChanges(current, query, signal), signal),
 		fetchTemperatures: query => call(current => api.fetchTemperatures(current, query)),
 		mediaRequest: async media => api.mediaRequest(await getToken(), media),
+		isSocketUp: () => Boolean(socket?.isConnected()),
 		reconnectSocket: () => socket?.reconnect(),
 		/** Posts a message that the socket has not acknowledged: its timeout is a timer. */
 		stopWaitingForSocket: () => stopWaitingForSocket?.(),

@@ -1,18 +1,16 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { applyRecords, LIST_OF_KIND } from "../../../contract/applyRecords.js";
 import { isDecision } from "../../../contract/vocabulary.js";
+import { hasSameEntries } from "../../utils/hasSameEntries.js";
 import { deliveryOf, failureOf, recordOf, savedItemsOf } from "../slices/outboxItems.js";
 import { countPositions } from "../slices/positionRows.js";
 import { selectOwner } from "../slices/sessionSlice.js";
-
-const sameEntries = (a, b) =>
-	a.length === b.length && a.every((entry, i) => entry === b[i]);
 
 /** Answers the same array as before while it holds the same entries. */
 const createListSelector = (inputs, pick) =>
 	createSelector(inputs, pick, {
 		memoize: lruMemoize,
-		memoizeOptions: { resultEqualityCheck: sameEntries },
+		memoizeOptions: { resultEqualityCheck: hasSameEntries },
 	});
 
 export const selectOwnItems = createListSelector(

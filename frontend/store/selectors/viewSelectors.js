@@ -2,16 +2,16 @@ import { createSelector } from "@reduxjs/toolkit";
 import { byTime } from "../../../contract/apply/entries.js";
 import { isUnread } from "../../../contract/vocabulary.js";
 import { stopAt } from "../../utils/rules/transportRules.js";
-import { entriesIn } from "../slices/copyPages.js";
+import { entriesOfList } from "../slices/copyLists.js";
 import { assembleTransports } from "../slices/copyTransports.js";
-import { createApplier, selectOwnRecordsFor } from "./outboxSelectors.js";
 import { selectVehicleId } from "../slices/sessionSlice.js";
+import { createApplier, selectOwnRecordsFor } from "./outboxSelectors.js";
 
 /* What the screens show: the driver's records, applied to the service's copy. */
 
 const selectCopied = (list, timeField) =>
 	createSelector([state => state.copy[list]], pages =>
-		entriesIn(pages).sort(byTime(timeField)),
+		entriesOfList(pages, list).sort(byTime(timeField)),
 	);
 
 const withOwnRecords = (list, selectCopy) =>
@@ -24,8 +24,8 @@ const ofThisVehicle = selectAll =>
 	);
 
 export const selectCopiedTransports = createSelector(
-	[state => state.copy.transports, state => state.copy.stops],
-	(heads, stops) => assembleTransports(heads, stops).sort(byTime("createdAt")),
+	[state => state.copy.transports, state => state.copy.routes, state => state.copy.stops],
+	(...rows) => assembleTransports(...rows).sort(byTime("createdAt")),
 );
 
 export const selectTransports = withOwnRecords("transports", selectCopiedTransports);

@@ -1,41 +1,39 @@
-import { millisecondsInDay } from "date-fns/constants";
-import { entriesIn, filterPages } from "./copyPages.js";
+import { isUnread } from "../../../contract/vocabulary.js";
+import { isOlderThan, unlessIdleFor } from "./ageing.js";
+import { changeEntries, entriesIn } from "./pages.js";
 
 const byId = entry => entry.id;
 
-/** The lists that the phone keeps in pages: each entry's key, its time, and for how long. */
+const datedBy = (field, days) => (entry, now) =>
+	isOlderThan(days, Date.parse(entry[field]), now) ? undefined : entry;
+
+const idleFor = (days, isInUse) => (entry, now, pages) =>
+	isInUse(entry, pages) ? entry : unlessIdleFor(days, entry, now);
+
+// The next refuel's odometer is held against the last one, however old.
+const isRecentRefuel = (refuel, pages) => pages.at(-1).entries.includes(refuel);
+
+/**
+ * The lists that the phone keeps in pages: each entry's key, and what a sweep leaves of it.
+ * Only what dispatch has dated goes by its own date.
+ */
 export const PAGED_LISTS = {
-	messages: { keyOf: byId, timeOf: message => message.sentAt, days: 90 },
-	directives: { keyOf: byId, timeOf: directive => directive.validUntil, days: 8 },
-	statuses: {
-		keyOf: byId,
-		timeOf: status => status.start,
-		days: 15,
-		// The open status must stay, however many manual records are newer.
-		setsAge: status => !status.manual && !status.removed,
-	},
-	refuels: { keyOf: byId, timeOf: refuel => refuel.at, days: 400 },
-	couplings: { keyOf: byId, timeOf: coupling => coupling.uncoupledAt, days: 8 },
+	messages: { keyOf: byId, sweep: idleFor(90, isUnread) },
+	directives: { keyOf: byId, sweep: datedBy("validUntil", 8) },
+	statuses: { keyOf: byId, sweep: idleFor(15, ({ end, removed }) => !end && !removed) },
+	refuels: { keyOf: byId, sweep: idleFor(400, isRecentRefuel) },
+	couplings: { keyOf: byId, sweep: idleFor(8, ({ uncoupledAt }) => !uncoupledAt) },
 	tachoSnapshots: {
 		keyOf: ({ vehicleId, at }) => `${at} ${vehicleId}`,
-		timeOf: snapshot => snapshot.at,
-		days: 8,
+		sweep: datedBy("at", 8),
 	},
 	temperatures: {
 		keyOf: ({ vehicleId, sensor, at }) => `${at} ${vehicleId}\n${sensor}`,
-		timeOf: reading => reading.at,
-		days: 8,
+		sweep: datedBy("at", 8),
 	},
 };
 
-/** Age counts back from the newest entry too, so that a wrong clock empties no list. */
-export const dropOldEntries = (pages, { timeOf, days, setsAge = () => true }, now) => {
-	const newest = entriesIn(pages)
-		.filter(setsAge)
-		.reduce((latest, entry) => (timeOf(entry) > latest ? timeOf(entry) : latest), "");
-	if (!newest) return pages;
-	const horizon = new Date(
-		Math.min(now, Date.parse(newest)) - days * millisecondsInDay,
-	).toISOString();
-	return filterPages(pages, entry => !(timeOf(entry) < horizon));
-};
+export const entriesOfList = (pages, list) => entriesIn(pages, PAGED_LISTS[list].keyOf);
+
+export const sweepList = (pages, { sweep }, now) =>
+	changeEntries(pages, entry => sweep(entry, now, pages));

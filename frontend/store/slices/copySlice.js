@@ -1,8 +1,17 @@
 import { indexById } from "../../../contract/apply/entries.js";
+import { HISTORY_DAYS, isOlderThan, unlessIdleFor } from "./ageing.js";
+import { PAGED_LISTS, sweepList } from "./copyLists.js";
+import { changeTransports, mergeTransports } from "./copyTransports.js";
+import { isWholePage, mergeIntoPages } from "./pages.js";
 import { createPlainSlice } from "./plainSlice.js";
-import { dropOldEntries, PAGED_LISTS } from "./copyLists.js";
-import { mergeIntoPages } from "./copyPages.js";
-import { dropTransports, mergeTransports } from "./copyTransports.js";
+
+const NOTICE_DAYS = 30;
+const UNFINISHED_DAYS = 60;
+
+const sweepTransport = (head, now) => {
+	if (head.finishedAt === null) return unlessIdleFor(UNFINISHED_DAYS, head, now);
+	return isOlderThan(HISTORY_DAYS, head.finishedAt, now) ? undefined : head;
+};
 
 const forEachList = valueOf =>
 	Object.fromEntries(
@@ -19,6 +28,7 @@ const initialState = {
 	clockErrorMs: 0,
 	raisedWarnings: [],
 	stops: [],
+	routes: [],
 	transports: [],
 	notices: [],
 	...forEachList(() => []),
@@ -26,9 +36,10 @@ const initialState = {
 
 export const COPY_TABLES = {
 	stops: row => Array.isArray(row.tasks),
+	routes: route => typeof route.routePolyline === "string",
 	transports: head => Boolean(head.fields) && Array.isArray(head.rowIds),
 	notices: notice => Array.isArray(notice.lines),
-	...forEachList(() => page => Array.isArray(page.entries)),
+	...forEachList(() => isWholePage),
 };
 
 const withNotices = (notices, added, resolvedIds) => {
@@ -50,13 +61,16 @@ const slice = createPlainSlice({
 
 		copyClaimed: (_, owner) => ({ owner }),
 
-		/** `cursor` is `{since, vehicleId}`, or null to fetch everything anew. */
+		/**
+		 * `cursor` is `{byVehicle, isAtEnd}`, or null to fetch everything anew. Each vehicle has
+		 * its own place, so that the way back to one misses nothing that happened to it.
+		 */
 		cursorMoved: (_, cursor) => ({ cursor }),
 
 		clockErrorLearnt: (_, clockErrorMs) => ({ clockErrorMs }),
 
 		changesReceived: (copy, { lists, notices = [], resolvedIds = [], now }) => ({
-			...mergeTransports(copy, lists.transports, now),
+			...mergeTransports(copy, lists.transports ?? [], now),
 			...forEachList((list, { keyOf }) =>
 				mergeIntoPages(copy[list], lists[list] ?? [], keyOf),
 			),
@@ -69,15 +83,15 @@ const slice = createPlainSlice({
 			notices: notices.filter(notice => notice.id !== id),
 		}),
 
-		historyDropped: (copy, { now, finishedBefore, keptTransportIds }) => ({
-			...dropTransports(
-				copy,
-				({ id, finishedAt }) =>
-					finishedAt !== null &&
-					finishedAt < finishedBefore &&
-					!keptTransportIds.includes(id),
+		/** A transport with work that dispatch does not have yet stays, whatever its age. */
+		copySwept: (copy, { now, keptTransportIds }) => ({
+			...changeTransports(copy, head =>
+				keptTransportIds.has(head.id) ? head : sweepTransport(head, now),
 			),
-			...forEachList((list, rules) => dropOldEntries(copy[list], rules, now)),
+			...forEachList((list, rules) => sweepList(copy[list], rules, now)),
+			notices: copy.notices.flatMap(
+				notice => unlessIdleFor(NOTICE_DAYS, notice, now) ?? [],
+			),
 		}),
 	},
 });
@@ -91,5 +105,5 @@ export const {
 	changesReceived,
 	warningsRaised,
 	noticeDismissed,
-	historyDropped,
+	copySwept,
 } = slice.actions;

@@ -2,15 +2,17 @@ import isEqual from "fast-deep-equal";
 import { groupBy, indexById } from "../../../contract/apply/entries.js";
 import { settleStop } from "../../../contract/apply/settleStop.js";
 import { settleTransport } from "../../../contract/apply/settleTransport.js";
+import { hasSameEntries } from "../../utils/hasSameEntries.js";
 import { isFinished } from "../../utils/rules/transportRules.js";
 
 /*
- * A transport is stored as a head, `{id, fields, rowIds, finishedAt}`, and rows of a few
- * tasks each, `{id, transportId, stopId, tasks}`. A stop's first row also has its own
- * fields, as `stop`. No row grows large, and a change rewrites little.
+ * A transport is stored as a head, `{id, fields, rowIds, finishedAt, idleSince?}`, a route,
+ * and rows of a few tasks each, `{id, transportId, stopId, tasks}`. A stop's first row also
+ * has its own fields, as `stop`. A result rewrites one row, however large the transport.
  */
 
 const TASKS_PER_ROW = 10;
+const NO_ROUTE = { routePolyline: "", speedCameras: [] };
 
 const rowsOfStop = (transportId, { tasks, problems, changedAfterSigning, ...stop }) =>
 	Array.from({ length: Math.ceil(tasks.length / TASKS_PER_ROW) || 1 }, (_, part) => ({
@@ -21,65 +23,82 @@ const rowsOfStop = (transportId, { tasks, problems, changedAfterSigning, ...stop
 		tasks: tasks.slice(part * TASKS_PER_ROW, (part + 1) * TASKS_PER_ROW),
 	}));
 
+// Each stop that was joined from rows and those rows, looked up by either.
+const rowsByStop = new WeakMap();
+const stopByFirstRow = new WeakMap();
+
+const putIfChanged = (rowsById, row) =>
+	!isEqual(row, rowsById.get(row.id)) && Boolean(rowsById.set(row.id, row));
+
 export const mergeTransports = (copy, transports, now) => {
 	if (transports.length === 0) return {};
 	const heads = indexById(copy.transports);
+	const routes = indexById(copy.routes);
 	const stopRows = indexById(copy.stops);
 
-	for (const { stops, ...fields } of transports) {
-		const old = heads.get(fields.id);
-		const rows = indexById(stops.flatMap(stop => rowsOfStop(fields.id, stop)));
-		for (const id of old?.rowIds ?? []) if (!rows.has(id)) stopRows.delete(id);
-
-		const changedRows = [...rows.values()].filter(
-			row => !isEqual(row, stopRows.get(row.id)),
+	for (const { stops, routePolyline, speedCameras, ...fields } of transports) {
+		const { id } = fields;
+		const old = heads.get(id);
+		const rows = indexById(
+			stops.flatMap(stop => rowsByStop.get(stop) ?? rowsOfStop(id, stop)),
 		);
-		for (const row of changedRows) stopRows.set(row.id, row);
+		for (const rowId of old?.rowIds ?? []) if (!rows.has(rowId)) stopRows.delete(rowId);
+
+		const changedRows = [...rows.values()].filter(row => putIfChanged(stopRows, row));
+		putIfChanged(routes, { id, routePolyline, speedCameras });
 
 		const finishedAt = isFinished(fields) ? (old?.finishedAt ?? now) : null;
-		const head = { id: fields.id, fields, rowIds: [...rows.keys()], finishedAt };
-		if (changedRows.length > 0 || !isEqual(head, old)) heads.set(head.id, head);
+		const head = { id, fields, rowIds: [...rows.keys()], finishedAt };
+		const { idleSince, ...before } = old ?? {};
+		const wasIdle = idleSince !== undefined && changedRows.length > 0;
+		if (wasIdle || !isEqual(head, before)) heads.set(id, head);
 	}
-	return { stops: [...stopRows.values()], transports: [...heads.values()] };
+	return {
+		stops: [...stopRows.values()],
+		routes: [...routes.values()],
+		transports: [...heads.values()],
+	};
 };
 
-export const dropTransports = (copy, shouldGo) => {
-	const transports = copy.transports.filter(head => !shouldGo(head));
+/** `change(head)` answers the head, another in its place, or nothing to drop the transport. */
+export const changeTransports = (copy, change) => {
+	const transports = copy.transports.flatMap(head => change(head) ?? []);
 	const kept = new Set(transports.map(head => head.id));
-	return { transports, stops: copy.stops.filter(row => kept.has(row.transportId)) };
+	return {
+		transports,
+		routes: copy.routes.filter(route => kept.has(route.id)),
+		stops: copy.stops.filter(row => kept.has(row.transportId)),
+	};
 };
-
-// Keyed by a stop's first row, so that a stop that has not changed stays the same object.
-const joined = new WeakMap();
 
 const joinStop = rows => {
-	const known = joined.get(rows[0]);
-	if (
-		known?.rows.length === rows.length &&
-		known.rows.every((row, i) => row === rows[i])
-	) {
-		return known.stop;
-	}
+	const known = stopByFirstRow.get(rows[0]);
+	if (known && hasSameEntries(rowsByStop.get(known), rows)) return known;
 	const stop = settleStop({ ...rows[0].stop, tasks: rows.flatMap(row => row.tasks) });
-	joined.set(rows[0], { rows, stop });
+	stopByFirstRow.set(rows[0], stop);
+	rowsByStop.set(stop, rows);
 	return stop;
 };
 
-// A head is replaced whenever one of its rows is, so it can stand for the whole.
+// A transport none of whose rows has changed stays the same object.
 const assembled = new WeakMap();
 
-export const assembleTransports = (heads, stopRows) => {
+export const assembleTransports = (heads, routes, stopRows) => {
+	const routesById = indexById(routes);
 	const rowsById = indexById(stopRows);
-	const assemble = ({ fields, rowIds }) => {
-		// A kill in mid-write can leave a row missing until the next fetch.
-		const found = rowIds.flatMap(id => rowsById.get(id) ?? []);
-		const stops = [...groupBy(found, row => row.stopId).values()]
+	const assemble = (fields, route, rows) => {
+		const stops = [...groupBy(rows, row => row.stopId).values()]
 			.filter(([first]) => first.stop)
 			.map(joinStop);
-		return stops.length > 0 ? [settleTransport({ ...fields, stops })] : [];
+		return stops.length > 0 ? [settleTransport({ ...route, ...fields, stops })] : [];
 	};
-	return heads.flatMap(head => {
-		if (!assembled.has(head)) assembled.set(head, assemble(head));
-		return assembled.get(head);
+	return heads.flatMap(({ id, fields, rowIds }) => {
+		// A kill in mid-write can leave a row missing until the next fetch.
+		const route = routesById.get(id) ?? NO_ROUTE;
+		const rows = rowIds.flatMap(rowId => rowsById.get(rowId) ?? []);
+		const parts = [route, ...rows];
+		if (!hasSameEntries(assembled.get(fields)?.parts ?? [], parts))
+			assembled.set(fields, { parts, transports: assemble(fields, route, rows) });
+		return assembled.get(fields).transports;
 	});
 };

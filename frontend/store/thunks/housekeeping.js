@@ -1,27 +1,38 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { cursorMoved, historyDropped } from "../slices/copySlice.js";
+import { isFinished } from "../../utils/rules/transportRules.js";
+import { selectServiceTime } from "../selectors/clockSelectors.js";
+import { selectCopiedTransports } from "../selectors/viewSelectors.js";
+import { HISTORY_DAYS } from "../slices/ageing.js";
+import { copySwept, cursorMoved } from "../slices/copySlice.js";
 import { outboxActions } from "../slices/outboxSlice.js";
 import { settleDrafts } from "./draftThunks.js";
 
-export const HISTORY_DAYS = 7;
-
 const namesIn = holders => holders.flatMap(({ files }) => files.map(file => file.name));
+
+const isPlannedAfter = (transport, time) =>
+	!isFinished(transport) &&
+	transport.stops.some(stop => Date.parse(stop.windowTo ?? stop.windowFrom) > time);
 
 /** Drops what dispatch has had for a week. Nothing unsent ever goes, whatever its age. */
 export const pruneHistory =
 	() =>
 	async (dispatch, getState, { clock, commit, files }) => {
-		const now = clock.now();
+		const now = selectServiceTime(getState(), clock.now());
 		const horizon = now - HISTORY_DAYS * millisecondsInDay;
 		const { items } = getState().outbox;
 		const isOld = item =>
 			item.fetchedAt < horizon && item.files.every(file => file.state === "sent");
 		const old = items.filter(isOld);
-		const keptTransportIds = items
-			.filter(item => !isOld(item) && !item.redone)
-			.map(item => item.payload.transportId);
+		const keptTransportIds = new Set([
+			...items
+				.filter(item => !isOld(item) && !item.redone)
+				.map(item => item.payload.transportId),
+			...selectCopiedTransports(getState())
+				.filter(transport => isPlannedAfter(transport, now))
+				.map(({ id }) => id),
+		]);
 
-		dispatch(historyDropped({ now, finishedBefore: horizon, keptTransportIds }));
+		dispatch(copySwept({ now, keptTransportIds }));
 		if (old.length === 0) return;
 		dispatch(outboxActions.itemsRemoved(old.map(item => item.id)));
 		await Promise.allSettled([

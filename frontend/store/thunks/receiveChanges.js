@@ -1,14 +1,13 @@
 import { indexById } from "../../../contract/apply/entries.js";
-import { applyRecords } from "../../../contract/applyRecords.js";
 import { isUnread } from "../../../contract/vocabulary.js";
-import { recordOf } from "../slices/outboxItems.js";
-import { describePlanChanges } from "../../utils/words/planChanges.js";
 import { isOffer } from "../../utils/rules/transportRules.js";
+import { describePlanChanges } from "../../utils/words/planChanges.js";
 import { transportTitle } from "../../utils/words/transportWords.js";
-import { entriesIn } from "../slices/copyPages.js";
+import { selectServiceTime } from "../selectors/clockSelectors.js";
+import { selectCopiedTransports } from "../selectors/viewSelectors.js";
+import { entriesOfList } from "../slices/copyLists.js";
 import { changesReceived } from "../slices/copySlice.js";
 import { accountChanged, selectAccount } from "../slices/sessionSlice.js";
-import { selectCopiedTransports } from "../selectors/viewSelectors.js";
 
 const UNREADABLE_NOUNS = {
 	transports: "A transport",
@@ -53,9 +52,9 @@ const planNotice = ({ transport, lines }) => ({
 	lines,
 });
 
-const notYetIn = (pages, entries) => {
+const notYetIn = (copy, list, entries) => {
 	if (entries.length === 0) return entries;
-	const known = indexById(entriesIn(pages));
+	const known = indexById(entriesOfList(copy[list], list));
 	return entries.filter(entry => !known.has(entry.id));
 };
 
@@ -80,11 +79,11 @@ export const receiveChanges =
 			...transports.flatMap(transport =>
 				newsOfTransport(transport, known.get(transport.id)),
 			),
-			...notYetIn(state.copy.messages, unread).map(message => ({
+			...notYetIn(state.copy, "messages", unread).map(message => ({
 				kind: "message",
 				message,
 			})),
-			...notYetIn(state.copy.directives, page.directives).map(directive => ({
+			...notYetIn(state.copy, "directives", page.directives).map(directive => ({
 				kind: "directive",
 				directive,
 			})),
@@ -109,22 +108,8 @@ export const receiveChanges =
 					...transports.map(({ id }) => unreadableId("transports", id)),
 					...ofKind("transport").map(({ transport }) => planNoticeId(transport)),
 				],
-				now: clock.now(),
+				now: selectServiceTime(state, clock.now()),
 			}),
 		);
 		return news;
-	};
-
-/**
- * The service says no more about a withdrawn transport, and nothing readable about an
- * outdated one. The driver's work on those goes into the copy before the outbox drops it.
- */
-export const keepWorkOnFrozenTransports =
-	items =>
-	(dispatch, getState, { clock }) => {
-		const transports = selectCopiedTransports(getState()).filter(
-			({ withdrawnAt, outdated }) => withdrawnAt || outdated,
-		);
-		const lists = applyRecords({ transports }, items.map(recordOf));
-		dispatch(changesReceived({ lists, now: clock.now() }));
 	};

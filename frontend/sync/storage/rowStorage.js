@@ -18,8 +18,19 @@ const parseRow = text => {
  * the slice named in `tables` is a list with one row per entry; any other field is one
  * row. `tables[field]` says whether a parsed entry is whole. A row that is not is
  * reported to `onUnreadable` and left on disk untouched.
+ *
+ * With `movesEntries`, a new row may take the place of others, so those go only once it is
+ * written. The rows of the tables in `ownFiles` stay out of iOS's manifest, all of which is
+ * rewritten with any short row.
  */
-export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
+export const createRowStorage = ({
+	name,
+	tables,
+	movesEntries,
+	ownFiles = [],
+	onUnreadable,
+	...io
+}) => {
 	const prefix = `${name}/`;
 	const longKeys = new Set();
 	const doubtfulKeys = new Set();
@@ -59,7 +70,8 @@ export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
 
 	const textOf = (key, row) => {
 		const text = JSON.stringify(row);
-		if (text.length >= OWN_FILE_LENGTH) longKeys.add(key);
+		const hasOwnFile = ownFiles.some(table => key.startsWith(`${prefix}${table}/`));
+		if (hasOwnFile || text.length >= OWN_FILE_LENGTH) longKeys.add(key);
 		return longKeys.has(key) ? text.padEnd(OWN_FILE_LENGTH) : text;
 	};
 
@@ -76,9 +88,10 @@ export const createRowStorage = ({ name, tables, onUnreadable, ...io }) => {
 			if (row === undefined) removals.push(key);
 			else pairs.push([key, textOf(key, row)]);
 		}
-		// Removals go first, so that they can make room on a full phone.
-		if (removals.length > 0) await io.storage.multiRemove(removals);
-		if (pairs.length > 0) await io.storage.multiSet(pairs);
+		const remove = () => removals.length > 0 && io.storage.multiRemove(removals);
+		const set = () => pairs.length > 0 && io.storage.multiSet(pairs);
+		// Otherwise removals go first, so that they can make room on a full phone.
+		for (const step of movesEntries ? [set, remove] : [remove, set]) await step();
 		for (const key of removals) longKeys.delete(key);
 		doubtfulKeys.clear();
 		onDisk = state;

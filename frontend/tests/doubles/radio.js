@@ -86,6 +86,7 @@ class PhoneRequest {
 	#responseHeaders = {};
 	#stop = new AbortController();
 	#timer;
+	#onProgress;
 
 	open(method, url) {
 		Object.assign(this.#request, { method, url, signal: this.#stop.signal });
@@ -94,6 +95,14 @@ class PhoneRequest {
 
 	setRequestHeader(name, value) {
 		this.#request.headers[name] = value;
+	}
+
+	addEventListener(type, listener) {
+		if (type === "progress") this.#onProgress = listener;
+	}
+
+	removeEventListener(type) {
+		this.addEventListener(type, undefined);
 	}
 
 	getResponseHeader(name) {
@@ -123,7 +132,9 @@ class PhoneRequest {
 	async #transfer(body) {
 		const payload = body instanceof PhoneFormData ? await encodeForm(body) : { body };
 		const headers = { ...this.#request.headers, ...payload.headers };
-		return exchange(this.#run, { ...this.#request, ...payload, headers });
+		let loaded = 0;
+		const onData = chunk => this.#onProgress?.({ loaded: (loaded += chunk.length) });
+		return exchange(this.#run, { ...this.#request, ...payload, headers, onData });
 	}
 
 	#end(event, reply) {

@@ -1,19 +1,28 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { readChanges } from "../../../contract/schemas/protocol.js";
-import { HISTORY_DAYS } from "../../store/thunks/housekeeping.js";
+import {
+	selectMessages,
+	selectStop,
+	selectTransport,
+	selectTransports,
+} from "../../store/selectors/viewSelectors.js";
+import { HISTORY_DAYS } from "../../store/slices/ageing.js";
 import {
 	acceptTransport,
 	arriveAtStop,
 	undoStep,
 } from "../../store/thunks/transportThunks.js";
-import {
-	selectStop,
-	selectTransport,
-	selectTransports,
-} from "../../store/selectors/viewSelectors.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
-import { DAY, HOUR, MINUTE, SECOND, startShift } from "./support/world.js";
+import {
+	DAY,
+	HOUR,
+	inTurn,
+	MINUTE,
+	PLATFORMS,
+	SECOND,
+	startShift,
+} from "./support/world.js";
 
 const resultCount = phone => phone.select(selectStop, FIRST_STOP).tasks[0].results.length;
 const transportIds = phone => phone.select(selectTransports).map(({ id }) => id);
@@ -218,3 +227,49 @@ test("a file that nothing names goes at launch", async () => {
 	await phone.launch();
 	assert.deepEqual(await phone.files.list(), []);
 });
+
+test("an unfinished transport and its notice go once long dead, unless planned ahead or worked on", async () => {
+	const { api, phone, pass, dispatcher, clock } = await startShift();
+	const ahead = planOf({ id: "ahead" });
+	ahead.stops[0].windowTo = new Date(clock.now + 400 * DAY).toISOString();
+	for (const plan of [planOf({ id: "dead" }), planOf({ id: "dead", stops: 2 }), ahead]) {
+		dispatcher.putTransport(plan);
+		await pass();
+	}
+	api.setFault({ status: 503, only: ["sendRecords"] });
+	await phone.saveResult(1);
+	const heldAfter = async days => {
+		clock.setSystemTime(clock.now + days * DAY);
+		await phone.launch();
+		await pass();
+		return [transportIds(phone).sort(), phone.state().copy.notices.length];
+	};
+	await heldAfter(0);
+	assert.deepEqual(await heldAfter(29), [["T1", "ahead", "dead"], 1]);
+	assert.deepEqual(await heldAfter(30), [["T1", "ahead", "dead"], 0]);
+	assert.deepEqual(await heldAfter(2), [["T1", "ahead"], 0]);
+	assert.doesNotMatch(JSON.stringify(await phone.storedRows()), /dead/);
+});
+
+for (const platform of PLATFORMS) {
+	test(`a kill at any step of joining pages loses and doubles no entry on ${platform}`, async () => {
+		for (let steps = 1, wasKilled = true; wasKilled; steps++) {
+			const { phone, pass, dispatcher } = await startShift({ platform, plan: planOf() });
+			const write = number => {
+				dispatcher.sendMessage("paid", {
+					text: `${number}`.repeat(number % 2 ? 1 : 2000),
+				});
+				return pass();
+			};
+			await inTurn(7, write);
+			let stepsLeft = steps;
+			phone.storage.onStep = () => --stepsLeft === 0 && phone.kill();
+			await write(8);
+			wasKilled = !phone.life.isAlive;
+			await phone.launch();
+			await pass();
+			assert.equal(phone.select(selectMessages).length, 8);
+			if (!wasKilled) assert.equal(phone.state().copy.messages.length, 1);
+		}
+	});
+}

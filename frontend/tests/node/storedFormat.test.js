@@ -83,9 +83,9 @@ for (const platform of PLATFORMS) {
 }
 
 test("a store of a newer format is neither read as ours nor changed, and the driver is told", async () => {
-	const fixture = fixtureOf(FORMAT_VERSION);
+	const fixture = fixtureOf(1);
 	for (const [key, row] of Object.entries(fixture.rows))
-		if (key.endsWith("/_persist")) row.version++;
+		if (key.endsWith("/_persist")) row.version = FORMAT_VERSION + 1;
 	const { phone, pass } = await phoneHolding(fixture, "android");
 	phone.launch();
 	await pass(HOUR);

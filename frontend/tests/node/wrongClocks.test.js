@@ -1,8 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { describeClockError } from "../../../contract/clocks.js";
+import { ACTIVITY } from "../../../contract/vocabulary.js";
 import { selectClockError } from "../../store/selectors/clockSelectors.js";
-import { DAY, MINUTE, SECOND, startShift } from "./support/world.js";
+import { selectMessages, selectStatuses } from "../../store/selectors/viewSelectors.js";
+import { sendMessage } from "../../store/thunks/messageThunks.js";
+import { selectShouldTrack } from "../../store/thunks/positionThunks.js";
+import { openStatus } from "../../store/thunks/statusThunks.js";
+import { DAY, HOUR, MINUTE, SECOND, startShift } from "./support/world.js";
 
 const YEAR = 365 * DAY;
 
@@ -54,3 +59,49 @@ test("with the clock 12 minutes fast and 262 minutes driven, the break alert is 
 		["Break due in 8 minutes"],
 	);
 });
+
+for (const [name, skewMs] of Object.entries({ ahead: YEAR, behind: -YEAR })) {
+	test(`with the clock a year ${name} for an hour, nothing goes, and Off duty stays`, async () => {
+		const world = await startShift();
+		const { phone, pass, dispatcher, clock } = world;
+		const open = async activity => {
+			await phone.dispatch(openStatus({ activity }));
+			await pass(10 * MINUTE);
+		};
+		const relaunchAfter = async ms => {
+			clock.setSystemTime(clock.now + ms);
+			await phone.launch();
+			await pass(MINUTE);
+		};
+		const held = () => ({
+			messages: phone.select(selectMessages).map(({ text }) => text),
+			statuses: phone.select(selectStatuses).map(({ activity }) => activity),
+			tracking: phone.select(selectShouldTrack),
+		});
+		dispatcher.sendMessage("paid", { text: "Unread" });
+		await open(ACTIVITY.loading);
+
+		await setClock(world, skewMs);
+		await phone.dispatch(sendMessage({ text: "Own" }));
+		await open(ACTIVITY.waiting);
+		await open(ACTIVITY.offDuty);
+		await relaunchAfter(HOUR);
+		await setClock(world, 0);
+		await relaunchAfter(DAY);
+		assert.deepEqual(
+			{ ...held(), messages: held().messages.sort() },
+			{
+				messages: ["Own", "Unread"],
+				statuses: [ACTIVITY.loading, ACTIVITY.waiting, ACTIVITY.offDuty],
+				tracking: false,
+			},
+		);
+
+		await relaunchAfter(100 * DAY);
+		assert.deepEqual(held(), {
+			messages: ["Unread"],
+			statuses: [ACTIVITY.offDuty],
+			tracking: false,
+		});
+	});
+}

@@ -1,0 +1,88 @@
+import isEqual from "fast-deep-equal";
+
+/*
+ * A long list is stored in pages, `{id, seq, level?, entries}`, one row each. What is added
+ * gets a page of its own, so that no older one is rewritten for it. Small pages are then
+ * joined, twice over, so that there are few rows: an entry is written three times in all.
+ */
+
+// Far below Android's 2 MB.
+const PAGE_CHARACTERS = 50_000;
+const PAGES_JOINED = 8;
+const LEVELS = [1, 2];
+
+export const isWholePage = page => Array.isArray(page.entries);
+
+/** A kill in the middle of a join leaves some entries in two pages. */
+export const entriesIn = (pages, keyOf) => {
+	const byKey = new Map();
+	for (const page of pages)
+		for (const [key, entry] of indexOf(page, keyOf)) byKey.set(key, entry);
+	return [...byKey.values()];
+};
+
+const indexes = new WeakMap();
+
+const indexOf = (page, keyOf) => {
+	if (!indexes.has(page))
+		indexes.set(page, new Map(page.entries.map(entry => [keyOf(entry), entry])));
+	return indexes.get(page);
+};
+
+const pagesAfter = (pages, entries, level) => {
+	const added = [];
+	let size = Infinity;
+	for (const entry of entries) {
+		if (size > PAGE_CHARACTERS) {
+			const seq = (pages.at(-1)?.seq ?? 0) + added.length + 1;
+			added.push({ id: seq, seq, level, entries: [] });
+			size = 0;
+		}
+		added.at(-1).entries.push(entry);
+		size += JSON.stringify(entry).length;
+	}
+	return added;
+};
+
+const joinLevel = (pages, level, keyOf) => {
+	const small = pages.filter(page => page.level === level);
+	if (small.length < PAGES_JOINED) return pages;
+	return [
+		...pages.filter(page => page.level !== level),
+		...pagesAfter(pages, entriesIn(small, keyOf), level + 1),
+	];
+};
+
+const isSame = ({ idleSince, ...kept }, { idleSince: _, ...newer }) =>
+	isEqual(kept, newer);
+
+/** Updates and adds entries. A page in which nothing changes keeps its identity. */
+export const mergeIntoPages = (pages, entries, keyOf) => {
+	const given = new Map(entries.map(entry => [keyOf(entry), entry]));
+	const unplaced = new Map(given);
+	const update = page => {
+		const index = indexOf(page, keyOf);
+		const fewer = given.size < index.size ? given : index;
+		const shared = [...fewer.keys()].filter(key => index.has(key) && given.has(key));
+		for (const key of shared) unplaced.delete(key);
+		const changed = shared.filter(key => !isSame(index.get(key), given.get(key)));
+		if (changed.length === 0) return page;
+		const next = new Map([...index, ...changed.map(key => [key, given.get(key)])]);
+		return { ...page, entries: [...next.values()] };
+	};
+	const updated = given.size > 0 ? pages.map(update) : pages;
+	if (unplaced.size === 0)
+		return updated.every((page, i) => page === pages[i]) ? pages : updated;
+	return LEVELS.reduce(
+		(joined, level) => joinLevel(joined, level, keyOf),
+		[...updated, ...pagesAfter(updated, unplaced.values(), LEVELS[0])],
+	);
+};
+
+/** `change(entry)` answers the entry, another in its place, or nothing to drop it. */
+export const changeEntries = (pages, change) =>
+	pages.flatMap(page => {
+		const entries = page.entries.map(change);
+		if (entries.every((entry, i) => entry === page.entries[i])) return page;
+		return entries.some(Boolean) ? { ...page, entries: entries.filter(Boolean) } : [];
+	});

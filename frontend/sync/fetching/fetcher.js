@@ -1,0 +1,110 @@
+import { phoneChanged } from "../../store/slices/phoneSlice.js";
+import { hasSameEntries } from "../../utils/hasSameEntries.js";
+import { createBackoff } from "../backoff.js";
+import { createFetchRound } from "./fetchRound.js";
+
+const POLL_MS = 60_000;
+// With the socket down, polls are all that brings news to an app behind another.
+const BACKGROUND_POLL_MS = 25_000;
+// Enough while the socket tells of everything, in case it has died without a sign.
+const CALM_POLL_MS = 5 * 60_000;
+const CALM_AFTER_MS = 10 * 60_000;
+// The fetch after a send only tidies the outbox, so it waits for a pause in the work.
+const AFTER_SEND_MS = 60_000;
+
+const FAILURE = "failure";
+const RETRY_AFTER = "retry after";
+
+const readingsIn = ({ copy }) => [copy.tachoSnapshots, copy.temperatures];
+
+/** Decides when to fetch for one sign-in, and keeps it to one fetch at a time. */
+export const createFetcher = (parts, link, app) => {
+	const {
+		store: { dispatch, getState },
+		clock,
+	} = parts;
+	const fetchRound = createFetchRound({ ...parts, link }, app);
+	const backoff = createBackoff(clock, () => fetchNow());
+	let run = null;
+	let timer;
+	let fetchedAt = -Infinity;
+	// When a fetch last brought readings that the socket had not.
+	let surprisedAt = clock.now();
+	let stopped = false;
+
+	// The driver can set the clock, either way.
+	const msSince = time => Math.abs(clock.now() - time);
+
+	const pollMs = () =>
+		link.isSocketUp() && msSince(surprisedAt) > CALM_AFTER_MS ? CALM_POLL_MS : POLL_MS;
+
+	const fetchAfter = ms => {
+		clock.clearTimeout(timer);
+		timer = clock.setTimeout(() => fetchNow(), ms);
+	};
+
+	const keepFetching = async thisRun => {
+		const { signal } = thisRun.aborter;
+		const readings = readingsIn(getState());
+		let failure;
+		while (!signal.aborted && thisRun.wanted && !failure?.retryAfterMs) {
+			thisRun.wanted = false;
+			failure = await fetchRound({ signal, isStopped: () => stopped }).catch(
+				error => error,
+			);
+		}
+		if (signal.aborted) return;
+		run = null;
+		fetchedAt = clock.now();
+		if (!hasSameEntries(readings, readingsIn(getState()))) surprisedAt = fetchedAt;
+		dispatch(phoneChanged({ fetchError: failure?.message ?? null }));
+		if (failure) {
+			return backoff.hold(
+				failure.retryAfterMs ? RETRY_AFTER : FAILURE,
+				failure.retryAfterMs,
+			);
+		}
+		backoff.forgetAll();
+		fetchAfter(pollMs());
+	};
+
+	/** With `afresh`, a fetch that is under way is given up: its link may be dead. */
+	const fetchNow = ({ afresh } = {}) => {
+		if (stopped || backoff.isHeld(RETRY_AFTER)) return Promise.resolve();
+		clock.clearTimeout(timer);
+		backoff.releaseAll();
+		if (run && !afresh) {
+			run.wanted = true;
+			return run.done;
+		}
+		run?.aborter.abort();
+		const thisRun = (run = { wanted: true, aborter: new AbortController() });
+		thisRun.done = keepFetching(thisRun);
+		return thisRun.done;
+	};
+
+	return {
+		fetchNow,
+
+		recordsSent: () => {
+			const untilPollMs = Math.max(0, pollMs() - msSince(fetchedAt));
+			fetchAfter(run ? AFTER_SEND_MS : Math.min(AFTER_SEND_MS, untilPollMs));
+		},
+
+		/** What the timers would have done, for when they stand still. */
+		fetchIfDue: async () => {
+			if (run) return run.done;
+			if (backoff.isHeld(FAILURE)) return undefined;
+			const everyMs = link.isSocketUp() ? pollMs() : BACKGROUND_POLL_MS;
+			return msSince(fetchedAt) >= everyMs ? fetchNow() : undefined;
+		},
+
+		stop: () => {
+			stopped = true;
+			run?.aborter.abort();
+			run = null;
+			clock.clearTimeout(timer);
+			backoff.forgetAll();
+		},
+	};
+};
