@@ -29,6 +29,12 @@ const readCursor = (store, cursor, scope) => {
 // A status that was removed before it arrived has no start yet.
 const isBare = (list, entry) => list === "statuses" && !entry.start;
 
+// A refuel is stored for its driver and for its vehicle, and is sent once.
+const isSecondCopy = ({ audience, list, entry }, vehicleId) =>
+	list === "refuels" &&
+	entry.vehicleId === vehicleId &&
+	audience !== ofVehicle(vehicleId);
+
 export const getChanges = (desk, driverId, query) => {
 	const { store } = desk;
 	const { since = "", vehicleId } = readOrRefuse(changesQuerySchema, query);
@@ -49,6 +55,7 @@ export const getChanges = (desk, driverId, query) => {
 	for (const change of store.changes({ audiences, after, horizon, now: desk.now() })) {
 		const { list, entry } = change;
 		if (!isInPlan(driver, list) || isBare(list, entry)) continue;
+		if (isSecondCopy(change, vehicleId)) continue;
 		if (bytes > 0 && bytes + change.bytes > PAGE_BYTES) return page(upTo, true);
 		lists[list].push(asSeenBy(desk, driverId, list, entry));
 		bytes += change.bytes;

@@ -1,4 +1,4 @@
-import { byTime, compareText } from "../contract/apply/entries.js";
+import { byTime } from "../contract/apply/entries.js";
 import { PAYLOADS } from "../contract/schemas/records.js";
 import { timelineOf } from "../contract/timeline.js";
 import { KIND } from "../contract/vocabulary.js";
@@ -53,15 +53,9 @@ export const getDriver = (desk, driverId, { last } = {}) => {
 	const driver = requireDriver(desk, driverId);
 	const own = list => store.list(ofDriver(driverId), list, { last });
 	const made = kind => store.recordsOfDriver(driverId, { kind, last }).sort(byTime("at"));
-	const onVehicles = (kind, list) =>
-		made(kind).map(({ id, payload }) =>
-			store.get(ofVehicle(payload.vehicleId), list, id),
-		);
 
 	const messages = own("messages");
-	const refuels = [KIND.refuel, KIND.refuelCorrected]
-		.flatMap(kind => onVehicles(kind, "refuels"))
-		.sort((a, b) => compareText(a.at, b.at));
+	const refuels = own("refuels");
 	return {
 		...driver,
 		statuses: timelineOf(own("statuses")),
@@ -70,7 +64,9 @@ export const getDriver = (desk, driverId, { last } = {}) => {
 		messages,
 		directives: own("directives"),
 		refuels,
-		couplings: onVehicles(KIND.coupled, "couplings"),
+		couplings: made(KIND.coupled).map(({ id, payload }) =>
+			store.get(ofVehicle(payload.vehicleId), "couplings", id),
+		),
 		files: describeFiles(desk, [
 			...messages.map(payload => ({
 				payload,

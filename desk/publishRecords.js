@@ -6,7 +6,7 @@ import { ofDriver, OFFICE, ofVehicle } from "./audiences.js";
 import { publish } from "./publish.js";
 import { findOrder, publishTransport, transportTopic } from "./transportViews.js";
 
-export const unitTopic = unitId => `unit:${unitKey(unitId)}`;
+const unitTopic = unitId => `unit:${unitKey(unitId)}`;
 const refuelTopic = id => `refuel:${id}`;
 const distinct = (records, field) =>
 	new Set(records.map(({ payload }) => payload[field]));
@@ -62,7 +62,9 @@ export const publishRecords = {
 				const refuel = changedBy([record, ...amendments], "refuels", [known]).find(
 					entry => entry.id === id,
 				);
-				if (refuel?.at) publish(desk, audience, "refuels", refuel);
+				if (!refuel?.at) continue;
+				publish(desk, audience, "refuels", refuel);
+				publish(desk, ofDriver(refuel.driverId), "refuels", refuel);
 			}
 		}
 	},

@@ -1,3 +1,6 @@
+import { publishRecords, topicOf } from "../../desk/publishRecords.js";
+import { createDeskStore } from "../models/deskStore.model.js";
+
 const noteFileUses = `
 	INSERT INTO entries (audience, list, id, at, currentUntil, json)
 	SELECT 'office', 'fileUses', fileId, '', 0, json_group_array(json(use) ORDER BY arrival)
@@ -22,4 +25,26 @@ const noteLatestTemperatures = `
 		FROM entries WHERE list = 'temperatures' GROUP BY vehicleId, sensor
 	)`;
 
-export const TO_FORMAT_2 = [noteFileUses, noteLatestTemperatures];
+const giveRefuelsToTheirDrivers = `
+	INSERT INTO entries (audience, list, id, at, currentUntil, json)
+	SELECT 'driver:' || (json ->> 'driverId'), list, id, at, currentUntil, json
+	FROM entries WHERE list = 'refuels'`;
+
+/** Spellings of one id become one unit, and a takeover gains its place. */
+const joinUnits = db => {
+	const setTopic = db.prepare("UPDATE records SET topic = ? WHERE id = ?");
+	const records = db
+		.prepare("SELECT json FROM records WHERE topic GLOB 'unit:*'")
+		.pluck()
+		.all()
+		.map(json => JSON.parse(json));
+	for (const record of records) setTopic.run(topicOf(record), record.id);
+	publishRecords.couplings({ store: createDeskStore(db), now: Date.now }, records);
+};
+
+export const TO_FORMAT_2 = [
+	noteFileUses,
+	noteLatestTemperatures,
+	giveRefuelsToTheirDrivers,
+	joinUnits,
+];

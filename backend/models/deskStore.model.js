@@ -66,7 +66,7 @@ const changeQueries = db => {
 			ORDER BY number LIMIT ${CHANGES_PER_QUERY}`,
 		)
 		.pluck();
-	const select = db.prepare("SELECT list, json FROM entries WHERE number = ?");
+	const select = db.prepare("SELECT audience, list, json FROM entries WHERE number = ?");
 
 	// Lazy, so that filling one page reads little more than that page.
 	function* changes({ audiences, after, horizon, now }) {
@@ -74,8 +74,13 @@ const changeQueries = db => {
 		let numbers = numbersAfter.all({ ...query, after });
 		while (numbers.length > 0) {
 			for (const number of numbers) {
-				const { list, json } = select.get(number);
-				yield { number, list, entry: JSON.parse(json), bytes: Buffer.byteLength(json) };
+				const { json, ...place } = select.get(number);
+				yield {
+					number,
+					...place,
+					entry: JSON.parse(json),
+					bytes: Buffer.byteLength(json),
+				};
 			}
 			numbers = numbersAfter.all({ ...query, after: numbers.at(-1) });
 		}

@@ -2,6 +2,7 @@ import { createSecretKey, randomBytes, randomUUID } from "node:crypto";
 import bcrypt from "bcrypt";
 import jwt from "jsonwebtoken";
 import pLimit from "p-limit";
+import { plainText } from "../../contract/codes/plainText.js";
 import { notSignedIn, Refusal, wrongSignIn } from "../../desk/refusal.js";
 import { createSignInLimits } from "./signInLimits.js";
 
@@ -68,9 +69,11 @@ export const createAuthService = options => {
 		/** The limits are read in the sign-in's own turn, so tries that wait are not failures. */
 		signIn: (role, credentials, client) =>
 			inTurn(async () => {
-				const attempt = { ...client, username: usernameKey(credentials.username) };
+				const typed = credentials.username;
+				const username = findAccount(typed) ? typed : plainText(typed);
+				const attempt = { ...client, username: usernameKey(username) };
 				await limits.refuseIfBlocked(attempt);
-				const account = await checkCredentials(role, credentials);
+				const account = await checkCredentials(role, { ...credentials, username });
 				if (account) return startSession(account);
 				await limits.countFailure(attempt);
 				throw wrongSignIn();

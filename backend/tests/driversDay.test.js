@@ -121,3 +121,17 @@ onBothApis(
 		);
 	},
 );
+
+onBothApis(
+	"a new phone gets the driver's refuels on other vehicles too, each once",
+	async ({ signIn }) => {
+		const elsewhere = km => record(KIND.refuel, { ...fill(km), vehicleId: "truck-2" });
+		await (await signIn("paid")).send(record(KIND.refuel, fill(1)), elsewhere(2));
+		await (await signIn("basic")).send(elsewhere(3));
+		const { refuels } = await (await signIn("paid")).fetch(vehicleId);
+		assert.deepEqual(
+			refuels.map(({ odometerKm }) => odometerKm),
+			[1, 2],
+		);
+	},
+);

@@ -87,3 +87,9 @@ test("only a trusted proxy may name its client", async t => {
 	await guess(10, index => [`198.51.100.${index}`, "paid"]);
 	assert.equal(await attempt("198.51.100.99", "paid"), 429);
 });
+
+test("a company code and a username are found however a keypad writes them", async t => {
+	const { api, password } = await useService(t);
+	const typed = { companyCode: "ｄｅｍｏ", username: "\u200fＰａｉｄ", password };
+	assert.equal((await api.login(typed)).driver.id, "paid");
+});

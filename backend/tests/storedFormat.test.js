@@ -3,9 +3,10 @@ import { cpSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { DatabaseSync } from "@photostructure/sqlite";
+import { KIND } from "../../contract/vocabulary.js";
 import { FORMAT_VERSION } from "../config/database.js";
 import { useService } from "./onBothApis.js";
-import { message } from "./records.js";
+import { message, record } from "./records.js";
 import { photo } from "./signInDriver.js";
 import { scratchDir } from "./scratchDir.js";
 import { startService } from "./startService.js";
@@ -95,4 +96,30 @@ test("data in format 1 gains its files' owners and its sensors", async t => {
 		vehicles[0].sensors.map(({ sensor, celsius }) => [sensor, celsius]),
 		[["Front", 4.5]],
 	);
+});
+
+test("two spellings of a unit in format 1 become one unit", async t => {
+	const fields = {
+		vehicleId: "truck-2",
+		unitId: "TR-1",
+		unitType: "trailer",
+		lat: 54,
+		lon: 9,
+	};
+	const takeover = {
+		...record(KIND.coupled, fields, "2027-01-06T07:00:00.000Z"),
+		driverId: "basic",
+	};
+	const dataDir = restore(
+		1,
+		`INSERT INTO records VALUES (10, '${takeover.id}', 'basic', 'unit.coupled', 'unit:TR-1', '${JSON.stringify(takeover)}');`,
+	);
+	const { dispatcher, signIn } = await useService(t, { dataDir });
+	const { couplings, refuels } = await dispatcher.getDriver("paid");
+	assert.deepEqual([couplings[0].uncoupling.lat, refuels.length], [54, 1]);
+
+	const uncoupling = record(KIND.uncoupled, { ...fields, couplingId: takeover.id });
+	await (await signIn("basic")).send(uncoupling);
+	const [{ unitId, uncoupledAt }] = (await dispatcher.getDriver("basic")).couplings;
+	assert.deepEqual([unitId, uncoupledAt], ["TR-1", uncoupling.at]);
 });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { plainText } from "../codes/plainText.js";
 import { LIMITS } from "../limits.js";
 
 // Hermes and Node must take the same parsing path.
@@ -66,14 +67,14 @@ export const flag = z.preprocess(
 const DECIMAL = /^-?\d+([.,]\d+)?$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const readDecimal = value =>
-	DECIMAL.test(value.trim()) ? Number(value.replace(",", ".")) : value;
+	DECIMAL.test(plainText(value)) ? Number(plainText(value).replace(",", ".")) : value;
 
 export const decimal = schema => whenText(readDecimal, schema);
 
 /** Like `decimal`, but "12.500" in quotes could be two amounts, and is refused. */
 export const amount = schema =>
 	whenText(
-		value => (THOUSANDS_OR_DECIMALS.test(value.trim()) ? value : readDecimal(value)),
+		value => (THOUSANDS_OR_DECIMALS.test(plainText(value)) ? value : readDecimal(value)),
 		schema,
 	);
 
