@@ -13,8 +13,10 @@ import { useTachoSnapshots } from "../hooks/useVehicle.js";
 import { formatMinutes, formatWhen } from "../utils/words/format.js";
 import { isStale, remainingMinutes } from "../utils/rules/tachograph.js";
 
+const shown = minutes => (minutes === undefined ? "Unknown" : formatMinutes(minutes));
+
 const Remaining = ({ snapshot, now }) => {
-	const { untilBreak, day, week } = remainingMinutes(snapshot);
+	const { untilBreak, day, week } = remainingMinutes(snapshot, now);
 	return (
 		<Card>
 			<Badges>
@@ -27,11 +29,16 @@ const Remaining = ({ snapshot, now }) => {
 					Read {formatWhen(snapshot.at, now)}
 				</Text>
 			</Badges>
-			<Figure label="Next break due in" value={formatMinutes(untilBreak)} />
+			<Figure label="Next break due in" value={shown(untilBreak)} />
 			<Line wrap>
-				<Figure variant="title" label="Left today" value={formatMinutes(day)} />
-				<Figure variant="title" label="Left this week" value={formatMinutes(week)} />
+				<Figure variant="title" label="Left today" value={shown(day)} />
+				<Figure variant="title" label="Left this week" value={shown(week)} />
 			</Line>
+			{!snapshot.driverId && (
+				<Text variant="small" tone="muted">
+					These are the truck’s hours, whoever drove it. Yours may differ.
+				</Text>
+			)}
 		</Card>
 	);
 };
@@ -44,7 +51,7 @@ const Readings = () => {
 			<EmptyState
 				icon="speedometer-outline"
 				title="No data"
-				hint="No reading has arrived from this vehicle's tachograph."
+				hint="No reading for you has arrived from this vehicle's tachograph."
 			/>
 		);
 	}

@@ -1,6 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { byTime } from "../../../contract/apply/entries.js";
 import { isUnread } from "../../../contract/vocabulary.js";
+import { readingsThatCount } from "../../utils/rules/tachograph.js";
 import { stopAt } from "../../utils/rules/transportRules.js";
 import { entriesOfList } from "../slices/copyLists.js";
 import { assembleTransports } from "../slices/copyTransports.js";
@@ -60,11 +61,19 @@ export const selectRefuels = ofThisVehicle(
 	withOwnRecords("refuels", selectCopied("refuels", "at")),
 );
 
-export const selectCoupledUnits = createSelector(
-	[ofThisVehicle(withOwnRecords("couplings", selectCopied("couplings", "coupledAt")))],
-	couplings => couplings.filter(coupling => !coupling.uncoupledAt),
+export const selectCouplings = withOwnRecords(
+	"couplings",
+	selectCopied("couplings", "coupledAt"),
 );
 
-export const selectTachoSnapshots = ofThisVehicle(selectCopied("tachoSnapshots", "at"));
+export const selectCoupledUnits = createSelector(
+	[ofThisVehicle(selectCouplings)],
+	couplings => couplings.filter(coupling => coupling.coupledAt && !coupling.uncoupledAt),
+);
+
+export const selectTachoSnapshots = createSelector(
+	[selectCopied("tachoSnapshots", "at"), selectVehicleId],
+	readingsThatCount,
+);
 
 export const selectAllTemperatures = selectCopied("temperatures", "at");

@@ -22,10 +22,11 @@ const announceLimits =
 	() =>
 	async (dispatch, getState, { clock }) => {
 		const state = getState();
-		const latest = selectTachoSnapshots(state).at(-1);
+		const snapshots = selectTachoSnapshots(state);
+		const latest = snapshots.at(-1);
 		const now = selectServiceTime(state, clock.now());
 		if (!latest || !selectIsPaid(state) || isStale(latest, now)) return;
-		const reached = limitsReached(latest);
+		const reached = limitsReached(snapshots, now);
 		const announced = state.copy.raisedWarnings;
 		const crossed = reached.filter(({ id }) => !announced.includes(id));
 		if (crossed.length === 0 && reached.length === announced.length) return;

@@ -1,10 +1,12 @@
 import { indexById } from "../../../contract/apply/entries.js";
 import { isUnread } from "../../../contract/vocabulary.js";
+import { isExpired } from "../../utils/rules/refuelRules.js";
 import { isOffer } from "../../utils/rules/transportRules.js";
+import { lostUnitNotices } from "../../utils/words/couplingNotices.js";
 import { describePlanChanges } from "../../utils/words/planChanges.js";
 import { transportTitle } from "../../utils/words/transportWords.js";
 import { selectServiceTime } from "../selectors/clockSelectors.js";
-import { selectCopiedTransports } from "../selectors/viewSelectors.js";
+import { selectCopiedTransports, selectCouplings } from "../selectors/viewSelectors.js";
 import { entriesOfList } from "../slices/copyLists.js";
 import { changesReceived } from "../slices/copySlice.js";
 import { accountChanged, selectAccount } from "../slices/sessionSlice.js";
@@ -74,6 +76,10 @@ export const receiveChanges =
 		const state = getState();
 		const known = indexById(selectCopiedTransports(state));
 		const transports = wholeTransports(page.transports, known);
+		const account = selectAccount(state);
+		const now = selectServiceTime(state, clock.now());
+		const directives = page.directives.filter(directive => !isExpired(directive, now));
+		const isOwn = ({ driverId = account.driver.id }) => driverId === account.driver.id;
 		const unread = page.messages.filter(isUnread);
 		const news = [
 			...transports.flatMap(transport =>
@@ -83,7 +89,7 @@ export const receiveChanges =
 				kind: "message",
 				message,
 			})),
-			...notYetIn(state.copy, "directives", page.directives).map(directive => ({
+			...notYetIn(state.copy, "directives", directives).map(directive => ({
 				kind: "directive",
 				directive,
 			})),
@@ -91,17 +97,18 @@ export const receiveChanges =
 		const ofKind = kind => news.filter(item => item.kind === kind);
 		const onVehicle = entry => ({ vehicleId, ...entry });
 
-		dispatch(updateAccount(selectAccount(state), page));
+		dispatch(updateAccount(account, page));
 		dispatch(
 			changesReceived({
 				lists: {
 					...page,
 					transports: [...outdatedTransports(page.unreadable, known), ...transports],
 					couplings: page.couplings.map(onVehicle),
-					tachoSnapshots: page.tachoSnapshots.map(onVehicle),
+					tachoSnapshots: page.tachoSnapshots.filter(isOwn).map(onVehicle),
 				},
 				notices: [
 					...ofKind("change").map(planNotice),
+					...lostUnitNotices(page.couplings, selectCouplings(state), account.vehicles),
 					...page.unreadable.map(unreadableNotice),
 				],
 				resolvedIds: [

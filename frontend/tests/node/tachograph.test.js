@@ -19,13 +19,27 @@ const reading = (minute, fields) => ({
 });
 
 test("alerts start at 255 minutes without a break and at 525 in the day", () => {
-	const alerts = fields => limitsReached(reading(0, fields)).map(({ title }) => title);
+	const alerts = fields =>
+		limitsReached([reading(0, fields)], 0).map(({ title }) => title);
 	assert.deepEqual(alerts({ continuousDrivingMin: 254, drivenTodayMin: 524 }), []);
 	assert.deepEqual(alerts({ continuousDrivingMin: 255 }), ["Break due in 15 minutes"]);
 	assert.deepEqual(alerts({ continuousDrivingMin: 270, drivenTodayMin: 525 }), [
 		"Break due now",
 		"Daily driving limit in 15 minutes",
 	]);
+	assert.deepEqual(alerts({ restDueInMin: 5 }), ["Break due in 5 minutes"]);
+	assert.deepEqual(alerts({ restDueInMin: 0, state: "rest" }), []);
+});
+
+test("what was left yesterday, or last week, is not left now", () => {
+	const on = (day, hour) => new Date(2030, 4, day, hour).getTime();
+	const saturday = reading(on(18, 20) / MINUTE);
+	assert.deepEqual(
+		[on(18, 23), on(19, 6), on(20, 6)].map(now =>
+			Object.keys(remainingMinutes(saturday, now)),
+		),
+		[["week", "day", "untilBreak"], ["week"], []],
+	);
 });
 
 test("a reading is stale after 10 minutes", () => {
@@ -36,7 +50,7 @@ test("a reading is stale after 10 minutes", () => {
 });
 
 test("what is left counts against 9 h and 56 h, and is never negative", () => {
-	const left = fields => remainingMinutes(reading(0, fields));
+	const left = fields => remainingMinutes(reading(0, fields), 0);
 	assert.deepEqual(left({ drivenTodayMin: 500, drivenWeekMin: 3000, restDueInMin: 20 }), {
 		day: 40,
 		week: 360,

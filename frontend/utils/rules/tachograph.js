@@ -1,52 +1,96 @@
-import { millisecondsInMinute } from "date-fns/constants";
-import { formatMinutes } from "../words/format.js";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { isSameDay } from "date-fns/isSameDay";
+import { isSameISOWeek } from "date-fns/isSameISOWeek";
+import { countOf, formatMinutes } from "../words/format.js";
 
 const STALE_AFTER_MS = 10 * millisecondsInMinute;
+const BREAK_MS = 45 * millisecondsInMinute;
 
 const DRIVING_LIMITS_MIN = { continuous: 270, day: 9 * 60, week: 56 * 60 };
 const WARNING_AHEAD_MIN = 15;
 
 export const isStale = (snapshot, now) => now - Date.parse(snapshot.at) > STALE_AFTER_MS;
 
-export const remainingMinutes = snapshot => {
-	const left = (limit, used) => Math.max(0, limit - used);
-	const week = left(DRIVING_LIMITS_MIN.week, snapshot.drivenWeekMin);
+/** Takes the driver's own readings and those that name nobody, and mixes none of the two. */
+export const readingsThatCount = (snapshots, vehicleId) => {
+	const own = snapshots.filter(({ driverId }) => driverId);
+	const trucks = snapshots.filter(one => !one.driverId && one.vehicleId === vehicleId);
+	return own.length > 0 && !(own.at(-1).at < trucks.at(-1)?.at) ? own : trucks;
+};
+
+const left = (limit, used) => Math.max(0, DRIVING_LIMITS_MIN[limit] - used);
+
+/** A figure is left out once the reading's day or week has ended. */
+export const remainingMinutes = (snapshot, now) => {
+	const isFresh = !isStale(snapshot, now);
+	const week = left("week", snapshot.drivenWeekMin);
 	return {
-		week,
-		day: Math.min(week, left(DRIVING_LIMITS_MIN.day, snapshot.drivenTodayMin)),
-		untilBreak: Math.min(
-			Math.max(0, snapshot.restDueInMin),
-			left(DRIVING_LIMITS_MIN.continuous, snapshot.continuousDrivingMin),
-		),
+		...((isFresh || isSameISOWeek(snapshot.at, now)) && { week }),
+		...((isFresh || isSameDay(snapshot.at, now)) && {
+			day: Math.min(week, left("day", snapshot.drivenTodayMin)),
+			untilBreak: Math.min(
+				Math.max(0, snapshot.restDueInMin),
+				left("continuous", snapshot.continuousDrivingMin),
+			),
+		}),
 	};
 };
 
+const driven = (snapshot, field) =>
+	`${snapshot.driverId ? "You have driven" : "This truck has been driven"} ${formatMinutes(snapshot[field])}`;
+
+// `restMs` is the shortest rest that clears the limit.
 const LIMIT_WARNINGS = [
 	{
 		id: "continuous",
-		field: "continuousDrivingMin",
+		restMs: BREAK_MS,
+		leftIn: ({ continuousDrivingMin, restDueInMin, state }) =>
+			Math.min(
+				left("continuous", continuousDrivingMin),
+				state === "rest" ? Infinity : restDueInMin,
+			),
 		summary: "Break due",
-		near: left => `Break due in ${left} minutes`,
 		over: "Break due now",
-		body: driven => `You have driven ${driven} without a break.`,
+		body: snapshot => `${driven(snapshot, "continuousDrivingMin")} without a break.`,
 	},
 	{
 		id: "day",
-		field: "drivenTodayMin",
+		restMs: 9 * millisecondsInHour,
+		leftIn: ({ drivenTodayMin }) => left("day", drivenTodayMin),
 		summary: "Daily driving limit",
-		near: left => `Daily driving limit in ${left} minutes`,
 		over: "Daily driving limit reached",
-		body: driven => `You have driven ${driven} today.`,
+		body: snapshot => `${driven(snapshot, "drivenTodayMin")} today.`,
 	},
 ];
 
-export const limitsReached = snapshot =>
-	LIMIT_WARNINGS.flatMap(({ id, field, summary, near, over, body }) => {
-		const left = DRIVING_LIMITS_MIN[id] - snapshot[field];
-		if (left > WARNING_AHEAD_MIN) return [];
-		const title = left > 0 ? near(left).replace(" 1 minutes", " 1 minute") : over;
-		return [{ id, summary, title, body: body(formatMinutes(snapshot[field])) }];
+/** Since when each reading has been near the limit, with no gap that a rest would fit into. */
+const nearSince = (snapshots, { leftIn, restMs }) => {
+	let since;
+	for (const snapshot of snapshots.toReversed()) {
+		const gapMs = Date.parse(since) - Date.parse(snapshot.at);
+		if (leftIn(snapshot) > WARNING_AHEAD_MIN || gapMs >= restMs) break;
+		since = snapshot.at;
+	}
+	return since;
+};
+
+/** The limits that the last reading is near. An `id` stays the same until its limit has cleared. */
+export const limitsReached = (snapshots, now) => {
+	const latest = snapshots.at(-1);
+	if (!latest || now - Date.parse(latest.at) > BREAK_MS) return [];
+	return LIMIT_WARNINGS.flatMap(limit => {
+		const since = nearSince(snapshots, limit);
+		if (!since) return [];
+		const minutes = limit.leftIn(latest);
+		return {
+			id: `${limit.id} ${since}`,
+			summary: limit.summary,
+			title:
+				minutes > 0 ? `${limit.summary} in ${countOf(minutes, "minute")}` : limit.over,
+			body: limit.body(latest),
+		};
 	});
+};
 
 /**
  * The stretches `{state, from, to}` in ms that fill a period. A reading holds until the
