@@ -66,8 +66,12 @@ export const files = {
 	keepBase64: (base64, name) =>
 		writeWhole(name, draft => draft.write(base64, { encoding: "base64" })),
 
-	download: ({ url, headers }, name) =>
-		writeWhole(name, draft => File.downloadFileAsync(url, draft, { headers })),
+	/** `check(part)` rejects what came, before it has the name. */
+	download: ({ url, headers, check }, name) =>
+		writeWhole(name, async draft => {
+			await File.downloadFileAsync(url, draft, { headers });
+			await check?.(new FilePart(draft.uri));
+		}),
 
 	exists: async name => fileNamed(name).exists,
 

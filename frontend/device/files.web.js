@@ -36,7 +36,11 @@ export const files = {
 			Uint8Array.from(atob(base64), char => char.charCodeAt(0)),
 		),
 
-	download: async ({ url, headers }, name) => put(name, await fetchBytes(url, headers)),
+	download: async ({ url, headers, check }, name) => {
+		const bytes = await fetchBytes(url, headers);
+		await check?.(new Blob([bytes]));
+		return put(name, bytes);
+	},
 
 	exists: async name => Boolean(await get(name, blobs)),
 

@@ -5,11 +5,10 @@ import { notifications } from "../device/notifications.js";
 import { serviceAddress } from "../device/settings.js";
 import { speech } from "../device/speech.js";
 import { storage } from "../device/storage.js";
+import { systemClock } from "../device/systemClock.js";
 import { vault } from "../device/vault.js";
 import { createHttpApi } from "../services/httpApi.js";
-import { systemClock } from "../device/systemClock.js";
 import { createRuntime } from "./createRuntime.js";
-import { dropAbandonedDrafts } from "../store/thunks/draftThunks.js";
 import { followPhone } from "./followPhone.js";
 
 /** The one runtime, shared by the screens and the background tasks. */
@@ -29,7 +28,4 @@ export const runtime = createRuntime({
 	},
 });
 
-runtime.started.then(() => {
-	runtime.store.dispatch(dropAbandonedDrafts());
-	followPhone(runtime);
-});
+runtime.started.then(() => followPhone(runtime));

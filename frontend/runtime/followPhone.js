@@ -2,12 +2,12 @@ import { lifecycle } from "../device/lifecycle.js";
 import { location } from "../device/location.js";
 import { network } from "../device/network.js";
 import { periodicTask } from "../device/periodicTask.js";
-import { dropDownloads } from "../store/thunks/fileThunks.js";
+import { selectOwner } from "../store/slices/sessionSlice.js";
+import { dropStrayDownloads } from "../store/thunks/fileThunks.js";
 import {
 	checkLocationAccess,
 	selectShouldTrack,
 } from "../store/thunks/positionThunks.js";
-import { selectOwner } from "../store/slices/sessionSlice.js";
 
 /** Calls `react` now, and whenever the selected value changes. */
 const watch = (store, select, react) => {
@@ -35,9 +35,14 @@ export const followPhone = ({ store, connection }) => {
 	const updateSession = () =>
 		selectOwner(store.getState())
 			? attempt(periodicTask.start(), store.dispatch(checkLocationAccess()))
-			: attempt(periodicTask.stop(), store.dispatch(dropDownloads()));
+			: attempt(periodicTask.stop());
 
 	watch(store, selectOwner, updateSession);
+	watch(
+		store,
+		state => state.copy.owner,
+		() => attempt(store.dispatch(dropStrayDownloads())),
+	);
 	watch(
 		store,
 		state => `${selectShouldTrack(state)} ${state.phone.locationAccess}`,

@@ -1,4 +1,5 @@
 import { phoneChanged } from "../store/slices/phoneSlice.js";
+import { createDownloads } from "./fetching/downloads.js";
 import { createFetcher } from "./fetching/fetcher.js";
 import { createLink } from "./link.js";
 import { createSender } from "./outbox/sender.js";
@@ -11,6 +12,7 @@ export const createConnection = (parts, app) => {
 	const { store, commit, files, clock } = parts;
 	let link = null;
 	let fetcher = null;
+	let downloads = null;
 	let phoneSaidOffline = false;
 
 	const sender = createSender({
@@ -36,7 +38,7 @@ export const createConnection = (parts, app) => {
 	const close = () => {
 		fetcher?.stop();
 		link?.close();
-		link = fetcher = null;
+		link = fetcher = downloads = null;
 		sender.use(null);
 	};
 
@@ -57,7 +59,8 @@ export const createConnection = (parts, app) => {
 				onConnect: catchUp,
 				onNews: () => fetcher.fetchNow(),
 			});
-			fetcher = createFetcher(parts, link, app);
+			downloads = createDownloads(parts, link);
+			fetcher = createFetcher({ ...parts, downloads }, link, app);
 			sender.use(link);
 			fetcher.fetchNow();
 		},
@@ -76,6 +79,7 @@ export const createConnection = (parts, app) => {
 		},
 
 		fetchNow: options => fetcher?.fetchNow(options),
+		download: media => downloads.obtain(media),
 		notify: sender.notify,
 
 		sendAll: () => {

@@ -3,6 +3,7 @@ import { SPACE } from "../../context/theme.js";
 import { openMaps } from "../../device/links.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useFileVerbs } from "../../hooks/useFiles.js";
+import { attachmentsOf } from "../../utils/rules/downloadRules.js";
 import { formatWhen } from "../../utils/words/format.js";
 import { Badges } from "../Badge.js";
 import { Button } from "../Button.js";
@@ -35,16 +36,13 @@ const Attachment = ({ attachment }) => {
 };
 
 export const MessageBubble = ({ message }) => {
-	const { id, text, position, attachmentIds, attachments, sentAt } = message;
+	const { id, text, position, sentAt } = message;
 	const isOwn = message.from === "driver";
 	return (
 		<Card tone={isOwn ? "blue" : undefined} style={[styles.bubble, isOwn && styles.own]}>
 			{text ? <Text selectable>{text}</Text> : null}
-			{attachmentIds.map(fileId => (
-				<Attachment
-					key={fileId}
-					attachment={attachments.find(one => one.id === fileId) ?? { id: fileId }}
-				/>
+			{attachmentsOf(message).map(attachment => (
+				<Attachment key={attachment.id} attachment={attachment} />
 			))}
 			{position && (
 				<Button

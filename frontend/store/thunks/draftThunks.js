@@ -1,5 +1,5 @@
-import { millisecondsInDay } from "date-fns/constants";
 import isEqual from "fast-deep-equal";
+import { unlessIdleFor } from "../slices/ageing.js";
 import {
 	draftsRemoved,
 	draftStored,
@@ -13,7 +13,7 @@ import {
 } from "../slices/draftsSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
 
-const ABANDONED_AFTER_MS = 30 * millisecondsInDay;
+const ABANDONED_AFTER_DAYS = 30;
 
 /*
  * The store alone makes a draft and the id of its record, so nothing that comes late can
@@ -33,7 +33,7 @@ const draftFor = (state, { id, route }, newId) => ({
 export const changeDraft =
 	(form, change) =>
 	(dispatch, getState, { clock, commit, newId }) => {
-		const draft = draftFor(getState(), form, newId);
+		const { idleSince, ...draft } = draftFor(getState(), form, newId);
 		const next = { ...draft, ...change(draft), changedAt: clock.now() };
 		const values = pickBy(
 			next.values,
@@ -129,10 +129,9 @@ export const settleDrafts =
 	};
 
 /** Their files go at the next launch, when nothing names them any more. */
-export const dropAbandonedDrafts =
-	() =>
-	(dispatch, getState, { clock }) => {
-		const isOld = draft => clock.now() - draft.changedAt > ABANDONED_AFTER_MS;
-		const old = getState().drafts.drafts.filter(isOld);
-		if (old.length > 0) dispatch(draftsRemoved(old.map(draft => draft.id)));
-	};
+export const dropAbandonedDrafts = now => (dispatch, getState) => {
+	for (const draft of getState().drafts.drafts) {
+		const kept = unlessIdleFor(ABANDONED_AFTER_DAYS, draft, now);
+		if (kept !== draft) dispatch(kept ? draftStored(kept) : draftsRemoved([draft.id]));
+	}
+};

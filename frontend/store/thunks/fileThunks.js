@@ -1,6 +1,13 @@
+import {
+	attachmentsOf,
+	downloadName,
+	isDownload,
+} from "../../utils/rules/downloadRules.js";
 import { selectOwnFile } from "../selectors/outboxSelectors.js";
+import { entriesOfList } from "../slices/copyLists.js";
 
-const DOWNLOAD_PREFIX = "download-";
+const attachmentsInCopy = ({ copy }) =>
+	entriesOfList(copy.messages, "messages").flatMap(attachmentsOf);
 
 /** The name on this phone of a file `{id, remoteUrl?}`, after downloading it if need be. */
 export const obtainFile =
@@ -9,23 +16,21 @@ export const obtainFile =
 		const own = selectOwnFile(getState(), media.id);
 		if (own && (await files.exists(own.name))) return own.name;
 
-		const name = DOWNLOAD_PREFIX + media.id;
-		if (await files.exists(name)) return name;
+		const details = attachmentsInCopy(getState()).find(({ id }) => id === media.id);
 		try {
-			await files.download(await connection.currentLink().mediaRequest(media), name);
+			return await connection.download(details ?? media);
 		} catch (cause) {
 			throw new Error("The file can't be fetched now. Try again when you have signal.", {
 				cause,
 			});
 		}
-		return name;
 	};
 
-export const dropDownloads =
+/** A download stays for as long as its message does. */
+export const dropStrayDownloads =
 	() =>
-	async (_dispatch, _getState, { files }) => {
-		const names = await files.list();
-		await Promise.all(
-			names.filter(name => name.startsWith(DOWNLOAD_PREFIX)).map(files.remove),
-		);
+	async (_dispatch, getState, { files }) => {
+		const downloads = (await files.list()).filter(isDownload);
+		const kept = new Set(attachmentsInCopy(getState()).map(({ id }) => downloadName(id)));
+		await Promise.all(downloads.filter(name => !kept.has(name)).map(files.remove));
 	};

@@ -1,11 +1,13 @@
 import { millisecondsInDay } from "date-fns/constants";
+import { isDownload } from "../../utils/rules/downloadRules.js";
 import { isFinished } from "../../utils/rules/transportRules.js";
 import { selectServiceTime } from "../selectors/clockSelectors.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
 import { HISTORY_DAYS } from "../slices/ageing.js";
 import { copySwept, cursorMoved } from "../slices/copySlice.js";
 import { outboxActions } from "../slices/outboxSlice.js";
-import { settleDrafts } from "./draftThunks.js";
+import { dropAbandonedDrafts, settleDrafts } from "./draftThunks.js";
+import { dropStrayDownloads } from "./fileThunks.js";
 
 const namesIn = holders => holders.flatMap(({ files }) => files.map(file => file.name));
 
@@ -33,6 +35,8 @@ export const pruneHistory =
 		]);
 
 		dispatch(copySwept({ now, keptTransportIds }));
+		dispatch(dropAbandonedDrafts(now));
+		await Promise.allSettled([dispatch(dropStrayDownloads())]);
 		if (old.length === 0) return;
 		dispatch(outboxActions.itemsRemoved(old.map(item => item.id)));
 		await Promise.allSettled([
@@ -55,7 +59,7 @@ export const mendCopy =
 
 /**
  * Runs at launch, before any form can be open. A kill can leave a draft whose record was
- * saved, or a file that nothing names. Downloads are such files too.
+ * saved, or a file that nothing names.
  */
 export const tidyAfterLaunch =
 	() =>
@@ -66,6 +70,8 @@ export const tidyAfterLaunch =
 		// A row that can't be read today may name files, and may be readable tomorrow.
 		if (phone.unreadableRows.outbox || phone.unreadableRows.drafts) return;
 		const named = new Set(namesIn([...outbox.items, ...drafts.drafts]));
-		const stray = (await files.list()).filter(name => !named.has(name));
+		const stray = (await files.list()).filter(
+			name => !named.has(name) && !isDownload(name),
+		);
 		await Promise.all(stray.map(files.remove));
 	};

@@ -13,6 +13,7 @@ export const createFetchRound = (parts, app) => {
 		store: { dispatch, getState },
 		commit,
 		clock,
+		downloads,
 	} = parts;
 	let prunedAt = -Infinity;
 
@@ -51,6 +52,7 @@ export const createFetchRound = (parts, app) => {
 			if (!isStopped()) await Promise.allSettled([app.announce(news)]);
 		}
 		if (signal.aborted) return;
+		downloads.fetchAhead();
 		await retire(acknowledged, vehicleId, signal);
 		if (Math.abs(serviceTime() - prunedAt) > PRUNE_EVERY_MS) {
 			prunedAt = serviceTime();

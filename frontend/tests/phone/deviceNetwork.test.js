@@ -78,6 +78,9 @@ test("a kept file is uploaded by its URI, but not in airplane mode or once it is
 test("a download carries its headers, and a refused or broken one leaves no file", async () => {
 	await download("whole");
 	await expect(download("missing")).rejects.toThrow("404");
+	const check = part => Promise.reject(new Error(`Not ${part.size} bytes`));
+	const checked = { ...api.mediaRequest("token", { id: "whole" }), check };
+	await expect(files.download(checked, "other")).rejects.toThrow(/Not [1-9]/);
 
 	const begun = new Promise(resolve => (onSlowDownload = resolve));
 	const slow = download("slow");
