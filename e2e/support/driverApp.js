@@ -3,9 +3,9 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import bwip from "bwip-js";
 import { startService } from "../../backend/tests/startService.js";
-import { DOUBLE_TAP_MS } from "../../frontend/components/tapGuard.js";
 import { launchBrowser, newPhonePage, sees } from "./browser.js";
 import { writeCameraFile } from "./fakeCamera.js";
+import { watchTapPause } from "./tapPause.js";
 
 const HAMBURG = { latitude: 53.5228, longitude: 10.0712 };
 
@@ -41,9 +41,10 @@ export const samplePhoto = async text => ({
 
 /**
  * The browser app on a phone-sized page, with its own service and camera. `taps` counts
- * what the driver taps, with the system camera as two.
+ * what the driver taps, with the system camera as two. With `isUnhurried`, taps keep a
+ * person's pace, as a benchmark needs.
  */
-export const openDriverApp = async ({ env, ...pageOptions } = {}) => {
+export const openDriverApp = async ({ env, isUnhurried, ...pageOptions } = {}) => {
 	const folder = mkdtempSync(path.join(tmpdir(), "camera-"));
 	const cameraFile = path.join(folder, "camera.y4m");
 	const holdUp = (...labels) => writeCameraFile(cameraFile, ...labels);
@@ -62,14 +63,7 @@ export const openDriverApp = async ({ env, ...pageOptions } = {}) => {
 	const control = (name, role = "button") =>
 		shown(page.getByRole(role, { name, exact: true }));
 
-	// By the page's own timers, so that its double-tap guard is sure to have ended.
-	let readyToTap;
-	const startPause = () => {
-		readyToTap = page
-			.evaluate(ms => new Promise(resolve => setTimeout(resolve, ms)), DOUBLE_TAP_MS)
-			// A page that has been left or closed has no guard to wait for.
-			.catch(() => {});
-	};
+	const endTapPause = await watchTapPause(page, { isUnhurried });
 
 	const app = {
 		page,
@@ -84,10 +78,8 @@ export const openDriverApp = async ({ env, ...pageOptions } = {}) => {
 		/** Resolves with what `press` makes of the control, which by default is a click. */
 		tap: async (name, role, press = target => target.click()) => {
 			app.taps++;
-			await readyToTap;
-			const outcome = await press(control(name, role).last());
-			startPause();
-			return outcome;
+			await endTapPause();
+			return press(control(name, role).last());
 		},
 
 		type: (label, text) => shown(page.getByRole("textbox", { name: label })).fill(text),
