@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import { constants } from "node:zlib";
 import compression from "compression";
 import express from "express";
+import { listPlanFields } from "./controllers/planHelpController.js";
 import { answerErrors, notFound } from "./middleware/answerErrors.js";
 import { noStore, securityHeaders } from "./middleware/securityHeaders.js";
 import { dispatchRoutes } from "./routes/dispatchRoutes.js";
@@ -26,6 +27,7 @@ export const createApp = (services, { webDir, trustProxy }) =>
 		.use(securityHeaders(), compression(SMALL_WINDOW), noStore)
 		.use(protocolRoutes(services))
 		.use("/dispatch", dispatchRoutes(services))
+		.get("/dispatcher/fields", listPlanFields)
 		.use("/dispatcher", folder("./public"))
 		// The page words a result by the same rules as the app.
 		.use("/contract", folder("../contract"))

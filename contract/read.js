@@ -14,7 +14,7 @@ const plainWords = issue => {
 	return `must be ${TYPE_NAMES[issue.expected] ?? issue.expected}`;
 };
 
-const fieldName = path =>
+export const fieldName = path =>
 	path
 		.map(step => (typeof step === "number" ? `[${step}]` : `.${step}`))
 		.join("")

@@ -17,6 +17,7 @@ import {
 	requireDriver,
 } from "./fleet.js";
 import { versionOfPlan } from "./planConflicts.js";
+import { doubtsAboutPlan } from "./planDoubts.js";
 import {
 	addTacho,
 	addTemperatures,
@@ -35,6 +36,7 @@ import { listTransports } from "./transportViews.js";
 
 const READS = {
 	admitFile,
+	doubtsAboutPlan,
 	findOwnFile,
 	getChanges,
 	getDriver,

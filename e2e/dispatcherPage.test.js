@@ -1,24 +1,14 @@
 import assert from "node:assert/strict";
-import path from "node:path";
 import { after, before, test } from "node:test";
-import axe from "axe-core";
 import bwipjs from "bwip-js";
 import { sampleTransport } from "../backend/demo/sampleTransport.js";
 import { message, position, record, status, workOn } from "../backend/tests/records.js";
-import { photo, signInDriver } from "../backend/tests/signInDriver.js";
-import { startService } from "../backend/tests/startService.js";
+import { photo } from "../backend/tests/signInDriver.js";
 import { KIND } from "../contract/vocabulary.js";
-import { createHttpApi } from "../frontend/services/httpApi.js";
-import { launchBrowser, newPhonePage, sees } from "./support/browser.js";
+import { launchBrowser, sees } from "./support/browser.js";
+import { isAccessible, openPage } from "./support/dispatcherPage.js";
 
 const MARKUP = "<img src=x onerror=alert(1)><b>bold</b>";
-const DESKTOP = {
-	width: 1280,
-	height: 900,
-	isMobile: false,
-	hasTouch: false,
-	deviceScaleFactor: 1,
-};
 
 let browser;
 before(async () => (browser = await launchBrowser()));
@@ -31,29 +21,6 @@ const picture = async text =>
 		"picture.png",
 	);
 
-const openPage = async (t, { env, ...options } = {}) => {
-	const service = await startService({ env });
-	const page = await newPhonePage(browser, { ...DESKTOP, ...options });
-	t.after(async () => {
-		await page.context().close();
-		await service.stop();
-		assert.deepEqual([...page.errors, ...page.blocked], []);
-	});
-	await page.goto(`${service.url}/dispatcher/`);
-
-	const press = name => page.getByRole("button", { name, exact: true }).click();
-	const signIn = async (password = service.password) => {
-		await page.getByLabel("Password").fill(password);
-		await press("Sign in");
-	};
-	const driver = await signInDriver(
-		createHttpApi({ address: service.url }),
-		"paid",
-		service.password,
-	);
-	return { ...service, page, press, signIn, driver };
-};
-
 const showsPicture = async (scope, name) => {
 	const image = scope.getByRole("img", { name, exact: true }).and(scope.locator("[src]"));
 	assert.ok(
@@ -61,24 +28,10 @@ const showsPicture = async (scope, name) => {
 	);
 };
 
-/** Set SCREENSHOT_DIR to keep a picture of each view that is checked. */
-const isAccessible = async (page, name) => {
-	await page.evaluate(axe.source);
-	for (const colorScheme of ["dark", "light"]) {
-		await page.emulateMedia({ colorScheme });
-		const { violations } = await page.evaluate("axe.run()");
-		assert.deepEqual(
-			violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-			[],
-		);
-		if (!process.env.SCREENSHOT_DIR) continue;
-		const file = path.join(process.env.SCREENSHOT_DIR, `${name}-${colorScheme}.png`);
-		await page.screenshot({ path: file, fullPage: true });
-	}
-};
-
 test("only the dispatcher's password opens the page, and signing out closes it", async t => {
-	const { page, press, signIn } = await openPage(t, { env: { DEMO_READINGS: "true" } });
+	const { page, press, signIn } = await openPage(browser, t, {
+		env: { DEMO_READINGS: "true" },
+	});
 	await signIn("not it");
 	await sees(page, "password is wrong");
 	await isAccessible(page, "sign-in");
@@ -94,7 +47,7 @@ test("only the dispatcher's password opens the page, and signing out closes it",
 });
 
 test("the record tells the story of a bad day as it happens", async t => {
-	const { page, press, signIn, driver } = await openPage(t);
+	const { page, press, signIn, driver } = await openPage(browser, t);
 	await signIn();
 	await press("Send sample transport");
 	await sees(page, "Elbufer Cold Store", "No answer yet");
@@ -158,7 +111,7 @@ test("the record tells the story of a bad day as it happens", async t => {
 });
 
 test("pasted JSON is sent, changed and withdrawn, and late work is flagged", async t => {
-	const { page, press, signIn, driver } = await openPage(t);
+	const { page, press, signIn, driver } = await openPage(browser, t);
 	const plan = sampleTransport({ id: "T/7 ü", driverId: "paid" });
 	await signIn();
 
@@ -198,7 +151,7 @@ test("pasted JSON is sent, changed and withdrawn, and late work is flagged", asy
 });
 
 test("a driver's page exchanges messages and shows the trail", async t => {
-	const { page, press, signIn, driver } = await openPage(t);
+	const { page, press, signIn, driver } = await openPage(browser, t);
 	await signIn();
 	await page.getByRole("link", { name: "Marta Keller" }).click();
 	await page.getByLabel("Message", { exact: true }).fill("Take dock 4");

@@ -54,10 +54,19 @@ export const readJson = [readText, parseWith(JSON.parse), checkSize];
 /** A batch waits as text, which is far smaller than its parsed form. The desk sizes it. */
 export const readJsonInTurn = () => [readText, takeTurns(), parseWith(JSON.parse)];
 
+// With spaces, so that a place in `req.pasted` is the same place in what was typed.
+const blankOutFence = (req, _res, next) => {
+	req.body = req.pasted = req.body
+		?.trimEnd()
+		.replace(/^\s*```\w*|```$/g, fence => fence.replace(/\S/g, " "));
+	next();
+};
+
 /** JSON as people keep it: with comments, trailing commas, or in a Markdown fence. */
 export const readPastedJson = [
 	readText,
-	parseWith(text => JSON5.parse(text.trim().replace(/^```\w*|```$/g, ""))),
+	blankOutFence,
+	parseWith(JSON5.parse),
 	checkSize,
 ];
 

@@ -7,10 +7,16 @@ const SHOWN_AS_PICTURE = /^image\/(jpeg|png|webp|gif)$/;
 // A file needs the token, which an <img> or a link cannot send.
 const blobUrls = new Map();
 
-const blobUrlOf = id => {
+const blobUrlOf = ({ id, sizeBytes }) => {
 	if (!blobUrls.has(id)) {
-		const loading = request("GET", `/media/${id}`).then(response => response.blob());
-		blobUrls.set(id, loading.then(URL.createObjectURL));
+		const loading = request("GET", `/media/${id}`, {
+			bytes: sizeBytes,
+			read: response => response.blob(),
+		});
+		blobUrls.set(
+			id,
+			loading.then(({ data }) => URL.createObjectURL(data)),
+		);
 		loading.catch(() => blobUrls.delete(id));
 	}
 	return blobUrls.get(id);
@@ -21,19 +27,32 @@ export const forgetFiles = () => {
 	blobUrls.clear();
 };
 
-const showFailure = element => error =>
-	element.replaceWith(badge("red", `The file can't be loaded. ${error.message}`));
+const showFailure = (element, drawAgain) => error => {
+	const click = () => failure.replaceWith(drawAgain());
+	const failure = row(
+		badge("red", `The file can't be loaded. ${error.message}`),
+		el("button", { type: "button", click }, "Load it again"),
+	);
+	element.replaceWith(failure);
+};
 
 const pictureOf = (file, description) => {
 	const image = el("img", { class: "picture", alt: description });
 	const link = el("a", { target: "_blank" }, image);
-	blobUrlOf(file.id).then(url => (link.href = image.src = url), showFailure(link));
+	blobUrlOf(file).then(
+		url => (link.href = image.src = url),
+		showFailure(link, () => pictureOf(file, description)),
+	);
 	return link;
 };
 
 const downloadOf = file => {
 	const save = url => el("a", { href: url, download: file.name }).click();
-	const click = () => blobUrlOf(file.id).then(save, showFailure(button));
+	const click = () =>
+		blobUrlOf(file).then(
+			save,
+			showFailure(button, () => downloadOf(file)),
+		);
 	const button = el(
 		"button",
 		{ type: "button", click, class: "file" },

@@ -1,6 +1,8 @@
 import { ACTIVITY } from "../../contract/vocabulary.js";
 import { attachments } from "./attachments.js";
-import { el } from "./dom.js";
+import { el, onSubmit } from "./dom.js";
+import { cancelDirective } from "./driverForms.js";
+import { newestOf } from "./paging.js";
 import {
 	amount,
 	badge,
@@ -11,6 +13,7 @@ import {
 	facts,
 	line,
 	lines,
+	mapLink,
 	muted,
 	notice,
 	place,
@@ -29,15 +32,17 @@ const activityName = activity =>
 		? capitalised(activity.replace("_", " "))
 		: activity;
 
-const timedLines = (entries, timeField, draw, emptyText) =>
-	lines(
-		entries
-			.slice(-ROWS_SHOWN)
-			.reverse()
-			.map(each =>
-				line(muted(when(each[timeField])), el("div", { class: "entry" }, draw(each))),
-			),
-		emptyText,
+const pagedLines = (name, entries, draw, emptyText) => {
+	const [shown, more] = newestOf(name, entries.toReversed(), ROWS_SHOWN);
+	return [lines(shown.map(draw), emptyText), more];
+};
+
+const timedLines = (name, entries, timeField, draw) =>
+	pagedLines(
+		name,
+		entries,
+		each => line(muted(when(each[timeField])), el("div", { class: "entry" }, draw(each))),
+		`No ${name} yet.`,
 	);
 
 export const drawDriverHeading = driver =>
@@ -54,29 +59,40 @@ export const drawMessages = ({ messages, files }) => {
 			"li",
 			{ class: `bubble ${from}` },
 			typed(text),
-			position && typed(`Position ${place(position)}`),
+			position && el("p", {}, "Position ", mapLink(position)),
 			attachments(attachmentIds, files, "Attached picture"),
 			muted(dotted(capitalised(from), when(sentAt), from === "dispatcher" && progress)),
 		);
 	};
+	const [shown, more] = newestOf("messages", messages.toReversed());
 	return messages.length > 0
-		? el("ol", {}, messages.map(bubble))
+		? [more, el("ol", {}, shown.reverse().map(bubble))]
 		: empty("No messages yet.");
 };
 
-export const drawDirectives = ({ directives, tier }) => [
+const directiveLine = (
+	driverId,
+	{ id, stationName, maxLitres, validUntil, cancelled },
+) => {
+	const cancelling = el(
+		"form",
+		{},
+		el("p", { class: "error", role: "alert" }),
+		el("button", { "aria-label": `Cancel the directive for ${stationName}` }, "Cancel"),
+	);
+	onSubmit(cancelling, () => cancelDirective(driverId, id));
+	const isOver = cancelled || new Date(validUntil) < new Date();
+	return line(
+		muted(`until ${when(validUntil)}`),
+		strong(dotted(stationName, `up to ${amount(maxLitres, "l")}`)),
+		isOver ? badge("grey", cancelled ? "Cancelled" : "Expired") : cancelling,
+	);
+};
+
+export const drawDirectives = ({ id, directives, tier }) => [
 	tier === "basic" &&
 		notice("amber", "This driver's basic plan has no directives, so none is sent."),
-	lines(
-		directives.map(directive =>
-			line(
-				muted(`until ${when(directive.validUntil)}`),
-				strong(
-					dotted(directive.stationName, `up to ${amount(directive.maxLitres, "l")}`),
-				),
-			),
-		),
-	),
+	pagedLines("directives", directives, directive => directiveLine(id, directive)),
 ];
 
 const positionCard = ({ lastPosition, positions }) =>
@@ -85,7 +101,7 @@ const positionCard = ({ lastPosition, positions }) =>
 		lastPosition
 			? [
 					facts({
-						Place: place(lastPosition),
+						Place: mapLink(lastPosition),
 						Time: when(lastPosition.at),
 						Speed:
 							lastPosition.speedKmh >= 0 && `${Math.round(lastPosition.speedKmh)} km/h`,
@@ -152,11 +168,11 @@ export const drawDriverLog = ({ driver, vehicles }) => {
 
 	return [
 		positionCard(driver),
-		card("Trail", timedLines(driver.statuses, "start", statusEntry, "No status yet.")),
-		card("Refuels", timedLines(driver.refuels, "at", refuelEntry, "No refuels yet.")),
+		card("Trail", timedLines("statuses", driver.statuses, "start", statusEntry)),
+		card("Refuels", timedLines("refuels", driver.refuels, "at", refuelEntry)),
 		card(
 			"Couplings",
-			timedLines(driver.couplings, "coupledAt", couplingEntry, "No couplings yet."),
+			timedLines("couplings", driver.couplings, "coupledAt", couplingEntry),
 		),
 	];
 };

@@ -1,59 +1,35 @@
-import { call, driverPath, setToken, transportPath, upload } from "./api.js";
-import { byId, onSubmit } from "./dom.js";
-import { currentRoute, goTo } from "./route.js";
-
-export const showJson = (formId, data) => {
-	byId(formId).elements.json.value = JSON.stringify(data, null, 2);
-};
-
-const sendTransport = async transport =>
-	goTo("transport", (await call("POST", "transports", transport)).id);
+import { call, get, setToken, transportPath } from "./api.js";
+import { byId } from "./dom.js";
+import { keepDrafts, showDraft } from "./drafts.js";
+import { submitDirective, submitMessage } from "./driverForms.js";
+import { asText, sendNewTransport, submitChange, submitNewPlan } from "./planForms.js";
 
 const FORMS = {
-	"sign-in": async (form, credentials) => {
-		setToken((await call("POST", "login", credentials)).token);
+	"sign-in": async ({ form, fields }) => {
+		setToken((await call("POST", "login", fields)).token);
 		form.elements.password.value = "";
 	},
 
-	"send-sample": async (_form, { driverId }, button) => {
-		const sample = await call("GET", `sample?${new URLSearchParams({ driverId })}`);
-		if (button === "edit") showJson("send-json", sample);
-		else await sendTransport(sample);
+	"send-sample": async ({ fields, button }) => {
+		const sample = await get(`sample?${new URLSearchParams(fields)}`);
+		if (button === "edit") byId("send-json").elements.json.value = asText(sample);
+		else await sendNewTransport(sample);
 	},
 
-	"send-json": async (form, { json }) => {
-		await sendTransport(json);
-		form.reset();
-	},
-
-	"change-json": async (_form, { json }, button) => {
-		const { id } = currentRoute();
-		if (button !== "cancel") await call("PUT", transportPath(id), json);
-		goTo("transport", id);
-	},
-
-	"confirm-withdraw": async (_form, _fields, button) => {
-		if (button !== "cancel") await call("DELETE", transportPath(currentRoute().id));
+	"confirm-withdraw": async ({ owner: id, button }) => {
+		if (button !== "cancel") await call("DELETE", `${transportPath(id)}?spareDone=true`);
 		byId("withdraw").close();
 	},
 
-	"send-message": async (form, { text }) => {
-		const { id } = currentRoute();
-		const files = [...form.elements.files.files];
-		const attachmentIds = await Promise.all(files.map(file => upload(file, id)));
-		await call("POST", `${driverPath(id)}/messages`, { text, attachmentIds });
-		form.reset();
-	},
-
-	"send-directive": async (form, fields) => {
-		const directive = { ...fields, validUntil: new Date(fields.validUntil) };
-		await call("POST", `${driverPath(currentRoute().id)}/directives`, directive);
-		form.reset();
-	},
+	"send-json": submitNewPlan,
+	"change-json": submitChange,
+	"send-message": submitMessage,
+	"send-directive": submitDirective,
 };
 
 export const connectForms = () => {
 	for (const [id, submit] of Object.entries(FORMS)) {
-		onSubmit(byId(id), (...input) => submit(byId(id), ...input));
+		keepDrafts(id, submit);
+		showDraft(id);
 	}
 };

@@ -44,6 +44,7 @@
 
 			<main class="stack">
 				<p id="page-error" class="error" role="alert"></p>
+				<button id="retry" type="button" hidden>Try again</button>
 
 				<section id="send" class="stack" hidden>
 					<h2>New transport</h2>
@@ -62,11 +63,15 @@
 					</form>
 					<form id="send-json" class="card">
 						<h3>Or paste your own</h3>
-						<p class="muted">An id that is already in the list changes that transport.</p>
+						<p class="muted">
+							It needs an id that no transport has.
+							<a href="fields" target="_blank">See every field</a>.
+						</p>
 						<label
 							>Transport JSON
-							<textarea name="json" rows="14" spellcheck="false"></textarea>
+							<textarea name="json" class="code" rows="14" spellcheck="false"></textarea>
 						</label>
+						<div class="doubts" role="alert"></div>
 						<p class="error" role="alert"></p>
 						<div class="row"><button class="main">Send transport</button></div>
 					</form>
@@ -78,10 +83,14 @@
 						<p class="muted">
 							Keep the ids of the stops and tasks that stay. To reassign it, change
 							driverId. Work that is already done is kept.
+							<a href="fields" target="_blank">See every field</a>.
 						</p>
 						<label
-							>Changed JSON <textarea name="json" rows="24" spellcheck="false"></textarea>
+							>Changed JSON
+							<textarea name="json" class="code" rows="24" spellcheck="false"></textarea>
 						</label>
+						<div class="doubts" role="alert"></div>
+						<div class="conflict" role="alert"></div>
 						<p class="error" role="alert"></p>
 						<div class="row">
 							<button class="main">Send change</button>
@@ -108,6 +117,13 @@
 								<form id="send-message">
 									<label>Message <textarea name="text" rows="2"></textarea></label>
 									<label>Files <input name="files" type="file" multiple /></label>
+									<label
+										>Position
+										<input
+											name="position"
+											placeholder="53.5228, 10.0712"
+											autocomplete="off"
+									/></label>
 									<p class="error" role="alert"></p>
 									<div class="row"><button class="main">Send message</button></div>
 								</form>

@@ -1,19 +1,21 @@
 import { currentToken, request, session, setToken } from "./api.js";
 import { forgetFiles } from "./attachments.js";
 import { byId } from "./dom.js";
+import { dropAllDrafts } from "./drafts.js";
 import { connectForms } from "./forms.js";
-import { badge } from "./parts.js";
-import { refresh } from "./refresh.js";
-import { showOnly } from "./route.js";
+import { showConnected, showLoading } from "./freshness.js";
+import { forgetPaging, paging } from "./paging.js";
+import { clearViews, openView, refresh } from "./refresh.js";
 
 const socket = window.io({
 	autoConnect: false,
 	auth: send => send({ token: currentToken() }),
 });
 
-const showConnection = () => {
-	const mark = socket.connected ? badge("green", "Live") : badge("amber", "Connecting…");
-	byId("connection").replaceChildren(currentToken() ? mark : "");
+const clearPage = () => {
+	byId("withdraw").close();
+	forgetFiles();
+	clearViews();
 };
 
 const showSession = () => {
@@ -22,32 +24,36 @@ const showSession = () => {
 	byId("signed-in").hidden = byId("sign-out").hidden = !isSignedIn;
 	socket.disconnect();
 	if (isSignedIn) socket.connect();
-	else forgetFiles();
-	showConnection();
-	refresh();
+	else clearPage();
+	openView();
 };
 
 // A refresh also finds out whether a lost connection means a lost sign-in.
 for (const event of ["connect", "disconnect", "connect_error", "changed"]) {
 	socket.on(event, () => {
-		if (event !== "changed") showConnection();
+		if (event !== "changed") showConnected(socket.connected);
 		refresh();
 	});
 }
 
-// The last view's forms must not act on the next view's driver or transport.
 window.addEventListener("hashchange", () => {
-	showOnly(undefined);
 	byId("withdraw").close();
-	document.querySelectorAll(".error").forEach(error => error.replaceChildren());
+	openView();
+});
+document.addEventListener("visibilitychange", refresh);
+paging.addEventListener("more", refresh);
+byId("retry").addEventListener("click", () => {
+	showLoading();
 	refresh();
 });
 
-byId("sign-out").addEventListener("click", () =>
-	request("POST", "/auth/logout")
-		.catch(() => {})
-		.then(() => setToken(null)),
-);
+// Drafts outlast a sign-in that merely runs out, and end here.
+byId("sign-out").addEventListener("click", () => {
+	request("POST", "/auth/logout", { keepalive: true }).catch(() => {});
+	setToken(null);
+	dropAllDrafts();
+	forgetPaging();
+});
 
 session.addEventListener("change", showSession);
 connectForms();

@@ -1,6 +1,6 @@
 import { el } from "./dom.js";
+import { newestOf } from "./paging.js";
 import {
-	amount,
 	badge,
 	capitalised,
 	dotted,
@@ -13,7 +13,13 @@ import {
 } from "./parts.js";
 import { linkTo } from "./route.js";
 
-const group = (title, items, emptyText) =>
+const CELSIUS = new Intl.NumberFormat(undefined, {
+	minimumFractionDigits: 1,
+	maximumFractionDigits: 1,
+	signDisplay: "negative",
+});
+
+const group = (title, items, emptyText, more) =>
 	el(
 		"section",
 		{},
@@ -25,28 +31,33 @@ const group = (title, items, emptyText) =>
 					items.map(item => el("li", {}, item)),
 				)
 			: empty(emptyText),
+		more,
 	);
 
 const heading = (text, mark) => row(el("strong", { class: "grow" }, text), mark);
 
-const vehicleItem = ({ plate, tacho, temperature }) =>
+const sensorLine = ({ sensor, celsius, at }) =>
+	muted(dotted(`${sensor} ${CELSIUS.format(celsius)} °C`, when(at)));
+
+const vehicleItem = ({ plate, tacho, sensors }) =>
 	el(
 		"div",
 		{},
-		heading(plate, (tacho?.demo || temperature?.demo) && badge("grey", "Demo data")),
-		muted(
-			dotted(
-				tacho && capitalised(tacho.state),
-				temperature && amount(temperature.celsius, "°C"),
-				when((tacho ?? temperature)?.at),
-			) || "No readings",
+		heading(
+			plate,
+			[tacho, ...sensors].some(reading => reading?.demo) && badge("grey", "Demo data"),
 		),
+		tacho && muted(dotted(capitalised(tacho.state), when(tacho.at))),
+		sensors.map(sensorLine),
+		!tacho && sensors.length === 0 && muted("No readings"),
 	);
 
-export const drawOverview = ({ transports, drivers, vehicles, hash }) => {
+export const drawOverview = ({ transports, drivers, vehicles, unread, hash }) => {
 	const link = (href, ...content) =>
 		el("a", { href, "aria-current": href === hash && "page" }, content);
 	const nameOf = id => drivers.find(driver => driver.id === id)?.name;
+
+	const hasWritten = new Set(unread.map(({ driverId }) => driverId));
 
 	const transportItem = transport =>
 		link(
@@ -62,13 +73,23 @@ export const drawOverview = ({ transports, drivers, vehicles, hash }) => {
 	const driverItem = driver =>
 		link(
 			linkTo("driver", driver.id),
-			heading(driver.name, tierBadge(driver)),
+			heading(driver.name, [
+				hasWritten.has(driver.id) && badge("red", "Unread"),
+				tierBadge(driver),
+			]),
 			muted(`Signs in as ${driver.id}`),
 		);
 
+	const [shown, more] = newestOf("transports", transports);
+	const writers = drivers.filter(driver => hasWritten.has(driver.id));
 	return [
-		group("Transports", transports.map(transportItem), "None yet. Send the sample."),
-		group("Drivers", drivers.map(driverItem), "No drivers."),
+		writers.length > 0 && group("New messages", writers.map(driverItem)),
+		group("Transports", shown.map(transportItem), "None yet. Send the sample.", more),
+		group(
+			"Drivers",
+			drivers.filter(driver => !hasWritten.has(driver.id)).map(driverItem),
+			"No other drivers.",
+		),
 		group("Vehicles", vehicles.map(vehicleItem), "No vehicles."),
 	];
 };

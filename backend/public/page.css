@@ -12,6 +12,25 @@
 	flex: 1 1 auto;
 }
 
+#retry {
+	justify-self: start;
+}
+
+:is(.doubts, .conflict) > .notice {
+	display: grid;
+	gap: 8px;
+
+	li {
+		padding-block: 4px;
+	}
+	a {
+		color: inherit;
+	}
+	button {
+		justify-self: start;
+	}
+}
+
 #signed-out {
 	max-width: 420px;
 	margin: 10vh auto;

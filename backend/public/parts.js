@@ -24,6 +24,18 @@ export const typed = text => text && el("p", { class: "typed" }, text);
 export const strong = text => el("strong", { class: "typed" }, text);
 export const empty = text => el("p", { class: "empty" }, text);
 
+export const mapLink = ({ lat, lon }) =>
+	el(
+		"a",
+		{
+			href: `https://www.openstreetmap.org/?${new URLSearchParams({ mlat: lat, mlon: lon })}`,
+			target: "_blank",
+			rel: "noreferrer",
+			title: "Open on a map",
+		},
+		place({ lat, lon }),
+	);
+
 export const card = (title, ...content) =>
 	el("section", { class: "card", "aria-label": title }, el("h3", {}, title), content);
 

@@ -1,17 +1,28 @@
-import { call, currentToken, driverPath, transportPath } from "./api.js";
+import { call, currentToken, driverPath, get, transportPath } from "./api.js";
 import { byId, el, redraw } from "./dom.js";
+import { showDraft } from "./drafts.js";
 import {
 	drawDirectives,
 	drawDriverHeading,
 	drawDriverLog,
 	drawMessages,
 } from "./driverRecord.js";
-import { showJson } from "./forms.js";
+import { showLoaded, showLoading } from "./freshness.js";
 import { drawOverview } from "./overview.js";
+import { newestQuery, rowsAsked } from "./paging.js";
+import { loadPlan, openChange } from "./planForms.js";
 import { currentRoute, showOnly } from "./route.js";
 import { drawTransport } from "./transportRecord.js";
 
-const NEWEST = "?last=500";
+const TITLE = document.title;
+const DRAWN = [
+	"overview",
+	"transport",
+	"driver-heading",
+	"driver-messages",
+	"driver-directives",
+	"driver-log",
+];
 
 // The first choice is a driver who can try every feature.
 const freedomOf = ({ tier, allowRouteReject }) =>
@@ -22,6 +33,19 @@ const driverOptions = drivers =>
 		.sort((a, b) => freedomOf(b) - freedomOf(a))
 		.map(({ id, name }) => el("option", { value: id }, `${name} (${id})`));
 
+const askToWithdraw = id => {
+	showDraft("confirm-withdraw", id).querySelector(".error").replaceChildren();
+	byId("withdraw").showModal();
+};
+
+const drawThread = ({ id, messages, files }) => {
+	const thread = byId("driver-messages");
+	const newest = JSON.stringify([id, messages.at(-1)?.id]);
+	redraw(thread, { messages, files, rows: rowsAsked() }, drawMessages);
+	if (thread.dataset.newest !== newest) thread.scrollTop = thread.scrollHeight;
+	thread.dataset.newest = newest;
+};
+
 const VIEWS = {
 	send: {
 		draw: ({ drivers }) =>
@@ -29,43 +53,52 @@ const VIEWS = {
 	},
 
 	change: {
-		path: id => `${transportPath(id)}/plan`,
+		load: loadPlan,
 		// Only on opening, so that a refresh never overwrites what is being typed.
-		draw: (_fleet, plan, isOpening) => isOpening && showJson("change-json", plan),
+		draw: (_fleet, plan, { id, isOpening }) => isOpening && openChange(id, plan),
 	},
 
 	transport: {
-		path: transportPath,
+		load: (id, signal) => get(transportPath(id), signal),
 		draw: ({ drivers, vehicles }, transport) =>
 			redraw(byId("transport"), { transport, drivers, vehicles }, data =>
-				drawTransport(data, { onWithdraw: () => byId("withdraw").showModal() }),
+				drawTransport(data, { onWithdraw: () => askToWithdraw(transport.id) }),
 			),
 	},
 
 	driver: {
-		path: id => driverPath(id) + NEWEST,
+		load: (id, signal) => get(driverPath(id) + newestQuery(), signal),
 		draw: ({ vehicles }, driver) => {
-			const { messages, files } = driver;
-			const thread = byId("driver-messages");
+			const { id, directives, tier } = driver;
+			const rows = rowsAsked();
+			showDraft("send-message", id);
+			showDraft("send-directive", id);
 			redraw(byId("driver-heading"), driver, drawDriverHeading);
-			redraw(byId("driver-directives"), driver, drawDirectives);
-			redraw(byId("driver-log"), { driver, vehicles }, drawDriverLog);
-			if (redraw(thread, { messages, files }, drawMessages)) {
-				thread.scrollTop = thread.scrollHeight;
-			}
+			redraw(byId("driver-directives"), { id, directives, tier, rows }, drawDirectives);
+			redraw(byId("driver-log"), { driver, vehicles, rows }, drawDriverLog);
+			drawThread(driver);
 		},
 	},
 };
 
+const showUnread = ({ length }) =>
+	(document.title = length > 0 ? `(${length}) ${TITLE}` : TITLE);
+
+const markRead = async (driverId, { unread }, signal) => {
+	const mark = unread.find(each => each.driverId === driverId);
+	if (mark && !document.hidden)
+		await call("POST", `${driverPath(driverId)}/read`, mark, { signal });
+};
+
 let shownHash;
 
-const load = async () => {
+const load = async signal => {
 	const { hash } = location;
 	const { view, id } = currentRoute();
-	const { path, draw } = VIEWS[view];
-	const overview = await call("GET", `overview${NEWEST}`);
-	redraw(byId("overview"), { ...overview, hash }, drawOverview);
-	const detail = path && (await call("GET", path(id)));
+	const overview = await get(`overview${newestQuery()}`, signal);
+	redraw(byId("overview"), { ...overview, hash, rows: rowsAsked() }, drawOverview);
+	showUnread(overview.unread);
+	const detail = await VIEWS[view].load?.(id, signal);
 	if (hash !== location.hash) return;
 
 	const vehicles = overview.vehicles.map(vehicle => ({
@@ -73,22 +106,41 @@ const load = async () => {
 		plate: vehicle.plate,
 	}));
 	showOnly(view);
-	draw({ drivers: overview.drivers, vehicles }, detail, hash !== shownHash);
+	VIEWS[view].draw({ drivers: overview.drivers, vehicles }, detail, {
+		id,
+		isOpening: hash !== shownHash,
+	});
 	shownHash = hash;
+	if (view === "driver") await markRead(id, overview, signal);
 };
 
-let isLoading = false;
+let loading;
 let isStale = false;
 
 /** Loads and draws the page again. Calls that come meanwhile share one more load. */
 export const refresh = async () => {
 	isStale = true;
-	if (isLoading) return;
-	isLoading = true;
+	if (loading) return;
 	while (isStale && currentToken()) {
 		isStale = false;
-		const failure = await load().catch(error => error);
-		byId("page-error").textContent = failure?.message ?? "";
+		loading = new AbortController();
+		const failure = await load(loading.signal).catch(error => error);
+		if (!loading.signal.aborted) showLoaded(failure);
 	}
-	isLoading = false;
+	loading = undefined;
+};
+
+/** Opens the view in the address, without waiting for a load that is under way. */
+export const openView = () => {
+	loading?.abort();
+	shownHash = undefined;
+	showOnly(undefined);
+	showLoading();
+	refresh();
+};
+
+/** Leaves nothing of the fleet on the page. */
+export const clearViews = () => {
+	showUnread([]);
+	for (const id of DRAWN) redraw(byId(id), null, () => []);
 };

@@ -49,7 +49,7 @@
 	min-width: 0;
 }
 [hidden],
-.error:empty {
+[role="alert"]:empty {
 	display: none !important;
 }
 :focus-visible {
@@ -128,7 +128,7 @@ textarea {
 textarea {
 	resize: vertical;
 }
-textarea[name="json"] {
+textarea.code {
 	font:
 		13px/1.5 ui-monospace,
 		monospace;

@@ -1,6 +1,7 @@
 import { Router } from "express";
 import { createAuthController } from "../controllers/authController.js";
 import { createDispatchController } from "../controllers/dispatchController.js";
+import { checkPlan } from "../controllers/planHelpController.js";
 import { readJson, readPastedJson } from "../middleware/readBody.js";
 import { requireRole } from "../middleware/requireRole.js";
 
@@ -18,6 +19,7 @@ export const dispatchRoutes = services => {
 		.use(requireRole(auth, "dispatcher"))
 		.post("/transports", readPastedJson, controller.postTransport)
 		.put("/transports/:id", readPastedJson, controller.putTransport)
+		.post("/plan-check", readPastedJson, checkPlan(desk))
 		.get("/overview", controller.overview)
 		.get("/sample", controller.sample)
 		.get("/transports/:id", byId(desk.getTransport))
