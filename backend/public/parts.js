@@ -1,13 +1,16 @@
 import { el } from "./dom.js";
 
-const TIME = new Intl.DateTimeFormat(undefined, {
-	day: "numeric",
-	month: "short",
-	hour: "2-digit",
-	minute: "2-digit",
-});
+const TIME = { day: "numeric", month: "short", hour: "2-digit", minute: "2-digit" };
+const THIS_YEAR = new Intl.DateTimeFormat(undefined, TIME);
+const OTHER_YEAR = new Intl.DateTimeFormat(undefined, { ...TIME, year: "numeric" });
 
-export const when = time => time && TIME.format(new Date(time));
+export const when = time => {
+	if (!time) return time;
+	const date = new Date(time);
+	return (
+		date.getFullYear() === new Date().getFullYear() ? THIS_YEAR : OTHER_YEAR
+	).format(date);
+};
 export const place = ({ lat, lon }) =>
 	lat !== undefined && lon !== undefined && `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 export const amount = (number, unit) =>
