@@ -90,7 +90,8 @@ export const throwingImports = [
 	},
 	{
 		name: "react-native",
-		importNames: ["Alert"],
-		message: "Its prompt does nothing on Android. Use a Sheet.",
+		importNames: ["Alert", "Modal"],
+		message:
+			"Alert's prompt does nothing on Android; for Modal, see device/Overlay.js. Use a Sheet.",
 	},
 ];

@@ -27,10 +27,24 @@ export const FieldError = ({ error }) =>
 		</Line>
 	) : null;
 
+// In a sheet the new value comes one render late, and the phone would undo the key until then.
+const useTypedText = (value, onChange) => {
+	const [typed, setTyped] = useState(null);
+	if (typed && typed.over !== value) setTyped(null);
+	return {
+		value: typed ? typed.text : value,
+		onChangeText: text => {
+			setTyped({ text, over: value });
+			onChange(text);
+		},
+	};
+};
+
 export const Field = ({
 	label,
 	hideLabel,
 	error,
+	value,
 	onChange,
 	style,
 	children,
@@ -38,6 +52,7 @@ export const Field = ({
 }) => {
 	const styles = useStyles();
 	const { muted } = usePalette();
+	const text = useTypedText(value, onChange);
 	const [focused, setFocused] = useState(false);
 
 	return (
@@ -53,7 +68,7 @@ export const Field = ({
 				maxLength={LONGEST_INPUT}
 				maxFontSizeMultiplier={2}
 				placeholderTextColor={muted}
-				onChangeText={onChange}
+				{...text}
 				onFocus={() => setFocused(true)}
 				onBlur={() => setFocused(false)}
 				style={[

@@ -1,23 +1,19 @@
 import { HeaderHeightContext } from "@react-navigation/elements";
 import { createContext, useContext } from "react";
-import {
-	FlatList,
-	KeyboardAvoidingView,
-	ScrollView,
-	StyleSheet,
-	View,
-} from "react-native";
+import { FlatList, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { themedStyles } from "../context/ThemeContext.js";
 import { SPACE } from "../context/theme.js";
+import { themedStyles } from "../context/ThemeContext.js";
 import { ListCell } from "../device/ListCell.js";
+import { useIsOverlaid } from "../device/Overlay.js";
 import { Banner } from "./Banner.js";
+import { FormScroll, SCROLLING } from "./FormScroll.js";
 import { Column } from "./Layout.js";
 
-// A list that holds only text must still be reachable by keyboard, to scroll it.
-const SCROLLING = { keyboardShouldPersistTaps: "handled", tabIndex: 0 };
-
-/** The page, clear of the keyboard and the phone's edges, over a sticky footer. `error` is a failed save. */
+/**
+ * The page, clear of the keyboard and the phone's edges, over a sticky footer. `error` is a
+ * failed save. Under a sheet it keeps its size, or a list could drop the row that opened it.
+ */
 export const Frame = ({ footer, error, children }) => {
 	const colours = useColours();
 	const { bottom, left, right } = useSafeAreaInsets();
@@ -25,6 +21,7 @@ export const Frame = ({ footer, error, children }) => {
 	return (
 		<KeyboardAvoidingView
 			behavior="padding"
+			enabled={!useIsOverlaid()}
 			keyboardVerticalOffset={useContext(HeaderHeightContext) ?? 0}
 			style={[styles.fill, colours.page, { paddingLeft: left, paddingRight: right }]}
 		>
@@ -48,13 +45,9 @@ export const Frame = ({ footer, error, children }) => {
 };
 
 export const Scroll = ({ children }) => (
-	<ScrollView
-		{...SCROLLING}
-		style={styles.fill}
-		contentContainerStyle={[styles.content, styles.spaced]}
-	>
+	<FormScroll style={styles.fill} contentContainerStyle={[styles.content, styles.spaced]}>
 		{children}
-	</ScrollView>
+	</FormScroll>
 );
 
 export const Screen = ({ children, ...frame }) => (

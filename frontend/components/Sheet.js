@@ -1,27 +1,23 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { KeyboardAvoidingView, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE } from "../context/theme.js";
 import { themedStyles } from "../context/ThemeContext.js";
+import { Overlay } from "../device/Overlay.js";
 import { useAction } from "../hooks/useAction.js";
 import { Banner } from "./Banner.js";
 import { Button } from "./Button.js";
+import { FormScroll } from "./FormScroll.js";
 import { Fill, Line } from "./Layout.js";
 import { Text } from "./Text.js";
 
-/** Open for as long as it is mounted. */
+/** Open for as long as it is mounted, and shown while its screen is in front. */
 export const Sheet = ({ title, onClose, error, footer, children }) => {
 	const styles = useStyles();
 	const { top, bottom } = useSafeAreaInsets();
+	if (!useIsFocused()) return null;
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			animationType="fade"
-			supportedOrientations={["portrait", "landscape"]}
-			aria-label={title}
-			onRequestClose={onClose}
-		>
+		<Overlay label={title} onClose={onClose}>
 			<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
 				<Pressable
 					accessible={false}
@@ -30,11 +26,7 @@ export const Sheet = ({ title, onClose, error, footer, children }) => {
 					style={[styles.outside, { minHeight: top + SPACE.lg }]}
 				/>
 				<View style={[styles.sheet, { paddingBottom: Math.max(bottom, SPACE.lg) }]}>
-					<ScrollView
-						tabIndex={0}
-						keyboardShouldPersistTaps="handled"
-						contentContainerStyle={styles.content}
-					>
+					<FormScroll contentContainerStyle={styles.content}>
 						<Line>
 							<Fill>
 								<Text variant="heading" role="heading">
@@ -51,12 +43,12 @@ export const Sheet = ({ title, onClose, error, footer, children }) => {
 							/>
 						</Line>
 						{children}
-					</ScrollView>
+					</FormScroll>
 					{error ? <Banner tone="red" title={error} /> : null}
 					{footer}
 				</View>
 			</KeyboardAvoidingView>
-		</Modal>
+		</Overlay>
 	);
 };
 

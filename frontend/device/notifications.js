@@ -10,6 +10,7 @@ import {
 	setNotificationChannelAsync,
 	setNotificationHandler,
 } from "expo-notifications";
+import { askIfOpen } from "./permission.js";
 import { quietly } from "./quietly.js";
 
 const CHANNEL = "dispatch";
@@ -35,10 +36,7 @@ const opened = new Set();
 export const notifications = {
 	requestAccess: quietly(async () => {
 		await createChannel();
-		// Android 13 says "denied" before it has ever asked.
-		const { granted, canAskAgain } = await getPermissionsAsync();
-		if (granted || !canAskAgain) return granted;
-		return (await requestPermissionsAsync()).granted;
+		return (await askIfOpen(getPermissionsAsync, requestPermissionsAsync)).granted;
 	}),
 
 	show: quietly(async ({ title, body, data }) => {

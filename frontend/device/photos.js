@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { discardCacheCopy } from "./cacheCopy.js";
+import { askIfOpen } from "./permission.js";
 
 const LONG_SIDE = 1600;
 const JPEG = { format: SaveFormat.JPEG, compress: 0.7 };
@@ -38,7 +39,10 @@ const toPhoto = async result => {
 };
 
 export const takePhoto = async () => {
-	const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+	const { granted } = await askIfOpen(
+		ImagePicker.getCameraPermissionsAsync,
+		ImagePicker.requestCameraPermissionsAsync,
+	);
 	if (!granted) return DENIED;
 	return ImagePicker.launchCameraAsync(PICKER).then(toPhoto, error =>
 		// Up to Android 9, it also asks for storage.

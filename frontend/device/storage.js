@@ -1,9 +1,24 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createTurns } from "../utils/turns.js";
+
+const KEYS_A_READ = 200;
+
+// AsyncStorage merges the reads of one tick into one call, which one bad row fails whole.
+// Its time also grows with the square of a call's keys.
+const inTurn = createTurns();
+const multiGet = async keys => {
+	const parts = [];
+	for (let start = 0; start < keys.length; start += KEYS_A_READ)
+		parts.push(
+			await inTurn(() => AsyncStorage.multiGet(keys.slice(start, start + KEYS_A_READ))),
+		);
+	return parts.flat();
+};
 
 // AsyncStorage throws on an empty list.
 export const storage = {
 	getAllKeys: () => AsyncStorage.getAllKeys(),
-	multiGet: async keys => (keys.length ? AsyncStorage.multiGet(keys) : []),
+	multiGet,
 	multiSet: async pairs => {
 		if (pairs.length) await AsyncStorage.multiSet(pairs);
 	},

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { LIMITS } from "../../contract/limits.js";
 import { pickPhoto, recoverPhoto, takePhoto } from "../device/photos.js";
 
-// iOS drops a camera that opens over a closing sheet, and a double tap would hit its shutter.
+// The second tap of a double tap would hit the camera's shutter.
 const SETTLE_MS = 350;
 
 const recoverOrExplain = async () => {

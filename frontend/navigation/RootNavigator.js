@@ -10,6 +10,7 @@ import { CrashBoundary } from "../components/CrashBoundary.js";
 import { FONT, NIGHT } from "../context/theme.js";
 import { usePalette } from "../context/ThemeContext.js";
 import { notifications } from "../device/notifications.js";
+import { OverlayHost } from "../device/Overlay.js";
 import { useOpenForm } from "../hooks/useLaunch.js";
 import { useSession } from "../hooks/useSession.js";
 import { SignInScreen } from "../screens/SignInScreen.js";
@@ -85,11 +86,13 @@ export const RootNavigator = () => {
 			onReady={() => setReady(true)}
 			onStateChange={noteOpenForm}
 		>
-			<Stack.Navigator screenOptions={HEADER} screenLayout={layOutScreen}>
-				{Object.entries(screens).map(([name, screen]) => (
-					<Stack.Screen key={name} name={name} {...screen} />
-				))}
-			</Stack.Navigator>
+			<OverlayHost>
+				<Stack.Navigator screenOptions={HEADER} screenLayout={layOutScreen}>
+					{Object.entries(screens).map(([name, screen]) => (
+						<Stack.Screen key={name} name={name} {...screen} />
+					))}
+				</Stack.Navigator>
+			</OverlayHost>
 		</NavigationContainer>
 	);
 };

@@ -54,10 +54,10 @@ export const Composer = () => {
 			return picked && { ...picked, fileName: picked.name };
 		});
 
-	// The sheet stays under the picker: iOS drops a picker whose parent is closing.
-	const thenClose = attach => () => {
+	const closeAnd = attach => () => {
 		setLastTried("attach");
-		return attach().then(close);
+		close();
+		attach();
 	};
 
 	return (
@@ -134,17 +134,17 @@ export const Composer = () => {
 						<Row
 							icon="camera-outline"
 							title="Take photo"
-							onPress={thenClose(photos.take)}
+							onPress={closeAnd(photos.take)}
 						/>
 						<Row
 							icon="images-outline"
 							title="Choose from gallery"
-							onPress={thenClose(photos.pick)}
+							onPress={closeAnd(photos.pick)}
 						/>
 						<Row
 							icon="document-outline"
 							title="Choose file"
-							onPress={thenClose(attachFile)}
+							onPress={closeAnd(attachFile)}
 						/>
 					</RowGroup>
 				</Sheet>

@@ -1,9 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { themedStyles } from "../../context/ThemeContext.js";
 import { FIXED, RADIUS, SPACE } from "../../context/theme.js";
+import { themedStyles } from "../../context/ThemeContext.js";
 import { Scanner, useCameraAccess } from "../../device/Scanner.js";
+import { useCloserHint } from "../../hooks/useCloserHint.js";
+import { Badge } from "../Badge.js";
 import { Button } from "../Button.js";
 
 /** `{works, denied, onError}` for a Viewfinder. A camera that won't start counts as denied. */
@@ -22,6 +24,7 @@ export const Viewfinder = ({ camera, onCode, tone, style }) => {
 	const styles = useStyles();
 	const isFocused = useIsFocused();
 	const [torch, setTorch] = useState(false);
+	const hint = useCloserHint();
 	if (camera.denied) return null;
 
 	return (
@@ -29,7 +32,11 @@ export const Viewfinder = ({ camera, onCode, tone, style }) => {
 			{camera.works && isFocused && (
 				<Scanner
 					torch={torch}
-					onCode={onCode}
+					onCode={code => {
+						hint.seen();
+						onCode(code);
+					}}
+					onUnseen={hint.unseen}
 					onError={camera.onError}
 					style={StyleSheet.absoluteFill}
 				/>
@@ -41,6 +48,11 @@ export const Viewfinder = ({ camera, onCode, tone, style }) => {
 					tone && styles.aimLit,
 				]}
 			/>
+			{hint.isShown && (
+				<View role="alert" style={styles.hint}>
+					<Badge icon="scan-outline" tone="amber" label="Move closer to one label" />
+				</View>
+			)}
 			<Button
 				iconOnly
 				icon={torch ? "flashlight" : "flashlight-outline"}
@@ -63,6 +75,13 @@ const useStyles = themedStyles(({ card }) => ({
 		pointerEvents: "none",
 	},
 	aimLit: { borderWidth: 8 },
+	hint: {
+		position: "absolute",
+		top: SPACE.sm,
+		alignSelf: "center",
+		borderRadius: RADIUS.tile,
+		backgroundColor: card,
+	},
 	torch: {
 		position: "absolute",
 		right: SPACE.sm,

@@ -14,16 +14,23 @@ const readSingly = async (storage, keys) => {
  * trying while storage fails, because starting empty would look like a fresh install.
  */
 export const readRows = async ({ storage, clock, onReadFailure }, prefix) => {
+	// iOS names the row that failed, and then no longer lists it.
+	const failedKeys = new Set();
 	for (let tries = 0; ; tries++) {
 		try {
 			const keys = (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+			const forgotten = [...failedKeys].filter(key => !keys.includes(key));
 			if (keys.length === 0) return [];
 			const rows = await (tries < TRIES_TOGETHER
 				? storage.multiGet(keys)
 				: readSingly(storage, keys));
 			// iOS still lists a key if a kill came in the middle of removing it.
-			return rows.filter(([, text]) => text !== null);
+			return [
+				...rows.filter(([, text]) => text !== null),
+				...forgotten.map(key => [key, UNREADABLE]),
+			];
 		} catch (error) {
+			if (error.key) failedKeys.add(error.key);
 			onReadFailure(error);
 			await new Promise(resolve => clock.setTimeout(resolve, RETRY_MS));
 		}

@@ -3,6 +3,8 @@ import { createPhoneStorage } from "./phoneStorage.js";
 export const PLATFORM = process.env.EXPO_OS;
 export const IS_ANDROID = PLATFORM === "android";
 
+export const VIEWFINDER = { x: 0, y: 0, width: 360, height: 240 };
+
 const ANDROID_STORAGE_BYTES = 200 * 1024 * 1024;
 const CONTAINER = "file:///app/first-install/";
 
@@ -19,6 +21,8 @@ export const newHardware = () => ({
 	isDiskFull: false,
 	permissions: { camera: "granted", location: "granted", notifications: "granted" },
 	answers: {},
+	asked: [],
+	faults: [],
 	isExpoGo: false,
 	appState: "active",
 	isAirplaneMode: false,
@@ -54,6 +58,7 @@ export const newRun = () => ({
 	links: new Set(),
 	scanners: new Set(),
 	views: new Set(),
+	openModals: 0,
 });
 
 /** On the global object, since a relaunch loads every module anew. */
@@ -89,14 +94,43 @@ export const nativeCall =
 
 export const codedError = (code, message) => Object.assign(new Error(message), { code });
 
+/** On iOS the Modal can then stay over the app for good. The test fails even if the app copes. */
+export const presentSystemScreen = name => {
+	if (world.run.openModals > 0)
+		world.hardware.faults.push(`${name} opened from a Modal.`);
+};
+
+export const setAppState = appState => {
+	world.hardware.appState = appState;
+	emit("appState:change", appState);
+	if (IS_ANDROID) emit(appState === "active" ? "appState:focus" : "appState:blur");
+};
+
+const ALLOWED = ["granted", "approximate"];
+
+// "expired" is a grant for one time only, after that time.
+const statusOf = state => {
+	if (state === "expired") return IS_ANDROID ? "denied" : "undetermined";
+	return ALLOWED.includes(state) ? "granted" : state;
+};
+
 export const readPermission = name => {
-	const status = world.hardware.permissions[name];
-	return { status, granted: status === "granted", canAskAgain: status !== "denied" };
+	const state = world.hardware.permissions[name];
+	return {
+		status: statusOf(state),
+		granted: ALLOWED.includes(state),
+		canAskAgain: state !== "denied",
+	};
 };
 
 export const askPermission = name => {
-	const { permissions, answers } = world.hardware;
-	if (permissions[name] === "undetermined")
+	const { permissions, answers, asked, appState } = world.hardware;
+	const open = ["undetermined", "expired", IS_ANDROID && "approximate"];
+	if (open.includes(permissions[name])) {
+		asked.push(name);
 		permissions[name] = answers[name] ?? "granted";
+	}
+	// Android pauses the activity for each request, even one that shows no question.
+	if (IS_ANDROID && appState === "active") ["background", "active"].forEach(setAppState);
 	return readPermission(name);
 };

@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
+import { world } from "./hardware.js";
 import { phone } from "./phone.js";
 import { radioGlobals } from "./radio.js";
 import { timerGlobals } from "./timers.js";
@@ -44,6 +45,7 @@ double("expo-task-manager", "tasks", named("taskManager"));
 double("expo/src/environment/ExpoGo", "system", named("expoGo"));
 double("react-native/Libraries/AppState/AppState", "system", asDefault("appState"));
 double("react-native/Libraries/Linking/Linking", "outputs", asDefault("linking"));
+double("react-native/Libraries/Modal/Modal", "modal", asDefault("Modal"));
 double("react-native/Libraries/Share/Share", "outputs", asDefault("share"));
 double(
 	"react-native/Libraries/Utilities/BackHandler",
@@ -62,4 +64,5 @@ jest.doMock(
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
 
+afterEach(() => expect(world.hardware.faults.splice(0)).toEqual([]));
 afterAll(() => phone.kill());

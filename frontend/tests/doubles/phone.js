@@ -6,6 +6,8 @@ import {
 	newRun,
 	PLATFORM,
 	readPermission,
+	setAppState,
+	VIEWFINDER,
 	world,
 } from "./hardware.js";
 import { readPicture } from "./pictures.js";
@@ -27,10 +29,22 @@ const toReading = ({ lat, lon, speedKmh, heading, time = Date.now() }) => ({
 	timestamp: IS_ANDROID ? time : time - 0.25,
 });
 
-const toScan = (text, type) =>
-	IS_ANDROID
-		? { type, raw: text, data: text.replaceAll("\x1d", "") }
-		: { type, data: type === "ean13" ? text.replace(/^0/, "") : text };
+// The preview crops the frame, and corners are in the view's own units.
+const cornersAround = y =>
+	[
+		[80, -20],
+		[280, -20],
+		[280, 20],
+		[80, 20],
+	].map(([x, offset]) => ({ x, y: y + offset }));
+
+const toScan = ({ text, type = "code128", y = VIEWFINDER.height / 2 }) => {
+	const cornerPoints = cornersAround(y);
+	if (IS_ANDROID)
+		return { type, raw: text, data: text.replaceAll("\x1d", ""), cornerPoints };
+	if (["code39", "pdf417", "codabar"].includes(type)) return { type, data: text };
+	return { type, data: type === "ean13" ? text.replace(/^0/, "") : text, cornerPoints };
+};
 
 const taskNames = kind =>
 	[...world.hardware.tasks]
@@ -60,10 +74,8 @@ const moveTo = appState => {
 	if (world.hardware.appState === appState) return;
 	for (const state of !IS_ANDROID && appState === "background"
 		? ["inactive", appState]
-		: [appState]) {
-		set({ appState: state });
-		emit("appState:change", state);
-	}
+		: [appState])
+		setAppState(state);
 	runOverdueTimers();
 };
 
@@ -119,7 +131,10 @@ export const phone = {
 		if (IS_ANDROID) emit("network", { isConnected: !isAirplaneMode });
 	},
 
-	/** For camera, location or notifications. `answer` is given if the app then asks. */
+	/**
+	 * For camera, location or notifications: "granted", "denied", "undetermined", "expired",
+	 * or for location "approximate". `answer` is given if the app then asks.
+	 */
 	setPermission: (name, status, { answer } = {}) => {
 		world.hardware.permissions[name] = status;
 		world.hardware.answers[name] = answer;
@@ -128,12 +143,19 @@ export const phone = {
 	lockKeychain: ({ times = Infinity } = {}) => set({ keychainRefusals: times }),
 	unlockKeychain: () => set({ keychainRefusals: 0 }),
 
-	scan: (text, { type = "code128", times = 1 } = {}) => {
+	/** One frame of the camera, with labels `{text, type?, y?}`. Android reports only the first. */
+	showLabels: labels => {
 		if (!phone.isScanning) throw new Error("No scanner is open.");
 		for (const { onBarcodeScanned, barcodeScannerSettings } of [...world.run.scanners]) {
-			if (!barcodeScannerSettings.barcodeTypes.includes(type)) continue;
-			for (let time = 0; time < times; time++) onBarcodeScanned(toScan(text, type));
+			labels
+				.map(toScan)
+				.filter(({ type }) => barcodeScannerSettings.barcodeTypes.includes(type))
+				.slice(0, IS_ANDROID ? 1 : undefined)
+				.forEach(scan => onBarcodeScanned(scan));
 		}
+	},
+	scan: (text, { type, times = 1 } = {}) => {
+		for (let time = 0; time < times; time++) phone.showLabels([{ text, type }]);
 	},
 	breakScanner: () =>
 		world.run.scanners.forEach(({ onMountError }) =>
@@ -216,7 +238,7 @@ export const phone = {
 	},
 };
 
-for (const name of "storage keychain tasks requests spoken notified tray printed opened vibrated".split(
+for (const name of "asked storage keychain tasks requests spoken notified tray printed opened vibrated".split(
 	" ",
 )) {
 	Object.defineProperty(phone, name, { get: () => world.hardware[name] });

@@ -13,7 +13,7 @@ const androidEngine = (disk, step, storage) => ({
 
 	read: key => {
 		const value = disk.rows.get(key) ?? null;
-		if (rowBytes(key, value) > ANDROID_CURSOR_WINDOW) {
+		if (disk.damaged.has(key) || rowBytes(key, value) > ANDROID_CURSOR_WINDOW) {
 			throw new Error("Row too big to fit into CursorWindow");
 		}
 		return value;
@@ -90,6 +90,9 @@ const iosEngine = (disk, step, storage) => {
 		keys: () => [...manifest.keys()],
 
 		read: key => {
+			// The key is forgotten with the error, so the next listing lacks it.
+			if (disk.damaged.has(key) && manifest.delete(key))
+				throw Object.assign(new Error("Failed to read storage file."), { key });
 			if (manifest.get(key) !== null) return manifest.get(key) ?? null;
 			if (!disk.rows.has(key)) manifest.delete(key);
 			return disk.rows.get(key) ?? null;
@@ -151,6 +154,9 @@ const open = (disk, { platform, capBytes }) => {
 		 */
 		onStep: null,
 
+		/** Makes the native read of that row fail. */
+		damage: key => void disk.damaged.add(key),
+
 		/** Nothing more reaches the disk, and no call ever settles. */
 		kill: () => {
 			isAlive = false;
@@ -196,7 +202,7 @@ export const createPhoneStorage = ({
 	platform,
 	capBytes = platform === "android" ? ANDROID_CAP : Infinity,
 }) => {
-	const disk = { rows: new Map(), manifest: "{}", bytes: 0 };
+	const disk = { rows: new Map(), damaged: new Set(), manifest: "{}", bytes: 0 };
 	if (platform === "ios") disk.bytes = bytesOf(disk.manifest);
 	return open(disk, { platform, capBytes });
 };

@@ -26,6 +26,7 @@ test("a notification shows in the foreground, and its tap is heard once", async 
 	expect(onOpened.mock.calls).toEqual([[{ id: "t1" }]]);
 
 	await notifications.show({ title: "New message" });
+	expect(phone.tray).toMatchObject([{ interruptionLevel: "timeSensitive" }]);
 	await notifications.clear();
 	expect(phone.tray).toEqual([]);
 });

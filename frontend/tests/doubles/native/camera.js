@@ -1,6 +1,12 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
-import { askPermission, nativeCall, readPermission, world } from "../hardware.js";
+import {
+	askPermission,
+	nativeCall,
+	readPermission,
+	VIEWFINDER,
+	world,
+} from "../hardware.js";
 
 const { run } = world;
 
@@ -10,6 +16,10 @@ export const Camera = {
 };
 
 export const CameraView = props => {
+	const layOut = useEffectEvent(() =>
+		props.onLayout?.({ nativeEvent: { layout: VIEWFINDER } }),
+	);
+	useEffect(() => layOut(), []);
 	useEffect(() => {
 		run.scanners.add(props);
 		return () => void run.scanners.delete(props);

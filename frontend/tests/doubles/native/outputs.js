@@ -1,8 +1,15 @@
-import { codedError, IS_ANDROID, nativeCall, world } from "../hardware.js";
+import {
+	codedError,
+	IS_ANDROID,
+	nativeCall,
+	presentSystemScreen,
+	world,
+} from "../hardware.js";
 
 const { run } = world;
 
 const open = (app, entry) => {
+	if (app === "share") presentSystemScreen("The share sheet");
 	if (world.hardware.missingApps.includes(app)) throw new Error(`No app can open ${app}`);
 	world.hardware.opened.push(entry);
 };
@@ -25,6 +32,7 @@ export const haptics = {
 
 export const print = {
 	printAsync: nativeCall(run, ({ html }) => {
+		presentSystemScreen("The print dialogue");
 		world.hardware.printed.push(html);
 		if (world.hardware.cancelsPrint && !IS_ANDROID) {
 			throw codedError("ERR_PRINT_INCOMPLETE", "Printing did not complete");

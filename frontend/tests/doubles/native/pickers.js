@@ -4,6 +4,7 @@ import {
 	IS_ANDROID,
 	nativeCall,
 	never,
+	presentSystemScreen,
 	readPermission,
 	world,
 } from "../hardware.js";
@@ -30,17 +31,20 @@ const toPhotoResult = photo => {
 };
 
 export const imagePicker = {
+	getCameraPermissionsAsync: nativeCall(run, () => readPermission("camera")),
 	requestCameraPermissionsAsync: nativeCall(run, () => askPermission("camera")),
 
 	launchCameraAsync: nativeCall(run, () => {
+		presentSystemScreen("The camera");
 		const { granted } = (IS_ANDROID ? askPermission : readPermission)("camera");
 		if (!granted) throw new Error("Missing camera permission");
 		return toPhotoResult(world.hardware.photos.shift());
 	}),
 
-	launchImageLibraryAsync: nativeCall(run, () =>
-		toPhotoResult(world.hardware.photos.shift()),
-	),
+	launchImageLibraryAsync: nativeCall(run, () => {
+		presentSystemScreen("The gallery");
+		return toPhotoResult(world.hardware.photos.shift());
+	}),
 
 	getPendingResultAsync: nativeCall(run, () => {
 		const { pendingPhoto } = world.hardware;
@@ -85,6 +89,7 @@ export const imageManipulator = {
 
 export const documentPicker = {
 	getDocumentAsync: nativeCall(run, () => {
+		presentSystemScreen("The file picker");
 		const next = world.hardware.documents.shift();
 		return next
 			? picked({

@@ -70,8 +70,8 @@ export const driverWithPhone = () => {
 			require("../../../index.js");
 		},
 
-		open: () => {
-			view = render(createElement(require("../../../App.js").default));
+		open: (wrap = app => app) => {
+			view = render(wrap(createElement(require("../../../App.js").default)));
 			world.run.views.add(view);
 		},
 

@@ -1,0 +1,37 @@
+import { useRef } from "react";
+import { Platform, ScrollView, TextInput } from "react-native";
+import { SPACE } from "../context/theme.js";
+
+// A list that holds only text must still be reachable by keyboard, to scroll it.
+export const SCROLLING = { keyboardShouldPersistTaps: "handled", tabIndex: 0 };
+
+/** Keeps the field in use in view as the keyboard takes its room. Only iOS needs the help. */
+export const FormScroll = props => {
+	const scroll = useRef(null);
+	const content = useRef(null);
+	const offset = useRef(0);
+
+	const showField = ({ nativeEvent: { layout } }) =>
+		TextInput.State.currentlyFocusedInput()?.measureLayout(
+			content.current,
+			(_left, top, _width, height) => {
+				const y = Math.min(top, top + height + SPACE.lg - layout.height);
+				if (y > offset.current) scroll.current?.scrollTo({ y });
+			},
+			// The field is somewhere else, as in a footer.
+			() => {},
+		);
+	const noteOffset = ({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y);
+
+	const isIos = Platform.OS === "ios";
+	return (
+		<ScrollView
+			{...SCROLLING}
+			ref={scroll}
+			innerViewRef={content}
+			onLayout={isIos ? showField : undefined}
+			onScroll={isIos ? noteOffset : undefined}
+			{...props}
+		/>
+	);
+};

@@ -1,0 +1,22 @@
+import { useEffect, useRef, useState } from "react";
+
+const SHOWN_MS = 2000;
+const SEEN_FOR_MS = 1000;
+
+/** Android reports one code a frame, so a label outside the picture can hide the one in it. */
+export const useCloserHint = () => {
+	const [isShown, setShown] = useState(false);
+	const seenAt = useRef(-Infinity);
+	useEffect(() => {
+		const timer = isShown && setTimeout(() => setShown(false), SHOWN_MS);
+		return () => clearTimeout(timer);
+	}, [isShown]);
+	return {
+		isShown,
+		seen: () => {
+			seenAt.current = performance.now();
+			setShown(false);
+		},
+		unseen: () => setShown(performance.now() - seenAt.current > SEEN_FOR_MS),
+	};
+};
