@@ -15,14 +15,17 @@ const multiGet = async keys => {
 	return parts.flat();
 };
 
+// A failed change rejects with a list of errors, in which nobody would find the full disk.
+const throwFirst = errors => Promise.reject([errors].flat()[0]);
+
 // AsyncStorage throws on an empty list.
 export const storage = {
 	getAllKeys: () => AsyncStorage.getAllKeys(),
 	multiGet,
 	multiSet: async pairs => {
-		if (pairs.length) await AsyncStorage.multiSet(pairs);
+		if (pairs.length) await AsyncStorage.multiSet(pairs).catch(throwFirst);
 	},
 	multiRemove: async keys => {
-		if (keys.length) await AsyncStorage.multiRemove(keys);
+		if (keys.length) await AsyncStorage.multiRemove(keys).catch(throwFirst);
 	},
 };
