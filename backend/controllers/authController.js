@@ -3,9 +3,10 @@ import { readOrRefuse } from "../../desk/refusal.js";
 import { credentialsSchema } from "../../contract/schemas/protocol.js";
 import { UPLOAD_URL } from "./uploadController.js";
 
-const clientOf = ({ ip = "", app }) => ({
+const clientOf = ({ ip = "", app, socket }) => ({
 	address: ipKeyGenerator(ip),
 	isProxy: app.get("trust proxy fn")(ip),
+	hasLeft: () => socket.destroyed,
 });
 
 export const createAuthController = ({ auth, desk }) => {

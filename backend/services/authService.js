@@ -67,8 +67,10 @@ export const createAuthService = options => {
 		},
 
 		/** The limits are read in the sign-in's own turn, so tries that wait are not failures. */
-		signIn: (role, credentials, client) =>
+		signIn: (role, credentials, { hasLeft, ...client }) =>
 			inTurn(async () => {
+				// Or those who gave up and tried again would make the line ever longer.
+				if (hasLeft()) throw new Refusal(408, "Nobody waits for this sign-in.");
 				const typed = credentials.username;
 				const username = findAccount(typed) ? typed : plainText(typed);
 				const attempt = { ...client, username: usernameKey(username) };

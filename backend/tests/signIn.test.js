@@ -48,6 +48,24 @@ test("other calls are answered while passwords are being checked", async t => {
 	await Promise.all(fleet);
 });
 
+test("a sign-in that was given up while it waited is not checked", async t => {
+	const { url, signIn } = await useService(t, { env: { PASSWORD_COST: "10" } });
+	const leaving = new AbortController();
+	const body = JSON.stringify({
+		companyCode: "DEMO",
+		username: "paid",
+		password: "guess",
+	});
+	const guesses = Array.from({ length: 20 }, () =>
+		fetch(`${url}/auth/login`, { method: "POST", body, signal: leaving.signal }),
+	);
+	await Promise.race(guesses);
+	leaving.abort();
+	await Promise.allSettled(guesses);
+	await signIn("basic");
+	await assert.doesNotReject(signIn("paid"), "Ten checked guesses would have blocked it");
+});
+
 test("behind a proxy, one client's wrong sign-ins lock out no other", async t => {
 	const { attempt, guess } = behindProxy(await useService(t));
 	const [guesser, driver] = ["192.0.2.1", "192.0.2.2"];
