@@ -168,6 +168,13 @@ const useTheRest = async (app, look) => {
 	}
 	await app.sees("30.8 L/100 km");
 	await look("refuels");
+	await app.tap(/^385/);
+	await app.type("Price per litre", "1629");
+	await look("refuel-correction");
+	await app.tap("Save refuel");
+	await look("refuel-question");
+	await app.tap("No, change it");
+	await app.back();
 	await app.back();
 
 	await app.tap("Trailers");
@@ -200,6 +207,10 @@ const useTheRest = async (app, look) => {
 	await app.tap("Save record");
 	await app.sees("09:15 – 10:00");
 	await look("activity-log");
+	await app.sees("At dispatch");
+	await app.tap(/^Waiting/);
+	await look("activity-locked");
+	await app.tap("Close");
 	await app.back();
 	await app.back();
 };

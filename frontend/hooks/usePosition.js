@@ -1,6 +1,8 @@
 import { useEffect } from "react";
-import { useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 import { checkLocationAccess, refreshFix } from "../store/thunks/positionThunks.js";
+import { recentPosition } from "../store/thunks/recordThunks.js";
+import { usePhoneNow } from "./useNow.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = { refreshFix, checkLocationAccess };
@@ -16,4 +18,11 @@ export const useFixInAdvance = () => {
 	useEffect(() => {
 		if (access === "granted") refresh();
 	}, [refresh, access]);
+};
+
+/** Where the truck is, for a screen that offers something by place. */
+export const useRecentPosition = () => {
+	useFixInAdvance();
+	const now = usePhoneNow();
+	return useSelector(state => recentPosition(state, now), shallowEqual);
 };

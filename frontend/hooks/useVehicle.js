@@ -1,21 +1,42 @@
 import { useSelector } from "react-redux";
-import { selectIsPaid } from "../store/slices/sessionSlice.js";
-import { coupleUnit, logRefuel, uncoupleUnit } from "../store/thunks/vehicleThunks.js";
+import {
+	selectAdvice,
+	selectListedRefuels,
+	selectOwnRefuels,
+	selectRefuelsOf,
+} from "../store/selectors/refuelSelectors.js";
 import {
 	selectCoupledUnits,
-	selectDirectives,
-	selectRefuels,
 	selectTachoSnapshots,
 } from "../store/selectors/viewSelectors.js";
+import { selectIsPaid } from "../store/slices/sessionSlice.js";
+import {
+	correctRefuel,
+	coupleUnit,
+	disputeOdometer,
+	logRefuel,
+	takeBackRefuel,
+	uncoupleUnit,
+} from "../store/thunks/vehicleThunks.js";
 import { useVerbs } from "./useVerbs.js";
 
-const VERBS = { logRefuel, coupleUnit, uncoupleUnit };
+const VERBS = {
+	logRefuel,
+	correctRefuel,
+	takeBackRefuel,
+	disputeOdometer,
+	coupleUnit,
+	uncoupleUnit,
+};
 const NONE = [];
 
 const ifPaid = select => state => (selectIsPaid(state) ? select(state) : NONE);
 
 export const useVehicleVerbs = () => useVerbs(VERBS);
-export const useRefuels = () => useSelector(selectRefuels);
-export const useDirectives = () => useSelector(ifPaid(selectDirectives));
+export const useVehicleRefuels = vehicleId =>
+	useSelector(state => selectRefuelsOf(state, vehicleId));
+export const useListedRefuels = () => useSelector(selectListedRefuels);
+export const useOwnRefuels = () => useSelector(selectOwnRefuels);
+export const useDirectives = () => useSelector(ifPaid(selectAdvice));
 export const useCoupledUnits = () => useSelector(selectCoupledUnits);
 export const useTachoSnapshots = () => useSelector(ifPaid(selectTachoSnapshots));

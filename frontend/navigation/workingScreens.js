@@ -52,7 +52,12 @@ export const WORKING_SCREENS = {
 	[ROUTE.activityForm]: titled(ActivityFormScreen, "Activity record"),
 	[ROUTE.messages]: titled(MessagesScreen, "Messages"),
 	[ROUTE.refuel]: titled(RefuelScreen, "Refuel"),
-	[ROUTE.refuelForm]: titled(RefuelFormScreen, "Add refuel"),
+	[ROUTE.refuelForm]: {
+		component: RefuelFormScreen,
+		options: ({ route }) => ({
+			title: route.params?.refuelId ? "Correct refuel" : "Add refuel",
+		}),
+	},
 	[ROUTE.trailers]: titled(TrailersScreen, "Trailers"),
 	[ROUTE.couple]: titled(CoupleScreen, "Couple a unit"),
 	[ROUTE.tachograph]: titled(TachographScreen, "Tachograph"),

@@ -19,7 +19,7 @@ import { useTransports } from "../hooks/useTransports.js";
 import { useDirectives } from "../hooks/useVehicle.js";
 import { ROUTE } from "../utils/routes.js";
 import { activityName, describeSpan } from "../utils/rules/activityRules.js";
-import { isExpired } from "../utils/rules/refuelRules.js";
+import { isStillAdvised } from "../utils/rules/directiveRules.js";
 import { isOffer, needsDriver } from "../utils/rules/transportRules.js";
 import { describeOutbox } from "../utils/words/outboxWords.js";
 
@@ -103,7 +103,7 @@ export const HomeScreen = ({ navigation }) => {
 	const phoneNow = usePhoneNow();
 	const isPaid = useIsPaid();
 	const { current } = useStatuses();
-	const directive = useDirectives().find(one => !isExpired(one, now));
+	const directive = useDirectives().find(one => isStillAdvised(one, now));
 
 	return (
 		<Frame>

@@ -1,74 +1,111 @@
-import { Banner } from "../components/Banner.js";
+import isEqual from "fast-deep-equal";
+import { useState } from "react";
 import { Button } from "../components/Button.js";
-import { Card } from "../components/Card.js";
-import { SwitchRow } from "../components/ChoiceRows.js";
-import { Field, NumberField } from "../components/Field.js";
+import { RefuelForm } from "../components/day/RefuelForm.js";
+import { EmptyState } from "../components/EmptyState.js";
 import { Screen } from "../components/Screen.js";
-import { DraftPhotos } from "../components/tasks/Photos.js";
+import { ConfirmSheet } from "../components/Sheet.js";
 import { useDraft } from "../hooks/useDraft.js";
-import { useForm } from "../hooks/useForm.js";
-import { usePhotos } from "../hooks/usePhotos.js";
+import { useNow } from "../hooks/useNow.js";
+import { useRecentPosition } from "../hooks/usePosition.js";
 import { useSession } from "../hooks/useSession.js";
-import { useRefuels, useVehicleVerbs } from "../hooks/useVehicle.js";
+import {
+	useDirectives,
+	useOwnRefuels,
+	useVehicleRefuels,
+	useVehicleVerbs,
+} from "../hooks/useVehicle.js";
 import { DRAFT } from "../utils/draftKeys.js";
+import { refuelAsTyped } from "../utils/forms/refuelForm.js";
 import { ROUTE } from "../utils/routes.js";
-import { odometerDoubt, REFUEL_NUMBERS, refuelForm } from "../utils/rules/refuelRules.js";
-import { formatNumber } from "../utils/words/format.js";
+import { directiveAt, isStillAdvised } from "../utils/rules/directiveRules.js";
 
-const BLANK = {
-	litres: "",
-	pricePerLitre: "",
-	odometerKm: "",
-	stationName: "",
-	fullTank: true,
-};
-
-export const RefuelFormScreen = ({ navigation }) => {
+const NewRefuel = ({ navigation, directiveId }) => {
+	const now = useNow();
+	const position = useRecentPosition();
 	const { vehicle } = useSession();
 	const { logRefuel } = useVehicleVerbs();
-	const previous = useRefuels().at(-1);
-	const draft = useDraft(DRAFT.refuel(vehicle?.id), BLANK);
-	const form = useForm(draft, refuelForm(previous));
-	const photos = usePhotos(draft, { most: 1 });
+	const advised = useDirectives().filter(one => isStillAdvised(one, now));
+	const here =
+		advised.find(({ id }) => id === directiveId) ?? directiveAt(advised, position);
+	const draft = useDraft(
+		DRAFT.refuel(vehicle?.id),
+		refuelAsTyped({ stationName: here?.stationName }),
+	);
+	return (
+		<RefuelForm
+			draft={draft}
+			refuels={useVehicleRefuels(vehicle?.id)}
+			directives={here ? [here, ...advised] : advised}
+			onSave={logRefuel}
+			onSaved={() => navigation.popTo(ROUTE.refuel, { tab: "refuels" })}
+		/>
+	);
+};
 
-	const doubt = odometerDoubt(draft.values.odometerKm, previous);
-	const number = name => ({ rules: REFUEL_NUMBERS[name], ...form.field(name) });
-	const save = () =>
-		form.submit(
-			(fields, record) => logRefuel({ ...record, fields }),
-			() => navigation.popTo(ROUTE.refuel, { tab: "refuels" }),
+const Correction = ({ navigation, original }) => {
+	const { correctRefuel, takeBackRefuel } = useVehicleVerbs();
+	const [isTakingBack, setTakingBack] = useState(false);
+	const saved = {
+		...refuelAsTyped(original),
+		keptMediaIds: original.receiptMediaId ? [original.receiptMediaId] : [],
+	};
+	const draft = useDraft(DRAFT.correctRefuel(original.id), saved);
+	const directives = useDirectives().filter(({ id }) => id === original.directiveId);
+
+	const save = ({ values, ...record }) => {
+		const isChanged =
+			record.files.length > 0 ||
+			Object.keys(saved).some(name => !isEqual(saved[name], values[name]));
+		return (
+			isChanged &&
+			correctRefuel(original, { ...record, keptMediaIds: values.keptMediaIds })
 		);
+	};
 
 	return (
-		<Screen
-			footer={
-				<Button
-					label="Save refuel"
-					icon="checkmark"
-					busy={form.action.busy}
-					onPress={save}
-				/>
-			}
-			error={form.action.error ?? form.summary}
+		<RefuelForm
+			draft={draft}
+			refuels={useVehicleRefuels(original.vehicleId)}
+			corrected={original}
+			directives={directives}
+			onSave={save}
+			onSaved={navigation.goBack}
 		>
-			<Card>
-				<NumberField label="Litres" {...number("litres")} />
-				<NumberField
-					label="Odometer"
-					unit="km"
-					placeholder={previous && `Last: ${formatNumber(previous.odometerKm)}`}
-					{...number("odometerKm")}
+			<Button
+				tone="red"
+				icon="trash-outline"
+				label="Take back"
+				onPress={() => setTakingBack(true)}
+			/>
+			{isTakingBack && (
+				<ConfirmSheet
+					title="Take this refuel back?"
+					text="It no longer counts. Dispatch still sees it, marked as taken back."
+					confirm={{ label: "Take it back", tone: "red" }}
+					onConfirm={() =>
+						draft.submit(() => takeBackRefuel(original), navigation.goBack)
+					}
+					onClose={() => setTakingBack(false)}
 				/>
-				{doubt && <Banner title={doubt} />}
-				<NumberField label="Price per litre (optional)" {...number("pricePerLitre")} />
-				<Field
-					label="Station (optional)"
-					returnKeyType="done"
-					{...form.field("stationName")}
-				/>
-			</Card>
-			<SwitchRow title="Full tank" {...form.field("fullTank")} />
-			<DraftPhotos draft={draft} photos={photos} takeLabel="Photo of receipt" />
+			)}
+		</RefuelForm>
+	);
+};
+
+/** A new refuel, perhaps for `directiveId`, or with `refuelId` a correction. */
+export const RefuelFormScreen = ({ navigation, route: { params = {} } }) => {
+	const refuels = useOwnRefuels();
+	const [original] = useState(() => refuels.find(({ id }) => id === params.refuelId));
+	if (!params.refuelId) return <NewRefuel navigation={navigation} {...params} />;
+	if (original) return <Correction navigation={navigation} original={original} />;
+	return (
+		<Screen>
+			<EmptyState
+				icon="checkmark-circle"
+				title="Already changed"
+				hint="This refuel has been corrected or taken back."
+			/>
 		</Screen>
 	);
 };

@@ -8,7 +8,7 @@ import { useNow } from "../hooks/useNow.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useDirectives } from "../hooks/useVehicle.js";
 import { ROUTE } from "../utils/routes.js";
-import { isExpired } from "../utils/rules/refuelRules.js";
+import { isStillAdvised } from "../utils/rules/directiveRules.js";
 
 const TABS = [
 	{ value: "directives", label: "Directives" },
@@ -19,7 +19,8 @@ const Directives = ({ tabs }) => {
 	const now = useNow();
 	const isPaid = useIsPaid();
 	const directives = useDirectives();
-	const expired = directives.filter(directive => isExpired(directive, now));
+	const advised = directives.filter(directive => isStillAdvised(directive, now));
+	const over = directives.filter(directive => !advised.includes(directive));
 	const empty = isPaid ? (
 		<EmptyState
 			icon="water-outline"
@@ -31,7 +32,7 @@ const Directives = ({ tabs }) => {
 	);
 	return (
 		<List
-			data={[...directives.slice(expired.length), ...expired.reverse()]}
+			data={[...advised, ...over.reverse()]}
 			above={tabs}
 			empty={empty}
 			initialNumToRender={3}

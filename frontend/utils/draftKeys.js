@@ -12,5 +12,6 @@ export const DRAFT = {
 	activity: statusId => ["activity", statusId],
 	message: () => ["message"],
 	refuel: vehicleId => ["refuel", vehicleId],
+	correctRefuel: refuelId => ["correct refuel", refuelId],
 	couple: () => ["couple"],
 };

@@ -1,7 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { isExpired } from "../../utils/rules/refuelRules.js";
+import { ROUTE } from "../../utils/routes.js";
+import { isStillAdvised } from "../../utils/rules/directiveRules.js";
 import { formatAmount, formatWhen } from "../../utils/words/format.js";
 import { Badge, Badges } from "../Badge.js";
+import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { NavigateButton } from "../stop/NavigateButton.js";
 import { RouteMap } from "../stop/RouteMap.js";
@@ -10,23 +13,29 @@ import { Text } from "../Text.js";
 export const describeDirective = ({ maxLitres, validUntil }, now) =>
 	`Up to ${formatAmount(maxLitres, "L")} · until ${formatWhen(validUntil, now)}`;
 
+const endingOf = ({ followed, cancelled }) =>
+	followed
+		? { icon: "checkmark-circle", tone: "green", label: "Refuelled" }
+		: {
+				icon: "close-circle-outline",
+				tone: "grey",
+				label: cancelled ? "Cancelled" : "Expired",
+			};
+
 export const DirectiveCard = ({ directive, now }) => {
 	const points = [directive];
-	const expired = isExpired(directive, now);
-	const tone = expired ? "muted" : undefined;
+	const navigation = useNavigation();
+	const isOver = !isStillAdvised(directive, now);
+	const tone = isOver ? "muted" : undefined;
 	return (
-		<Card tone={expired ? "grey" : undefined}>
+		<Card tone={isOver ? "grey" : undefined}>
 			<Text variant="heading" tone={tone}>
 				{directive.stationName}
 			</Text>
 			<Text tone={tone}>{describeDirective(directive, now)}</Text>
-			{expired ? (
+			{isOver ? (
 				<Badges>
-					<Badge
-						icon="close-circle-outline"
-						tone="grey"
-						label={directive.cancelled ? "Cancelled" : "Expired"}
-					/>
+					<Badge {...endingOf(directive)} />
 				</Badges>
 			) : (
 				<>
@@ -36,6 +45,14 @@ export const DirectiveCard = ({ directive, now }) => {
 						style={styles.map}
 					/>
 					<NavigateButton to={directive} name={directive.stationName} />
+					<Button
+						tone="grey"
+						icon="water-outline"
+						label="Refuel here"
+						onPress={() =>
+							navigation.navigate(ROUTE.refuelForm, { directiveId: directive.id })
+						}
+					/>
 				</>
 			)}
 		</Card>

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRefuels } from "../../hooks/useVehicle.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useListedRefuels } from "../../hooks/useVehicle.js";
 import { ROUTE } from "../../utils/routes.js";
 import { refuelsByMonth } from "../../utils/rules/refuelRules.js";
 import { formatAmount, formatNumber, formatWhen } from "../../utils/words/format.js";
@@ -12,10 +13,14 @@ import { Row } from "../Row.js";
 import { List } from "../Screen.js";
 import { DeliveryBadge } from "../stop/DeliveryBadge.js";
 
-const MonthTotals = ({ month, litres, cost, allPriced }) => (
+const MonthTotals = ({ month, refuels, litres, cost, allPriced }) => (
 	<Card tone="blue">
 		<Line wrap>
-			<Figure variant="title" label={month} value={`${formatNumber(litres, 1)} L`} />
+			<Figure
+				variant="title"
+				label={refuels.every(({ isOwn }) => isOwn) ? month : `${month}, yours`}
+				value={`${formatNumber(litres, 1)} L`}
+			/>
 			{cost > 0 && (
 				<Figure
 					variant="title"
@@ -27,7 +32,7 @@ const MonthTotals = ({ month, litres, cost, allPriced }) => (
 	</Card>
 );
 
-const RefuelRow = ({ refuel, onOpenReceipt }) => {
+const RefuelRow = ({ refuel, plate, onOpen }) => {
 	const {
 		litres,
 		pricePerLitre,
@@ -40,6 +45,7 @@ const RefuelRow = ({ refuel, onOpenReceipt }) => {
 	} = refuel;
 	const facts = [
 		formatWhen(at),
+		plate,
 		formatAmount(odometerKm, "km"),
 		pricePerLitre && `${pricePerLitre} a litre`,
 		receiptMediaId && "Receipt",
@@ -48,9 +54,12 @@ const RefuelRow = ({ refuel, onOpenReceipt }) => {
 		<Row
 			title={[formatAmount(litres, "L"), stationName].filter(Boolean).join(" · ")}
 			detail={facts.filter(Boolean).join(" · ")}
-			onPress={receiptMediaId && (() => onOpenReceipt(receiptMediaId))}
+			onPress={refuel.isOwn ? onOpen : undefined}
 		>
 			<Badges>
+				{!refuel.isOwn && (
+					<Badge icon="person-outline" tone="grey" label="Another driver" />
+				)}
 				<Badge
 					icon={fullTank ? "water" : "water-outline"}
 					tone="grey"
@@ -63,7 +72,11 @@ const RefuelRow = ({ refuel, onOpenReceipt }) => {
 						label={`${per100Km.toFixed(1)} L/100 km`}
 					/>
 				)}
-				<DeliveryBadge recordId={refuel.id} />
+				{refuel.replaces && <Badge icon="pencil-outline" tone="grey" label="Corrected" />}
+				{refuel.dispute && (
+					<Badge icon="warning-outline" tone="amber" label="Odometer disputed" />
+				)}
+				{refuel.isOwn && <DeliveryBadge recordId={refuel.id} />}
 			</Badges>
 		</Row>
 	);
@@ -71,13 +84,14 @@ const RefuelRow = ({ refuel, onOpenReceipt }) => {
 
 export const RefuelList = ({ above }) => {
 	const navigation = useNavigation();
-	const refuels = useRefuels();
+	const refuels = useListedRefuels();
+	const { vehicle, vehicles } = useSession();
 	const rows = refuelsByMonth(refuels).flatMap(totals => [
 		{ id: totals.month, totals },
 		...totals.refuels,
 	]);
-	const openReceipt = id =>
-		navigation.navigate(ROUTE.picture, { media: { id }, label: "Receipt" });
+	const otherPlate = ({ vehicleId }) =>
+		vehicleId !== vehicle?.id && vehicles?.find(({ id }) => id === vehicleId)?.plate;
 	return (
 		<List
 			data={rows}
@@ -93,7 +107,11 @@ export const RefuelList = ({ above }) => {
 				item.totals ? (
 					<MonthTotals {...item.totals} />
 				) : (
-					<RefuelRow refuel={item} onOpenReceipt={openReceipt} />
+					<RefuelRow
+						refuel={item}
+						plate={otherPlate(item)}
+						onOpen={() => navigation.navigate(ROUTE.refuelForm, { refuelId: item.id })}
+					/>
 				)
 			}
 		/>

@@ -57,9 +57,7 @@ export const selectUnreadIds = createSelector([selectMessages], messages =>
 
 export const selectDirectives = selectCopied("directives", "validUntil");
 
-export const selectRefuels = ofThisVehicle(
-	withOwnRecords("refuels", selectCopied("refuels", "at")),
-);
+export const selectRefuels = withOwnRecords("refuels", selectCopied("refuels", "at"));
 
 export const selectCouplings = withOwnRecords(
 	"couplings",

@@ -1,6 +1,6 @@
 import { indexById } from "../../../contract/apply/entries.js";
 import { isUnread } from "../../../contract/vocabulary.js";
-import { isExpired } from "../../utils/rules/refuelRules.js";
+import { isExpired } from "../../utils/rules/directiveRules.js";
 import { isOffer } from "../../utils/rules/transportRules.js";
 import { lostUnitNotices } from "../../utils/words/couplingNotices.js";
 import { describePlanChanges } from "../../utils/words/planChanges.js";

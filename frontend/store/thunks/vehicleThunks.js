@@ -21,6 +21,28 @@ export const logRefuel = ({ id, fields, files = [] }) =>
 		files,
 	});
 
+export const correctRefuel = (original, { id, fields, files, keptMediaIds }) =>
+	saveRecord({
+		id,
+		kind: KIND.refuelCorrected,
+		payload: {
+			...fields,
+			vehicleId: original.vehicleId,
+			receiptMediaId: files[0]?.id ?? keptMediaIds[0],
+			replaces: original.id,
+			refuelledAt: original.at,
+		},
+		files,
+	});
+
+const amendRefuel =
+	kind =>
+	({ id, vehicleId }) =>
+		saveRecord({ kind, payload: { vehicleId, targetId: id } });
+
+export const takeBackRefuel = amendRefuel(KIND.refuelRemoved);
+export const disputeOdometer = amendRefuel(KIND.odometerDisputed);
+
 export const coupleUnit = ({ id, unitId, unitType }) =>
 	saveForVehicle({ id, kind: KIND.coupled, payload: { unitId, unitType } });
 

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { readForm } from "../../utils/forms/formFields.js";
+import { refuelAsTyped, refuelDoubts, refuelForm } from "../../utils/forms/refuelForm.js";
+import { isExpired } from "../../utils/rules/directiveRules.js";
 import {
-	isExpired,
-	odometerDoubt,
-	refuelForm,
+	readingsAround,
 	refuelsByMonth,
 	withConsumption,
 } from "../../utils/rules/refuelRules.js";
@@ -13,6 +13,7 @@ const fill = (odometerKm, litres, fullTank, more) => ({
 	odometerKm,
 	litres,
 	fullTank,
+	isOwn: true,
 	...more,
 });
 
@@ -41,26 +42,30 @@ test("litres are above 0 and at most 1,500, and the odometer does not go back", 
 	assert.match(submit({ odometerKm: "" }).errors.odometerKm, /Enter a number/);
 });
 
-test("consumption shows only between full tanks, and counts the part fills between", () => {
+test("consumption shows only between full tanks, and counts every litre between", () => {
 	const refuels = [
 		fill(500, 50, false),
 		fill(1000, 400, true),
 		fill(1400, 100, false),
 		fill(2000, 200, true),
-		fill(2000, 5, true),
+		fill(3000, 200, true),
+		fill(3000, 100, true),
+		fill(35_000, 140, true, { dispute: {} }),
+		fill(4000, 140, true),
 	];
 	assert.deepEqual(
 		withConsumption(refuels).map(refuel => refuel.per100Km),
-		[undefined, undefined, undefined, 30, undefined],
+		[undefined, undefined, undefined, 30, undefined, 30, undefined, 28],
 	);
 });
 
-test("each month has its totals, and says if a price is missing", () => {
+test("each month has the driver's own totals, and says if a price is missing", () => {
 	const at = (month, day) => new Date(2030, month, day, 12).toISOString();
 	const months = refuelsByMonth([
 		fill(1, 100, true, { at: at(3, 30), pricePerLitre: 1.5 }),
 		fill(2, 10, true, { at: at(4, 1), pricePerLitre: 2 }),
 		fill(3, 20, true, { at: at(4, 2) }),
+		fill(4, 500, true, { at: at(4, 3), pricePerLitre: 2, isOwn: false }),
 	]);
 	assert.deepEqual(
 		months.map(({ month, litres, cost, allPriced }) => [month, litres, cost, allPriced]),
@@ -79,7 +84,28 @@ test("a directive expires once its time has passed", () => {
 	);
 });
 
-test("a reading far past the last one is questioned", () => {
-	assert.equal(odometerDoubt("126000", fill(120_000)), undefined);
-	assert.match(odometerDoubt("1.210.000", fill(120_000)), /1\s090\s000\skm since/);
+test("a reading far past the last one, or an unusual price, is asked about", () => {
+	const doubts = (fields, ...others) =>
+		refuelDoubts(fill(126_000, 300, true, fields), fill(120_000), others).join();
+	assert.equal(doubts({ pricePerLitre: 1.659 }), "");
+	assert.match(doubts({ odometerKm: 1_210_000 }), /1\s090\s000\skm since/);
+	assert.match(doubts({ pricePerLitre: 1659 }), /costs 497\s700/);
+	assert.match(doubts({ pricePerLitre: 16.59 }, { pricePerLitre: 1.7 }), /costs/);
+	assert.equal(doubts({ pricePerLitre: 612 }, { pricePerLitre: 598 }), "");
+});
+
+test("a correction lies between the readings around it, unless they are disputed", () => {
+	const refuels = [100, 9999, 200, 300].map(km =>
+		fill(km, 1, true, { id: km, dispute: km === 9999 }),
+	);
+	const { previous, next } = readingsAround(refuels, refuels[2]);
+	assert.deepEqual(
+		[previous.id, next.id, readingsAround(refuels).previous.id],
+		[100, 300, 300],
+	);
+	const typed = refuelAsTyped({ litres: 1.25, pricePerLitre: 1.659, odometerKm: 301 });
+	assert.match(
+		readForm(refuelForm(previous, next), typed).errors.odometerKm,
+		/next reading/,
+	);
 });
