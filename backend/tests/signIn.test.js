@@ -1,7 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
+import { openDatabase } from "../config/database.js";
+import { createAccountModel } from "../models/account.model.js";
+import { createSettingModel } from "../models/setting.model.js";
+import { createAuthService } from "../services/authService.js";
 import { createSignInLimits } from "../services/signInLimits.js";
 import { useService } from "./onBothApis.js";
+import { scratchDir } from "./scratchDir.js";
 
 const times = (length, make) =>
 	Promise.all(Array.from({ length }, (_, index) => make(index)));
@@ -37,33 +45,32 @@ test("wrong passwords lock one username, and a whole fleet still signs in", asyn
 	assert.equal(new Set(fleet.map(driver => driver.token)).size, 500);
 });
 
-test("other calls are answered while passwords are being checked", async t => {
-	const { signIn } = await useService(t, { env: { PASSWORD_COST: "10" } });
-	const working = await signIn("paid");
-	let signedIn = 0;
-	const fleet = Array.from({ length: 24 }, () => signIn("basic").then(() => signedIn++));
-	await Promise.race(fleet);
-	await working.fetch();
-	assert.ok(signedIn < 20, `The fetch waited for ${signedIn} sign-ins`);
-	await Promise.all(fleet);
-});
-
-test("a sign-in that was given up while it waited is not checked", async t => {
-	const { url, signIn } = await useService(t, { env: { PASSWORD_COST: "10" } });
-	const leaving = new AbortController();
-	const body = JSON.stringify({
-		companyCode: "DEMO",
-		username: "paid",
-		password: "guess",
+test("checking passwords leaves a thread for other work, and skips whoever has left", async t => {
+	const db = openDatabase(scratchDir());
+	t.after(() => db.close());
+	const auth = createAuthService({
+		accounts: createAccountModel(db),
+		settings: createSettingModel(db),
+		companyId: "DEMO",
+		passwordCost: 10,
+		onSessionEnd: () => {},
 	});
-	const guesses = Array.from({ length: 20 }, () =>
-		fetch(`${url}/auth/login`, { method: "POST", body, signal: leaving.signal }),
-	);
-	await Promise.race(guesses);
-	leaving.abort();
-	await Promise.allSettled(guesses);
-	await signIn("basic");
-	await assert.doesNotReject(signIn("paid"), "Ten checked guesses would have blocked it");
+	auth.saveAccount({
+		id: "paid",
+		role: "driver",
+		passwordHash: await auth.hashPassword("secret"),
+	});
+	const credentials = { companyCode: "DEMO", username: "paid", password: "secret" };
+	const signIn = hasLeft =>
+		auth.signIn("driver", credentials, { hasLeft: () => hasLeft });
+
+	let signedIn = 0;
+	const fleet = times(12, () => signIn(false).then(() => signedIn++));
+	await nextTurn();
+	await promisify(gzip)("An answer");
+	assert.ok(signedIn < 9, `The answer waited for ${signedIn} sign-ins`);
+	await assert.rejects(signIn(true), { status: 408 });
+	await fleet;
 });
 
 test("behind a proxy, one client's wrong sign-ins lock out no other", async t => {
