@@ -1,30 +1,24 @@
-import { LIMITS } from "../contract/limits.js";
 import { CHANGE_LISTS } from "../contract/schemas/protocol.js";
 import { FLEET, isInPlan, ofDriver, ofVehicle } from "./audiences.js";
+import { readCursor, writeCursor } from "./cursors.js";
 import { requireDriver } from "./fleet.js";
 import { asSeenBy } from "./privacy.js";
 import { readOrRefuse } from "./refusal.js";
 import { changesQuerySchema } from "./requests.js";
+import { currentRun, wholeUntil } from "./runs.js";
 
-const PAGE_BYTES = LIMITS.jsonBytes * 0.9;
-const CURSOR = /^([\w-]+)\.(\d+)\.(\d+)\.(.*)$/s;
+// About a minute at 16 kbit/s, so that a link which breaks has still brought something.
+const PAGE_BYTES = 128 * 1024;
 
-/**
- * A phone has had the changes up to `after`. It is sent every change past `horizon`,
- * and of those before it only the ones that are still current. A cursor from another
- * driver, plan or vehicle therefore starts again without missing a withdrawal.
- */
-const readCursor = (store, cursor, scope) => {
-	const latest = store.latestChange();
-	const [, storeId, ...parts] = CURSOR.exec(cursor) ?? [];
-	const [after, horizon] = parts.map(Number);
-	if (storeId !== store.id || Math.max(after, horizon) > latest) {
-		return { after: 0, horizon: latest };
-	}
-	return parts[2] === scope
-		? { after, horizon }
-		: { after: 0, horizon: Math.max(after, horizon) };
-};
+// Nothing is learnt from one of these that is no longer current.
+const READINGS = ["tachoSnapshots", "temperatures"];
+
+/** In the order in which they are sent: what is open first, and a vehicle's readings last. */
+const streamsFor = (driverId, vehicleId = "") =>
+	[true, false].flatMap(isOpen => [
+		{ audiences: [FLEET, ofDriver(driverId)], isOpen },
+		{ audiences: [ofVehicle(vehicleId)], isOpen },
+	]);
 
 // A status that was removed before it arrived has no start yet.
 const isBare = (list, entry) => list === "statuses" && !entry.start;
@@ -35,32 +29,49 @@ const isSecondCopy = ({ audience, list, entry }, vehicleId) =>
 	entry.vehicleId === vehicleId &&
 	audience !== ofVehicle(vehicleId);
 
+const historyFor = (desk, known) => {
+	const history = currentRun(desk).id;
+	return !known || known === history
+		? { history }
+		: { history, resendSince: wholeUntil(desk, known) };
+};
+
 export const getChanges = (desk, driverId, query) => {
 	const { store } = desk;
-	const { since = "", vehicleId } = readOrRefuse(changesQuerySchema, query);
+	const { since = "", vehicleId, history } = readOrRefuse(changesQuerySchema, query);
 	const driver = requireDriver(desk, driverId);
 	const scope = [driver.id, driver.tier, vehicleId].join(".");
-	const { after, horizon } = readCursor(store, since, scope);
-	const audiences = [FLEET, ofDriver(driverId), ofVehicle(vehicleId ?? "")];
+	const { places, horizon } = readCursor(desk, since, scope);
+	const streams = streamsFor(driverId, vehicleId);
+	const reached = streams.map((_, index) => places[index] ?? places[0]);
 	const lists = Object.fromEntries(Object.keys(CHANGE_LISTS).map(list => [list, []]));
 	const page = (upTo, more) => ({
-		cursor: [store.id, upTo, horizon, scope].join("."),
+		cursor: writeCursor(desk, { places: upTo, horizon }, scope),
 		more,
+		...historyFor(desk, history),
 		driver,
 		...lists,
 	});
 
 	let bytes = 0;
-	let upTo = after;
-	for (const change of store.changes({ audiences, after, horizon, now: desk.now() })) {
-		const { list, entry } = change;
-		if (!isInPlan(driver, list) || isBare(list, entry)) continue;
-		if (isSecondCopy(change, vehicleId)) continue;
-		if (bytes > 0 && bytes + change.bytes > PAGE_BYTES) return page(upTo, true);
-		lists[list].push(asSeenBy(desk, driverId, list, entry));
-		bytes += change.bytes;
-		upTo = change.number;
+	for (const [index, stream] of streams.entries()) {
+		const range = {
+			after: reached[index],
+			horizon,
+			now: desk.now(),
+			onlyCurrent: READINGS,
+		};
+		for (const change of store.changes({ ...stream, ...range })) {
+			const { list, entry } = change;
+			if (!isInPlan(driver, list) || isBare(list, entry)) continue;
+			if (isSecondCopy(change, vehicleId)) continue;
+			if (bytes > 0 && bytes + change.bytes > PAGE_BYTES)
+				return page(reached.fill(store.latestChange(), 0, index), true);
+			lists[list].push(asSeenBy(desk, driverId, list, entry));
+			bytes += change.bytes;
+			reached[index] = change.number;
+		}
 	}
 	// Other drivers' changes leave the cursor alone, so an idle phone has nothing to save.
-	return page(Math.max(upTo, horizon), false);
+	return page([Math.max(...reached, horizon)], false);
 };

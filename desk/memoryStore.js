@@ -1,4 +1,5 @@
 import { byTime } from "../contract/apply/entries.js";
+import { ALWAYS } from "./publish.js";
 
 const parsed = ({ json }) => JSON.parse(json);
 const newest = (rows, last) => (last ? rows.slice(-last) : rows);
@@ -8,8 +9,8 @@ const newest = (rows, last) => (last ? rows.slice(-last) : rows);
  * list and id. Each change to an entry takes the next number.
  */
 export const createMemoryStore = () => {
-	const records = new Map();
-	const entries = new Map();
+	let records = new Map();
+	let entries = new Map();
 	let latestChange = 0;
 	const keyOf = (...parts) => JSON.stringify(parts);
 	const where = (rows, fits) => [...rows.values()].filter(fits);
@@ -25,7 +26,12 @@ export const createMemoryStore = () => {
 			records.set(id, { driverId, kind, topic, json: JSON.stringify(record) });
 		},
 		ownerOfRecord: id => records.get(id)?.driverId,
-		recordsOfTopic: topic => where(records, row => row.topic === topic).map(parsed),
+		latestRecord: () => [...records.values()].slice(-1).map(parsed)[0],
+		recordsOfTopic: (topic, { last } = {}) =>
+			newest(
+				where(records, row => row.topic === topic),
+				last,
+			).map(parsed),
 		recordsOfDriver: (driverId, { kind, last } = {}) => {
 			const fits = row => row.driverId === driverId && (!kind || row.kind === kind);
 			return newest(where(records, fits), last).map(parsed);
@@ -51,9 +57,26 @@ export const createMemoryStore = () => {
 		},
 
 		latestChange: () => latestChange,
-		changes: ({ audiences, after, horizon, now }) =>
+		changes: ({ audiences, isOpen, after, horizon, now, onlyCurrent }) =>
 			where(entries, row => audiences.includes(row.audience) && row.number > after)
-				.filter(row => row.number > horizon || row.currentUntil >= now)
+				.filter(row => (row.currentUntil === ALWAYS) === isOpen)
+				.filter(
+					row =>
+						row.currentUntil >= now ||
+						(row.number > horizon && !onlyCurrent.includes(row.list)),
+				)
 				.map(row => ({ ...row, entry: parsed(row), bytes: row.json.length })),
+
+		/** Answers a function that puts back what is held now. */
+		backUp: () => {
+			const backup = [[...records], [...entries], latestChange];
+			return () => {
+				[records, entries, latestChange] = [
+					new Map(backup[0]),
+					new Map(backup[1]),
+					backup[2],
+				];
+			};
+		},
 	};
 };

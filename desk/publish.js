@@ -1,17 +1,22 @@
 import { isUnread } from "../contract/vocabulary.js";
+import { trueTime } from "./phoneClocks.js";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const ALWAYS = Number.MAX_SAFE_INTEGER;
+/** For how long an entry is current while it is open. */
+export const ALWAYS = Number.MAX_SAFE_INTEGER;
 const NEVER = 0;
 
 const daysAfter = (time, days) => new Date(time).getTime() + days * DAY_MS;
 const isOver = ({ withdrawnAt, status }) =>
 	withdrawnAt || status === "done" || status === "rejected";
 
-const statusTiming = ({ start, end, removed }, now) => {
+const statusTiming = (status, now) => {
+	const { start, end, removed, follows } = status;
 	if (!start) return { currentUntil: NEVER };
-	if (removed) return { at: start, currentUntil: daysAfter(now, 7) };
-	return { at: start, currentUntil: end ? daysAfter(end, 7) : ALWAYS };
+	const at = trueTime(start, status, now);
+	// A phone orders a trail by these links, so no clock may take one out of the middle.
+	if (removed || (end && follows)) return { at, currentUntil: daysAfter(now, 7) };
+	return { at, currentUntil: end ? daysAfter(trueTime(end, status, now), 7) : ALWAYS };
 };
 
 const readingTiming = ({ at }) => ({ at, currentUntil: daysAfter(at, 7) });

@@ -1,8 +1,10 @@
 import { amendedRefuelId } from "../contract/apply/applyToRefuels.js";
-import { byTime } from "../contract/apply/entries.js";
+import { byTime, compact, groupBy, indexById } from "../contract/apply/entries.js";
 import { applyRecords, LIST_OF_KIND } from "../contract/applyRecords.js";
+import { CLOCK_TOLERANCE_MS } from "../contract/clocks.js";
 import { unitKey } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE, ofVehicle } from "./audiences.js";
+import { statusesAround, unitRecordsAround } from "./neighbours.js";
 import { publish } from "./publish.js";
 import { findOrder, publishTransport, transportTopic } from "./transportViews.js";
 
@@ -20,12 +22,20 @@ const TOPICS = {
 /** Records of one topic are applied together, whoever made them. */
 export const topicOf = record => TOPICS[LIST_OF_KIND[record.kind]]?.(record);
 
-export const positionOf = ({ id, at, payload }) => ({ id, at, ...payload });
+export const positionOf = ({ id, at, payload, clockErrorMs }) =>
+	compact({ id, at, ...payload, clockErrorMs });
 
 const changedBy = (records, list, entries = []) => {
 	const before = new Set(entries);
 	const after = applyRecords({ [list]: entries }, records)[list];
 	return after.filter(entry => !before.has(entry));
+};
+
+/** The same for part of a history. At its edges entries may change for that alone. */
+const changedInPart = (records, list, entries) => {
+	const settle = given => applyRecords({ [list]: entries }, given)[list];
+	const before = new Set(settle([]).map(entry => JSON.stringify(entry)));
+	return settle(records).filter(entry => !before.has(JSON.stringify(entry)));
 };
 
 /** For each list: how newly stored records of one driver reach the stored entries. */
@@ -37,8 +47,8 @@ export const publishRecords = {
 	},
 
 	statuses: (desk, records, driverId) => {
-		const trail = desk.store.list(ofDriver(driverId), "statuses");
-		for (const status of changedBy(records, "statuses", trail)) {
+		const trail = statusesAround(desk, records, driverId);
+		for (const status of changedInPart(records, "statuses", trail)) {
 			publish(desk, ofDriver(driverId), "statuses", status);
 		}
 	},
@@ -70,10 +80,14 @@ export const publishRecords = {
 	},
 
 	couplings: (desk, records) => {
-		for (const unitId of distinct(records, "unitId")) {
-			const couplings = changedBy(
-				desk.store.recordsOfTopic(unitTopic(unitId)),
+		for (const [topic, ofUnit] of groupBy(records, topicOf)) {
+			const around = unitRecordsAround(desk, ofUnit, topic);
+			const added = indexById(ofUnit);
+			const earlier = around.filter(({ id }) => !added.has(id));
+			const couplings = changedInPart(
+				ofUnit,
 				"couplings",
+				changedBy(earlier, "couplings"),
 			);
 			for (const coupling of couplings.filter(({ coupledAt }) => coupledAt)) {
 				publish(desk, ofVehicle(coupling.vehicleId), "couplings", coupling);
@@ -81,9 +95,14 @@ export const publishRecords = {
 		}
 	},
 
-	positions: ({ store }, records, driverId) => {
+	positions: ({ store, now }, records, driverId) => {
+		// Where a wrong clock had a part, the one that came later is taken for the newer.
+		const isSound = ({ at, clockErrorMs }) =>
+			!clockErrorMs && Date.parse(at) - now() <= CLOCK_TOLERANCE_MS;
+		const newer = (known, next) =>
+			isSound(known) && isSound(next) && byTime("at")(known, next) > 0 ? known : next;
 		const known = store.get(OFFICE, "lastPositions", driverId) ?? [];
-		const latest = records.map(positionOf).concat(known).sort(byTime("at")).at(-1);
+		const latest = [known, records.map(positionOf)].flat().reduce(newer);
 		store.put(OFFICE, "lastPositions", driverId, latest);
 	},
 };

@@ -8,6 +8,7 @@ import { KIND } from "../contract/vocabulary.js";
 import { noteFileUses } from "./files.js";
 import { requireDriver } from "./fleet.js";
 import { refuseDeepNesting, refuseHugeLists } from "./inputSize.js";
+import { clockJudge } from "./phoneClocks.js";
 import { publishRecords, topicOf } from "./publishRecords.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
 import { findOrder } from "./transportViews.js";
@@ -56,9 +57,10 @@ export const idToAnswer = input =>
 /** Stores the records that are new, and answers a result for each, in order. */
 export const receiveRecords = (desk, driverId, body) => {
 	refuseHugeLists(body);
-	const { records } = readOrRefuse(batchSchema, body);
+	const { records, sentAt } = readOrRefuse(batchSchema, body);
 	const driver = requireDriver(desk, driverId);
 	const receivedAt = desk.timeNow();
+	const clockErrorOf = clockJudge({ records, sentAt }, receivedAt);
 	const orders = new Map();
 	const stored = [];
 
@@ -77,7 +79,13 @@ export const receiveRecords = (desk, driverId, body) => {
 		if (owner === driverId) return 200;
 		if (owner) throw new Refusal(409, "Another driver's record has this id.");
 		if (LIST_OF_KIND[value.kind] === "refuels") checkRefuelRecord(desk, driver, value);
-		const record = compact({ ...value, driverId, late: lateStampFor(value), receivedAt });
+		const record = compact({
+			...value,
+			driverId,
+			late: lateStampFor(value),
+			clockErrorMs: clockErrorOf(value),
+			receivedAt,
+		});
 		desk.store.addRecord(record, topicOf(record));
 		noteFileUses(desk, record);
 		stored.push(record);

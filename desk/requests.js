@@ -6,6 +6,7 @@ import { atMost, entity, id, text, time } from "../contract/schemas/fields.js";
 export const changesQuerySchema = entity({
 	since: text.optional(),
 	vehicleId: id.optional(),
+	history: id.optional(),
 });
 
 export const temperaturesQuerySchema = entity({

@@ -30,6 +30,13 @@ const giveRefuelsToTheirDrivers = `
 	SELECT 'driver:' || (json ->> 'driverId'), list, id, at, currentUntil, json
 	FROM entries WHERE list = 'refuels'`;
 
+// A status from a clock that ran ahead takes its place in the trail from its arrival.
+const placeStatusesInThePast = `
+	UPDATE entries SET at = min(at, (
+		SELECT json ->> 'receivedAt' FROM records WHERE records.id = entries.id
+	))
+	WHERE list = 'statuses' AND at <> '' AND id IN (SELECT id FROM records)`;
+
 /** Spellings of one id become one unit, and a takeover gains its place. */
 const joinUnits = db => {
 	const setTopic = db.prepare("UPDATE records SET topic = ? WHERE id = ?");
@@ -46,5 +53,6 @@ export const TO_FORMAT_2 = [
 	noteFileUses,
 	noteLatestTemperatures,
 	giveRefuelsToTheirDrivers,
+	placeStatusesInThePast,
 	joinUnits,
 ];

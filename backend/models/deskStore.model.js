@@ -1,3 +1,5 @@
+import { ALWAYS } from "../../desk/publish.js";
+
 const NO_LIMIT = -1;
 const AFTER_ANY_TIME = "~";
 const CHANGES_PER_QUERY = 500;
@@ -10,9 +12,10 @@ const recordQueries = db => {
 		"INSERT INTO records (id, driverId, kind, topic, json) VALUES (?, ?, ?, ?, ?)",
 	);
 	const owner = column("SELECT driverId FROM records WHERE id = ?");
-	const ofTopic = column("SELECT json FROM records WHERE topic = ? ORDER BY arrival");
 	const newest = where =>
 		column(`SELECT json FROM records WHERE ${where} ORDER BY arrival DESC LIMIT @last`);
+	const ofAll = newest("TRUE");
+	const ofTopic = newest("topic = @topic");
 	const ofDriver = newest("driverId = @driverId");
 	const ofKind = newest("driverId = @driverId AND kind = @kind");
 
@@ -20,7 +23,9 @@ const recordQueries = db => {
 		addRecord: (record, topic = null) =>
 			insert.run(record.id, record.driverId, record.kind, topic, JSON.stringify(record)),
 		ownerOfRecord: id => owner.get(id),
-		recordsOfTopic: topic => parseAll(ofTopic.all(topic)),
+		latestRecord: () => parseAll(ofAll.all({ last: 1 }))[0],
+		recordsOfTopic: (topic, { last = NO_LIMIT } = {}) =>
+			parseAll(ofTopic.all({ topic, last })).reverse(),
 		recordsOfDriver: (driverId, { kind, last = NO_LIMIT } = {}) =>
 			parseAll((kind ? ofKind : ofDriver).all({ driverId, kind, last })).reverse(),
 	};
@@ -62,15 +67,24 @@ const changeQueries = db => {
 		.prepare(
 			`SELECT number FROM entries
 			WHERE audience IN (SELECT value FROM json_each(@audiences)) AND number > @after
-				AND (number > @horizon OR currentUntil >= @now)
+				AND (currentUntil = ${ALWAYS}) = @isOpen
+				AND (currentUntil >= @now OR (
+					number > @horizon AND list NOT IN (SELECT value FROM json_each(@onlyCurrent))
+				))
 			ORDER BY number LIMIT ${CHANGES_PER_QUERY}`,
 		)
 		.pluck();
 	const select = db.prepare("SELECT audience, list, json FROM entries WHERE number = ?");
 
 	// Lazy, so that filling one page reads little more than that page.
-	function* changes({ audiences, after, horizon, now }) {
-		const query = { audiences: JSON.stringify(audiences), horizon, now };
+	function* changes({ audiences, isOpen, after, horizon, now, onlyCurrent }) {
+		const query = {
+			audiences: JSON.stringify(audiences),
+			onlyCurrent: JSON.stringify(onlyCurrent),
+			isOpen: Number(isOpen),
+			horizon,
+			now,
+		};
 		let numbers = numbersAfter.all({ ...query, after });
 		while (numbers.length > 0) {
 			for (const number of numbers) {
@@ -89,7 +103,7 @@ const changeQueries = db => {
 	return { latestChange: () => latest.get(), changes };
 };
 
-/** The desk's store on SQLite. It has the methods of `createMemoryStore`. */
+/** The desk's store on SQLite. It has the methods of `createMemoryStore`, but `backUp`. */
 export const createDeskStore = (db, id) => ({
 	id,
 	transaction: db.transaction(work => work()),

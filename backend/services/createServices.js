@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DEMO_COMPANY } from "../../desk/demoFleet.js";
 import { createDesk } from "../../desk/desk.js";
+import { beginRun, endRun } from "../../desk/runs.js";
 import { closeDatabase, openDatabase } from "../config/database.js";
 import { createAccountModel } from "../models/account.model.js";
 import { createDeskStore } from "../models/deskStore.model.js";
@@ -13,11 +14,11 @@ export const createServices = ({ dataDir, passwordCost }, sockets) => {
 	const db = openDatabase(dataDir);
 	const settings = createSettingModel(db);
 	const store = createDeskStore(db, settings.get("storeId"));
+	const service = { store, now: Date.now, newId: randomUUID };
+	store.transaction(() => beginRun(service));
 	const desk = createDesk({
-		store,
+		...service,
 		companyId: DEMO_COMPANY,
-		now: Date.now,
-		newId: randomUUID,
 		onAlert: sockets.alertDriver,
 		onChange: sockets.refreshDispatchers,
 	});
@@ -35,6 +36,13 @@ export const createServices = ({ dataDir, passwordCost }, sockets) => {
 		media,
 		uploads: createUploadStore({ dataDir, desk, media }),
 		transaction: store.transaction,
-		close: () => closeDatabase(db),
+		close: () => {
+			try {
+				endRun(service);
+			} catch (error) {
+				console.error(`The time of this stop is not noted: ${error.message}`);
+			}
+			closeDatabase(db);
+		},
 	};
 };

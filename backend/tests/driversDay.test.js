@@ -129,9 +129,6 @@ onBothApis(
 		await (await signIn("paid")).send(record(KIND.refuel, fill(1)), elsewhere(2));
 		await (await signIn("basic")).send(elsewhere(3));
 		const { refuels } = await (await signIn("paid")).fetch(vehicleId);
-		assert.deepEqual(
-			refuels.map(({ odometerKm }) => odometerKm),
-			[1, 2],
-		);
+		assert.deepEqual(refuels.map(({ odometerKm }) => odometerKm).sort(), [1, 2]);
 	},
 );

@@ -18,13 +18,13 @@ const takeoverBy = ({ id, coupledAt, lat, lon, driverId, vehicleId }, ended) =>
 export const applyToCouplings = (couplings, records) => {
 	const byId = indexById(couplings);
 	const merge = (id, fields) => byId.set(id, { id, ...byId.get(id), ...fields });
-	for (const { id, kind, at, payload, driverId } of records) {
+	for (const { id, kind, at, payload, driverId, clockErrorMs } of records) {
 		if (kind === KIND.coupled) {
-			merge(id, compact({ ...payload, driverId, coupledAt: at }));
+			merge(id, compact({ ...payload, driverId, clockErrorMs, coupledAt: at }));
 			continue;
 		}
 		const { couplingId, vehicleId, unitId, ...place } = payload;
-		const uncoupling = compact({ id, at, ...place, driverId });
+		const uncoupling = compact({ id, at, ...place, driverId, clockErrorMs });
 		merge(couplingId, {
 			uncoupling: earlier(byId.get(couplingId)?.uncoupling, uncoupling),
 		});

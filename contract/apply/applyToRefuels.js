@@ -1,8 +1,13 @@
 import { KIND } from "../vocabulary.js";
 import { byTime, compact, earlier, indexById } from "./entries.js";
 
-const refuelOf = ({ id, at, payload: { refuelledAt, ...fields }, driverId }) =>
-	compact({ ...fields, id, at: refuelledAt ?? at, driverId });
+const refuelOf = ({
+	id,
+	at,
+	payload: { refuelledAt, ...fields },
+	driverId,
+	clockErrorMs,
+}) => compact({ ...fields, id, at: refuelledAt ?? at, driverId, clockErrorMs });
 
 /** The refuel that a record corrects, takes back or disputes. */
 export const amendedRefuelId = ({ payload }) => payload.targetId ?? payload.replaces;

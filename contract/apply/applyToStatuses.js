@@ -1,8 +1,15 @@
 import { KIND } from "../vocabulary.js";
 import { byTime, compact, compareText, indexById } from "./entries.js";
 
-const eventOf = ({ id, kind, at, payload, driverId }) =>
-	compact({ start: at, ...payload, id, driverId, manual: kind === KIND.statusEntered });
+const eventOf = ({ id, kind, at, payload, driverId, clockErrorMs }) =>
+	compact({
+		start: at,
+		...payload,
+		id,
+		driverId,
+		clockErrorMs,
+		manual: kind === KIND.statusEntered,
+	});
 
 /** An event comes after the one that it `follows`, even if the clock went back. */
 const placesInTrail = byId => {

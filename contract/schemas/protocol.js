@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { compact } from "../apply/entries.js";
 import { LIMITS } from "../limits.js";
 import { read } from "../read.js";
 import { normaliseCode } from "../vocabulary.js";
@@ -13,7 +14,7 @@ import {
 	temperatureSchema,
 	vehicleSchema,
 } from "./entities.js";
-import { decimal, entity, flag, id, name, text, uuid } from "./fields.js";
+import { decimal, entity, flag, id, name, text, time, uuid } from "./fields.js";
 import { transportSchema, withdrawalSchema } from "./transports.js";
 
 export const credentialsSchema = entity({
@@ -37,6 +38,7 @@ export const loginReplySchema = entity({
 
 /** Each record is read alone, with `readRecord`, so that a bad one refuses no other. */
 export const batchSchema = entity({
+	sentAt: time.optional().catch(undefined),
 	records: z
 		.array(z.unknown())
 		.max(LIMITS.batchRecords, `has more than ${LIMITS.batchRecords} records`),
@@ -89,6 +91,8 @@ const unreadList = z.array(z.unknown()).default([]);
 const changesSchema = entity({
 	cursor: text,
 	more: flag.default(false),
+	history: id.optional().catch(undefined),
+	resendSince: time.optional().catch(undefined),
 	driver: z.unknown().optional(),
 	uploadUrl,
 	...Object.fromEntries(Object.keys(CHANGE_LISTS).map(list => [list, unreadList])),
@@ -115,7 +119,8 @@ export const readChanges = input => {
 		return [];
 	};
 
-	const value = { cursor: page.cursor, more: page.more, unreadable };
+	const { cursor, more, history, resendSince } = page;
+	const value = { ...compact({ cursor, more, history, resendSince }), unreadable };
 	if (page.uploadUrl) value.uploadUrl = page.uploadUrl;
 	if (page.driver) [value.driver] = readEntry("driver", driverSchema, page.driver);
 	for (const list of Object.keys(CHANGE_LISTS)) {

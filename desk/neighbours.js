@@ -1,0 +1,55 @@
+import { indexById } from "../contract/apply/entries.js";
+import { KIND } from "../contract/vocabulary.js";
+import { ofDriver, ofVehicle } from "./audiences.js";
+import { trueTime } from "./phoneClocks.js";
+
+/* The part of a history that new records can change, so that its length costs nothing. */
+
+// Enough to reach past those that were taken back, or entered by hand.
+const BEFORE = 20;
+
+export const statusesAround = ({ store, now }, records, driverId) => {
+	const audience = ofDriver(driverId);
+	const find = ids =>
+		ids.flatMap(id => (id && store.get(audience, "statuses", id)) || []);
+	const named = find(
+		records.flatMap(({ id, payload }) => [
+			id,
+			payload.follows,
+			payload.replaces,
+			payload.targetId,
+		]),
+	);
+	const [from] = [
+		...records.map(record => trueTime(record.payload.start ?? record.at, record, now())),
+		...named.flatMap(status =>
+			status.start ? trueTime(status.start, status, now()) : [],
+		),
+	].sort();
+	// Whatever their clocks said, the open one is among the last to arrive.
+	const lastOpened = store.recordsOfDriver(driverId, {
+		kind: KIND.statusOpened,
+		last: BEFORE,
+	});
+	const around = [
+		...store.list(audience, "statuses", { to: from, last: BEFORE }),
+		...store.list(audience, "statuses", { from }),
+		...find(lastOpened.map(({ id }) => id)),
+		...named,
+	];
+	return [...indexById(around).values()];
+};
+
+/** A unit's records that arrived since the earliest time that `records` touch, and some before. */
+export const unitRecordsAround = ({ store }, records, topic) => {
+	const coupledAt = ({ vehicleId, couplingId }) =>
+		(couplingId && store.get(ofVehicle(vehicleId), "couplings", couplingId)?.coupledAt) ||
+		[];
+	const [from] = records
+		.flatMap(({ at, payload }) => [at, coupledAt(payload)].flat())
+		.sort();
+	for (let last = records.length + 2 * BEFORE; ; last *= 4) {
+		const found = store.recordsOfTopic(topic, { last });
+		if (found.length < last || found[BEFORE].receivedAt <= from) return found;
+	}
+};

@@ -1,0 +1,27 @@
+import { CLOCK_TOLERANCE_MS, isClockWrong } from "../contract/clocks.js";
+
+// A batch is dated as it sets out, and may then crawl at 16 kbit/s.
+const SLOWEST_BYTES_PER_MS = 2;
+
+/** How wrong the sender's clock is, if that is more than the way here can explain. */
+const clockErrorOfBatch = ({ sentAt, records }, receivedAt) => {
+	const errorMs = Date.parse(sentAt) - Date.parse(receivedAt);
+	if (!isClockWrong(errorMs)) return undefined;
+	const onTheWayMs = JSON.stringify(records).length / SLOWEST_BYTES_PER_MS;
+	return errorMs > 0 || errorMs + onTheWayMs < -CLOCK_TOLERANCE_MS ? errorMs : undefined;
+};
+
+/** Answers, for each record of a batch, the error of the clock that dated it if that was wrong. */
+export const clockJudge = (batch, receivedAt) => {
+	const errorMs = clockErrorOfBatch(batch, receivedAt);
+	return ({ at }) => {
+		// A record from after its own batch was dated before the clock was last set.
+		if (errorMs !== undefined && at <= batch.sentAt) return errorMs;
+		const aheadMs = Date.parse(at) - Date.parse(receivedAt);
+		return aheadMs > CLOCK_TOLERANCE_MS ? aheadMs : undefined;
+	};
+};
+
+/** A time from a phone, by the service's clock. Nothing has happened later than `now`. */
+export const trueTime = (time, { clockErrorMs = 0 }, now) =>
+	new Date(Math.min(Date.parse(time) - clockErrorMs, now)).toISOString();
