@@ -6,8 +6,10 @@ export const KIND = {
 	arrived: "stop.arrived",
 	departed: "stop.departed",
 	undone: "stop.undone",
+	reopened: "stop.reopened",
 	result: "task.result",
 	damage: "damage.reported",
+	extraLabel: "label.added",
 	statusOpened: "status.opened",
 	statusEntered: "status.entered",
 	statusRemoved: "status.removed",
@@ -23,6 +25,9 @@ export const KIND = {
 };
 
 export const isDecision = ({ kind }) => kind === KIND.accepted || kind === KIND.rejected;
+
+export const isFinished = ({ status, withdrawnAt }) =>
+	Boolean(withdrawnAt) || status === "done" || status === "rejected";
 
 export const isUnread = ({ from, readAt }) => from === "dispatcher" && !readAt;
 
@@ -44,8 +49,14 @@ export const ACTIVITY = {
 	offDuty: "off_duty",
 };
 
-// The `value` of a damage result that found nothing. Any other value describes damage.
-export const NO_DAMAGE = "none";
+// The `reasonCode`s that the rules read. A picked reason may carry any other word too.
+export const REASON = {
+	closed: "closed",
+	refused: "refused",
+	damaged: "damaged",
+	missing: "missing",
+	notDelivered: "not_delivered",
+};
 
 // A Turkish keypad's capital i has a dot.
 export const normaliseCode = text =>

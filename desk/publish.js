@@ -7,8 +7,6 @@ export const ALWAYS = Number.MAX_SAFE_INTEGER;
 const NEVER = 0;
 
 const daysAfter = (time, days) => new Date(time).getTime() + days * DAY_MS;
-const isOver = ({ withdrawnAt, status }) =>
-	withdrawnAt || status === "done" || status === "rejected";
 
 const statusTiming = (status, now) => {
 	const { start, end, removed, follows } = status;
@@ -25,7 +23,7 @@ const readingTiming = ({ at }) => ({ at, currentUntil: daysAfter(at, 7) });
 const TIMING = {
 	vehicles: () => ({ currentUntil: ALWAYS }),
 	transports: (transport, now) => ({
-		currentUntil: isOver(transport) ? daysAfter(now, 30) : ALWAYS,
+		currentUntil: isFinished(transport) ? daysAfter(now, 30) : ALWAYS,
 	}),
 	messages: (message, now) => ({
 		at: message.sentAt,

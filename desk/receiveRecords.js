@@ -1,9 +1,9 @@
 import { amendedRefuelId } from "../contract/apply/applyToRefuels.js";
 import { compact, groupBy } from "../contract/apply/entries.js";
 import { LIST_OF_KIND } from "../contract/applyRecords.js";
-import { LIMITS } from "../contract/limits.js";
 import { batchSchema } from "../contract/schemas/protocol.js";
 import { recordSchema } from "../contract/schemas/records.js";
+import { excessOf } from "../contract/taskKinds.js";
 import { KIND } from "../contract/vocabulary.js";
 import { noteFileUses } from "./files.js";
 import { requireDriver } from "./fleet.js";
@@ -13,16 +13,10 @@ import { publishRecords, topicOf } from "./publishRecords.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
 import { findOrder } from "./transportViews.js";
 
-const isTooHeavy = ({ plan }, { taskId, number, unit }) =>
-	number > LIMITS.weightKg &&
-	plan.stops
-		.flatMap(stop => stop.tasks)
-		.some(
-			task =>
-				task.id === taskId &&
-				task.kind === "weight" &&
-				(unit ?? task.unit ?? "kg").toLowerCase() === "kg",
-		);
+const taskOf = ({ plan, removed }, { taskId }) =>
+	[...plan.stops.flatMap(stop => stop.tasks), ...removed.tasks].find(
+		({ id }) => id === taskId,
+	);
 
 const checkTransportRecord = (driver, order, { kind, payload }) => {
 	if (!order?.driverIds.includes(driver.id)) {
@@ -31,9 +25,9 @@ const checkTransportRecord = (driver, order, { kind, payload }) => {
 	if (kind === KIND.rejected && !driver.allowRouteReject) {
 		throw new Refusal(403, "This driver may not reject transports.");
 	}
-	if (isTooHeavy(order, payload)) {
-		throw new Refusal(400, `payload.number must be at most ${LIMITS.weightKg} kg`);
-	}
+	const excess =
+		payload.number && excessOf(payload, payload.asked ?? taskOf(order, payload));
+	if (excess) throw new Refusal(400, `payload.number ${excess}`);
 };
 
 /** Any driver may dispute an odometer reading, since a wrong one stops them all. */

@@ -3,6 +3,7 @@ import { compact } from "../contract/apply/entries.js";
 import { applyRecords } from "../contract/applyRecords.js";
 import { isDecision } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE } from "./audiences.js";
+import { requireDriver } from "./fleet.js";
 import { publish } from "./publish.js";
 
 // An order is the dispatcher's side of a transport: its plan, and who has had it.
@@ -13,21 +14,30 @@ export const recordsOfTransport = ({ store }, id) =>
 	store.recordsOfTopic(transportTopic(id));
 
 // The phone's clock is the last resort, for a decision that names no revision.
-const wasMadeBefore = (offer, { at, payload }) =>
-	payload.revision === undefined
-		? offer.isRepeat && at < offer.at
-		: payload.revision < offer.revision;
-
-const answersEarlierOffer = (offer, record, place) =>
-	isDecision(record) && (place < offer.recordsBefore || wasMadeBefore(offer, record));
+const wasMadeBefore = (offer, record) =>
+	record.payload.revision === undefined
+		? isDecision(record) && offer.isRepeat && record.at < offer.at
+		: record.payload.revision < offer.revision;
 
 /** The plan with every record applied, and the decisions that no longer count. */
-export const viewOfOrder = (desk, { plan, offer, withdrawnAt }) => {
-	const records = recordsOfTransport(desk, plan.id);
-	const isPast = (record, place) => answersEarlierOffer(offer, record, place);
+export const viewOfOrder = (desk, { plan, offer, withdrawnAt, driverIds }) => {
+	const formerNames = new Map(
+		driverIds
+			.filter(id => id !== plan.driverId)
+			.map(id => [id, requireDriver(desk, id).name]),
+	);
+	const records = recordsOfTransport(desk, plan.id).map((record, index) =>
+		compact({
+			...record,
+			driverName: formerNames.get(record.driverId),
+			earlierOffer:
+				index < offer.recordsBefore || wasMadeBefore(offer, record) || undefined,
+		}),
+	);
+	const isPast = record => isDecision(record) && record.earlierOffer;
 	const { transports } = applyRecords(
 		{ transports: [adoptTransport(compact({ ...plan, withdrawnAt }))] },
-		records.filter((record, place) => !isPast(record, place)),
+		records.filter(record => !isPast(record)),
 	);
 	return { transport: transports[0], pastDecisions: records.filter(isPast), records };
 };
@@ -43,7 +53,7 @@ const summaryOf = transport => {
 
 /** Brings the stored views up to date, and answers what the current driver is sent. */
 export const publishTransport = (desk, order) => {
-	const { offPlan, ...transport } = viewOfOrder(desk, order).transport;
+	const { transport } = viewOfOrder(desk, order);
 	const { id, driverId, withdrawnAt, createdAt } = transport;
 	const entry = withdrawnAt ? { id, withdrawnAt } : transport;
 	publish(desk, ofDriver(driverId), "transports", entry);

@@ -1,4 +1,5 @@
-import { isDamaged, problemWith } from "../../contract/results.js";
+import { problemWith } from "../../contract/results.js";
+import { isNone } from "../../contract/taskKinds.js";
 import { attachments } from "./attachments.js";
 import { el } from "./dom.js";
 import {
@@ -52,8 +53,7 @@ export const entry = (view, made, { text, marks, isVoid, details }) => {
 const resultText = (task, result) => {
 	const { blockedReason, number, unit, value, signerName, mediaIds } = result;
 	if (blockedReason) return blockedReason;
-	if (task.kind === "damage")
-		return isDamaged(result) ? (value ?? "Damaged") : "No damage";
+	if (task.kind === "damage") return !isNone(result) ? (value ?? "Damaged") : "No damage";
 	if (number !== undefined) return amount(number, unit ?? task.unit);
 	if (task.kind === "signature") return signerName ? `Signed by ${signerName}` : "Signed";
 	if (value) return value;

@@ -1,5 +1,5 @@
+import { isUndone } from "../../contract/apply/attempts.js";
 import { byTime } from "../../contract/apply/entries.js";
-import { isUndone } from "../../contract/apply/settleStop.js";
 import { currentResult, standingResults } from "../../contract/results.js";
 import { el } from "./dom.js";
 import {

@@ -25,12 +25,24 @@ const settleKeepingDone = (settle, given) => {
 		: settled;
 };
 
-const adoptStop = (stop, transportId) =>
+const isTakeBack = undo => undo.step === "result";
+
+const adoptStop = (
+	{ undos = [], takeBacks = [], ...stop },
+	{ id: transportId, driverId },
+) =>
 	settleKeepingDone(settleStop, {
 		...stop,
 		transportId,
+		driverId,
 		visits: sorted(stop.visits?.length ? stop.visits : impliedVisits(stop), "at"),
-		undos: sorted(stop.undos, "at"),
+		undos: sorted(
+			undos.filter(undo => !isTakeBack(undo)),
+			"at",
+		),
+		takeBacks: sorted([...takeBacks, ...undos.filter(isTakeBack)], "at"),
+		reopenings: sorted(stop.reopenings, "at"),
+		extras: sorted(stop.extras, "doneAt"),
 		damages: sorted(stop.damages, "doneAt"),
 		tasks: stop.tasks.map(task => ({
 			...task,
@@ -53,6 +65,6 @@ export const adoptTransport = transport =>
 			transport.decisions?.length ? transport.decisions : impliedDecisions(transport),
 			"at",
 		),
-		offPlan: [],
-		stops: transport.stops.map(stop => adoptStop(stop, transport.id)),
+		offPlan: sorted(transport.offPlan, "at"),
+		stops: transport.stops.map(stop => adoptStop(stop, transport)),
 	});

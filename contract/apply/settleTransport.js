@@ -1,19 +1,25 @@
+import { currentAttempt } from "./attempts.js";
 import { compact } from "./entries.js";
-import { standingVisit } from "./settleStop.js";
+import { isOfEarlierOffer } from "./makers.js";
+import { offPlanStops } from "./offPlanStops.js";
 
 /** Works out every field of a transport that follows from its decisions and stops. */
 export const settleTransport = transport => {
 	const { stops, decisions, driverId } = transport;
 	const byCurrentDriver = entry => (entry.driverId ?? driverId) === driverId;
 	const decision = decisions.find(byCurrentDriver);
-	const arrivals = stops.flatMap(stop => standingVisit(stop, "arrived") ?? []);
+	const begun = stops.filter(stop => stop.status !== "pending" || stop.departedAt);
+	const isUnderThisOffer = stop => {
+		const arrival = currentAttempt(stop)?.arrival;
+		return arrival && !isOfEarlierOffer(stop, arrival);
+	};
 
 	const statusNow = () => {
 		if (transport.closedByDispatch) return "done";
 		if (stops.every(stop => stop.status === "done")) return "done";
-		if (arrivals.some(byCurrentDriver)) return "in_progress";
+		if (begun.some(isUnderThisOffer)) return "in_progress";
 		const hasBegun =
-			decision?.status === "accepted" && stops.some(stop => stop.closedByDispatch);
+			decision?.status === "accepted" && begun.some(stop => !stop.inherited);
 		return hasBegun ? "in_progress" : (decision?.status ?? "new");
 	};
 
@@ -22,6 +28,8 @@ export const settleTransport = transport => {
 		...transport,
 		status,
 		rejectReason: status === "rejected" ? decision.reason : undefined,
-		hasProblems: stops.some(stop => stop.problems.length > 0),
+		hasProblems: [...stops, ...offPlanStops(transport)].some(
+			stop => stop.problems.length > 0,
+		),
 	});
 };

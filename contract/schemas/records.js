@@ -1,8 +1,11 @@
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { read } from "../read.js";
+import { excessOf } from "../taskKinds.js";
 import { KIND, normaliseCode } from "../vocabulary.js";
 import {
+	amount,
+	atMost,
 	entity,
 	fileIds,
 	flag,
@@ -15,13 +18,13 @@ import {
 	text,
 	time,
 	uuid,
+	word,
 } from "./fields.js";
 
 const onOffer = { transportId: id, revision: z.int().optional() };
-const atStop = { transportId: id, stopId: id };
+const atStop = { ...onOffer, stopId: id };
 const activity = name.pipe(z.string().min(1, "is empty"));
 
-export const stopStep = oneOf(["arrived", "departed"]);
 export const unitId = name.transform(normaliseCode).pipe(z.string().min(1, "is empty"));
 export const unitType = oneOf(["trailer", "container"]);
 
@@ -30,17 +33,76 @@ export const rejectReason = text.refine(
 	`needs at least ${LIMITS.rejectReasonMinLength} characters`,
 );
 
-export const resultFields = {
-	value: text.optional(),
-	number: positive.optional(),
+const reasonCode = word(name).optional();
+const inAttempt = { arrivalId: id.optional() };
+
+export const arrivalFields = {
+	...optionalPoint,
+	enteredAt: time.optional(),
+	follows: id.optional(),
+	outOfOrder: flag.optional(),
+	vehicleId: id.optional(),
+	unitIds: atMost(LIMITS.unitsPerVehicle, "units", z.array(name)).optional(),
+};
+
+export const departureFields = {
+	...inAttempt,
+	...optionalPoint,
+	enteredAt: time.optional(),
+	closedReason: text.optional(),
+	reasonCode,
+	comeBack: flag.optional(),
+	mediaIds: fileIds.optional(),
+};
+
+export const reopeningFields = { ...inAttempt, departureId: id.optional() };
+
+export const undoFields = {
+	step: oneOf(["arrived", "departed", "result"]),
+	taskId: id.optional(),
+	targetId: id.optional(),
+	targetAt: time.optional(),
+};
+
+export const askedFields = {
+	// Any word: a kind that this app does not know can still be marked blocked.
+	kind: word(name),
+	label: name.optional(),
+	expectedCode: text.optional(),
+	expectedNumber: amount(positive).optional(),
+	tolerance: amount(z.number().nonnegative("must not be negative")).optional(),
 	unit: name.optional(),
+};
+
+const reportFields = {
+	...inAttempt,
+	...optionalPoint,
 	mediaIds: fileIds.default([]),
 	note: text.optional(),
-	signerName: name.optional(),
+	replaces: id.optional(),
+};
+
+const entry = oneOf(["scanned", "typed"]).optional();
+
+const statement = z.preprocess(
+	lines => (typeof lines === "string" ? lines.split("\n") : lines),
+	atMost(LIMITS.statementLines, "lines", z.array(z.string())),
+);
+
+export const resultFields = {
+	...reportFields,
+	asked: entity(askedFields).optional(),
+	value: text.optional(),
+	entry,
+	number: positive.optional(),
+	unit: name.optional(),
 	mismatch: flag.optional(),
 	blockedReason: text.optional(),
-	replaces: id.optional(),
+	reasonCode,
+	departureId: id.optional(),
+	signerName: name.optional(),
 	covers: z.array(id).optional(),
+	statement: statement.optional(),
 };
 
 export const messageFields = {
@@ -74,38 +136,22 @@ export const refuelFields = {
 
 export const PAYLOADS = {
 	[KIND.accepted]: entity(onOffer),
-	[KIND.rejected]: entity({ ...onOffer, reason: rejectReason }),
-	[KIND.arrived]: entity({ ...atStop, ...optionalPoint, outOfOrder: flag.optional() }),
-	[KIND.departed]: entity({
-		...atStop,
-		...optionalPoint,
-		closedReason: text.optional(),
-		mediaIds: fileIds.optional(),
-	}),
-	[KIND.undone]: entity({
-		...atStop,
-		step: stopStep,
-		targetId: id.optional(),
-		targetAt: time.optional(),
-	}),
+	[KIND.rejected]: entity({ ...onOffer, reason: rejectReason, reasonCode }),
+	[KIND.arrived]: entity({ ...atStop, ...arrivalFields }),
+	[KIND.departed]: entity({ ...atStop, ...departureFields }),
+	[KIND.undone]: entity({ ...atStop, ...undoFields }),
+	[KIND.reopened]: entity({ ...atStop, ...reopeningFields }),
 	[KIND.result]: entity({
-		transportId: id,
+		...atStop,
 		stopId: id.optional(),
 		taskId: id,
 		...resultFields,
-	}).refine(
-		({ unit, number }) => !(unit?.toLowerCase() === "kg" && number > LIMITS.weightKg),
-		{
-			path: ["number"],
-			error: `must be at most ${LIMITS.weightKg} kg`,
-		},
-	),
-	[KIND.damage]: entity({
-		...atStop,
-		value: text,
-		mediaIds: fileIds.default([]),
-		replaces: id.optional(),
+	}).superRefine((result, context) => {
+		const message = excessOf(result, result.asked);
+		if (message) context.addIssue({ code: "custom", path: ["number"], message });
 	}),
+	[KIND.damage]: entity({ ...atStop, ...reportFields, value: text }),
+	[KIND.extraLabel]: entity({ ...atStop, ...reportFields, value: text, entry }),
 	[KIND.statusOpened]: entity({
 		vehicleId: id,
 		transportId: id.optional(),

@@ -1,35 +1,32 @@
 import { z } from "zod";
 import { adoptTransport } from "../apply/adoptTransport.js";
 import { LIMITS } from "../limits.js";
+import { isKnownZone } from "../proof/times.js";
 import {
 	amount,
 	atMost,
 	decimal,
 	entity,
-	fileIds,
 	flag,
 	id,
 	name,
 	oneOf,
-	optionalPoint,
 	point,
 	positive,
 	text,
 	time,
-	word,
 } from "./fields.js";
-import { resultFields, stopStep } from "./records.js";
+import {
+	arrivalFields,
+	askedFields,
+	departureFields,
+	recordSchema,
+	reopeningFields,
+	resultFields,
+	undoFields,
+} from "./records.js";
 
-const taskPlan = {
-	id,
-	// Any word: a kind that this app does not know can still be marked blocked.
-	kind: word(name),
-	required: flag.default(true),
-	label: name.optional(),
-	expectedCode: text.optional(),
-	expectedNumber: amount(positive).optional(),
-	unit: name.optional(),
-};
+const taskPlan = { id, required: flag.default(true), ...askedFields };
 
 const stopPlan = {
 	id,
@@ -40,6 +37,9 @@ const stopPlan = {
 	windowTo: time.optional(),
 	kind: oneOf(["load", "unload"]).optional(),
 	name: name.optional(),
+	reference: name.optional(),
+	cargo: text.optional(),
+	timeZone: name.optional(),
 	contactName: name.optional(),
 	contactPhone: name.optional(),
 	instructions: text.optional(),
@@ -64,6 +64,8 @@ const transportPlan = {
 
 const madeBy = {
 	driverId: id.optional(),
+	driverName: name.optional(),
+	earlierOffer: flag.optional(),
 	late: oneOf(["withdrawn", "reassigned"]).optional(),
 };
 const listOf = shape => z.array(entity(shape)).default([]);
@@ -75,40 +77,38 @@ const results = listOf({
 	...madeBy,
 });
 
+const undos = listOf({ id, at: time, ...undoFields, ...madeBy });
+
 const stopHistory = {
 	status: oneOf(["pending", "arrived", "done"]).default("pending"),
 	arrivedAt: time.optional(),
 	departedAt: time.optional(),
 	visits: listOf({
 		id: id.optional(),
-		step: stopStep,
+		step: oneOf(["arrived", "departed"]),
 		at: time.optional(),
-		...optionalPoint,
-		outOfOrder: flag.optional(),
-		closedReason: text.optional(),
-		mediaIds: fileIds.optional(),
+		...arrivalFields,
+		...departureFields,
 		...madeBy,
 	}),
-	undos: listOf({
-		id,
-		at: time,
-		step: stopStep,
-		targetId: id.optional(),
-		targetAt: time.optional(),
-		...madeBy,
-	}),
+	undos,
+	takeBacks: undos,
+	reopenings: listOf({ id, at: time, ...reopeningFields, ...madeBy }),
 	damages: results,
+	extras: results,
 };
 
 const transportHistory = {
 	status: oneOf(["new", "accepted", "rejected", "in_progress", "done"]).default("new"),
 	rejectReason: text.optional(),
 	withdrawnAt: time.optional(),
+	offPlan: z.array(z.intersection(recordSchema, z.object(madeBy))).default([]),
 	decisions: listOf({
 		id: id.optional(),
 		at: time.optional(),
 		status: oneOf(["accepted", "rejected"]),
 		reason: text.optional(),
+		reasonCode: name.optional(),
 		revision: decimal(z.int()).optional(),
 		...madeBy,
 	}),
@@ -149,7 +149,14 @@ const transportWith = history => {
 };
 
 /** What the dispatcher owns. Statuses and results in the input are dropped. */
-export const planSchema = transportWith({});
+export const planSchema = transportWith({
+	// A phone whose list of zones is older shows its own times, and so refuses none.
+	stop: {
+		timeZone: name
+			.refine(isKnownZone, "must be a time zone, such as Europe/Lisbon")
+			.optional(),
+	},
+});
 
 /** A plan with what has happened so far, read into the form that `applyRecords` takes. */
 export const transportSchema = transportWith({

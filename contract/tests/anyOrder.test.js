@@ -14,6 +14,8 @@ const anyId = fc.nat(MOST_RECORDS - 1).map(idOf);
 const anyMinute = fc.nat(6);
 const transportId = anyOf("T1", "T1", "T1", "unknown");
 const atStop = { transportId, stopId: anyOf("s1", "s2", "gone") };
+const inAttempt = { ...atStop, arrivalId: maybe(anyId) };
+const anyTaskId = anyOf("count", "sign", "gone");
 const vehicleId = anyOf("truck-1", "truck-2");
 const status = { vehicleId, activity: anyOf("loading", "break"), replaces: maybe(anyId) };
 const unit = { vehicleId, unitId: anyOf("U1", "U-1", "U2") };
@@ -27,17 +29,32 @@ const refuel = {
 const PAYLOADS = {
 	[KIND.accepted]: { transportId },
 	[KIND.rejected]: { transportId, reason: anyOf("Too far", "No hours") },
-	[KIND.arrived]: { ...atStop, outOfOrder: maybe(fc.boolean()) },
-	[KIND.departed]: { ...atStop, closedReason: maybe(anyOf("Shut")) },
+	[KIND.arrived]: {
+		...atStop,
+		outOfOrder: maybe(fc.boolean()),
+		follows: maybe(anyId),
+		enteredAt: maybe(anyMinute.map(minute)),
+	},
+	[KIND.departed]: {
+		...inAttempt,
+		closedReason: maybe(anyOf("Shut")),
+		comeBack: maybe(anyOf(true)),
+	},
+	[KIND.reopened]: { ...inAttempt, departureId: anyId },
+	[KIND.extraLabel]: { ...inAttempt, value: anyOf("X1", "X2") },
 	[KIND.undone]: {
 		...atStop,
-		step: anyOf("arrived", "departed"),
+		step: anyOf("arrived", "departed", "result"),
+		taskId: maybe(anyTaskId),
 		targetId: maybe(anyId),
 		targetAt: anyMinute.map(minute),
 	},
 	[KIND.result]: {
 		transportId,
-		taskId: anyOf("count", "sign", "gone"),
+		taskId: anyTaskId,
+		arrivalId: maybe(anyId),
+		departureId: maybe(anyId),
+		asked: maybe(anyOf({ kind: "quantity", expectedNumber: 11 }, { kind: "signature" })),
 		number: maybe(anyOf(11, 12)),
 		blockedReason: maybe(anyOf("Shut")),
 		replaces: maybe(anyId),
@@ -77,7 +94,12 @@ const anyRecordsOf = kinds =>
 		.array(
 			fc.tuple(
 				anyOf(...kinds).chain(kind => fc.tuple(anyOf(kind), fc.record(PAYLOADS[kind]))),
-				fc.record({ at: anyMinute, driverId: anyOf("anna", "anna", "former") }),
+				fc.record({
+					at: anyMinute,
+					driverId: anyOf("anna", "anna", "former"),
+					late: maybe(anyOf("reassigned")),
+					earlierOffer: maybe(anyOf(true)),
+				}),
 			),
 			{ maxLength: MOST_RECORDS, size: "max" },
 		)

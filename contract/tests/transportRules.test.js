@@ -58,7 +58,7 @@ test("neither an optional result, nor Departed, nor results without Arrived fini
 	const stopAfter = records => worked(TWO_STOPS, records).stops[0].status;
 	assert.equal(
 		stopAfter([arrive(1, "s1"), result(2, "a"), result(3, "extra"), depart(4, "s1")]),
-		"arrived",
+		"pending",
 	);
 	assert.equal(stopAfter([result(1, "a"), result(2, "b")]), "pending");
 });

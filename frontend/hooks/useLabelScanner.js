@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from "react";
 import useLatestCallback from "use-latest-callback";
+import { isOpen } from "../../contract/results.js";
 import { haptics } from "../device/haptics.js";
+import { systemClock } from "../device/systemClock.js";
 import { judgeScan, labelTasks, latestScan } from "../utils/rules/scanRules.js";
 import { createScanSession } from "../utils/rules/scanSession.js";
-import { systemClock } from "../device/systemClock.js";
-import { isOpen } from "../utils/rules/transportRules.js";
 import { useTransportVerbs } from "./useTransports.js";
 
 const createScanner = ({ verbs, place, correctedTaskId, getLatest, setRemark }) => {

@@ -12,7 +12,9 @@ export const DamageScreen = ({ navigation, route }) => {
 		<DamageForm
 			draftKey={DRAFT.damage(place, report?.id)}
 			earlier={report}
-			onSave={damage => reportDamage(place, { ...damage, replaces: report?.id })}
+			onSave={({ value, ...damage }) =>
+				reportDamage(place, { ...damage, fields: { value }, earlier: report })
+			}
 			onSaved={navigation.goBack}
 		/>
 	);

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue } from "react";
+import { isOpen } from "../../contract/results.js";
 import { Banner } from "../components/Banner.js";
 import { endsOfGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
@@ -14,7 +15,7 @@ import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../utils/routes.js";
-import { isOpen, stopAt } from "../utils/rules/transportRules.js";
+import { stopAt } from "../utils/rules/transportRules.js";
 import { countOf } from "../utils/words/format.js";
 import { describeProblem, transportTitle } from "../utils/words/transportWords.js";
 

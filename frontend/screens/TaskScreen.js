@@ -1,4 +1,5 @@
 import { createElement, useDeferredValue, useState } from "react";
+import { EMPTY_HISTORY } from "../../contract/apply/settleStop.js";
 import { currentResult, problemWith } from "../../contract/results.js";
 import { Badges } from "../components/Badge.js";
 import { Banner } from "../components/Banner.js";
@@ -99,7 +100,7 @@ export const TaskScreen = ({ navigation, route }) => {
 		id: place.stopId,
 		transportId: place.transportId,
 		tasks: [task],
-		damages: [],
+		...EMPTY_HISTORY,
 	};
 
 	const leadOn = () => {

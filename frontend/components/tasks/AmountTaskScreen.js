@@ -1,18 +1,14 @@
+import { differsFromExpected, unitOf } from "../../../contract/taskKinds.js";
+import { useDraft } from "../../hooks/useDraft.js";
+import { useForm } from "../../hooks/useForm.js";
+import { numberAsTyped, readNumber } from "../../utils/forms/readNumber.js";
+import { amountForm, amountRules } from "../../utils/forms/taskForms.js";
+import { formatAmount } from "../../utils/words/format.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { Figure } from "../Fact.js";
 import { Field, NumberField } from "../Field.js";
 import { Screen } from "../Screen.js";
-import { useDraft } from "../../hooks/useDraft.js";
-import { useForm } from "../../hooks/useForm.js";
-import { formatAmount } from "../../utils/words/format.js";
-import { numberAsTyped, readNumber } from "../../utils/forms/readNumber.js";
-import {
-	amountForm,
-	amountRules,
-	differsFromExpected,
-} from "../../utils/forms/taskForms.js";
-import { unitOf } from "../../utils/rules/transportRules.js";
 
 export const AmountTaskScreen = ({ task, earlier, draftKey, save, onSaved, extras }) => {
 	const draft = useDraft(draftKey, {

@@ -16,7 +16,7 @@ export const BlockSheet = ({ place, tasks, ...sheet }) => {
 			choices={REASONS.task}
 			draftKey={DRAFT.block(place, tasks[0].id)}
 			confirm={{ label: "Mark as blocked" }}
-			onSave={reason => blockTasks(place, tasks, reason)}
+			onSave={reason => blockTasks(place, tasks, { reason })}
 			{...sheet}
 		/>
 	);

@@ -1,5 +1,4 @@
-import { isDamaged } from "../../../contract/results.js";
-import { NO_DAMAGE } from "../../../contract/vocabulary.js";
+import { isNone, NONE } from "../../../contract/taskKinds.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
@@ -7,9 +6,9 @@ import { damageForm } from "../../utils/forms/taskForms.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { Field } from "../Field.js";
-import { DraftPhotos } from "./Photos.js";
 import { Screen } from "../Screen.js";
 import { Text } from "../Text.js";
+import { DraftPhotos } from "./Photos.js";
 
 /**
  * For a damage task and for a report that nobody planned. `earlier` is the result to
@@ -23,7 +22,7 @@ export const DamageForm = ({
 	onSaved,
 	children,
 }) => {
-	const described = earlier?.value && isDamaged(earlier);
+	const described = earlier?.value && !isNone(earlier);
 	const draft = useDraft(draftKey, {
 		description: described ? earlier.value : "",
 		keptMediaIds: earlier?.mediaIds ?? [],
@@ -38,9 +37,7 @@ export const DamageForm = ({
 			onSaved,
 		);
 	const saveNone = () =>
-		form.action.run(() =>
-			draft.submit(({ id }) => onSave({ id, value: NO_DAMAGE }), onSaved),
-		);
+		form.action.run(() => draft.submit(({ id }) => onSave({ id, value: NONE }), onSaved));
 
 	// "No damage" must never throw away a description or a photo by a slip of the thumb.
 	const isEmpty = !description.trim() && photos.count === 0;

@@ -2,7 +2,7 @@ import {
 	printableCode,
 	stopNumber,
 	stopTitle,
-	labelTitle,
+	taskTitle,
 	transportTitle,
 } from "../../utils/words/transportWords.js";
 import { Banner } from "../Banner.js";
@@ -34,7 +34,7 @@ export const ScanFeedback = ({ verdict, place, onCountTwin }) => {
 		counted: () => ({ title: `Scanned ${code}` }),
 		unsaved: () => ({ title: error, lines: [`Scan ${code} again.`] }),
 		repeat: () => ({
-			title: `Already scanned: ${labelTitle(task)}`,
+			title: `Already scanned: ${taskTitle(task)}`,
 			lines: [twin && "Another item on the list has the same code."],
 			action: twin && { label: "Count another with this code", onPress: onCountTwin },
 		}),

@@ -3,7 +3,7 @@ import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { codeForm } from "../../utils/forms/taskForms.js";
-import { labelTitle, printableCode } from "../../utils/words/transportWords.js";
+import { printableCode, taskTitle } from "../../utils/words/transportWords.js";
 import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
 import { Field } from "../Field.js";
@@ -57,7 +57,7 @@ export const AcceptLabelSheet = ({ place, code, candidates, onAccept, onClose })
 			<SectionLabel>In place of</SectionLabel>
 			<Chips
 				label="In place of"
-				options={candidates.map(task => ({ value: task.id, label: labelTitle(task) }))}
+				options={candidates.map(task => ({ value: task.id, label: taskTitle(task) }))}
 				value={taskId}
 				onChange={setTaskId}
 			/>

@@ -1,12 +1,12 @@
 import { useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
+import { isOpen } from "../../../contract/results.js";
 import { useScreenAwake } from "../../device/keepAwake.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useLabelScanner } from "../../hooks/useLabelScanner.js";
 import { useStop } from "../../hooks/useTransports.js";
 import { isScanned, labelTasks } from "../../utils/rules/scanRules.js";
-import { isOpen } from "../../utils/rules/transportRules.js";
-import { describeOutcome, labelTitle } from "../../utils/words/transportWords.js";
+import { describeOutcome, taskTitle } from "../../utils/words/transportWords.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { CameraBanner } from "../day/PermissionBanners.js";
@@ -24,7 +24,7 @@ const MissingLabel = ({ task, onBlock, first, last }) => {
 	const detail = [task.label && task.expectedCode, !task.required && "Optional"];
 	return (
 		<Row
-			title={labelTitle(task)}
+			title={taskTitle(task)}
 			detail={detail.filter(Boolean).join(" · ")}
 			accessibilityHint="Marks it as blocked"
 			trailing={<Icon name="ban-outline" tone="muted" />}
@@ -127,7 +127,7 @@ export const ScanTaskScreen = ({
 			{isCorrection && !verdict && (
 				<Banner
 					tone="blue"
-					title={`Scan ${labelTitle(task)} anew`}
+					title={`Scan ${taskTitle(task)} anew`}
 					lines={[describeOutcome({ task, result: earlier })]}
 				/>
 			)}

@@ -1,32 +1,34 @@
 import { KIND } from "../../../contract/vocabulary.js";
 import { isUnderWay } from "../../utils/rules/transportRules.js";
-import { recentPosition, saveRecord } from "./recordThunks.js";
-import { selectVehicleId } from "../slices/sessionSlice.js";
 import { selectOpenStatus, selectTransports } from "../selectors/viewSelectors.js";
+import { selectVehicleId } from "../slices/sessionSlice.js";
+import { recentPosition, saveRecord, saveRecords } from "./recordThunks.js";
 
 const repeats = (open, { activity, note, vehicleId }) =>
 	open?.activity === activity &&
 	(open.vehicleId ?? vehicleId) === vehicleId &&
 	(!note || note === open.note);
 
-/** Picking the open status again changes nothing, unless it brings a new note or vehicle. */
+/** The record that opens a status, or none if that one is open and nothing about it is new. */
+export const statusOpening = (state, now, { id, ...fields }) => {
+	const open = selectOpenStatus(state);
+	const payload = {
+		vehicleId: selectVehicleId(state),
+		follows: open?.id,
+		...(!fields.start && recentPosition(state, now)),
+		...fields,
+	};
+	return repeats(open, payload) ? [] : [{ id, kind: KIND.statusOpened, payload }];
+};
+
 export const openStatus =
 	({ id, activity, note }) =>
-	async (dispatch, getState, { clock }) => {
+	(dispatch, getState, { clock }) => {
 		const state = getState();
-		const open = selectOpenStatus(state);
 		const active = selectTransports(state).filter(isUnderWay);
 		const transport = active.find(({ status }) => status === "in_progress") ?? active[0];
-		const payload = {
-			vehicleId: selectVehicleId(state),
-			transportId: transport?.id,
-			activity,
-			note,
-			follows: open?.id,
-			...recentPosition(state, clock.now()),
-		};
-		if (repeats(open, payload)) return;
-		await dispatch(saveRecord({ id, kind: KIND.statusOpened, payload }));
+		const status = { id, activity, note, transportId: transport?.id };
+		return dispatch(saveRecords(statusOpening(state, clock.now(), status)));
 	};
 
 /*

@@ -301,7 +301,7 @@ test("a double tap on Departed blocks each open task once", async () => {
 	await Promise.all([phone.dispatch(depart), phone.dispatch(depart)]);
 	assert.deepEqual(
 		phone.select(selectOwnItems).map(item => item.kind),
-		[KIND.arrived, KIND.result, KIND.result, KIND.departed],
+		[KIND.arrived, KIND.result, KIND.result, KIND.departed, KIND.statusOpened],
 	);
 });
 

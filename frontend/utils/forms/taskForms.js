@@ -1,15 +1,14 @@
 import { z } from "zod";
 import { LIMITS } from "../../../contract/limits.js";
+import {
+	differsFromExpected,
+	largestAmount,
+	unitOf,
+} from "../../../contract/taskKinds.js";
 import { formatAmount } from "../words/format.js";
 import { refuse, typedName, typedNumber, typedText } from "./formFields.js";
-import { largestAmount, unitOf } from "../rules/transportRules.js";
 
 export const amountRules = task => ({ max: largestAmount(task) });
-
-export const differsFromExpected = (task, number) =>
-	number !== undefined &&
-	task.expectedNumber !== undefined &&
-	number !== task.expectedNumber;
 
 export const amountForm = task =>
 	z

@@ -1,7 +1,7 @@
 import { byTime } from "../../../contract/apply/entries.js";
-import { currentResult, problemWith } from "../../../contract/results.js";
 import { codesMatch } from "../../../contract/codes/codesMatch.js";
-import { isFinished, isOpen } from "./transportRules.js";
+import { currentResult, isOpen, problemWith } from "../../../contract/results.js";
+import { isFinished } from "./transportRules.js";
 
 export const labelTasks = stop => stop.tasks.filter(task => task.kind === "barcode");
 

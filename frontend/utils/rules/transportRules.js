@@ -1,37 +1,63 @@
-import { LIMITS } from "../../../contract/limits.js";
+import { attemptKeyOf, currentAttempt } from "../../../contract/apply/attempts.js";
+import { byTime } from "../../../contract/apply/entries.js";
+import { isOpen, stopOutcomes } from "../../../contract/results.js";
+import { TASK } from "../../../contract/taskKinds.js";
+import { isFinished } from "../../../contract/vocabulary.js";
 
-const KG_PER_UNIT = { g: 0.001, kg: 1, t: 1000, lb: 0.45359237, lbs: 0.45359237 };
 const LONGEST_STOP_MS = 12 * 60 * 60 * 1000;
-const LARGEST_QUANTITY = 999_999_999;
 
-export const isFinished = ({ status, withdrawnAt }) =>
-	Boolean(withdrawnAt) || status === "done" || status === "rejected";
+export { isFinished };
 
 export const isOffer = transport => transport.status === "new" && !transport.withdrawnAt;
 
 export const isUnderWay = transport => !isFinished(transport) && !isOffer(transport);
 
+export const isOurs = transport =>
+	!transport.withdrawnAt && transport.status !== "rejected";
+
 export const stopAt = (transport, { stopId }) =>
 	transport?.stops.find(({ id }) => id === stopId);
-
-export const hasArrived = stop => stop.status !== "pending";
-
-export const isOpen = task => task.results.length === 0;
 
 export const openRequiredTasks = stop =>
 	stop.tasks.filter(task => task.required && isOpen(task));
 
-/** A stop stays the driver's business until Departed, even once it is done. */
-export const isAtStop = stop => Boolean(stop.arrivedAt) && !stop.departedAt;
+/** The attempt that this driver's work goes into. */
+export const ownAttempt = stop => (stop.inherited ? undefined : currentAttempt(stop));
 
-/** Where the driver is, or else the first stop that is not done. */
+/** A stop stays the driver's business until Departed, even once it is done. */
+export const isAtStop = stop =>
+	Boolean(stop.arrivedAt) && !stop.departedAt && !stop.inherited;
+
+export const awaitsArrival = stop =>
+	stop.status === "pending" || (stop.status === "arrived" && Boolean(stop.inherited));
+
+/** The driver has left, and must come again. It then waits until the other stops are done. */
+export const isPostponed = stop =>
+	stop.status === "pending" && Boolean(stop.departedAt) && !stop.inherited;
+
+export const canTryAgain = stop =>
+	stop.status === "done" &&
+	Boolean(stop.departedAt) &&
+	!stop.inherited &&
+	!stop.closedByDispatch &&
+	stop.problems.some(({ kind }) =>
+		["closed", "blocked", "refused", "missing"].includes(kind),
+	);
+
+/** Where the driver is, or else the next stop that is not done. */
 export const currentStop = ({ stops }) => {
 	const latestArrival = stops.reduce(
-		(latest, stop) => (stop.arrivedAt > latest ? stop.arrivedAt : latest),
+		(latest, stop) =>
+			!stop.inherited && stop.arrivedAt > latest ? stop.arrivedAt : latest,
 		"",
 	);
 	const here = stops.findLast(stop => isAtStop(stop) && stop.arrivedAt === latestArrival);
-	return here ?? stops.find(stop => stop.status !== "done");
+	const postponed = stops.filter(isPostponed).sort(byTime("departedAt"));
+	return (
+		here ??
+		stops.find(stop => stop.status !== "done" && !isPostponed(stop)) ??
+		postponed[0]
+	);
 };
 
 /** Also a transport that is done, for as long as the driver may still be at its last stop. */
@@ -41,10 +67,28 @@ export const needsDriver = (transport, now) =>
 		!transport.withdrawnAt &&
 		now - Date.parse(currentStop(transport)?.arrivedAt) < LONGEST_STOP_MS);
 
-/** The first stop before this one that the driver has not been to. */
+const dueTime = transport => {
+	const stop = currentStop(transport);
+	if (isAtStop(stop)) return 0;
+	const due = Date.parse(stop.windowTo ?? stop.windowFrom);
+	// With no window, a job that has begun goes on, and one that has not can wait.
+	return due || (transport.status === "in_progress" ? 1 : Number.MAX_SAFE_INTEGER);
+};
+
+/** What the driver has to do or to answer, with the job that is due next first. */
+export const workInOrder = (transports, now) =>
+	transports
+		.filter(
+			transport =>
+				needsDriver(transport, now) || (isOffer(transport) && currentStop(transport)),
+		)
+		.sort((a, b) => dueTime(a) - dueTime(b) || isOffer(a) - isOffer(b));
+
+/** The first stop before this one that the driver has not been to. Coming back skips none. */
 export const skippedStop = ({ stops }, stopId) => {
 	const index = stops.findIndex(stop => stop.id === stopId);
-	return stops.slice(0, Math.max(index, 0)).find(stop => !hasArrived(stop));
+	if (index < 0 || isPostponed(stops[index])) return undefined;
+	return stops.slice(0, index).find(stop => awaitsArrival(stop) && !isPostponed(stop));
 };
 
 /**
@@ -53,7 +97,15 @@ export const skippedStop = ({ stops }, stopId) => {
  */
 export const nextTask = stop => {
 	const open = openRequiredTasks(stop);
-	return open.find(task => task.kind !== "signature") ?? open[0];
+	return open.find(task => task.kind !== TASK.signature) ?? open[0];
+};
+
+/** The driver's results and reports that stand, of those made in the current attempt. */
+export const recordedInAttempt = stop => {
+	const attempt = ownAttempt(stop);
+	return stopOutcomes(stop).filter(
+		({ result }) => attemptKeyOf(stop, result) === attempt?.key,
+	);
 };
 
 /** "ahead", "open" or "missed" at a time in ms; nothing for a stop with no window. */
@@ -63,9 +115,4 @@ export const windowState = ({ windowFrom, windowTo }, time) => {
 	return time > Date.parse(windowTo) ? "missed" : "open";
 };
 
-export const unitOf = task => task.unit ?? (task.kind === "weight" ? "kg" : undefined);
-
-export const largestAmount = task =>
-	task.kind === "weight"
-		? Math.floor(LIMITS.weightKg / (KG_PER_UNIT[unitOf(task).toLowerCase()] ?? 1))
-		: LARGEST_QUANTITY;
+export const hasArrived = stop => !awaitsArrival(stop);

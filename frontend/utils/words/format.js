@@ -1,47 +1,14 @@
-import { format } from "date-fns/format";
-import { isSameDay } from "date-fns/isSameDay";
-
-const NO_BREAK_SPACE = "\u00a0";
-
-/** Thousands are set apart by spaces, which no driver can take for a decimal mark. */
-export const formatNumber = (number, decimals) => {
-	const text = decimals === undefined ? String(number) : number.toFixed(decimals);
-	const [whole, fraction] = text.split(".");
-	const grouped = whole.replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE);
-	return fraction ? `${grouped}.${fraction}` : grouped;
-};
-
-export const formatAmount = (number, unit) =>
-	unit ? `${formatNumber(number)}${NO_BREAK_SPACE}${unit}` : formatNumber(number);
-
-export const countOf = (count, noun, plural = `${noun}s`) =>
-	`${formatNumber(count)} ${count === 1 ? noun : plural}`;
-
-export const formatTime = time => format(time, "HH:mm");
-
-export const formatDay = time => format(time, "EEE d MMM");
-
-/** The time alone if it is today. */
-export const formatWhen = (time, now = Date.now()) =>
-	isSameDay(time, now) ? formatTime(time) : `${formatDay(time)}, ${formatTime(time)}`;
-
-export const formatSpan = (from, to, now) =>
-	`${formatWhen(from, now)} – ${isSameDay(from, to) ? formatTime(to) : formatWhen(to, now)}`;
-
-export const formatMinutes = total => {
-	const minutes = Math.round(total);
-	if (minutes < 60) return `${minutes} min`;
-	return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, "0")}`;
-};
-
-export const formatDistance = metres =>
-	metres < 995
-		? `${Math.round(metres / 10) * 10} m`
-		: `${formatNumber(metres / 1000, metres < 10_000 ? 1 : 0)} km`;
-
-const COMPASS = "north north-east east south-east south south-west west north-west".split(
-	" ",
-);
-
-export const formatBearing = degrees =>
-	COMPASS[Math.round(degrees / 45) % COMPASS.length];
+export {
+	countOf,
+	formatAmount,
+	formatBearing,
+	formatDistance,
+	formatMinutes,
+	formatNumber,
+} from "../../../contract/proof/format.js";
+export {
+	formatDay,
+	formatSpan,
+	formatTime,
+	formatWhen,
+} from "../../../contract/proof/times.js";

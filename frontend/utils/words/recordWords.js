@@ -1,15 +1,22 @@
 import { KIND } from "../../../contract/vocabulary.js";
 import { activityName } from "../rules/activityRules.js";
 import { formatAmount } from "./format.js";
-import { stopTitle, taskTitle, transportTitle } from "./transportWords.js";
+import { printableCode, stopTitle, taskTitle, transportTitle } from "./transportWords.js";
+
+const UNDONE = {
+	arrived: "Arrived undone",
+	departed: "Departed undone",
+	result: "Result taken back",
+};
 
 const TITLES = {
 	[KIND.accepted]: () => "Transport accepted",
 	[KIND.rejected]: () => "Transport rejected",
 	[KIND.arrived]: () => "Arrived",
 	[KIND.departed]: ({ closedReason }) => (closedReason ? "Stop closed" : "Departed"),
-	[KIND.undone]: ({ step }) =>
-		step === "arrived" ? "Arrived undone" : "Departed undone",
+	[KIND.undone]: ({ step }) => UNDONE[step],
+	[KIND.reopened]: () => "Another attempt",
+	[KIND.extraLabel]: ({ value }) => `Extra label ${printableCode(value)}`,
 	[KIND.result]: (_, task) => (task ? taskTitle(task) : "Task result"),
 	[KIND.damage]: () => "Damage report",
 	[KIND.statusOpened]: ({ activity }) => `Status: ${activityName(activity)}`,

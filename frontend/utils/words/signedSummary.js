@@ -1,7 +1,7 @@
-import { stopOutcomes } from "../../../contract/apply/settleStop.js";
-import { countOf } from "./format.js";
+import { stopOutcomes } from "../../../contract/results.js";
 import { isScanned, labelTasks } from "../rules/scanRules.js";
 import { openRequiredTasks } from "../rules/transportRules.js";
+import { countOf } from "./format.js";
 import { describeOutcome, taskTitle } from "./transportWords.js";
 
 const isOwnLine = task => task?.kind !== "signature" && task?.kind !== "barcode";

@@ -1,0 +1,73 @@
+import { standingResults } from "../results.js";
+import { rulesOf, TASK } from "../taskKinds.js";
+import { compact } from "./entries.js";
+
+const reasonFor = ({ problem, result }) => {
+	if (problem === "blocked") return result.blockedReason;
+	const isToldByValue =
+		!result.blockedReason && (problem === "damage" || problem === "extra");
+	return isToldByValue ? result.value : result.note;
+};
+
+const disagrees = task => {
+	if (task.results.length < 2) return false;
+	const { agree } = rulesOf(task);
+	const done = standingResults(task.results).filter(result => !result.blockedReason);
+	return Boolean(agree) && done.some(result => !agree(result, done[0]));
+};
+
+/** `closure` is the departure that left the stop unserved, which speaks for the tasks that it blocked. */
+export const problemsAt = (stop, outcomes, closure) => [
+	...(closure ? [{ kind: "closed", reason: closure.closedReason }] : []),
+	...outcomes
+		.filter(({ problem }) => problem)
+		.filter(
+			({ problem, result }) =>
+				!closure ||
+				problem !== "blocked" ||
+				result.blockedReason !== closure.closedReason,
+		)
+		.map(outcome =>
+			compact({
+				kind: outcome.problem,
+				taskId: outcome.task?.id,
+				resultId: outcome.result.id,
+				reason: reasonFor(outcome),
+			}),
+		),
+	...stop.tasks.filter(disagrees).map(task => ({ kind: "conflict", taskId: task.id })),
+];
+
+const isSignature = (task, result) => (result.asked ?? task)?.kind === TASK.signature;
+
+/** The signatures that stand for a task, one for each attempt that had one. */
+export const signaturesOf = task =>
+	standingResults(task.results).filter(
+		result => isSignature(task, result) && !result.blockedReason,
+	);
+
+/** The ids of the results that a signature does not cover, and of those taken back since. */
+export const changesAfterSigning = (stop, outcomes) => {
+	const willSignAgain = task => task.askedAgain && !stop.departedAt;
+	const signatures = stop.tasks
+		.filter(task => task.results.length > 0 && !willSignAgain(task))
+		.flatMap(task => signaturesOf(task).slice(-1));
+	if (signatures.length === 0) return [];
+
+	const made = outcomes.filter(({ task, result }) => !isSignature(task, result));
+	const takenBack = [
+		...stop.tasks.flatMap(task => task.results),
+		...stop.damages,
+		...stop.extras,
+	].filter(({ voided }) => voided === "takenBack");
+	const changes = signatures.flatMap(({ covers, doneAt }) => {
+		const covered = new Set(covers);
+		const isSignedFor = result =>
+			covers ? covered.has(result.id) : result.doneAt <= doneAt;
+		return [
+			...made.map(({ result }) => result).filter(result => !isSignedFor(result)),
+			...takenBack.filter(result => covered.has(result.id)),
+		];
+	});
+	return [...new Set(changes.map(result => result.id))];
+};

@@ -1,0 +1,105 @@
+/* Times in words. With a `zone`, an IANA name, they are that place's; else this device's. */
+
+const MINUTE_MS = 60_000;
+const DAY_MINUTES = 24 * 60;
+const WEEKDAYS = "Sun Mon Tue Wed Thu Fri Sat".split(" ");
+const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
+const IN_DIGITS = {
+	year: "numeric",
+	month: "numeric",
+	day: "numeric",
+	hour: "numeric",
+	minute: "numeric",
+	hour12: true,
+};
+
+const formatters = new Map();
+
+// A phone's list of zones can be older than the service's.
+const formatterFor = timeZone => {
+	try {
+		if (!formatters.has(timeZone))
+			formatters.set(
+				timeZone,
+				new Intl.DateTimeFormat("en-US", { ...IN_DIGITS, timeZone }),
+			);
+	} catch {
+		formatters.set(timeZone, null);
+	}
+	return formatters.get(timeZone);
+};
+
+export const isKnownZone = zone => Boolean(formatterFor(zone));
+
+/** Minutes ahead of UTC. Read from plain digits, since Hermes words zones in each system's way. */
+const offsetAt = (date, zone) => {
+	const text = zone && formatterFor(zone)?.format(date);
+	if (!text) return -date.getTimezoneOffset();
+	const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
+	const hours = /[AP]M/i.test(text) ? (hour % 12) + (/PM/i.test(text) ? 12 : 0) : hour;
+	return (
+		Date.UTC(year, month - 1, day, hours, minute) / MINUTE_MS -
+		Math.floor(date / MINUTE_MS)
+	);
+};
+
+/** A date whose UTC fields are what a clock on the wall shows. */
+const onTheWall = (time, zone) => {
+	const date = new Date(time);
+	return new Date(date.getTime() + offsetAt(date, zone) * MINUTE_MS);
+};
+
+const isSameDay = (a, b, zone) =>
+	onTheWall(a, zone).toISOString().slice(0, 10) ===
+	onTheWall(b, zone).toISOString().slice(0, 10);
+
+export const formatTime = (time, zone) =>
+	onTheWall(time, zone).toISOString().slice(11, 16);
+
+/** With its year, unless that is the year of `now`. */
+export const formatDay = (time, now = time, zone) => {
+	const date = onTheWall(time, zone);
+	const year = date.getUTCFullYear();
+	const day = `${WEEKDAYS[date.getUTCDay()]} ${date.getUTCDate()} ${MONTHS[date.getUTCMonth()]}`;
+	return year === onTheWall(now, zone).getUTCFullYear() ? day : `${day} ${year}`;
+};
+
+const moment = (time, now, zone) =>
+	isSameDay(time, now, zone)
+		? formatTime(time, zone)
+		: `${formatDay(time, now, zone)}, ${formatTime(time, zone)}`;
+
+const marked = (text, time, zone) =>
+	offsetAt(new Date(time), zone) === offsetAt(new Date(time))
+		? text
+		: `${text} ${zone.split("/").at(-1).replaceAll("_", " ")} time`;
+
+/** The time alone if it is today. It names the zone where this device's clock differs. */
+export const formatWhen = (time, now = Date.now(), zone) =>
+	marked(moment(time, now, zone), time, zone);
+
+export const formatSpan = (from, to, now = Date.now(), zone) => {
+	const end = isSameDay(from, to, zone) ? formatTime(to, zone) : moment(to, now, zone);
+	return marked(`${moment(from, now, zone)} – ${end}`, to, zone);
+};
+
+/** For a proof, which is read on another day and in another place. */
+export const formatInFull = (time, zone) => {
+	const offset = offsetAt(new Date(time), zone);
+	const [hours, minutes] = [Math.trunc(Math.abs(offset) / 60), Math.abs(offset) % 60];
+	const ahead = `${offset < 0 ? "-" : "+"}${hours}${minutes ? `:${minutes}` : ""}`;
+	return `${moment(time, 0, zone)} (UTC${offset ? ahead : ""})`;
+};
+
+/** The last time up to `latest`, both in ms, at which the clock on the wall showed this. */
+export const lastTimeAt = ({ hours, minutes }, latest, zone) => {
+	const minutesBack = time => {
+		const wall = onTheWall(time, zone);
+		const shown = wall.getUTCHours() * 60 + wall.getUTCMinutes();
+		return (shown - hours * 60 - minutes + DAY_MINUTES) % DAY_MINUTES;
+	};
+	const guess = latest - (latest % MINUTE_MS) - minutesBack(latest) * MINUTE_MS;
+	// The clocks may have changed in between.
+	const candidates = [60, 0, -60].map(shift => guess + shift * MINUTE_MS);
+	return candidates.find(time => time <= latest && minutesBack(time) === 0) ?? guess;
+};

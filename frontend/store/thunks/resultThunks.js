@@ -1,0 +1,109 @@
+import isEqual from "fast-deep-equal";
+import { attemptKeyOf } from "../../../contract/apply/attempts.js";
+import {
+	currentResult,
+	standingResults,
+	stopOutcomes,
+} from "../../../contract/results.js";
+import { answers, askedOf, TASK } from "../../../contract/taskKinds.js";
+import { KIND } from "../../../contract/vocabulary.js";
+import { recentPosition, saveRecord, saveRecords } from "./recordThunks.js";
+import { blockOf, idsOf, readStopContext, takeBackOf } from "./stopRecords.js";
+
+const SAID = ["value", "number", "note", "signerName", "blockedReason", "reasonCode"];
+
+const saysTheSame = (result, payload) =>
+	SAID.every(field => (result[field] || undefined) === (payload[field] || undefined)) &&
+	isEqual(result.mediaIds, payload.mediaIds);
+
+/** Two phones can each have made a result, and a correction then settles both. */
+const rivalsOf = (stop, task) => {
+	const current = currentResult(task);
+	if (!current) return [];
+	const isRival = result =>
+		task.kind !== TASK.signature ||
+		attemptKeyOf(stop, result) === attemptKeyOf(stop, current);
+	return standingResults(task.results).filter(
+		result => result !== current && isRival(result),
+	);
+};
+
+const taskAt = (stop, taskId) => stop?.tasks.find(({ id }) => id === taskId);
+
+/**
+ * A second result for a task is a correction, and names the first; if it says the same,
+ * nothing is recorded. `keptMediaIds` are the first one's files that still belong. `asked`
+ * is the task as the driver saw it.
+ */
+export const saveResult =
+	(place, { id, taskId, asked, fields, files = [], keptMediaIds = [] }) =>
+	async (dispatch, getState, { clock }) => {
+		const { stop, ids } = readStopContext(getState(), place);
+		const task = taskAt(stop, taskId);
+		const earlier = task && currentResult(task);
+		const rivals = task ? rivalsOf(stop, task) : [];
+		const payload = {
+			...ids,
+			...recentPosition(getState(), clock.now()),
+			taskId,
+			asked: (asked ?? task) && askedOf(asked ?? task),
+			...fields,
+			mediaIds: [...keptMediaIds, ...idsOf(files)],
+			replaces: earlier?.id,
+			covers:
+				task?.kind === TASK.signature
+					? stopOutcomes(stop).map(({ result }) => result.id)
+					: undefined,
+		};
+		if (
+			earlier &&
+			rivals.length === 0 &&
+			answers(task, earlier) &&
+			saysTheSame(earlier, payload)
+		)
+			return;
+		const record = { id, kind: KIND.result, payload, files };
+		await dispatch(saveRecords([...rivals.map(rival => takeBackOf(ids, rival)), record]));
+	};
+
+export const blockTasks =
+	(place, tasks, { reason, reasonCode }) =>
+	(dispatch, getState, { clock }) => {
+		const { ids } = readStopContext(getState(), place);
+		const fields = {
+			blockedReason: reason,
+			reasonCode,
+			...recentPosition(getState(), clock.now()),
+		};
+		return dispatch(saveRecords(tasks.map(task => blockOf(ids, task, fields))));
+	};
+
+export const reportDamage =
+	(place, { id, fields, earlier, files = [], keptMediaIds = [] }) =>
+	async (dispatch, getState, { clock }) => {
+		const payload = {
+			...readStopContext(getState(), place).ids,
+			...recentPosition(getState(), clock.now()),
+			...fields,
+			replaces: earlier?.id,
+			mediaIds: [...keptMediaIds, ...idsOf(files)],
+		};
+		if (earlier && saysTheSame(earlier, payload)) return;
+		await dispatch(saveRecord({ id, kind: KIND.damage, payload, files }));
+	};
+
+export const addExtraLabel =
+	(place, fields) =>
+	(dispatch, getState, { clock }) => {
+		const { ids } = readStopContext(getState(), place);
+		const payload = { ...ids, ...recentPosition(getState(), clock.now()), ...fields };
+		return dispatch(saveRecord({ kind: KIND.extraLabel, payload }));
+	};
+
+/** Takes back a damage report, an extra label, or a task's result, which opens the task again. */
+export const takeBack = (place, result) => (dispatch, getState) => {
+	const { stop, ids } = readStopContext(getState(), place);
+	const task = taskAt(stop, result.taskId);
+	const results = [result, ...(task ? rivalsOf(stop, task) : [])];
+	return dispatch(saveRecords(results.map(one => takeBackOf(ids, one))));
+};

@@ -1,0 +1,39 @@
+import { currentResult } from "../../../contract/results.js";
+import { askedOf } from "../../../contract/taskKinds.js";
+import { KIND } from "../../../contract/vocabulary.js";
+import { ownAttempt, stopAt } from "../../utils/rules/transportRules.js";
+import { selectTransport } from "../selectors/viewSelectors.js";
+
+/* The parts that a stop's records are made of. `place` is `{transportId, stopId}`. */
+
+export const idsOf = files => files.map(file => file.id);
+
+/** The stop as it is now, if the plan still has it, and `ids` for the payload of a record made there. */
+export const readStopContext = (state, { transportId, stopId }) => {
+	const transport = selectTransport(state, transportId);
+	const stop = stopAt(transport, { stopId });
+	const attempt = stop && ownAttempt(stop);
+	const arrivalId = attempt?.arrival.follows && attempt.arrival.id;
+	return {
+		transport,
+		stop,
+		attempt,
+		ids: { transportId, stopId, revision: transport?.revision, arrivalId },
+	};
+};
+
+export const takeBackOf = (ids, { id, taskId }) => ({
+	kind: KIND.undone,
+	payload: { ...ids, step: "result", targetId: id, taskId },
+});
+
+export const blockOf = (ids, task, fields) => ({
+	kind: KIND.result,
+	payload: {
+		...ids,
+		taskId: task.id,
+		asked: askedOf(task),
+		replaces: currentResult(task)?.id,
+		...fields,
+	},
+});
