@@ -99,7 +99,7 @@ const PROBLEM_NAMES = {
 	remark: "Signed with a remark",
 	changed: "Changed by dispatch since",
 	conflict: "Results disagree",
-	closed: "Stop not served",
+	closed: "Stop closed",
 };
 
 export const problemName = kind => PROBLEM_NAMES[kind];
