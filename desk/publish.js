@@ -1,4 +1,4 @@
-import { isUnread } from "../contract/vocabulary.js";
+import { isFinished, isUnread } from "../contract/vocabulary.js";
 import { trueTime } from "./phoneClocks.js";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
