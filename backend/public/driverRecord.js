@@ -153,7 +153,9 @@ export const drawDriverLog = ({ driver, vehicles }) => {
 
 	const describeEnd = (at, { takenBy, ...uncoupling } = {}) =>
 		dotted(
-			takenBy ? `Taken over by ${plateOf(takenBy)} ${when(at)}` : `Uncoupled ${when(at)}`,
+			takenBy
+				? `Taken over by ${plateOf(takenBy)} on ${when(at)}`
+				: `Uncoupled ${when(at)}`,
 			place(uncoupling),
 		);
 
