@@ -1,6 +1,7 @@
 import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
 import { hermesRules, throwingImports } from "./lint/phoneRules.js";
+import { hashImportGraph } from "./lint/importGraph.js";
 import { layerZones } from "./lint/layers.js";
 
 const TESTS = ["**/tests/**"];
@@ -14,10 +15,13 @@ export default [
 	...expo,
 	{
 		languageOptions: { ecmaVersion: "latest" },
+		settings: { importGraph: hashImportGraph(import.meta.dirname) },
 		rules: {
 			"no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
 			"prefer-const": "error",
-			"import/no-cycle": ["error", { ignoreExternal: true }],
+			"import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
+			"import/named": "error",
+			"import/default": "error",
 			"import/no-named-as-default": "off",
 			"import/no-named-as-default-member": "off",
 		},
