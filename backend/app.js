@@ -4,7 +4,7 @@ import compression from "compression";
 import express from "express";
 import { listPlanFields } from "./controllers/planHelpController.js";
 import { answerErrors, notFound } from "./middleware/answerErrors.js";
-import { noStore, securityHeaders } from "./middleware/securityHeaders.js";
+import { dataHeaders, pageHeaders } from "./middleware/securityHeaders.js";
 import { dispatchRoutes } from "./routes/dispatchRoutes.js";
 import { protocolRoutes } from "./routes/protocolRoutes.js";
 
@@ -24,8 +24,10 @@ export const createApp = (services, { webDir, trustProxy }) =>
 	express()
 		.set("etag", false)
 		.set("trust proxy", trustProxy)
-		.use(securityHeaders(), compression(SMALL_WINDOW), noStore)
+		.disable("x-powered-by")
+		.use(compression(SMALL_WINDOW), dataHeaders)
 		.use(protocolRoutes(services))
+		.use(pageHeaders())
 		.use("/dispatch", dispatchRoutes(services))
 		.get("/dispatcher/fields", listPlanFields)
 		.use("/dispatcher", folder("./public"))

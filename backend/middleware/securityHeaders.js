@@ -3,7 +3,7 @@ import helmet from "helmet";
 const LOCAL = ["'self'", "blob:", "data:"];
 
 // HTTPS is a proxy's job, and the app must also open over plain HTTP on a LAN.
-export const securityHeaders = () =>
+export const pageHeaders = () =>
 	helmet({
 		strictTransportSecurity: false,
 		contentSecurityPolicy: {
@@ -21,7 +21,8 @@ export const securityHeaders = () =>
 		},
 	});
 
-export const noStore = (_req, res, next) => {
-	res.set("Cache-Control", "no-store");
+/** All that JSON needs. A page's headers would be most of what a phone is sent in a day. */
+export const dataHeaders = (_req, res, next) => {
+	res.set({ "Cache-Control": "no-store", "X-Content-Type-Options": "nosniff" });
 	next();
 };

@@ -8,6 +8,7 @@ import {
 	badge,
 	capitalised,
 	card,
+	clockMark,
 	dotted,
 	empty,
 	facts,
@@ -37,11 +38,17 @@ const pagedLines = (name, entries, draw, emptyText) => {
 	return [lines(shown.map(draw), emptyText), more];
 };
 
+const clockRow = made => made?.clockErrorMs && row(clockMark(made));
+
 const timedLines = (name, entries, timeField, draw) =>
 	pagedLines(
 		name,
 		entries,
-		each => line(muted(when(each[timeField])), el("div", { class: "entry" }, draw(each))),
+		each =>
+			line(
+				muted(when(each[timeField])),
+				el("div", { class: "entry" }, draw(each), clockRow(each)),
+			),
 		`No ${name} yet.`,
 	);
 
@@ -106,6 +113,7 @@ const positionCard = ({ lastPosition, positions }) =>
 						Speed:
 							lastPosition.speedKmh >= 0 && `${Math.round(lastPosition.speedKmh)} km/h`,
 					}),
+					clockRow(lastPosition),
 					trailSketch(positions),
 				]
 			: empty("No position yet."),
@@ -165,7 +173,11 @@ export const drawDriverLog = ({ driver, vehicles }) => {
 			!uncoupledAt && badge("green", "Coupled"),
 		),
 		muted(dotted(plateOf(vehicleId), place(coupling))),
-		uncoupledAt && muted(describeEnd(uncoupledAt, coupling.uncoupling)),
+		uncoupledAt &&
+			row(
+				muted(describeEnd(uncoupledAt, coupling.uncoupling)),
+				clockMark(coupling.uncoupling),
+			),
 	];
 
 	return [

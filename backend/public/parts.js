@@ -1,3 +1,4 @@
+import { describeClockError } from "../../contract/clocks.js";
 import { el } from "./dom.js";
 
 const TIME = { day: "numeric", month: "short", hour: "2-digit", minute: "2-digit" };
@@ -19,6 +20,11 @@ export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 export const capitalised = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 export const badge = (tone, text) => el("span", { class: `badge ${tone}` }, text);
+/** Goes beside the time of something that a driver made. */
+export const clockMark = ({ clockErrorMs } = {}) =>
+	clockErrorMs
+		? badge("amber", `Phone's clock ${describeClockError(clockErrorMs)}`)
+		: undefined;
 export const notice = (tone, ...content) =>
 	el("div", { class: `notice ${tone}` }, content);
 export const row = (...content) => el("div", { class: "row" }, content);

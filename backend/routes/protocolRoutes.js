@@ -4,6 +4,7 @@ import { createMediaController } from "../controllers/mediaController.js";
 import { createUploadController, UPLOAD_URL } from "../controllers/uploadController.js";
 import { readJson, readJsonInTurn, readUpload } from "../middleware/readBody.js";
 import { requireRole } from "../middleware/requireRole.js";
+import { pageHeaders } from "../middleware/securityHeaders.js";
 
 /** The calls that the app makes, which an operator's own service must answer too. */
 export const protocolRoutes = services => {
@@ -25,7 +26,7 @@ export const protocolRoutes = services => {
 			res.json(desk.receiveRecords(req.session.id, req.body)),
 		)
 		.post("/media", anyone, readUpload(media.incomingDir), upload)
-		.get("/media/:id", anyone, download)
+		.get("/media/:id", anyone, pageHeaders(), download)
 		.options("/uploads", resumable)
 		.post("/uploads", driver, resumable)
 		.head("/uploads/:id", driver, resumable)
