@@ -34,7 +34,7 @@ export const layerZones = [
 	...Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
 		target: `frontend/${folder}`,
 		from: "frontend",
-		except: [...new Set([folder, ...allowed, "assets", "node_modules"])],
+		except: [...new Set([folder, ...allowed, "app.json", "assets", "node_modules"])],
 		message: `${folder}/ may import only: ${[...allowed, "contract"].join(", ")}.`,
 	})),
 ];

@@ -12,8 +12,10 @@ export const when = time => {
 		date.getFullYear() === new Date().getFullYear() ? THIS_YEAR : OTHER_YEAR
 	).format(date);
 };
-export const place = ({ lat, lon }) =>
-	lat !== undefined && lon !== undefined && `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+export const place = ({ lat, lon, accuracyM }) =>
+	lat !== undefined &&
+	lon !== undefined &&
+	`${lat.toFixed(5)}, ${lon.toFixed(5)}${accuracyM ? ` ±${accuracyM} m` : ""}`;
 export const amount = (number, unit) =>
 	[number.toLocaleString(undefined, { maximumFractionDigits: 6 }), unit].join(" ").trim();
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
@@ -33,7 +35,7 @@ export const typed = text => text && el("p", { class: "typed" }, text);
 export const strong = text => el("strong", { class: "typed" }, text);
 export const empty = text => el("p", { class: "empty" }, text);
 
-export const mapLink = ({ lat, lon }) =>
+export const mapLink = ({ lat, lon, accuracyM }) =>
 	el(
 		"a",
 		{
@@ -42,7 +44,7 @@ export const mapLink = ({ lat, lon }) =>
 			rel: "noreferrer",
 			title: "Open on a map",
 		},
-		place({ lat, lon }),
+		place({ lat, lon, accuracyM }),
 	);
 
 export const card = (title, ...content) =>

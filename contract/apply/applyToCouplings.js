@@ -1,12 +1,13 @@
 import { KIND, unitKey } from "../vocabulary.js";
 import { byTime, compact, earlier, indexById } from "./entries.js";
 
-const takeoverBy = ({ id, coupledAt, lat, lon, driverId, vehicleId }, ended) =>
+const takeoverBy = ({ id, coupledAt, lat, lon, accuracyM, driverId, vehicleId }, ended) =>
 	compact({
 		id,
 		at: coupledAt,
 		lat,
 		lon,
+		accuracyM,
 		driverId,
 		takenBy: vehicleId === ended.vehicleId ? undefined : vehicleId,
 	});

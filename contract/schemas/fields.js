@@ -87,7 +87,15 @@ export const positive = z.number().positive("must be greater than 0");
 export const latitude = between(-90, 90);
 export const longitude = between(-180, 180);
 export const point = { lat: latitude, lon: longitude };
-export const optionalPoint = { lat: latitude.optional(), lon: longitude.optional() };
+
+/** Where the phone was. `accuracyM` is the radius in metres. */
+const accuracyM = decimal(z.number().nonnegative("must not be negative")).optional();
+export const fix = { ...point, accuracyM };
+export const optionalPoint = {
+	lat: latitude.optional(),
+	lon: longitude.optional(),
+	accuracyM,
+};
 
 const asIsoSpelling = value =>
 	value

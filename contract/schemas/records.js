@@ -8,12 +8,12 @@ import {
 	atMost,
 	entity,
 	fileIds,
+	fix,
 	flag,
 	id,
 	name,
 	oneOf,
 	optionalPoint,
-	point,
 	positive,
 	text,
 	time,
@@ -120,7 +120,7 @@ export const messageFields = {
 		)
 		.max(LIMITS.filesPerRecord)
 		.default([]),
-	position: entity(point).optional(),
+	position: entity(fix).optional(),
 };
 
 export const refuelFields = {
@@ -176,7 +176,7 @@ export const PAYLOADS = {
 	[KIND.statusRemoved]: entity({ vehicleId: id, targetId: id }),
 	[KIND.position]: entity({
 		vehicleId: id,
-		...point,
+		...fix,
 		speedKmh: z.number().nonnegative().optional(),
 		heading: z.number().min(0).max(360).optional(),
 	}),

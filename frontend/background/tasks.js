@@ -1,7 +1,8 @@
+import { lifecycle } from "../device/lifecycle.js";
 import { location } from "../device/location.js";
 import { periodicTask } from "../device/periodicTask.js";
 import { runtime } from "../runtime/appRuntime.js";
-import { logFixes } from "../store/thunks/positionThunks.js";
+import { logFixes, reportTrailGap } from "../store/thunks/positionThunks.js";
 
 /*
  * While the driver is in another app, Android runs our timers only during a task. So each
@@ -15,4 +16,11 @@ const saveSendAndFetch = async (fixes = []) => {
 };
 
 location.onTrackedFixes(saveSendAndFetch);
-periodicTask.define(() => saveSendAndFetch());
+
+let hasBeenOpened = lifecycle.isForeground();
+lifecycle.onForeground(() => (hasBeenOpened = true));
+
+periodicTask.define(async () => {
+	await saveSendAndFetch();
+	if (!hasBeenOpened) await runtime.store.dispatch(reportTrailGap());
+});

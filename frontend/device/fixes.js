@@ -6,7 +6,7 @@ const KMH_PER_MS = 3.6;
 const isKnown = value => Number.isFinite(value) && value >= 0;
 
 export const toFix = ({
-	coords: { latitude, longitude, speed, heading },
+	coords: { latitude, longitude, speed, heading, accuracy },
 	timestamp,
 }) => ({
 	lat: latitude,
@@ -14,6 +14,7 @@ export const toFix = ({
 	...(isKnown(speed) && { speedKmh: Math.round(speed * KMH_PER_MS * 10) / 10 }),
 	// Android says 0 for unknown, so due north counts only while moving.
 	...(isKnown(heading) && (heading > 0 || speed > 0) && { heading }),
+	...(Number.isFinite(accuracy) && { accuracyM: Math.round(accuracy) }),
 	time: Math.round(timestamp),
 });
 

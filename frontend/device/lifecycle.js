@@ -1,4 +1,4 @@
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 
 // iOS's "inactive" is a system dialogue or the control centre over a running app.
 const isShown = state => state !== "background";
@@ -16,4 +16,8 @@ const onForeground = listener => {
 export const lifecycle = {
 	isForeground: () => isShown(AppState.currentState),
 	onForeground,
+	/** Android's shade takes the focus and gives it back, with no trip to the background. */
+	onFocus: listener => {
+		if (Platform.OS === "android") AppState.addEventListener("focus", listener);
+	},
 };

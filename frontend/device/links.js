@@ -60,3 +60,13 @@ export const callNumber = async text => {
 };
 
 export const openAppSettings = () => firstThatOpens([() => Linking.openSettings()]);
+
+export const openWebPage = url => firstThatOpens([() => open(url)]);
+
+/** The phone's own location switch. iOS has no link to it. */
+export const openLocationSwitch = Platform.select({
+	android: () =>
+		firstThatOpens([
+			() => Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS"),
+		]),
+});

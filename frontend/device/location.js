@@ -45,9 +45,15 @@ const TRACKING = {
 
 let onFixes = () => {};
 
-const toAccess = async ({ granted, status }) => {
+/**
+ * "granted", "approximate", "off", "undetermined", "denied", or "askable": Android's
+ * "denied" after a grant for one time or a first refusal, when it will still ask.
+ */
+const toAccess = async ({ granted, status, canAskAgain, android, ios }) => {
 	if (!(await hasServicesEnabledAsync())) return "off";
-	return granted ? "granted" : status;
+	if (!granted) return status === "denied" && canAskAgain ? "askable" : status;
+	const isApproximate = android?.accuracy === "coarse" || ios?.accuracy === "reduced";
+	return isApproximate ? "approximate" : "granted";
 };
 const access = async () => toAccess(await getForegroundPermissionsAsync());
 

@@ -2,6 +2,7 @@ import { createPolledTracking, FIX_TIMING, toFix } from "./fixes.js";
 
 // expo-location's browser half answers with a position of any age, and mixes up watches.
 const QUICK_MS = 200;
+const REPEAT_MS = 3000;
 const ACCESS = { granted: "granted", denied: "denied", prompt: "undetermined" };
 
 let onFixes = () => {};
@@ -50,7 +51,13 @@ export const location = {
 		const id = navigator.geolocation.watchPosition(report, () => watched.delete(id), {
 			enableHighAccuracy: true,
 		});
+		// A browser at rest reports nothing, which would look like a lost position.
+		const repeat = setInterval(
+			() => watched.has(id) && report(watched.get(id)),
+			REPEAT_MS,
+		);
 		return () => {
+			clearInterval(repeat);
 			navigator.geolocation.clearWatch(id);
 			watched.delete(id);
 		};

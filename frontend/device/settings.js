@@ -1,4 +1,5 @@
 import { Platform } from "react-native";
+import app from "../app.json";
 
 const SETTING = "EXPO_PUBLIC_DISPATCH_URL";
 const IN_BROWSER = Platform.OS === "web";
@@ -36,3 +37,7 @@ export const serviceAddress = readAddress(
 );
 
 export const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN?.trim() || undefined;
+
+export const privacyUrl = process.env.EXPO_PUBLIC_PRIVACY_URL?.trim() || undefined;
+
+export const appVersion = app.expo.version;

@@ -1,9 +1,8 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo } from "react";
 import { haptics } from "../device/haptics.js";
-import { location } from "../device/location.js";
 import { speech } from "../device/speech.js";
 import { cameraAhead, planLeg, progressOn } from "../utils/geo/guidance.js";
-import { usePosition } from "./usePosition.js";
+import { useLiveFix } from "./useLiveFix.js";
 import { useSettings } from "./useSettings.js";
 
 const useAnnouncement = (subject, words) => {
@@ -18,9 +17,7 @@ const useAnnouncement = (subject, words) => {
 /** Follows the truck along the dispatcher's line to a stop. */
 export const useGuidance = (transport, stopId) => {
 	const { radarWarnings } = useSettings();
-	const { access } = usePosition();
-	const [fix, setFix] = useState(null);
-	useEffect(() => (access === "granted" ? location.watch(setFix) : undefined), [access]);
+	const { fix, isLost } = useLiveFix();
 
 	// The compiler would plan the leg again for each fix.
 	const leg = useMemo(() => planLeg(transport, stopId), [transport, stopId]);
@@ -30,5 +27,6 @@ export const useGuidance = (transport, stopId) => {
 
 	useAnnouncement(camera && `${camera.lat},${camera.lon}`, "Speed camera ahead");
 	useAnnouncement(progress?.offRoute, "Off route");
-	return { fix, progress, camera };
+	useAnnouncement(isLost, "Position lost");
+	return { fix, isLost, progress, camera };
 };

@@ -1,16 +1,22 @@
 import { useEffect } from "react";
 import { shallowEqual, useSelector } from "react-redux";
-import { checkLocationAccess, refreshFix } from "../store/thunks/positionThunks.js";
+import {
+	askForLocation,
+	refreshFix,
+	selectShouldTrack,
+} from "../store/thunks/positionThunks.js";
 import { recentPosition } from "../store/thunks/recordThunks.js";
 import { usePhoneNow } from "./useNow.js";
 import { useVerbs } from "./useVerbs.js";
 
-const VERBS = { refreshFix, checkLocationAccess };
+const VERBS = { refreshFix, askForLocation };
 
 export const usePosition = () => ({
 	...useVerbs(VERBS),
 	access: useSelector(state => state.phone.locationAccess),
 });
+
+export const useIsOnDuty = () => useSelector(selectShouldTrack);
 
 /** For a screen whose taps record a position: one is fetched before it is needed. */
 export const useFixInAdvance = () => {

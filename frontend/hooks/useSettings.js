@@ -13,10 +13,12 @@ export const useSettings = () => ({
 	...useVerbs(VERBS),
 });
 
+export const useLastContact = () => useSelector(state => state.lastKnown.contactTime);
+
 export const useIsNight = () => {
 	const time = useNow();
 	const systemIsDark = useColorScheme() === "dark";
-	return useSelector(({ settings, phone }) =>
-		isNight({ theme: settings.theme, position: phone.lastFix, time, systemIsDark }),
+	return useSelector(({ settings, lastKnown }) =>
+		isNight({ theme: settings.theme, position: lastKnown.region, time, systemIsDark }),
 	);
 };

@@ -4,6 +4,7 @@ import { CloseStopScreen } from "../screens/CloseStopScreen.js";
 import { CoupleScreen } from "../screens/CoupleScreen.js";
 import { DamageScreen } from "../screens/DamageScreen.js";
 import { HomeScreen } from "../screens/HomeScreen.js";
+import { LocationScreen } from "../screens/LocationScreen.js";
 import { MessagesScreen } from "../screens/MessagesScreen.js";
 import { OutboxScreen } from "../screens/OutboxScreen.js";
 import { PictureScreen } from "../screens/PictureScreen.js";
@@ -38,6 +39,11 @@ const taskOptions = ({ route: { params } }) => {
 export const WORKING_SCREENS = {
 	[ROUTE.home]: { component: HomeScreen, options: { title: "Home", headerShown: false } },
 	[ROUTE.changeVehicle]: titled(VehicleScreen, "Change vehicle"),
+	[ROUTE.location]: {
+		component: LocationScreen,
+		// Apple rejects a screen like this one if it offers a way round the question.
+		options: { title: "Your location", headerBackVisible: false, gestureEnabled: false },
+	},
 	[ROUTE.outbox]: titled(OutboxScreen, "Outbox"),
 	[ROUTE.transports]: titled(TransportsScreen, "Transports"),
 	[ROUTE.transport]: titled(TransportScreen, "Transport"),

@@ -2,7 +2,7 @@ import { files } from "../device/files.js";
 import { newId } from "../device/ids.js";
 import { location } from "../device/location.js";
 import { notifications } from "../device/notifications.js";
-import { serviceAddress } from "../device/settings.js";
+import { appVersion, serviceAddress } from "../device/settings.js";
 import { speech } from "../device/speech.js";
 import { storage } from "../device/storage.js";
 import { systemClock } from "../device/systemClock.js";
@@ -13,7 +13,7 @@ import { followPhone } from "./followPhone.js";
 
 /** The one runtime, shared by the screens and the background tasks. */
 export const runtime = createRuntime({
-	api: createHttpApi({ address: serviceAddress.address, adapter: "xhr" }),
+	api: createHttpApi({ address: serviceAddress.address, adapter: "xhr", appVersion }),
 	storage,
 	vault,
 	files,

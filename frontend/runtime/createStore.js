@@ -2,6 +2,7 @@ import { configureStore } from "@reduxjs/toolkit";
 import { persistReducer, persistStore } from "redux-persist";
 import { COPY_TABLES, copyReducer } from "../store/slices/copySlice.js";
 import { DRAFT_TABLES, draftsReducer } from "../store/slices/draftsSlice.js";
+import { LAST_KNOWN_NAMES, lastKnownReducer } from "../store/slices/lastKnownSlice.js";
 import { OUTBOX_TABLES, outboxReducer } from "../store/slices/outboxSlice.js";
 import {
 	phoneChanged,
@@ -17,6 +18,7 @@ import { FROM_FORMAT_1 } from "./migrations.js";
 export const FORMAT_VERSION = 2;
 
 const STORED_SLICES = {
+	lastKnown: { reducer: lastKnownReducer, fields: LAST_KNOWN_NAMES },
 	outbox: { reducer: outboxReducer, tables: OUTBOX_TABLES },
 	copy: {
 		reducer: copyReducer,

@@ -49,6 +49,7 @@ export const followPhone = ({ store, connection }) => {
 		updateTracking,
 	);
 	network.watch(connection.networkChanged);
+	lifecycle.onFocus(() => attempt(store.dispatch(checkLocationAccess())));
 	lifecycle.onForeground(() => {
 		connection.wake();
 		updateTracking();

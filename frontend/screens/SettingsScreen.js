@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { Button } from "../components/Button.js";
 import { ChoiceRow, SwitchRow } from "../components/ChoiceRows.js";
+import { AboutRows } from "../components/day/AboutRows.js";
+import { SignOutSheet } from "../components/day/SignOutSheet.js";
 import { Row, RowGroup } from "../components/Row.js";
 import { Screen } from "../components/Screen.js";
-import { SignOutSheet } from "../components/day/SignOutSheet.js";
 import { useAction } from "../hooks/useAction.js";
 import { useIsPaid, useSession } from "../hooks/useSession.js";
 import { useSettings } from "../hooks/useSettings.js";
@@ -99,6 +100,7 @@ export const SettingsScreen = () => {
 					onChange={stay => action.run(() => setStaySignedIn(stay))}
 				/>
 			</RowGroup>
+			<AboutRows />
 			<Button
 				tone="red"
 				icon="log-out-outline"

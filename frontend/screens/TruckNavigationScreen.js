@@ -21,13 +21,18 @@ const describeWay = ({ metres, bearing, onLine }) =>
 
 const Guidance = ({ transport, stop }) => {
 	useScreenAwake();
-	const { fix, progress, camera } = useGuidance(transport, stop.id);
+	const { fix, isLost, progress, camera } = useGuidance(transport, stop.id);
 	return (
 		<Scroll>
+			{isLost && (
+				<Banner
+					icon="location-outline"
+					title="Position lost"
+					lines={["There is no distance and no warning until it is back."]}
+				/>
+			)}
 			<Card style={styles.distance}>
-				<Text variant="figure">
-					{progress ? describeWay(progress) : "No position yet"}
-				</Text>
+				<Text variant="figure">{progress ? describeWay(progress) : "No position"}</Text>
 				<Text tone="muted" numberOfLines={2}>
 					{progress && !progress.onLine ? "In a straight line to" : "To"}{" "}
 					{stopTitle(stop)}

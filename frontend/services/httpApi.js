@@ -51,10 +51,15 @@ const readDatedChanges = (data, headers) => {
 export const createHttpApi = ({
 	address,
 	adapter,
+	appVersion,
 	shortCallMs = SHORT_CALL_MS,
 	silenceMs = SILENCE_MS,
 }) => {
-	const http = axios.create({ baseURL: address, adapter });
+	const http = axios.create({
+		baseURL: address,
+		adapter,
+		headers: { "X-App-Version": appVersion },
+	});
 	const timeFor = bytes => Math.ceil(shortCallMs + bytes / SLOWEST_BYTES_PER_MS);
 
 	const call = async (token, request, readReply) => {

@@ -4,6 +4,7 @@ export const ROUTE = {
 	vehicle: "Vehicle",
 	home: "Home",
 	changeVehicle: "ChangeVehicle",
+	location: "Location",
 	outbox: "Outbox",
 	transports: "Transports",
 	transport: "Transport",

@@ -9,6 +9,7 @@ import { usePhotos } from "../../hooks/usePhotos.js";
 import { usePosition } from "../../hooks/usePosition.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { typedText } from "../../utils/forms/formFields.js";
+import { positionOf } from "../../utils/rules/fixRules.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Field, FieldError } from "../Field.js";
 import { Fill, Line } from "../Layout.js";
@@ -45,7 +46,7 @@ export const Composer = () => {
 			setLastTried("position");
 			const fix = await refreshFix({ quickly: true });
 			if (!fix) throw new Error("The phone has no position yet. Try again in the open.");
-			await sendMessage({ position: { lat: fix.lat, lon: fix.lon } });
+			await sendMessage({ position: positionOf(fix) });
 		});
 
 	const attachFile = () =>

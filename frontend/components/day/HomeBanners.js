@@ -1,18 +1,24 @@
 import { describeClockError, isClockWrong } from "../../../contract/clocks.js";
 import { useClockError, useNow } from "../../hooks/useNow.js";
 import { useConnection } from "../../hooks/useOutbox.js";
+import { useIsOnDuty } from "../../hooks/usePosition.js";
 import { countOf } from "../../utils/words/format.js";
 import { Banner } from "../Banner.js";
 import { Notices } from "../stop/Notices.js";
 import { LimitBanners } from "./LimitBanners.js";
+import { LocationBanner } from "./PermissionBanners.js";
 
 export const HomeBanners = () => {
 	const now = useNow();
+	const isOnDuty = useIsOnDuty();
 	const clockErrorMs = useClockError();
 	const { offline, fetchError, unreadableRecords } = useConnection();
 	return (
 		<>
 			<LimitBanners now={now} />
+			{isOnDuty && (
+				<LocationBanner effect="Dispatch can't see where you are, and your records have no place." />
+			)}
 			{offline && (
 				<Banner
 					icon="cloud-offline-outline"

@@ -1,5 +1,7 @@
-import { openAppSettings } from "../../device/links.js";
+import { useNavigation } from "@react-navigation/native";
+import { openAppSettings, openLocationSwitch } from "../../device/links.js";
 import { usePosition } from "../../hooks/usePosition.js";
+import { ROUTE } from "../../utils/routes.js";
 import { Banner } from "../Banner.js";
 
 const OPEN_SETTINGS = {
@@ -8,26 +10,40 @@ const OPEN_SETTINGS = {
 	onPress: openAppSettings,
 };
 
+const NOT_ALLOWED = "The app may not use your location";
+
+const SWITCHED_OFF = {
+	title: "Location is switched off",
+	...(openLocationSwitch
+		? { action: { label: "Switch it on", onPress: openLocationSwitch } }
+		: { hint: "Switch it on in Settings, under Privacy & Security, Location Services." }),
+};
+
 /** `effect` says what the driver goes without. Shows nothing while location works. */
 export const LocationBanner = ({ effect }) => {
-	const { access, checkLocationAccess } = usePosition();
-	if (access === "granted") return null;
-	const ask = {
-		label: "Allow location",
-		onPress: () => checkLocationAccess({ ask: true }),
+	const navigation = useNavigation();
+	const { access, askForLocation } = usePosition();
+	const allow = onPress => ({
+		title: NOT_ALLOWED,
+		action: { label: "Allow location", onPress },
+	});
+	// iOS never asks a second time, and Android only so often.
+	const askForPrecise = async () => {
+		if ((await askForLocation()) === "approximate") await openAppSettings();
 	};
-	return (
-		<Banner
-			icon="location-outline"
-			title={
-				access === "off"
-					? "Location is switched off"
-					: "The app may not use your location"
-			}
-			lines={[effect]}
-			action={access === "undetermined" ? ask : OPEN_SETTINGS}
-		/>
-	);
+	const problem = {
+		off: SWITCHED_OFF,
+		undetermined: allow(() => navigation.navigate(ROUTE.location)),
+		askable: allow(askForLocation),
+		approximate: {
+			title: "The app has only your approximate location",
+			action: { label: "Allow precise location", onPress: askForPrecise },
+		},
+		denied: { title: NOT_ALLOWED, action: OPEN_SETTINGS },
+	}[access];
+	if (!problem) return null;
+	const { hint, ...banner } = problem;
+	return <Banner icon="location-outline" lines={[effect, hint]} {...banner} />;
 };
 
 /** `instead` says what the driver can do without the camera. */

@@ -8,7 +8,7 @@ const initialState = {
 	unreadableRows: {},
 	offline: false,
 	fetchError: null,
-	locationAccess: "undetermined",
+	locationAccess: null,
 	lastFix: null,
 	lastPingTime: null,
 };

@@ -4,10 +4,13 @@ import { KIND } from "../../../contract/vocabulary.js";
 const POSITIONS_PER_ROW = 100;
 const ROWS_THINNED_AT_ONCE = 20;
 
-const lineOf = ({ id, at, payload: { vehicleId, lat, lon, speedKmh, heading } }) =>
-	JSON.stringify([id, at, vehicleId, lat, lon, speedKmh, heading]);
+const lineOf = ({
+	id,
+	at,
+	payload: { vehicleId, lat, lon, speedKmh, heading, accuracyM },
+}) => JSON.stringify([id, at, vehicleId, lat, lon, speedKmh, heading, accuracyM]);
 
-const recordOf = ([id, at, vehicleId, lat, lon, speedKmh, heading]) => ({
+const recordOf = ([id, at, vehicleId, lat, lon, speedKmh, heading, accuracyM]) => ({
 	id,
 	kind: KIND.position,
 	at,
@@ -17,6 +20,7 @@ const recordOf = ([id, at, vehicleId, lat, lon, speedKmh, heading]) => ({
 		lon,
 		speedKmh: speedKmh ?? undefined,
 		heading: heading ?? undefined,
+		accuracyM: accuracyM ?? undefined,
 	},
 });
 

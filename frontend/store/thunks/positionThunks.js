@@ -1,9 +1,13 @@
 import { compact } from "../../../contract/apply/entries.js";
 import { ACTIVITY, KIND } from "../../../contract/vocabulary.js";
+import { ROUTE } from "../../utils/routes.js";
 import { isDriving, isPingDue } from "../../utils/rules/drivingRules.js";
+import { believe } from "../../utils/rules/fixRules.js";
+import { selectOpenStatus } from "../selectors/viewSelectors.js";
+import { seenAt, trailGapReported } from "../slices/lastKnownSlice.js";
 import { phoneChanged } from "../slices/phoneSlice.js";
 import { selectOwner, selectVehicleId } from "../slices/sessionSlice.js";
-import { selectOpenStatus } from "../selectors/viewSelectors.js";
+import { presentAlert } from "./alertThunks.js";
 
 export const selectShouldTrack = state =>
 	Boolean(selectVehicleId(state)) &&
@@ -19,12 +23,19 @@ const pingOf = (fix, vehicleId) =>
 		lon: rounded(fix.lon, 5),
 		speedKmh: rounded(fix.speedKmh, 0),
 		heading: rounded(fix.heading, 0),
+		accuracyM: fix.accuracyM,
 	});
+
+const keepFix = fix => dispatch => {
+	dispatch(phoneChanged({ lastFix: fix }));
+	dispatch(seenAt(fix));
+};
 
 /** Takes fixes as the phone delivers them, and keeps those that are due as pings. */
 export const logFixes =
-	fixes =>
-	async (dispatch, getState, { writer, connection, newId }) => {
+	delivered =>
+	async (dispatch, getState, { writer, connection, newId, clock, commit }) => {
+		const fixes = delivered.flatMap(fix => believe(fix, clock.now()) ?? []);
 		const state = getState();
 		if (fixes.length === 0 || !selectShouldTrack(state)) return;
 
@@ -41,28 +52,57 @@ export const logFixes =
 				payload: pingOf(fix, selectVehicleId(state)),
 			});
 		}
-		dispatch(phoneChanged({ lastFix: fixes.at(-1), lastPingTime }));
+		dispatch(phoneChanged({ lastPingTime }));
+		dispatch(keepFix(fixes.at(-1)));
 		if (records.length === 0) return;
-		await Promise.allSettled([writer.savePositions(selectOwner(state), records)]);
+		await Promise.allSettled([
+			writer.savePositions(selectOwner(state), records),
+			commit("lastKnown"),
+		]);
 		connection.notify({ tryAtOnce: false });
 	};
 
-/** With `ask`, the driver is asked if they never have been. Answers the access. */
-export const checkLocationAccess =
-	({ ask } = {}) =>
+const noteAccess =
+	read =>
 	async (dispatch, _getState, { location }) => {
-		let access = await location.access();
-		if (ask && access === "undetermined") access = await location.requestAccess();
-		dispatch(phoneChanged({ locationAccess: access }));
-		return access;
+		const locationAccess = await read(location);
+		dispatch(phoneChanged({ locationAccess }));
+		return locationAccess;
 	};
+
+/* Both answer the access, as device/location.js names it. */
+export const checkLocationAccess = () => noteAccess(location => location.access());
+export const askForLocation = () => noteAccess(location => location.requestAccess());
 
 /** Gets a fix ready for the taps to come. Answers it, or null. `quickly` settles for a recent one. */
 export const refreshFix =
 	({ quickly } = {}) =>
-	async (dispatch, _getState, { location }) => {
+	async (dispatch, _getState, { location, clock }) => {
 		if ((await dispatch(checkLocationAccess())) !== "granted") return null;
-		const keep = fix => fix && dispatch(phoneChanged({ lastFix: fix })) && fix;
+		const keep = found => {
+			const fix = believe(found, clock.now());
+			if (fix) dispatch(keepFix(fix));
+			return fix;
+		};
 		const known = keep(await location.lastFix());
 		return quickly && known ? known : (keep(await location.currentFix()) ?? known);
+	};
+
+/** After a reboot, only the driver can start the tracking again. They are told once. */
+export const reportTrailGap =
+	() =>
+	async (dispatch, getState, { commit }) => {
+		if (!selectShouldTrack(getState()) || getState().lastKnown.isTrailGapReported) return;
+		const fix = await dispatch(refreshFix({ quickly: true }));
+		if (fix || getState().phone.locationAccess === "denied") return;
+		dispatch(trailGapReported());
+		await dispatch(
+			presentAlert({
+				title: "Open Fleet Driver",
+				body: "You are on duty, and dispatch gets no position until you open the app.",
+				summary: "Open Fleet Driver",
+				route: { name: ROUTE.home },
+			}),
+		);
+		await commit("lastKnown");
 	};

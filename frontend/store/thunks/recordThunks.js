@@ -1,15 +1,14 @@
 import { readRecord } from "../../../contract/schemas/records.js";
-import { outboxActions } from "../slices/outboxSlice.js";
+import { positionOf } from "../../utils/rules/fixRules.js";
 import { selectOwnItems, selectOwnPositionRows } from "../selectors/outboxSelectors.js";
+import { outboxActions } from "../slices/outboxSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
 
 const RECENT_FIX_MS = 2 * 60 * 1000;
 
 /** No tap waits for a position: with no recent fix, the record has no coordinates. */
 export const recentPosition = ({ phone: { lastFix } }, now) =>
-	lastFix && Math.abs(now - lastFix.time) <= RECENT_FIX_MS
-		? { lat: lastFix.lat, lon: lastFix.lon }
-		: {};
+	lastFix && Math.abs(now - lastFix.time) <= RECENT_FIX_MS ? positionOf(lastFix) : {};
 
 /**
  * Makes a record of each `{kind, payload, id?, files?}` and resolves once all are on disk.

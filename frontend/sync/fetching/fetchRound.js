@@ -1,5 +1,6 @@
 import { selectServiceTime } from "../../store/selectors/clockSelectors.js";
 import { selectOwnItems } from "../../store/selectors/outboxSelectors.js";
+import { contactMade } from "../../store/slices/lastKnownSlice.js";
 import { outboxActions } from "../../store/slices/outboxSlice.js";
 import { selectVehicleId } from "../../store/slices/sessionSlice.js";
 import { describeSaveFailure } from "../../utils/words/saveFailure.js";
@@ -52,12 +53,13 @@ export const createFetchRound = (parts, app) => {
 			if (!isStopped()) await Promise.allSettled([app.announce(news)]);
 		}
 		if (signal.aborted) return;
+		dispatch(contactMade(clock.now()));
 		downloads.fetchAhead();
 		await retire(acknowledged, vehicleId, signal);
 		if (Math.abs(serviceTime() - prunedAt) > PRUNE_EVERY_MS) {
 			prunedAt = serviceTime();
 			await app.prune();
 		}
-		await Promise.allSettled(["copy", "outbox", "session"].map(commit));
+		await Promise.allSettled(["copy", "outbox", "session", "lastKnown"].map(commit));
 	};
 };

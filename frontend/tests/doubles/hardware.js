@@ -29,6 +29,7 @@ export const newHardware = () => ({
 	timersFrozen: false,
 	isLocationOn: true,
 	isPositionHung: false,
+	tracksSinceBoot: false,
 	position: null,
 	tasks: new Map(),
 	photos: [],

@@ -19,12 +19,14 @@ const UNKNOWN = IS_ANDROID ? 0 : -1;
 
 const set = changes => void Object.assign(world.hardware, changes);
 
-const toReading = ({ lat, lon, speedKmh, heading, time = Date.now() }) => ({
+const toReading = ({ lat, lon, speedKmh, heading, accuracyM, time = Date.now() }) => ({
 	coords: {
 		latitude: lat,
 		longitude: lon,
 		speed: speedKmh === undefined ? UNKNOWN : speedKmh / 3.6,
 		heading: heading ?? UNKNOWN,
+		accuracy:
+			world.hardware.permissions.location === "approximate" ? 2000 : (accuracyM ?? null),
 	},
 	timestamp: IS_ANDROID ? time : time - 0.25,
 });
@@ -104,6 +106,12 @@ export const phone = {
 		jest.resetModules();
 	},
 
+	/** Registered tasks stay, but nothing tracks until the app has been opened. */
+	reboot: async () => {
+		await phone.kill();
+		set({ appState: "background", tracksSinceBoot: false });
+	},
+
 	/** For the next launch. */
 	runInExpoGo: () => set({ isExpoGo: true }),
 
@@ -177,6 +185,14 @@ export const phone = {
 	},
 	hangPosition: () => set({ position: null, isPositionHung: true }),
 	switchLocation: isLocationOn => set({ isLocationOn }),
+	/** Android's shade takes only the focus. iOS has the switch in its Settings app alone. */
+	switchLocationFromShade: isLocationOn => {
+		if (IS_ANDROID) emit("appState:blur");
+		else moveTo("background");
+		set({ isLocationOn });
+		if (IS_ANDROID) emit("appState:focus");
+		else moveTo("active");
+	},
 	deliverFixes: fixes =>
 		runTask("location", { data: { locations: fixes.map(toReading) } }),
 	deliverLocationError: () =>

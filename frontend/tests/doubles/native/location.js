@@ -20,32 +20,54 @@ const permitted = work =>
 		return work(world.hardware, ...args);
 	});
 
+const withAccuracy = permission => {
+	const isPrecise = world.hardware.permissions.location !== "approximate";
+	if (!IS_ANDROID)
+		return { ...permission, ios: { accuracy: isPrecise ? "full" : "reduced" } };
+	const accuracy = isPrecise ? "fine" : "coarse";
+	return { ...permission, android: { accuracy: permission.granted ? accuracy : "none" } };
+};
+
+// Without "always", an app in the background has a position only while it tracks.
+const readPosition = ({ position, isLocationOn, appState, tracksSinceBoot }) =>
+	isLocationOn && (appState !== "background" || tracksSinceBoot) ? position?.() : null;
+
 export const getForegroundPermissionsAsync = nativeCall(run, () =>
-	readPermission("location"),
+	withAccuracy(readPermission("location")),
 );
 export const requestForegroundPermissionsAsync = nativeCall(run, () =>
-	askPermission("location"),
+	withAccuracy(askPermission("location")),
 );
 export const hasServicesEnabledAsync = nativeCall(run, () => world.hardware.isLocationOn);
 
 export const getLastKnownPositionAsync = permitted(
-	({ position, isLocationOn }, { maxAge = Infinity } = {}) => {
-		const reading = isLocationOn ? position?.() : null;
+	(hardware, { maxAge = Infinity } = {}) => {
+		const reading = readPosition(hardware);
 		return reading && Date.now() - reading.timestamp <= maxAge ? reading : null;
 	},
 );
 
-export const getCurrentPositionAsync = permitted(
-	({ position, isLocationOn, isPositionHung }) => {
-		if (isPositionHung) return never();
-		if (!isLocationOn || !position) throw new Error("Current location is unavailable");
-		return position();
-	},
-);
+export const getCurrentPositionAsync = permitted(hardware => {
+	if (hardware.isPositionHung) return never();
+	const reading = readPosition(hardware);
+	if (!reading) throw new Error("Current location is unavailable");
+	return reading;
+});
 
 export const watchPositionAsync = permitted(({ position }, _options, listener) => {
 	if (position) listener(position());
-	return listen(run, "position", listener);
+	const { remove } = listen(run, "position", listener);
+	const eachSecond = setInterval(() => {
+		const reading = world.hardware.appState === "active" && readPosition(world.hardware);
+		if (!run.isAlive) clearInterval(eachSecond);
+		else if (reading) listener(reading);
+	}, 1000);
+	return {
+		remove: () => {
+			clearInterval(eachSecond);
+			remove();
+		},
+	};
 });
 
 export const startLocationUpdatesAsync = permitted(
@@ -56,6 +78,7 @@ export const startLocationUpdatesAsync = permitted(
 			);
 		}
 		if (!IS_ANDROID && !isLocationOn) throw new Error("Location services are disabled");
+		if (appState !== "background") world.hardware.tracksSinceBoot = true;
 		tasks.set(name, { kind: "location", options });
 	},
 );

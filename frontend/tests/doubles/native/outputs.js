@@ -70,6 +70,10 @@ export const intentLauncher = {
 export const linking = {
 	openURL: nativeCall(run, url => open(url.split(":")[0], { kind: "url", url })),
 	openSettings: nativeCall(run, () => open("settings", { kind: "settings" })),
+	sendIntent: nativeCall(run, action => {
+		if (!IS_ANDROID) throw new Error("Unsupported");
+		open("settings", { kind: "intent", action });
+	}),
 	getInitialURL: async () => null,
 	addEventListener: () => ({ remove: () => {} }),
 };
