@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { NativeModules, View } from "react-native";
-import { boundsOf, lonNear } from "../utils/geo/geometry.js";
+import { boundsOf, lonNear } from "../../contract/geo/geometry.js";
 import { mapboxToken } from "./settings.js";
 
 // Importing the library without its native half is fatal, as is a map with no token.

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { NIGHT, RADIUS } from "../../context/theme.js";
 import { themedStyles, usePalette } from "../../context/ThemeContext.js";
 import { canDrawMapbox, MapboxMap } from "../../device/MapboxMap.js";
-import { routeOf } from "../../utils/geo/route.js";
+import { routeOf } from "../../../contract/geo/route.js";
 import { RouteSketch } from "./RouteSketch.js";
 
 /**

@@ -8,7 +8,7 @@ import {
 	frameFollowing,
 	pathOfRoute,
 	pathThrough,
-} from "../../utils/geo/sketch.js";
+} from "../../../contract/geo/sketch.js";
 
 const GRID_STEP = 40;
 

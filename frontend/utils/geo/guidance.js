@@ -1,5 +1,15 @@
-import { bearingTo, degreesOffHeading, metresBetween } from "./geometry.js";
-import { LINE_START, nearestSpot, passesWithin, pointAt, routeOf } from "./route.js";
+import {
+	bearingTo,
+	degreesOffHeading,
+	metresBetween,
+} from "../../../contract/geo/geometry.js";
+import {
+	LINE_START,
+	nearestSpot,
+	passesWithin,
+	pointAt,
+	routeOf,
+} from "../../../contract/geo/route.js";
 
 const OFF_ROUTE_METRES = 150;
 const CAMERA_WARNING_METRES = 500;

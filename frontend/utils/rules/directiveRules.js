@@ -1,5 +1,5 @@
 import { normaliseCode } from "../../../contract/vocabulary.js";
-import { metresBetween } from "../geo/geometry.js";
+import { metresBetween } from "../../../contract/geo/geometry.js";
 
 const AT_STATION_M = 500;
 

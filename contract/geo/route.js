@@ -1,6 +1,6 @@
-// The main file hides its exports from Node, where the tests and the benchmark run this.
+// The main file hides its exports from Node, where the service runs this.
 import { decode } from "@googlemaps/polyline-codec/dist/index.esm.js";
-import { lruMemoize } from "@reduxjs/toolkit";
+import { lruMemoize } from "reselect";
 import { lonNear, metresBetween, nearestOnSegment } from "./geometry.js";
 
 /*
