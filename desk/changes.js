@@ -3,12 +3,15 @@ import { FLEET, isInPlan, ofDriver, ofVehicle } from "./audiences.js";
 import { readCursor, writeCursor } from "./cursors.js";
 import { requireDriver } from "./fleet.js";
 import { asSeenBy } from "./privacy.js";
+import { createTransportReader, settleBeforeReading } from "./publishTransports.js";
 import { readOrRefuse } from "./refusal.js";
 import { changesQuerySchema } from "./requests.js";
 import { currentRun, wholeUntil } from "./runs.js";
 
 // About a minute at 16 kbit/s, so that a link which breaks has still brought something.
-const PAGE_BYTES = 128 * 1024;
+const PAGE_CHARACTERS = 128 * 1024;
+
+const OF_TRANSPORTS = ["transports", "records"];
 
 // Nothing is learnt from one of these that is no longer current.
 const READINGS = ["tachoSnapshots", "temperatures"];
@@ -21,7 +24,7 @@ const streamsFor = (driverId, vehicleId = "") =>
 	]);
 
 // A status that was removed before it arrived has no start yet.
-const isBare = (list, entry) => list === "statuses" && !entry.start;
+const isBare = ({ list, entry }) => list === "statuses" && !entry.start;
 
 // A refuel is stored for its driver and for its vehicle, and is sent once.
 const isSecondCopy = ({ audience, list, entry }, vehicleId) =>
@@ -38,10 +41,18 @@ const historyFor = (desk, known) => {
 
 export const getChanges = (desk, driverId, query) => {
 	const { store } = desk;
-	const { since = "", vehicleId, history } = readOrRefuse(changesQuerySchema, query);
+	const {
+		since = "",
+		vehicleId,
+		history,
+		records,
+	} = readOrRefuse(changesQuerySchema, query);
 	const driver = requireDriver(desk, driverId);
 	const scope = [driver.id, driver.tier, vehicleId].join(".");
 	const { places, horizon } = readCursor(desk, since, scope);
+	// Which transports are open decides what a new phone gets, and what it gets first.
+	if (places[0] === 0) settleBeforeReading(desk, driverId);
+	const readTransport = createTransportReader(desk, records);
 	const streams = streamsFor(driverId, vehicleId);
 	const reached = streams.map((_, index) => places[index] ?? places[0]);
 	const lists = Object.fromEntries(Object.keys(CHANGE_LISTS).map(list => [list, []]));
@@ -53,7 +64,7 @@ export const getChanges = (desk, driverId, query) => {
 		...lists,
 	});
 
-	let bytes = 0;
+	let characters = 0;
 	for (const [index, stream] of streams.entries()) {
 		const range = {
 			after: reached[index],
@@ -62,13 +73,16 @@ export const getChanges = (desk, driverId, query) => {
 			onlyCurrent: READINGS,
 		};
 		for (const change of store.changes({ ...stream, ...range })) {
-			const { list, entry } = change;
-			if (!isInPlan(driver, list) || isBare(list, entry)) continue;
+			if (!isInPlan(driver, change.list) || isBare(change)) continue;
 			if (isSecondCopy(change, vehicleId)) continue;
-			if (bytes > 0 && bytes + change.bytes > PAGE_BYTES)
-				return page(reached.fill(store.latestChange(), 0, index), true);
-			lists[list].push(asSeenBy(desk, driverId, list, entry));
-			bytes += change.bytes;
+			const sent = OF_TRANSPORTS.includes(change.list) ? readTransport(change) : change;
+			if (sent) {
+				const size = JSON.stringify(sent.entry).length;
+				if (characters > 0 && characters + size > PAGE_CHARACTERS)
+					return page(reached.fill(store.latestChange(), 0, index), true);
+				lists[sent.list].push(asSeenBy(desk, driverId, sent.list, sent.entry));
+				characters += size;
+			}
 			reached[index] = change.number;
 		}
 	}

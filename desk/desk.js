@@ -18,6 +18,7 @@ import {
 } from "./fleet.js";
 import { versionOfPlan } from "./planConflicts.js";
 import { doubtsAboutPlan } from "./planDoubts.js";
+import { listTransports } from "./publishTransports.js";
 import {
 	addTacho,
 	addTemperatures,
@@ -32,7 +33,6 @@ import {
 	putTransport,
 	withdrawTransport,
 } from "./transportOrders.js";
-import { listTransports } from "./transportViews.js";
 
 const READS = {
 	admitFile,

@@ -45,6 +45,12 @@ export const createMemoryStore = () => {
 			const number = ++latestChange;
 			entries.set(key, { audience, list, id, at, currentUntil, json, number });
 		},
+		remove: (...key) => void entries.delete(keyOf(...key)),
+		/** This alone is no change to the entry. */
+		setCurrentUntil: (audience, list, id, currentUntil) => {
+			const key = keyOf(audience, list, id);
+			entries.set(key, { ...entries.get(key), currentUntil });
+		},
 		get: (...key) => {
 			const row = entries.get(keyOf(...key));
 			return row && parsed(row);
@@ -65,7 +71,7 @@ export const createMemoryStore = () => {
 						row.currentUntil >= now ||
 						(row.number > horizon && !onlyCurrent.includes(row.list)),
 				)
-				.map(row => ({ ...row, entry: parsed(row), bytes: row.json.length })),
+				.map(row => ({ ...row, entry: parsed(row) })),
 
 		/** Answers a function that puts back what is held now. */
 		backUp: () => {

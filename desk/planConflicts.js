@@ -1,20 +1,17 @@
-import { OFFICE } from "./audiences.js";
 import { Refusal } from "./refusal.js";
-import { findOrder } from "./transportViews.js";
-
-const statusOf = ({ store }, id) => store.get(OFFICE, "summaries", id).status;
+import { findOrder, statusOfTransport } from "./transportViews.js";
 
 /** Changes whenever sending the same plan would come to mean something else. */
 export const versionOfPlan = (desk, id) => {
 	const { plan, withdrawnAt } = findOrder(desk, id);
 	const ending = withdrawnAt
 		? "withdrawn"
-		: statusOf(desk, id) === "rejected" && "rejected";
+		: statusOfTransport(desk, id) === "rejected" && "rejected";
 	return [plan.revision, ending].filter(Boolean).join("-");
 };
 
 export const refuseIfDone = (desk, id, consequence) => {
-	if (statusOf(desk, id) === "done") {
+	if (statusOfTransport(desk, id) === "done") {
 		throw new Refusal(409, `Transport "${id}" is done, so ${consequence}`);
 	}
 };

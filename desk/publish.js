@@ -25,6 +25,7 @@ const TIMING = {
 	transports: (transport, now) => ({
 		currentUntil: isFinished(transport) ? daysAfter(now, 30) : ALWAYS,
 	}),
+	records: () => ({ currentUntil: NEVER }),
 	messages: (message, now) => ({
 		at: message.sentAt,
 		currentUntil: isUnread(message) ? ALWAYS : daysAfter(now, 30),
@@ -43,6 +44,8 @@ const TIMING = {
 	temperatures: readingTiming,
 };
 
+export const timingOf = ({ now }, list, entry) => TIMING[list](entry, now());
+
 /** Stores an entry for phones to fetch. An entry that has not changed is not sent again. */
-export const publish = ({ store, now }, audience, list, entry, id = entry.id) =>
-	store.put(audience, list, id, entry, TIMING[list](entry, now()));
+export const publish = (desk, audience, list, entry, id = entry.id) =>
+	desk.store.put(audience, list, id, entry, timingOf(desk, list, entry));

@@ -6,12 +6,11 @@ import { unitKey } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE, ofVehicle } from "./audiences.js";
 import { statusesAround, unitRecordsAround } from "./neighbours.js";
 import { publish } from "./publish.js";
-import { findOrder, publishTransport, transportTopic } from "./transportViews.js";
+import { publishWork } from "./publishTransports.js";
+import { transportTopic } from "./transportViews.js";
 
 const unitTopic = unitId => `unit:${unitKey(unitId)}`;
 const refuelTopic = id => `refuel:${id}`;
-const distinct = (records, field) =>
-	new Set(records.map(({ payload }) => payload[field]));
 
 const TOPICS = {
 	transports: ({ payload }) => transportTopic(payload.transportId),
@@ -40,11 +39,7 @@ const changedInPart = (records, list, entries) => {
 
 /** For each list: how newly stored records of one driver reach the stored entries. */
 export const publishRecords = {
-	transports: (desk, records) => {
-		for (const id of distinct(records, "transportId")) {
-			publishTransport(desk, findOrder(desk, id));
-		}
-	},
+	transports: publishWork,
 
 	statuses: (desk, records, driverId) => {
 		const trail = statusesAround(desk, records, driverId);

@@ -10,6 +10,7 @@ import { requireDriver } from "./fleet.js";
 import { refuseDeepNesting, refuseHugeLists } from "./inputSize.js";
 import { clockJudge } from "./phoneClocks.js";
 import { publishRecords, topicOf } from "./publishRecords.js";
+import { findOffer } from "./publishTransports.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
 import { findOrder } from "./transportViews.js";
 
@@ -18,15 +19,14 @@ const taskOf = ({ plan, removed }, { taskId }) =>
 		({ id }) => id === taskId,
 	);
 
-const checkTransportRecord = (driver, order, { kind, payload }) => {
-	if (!order?.driverIds.includes(driver.id)) {
+const checkTransportRecord = (driver, offer, { kind, payload }, findTask) => {
+	if (!offer?.driverIds.includes(driver.id)) {
 		throw new Refusal(403, `Transport "${payload.transportId}" was never this driver's.`);
 	}
 	if (kind === KIND.rejected && !driver.allowRouteReject) {
 		throw new Refusal(403, "This driver may not reject transports.");
 	}
-	const excess =
-		payload.number && excessOf(payload, payload.asked ?? taskOf(order, payload));
+	const excess = payload.number && excessOf(payload, payload.asked ?? findTask());
 	if (excess) throw new Refusal(400, `payload.number ${excess}`);
 };
 
@@ -39,9 +39,9 @@ const checkRefuelRecord = ({ store }, driver, record) => {
 	}
 };
 
-const lateness = (driver, order) => {
-	if (order.plan.driverId !== driver.id) return "reassigned";
-	return order.withdrawnAt && "withdrawn";
+const lateness = (driver, offer) => {
+	if (offer.driverId !== driver.id) return "reassigned";
+	return offer.withdrawnAt && "withdrawn";
 };
 
 // Whatever else stands in its place may be too deep to send back.
@@ -61,9 +61,12 @@ export const receiveRecords = (desk, driverId, body) => {
 	const lateStampFor = record => {
 		if (LIST_OF_KIND[record.kind] !== "transports") return undefined;
 		const { transportId } = record.payload;
-		if (!orders.has(transportId)) orders.set(transportId, findOrder(desk, transportId));
-		checkTransportRecord(driver, orders.get(transportId), record);
-		return lateness(driver, orders.get(transportId));
+		const offer = findOffer(desk, transportId);
+		checkTransportRecord(driver, offer, record, () => {
+			if (!orders.has(transportId)) orders.set(transportId, findOrder(desk, transportId));
+			return taskOf(orders.get(transportId), record.payload);
+		});
+		return lateness(driver, offer);
 	};
 
 	const receive = input => {

@@ -1,12 +1,13 @@
 import { z } from "zod";
 import { LIMITS } from "../contract/limits.js";
 import { tachoSnapshotSchema, temperatureSchema } from "../contract/schemas/entities.js";
-import { atMost, entity, id, text, time } from "../contract/schemas/fields.js";
+import { atMost, entity, flag, id, text, time } from "../contract/schemas/fields.js";
 
 export const changesQuerySchema = entity({
 	since: text.optional(),
 	vehicleId: id.optional(),
 	history: id.optional(),
+	records: flag.default(false),
 });
 
 export const temperaturesQuerySchema = entity({

@@ -4,11 +4,12 @@ import { describeFiles } from "./files.js";
 import { alertDriver, requireDriver } from "./fleet.js";
 import { refuseConflict, refuseIfDone } from "./planConflicts.js";
 import { publish } from "./publish.js";
+import { publishTransport, settleTransports } from "./publishTransports.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
 import {
 	findOrder,
-	publishTransport,
 	recordsOfTransport,
+	statusOfTransport,
 	viewOfOrder,
 } from "./transportViews.js";
 
@@ -22,6 +23,8 @@ const saveOrder = (desk, order) => {
 	const { id, driverId } = order.plan;
 	desk.store.put(OFFICE, "orders", id, order);
 	alertDriver(desk, driverId, "transports", publishTransport(desk, order));
+	// So that few are ever unsettled, even where nobody lists them.
+	settleTransports(desk, driverId);
 };
 
 const stopsOf = plan => plan.stops.map(({ tasks, ...stop }) => stop);
@@ -44,7 +47,7 @@ const needsNewOffer = (desk, plan, known) =>
 	!known ||
 	known.withdrawnAt !== undefined ||
 	known.plan.driverId !== plan.driverId ||
-	desk.store.get(OFFICE, "summaries", plan.id).status === "rejected";
+	statusOfTransport(desk, plan.id) === "rejected";
 
 const contentOf = ({ revision, createdAt, ...content }) => JSON.stringify(content);
 

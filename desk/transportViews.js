@@ -2,9 +2,8 @@ import { adoptTransport } from "../contract/apply/adoptTransport.js";
 import { compact } from "../contract/apply/entries.js";
 import { applyRecords } from "../contract/applyRecords.js";
 import { isDecision } from "../contract/vocabulary.js";
-import { ofDriver, OFFICE } from "./audiences.js";
+import { OFFICE } from "./audiences.js";
 import { requireDriver } from "./fleet.js";
-import { publish } from "./publish.js";
 
 // An order is the dispatcher's side of a transport: its plan, and who has had it.
 export const findOrder = ({ store }, id) => store.get(OFFICE, "orders", id);
@@ -14,7 +13,7 @@ export const recordsOfTransport = ({ store }, id) =>
 	store.recordsOfTopic(transportTopic(id));
 
 // The phone's clock is the last resort, for a decision that names no revision.
-const wasMadeBefore = (offer, record) =>
+export const wasMadeBefore = (offer, record) =>
 	record.payload.revision === undefined
 		? isDecision(record) && offer.isRepeat && record.at < offer.at
 		: record.payload.revision < offer.revision;
@@ -42,24 +41,5 @@ export const viewOfOrder = (desk, { plan, offer, withdrawnAt, driverIds }) => {
 	return { transport: transports[0], pastDecisions: records.filter(isPast), records };
 };
 
-const summaryOf = transport => {
-	const { id, reference, driverId, cargo, status, hasProblems, withdrawnAt } = transport;
-	return {
-		...{ id, reference, driverId, cargo, status, hasProblems, withdrawnAt },
-		stopCount: transport.stops.length,
-		stopsDone: transport.stops.filter(stop => stop.status === "done").length,
-	};
-};
-
-/** Brings the stored views up to date, and answers what the current driver is sent. */
-export const publishTransport = (desk, order) => {
-	const { transport } = viewOfOrder(desk, order);
-	const { id, driverId, withdrawnAt, createdAt } = transport;
-	const entry = withdrawnAt ? { id, withdrawnAt } : transport;
-	publish(desk, ofDriver(driverId), "transports", entry);
-	desk.store.put(OFFICE, "summaries", id, summaryOf(transport), { at: createdAt });
-	return entry;
-};
-
-export const listTransports = ({ store }, { last } = {}) =>
-	store.list(OFFICE, "summaries", { last }).reverse();
+export const statusOfTransport = (desk, id) =>
+	viewOfOrder(desk, findOrder(desk, id)).transport.status;

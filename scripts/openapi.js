@@ -60,7 +60,12 @@ const PATHS = {
 	"/changes": {
 		get: operation("fetchChanges", "Fetch what has changed since a cursor", {
 			description: "With no cursor, or an unknown one, answer all that is current.",
-			parameters: [query("since", false), query("vehicleId", false)],
+			parameters: [
+				query("since", false),
+				query("vehicleId", false),
+				query("history", false),
+				query("records", false, { type: "boolean" }),
+			],
 			responses: { 200: reply("One page. The app asks again while `more`.", "Changes") },
 		}),
 	},

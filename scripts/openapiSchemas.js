@@ -1,10 +1,10 @@
 import { z } from "zod";
+import { LIMITS } from "../contract/limits.js";
 import { driverSchema } from "../contract/schemas/entities.js";
-import { text } from "../contract/schemas/fields.js";
+import { id, text, time } from "../contract/schemas/fields.js";
 import * as protocol from "../contract/schemas/protocol.js";
 import { PAYLOADS, recordSchema } from "../contract/schemas/records.js";
 import { withdrawalSchema } from "../contract/schemas/transports.js";
-import { LIMITS } from "../contract/limits.js";
 
 const { CHANGE_LISTS } = protocol;
 
@@ -24,6 +24,8 @@ const listIn = (list, schema) =>
 const changes = z.object({
 	cursor: text,
 	more: z.boolean().optional(),
+	history: id.optional(),
+	resendSince: time.optional(),
 	driver: driverSchema.optional(),
 	uploadUrl: protocol.uploadUrl,
 	...Object.fromEntries(
@@ -35,7 +37,10 @@ const SCHEMAS = {
 	Credentials: protocol.credentialsSchema,
 	LoginReply: protocol.loginReplySchema,
 	Changes: changes,
-	Batch: z.object({ records: z.array(recordSchema).max(LIMITS.batchRecords) }),
+	Batch: z.object({
+		sentAt: time.optional(),
+		records: z.array(recordSchema).max(LIMITS.batchRecords),
+	}),
 	BatchReply: protocol.batchReplySchema,
 	Record: recordSchema,
 	RecordResult: protocol.recordResultSchema,

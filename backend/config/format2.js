@@ -37,6 +37,19 @@ const placeStatusesInThePast = `
 	))
 	WHERE list = 'statuses' AND at <> '' AND id IN (SELECT id FROM records)`;
 
+const noteOffers = `
+	INSERT INTO entries (audience, list, id, at, currentUntil, json)
+	SELECT audience, 'offers', id, '', 0, json_patch(json -> 'offer', json_object(
+		'driverId', json ->> '$.plan.driverId',
+		'driverIds', json -> 'driverIds',
+		'withdrawnAt', json ->> 'withdrawnAt'
+	))
+	FROM entries WHERE list = 'orders'`;
+
+const keepOnlyTransportMarkers = `
+	UPDATE entries SET json = json_object('id', id, 'revision', json ->> 'revision')
+	WHERE list = 'transports' AND json ->> 'withdrawnAt' IS NULL`;
+
 /** Spellings of one id become one unit, and a takeover gains its place. */
 const joinUnits = db => {
 	const setTopic = db.prepare("UPDATE records SET topic = ? WHERE id = ?");
@@ -54,5 +67,7 @@ export const TO_FORMAT_2 = [
 	noteLatestTemperatures,
 	giveRefuelsToTheirDrivers,
 	placeStatusesInThePast,
+	noteOffers,
+	keepOnlyTransportMarkers,
 	joinUnits,
 ];

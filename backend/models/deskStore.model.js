@@ -39,6 +39,12 @@ const entryQueries = db => {
 		`REPLACE INTO entries (audience, list, id, at, currentUntil, json)
 		VALUES (?, ?, ?, ?, ?, ?)`,
 	);
+	const remove = db.prepare(
+		"DELETE FROM entries WHERE audience = ? AND list = ? AND id = ?",
+	);
+	const retime = db.prepare(
+		"UPDATE entries SET currentUntil = ? WHERE audience = ? AND list = ? AND id = ?",
+	);
 	const between = db
 		.prepare(
 			`SELECT json FROM entries WHERE audience = ? AND list = ? AND at BETWEEN ? AND ?
@@ -52,6 +58,9 @@ const entryQueries = db => {
 			if (select.get(audience, list, id) === json) return;
 			replace.run(audience, list, id, at, currentUntil, json);
 		},
+		remove: (audience, list, id) => void remove.run(audience, list, id),
+		setCurrentUntil: (audience, list, id, until) =>
+			void retime.run(until, audience, list, id),
 		get: (audience, list, id) => {
 			const json = select.get(audience, list, id);
 			return json && JSON.parse(json);
@@ -62,7 +71,9 @@ const entryQueries = db => {
 };
 
 const changeQueries = db => {
-	const latest = db.prepare("SELECT coalesce(max(number), 0) FROM entries").pluck();
+	const latest = db
+		.prepare("SELECT coalesce(max(seq), 0) FROM sqlite_sequence WHERE name = 'entries'")
+		.pluck();
 	const numbersAfter = db
 		.prepare(
 			`SELECT number FROM entries
@@ -89,12 +100,7 @@ const changeQueries = db => {
 		while (numbers.length > 0) {
 			for (const number of numbers) {
 				const { json, ...place } = select.get(number);
-				yield {
-					number,
-					...place,
-					entry: JSON.parse(json),
-					bytes: Buffer.byteLength(json),
-				};
+				yield { number, ...place, entry: JSON.parse(json) };
 			}
 			numbers = numbersAfter.all({ ...query, after: numbers.at(-1) });
 		}

@@ -194,3 +194,38 @@ onBothApis(
 		assert.deepEqual(await listeners.basic.heard, ["message:new"]);
 	},
 );
+
+onBothApis(
+	"a phone that takes records gets its work as those, and any other the whole transport",
+	async ({ api, dispatcher, signIn }) => {
+		const [driver, released] = [await signIn("paid"), await signIn("paid")];
+		const plan = sampleTransport({ id: "T1", driverId: "paid" });
+		let since;
+		const fetch = async () => {
+			const page = await api.fetchChanges(driver.token, { since, records: true });
+			since = page.cursor;
+			return [page.transports.map(({ status }) => status), ids(page.records)];
+		};
+		await dispatcher.putTransport(plan);
+		await Promise.all([fetch(), released.fetch()]);
+
+		const work = workOn("T1");
+		await driver.send(work.reject());
+		await dispatcher.putTransport(plan);
+		assert.deepEqual(await fetch(), [["new"], []]);
+		await released.fetch();
+
+		const made = [work.accept(), work.arrive("stop-1")];
+		await driver.send(...made);
+		assert.deepEqual(await fetch(), [[], ids(made)]);
+		const { transports, records } = await released.fetch();
+		assert.deepEqual(
+			[transports.map(({ status }) => status), records],
+			[["in_progress"], []],
+		);
+		assert.deepEqual(
+			[await fetch(), (await released.fetch()).transports],
+			[[[], []], []],
+		);
+	},
+);

@@ -11,7 +11,7 @@ import { createDesk } from "../../desk/desk.js";
 import { createMemoryStore } from "../../desk/memoryStore.js";
 import { createHttpApi } from "../../frontend/services/httpApi.js";
 import { sampleTransport } from "../demo/sampleTransport.js";
-import { daysAgo, message, position, record, status } from "./records.js";
+import { daysAgo, message, position, record, status, workOn } from "./records.js";
 import { scratchDir } from "./scratchDir.js";
 import { signInDriver } from "./signInDriver.js";
 import { startService } from "./startService.js";
@@ -80,6 +80,24 @@ test("a phone that was off for four weeks gets today's transport first, and no r
 		[next.messages.length, next.transports, next.temperatures[0]],
 		[1, [], pages[1].temperatures[0]],
 	);
+});
+
+test("a new phone gets open work before what is finished, in pages that a slow link can carry", () => {
+	const world = openDesk();
+	const { desk, send } = world;
+	const routePolyline = "_ibE_ibE".repeat(12_000);
+	for (let number = 1; number <= 10; number++) {
+		desk.putTransport({
+			...sampleTransport({ id: `T${number}`, driverId: "paid" }),
+			routePolyline,
+		});
+	}
+	send([1, 2, 3, 4, 5, 6, 7, 8].map(number => workOn(`T${number}`).reject()));
+
+	const sent = () => pagesFrom(desk).map(page => ids(page.transports).join());
+	assert.deepEqual(sent(), ["T9", "T10", "T1", "T2", "T3", "T4", "T5", "T6", "T7", "T8"]);
+	world.now += 31 * DAY;
+	assert.deepEqual(sent(), ["T9", "T10"]);
 });
 
 test("a record is stamped with its clock's error, where that is more than the way here explains", () => {

@@ -15,6 +15,7 @@ import {
 	vehicleSchema,
 } from "./entities.js";
 import { decimal, entity, flag, id, name, text, time, uuid } from "./fields.js";
+import { recordSchema } from "./records.js";
 import { transportSchema, withdrawalSchema } from "./transports.js";
 
 export const credentialsSchema = entity({
@@ -77,6 +78,7 @@ export const mediaReplySchema = entity({ id, remoteUrl: text });
 export const CHANGE_LISTS = {
 	vehicles: vehicleSchema,
 	transports: transportSchema,
+	records: recordSchema,
 	messages: messageSchema,
 	directives: directiveSchema,
 	statuses: statusSchema,

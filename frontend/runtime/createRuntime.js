@@ -3,9 +3,9 @@ import { withExtraArgument } from "redux-thunk";
 import { createLocalPushChannel } from "../services/pushChannel.js";
 import { phoneChanged } from "../store/slices/phoneSlice.js";
 import { announceNews, presentAlert } from "../store/thunks/alertThunks.js";
+import { keepWorkLeftOut, receiveOwnRecords } from "../store/thunks/copyOwnWork.js";
 import { mendCopy, pruneHistory, tidyAfterLaunch } from "../store/thunks/housekeeping.js";
 import { receiveChanges } from "../store/thunks/receiveChanges.js";
-import { keepWorkLeftOut } from "../store/thunks/retireRecords.js";
 import { endSession, restoreSession } from "../store/thunks/sessionThunks.js";
 import { createConnection } from "../sync/connection.js";
 import { createWriter } from "../sync/outbox/writer.js";
@@ -38,6 +38,7 @@ export const createRuntime = hardware => {
 		{
 			onExpired: run(() => endSession({ expired: true })),
 			receivePage: run(receiveChanges),
+			receiveOwnRecords: run(receiveOwnRecords),
 			announce: run(announceNews),
 			keepWorkLeftOut: run(keepWorkLeftOut),
 			prune: run(pruneHistory),

@@ -4,6 +4,7 @@ import { settleStop } from "../../../contract/apply/settleStop.js";
 import { settleTransport } from "../../../contract/apply/settleTransport.js";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
 import { isFinished } from "../../utils/rules/transportRules.js";
+import { isOlderThan } from "./ageing.js";
 
 /*
  * A transport is stored as a head, `{id, fields, rowIds, finishedAt, idleSince?}`, a route,
@@ -50,7 +51,8 @@ export const mergeTransports = (copy, transports, now) => {
 		const finishedAt = isFinished(fields) ? (old?.finishedAt ?? now) : null;
 		const head = { id, fields, rowIds: [...rows.keys()], finishedAt };
 		const { idleSince, ...before } = old ?? {};
-		const wasIdle = idleSince !== undefined && changedRows.length > 0;
+		// A head lists every row, so it is rewritten for its age at most once a day.
+		const wasIdle = changedRows.length > 0 && isOlderThan(1, idleSince, now);
 		if (wasIdle || !isEqual(head, before)) heads.set(id, head);
 	}
 	return {

@@ -22,7 +22,7 @@ export const fetchPages = async (
 
 	for (let pages = 0; pages < MOST_PAGES && idlePages < MOST_IDLE_PAGES; pages++) {
 		const askedAt = clock.now();
-		const page = await link.fetchChanges({ since, vehicleId }, signal);
+		const page = await link.fetchChanges({ since, vehicleId, records: true }, signal);
 		if (signal.aborted) return;
 		const reply = { askedAt, answeredAt: clock.now(), serviceTime: page.serviceTime };
 		dispatch(clockErrorLearnt(clockErrorAfter(selectClockError(getState()), reply)));

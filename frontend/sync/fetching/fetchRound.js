@@ -45,6 +45,7 @@ export const createFetchRound = (parts, app) => {
 		const news = [];
 		const onPage = page => {
 			news.push(...app.receivePage(page, vehicleId));
+			app.receiveOwnRecords(page.records);
 			return commitCopy();
 		};
 		try {

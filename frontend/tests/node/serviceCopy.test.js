@@ -31,9 +31,9 @@ const pick = (entry, fields) =>
 
 /** Each transport comes as `rewrite` leaves it, as from another operator's service. */
 const rewriteTransports = (phone, rewrite) => {
-	phone.network = async (operation, proceed) => {
-		const answer = await proceed();
-		if (operation !== "fetchChanges") return answer;
+	phone.network = async (operation, proceed, token, query) => {
+		if (operation !== "fetchChanges") return proceed();
+		const answer = await proceed(token, { ...query, records: false });
 		const sent = JSON.stringify({
 			...answer,
 			transports: answer.transports.map(rewrite),
@@ -273,3 +273,20 @@ for (const platform of PLATFORMS) {
 		}
 	});
 }
+
+test("a result brings down and rewrites as little on 500 stops as on two", async () => {
+	const costOn = async stops => {
+		const { phone, pass } = await startShift({ plan: planOf({ stops, tasks: 4 }) });
+		const cost = { fetched: 0, written: -phone.storage.bytesWritten };
+		phone.network = async (_operation, proceed) => {
+			const answer = await proceed();
+			cost.fetched += JSON.stringify(answer).length;
+			return answer;
+		};
+		await phone.saveResult(1);
+		await pass(2 * MINUTE);
+		assert.deepEqual([phone.state().outbox.items, resultCount(phone)], [[], 1]);
+		return { ...cost, written: cost.written + phone.storage.bytesWritten };
+	};
+	assert.deepEqual(await costOn(500), await costOn(2));
+});
