@@ -18,7 +18,7 @@ const announcement = ({ address, credentials, testVehicleId }) =>
 	[
 		`Checking ${address} as driver "${credentials.username}". Use a test driver.`,
 		"This tries one wrong password, and will write:",
-		`  - 6 messages that start with "${MARK}", and 3 pictures of one pixel`,
+		`  - 6 messages that start with "${MARK}", and up to 6 pictures of one pixel`,
 		"  - 2 statuses, Break and then Off duty, which end the driver's open status",
 		"  - on the driver's first transport with a photo task: Accept, Arrived and a result",
 		testVehicleId &&

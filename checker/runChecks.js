@@ -2,9 +2,16 @@ import { accessChecks, lastCheck } from "./accessChecks.js";
 import { expect, Skipped } from "./expect.js";
 import { recordChecks } from "./recordChecks.js";
 import { createTestPhone } from "./testPhone.js";
+import { uploadChecks } from "./uploadChecks.js";
 import { workChecks } from "./workChecks.js";
 
-const CHECKS = { ...accessChecks, ...recordChecks, ...workChecks, ...lastCheck };
+const CHECKS = {
+	...accessChecks,
+	...recordChecks,
+	...uploadChecks,
+	...workChecks,
+	...lastCheck,
+};
 
 const attempt = async (title, check) => {
 	try {

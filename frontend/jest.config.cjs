@@ -45,6 +45,7 @@ const project = platform => {
 			...preset.moduleNameMapper,
 			// This build has the app's XHR adapter, and Node's for a test's own dispatcher.
 			"^axios$": inPackage("axios", "dist/node/axios.cjs"),
+			"^tus-js-client$": inPackage("tus-js-client", "lib.es5/browser/index.js"),
 			// What Metro picks for socket.io on a phone: XMLHttpRequest and WebSocket.
 			"^(\\.{1,2}/(?:transports/)?(?:globals|polling-xhr|websocket))\\.node\\.js$":
 				"$1.js",

@@ -58,8 +58,12 @@ const checkFaulty = async (t, fault) => {
 			responseType: "arraybuffer",
 			validateStatus: null,
 		}).catch(() => ({ status: 502 }));
+		const tusHeaders = Object.entries(reply.headers ?? {}).filter(([name]) =>
+			/^(tus-|upload-|location)/.test(name),
+		);
 		res
 			.status(reply.status)
+			.set(Object.fromEntries(tusHeaders))
 			.type(reply.headers?.["content-type"] ?? "text")
 			.send(reply.data);
 	};
@@ -90,7 +94,10 @@ test("the fake API passes every check that needs no HTTP", async () => {
 	for await (const { outcome, detail } of runChecks(target)) {
 		if (outcome !== "passed") notPassed.push(detail);
 	}
-	assert.deepEqual(notPassed, ["There is no HTTP service to download from."]);
+	assert.deepEqual(
+		[...new Set(notPassed)],
+		["There is no HTTP service to download from."],
+	);
 });
 
 test("the bundled service passes, twice, and gets what was announced", async t => {
@@ -144,6 +151,17 @@ test("it catches a service that takes a request with no token", async t => {
 	assert.equal(code, 1);
 	assert.match(failures, /GET \/changes with no token must get 401\. It was accepted/);
 	assert.match(failures, /media\S+ with no token got 200/);
+	assert.match(failures, /A new upload with no token must get 401/);
+});
+
+test("it catches uploads that do not resume, and a refusal that is not JSON", async t => {
+	const { failures } = await checkFaulty(t, ({ method, url, body }, res) => {
+		if (method === "HEAD") return res.sendStatus(404);
+		const hasNoId = url === "/media" && body.includes('name="id"\r\n\r\n\r\n');
+		return hasNoId ? res.sendStatus(400) : undefined;
+	});
+	assert.match(failures, /After 20 bytes, the upload went on at byte 0/);
+	assert.match(failures, /got 400 without \{"error"/);
 });
 
 test("a wrong sign-in or command says what is wrong", async t => {

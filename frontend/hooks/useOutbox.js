@@ -1,29 +1,37 @@
 import { useSelector } from "react-redux";
 import {
+	selectCountsLeftBehind,
 	selectDelivery,
+	selectFileDelivery,
 	selectOutboxCounts,
 	selectOutboxEntries,
-	selectOwnPositionRows,
+	selectSetAsideCount,
 } from "../store/selectors/outboxSelectors.js";
-import { retryFailed, sendNow } from "../store/thunks/recordThunks.js";
+import { retryFailed, sendNow, setAside } from "../store/thunks/recordThunks.js";
 import { useVerbs } from "./useVerbs.js";
 
-const VERBS = { sendNow, retryFailed };
+const VERBS = { sendNow, retryFailed, setAside };
 
-/** "pending", "failed" or "sent", for `{recordId}` or `{transportId, stopId?, taskId?}`. */
+/** "pending", "failed", "aside" or "sent", for `{recordId}` or `{transportId, stopId?, taskId?}`. */
 export const useDelivery = subject =>
 	useSelector(state => selectDelivery(state, subject));
 
-export const useOutboxCounts = () => useSelector(selectOutboxCounts);
+export const useFileDelivery = id => useSelector(state => selectFileDelivery(state, id));
+
+/** Undefined until the file's upload has begun. */
+export const usePercentSent = id => useSelector(state => state.outbox.percentSent[id]);
+
+export const useOutboxCounts = () => ({
+	...useSelector(selectOutboxCounts),
+	setAside: useSelector(selectSetAsideCount),
+});
+
+export const useCountsLeftBehind = () => useSelector(selectCountsLeftBehind);
 
 export const useOutbox = () => ({
 	...useVerbs(VERBS),
-	counts: useOutboxCounts(),
 	entries: useSelector(selectOutboxEntries),
 	waitingReason: useSelector(state => state.outbox.waitingReason),
-	positionFailure: useSelector(
-		state => selectOwnPositionRows(state).findLast(row => row.lastError)?.lastError,
-	),
 });
 
 export const useConnection = () => ({

@@ -14,6 +14,7 @@ export const useSession = () => {
 		vehicles: account?.vehicles,
 		vehicle: account?.vehicles.find(({ id }) => id === account.vehicleId),
 		companyCode: useSelector(state => state.session.companyCode),
+		lastUsername: useSelector(state => state.session.lapsed?.username),
 		expired: useSelector(state => state.session.expired),
 	};
 };

@@ -28,7 +28,10 @@ const STORED_SLICES = {
 		ownFiles: ["stops"],
 	},
 	drafts: { reducer: draftsReducer, tables: DRAFT_TABLES, fields: ["openForm"] },
-	session: { reducer: sessionReducer, fields: ["account", "companyCode"] },
+	session: {
+		reducer: sessionReducer,
+		fields: ["account", "companyCode", "expired", "lapsed"],
+	},
 	settings: { reducer: settingsReducer, fields: SETTING_NAMES },
 };
 

@@ -5,27 +5,30 @@ import logo from "../assets/logo.png";
 import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
+import { SwitchRow } from "../components/ChoiceRows.js";
 import { AS_TYPED, Field } from "../components/Field.js";
 import { Column } from "../components/Layout.js";
-import { SwitchRow } from "../components/ChoiceRows.js";
 import { Screen } from "../components/Screen.js";
 import { Text } from "../components/Text.js";
 import { RADIUS, SPACE } from "../context/theme.js";
 import { useForm } from "../hooks/useForm.js";
+import { useCountsLeftBehind } from "../hooks/useOutbox.js";
 import { useSession } from "../hooks/useSession.js";
 import { useSettings } from "../hooks/useSettings.js";
 import { signInForm } from "../utils/forms/signInForm.js";
+import { describeExpiry } from "../utils/words/outboxWords.js";
 
 const LEADS_ON = { returnKeyType: "next", submitBehavior: "submit" };
 
 export const SignInScreen = () => {
 	const { top } = useSafeAreaInsets();
-	const { signIn, companyCode, expired } = useSession();
+	const { signIn, companyCode, expired, lastUsername = "" } = useSession();
+	const expiry = describeExpiry(useCountsLeftBehind());
 	const { staySignedIn } = useSettings();
 	// Not a stored draft, since it holds the password.
 	const [values, setValues] = useState({
 		companyCode,
-		username: "",
+		username: lastUsername,
 		password: "",
 		staySignedIn,
 	});
@@ -50,14 +53,7 @@ export const SignInScreen = () => {
 					Your transports, with or without signal
 				</Text>
 			</Column>
-			{expired && (
-				<Banner
-					title="Sign in again"
-					lines={[
-						"Your session has ended. All that you saved is kept, and goes out once you are back in.",
-					]}
-				/>
-			)}
+			{expired && <Banner title={expiry.title} lines={[expiry.body]} />}
 			<Card style={styles.form}>
 				<Field
 					label="Company code"

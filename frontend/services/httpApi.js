@@ -1,5 +1,7 @@
 import axios from "axios";
 import {
+	interceptedError,
+	outcomeOf,
 	statusError,
 	unreachableError,
 	unreadableError,
@@ -8,12 +10,12 @@ import { LIMITS } from "../../contract/limits.js";
 import { read } from "../../contract/read.js";
 import {
 	loginReplySchema,
-	mediaReplySchema,
 	readBatchReply,
 	readChanges,
 	temperaturesReplySchema,
 } from "../../contract/schemas/protocol.js";
 import { openDispatchSocket } from "./dispatchSocket.js";
+import { createUploader } from "./httpUploads.js";
 
 const SHORT_CALL_MS = 20_000;
 const SILENCE_MS = 60_000;
@@ -26,14 +28,15 @@ const readRetryAfter = header => {
 	return ms > 0 ? ms : undefined;
 };
 
-// A reply that breaks off in mid-body fails with its status still 200.
-const asApiError = ({ response }) =>
-	response?.status >= 300
-		? statusError(response.status, {
-				detail: response.data?.error,
-				retryAfterMs: readRetryAfter(response.headers["retry-after"]),
-			})
-		: unreachableError();
+const asApiError = ({ response }) => {
+	// A reply that breaks off in mid-body fails with its status still 200.
+	if (!(response?.status >= 300)) return unreachableError();
+	const { status, data, headers } = response;
+	if (outcomeOf(status) === "refused" && typeof data?.error !== "string")
+		return interceptedError(status);
+	const retryAfterMs = readRetryAfter(headers["retry-after"]);
+	return statusError(status, { detail: data?.error, retryAfterMs });
+};
 
 const by = schema => data => read(schema, data);
 
@@ -62,17 +65,21 @@ export const createHttpApi = ({
 	});
 	const timeFor = bytes => Math.ceil(shortCallMs + bytes / SLOWEST_BYTES_PER_MS);
 
-	const call = async (token, request, readReply) => {
+	const send = (token, request) => {
 		const headers = {
 			...request.headers,
 			...(token && { Authorization: `Bearer ${token}` }),
 		};
-		const { data, headers: replyHeaders } = await http
+		return http
 			.request({ timeout: shortCallMs, ...request, headers })
 			.catch(error => Promise.reject(asApiError(error)));
+	};
+
+	const call = async (token, request, readReply) => {
+		const { data, headers } = await send(token, request);
 		if (!readReply) return undefined;
 		if (typeof data !== "object") throw unreadableError();
-		const { value, error } = readReply(data, replyHeaders);
+		const { value, error } = readReply(data, headers);
 		if (error) throw unreadableError(error);
 		return value;
 	};
@@ -136,29 +143,7 @@ export const createHttpApi = ({
 			return (await call(token, request, readBatchReply)).results;
 		},
 
-		/** `file` is a form part: a Blob, or on a phone `{uri, name, type}`. */
-		uploadMedia: async (
-			token,
-			{ id, ownerType, ownerId, file, sizeBytes = file.size },
-			signal,
-		) => {
-			const data = new FormData();
-			data.append("id", id);
-			data.append("ownerType", ownerType);
-			data.append("ownerId", ownerId);
-			data.append("file", file);
-			const request = {
-				method: "post",
-				url: "/media",
-				data,
-				timeout: timeFor(sizeBytes),
-				signal,
-			};
-			const reply = await call(token, request, by(mediaReplySchema));
-			if (reply.id.toLowerCase() !== id.toLowerCase())
-				throw unreadableError("it names another file");
-			return reply;
-		},
+		uploadMedia: createUploader({ address, send, call, timeFor }),
 
 		/** How to download a file. The token goes to the service's own origin only. */
 		mediaRequest: (token, { id, remoteUrl = `media/${encodeURIComponent(id)}` }) => {

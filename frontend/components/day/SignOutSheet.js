@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { useOutbox } from "../../hooks/useOutbox.js";
+import { useOutbox, useOutboxCounts } from "../../hooks/useOutbox.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useShift, useStatuses } from "../../hooks/useStatuses.js";
 import { activityName } from "../../utils/rules/activityRules.js";
@@ -10,12 +10,12 @@ import { ConfirmSheet } from "../Sheet.js";
 
 export const SignOutSheet = ({ onClose }) => {
 	const { signOut } = useSession();
-	const { counts, sendNow } = useOutbox();
+	const { sendNow } = useOutbox();
 	const { current } = useStatuses();
 	const { isOffDuty, isShiftHere } = useShift();
 	const [choice, setChoice] = useState();
 	const offDuty = choice ?? isShiftHere;
-	const { delivery, title, detail } = describeOutbox(counts);
+	const { delivery, title, detail } = describeOutbox(useOutboxCounts());
 
 	// Another phone may have opened a status since the last fetch.
 	useEffect(() => {
@@ -42,7 +42,7 @@ export const SignOutSheet = ({ onClose }) => {
 					onChange={setChoice}
 				/>
 			)}
-			{delivery !== "sent" && (
+			{(delivery === "pending" || delivery === "failed") && (
 				<Banner
 					title={title}
 					lines={[

@@ -5,6 +5,7 @@ import { Badge } from "../Badge.js";
 export const DELIVERY_BADGES = {
 	pending: { label: "On the phone", icon: "time-outline", tone: "amber" },
 	failed: { label: "Failed to send", icon: "alert-circle-outline", tone: "red" },
+	aside: { label: "Not sent", icon: "archive-outline", tone: "grey" },
 	sent: { label: "At dispatch", icon: "checkmark-done", tone: "green" },
 };
 

@@ -6,6 +6,7 @@ import { Button, SHARE_WIDTH } from "../Button.js";
 import { CameraBanner } from "../day/PermissionBanners.js";
 import { Column, Line } from "../Layout.js";
 import { Text } from "../Text.js";
+import { FileMark } from "./FileMark.js";
 import { Thumbnail } from "./Picture.js";
 
 const Arriving = () => (
@@ -33,6 +34,7 @@ export const PhotoGrid = ({ pictures, whole }) => {
 					) : (
 						<Thumbnail media={media} whole={whole} label={`photo ${index + 1}`} />
 					)}
+					<FileMark id={media.id} />
 					{onRemove && (
 						<Button
 							iconOnly

@@ -1,8 +1,16 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { groupBy } from "../../../contract/apply/entries.js";
 import { applyRecords, LIST_OF_KIND } from "../../../contract/applyRecords.js";
 import { isDecision } from "../../../contract/vocabulary.js";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
-import { deliveryOf, failureOf, recordOf, savedItemsOf } from "../slices/outboxItems.js";
+import {
+	deliveryOf,
+	deliveryOfPart,
+	failureOf,
+	recordOf,
+	savedItemsOf,
+	worseDelivery,
+} from "../slices/outboxItems.js";
 import { countPositions } from "../slices/positionRows.js";
 import { selectOwner } from "../slices/sessionSlice.js";
 
@@ -74,13 +82,13 @@ const selectDeliveries = createSelector([selectUndelivered], items => {
 	const deliveries = new Map();
 	for (const item of items) {
 		for (const key of subjectsOf(item).map(subjectKey)) {
-			if (deliveries.get(key) !== "failed") deliveries.set(key, deliveryOf(item));
+			deliveries.set(key, worseDelivery(deliveries.get(key), deliveryOf(item)));
 		}
 	}
 	return deliveries;
 });
 
-/** "pending", "failed" or "sent", for a record or all that concerns a transport, stop or task. */
+/** "pending", "failed", "aside" or "sent", for a record or all that concerns a transport, stop or task. */
 export const selectDelivery = (state, subject) =>
 	selectDeliveries(state).get(subjectKey(subject)) ?? "sent";
 
@@ -89,27 +97,59 @@ export const selectOwnPositionRows = createListSelector(
 	(rows, owner) => rows.filter(row => row.owner === owner),
 );
 
+const having = (delivery, units, deliveryOfUnit) =>
+	units.filter(unit => deliveryOfUnit(unit) === delivery);
+
+const countsOf = (items, rows) => ({
+	waiting: having("pending", items, deliveryOf).length,
+	failed: having("failed", items, deliveryOf).length,
+	waitingPositions: countPositions(having("pending", rows, deliveryOfPart)),
+	failedPositions: countPositions(having("failed", rows, deliveryOfPart)),
+});
+
 export const selectOutboxCounts = createSelector(
 	[selectUndelivered, selectOwnPositionRows],
-	(items, rows) => {
-		const failed = items.filter(failureOf).length;
-		const failedPositions = countPositions(rows.filter(row => row.state === "failed"));
-		return {
-			waiting: items.length - failed,
-			failed,
-			waitingPositions: countPositions(rows) - failedPositions,
-			failedPositions,
-		};
-	},
+	countsOf,
 );
 
-/** What the outbox list shows of each item that dispatch does not have whole. */
-export const selectOutboxEntries = createSelector([selectUndelivered], items =>
+/** The counts of the driver whose session has expired. */
+export const selectCountsLeftBehind = createSelector(
+	[state => state.outbox, state => state.session.lapsed?.owner],
+	(outbox, owner) =>
+		countsOf(
+			savedItemsOf(outbox, owner),
+			outbox.positions.filter(row => row.owner === owner),
+		),
+);
+
+const selectItemEntries = createSelector([selectUndelivered], items =>
 	items.map(item => ({
-		record: stableRecordOf(item),
+		ids: [item.id],
+		delivery: deliveryOf(item),
 		failure: failureOf(item),
+		record: stableRecordOf(item),
 		onlyFilesLeft: item.state === "sent",
+		files: item.files,
 	})),
+);
+
+/** What dispatch does not have whole: each item, and the positions by their delivery. */
+export const selectOutboxEntries = createSelector(
+	[selectItemEntries, selectOwnPositionRows],
+	(entries, rows) => [
+		...entries,
+		...[...groupBy(rows, deliveryOfPart)].map(([delivery, shelf]) => ({
+			ids: shelf.map(row => row.id),
+			delivery,
+			failure: shelf.at(-1).lastError,
+			positions: countPositions(shelf),
+		})),
+	],
+);
+
+export const selectSetAsideCount = createSelector(
+	[selectOutboxEntries],
+	entries => having("aside", entries, entry => entry.delivery).length,
 );
 
 const selectOwnFiles = createSelector(
@@ -118,3 +158,6 @@ const selectOwnFiles = createSelector(
 );
 
 export const selectOwnFile = (state, id) => selectOwnFiles(state).get(id);
+
+export const selectFileDelivery = (state, id) =>
+	deliveryOfPart(selectOwnFile(state, id) ?? { state: "sent" });

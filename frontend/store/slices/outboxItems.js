@@ -9,8 +9,9 @@ import { isDecision } from "../../../contract/vocabulary.js";
  *
  * A `state` is "pending", "sent" or "failed". `fetchedAt` is set once the phone's copy
  * of the service's data holds the record. A record or file is marked `redone` once a
- * later record has taken its place, and its failure then needs no more attention. A file's
- * `partUrl` is where the service has the part of it that has arrived.
+ * later record has taken its place, and `setAside` once the driver has given it up; its
+ * failure then needs no more attention. A file's `partUrl` is where the service has the
+ * part of it that has arrived.
  */
 
 export const isWholeItem = item =>
@@ -28,31 +29,48 @@ export const isPending = part => part.state === "pending";
 export const savedItemsOf = ({ items, unsavedIds }, owner) =>
 	items.filter(item => item.owner === owner && !unsavedIds.includes(item.id));
 
-const failedPart = item =>
-	[item, ...item.files].find(part => part.state === "failed" && !part.redone);
+/** In the order in which they need the driver's attention. */
+const DELIVERIES = ["failed", "pending", "aside", "sent"];
 
-export const failureOf = item => failedPart(item)?.lastError;
+export const worseDelivery = (a, b) => DELIVERIES.find(one => one === a || one === b);
 
-/** An item is delivered only once its files are too. */
-export const deliveryOf = item => {
-	if (failedPart(item)) return "failed";
-	return [item, ...item.files].some(isPending) ? "pending" : "sent";
+/** Of a record alone, a file or a row of positions. */
+export const deliveryOfPart = ({ state, redone, setAside }) => {
+	if (state !== "failed") return state;
+	if (redone) return "sent";
+	return setAside ? "aside" : "failed";
 };
 
-/** Marks the items whose place `later` takes: what it corrects or undoes, or decides anew. */
+/** An item is delivered only once its files are too. */
+export const deliveryOf = item =>
+	item.files.map(deliveryOfPart).reduce(worseDelivery, deliveryOfPart(item));
+
+export const failureOf = item =>
+	[item, ...item.files].find(part => deliveryOfPart(part) === deliveryOf(item))
+		?.lastError;
+
+/** Marks what `later` takes the place of: what it corrects, undoes or decides anew, and the files that it drops. */
 export const markRedone = (items, later) => {
 	const { replaces, targetId = replaces, transportId, mediaIds = [] } = later.payload;
 	if (!targetId && !isDecision(later)) return items;
 	const isRedone = item =>
-		isDecision(later)
+		item.owner === later.owner &&
+		(isDecision(later)
 			? isDecision(item) &&
 				item.seq < later.seq &&
 				item.payload.transportId === transportId
-			: item.id === targetId;
-	const mark = file => (mediaIds.includes(file.id) ? file : { ...file, redone: true });
-	return items.map(item =>
-		item.owner === later.owner && isRedone(item)
-			? { ...item, redone: true, files: item.files.map(mark) }
-			: item,
-	);
+			: item.id === targetId);
+	// A correction carries files over, and they stay in the item that brought them.
+	const shown = items
+		.filter(isRedone)
+		.flatMap(({ payload, files }) => [
+			...(payload.mediaIds ?? []),
+			...files.map(file => file.id),
+		]);
+	const isDropped = ({ id }) => shown.includes(id) && !mediaIds.includes(id);
+	const mark = file => (isDropped(file) ? { ...file, redone: true } : file);
+	return items.map(item => {
+		if (isRedone(item)) return { ...item, redone: true, files: item.files.map(mark) };
+		return item.files.some(isDropped) ? { ...item, files: item.files.map(mark) } : item;
+	});
 };

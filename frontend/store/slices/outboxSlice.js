@@ -1,5 +1,5 @@
 import { LIMITS } from "../../../contract/limits.js";
-import { deliveryOf, isWholeItem, markRedone } from "./outboxItems.js";
+import { deliveryOfPart, isWholeItem, markRedone } from "./outboxItems.js";
 import { createPlainSlice } from "./plainSlice.js";
 import {
 	addPositions,
@@ -34,11 +34,22 @@ const withFileChanged = (items, { itemId, fileId }, change) =>
 			: item,
 	);
 
-const reopened = part => {
-	if (part.state !== "failed") return part;
-	const { lastError, ...rest } = part;
-	return { ...rest, state: "pending" };
+/** Changes each part of the chosen items and rows whose delivery is one of `deliveries`. */
+const withPartsChanged = ({ items, positions }, { ids, deliveries }, change) => {
+	const chosen = new Set(ids);
+	const isMeant = part => deliveries.includes(deliveryOfPart(part));
+	const changed = part => (isMeant(part) ? change(part) : part);
+	return {
+		items: items.map(item =>
+			chosen.has(item.id) && [item, ...item.files].some(isMeant)
+				? { ...changed(item), files: item.files.map(changed) }
+				: item,
+		),
+		positions: positions.map(row => (chosen.has(row.id) ? changed(row) : row)),
+	};
 };
+
+const reopened = ({ lastError, setAside, ...part }) => ({ ...part, state: "pending" });
 
 const withinLimit = rows =>
 	countPositions(rows) > LIMITS.unsentPositions ? withinLimit(thinOldest(rows)) : rows;
@@ -99,17 +110,13 @@ const slice = createPlainSlice({
 			};
 		},
 
-		failuresReopened: ({ items, positions }, ids) => {
-			const chosen = new Set(ids);
-			return {
-				items: items.map(item =>
-					chosen.has(item.id) && deliveryOf(item) === "failed"
-						? { ...reopened(item), files: item.files.map(reopened) }
-						: item,
-				),
-				positions: positions.map(row => (chosen.has(row.id) ? reopened(row) : row)),
-			};
-		},
+		failuresReopened: (outbox, which) => withPartsChanged(outbox, which, reopened),
+
+		failuresSetAside: (outbox, ids) =>
+			withPartsChanged(outbox, { ids, deliveries: ["failed"] }, part => ({
+				...part,
+				setAside: true,
+			})),
 
 		positionsAdded: ({ positions }, { shelf, records }) => ({
 			positions: withinLimit(addPositions(positions, shelf, records)),

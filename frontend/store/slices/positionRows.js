@@ -1,5 +1,6 @@
 import { groupBy } from "../../../contract/apply/entries.js";
 import { KIND } from "../../../contract/vocabulary.js";
+import { deliveryOfPart } from "./outboxItems.js";
 
 const POSITIONS_PER_ROW = 100;
 const ROWS_THINNED_AT_ONCE = 20;
@@ -43,12 +44,12 @@ export const isWholeRow = row => {
 	}
 };
 
+const shelfKey = row => `${deliveryOfPart(row)} ${row.owner}`;
+
 /** `shelf` is `{owner, state, lastError?}`: positions share a row only if they share that. */
 export const addPositions = (rows, shelf, records) => {
 	const next = [...rows];
-	let open = next.findLastIndex(
-		row => row.owner === shelf.owner && row.state === shelf.state,
-	);
+	let open = next.findLastIndex(row => shelfKey(row) === shelfKey(shelf));
 	for (const record of records) {
 		const line = lineOf(record);
 		const row = next[open];
@@ -84,7 +85,7 @@ const halve = rows => {
 /** Drops every other one of the oldest positions, so that the trail keeps its shape. */
 export const thinOldest = rows => {
 	const oldest = rows.slice(0, ROWS_THINNED_AT_ONCE);
-	const shelves = groupBy(oldest, row => `${row.state} ${row.owner}`);
+	const shelves = groupBy(oldest, shelfKey);
 	const thinned = [...shelves.values()].flatMap(halve).sort((a, b) => a.seq - b.seq);
 	return [...thinned, ...rows.slice(ROWS_THINNED_AT_ONCE)];
 };

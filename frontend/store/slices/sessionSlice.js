@@ -1,20 +1,27 @@
 import { createSlice } from "@reduxjs/toolkit";
 
 /**
- * `account` is `{owner, address, driver, vehicles, vehicleId}` while someone is signed
- * in. The token is never here.
+ * `account` is `{owner, address, username, driver, vehicles, vehicleId, uploadUrl}` while
+ * someone is signed in. The token is never here. Once a session has `expired`, `lapsed`
+ * holds what its driver should not have to enter again.
  */
-const initialState = { account: null, companyCode: "", expired: false };
+const initialState = { account: null, companyCode: "", expired: false, lapsed: null };
 
 const slice = createSlice({
 	name: "session",
 	initialState,
 	reducers: {
-		signedIn: (state, { payload: { account, companyCode } }) => {
-			Object.assign(state, { account, companyCode, expired: false });
+		signedIn: ({ lapsed }, { payload: { account, companyCode } }) => {
+			const kept = lapsed?.owner === account.owner ? lapsed.vehicleId : undefined;
+			const vehicleId = account.vehicles.find(({ id }) => id === kept)?.id;
+			return { ...initialState, account: { ...account, vehicleId }, companyCode };
 		},
 		signedOut: (state, { payload }) => {
-			Object.assign(state, { account: null, expired: Boolean(payload?.expired) });
+			if (!state.account) return;
+			const { owner, username, vehicleId } = state.account;
+			const expired = Boolean(payload?.expired);
+			const lapsed = expired ? { owner, username, vehicleId } : null;
+			Object.assign(state, { account: null, expired, lapsed });
 		},
 		accountChanged: (state, { payload }) => {
 			Object.assign(state.account, payload);

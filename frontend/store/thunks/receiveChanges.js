@@ -60,8 +60,9 @@ const notYetIn = (copy, list, entries) => {
 	return entries.filter(entry => !known.has(entry.id));
 };
 
-const updateAccount = (account, { driver, vehicles }) =>
+const updateAccount = (account, { driver, vehicles, uploadUrl }) =>
 	accountChanged({
+		uploadUrl,
 		driver: driver?.id === account.driver.id ? driver : account.driver,
 		vehicles:
 			vehicles.length > 0

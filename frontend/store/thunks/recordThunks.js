@@ -36,12 +36,23 @@ export const sendNow =
 	(_dispatch, _getState, { connection }) =>
 		connection.wake();
 
-/** Retries one failed item, or with no id all that failed. */
+/** Retries what failed or was set aside under these ids. With none: all that failed. */
 export const retryFailed =
-	id =>
+	ids =>
 	async (dispatch, getState, { connection, commit }) => {
 		const all = [...selectOwnItems(getState()), ...selectOwnPositionRows(getState())];
-		dispatch(outboxActions.failuresReopened(id ? [id] : all.map(unit => unit.id)));
+		const which = ids
+			? { ids: [ids].flat(), deliveries: ["failed", "aside"] }
+			: { ids: all.map(unit => unit.id), deliveries: ["failed"] };
+		dispatch(outboxActions.failuresReopened(which));
 		connection.sendAll();
+		await Promise.allSettled([commit("outbox")]);
+	};
+
+/** What failed under these ids stays on the phone, and is sent again only by its own Retry. */
+export const setAside =
+	ids =>
+	async (dispatch, _getState, { commit }) => {
+		dispatch(outboxActions.failuresSetAside(ids));
 		await Promise.allSettled([commit("outbox")]);
 	};

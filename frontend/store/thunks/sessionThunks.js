@@ -2,7 +2,9 @@ import { read } from "../../../contract/read.js";
 import { credentialsSchema } from "../../../contract/schemas/protocol.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 import { within } from "../../utils/within.js";
+import { describeExpiry } from "../../utils/words/outboxWords.js";
 import { describeSaveFailure } from "../../utils/words/saveFailure.js";
+import { selectCountsLeftBehind } from "../selectors/outboxSelectors.js";
 import { selectIsOffDuty, selectIsShiftHere } from "../selectors/shiftSelectors.js";
 import { copyClaimed, copyEmptied } from "../slices/copySlice.js";
 import { phoneChanged } from "../slices/phoneSlice.js";
@@ -14,6 +16,8 @@ import {
 	signedOut,
 } from "../slices/sessionSlice.js";
 import { settingsChanged } from "../slices/settingsSlice.js";
+import { presentAlert } from "./alertThunks.js";
+import { retryFailed } from "./recordThunks.js";
 import { openStatus } from "./statusThunks.js";
 
 const LAST_SEND_MS = 4000;
@@ -38,12 +42,19 @@ const claimCopy =
 /** The outbox, the drafts and the open status all stay. */
 export const endSession =
 	({ expired } = {}) =>
-	(dispatch, _getState, { connection, tokens, commit, alerts }) => {
+	(dispatch, getState, { connection, tokens, commit, alerts }) => {
 		connection.close();
 		dispatch(signedOut({ expired }));
 		dispatch(phoneChanged({ fetchError: null, lastPingTime: null }));
+		// Sending and tracking have stopped, and the phone may be in a pocket.
+		const tellDriver = async () => {
+			await alerts.clear();
+			if (!expired) return;
+			const words = describeExpiry(selectCountsLeftBehind(getState()));
+			await dispatch(presentAlert({ ...words, summary: words.title }));
+		};
 		return Promise.allSettled([
-			alerts.clear(),
+			tellDriver(),
 			tokens.forget(),
 			commit("session"),
 			commit("drafts"),
@@ -61,7 +72,7 @@ export const restoreSession =
 		const token = mayResume
 			? await tokens.read(account.owner).catch(() => undefined)
 			: null;
-		if (token === null) return dispatch(endSession());
+		if (token === null) return dispatch(endSession({ expired: mayResume }));
 
 		await dispatch(claimCopy(account.owner)).catch(() => dispatch(copyEmptied()));
 		connection.open({ owner: account.owner, token });
@@ -75,12 +86,14 @@ const explainRefusal = error => {
 
 export const signIn =
 	({ staySignedIn, ...typed }) =>
-	async (dispatch, _getState, { api, connection, tokens, commit }) => {
+	async (dispatch, _getState, { api, connection, tokens, commit, alerts }) => {
 		const { value: credentials, error } = read(credentialsSchema, typed);
 		if (error) throw new Error(error);
-		const { token, driver, vehicles } = await api.login(credentials).catch(cause => {
-			throw new Error(explainRefusal(cause), { cause });
-		});
+		const { token, driver, vehicles, uploadUrl } = await api
+			.login(credentials)
+			.catch(cause => {
+				throw new Error(explainRefusal(cause), { cause });
+			});
 
 		const owner = ownerOf(api.address, driver);
 		try {
@@ -89,11 +102,24 @@ export const signIn =
 		} catch (cause) {
 			throw new Error(describeSaveFailure(cause), { cause });
 		}
-		const account = { owner, address: api.address, driver, vehicles };
+		const { username, companyCode } = credentials;
+		const account = {
+			owner,
+			address: api.address,
+			username,
+			driver,
+			vehicles,
+			uploadUrl,
+		};
 		dispatch(settingsChanged({ staySignedIn }));
-		dispatch(signedIn({ account, companyCode: credentials.companyCode }));
+		dispatch(signedIn({ account, companyCode }));
 		connection.open({ owner, token });
-		await Promise.allSettled([commit("settings"), commit("session")]);
+		await Promise.allSettled([
+			alerts.clear(),
+			dispatch(retryFailed()),
+			commit("settings"),
+			commit("session"),
+		]);
 	};
 
 /** Unless `offDuty` says otherwise, it ends only a shift that this phone runs. */

@@ -5,9 +5,13 @@ const WITH_CREATION_BYTES = 32 * 1024;
 const LOOK_FOR_LINK_MS = 30_000;
 const FIRST_LOOK_MS = 150;
 
+// A signature then takes one round trip. Now and then it goes without, in case the link is too brief.
+const isWorthRisking = (sizeBytes, tries) =>
+	sizeBytes <= WITH_CREATION_BYTES ? tries % 4 < 3 : tries === 0;
+
 /**
- * What this run of the app knows of the uploads under way. A file's trail is `{furthest,
- * piece?, droppedAt?}`: the most that the service has had, the piece whose fate is not yet
+ * What this run of the app knows of the uploads under way. A file's trail is `{tries,
+ * furthest, piece?, droppedAt?}`: the most that the service has had, the piece whose fate is not yet
  * known, and when the link went.
  */
 export const createResumer = clock => {
@@ -15,9 +19,9 @@ export const createResumer = clock => {
 	const trails = new Map();
 
 	const startTry = ({ id, sizeBytes, partUrl }, { onMoved, onPartUrl }) => {
-		const startsWithBytes = !partUrl && !trails.has(id);
-		if (!trails.has(id)) trails.set(id, { furthest: 0 });
+		if (!trails.has(id)) trails.set(id, { tries: 0, furthest: 0 });
 		const trail = trails.get(id);
+		const startsWithBytes = !partUrl && isWorthRisking(sizeBytes, trail.tries++);
 		let isCreating = startsWithBytes;
 		let bytesOut = 0;
 

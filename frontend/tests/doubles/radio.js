@@ -74,6 +74,15 @@ const encodeForm = async form => {
 	};
 };
 
+const encodeBody = async (body, headers) => {
+	if (body instanceof PhoneFormData) return encodeForm(body);
+	if (body === null || body === undefined) return {};
+	// Android sends no body without a type.
+	if (!Object.keys(headers).some(name => /^content-type$/i.test(name)))
+		throw new Error("Payload is set but no content-type header specified");
+	return { body: Buffer.from(body) };
+};
+
 class PhoneRequest {
 	readyState = 0;
 	status = 0;
@@ -81,6 +90,7 @@ class PhoneRequest {
 	timeout = 0;
 	withCredentials = true;
 	onloadend = null;
+	upload = new EventTarget();
 	#run = world.run;
 	#request = { headers: {} };
 	#responseHeaders = {};
@@ -130,7 +140,13 @@ class PhoneRequest {
 	}
 
 	async #transfer(body) {
-		const payload = body instanceof PhoneFormData ? await encodeForm(body) : { body };
+		const payload = await encodeBody(body, this.#request.headers);
+		// The system's buffers take the bytes long before the service has them.
+		const total = payload.body?.length;
+		if (total) {
+			const progress = { loaded: total, total, lengthComputable: true };
+			this.upload.dispatchEvent(Object.assign(new Event("progress"), progress));
+		}
 		const headers = { ...this.#request.headers, ...payload.headers };
 		let loaded = 0;
 		const onData = chunk => this.#onProgress?.({ loaded: (loaded += chunk.length) });

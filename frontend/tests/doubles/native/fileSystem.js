@@ -31,6 +31,8 @@ const copyTo = (source, target, { overwrite } = {}) => {
 	store(target.uri, load(source.uri));
 };
 
+export const FileMode = { ReadOnly: "r" };
+
 export class File {
 	constructor(...parts) {
 		this.uri = join(parts);
@@ -59,6 +61,23 @@ export class File {
 	delete() {
 		load(this.uri);
 		erase(this.uri);
+	}
+
+	open(mode) {
+		if (mode !== FileMode.ReadOnly)
+			throw new Error("The app only reads through a handle.");
+		const bytes = load(this.uri);
+		let isOpen = true;
+		return {
+			offset: 0,
+			readBytes(length) {
+				if (!isOpen) throw new Error("file handle is closed");
+				const read = new Uint8Array(bytes.subarray(this.offset, this.offset + length));
+				this.offset += read.length;
+				return read;
+			},
+			close: () => void (isOpen = false),
+		};
 	}
 
 	// Both finish later, so a missing `await` shows.

@@ -101,7 +101,11 @@ export const checkAllArrived = async ({ phone, dispatcher, ledger }) => {
 		assert.equal(shownTo, ledger.makers.get(id), `${id} was shown to another driver`);
 		if (payload) assert.deepEqual(received.get(id).payload, asSent(payload));
 		for (const file of files.filter(isDue)) {
-			assert.ok((await dispatcher.getMedia(file.id).text()).startsWith(file.id));
+			const arrived = Buffer.from(await dispatcher.getMedia(file.id).arrayBuffer());
+			assert.ok(
+				arrived.equals(Buffer.alloc(file.sizeBytes, file.id)),
+				`${file.id} has changed`,
+			);
 		}
 	}
 };

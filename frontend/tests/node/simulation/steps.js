@@ -23,6 +23,7 @@ import {
 } from "../../../store/selectors/viewSelectors.js";
 import { planOf } from "../support/plans.js";
 import { DAY, MINUTE, SECOND } from "../support/world.js";
+import { LINK_MISHAPS, LINK_WEIGHTS, UPLOAD_WORK } from "./linkSteps.js";
 
 export const DRIVERS = ["paid", "noreject"];
 export const TRANSPORT_IDS = ["T1", "T2"];
@@ -54,6 +55,7 @@ const onDuty = act => (run, a, b) =>
 	run.isOnDuty() ? act(run, a, b) : run.signIn(choose(DRIVERS, a));
 
 const DRIVER = {
+	...UPLOAD_WORK,
 	decide: atStop((run, { transportId }, _stop, n) =>
 		run.tap(
 			n % 3
@@ -95,6 +97,8 @@ const DRIVER = {
 const STEPS = {
 	...Object.fromEntries(Object.entries(DRIVER).map(([name, act]) => [name, onDuty(act)])),
 
+	...LINK_MISHAPS,
+
 	changePlan: ({ dispatcher }, a, b) => {
 		const id = choose(TRANSPORT_IDS, a);
 		const driverId =
@@ -132,6 +136,7 @@ const STEPS = {
 };
 
 const WEIGHTS = {
+	...LINK_WEIGHTS,
 	result: 5,
 	breakNetwork: 3,
 	mendNetwork: 2,

@@ -8,7 +8,7 @@ import { createLife } from "./life.js";
 import { createAlertLog, createMemoryFiles, createMemoryVault } from "./memoryParts.js";
 import { FIRST_STOP, fixesFrom } from "./plans.js";
 
-const REQUESTS = ["login", "logout", "fetchChanges", "sendRecords", "uploadMedia"];
+const REQUESTS = ["login", "logout", "fetchChanges", "sendRecords"];
 
 /**
  * The real runtime on a phone whose hardware is in memory. `phone.network`, if set, gets
@@ -37,6 +37,13 @@ export const createNodePhone = ({
 	const apiFor = thisLife => ({
 		...api,
 		...Object.fromEntries(REQUESTS.map(name => [name, thisLife.mortal(request(name))])),
+		// A kill can come between any two pieces of a file.
+		uploadMedia: (token, { resume, ...media }, signal) => {
+			const pieceAt = thisLife.mortal(resume.pieceAt);
+			const onPartUrl = thisLife.whileAlive(resume.onPartUrl);
+			const mortalMedia = { ...media, resume: { ...resume, pieceAt, onPartUrl } };
+			return thisLife.mortal(request("uploadMedia"))(token, mortalMedia, signal);
+		},
 		openSocket: (token, listeners) => {
 			const socket = thisLife.openSocket(api, token, {
 				...listeners,

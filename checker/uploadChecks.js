@@ -1,0 +1,101 @@
+import { tusEndpointOf } from "../frontend/services/httpUploads.js";
+import { expect, expectUnauthorised, skipUnless } from "./expect.js";
+import { newPicture, PICTURE } from "./testPhone.js";
+
+const FIRST_PIECE_BYTES = 20;
+
+const failureOf = call =>
+	call.then(
+		() => undefined,
+		error => error,
+	);
+
+/** A picture's upload as the app makes it, which the link breaks after the first piece. */
+const beginUpload = async ({ api, token, uploadUrl }) => {
+	skipUnless(uploadUrl, "No uploadUrl is offered, so a broken upload starts again.");
+	const picture = newPicture("message");
+	let partUrl;
+	const send = (resume, withToken = token) => {
+		const onPartUrl = url => (partUrl = url);
+		const media = { ...picture, uploadUrl, resume: { onPartUrl, ...resume } };
+		return api.uploadMedia(withToken, media);
+	};
+
+	let isBroken = false;
+	const pieceAt = offset => {
+		isBroken = offset > 0;
+		return isBroken ? Promise.reject(new Error("Broken off")) : FIRST_PIECE_BYTES;
+	};
+	const failure = await failureOf(send({ pieceAt, startsWithBytes: true }));
+	if (!isBroken) throw failure ?? new Error("The upload did not go by tus.");
+	return { id: picture.id, partUrl, send };
+};
+
+const theRest = () => PICTURE.length;
+
+export const uploadChecks = {
+	"A refused call says why in JSON": async ({ api, token }) => {
+		const failure = await failureOf(api.uploadMedia(token, newPicture("", "", "")));
+		expect(
+			!failure?.intercepted,
+			`POST /media with no id got ${failure?.status} without {"error": "…"}. The app takes that for a proxy's answer, and retries it for ever.`,
+		);
+	},
+
+	"An uploadUrl is in both answers, at the service's origin": async ({
+		api,
+		token,
+		uploadUrl,
+	}) => {
+		const page = await api.fetchChanges(token, {});
+		skipUnless(uploadUrl || page.uploadUrl, "No uploadUrl is offered.");
+		for (const [answer, url] of [
+			["the sign-in", uploadUrl],
+			["/changes", page.uploadUrl],
+		]) {
+			expect(url, `The answer to ${answer} has no uploadUrl.`);
+			expect(
+				tusEndpointOf(api.address, url),
+				`The uploadUrl of ${answer} is not at the service's origin, so the app ignores it.`,
+			);
+		}
+	},
+
+	"A partial upload needs a token, and is not served": async context => {
+		const { api, token, download } = context;
+		const { id, partUrl, send } = await beginUpload(context);
+		await expectUnauthorised(
+			"A new upload with no token",
+			send({ pieceAt: theRest }, null),
+		);
+		await expectUnauthorised(
+			"Going on with an upload with no token",
+			send({ partUrl, pieceAt: theRest }, null),
+		);
+		skipUnless(download, "There is no HTTP service to download from.");
+		const { url, headers } = api.mediaRequest(token, { id });
+		const { status } = await download(url, headers);
+		expect(status === 404, `GET ${url} of half a file got ${status}, not 404.`);
+	},
+
+	"An upload resumes, may come twice, and comes back whole": async context => {
+		const { api, token, download } = context;
+		const { id, partUrl, send } = await beginUpload(context);
+		let resumedAt;
+		const pieceAt = offset => {
+			resumedAt ??= offset;
+			return theRest();
+		};
+		await send({ partUrl, pieceAt });
+		expect(
+			resumedAt === FIRST_PIECE_BYTES,
+			`After ${FIRST_PIECE_BYTES} bytes, the upload went on at byte ${resumedAt}.`,
+		);
+		await send({ pieceAt: theRest });
+		skipUnless(download, "There is no HTTP service to download from.");
+		const { url, headers } = api.mediaRequest(token, { id });
+		const { status, data } = await download(url, headers);
+		expect(status === 200, `GET ${url} got ${status} once the upload was whole.`);
+		expect(PICTURE.equals(data), "The file came back with other bytes.");
+	},
+};

@@ -1,0 +1,124 @@
+import { View } from "react-native";
+import { TARGET } from "../../context/theme.js";
+import { themedStyles } from "../../context/ThemeContext.js";
+import { useFileDelivery, usePercentSent } from "../../hooks/useOutbox.js";
+import { countOf, formatWhen } from "../../utils/words/format.js";
+import { fileTitle } from "../../utils/words/outboxWords.js";
+import { describeRecord } from "../../utils/words/recordWords.js";
+import { Badge, Badges } from "../Badge.js";
+import { Button, SHARE_WIDTH } from "../Button.js";
+import { Card } from "../Card.js";
+import { Column, Fill, Line } from "../Layout.js";
+import { DELIVERY_BADGES } from "../stop/DeliveryBadge.js";
+import { Thumbnail } from "../tasks/Picture.js";
+import { Text } from "../Text.js";
+
+const Progress = ({ id, title }) => {
+	const styles = useStyles();
+	const percent = usePercentSent(id);
+	return (
+		<>
+			<Text variant="small" tone="muted">
+				{percent === undefined ? "Waiting" : `${percent}% sent`}
+			</Text>
+			<View
+				role="progressbar"
+				aria-label={title}
+				aria-valuemin={0}
+				aria-valuemax={100}
+				aria-valuenow={percent ?? 0}
+				style={styles.track}
+			>
+				<View style={[styles.bar, { width: `${percent ?? 0}%` }]} />
+			</View>
+		</>
+	);
+};
+
+const UnsentFile = ({ file: { id, mime }, title }) => {
+	const styles = useStyles();
+	const delivery = useFileDelivery(id);
+	if (delivery === "sent") return null;
+	const { label, tone } = DELIVERY_BADGES[delivery];
+	return (
+		<Line>
+			{mime?.startsWith("image/") && (
+				<Thumbnail media={{ id }} label={title} style={styles.thumbnail} />
+			)}
+			<Fill>
+				<Text numberOfLines={2}>{title}</Text>
+				{delivery === "pending" ? (
+					<Progress id={id} title={title} />
+				) : (
+					<Text variant="small" tone={tone}>
+						{label}
+					</Text>
+				)}
+			</Fill>
+		</Line>
+	);
+};
+
+const wordsFor = ({ record, positions, onlyFilesLeft }, transports) => {
+	if (!record) return { title: countOf(positions, "position") };
+	const { title, about } = describeRecord(record, transports);
+	const detail = [
+		formatWhen(record.at),
+		about,
+		onlyFilesLeft && "Only its files are left",
+	];
+	return { title, detail: detail.filter(Boolean).join(" · ") };
+};
+
+export const OutboxEntry = ({ entry, transports, onRetry, onSetAside }) => {
+	const { ids, delivery, failure, record, files = [] } = entry;
+	const { title, detail } = wordsFor(entry, transports);
+	return (
+		<Card>
+			<Text variant="strong">{title}</Text>
+			{detail ? (
+				<Text variant="small" tone="muted" numberOfLines={3}>
+					{detail}
+				</Text>
+			) : null}
+			<Badges>
+				<Badge {...DELIVERY_BADGES[delivery]} />
+			</Badges>
+			{files.map(file => (
+				<UnsentFile key={file.id} file={file} title={fileTitle(record, file)} />
+			))}
+			{failure && (
+				<Column>
+					<Text tone={delivery === "failed" ? "red" : "muted"}>{failure}</Text>
+					{delivery === "aside" && (
+						<Text tone="muted">You set this aside. It stays on this phone.</Text>
+					)}
+					<Line wrap>
+						<Button
+							tone="blue"
+							icon="refresh"
+							label="Retry"
+							onPress={() => onRetry(ids)}
+							style={SHARE_WIDTH}
+						/>
+						{delivery === "failed" && (
+							<Button
+								tone="grey"
+								icon="archive-outline"
+								label="Set aside"
+								onPress={() => onSetAside(ids)}
+								style={SHARE_WIDTH}
+							/>
+						)}
+					</Line>
+				</Column>
+			)}
+		</Card>
+	);
+};
+
+const useStyles = themedStyles(({ line, tones }) => ({
+	thumbnail: { height: TARGET.least },
+	track: { height: 8, borderRadius: 4, overflow: "hidden", backgroundColor: line },
+	bar: { height: "100%", backgroundColor: tones.blue.text },
+}));
