@@ -22,7 +22,8 @@ const ADVICE = {
 		"Another service is using this data. Stop it, or set another DATA_DIR.",
 };
 
-const start = async environment => {
+/** Resolves once the service listens. It prints nothing, and leaves the process alone. */
+export const openService = async environment => {
 	const settings = readSettings(environment);
 	const sockets = createSockets();
 	const services = createServices(settings, sockets);
@@ -38,7 +39,12 @@ const start = async environment => {
 	// Only now, so that a start that fails cannot make a password that nobody sees.
 	demo.save();
 	const url = urlOf(server.address());
-	console.log(banner(url, settings, demo.newPassword));
+	return { url, server, services, settings, newPassword: demo.newPassword };
+};
+
+const start = async environment => {
+	const { url, services, settings, newPassword } = await openService(environment);
+	console.log(banner(url, settings, newPassword));
 	if (settings.demoReadings) keepDemoReadingsFresh(services.desk);
 
 	process.on("exit", services.close);

@@ -44,7 +44,7 @@ const createSender = (make, send) => {
 };
 
 test(`${KILLS} kills lose and double nothing that was acknowledged`, async t => {
-	const first = await useService(t);
+	const first = await useService(t, {});
 	const { dataDir, port } = first;
 	await first.dispatcher.putTransport(sampleTransport({ id: "T1", driverId: "paid" }));
 	const driver = await first.signIn("paid");
@@ -86,7 +86,7 @@ test(`${KILLS} kills lose and double nothing that was acknowledged`, async t => 
 });
 
 test("every commit waits for the disk", async t => {
-	const { dataDir, kill } = await useService(t);
+	const { dataDir, kill } = await useService(t, {});
 	await kill();
 	const db = openDatabase(dataDir);
 	assert.equal(db.pragma("synchronous", { simple: true }), SYNCHRONOUS_FULL);

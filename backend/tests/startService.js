@@ -4,14 +4,20 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { signInDispatcher } from "./dispatcherClient.js";
 
-const PASSWORD = "test-password";
+export const PASSWORD = "test-password";
+export const TEST_ENV = {
+	HOST: "127.0.0.1",
+	PORT: "0",
+	DEMO_READINGS: "false",
+	PASSWORD_COST: "4",
+};
 
 // Jest loads this file too, and has no import.meta.
-const findServer = folder => {
-	const server = path.join(folder, "backend", "server.js");
-	if (existsSync(server)) return server;
+export const inBackend = (name, folder = process.cwd()) => {
+	const file = path.join(folder, "backend", name);
+	if (existsSync(file)) return file;
 	if (folder === path.dirname(folder)) throw new Error("Run tests inside the project.");
-	return findServer(path.dirname(folder));
+	return inBackend(name, path.dirname(folder));
 };
 
 const running = new Set();
@@ -30,19 +36,12 @@ export const spawnService = (env, { diskBytes } = {}) => {
 	const [command, ...args] = [
 		...(diskBytes ? withFileLimit(diskBytes) : []),
 		process.execPath,
-		findServer(process.cwd()),
+		inBackend("server.js"),
 	];
 	const child = spawn(command, args, {
 		// Away from the project, so that a developer's .env plays no part.
 		cwd: tmpdir(),
-		env: {
-			...process.env,
-			HOST: "127.0.0.1",
-			PORT: "0",
-			DEMO_READINGS: "false",
-			PASSWORD_COST: "4",
-			...env,
-		},
+		env: { ...process.env, ...TEST_ENV, ...env },
 		stdio: ["ignore", "pipe", "pipe"],
 	});
 	running.add(child);

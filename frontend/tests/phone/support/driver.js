@@ -1,7 +1,7 @@
 import { act, fireEvent, render } from "@testing-library/react-native";
 import { createElement } from "react";
 import { Dimensions } from "react-native";
-import { startService } from "../../../../backend/tests/startService.js";
+import { shareProcess } from "../../../../backend/tests/shareProcess.js";
 import { DOUBLE_TAP_MS } from "../../../components/tapGuard.js";
 import { world } from "../../doubles/hardware.js";
 import { phone } from "../../doubles/phone.js";
@@ -194,8 +194,11 @@ export const driverWithPhone = () => {
 			(await driver.dispatcher.records(username)).filter(record => record.kind === kind),
 	};
 
+	const services = shareProcess();
+	afterAll(services.end);
+
 	beforeEach(async () => {
-		driver.service = await startService();
+		driver.service = await services.start();
 		driver.dispatcher = driver.service.dispatcher;
 		process.env.EXPO_PUBLIC_DISPATCH_URL = driver.service.url;
 		phone.reset();
