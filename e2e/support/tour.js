@@ -237,7 +237,13 @@ const navigateAndSignOut = async (app, look) => {
 	await app.sees("Speed camera ahead");
 	await look("truck-navigation");
 
+	await app.page.context().clearPermissions();
 	await app.page.reload();
+	await app.sees("While you are on duty");
+	await look("location");
+	await app.tap("Continue");
+	await app.sees("The app may not use your location");
+	await look("home-no-location");
 	await app.tap(/change vehicle/);
 	await app.back();
 	await app.tap("Settings");

@@ -74,7 +74,7 @@ test("before the line starts, and in a stop's yard, the truck is not off route",
 	const progress = progressOn(planLeg(outAndBack, "depot"), fix);
 	assert.deepEqual(
 		[km(progress), formatBearing(progress.bearing), progress.offRoute, progress.aim],
-		[6, "north-east", false, depot],
+		[6, "northeast", false, depot],
 	);
 	const { toScreen } = frameAround([fix, progress.aim], SCREEN);
 	for (const { x, y } of [fix, depot].map(toScreen)) assert.ok(isOnScreen([x, y]));
