@@ -8,6 +8,8 @@ const PEN_EDGE = PEN_RADIUS + 0.5;
 const BITS = 2;
 const WHITE = 3;
 const PER_BYTE = 4;
+// More than a usual signature has. A long scrawl must not hold the screen.
+const SEGMENTS_A_TURN = 400;
 
 const blankSheet = (width, height) => {
 	// Each row of a PNG starts with its filter, and 0 is none.
@@ -69,11 +71,14 @@ export const exportSignature = async ({ strokes, width, height }) => {
 	if (!(width > 0 && height > 0)) throw new Error("The signature pad has no size.");
 	const scale = LONG_SIDE / Math.max(width, height);
 	const sheet = blankSheet(Math.round(width * scale), Math.round(height * scale));
-	for (const stroke of strokes) {
+	const segments = strokes.flatMap(stroke => {
 		const points = stroke.map(([x, y]) => [x * scale, y * scale]);
-		points.forEach((point, index) =>
-			drawSegment(sheet, points[index - 1] ?? point, point),
-		);
+		return points.map((point, index) => [points[index - 1] ?? point, point]);
+	});
+	for (const [index, [from, to]] of segments.entries()) {
+		drawSegment(sheet, from, to);
+		if ((index + 1) % SEGMENTS_A_TURN === 0)
+			await new Promise(resolve => setTimeout(resolve));
 	}
 	const bytes = Array.from(toPng(sheet), byte => String.fromCharCode(byte));
 	return { base64: btoa(bytes.join("")), mime: "image/png", extension: "png" };
