@@ -34,9 +34,9 @@ export const accessChecks = {
 		}
 	},
 
-	"The socket needs a token": async ({ api }) => {
+	"The socket needs a token": async context => {
 		for (const [what, token] of Object.entries(BAD_TOKENS)) {
-			const { socket, outcome } = await trySocket(api, token);
+			const { socket, outcome } = await trySocket(context, token);
 			socket.close();
 			expect(outcome === "refused", `A socket with ${what} was ${outcome}, not refused.`);
 		}

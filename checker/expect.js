@@ -3,6 +3,13 @@ import { outcomeOf } from "../contract/apiError.js";
 /** Thrown by a check that cannot run. The message says what it needs. */
 export class Skipped extends Error {}
 
+/** Thrown where a service does without an optional part. The message says what that costs. */
+export class Lacking extends Error {}
+
+export const lacksUnless = (condition, cost) => {
+	if (!condition) throw new Lacking(cost);
+};
+
 export const skipUnless = (condition, need) => {
 	if (!condition) throw new Skipped(need);
 };

@@ -9,6 +9,7 @@ import {
 	skipUnless,
 	worded,
 } from "./expect.js";
+import { named } from "./namedCalls.js";
 import { MARK, newPicture, newRecord, PICTURE, trySocket } from "./testPhone.js";
 
 const newMessage = fields =>
@@ -60,16 +61,13 @@ export const recordChecks = {
 		expectOnce("A message that was repeated within a batch", copies);
 	},
 
-	"A message by socket is acknowledged and stored once": async ({
-		api,
-		token,
-		phone,
-	}) => {
-		const { socket, outcome } = await trySocket(api, token);
+	"A message by socket is acknowledged and stored once": async context => {
+		const { token, phone, timeoutMs } = context;
+		const { socket, outcome } = await trySocket(context, token);
 		const message = newMessage();
 		try {
 			expect(outcome === "connected", `The socket was ${outcome} with a valid token.`);
-			const result = await socket.sendMessage(message);
+			const result = await named("message:send", socket.sendMessage(message), timeoutMs);
 			expect(result.id === message.id, "The acknowledgement must name the record's id.");
 			expectStored("message:send", result);
 		} finally {

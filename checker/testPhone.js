@@ -4,7 +4,6 @@ import { CHANGE_LISTS } from "../contract/schemas/protocol.js";
 import { expect, expectStored } from "./expect.js";
 
 const MOST_PAGES = 1000;
-const SOCKET_MS = 15_000;
 
 export const MARK = "Protocol check";
 
@@ -29,7 +28,7 @@ export const newPicture = (ownerType, ownerId = randomUUID(), id = randomUUID())
 });
 
 /** Resolves with the socket and whether it `connected`, was `refused` or stayed `silent`. */
-export const trySocket = async (api, token) => {
+export const trySocket = async ({ api, timeoutMs }, token) => {
 	let socket;
 	const answer = new Promise(resolve => {
 		socket = api.openSocket(token, {
@@ -39,7 +38,7 @@ export const trySocket = async (api, token) => {
 	});
 	const outcome = await Promise.race([
 		answer,
-		sleep(SOCKET_MS, "silent", { ref: false }),
+		sleep(timeoutMs, "silent", { ref: false }),
 	]);
 	return { socket, outcome };
 };

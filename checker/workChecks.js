@@ -1,62 +1,31 @@
 import { randomUUID } from "node:crypto";
-import { compact } from "../contract/apply/entries.js";
-import { currentResult } from "../contract/results.js";
 import { ACTIVITY, KIND } from "../contract/vocabulary.js";
-import { expect, expectOnce, expectRefused, expectStored, skipUnless } from "./expect.js";
-import { MARK, newPicture, newRecord } from "./testPhone.js";
+import { expect, expectOnce, expectRefused, skipUnless } from "./expect.js";
+import { MARK, newRecord } from "./testPhone.js";
 
-const NEEDS_TRANSPORT = "Send the test driver a transport that has a photo task.";
 const NEEDS_VEHICLE = "Name a test vehicle with --vehicle.";
-
-const photoTasks = ({ transports }) =>
-	transports
-		.filter(({ withdrawnAt, status }) => !withdrawnAt && status !== "rejected")
-		.flatMap(transport =>
-			transport.stops.flatMap(stop =>
-				stop.tasks.map(task => ({ transport, stop, task })),
-			),
-		)
-		.filter(({ task }) => task.kind === "photo");
 
 const withId = (id, entries) => entries.filter(entry => entry.id === id);
 
 export const workChecks = {
-	"A result may come before its photo, and is stored once": async ({
-		api,
-		token,
-		phone,
-	}) => {
-		const [found] = photoTasks(await phone.fetchAll());
-		skipUnless(found, NEEDS_TRANSPORT);
-		const { transport, stop, task } = found;
-		const atStop = { transportId: transport.id, stopId: stop.id };
-		if (transport.status === "new") {
-			await phone.store(newRecord(KIND.accepted, { transportId: transport.id }));
+	"A result may come before its photo, and is stored once": async ({ job }) => {
+		const { atPhoto, fetch } = await job.run();
+		const { results } = (await fetch()).task;
+		expectOnce("A result that was sent twice", results);
+		expect(
+			results[0].id === atPhoto.photoResult.id,
+			"A result must keep the id of its record.",
+		);
+	},
+
+	"A clean job ends as done": async ({ job }) => {
+		const { stops, status } = (await (await job.done()).fetch()).transport;
+		for (const { id, arrivedAt, departedAt, tasks } of stops) {
+			expect(arrivedAt, `Stop ${id} has no arrivedAt after stop.arrived.`);
+			expect(departedAt, `Stop ${id} has no departedAt after stop.departed.`);
+			for (const task of tasks) expectOnce(`The result of task ${task.id}`, task.results);
 		}
-		if (stop.status === "pending") await phone.store(newRecord(KIND.arrived, atStop));
-
-		const photoId = randomUUID();
-		const note = `${MARK} ${photoId}`;
-		const replaces = currentResult(task)?.id;
-		const payload = { ...atStop, taskId: task.id, mediaIds: [photoId], note, replaces };
-		const result = newRecord(KIND.result, compact(payload));
-		expectStored(
-			"A result whose photo has not arrived yet",
-			(await phone.send(result))[0],
-		);
-		await api.uploadMedia(token, newPicture("result", result.id, photoId));
-		await phone.store(result);
-
-		const after = photoTasks(await phone.fetchAll()).find(
-			each => each.transport.id === transport.id && each.task.id === task.id,
-		);
-		expect(after, `Transport ${transport.id} has left /changes.`);
-		const copies = after.task.results.filter(({ mediaIds }) =>
-			mediaIds.includes(photoId),
-		);
-		expectOnce("A result that was sent twice", copies);
-		expect(copies[0].id === result.id, "A result must keep the id of its record.");
-		expect(after.stop.arrivedAt, "The stop has no arrivedAt after stop.arrived.");
+		expect(status === "done", `The transport is ${status} after its last stop.`);
 	},
 
 	"Work on a transport that was never the driver's is refused": async ({ phone }) => {
@@ -65,6 +34,12 @@ export const workChecks = {
 	},
 
 	"A new status ends the one before": async ({ phone, vehicleId }) => {
+		const isOnDuty = ({ end, removed, manual, activity, note }) =>
+			!end && !removed && !manual && activity !== ACTIVITY.offDuty && note !== MARK;
+		skipUnless(
+			!(await phone.fetchAll()).statuses.some(isOnDuty),
+			"The driver is on duty, and a new status would end that.",
+		);
 		const open = (activity, fields) =>
 			newRecord(KIND.statusOpened, { vehicleId, activity, note: MARK, ...fields });
 		const first = open(ACTIVITY.break);
@@ -81,7 +56,8 @@ export const workChecks = {
 		const { phone, vehicleId, isTestVehicle } = context;
 		skipUnless(isTestVehicle, NEEDS_VEHICLE);
 		const { refuels } = await phone.fetchAll();
-		const odometerKm = Math.round(Math.max(0, ...refuels.map(each => each.odometerKm)));
+		const standing = refuels.filter(({ removal, dispute }) => !removal && !dispute);
+		const odometerKm = Math.round(Math.max(0, ...standing.map(each => each.odometerKm)));
 		const make = (kind, fields) => newRecord(kind, { vehicleId, ...fields });
 		const unitId = "PROTOCOL-CHECK";
 		const refuel = make(KIND.refuel, {

@@ -2,18 +2,12 @@ import { z } from "zod";
 import { fieldName } from "../contract/read.js";
 import { id } from "../contract/schemas/fields.js";
 import { planSchema } from "../contract/schemas/transports.js";
+import { TASK } from "../contract/taskKinds.js";
 import { listVehicles } from "./fleet.js";
 import { readOrRefuse } from "./refusal.js";
 
 export const PLAN_SHAPE = z.toJSONSchema(planSchema, { io: "input" });
-export const KNOWN_KINDS = [
-	"photo",
-	"barcode",
-	"signature",
-	"quantity",
-	"weight",
-	"damage",
-];
+export const KNOWN_KINDS = Object.values(TASK);
 
 function* unknownFields(value, { properties = {}, items }, path) {
 	if (typeof value !== "object" || value === null) return;

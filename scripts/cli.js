@@ -10,6 +10,7 @@ const USAGE = `Usage:
       Checks a dispatch service against the protocol, as a test driver.
       --password TEXT  The driver's password. CHECK_PASSWORD keeps it off the command line.
       --vehicle ID     A test vehicle. Without one, no position, refuel or coupling is sent.
+      --timeout N      Seconds to wait for each answer. The default is 20.
       --yes            Don't ask before writing.`;
 
 const OPTIONS = {
@@ -17,6 +18,7 @@ const OPTIONS = {
 	username: { type: "string" },
 	password: { type: "string" },
 	vehicle: { type: "string" },
+	timeout: { type: "string" },
 	yes: { type: "boolean" },
 	help: { type: "boolean", short: "h" },
 };
@@ -43,7 +45,7 @@ const start = async () => {
 	await runService();
 };
 
-const check = async (url, { company, username, vehicle, yes, ...rest }) => {
+const check = async (url, { company, username, vehicle, timeout, yes, ...rest }) => {
 	const password = rest.password ?? process.env.CHECK_PASSWORD;
 	if (!/^https?:\/\//i.test(url) || !URL.canParse(url)) {
 		refuse("check needs the service's address, such as https://dispatch.example.com.");
@@ -51,14 +53,20 @@ const check = async (url, { company, username, vehicle, yes, ...rest }) => {
 	for (const [name, value] of Object.entries({ company, username, password })) {
 		if (!value) refuse(`check needs --${name}.`);
 	}
+	if (timeout !== undefined && !(timeout > 0 && timeout <= 3600)) {
+		refuse("--timeout must be a number of seconds, up to 3600.");
+	}
+	process.on("SIGINT", () => process.exit(130));
 	const { checkCommand } = await import("../checker/checkCommand.js");
 	const hasPassed = await checkCommand({
 		address: url.replace(/\/+$/, ""),
 		credentials: { companyCode: company, username, password },
 		testVehicleId: vehicle,
+		timeoutSeconds: timeout,
 		ask: process.stdin.isTTY && !yes,
 	});
-	process.exitCode = hasPassed ? 0 : 1;
+	// A connection that hangs would keep the process alive.
+	process.stdout.write("", () => process.exit(hasPassed ? 0 : 1));
 };
 
 const { values, positionals } = readArguments();
