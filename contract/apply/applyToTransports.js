@@ -15,9 +15,11 @@ const applyToTransport = (transport, records) => {
 	for (const stop of transport.stops) {
 		for (const { id } of stop.tasks) if (taskIds.has(id)) stopIdByTask.set(id, stop.id);
 	}
-	const plannedStopId = ({ payload }) => {
-		const stopId = payload.taskId ? stopIdByTask.get(payload.taskId) : payload.stopId;
-		return stopIds.has(stopId) ? stopId : undefined;
+	const plannedStopId = ({ kind, payload: { stopId, taskId, asked } }) => {
+		if (kind !== KIND.result) return stopIds.has(stopId) ? stopId : undefined;
+		// A task that has moved to another stop was not done there.
+		const planned = stopIdByTask.get(taskId);
+		return asked && stopId && stopId !== planned ? undefined : planned;
 	};
 
 	const decisions = records.filter(isDecision).map(decisionOf);

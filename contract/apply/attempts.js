@@ -1,5 +1,11 @@
 import { compareText, groupBy } from "./entries.js";
-import { cameLate, isOfEarlierOffer, makerOf, mayOverrule } from "./makers.js";
+import {
+	cameLate,
+	isAnothers,
+	isOfEarlierOffer,
+	makerOf,
+	mayOverrule,
+} from "./makers.js";
 
 const TO_THE_SECOND = "YYYY-MM-DDTHH:mm:ss".length;
 const secondOf = time => time?.slice(0, TO_THE_SECOND);
@@ -16,80 +22,126 @@ export const isUndone = (stop, visit) =>
 /** When the driver tapped, which for a time entered by hand is not its `at`. */
 export const madeAt = ({ enteredAt, at }) => enteredAt ?? at;
 
-const inOrderMade = entries =>
-	[...entries].sort(
-		(a, b) => compareText(madeAt(a), madeAt(b)) || compareText(a.id, b.id),
-	);
+const byTimeMade = (a, b) => compareText(madeAt(a), madeAt(b)) || compareText(a.id, b.id);
 
-const keyOf = (stop, entry, follows = "") => `${makerOf(stop, entry)}\n${follows}`;
+const isArrival = ({ step }) => step === "arrived";
 
-/** Names the attempt that a departure, a result or a report belongs to. */
-export const attemptKeyOf = (stop, entry) => {
-	if (!entry.arrivalId) return keyOf(stop, entry);
-	const arrival = stop.visits.find(({ id }) => id === entry.arrivalId);
-	return arrival ? keyOf(stop, arrival, arrival.follows) : entry.arrivalId;
+export const visitWith = (stop, id) => id && stop.visits.find(visit => visit.id === id);
+
+const arrivalNamedBy = (stop, entry) =>
+	isArrival(entry) ? entry : visitWith(stop, entry.arrivalId);
+
+/** The visit that an arrival follows, the one that the attempt of that follows, and so on. */
+const visitsBefore = (stop, arrival) => {
+	const chain = new Set();
+	let before = visitWith(stop, arrival.follows);
+	while (before && !chain.has(before)) {
+		chain.add(before);
+		before = visitWith(stop, arrivalNamedBy(stop, before)?.follows);
+	}
+	return [...chain];
 };
 
-const attemptFrom = (stop, key, arrivals, standing) => {
-	const isOwn = entry => attemptKeyOf(stop, entry) === key;
-	const departures = standing.filter(visit => visit.step === "departed" && isOwn(visit));
-	const made = inOrderMade(departures);
-	const leaving = made.at(-1);
-	const isReopened = stop.reopenings.some(
-		reopening =>
-			isOwn(reopening) && !cameLate(reopening) && reopening.departureId === leaving?.id,
-	);
+const keyOf = (maker, attemptsBefore) => `${maker}\n${attemptsBefore}`;
+
+/** Counted, since two phones can each follow a departure of their own from one attempt. */
+const keyOfArrival = (stop, arrival) => {
+	const maker = makerOf(stop, arrival);
+	const before = visitsBefore(stop, arrival);
+	return before.length === 0 && arrival.follows
+		? keyOf(maker, `after ${arrival.follows}`)
+		: keyOf(maker, before.filter(visit => makerOf(stop, visit) === maker).length);
+};
+
+/** A driver who takes over at a stop, and does not arrive, goes on with the attempt that is there. */
+const firstKeyOf = (stop, entry) => {
+	const own = keyOf(makerOf(stop, entry), 0);
+	const inherited =
+		!isAnothers(stop, entry) &&
+		stop.visits.find(
+			visit => isAnothers(stop, visit) && isArrival(visit) && !isUndone(stop, visit),
+		);
+	const isOwnArrival = visit => isArrival(visit) && keyOfArrival(stop, visit) === own;
+	return inherited && !stop.visits.some(isOwnArrival)
+		? keyOfArrival(stop, inherited)
+		: own;
+};
+
+/** Names the attempt that a visit, a result or a report belongs to. */
+export const attemptKeyOf = (stop, entry) => {
+	const arrival = arrivalNamedBy(stop, entry);
+	return arrival
+		? keyOfArrival(stop, arrival)
+		: (entry.arrivalId ?? firstKeyOf(stop, entry));
+};
+
+const attemptFrom = (stop, key, visits) => {
+	const arrivals = visits.filter(isArrival);
+	const departures = visits.filter(visit => !isArrival(visit));
+	const made = [...departures].sort(byTimeMade);
+	const lastWord = made.at(-1);
+	const onSite = made.findLast(({ fromAfar }) => !fromAfar);
+	const isReopened =
+		Boolean(lastWord) &&
+		stop.reopenings.some(
+			reopening => reopening.departureId === lastWord.id && !cameLate(reopening),
+		);
 	return {
 		key,
 		arrivals,
 		departures,
 		arrival: arrivals[0],
 		departure: departures[0],
-		leaving,
+		lastWord,
+		leaving: onSite && !onSite.closedReason ? onSite : lastWord,
 		leftAt: made[0] && madeAt(made[0]),
-		isReopened: Boolean(leaving) && isReopened,
-		comeBack: Boolean(leaving) && Boolean(leaving.comeBack || isReopened),
+		isReopened,
+		comeBack: Boolean(lastWord?.comeBack) || isReopened,
+		isOfThisOffer: arrivals.some(arrival => !isOfEarlierOffer(stop, arrival)),
 	};
 };
 
 /** An attempt comes after the one that it follows, even if the clock went back. */
-const inOrder = attempts => {
-	const rest = [...attempts];
-	const followsOneOfRest = attempt =>
-		rest.some(
-			other =>
-				other !== attempt &&
-				other.departures.some(({ id }) => id && id === attempt.arrival.follows),
-		);
-	return attempts.map(
-		() =>
-			rest.splice(
-				Math.max(
-					rest.findIndex(one => !followsOneOfRest(one)),
-					0,
-				),
-				1,
-			)[0],
-	);
+const inOrder = (stop, attempts) => {
+	const unplaced = new Map(attempts.map(attempt => [attempt.key, attempt]));
+	const withThoseBefore = key => {
+		const attempt = unplaced.get(key);
+		if (!unplaced.delete(key)) return [];
+		const before = visitWith(stop, attempt.arrival.follows);
+		return [...(before ? withThoseBefore(attemptKeyOf(stop, before)) : []), attempt];
+	};
+	return attempts.flatMap(({ key }) => withThoseBefore(key));
 };
 
 /**
- * A stop's attempts, oldest first. A driver's arrivals that follow the same departure are
- * one attempt, so that a second phone, or an earlier time by hand, makes no other.
+ * A stop's attempts, oldest first. A driver's arrivals that follow the same attempt are
+ * one, so that a second phone, or an earlier time by hand, makes no other.
  *
  *   arrival, departure    the earliest that stand, which give the times
  *   arrivals, departures  all that stand
- *   leaving               the departure made last, which says why the driver left
- *   leftAt                when the driver first said so
+ *   lastWord              the departure made last, perhaps from afar
+ *   leaving               the same, which says why the driver left; but what is given up
+ *                         from afar does not make a closed stop of one that was served
+ *   leftAt                when the driver first said that they had left
  *   comeBack              whether they mean to try again
  */
 export const attemptsAt = stop => {
 	const standing = stop.visits.filter(visit => !isUndone(stop, visit));
-	const arrivals = standing.filter(visit => visit.step === "arrived");
-	const byKey = groupBy(arrivals, arrival => keyOf(stop, arrival, arrival.follows));
-	return inOrder([...byKey].map(([key, own]) => attemptFrom(stop, key, own, standing)));
+	const byKey = groupBy(standing, visit => attemptKeyOf(stop, visit));
+	const keys = new Set(standing.filter(isArrival).map(one => keyOfArrival(stop, one)));
+	return inOrder(
+		stop,
+		[...keys].map(key => attemptFrom(stop, key, byKey.get(key))),
+	);
 };
 
 /** The attempt that the stop's own status and times are of: a former driver's only if there is no other. */
-export const currentAttempt = (stop, attempts = attemptsAt(stop)) =>
-	attempts.findLast(({ arrival }) => !isOfEarlierOffer(stop, arrival)) ?? attempts.at(-1);
+export const currentAttempt = (stop, attempts = attemptsAt(stop)) => {
+	const hasOwn = attempts.some(({ arrival }) => !isAnothers(stop, arrival));
+	const givesWay = ({ arrival }) =>
+		hasOwn && isAnothers(stop, arrival) && cameLate(arrival);
+	return (
+		attempts.findLast(attempt => attempt.isOfThisOffer) ??
+		attempts.findLast(attempt => !givesWay(attempt))
+	);
+};

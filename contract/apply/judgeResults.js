@@ -1,6 +1,6 @@
 import { isBlocked, standingResults } from "../results.js";
 import { answers, isNone, rulesOf, TASK } from "../taskKinds.js";
-import { attemptKeyOf, isUndone } from "./attempts.js";
+import { attemptKeyOf, isUndone, visitWith } from "./attempts.js";
 import { compact, groupBy } from "./entries.js";
 import { cameLate, isOfEarlierOffer, mayOverrule } from "./makers.js";
 
@@ -31,14 +31,13 @@ const createJudge = (stop, attempts, current) => {
 		const key = attemptKeyOf(stop, result);
 		return attempts.find(attempt => attempt.key === key);
 	};
-	const isUnderWay = current && !isOfEarlierOffer(stop, current.arrival);
 	const hasLeftForGood = current?.departure && !current.comeBack;
 
 	const stillBlocks = result => {
-		const departure = stop.visits.find(({ id }) => id && id === result.departureId);
+		const departure = visitWith(stop, result.departureId);
 		if (isOfEarlierOffer(stop, result) || (departure && isUndone(stop, departure)))
 			return false;
-		return !isUnderWay || attemptOf(result) === current;
+		return !current?.isOfThisOffer || attemptOf(result) === current;
 	};
 
 	const judgeList = (results, voidTheRest = () => {}) => {

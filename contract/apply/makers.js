@@ -7,7 +7,7 @@ export const isAnothers = (stop, { driverId }) =>
 export const makerOf = (stop, entry) => (isAnothers(stop, entry) ? entry.driverId : "");
 
 export const isOfEarlierOffer = (stop, entry) =>
-	entry.earlierOffer || isAnothers(stop, entry);
+	entry.earlierOffer ?? isAnothers(stop, entry);
 
 export const cameLate = entry => entry.late === "reassigned";
 

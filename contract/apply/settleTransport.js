@@ -1,6 +1,5 @@
 import { currentAttempt } from "./attempts.js";
 import { compact } from "./entries.js";
-import { isOfEarlierOffer } from "./makers.js";
 import { offPlanStops } from "./offPlanStops.js";
 
 /** Works out every field of a transport that follows from its decisions and stops. */
@@ -9,15 +8,11 @@ export const settleTransport = transport => {
 	const byCurrentDriver = entry => (entry.driverId ?? driverId) === driverId;
 	const decision = decisions.find(byCurrentDriver);
 	const begun = stops.filter(stop => stop.status !== "pending" || stop.departedAt);
-	const isUnderThisOffer = stop => {
-		const arrival = currentAttempt(stop)?.arrival;
-		return arrival && !isOfEarlierOffer(stop, arrival);
-	};
 
 	const statusNow = () => {
 		if (transport.closedByDispatch) return "done";
 		if (stops.every(stop => stop.status === "done")) return "done";
-		if (begun.some(isUnderThisOffer)) return "in_progress";
+		if (begun.some(stop => currentAttempt(stop)?.isOfThisOffer)) return "in_progress";
 		const hasBegun =
 			decision?.status === "accepted" && begun.some(stop => !stop.inherited);
 		return hasBegun ? "in_progress" : (decision?.status ?? "new");

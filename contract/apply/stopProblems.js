@@ -1,6 +1,6 @@
-import { standingResults } from "../results.js";
+import { problemWith, standingResults } from "../results.js";
 import { rulesOf, TASK } from "../taskKinds.js";
-import { compact } from "./entries.js";
+import { compact, indexById } from "./entries.js";
 
 const reasonFor = ({ problem, result }) => {
 	if (problem === "blocked") return result.blockedReason;
@@ -16,17 +16,24 @@ const disagrees = task => {
 	return Boolean(agree) && done.some(result => !agree(result, done[0]));
 };
 
+// What happened to the goods stays true when dispatch makes the task another.
+const LASTING = new Set(["amount", "damage", "refused", "missing"]);
+
+const outlastingThePlan = task =>
+	task.results
+		.filter(({ voided }) => voided === "planChanged")
+		.map(result => ({ task, result, problem: problemWith(task, result) }))
+		.filter(({ problem }) => LASTING.has(problem));
+
+const isToldBy = (closure, { problem, result }) =>
+	problem === "blocked" &&
+	(Boolean(result.departureId) || result.blockedReason === closure.closedReason);
+
 /** `closure` is the departure that left the stop unserved, which speaks for the tasks that it blocked. */
 export const problemsAt = (stop, outcomes, closure) => [
 	...(closure ? [{ kind: "closed", reason: closure.closedReason }] : []),
-	...outcomes
-		.filter(({ problem }) => problem)
-		.filter(
-			({ problem, result }) =>
-				!closure ||
-				problem !== "blocked" ||
-				result.blockedReason !== closure.closedReason,
-		)
+	...[...outcomes, ...stop.tasks.flatMap(outlastingThePlan)]
+		.filter(outcome => outcome.problem && !(closure && isToldBy(closure, outcome)))
 		.map(outcome =>
 			compact({
 				kind: outcome.problem,
@@ -46,6 +53,14 @@ export const signaturesOf = task =>
 		result => isSignature(task, result) && !result.blockedReason,
 	);
 
+/** A result's id, and those of all that it corrects. */
+const lineOf = (result, byId) => {
+	const ids = new Set();
+	for (let one = result; one && !ids.has(one.id); one = byId.get(one.replaces))
+		ids.add(one.id);
+	return [...ids];
+};
+
 /** The ids of the results that a signature does not cover, and of those taken back since. */
 export const changesAfterSigning = (stop, outcomes) => {
 	const willSignAgain = task => task.askedAgain && !stop.departedAt;
@@ -55,18 +70,20 @@ export const changesAfterSigning = (stop, outcomes) => {
 	if (signatures.length === 0) return [];
 
 	const made = outcomes.filter(({ task, result }) => !isSignature(task, result));
-	const takenBack = [
+	const all = [
 		...stop.tasks.flatMap(task => task.results),
 		...stop.damages,
 		...stop.extras,
-	].filter(({ voided }) => voided === "takenBack");
+	];
+	const takenBack = all.filter(({ voided }) => voided === "takenBack");
+	const byId = takenBack.length > 0 && indexById(all);
 	const changes = signatures.flatMap(({ covers, doneAt }) => {
 		const covered = new Set(covers);
 		const isSignedFor = result =>
 			covers ? covered.has(result.id) : result.doneAt <= doneAt;
 		return [
 			...made.map(({ result }) => result).filter(result => !isSignedFor(result)),
-			...takenBack.filter(result => covered.has(result.id)),
+			...takenBack.filter(result => lineOf(result, byId).some(id => covered.has(id))),
 		];
 	});
 	return [...new Set(changes.map(result => result.id))];

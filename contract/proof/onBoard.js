@@ -1,33 +1,64 @@
-import { isBlocked, outcomesOf } from "../results.js";
-import { rulesOf, TASK, unitOf } from "../taskKinds.js";
+import { codesMatch } from "../codes/codesMatch.js";
+import { currentResult, isBlocked, outcomesOf } from "../results.js";
+import { isNone, rulesOf, TASK, unitOf } from "../taskKinds.js";
 import { REASON } from "../vocabulary.js";
 import { formatAmount } from "./format.js";
 import { printableCode } from "./words.js";
 
 const STAYS_ON_BOARD = new Set([REASON.refused, REASON.notDelivered]);
 
-const leftOf = ({ task, result, problem }, isGivenUp) => {
+const isClosed = stop => stop.problems.some(({ kind }) => kind === "closed");
+
+const goodsAt = stop =>
+	stop.tasks
+		.filter(task => rulesOf(task).isGoods)
+		.flatMap(task =>
+			outcomesOf(task).filter(({ result }) => result === currentResult(task)),
+		);
+
+const isAnyHandedOver = stop =>
+	goodsAt(stop).some(({ result }) => !isBlocked(result) && !isNone(result));
+
+/** Whether some attempt got as far as the goods, whatever is left to do there. */
+export const wasServed = stop =>
+	(stop.status === "done" && !isClosed(stop)) ||
+	stop.attempts.some(({ departedAt, closedReason }) => departedAt && !closedReason);
+
+export const wasLoaded = stop => wasServed(stop) || isAnyHandedOver(stop);
+
+/**
+ * The plan does not say which goods go where, so the order of its stops must. A leg is
+ * `{loads, deliveries}`: some loads in a row, if any, and the stops up to the next load.
+ */
+export const legsOf = ({ stops }) => {
+	const legs = [{ loads: [], deliveries: [] }];
+	for (const stop of stops) {
+		const isLoad = stop.kind === "load";
+		if (isLoad && legs.at(-1).deliveries.length > 0)
+			legs.push({ loads: [], deliveries: [] });
+		legs.at(-1)[isLoad ? "loads" : "deliveries"].push(stop);
+	}
+	return legs;
+};
+
+const leftOf = ({ task, result, problem }, isGivenUp, neverLoaded) => {
 	const asked = result.asked ?? task;
 	const stays =
 		STAYS_ON_BOARD.has(result.reasonCode) || (isGivenUp && problem === "blocked");
-	if (!stays || !problem || !rulesOf(asked).isGoods) return [];
+	if (!stays || !problem) return [];
 	if (asked.kind === TASK.barcode)
-		return [
-			asked.label ?? printableCode(asked.expectedCode ?? result.value ?? "A pallet"),
-		];
+		return neverLoaded.some(code => codesMatch(code, asked.expectedCode))
+			? []
+			: [asked.label ?? printableCode(asked.expectedCode ?? result.value ?? "A pallet")];
 	const rest = Number((asked.expectedNumber - (result.number ?? 0)).toFixed(3));
 	return rest > 0 ? [formatAmount(rest, unitOf(asked))] : [];
 };
 
-const leftAt = (transport, stop) => {
-	if (stop.kind === "load" || stop.comeBack || stop.problems.length === 0) return [];
-	const isGivenUp = stop.problems.some(({ kind }) => kind === "closed");
-	const outcomes = stop.tasks.flatMap(outcomesOf);
-	const items = outcomes.flatMap(outcome => leftOf(outcome, isGivenUp));
-	const isAnyHandedOver = outcomes.some(
-		({ task, result }) => rulesOf(task).isGoods && !isBlocked(result),
+const leftAt = (transport, stop, neverLoaded) => {
+	const items = goodsAt(stop).flatMap(outcome =>
+		leftOf(outcome, isClosed(stop), neverLoaded),
 	);
-	return items.length === 0 && isGivenUp && !isAnyHandedOver
+	return items.length === 0 && isClosed(stop) && !wasLoaded(stop)
 		? [cargoOf(transport, stop) ?? "The goods"]
 		: items;
 };
@@ -43,6 +74,20 @@ export const cargoOf = ({ stops, cargo }, stop) => {
 
 /** What refusals and given-up deliveries have left on the truck, as `{stop, items}`. */
 export const stillOnBoard = transport =>
-	transport.stops
-		.map(stop => ({ stop, items: leftAt(transport, stop) }))
-		.filter(({ items }) => items.length > 0);
+	legsOf(transport).flatMap(({ loads, deliveries }) => {
+		const troubled = deliveries.filter(
+			stop => stop.problems.length > 0 && !stop.comeBack,
+		);
+		const isEmpty =
+			loads.length > 0 && loads.every(stop => isClosed(stop) && !wasLoaded(stop));
+		if (troubled.length === 0 || isEmpty) return [];
+		const neverLoaded = loads
+			.flatMap(goodsAt)
+			.filter(({ result }) =>
+				[REASON.refused, REASON.missing].includes(result.reasonCode),
+			)
+			.map(({ task }) => task.expectedCode);
+		return troubled
+			.map(stop => ({ stop, items: leftAt(transport, stop, neverLoaded) }))
+			.filter(({ items }) => items.length > 0);
+	});

@@ -28,6 +28,9 @@ const ANY_STOP = { place: "Stop at", handedOver: "scanned" };
 
 const bracketed = (text, note) => (note ? `${text} (${note})` : text);
 
+// A dispatcher's label that starts like a mark is not one.
+const unmarked = text => text.replace(/^([!-])\s/, "$1\u00a0");
+
 const nameOfLabel = ({ label, expectedCode }, { value } = {}) => {
 	const code = printableCode(expectedCode ?? value ?? "").trim();
 	if (!code) return label ?? "with no code given";
@@ -75,7 +78,7 @@ const resultLine = outcome => {
 	const asked = askedIn(outcome);
 	const mark = problem ? PROBLEM : "";
 	if (asked.kind !== TASK.damage || result.blockedReason)
-		return [`${mark}${taskTitle(asked)}: ${describeOutcome(outcome)}`];
+		return [`${mark}${unmarked(taskTitle(asked))}: ${describeOutcome(outcome)}`];
 	const photos = result.mediaIds.length > 0 && countOf(result.mediaIds.length, "photo");
 	return [
 		bracketed(

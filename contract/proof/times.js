@@ -1,7 +1,7 @@
 /* Times in words. With a `zone`, an IANA name, they are that place's; else this device's. */
 
 const MINUTE_MS = 60_000;
-const DAY_MINUTES = 24 * 60;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 const WEEKDAYS = "Sun Mon Tue Wed Thu Fri Sat".split(" ");
 const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
 const IN_DIGITS = {
@@ -93,13 +93,15 @@ export const formatInFull = (time, zone) => {
 
 /** The last time up to `latest`, both in ms, at which the clock on the wall showed this. */
 export const lastTimeAt = ({ hours, minutes }, latest, zone) => {
-	const minutesBack = time => {
-		const wall = onTheWall(time, zone);
-		const shown = wall.getUTCHours() * 60 + wall.getUTCMinutes();
-		return (shown - hours * 60 - minutes + DAY_MINUTES) % DAY_MINUTES;
-	};
-	const guess = latest - (latest % MINUTE_MS) - minutesBack(latest) * MINUTE_MS;
-	// The clocks may have changed in between.
-	const candidates = [60, 0, -60].map(shift => guess + shift * MINUTE_MS);
-	return candidates.find(time => time <= latest && minutesBack(time) === 0) ?? guess;
+	const today = onTheWall(latest, zone).setUTCHours(hours, minutes, 0, 0);
+	// The clocks may have changed in between, and shown it twice or not at all.
+	const offsets = [latest, latest - 2 * DAY_MS].map(time =>
+		offsetAt(new Date(time), zone),
+	);
+	const times = [today, today - DAY_MS, today - 2 * DAY_MS].flatMap(wall =>
+		offsets
+			.map(offset => wall - offset * MINUTE_MS)
+			.filter(time => time <= latest && onTheWall(time, zone).getTime() === wall),
+	);
+	return Math.max(...times);
 };

@@ -105,10 +105,11 @@ const PROBLEM_NAMES = {
 export const problemName = kind => PROBLEM_NAMES[kind];
 
 /** One of a stop's `problems`, with why. */
-export const describeProblem = (stop, { kind, taskId, reason }) => {
+export const describeProblem = (stop, { kind, taskId, resultId, reason }) => {
 	const task = stop.tasks.find(({ id }) => id === taskId);
+	const asked = task?.results.find(({ id }) => id === resultId)?.asked ?? task;
 	const name = problemName(kind);
-	const what = task ? `${taskTitle(task)}: ${name.toLowerCase()}` : name;
+	const what = asked ? `${taskTitle(asked)}: ${name.toLowerCase()}` : name;
 	return reason ? `${what} (${printableCode(reason)})` : what;
 };
 

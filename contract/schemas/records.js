@@ -52,6 +52,7 @@ export const departureFields = {
 	closedReason: text.optional(),
 	reasonCode,
 	comeBack: flag.optional(),
+	fromAfar: flag.optional(),
 	mediaIds: fileIds.optional(),
 };
 

@@ -10,7 +10,15 @@ import { KIND } from "../../../contract/vocabulary.js";
 import { recentPosition, saveRecord, saveRecords } from "./recordThunks.js";
 import { blockOf, idsOf, readStopContext, takeBackOf } from "./stopRecords.js";
 
-const SAID = ["value", "number", "note", "signerName", "blockedReason", "reasonCode"];
+const SAID = [
+	"value",
+	"number",
+	"unit",
+	"note",
+	"signerName",
+	"blockedReason",
+	"reasonCode",
+];
 
 const saysTheSame = (result, payload) =>
 	SAID.every(field => (result[field] || undefined) === (payload[field] || undefined)) &&
@@ -18,7 +26,7 @@ const saysTheSame = (result, payload) =>
 
 /** Two phones can each have made a result, and a correction then settles both. */
 const rivalsOf = (stop, task) => {
-	const current = currentResult(task);
+	const current = stop && currentResult(task);
 	if (!current) return [];
 	const isRival = result =>
 		task.kind !== TASK.signature ||
@@ -69,13 +77,17 @@ export const saveResult =
 export const blockTasks =
 	(place, tasks, { reason, reasonCode }) =>
 	(dispatch, getState, { clock }) => {
-		const { ids } = readStopContext(getState(), place);
+		const { stop, ids } = readStopContext(getState(), place);
 		const fields = {
 			blockedReason: reason,
 			reasonCode,
 			...recentPosition(getState(), clock.now()),
 		};
-		return dispatch(saveRecords(tasks.map(task => blockOf(ids, task, fields))));
+		const recordsFor = task => [
+			...rivalsOf(stop, task).map(rival => takeBackOf(ids, rival)),
+			blockOf(ids, task, fields),
+		];
+		return dispatch(saveRecords(tasks.flatMap(recordsFor)));
 	};
 
 export const reportDamage =

@@ -6,11 +6,10 @@ import { statusOpening } from "./statusThunks.js";
 
 /* The status follows the stop. One that a visit opened starts at that visit's time. */
 
-const pickedStatuses = state => selectStatuses(state).filter(status => !status.manual);
-
 const openedBy = (state, visits) =>
-	pickedStatuses(state).findLast(({ start }) =>
-		visits.some(({ at, enteredAt }) => start === at || start === enteredAt),
+	selectStatuses(state).filter(
+		({ manual, start }) =>
+			!manual && visits.some(({ at, enteredAt }) => start === at || start === enteredAt),
 	);
 
 // A status can't begin under one that the driver has set since.
@@ -34,17 +33,17 @@ export const activityOnArrival = (state, stop) =>
 	(selectOpenStatus(state)?.activity === ACTIVITY.offDuty ? ACTIVITY.waiting : undefined);
 
 export const statusMoved = (state, visits, start) => {
-	const status = openedBy(state, visits);
-	return status && isFreeFrom(state, start, status)
-		? [{ kind: KIND.statusOpened, payload: { ...status, start, replaces: status.id } }]
-		: [];
+	const status = openedBy(state, visits).at(-1);
+	if (!status || !isFreeFrom(state, start, status)) return [];
+	const { lat, lon, accuracyM, ...fields } = status;
+	return [
+		{ kind: KIND.statusOpened, payload: { ...fields, start, replaces: status.id } },
+	];
 };
 
-/** The status before it then goes on. */
-export const statusTakenBack = (state, visits) => {
-	const status = openedBy(state, visits);
-	const vehicleId = status?.vehicleId ?? selectVehicleId(state);
-	return status
-		? [{ kind: KIND.statusRemoved, payload: { vehicleId, targetId: status.id } }]
-		: [];
-};
+/** The status before them then goes on. */
+export const statusesTakenBack = (state, visits) =>
+	openedBy(state, visits).map(({ id, vehicleId = selectVehicleId(state) }) => ({
+		kind: KIND.statusRemoved,
+		payload: { vehicleId, targetId: id },
+	}));

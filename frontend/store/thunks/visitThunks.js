@@ -1,13 +1,16 @@
-import { attemptsAt } from "../../../contract/apply/attempts.js";
+import { attemptsAt, madeAt } from "../../../contract/apply/attempts.js";
+import { isAnothers } from "../../../contract/apply/makers.js";
 import { applyRecords } from "../../../contract/applyRecords.js";
-import { currentResult, isBlocked, isOpen } from "../../../contract/results.js";
+import { currentResult } from "../../../contract/results.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { activityAfter } from "../../utils/rules/cargoRules.js";
 import {
 	awaitsArrival,
 	isAtStop,
+	openRequiredTasks,
 	recordedInAttempt,
 	skippedStop,
+	stopAt,
 } from "../../utils/rules/transportRules.js";
 import { selectCoupledUnits, selectTransports } from "../selectors/viewSelectors.js";
 import { selectVehicleId } from "../slices/sessionSlice.js";
@@ -16,14 +19,26 @@ import { blockOf, idsOf, readStopContext, takeBackOf } from "./stopRecords.js";
 import {
 	activityOnArrival,
 	statusAfterVisit,
+	statusesTakenBack,
 	statusMoved,
-	statusTakenBack,
 } from "./visitStatuses.js";
 
 const iso = time => new Date(time).toISOString();
 
+/**
+ * Saves the records of one tap, which `make(context)` answers. They all get its time, by
+ * which an undo finds the status that a visit opened.
+ */
+const onTap =
+	(place, make) =>
+	async (dispatch, getState, { clock, newId }) => {
+		const [state, now] = [getState(), clock.now()];
+		const records = make({ ...readStopContext(state, place), state, now, newId });
+		await dispatch(saveRecords(records.map(one => ({ ...one, at: one.at ?? iso(now) }))));
+	};
+
 /** A time that the driver gives by hand is the record's own, and where the phone is now says nothing of it. */
-const visitRecord = (state, now, { at, payload, ...record }) => ({
+const visitRecord = ({ state, now }, { at, payload, ...record }) => ({
 	...record,
 	at,
 	payload: { ...payload, ...(at ? { enteredAt: iso(now) } : recentPosition(state, now)) },
@@ -34,14 +49,28 @@ const undoOf = (ids, { id, step, at }) => ({
 	payload: { ...ids, step, targetId: id, targetAt: at },
 });
 
+const reopeningAfter = (ids, departureId) => ({
+	kind: KIND.reopened,
+	payload: { ...ids, departureId },
+});
+
 const reopeningOf = ({ ids, attempt }) =>
-	attempt?.leaving && !attempt.isReopened
-		? [{ kind: KIND.reopened, payload: { ...ids, departureId: attempt.leaving.id } }]
+	attempt?.lastWord && !attempt.isReopened
+		? [reopeningAfter(ids, attempt.lastWord.id)]
 		: [];
 
-const arrivalOf = (state, now, { transport, stop, ids }, { id, at }) => {
-	const before =
-		stop && attemptsAt(stop).findLast(attempt => attempt.departure)?.departure;
+/** The driver's own last attempt, even if they never left it, or else the last departure. */
+const visitToFollow = stop => {
+	const attempts = attemptsAt(stop);
+	const own = attempts.findLast(({ arrival }) => !isAnothers(stop, arrival));
+	return own
+		? (own.departure ?? own.arrival)
+		: attempts.findLast(({ departure }) => departure)?.departure;
+};
+
+const arrivalOf = (context, at) => {
+	const { state, transport, stop, ids } = context;
+	const before = stop && visitToFollow(stop);
 	const payload = {
 		...ids,
 		// A service that keeps only the times gives a departure no id.
@@ -50,136 +79,138 @@ const arrivalOf = (state, now, { transport, stop, ids }, { id, at }) => {
 		vehicleId: selectVehicleId(state),
 		unitIds: selectCoupledUnits(state).map(unit => unit.unitId),
 	};
-	return visitRecord(state, now, { id, kind: KIND.arrived, at, payload });
+	return visitRecord(context, { id: context.newId(), kind: KIND.arrived, at, payload });
 };
 
 /** Opens an attempt. `at` is an earlier time, for a driver who forgot to tap. */
-export const arriveAtStop =
-	(place, { at } = {}) =>
-	async (dispatch, getState, { clock }) => {
-		const [state, now] = [getState(), clock.now()];
-		const context = readStopContext(state, place);
-		if (context.stop && isAtStop(context.stop)) return;
-		const activity = activityOnArrival(state, context.stop);
-		await dispatch(
-			saveRecords([
-				...reopeningOf(context),
-				arrivalOf(state, now, context, { at }),
-				...statusAfterVisit(state, now, { activity, transportId: place.transportId, at }),
-			]),
-		);
-	};
+export const arriveAtStop = (place, { at } = {}) =>
+	onTap(place, context => {
+		const { state, now, stop } = context;
+		if (stop && isAtStop(stop)) return [];
+		const activity = activityOnArrival(state, stop);
+		return [
+			...reopeningOf(context),
+			arrivalOf(context, at),
+			...statusAfterVisit(state, now, { activity, transportId: place.transportId, at }),
+		];
+	});
 
-const drivingAfter = (state, now, transport, records) => {
-	const made = records.map(record => ({ ...record, at: record.at ?? iso(now) }));
-	const [after] = applyRecords({ transports: [transport] }, made).transports;
-	return activityAfter(
-		after,
-		selectTransports(state).filter(other => other !== transport),
-		now,
-	);
+/** The transport and the stop as they will be with these records. */
+const after = ({ transport, ids, now, newId }, records) => {
+	const made = records.map(one => ({
+		...one,
+		id: one.id ?? newId(),
+		at: one.at ?? iso(now),
+	}));
+	const [changed] = applyRecords({ transports: [transport] }, made).transports;
+	return { transport: changed, stop: stopAt(changed, ids) };
+};
+
+const drivingOn = (context, records, at) => {
+	const { state, now, transport } = context;
+	const others = selectTransports(state).filter(other => other !== transport);
+	const activity = activityAfter(after(context, records).transport, others, now);
+	return statusAfterVisit(state, now, { activity, transportId: transport.id, at });
 };
 
 /**
- * Leaves a stop. `reason` blocks each required task that is still open; with `closed` it
- * is also why the stop could not be served, and with `comeBack` too it blocks nothing.
- * With `fromAfar`, the driver gives up a stop that they meant to come back to.
+ * Leaves a stop, and arrives first if the driver had not. `reason` blocks each required task
+ * that is still open; with `closed` it is also why the stop could not be served, and with
+ * `comeBack` too it blocks nothing. With `fromAfar`, the driver gives up a stop that they
+ * have left and were to come back to.
  */
-export const departFromStop =
-	(place, { id, at, reason, reasonCode, closed, comeBack, fromAfar, files = [] } = {}) =>
-	(dispatch, getState, { clock, newId }) => {
-		const [state, now, departureId] = [getState(), clock.now(), id ?? newId()];
-		const context = readStopContext(state, place);
-		const { transport, stop } = context;
-		const arrival =
-			stop &&
-			!fromAfar &&
-			awaitsArrival(stop) &&
-			arrivalOf(state, now, context, { id: newId() });
+export const departFromStop = (
+	place,
+	{ id, at, reason, reasonCode, closed, comeBack, fromAfar, files = [] } = {},
+) =>
+	onTap(place, context => {
+		const { transport, stop, attempt, newId } = context;
+		const isFromAfar = (fromAfar && Boolean(attempt?.departure)) || undefined;
+		const arrival = stop && !isFromAfar && awaitsArrival(stop) && arrivalOf(context, at);
+		const arriving = arrival ? [...reopeningOf(context), arrival] : [];
 		const ids = arrival
 			? { ...context.ids, arrivalId: arrival.payload.follows && arrival.id }
 			: context.ids;
 
-		// A new attempt opens what the last one blocked.
-		const isLeft = task =>
-			isOpen(task) || (arrival && stop.departedAt && isBlocked(currentResult(task)));
+		const departureId = id ?? newId();
 		const open =
-			stop && reason && !comeBack
-				? stop.tasks.filter(task => task.required && isLeft(task))
-				: [];
-		const block = { blockedReason: reason, reasonCode, departureId, replaces: undefined };
+			stop && reason && !comeBack ? openRequiredTasks(after(context, arriving).stop) : [];
 		const payload = {
 			...ids,
 			...(closed && { closedReason: reason, reasonCode, comeBack }),
+			fromAfar: isFromAfar,
 			mediaIds: files.length > 0 ? idsOf(files) : undefined,
 		};
 		const records = [
-			...(arrival ? [...reopeningOf(context), arrival] : []),
-			...open.map(task => blockOf(ids, task, block)),
-			visitRecord(state, now, {
-				id: departureId,
-				kind: KIND.departed,
-				at,
-				payload,
-				files,
-			}),
-		].map(record => ({ ...record, id: record.id ?? newId() }));
-
-		const activity =
-			transport && !fromAfar && drivingAfter(state, now, transport, records);
-		const status = statusAfterVisit(state, now, {
-			activity,
-			transportId: place.transportId,
-			at,
-		});
-		return dispatch(saveRecords([...records, ...status]));
-	};
+			...arriving,
+			...open.map(task =>
+				blockOf(ids, task, { blockedReason: reason, reasonCode, departureId }),
+			),
+			visitRecord(context, { id: departureId, kind: KIND.departed, at, payload, files }),
+			// A service that knows no second attempt refuses this, and would overlook `comeBack`.
+			...(payload.comeBack ? [reopeningAfter(ids, departureId)] : []),
+		];
+		return transport && !isFromAfar
+			? [...records, ...drivingOn(context, records, at)]
+			: records;
+	});
 
 /** Puts a stop that was given up back among those to do. */
-export const tryAgain = place => (dispatch, getState) =>
-	dispatch(saveRecords(reopeningOf(readStopContext(getState(), place))));
+export const tryAgain = place => onTap(place, reopeningOf);
 
-const visitsOf = (attempt, step) =>
-	step === "arrived" ? attempt.arrivals : attempt.departures;
+/** The tasks that these departures blocked stay so, by another. */
+const blocksHandedOn = ({ stop, ids }, departures, departureId) =>
+	stop.tasks.flatMap(task => {
+		const { departureId: blocker, blockedReason, reasonCode } = currentResult(task) ?? {};
+		return blocker && departures.some(({ id }) => id === blocker)
+			? blockOf(ids, task, { blockedReason, reasonCode, departureId })
+			: [];
+	});
 
 /** Gives the earlier time of a step that was tapped late. The tap stays on the record. */
-export const backdateStep =
-	(place, step, at) =>
-	(dispatch, getState, { clock }) => {
-		const state = getState();
-		const { attempt, ids } = readStopContext(state, place);
-		const visits = visitsOf(attempt, step);
-		const { lat, lon, accuracyM, mediaIds, ...said } =
+export const backdateStep = (place, step, at) =>
+	onTap(place, context => {
+		const { state, attempt, ids, newId } = context;
+		const visits = (step === "arrived" ? attempt?.arrivals : attempt?.departures) ?? [];
+		if (visits.length === 0 || visits[0].at === at) return [];
+		// The earliest time counts, so one that was given too early has to go.
+		const tooEarly = visits.filter(visit => visit.enteredAt && visit.at < at);
+		const { lat, lon, accuracyM, fromAfar, ...said } =
 			step === "arrived" ? attempt.arrival : attempt.leaving;
-		const payload = { ...said, ...ids, comeBack: attempt.comeBack || undefined };
-		return dispatch(
-			saveRecords([
-				...visits.filter(visit => visit.enteredAt).map(visit => undoOf(ids, visit)),
-				visitRecord(state, clock.now(), { kind: KIND[step], at, payload }),
-				...statusMoved(state, visits, at),
-			]),
-		);
-	};
+		const mediaIds = tooEarly.flatMap(visit => visit.mediaIds ?? []);
+		const payload = {
+			...said,
+			...ids,
+			comeBack: attempt.comeBack || undefined,
+			mediaIds: mediaIds.length > 0 ? mediaIds : undefined,
+		};
+		const id = newId();
+		return [
+			...tooEarly.map(visit => undoOf(ids, visit)),
+			visitRecord(context, { id, kind: KIND[step], at, payload }),
+			...blocksHandedOn(context, tooEarly, id),
+			...statusMoved(state, visits, at),
+		];
+	});
+
+const visitsUndoneBy = (step, { arrivals, departures, lastWord, leaving, leftAt }) => {
+	if (step === "arrived") return [...departures, ...arrivals];
+	if (lastWord?.fromAfar) return [lastWord];
+	// "Can't do this stop" arrives too, if the driver had not.
+	const cameWithIt =
+		leaving?.closedReason && arrivals.every(one => madeAt(one) >= leftAt);
+	return cameWithIt ? [...departures, ...arrivals] : departures;
+};
 
 /** With `withResults`, what was saved in the attempt is taken back too. */
-export const undoStep =
-	(place, step, { withResults } = {}) =>
-	async (dispatch, getState) => {
-		const state = getState();
-		const { stop, attempt, ids } = readStopContext(state, place);
-		if (!attempt) return;
-		// "Can't do this stop" arrives too, if the driver had not.
-		const cameWithIt =
-			step === "departed" &&
-			attempt.leaving?.closedReason &&
-			attempt.arrival.at === attempt.leftAt;
-		const visits = [...visitsOf(attempt, step), ...(cameWithIt ? attempt.arrivals : [])];
+export const undoStep = (place, step, { withResults } = {}) =>
+	onTap(place, ({ state, stop, attempt, ids }) => {
+		if (!attempt) return [];
+		const visits = visitsUndoneBy(step, attempt);
 		const results = withResults ? recordedInAttempt(stop) : [];
-		await dispatch(
-			saveRecords([
-				...results.map(({ result }) => takeBackOf(ids, result)),
-				...visits.map(visit => undoOf(ids, visit)),
-				...statusTakenBack(state, visits),
-			]),
-		);
-	};
+		return [
+			...results.map(({ result }) => takeBackOf(ids, result)),
+			...visits.map(visit => undoOf(ids, visit)),
+			...statusesTakenBack(state, visits),
+		];
+	});

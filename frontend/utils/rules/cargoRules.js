@@ -1,8 +1,12 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { byTime } from "../../../contract/apply/entries.js";
-import { stillOnBoard } from "../../../contract/proof/onBoard.js";
+import {
+	legsOf,
+	stillOnBoard,
+	wasLoaded,
+	wasServed,
+} from "../../../contract/proof/onBoard.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
-import { isPostponed, isUnderWay } from "./transportRules.js";
+import { isUnderWay } from "./transportRules.js";
 
 // By then, what was left over has been dealt with at a depot.
 const LEFT_OVER_FOR_MS = millisecondsInDay;
@@ -25,22 +29,14 @@ export const leftOvers = (transports, now) =>
 		)
 		.flatMap(transport => stillOnBoard(transport).map(left => ({ transport, ...left })));
 
-const wasServed = stop =>
-	stop.status === "done" && !stop.problems.some(({ kind }) => kind === "closed");
+const isToDeliver = stop => stop.status !== "done" && !wasServed(stop);
 
-// The plan does not say which goods go where, so the order of its stops must.
-const isCarrying = ({ stops }) => {
-	const loads = stops.filter(stop => stop.kind === "load");
-	if (loads.length > 0 && !loads.some(wasServed)) return false;
-	const last = stops.filter(wasServed).sort(byTime("arrivedAt")).at(-1);
-	const ahead = stops.filter(stop => stop.status !== "done");
-	const isDelivery = stop => stop && stop.kind !== "load";
-	return (
-		last?.kind === "load" ||
-		isDelivery(ahead[0]) ||
-		ahead.filter(isPostponed).some(isDelivery)
+const isCarrying = transport =>
+	legsOf(transport).some(
+		({ loads, deliveries }) =>
+			(loads.length === 0 || loads.some(wasLoaded)) &&
+			(deliveries.length === 0 || deliveries.some(isToDeliver)),
 	);
-};
 
 /** The status for driving on from a stop of `transport`, as it is after the departure. */
 export const activityAfter = (transport, others, now) => {

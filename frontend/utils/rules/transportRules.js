@@ -31,9 +31,15 @@ export const isAtStop = stop =>
 export const awaitsArrival = stop =>
 	stop.status === "pending" || (stop.status === "arrived" && Boolean(stop.inherited));
 
-/** The driver has left, and must come again. It then waits until the other stops are done. */
+/**
+ * The driver has left, and must come again. It then waits until the other stops are done,
+ * unless dispatch has offered the transport anew since.
+ */
 export const isPostponed = stop =>
-	stop.status === "pending" && Boolean(stop.departedAt) && !stop.inherited;
+	stop.status === "pending" &&
+	Boolean(stop.departedAt) &&
+	!stop.inherited &&
+	!currentAttempt(stop).lastWord.earlierOffer;
 
 export const canTryAgain = stop =>
 	stop.status === "done" &&
@@ -67,12 +73,17 @@ export const needsDriver = (transport, now) =>
 		!transport.withdrawnAt &&
 		now - Date.parse(currentStop(transport)?.arrivedAt) < LONGEST_STOP_MS);
 
+const dueAt = ({ windowTo, windowFrom }) =>
+	Date.parse(windowTo ?? windowFrom) || Infinity;
+
 const dueTime = transport => {
 	const stop = currentStop(transport);
-	if (isAtStop(stop)) return 0;
-	const due = Date.parse(stop.windowTo ?? stop.windowFrom);
-	// With no window, a job that has begun goes on, and one that has not can wait.
-	return due || (transport.status === "in_progress" ? 1 : Number.MAX_SAFE_INTEGER);
+	// Of two stops that the driver has not left, they are at the later one.
+	if (isAtStop(stop)) return -Date.parse(stop.arrivedAt);
+	// With no window, a job that has begun goes on, and one that has not goes by its later stops.
+	if (dueAt(stop) < Infinity) return dueAt(stop);
+	if (transport.status === "in_progress") return 0;
+	return Math.min(Number.MAX_SAFE_INTEGER, ...transport.stops.map(dueAt));
 };
 
 /** What the driver has to do or to answer, with the job that is due next first. */
@@ -87,7 +98,8 @@ export const workInOrder = (transports, now) =>
 /** The first stop before this one that the driver has not been to. Coming back skips none. */
 export const skippedStop = ({ stops }, stopId) => {
 	const index = stops.findIndex(stop => stop.id === stopId);
-	if (index < 0 || isPostponed(stops[index])) return undefined;
+	if (index < 0 || isPostponed(stops[index]) || canTryAgain(stops[index]))
+		return undefined;
 	return stops.slice(0, index).find(stop => awaitsArrival(stop) && !isPostponed(stop));
 };
 
