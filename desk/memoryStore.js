@@ -26,6 +26,7 @@ export const createMemoryStore = () => {
 			records.set(id, { driverId, kind, topic, json: JSON.stringify(record) });
 		},
 		ownerOfRecord: id => records.get(id)?.driverId,
+		findRecord: id => (records.has(id) ? parsed(records.get(id)) : undefined),
 		latestRecord: () => [...records.values()].slice(-1).map(parsed)[0],
 		recordsOfTopic: (topic, { last } = {}) =>
 			newest(

@@ -14,7 +14,7 @@ import { findOrder, viewOfOrder, wasMadeBefore } from "./transportViews.js";
 /** Who has a transport, and under which offer: all that an arriving record needs. */
 export const findOffer = ({ store }, id) => store.get(OFFICE, "offers", id);
 
-const summaryOf = transport => {
+export const summaryOf = transport => {
 	const { id, reference, driverId, cargo, status, hasProblems, withdrawnAt } = transport;
 	return {
 		...{ id, reference, driverId, cargo, status, hasProblems, withdrawnAt },

@@ -39,6 +39,16 @@ const checkRefuelRecord = ({ store }, driver, record) => {
 	}
 };
 
+// Payloads are not compared: a newer app or service can read more fields of the same record.
+const checkRepeat = (driver, known, { kind, at }) => {
+	if (known.driverId !== driver.id) {
+		throw new Refusal(409, "Another driver's record has this id.");
+	}
+	if (known.kind !== kind || known.at !== at) {
+		throw new Refusal(409, "Another record has this id, with another kind or time.");
+	}
+};
+
 const lateness = (driver, offer) => {
 	if (offer.driverId !== driver.id) return "reassigned";
 	return offer.withdrawnAt && "withdrawn";
@@ -72,9 +82,11 @@ export const receiveRecords = (desk, driverId, body) => {
 	const receive = input => {
 		refuseDeepNesting(input);
 		const value = readOrRefuse(recordSchema, input);
-		const owner = desk.store.ownerOfRecord(value.id);
-		if (owner === driverId) return 200;
-		if (owner) throw new Refusal(409, "Another driver's record has this id.");
+		const known = desk.store.findRecord(value.id);
+		if (known) {
+			checkRepeat(driver, known, value);
+			return 200;
+		}
 		if (LIST_OF_KIND[value.kind] === "refuels") checkRefuelRecord(desk, driver, value);
 		const record = compact({
 			...value,

@@ -1,5 +1,6 @@
 import { adoptTransport } from "../contract/apply/adoptTransport.js";
 import { compact } from "../contract/apply/entries.js";
+import { offPlanStops } from "../contract/apply/offPlanStops.js";
 import { applyRecords } from "../contract/applyRecords.js";
 import { isDecision } from "../contract/vocabulary.js";
 import { OFFICE } from "./audiences.js";
@@ -18,8 +19,17 @@ export const wasMadeBefore = (offer, record) =>
 		? isDecision(record) && offer.isRepeat && record.at < offer.at
 		: record.payload.revision < offer.revision;
 
+// An offer's `recordsTakenOver` finished it before a new offer came to open what was blocked.
+const stampsOf = (offer, record, index) =>
+	index < offer.recordsTakenOver && !isDecision(record)
+		? { takenOver: true }
+		: {
+				earlierOffer:
+					index < offer.recordsBefore || wasMadeBefore(offer, record) || undefined,
+			};
+
 /** The plan with every record applied, and the decisions that no longer count. */
-export const viewOfOrder = (desk, { plan, offer, withdrawnAt, driverIds }) => {
+export const viewOfOrder = (desk, { plan, offer, withdrawnAt, driverIds, removed }) => {
 	const formerNames = new Map(
 		driverIds
 			.filter(id => id !== plan.driverId)
@@ -29,8 +39,7 @@ export const viewOfOrder = (desk, { plan, offer, withdrawnAt, driverIds }) => {
 		compact({
 			...record,
 			driverName: formerNames.get(record.driverId),
-			earlierOffer:
-				index < offer.recordsBefore || wasMadeBefore(offer, record) || undefined,
+			...stampsOf(offer, record, index),
 		}),
 	);
 	const isPast = record => isDecision(record) && record.earlierOffer;
@@ -38,7 +47,16 @@ export const viewOfOrder = (desk, { plan, offer, withdrawnAt, driverIds }) => {
 		{ transports: [adoptTransport(compact({ ...plan, withdrawnAt }))] },
 		records.filter(record => !isPast(record)),
 	);
-	return { transport: transports[0], pastDecisions: records.filter(isPast), records };
+	const [transport] = transports;
+	// Only the service still knows what a removed task was, if its result does not say.
+	const hasProblems =
+		transport.hasProblems ||
+		offPlanStops(transport, removed).some(stop => stop.problems.length > 0);
+	return {
+		transport: { ...transport, hasProblems },
+		pastDecisions: records.filter(isPast),
+		records,
+	};
 };
 
 export const statusOfTransport = (desk, id) =>

@@ -1,4 +1,7 @@
+import { OFFICE } from "../../desk/audiences.js";
 import { publishRecords, topicOf } from "../../desk/publishRecords.js";
+import { summaryOf } from "../../desk/publishTransports.js";
+import { findOrder, recordsOfTransport, viewOfOrder } from "../../desk/transportViews.js";
 import { createDeskStore } from "../models/deskStore.model.js";
 
 const noteFileUses = `
@@ -62,6 +65,22 @@ const joinUnits = db => {
 	publishRecords.couplings({ store: createDeskStore(db), now: Date.now }, records);
 };
 
+/** What was done stays done, and each summary follows today's rules. */
+const settleSummaries = db => {
+	const desk = { store: createDeskStore(db) };
+	for (const { id, status } of desk.store.list(OFFICE, "summaries")) {
+		const order = findOrder(desk, id);
+		if (status === "done" && (order.driverIds.length > 1 || order.offer.isRepeat)) {
+			order.offer.recordsTakenOver = recordsOfTransport(desk, id).length;
+			desk.store.put(OFFICE, "orders", id, order);
+		}
+		const { transport } = viewOfOrder(desk, order);
+		desk.store.put(OFFICE, "summaries", id, summaryOf(transport), {
+			at: transport.createdAt,
+		});
+	}
+};
+
 export const TO_FORMAT_2 = [
 	noteFileUses,
 	noteLatestTemperatures,
@@ -70,4 +89,5 @@ export const TO_FORMAT_2 = [
 	noteOffers,
 	keepOnlyTransportMarkers,
 	joinUnits,
+	settleSummaries,
 ];

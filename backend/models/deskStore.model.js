@@ -12,6 +12,7 @@ const recordQueries = db => {
 		"INSERT INTO records (id, driverId, kind, topic, json) VALUES (?, ?, ?, ?, ?)",
 	);
 	const owner = column("SELECT driverId FROM records WHERE id = ?");
+	const withId = column("SELECT json FROM records WHERE id = ?");
 	const newest = where =>
 		column(`SELECT json FROM records WHERE ${where} ORDER BY arrival DESC LIMIT @last`);
 	const ofAll = newest("TRUE");
@@ -23,6 +24,7 @@ const recordQueries = db => {
 		addRecord: (record, topic = null) =>
 			insert.run(record.id, record.driverId, record.kind, topic, JSON.stringify(record)),
 		ownerOfRecord: id => owner.get(id),
+		findRecord: id => parseAll(withId.all(id))[0],
 		latestRecord: () => parseAll(ofAll.all({ last: 1 }))[0],
 		recordsOfTopic: (topic, { last = NO_LIMIT } = {}) =>
 			parseAll(ofTopic.all({ topic, last })).reverse(),

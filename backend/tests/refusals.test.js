@@ -56,6 +56,27 @@ onBothApis("input past a limit is refused, and at the limit is taken", async wor
 	assert.equal((await driver.results(many(500, position))).length, 500);
 });
 
+onBothApis("a known id is a repeat only with the same kind and time", async world => {
+	const driver = await world.signIn("paid");
+	const first = position({}, "2030-05-17T06:00:00Z");
+	const results = await driver.results([
+		first,
+		{ ...first, at: "2030-05-17T08:00:00+02:00" },
+		{ ...first, payload: { ...first.payload, speedKmh: 80 } },
+		{ ...first, at: "2030-05-17T06:00:00.001Z" },
+		{ ...message("Late"), id: first.id, at: first.at },
+	]);
+	assert.deepEqual(
+		results.map(({ status }) => status),
+		[201, 200, 200, 409, 409],
+	);
+	assert.match(results[4].error, /another kind or time/);
+	assert.deepEqual(
+		(await world.dispatcher.records("paid")).map(({ payload }) => payload),
+		[first.payload],
+	);
+});
+
 onBothApis("a file's id stays with whoever sent it first", async ({ signIn }) => {
 	const file = photo();
 	await (await signIn("paid")).upload(file);

@@ -66,6 +66,7 @@ const madeBy = {
 	driverId: id.optional(),
 	driverName: name.optional(),
 	earlierOffer: flag.optional(),
+	takenOver: flag.optional(),
 	late: oneOf(["withdrawn", "reassigned"]).optional(),
 };
 const listOf = shape => z.array(entity(shape)).default([]);

@@ -5,16 +5,35 @@ import { EMPTY_HISTORY } from "../../contract/apply/settleStop.js";
  * rewritten, so each function must also leave alone what it has already changed.
  */
 
-const withHistories = (rows, heads) => {
-	const drivers = new Map(heads.map(({ id, fields }) => [id, fields.driverId]));
-	return rows.map(row =>
-		row.stop
-			? {
-					...row,
-					stop: { ...EMPTY_HISTORY, driverId: drivers.get(row.transportId), ...row.stop },
-				}
-			: row,
+// What was done stays done, though a new driver would now have to try a closed stop again.
+const takenOver = (entries, { status, driverId }) =>
+	entries.map(entry =>
+		status === "done" && entry.driverId && entry.driverId !== driverId
+			? { ...entry, takenOver: true }
+			: entry,
 	);
+
+const withHistories = (rows, heads) => {
+	const transports = new Map(heads.map(({ id, fields }) => [id, fields]));
+	return rows.map(({ stop, tasks, ...row }) => {
+		const transport = transports.get(row.transportId) ?? {};
+		return {
+			...row,
+			...(stop && {
+				stop: {
+					...EMPTY_HISTORY,
+					driverId: transport.driverId,
+					...stop,
+					visits: takenOver(stop.visits, transport),
+					undos: takenOver(stop.undos, transport),
+				},
+			}),
+			tasks: tasks.map(task => ({
+				...task,
+				results: takenOver(task.results, transport),
+			})),
+		};
+	});
 };
 
 // A notice of format 1 does not know the plan that the driver last saw, so no later change may rewrite it.

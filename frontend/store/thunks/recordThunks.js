@@ -11,7 +11,7 @@ export const recentPosition = ({ phone: { lastFix } }, now) =>
 	lastFix && Math.abs(now - lastFix.time) <= RECENT_FIX_MS ? positionOf(lastFix) : {};
 
 /**
- * Makes a record of each `{kind, payload, id?, files?}` and resolves once all are on disk.
+ * Makes a record of each `{kind, payload, id?, at?, files?}` and resolves once all are on disk.
  * A form passes its draft's id, so that saving twice makes one record.
  */
 export const saveRecords =
@@ -19,8 +19,8 @@ export const saveRecords =
 	async (_dispatch, getState, { writer, connection, newId, clock }) => {
 		const owner = selectOwner(getState());
 		if (!owner) throw new Error("Not saved: you are signed out.");
-		const at = new Date(clock.now()).toISOString();
-		const records = drafts.map(({ id = newId(), kind, payload, files }) => {
+		const now = new Date(clock.now()).toISOString();
+		const records = drafts.map(({ id = newId(), at = now, kind, payload, files }) => {
 			const { value, error } = readRecord({ id, kind, at, payload });
 			if (error) throw new Error(`Not saved: ${error.replaceAll("payload.", "")}.`);
 			return { ...value, files };
