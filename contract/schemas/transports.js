@@ -20,6 +20,7 @@ import {
 	arrivalFields,
 	askedFields,
 	departureFields,
+	readRecord,
 	recordSchema,
 	reopeningFields,
 	resultFields,
@@ -99,11 +100,18 @@ const stopHistory = {
 	extras: results,
 };
 
+// A record that a service took, and this app would not make, must not hide its transport.
+const offPlan = z.preprocess(
+	records =>
+		Array.isArray(records) ? records.filter(record => readRecord(record).value) : records,
+	z.array(z.intersection(recordSchema, z.object(madeBy))),
+);
+
 const transportHistory = {
 	status: oneOf(["new", "accepted", "rejected", "in_progress", "done"]).default("new"),
 	rejectReason: text.optional(),
 	withdrawnAt: time.optional(),
-	offPlan: z.array(z.intersection(recordSchema, z.object(madeBy))).default([]),
+	offPlan: offPlan.default([]),
 	decisions: listOf({
 		id: id.optional(),
 		at: time.optional(),
