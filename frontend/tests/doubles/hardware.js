@@ -59,6 +59,7 @@ export const newRun = () => ({
 	links: new Set(),
 	scanners: new Set(),
 	views: new Set(),
+	wakeLocks: new Set(),
 	openModals: 0,
 });
 

@@ -34,6 +34,11 @@ double("expo-haptics", "outputs", named("haptics"));
 double("expo-image-manipulator", "pickers", named("imageManipulator"));
 double("expo-image-picker", "pickers", named("imagePicker"));
 double("expo-intent-launcher", "outputs", named("intentLauncher"));
+double(
+	"../../../node_modules/expo-keep-awake/src/ExpoKeepAwake",
+	"system",
+	asDefault("keepAwake"),
+);
 double("expo-location", "location");
 double("expo-network", "system", named("network"));
 double("expo-notifications", "notifications");

@@ -96,7 +96,11 @@ export const phone = {
 	kill: async () => {
 		world.run.isAlive = false;
 		world.run.listeners.clear();
-		set({ storage: world.hardware.storage.reopen(), lastTap: null });
+		set({
+			storage: world.hardware.storage.reopen(),
+			lastTap: null,
+			photos: world.hardware.photos.filter(photo => !photo.staysOpen),
+		});
 		cutLinks();
 		for (const view of world.run.views) view.unmount();
 		// What the dying run still starts must count as its own.
@@ -245,6 +249,9 @@ export const phone = {
 	},
 	get isTorchOn() {
 		return [...world.run.scanners].some(scanner => scanner.enableTorch);
+	},
+	get isKeptAwake() {
+		return world.run.wakeLocks.size > 0;
 	},
 	get isTracking() {
 		return taskNames("location").length > 0;

@@ -138,6 +138,7 @@ test("Acceptance 6: a wrong barcode warns, and offers a retry or accepting with 
 	await driver.tap("Scan labels");
 	await driver.scan("PAL-002");
 	await driver.sees("Wrong label: PAL-002", "Expected PAL-001.", "Accept with a note");
+	expect(phone.isKeptAwake).toBe(true);
 	await driver.tap("Scan again");
 	await driver.seesNo(/Wrong label/);
 	expect(await driver.recordsOf("task.result")).toEqual([]);
@@ -296,8 +297,10 @@ test("Acceptance 12: truck navigation warns of a speed camera only while the set
 	await driveToTheCamera();
 	expect(driver.shows(/Speed camera/)).toBe(false);
 	expect(phone.spoken).not.toContain("Speed camera ahead");
+	expect(phone.isKeptAwake).toBe(true);
 
 	await driver.back();
+	await eventually(() => expect(phone.isKeptAwake).toBe(false));
 	await driver.back();
 	await driver.tap("Settings");
 	await driver.tap(/Speed camera warnings/, "switch");

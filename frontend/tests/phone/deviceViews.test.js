@@ -50,6 +50,10 @@ test("camera access is asked for, and checked again after the settings", async (
 	unmount();
 });
 
-test("keeping the screen awake mounts and lets go", () => {
-	expect(renderHook(useScreenAwake).unmount).not.toThrow();
+test("the screen stays awake until the last view that asks for it has gone", () => {
+	const [first, second] = [renderHook(useScreenAwake), renderHook(useScreenAwake)];
+	first.unmount();
+	expect(phone.isKeptAwake).toBe(true);
+	second.unmount();
+	expect(phone.isKeptAwake).toBe(false);
 });

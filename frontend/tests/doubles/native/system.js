@@ -19,6 +19,12 @@ export const expoGo = {
 	getExpoGoProjectConfig: () => null,
 };
 
+// Under the library's own hook, which outlives a run.
+export const keepAwake = {
+	activate: async tag => void world.run.wakeLocks.add(tag),
+	deactivate: async tag => void world.run.wakeLocks.delete(tag),
+};
+
 export const network = {
 	getNetworkStateAsync: nativeCall(run, () => ({
 		isConnected: !world.hardware.isAirplaneMode,
