@@ -25,10 +25,10 @@ const fixedLength = text => FIXED_LENGTHS.find(([start]) => start.test(text))?.[
 const isAi = text => AI.exec(text)?.[0] === text;
 
 export const hasCheckDigit = digits => {
-	const weighted = [...digits]
-		.reverse()
-		.map((digit, place) => digit * (place % 2 ? 3 : 1));
-	return weighted.reduce((sum, value) => sum + value, 0) % 10 === 0;
+	let sum = 0;
+	for (let index = 0; index < digits.length; index++)
+		sum += digits[index] * ((digits.length - index) % 2 ? 1 : 3);
+	return sum % 10 === 0;
 };
 
 // UPC-E leaves out a run of zeros, and its seventh digit says where.

@@ -1,4 +1,5 @@
 const DIGIT = /\p{Nd}/u;
+const ALREADY_PLAIN = /^[!-~]*$/;
 const FOREIGN_DIGITS = /(?![0-9])\p{Nd}/gu;
 // Character 29 stays, since it separates the parts of a GS1 code.
 const UNSEEN = /(?![\s\x1d])\p{Cc}|[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu;
@@ -19,11 +20,13 @@ const valueOfDigit = digit => {
 	return before % 10;
 };
 
-/** Typed or scanned text as a Latin keypad would give it, with nothing invisible in it. */
-export const plainText = text =>
+const toPlain = text =>
 	MARKS.reduce(
 		(plain, [others, mark]) => plain.replace(others, mark),
 		text.replace(UNSEEN, "").normalize("NFKC").replace(FOREIGN_DIGITS, valueOfDigit),
 	)
 		.replace(/\s+/g, " ")
 		.trim();
+
+/** Typed or scanned text as a Latin keypad would give it, with nothing invisible in it. */
+export const plainText = text => (ALREADY_PLAIN.test(text) ? text : toPlain(text));
