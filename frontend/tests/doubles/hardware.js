@@ -56,6 +56,7 @@ export const newRun = () => ({
 	runningTasks: 0,
 	timers: new Map(),
 	overdue: new Map(),
+	longestTimerMs: Infinity,
 	links: new Set(),
 	scanners: new Set(),
 	views: new Set(),

@@ -60,6 +60,14 @@ export const skippableWait = ms => {
 	};
 };
 
+/** Runs `work` as if it took no more than `ms`, however slow the machine: longer timers wait. */
+export const asIfWithin = async (ms, work) => {
+	world.run.longestTimerMs = ms;
+	await work();
+	world.run.longestTimerMs = Infinity;
+	runOverdueTimers();
+};
+
 // The app's timers can be frozen and killed. A test's own keep running.
 const forApp = (start, { repeats }) => {
 	const schedule = (callback, ms = 0, ...args) => {
@@ -69,7 +77,8 @@ const forApp = (start, { repeats }) => {
 			if (!repeats) run.timers.delete(timer);
 			if (run.isAlive) callback(...args);
 		};
-		const ring = () => (isFrozen(run) ? run.overdue.set(timer, fire) : fire());
+		const ring = () =>
+			isFrozen(run) || ms > run.longestTimerMs ? run.overdue.set(timer, fire) : fire();
 		const timer = start(ring, ms);
 		run.timers.set(timer, { ring, dueAt: repeats ? Infinity : performance.now() + ms });
 		return timer;

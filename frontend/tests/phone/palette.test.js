@@ -26,7 +26,7 @@ test.each([
 	["night", NIGHT],
 ])("the %s palette is readable in sunlight", (_, palette) => {
 	const below = (least, pairs) =>
-		pairs.filter(([ink, ground]) => contrast(ink, ground) < least);
+		pairs.filter(([ink, ground]) => !(contrast(ink, ground) >= least));
 	const surfaces = [palette.page, palette.card, palette.inset, palette.input];
 	const tones = Object.values(palette.tones);
 	const onTints = tones.flatMap(({ text, fill }) =>

@@ -5,10 +5,11 @@ import { shareProcess } from "../../../../backend/tests/shareProcess.js";
 import { DOUBLE_TAP_MS } from "../../../components/tapGuard.js";
 import { world } from "../../doubles/hardware.js";
 import { phone } from "../../doubles/phone.js";
-import { skippableWait } from "../../doubles/timers.js";
+import { asIfWithin, settle, skippableWait } from "../../doubles/timers.js";
 
 const PATIENCE_MS = 40_000;
 const POLL_MS = 30;
+const BETWEEN_TAPS_MS = 400;
 export const DEPOT = { lat: 49.99, lon: 8 };
 
 const missing = what => {
@@ -87,14 +88,18 @@ export const driverWithPhone = () => {
 
 		tap: async (name, role) => press(await enabledControl(name, role)),
 
-		/** The second tap lands on whichever button then has the first one's place. */
-		doubleTap: async (name, thenThere = name) => {
+		/** The second tap lands on the same button, or on `thenThere` once that has its place. */
+		doubleTap: async (name, thenThere) => {
 			const first = await enabledControl(name);
-			press(first);
-			press(first);
-			await pause(POLL_MS);
-			const [second] = view.queryAllByRole("button", { name: thenThere });
-			if (second) press(second);
+			await asIfWithin(BETWEEN_TAPS_MS, async () => {
+				press(first);
+				press(first);
+				await settle();
+				const second = thenThere
+					? await eventually(() => control(thenThere))
+					: view.queryAllByRole("button", { name }).at(-1);
+				if (second) press(second);
+			});
 		},
 
 		field: name =>
