@@ -71,3 +71,11 @@ export const codesMatch = (expected, scanned) => {
 		readings.some(found => isSameCode(wanted, found)),
 	);
 };
+
+/** What a GS1 code names: "pallet" with an SSCC, else "article" alone or "contents" with more. */
+export const gs1Subject = code => {
+	const [{ certain, elements }] = recall(String(code ?? ""));
+	if (!certain) return undefined;
+	if (elements.some(isSscc)) return "pallet";
+	return elements.length === 1 && isKey(elements[0]) ? "article" : "contents";
+};

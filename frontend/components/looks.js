@@ -1,4 +1,6 @@
+import { TASK } from "../../contract/taskKinds.js";
 import { ACTIVITY } from "../../contract/vocabulary.js";
+import { awaitsArrival, isPostponed } from "../utils/rules/transportRules.js";
 
 /* The icon, tone and words that stand for each state, wherever it shows. */
 
@@ -9,6 +11,12 @@ const WITH_PROBLEMS = {
 };
 const DONE = { label: "Done", icon: "checkmark-circle-outline", tone: "green" };
 
+export const WITHDRAWN_LOOK = {
+	label: "Withdrawn",
+	icon: "remove-circle-outline",
+	tone: "grey",
+};
+
 const TRANSPORTS = {
 	new: { label: "New", icon: "sparkles-outline", tone: "blue" },
 	accepted: { label: "Accepted", icon: "thumbs-up-outline", tone: "blue" },
@@ -18,19 +26,34 @@ const TRANSPORTS = {
 };
 
 export const transportLook = ({ status, withdrawnAt, hasProblems }) => {
-	if (withdrawnAt)
-		return { label: "Withdrawn", icon: "remove-circle-outline", tone: "grey" };
+	if (withdrawnAt) return WITHDRAWN_LOOK;
 	return status === "done" && hasProblems ? WITH_PROBLEMS : TRANSPORTS[status];
 };
 
 const STOPS = {
 	pending: { label: "To do", icon: "ellipse-outline", tone: "grey" },
 	arrived: { label: "At the stop", icon: "location-outline", tone: "blue" },
-	done: DONE,
 };
 
-export const stopLook = ({ status, problems }) =>
-	status === "done" && problems.length > 0 ? WITH_PROBLEMS : STOPS[status];
+const COMING_BACK = { label: "Come back later", icon: "refresh", tone: "amber" };
+const ANOTHER_ATTEMPT = { ...COMING_BACK, label: "Needs another attempt" };
+
+export const stopLook = stop => {
+	if (stop.status === "done") return stop.problems.length > 0 ? WITH_PROBLEMS : DONE;
+	if (isPostponed(stop)) return stop.comeBack ? COMING_BACK : ANOTHER_ATTEMPT;
+	return awaitsArrival(stop) ? STOPS.pending : STOPS.arrived;
+};
+
+export const outcomeLook = ({ problem }) =>
+	problem
+		? { icon: "warning-outline", tone: "amber" }
+		: { icon: "checkmark", tone: "green" };
+
+export const UNSAVED_LOOK = {
+	label: "Started, not saved",
+	icon: "pencil-outline",
+	tone: "grey",
+};
 
 export const WINDOW_LOOKS = {
 	ahead: { label: "Not open yet", icon: "hourglass-outline", tone: "grey" },
@@ -39,12 +62,12 @@ export const WINDOW_LOOKS = {
 };
 
 const TASK_ICONS = new Map([
-	["photo", "camera-outline"],
-	["barcode", "barcode-outline"],
-	["signature", "create-outline"],
-	["quantity", "layers-outline"],
-	["weight", "scale-outline"],
-	["damage", "search-outline"],
+	[TASK.photo, "camera-outline"],
+	[TASK.barcode, "barcode-outline"],
+	[TASK.signature, "create-outline"],
+	[TASK.quantity, "layers-outline"],
+	[TASK.weight, "scale-outline"],
+	[TASK.damage, "search-outline"],
 ]);
 
 export const taskIcon = task => TASK_ICONS.get(task.kind) ?? "help-circle-outline";

@@ -74,6 +74,7 @@ export const DAY = {
 	muted: "#554E46",
 	action: "#004BD5",
 	finished: "#0A7351",
+	troubled: "#935900",
 	toast: "#1F2937",
 	tones: {
 		blue: { text: "#003FB1", fill: "#EFF5FF", border: "#C8DBFF" },
@@ -97,6 +98,7 @@ export const NIGHT = {
 	muted: "#95A4BC",
 	action: "#1A6BFF",
 	finished: "#0A7351",
+	troubled: "#935900",
 	toast: "#1F2937",
 	tones: {
 		blue: tone("#78B3FB", "26, 107, 255", 0.15, 0.3),

@@ -15,17 +15,17 @@ const toSafeName = text =>
 		.replace(/^\.+/, "") || "file";
 
 // The other app gets a copy under the sender's name; iOS goes by its extension alone.
-const copyForViewing = async (name, fileName) => {
+export const copyForViewing = async (uri, fileName) => {
 	const folder = new Directory(Paths.cache, "viewing");
 	if (folder.exists) folder.delete();
 	folder.create();
 	const copy = new File(folder, toSafeName(fileName));
-	await new File(await files.uri(name)).copy(copy);
+	await new File(uri).copy(copy);
 	return copy;
 };
 
 export const openFile = oneAtATime(async (name, { mime, fileName } = {}) => {
-	const copy = await copyForViewing(name, fileName || name);
+	const copy = await copyForViewing(await files.uri(name), fileName || name);
 	const share = () => shareAsync(copy.uri, { mimeType: mime });
 	if (Platform.OS !== "android") return share();
 	// Android's share sheet only sends, so it is for a file that no app can show.

@@ -1,5 +1,11 @@
 import { useSelector } from "react-redux";
+import {
+	selectStop,
+	selectTransport,
+	selectTransports,
+} from "../store/selectors/viewSelectors.js";
 import { noticeDismissed } from "../store/slices/copySlice.js";
+import { addExtraLabel, takeBack } from "../store/thunks/resultThunks.js";
 import {
 	acceptTransport,
 	arriveAtStop,
@@ -10,11 +16,7 @@ import {
 	saveResult,
 	undoStep,
 } from "../store/thunks/transportThunks.js";
-import {
-	selectStop,
-	selectTransport,
-	selectTransports,
-} from "../store/selectors/viewSelectors.js";
+import { backdateStep, tryAgain } from "../store/thunks/visitThunks.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = {
@@ -26,6 +28,10 @@ const VERBS = {
 	saveResult,
 	blockTasks,
 	reportDamage,
+	backdateStep,
+	tryAgain,
+	addExtraLabel,
+	takeBack,
 	dismissNotice: noticeDismissed,
 	readStop: place => (_dispatch, getState) => selectStop(getState(), place),
 	readTransports: () => (_dispatch, getState) => selectTransports(getState()),
@@ -36,6 +42,9 @@ export const useTransportVerbs = () => useVerbs(VERBS);
 export const useTransports = () => useSelector(selectTransports);
 
 export const useTransport = id => useSelector(state => selectTransport(state, id));
+
+export const useIsWithdrawn = id =>
+	useSelector(state => Boolean(selectTransport(state, id)?.withdrawnAt));
 
 export const useStop = place => useSelector(state => selectStop(state, place));
 

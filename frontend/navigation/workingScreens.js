@@ -1,3 +1,4 @@
+import { TASK } from "../../contract/taskKinds.js";
 import { ActivityFormScreen } from "../screens/ActivityFormScreen.js";
 import { ActivityLogScreen } from "../screens/ActivityLogScreen.js";
 import { CloseStopScreen } from "../screens/CloseStopScreen.js";
@@ -5,6 +6,7 @@ import { CoupleScreen } from "../screens/CoupleScreen.js";
 import { DamageScreen } from "../screens/DamageScreen.js";
 import { HomeScreen } from "../screens/HomeScreen.js";
 import { LocationScreen } from "../screens/LocationScreen.js";
+import { LabelScreen } from "../screens/LabelScreen.js";
 import { MessagesScreen } from "../screens/MessagesScreen.js";
 import { OutboxScreen } from "../screens/OutboxScreen.js";
 import { PictureScreen } from "../screens/PictureScreen.js";
@@ -28,9 +30,9 @@ const titled = (component, title) => ({ component, options: { title } });
 
 const taskOptions = ({ route: { params } }) => {
 	// From iOS 26 on, a pen stroke to the right would otherwise swipe the pad away.
-	const swipesBack = params.task.kind !== "signature";
+	const swipesBack = params.task.kind !== TASK.signature;
 	return {
-		title: params.task.kind === "barcode" ? "Scan labels" : taskTitle(params.task),
+		title: params.task.kind === TASK.barcode ? "Scan labels" : taskTitle(params.task),
 		...(!swipesBack && { gestureEnabled: false, fullScreenGestureEnabled: false }),
 	};
 };
@@ -49,6 +51,10 @@ export const WORKING_SCREENS = {
 	[ROUTE.transport]: titled(TransportScreen, "Transport"),
 	[ROUTE.stop]: titled(StopScreen, "Stop"),
 	[ROUTE.task]: { component: TaskScreen, options: taskOptions },
+	[ROUTE.label]: {
+		component: LabelScreen,
+		options: ({ route }) => ({ title: taskTitle(route.params.task) }),
+	},
 	[ROUTE.damage]: titled(DamageScreen, "Report damage"),
 	[ROUTE.closeStop]: titled(CloseStopScreen, "Can't do this stop"),
 	[ROUTE.picture]: titled(PictureScreen, "Picture"),

@@ -2,43 +2,75 @@ import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Screen } from "../components/Screen.js";
 import { DraftPhotos } from "../components/tasks/Photos.js";
-import { ReasonField, REASONS } from "../components/tasks/Reason.js";
+import { PlanWarning } from "../components/tasks/PlanWarning.js";
+import { ReasonField } from "../components/tasks/Reason.js";
 import { Text } from "../components/Text.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
 import { usePhotos } from "../hooks/usePhotos.js";
 import { usePlace } from "../hooks/usePlace.js";
-import { useTransportVerbs } from "../hooks/useTransports.js";
+import { useStop, useTransportVerbs } from "../hooks/useTransports.js";
 import { DRAFT } from "../utils/draftKeys.js";
 import { reasonForm } from "../utils/forms/taskForms.js";
+import { reasonCodeOf, REASONS } from "../utils/words/reasons.js";
 
+/** With `fromAfar` in the route, it gives up a stop that the driver has already left. */
 export const CloseStopScreen = ({ navigation, route }) => {
 	const place = usePlace(route);
+	const stop = useStop(place);
+	const { fromAfar } = route.params;
 	const { departFromStop } = useTransportVerbs();
 	const draft = useDraft(DRAFT.closeStop(place), { reason: "" });
 	const form = useForm(draft, reasonForm);
 	const photos = usePhotos(draft);
 
-	const close = () =>
-		form.submit(
-			({ reason }, record) => departFromStop(place, { ...record, reason, closed: true }),
-			navigation.goBack,
-		);
+	const leave = comeBack => () =>
+		form.submit(({ reason }, { id, files }) => {
+			const reasonCode = reasonCodeOf(REASONS.stop, reason);
+			return departFromStop(place, {
+				id,
+				files,
+				reason,
+				reasonCode,
+				closed: true,
+				comeBack,
+				fromAfar,
+			});
+		}, navigation.goBack);
+
+	const { busy } = form.action;
+	const footer = (
+		<>
+			{!fromAfar && (
+				<Button
+					tone="blue"
+					icon="refresh"
+					label="Come back later"
+					busy={busy}
+					onPress={leave(true)}
+				/>
+			)}
+			<Button
+				label={fromAfar ? "Give up the stop" : "Close stop and depart"}
+				busy={busy}
+				onPress={leave()}
+			/>
+		</>
+	);
 
 	return (
-		<Screen
-			footer={
-				<Button label="Close stop and depart" busy={form.action.busy} onPress={close} />
-			}
-			error={form.action.error}
-		>
-			<Text>
-				Dispatch will see that you were here, and why the open tasks were not done.
-			</Text>
-			<Card>
-				<ReasonField choices={REASONS.stop} {...form.field("reason")} />
-				<DraftPhotos draft={draft} photos={photos} takeLabel="Add photo" />
-			</Card>
-		</Screen>
+		<PlanWarning place={place} isRemoved={!stop} what="stop">
+			<Screen footer={footer} error={form.action.error}>
+				<Text>
+					{fromAfar
+						? "Dispatch will see that you are not going back, and why."
+						: "Dispatch will see that you were here, and why the open tasks were not done."}
+				</Text>
+				<Card>
+					<ReasonField choices={REASONS.stop} {...form.field("reason")} />
+					<DraftPhotos draft={draft} photos={photos} takeLabel="Add photo" />
+				</Card>
+			</Screen>
+		</PlanWarning>
 	);
 };

@@ -1,21 +1,29 @@
 import { DamageForm } from "../components/tasks/DamageForm.js";
+import { PlanWarning } from "../components/tasks/PlanWarning.js";
+import { SavedResult } from "../components/tasks/SavedResult.js";
+import { TakeBackButton } from "../components/tasks/TakeBack.js";
 import { usePlace } from "../hooks/usePlace.js";
-import { useTransportVerbs } from "../hooks/useTransports.js";
+import { useStop, useTransportVerbs } from "../hooks/useTransports.js";
 import { DRAFT } from "../utils/draftKeys.js";
 
 /** Damage that no task asked about. With `report` in the route, it corrects that report. */
 export const DamageScreen = ({ navigation, route }) => {
 	const place = usePlace(route);
+	const stop = useStop(place);
 	const { report } = route.params;
 	const { reportDamage } = useTransportVerbs();
 	return (
-		<DamageForm
-			draftKey={DRAFT.damage(place, report?.id)}
-			earlier={report}
-			onSave={({ value, ...damage }) =>
-				reportDamage(place, { ...damage, fields: { value }, earlier: report })
-			}
-			onSaved={navigation.goBack}
-		/>
+		<PlanWarning place={place} isRemoved={!stop} what="stop">
+			<DamageForm
+				draftKey={DRAFT.damage(place, report?.id)}
+				earlier={report}
+				onSave={damage => reportDamage(place, { ...damage, earlier: report })}
+				onSaved={navigation.goBack}
+				above={
+					report && stop && <SavedResult stop={stop} outcomes={[{ result: report }]} />
+				}
+				below={report && <TakeBackButton place={place} outcome={{ result: report }} />}
+			/>
+		</PlanWarning>
 	);
 };

@@ -1,3 +1,4 @@
+import { groupBy } from "../../contract/apply/entries.js";
 import { describeDirective } from "../components/day/DirectiveCard.js";
 import { HomeBanners } from "../components/day/HomeBanners.js";
 import { HomeHeader } from "../components/day/HomeHeader.js";
@@ -7,7 +8,9 @@ import { Row, RowGroup } from "../components/Row.js";
 import { Frame, Scroll } from "../components/Screen.js";
 import { DELIVERY_BADGES } from "../components/stop/DeliveryBadge.js";
 import { NoTransports } from "../components/stop/NoTransports.js";
+import { OnBoard } from "../components/stop/OnBoard.js";
 import { CurrentStopCard, TransportCard } from "../components/stop/TransportCard.js";
+import { UnsavedBanner } from "../components/stop/UnsavedWork.js";
 import { Tile, TileGrid } from "../components/Tile.js";
 import { useUnreadCount } from "../hooks/useMessages.js";
 import { useNow, usePhoneNow } from "../hooks/useNow.js";
@@ -16,11 +19,13 @@ import { useAskForPermissions } from "../hooks/usePermissions.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { useTransports } from "../hooks/useTransports.js";
+import { useUnsavedWork } from "../hooks/useUnsavedWork.js";
 import { useDirectives } from "../hooks/useVehicle.js";
 import { ROUTE } from "../utils/routes.js";
 import { activityName, describeSpan } from "../utils/rules/activityRules.js";
+import { leftOvers } from "../utils/rules/cargoRules.js";
 import { isStillAdvised } from "../utils/rules/directiveRules.js";
-import { isOffer, needsDriver } from "../utils/rules/transportRules.js";
+import { isOffer, workInOrder } from "../utils/rules/transportRules.js";
 import { describeOutbox } from "../utils/words/outboxWords.js";
 
 // The rest are one tap away, under Transports.
@@ -40,9 +45,8 @@ const TILES = [
 
 const Work = ({ now }) => {
 	const transports = useTransports();
-	const active = transports.filter(transport => needsDriver(transport, now));
-	const offers = transports.filter(isOffer);
-	if (active.length + offers.length === 0) {
+	const work = workInOrder(transports, now);
+	if (work.length === 0) {
 		return (
 			<NoTransports
 				title="No transport assigned."
@@ -50,21 +54,35 @@ const Work = ({ now }) => {
 			/>
 		);
 	}
-	const isStarted = ({ status }) => status !== "accepted";
-	return [
-		...[...active.filter(isStarted), ...active.filter(one => !isStarted(one))]
-			.slice(0, CARDS_OF_A_KIND)
-			.map(transport => <CurrentStopCard key={transport.id} transport={transport} />),
-		...offers
-			.slice(0, CARDS_OF_A_KIND)
-			.map(transport => <TransportCard key={transport.id} transport={transport} />),
-	];
+	const shown = [...groupBy(work, isOffer).values()].flatMap(cards =>
+		cards.slice(0, CARDS_OF_A_KIND),
+	);
+	return work
+		.filter(transport => shown.includes(transport))
+		.map(transport =>
+			isOffer(transport) ? (
+				<TransportCard key={transport.id} transport={transport} />
+			) : (
+				<CurrentStopCard key={transport.id} transport={transport} />
+			),
+		);
 };
+
+const LeftOvers = ({ now }) => <OnBoard left={leftOvers(useTransports(), now)} />;
 
 const OutboxRow = props => {
 	const { delivery, title, detail } = describeOutbox(useOutboxCounts());
 	const { icon, tone } = DELIVERY_BADGES[delivery];
-	return <Row icon={icon} tone={tone} title={title} detail={detail} {...props} />;
+	const isNotAll = useUnsavedWork().length > 0 && delivery === "sent";
+	return (
+		<Row
+			icon={icon}
+			tone={tone}
+			title={isNotAll ? "Dispatch has all that you saved" : title}
+			detail={detail}
+			{...props}
+		/>
+	);
 };
 
 const Tiles = ({ navigation, isPaid }) => {
@@ -110,6 +128,13 @@ export const HomeScreen = ({ navigation }) => {
 			<HomeHeader />
 			<Scroll>
 				<HomeBanners />
+				{isPaid ? (
+					<Work now={phoneNow} />
+				) : (
+					<NotInPlan feature="Transports from dispatch come" />
+				)}
+				<LeftOvers now={phoneNow} />
+				<UnsavedBanner />
 				<RowGroup>
 					<Row
 						{...(current
@@ -123,11 +148,6 @@ export const HomeScreen = ({ navigation }) => {
 					/>
 					<OutboxRow onPress={() => navigation.navigate(ROUTE.outbox)} />
 				</RowGroup>
-				{isPaid ? (
-					<Work now={phoneNow} />
-				) : (
-					<NotInPlan feature="Transports from dispatch come" />
-				)}
 				{directive && (
 					<Row
 						icon="water-outline"

@@ -1,77 +1,81 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue } from "react";
-import { isOpen } from "../../contract/results.js";
-import { Banner } from "../components/Banner.js";
+import { useDeferredValue, useState } from "react";
+import { stillOnBoard } from "../../contract/proof/onBoard.js";
+import { dotted } from "../../contract/proof/words.js";
+import { currentResult, isBlocked, isOpen } from "../../contract/results.js";
+import { TASK } from "../../contract/taskKinds.js";
 import { endsOfGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
+import { ArriveSheet } from "../components/stop/ArriveSheet.js";
 import { GoneScreen } from "../components/stop/GoneScreen.js";
+import { LabelsRow } from "../components/stop/LabelsRow.js";
 import { Notices } from "../components/stop/Notices.js";
+import { OnBoard } from "../components/stop/OnBoard.js";
 import { StopCard } from "../components/stop/StopCard.js";
 import { StopExceptions } from "../components/stop/StopExceptions.js";
 import { StopFooter } from "../components/stop/StopFooter.js";
+import { StopProblems } from "../components/stop/StopProblems.js";
+import { StopReports } from "../components/stop/StopReports.js";
+import { StopStatus } from "../components/stop/StopStatus.js";
 import { TaskRow } from "../components/stop/TaskRow.js";
 import { SectionLabel } from "../components/Text.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../utils/routes.js";
-import { stopAt } from "../utils/rules/transportRules.js";
-import { countOf } from "../utils/words/format.js";
-import { describeProblem, transportTitle } from "../utils/words/transportWords.js";
+import { awaitsArrival, isOurs, stopAt } from "../utils/rules/transportRules.js";
+import { transportTitle } from "../utils/words/transportWords.js";
 
-const NAMED_PROBLEMS = 5;
+const LABELS = { id: "all labels", isLabels: true };
 
-const Problems = ({ stop }) => {
-	const { problems, changedAfterSigning } = stop;
-	const more = problems.length - NAMED_PROBLEMS;
-	return (
-		<>
-			{problems.length > 0 && (
-				<Banner
-					title={countOf(problems.length, "problem")}
-					lines={[
-						...problems
-							.slice(0, NAMED_PROBLEMS)
-							.map(problem => describeProblem(stop, problem)),
-						more > 0 && `And ${more} more below`,
-					]}
-				/>
-			)}
-			{changedAfterSigning.length > 0 && (
-				<Banner
-					title="Changed after signing"
-					lines={[
-						"Dispatch sees this. Get a new signature if the signer is still there.",
-					]}
-				/>
-			)}
-		</>
+const rowsOf = stop => {
+	const first = stop.tasks.find(task => task.kind === TASK.barcode);
+	return stop.tasks.flatMap(task =>
+		task === first ? LABELS : task.kind === TASK.barcode ? [] : task,
+	);
+};
+
+const describeProgress = ({ tasks }) => {
+	const answered = tasks.map(currentResult).filter(Boolean);
+	const notDone = answered.filter(isBlocked).length;
+	return dotted(
+		"Tasks",
+		`${answered.length - notDone} of ${tasks.length} done`,
+		notDone > 0 && `${notDone} not done`,
 	);
 };
 
 const Checklist = ({ transport, place }) => {
 	const navigation = useNavigation();
+	const [taskBeforeArrival, setTaskBeforeArrival] = useState(null);
 	const { transportId } = place;
-	const openTask = task => navigation.navigate(ROUTE.task, taskParams(place, task));
 	const stop = stopAt(transport, place);
 	if (!stop) return null;
 
-	const { tasks } = stop;
 	const canWork = transport.status !== "new" && transport.status !== "rejected";
+	const mustArrive = awaitsArrival(stop) && isOurs(transport);
+	const show = task => {
+		setTaskBeforeArrival(null);
+		navigation.navigate(ROUTE.task, taskParams(place, task));
+	};
+	const open = task =>
+		mustArrive && isOpen(task) ? setTaskBeforeArrival(task) : show(task);
+	const onOpen = canWork ? open : undefined;
+	const rows = rowsOf(stop);
+
 	const above = (
 		<>
 			<Notices transportId={transportId} />
+			{canWork && stop.arrivedAt && !stop.inherited && <StopStatus stop={stop} />}
 			<StopCard transport={transport} stop={stop} />
-			<Problems stop={stop} />
-			{tasks.length > 0 && (
-				<SectionLabel>
-					Tasks · {tasks.filter(task => !isOpen(task)).length} of {tasks.length} done
-				</SectionLabel>
-			)}
+			<StopProblems stop={stop} />
+			<OnBoard left={stillOnBoard(transport).filter(left => left.stop === stop)} />
+			{rows.length > 0 && <SectionLabel>{describeProgress(stop)}</SectionLabel>}
 		</>
 	);
 	const below = (
 		<>
+			<StopReports stop={stop} place={place} />
 			{canWork && <StopExceptions stop={stop} place={place} />}
 			<Row
 				icon="map-outline"
@@ -85,21 +89,36 @@ const Checklist = ({ transport, place }) => {
 	);
 
 	return (
-		<List
-			grouped
-			data={tasks}
-			initialNumToRender={6}
-			above={above}
-			below={below}
-			renderItem={({ item, index }) => (
-				<TaskRow
-					transportId={transportId}
-					task={item}
-					onOpen={canWork ? openTask : undefined}
-					{...endsOfGroup(index, tasks.length)}
+		<>
+			<List
+				grouped
+				data={rows}
+				initialNumToRender={6}
+				above={above}
+				below={below}
+				renderItem={({ item, index }) =>
+					item.isLabels ? (
+						<LabelsRow stop={stop} onOpen={onOpen} {...endsOfGroup(index, rows.length)} />
+					) : (
+						<TaskRow
+							transportId={transportId}
+							task={item}
+							onOpen={onOpen}
+							{...endsOfGroup(index, rows.length)}
+						/>
+					)
+				}
+			/>
+			{taskBeforeArrival && (
+				<ArriveSheet
+					transport={transport}
+					place={place}
+					onArrived={() => show(taskBeforeArrival)}
+					onSkip={() => show(taskBeforeArrival)}
+					onClose={() => setTaskBeforeArrival(null)}
 				/>
 			)}
-		/>
+		</>
 	);
 };
 

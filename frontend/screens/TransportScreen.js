@@ -1,9 +1,14 @@
+import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { offPlanStops } from "../../contract/apply/offPlanStops.js";
+import { stillOnBoard } from "../../contract/proof/onBoard.js";
+import { dotted } from "../../contract/proof/words.js";
+import { Banner } from "../components/Banner.js";
 import { Button, SHARE_WIDTH } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Fact } from "../components/Fact.js";
 import { IconTile } from "../components/Icon.js";
-import { Line } from "../components/Layout.js";
+import { Column, Line } from "../components/Layout.js";
 import { stopLook } from "../components/looks.js";
 import { endsOfGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
@@ -11,6 +16,8 @@ import { Decision } from "../components/stop/Decision.js";
 import { GoneScreen } from "../components/stop/GoneScreen.js";
 import { NavigateButton } from "../components/stop/NavigateButton.js";
 import { Notices } from "../components/stop/Notices.js";
+import { OnBoard } from "../components/stop/OnBoard.js";
+import { PlannedVehicle } from "../components/stop/PlannedVehicle.js";
 import { RouteMap } from "../components/stop/RouteMap.js";
 import { StopBadges } from "../components/stop/StopCard.js";
 import { TransportBadges } from "../components/stop/TransportCard.js";
@@ -21,17 +28,18 @@ import { ROUTE } from "../utils/routes.js";
 import { currentStop, isOffer, needsDriver } from "../utils/rules/transportRules.js";
 import { countOf } from "../utils/words/format.js";
 import {
+	describeProblem,
 	describeWindow,
 	stopKindName,
 	stopTitle,
 	transportTitle,
 } from "../utils/words/transportWords.js";
 
-const StopRow = ({ stop, number, now, onOpen, first, last }) => {
+const FOLDS_FROM = 3;
+
+const StopRow = ({ stop, number, now, isWithdrawn, onOpen, first, last }) => {
 	const { tone } = stopLook(stop);
-	const when = [stopKindName(stop), describeWindow(stop, now)]
-		.filter(Boolean)
-		.join(" · ");
+	const when = dotted(stopKindName(stop), describeWindow(stop, now));
 	return (
 		<Row
 			leading={
@@ -47,7 +55,7 @@ const StopRow = ({ stop, number, now, onOpen, first, last }) => {
 			first={first}
 			last={last}
 		>
-			<StopBadges stop={stop} now={now} />
+			<StopBadges stop={stop} now={now} isWithdrawn={isWithdrawn} />
 		</Row>
 	);
 };
@@ -56,6 +64,7 @@ export const TransportScreen = ({ navigation, route }) => {
 	const { transportId } = route.params;
 	const transport = useTransport(transportId);
 	const now = useNow();
+	const [showsAll, setShowsAll] = useState(false);
 	const open = stop => navigation.navigate(ROUTE.stop, { transportId, stopId: stop.id });
 	if (!transport) return <GoneScreen what="transport" transportId={transportId} />;
 
@@ -77,9 +86,36 @@ export const TransportScreen = ({ navigation, route }) => {
 		)
 	);
 
+	// A long round opens on the current stop. The stops that are done before it fold into one row.
+	const before = next ? stops.slice(0, stops.indexOf(next)) : [];
+	const folded =
+		showsAll || before.length < FOLDS_FROM
+			? []
+			: before.filter(stop => stop.status === "done");
+	const listed = stops.filter(stop => !folded.includes(stop));
+	const rowOf = (stop, ends) => (
+		<StopRow
+			stop={stop}
+			number={stops.indexOf(stop) + 1}
+			now={now}
+			isWithdrawn={Boolean(transport.withdrawnAt)}
+			onOpen={open}
+			{...ends}
+		/>
+	);
+	const offPlan = offPlanStops(transport).flatMap(stop =>
+		stop.problems.map(problem => describeProblem(stop, problem)),
+	);
+
 	const above = (
 		<>
 			<Notices transportId={transportId} />
+			{before.length > 0 && (
+				<Column gap="sm">
+					<SectionLabel>Current stop</SectionLabel>
+					{rowOf(next)}
+				</Column>
+			)}
 			<Card>
 				<Text variant="title" role="heading">
 					{transportTitle(transport)}
@@ -87,8 +123,13 @@ export const TransportScreen = ({ navigation, route }) => {
 				<TransportBadges transport={transport} />
 				<Fact icon="close-circle-outline" text={transport.rejectReason} />
 				<Fact icon="cube-outline" text={transport.cargo} />
+				<PlannedVehicle transport={transport} />
 				<Fact icon="information-circle-outline" text={transport.notes} />
 			</Card>
+			<OnBoard left={stillOnBoard(transport)} />
+			{offPlan.length > 0 && (
+				<Banner title="At stops or tasks that dispatch removed" lines={offPlan} />
+			)}
 			<RouteMap
 				label="Map of the route"
 				polyline={transport.routePolyline}
@@ -96,6 +137,15 @@ export const TransportScreen = ({ navigation, route }) => {
 				style={styles.map}
 			/>
 			<SectionLabel>{countOf(stops.length, "stop")}</SectionLabel>
+			{folded.length > 0 && (
+				<Row
+					icon="checkmark-done"
+					tone="grey"
+					title={countOf(folded.length, "earlier stop")}
+					detail="Show them"
+					onPress={() => setShowsAll(true)}
+				/>
+			)}
 		</>
 	);
 
@@ -103,18 +153,10 @@ export const TransportScreen = ({ navigation, route }) => {
 		<Frame footer={footer}>
 			<List
 				grouped
-				data={stops}
+				data={listed}
 				above={above}
 				initialNumToRender={4}
-				renderItem={({ item, index }) => (
-					<StopRow
-						stop={item}
-						number={index + 1}
-						now={now}
-						onOpen={open}
-						{...endsOfGroup(index, stops.length)}
-					/>
-				)}
+				renderItem={({ item, index }) => rowOf(item, endsOfGroup(index, listed.length))}
 			/>
 		</Frame>
 	);

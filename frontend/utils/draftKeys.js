@@ -2,6 +2,8 @@
 export const DRAFT = {
 	reject: transportId => ["reject", transportId],
 	task: (transportId, taskId) => ["task", transportId, taskId],
+	label: (transportId, taskId) => ["label", transportId, taskId],
+	earlierTime: (place, step) => ["earlier time", place, step],
 	block: (place, taskId) => ["block", place, taskId],
 	code: place => ["code", place],
 	acceptLabel: (place, code) => ["accept label", place, code.slice(0, 100)],

@@ -10,6 +10,7 @@ export const ROUTE = {
 	transport: "Transport",
 	stop: "Stop",
 	task: "Task",
+	label: "Label",
 	damage: "Damage",
 	closeStop: "CloseStop",
 	picture: "Picture",
@@ -28,11 +29,15 @@ export const ROUTE = {
 };
 
 /** The task's plan travels along, so that its form still works if dispatch removes it meanwhile. */
-export const taskParams = (place, { results, ...task }) => ({ ...place, task });
+export const taskParams = (place, { results, askedAgain, ...task }) => ({
+	...place,
+	task,
+});
 
 // A relaunch returns to these, with what was typed.
 export const FORM_ROUTES = new Set([
 	ROUTE.task,
+	ROUTE.label,
 	ROUTE.damage,
 	ROUTE.closeStop,
 	ROUTE.refuelForm,

@@ -3,10 +3,11 @@ import { useAction } from "../../hooks/useAction.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
+import { REASONS } from "../../utils/words/reasons.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Line } from "../Layout.js";
-import { REASONS, ReasonSheet } from "../tasks/Reason.js";
+import { ReasonSheet } from "../tasks/Reason.js";
 
 const TWICE_AS_WIDE = { ...SHARE_WIDTH, flexGrow: 2 };
 
@@ -43,7 +44,7 @@ export const Decision = ({ transportId, onAccepted }) => {
 					choices={REASONS.reject}
 					draftKey={DRAFT.reject(transportId)}
 					confirm={{ label: "Reject transport", tone: "red" }}
-					onSave={(reason, { id }) => rejectTransport({ id, transportId, reason })}
+					onSave={(why, { id }) => rejectTransport({ id, transportId, ...why })}
 					onClose={() => setRejecting(false)}
 				/>
 			)}

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../Button.js";
 import { EmptyState } from "../EmptyState.js";
-import { Notices } from "./Notices.js";
 import { Screen } from "../Screen.js";
+import { Notices } from "./Notices.js";
+import { UnsavedBanner } from "./UnsavedWork.js";
 
 /** In place of a transport or stop that is no longer in the plan. */
 export const GoneScreen = ({ what, transportId }) => {
@@ -18,6 +19,7 @@ export const GoneScreen = ({ what, transportId }) => {
 			}
 		>
 			<Notices transportId={transportId} />
+			<UnsavedBanner transportId={transportId} />
 			<EmptyState
 				icon="remove-circle-outline"
 				title={`This ${what} is no longer planned`}

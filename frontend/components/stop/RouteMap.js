@@ -7,7 +7,7 @@ import { routeOf } from "../../../contract/geo/route.js";
 import { RouteSketch } from "./RouteSketch.js";
 
 /**
- * `points` are `{id, lat, lon, status?}`, numbered in order. `follow` is the truck's fix;
+ * `points` are `{id, lat, lon}` or stops, numbered in order. `follow` is the truck's fix;
  * with `aim`, the view holds both, and a dotted line joins them.
  */
 export const RouteMap = ({ label, polyline = "", points, follow, aim, style }) => {
@@ -15,12 +15,17 @@ export const RouteMap = ({ label, polyline = "", points, follow, aim, style }) =
 	const palette = usePalette();
 	const [hasTiles, setHasTiles] = useState(canDrawMapbox);
 	const route = routeOf(polyline, points);
-	const pins = points.map(({ id, lat, lon, status }, index) => ({
+	const pins = points.map(({ id, lat, lon, status, problems }, index) => ({
 		id,
 		lat,
 		lon,
 		label: points.length > 1 ? String(index + 1) : "•",
-		color: status === "done" ? palette.finished : palette.action,
+		color:
+			problems?.length > 0
+				? palette.troubled
+				: status === "done"
+					? palette.finished
+					: palette.action,
 	}));
 	const drawing = { route, pins, follow, aim, style: styles.fill };
 

@@ -1,7 +1,13 @@
+import { attemptsAt } from "../../../contract/apply/attempts.js";
+import { describeLeaving, dotted } from "../../../contract/proof/words.js";
 import { useToast } from "../../context/ToastContext.js";
 import { callNumber } from "../../device/links.js";
 import { useNow } from "../../hooks/useNow.js";
-import { hasArrived, windowState } from "../../utils/rules/transportRules.js";
+import {
+	awaitsArrival,
+	isPostponed,
+	windowState,
+} from "../../utils/rules/transportRules.js";
 import { formatWhen } from "../../utils/words/format.js";
 import {
 	describeWindow,
@@ -13,43 +19,53 @@ import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { Fact } from "../Fact.js";
 import { Column } from "../Layout.js";
-import { stopLook, WINDOW_LOOKS } from "../looks.js";
+import { stopLook, WINDOW_LOOKS, WITHDRAWN_LOOK } from "../looks.js";
 import { Text } from "../Text.js";
 import { DeliveryBadge } from "./DeliveryBadge.js";
+import { PlannedVehicle } from "./PlannedVehicle.js";
 
 const LATE = { ...WINDOW_LOOKS.missed, label: "Arrived late" };
 
-// Once the driver is there, the window can no longer be missed.
+// Once the driver has been there, the window can no longer be missed.
 const windowLook = (stop, now) => {
-	if (!hasArrived(stop)) return WINDOW_LOOKS[windowState(stop, now)];
+	if (awaitsArrival(stop) && !isPostponed(stop))
+		return WINDOW_LOOKS[windowState(stop, now)];
 	if (stop.arrivedAt > stop.windowTo) return LATE;
 	return stop.status !== "done" && windowState(stop, now) === "ahead"
 		? WINDOW_LOOKS.ahead
 		: undefined;
 };
 
-export const StopBadges = ({ stop, now }) => {
-	const window = windowLook(stop, now);
+export const StopBadges = ({ stop, now, isWithdrawn }) => {
+	const window = !isWithdrawn && windowLook(stop, now);
 	return (
 		<Badges>
-			<Badge {...stopLook(stop)} />
+			{isWithdrawn && <Badge {...WITHDRAWN_LOOK} />}
+			{!(isWithdrawn && awaitsArrival(stop)) && <Badge {...stopLook(stop)} />}
 			{window && <Badge {...window} />}
 			<DeliveryBadge
 				transportId={stop.transportId}
 				stopId={stop.id}
-				hideIfSent={!hasArrived(stop)}
+				hideIfSent={stop.status === "pending" && !stop.arrivedAt}
 			/>
 		</Badges>
 	);
 };
 
-const describeVisit = ({ arrivedAt, departedAt, outOfOrder }) =>
-	[
-		arrivedAt && `Arrived ${formatWhen(arrivedAt)}${outOfOrder ? ", out of order" : ""}`,
-		departedAt && `Departed ${formatWhen(departedAt)}`,
-	]
-		.filter(Boolean)
-		.join(" · ");
+const describeAttempts = (stop, now) => {
+	const describeStep = (name, visit) =>
+		visit?.at &&
+		`${name} ${formatWhen(visit.at, now, stop.timeZone)}${visit.enteredAt ? " (by hand)" : ""}${visit.outOfOrder ? ", out of order" : ""}`;
+	return attemptsAt(stop).map((attempt, index, all) =>
+		dotted(
+			all.length > 1 && `Attempt ${index + 1}`,
+			attempt.arrival.driverName,
+			describeStep("Arrived", attempt.arrival),
+			describeStep("Departed", attempt.departure),
+			describeLeaving(attempt, false),
+		),
+	);
+};
 
 /** What to do at a stop, for whom and when. */
 export const StopCard = ({ transport, stop }) => {
@@ -71,11 +87,15 @@ export const StopCard = ({ transport, stop }) => {
 					{stopTitle(stop)}
 				</Text>
 			</Column>
-			<StopBadges stop={stop} now={now} />
+			<StopBadges stop={stop} now={now} isWithdrawn={Boolean(transport.withdrawnAt)} />
 			<Column gap="sm">
 				<Fact icon="location-outline" text={stop.name && stop.address} />
 				<Fact icon="time-outline" text={describeWindow(stop, now)} />
-				<Fact icon="flag-outline" text={describeVisit(stop)} />
+				<Fact icon="cube-outline" text={dotted(stop.reference, stop.cargo)} />
+				{describeAttempts(stop, now).map((text, index) => (
+					<Fact key={index} icon="flag-outline" text={text} />
+				))}
+				<PlannedVehicle onlyIfOther transport={transport} />
 				<Fact icon="information-circle-outline" text={stop.instructions} />
 				<Fact icon="person-outline" text={!contactPhone && contactName} />
 			</Column>

@@ -1,65 +1,79 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { standingResults } from "../../../contract/results.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { ROUTE } from "../../utils/routes.js";
-import { isAtStop, openRequiredTasks } from "../../utils/rules/transportRules.js";
+import {
+	awaitsArrival,
+	isAtStop,
+	isPostponed,
+	openRequiredTasks,
+} from "../../utils/rules/transportRules.js";
 import { countOf } from "../../utils/words/format.js";
-import { describeOutcome } from "../../utils/words/transportWords.js";
-import { Badges } from "../Badge.js";
+import { REASONS } from "../../utils/words/reasons.js";
+import { Badge, Badges } from "../Badge.js";
+import { UNSAVED_LOOK } from "../looks.js";
 import { Row, RowGroup } from "../Row.js";
-import { ConfirmSheet } from "../Sheet.js";
-import { REASONS, ReasonSheet } from "../tasks/Reason.js";
-import { DeliveryBadge } from "./DeliveryBadge.js";
+import { ReasonSheet } from "../tasks/Reason.js";
+import { useUnsavedGuard } from "./UnsavedWork.js";
+import { EarlierTimeSheet, STEP_NAMES, UndoSheet } from "./VisitSheets.js";
 
-/** All that can go differently at a stop: damage, leaving early, closing it, and undoing a tap. */
+/** All that can go differently at a stop: damage, leaving early, closing it, and a tap that was wrong or late. */
 export const StopExceptions = ({ stop, place }) => {
 	const navigation = useNavigation();
-	const { departFromStop, undoStep } = useTransportVerbs();
+	const { departFromStop } = useTransportVerbs();
+	const unsaved = useUnsavedGuard(place);
+	// "depart", "undo" or {earlier: step}
 	const [sheet, setSheet] = useState(null);
 	const close = () => setSheet(null);
 
 	const openCount = openRequiredTasks(stop).length;
-	const [step, stepName] = stop.departedAt
-		? ["departed", "Departed"]
-		: ["arrived", "Arrived"];
+	const isHere = isAtStop(stop);
+	const hasVisited = Boolean(stop.arrivedAt) && !stop.inherited;
+	const step = stop.departedAt ? "departed" : "arrived";
+	const closeStop = params =>
+		unsaved.beforeLeaving(
+			() => navigation.navigate(ROUTE.closeStop, { ...place, ...params }),
+			ROUTE.closeStop,
+		);
+	const earlierRow = earlier => (
+		<Row
+			icon="time-outline"
+			tone="grey"
+			title={`${STEP_NAMES[earlier]} earlier`}
+			detail="Give the time by hand"
+			onPress={() =>
+				earlier === "departed" && isHere
+					? unsaved.beforeLeaving(() => setSheet({ earlier }))
+					: setSheet({ earlier })
+			}
+		/>
+	);
 
 	return (
 		<>
-			<RowGroup label="Damage reports">
-				{standingResults(stop.damages).map(report => (
-					<Row
-						key={report.id}
-						icon="warning-outline"
-						tone="amber"
-						title={describeOutcome({ result: report })}
-						onPress={
-							stop.departedAt
-								? undefined
-								: () => navigation.navigate(ROUTE.damage, { ...place, report })
-						}
-					>
-						<Badges>
-							<DeliveryBadge recordId={report.id} />
-						</Badges>
-					</Row>
-				))}
-			</RowGroup>
 			<RowGroup label="If things go wrong">
 				<Row
 					icon="warning-outline"
 					tone="amber"
 					title="Report damage"
 					onPress={() => navigation.navigate(ROUTE.damage, place)}
-				/>
-				{isAtStop(stop) && openCount > 0 && (
+				>
+					{unsaved.work.some(
+						work => work.route.name === ROUTE.damage && !work.reportId,
+					) && (
+						<Badges>
+							<Badge {...UNSAVED_LOOK} />
+						</Badges>
+					)}
+				</Row>
+				{isHere && openCount > 0 && (
 					<Row
 						icon="exit-outline"
 						tone="amber"
 						title="Departed"
 						detail={`With ${countOf(openCount, "task")} open`}
-						onPress={() => setSheet("depart")}
+						onPress={() => unsaved.beforeLeaving(() => setSheet("depart"))}
 					/>
 				)}
 				{stop.status !== "done" && (
@@ -68,14 +82,25 @@ export const StopExceptions = ({ stop, place }) => {
 						tone="red"
 						title="Can't do this stop"
 						detail="Closed, nobody there or refused"
-						onPress={() => navigation.navigate(ROUTE.closeStop, place)}
+						onPress={() => closeStop()}
 					/>
 				)}
-				{stop.arrivedAt && (
+				{isPostponed(stop) && (
+					<Row
+						icon="close-circle-outline"
+						tone="red"
+						title="Not going back"
+						detail="Give it up from where you are"
+						onPress={() => closeStop({ fromAfar: true })}
+					/>
+				)}
+				{(hasVisited || awaitsArrival(stop)) && earlierRow("arrived")}
+				{hasVisited && !(isHere && openCount > 0) && earlierRow("departed")}
+				{hasVisited && (
 					<Row
 						icon="arrow-undo-outline"
 						tone="grey"
-						title={`Undo ${stepName}`}
+						title={`Undo ${STEP_NAMES[step]}`}
 						onPress={() => setSheet("undo")}
 					/>
 				)}
@@ -87,19 +112,22 @@ export const StopExceptions = ({ stop, place }) => {
 					choices={REASONS.task}
 					draftKey={DRAFT.depart(place)}
 					confirm={{ label: "Depart anyway" }}
-					onSave={(reason, { id }) => departFromStop(place, { id, reason })}
+					onSave={(why, { id }) => departFromStop(place, { id, ...why })}
 					onClose={close}
 				/>
 			)}
 			{sheet === "undo" && (
-				<ConfirmSheet
-					title={`Undo ${stepName}?`}
-					text="Your results stay. Dispatch sees the first time and that you undid it."
-					confirm={{ label: "Undo" }}
-					onConfirm={() => undoStep(place, step)}
+				<UndoSheet stop={stop} place={place} step={step} onClose={close} />
+			)}
+			{sheet?.earlier && (
+				<EarlierTimeSheet
+					stop={stop}
+					place={place}
+					step={sheet.earlier}
 					onClose={close}
 				/>
 			)}
+			{unsaved.sheet}
 		</>
 	);
 };

@@ -1,29 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { hasReceipt } from "../../../contract/proof/receipt.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useShareReceipt } from "../../hooks/useShareReceipt.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../../utils/routes.js";
 import {
+	awaitsArrival,
+	canTryAgain,
 	currentStop,
-	hasArrived,
 	isOffer,
+	isOurs,
+	isPostponed,
 	nextTask,
 	skippedStop,
 } from "../../utils/rules/transportRules.js";
-import { stopNumber, stopTitle, taskAction } from "../../utils/words/transportWords.js";
+import { stopTitle, taskAction } from "../../utils/words/transportWords.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Line } from "../Layout.js";
 import { taskIcon } from "../looks.js";
-import { ConfirmSheet } from "../Sheet.js";
+import { ArriveSheet } from "./ArriveSheet.js";
 import { Decision } from "./Decision.js";
 import { NavigateButton } from "./NavigateButton.js";
+import { useUnsavedGuard } from "./UnsavedWork.js";
 
-const isOurs = transport => !transport.withdrawnAt && transport.status !== "rejected";
-
-/** The Button's props for the step after Arrived. */
-const stepAfterArrival = ({ transport, stop, place, navigation, depart }) => {
-	const task = stop.status === "arrived" && nextTask(stop);
+/** The Button's props for the step that is not Arrived. */
+const stepOn = ({ transport, stop, place, navigation, depart }) => {
+	const task = stop.status === "arrived" && !stop.inherited && nextTask(stop);
 	if (task) {
 		return {
 			label: taskAction(task),
@@ -31,7 +35,12 @@ const stepAfterArrival = ({ transport, stop, place, navigation, depart }) => {
 			onPress: () => navigation.navigate(ROUTE.task, taskParams(place, task)),
 		};
 	}
-	if (hasArrived(stop) && !stop.departedAt && !stop.closedByDispatch)
+	if (
+		!awaitsArrival(stop) &&
+		!stop.departedAt &&
+		!stop.inherited &&
+		!stop.closedByDispatch
+	)
 		return { label: "Departed", icon: "exit-outline", onPress: depart };
 
 	const next = isOurs(transport) && currentStop(transport);
@@ -52,27 +61,47 @@ const stepAfterArrival = ({ transport, stop, place, navigation, depart }) => {
 /** The one next action at a stop. One button takes each in turn, and so keeps a screen reader's focus. */
 export const StopFooter = ({ transport, stop, place }) => {
 	const navigation = useNavigation();
-	const { arriveAtStop, departFromStop } = useTransportVerbs();
+	const { arriveAtStop, departFromStop, tryAgain } = useTransportVerbs();
 	const { run, error } = useAction();
+	const receipt = useShareReceipt(place);
+	const unsaved = useUnsavedGuard(place);
 	const [warning, setWarning] = useState(false);
 	if (isOffer(transport)) return <Decision transportId={transport.id} />;
 
-	const isAhead = !hasArrived(stop) && isOurs(transport);
-	const skipped = isAhead && skippedStop(transport, stop.id);
-	const arrive = () => arriveAtStop(place);
-	const depart = () => run(() => departFromStop(place));
-	const step = isAhead
-		? {
-				label: "Arrived",
-				icon: "flag-outline",
-				onPress: () => (skipped ? setWarning(true) : run(arrive)),
-			}
-		: stepAfterArrival({ transport, stop, place, navigation, depart });
+	const mayArrive = awaitsArrival(stop) && isOurs(transport);
+	// A stop to come back to leads on to the others first.
+	const isAhead =
+		mayArrive && (!isPostponed(stop) || currentStop(transport)?.id === stop.id);
+	const arrive = {
+		label: "Arrived",
+		icon: "flag-outline",
+		onPress: () =>
+			skippedStop(transport, stop.id) ? setWarning(true) : run(() => arriveAtStop(place)),
+	};
+	const depart = () => unsaved.beforeLeaving(() => run(() => departFromStop(place)));
+	const step = isAhead ? arrive : stepOn({ transport, stop, place, navigation, depart });
+	const again = isOurs(transport) &&
+		canTryAgain(stop) && {
+			label: "Try again",
+			icon: "refresh",
+			onPress: () => run(() => tryAgain(place)),
+		};
+	const beside = !isAhead && (mayArrive ? arrive : again);
 
 	return (
 		<>
-			{error && <Banner tone="red" title={error} />}
-			<Line wrap>
+			{(error ?? receipt.error) && <Banner tone="red" title={error ?? receipt.error} />}
+			<Line wrap gap="sm">
+				{hasReceipt(stop) && (
+					<Button
+						tone="grey"
+						icon="share-outline"
+						label="Share receipt"
+						iconOnly={Boolean(isAhead || beside) || !stop.departedAt}
+						busy={receipt.busy}
+						onPress={receipt.share}
+					/>
+				)}
 				{isAhead && (
 					<NavigateButton
 						to={stop}
@@ -81,17 +110,17 @@ export const StopFooter = ({ transport, stop, place }) => {
 						style={SHARE_WIDTH}
 					/>
 				)}
+				{beside && <Button tone="blue" {...beside} style={SHARE_WIDTH} />}
 				<Button {...step} style={SHARE_WIDTH} />
 			</Line>
-			{warning && skipped && (
-				<ConfirmSheet
-					title="This stop is out of order"
-					text={`Stop ${stopNumber(transport, skipped.id)}, ${stopTitle(skipped)}, comes first. If you go on, dispatch sees that you changed the order.`}
-					confirm={{ label: "Arrive here anyway" }}
-					onConfirm={arrive}
+			{warning && (
+				<ArriveSheet
+					transport={transport}
+					place={place}
 					onClose={() => setWarning(false)}
 				/>
 			)}
+			{unsaved.sheet}
 		</>
 	);
 };

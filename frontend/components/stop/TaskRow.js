@@ -1,4 +1,5 @@
-import { currentResult, problemWith } from "../../../contract/results.js";
+import { dotted } from "../../../contract/proof/words.js";
+import { isOpen, outcomesOf } from "../../../contract/results.js";
 import { useHasDraft } from "../../hooks/useDraft.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import {
@@ -8,37 +9,40 @@ import {
 	taskTitle,
 } from "../../utils/words/transportWords.js";
 import { Badge, Badges } from "../Badge.js";
-import { taskIcon } from "../looks.js";
+import { outcomeLook, taskIcon, UNSAVED_LOOK } from "../looks.js";
 import { Row } from "../Row.js";
 import { DeliveryBadge } from "./DeliveryBadge.js";
 
 export const TaskRow = ({ transportId, task, onOpen, first, last }) => {
 	const hasDraft = useHasDraft(DRAFT.task(transportId, task.id));
-	const result = currentResult(task);
-	const problem = result && problemWith(task, result);
-	const toDo = [!task.required && "Optional", describeExpected(task)]
-		.filter(Boolean)
-		.join(" · ");
+	const outcomes = isOpen(task) ? [] : outcomesOf(task);
+	const troubled = outcomes.findLast(({ problem }) => problem);
+	const toDo = dotted(
+		!task.required && "Optional",
+		task.askedAgain && "For this attempt too",
+		describeExpected(task),
+	);
+	const isDone = outcomes.length > 0;
 
 	return (
 		<Row
-			icon={result ? (problem ? "warning-outline" : "checkmark") : taskIcon(task)}
-			tone={result ? (problem ? "amber" : "green") : "blue"}
+			{...(isDone ? outcomeLook(troubled ?? {}) : { icon: taskIcon(task), tone: "blue" })}
 			title={taskTitle(task)}
-			detail={result ? describeOutcome({ task, result, problem }) : toDo}
+			detail={isDone ? outcomes.map(describeOutcome).join("\n") : toDo}
 			onPress={onOpen && (() => onOpen(task))}
 			first={first}
 			last={last}
 		>
-			{(result || hasDraft) && (
+			{(isDone || hasDraft) && (
 				<Badges>
-					{problem && problem !== "blocked" && (
-						<Badge icon="warning-outline" tone="amber" label={problemName(problem)} />
+					{troubled && troubled.problem !== "blocked" && (
+						<Badge {...outcomeLook(troubled)} label={problemName(troubled.problem)} />
 					)}
-					{result && <DeliveryBadge transportId={transportId} taskId={task.id} />}
-					{hasDraft && (
-						<Badge icon="pencil-outline" tone="grey" label="Started, not saved" />
+					{outcomes.some(({ result }) => result.afterDeparture) && (
+						<Badge icon="exit-outline" tone="grey" label="After Departed" />
 					)}
+					{isDone && <DeliveryBadge transportId={transportId} taskId={task.id} />}
+					{hasDraft && <Badge {...UNSAVED_LOOK} />}
 				</Badges>
 			)}
 		</Row>

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
+import { stillOnBoard } from "../../../contract/proof/onBoard.js";
 import { SPACE } from "../../context/theme.js";
 import { ROUTE } from "../../utils/routes.js";
-import { currentStop, isOffer } from "../../utils/rules/transportRules.js";
-import { countOf } from "../../utils/words/format.js";
+import { currentStop, isOffer, isPostponed } from "../../utils/rules/transportRules.js";
+import { countOf, formatSpan, formatWhen } from "../../utils/words/format.js";
 import {
 	describeWindow,
 	stopHeading,
@@ -21,6 +22,7 @@ import { Tappable } from "../Tappable.js";
 import { Text } from "../Text.js";
 import { Decision } from "./Decision.js";
 import { DeliveryBadge } from "./DeliveryBadge.js";
+import { PlannedVehicle } from "./PlannedVehicle.js";
 
 export const TransportBadges = ({ transport }) => (
 	<Badges>
@@ -28,6 +30,20 @@ export const TransportBadges = ({ transport }) => (
 		<DeliveryBadge transportId={transport.id} hideIfSent={isOffer(transport)} />
 	</Badges>
 );
+
+/** From the first stop's window to the last one's, each in its own place's time. */
+const describeSpanOfWork = stops => {
+	const timed = stops.filter(stop => stop.windowFrom || stop.windowTo);
+	if (timed.length < 2) return describeWindow(timed[0] ?? {});
+	const [first, last] = [timed[0], timed.at(-1)];
+	const [from, to] = [
+		first.windowFrom ?? first.windowTo,
+		last.windowTo ?? last.windowFrom,
+	];
+	return first.timeZone === last.timeZone
+		? formatSpan(from, to, undefined, first.timeZone)
+		: `${formatWhen(from, undefined, first.timeZone)} – ${formatWhen(to, undefined, last.timeZone)}`;
+};
 
 const Heading = ({ transport, onPress, children }) => (
 	<Tappable onPress={onPress} style={styles.heading}>
@@ -59,9 +75,13 @@ export const TransportCard = ({ transport, onAccepted }) => {
 				/>
 				<Fact
 					icon="time-outline"
-					text={`${countOf(stops.length, "stop")} · ${describeWindow(stops[0])}`}
+					text={`${countOf(stops.length, "stop")} · ${describeSpanOfWork(stops)}`}
 				/>
 				<Fact icon="cube-outline" text={cargo} lines={2} />
+				<PlannedVehicle transport={transport} />
+				{stillOnBoard(transport).length > 0 && (
+					<Fact icon="cube-outline" tone="amber" text="Goods are still on board" />
+				)}
 			</Heading>
 			{isOffer(transport) && (
 				<Decision transportId={transportId} onAccepted={onAccepted} />
@@ -74,6 +94,7 @@ export const TransportCard = ({ transport, onAccepted }) => {
 export const CurrentStopCard = ({ transport }) => {
 	const navigation = useNavigation();
 	const stop = currentStop(transport);
+	const postponed = transport.stops.filter(isPostponed);
 	const open = () =>
 		navigation.navigate(ROUTE.stop, { transportId: transport.id, stopId: stop.id });
 	return (
@@ -87,6 +108,15 @@ export const CurrentStopCard = ({ transport }) => {
 				</Column>
 				<Fact icon="location-outline" text={stop.name && stop.address} />
 				<Fact icon="time-outline" text={describeWindow(stop)} />
+				<Fact
+					icon="refresh"
+					tone="amber"
+					text={
+						postponed.length > 0 && `Come back to: ${postponed.map(stopTitle).join(", ")}`
+					}
+					lines={3}
+				/>
+				<PlannedVehicle onlyIfOther transport={transport} />
 			</Heading>
 			<Button label="Open stop" icon="arrow-forward" onPress={open} />
 		</Card>

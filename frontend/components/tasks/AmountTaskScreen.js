@@ -1,53 +1,94 @@
-import { differsFromExpected, unitOf } from "../../../contract/taskKinds.js";
+import { expectedAmount } from "../../../contract/proof/words.js";
+import {
+	differsFromExpected,
+	NONE,
+	rulesOf,
+	unitOf,
+} from "../../../contract/taskKinds.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { numberAsTyped, readNumber } from "../../utils/forms/readNumber.js";
 import { amountForm, amountRules } from "../../utils/forms/taskForms.js";
-import { formatAmount } from "../../utils/words/format.js";
-import { Button } from "../Button.js";
+import { REASONS } from "../../utils/words/reasons.js";
+import { Button, SHARE_WIDTH } from "../Button.js";
 import { Card } from "../Card.js";
 import { Figure } from "../Fact.js";
-import { Field, NumberField } from "../Field.js";
+import { NumberField } from "../Field.js";
+import { Line } from "../Layout.js";
 import { Screen } from "../Screen.js";
+import { ReasonField } from "./Reason.js";
 
-export const AmountTaskScreen = ({ task, earlier, draftKey, save, onSaved, extras }) => {
+export const AmountTaskScreen = ({
+	task,
+	earlier,
+	draftKey,
+	save,
+	onSaved,
+	above,
+	below,
+}) => {
 	const draft = useDraft(draftKey, {
 		amount: earlier?.number ? numberAsTyped(earlier.number) : "",
 		note: earlier?.note ?? "",
 	});
 	const form = useForm(draft, amountForm(task));
-	const { amount, note } = draft.values;
+	const { amount } = draft.values;
+	const { expectedNumber } = task;
 	const unit = unitOf(task);
 	const rules = amountRules(task);
-	const expected = task.expectedNumber && formatAmount(task.expectedNumber, unit);
-	const differs = differsFromExpected(task, readNumber(amount, rules).value);
+	const isEmpty = amount.trim() === "";
 
-	const saveTyped = () => form.submit((fields, { id }) => save({ id, fields }), onSaved);
+	const saveFields = (fields, { id, files }) => save({ id, fields, files });
+	const answer = fields => () =>
+		form.action.run(() => draft.submit(record => saveFields(fields, record), onSaved));
+	const none = { value: NONE, mismatch: differsFromExpected(task, 0) || undefined };
+
+	// Neither quick answer is offered over a number that was just typed.
+	const footer = (
+		<Line wrap>
+			{(isEmpty || !draft.isStarted) && (
+				<Button tone="grey" label="None" onPress={answer(none)} style={SHARE_WIDTH} />
+			)}
+			{isEmpty && expectedNumber ? (
+				<Button
+					label="As expected"
+					icon="checkmark"
+					onPress={answer({ number: expectedNumber, unit })}
+					style={SHARE_WIDTH}
+				/>
+			) : (
+				<Button
+					label="Save"
+					icon="checkmark"
+					onPress={() => form.submit(saveFields, onSaved)}
+					style={SHARE_WIDTH}
+				/>
+			)}
+		</Line>
+	);
 
 	return (
-		<Screen
-			footer={<Button label="Save" icon="checkmark" onPress={saveTyped} />}
-			error={form.action.error}
-		>
+		<Screen footer={footer} error={form.action.error}>
+			{above}
 			<Card>
-				{expected && <Figure label="Expected" value={expected} />}
+				{expectedNumber && <Figure label="Expected" value={expectedAmount(task)} />}
 				<NumberField
 					large
-					autoFocus={!earlier}
-					label={task.kind === "weight" ? "Weight" : "Quantity"}
+					autoFocus={!earlier && !expectedNumber}
+					label={rulesOf(task).name}
 					unit={unit}
 					rules={rules}
 					{...form.field("amount")}
 				/>
-				{(differs || note !== "") && (
-					<Field
-						multiline
-						label={differs ? "Why does it differ?" : "Note"}
+				{differsFromExpected(task, readNumber(amount, rules).value) && (
+					<ReasonField
+						label="Why does it differ?"
+						choices={REASONS.fate}
 						{...form.field("note")}
 					/>
 				)}
 			</Card>
-			{extras}
+			{below}
 		</Screen>
 	);
 };

@@ -2,9 +2,10 @@ import { useState } from "react";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { countOf } from "../../utils/words/format.js";
+import { REASONS } from "../../utils/words/reasons.js";
 import { taskTitle } from "../../utils/words/transportWords.js";
 import { Button } from "../Button.js";
-import { REASONS, ReasonSheet } from "./Reason.js";
+import { ReasonSheet } from "./Reason.js";
 
 export const BlockSheet = ({ place, tasks, ...sheet }) => {
 	const { blockTasks } = useTransportVerbs();
@@ -16,7 +17,7 @@ export const BlockSheet = ({ place, tasks, ...sheet }) => {
 			choices={REASONS.task}
 			draftKey={DRAFT.block(place, tasks[0].id)}
 			confirm={{ label: "Mark as blocked" }}
-			onSave={reason => blockTasks(place, tasks, { reason })}
+			onSave={why => blockTasks(place, tasks, why)}
 			{...sheet}
 		/>
 	);

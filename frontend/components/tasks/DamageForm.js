@@ -3,16 +3,18 @@ import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
 import { damageForm } from "../../utils/forms/taskForms.js";
-import { Button } from "../Button.js";
+import { Button, SHARE_WIDTH } from "../Button.js";
 import { Card } from "../Card.js";
 import { Field } from "../Field.js";
+import { Line } from "../Layout.js";
 import { Screen } from "../Screen.js";
 import { Text } from "../Text.js";
 import { DraftPhotos } from "./Photos.js";
 
 /**
- * For a damage task and for a report that nobody planned. `earlier` is the result to
- * correct; `onSave` gets `{id, value, files, keptMediaIds}`.
+ * For a damage task and for a report that nobody planned. The button says whether there is
+ * damage, never the text. `earlier` is the result to correct; `onSave` gets `{id, fields,
+ * files, keptMediaIds}`.
  */
 export const DamageForm = ({
 	draftKey,
@@ -20,42 +22,59 @@ export const DamageForm = ({
 	canBeNone,
 	onSave,
 	onSaved,
-	children,
+	above,
+	below,
 }) => {
-	const described = earlier?.value && !isNone(earlier);
+	const wasDamaged = earlier && !isNone(earlier);
+	const earlierText = (wasDamaged ? earlier.value : earlier?.note) ?? "";
 	const draft = useDraft(draftKey, {
-		description: described ? earlier.value : "",
+		description: earlierText,
 		keptMediaIds: earlier?.mediaIds ?? [],
 	});
-	const { description, keptMediaIds } = draft.values;
-	const photos = usePhotos(draft, { keptCount: keptMediaIds.length });
+	const photos = usePhotos(draft, { keptCount: draft.values.keptMediaIds.length });
 	const form = useForm(draft, damageForm);
 
-	const save = () =>
-		form.submit(
-			(values, record) => onSave({ ...record, value: values.description, keptMediaIds }),
-			onSaved,
+	const saveFields = (fields, { id, files, values }) =>
+		onSave({ id, fields, files, keptMediaIds: values.keptMediaIds });
+	const saveNone = record => {
+		const text = record.values.description.trim();
+		// What described the damage goes with it.
+		return saveFields(
+			{ value: NONE, note: wasDamaged && text === earlierText ? undefined : text },
+			record,
 		);
-	const saveNone = () =>
-		form.action.run(() => draft.submit(({ id }) => onSave({ id, value: NONE }), onSaved));
+	};
 
-	// "No damage" must never throw away a description or a photo by a slip of the thumb.
-	const isEmpty = !description.trim() && photos.count === 0;
-	const footer =
-		canBeNone && isEmpty ? (
-			<Button label="No damage" icon="checkmark" onPress={saveNone} />
-		) : (
-			<Button
-				label="Save damage"
-				icon="warning-outline"
-				busy={form.action.busy}
-				onPress={save}
-			/>
-		);
+	const isEmpty = !draft.values.description.trim() && photos.count === 0;
+	const { busy } = form.action;
+	const footer = (
+		<Line wrap>
+			{canBeNone && (
+				<Button
+					tone={isEmpty ? undefined : "grey"}
+					label="No damage"
+					icon="checkmark"
+					busy={busy}
+					onPress={() => form.action.run(() => draft.submit(saveNone, onSaved))}
+					style={SHARE_WIDTH}
+				/>
+			)}
+			{!(canBeNone && isEmpty) && (
+				<Button
+					label="Save damage"
+					icon="warning-outline"
+					busy={busy}
+					onPress={() => form.submit(saveFields, onSaved)}
+					style={SHARE_WIDTH}
+				/>
+			)}
+		</Line>
+	);
 
 	return (
 		<Screen footer={footer} error={form.action.error}>
-			{canBeNone && (
+			{above}
+			{canBeNone && !earlier && (
 				<Text>Look the goods over. Describe any damage, or tap No damage.</Text>
 			)}
 			<Card>
@@ -67,15 +86,7 @@ export const DamageForm = ({
 				/>
 				<DraftPhotos draft={draft} photos={photos} takeLabel="Add photo" />
 			</Card>
-			{described && (
-				<Button
-					tone="grey"
-					icon="checkmark"
-					label="No damage after all"
-					onPress={saveNone}
-				/>
-			)}
-			{children}
+			{below}
 		</Screen>
 	);
 };

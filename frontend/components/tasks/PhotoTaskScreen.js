@@ -1,19 +1,28 @@
-import { Button } from "../Button.js";
-import { EmptyState } from "../EmptyState.js";
-import { DraftPhotos } from "./Photos.js";
-import { Screen } from "../Screen.js";
+import { isOpen } from "../../../contract/results.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
 import { countOf } from "../../utils/words/format.js";
 import { taskTitle } from "../../utils/words/transportWords.js";
+import { Button } from "../Button.js";
+import { EmptyState } from "../EmptyState.js";
+import { Screen } from "../Screen.js";
+import { DraftPhotos } from "./Photos.js";
 
-export const PhotoTaskScreen = ({ task, earlier, draftKey, save, onSaved, extras }) => {
+export const PhotoTaskScreen = ({
+	task,
+	earlier,
+	draftKey,
+	save,
+	onSaved,
+	above,
+	below,
+}) => {
 	const draft = useDraft(draftKey, { keptMediaIds: earlier?.mediaIds ?? [] });
 	const { keptMediaIds } = draft.values;
 	const photos = usePhotos(draft, {
 		keptCount: keptMediaIds.length,
-		startAtOnce: !earlier,
+		startAtOnce: isOpen(task),
 	});
 	const { count } = photos;
 	const action = useAction();
@@ -24,7 +33,7 @@ export const PhotoTaskScreen = ({ task, earlier, draftKey, save, onSaved, extras
 			draft.submit(({ id, files, values }) => {
 				if (files.length + values.keptMediaIds.length === 0)
 					throw new Error("Take a photo first.");
-				return isUnchanged || save({ id, files, keptMediaIds: values.keptMediaIds });
+				return save({ id, files, keptMediaIds: values.keptMediaIds });
 			}, onSaved),
 		);
 
@@ -42,6 +51,7 @@ export const PhotoTaskScreen = ({ task, earlier, draftKey, save, onSaved, extras
 
 	return (
 		<Screen footer={footer} error={action.error}>
+			{above}
 			{count === 0 && !photos.denied && (
 				<EmptyState
 					icon="camera-outline"
@@ -63,7 +73,7 @@ export const PhotoTaskScreen = ({ task, earlier, draftKey, save, onSaved, extras
 					onPress={photos.pick}
 				/>
 			)}
-			{extras}
+			{below}
 		</Screen>
 	);
 };

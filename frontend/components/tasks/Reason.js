@@ -1,31 +1,19 @@
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { reasonForm } from "../../utils/forms/taskForms.js";
+import { reasonCodeOf } from "../../utils/words/reasons.js";
 import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
 import { Field } from "../Field.js";
 import { Sheet } from "../Sheet.js";
 import { Text } from "../Text.js";
 
-export const REASONS = {
-	reject: ["Not enough driving time", "Wrong vehicle", "Can't make the time window"],
-	task: [
-		"Nothing delivered",
-		"Goods missing",
-		"Label unreadable",
-		"Customer refused",
-		"Camera not working",
-	],
-	stop: ["Closed", "Nobody there", "Refused", "No access"],
-	label: ["Relabelled", "Replacement goods"],
-};
-
 /** Picked from a short list, or typed. */
 export const ReasonField = ({ label = "Reason", choices, ...field }) => (
 	<>
 		<Chips
 			label="Common reasons"
-			options={choices.map(value => ({ value, label: value }))}
+			options={Object.keys(choices).map(value => ({ value, label: value }))}
 			value={field.value}
 			onChange={field.onChange}
 		/>
@@ -33,7 +21,7 @@ export const ReasonField = ({ label = "Reason", choices, ...field }) => (
 	</>
 );
 
-/** `onSave(reason, {id})` saves the record. `onSaved` follows, and closes the sheet unless given. */
+/** `onSave({reason, reasonCode}, {id})` saves the record. `onSaved` follows, and closes the sheet unless given. */
 export const ReasonSheet = ({
 	title,
 	text,
@@ -47,7 +35,12 @@ export const ReasonSheet = ({
 	children,
 }) => {
 	const form = useForm(useDraft(draftKey, { reason: "" }), reasonForm);
-	const save = () => form.submit(({ reason }, record) => onSave(reason, record), onSaved);
+	const save = () =>
+		form.submit(
+			({ reason }, record) =>
+				onSave({ reason, reasonCode: reasonCodeOf(choices, reason) }, record),
+			onSaved,
+		);
 	return (
 		<Sheet
 			title={title}

@@ -1,3 +1,4 @@
+import { isScanned } from "../../utils/rules/scanRules.js";
 import {
 	printableCode,
 	stopNumber,
@@ -7,41 +8,58 @@ import {
 } from "../../utils/words/transportWords.js";
 import { Banner } from "../Banner.js";
 
+const nameOf = (task, code) => task?.label ?? task?.expectedCode ?? printableCode(code);
+
 const describeHome = ({ transport, stop }, place) =>
 	`It belongs to stop ${stopNumber(transport, stop.id)}, ${stopTitle(stop)}` +
 	(transport.id === place.transportId ? "." : `, of ${transportTitle(transport)}.`);
 
 const describeWanted = candidates => {
 	if (candidates.length === 0) return "This stop needs no more labels.";
-	const [{ expectedCode }] = candidates;
-	return candidates.length === 1 && expectedCode
-		? `Expected ${expectedCode}.`
+	const [only] = candidates;
+	return candidates.length === 1 && only.expectedCode
+		? `Expected ${taskTitle(only)}.`
 		: "It is not on this stop's list.";
 };
 
 export const VERDICT_TONES = {
 	counted: "green",
 	repeat: "blue",
+	taken: "blue",
+	ending: "blue",
+	contents: "blue",
 	mismatch: "amber",
 	unsaved: "red",
 };
 
-/** What the scanner made of the last label. `onCountTwin` counts a repeat that is expected twice. */
-export const ScanFeedback = ({ verdict, place, onCountTwin }) => {
-	const { kind, task, twin, home, candidates, error } = verdict;
-	const code = printableCode(verdict.code);
-	const words = {
-		counted: () => ({ title: `Scanned ${code}` }),
-		unsaved: () => ({ title: error, lines: [`Scan ${code} again.`] }),
-		repeat: () => ({
-			title: `Already scanned: ${taskTitle(task)}`,
-			lines: [twin && "Another item on the list has the same code."],
-			action: twin && { label: "Count another with this code", onPress: onCountTwin },
-		}),
-		mismatch: () => ({
-			title: `Wrong label: ${code}`,
-			lines: [home ? describeHome(home, place) : describeWanted(candidates)],
-		}),
-	};
-	return <Banner tone={VERDICT_TONES[kind]} {...words[kind]()} />;
+const WORDS = {
+	counted: ({ task, code }) => ({
+		title: `${task ? "Scanned" : "Extra pallet:"} ${nameOf(task, code)}`,
+	}),
+	unsaved: ({ error, code }) => ({
+		title: error,
+		lines: [`Scan ${printableCode(code)} again.`],
+	}),
+	repeat: ({ task, code, twin }) => ({
+		title: `${task && !isScanned(task) ? "Marked as refused" : "Already scanned"}: ${nameOf(task, code)}`,
+		lines: [twin && "Another item on the list has the same code."],
+	}),
+	taken: ({ task }) => ({ title: `Another label was accepted for ${taskTitle(task)}` }),
+	ending: ({ tasks, code }) =>
+		tasks.length === 1
+			? { title: `Only ${taskTitle(tasks[0])} ends in ${code}` }
+			: { title: `${tasks.length} labels end in ${code}`, lines: ["Type more of it."] },
+	contents: () => ({
+		title: "This code is for what is on the pallet",
+		lines: ["Scan the SSCC, the one that starts with (00)."],
+	}),
+	mismatch: ({ code, home, candidates }, place) => ({
+		title: `Wrong label: ${nameOf(home?.task, code)}`,
+		lines: [home ? describeHome(home, place) : describeWanted(candidates)],
+	}),
 };
+
+/** What the scanner made of the last label. */
+export const ScanFeedback = ({ verdict, place }) => (
+	<Banner tone={VERDICT_TONES[verdict.kind]} {...WORDS[verdict.kind](verdict, place)} />
+);

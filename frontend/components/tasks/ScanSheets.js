@@ -3,13 +3,14 @@ import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { codeForm } from "../../utils/forms/taskForms.js";
+import { REASONS } from "../../utils/words/reasons.js";
 import { printableCode, taskTitle } from "../../utils/words/transportWords.js";
 import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
 import { Field } from "../Field.js";
 import { Sheet } from "../Sheet.js";
 import { SectionLabel } from "../Text.js";
-import { REASONS, ReasonSheet } from "./Reason.js";
+import { ReasonSheet } from "./Reason.js";
 
 export const TypeCodeSheet = ({ place, onCode, onClose }) => {
 	const form = useForm(useDraft(DRAFT.code(place), { code: "" }), codeForm);
@@ -39,10 +40,10 @@ export const AcceptLabelSheet = ({ place, code, candidates, onAccept, onClose })
 	const [taskId, setTaskId] = useState(
 		candidates.length === 1 ? candidates[0].id : undefined,
 	);
-	const save = (note, { id }) => {
+	const save = ({ reason, reasonCode }, { id }) => {
 		const task = candidates.find(candidate => candidate.id === taskId);
 		if (!task) throw new Error("Pick the label that this one stands for.");
-		return onAccept(task, code, { id, note, mismatch: true });
+		return onAccept(task, { id, note: reason, reasonCode, mismatch: true });
 	};
 	return (
 		<ReasonSheet

@@ -1,138 +1,85 @@
-import { useDeferredValue, useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
-import { isOpen } from "../../../contract/results.js";
+import { useNavigation } from "@react-navigation/native";
+import { useDeferredValue, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { isOpen, standingResults } from "../../../contract/results.js";
+import { SPACE, TARGET } from "../../context/theme.js";
 import { useScreenAwake } from "../../device/keepAwake.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useLabelScanner } from "../../hooks/useLabelScanner.js";
-import { useStop } from "../../hooks/useTransports.js";
+import { useStop, useTransportVerbs } from "../../hooks/useTransports.js";
+import { ROUTE, taskParams } from "../../utils/routes.js";
 import { isScanned, labelTasks } from "../../utils/rules/scanRules.js";
-import { describeOutcome, taskTitle } from "../../utils/words/transportWords.js";
-import { Banner } from "../Banner.js";
-import { Button, SHARE_WIDTH } from "../Button.js";
 import { CameraBanner } from "../day/PermissionBanners.js";
-import { Icon } from "../Icon.js";
-import { Line } from "../Layout.js";
-import { endsOfGroup, Row } from "../Row.js";
+import { SCROLLING } from "../FormScroll.js";
+import { endsOfGroup } from "../Row.js";
 import { Frame, List } from "../Screen.js";
 import { SectionLabel, Text } from "../Text.js";
 import { BlockSheet } from "./BlockTasks.js";
+import { LabelRow } from "./LabelRow.js";
 import { ScanFeedback, VERDICT_TONES } from "./ScanFeedback.js";
+import { ScanFooter } from "./ScanFooter.js";
 import { AcceptLabelSheet, TypeCodeSheet } from "./ScanSheets.js";
+import { TakeBackSheet } from "./TakeBack.js";
 import { useCamera, Viewfinder } from "./Viewfinder.js";
 
-const MissingLabel = ({ task, onBlock, first, last }) => {
-	const detail = [task.label && task.expectedCode, !task.required && "Optional"];
-	return (
-		<Row
-			title={taskTitle(task)}
-			detail={detail.filter(Boolean).join(" · ")}
-			accessibilityHint="Marks it as blocked"
-			trailing={<Icon name="ban-outline" tone="muted" />}
-			onPress={() => onBlock([task])}
-			first={first}
-			last={last}
-		/>
-	);
+const listOf = stop => {
+	const labels = labelTasks(stop);
+	return [
+		...[...labels.filter(isOpen), ...labels.filter(task => !isOpen(task))].map(task => ({
+			id: `task ${task.id}`,
+			task,
+		})),
+		...standingResults(stop.extras).map(extra => ({ id: `extra ${extra.id}`, extra })),
+	];
 };
 
-export const ScanTaskScreen = ({
-	place,
-	stop: lastKnownStop,
-	task,
-	earlier,
-	onSaved,
-}) => {
+export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
+	const navigation = useNavigation();
 	const stop = useStop(place) ?? lastKnownStop;
+	const { addExtraLabel } = useTransportVerbs();
 	useScreenAwake();
 	const camera = useCamera();
 	const action = useAction();
-	const [isCorrection] = useState(Boolean(earlier));
 	const { verdict, seen, typed, count, scanAgain } = useLabelScanner({
 		place,
 		stop,
-		correctedTaskId: isCorrection ? task.id : undefined,
 		onComplete: onSaved,
 	});
-	// "type", {accept: verdict} or {block: tasks}
+	// "type", {accept: verdict}, {block: tasks} or {extra: result}
 	const [sheet, setSheet] = useState(null);
 	const close = () => setSheet(null);
-	const block = tasks => setSheet({ block: tasks });
 
-	// The compiler leaves these two out, and a deferred value must keep its identity.
-	const labels = useMemo(() => labelTasks(stop), [stop]);
-	const missing = useMemo(() => labels.filter(isOpen), [labels]);
-	// The count comes first; the list follows a frame later.
-	const listed = useDeferredValue(missing);
+	const labels = labelTasks(stop);
+	const missing = labels.filter(isOpen);
 	const stillRequired = missing.filter(label => label.required);
-	const isEnough = stillRequired.length === 0;
-	const blockTheRest = () => block(isEnough ? [task] : stillRequired);
+	// The count comes first; the list follows a frame later.
+	const listed = listOf(useDeferredValue(stop));
 
+	const open = ({ task, extra }) =>
+		extra
+			? setSheet({ extra })
+			: navigation.navigate(ROUTE.label, taskParams(place, task));
 	const afterBlocking = () => {
 		close();
-		if (missing.every(label => sheet.block.some(({ id }) => id === label.id))) onSaved();
+		if (missing.length === sheet.block.length) onSaved();
 	};
 
 	const footer = (
-		<Line wrap>
-			{verdict?.kind === "mismatch" ? (
-				<>
-					{verdict.candidates.length > 0 && (
-						<Button
-							tone="amber"
-							label="Accept with a note"
-							onPress={() => setSheet({ accept: verdict })}
-							style={SHARE_WIDTH}
-						/>
-					)}
-					<Button label="Scan again" onPress={scanAgain} style={SHARE_WIDTH} />
-				</>
-			) : (
-				<>
-					<Button
-						tone="blue"
-						icon="keypad-outline"
-						label="Type code"
-						onPress={() => setSheet("type")}
-						style={SHARE_WIDTH}
-					/>
-					{isEnough && <Button label="Continue" onPress={onSaved} style={SHARE_WIDTH} />}
-					{(!isEnough || isCorrection) && (
-						<Button
-							tone="grey"
-							label="Can't do this"
-							onPress={blockTheRest}
-							style={SHARE_WIDTH}
-						/>
-					)}
-				</>
-			)}
-		</Line>
-	);
-
-	const above = (
-		<>
-			<Text variant="figure" aria-live="polite">
-				{labels.filter(isScanned).length} of {labels.length}
-			</Text>
-			{verdict && (
-				<ScanFeedback
-					verdict={verdict}
-					place={place}
-					onCountTwin={() => action.run(() => count(verdict.twin, verdict.code))}
-				/>
-			)}
-			{camera.denied && (
-				<CameraBanner instead="Or type each code, or mark the labels as blocked." />
-			)}
-			{isCorrection && !verdict && (
-				<Banner
-					tone="blue"
-					title={`Scan ${taskTitle(task)} anew`}
-					lines={[describeOutcome({ task, result: earlier })]}
-				/>
-			)}
-			{missing.length > 0 && <SectionLabel>Still missing</SectionLabel>}
-		</>
+		<ScanFooter
+			verdict={verdict}
+			isEnough={stillRequired.length === 0}
+			onCount={(...counted) => action.run(() => count(...counted))}
+			onAccept={() => setSheet({ accept: verdict })}
+			onExtra={() =>
+				action.run(() =>
+					addExtraLabel(place, { value: verdict.code, entry: verdict.entry }),
+				)
+			}
+			onScanAgain={scanAgain}
+			onType={() => setSheet("type")}
+			onBlock={() => setSheet({ block: stillRequired })}
+			onContinue={onSaved}
+		/>
 	);
 
 	return (
@@ -143,16 +90,35 @@ export const ScanTaskScreen = ({
 				onCode={code => seen(code, { paused: Boolean(sheet) })}
 				style={styles.camera}
 			/>
+			<ScrollView
+				{...SCROLLING}
+				style={styles.tally}
+				contentContainerStyle={styles.tallyContent}
+			>
+				<Text variant="figure" aria-live="polite">
+					{labels.filter(isScanned).length} of {labels.length}
+				</Text>
+				{verdict && <ScanFeedback verdict={verdict} place={place} />}
+			</ScrollView>
 			<List
 				grouped
 				data={listed}
-				above={above}
+				above={
+					<>
+						{camera.denied && (
+							<CameraBanner instead="Or type each code, or mark the labels as blocked." />
+						)}
+						<SectionLabel>{missing.length > 0 ? "Still missing" : "Labels"}</SectionLabel>
+					</>
+				}
 				initialNumToRender={4}
 				style={styles.list}
 				renderItem={({ item, index }) => (
-					<MissingLabel
-						task={item}
-						onBlock={block}
+					<LabelRow
+						transportId={place.transportId}
+						task={item.task}
+						extra={item.extra}
+						onOpen={open}
 						{...endsOfGroup(index, listed.length)}
 					/>
 				)}
@@ -163,7 +129,7 @@ export const ScanTaskScreen = ({
 					place={place}
 					code={sheet.accept.code}
 					candidates={sheet.accept.candidates}
-					onAccept={count}
+					onAccept={(task, fields) => count(task, sheet.accept, fields)}
 					onClose={close}
 				/>
 			)}
@@ -175,11 +141,21 @@ export const ScanTaskScreen = ({
 					onClose={close}
 				/>
 			)}
+			{sheet?.extra && (
+				<TakeBackSheet
+					place={place}
+					outcome={{ result: sheet.extra, isExtra: true }}
+					onTaken={scanAgain}
+					onClose={close}
+				/>
+			)}
 		</Frame>
 	);
 };
 
 const styles = StyleSheet.create({
-	camera: { flex: 2 },
-	list: { flexGrow: 3, flexBasis: 0 },
+	camera: { flex: 2, minHeight: TARGET.main + SPACE.sm },
+	tally: { flexGrow: 0 },
+	tallyContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+	list: { flexGrow: 2, flexBasis: 0, minHeight: TARGET.main },
 });

@@ -1,148 +1,168 @@
-import { useWindowDimensions, View } from "react-native";
+import { useState } from "react";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { readStatement } from "../../../contract/proof/statement.js";
 import { SPACE } from "../../context/theme.js";
 import { themedStyles } from "../../context/ThemeContext.js";
 import { exportSignature } from "../../device/signatureImage.js";
-import { useDraft } from "../../hooks/useDraft.js";
 import { useFileVerbs } from "../../hooks/useFiles.js";
-import { useForm } from "../../hooks/useForm.js";
+import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { useKeyboardShown } from "../../hooks/useKeyboardShown.js";
-import { useTransport } from "../../hooks/useTransports.js";
-import { signatureForm } from "../../utils/forms/taskForms.js";
-import { signedSummary } from "../../utils/words/signedSummary.js";
-import { describeOutcome, transportTitle } from "../../utils/words/transportWords.js";
+import { useSignature } from "../../hooks/useSignature.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
-import { Card } from "../Card.js";
-import { Fact } from "../Fact.js";
 import { Field, FieldError } from "../Field.js";
 import { Column, Line } from "../Layout.js";
 import { Frame, Scroll } from "../Screen.js";
-import { SectionLabel } from "../Text.js";
+import { ConfirmSheet } from "../Sheet.js";
+import { PhotoGrid } from "./Photos.js";
 import { PAD, SignaturePad } from "./SignaturePad.js";
+import { Statement } from "./Statement.js";
 
 // What the header and the footer take of a phone held sideways.
 const BARS_HEIGHT = 190;
+// A stroke that starts nearer to the edge is Android's back gesture.
+const EDGE = 40;
+const SHORT_PHONE = 760;
+const SHOWN_CHANGES = 3;
 
-const Summary = ({ transport, stop }) => (
-	<Card>
-		<SectionLabel>You are signing for</SectionLabel>
-		{transport && (
-			<Fact
-				icon="cube-outline"
-				text={[transportTitle(transport), transport.cargo].filter(Boolean).join(": ")}
-				lines={3}
-			/>
-		)}
-		{signedSummary(stop).map(({ id, title, detail, isProblem }) => (
-			<Fact
-				key={id}
-				icon={isProblem ? "warning-outline" : "checkmark"}
-				tone={isProblem ? "amber" : undefined}
-				text={`${title}: ${detail}`}
-			/>
-		))}
-	</Card>
-);
-
-const usePadSize = () => {
+const useLayout = () => {
 	const { width, height } = useWindowDimensions();
 	const { left, right } = useSafeAreaInsets();
 	const sideways = width > height;
-	const room = width - left - right - 2 * SPACE.lg;
+	const room = width - left - right - 2 * EDGE;
 	const tallest = sideways ? height - BARS_HEIGHT : height * 0.3;
+	const isCramped = useIsCramped();
 	return {
 		sideways,
-		width: Math.min(sideways ? room * 0.6 : room, (tallest * PAD.width) / PAD.height),
+		isShort: height < SHORT_PHONE,
+		fieldsScroll: sideways || isCramped,
+		padWidth: Math.min(sideways ? room * 0.6 : room, (tallest * PAD.width) / PAD.height),
 	};
 };
 
-export const SignatureTaskScreen = ({
-	place,
-	stop,
-	task,
-	earlier,
-	draftKey,
-	save,
-	onSaved,
-	extras,
-}) => {
-	const transport = useTransport(place.transportId);
-	const { keepFile } = useFileVerbs();
-	const draft = useDraft(draftKey, {
-		signerName: earlier?.signerName ?? "",
-		note: "",
-		strokes: [],
-	});
-	const form = useForm(draft, signatureForm);
-	const { sideways, width } = usePadSize();
+export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) => {
 	const styles = useStyles();
+	const { keepFile } = useFileVerbs();
+	const {
+		form,
+		statement,
+		strokes,
+		changedLines,
+		isUntouched,
+		isDoubtful,
+		addStroke,
+		clear,
+	} = useSignature(task);
+	const { sideways, isShort, fieldsScroll, padWidth } = useLayout();
 	const isTyping = useKeyboardShown();
-	const { strokes } = draft.values;
+	const [isAsking, setAsking] = useState(false);
+	const { earlier } = task;
 
 	const saveSignature = () =>
-		form.submit(async ({ signerName, note }, { id }) => {
-			const { base64, mime } = await exportSignature({ strokes, ...PAD });
+		form.submit(async ({ signerName, note }, { id, files }) => {
+			const image = await exportSignature({ strokes, ...PAD });
 			const file = await keepFile({
-				base64,
-				mime,
+				...image,
 				fileName: "signature.png",
 				isSignature: true,
 			});
-			await save({ id, fields: { signerName, note }, files: [file] });
+			await save({
+				id,
+				fields: { signerName, note, statement },
+				files: [file, ...files],
+			});
 		}, onSaved);
 
+	const nextStep = () => {
+		if (isTyping) return { label: "Done typing", onPress: Keyboard.dismiss };
+		if (earlier && isUntouched) return { label: "Keep signature", onPress: onSaved };
+		return {
+			label: "Save signature",
+			onPress: isDoubtful ? () => setAsking(true) : saveSignature,
+		};
+	};
 	const footer = (
 		<Line>
-			<Button
-				iconOnly
-				tone="grey"
-				icon="refresh"
-				label="Clear the pad"
-				onPress={() => draft.set({ strokes: [] })}
-			/>
-			<Button
-				label="Save signature"
-				icon="checkmark"
-				onPress={saveSignature}
-				style={SHARE_WIDTH}
-			/>
+			{!isTyping && (
+				<Button
+					iconOnly
+					tone="grey"
+					icon="refresh"
+					label="Clear the pad"
+					onPress={clear}
+				/>
+			)}
+			<Button icon="checkmark" {...nextStep()} style={SHARE_WIDTH} />
 		</Line>
+	);
+
+	const hideLabel = isShort && !fieldsScroll;
+	const labelled = label => ({
+		label,
+		hideLabel,
+		placeholder: hideLabel ? label : undefined,
+	});
+	const fields = (
+		<>
+			<Field
+				{...labelled("Signer's name")}
+				autoCapitalize="words"
+				autoCorrect={false}
+				returnKeyType="done"
+				{...form.field("signerName")}
+			/>
+			<Field
+				{...labelled("Remark")}
+				multiline
+				style={styles.remark}
+				{...form.field("note")}
+			/>
+		</>
 	);
 
 	return (
 		<Frame footer={footer} error={form.action.error}>
 			<View style={[styles.page, sideways && styles.sideways]}>
 				<Scroll>
-					{earlier && (
+					{changedLines && (
 						<Banner
-							tone="blue"
-							title={describeOutcome({ task, result: earlier })}
-							lines={["A new signature replaces this. Dispatch keeps both."]}
+							title="The facts have changed, so the pad was cleared"
+							lines={[
+								...readStatement(changedLines)
+									.slice(0, SHOWN_CHANGES)
+									.map(({ text }) => text),
+								"Please sign again.",
+							]}
 						/>
 					)}
-					<Summary transport={transport} stop={stop} />
-					<Field
-						label="Signer's name"
-						autoCapitalize="words"
-						autoCorrect={false}
-						returnKeyType="done"
-						{...form.field("signerName")}
-					/>
-					<Field label="Remark" returnKeyType="done" {...form.field("note")} />
-					{extras}
+					{above}
+					{earlier && strokes.length === 0 && (
+						<PhotoGrid whole pictures={earlier.mediaIds.map(id => ({ media: { id } }))} />
+					)}
+					<Statement label="You are signing for" lines={statement} />
+					{fieldsScroll && fields}
+					{below}
 				</Scroll>
-				<Column gap="xs" style={styles.pad}>
+				<Column gap="sm" style={styles.desk}>
+					{!fieldsScroll && fields}
 					<FieldError error={form.errors.strokes} />
 					{!isTyping && (
-						<SignaturePad
-							width={width}
-							strokes={strokes}
-							onStroke={stroke => draft.set({ strokes: [...strokes, stroke] })}
-						/>
+						<View style={[styles.pad, sideways && styles.padBeside]}>
+							<SignaturePad width={padWidth} strokes={strokes} onStroke={addStroke} />
+						</View>
 					)}
 				</Column>
 			</View>
+			{isAsking && (
+				<ConfirmSheet
+					title="Only a dot, and no name"
+					text="This will hardly prove who took the goods. Ask for a signature or a name."
+					confirm={{ label: "Save it anyway", tone: "amber" }}
+					onConfirm={saveSignature}
+					onClose={() => setAsking(false)}
+				/>
+			)}
 		</Frame>
 	);
 };
@@ -150,8 +170,7 @@ export const SignatureTaskScreen = ({
 const useStyles = themedStyles(({ card, line }) => ({
 	page: { flex: 1 },
 	sideways: { flexDirection: "row" },
-	pad: {
-		alignItems: "center",
+	desk: {
 		justifyContent: "center",
 		borderTopWidth: 1,
 		paddingHorizontal: SPACE.lg,
@@ -159,4 +178,7 @@ const useStyles = themedStyles(({ card, line }) => ({
 		backgroundColor: card,
 		borderColor: line,
 	},
+	remark: { maxHeight: 104 },
+	pad: { alignItems: "center" },
+	padBeside: { marginRight: EDGE - SPACE.lg },
 }));

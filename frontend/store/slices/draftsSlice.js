@@ -15,6 +15,10 @@ export const DRAFT_TABLES = { drafts: draft => Array.isArray(draft.files) };
 
 export const draftId = (owner, key) => `${owner} ${JSON.stringify(key)}`;
 
+/** Nothing for another driver's draft. */
+export const draftKey = (owner, id) =>
+	id.startsWith(`${owner} `) ? JSON.parse(id.slice(owner.length)) : undefined;
+
 export const isArriving = file => !file.error && !file.denied;
 
 const slice = createSlice({

@@ -1,3 +1,4 @@
+import { gs1Subject } from "../../../contract/codes/codesMatch.js";
 import { createTurns } from "../turns.js";
 
 // A code that the camera has not reported for this long has left the view.
@@ -7,8 +8,10 @@ const WAIT_FOR_RIGHT_ONE_MS = 600;
 // and is passed over if it comes this soon after the right one.
 const SAME_LABEL_MS = 300;
 
+const KNOWN = new Set(["match", "repeat", "taken"]);
+
 /**
- * Turns the camera's stream of codes into one verdict per label. `judge(code)` gives a
+ * Turns the camera's stream of codes into one verdict per label. `judge(code, entry)` gives a
  * verdict from `judgeScan`, and `act(verdict)` is awaited before the next is judged. If that
  * fails, `typed` rejects; for the camera, `onFailure(code, error)` is called.
  */
@@ -19,7 +22,7 @@ export const createScanSession = ({ judge, act, onFailure, clock }) => {
 
 	const inTurn = createTurns();
 	const fromCamera = (code, step) => inTurn(step).catch(error => onFailure(code, error));
-	const settle = code => act({ ...judge(code), code });
+	const settle = (code, entry) => act({ ...judge(code, entry), code, entry });
 
 	const dropDoubt = () => {
 		clock.clearTimeout(doubt);
@@ -27,21 +30,25 @@ export const createScanSession = ({ judge, act, onFailure, clock }) => {
 	};
 
 	const consider = (code, sighting) => {
-		const verdict = judge(code);
-		const isKnown = verdict.kind === "match" || verdict.kind === "repeat";
-		if (!isKnown && (doubt !== null || sighting.firstAt - rightOneSeenAt < SAME_LABEL_MS))
-			return;
-		if (verdict.kind === "mismatch" || verdict.inDoubt) {
+		const verdict = judge(code, "scanned");
+		// An SSCC goes before its label's other barcodes, and no label has two.
+		const isPallet = gs1Subject(code) === "pallet";
+		const isPassedOver =
+			sighting.firstAt - rightOneSeenAt < SAME_LABEL_MS
+				? !(isPallet && verdict.kind === "free" && !verdict.inDoubt)
+				: doubt !== null && !isPallet;
+		if (isPassedOver && !KNOWN.has(verdict.kind)) return;
+		dropDoubt();
+		if (verdict.kind === "mismatch" || verdict.kind === "contents" || verdict.inDoubt) {
 			doubt = clock.setTimeout(() => {
 				doubt = null;
-				fromCamera(code, () => settle(code));
+				fromCamera(code, () => settle(code, "scanned"));
 			}, WAIT_FOR_RIGHT_ONE_MS);
 			return;
 		}
-		dropDoubt();
 		sighting.isRight = true;
 		rightOneSeenAt = sighting.firstAt;
-		return act({ ...verdict, code });
+		return act({ ...verdict, code, entry: "scanned" });
 	};
 
 	return {
@@ -60,7 +67,7 @@ export const createScanSession = ({ judge, act, onFailure, clock }) => {
 			fromCamera(code, () => consider(code, sighting));
 		},
 
-		typed: code => inTurn(() => settle(code)),
+		typed: code => inTurn(() => settle(code, "typed")),
 
 		/** Makes every label count as newly seen. */
 		reset: () => {

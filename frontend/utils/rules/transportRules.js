@@ -126,5 +126,3 @@ export const windowState = ({ windowFrom, windowTo }, time) => {
 	if (time < Date.parse(windowFrom)) return "ahead";
 	return time > Date.parse(windowTo) ? "missed" : "open";
 };
-
-export const hasArrived = stop => !awaitsArrival(stop);

@@ -1,0 +1,40 @@
+import { isPostponed, openRequiredTasks } from "../../utils/rules/transportRules.js";
+import { countOf } from "../../utils/words/format.js";
+import { describeProblem } from "../../utils/words/transportWords.js";
+import { Banner } from "../Banner.js";
+
+const NAMED_PROBLEMS = 5;
+
+export const StopProblems = ({ stop }) => {
+	const { problems, changedAfterSigning } = stop;
+	const more = problems.length - NAMED_PROBLEMS;
+	return (
+		<>
+			{isPostponed(stop) && !stop.comeBack && openRequiredTasks(stop).length > 0 && (
+				<Banner
+					title={`${countOf(openRequiredTasks(stop).length, "task")} open since you left`}
+					lines={["Tap Arrived when you are there again."]}
+				/>
+			)}
+			{problems.length > 0 && (
+				<Banner
+					title={countOf(problems.length, "problem")}
+					lines={[
+						...problems
+							.slice(0, NAMED_PROBLEMS)
+							.map(problem => describeProblem(stop, problem)),
+						more > 0 && `And ${more} more below`,
+					]}
+				/>
+			)}
+			{changedAfterSigning.length > 0 && (
+				<Banner
+					title="Changed after signing"
+					lines={[
+						`${countOf(changedAfterSigning.length, "result")} not signed for. Dispatch sees this. Get a new signature if the signer is still there.`,
+					]}
+				/>
+			)}
+		</>
+	);
+};

@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import { attemptsAt } from "../../../contract/apply/attempts.js";
+import { standingResults } from "../../../contract/results.js";
+import { isNone } from "../../../contract/taskKinds.js";
+import { useUnsavedWork } from "../../hooks/useUnsavedWork.js";
+import { ROUTE } from "../../utils/routes.js";
+import { countOf } from "../../utils/words/format.js";
+import { describeOutcome } from "../../utils/words/transportWords.js";
+import { Badge, Badges } from "../Badge.js";
+import { outcomeLook, UNSAVED_LOOK } from "../looks.js";
+import { Row, RowGroup } from "../Row.js";
+import { PhotoGrid } from "../tasks/Photos.js";
+import { SectionLabel } from "../Text.js";
+import { DeliveryBadge } from "./DeliveryBadge.js";
+
+/** The evidence that belongs to no task: damage reports, and photos of a stop that was closed. */
+export const StopReports = ({ stop, place }) => {
+	const navigation = useNavigation();
+	const unsaved = useUnsavedWork(place);
+	const photoIds = attemptsAt(stop)
+		.flatMap(attempt => attempt.departures)
+		.flatMap(({ mediaIds = [] }) => mediaIds);
+	return (
+		<>
+			<RowGroup label="Damage reports">
+				{standingResults(stop.damages).map(report => (
+					<Row
+						key={report.id}
+						{...outcomeLook({ problem: !isNone(report) })}
+						title={describeOutcome({ result: report })}
+						detail={
+							report.mediaIds.length > 0 && countOf(report.mediaIds.length, "photo")
+						}
+						onPress={() => navigation.navigate(ROUTE.damage, { ...place, report })}
+					>
+						<Badges>
+							<DeliveryBadge recordId={report.id} />
+							{unsaved.some(work => work.reportId === report.id) && (
+								<Badge {...UNSAVED_LOOK} />
+							)}
+						</Badges>
+					</Row>
+				))}
+			</RowGroup>
+			{photoIds.length > 0 && <SectionLabel>Why it was not served</SectionLabel>}
+			<PhotoGrid pictures={photoIds.map(id => ({ media: { id } }))} />
+		</>
+	);
+};

@@ -1,0 +1,94 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { dotted } from "../../../contract/proof/words.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useDraftVerbs, useUnsavedWork } from "../../hooks/useUnsavedWork.js";
+import { Banner } from "../Banner.js";
+import { Button, SHARE_WIDTH } from "../Button.js";
+import { Card } from "../Card.js";
+import { Line } from "../Layout.js";
+import { UNSAVED_LOOK } from "../looks.js";
+import { Sheet } from "../Sheet.js";
+import { Text } from "../Text.js";
+
+const describeWork = ({ title, about }) => dotted(title, about);
+
+/** Each form can be opened, to save it, or discarded. `onGoOn` follows once none is left. */
+const UnsavedSheet = ({ work, onGoOn, onClose }) => {
+	const navigation = useNavigation();
+	const { discardDrafts } = useDraftVerbs();
+	const { run, error } = useAction();
+	const open = ({ route }) => {
+		onClose();
+		navigation.navigate(route.name, route.params);
+	};
+	const discard = ({ id }) =>
+		run(async () => {
+			await discardDrafts([id]);
+			if (work.length > 1) return;
+			onClose();
+			onGoOn?.();
+		});
+	return (
+		<Sheet title="Save or discard?" error={error} onClose={onClose}>
+			<Text>Dispatch does not get what is not saved.</Text>
+			{work.map(one => (
+				<Card key={one.id}>
+					<Text variant="strong">{describeWork(one)}</Text>
+					<Line wrap>
+						<Button
+							tone="red"
+							label="Discard"
+							aria-label={`Discard ${one.title}`}
+							onPress={() => discard(one)}
+							style={SHARE_WIDTH}
+						/>
+						<Button
+							label="Open to save"
+							aria-label={`Open to save ${one.title}`}
+							onPress={() => open(one)}
+							style={SHARE_WIDTH}
+						/>
+					</Line>
+				</Card>
+			))}
+		</Sheet>
+	);
+};
+
+/** `beforeLeaving(goOn)` first asks about the stop's unsaved forms, but for the one that it leads to. */
+export const useUnsavedGuard = place => {
+	const work = useUnsavedWork(place);
+	const [asked, setAsked] = useState(null);
+	const workBefore = routeName => work.filter(({ route }) => route.name !== routeName);
+	return {
+		work,
+		beforeLeaving: (goOn, routeName) =>
+			workBefore(routeName).length > 0 ? setAsked({ goOn, routeName }) : goOn(),
+		sheet: asked && (
+			<UnsavedSheet
+				work={workBefore(asked.routeName)}
+				onGoOn={asked.goOn}
+				onClose={() => setAsked(null)}
+			/>
+		),
+	};
+};
+
+/** All unsaved forms, or one transport's. It reaches those of a stop that is no longer planned. */
+export const UnsavedBanner = ({ transportId }) => {
+	const work = useUnsavedWork({ transportId });
+	const [isOpen, setOpen] = useState(false);
+	if (work.length === 0) return null;
+	return (
+		<>
+			<Banner
+				icon={UNSAVED_LOOK.icon}
+				title={UNSAVED_LOOK.label}
+				lines={work.map(describeWork)}
+				action={{ label: "Save or discard", onPress: () => setOpen(true) }}
+			/>
+			{isOpen && <UnsavedSheet work={work} onClose={() => setOpen(false)} />}
+		</>
+	);
+};

@@ -1,0 +1,76 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { readStatement } from "../../../contract/proof/statement.js";
+import { countOf } from "../../utils/words/format.js";
+import { Badge } from "../Badge.js";
+import { Icon } from "../Icon.js";
+import { Column, Fill, Line } from "../Layout.js";
+import { Tappable } from "../Tappable.js";
+import { SectionLabel, Text } from "../Text.js";
+
+const Entry = ({ text, isProblem, items, isFirst }) => {
+	const [isUnfolded, setUnfolded] = useState(false);
+	const folds = items.length > 0 && !isProblem;
+	const words = (
+		<Line gap="sm" style={!folds && styles.top}>
+			{isProblem && <Icon name="warning-outline" tone="amber" size={20} />}
+			<Fill>
+				<Text
+					variant={isFirst ? "strong" : "small"}
+					tone={isProblem ? "amber" : undefined}
+				>
+					{text}
+				</Text>
+			</Fill>
+			{folds && <Icon name={isUnfolded ? "chevron-up" : "chevron-down"} tone="muted" />}
+		</Line>
+	);
+	return (
+		<>
+			{folds ? (
+				<Tappable
+					aria-expanded={isUnfolded}
+					onPress={() => setUnfolded(!isUnfolded)}
+					style={styles.fold}
+				>
+					{words}
+				</Tappable>
+			) : (
+				words
+			)}
+			{items.length > 0 && (isUnfolded || !folds) && (
+				<Text variant="small" tone="muted">
+					{items.join("\n")}
+				</Text>
+			)}
+		</>
+	);
+};
+
+/** The lines that a signer sees, which are the lines that are stored. */
+export const Statement = ({ label, lines }) => {
+	const facts = readStatement(lines);
+	const problems = facts.filter(fact => fact.isProblem).length;
+	return (
+		<Column gap="xs">
+			<Line wrap spread gap="xs">
+				<SectionLabel>{label}</SectionLabel>
+				{problems > 0 && (
+					<Badge
+						icon="warning-outline"
+						tone="amber"
+						label={countOf(problems, "problem")}
+					/>
+				)}
+			</Line>
+			{facts.map((fact, index) => (
+				<Entry key={`${index} ${fact.text}`} isFirst={index === 0} {...fact} />
+			))}
+		</Column>
+	);
+};
+
+const styles = StyleSheet.create({
+	top: { alignItems: "flex-start" },
+	fold: { justifyContent: "center" },
+});

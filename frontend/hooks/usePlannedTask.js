@@ -1,0 +1,35 @@
+import { useDeferredValue } from "react";
+import { EMPTY_HISTORY } from "../../contract/apply/settleStop.js";
+import { currentResult, isBlocked, outcomesOf } from "../../contract/results.js";
+import { answers, askedOf } from "../../contract/taskKinds.js";
+import { usePlace } from "./usePlace.js";
+import { useStop } from "./useTransports.js";
+
+/**
+ * The route's stop and task. If dispatch has removed them, `isRemoved` is set and they are
+ * made from what the route carries, so that the form still works.
+ */
+export const usePlannedTask = route => {
+	const place = usePlace(route);
+	// Deferred, so that a form is not redrawn for its own save just before it closes.
+	const plannedStop = useDeferredValue(useStop(place));
+	const planned = plannedStop?.tasks.find(({ id }) => id === route.params.task.id);
+	const task = planned ?? { ...route.params.task, results: [] };
+	const stop = plannedStop ?? {
+		...EMPTY_HISTORY,
+		id: place.stopId,
+		transportId: place.transportId,
+		tasks: [task],
+	};
+	const earlier = currentResult(task);
+	// A correction answers what was asked the first time, whatever the plan says now.
+	const isCorrection = earlier && !isBlocked(earlier) && answers(task, earlier);
+	return {
+		place,
+		stop,
+		task: isCorrection && earlier.asked ? { ...task, ...askedOf(earlier.asked) } : task,
+		earlier: isCorrection ? earlier : undefined,
+		outcomes: earlier ? outcomesOf(task) : [],
+		isRemoved: !planned,
+	};
+};

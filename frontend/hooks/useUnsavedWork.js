@@ -1,0 +1,16 @@
+import { useSelector } from "react-redux";
+import { selectUnsavedWork } from "../store/selectors/draftSelectors.js";
+import { discardDrafts } from "../store/thunks/draftThunks.js";
+import { useVerbs } from "./useVerbs.js";
+
+const VERBS = { discardDrafts };
+
+export const useDraftVerbs = () => useVerbs(VERBS);
+
+/** The forms that the driver has started and not saved: all, or those of a transport or a stop. */
+export const useUnsavedWork = ({ transportId, stopId } = {}) =>
+	useSelector(selectUnsavedWork).filter(
+		({ place }) =>
+			!transportId ||
+			(place?.transportId === transportId && (!stopId || place.stopId === stopId)),
+	);
