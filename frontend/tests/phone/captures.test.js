@@ -155,7 +155,18 @@ test("the signer sees the problems, and dispatch sees a change after signing", a
 	await driver.tap("Departed");
 	await driver.sees("Back to Home");
 	await driver.tap(/Quantity/);
-	await driver.sees(/first undo Departed/);
+	await driver.sees(/as made after Departed/);
+	await driver.tap("Save");
+	await driver.tap(/Quantity/);
+	await driver.tap("None");
+	await driver.sees("After Departed");
+	const { stops } = await driver.dispatchShows({
+		stops: [
+			{ tasks: [{}, { results: [{}, {}, { value: "none", afterDeparture: true }] }] },
+		],
+	});
+	expect(stops[0].visits).toHaveLength(2);
+	expect(stops[0].tasks[1].results[1].note).toBeUndefined();
 });
 
 test("a save that fails says why and keeps the input, and saving again makes one record", async () => {

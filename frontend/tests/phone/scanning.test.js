@@ -5,6 +5,7 @@ import { label, resultsOf, task, transportWith } from "./support/transports.js";
 const driver = driverWithPhone();
 
 const SSCC = "340123450000000017";
+const CONTENTS = "]C102040123450000163712";
 const UNTIL_A_WARNING_IS_DUE_MS = 800;
 const TO_THE_NEXT_LABEL_MS = 350;
 
@@ -73,8 +74,10 @@ test("one scanner takes a stop's labels in any order, and names another stop's",
 		"Goods missing",
 	]);
 
-	await driver.tap("Not done: Goods missing");
+	await driver.tap(/2 of 4 labels/);
 	await driver.scan("A");
+	await driver.sees("Scanned A", "3 of 4");
+	await driver.tap("Continue");
 	await driver.sees("1 problem");
 	const transport = await driver.dispatchShows({
 		stops: [{ problems: [{ taskId: "D" }] }, {}],
@@ -112,4 +115,97 @@ test("without the camera, a task says why, links to settings, and can be typed o
 	await driver.tap("Mark as blocked");
 	await driver.dispatchShows({ status: "done", hasProblems: true });
 	expect(phone.opened).toEqual([{ kind: "settings" }]);
+});
+
+test("with no expected codes, a scan replaces none after a restart, and a pallet's contents are not another pallet", async () => {
+	const free = id => task(id, "barcode");
+	await scannerFor([free("one"), free("two"), free("three"), free("four")]);
+	await eventually(() => expect(phone.isScanning).toBe(true));
+	for (const code of [CONTENTS, `]C100${SSCC}`]) phone.scan(code);
+	await driver.sees("1 of 4");
+	await pause(TO_THE_NEXT_LABEL_MS);
+	await driver.scan(CONTENTS.replace("3712", "3724"));
+	await driver.sees("This code is for what is on the pallet", "1 of 4");
+	await typeCode("SEAL-2");
+	await driver.sees("2 of 4");
+
+	await driver.relaunch();
+	await driver.scan("SEAL-3");
+	await driver.sees("3 of 4");
+	await valuesAtDispatch([`]C100${SSCC}`, "SEAL-2", "SEAL-3"]);
+	const entries = (await driver.recordsOf("task.result")).map(
+		({ payload }) => payload.entry,
+	);
+	expect(entries).toEqual(["scanned", "typed", "scanned"]);
+});
+
+test("each pallet has its own fate, and what is refused is still on board", async () => {
+	const pallet = (id, expectedCode) =>
+		task(id, "barcode", { label: `Pallet ${id}`, expectedCode });
+	await scannerFor([
+		pallet("1", SSCC),
+		pallet("2", "PAL-7702"),
+		pallet("3", "PAL-8802"),
+		pallet("4", "PAL-4"),
+	]);
+	await driver.scan(`]C100${SSCC}`);
+	await driver.sees("Scanned Pallet 1");
+	await typeCode("02");
+	await driver.tap("Extra pallet");
+	await driver.sees("Extra pallet: 02");
+	await typeCode("802");
+	await driver.tap("Count Pallet 3");
+	await driver.sees("2 of 4");
+	await driver.tap(/^Extra pallet/);
+	await driver.tap("Yes, take it back");
+	await driver.tap(/^Pallet 3/);
+	await driver.tap("Remove this scan");
+	await driver.tap("Yes, take it back");
+	await driver.sees("1 of 4");
+	await driver.back();
+
+	phone.queuePhoto({ label: "leaning" });
+	for (const [name, role] of [
+		[/1 of 4 labels/],
+		[/^Pallet 1/],
+		[/Refused/, "radio"],
+		["Save"],
+	])
+		await driver.tap(name, role);
+	await driver.sees("0 of 4");
+	await driver.scan(`]C100${SSCC}`);
+	await driver.sees("Marked as refused: Pallet 1");
+	for (const [name, fate] of [
+		[/^Pallet 2/, /Missing/],
+		[/^Pallet 3/, /Damaged/],
+	]) {
+		await driver.tap(name);
+		await driver.tap(fate, "radio");
+		await driver.tap("Save");
+	}
+	await driver.scan("PAL-4");
+	await driver.sees("2 of 4 labels", "Still on board", "For 1 Quay Road: Pallet 1");
+
+	const transport = await driver.dispatchShows({
+		status: "done",
+		stops: [
+			{
+				problems: [{ kind: "refused" }, { kind: "missing" }, { kind: "damage" }],
+				extras: [{ value: "02", voided: "takenBack" }],
+			},
+		],
+	});
+	expect(resultsOf(transport, "1")[1]).toMatchObject({
+		value: `]C100${SSCC}`,
+		reasonCode: "refused",
+		mediaIds: [expect.any(String)],
+	});
+	expect(resultsOf(transport, "3")[0]).toMatchObject({
+		value: "PAL-8802",
+		entry: "typed",
+		voided: "takenBack",
+	});
+	await driver.tap("Departed");
+	await driver.tap("Back to Home");
+	await driver.sees("Tachograph", "Still on board", "Driving loaded");
 });

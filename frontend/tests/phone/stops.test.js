@@ -105,11 +105,15 @@ test("a capture under way is still saved when its task is removed or the transpo
 
 	await driver.type("Quantity", "6");
 	await driver.dispatcher.withdraw("T1");
+	await driver.sees("Dispatch has withdrawn this transport");
 	await eventually(() =>
 		expect(phone.spoken).toContain("Transport withdrawn: Transport T1"),
 	);
 	await driver.tap("Save");
 	await driver.sees("Transport T1 was withdrawn");
+	await driver.tap("Got it");
+	await driver.seesNo("Transport T1 was withdrawn");
+	await driver.sees("Withdrawn");
 	await driver.dispatchShows({
 		offPlan: [{ payload: { number: 4 } }],
 		stops: [{ tasks: [{ results: [{ number: 6, late: "withdrawn" }] }] }],

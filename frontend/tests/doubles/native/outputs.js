@@ -7,6 +7,7 @@ import {
 } from "../hardware.js";
 
 const { run } = world;
+const RENDER_MS = 50;
 
 const open = (app, entry) => {
 	if (app === "share") presentSystemScreen("The share sheet");
@@ -31,6 +32,15 @@ export const haptics = {
 };
 
 export const print = {
+	// The "PDF" holds what the print view was given. That view loads no local files.
+	printToFileAsync: nativeCall(run, async options => {
+		await new Promise(resolve => setTimeout(resolve, RENDER_MS));
+		if (/src="(?!data:)/.test(options.html)) throw new Error("The page names a file.");
+		const uri = `${world.hardware.container}cache/Print/page.pdf`;
+		world.hardware.files.set(uri, Buffer.from(JSON.stringify(options)));
+		return { uri, numberOfPages: 1 };
+	}),
+
 	printAsync: nativeCall(run, ({ html }) => {
 		presentSystemScreen("The print dialogue");
 		world.hardware.printed.push(html);
