@@ -4,7 +4,7 @@ import {
 	selectTransport,
 	selectTransports,
 } from "../store/selectors/viewSelectors.js";
-import { noticeDismissed } from "../store/slices/copySlice.js";
+import { isHeld, noticeDismissed } from "../store/slices/copySlice.js";
 import { addExtraLabel, takeBack } from "../store/thunks/resultThunks.js";
 import {
 	acceptTransport,
@@ -48,4 +48,7 @@ export const useIsWithdrawn = id =>
 
 export const useStop = place => useSelector(state => selectStop(state, place));
 
-export const useNotices = () => useSelector(state => state.copy.notices);
+export const useNotices = () =>
+	useSelector(state => state.copy.notices).filter(
+		notice => !isHeld(notice) && notice.lines.length > 0,
+	);

@@ -48,7 +48,7 @@ export const LabelScreen = ({ navigation, route }) => {
 			const wasThere =
 				result && answers(task, result) && fate.reasonCode !== REASON.missing;
 			const fields = {
-				...(wasThere && { value: result.value, entry: result.entry }),
+				...(wasThere && { value: result?.value, entry: result?.entry }),
 				...fate,
 			};
 			return saveResult(place, {

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { isOpen, standingResults } from "../../../contract/results.js";
+import { groupBy } from "../../../contract/apply/entries.js";
+import { isOpen, outcomesOf, standingResults } from "../../../contract/results.js";
 import { SPACE, TARGET } from "../../context/theme.js";
 import { useScreenAwake } from "../../device/keepAwake.js";
 import { useAction } from "../../hooks/useAction.js";
@@ -22,15 +23,18 @@ import { AcceptLabelSheet, TypeCodeSheet } from "./ScanSheets.js";
 import { TakeBackSheet } from "./TakeBack.js";
 import { useCamera, Viewfinder } from "./Viewfinder.js";
 
+/** What is missing comes first, then what is wrong, then the rest. */
 const listOf = stop => {
-	const labels = labelTasks(stop);
-	return [
-		...[...labels.filter(isOpen), ...labels.filter(task => !isOpen(task))].map(task => ({
-			id: `task ${task.id}`,
-			task,
-		})),
-		...standingResults(stop.extras).map(extra => ({ id: `extra ${extra.id}`, extra })),
-	];
+	const rank = task =>
+		isOpen(task) ? "open" : outcomesOf(task).at(-1).problem ? "wrong" : "clean";
+	const ranked = groupBy(labelTasks(stop), rank);
+	const rows = name =>
+		(ranked.get(name) ?? []).map(task => ({ id: `task ${task.id}`, task }));
+	const extras = standingResults(stop.extras).map(extra => ({
+		id: `extra ${extra.id}`,
+		extra,
+	}));
+	return [...rows("open"), ...extras, ...rows("wrong"), ...rows("clean")];
 };
 
 export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
@@ -61,7 +65,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 			: navigation.navigate(ROUTE.label, taskParams(place, task));
 	const afterBlocking = () => {
 		close();
-		if (missing.length === sheet.block.length) onSaved();
+		if (missing.length === sheet?.block?.length) onSaved();
 	};
 
 	const footer = (
@@ -72,7 +76,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 			onAccept={() => setSheet({ accept: verdict })}
 			onExtra={() =>
 				action.run(() =>
-					addExtraLabel(place, { value: verdict.code, entry: verdict.entry }),
+					addExtraLabel(place, { value: verdict?.code, entry: verdict?.entry }),
 				)
 			}
 			onScanAgain={scanAgain}
@@ -111,7 +115,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 						<SectionLabel>{missing.length > 0 ? "Still missing" : "Labels"}</SectionLabel>
 					</>
 				}
-				initialNumToRender={4}
+				initialNumToRender={5}
 				style={styles.list}
 				renderItem={({ item, index }) => (
 					<LabelRow
@@ -129,7 +133,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 					place={place}
 					code={sheet.accept.code}
 					candidates={sheet.accept.candidates}
-					onAccept={(task, fields) => count(task, sheet.accept, fields)}
+					onAccept={(task, fields) => count(task, sheet?.accept, fields)}
 					onClose={close}
 				/>
 			)}

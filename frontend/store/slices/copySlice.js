@@ -42,6 +42,8 @@ export const COPY_TABLES = {
 	...forEachList(() => isWholePage),
 };
 
+export const isHeld = notice => Boolean(notice.heldFor);
+
 const withNotices = (notices, added, resolvedIds) => {
 	if (added.length === 0 && !notices.some(({ id }) => resolvedIds.includes(id)))
 		return notices;
@@ -57,9 +59,24 @@ const slice = createPlainSlice({
 	name: "copy",
 	initialState,
 	reducers: {
-		copyEmptied: () => initialState,
+		/** The owner's `notices` wait, unseen by the next driver, until they sign in again. */
+		copyReleased: ({ owner, notices }, held) => ({
+			owner: null,
+			notices: [
+				...notices.filter(isHeld),
+				...held.map(notice => ({ ...notice, id: owner + notice.id, heldFor: owner })),
+			],
+		}),
 
-		copyClaimed: (_, owner) => ({ owner }),
+		copyEmptied: ({ notices }) => ({ ...initialState, notices: notices.filter(isHeld) }),
+
+		copyClaimed: ({ notices }, owner) => ({
+			owner,
+			notices: notices.map(notice => {
+				const { heldFor, ...own } = notice;
+				return heldFor === owner ? { ...own, id: own.id.slice(owner.length) } : notice;
+			}),
+		}),
 
 		/**
 		 * `cursor` is `{byVehicle, isAtEnd}`, or null to fetch everything anew. Each vehicle has
@@ -98,6 +115,7 @@ const slice = createPlainSlice({
 
 export const copyReducer = slice.reducer;
 export const {
+	copyReleased,
 	copyEmptied,
 	copyClaimed,
 	cursorMoved,

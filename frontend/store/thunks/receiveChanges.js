@@ -1,10 +1,8 @@
 import { indexById } from "../../../contract/apply/entries.js";
 import { isUnread } from "../../../contract/vocabulary.js";
 import { isExpired } from "../../utils/rules/directiveRules.js";
-import { isOffer } from "../../utils/rules/transportRules.js";
 import { lostUnitNotices } from "../../utils/words/couplingNotices.js";
-import { describePlanChanges } from "../../utils/words/planChanges.js";
-import { transportTitle } from "../../utils/words/transportWords.js";
+import { readTransportNews } from "../../utils/words/planNotices.js";
 import { selectServiceTime } from "../selectors/clockSelectors.js";
 import { selectCopiedTransports, selectCouplings } from "../selectors/viewSelectors.js";
 import { entriesOfList } from "../slices/copyLists.js";
@@ -38,22 +36,6 @@ const outdatedTransports = (unreadable, known) =>
 		.filter(({ list, id }) => list === "transports" && known.has(id))
 		.map(({ id }) => ({ ...known.get(id), outdated: true }));
 
-const newsOfTransport = (transport, before) => {
-	const wasOffered = before && !before.withdrawnAt && before.status !== "rejected";
-	if (isOffer(transport) && !wasOffered) return [{ kind: "transport", transport }];
-	const lines = before ? describePlanChanges(before, transport) : [];
-	return lines.length > 0 ? [{ kind: "change", transport, lines }] : [];
-};
-
-const planNoticeId = transport => `plan ${transport.id}`;
-
-const planNotice = ({ transport, lines }) => ({
-	id: planNoticeId(transport),
-	transportId: transport.id,
-	title: `${transportTitle(transport)} ${transport.withdrawnAt ? "was withdrawn" : "has changed"}`,
-	lines,
-});
-
 const notYetIn = (copy, list, entries) => {
 	if (entries.length === 0) return entries;
 	const known = indexById(entriesOfList(copy[list], list));
@@ -82,10 +64,12 @@ export const receiveChanges =
 		const directives = page.directives.filter(directive => !isExpired(directive, now));
 		const isOwn = ({ driverId = account.driver.id }) => driverId === account.driver.id;
 		const unread = page.messages.filter(isUnread);
+		const whole = indexById(transports);
+		const told = page.transports.map(one =>
+			readTransportNews(whole.get(one.id) ?? one, known.get(one.id), state.copy.notices),
+		);
 		const news = [
-			...transports.flatMap(transport =>
-				newsOfTransport(transport, known.get(transport.id)),
-			),
+			...told.flatMap(one => one.news),
 			...notYetIn(state.copy, "messages", unread).map(message => ({
 				kind: "message",
 				message,
@@ -95,7 +79,6 @@ export const receiveChanges =
 				directive,
 			})),
 		];
-		const ofKind = kind => news.filter(item => item.kind === kind);
 		const onVehicle = entry => ({ vehicleId, ...entry });
 
 		dispatch(updateAccount(account, page));
@@ -108,13 +91,13 @@ export const receiveChanges =
 					tachoSnapshots: page.tachoSnapshots.filter(isOwn).map(onVehicle),
 				},
 				notices: [
-					...ofKind("change").map(planNotice),
+					...told.flatMap(one => one.notices),
 					...lostUnitNotices(page.couplings, selectCouplings(state), account.vehicles),
 					...page.unreadable.map(unreadableNotice),
 				],
 				resolvedIds: [
 					...transports.map(({ id }) => unreadableId("transports", id)),
-					...ofKind("transport").map(({ transport }) => planNoticeId(transport)),
+					...told.flatMap(one => one.resolvedIds),
 				],
 				now: selectServiceTime(state, clock.now()),
 			}),

@@ -3,10 +3,12 @@ import { credentialsSchema } from "../../../contract/schemas/protocol.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 import { within } from "../../utils/within.js";
 import { describeExpiry } from "../../utils/words/outboxWords.js";
+import { noticesToHold } from "../../utils/words/planNotices.js";
 import { describeSaveFailure } from "../../utils/words/saveFailure.js";
 import { selectCountsLeftBehind } from "../selectors/outboxSelectors.js";
 import { selectIsOffDuty, selectIsShiftHere } from "../selectors/shiftSelectors.js";
-import { copyClaimed, copyEmptied } from "../slices/copySlice.js";
+import { selectCopiedTransports } from "../selectors/viewSelectors.js";
+import { copyClaimed, copyEmptied, copyReleased, isHeld } from "../slices/copySlice.js";
 import { phoneChanged } from "../slices/phoneSlice.js";
 import {
 	accountChanged,
@@ -29,8 +31,14 @@ const ownerOf = (address, driver) =>
 const claimCopy =
 	owner =>
 	async (dispatch, getState, { commit, dropUnreadableCopy }) => {
-		if (getState().copy.owner === owner) return;
-		dispatch(copyClaimed(null));
+		const { copy } = getState();
+		if (copy.owner === owner) return;
+		const own = copy.notices.filter(notice => !isHeld(notice));
+		dispatch(
+			copyReleased(
+				copy.owner ? noticesToHold(selectCopiedTransports(getState()), own) : [],
+			),
+		);
 		await commit("copy");
 		dispatch(copyEmptied());
 		await commit("copy");

@@ -1,4 +1,5 @@
 import { PNG } from "pngjs";
+import { world } from "../doubles/hardware.js";
 import { phone } from "../doubles/phone.js";
 import { driverWithPhone, eventually } from "./support/driver.js";
 import { resultsOf, task, transportWith } from "./support/transports.js";
@@ -20,6 +21,7 @@ test("a kill with the camera open returns to the task, with the note and the pho
 	await eventually(async () => {
 		const rows = await phone.storage.multiGet(await phone.storage.getAllKeys());
 		expect(rows.join()).toContain('"awaitsPhoto":true');
+		expect(world.hardware.photos).toEqual([]);
 	});
 	phone.leavePendingPhoto({ label: "corner" });
 	await driver.relaunch();

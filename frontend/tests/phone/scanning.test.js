@@ -130,6 +130,7 @@ test("with no expected codes, a scan replaces none after a restart, and a pallet
 	await driver.sees("2 of 4");
 
 	await driver.relaunch();
+	await driver.tap(/2 of 4 labels/);
 	await driver.scan("SEAL-3");
 	await driver.sees("3 of 4");
 	await valuesAtDispatch([`]C100${SSCC}`, "SEAL-2", "SEAL-3"]);

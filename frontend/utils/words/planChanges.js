@@ -1,17 +1,12 @@
 import isEqual from "fast-deep-equal";
-import { indexById } from "../../../contract/apply/entries.js";
+import { compact, indexById } from "../../../contract/apply/entries.js";
+import { dotted } from "../../../contract/proof/words.js";
+import { askedOf } from "../../../contract/taskKinds.js";
 import { countOf } from "./format.js";
 import { describeWindow, stopTitle, taskTitle } from "./transportWords.js";
 
 const NAMED_TASKS = 3;
-const TASK_FIELDS = [
-	"kind",
-	"required",
-	"label",
-	"expectedCode",
-	"expectedNumber",
-	"unit",
-];
+const TASK_FIELDS = ["required", ...Object.keys(askedOf({}))];
 
 const TRANSPORT_CHANGES = [
 	[["cargo"], ({ cargo }) => `The cargo is now: ${cargo || "not given"}`],
@@ -22,11 +17,32 @@ const TRANSPORT_CHANGES = [
 
 const STOP_CHANGES = [
 	[["address", "lat", "lon"], ({ address }) => `new address, ${address}`],
-	[["windowFrom", "windowTo"], stop => `new time, ${describeWindow(stop, 0)}`],
+	[
+		["windowFrom", "windowTo", "timeZone"],
+		stop => `new time, ${describeWindow(stop, 0)}`,
+	],
 	[["name", "kind"], () => "new name or kind of stop"],
+	[
+		["reference", "cargo"],
+		({ reference, cargo }) =>
+			`the goods are now ${dotted(reference, cargo) || "not given"}`,
+	],
 	[["contactName", "contactPhone"], () => "new contact"],
 	[["instructions"], ({ instructions = "none" }) => `new instructions, ${instructions}`],
 ];
+
+const pick = (entry, fields) =>
+	compact(Object.fromEntries(fields.map(field => [field, entry[field]])));
+const fieldsOf = rules => rules.flatMap(([fields]) => fields);
+
+/** As much of a transport as `describePlanChanges` compares. */
+export const outlineOf = transport => ({
+	...pick(transport, ["id", "reference", "withdrawnAt", ...fieldsOf(TRANSPORT_CHANGES)]),
+	stops: transport.stops.map(stop => ({
+		...pick(stop, ["id", ...fieldsOf(STOP_CHANGES)]),
+		tasks: stop.tasks.map(task => pick(task, ["id", ...TASK_FIELDS])),
+	})),
+});
 
 const differ = (before, after, fields) =>
 	fields.some(field => before[field] !== after[field]);

@@ -80,6 +80,8 @@ export class File {
 		};
 	}
 
+	base64 = nativeCall(run, () => world.hardware.files.get(this.uri).toString("base64"));
+
 	// Both finish later, so a missing `await` shows.
 	copy = nativeCall(run, async (target, options) => copyTo(this, await target, options));
 

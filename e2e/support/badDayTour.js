@@ -1,0 +1,85 @@
+import {
+	label,
+	task,
+	transportWith,
+} from "../../frontend/tests/phone/support/transports.js";
+
+const CODES = ["PAL-101", "PAL-102", "PAL-103", "PAL-104", "PAL-105", "PAL-106"];
+
+const roundOf = () => {
+	const count = task("count", "quantity", {
+		label: "Crates",
+		expectedNumber: 18,
+		unit: "crates",
+	});
+	const plan = transportWith(
+		[task("first", "photo")],
+		[...CODES.map(label), count, task("sign", "signature")],
+	);
+	const names = ["Hansen Bakery", "Nordlicht Market"];
+	const stops = plan.stops.map((stop, index) => ({
+		...stop,
+		kind: "unload",
+		name: names[index],
+		reference: `DN-70${index}`,
+		cargo: "6 pallets, 18 crates",
+	}));
+	return { ...plan, reference: "TR-2050", vehicleId: "truck-2", stops };
+};
+
+/** The screens of a round with a closed stop and a refused pallet. It starts and ends on Home. */
+export const tourABadDay = async (app, look) => {
+	const taps = async (...names) => {
+		for (const name of names) await app.tap(name);
+	};
+	await app.dispatcher.putTransport(roundOf());
+	await app.sees("TR-2050");
+	await taps("Accept", "Open stop", /^Photo/);
+	await look("arrive-first");
+	await taps("Close", /^Can't do this stop/);
+	await app.tap("Closed", "radio");
+	await app.tap("Come back later");
+	await app.sees("Next stop");
+	await look("stop-come-back");
+
+	await taps("Next stop", /^Arrived earlier/);
+	await look("earlier-time");
+	await taps("Close", "Arrived");
+	await app.holdUp(...CODES.slice(0, 5));
+	await app.tap("Scan labels");
+	await app.sees("5 of 6");
+	await app.lookAway();
+	await app.tap(/^PAL-101/);
+	await app.takePhoto("leaning", () => app.tap("Refused", "radio"));
+	await app.control("Remove photo 1").waitFor();
+	await look("label");
+	await taps("Save", /^PAL-106/);
+	await app.tap("Missing", "radio");
+	await app.tap("Save");
+	await look("scanner-fates");
+	await app.tap("Continue");
+	await app.sees("As expected");
+	await look("quantity-expected");
+	await app.type("Quantity", "17");
+	await app.tap("Missing", "radio");
+	await app.tap("Save");
+	await app.type("Remark", "Cartons not opened");
+	await app.sign();
+	await look("signature-problems");
+	await taps("Save signature", "Report damage");
+	await app.type("What is damaged?", "Dent");
+	await app.back();
+	await app.tap("Departed");
+	await look("unsaved");
+	await app.tap("Discard Damage report");
+	await app.sees("Still on board", "Try again");
+	await look("stop-refused");
+	await app.tap(/^All stops and route/);
+	await look("transport-bad-day");
+	await app.back();
+	await app.back();
+	await app.sees("Come back to: Hansen Bakery");
+	await look("home-bad-day");
+	await app.dispatcher.withdraw("T1");
+	await app.tap("Got it");
+};

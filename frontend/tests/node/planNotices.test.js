@@ -1,0 +1,87 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { unreachableError } from "../../../contract/apiError.js";
+import { noticeDismissed } from "../../store/slices/copySlice.js";
+import { endSession } from "../../store/thunks/sessionThunks.js";
+import { acceptTransport, arriveAtStop } from "../../store/thunks/transportThunks.js";
+import { FIRST_STOP, planOf } from "./support/plans.js";
+import { MINUTE, PLATFORMS, startShift } from "./support/world.js";
+
+const PLAN = planOf();
+const at = address => ({ ...PLAN, stops: [{ ...PLAN.stops[0], address }] });
+
+const noticesOn = phone =>
+	phone
+		.state()
+		.copy.notices.filter(({ heldFor, lines }) => !heldFor && lines.length > 0)
+		.map(({ title, lines }) => [title, ...lines]);
+
+test("a notice tells the difference from what the driver last saw, across a restart", async () => {
+	const { phone, dispatcher, pass } = await startShift({ plan: at("X") });
+	const change = async plan => {
+		dispatcher.putTransport(plan);
+		await pass(MINUTE);
+		return noticesOn(phone).flatMap(([, ...lines]) => lines);
+	};
+	assert.deepEqual(await change(at("Y")), ["Y: new address, Y"]);
+	await phone.launch();
+	assert.deepEqual(await change({ ...at("Z"), cargo: "Sand" }), [
+		"Z: new address, Z",
+		"The cargo is now: Sand",
+	]);
+	assert.deepEqual(await change(at("X")), []);
+	await change(at("Y"));
+	phone.dispatch(noticeDismissed("plan T1"));
+	assert.deepEqual(await change(at("X")), ["X: new address, X"]);
+});
+
+for (const platform of PLATFORMS) {
+	test(`a driver hears what changed while another used the phone, and the other does not (${platform})`, async () => {
+		const { phone, dispatcher, pass } = await startShift({ plan: PLAN, platform });
+		for (const id of ["T2", "T3"]) dispatcher.putTransport({ ...PLAN, id });
+		await pass(MINUTE);
+		for (const transportId of ["T1", "T2", "T3"])
+			await phone.dispatch(acceptTransport(transportId));
+		await pass(MINUTE);
+		const handTo = async username => {
+			await phone.dispatch(endSession());
+			await phone.signIn(username);
+			await pass(MINUTE);
+		};
+
+		await handTo("noreject");
+		dispatcher.withdraw("T1");
+		dispatcher.putTransport({ ...at("Mill Lane"), id: "T2" });
+		await phone.launch();
+		await pass(MINUTE);
+		assert.deepEqual(noticesOn(phone), []);
+
+		await handTo("paid");
+		assert.deepEqual(noticesOn(phone).sort(), [
+			[
+				"Transport T1 was withdrawn",
+				"It is no longer yours. All that you recorded still goes to dispatch.",
+			],
+			["Transport T2 has changed", "Mill Lane: new address, Mill Lane"],
+		]);
+	});
+}
+
+test("a driver is told who did the transport that they were given", async () => {
+	const { phone, addPhone, dispatcher, pass } = await startShift({ plan: PLAN });
+	const next = addPhone();
+	await next.launch();
+	await next.signIn("noreject");
+	phone.network = () => Promise.reject(unreachableError());
+	await phone.dispatch(arriveAtStop(FIRST_STOP));
+	await phone.saveResult(1);
+	dispatcher.putTransport({ ...PLAN, driverId: "noreject" });
+	await pass(MINUTE);
+
+	phone.network = null;
+	await pass(11 * MINUTE);
+	assert.deepEqual(noticesOn(next), [
+		["Marta Keller has done Transport T1", "Marta Keller was at Dock Road 1."],
+	]);
+	assert.equal(next.alerts.shown.at(-1).body, "Marta Keller was at Dock Road 1.");
+});
