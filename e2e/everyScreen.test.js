@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import path from "node:path";
-import { test } from "node:test";
+import { describe, test } from "node:test";
 import axe from "axe-core";
 import { settingsChanged } from "../frontend/store/slices/settingsSlice.js";
+import { tourABadDay } from "./support/badDayTour.js";
 import { openDriverApp } from "./support/driverApp.js";
 import { tourEveryScreen } from "./support/tour.js";
 
@@ -81,7 +82,7 @@ const findAxeFaults = async () => {
 	);
 };
 
-test("every screen works, fits and passes axe: by day, by night, and 320 dp wide with text at 200%", async t => {
+const checkScreensOf = tour => async t => {
 	const folder = process.env.SCREENSHOT_DIR;
 	const app = await openDriverApp({
 		env: { DEMO_READINGS: "true" },
@@ -100,7 +101,7 @@ test("every screen works, fits and passes axe: by day, by night, and 320 dp wide
 	};
 
 	const faults = [];
-	await tourEveryScreen(app, "Day", async screen => {
+	await tour(app, async screen => {
 		if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
 		for (const [name, look] of Object.entries(LOOKS)) {
 			await changeTo(look);
@@ -114,4 +115,16 @@ test("every screen works, fits and passes axe: by day, by night, and 320 dp wide
 		}
 	});
 	assert.deepEqual([...faults, ...page.errors, ...page.blocked], []);
-});
+};
+
+describe(
+	"every screen works, fits and passes axe: by day, by night, and 320 dp wide with text at 200%",
+	{ concurrency: 2 },
+	() => {
+		test(
+			"on a usual day",
+			checkScreensOf((app, look) => tourEveryScreen(app, "Day", look)),
+		);
+		test("on a bad day", checkScreensOf(tourABadDay));
+	},
+);

@@ -27,13 +27,13 @@ const roundOf = () => {
 	return { ...plan, reference: "TR-2050", vehicleId: "truck-2", stops };
 };
 
-/** The screens of a round with a closed stop and a refused pallet. It starts and ends on Home. */
+/** The screens of a round with a closed stop and a refused pallet. */
 export const tourABadDay = async (app, look) => {
 	const taps = async (...names) => {
 		for (const name of names) await app.tap(name);
 	};
 	await app.dispatcher.putTransport(roundOf());
-	await app.sees("TR-2050");
+	await app.signIn();
 	await taps("Accept", "Open stop", /^Photo/);
 	await look("arrive-first");
 	await taps("Close", /^Can't do this stop/);
@@ -80,6 +80,4 @@ export const tourABadDay = async (app, look) => {
 	await app.back();
 	await app.sees("Come back to: Hansen Bakery");
 	await look("home-bad-day");
-	await app.dispatcher.withdraw("T1");
-	await app.tap("Got it");
 };

@@ -71,7 +71,7 @@ export const LabelScreen = ({ navigation, route }) => {
 			>
 				<SavedResult stop={stop} outcomes={outcomes} />
 				<Card>
-					<Fact icon="barcode-outline" text={task.expectedCode} />
+					<Fact icon="barcode-outline" text={task.label && task.expectedCode} />
 					<SectionLabel>What became of it?</SectionLabel>
 					<Chips
 						label="What became of it?"

@@ -110,7 +110,7 @@ export const TransportScreen = ({ navigation, route }) => {
 	const above = (
 		<>
 			<Notices transportId={transportId} />
-			{before.length > 0 && (
+			{next && transport.status !== "accepted" && (
 				<Column gap="sm">
 					<SectionLabel>Current stop</SectionLabel>
 					{rowOf(next)}

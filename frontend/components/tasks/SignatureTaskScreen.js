@@ -140,7 +140,7 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 					{earlier && strokes.length === 0 && (
 						<PhotoGrid whole pictures={earlier.mediaIds.map(id => ({ media: { id } }))} />
 					)}
-					<Statement label="You are signing for" lines={statement} />
+					<Statement lines={statement} />
 					{fieldsScroll && fields}
 					{below}
 				</Scroll>

@@ -1,8 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { readStatement } from "../../../contract/proof/statement.js";
-import { countOf } from "../../utils/words/format.js";
-import { Badge } from "../Badge.js";
 import { Icon } from "../Icon.js";
 import { Column, Fill, Line } from "../Layout.js";
 import { Tappable } from "../Tappable.js";
@@ -48,21 +46,11 @@ const Entry = ({ text, isProblem, items, isFirst }) => {
 };
 
 /** The lines that a signer sees, which are the lines that are stored. */
-export const Statement = ({ label, lines }) => {
+export const Statement = ({ lines }) => {
 	const facts = readStatement(lines);
-	const problems = facts.filter(fact => fact.isProblem).length;
 	return (
 		<Column gap="xs">
-			<Line wrap spread gap="xs">
-				<SectionLabel>{label}</SectionLabel>
-				{problems > 0 && (
-					<Badge
-						icon="warning-outline"
-						tone="amber"
-						label={countOf(problems, "problem")}
-					/>
-				)}
-			</Line>
+			<SectionLabel>You are signing for</SectionLabel>
 			{facts.map((fact, index) => (
 				<Entry key={`${index} ${fact.text}`} isFirst={index === 0} {...fact} />
 			))}
