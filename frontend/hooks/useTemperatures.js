@@ -1,4 +1,4 @@
-import { millisecondsInDay } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { byTime } from "../../contract/apply/entries.js";
@@ -11,41 +11,53 @@ const KEPT_ON_PHONE_MS = 7 * millisecondsInDay;
 
 const iso = time => new Date(time).toISOString();
 
+// A period that follows the clock is fetched again once a minute.
+const queryFor = ({ vehicleId, from, to }) => ({
+	vehicleId,
+	from: iso(from),
+	to: iso(Math.ceil(to / millisecondsInMinute) * millisecondsInMinute),
+});
+
 /**
- * `{sensors}`, `{loading}` or `{error, retry}` for a vehicle and a period. The phone holds
- * the last week of the current vehicle; anything else is fetched.
+ * `{legs}`, each with its `sensors`; or `{loading}`, or `{error, retry}`. The phone holds the
+ * last week of the current vehicle; anything else is fetched. `subject` names the report,
+ * whose readings stay on screen while newer ones are fetched.
  */
-export const useTemperatures = ({ vehicleId, from, to }, now) => {
+export const useTemperatures = (legs, subject, now) => {
 	const dispatch = useDispatch();
 	const kept = useSelector(selectAllTemperatures);
-	const isKept =
-		useSelector(selectVehicleId) === vehicleId && from >= now - KEPT_ON_PHONE_MS;
+	const currentId = useSelector(selectVehicleId);
+	const isKept = ({ vehicleId, from }) =>
+		vehicleId === currentId && from >= now - KEPT_ON_PHONE_MS;
 	const [tries, setTries] = useState(0);
 	const [fetched, setFetched] = useState({});
-	const request = JSON.stringify([vehicleId, from, to, tries]);
+	const queries = JSON.stringify(legs.map(leg => (isKept(leg) ? null : queryFor(leg))));
+	const request = JSON.stringify([subject, legs.map(isKept), tries]);
 
 	useEffect(() => {
-		if (isKept) return undefined;
 		let isWanted = true;
-		dispatch(fetchTemperatures({ vehicleId, from: iso(from), to: iso(to) }))
+		Promise.all(
+			JSON.parse(queries).map(query => query && dispatch(fetchTemperatures(query))),
+		)
 			.then(
-				readings => ({ readings: readings.sort(byTime("at")) }),
+				ofLegs => ({ ofLegs: ofLegs.map(readings => readings?.sort(byTime("at"))) }),
 				error => ({ error: error.message }),
 			)
 			.then(outcome => isWanted && setFetched({ ...outcome, request }));
 		return () => {
 			isWanted = false;
 		};
-	}, [dispatch, isKept, vehicleId, from, to, request]);
+	}, [dispatch, queries, request]);
 
-	const answer = fetched.request === request ? fetched : {};
-	const readings = isKept ? kept : answer.readings;
-	const sensors = readings && bySensor(readingsIn(readings, vehicleId, { from, to }));
-	const error = isKept ? undefined : answer.error;
+	const { ofLegs, error } = fetched.request === request ? fetched : {};
+	if (error) return { error, retry: () => setTries(tries + 1) };
+	if (!ofLegs && !legs.every(isKept)) return { loading: true };
 	return {
-		sensors,
-		error,
-		loading: !sensors && !error,
-		retry: () => setTries(tries + 1),
+		legs: legs.map((leg, index) => ({
+			...leg,
+			sensors: bySensor(
+				readingsIn(isKept(leg) ? kept : ofLegs[index], leg.vehicleId, leg),
+			),
+		})),
 	};
 };

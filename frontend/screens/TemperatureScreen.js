@@ -1,85 +1,110 @@
 import { useState } from "react";
 import { ActivityIndicator } from "react-native";
+import { formatSpan } from "../../contract/proof/times.js";
 import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
-import { EmptyState } from "../components/EmptyState.js";
-import { lastDays, ofTransport, PeriodPicker } from "../components/day/PeriodPicker.js";
-import { Screen } from "../components/Screen.js";
+import { PeriodPicker } from "../components/day/PeriodPicker.js";
 import { SensorCard } from "../components/day/SensorCard.js";
+import { EmptyState } from "../components/EmptyState.js";
+import { Row } from "../components/Row.js";
+import { Screen } from "../components/Screen.js";
+import { Text } from "../components/Text.js";
 import { printHtml } from "../device/printer.js";
 import { useAction } from "../hooks/useAction.js";
 import { useNow } from "../hooks/useNow.js";
 import { useSession } from "../hooks/useSession.js";
+import { useStatuses } from "../hooks/useStatuses.js";
 import { useTemperatures } from "../hooks/useTemperatures.js";
 import { useTransports } from "../hooks/useTransports.js";
+import { hasStarted } from "../utils/rules/carriage.js";
+import { periodOf } from "../utils/rules/temperatures.js";
+import { isOffer, needsDriver } from "../utils/rules/transportRules.js";
 import { temperatureReportHtml } from "../utils/words/temperatureReport.js";
-import { isOffer } from "../utils/rules/transportRules.js";
+import { truckNote } from "../utils/words/temperatureWords.js";
 import { transportTitle } from "../utils/words/transportWords.js";
 
+// Seen from 1970, no day is today.
+const WITH_DATES = 0;
+
 const wasTaken = transport => !isOffer(transport) && transport.status !== "rejected";
+
+const Leg = ({ leg: { plate, from, to, note, sensors } }) => (
+	<>
+		<Row icon="truck" tone="blue" title={plate} detail={formatSpan(from, to, WITH_DATES)}>
+			{note && <Text variant="small">{note}</Text>}
+		</Row>
+		{sensors.length === 0 && (
+			<EmptyState
+				icon="thermometer-outline"
+				title="No readings"
+				hint="None arrived from this truck for this period."
+			/>
+		)}
+		{sensors.map(sensor => (
+			<SensorCard key={sensor.sensor} sensor={sensor} from={from} to={to} />
+		))}
+	</>
+);
 
 export const TemperatureScreen = () => {
 	const now = useNow();
 	const action = useAction();
 	const { driver, vehicle, vehicles } = useSession();
+	const { statuses } = useStatuses();
 	const transports = useTransports().filter(wasTaken).reverse();
-	const [choice, setChoice] = useState(() => {
-		const running = transports.find(
-			({ status, withdrawnAt }) => status === "in_progress" && !withdrawnAt,
-		);
-		return running ? ofTransport(running, now) : lastDays(1, now);
+	const [picked, setPicked] = useState(() => {
+		const running = transports.find(one => needsDriver(one, now) && hasStarted(one));
+		return running ? { kind: "transport", transportId: running.id } : { kind: "today" };
 	});
 
-	const { from, to, transport } = choice;
-	const vehicleId = transport?.vehicleId ?? vehicle.id;
-	const { sensors, loading, error, retry } = useTemperatures(
-		{ vehicleId, from, to },
-		now,
+	const transport = transports.find(({ id }) => id === picked.transportId);
+	const choice = picked.transportId && !transport ? { kind: "today" } : picked;
+	const period = periodOf(
+		{ ...choice, transport },
+		{ statuses, vehicleId: vehicle.id, now },
 	);
+	const readings = useTemperatures(period?.legs ?? [], choice, now);
+	const legs = readings.legs?.map((leg, index) => ({
+		...leg,
+		plate: vehicles.find(({ id }) => id === leg.vehicleId)?.plate ?? leg.vehicleId,
+		note: truckNote(period, index),
+	}));
 
 	const print = () =>
-		action.run(() => {
-			const facts = {
-				Transport: transport && transportTitle(transport),
-				Cargo: transport?.cargo,
-				Vehicle: vehicles.find(({ id }) => id === vehicleId)?.plate ?? vehicleId,
-				"Printed by": driver.name,
-			};
-			return printHtml(temperatureReportHtml({ facts, period: { from, to }, sensors }));
-		});
+		action.run(() =>
+			printHtml(temperatureReportHtml({ transport, period, legs, driver, now })),
+		);
 
 	return (
 		<Screen
 			footer={
-				sensors?.length > 0 && (
+				legs?.some(({ sensors }) => sensors.length > 0) && (
 					<Button label="Print" icon="print-outline" onPress={print} />
 				)
 			}
 			error={action.error}
 		>
-			<PeriodPicker
-				transports={transports}
-				choice={choice}
-				now={now}
-				onChange={setChoice}
-			/>
-			{loading && <ActivityIndicator aria-label="Fetching readings" size="large" />}
-			{error && (
-				<Banner
-					title="These readings are not on the phone"
-					lines={[error, "This vehicle's last 7 days work without signal."]}
-					action={{ label: "Try again", onPress: retry }}
-				/>
-			)}
-			{sensors?.length === 0 && (
+			<PeriodPicker {...{ transports, choice, period, now }} onChange={setPicked} />
+			{transport && <Text variant="heading">{transportTitle(transport)}</Text>}
+			{!period && (
 				<EmptyState
 					icon="thermometer-outline"
-					title="No readings"
-					hint="None arrived for this period. Try another."
+					title="Not started"
+					hint="A transport's report begins at its first arrival."
 				/>
 			)}
-			{sensors?.map(sensor => (
-				<SensorCard key={sensor.sensor} sensor={sensor} from={from} to={to} />
+			{readings.loading && (
+				<ActivityIndicator aria-label="Fetching readings" size="large" />
+			)}
+			{readings.error && (
+				<Banner
+					title="These readings are not on the phone"
+					lines={[readings.error, "This vehicle's last 7 days work without signal."]}
+					action={{ label: "Try again", onPress: readings.retry }}
+				/>
+			)}
+			{legs?.map((leg, index) => (
+				<Leg key={index} leg={leg} />
 			))}
 		</Screen>
 	);

@@ -1,38 +1,22 @@
 import { format } from "date-fns/format";
-import { startOfDay } from "date-fns/startOfDay";
-import { subDays } from "date-fns/subDays";
 import { useState } from "react";
-import { formatWhen } from "../../utils/words/format.js";
 import { readForm } from "../../utils/forms/formFields.js";
-import { datesForm, periodOfTransport } from "../../utils/rules/temperatures.js";
+import { hasStarted } from "../../utils/rules/carriage.js";
+import { datesForm } from "../../utils/rules/temperatures.js";
 import { transportTitle } from "../../utils/words/transportWords.js";
 import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
-import { AS_TYPED, Field } from "../Field.js";
 import { ChoiceRow } from "../ChoiceRows.js";
-import { Row, RowGroup } from "../Row.js";
+import { AS_TYPED, Field } from "../Field.js";
+import { RowGroup } from "../Row.js";
 import { Sheet } from "../Sheet.js";
-
-/* A choice is `{kind, from, to, transport?}`. */
-
-export const lastDays = (days, now) => ({
-	kind: days === 1 ? "today" : "week",
-	from: startOfDay(subDays(now, days - 1)).getTime(),
-	to: now,
-});
-
-export const ofTransport = (transport, now) => ({
-	kind: "transport",
-	transport,
-	...periodOfTransport(transport, now),
-});
 
 const typedDay = time => format(time, "yyyy-MM-dd");
 
-const DatesSheet = ({ choice, now, onPick, onClose }) => {
+const DatesSheet = ({ period, now, onPick, onClose }) => {
 	const [typed, setTyped] = useState({
-		first: typedDay(choice.from),
-		last: typedDay(choice.to),
+		first: typedDay(period?.from ?? now),
+		last: typedDay(period?.to ?? now),
 	});
 	const [errors, setErrors] = useState({});
 	const field = name => ({
@@ -59,22 +43,23 @@ const DatesSheet = ({ choice, now, onPick, onClose }) => {
 	);
 };
 
-const TransportSheet = ({ transports, choice, now, onPick, onClose }) => (
+const TransportSheet = ({ transports, choice, onPick, onClose }) => (
 	<Sheet title="Which transport?" onClose={onClose}>
 		<RowGroup role="radiogroup" aria-label="Transport">
 			{transports.map(transport => (
 				<ChoiceRow
 					key={transport.id}
 					title={transportTitle(transport)}
-					selected={transport.id === choice.transport?.id}
-					onPress={() => onPick(ofTransport(transport, now))}
+					detail={!hasStarted(transport) && "Not started"}
+					selected={transport.id === choice.transportId}
+					onPress={() => onPick({ kind: "transport", transportId: transport.id })}
 				/>
 			))}
 		</RowGroup>
 	</Sheet>
 );
 
-export const PeriodPicker = ({ transports, choice, now, onChange }) => {
+export const PeriodPicker = ({ transports, choice, period, now, onChange }) => {
 	const [sheet, setSheet] = useState(null);
 	const options = [
 		...(transports.length > 0 ? [{ value: "transport", label: "Transport" }] : []),
@@ -83,8 +68,7 @@ export const PeriodPicker = ({ transports, choice, now, onChange }) => {
 		{ value: "dates", label: "Dates" },
 	];
 	const pickKind = kind => {
-		if (kind === "today" || kind === "week")
-			onChange(lastDays(kind === "today" ? 1 : 7, now));
+		if (kind === "today" || kind === "week") onChange({ kind });
 		else setSheet(kind);
 	};
 	const onClose = () => setSheet(null);
@@ -92,19 +76,13 @@ export const PeriodPicker = ({ transports, choice, now, onChange }) => {
 		onChange(picked);
 		onClose();
 	};
-	const span = `${formatWhen(choice.from, 0)}\nto ${formatWhen(choice.to, 0)}`;
 
 	return (
 		<>
 			<Chips label="Period" options={options} value={choice.kind} onChange={pickKind} />
-			<Row
-				icon="calendar-outline"
-				title={choice.transport ? transportTitle(choice.transport) : span}
-				detail={choice.transport && span}
-			/>
-			{sheet === "dates" && <DatesSheet {...{ choice, now, onPick, onClose }} />}
+			{sheet === "dates" && <DatesSheet {...{ period, now, onPick, onClose }} />}
 			{sheet === "transport" && (
-				<TransportSheet {...{ transports, choice, now, onPick, onClose }} />
+				<TransportSheet {...{ transports, choice, onPick, onClose }} />
 			)}
 		</>
 	);

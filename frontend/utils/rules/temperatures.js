@@ -1,27 +1,29 @@
 import { endOfDay } from "date-fns/endOfDay";
+import { startOfDay } from "date-fns/startOfDay";
+import { subDays } from "date-fns/subDays";
 import { z } from "zod";
 import { groupBy } from "../../../contract/apply/entries.js";
 import { refuse, typedWith } from "../forms/formFields.js";
 import { readDate } from "../forms/readTime.js";
-import { isFinished } from "./transportRules.js";
+import { carriageOf } from "./carriage.js";
 
 /* A period is `{from, to}` in ms. */
 
 export const formatCelsius = celsius => `${celsius.toFixed(1).replace("-0.0", "0.0")} °C`;
 
-/** From the first arrival, or from when it was made, to its last record or now. */
-export const periodOfTransport = (transport, now) => {
-	const times = transport.stops
-		.flatMap(stop => [
-			stop.arrivedAt,
-			stop.departedAt,
-			...stop.tasks.map(task => task.results.at(-1)?.doneAt),
-		])
-		.filter(Boolean)
-		.sort();
-	const from = Date.parse(times[0] ?? transport.createdAt) || now;
-	const end = isFinished(transport) && (times.at(-1) ?? transport.withdrawnAt);
-	return { from, to: end ? Date.parse(end) : now };
+const DAYS_SHOWN = { today: 1, week: 7 };
+
+/**
+ * A report's period, with a leg for each truck. A `choice` is `{kind}`, with `from` and `to`
+ * for "dates" and `transport` for "transport".
+ */
+export const periodOf = (choice, context) => {
+	if (choice.kind === "transport") return carriageOf(choice.transport, context);
+	const { vehicleId, now } = context;
+	const from =
+		choice.from ?? startOfDay(subDays(now, DAYS_SHOWN[choice.kind] - 1)).getTime();
+	const to = Math.max(from, Math.min(choice.to ?? now, now));
+	return { from, to, legs: [{ vehicleId, from, to }] };
 };
 
 export const datesForm = now => {

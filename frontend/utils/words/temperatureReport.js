@@ -1,73 +1,179 @@
 import { format } from "date-fns/format";
-import escape from "escape-html";
 import { groupBy } from "../../../contract/apply/entries.js";
-import { countOf } from "./format.js";
-import { layOutChart } from "../temperatureChart.js";
+import { html } from "../../../contract/proof/html.js";
+import { RECEIPT_STYLE } from "../../../contract/proof/receiptStyle.js";
+import { formatInFull } from "../../../contract/proof/times.js";
 import { formatCelsius, summarise } from "../rules/temperatures.js";
+import { layOutChart } from "../temperatureChart.js";
+import { countOf } from "./format.js";
+import { transportTitle } from "./transportWords.js";
 
-const CHART = { width: 680, height: 200 };
-const MOST_SINGLE_ROWS = 300;
+const CHART = { width: 660, height: 170 };
+const MOST_SINGLE_READINGS = 300;
+const READINGS_A_ROW = 3;
 
-const STYLE = `
-	@page { margin: 16mm; }
-	body { font: 11pt/1.4 Helvetica, Arial, sans-serif; color: #000; }
-	h1 { font-size: 18pt; margin: 0 0 4pt; }
-	h2 { font-size: 13pt; margin: 18pt 0 2pt; }
-	p { margin: 0 0 2pt; }
-	header { break-inside: avoid; }
-	svg { width: 100%; font-size: 13px; }
-	table { width: 100%; border-collapse: collapse; font-size: 10pt; }
-	tr { break-inside: avoid; }
-	th, td { padding: 2pt 6pt; border-bottom: 0.5pt solid #bbb; text-align: right; }
-	th:first-child, td:first-child { text-align: left; }
-`;
+const STYLE = html`<style>
+	h3 {
+		margin: 0;
+		font-size: 15px;
+	}
+	svg {
+		width: 100%;
+		font-size: 12px;
+		fill: #554e46;
+	}
+	table {
+		table-layout: fixed;
+		font-size: 11px;
+		font-variant-numeric: tabular-nums;
+	}
+	td {
+		border-top: 1px solid #e2ddd6;
+		white-space: nowrap;
+	}
+	.truck {
+		margin-top: 16px;
+		break-inside: avoid;
+		break-after: avoid;
+	}
+	.pairs th:nth-child(odd) {
+		width: 21%;
+	}
+	.pairs tr > :nth-child(2n + 3) {
+		padding-left: 10px;
+		border-left: 1px solid #554e46;
+	}
+</style>`;
 
-const stamp = time => format(time, "yyyy-MM-dd HH:mm");
+const spanOf = ({ from, to }) => `${formatInFull(from)} to ${formatInFull(to)}`;
 
-const chartOf = (sensor, period) => {
-	const { left, right, path, gridYs, labels } = layOutChart(sensor, period, CHART);
-	return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${CHART.width} ${CHART.height}">
-		${gridYs.map(y => `<path d="M${left} ${y}H${right}" stroke="#bbb"/>`).join("")}
-		<path d="${path}" fill="none" stroke="#003FB1" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/>
-		${labels.map(({ text, x, y, anchor }) => `<text x="${x}" y="${y}" text-anchor="${anchor}">${text}</text>`).join("")}
+const offsetOf = time => new Date(time).getTimezoneOffset();
+
+// Where the clocks changed, a time alone could be either of two.
+const stampIn =
+	({ from, to }) =>
+	time =>
+		format(
+			time,
+			offsetOf(from) === offsetOf(to) ? "yyyy-MM-dd HH:mm" : "yyyy-MM-dd HH:mm x",
+		);
+
+const chartOf = (sensor, leg) => {
+	const { left, right, path, gridYs, labels } = layOutChart(sensor, leg, CHART);
+	return html`<svg viewBox="0 0 ${CHART.width} ${CHART.height}">
+		${gridYs.map(y => html`<path d="M${left} ${y}H${right}" stroke="#e2ddd6" />`)}
+		<path
+			d="${path}"
+			fill="none"
+			stroke="#004bd5"
+			stroke-width="2"
+			stroke-linecap="round"
+			stroke-linejoin="round"
+		/>
+		${labels.map(({ text, x, y, anchor }) => html`<text x="${x}" y="${y}" text-anchor="${anchor}">${text}</text>`)}
 	</svg>`;
 };
 
-const rowsOf = readings => {
-	if (readings.length <= MOST_SINGLE_ROWS) {
-		const rows = readings.map(({ at, celsius }) => [stamp(at), formatCelsius(celsius)]);
-		return [["Time", "Temperature"], ...rows];
-	}
-	const hours = groupBy(readings, ({ at }) => at.slice(0, "YYYY-MM-DDTHH".length));
-	const rows = [...hours].map(([hour, inHour]) => {
-		const { min, mean, max } = summarise(inHour);
-		return [stamp(`${hour}:00Z`), inHour.length, ...[min, mean, max].map(formatCelsius)];
-	});
-	return [["Hour from", "Readings", "Lowest", "Mean", "Highest"], ...rows];
+const eachReading = (readings, stamp) => ({
+	look: "pairs",
+	head: Array(READINGS_A_ROW).fill(["Time", "Reading"]).flat(),
+	rows: Array.from({ length: Math.ceil(readings.length / READINGS_A_ROW) }, (_, row) =>
+		readings
+			.slice(row * READINGS_A_ROW, (row + 1) * READINGS_A_ROW)
+			.flatMap(({ at, celsius }) => [stamp(at), formatCelsius(celsius)]),
+	),
+});
+
+const eachHour = (readings, stamp) => ({
+	head: ["Hour from", "Readings", "Lowest", "Mean", "Highest"],
+	rows: [...groupBy(readings, ({ at }) => at.slice(0, "YYYY-MM-DDTHH".length))].map(
+		([hour, inHour]) => {
+			const { min, mean, max } = summarise(inHour);
+			return [
+				stamp(`${hour}:00Z`),
+				inHour.length,
+				...[min, mean, max].map(formatCelsius),
+			];
+		},
+	),
+});
+
+const tableOf = (readings, leg) => {
+	const layOut = readings.length <= MOST_SINGLE_READINGS ? eachReading : eachHour;
+	const { look, head, rows } = layOut(readings, stampIn(leg));
+	return html`<table class="${look}">
+		<thead>
+			<tr>
+				${head.map(name => html`<th>${name}</th>`)}
+			</tr>
+		</thead>
+		<tbody>
+			${rows.map(
+				cells =>
+					html`<tr>
+						${cells.map(cell => html`<td>${cell}</td>`)}
+					</tr>`,
+			)}
+		</tbody>
+	</table>`;
 };
 
-const tableOf = readings => {
-	const [head, ...rows] = rowsOf(readings);
-	const row = (cells, tag) =>
-		`<tr>${cells.map(cell => `<${tag}>${cell}</${tag}>`).join("")}</tr>`;
-	return `<table><thead>${row(head, "th")}</thead><tbody>${rows.map(cells => row(cells, "td")).join("")}</tbody></table>`;
-};
+const sensorSection = (sensor, leg) =>
+	html`<section>
+		<div class="whole heads">
+			<h3><bdi>${sensor.sensor}</bdi> · <bdi>${leg.plate}</bdi></h3>
+			<p>
+				${countOf(sensor.readings.length, "reading")} · lowest
+				${formatCelsius(sensor.min)} · mean ${formatCelsius(sensor.mean)} · highest
+				${formatCelsius(sensor.max)}
+			</p>
+			${chartOf(sensor, leg)}
+		</div>
+		${tableOf(sensor.readings, leg)}
+	</section>`;
 
-const sectionOf = (sensor, period) => `<section><header>
-	<h2>${escape(sensor.sensor)}</h2>
-	<p>${countOf(sensor.readings.length, "reading")} · lowest ${formatCelsius(sensor.min)} ·
-		mean ${formatCelsius(sensor.mean)} · highest ${formatCelsius(sensor.max)}</p>
-	${chartOf(sensor, period)}</header>${tableOf(sensor.readings)}</section>`;
+const legSections = (leg, _, legs) => [
+	html`<div class="truck">
+		${
+			legs.length > 1 &&
+			html`<h3>Truck <bdi>${leg.plate}</bdi></h3>
+				<p>${spanOf(leg)}</p>`
+		}
+		${leg.note && html`<p class="problem">${leg.note}</p>`}
+		${leg.sensors.length === 0 && html`<p class="problem">No readings arrived from this truck.</p>`}
+	</div>`,
+	leg.sensors.map(sensor => sensorSection(sensor, leg)),
+];
 
-/** `facts` maps a heading, such as "Vehicle", to its text. */
-export const temperatureReportHtml = ({ facts, period, sensors }) => {
-	const lines = Object.entries({
-		...facts,
-		Period: `${stamp(period.from)} to ${stamp(period.to)} (UTC${format(period.to, "xxx")})`,
+/** `legs` are the period's, each with its `plate`, `sensors` and perhaps a `note`. */
+export const temperatureReportHtml = ({ transport, period, legs, driver, now }) => {
+	const facts = Object.entries({
+		Cargo: transport?.cargo,
+		Truck: legs.map(({ plate }) => plate).join(", then "),
+		Period: spanOf(period),
 	}).filter(([, text]) => text);
-	return `<!doctype html><html lang="en"><head><meta charset="utf-8">
-		<title>Temperature report</title><style>${STYLE}</style></head><body>
-		<h1>Temperature report</h1>
-		${lines.map(([name, text]) => `<p><b>${name}:</b> ${escape(text)}</p>`).join("")}
-		${sensors.map(sensor => sectionOf(sensor, period)).join("")}</body></html>`;
+	return String(
+		html`<!doctype html>
+			<html lang="en">
+				<head>
+					<meta charset="utf-8" />
+					<title>Temperature report</title>
+					${RECEIPT_STYLE}${STYLE}
+				</head>
+				<body>
+					<header>
+						<div>
+							<h1>Temperature report</h1>
+							${transport && html`<p><bdi>${transportTitle(transport)}</bdi></p>`}
+						</div>
+						${period.isRunning && html`<p class="badge amber">Still under way</p>`}
+					</header>
+					<section>
+						${facts.map(([name, text]) => html`<p><span class="strong">${name}:</span> <bdi>${text}</bdi></p>`)}
+					</section>
+					${legs.map(legSections)}
+					<footer>Printed by <bdi>${driver.name}</bdi> on ${formatInFull(now)}.</footer>
+				</body>
+			</html>`,
+	);
 };
