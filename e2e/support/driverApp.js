@@ -86,7 +86,7 @@ export const openDriverApp = async ({ env, isUnhurried, ...pageOptions } = {}) =
 
 		sees: (...texts) => sees(page, ...texts),
 
-		back: () => shown(page.getByLabel(/back$/i)).click(),
+		back: () => shown(page.getByRole("link", { name: /back$/i })).click(),
 
 		/** `openCamera` is what makes the system camera open. */
 		takePhoto: async (text, openCamera) => {

@@ -7,6 +7,7 @@ import {
 } from "../../../contract/taskKinds.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { numberAsTyped, readNumber } from "../../utils/forms/readNumber.js";
 import { amountForm, amountRules } from "../../utils/forms/taskForms.js";
 import { REASONS } from "../../utils/words/reasons.js";
@@ -36,6 +37,7 @@ export const AmountTaskScreen = ({
 	const { expectedNumber } = task;
 	const unit = unitOf(task);
 	const rules = amountRules(task);
+	const isCramped = useIsCramped();
 	const isEmpty = amount.trim() === "";
 
 	const saveFields = (fields, { id, files }) => save({ id, fields, files });
@@ -71,7 +73,13 @@ export const AmountTaskScreen = ({
 		<Screen footer={footer} error={form.action.error}>
 			{above}
 			<Card>
-				{expectedNumber && <Figure label="Expected" value={expectedAmount(task)} />}
+				{expectedNumber && (
+					<Figure
+						variant={isCramped ? "heading" : "figure"}
+						label="Expected"
+						value={expectedAmount(task)}
+					/>
+				)}
 				<NumberField
 					large
 					autoFocus={!earlier && !expectedNumber}

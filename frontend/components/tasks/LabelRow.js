@@ -4,7 +4,7 @@ import { useHasDraft } from "../../hooks/useDraft.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { describeOutcome, taskTitle } from "../../utils/words/transportWords.js";
 import { Badge, Badges } from "../Badge.js";
-import { outcomeLook, UNSAVED_LOOK } from "../looks.js";
+import { outcomeLook, taskIcon, UNSAVED_LOOK } from "../looks.js";
 import { Row } from "../Row.js";
 
 /** A label on the scanner's list: a task, or with `extra` a pallet that no task asked for. */
@@ -19,7 +19,7 @@ export const LabelRow = ({ transportId, task, extra, onOpen, first, last }) => {
 	const detail = outcome ? describeOutcome(outcome) : toDo;
 	return (
 		<Row
-			{...(outcome && outcomeLook(outcome))}
+			{...(outcome ? outcomeLook(outcome) : { icon: taskIcon(task), tone: "blue" })}
 			title={title}
 			detail={detail === title ? "Scanned" : detail}
 			onPress={() => onOpen({ task, extra })}
