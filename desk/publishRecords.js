@@ -24,6 +24,15 @@ export const topicOf = record => TOPICS[LIST_OF_KIND[record.kind]]?.(record);
 export const positionOf = ({ id, at, payload, clockErrorMs }) =>
 	compact({ id, at, ...payload, clockErrorMs });
 
+// A phone learns the service's time only to the second.
+const LEEWAY_MS = 2000;
+
+/** A message from the future would stay below its answers. Those of one batch keep their order. */
+const notAfter = now => (record, index) =>
+	Date.parse(record.at) > now + LEEWAY_MS
+		? { ...record, at: new Date(now + index).toISOString() }
+		: record;
+
 const changedBy = (records, list, entries = []) => {
 	const before = new Set(entries);
 	const after = applyRecords({ [list]: entries }, records)[list];
@@ -53,7 +62,8 @@ export const publishRecords = {
 		const named = [...ids].flatMap(
 			id => desk.store.get(ofDriver(driverId), "messages", id) ?? [],
 		);
-		for (const message of changedBy(records, "messages", named)) {
+		const dated = records.map(notAfter(desk.now()));
+		for (const message of changedBy(dated, "messages", named)) {
 			publish(desk, ofDriver(driverId), "messages", message);
 		}
 	},

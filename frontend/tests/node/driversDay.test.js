@@ -4,13 +4,15 @@ import { unreachableError } from "../../../contract/apiError.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 import {
 	selectCoupledUnits,
+	selectMessages,
 	selectTachoSnapshots,
 } from "../../store/selectors/viewSelectors.js";
+import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { selectShouldTrack } from "../../store/thunks/positionThunks.js";
 import { pickVehicle, signOut } from "../../store/thunks/sessionThunks.js";
 import { openStatus } from "../../store/thunks/statusThunks.js";
 import { coupleUnit, uncoupleUnit } from "../../store/thunks/vehicleThunks.js";
-import { HOUR, MINUTE, offlineShift, startShift } from "./support/world.js";
+import { DAY, HOUR, MINUTE, offlineShift, SECOND, startShift } from "./support/world.js";
 
 const trailAt = dispatcher =>
 	dispatcher.getDriver("paid").statuses.map(({ activity }) => activity);
@@ -145,3 +147,30 @@ test("a driver is told once of a takeover, even after uncoupling with no signal"
 	assert.deepEqual([notice.title, more], ["Trailer HH-TR77 is no longer coupled", []]);
 	assert.match(notice.lines[0], /^HH-FD 202 took it over on /);
 });
+
+for (const [name, skewMs] of Object.entries({
+	slow: -MINUTE,
+	fast: MINUTE,
+	"days fast": 9 * DAY,
+})) {
+	test(`an answer sorts below its question with the phone's clock ${name}`, async () => {
+		const { phone, dispatcher, pass } = await startShift();
+		phone.clockSkewMs = skewMs;
+		const texts = ["Running late", "How late?", "An hour", "Sorry", "Thanks"];
+		for (const text of texts) {
+			if (/^How|^Thanks/.test(text)) dispatcher.sendMessage("paid", { text });
+			else await phone.dispatch(sendMessage({ text }));
+			await pass(5 * SECOND);
+		}
+		await pass(MINUTE);
+		for (const thread of [
+			phone.select(selectMessages),
+			dispatcher.getDriver("paid").messages,
+		]) {
+			assert.deepEqual(
+				thread.map(({ text }) => text),
+				texts,
+			);
+		}
+	});
+}
