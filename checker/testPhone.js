@@ -13,10 +13,16 @@ export const PICTURE = Buffer.from(
 	"base64",
 );
 
+let lastMs = 0;
+
+// No two records share a time, just as no two taps do.
+const nextTime = () =>
+	new Date((lastMs = Math.max(lastMs + 1, Date.now()))).toISOString();
+
 export const newRecord = (kind, payload) => ({
 	id: randomUUID(),
 	kind,
-	at: new Date().toISOString(),
+	at: nextTime(),
 	payload,
 });
 

@@ -1,5 +1,5 @@
 import { tusEndpointOf } from "../frontend/services/httpUploads.js";
-import { expect, expectUnauthorised, skipUnless } from "./expect.js";
+import { expect, expectUnauthorised, lacksUnless, skipUnless } from "./expect.js";
 import { newPicture, PICTURE } from "./testPhone.js";
 
 const FIRST_PIECE_BYTES = 20;
@@ -12,7 +12,7 @@ const failureOf = call =>
 
 /** A picture's upload as the app makes it, which the link breaks after the first piece. */
 const beginUpload = async ({ api, token, uploadUrl }) => {
-	skipUnless(uploadUrl, "No uploadUrl is offered, so a broken upload starts again.");
+	skipUnless(uploadUrl, "It needs an uploadUrl.");
 	const picture = newPicture("message");
 	let partUrl;
 	const send = (resume, withToken = token) => {
@@ -48,7 +48,10 @@ export const uploadChecks = {
 		uploadUrl,
 	}) => {
 		const page = await api.fetchChanges(token, {});
-		skipUnless(uploadUrl || page.uploadUrl, "No uploadUrl is offered.");
+		lacksUnless(
+			uploadUrl || page.uploadUrl,
+			"No uploadUrl is offered, so a broken upload starts again.",
+		);
 		for (const [answer, url] of [
 			["the sign-in", uploadUrl],
 			["/changes", page.uploadUrl],

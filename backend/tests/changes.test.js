@@ -2,15 +2,16 @@ import assert from "node:assert/strict";
 import { KIND } from "../../contract/vocabulary.js";
 import { sampleTransport } from "../demo/sampleTransport.js";
 import { onBothApis } from "./onBothApis.js";
-import { daysAgo, message, position, record, status, workOn } from "./records.js";
+import {
+	daysAgo,
+	DIRECTIVE,
+	message,
+	position,
+	record,
+	status,
+	workOn,
+} from "./records.js";
 
-const DIRECTIVE = {
-	stationName: "Autohof",
-	lat: 53,
-	lon: 10,
-	maxLitres: 400,
-	validUntil: daysAgo(-1),
-};
 const SNAPSHOT = {
 	at: daysAgo(0),
 	state: "driving",

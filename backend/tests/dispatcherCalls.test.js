@@ -2,15 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { sampleTransport } from "../demo/sampleTransport.js";
 import { onBothApis, useService } from "./onBothApis.js";
-import { daysAgo, message, workOn } from "./records.js";
+import { daysAgo, DIRECTIVE, message, workOn } from "./records.js";
 
-const DIRECTIVE = {
-	stationName: "Autohof",
-	lat: 53,
-	lon: 10,
-	maxLitres: 400,
-	validUntil: daysAgo(-1),
-};
 const STOP = { id: "s1", seq: 1, address: "Marktkamp 4", lat: 53, lon: 10 };
 const PLAN = { id: "T1", driverId: "paid", stops: [STOP] };
 

@@ -11,6 +11,14 @@ export const record = (kind, payload, at) => {
 
 export const daysAgo = days => new Date(Date.now() - days * 86_400_000).toISOString();
 
+export const DIRECTIVE = {
+	stationName: "Autohof",
+	lat: 53,
+	lon: 10,
+	maxLitres: 400,
+	validUntil: daysAgo(-1),
+};
+
 export const position = (fields, at) =>
 	record(KIND.position, { vehicleId: "truck-1", lat: 53.55, lon: 10.01, ...fields }, at);
 

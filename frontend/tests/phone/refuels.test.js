@@ -1,4 +1,4 @@
-import { daysAgo, record } from "../../../backend/tests/records.js";
+import { daysAgo, DIRECTIVE, record } from "../../../backend/tests/records.js";
 import { signInDriver } from "../../../backend/tests/signInDriver.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { createHttpApi } from "../../services/httpApi.js";
@@ -102,4 +102,15 @@ test("on a shared truck, totals are the driver's own, and a directive is done wi
 		{ stationName: "Autohof Nord", directiveId: expect.any(String) },
 	]);
 	await refuelsShow("basic", [{}, { dispute: { driverId: "paid" } }]);
+});
+
+test("a directive that dispatch cancels shows as cancelled, and leaves Home", async () => {
+	const { id } = await driver.dispatcher.sendDirective("paid", DIRECTIVE);
+	await driver.start();
+	await driver.tap(/Refuel at Autohof/);
+	await driver.dispatcher.cancelDirective("paid", id);
+	await driver.sees("Cancelled");
+	await driver.back();
+	await driver.sees("Tachograph");
+	expect(driver.shows(/Refuel at/)).toBe(false);
 });
