@@ -131,7 +131,16 @@ const unload = async (app, look) => {
 	await look("home-offline");
 	await app.tap(/waiting to send/);
 	await look("outbox");
+	await app.page.route("**/uploads", route =>
+		route.fulfill({ status: 415, json: { error: "This kind of file is not taken." } }),
+	);
 	await app.setOffline(false);
+	await app.sees("Failed to send");
+	await look("outbox-refused");
+	await app.page.unroute("**/uploads");
+	await app.tap("Set aside");
+	await look("outbox-set-aside");
+	await app.tap("Retry");
 	await app.sees("Dispatch has everything");
 	await app.back();
 };

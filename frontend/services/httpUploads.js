@@ -3,7 +3,7 @@ import { read } from "../../contract/read.js";
 import { mediaReplySchema } from "../../contract/schemas/protocol.js";
 import { uploadByTus } from "./tusUpload.js";
 
-// A piece is sized to take ten seconds, and little is lost by giving one up.
+// A piece is sized to take half a minute at most, and little is lost by giving one up.
 const LONGEST_PIECE_MS = 45_000;
 
 /** Undefined unless the service offers an endpoint at its own origin, the only one that gets the token. */

@@ -2,8 +2,9 @@ import { createPieceSize } from "./pieceSize.js";
 
 // Until the creation is answered the phone has no address to resume at, so little rides on it.
 const WITH_CREATION_BYTES = 32 * 1024;
-const LOOK_FOR_LINK_MS = 30_000;
-const FIRST_LOOK_MS = 150;
+const LOOK_FOR_LINK_MS = 60_000;
+
+const nextLookInMs = downForMs => Math.min(150 + downForMs / 20, 1500);
 
 // A signature then takes one round trip. Now and then it goes without, in case the link is too brief.
 const isWorthRisking = (sizeBytes, tries) =>
@@ -56,7 +57,7 @@ export const createResumer = clock => {
 			if (!failure.unanswered || trail.furthest === 0) return undefined;
 			// A try begins with a HEAD, so it is a cheap way to find out that the link is back.
 			const downForMs = Math.abs(now - (trail.droppedAt ??= now));
-			return downForMs < LOOK_FOR_LINK_MS ? FIRST_LOOK_MS + downForMs / 15 : undefined;
+			return downForMs < LOOK_FOR_LINK_MS ? nextLookInMs(downForMs) : undefined;
 		};
 
 		return { resume: { partUrl, startsWithBytes, pieceAt, onPartUrl }, retryInMs };

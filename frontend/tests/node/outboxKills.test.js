@@ -27,13 +27,14 @@ const setUp = async t => {
 	const saved = [];
 	let child;
 	let launches = 0;
+	let resumed = 0;
 	t.after(async () => {
 		child.kill("SIGKILL");
 		await service.stop();
 		rmSync(folder, { recursive: true });
 	});
 
-	/** Resolves once the app has saved its first thing. */
+	/** Resolves once the app has saved or resumed its first thing. */
 	const launch = async () => {
 		const transportId = `T${++launches}`;
 		await service.dispatcher.putTransport(planOf({ id: transportId }));
@@ -50,9 +51,11 @@ const setUp = async t => {
 			stdio: ["pipe", "pipe", "inherit"],
 		});
 		const ended = once(child, "close");
-		const lines = createInterface(child.stdout).on("line", line =>
-			saved.push(JSON.parse(line)),
-		);
+		const lines = createInterface(child.stdout).on("line", line => {
+			const report = JSON.parse(line);
+			if (report.resumedAt) resumed++;
+			else saved.push(report);
+		});
 		await Promise.race([once(lines, "line"), ended]);
 		return {
 			kill: async () => {
@@ -87,7 +90,9 @@ const setUp = async t => {
 				Buffer.alloc(sizeBytes, id).equals(await service.dispatcher.getMedia(id)),
 			);
 		}
-		t.diagnostic(`${saved.length} records and ${files.length} files were saved`);
+		t.diagnostic(
+			`${saved.length} records and ${files.length} files were saved, and ${resumed} uploads resumed`,
+		);
 	};
 
 	return { launch, killService, checkAllArrivedOnce };

@@ -64,14 +64,22 @@ test("signing out names what is unsent and keeps it for that driver alone", asyn
 	expect(phone.isTracking).toBe(false);
 });
 
-test("a 401 returns to Sign-in, and what was saved goes out after signing in again", async () => {
+test("a 401 is announced and returns to Sign-in, which asks only for the password, and what was saved goes out after signing in again", async () => {
 	await driver.start();
 	phone.setAirplaneMode(true);
 	await sendMessage("Before the session ended");
 	await driver.dispatcher.updateDriver("paid", { password: "a-new-password" });
+	phone.goToBackground();
 	phone.setAirplaneMode(false);
-	await driver.sees("Sign in again");
-	await driver.submitSignIn("paid", "a-new-password");
+	await eventually(() =>
+		expect(phone.notified).toMatchObject([{ title: "Sign in again" }]),
+	);
+	phone.goToForeground();
+	await driver.relaunch();
+	await driver.sees("Sign in again", /session has ended.* 1 record/);
+	await driver.type("Password", "a-new-password");
+	await driver.tap("Sign in");
+	await driver.sees("Tachograph");
 	await eventually(async () =>
 		expect(await driver.recordsOf("message.sent")).toHaveLength(1),
 	);

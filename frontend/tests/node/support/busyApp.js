@@ -10,14 +10,25 @@ import { saveResult } from "../../../store/thunks/transportThunks.js";
 import { launchDiskApp } from "./diskApp.js";
 import { fixesFrom } from "./plans.js";
 
-const FILE_BYTES = 40_000;
+const FILE_BYTES = 200_000;
 const FIXES_AT_ONCE = 7;
 const { transportId, firstFixTime, address, ...settings } = JSON.parse(process.argv[2]);
+const report = saved => writeSync(1, `${JSON.stringify(saved)}\n`);
+
+const api = createHttpApi({ address });
+const uploadMedia = (token, { resume, ...media }, signal) => {
+	let isFirst = true;
+	const pieceAt = offset => {
+		if (isFirst && offset > 0) report({ resumedAt: offset });
+		isFirst = false;
+		return resume.pieceAt(offset);
+	};
+	return api.uploadMedia(token, { ...media, resume: { ...resume, pieceAt } }, signal);
+};
 const { dispatch, connection, files, unsent } = await launchDiskApp({
 	...settings,
-	api: createHttpApi({ address }),
+	api: { ...api, uploadMedia },
 });
-const report = saved => writeSync(1, `${JSON.stringify(saved)}\n`);
 
 const saveWithFile = async (mark, actionFor) => {
 	const id = randomUUID();
