@@ -15,8 +15,7 @@ import { planOf } from "./support/plans.js";
 const APP_KILLS = Number(process.env.APP_KILLS ?? 4);
 const SERVICE_KILLS = Number(process.env.SERVICE_KILLS ?? 2);
 const BUSY_APP = fileURLToPath(new URL("support/busyApp.js", import.meta.url));
-const YEAR_2020 = Date.parse("2020-01-01T00:00:00Z");
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const A_WEEK_AGO = Date.now() - 7 * 24 * 60 * 60 * 1000;
 
 const delaysMs = numRuns => fc.sample(fc.noBias(fc.nat(400)), { numRuns, seed: 1 });
 
@@ -39,7 +38,8 @@ const setUp = async t => {
 		const transportId = `T${++launches}`;
 		await service.dispatcher.putTransport(planOf({ id: transportId }));
 		const { url: address, password } = service;
-		const firstFixTime = YEAR_2020 + launches * WEEK_MS;
+		// Fixes are 30 s apart, so no two launches share a time.
+		const firstFixTime = A_WEEK_AGO + launches;
 		const settings = JSON.stringify({
 			folder,
 			address,
