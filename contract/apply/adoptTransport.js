@@ -11,10 +11,13 @@ const impliedVisits = ({ status = "pending", arrivedAt, departedAt }) => [
 	...(departedAt ? [{ step: "departed", at: departedAt }] : []),
 ];
 
-const impliedDecisions = ({ status = "new", rejectReason }) => {
+const impliedDecisions = ({ status = "new", rejectReason, decisions, stops }) => {
 	if (status === "new") return [];
 	if (status === "rejected") return [compact({ status, reason: rejectReason })];
-	return [{ status: "accepted" }];
+	// Work can finish a transport that nobody has accepted, such as a former driver's.
+	const isByWork =
+		status !== "accepted" && decisions && stops.some(stop => stop.visits?.length);
+	return isByWork ? [] : [{ status: "accepted" }];
 };
 
 // A dispatcher may call a stop or a transport done without the driver's records.

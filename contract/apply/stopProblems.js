@@ -1,6 +1,6 @@
 import { problemWith, standingResults } from "../results.js";
 import { rulesOf, TASK } from "../taskKinds.js";
-import { compact, indexById } from "./entries.js";
+import { compact, groupBy, indexById } from "./entries.js";
 
 const reasonFor = ({ problem, result }) => {
 	if (problem === "blocked") return result.blockedReason;
@@ -11,9 +11,11 @@ const reasonFor = ({ problem, result }) => {
 
 const disagrees = task => {
 	if (task.results.length < 2) return false;
-	const { agree } = rulesOf(task);
 	const done = standingResults(task.results).filter(result => !result.blockedReason);
-	return Boolean(agree) && done.some(result => !agree(result, done[0]));
+	return [...groupBy(done, ({ asked = task }) => asked.kind)].some(([kind, results]) => {
+		const { agree } = rulesOf({ kind });
+		return agree && results.some(result => !agree(result, results[0]));
+	});
 };
 
 // What happened to the goods stays true when dispatch makes the task another.

@@ -112,15 +112,19 @@ const transportHistory = {
 	rejectReason: text.optional(),
 	withdrawnAt: time.optional(),
 	offPlan: offPlan.default([]),
-	decisions: listOf({
-		id: id.optional(),
-		at: time.optional(),
-		status: oneOf(["accepted", "rejected"]),
-		reason: text.optional(),
-		reasonCode: name.optional(),
-		revision: decimal(z.int()).optional(),
-		...madeBy,
-	}),
+	decisions: z
+		.array(
+			entity({
+				id: id.optional(),
+				at: time.optional(),
+				status: oneOf(["accepted", "rejected"]),
+				reason: text.optional(),
+				reasonCode: name.optional(),
+				revision: decimal(z.int()).optional(),
+				...madeBy,
+			}),
+		)
+		.optional(),
 };
 
 const refuseRepeatedIds = ({ stops }, context) => {

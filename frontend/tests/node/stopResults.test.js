@@ -1,0 +1,289 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { attemptsAt } from "../../../contract/apply/attempts.js";
+import { stillOnBoard } from "../../../contract/proof/onBoard.js";
+import { statementOf } from "../../../contract/proof/statement.js";
+import { currentResult, stopOutcomes } from "../../../contract/results.js";
+import { largestAmount, NONE } from "../../../contract/taskKinds.js";
+import { KIND } from "../../../contract/vocabulary.js";
+import { phoneChanged } from "../../store/slices/phoneSlice.js";
+import {
+	addExtraLabel,
+	blockTasks,
+	reportDamage,
+	saveResult,
+	takeBack,
+} from "../../store/thunks/resultThunks.js";
+import { coupleUnit } from "../../store/thunks/vehicleThunks.js";
+import {
+	arriveAtStop,
+	departFromStop,
+	tryAgain,
+} from "../../store/thunks/visitThunks.js";
+import { readForm } from "../../utils/forms/formFields.js";
+import { numberAsTyped } from "../../utils/forms/readNumber.js";
+import { amountForm } from "../../utils/forms/taskForms.js";
+import { leftOvers } from "../../utils/rules/cargoRules.js";
+import { nextTask } from "../../utils/rules/transportRules.js";
+import {
+	at,
+	labels,
+	roundOf,
+	S1,
+	S2,
+	S3,
+	S4,
+	scan,
+	SHUT,
+	startRound,
+} from "./support/round.js";
+import { DAY, HOUR, MINUTE, startShift } from "./support/world.js";
+
+const COUNT = { id: "count", kind: "quantity", expectedNumber: 10, unit: "crates" };
+const SIGN = { id: "sign", kind: "signature" };
+const save = (taskId, fields, more) => saveResult(S1, { taskId, fields, ...more });
+const fate = (place, taskId, reasonCode, more) =>
+	saveResult(place, {
+		taskId,
+		fields: { blockedReason: reasonCode, reasonCode },
+		...more,
+	});
+const kindsOf = ({ problems }) => problems.map(({ kind }) => kind);
+const onBoard = transport =>
+	stillOnBoard(transport).flatMap(({ items }) =>
+		items.map(item => item.replace("\u00a0", " ")),
+	);
+
+test("a correction after Departed moves no time, and saving the same again records nothing", async () => {
+	const { tap, record } = await startRound({ tasks: [COUNT] });
+	await tap(
+		arriveAtStop(S1),
+		save("count", { number: 9, note: "Short" }),
+		departFromStop(S1),
+	);
+	await tap(
+		save("count", { number: 9, note: "Short" }),
+		save("count", { number: 10 }),
+		save("count", { number: 10, note: "" }),
+	);
+	const [stop] = (await record()).stops;
+	assert.deepEqual(
+		[stop.status, stop.departedAt, stop.problems],
+		["done", at("06:30"), []],
+	);
+	assert.deepEqual(
+		stop.tasks[0].results.map(({ number, note, voided, afterDeparture }) => [
+			number,
+			note,
+			voided,
+			afterDeparture,
+		]),
+		[
+			[9, "Short", "replaced", undefined],
+			[10, undefined, undefined, true],
+		],
+	);
+});
+
+test("a result and a damage report can be taken back", async () => {
+	const { tap, record, shown } = await startRound({ tasks: labels("A") });
+	await tap(
+		arriveAtStop(S1),
+		scan(S1, "A", "WRONG"),
+		reportDamage(S1, { fields: { value: "Dent" } }),
+	);
+	assert.deepEqual(kindsOf((await record()).stops[0]), ["mismatch", "damage"]);
+	await tap(...stopOutcomes(shown().stops[0]).map(({ result }) => takeBack(S1, result)));
+	const { status, hasProblems, stops } = await record();
+	assert.deepEqual(
+		[status, hasProblems, nextTask(stops[0]).id],
+		["in_progress", false, "A"],
+	);
+});
+
+test("one correction, or one block, settles what two phones have said", async () => {
+	for (const [settle, problems] of [
+		[() => save("count", { number: 10 }), []],
+		[task => blockTasks(S1, [task], { reason: "No count" }), ["blocked"]],
+	]) {
+		const { phone, addPhone, dispatcher, pass, goOffline, goOnline } = await startShift({
+			plan: roundOf([{ tasks: [COUNT] }]),
+		});
+		const spare = addPhone();
+		await spare.launch();
+		await spare.signIn();
+		await pass();
+		const stopAfter = async (...saves) => {
+			goOffline();
+			for (const [by, action] of saves) await by.dispatch(action);
+			goOnline();
+			await pass(20 * MINUTE);
+			return dispatcher.getTransport("T1").stops[0];
+		};
+		const both = await stopAfter(
+			[spare, save("count", { number: 8 })],
+			[phone, save("count", { number: 10 })],
+		);
+		assert.deepEqual(kindsOf(both), ["amount", "conflict"]);
+		assert.deepEqual(kindsOf(await stopAfter([phone, settle(both.tasks[0])])), problems);
+	}
+});
+
+test("each pallet has its fate, and what was refused is still on board for a day after the job", async () => {
+	const { tap, record, shown, phone, clock } = await startRound({
+		kind: "unload",
+		tasks: [...labels("A", "B", "C", "D"), COUNT],
+	});
+	const files = [await phone.keepFile()];
+	await tap(
+		arriveAtStop(S1),
+		scan(S1, "A"),
+		scan(S1, "B"),
+		fate(S1, "B", "refused", { files }),
+		fate(S1, "C", "damaged"),
+		fate(S1, "D", "missing"),
+	);
+	await tap(
+		save("count", { number: 7, reasonCode: "refused" }),
+		addExtraLabel(S1, { value: "X" }),
+		departFromStop(S1),
+	);
+
+	const transport = await record();
+	const [stop] = transport.stops;
+	assert.deepEqual(
+		[transport.status, ...kindsOf(stop)],
+		["done", "refused", "damage", "missing", "amount", "extra"],
+	);
+	assert.deepEqual(
+		[currentResult(stop.tasks[0]).value, currentResult(stop.tasks[1]).mediaIds],
+		["A", [files[0].id]],
+	);
+	assert.deepEqual(onBoard(transport), ["B", "3 crates"]);
+	assert.deepEqual(
+		[HOUR, DAY].map(ms => leftOvers([shown()], clock.now + ms).length),
+		[1, 0],
+	);
+
+	await tap(tryAgain(S1), arriveAtStop(S1), scan(S1, "B"), save("count", { number: 10 }));
+	assert.deepEqual(onBoard(await record()), []);
+});
+
+test("a delivery that is given up stays on board, unless it was never loaded", async () => {
+	const { tap, record } = await startRound(
+		{ kind: "load", tasks: labels("A", "B") },
+		{
+			kind: "unload",
+			tasks: labels("A", "B").map(task => ({ ...task, id: `${task.id}2` })),
+		},
+		{ kind: "unload", cargo: "2 drums" },
+		{ kind: "load" },
+		{ kind: "unload", cargo: "Backload" },
+	);
+	await tap(
+		arriveAtStop(S1),
+		scan(S1, "A"),
+		fate(S1, "B", "missing"),
+		departFromStop(S1),
+	);
+	await tap(
+		...[S2, S3, S4, { ...S1, stopId: "s5" }].map(place => departFromStop(place, SHUT)),
+	);
+	assert.deepEqual(onBoard(await record()), ["A", "2 drums"]);
+});
+
+test("None and a weight within its tolerance are clean, and None of what was expected is short", async () => {
+	const weight = { id: "weight", kind: "weight", expectedNumber: 1200, tolerance: 25 };
+	const { tap, record } = await startRound({
+		tasks: [weight, { id: "empties", kind: "quantity" }, COUNT],
+	});
+	const { value } = readForm(amountForm(weight), { amount: "1225", note: "" });
+	await tap(
+		arriveAtStop(S1),
+		save("weight", value),
+		save("empties", { value: NONE }),
+		save("count", { value: NONE }),
+	);
+	const [{ status, problems }] = (await record()).stops;
+	assert.deepEqual(
+		[status, problems.map(({ taskId, kind }) => [taskId, kind])],
+		["done", [["count", "amount"]]],
+	);
+});
+
+test("a signature keeps the statement that was shown, and a later value is not signed for", async () => {
+	const { tap, record, shown } = await startRound({ tasks: [COUNT, SIGN] });
+	await tap(arriveAtStop(S1), save("count", { number: 8 }));
+	const statement = statementOf(shown(), shown().stops[0]);
+	await tap(
+		save("sign", { signerName: "Ida", statement }),
+		save("count", { number: 10 }),
+	);
+	const [{ tasks, changedAfterSigning }] = (await record()).stops;
+	assert.deepEqual(currentResult(tasks[1]).statement, statement);
+	assert.match(statement[1], /^! Quantity: 8\scrates · Expected 10/);
+	assert.deepEqual(changedAfterSigning, [currentResult(tasks[0]).id]);
+});
+
+test("the record says where, how and with which truck, and keeps a reason's code", async () => {
+	const { tap, record, phone, clock } = await startRound({ tasks: labels("A", "B") });
+	const position = { lat: 53.55, lon: 10.01, accuracyM: 12 };
+	await tap(coupleUnit({ unitId: "TR1", unitType: "trailer" }));
+	phone.dispatch(phoneChanged({ lastFix: { ...position, time: clock.now } }));
+	for (const action of [
+		arriveAtStop(S1),
+		save("A", { value: "A", entry: "typed" }),
+		reportDamage(S1, { fields: { value: "Dent" } }),
+		departFromStop(S1, SHUT),
+	])
+		await phone.dispatch(action);
+
+	const [stop] = (await record()).stops;
+	const [{ arrival, departure }] = attemptsAt(stop);
+	const [typed, blocked] = stop.tasks.map(currentResult);
+	for (const { lat, lon, accuracyM } of [arrival, departure, typed, stop.damages[0]])
+		assert.deepEqual({ lat, lon, accuracyM }, position);
+	assert.deepEqual([arrival.vehicleId, arrival.unitIds], ["truck-1", ["TR1"]]);
+	assert.deepEqual(
+		[typed.entry, typed.asked],
+		["typed", { kind: "barcode", expectedCode: "A" }],
+	);
+	assert.deepEqual([departure.reasonCode, blocked.reasonCode], ["closed", "closed"]);
+});
+
+test("form, phone and service have one limit on an amount, under any kind and unit", async () => {
+	const tasks = ["weight", "quantity"].flatMap(kind =>
+		[undefined, "kg", "KG", "t", "lbs", "g", "crates"].map(unit => ({
+			id: `${kind} ${unit}`,
+			kind,
+			unit,
+		})),
+	);
+	const { phone, api, newId } = await startShift({ plan: roundOf([{ tasks }]) });
+	const { token } = await api.login(api.credentialsFor("paid"));
+	const verdictsOn = async (task, number) => {
+		const { value } = readForm(amountForm(task), {
+			amount: numberAsTyped(number),
+			note: "",
+		});
+		const saved = await phone.dispatch(save(task.id, value ?? { number })).then(
+			() => true,
+			() => false,
+		);
+		const payload = { ...S1, taskId: task.id, number };
+		const [{ status }] = await api.sendRecords(token, [
+			{ id: newId(), kind: KIND.result, at: at("06:00"), payload },
+		]);
+		return [Boolean(value), saved, status === 201];
+	};
+
+	const task = id => tasks.find(one => one.id === id);
+	assert.deepEqual(await verdictsOn(task("weight t"), 900), [false, false, false]);
+	assert.deepEqual(await verdictsOn(task("quantity kg"), 70_000), [false, false, false]);
+	assert.deepEqual(await verdictsOn(task("quantity crates"), 70_000), [true, true, true]);
+	for (const one of tasks) {
+		const most = largestAmount(one);
+		assert.deepEqual(await verdictsOn(one, most), [true, true, true], one.id);
+		assert.deepEqual(await verdictsOn(one, most + 0.5), [false, false, false], one.id);
+	}
+});
