@@ -15,7 +15,8 @@ export const DELIVERY_BADGES = {
  */
 export const DeliveryBadge = ({ hideIfSent, ...subject }) => {
 	const delivery = useDelivery(subject);
-	return hideIfSent && delivery === "sent" ? null : (
-		<Badge {...DELIVERY_BADGES[delivery]} />
-	);
+	if (hideIfSent && delivery === "sent") return null;
+	const isAboutMany = !subject.recordId && !subject.taskId;
+	const words = delivery === "aside" && isAboutMany && { label: "Not all sent" };
+	return <Badge {...DELIVERY_BADGES[delivery]} {...words} />;
 };
