@@ -35,6 +35,7 @@ export const EVENT = {
 	transport: "transport:new",
 	message: "message:new",
 	directive: "directive:new",
+	readings: "readings:new",
 	sendMessage: "message:send",
 };
 

@@ -48,6 +48,7 @@ export const getChanges = (desk, driverId, query) => {
 		records,
 	} = readOrRefuse(changesQuerySchema, query);
 	const driver = requireDriver(desk, driverId);
+	desk.vehicleOfDriver.set(driverId, vehicleId);
 	const scope = [driver.id, driver.tier, vehicleId].join(".");
 	const { places, horizon } = readCursor(desk, since, scope);
 	// Which transports are open decides what a new phone gets, and what it gets first.

@@ -75,6 +75,7 @@ const EVENT_OF_LIST = {
 	transports: EVENT.transport,
 	messages: EVENT.message,
 	directives: EVENT.directive,
+	readings: EVENT.readings,
 };
 
 const bindAll = (operations, run) =>
@@ -92,7 +93,9 @@ const bindAll = (operations, run) =>
  */
 export const createDesk = ({ store, companyId, now, newId, onAlert, onChange }) => {
 	const timeNow = () => new Date(now()).toISOString();
-	const desk = { store, companyId, now, newId, timeNow };
+	// The vehicle that each driver last fetched for. A phone fetches whenever it connects.
+	const vehicleOfDriver = new Map();
+	const desk = { store, companyId, now, newId, timeNow, vehicleOfDriver };
 
 	const write = (operation, args) => {
 		const alerts = [];

@@ -1,6 +1,6 @@
-import { compact } from "../contract/apply/entries.js";
-import { OFFICE, ofVehicle } from "./audiences.js";
-import { requireVehicle } from "./fleet.js";
+import { byTime, compact, groupBy } from "../contract/apply/entries.js";
+import { isInPlan, OFFICE, ofVehicle } from "./audiences.js";
+import { requireDriver, requireVehicle } from "./fleet.js";
 import { publish } from "./publish.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
 import {
@@ -13,30 +13,44 @@ const MOST_READINGS = 100_000;
 
 const sensorsOf = vehicleId => `sensors:${vehicleId}`;
 
+const MOST_BY_SOCKET = 20;
+
+/** So that phones need not poll. A longer run of readings is left to their next fetch. */
+const tellDrivers = (desk, vehicleId, list, readings) => {
+	const newest = [...readings].sort(byTime("at")).slice(-MOST_BY_SOCKET);
+	for (const [driverId, driven] of desk.vehicleOfDriver) {
+		if (driven === vehicleId && isInPlan(requireDriver(desk, driverId), list))
+			desk.alert(driverId, "readings", { vehicleId, [list]: newest });
+	}
+};
+
 export const addTacho = (desk, vehicleId, body, { demo } = {}) => {
 	requireVehicle(desk, vehicleId);
 	const { snapshots } = readOrRefuse(tachoBatchSchema, body);
-	for (const snapshot of snapshots) {
-		const entry = compact({ ...snapshot, demo });
+	const entries = snapshots.map(snapshot => compact({ ...snapshot, demo }));
+	for (const entry of entries) {
 		// A crew of two has two readings at one time.
 		const id = [entry.at, entry.driverId].join(" ").trim();
 		publish(desk, ofVehicle(vehicleId), "tachoSnapshots", entry, id);
 	}
+	tellDrivers(desk, vehicleId, "tachoSnapshots", entries);
 	return { stored: snapshots.length };
 };
 
 export const addTemperatures = (desk, body, { demo } = {}) => {
 	const { temperatures } = readOrRefuse(temperatureBatchSchema, body);
-	const vehicleIds = new Set(temperatures.map(reading => reading.vehicleId));
-	vehicleIds.forEach(vehicleId => requireVehicle(desk, vehicleId));
-	for (const reading of temperatures) {
-		const { vehicleId, at, sensor } = reading;
-		const entry = compact({ ...reading, demo });
+	const entries = temperatures.map(reading => compact({ ...reading, demo }));
+	const byVehicle = groupBy(entries, entry => entry.vehicleId);
+	for (const vehicleId of byVehicle.keys()) requireVehicle(desk, vehicleId);
+	for (const entry of entries) {
+		const { vehicleId, at, sensor } = entry;
 		publish(desk, ofVehicle(vehicleId), "temperatures", entry, `${at} ${sensor}`);
 		const newest = desk.store.get(OFFICE, sensorsOf(vehicleId), sensor);
 		if (!newest || newest.at <= at)
 			desk.store.put(OFFICE, sensorsOf(vehicleId), sensor, entry);
 	}
+	for (const [vehicleId, own] of byVehicle)
+		tellDrivers(desk, vehicleId, "temperatures", own);
 	return { stored: temperatures.length };
 };
 

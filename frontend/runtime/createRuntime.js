@@ -3,14 +3,22 @@ import { withExtraArgument } from "redux-thunk";
 import { createLocalPushChannel } from "../services/pushChannel.js";
 import { phoneChanged } from "../store/slices/phoneSlice.js";
 import { announceNews, presentAlert } from "../store/thunks/alertThunks.js";
-import { keepWorkLeftOut, receiveOwnRecords } from "../store/thunks/copyOwnWork.js";
+import { receiveOwnRecords } from "../store/thunks/copyOwnWork.js";
 import { mendCopy, pruneHistory, tidyAfterLaunch } from "../store/thunks/housekeeping.js";
 import { receiveChanges } from "../store/thunks/receiveChanges.js";
+import { receiveReadings } from "../store/thunks/receiveReadings.js";
+import {
+	dropSent,
+	readAcknowledged,
+	resendLost,
+	retire,
+} from "../store/thunks/sentThunks.js";
 import { endSession, restoreSession } from "../store/thunks/sessionThunks.js";
 import { createConnection } from "../sync/connection.js";
 import { createWriter } from "../sync/outbox/writer.js";
 import { createTokenKeeper } from "../sync/tokenKeeper.js";
 import { until } from "../utils/until.js";
+import { isStorageFull } from "../utils/words/saveFailure.js";
 import { createStore } from "./createStore.js";
 
 /**
@@ -25,7 +33,14 @@ export const createRuntime = hardware => {
 	const writer = createWriter({
 		dispatch: plainStore.dispatch,
 		getOutbox: () => plainStore.getState().outbox,
-		commit: () => commit("outbox"),
+		// On a full phone, what dispatch already has goes before anything that it has not.
+		commit: () =>
+			commit("outbox").catch(async error => {
+				const hasMadeRoom =
+					isStorageFull(error) && (await store.dispatch(dropSent(Infinity)));
+				if (!hasMadeRoom) throw error;
+				return commit("outbox");
+			}),
 		newId: hardware.newId,
 	});
 
@@ -40,7 +55,10 @@ export const createRuntime = hardware => {
 			receivePage: run(receiveChanges),
 			receiveOwnRecords: run(receiveOwnRecords),
 			announce: run(announceNews),
-			keepWorkLeftOut: run(keepWorkLeftOut),
+			receiveReadings: run(receiveReadings),
+			readAcknowledged: run(readAcknowledged),
+			resendLost: run(resendLost),
+			retire: run(retire),
 			prune: run(pruneHistory),
 		},
 	);

@@ -9,6 +9,7 @@ import {
 	phoneReducer,
 	rowsUnreadable,
 } from "../store/slices/phoneSlice.js";
+import { SENT_TABLES, sentReducer } from "../store/slices/sentSlice.js";
 import { sessionReducer } from "../store/slices/sessionSlice.js";
 import { SETTING_NAMES, settingsReducer } from "../store/slices/settingsSlice.js";
 import { createRowStorage } from "../sync/storage/rowStorage.js";
@@ -27,6 +28,7 @@ const STORED_SLICES = {
 		movesEntries: true,
 		ownFiles: ["stops"],
 	},
+	sent: { reducer: sentReducer, tables: SENT_TABLES, movesEntries: true },
 	drafts: { reducer: draftsReducer, tables: DRAFT_TABLES, fields: ["openForm"] },
 	session: {
 		reducer: sessionReducer,

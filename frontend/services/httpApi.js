@@ -128,8 +128,8 @@ export const createHttpApi = ({
 			return (await download(token, request, by(temperaturesReplySchema))).temperatures;
 		},
 
-		sendRecords: async (token, records, signal) => {
-			const data = JSON.stringify({ records });
+		sendRecords: async (token, records, signal, sentAt) => {
+			const data = JSON.stringify({ sentAt, records });
 			const request = {
 				method: "post",
 				url: "/records",

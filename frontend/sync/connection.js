@@ -57,6 +57,7 @@ export const createConnection = (parts, app) => {
 				onExpired: app.onExpired,
 				onReach: reached => setOffline(!reached),
 				onConnect: catchUp,
+				onReadings: app.receiveReadings,
 				onNews: () => fetcher.fetchNow(),
 			});
 			downloads = createDownloads(parts, link);

@@ -1,5 +1,5 @@
 import { ApiError, statusError } from "../../contract/apiError.js";
-import { KIND } from "../../contract/vocabulary.js";
+import { EVENT, KIND } from "../../contract/vocabulary.js";
 
 const SOCKET_RETRY_MS = 60_000;
 
@@ -8,7 +8,7 @@ const SOCKET_RETRY_MS = 60_000;
  * nothing and reports nothing, so a late answer can't touch the next driver's session.
  */
 export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) => {
-	const { onExpired, onReach, onConnect, onNews } = listeners;
+	const { onExpired, onReach, onConnect, onNews, onReadings } = listeners;
 	let socket;
 	let socketRetry;
 	let wasConnected = false;
@@ -27,7 +27,8 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 				wasConnected = true;
 				onConnect();
 			},
-			onEvent: () => onNews(),
+			onEvent: (event, payload) =>
+				event === EVENT.readings ? onReadings(payload) : onNews(),
 			onDrop: lostSocket,
 			onRefused: () => {
 				lostSocket();
@@ -60,7 +61,8 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 
 	// A backlog goes in one request, which is sooner than one acknowledgement each.
 	const sendRecords = (currentToken, records, signal) => {
-		const post = () => api.sendRecords(currentToken, records, signal);
+		const post = () =>
+			api.sendRecords(currentToken, records, signal, new Date(clock.now()).toISOString());
 		const isOneMessage = records.length === 1 && records[0].kind === KIND.message;
 		if (!isOneMessage || !socket.isConnected()) return post();
 		return new Promise((resolve, reject) => {

@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
-import { groupBy } from "../../../contract/apply/entries.js";
+import { groupBy, indexById } from "../../../contract/apply/entries.js";
 import { applyRecords, LIST_OF_KIND } from "../../../contract/applyRecords.js";
 import { isDecision } from "../../../contract/vocabulary.js";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
@@ -12,6 +12,7 @@ import {
 	worseDelivery,
 } from "../slices/outboxItems.js";
 import { countPositions } from "../slices/positionRows.js";
+import { sentEntriesOf } from "../slices/sentSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
 
 /** Answers the same array as before while it holds the same entries. */
@@ -152,12 +153,27 @@ export const selectSetAsideCount = createSelector(
 	entries => having("aside", entries, entry => entry.delivery).length,
 );
 
-const selectOwnFiles = createSelector(
-	[selectOwnItems],
-	items => new Map(items.flatMap(item => item.files.map(file => [file.id, file]))),
+const selectOwnFiles = createSelector([selectOwnItems], items =>
+	indexById(items.flatMap(item => item.files)),
 );
 
-export const selectOwnFile = (state, id) => selectOwnFiles(state).get(id);
+export const selectOwnSent = createSelector(
+	[state => state.sent, selectOwner],
+	(sent, owner) => sentEntriesOf({ sent }).filter(entry => entry.owner === owner),
+);
+
+const selectOwnSentFiles = createSelector([selectOwnSent], entries =>
+	indexById(entries.flatMap(entry => entry.files)),
+);
+
+/** As far as this phone remembers, which is for a week after dispatch has a record. */
+export const selectWasMadeHere = (state, recordId) =>
+	[selectOwnItems, selectOwnSent].some(select =>
+		select(state).some(({ id }) => id === recordId),
+	);
+
+export const selectOwnFile = (state, id) =>
+	selectOwnFiles(state).get(id) ?? selectOwnSentFiles(state).get(id);
 
 export const selectFileDelivery = (state, id) =>
 	deliveryOfPart(selectOwnFile(state, id) ?? { state: "sent" });

@@ -24,6 +24,9 @@ export const isWholeItem = item =>
 
 export const recordOf = ({ id, kind, at, payload }) => ({ id, kind, at, payload });
 
+export const namesIn = holders =>
+	holders.flatMap(({ files }) => files.map(file => file.name));
+
 export const isPending = part => part.state === "pending";
 
 export const savedItemsOf = ({ items, unsavedIds }, owner) =>

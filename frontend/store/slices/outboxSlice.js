@@ -1,3 +1,4 @@
+import { indexById } from "../../../contract/apply/entries.js";
 import { LIMITS } from "../../../contract/limits.js";
 import { deliveryOfPart, isWholeItem, markRedone } from "./outboxItems.js";
 import { createPlainSlice } from "./plainSlice.js";
@@ -5,8 +6,9 @@ import {
 	addPositions,
 	countPositions,
 	isWholeRow,
+	positionsIn,
+	takePositions,
 	thinOldest,
-	withoutPositions,
 } from "./positionRows.js";
 
 export const OUTBOX_TABLES = { items: isWholeItem, positions: isWholeRow };
@@ -15,6 +17,8 @@ const initialState = {
 	items: [],
 	positions: [],
 	unsavedIds: [],
+	// Positions that were acknowledged since the last fetch, which will put them on disk.
+	sentTrails: [],
 	waitingReason: null,
 	percentSent: {},
 };
@@ -50,6 +54,13 @@ const withPartsChanged = ({ items, positions }, { ids, deliveries }, change) => 
 };
 
 const reopened = ({ lastError, setAside, ...part }) => ({ ...part, state: "pending" });
+
+const unsentPart = part => (part.state === "sent" ? { ...part, state: "pending" } : part);
+
+const unsent = ({ fetchedAt, ...item }) => ({
+	...unsentPart(item),
+	files: item.files.map(unsentPart),
+});
 
 const withinLimit = rows =>
 	countPositions(rows) > LIMITS.unsentPositions ? withinLimit(thinOldest(rows)) : rows;
@@ -100,13 +111,39 @@ const slice = createPlainSlice({
 			};
 		},
 
-		/** An item with files stays, so that they can still be sent and looked at. */
-		itemsFetched: ({ items }, { ids, at }) => {
-			const fetched = new Set(ids);
+		/** An item stays until its files are delivered too, and it is kept elsewhere. */
+		itemsFetched: (outbox, { items, leaving, trails, at }) => {
+			const [fetched, left, kept] = [
+				indexById(items),
+				indexById(leaving),
+				new Set(trails),
+			];
+			const marked = item =>
+				fetched.has(item.id) && !item.fetchedAt ? { ...item, fetchedAt: at } : item;
 			return {
-				items: items
-					.filter(item => !fetched.has(item.id) || item.files.length > 0)
-					.map(item => (fetched.has(item.id) ? { ...item, fetchedAt: at } : item)),
+				items: outbox.items.filter(item => !left.has(item.id)).map(marked),
+				sentTrails: outbox.sentTrails.filter(trail => !kept.has(trail)),
+			};
+		},
+
+		/** What was sent of `items` waits again, and before all else, so do the kept `entries`. */
+		sentReopened: (outbox, { owner, items, entries }) => {
+			const [chosen, held] = [indexById(items), indexById(outbox.items)];
+			const back = entries.filter(entry => entry.payload && !held.has(entry.id));
+			const firstSeq = (outbox.items[0]?.seq ?? 1) - back.length;
+			const trails = [...entries, ...outbox.sentTrails].filter(
+				entry => entry.text && entry.owner === owner,
+			);
+			const shelf = { owner, state: "pending" };
+			return {
+				items: [
+					...back.map((item, index) => unsent({ ...item, seq: firstSeq + index })),
+					...outbox.items.map(item => (chosen.has(item.id) ? unsent(item) : item)),
+				],
+				positions: withinLimit(
+					addPositions(outbox.positions, shelf, trails.flatMap(positionsIn)),
+				),
+				sentTrails: outbox.sentTrails.filter(trail => trail.owner !== owner),
 			};
 		},
 
@@ -122,12 +159,16 @@ const slice = createPlainSlice({
 			positions: withinLimit(addPositions(positions, shelf, records)),
 		}),
 
-		positionsAnswered: ({ positions }, { rowIds, ids }) => {
+		positionsAnswered: ({ positions, sentTrails }, { rowIds, ids }) => {
 			const answered = new Set(ids);
+			const parts = positions.map(row =>
+				rowIds.includes(row.id)
+					? takePositions(row, answered)
+					: { rows: [row], trails: [] },
+			);
 			return {
-				positions: positions.flatMap(row =>
-					rowIds.includes(row.id) ? withoutPositions(row, answered) : row,
-				),
+				positions: parts.flatMap(({ rows }) => rows),
+				sentTrails: [...sentTrails, ...parts.flatMap(({ trails }) => trails)],
 			};
 		},
 

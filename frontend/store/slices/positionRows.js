@@ -63,11 +63,30 @@ export const addPositions = (rows, shelf, records) => {
 	return next;
 };
 
-/** Takes the positions with these ids out of a row. Nothing is left of an emptied row. */
-export const withoutPositions = (row, ids) => {
-	const lines = linesIn(row).filter(line => !ids.has(JSON.parse(line)[0]));
-	if (lines.length === row.count) return [row];
-	return lines.length > 0 ? [withLines(row, lines)] : [];
+const idIn = line => JSON.parse(line)[0];
+
+/** A trail is some of one owner's positions that dispatch has, as `{id, owner, text}`. */
+const trailOf = (owner, lines) => ({ id: idIn(lines[0]), owner, text: lines.join("\n") });
+
+/** Takes the positions with these ids out of a row, as a trail. Nothing is left of an emptied row. */
+export const takePositions = (row, ids) => {
+	const byTaken = groupBy(linesIn(row), line => ids.has(idIn(line)));
+	const [taken, left] = [byTaken.get(true), byTaken.get(false)];
+	if (!taken) return { rows: [row], trails: [] };
+	return {
+		rows: left ? [withLines(row, left)] : [],
+		trails: [trailOf(row.owner, taken)],
+	};
+};
+
+export const joinTrails = trails => {
+	const lines = trails.flatMap(linesIn);
+	return Array.from({ length: Math.ceil(lines.length / POSITIONS_PER_ROW) }, (_, part) =>
+		trailOf(
+			trails[0].owner,
+			lines.slice(part * POSITIONS_PER_ROW, (part + 1) * POSITIONS_PER_ROW),
+		),
+	);
 };
 
 const halve = rows => {

@@ -1,4 +1,5 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, original } from "@reduxjs/toolkit";
+import isEqual from "fast-deep-equal";
 
 /**
  * `account` is `{owner, address, username, driver, vehicles, vehicleId, uploadUrl}` while
@@ -24,7 +25,9 @@ const slice = createSlice({
 			Object.assign(state, { account: null, expired, lapsed });
 		},
 		accountChanged: (state, { payload }) => {
-			Object.assign(state.account, payload);
+			// Each fetch brings the account again, and only a change is worth a write.
+			for (const [name, value] of Object.entries(payload))
+				if (!isEqual(original(state).account[name], value)) state.account[name] = value;
 		},
 	},
 });

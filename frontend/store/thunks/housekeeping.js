@@ -5,42 +5,40 @@ import { selectServiceTime } from "../selectors/clockSelectors.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
 import { HISTORY_DAYS } from "../slices/ageing.js";
 import { copySwept, cursorMoved } from "../slices/copySlice.js";
-import { outboxActions } from "../slices/outboxSlice.js";
+import { namesIn } from "../slices/outboxItems.js";
+import { sentEntriesOf } from "../slices/sentSlice.js";
 import { dropAbandonedDrafts, settleDrafts } from "./draftThunks.js";
 import { dropStrayDownloads } from "./fileThunks.js";
-
-const namesIn = holders => holders.flatMap(({ files }) => files.map(file => file.name));
+import { dropSent } from "./sentThunks.js";
 
 const isPlannedAfter = (transport, time) =>
 	!isFinished(transport) &&
 	transport.stops.some(stop => Date.parse(stop.windowTo ?? stop.windowFrom) > time);
 
-/** Drops what dispatch has had for a week. Nothing unsent ever goes, whatever its age. */
+const transportIdsInUse = (state, now) =>
+	new Set([
+		...state.outbox.items
+			.filter(item => !item.redone)
+			.map(item => item.payload.transportId),
+		...state.drafts.drafts.map(draft => draft.route?.params?.transportId),
+		...selectCopiedTransports(state)
+			.filter(transport => isPlannedAfter(transport, now))
+			.map(({ id }) => id),
+	]);
+
+/**
+ * Drops what is old, and only just after a fetch, while the service's time is known for
+ * sure. Nothing unsent ever goes, whatever its age.
+ */
 export const pruneHistory =
 	() =>
-	async (dispatch, getState, { clock, commit, files }) => {
+	async (dispatch, getState, { clock }) => {
 		const now = selectServiceTime(getState(), clock.now());
-		const horizon = now - HISTORY_DAYS * millisecondsInDay;
-		const { items } = getState().outbox;
-		const isOld = item =>
-			item.fetchedAt < horizon && item.files.every(file => file.state === "sent");
-		const old = items.filter(isOld);
-		const keptTransportIds = new Set([
-			...items
-				.filter(item => !isOld(item) && !item.redone)
-				.map(item => item.payload.transportId),
-			...selectCopiedTransports(getState())
-				.filter(transport => isPlannedAfter(transport, now))
-				.map(({ id }) => id),
-		]);
-
-		dispatch(copySwept({ now, keptTransportIds }));
 		dispatch(dropAbandonedDrafts(now));
-		await Promise.allSettled([dispatch(dropStrayDownloads())]);
-		if (old.length === 0) return;
-		dispatch(outboxActions.itemsRemoved(old.map(item => item.id)));
+		dispatch(copySwept({ now, keptTransportIds: transportIdsInUse(getState(), now) }));
 		await Promise.allSettled([
-			commit("outbox").then(() => Promise.all(namesIn(old).map(files.remove))),
+			dispatch(dropStrayDownloads()),
+			dispatch(dropSent(now - HISTORY_DAYS * millisecondsInDay)),
 		]);
 	};
 
@@ -68,8 +66,10 @@ export const tidyAfterLaunch =
 		const { outbox, drafts, phone } = getState();
 
 		// A row that can't be read today may name files, and may be readable tomorrow.
-		if (phone.unreadableRows.outbox || phone.unreadableRows.drafts) return;
-		const named = new Set(namesIn([...outbox.items, ...drafts.drafts]));
+		if (["outbox", "drafts", "sent"].some(name => phone.unreadableRows[name])) return;
+		const named = new Set(
+			namesIn([...outbox.items, ...drafts.drafts, ...sentEntriesOf(getState())]),
+		);
 		const stray = (await files.list()).filter(
 			name => !named.has(name) && !isDownload(name),
 		);

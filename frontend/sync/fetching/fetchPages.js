@@ -1,6 +1,7 @@
 import isEqual from "fast-deep-equal";
 import { selectClockError } from "../../store/selectors/clockSelectors.js";
 import { clockErrorLearnt, cursorMoved } from "../../store/slices/copySlice.js";
+import { selectHistory } from "../../store/slices/sentSlice.js";
 import { clockErrorAfter } from "../../utils/rules/clockRules.js";
 
 // A service may filter a page down to nothing, but not page after page.
@@ -21,8 +22,12 @@ export const fetchPages = async (
 	let idlePages = 0;
 
 	for (let pages = 0; pages < MOST_PAGES && idlePages < MOST_IDLE_PAGES; pages++) {
+		const history = selectHistory(getState(), link.owner);
 		const askedAt = clock.now();
-		const page = await link.fetchChanges({ since, vehicleId, records: true }, signal);
+		const page = await link.fetchChanges(
+			{ since, vehicleId, history, records: true },
+			signal,
+		);
 		if (signal.aborted) return;
 		const reply = { askedAt, answeredAt: clock.now(), serviceTime: page.serviceTime };
 		dispatch(clockErrorLearnt(clockErrorAfter(selectClockError(getState()), reply)));

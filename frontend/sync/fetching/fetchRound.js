@@ -1,12 +1,17 @@
 import { selectServiceTime } from "../../store/selectors/clockSelectors.js";
-import { selectOwnItems } from "../../store/selectors/outboxSelectors.js";
 import { contactMade } from "../../store/slices/lastKnownSlice.js";
-import { outboxActions } from "../../store/slices/outboxSlice.js";
 import { selectVehicleId } from "../../store/slices/sessionSlice.js";
+import { hasSameEntries } from "../../utils/hasSameEntries.js";
 import { describeSaveFailure } from "../../utils/words/saveFailure.js";
 import { fetchPages } from "./fetchPages.js";
 
 const PRUNE_EVERY_MS = 6 * 60 * 60 * 1000;
+
+const readingsIn = ({ copy }) => [copy.tachoSnapshots, copy.temperatures];
+
+const asSaveFailure = cause => {
+	throw new Error(describeSaveFailure(cause), { cause });
+};
 
 /** One whole fetch: the pages, one alert for their news, and the tidying that they allow. */
 export const createFetchRound = (parts, app) => {
@@ -18,37 +23,24 @@ export const createFetchRound = (parts, app) => {
 	} = parts;
 	let prunedAt = -Infinity;
 
-	const serviceTime = () => selectServiceTime(getState(), clock.now());
-
-	const commitCopy = () =>
-		commit("copy").catch(cause => {
-			throw new Error(describeSaveFailure(cause), { cause });
-		});
-
-	/** Lets go of records whose acknowledgement came before the fetch that is now on disk. */
-	const retire = async (items, vehicleId, signal) => {
-		if (items.length === 0) return;
-		const at = serviceTime();
-		app.keepWorkLeftOut(items, vehicleId);
-		await commitCopy();
-		// Only while its record is in the outbox can a launch tell that a draft is spent.
-		await commit("drafts");
-		const ids = items.map(item => item.id);
-		if (!signal.aborted) dispatch(outboxActions.itemsFetched({ ids, at }));
-	};
-
-	return async ({ signal, isStopped }) => {
+	return async ({ signal, isStopped, onReadings }) => {
 		const vehicleId = selectVehicleId(getState());
-		const acknowledged = selectOwnItems(getState()).filter(
-			item => item.state === "sent" && !item.fetchedAt,
-		);
+		let acknowledged = app.readAcknowledged();
 		const news = [];
-		const onPage = page => {
+
+		const takePage = async page => {
+			// First, so that what the page no longer shows stays on the screen.
+			if (await app.resendLost(page)) acknowledged = null;
+			if (signal.aborted) return;
+			const readings = readingsIn(getState());
 			news.push(...app.receivePage(page, vehicleId));
 			app.receiveOwnRecords(page.records);
-			return commitCopy();
+			if (!hasSameEntries(readings, readingsIn(getState()))) onReadings();
+			await commit("copy");
 		};
+
 		try {
+			const onPage = page => takePage(page).catch(asSaveFailure);
 			await fetchPages(parts, { vehicleId, signal, onPage });
 		} finally {
 			if (!isStopped()) await Promise.allSettled([app.announce(news)]);
@@ -56,9 +48,11 @@ export const createFetchRound = (parts, app) => {
 		if (signal.aborted) return;
 		dispatch(contactMade(clock.now()));
 		downloads.fetchAhead();
-		await retire(acknowledged, vehicleId, signal);
-		if (Math.abs(serviceTime() - prunedAt) > PRUNE_EVERY_MS) {
-			prunedAt = serviceTime();
+		if (acknowledged)
+			await app.retire(acknowledged, { vehicleId, signal }).catch(asSaveFailure);
+		const now = selectServiceTime(getState(), clock.now());
+		if (!signal.aborted && Math.abs(now - prunedAt) > PRUNE_EVERY_MS) {
+			prunedAt = now;
 			await app.prune();
 		}
 		await Promise.allSettled(["copy", "outbox", "session", "lastKnown"].map(commit));

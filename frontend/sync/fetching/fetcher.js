@@ -1,5 +1,4 @@
 import { phoneChanged } from "../../store/slices/phoneSlice.js";
-import { hasSameEntries } from "../../utils/hasSameEntries.js";
 import { createBackoff } from "../backoff.js";
 import { createFetchRound } from "./fetchRound.js";
 
@@ -15,12 +14,10 @@ const AFTER_SEND_MS = 60_000;
 const FAILURE = "failure";
 const RETRY_AFTER = "retry after";
 
-const readingsIn = ({ copy }) => [copy.tachoSnapshots, copy.temperatures];
-
 /** Decides when to fetch for one sign-in, and keeps it to one fetch at a time. */
 export const createFetcher = (parts, link, app) => {
 	const {
-		store: { dispatch, getState },
+		store: { dispatch },
 		clock,
 	} = parts;
 	const fetchRound = createFetchRound({ ...parts, link }, app);
@@ -45,18 +42,18 @@ export const createFetcher = (parts, link, app) => {
 
 	const keepFetching = async thisRun => {
 		const { signal } = thisRun.aborter;
-		const readings = readingsIn(getState());
 		let failure;
 		while (!signal.aborted && thisRun.wanted && !failure?.retryAfterMs) {
 			thisRun.wanted = false;
-			failure = await fetchRound({ signal, isStopped: () => stopped }).catch(
-				error => error,
-			);
+			failure = await fetchRound({
+				signal,
+				isStopped: () => stopped,
+				onReadings: () => (surprisedAt = clock.now()),
+			}).catch(error => error);
 		}
 		if (signal.aborted) return;
 		run = null;
 		fetchedAt = clock.now();
-		if (!hasSameEntries(readings, readingsIn(getState()))) surprisedAt = fetchedAt;
 		dispatch(phoneChanged({ fetchError: failure?.message ?? null }));
 		if (failure) {
 			return backoff.hold(

@@ -5,6 +5,7 @@ import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { createHttpApi } from "../../services/httpApi.js";
 import {
+	selectAllTemperatures,
 	selectCoupledUnits,
 	selectRefuels,
 	selectTransport,
@@ -145,16 +146,14 @@ test("polls are rare while the socket tells of everything, and each minute while
 		phone.requests.length = 0;
 		await inTurn(60, () => {
 			const at = new Date(clock.now).toISOString();
-			if (phone.isSocketDeaf)
-				dispatcher.addTemperatures([
-					{ vehicleId: "truck-1", sensor: "A", at, celsius: 4 },
-				]);
+			dispatcher.addTemperatures([{ vehicleId: "truck-1", sensor: "A", at, celsius: 4 }]);
 			return pass(MINUTE);
 		});
 		return fetchesOf(phone).length;
 	};
 	await pass(HOUR);
 	assert.equal(await fetchesInAnHour(), 12);
+	assert.equal(phone.select(selectAllTemperatures).length, 60);
 	phone.isSocketDeaf = true;
 	assert.ok((await fetchesInAnHour()) >= 55);
 });

@@ -86,7 +86,8 @@ test("a store of a newer format is neither read as ours nor changed, and the dri
 	const fixture = fixtureOf(1);
 	for (const [key, row] of Object.entries(fixture.rows))
 		if (key.endsWith("/_persist")) row.version = FORMAT_VERSION + 1;
-	fixture.rows["lastKnown/_persist"] = { version: FORMAT_VERSION + 1 };
+	for (const name of ["lastKnown", "sent"])
+		fixture.rows[`${name}/_persist`] = { version: FORMAT_VERSION + 1 };
 	const { phone, pass } = await phoneHolding(fixture, "android");
 	phone.launch();
 	await pass(HOUR);

@@ -105,3 +105,17 @@ for (const [name, skewMs] of Object.entries({ ahead: YEAR, behind: -YEAR })) {
 		});
 	});
 }
+
+test("dispatch's record says which times are from a wrong clock", async () => {
+	const world = await startShift();
+	const { phone, pass, dispatcher } = world;
+	await phone.saveResult(1);
+	await pass();
+	await setClock(world, -12 * MINUTE);
+	await phone.saveResult(2);
+	await pass();
+	const [right, wrong] = dispatcher
+		.getTransport("T1")
+		.stops[0].tasks.flatMap(task => task.results);
+	assert.deepEqual([right.clockErrorMs, wrong.clockErrorMs], [undefined, -12 * MINUTE]);
+});

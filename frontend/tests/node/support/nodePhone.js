@@ -47,7 +47,7 @@ export const createNodePhone = ({
 		openSocket: (token, listeners) => {
 			const socket = thisLife.openSocket(api, token, {
 				...listeners,
-				onEvent: () => phone.isSocketDeaf || listeners.onEvent(),
+				onEvent: (...event) => phone.isSocketDeaf || listeners.onEvent(...event),
 			});
 			const send = record =>
 				phone.isSocketDeaf ? new Promise(() => {}) : socket.sendMessage(record);

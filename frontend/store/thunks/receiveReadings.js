@@ -1,0 +1,22 @@
+import { readChanges } from "../../../contract/schemas/protocol.js";
+import { selectAccount } from "../slices/sessionSlice.js";
+import { announceNews } from "./alertThunks.js";
+import { receiveChanges } from "./receiveChanges.js";
+
+/** Takes readings that came by socket. The next fetch brings whatever is missed here. */
+export const receiveReadings =
+	event =>
+	async (dispatch, getState, { commit }) => {
+		const { vehicleId, uploadUrl } = selectAccount(getState());
+		if (!vehicleId || String(event?.vehicleId) !== vehicleId) return;
+		const { tachoSnapshots, temperatures } = event;
+		const { value } = readChanges({
+			cursor: "none",
+			uploadUrl,
+			tachoSnapshots,
+			temperatures,
+		});
+		if (!value) return;
+		dispatch(receiveChanges(value, vehicleId));
+		await Promise.allSettled([dispatch(announceNews([])), commit("copy")]);
+	};

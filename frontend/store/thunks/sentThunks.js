@@ -1,0 +1,130 @@
+import { indexById } from "../../../contract/apply/entries.js";
+import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
+import { findLosses } from "../../utils/rules/lostWork.js";
+import { selectServiceTime } from "../selectors/clockSelectors.js";
+import {
+	selectFileDelivery,
+	selectOwnItems,
+	selectOwnSent,
+} from "../selectors/outboxSelectors.js";
+import { selectCopiedTransports } from "../selectors/viewSelectors.js";
+import { namesIn } from "../slices/outboxItems.js";
+import { outboxActions } from "../slices/outboxSlice.js";
+import { joinTrails } from "../slices/positionRows.js";
+import {
+	historySeen,
+	selectHistory,
+	sentDropped,
+	sentEntriesOf,
+	sentKept,
+} from "../slices/sentSlice.js";
+import { selectOwner } from "../slices/sessionSlice.js";
+import { keepWorkLeftOut } from "./copyOwnWork.js";
+
+// A correction may carry over files that wait in the item that brought them.
+const isDelivered = (state, item) =>
+	[item, ...item.files].every(part => part.state === "sent") &&
+	(item.payload.mediaIds ?? []).every(id => selectFileDelivery(state, id) === "sent");
+
+/** What dispatch has acknowledged so far. A fetch that begins now will confirm it. */
+export const readAcknowledged = () => (_dispatch, getState) => {
+	const state = getState();
+	const sent = selectOwnItems(state).filter(item => item.state === "sent");
+	return {
+		items: sent.filter(item => !item.fetchedAt),
+		delivered: sent.filter(item => isDelivered(state, item)),
+		trails: state.outbox.sentTrails.filter(trail => trail.owner === selectOwner(state)),
+	};
+};
+
+/** Once that fetch is on disk, what is delivered leaves the outbox, and is kept apart. */
+export const retire =
+	({ items, delivered, trails }, { vehicleId, signal }) =>
+	async (dispatch, getState, { clock, commit }) => {
+		if (items.length + delivered.length + trails.length === 0) return;
+		const fetchedAt = selectServiceTime(getState(), clock.now());
+		dispatch(keepWorkLeftOut(items, vehicleId));
+		await commit("copy");
+		// Only while its record is in the outbox can a launch tell that a draft is spent.
+		await commit("drafts");
+		if (signal.aborted) return;
+
+		const entries = [...delivered, ...joinTrails(trails)];
+		dispatch(sentKept(entries.map(entry => ({ files: [], ...entry, fetchedAt }))));
+		const [{ status }] = await Promise.allSettled([commit("sent")]);
+		if (signal.aborted) return;
+		const leaving = status === "fulfilled" ? delivered : [];
+		dispatch(outboxActions.itemsFetched({ items, leaving, trails, at: fetchedAt }));
+	};
+
+/** Lets go of what was confirmed before a time, and of its files. Answers whether there was any. */
+export const dropSent =
+	before =>
+	async (dispatch, getState, { commit, files }) => {
+		const old = sentEntriesOf(getState()).filter(entry => entry.fetchedAt < before);
+		if (old.length === 0) return false;
+		dispatch(sentDropped(old));
+		await commit("sent");
+		const waiting = new Set(namesIn(getState().outbox.items));
+		await Promise.all(
+			namesIn(old)
+				.filter(name => !waiting.has(name))
+				.map(files.remove),
+		);
+		return true;
+	};
+
+const lossesIn = (state, page) => {
+	const known = indexById(selectCopiedTransports(state));
+	return page.transports.flatMap(transport => {
+		const before = known.get(transport.id);
+		const isLost =
+			before && !before.withdrawnAt && transport.stops && findLosses(before, transport);
+		return isLost ? { transportId: transport.id, isLost } : [];
+	});
+};
+
+/**
+ * Sends again, under the same ids, what a page shows that dispatch may have lost: because
+ * the service says so, or because work has gone from a transport. Answers whether it did.
+ */
+export const resendLost =
+	page =>
+	async (dispatch, getState, { commit, connection }) => {
+		const state = getState();
+		const owner = selectOwner(state);
+		const isNewHistory =
+			page.history !== undefined && page.history !== selectHistory(state, owner);
+		const losses = lossesIn(state, page);
+		if (!isNewHistory && losses.length === 0) return false;
+
+		const kept = selectOwnSent(state);
+		const since = Math.min(
+			(isNewHistory && Date.parse(page.resendSince) - CLOCK_TOLERANCE_MS) || Infinity,
+			...kept
+				.filter(entry => losses.some(({ isLost }) => isLost(entry)))
+				.map(entry => entry.fetchedAt),
+		);
+		const entries = kept.filter(entry => entry.fetchedAt >= since);
+		const isDoubtful = item =>
+			!item.fetchedAt || since < Infinity || losses.some(({ isLost }) => isLost(item));
+		const items = selectOwnItems(state);
+		dispatch(
+			outboxActions.sentReopened({ owner, entries, items: items.filter(isDoubtful) }),
+		);
+
+		// Work on a transport that dispatch had lost was refused, and now it has one again.
+		const ids = items
+			.filter(({ payload }) =>
+				losses.some(loss => loss.transportId === payload.transportId),
+			)
+			.map(({ id }) => id);
+		dispatch(outboxActions.failuresReopened({ ids, deliveries: ["failed"] }));
+
+		await commit("outbox");
+		connection.notify({ tryAtOnce: true });
+		dispatch(sentDropped(entries));
+		if (isNewHistory) dispatch(historySeen({ owner, history: page.history }));
+		await commit("sent");
+		return true;
+	};

@@ -1,0 +1,176 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { KIND } from "../../../contract/vocabulary.js";
+import { selectStop, selectTransport } from "../../store/selectors/viewSelectors.js";
+import { sendMessage } from "../../store/thunks/messageThunks.js";
+import { endSession } from "../../store/thunks/sessionThunks.js";
+import { acceptTransport, arriveAtStop } from "../../store/thunks/transportThunks.js";
+import { FIRST_STOP, planOf } from "./support/plans.js";
+import {
+	createWorld,
+	DAY,
+	HOUR,
+	inTurn,
+	MINUTE,
+	NOTHING_UNSENT,
+	SECOND,
+	startShift,
+} from "./support/world.js";
+
+const sentIds = phone =>
+	phone.requestsOf("sendRecords").flatMap(({ args }) => args[1].map(({ id }) => id));
+const idsAt = dispatcher =>
+	dispatcher
+		.records("paid")
+		.map(({ id }) => id)
+		.sort();
+
+const resultCount = phone =>
+	phone.select(selectStop, FIRST_STOP).tasks.flatMap(task => task.results).length;
+
+/** Accept, Arrived, eight results of which two have a photo, a message and some driving. */
+const work = async ({ phone, pass }) => {
+	await phone.dispatch(acceptTransport("T1"));
+	await phone.dispatch(arriveAtStop(FIRST_STOP));
+	const photos = await inTurn(2, () => phone.keepFile());
+	await inTurn(8, number =>
+		phone.saveResult(number, { files: photos.slice(number - 1, number) }),
+	);
+	await phone.dispatch(sendMessage({ text: "Done" }));
+	await phone.drive(3);
+	await pass(HOUR);
+	assert.deepEqual(phone.state().outbox.items, []);
+	phone.requests.length = 0;
+	return photos;
+};
+
+/** As another operator's service: no word of its history, and transports always whole. */
+const withoutAdditions = (phone, rewrite = transport => transport) => {
+	phone.network = async (operation, proceed, token, query) => {
+		if (operation !== "fetchChanges") return proceed();
+		const { history, resendSince, ...page } = await proceed(token, {
+			vehicleId: query.vehicleId,
+		});
+		return { ...page, transports: page.transports.map(rewrite) };
+	};
+};
+
+for (const [which, setUp] of Object.entries({
+	"says so": () => {},
+	"does not say so": withoutAdditions,
+})) {
+	test(`a service that is restored and ${which} gets the missing work again, once, files included`, async () => {
+		const world = await startShift();
+		const { api, phone, pass, dispatcher, clock } = world;
+		setUp(phone);
+		await phone.dispatch(sendMessage({ text: "Before the backup" }));
+		await pass(HOUR);
+		api.restart();
+		await pass(HOUR);
+		const restore = api.backUp();
+		const safe = idsAt(dispatcher);
+		const photos = await work(world);
+		const all = idsAt(dispatcher);
+
+		clock.setSystemTime(clock.now + 6 * DAY);
+		await phone.launch();
+		await pass();
+		const counts = new Set();
+		phone.runtime.store.subscribe(() => counts.add(resultCount(phone)));
+		restore();
+		dispatcher.putTransport(planOf({ id: "T2" }));
+		await pass(HOUR);
+
+		assert.deepEqual(idsAt(dispatcher), all);
+		assert.deepEqual(
+			sentIds(phone).sort(),
+			all.filter(id => !safe.includes(id)),
+		);
+		for (const { id } of photos)
+			assert.ok((await dispatcher.getMedia(id).text()).startsWith(id));
+		assert.deepEqual([[...counts], phone.counts()], [[8], NOTHING_UNSENT]);
+		assert.ok(phone.select(selectTransport, "T2"));
+	});
+}
+
+test("a service that always leaves things out gets nothing twice", async () => {
+	const world = await startShift();
+	withoutAdditions(world.phone, transport => ({
+		...transport,
+		stops: transport.stops.map(stop => ({
+			...stop,
+			visits: [],
+			tasks: stop.tasks.map(task => ({ ...task, results: [] })),
+		})),
+	}));
+	await work(world);
+	await world.pass(DAY);
+	assert.deepEqual(sentIds(world.phone), []);
+});
+
+test("what was acknowledged just before a restore, and never fetched, goes again", async () => {
+	const { api, phone, pass, receivedIds } = await startShift();
+	const restore = api.backUp();
+	api.setFault({ status: 503, only: ["fetchChanges"] });
+	api.restart();
+	const id = await phone.saveResult(1);
+	await phone.drive(2);
+	await pass(SECOND);
+	restore();
+	api.setFault();
+	await pass(10 * MINUTE);
+	assert.deepEqual(
+		[receivedIds(KIND.result), receivedIds(KIND.position).length],
+		[[id], 2],
+	);
+});
+
+test("a driver who was signed out during the restore sends their day when they return", async () => {
+	const world = await startShift();
+	const { api, phone, pass, dispatcher } = world;
+	const restore = api.backUp();
+	await work(world);
+	const all = idsAt(dispatcher);
+	await phone.dispatch(endSession());
+	await phone.signIn("basic");
+	restore();
+	await pass(HOUR);
+	assert.deepEqual(idsAt(dispatcher), []);
+	await phone.dispatch(endSession());
+	await phone.signIn();
+	await pass(HOUR);
+	assert.deepEqual(idsAt(dispatcher), all);
+});
+
+test("work on a transport that the backup lacks shows as refused, and arrives once it is sent anew", async () => {
+	const world = createWorld();
+	const { api, phone, pass, dispatcher } = world;
+	const [restore, plan] = [api.backUp(), planOf({ tasks: 30 })];
+	dispatcher.putTransport(plan);
+	await phone.launch();
+	await phone.signIn();
+	await pass();
+	await work(world);
+	const all = idsAt(dispatcher);
+	restore();
+	await pass(HOUR);
+	assert.deepEqual([phone.counts().failed, resultCount(phone)], [10, 8]);
+
+	dispatcher.putTransport(plan);
+	await pass(HOUR);
+	assert.deepEqual(
+		[idsAt(dispatcher), phone.counts(), resultCount(phone)],
+		[all, NOTHING_UNSENT, 8],
+	);
+});
+
+test("on a full phone, what dispatch has makes room before any waiting position goes", async () => {
+	const world = await startShift();
+	const { phone, goOffline } = world;
+	await work(world);
+	goOffline();
+	await phone.drive(50);
+	phone.storage.capBytes = phone.storage.usedBytes();
+	await phone.saveResult(9);
+	assert.deepEqual([phone.counts().waitingPositions, await phone.files.list()], [50, []]);
+});
