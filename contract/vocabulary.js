@@ -31,6 +31,9 @@ export const isFinished = ({ status, withdrawnAt }) =>
 
 export const isUnread = ({ from, readAt }) => from === "dispatcher" && !readAt;
 
+export const fileIdsIn = ({ mediaIds, attachmentIds, receiptMediaId }) =>
+	[mediaIds, attachmentIds, receiptMediaId].flatMap(ids => ids ?? []);
+
 export const EVENT = {
 	transport: "transport:new",
 	message: "message:new",

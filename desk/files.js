@@ -1,4 +1,5 @@
 import { LIMITS } from "../contract/limits.js";
+import { fileIdsIn } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE } from "./audiences.js";
 import { Refusal, tooLarge } from "./refusal.js";
 
@@ -7,9 +8,6 @@ const noSuchFile = id => new Refusal(404, `There is no file "${id}".`);
 
 // Whose records name a file, as `{driverId, transportId}`, the earliest first.
 const usesOf = ({ store }, id) => store.get(OFFICE, "fileUses", id) ?? [];
-
-const fileIdsIn = ({ mediaIds, attachmentIds, receiptMediaId }) =>
-	[mediaIds, attachmentIds, receiptMediaId].flatMap(ids => ids ?? []);
 
 export const describeFile = ({ id, name, mime, sizeBytes }) => ({
 	id,

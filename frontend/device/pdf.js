@@ -4,16 +4,9 @@ import { shareAsync } from "expo-sharing";
 import { discardCacheCopy } from "./cacheCopy.js";
 import { files } from "./files.js";
 import { oneAtATime } from "./oneAtATime.js";
+import { A4 } from "./paper.js";
 import { copyForViewing } from "./viewer.js";
 
-// In points. iOS ignores the page's own margins, and Android would follow the system's text size.
-const MARGIN = 40;
-const A4 = {
-	width: 595,
-	height: 842,
-	textZoom: 100,
-	margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
-};
 const PNG_IN_BASE64 = "iVBOR";
 
 /** A kept picture as a page's `src`. The print views load no local files. */

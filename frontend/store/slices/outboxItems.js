@@ -1,4 +1,4 @@
-import { isDecision } from "../../../contract/vocabulary.js";
+import { fileIdsIn, isDecision } from "../../../contract/vocabulary.js";
 
 /*
  * An item is one record and the files that it brought, in one row so that they are
@@ -54,7 +54,7 @@ export const failureOf = item =>
 
 /** Marks what `later` takes the place of: what it corrects, undoes or decides anew, and the files that it drops. */
 export const markRedone = (items, later) => {
-	const { replaces, targetId = replaces, transportId, mediaIds = [] } = later.payload;
+	const { replaces, targetId = replaces, transportId } = later.payload;
 	if (!targetId && !isDecision(later)) return items;
 	const isRedone = item =>
 		item.owner === later.owner &&
@@ -67,10 +67,11 @@ export const markRedone = (items, later) => {
 	const shown = items
 		.filter(isRedone)
 		.flatMap(({ payload, files }) => [
-			...(payload.mediaIds ?? []),
+			...fileIdsIn(payload),
 			...files.map(file => file.id),
 		]);
-	const isDropped = ({ id }) => shown.includes(id) && !mediaIds.includes(id);
+	const kept = fileIdsIn(later.payload);
+	const isDropped = ({ id }) => shown.includes(id) && !kept.includes(id);
 	const mark = file => (isDropped(file) ? { ...file, redone: true } : file);
 	return items.map(item => {
 		if (isRedone(item)) return { ...item, redone: true, files: item.files.map(mark) };

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { unreachableError } from "../../../contract/apiError.js";
+import { statusError, unreachableError } from "../../../contract/apiError.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
+import { selectOwnRefuels } from "../../store/selectors/refuelSelectors.js";
 import {
 	selectCoupledUnits,
 	selectMessages,
@@ -11,7 +12,12 @@ import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { selectShouldTrack } from "../../store/thunks/positionThunks.js";
 import { pickVehicle, signOut } from "../../store/thunks/sessionThunks.js";
 import { openStatus } from "../../store/thunks/statusThunks.js";
-import { coupleUnit, uncoupleUnit } from "../../store/thunks/vehicleThunks.js";
+import {
+	correctRefuel,
+	coupleUnit,
+	logRefuel,
+	uncoupleUnit,
+} from "../../store/thunks/vehicleThunks.js";
 import { DAY, HOUR, MINUTE, offlineShift, SECOND, startShift } from "./support/world.js";
 
 const trailAt = dispatcher =>
@@ -174,3 +180,25 @@ for (const [name, skewMs] of Object.entries({
 		}
 	});
 }
+
+test("a receipt that dispatch refused still shows as failed once its refuel is corrected", async () => {
+	const { phone, pass } = await startShift();
+	phone.network = (operation, proceed) =>
+		operation === "uploadMedia"
+			? Promise.reject(statusError(400, { detail: "Not a picture" }))
+			: proceed();
+	const fields = { litres: 300, odometerKm: 1000, fullTank: true };
+	const receipt = await phone.keepFile();
+	await phone.dispatch(logRefuel({ fields, files: [receipt] }));
+	await pass(MINUTE);
+	const [saved] = phone.select(selectOwnRefuels);
+	await phone.dispatch(
+		correctRefuel(saved, {
+			fields: { ...fields, litres: 30 },
+			files: [],
+			keptMediaIds: [receipt.id],
+		}),
+	);
+	await pass(MINUTE);
+	assert.equal(phone.counts().failed, 1);
+});
