@@ -58,8 +58,7 @@ const project = platform => {
 
 module.exports = {
 	projects: ["ios", "android"].map(project),
-	// The tests mostly wait, so this many also pay on two cores.
-	maxWorkers: 4,
+	maxWorkers: "100%",
 	// On a fresh machine, a file's first test also waits for Babel to compile the app.
 	testTimeout: 480_000,
 };
