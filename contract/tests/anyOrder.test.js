@@ -39,6 +39,7 @@ const PAYLOADS = {
 		...inAttempt,
 		closedReason: maybe(anyOf("Shut")),
 		comeBack: maybe(anyOf(true)),
+		fromAfar: maybe(anyOf(true)),
 	},
 	[KIND.reopened]: { ...inAttempt, departureId: anyId },
 	[KIND.extraLabel]: { ...inAttempt, value: anyOf("X1", "X2") },
@@ -51,6 +52,7 @@ const PAYLOADS = {
 	},
 	[KIND.result]: {
 		transportId,
+		stopId: maybe(atStop.stopId),
 		taskId: anyTaskId,
 		arrivalId: maybe(anyId),
 		departureId: maybe(anyId),
@@ -150,7 +152,7 @@ test("the generator makes every kind of record", () => {
 
 for (const [subject, pattern] of Object.entries({
 	"every kind": /./,
-	transports: /^(transport|stop|task|damage)\./,
+	transports: /^(transport|stop|task|damage|label)\./,
 	statuses: /^status\./,
 	refuels: /^refuel\./,
 	couplings: /^unit\./,

@@ -1,7 +1,7 @@
 import { attemptsAt, madeAt } from "../../../contract/apply/attempts.js";
 import { isAnothers } from "../../../contract/apply/makers.js";
 import { applyRecords } from "../../../contract/applyRecords.js";
-import { currentResult } from "../../../contract/results.js";
+import { stopOutcomes } from "../../../contract/results.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { activityAfter } from "../../utils/rules/cargoRules.js";
 import {
@@ -158,19 +158,18 @@ export const departFromStop = (
 /** Puts a stop that was given up back among those to do. */
 export const tryAgain = place => onTap(place, reopeningOf);
 
-/** The tasks that these departures blocked stay so, by another. */
-const blocksHandedOn = ({ stop, ids }, departures, departureId) =>
-	stop.tasks.flatMap(task => {
-		const { departureId: blocker, blockedReason, reasonCode } = currentResult(task) ?? {};
-		return blocker && departures.some(({ id }) => id === blocker)
-			? blockOf(ids, task, { blockedReason, reasonCode, departureId })
-			: [];
-	});
+// A departure and its blocks are made in one tap, which shows even where `departureId` was not kept.
+const blockedBy = (stop, visits) =>
+	stopOutcomes(stop).filter(({ result: { blockedReason, departureId, doneAt } }) =>
+		visits.some(visit =>
+			departureId ? departureId === visit.id : blockedReason && doneAt === madeAt(visit),
+		),
+	);
 
 /** Gives the earlier time of a step that was tapped late. The tap stays on the record. */
 export const backdateStep = (place, step, at) =>
 	onTap(place, context => {
-		const { state, attempt, ids, newId } = context;
+		const { state, stop, attempt, ids, newId } = context;
 		const visits = (step === "arrived" ? attempt?.arrivals : attempt?.departures) ?? [];
 		if (visits.length === 0 || visits[0].at === at) return [];
 		// The earliest time counts, so one that was given too early has to go.
@@ -188,7 +187,10 @@ export const backdateStep = (place, step, at) =>
 		return [
 			...tooEarly.map(visit => undoOf(ids, visit)),
 			visitRecord(context, { id, kind: KIND[step], at, payload }),
-			...blocksHandedOn(context, tooEarly, id),
+			...blockedBy(stop, tooEarly).map(
+				({ task, result: { blockedReason, reasonCode } }) =>
+					blockOf(ids, task, { blockedReason, reasonCode, departureId: id }),
+			),
 			...statusMoved(state, visits, at),
 		];
 	});
@@ -207,7 +209,8 @@ export const undoStep = (place, step, { withResults } = {}) =>
 	onTap(place, ({ state, stop, attempt, ids }) => {
 		if (!attempt) return [];
 		const visits = visitsUndoneBy(step, attempt);
-		const results = withResults ? recordedInAttempt(stop) : [];
+		// The undo alone opens what was blocked, but a service that did not know that would not say so.
+		const results = withResults ? recordedInAttempt(stop) : blockedBy(stop, visits);
 		return [
 			...results.map(({ result }) => takeBackOf(ids, result)),
 			...visits.map(visit => undoOf(ids, visit)),

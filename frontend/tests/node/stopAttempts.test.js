@@ -100,6 +100,16 @@ test("undoing a mistaken closure opens the tasks, and takes back an arrival that
 	assert.equal(hasProblems, false);
 });
 
+test("the undo of a closure takes back its blocks, which a service must understand or refuse", async () => {
+	const { tap, record, dispatcher } = await startRound({ tasks: labels("A", "B") });
+	await tap(departFromStop(S1, SHUT), undoStep(S1, "departed"));
+	await record();
+	assert.deepEqual(
+		dispatcher.records("paid").flatMap(({ payload }) => payload.step ?? []),
+		["result", "result", "departed", "arrived"],
+	);
+});
+
 test("giving up from afar, and undoing that, leave the true attempt alone", async () => {
 	const { tap, record } = await startRound({ tasks: labels("A") });
 	await tap(departFromStop(S1, LATER), departFromStop(S1, { ...SHUT, fromAfar: true }));
