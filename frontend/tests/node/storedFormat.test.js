@@ -82,6 +82,30 @@ for (const platform of PLATFORMS) {
 	});
 }
 
+test("a transport that a former driver's closure finished in format 1 stays finished", async () => {
+	const fixture = fixtureOf(1);
+	const { fields } = fixture.rows["copy/transports/T1"];
+	const { stop, tasks } = fixture.rows['copy/stops/["T1","s1",0]'];
+	const [at, driverId] = [fields.createdAt, "noreject"];
+	fields.status = stop.status = "done";
+	stop.visits = [
+		{ id: "in", step: "arrived", at, driverId },
+		{ id: "out", step: "departed", at, driverId, closedReason: "Shut" },
+	];
+	for (const task of tasks)
+		task.results = [
+			{ id: task.id, doneAt: at, driverId, mediaIds: [], blockedReason: "Shut" },
+		];
+	const { phone, goOffline } = await phoneHolding(fixture, "android");
+	goOffline();
+	await phone.launch();
+	const { status, stops } = phone.select(selectTransport, "T1");
+	assert.deepEqual(
+		[status, stops[0].problems],
+		["done", [{ kind: "closed", reason: "Shut" }]],
+	);
+});
+
 test("a store of a newer format is neither read as ours nor changed, and the driver is told", async () => {
 	const fixture = fixtureOf(1);
 	for (const [key, row] of Object.entries(fixture.rows))
