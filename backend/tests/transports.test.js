@@ -101,6 +101,20 @@ onBothApis("work on a removed stop is kept, and the stop can be named", async wo
 	assert.equal(restored.stops[1].tasks[0].results[0].number, 3);
 });
 
+onBothApis(
+	"damage at a removed stop stays a problem, though its result does not name the task's kind",
+	async ({ dispatcher, signIn }) => {
+		const checked = { ...PLAN.stops[1], tasks: [{ id: "check", kind: "damage" }] };
+		await dispatcher.putTransport({ ...PLAN, stops: [PLAN.stops[0], checked] });
+		await (await signIn("paid")).send(workOn("T1").result("check", { value: "Dent" }));
+		const { hasProblems } = await dispatcher.putTransport({
+			...PLAN,
+			stops: [PLAN.stops[0]],
+		});
+		assert.equal(hasProblems, true);
+	},
+);
+
 onBothApis("an answer to an earlier offer does not count", async world => {
 	const { dispatcher, signIn } = world;
 	const driver = await signIn("paid");

@@ -1,4 +1,4 @@
-import { compareText, groupBy } from "./entries.js";
+import { compareText, groupBy, indexById } from "./entries.js";
 import {
 	cameLate,
 	isAnothers,
@@ -26,7 +26,13 @@ const byTimeMade = (a, b) => compareText(madeAt(a), madeAt(b)) || compareText(a.
 
 const isArrival = ({ step }) => step === "arrived";
 
-export const visitWith = (stop, id) => id && stop.visits.find(visit => visit.id === id);
+const indexes = new WeakMap();
+
+export const visitWith = ({ visits }, id) => {
+	if (!id) return undefined;
+	if (!indexes.has(visits)) indexes.set(visits, indexById(visits));
+	return indexes.get(visits).get(id);
+};
 
 const arrivalNamedBy = (stop, entry) =>
 	isArrival(entry) ? entry : visitWith(stop, entry.arrivalId);
