@@ -17,6 +17,14 @@ const FAULTS = {
 		};
 	},
 
+	"a resumed upload that sends the wrong bytes": phone => {
+		phone.network = async (_operation, proceed, token, media, signal) => {
+			if (!media?.resume?.partUrl) return proceed();
+			const file = new File([Buffer.alloc(media.sizeBytes)], media.file.name);
+			return proceed(token, { ...media, file }, signal);
+		};
+	},
+
 	"an unreadable reply that counts as an acknowledgement": phone => {
 		phone.network = (operation, proceed, _token, records) =>
 			proceed().catch(error => {
@@ -30,6 +38,6 @@ for (const [fault, plantFault] of Object.entries(FAULTS)) {
 	test(`the simulation catches ${fault}`, () =>
 		assert.rejects(
 			simulate({ numRuns: 1000, seed: 1, plantFault, endOnFailure: true }),
-			/was saved, and is not at dispatch|left its task/,
+			/was saved, and is not at dispatch|left its task|has changed/,
 		));
 }
