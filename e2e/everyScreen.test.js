@@ -48,7 +48,11 @@ const readLook = () => {
 		.find(colour => colour.startsWith("rgb("))
 		.match(/\d+/);
 	const textPx = parseFloat(getComputedStyle(document.documentElement).fontSize);
-	return { width: window.innerWidth, textPx, theme: red < 128 ? "night" : "day" };
+	return {
+		width: document.documentElement.clientWidth,
+		textPx,
+		theme: red < 128 ? "night" : "day",
+	};
 };
 
 const findLayoutFaults = leastTarget => {
