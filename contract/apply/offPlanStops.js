@@ -19,8 +19,7 @@ export const offPlanStops = (transport, removed = { stops: [], tasks: [] }) => {
 			.filter(({ kind }) => kind === KIND.result)
 			.map(({ payload: { taskId, asked } }) => ({
 				kind: "unknown",
-				...removedTasks.get(taskId),
-				...asked,
+				...(asked ?? removedTasks.get(taskId)),
 				id: taskId,
 				results: [],
 			}));

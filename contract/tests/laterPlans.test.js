@@ -105,6 +105,16 @@ test("damage at a stop that was removed stays a problem, also for the phone, unt
 	);
 });
 
+test("a clean result stays clean when its task is changed and then removed", () => {
+	const transport = worked(planWith([]), [
+		arrive(1),
+		answer(2, DAMAGE, { value: "none" }),
+		depart(3),
+	]);
+	const removed = { stops: [], tasks: [{ ...LABEL, id: DAMAGE.id, stopId: "s1" }] };
+	assert.deepEqual(offPlanStops(transport, removed).map(verdictOn), ["done"]);
+});
+
 test("off-plan work that this app would refuse hides nothing else", () => {
 	const heavy = {
 		...answer(2, COUNT, { number: 1 }),
