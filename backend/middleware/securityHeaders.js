@@ -22,7 +22,10 @@ export const pageHeaders = () =>
 	});
 
 /** All that JSON needs. A page's headers would be most of what a phone is sent in a day. */
-export const dataHeaders = (_req, res, next) => {
-	res.set({ "Cache-Control": "no-store", "X-Content-Type-Options": "nosniff" });
+export const dataHeaders = (req, res, next) => {
+	res.set("X-Content-Type-Options", "nosniff");
+	// The answer to a POST is never cached, and an HTTP/1.1 connection stays open unasked.
+	if (req.method !== "POST") res.set("Cache-Control", "no-store");
+	if (req.httpVersion === "1.1" && res.shouldKeepAlive) res.removeHeader("Connection");
 	next();
 };

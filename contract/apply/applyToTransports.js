@@ -1,6 +1,6 @@
 import { isDecision, KIND } from "../vocabulary.js";
 import { applyToStop, entryOf } from "./applyToStop.js";
-import { addEntries, groupBy } from "./entries.js";
+import { addEntries, groupBy, indexById } from "./entries.js";
 import { settleTransport } from "./settleTransport.js";
 
 const DECISIONS = { [KIND.accepted]: "accepted", [KIND.rejected]: "rejected" };
@@ -8,20 +8,25 @@ const DECISIONS = { [KIND.accepted]: "accepted", [KIND.rejected]: "rejected" };
 const decisionOf = record =>
 	entryOf(record, { at: record.at, status: DECISIONS[record.kind] });
 
-const applyToTransport = (transport, records) => {
-	const stopIds = new Set(transport.stops.map(stop => stop.id));
-	const taskIds = new Set(records.map(record => record.payload.taskId));
-	const stopIdByTask = new Map();
-	for (const stop of transport.stops) {
-		for (const { id } of stop.tasks) if (taskIds.has(id)) stopIdByTask.set(id, stop.id);
-	}
-	const plannedStopId = ({ kind, payload: { stopId, taskId, asked } }) => {
-		if (kind !== KIND.result) return stopIds.has(stopId) ? stopId : undefined;
+/** The stop of the plan that a record belongs to. Only one that names none needs a search. */
+const createStopFinder = ({ stops }) => {
+	const byId = indexById(stops);
+	let stopIdByTask;
+	return ({ kind, payload: { stopId, taskId, asked } }) => {
+		const named = byId.get(stopId);
+		if (kind !== KIND.result || named?.tasks.some(({ id }) => id === taskId))
+			return named?.id;
 		// A task that has moved to another stop was not done there.
-		const planned = stopIdByTask.get(taskId);
-		return asked && stopId && stopId !== planned ? undefined : planned;
+		if (asked && stopId) return undefined;
+		stopIdByTask ??= new Map(
+			stops.flatMap(stop => stop.tasks.map(task => [task.id, stop.id])),
+		);
+		return stopIdByTask.get(taskId);
 	};
+};
 
+const applyToTransport = (transport, records) => {
+	const plannedStopId = createStopFinder(transport);
 	const decisions = records.filter(isDecision).map(decisionOf);
 	const work = records.filter(record => !isDecision(record));
 	const workByStop = groupBy(work, plannedStopId);

@@ -61,7 +61,7 @@ export const createHttpApi = ({
 	const http = axios.create({
 		baseURL: address,
 		adapter,
-		headers: { "X-App-Version": appVersion },
+		headers: { Accept: "application/json", "X-App-Version": appVersion },
 	});
 	const timeFor = bytes => Math.ceil(shortCallMs + bytes / SLOWEST_BYTES_PER_MS);
 

@@ -1,5 +1,4 @@
 import { applyRecords, LIST_OF_KIND } from "../../../contract/applyRecords.js";
-import { selectServiceTime } from "../selectors/clockSelectors.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
 import { entriesOfList } from "../slices/copyLists.js";
 import { changesReceived } from "../slices/copySlice.js";
@@ -8,15 +7,11 @@ import { selectDriver } from "../slices/sessionSlice.js";
 
 const VEHICLE_LISTS = ["refuels", "couplings"];
 
-const applyToCopy =
-	(lists, records) =>
-	(dispatch, getState, { clock }) => {
-		const state = getState();
-		const { id: driverId } = selectDriver(state);
-		const own = records.map(record => ({ ...recordOf(record), driverId }));
-		const now = selectServiceTime(state, clock.now());
-		dispatch(changesReceived({ lists: applyRecords(lists, own), now }));
-	};
+const applyToCopy = (lists, records, now) => (dispatch, getState) => {
+	const { id: driverId } = selectDriver(getState());
+	const own = records.map(record => ({ ...recordOf(record), driverId }));
+	dispatch(changesReceived({ lists: applyRecords(lists, own), now }));
+};
 
 const transportsNamedBy = (state, records) => {
 	const ids = new Set(records.map(({ payload }) => payload.transportId));
@@ -24,10 +19,10 @@ const transportsNamedBy = (state, records) => {
 };
 
 /** A service may answer the driver's work with its records, in place of the whole transport. */
-export const receiveOwnRecords = records => (dispatch, getState) => {
+export const receiveOwnRecords = (records, now) => (dispatch, getState) => {
 	if (records.length > 0)
 		dispatch(
-			applyToCopy({ transports: transportsNamedBy(getState(), records) }, records),
+			applyToCopy({ transports: transportsNamedBy(getState(), records) }, records, now),
 		);
 };
 
@@ -35,11 +30,11 @@ export const receiveOwnRecords = records => (dispatch, getState) => {
  * A fetch says nothing of another vehicle, no more of a withdrawn transport, and nothing
  * readable of an outdated one. The driver's work on those goes into the copy from here.
  */
-export const keepWorkLeftOut = (items, fetchedVehicleId) => (dispatch, getState) => {
+export const keepWorkLeftOut = (items, fetchedVehicleId, now) => (dispatch, getState) => {
 	const transports = transportsNamedBy(getState(), items).filter(
 		({ withdrawnAt, outdated }) => withdrawnAt || outdated,
 	);
-	dispatch(applyToCopy({ transports }, items));
+	dispatch(applyToCopy({ transports }, items, now));
 	for (const list of VEHICLE_LISTS) {
 		const elsewhere = items.filter(
 			({ kind, payload }) =>

@@ -1,7 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { isDownload } from "../../utils/rules/downloadRules.js";
 import { isFinished } from "../../utils/rules/transportRules.js";
-import { selectServiceTime } from "../selectors/clockSelectors.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
 import { HISTORY_DAYS } from "../slices/ageing.js";
 import { copySwept, cursorMoved } from "../slices/copySlice.js";
@@ -26,21 +25,15 @@ const transportIdsInUse = (state, now) =>
 			.map(({ id }) => id),
 	]);
 
-/**
- * Drops what is old, and only just after a fetch, while the service's time is known for
- * sure. Nothing unsent ever goes, whatever its age.
- */
-export const pruneHistory =
-	() =>
-	async (dispatch, getState, { clock }) => {
-		const now = selectServiceTime(getState(), clock.now());
-		dispatch(dropAbandonedDrafts(now));
-		dispatch(copySwept({ now, keptTransportIds: transportIdsInUse(getState(), now) }));
-		await Promise.allSettled([
-			dispatch(dropStrayDownloads()),
-			dispatch(dropSent(now - HISTORY_DAYS * millisecondsInDay)),
-		]);
-	};
+/** Drops what is old by `now`, the service's time. Nothing unsent ever goes, whatever its age. */
+export const pruneHistory = now => async (dispatch, getState) => {
+	dispatch(dropAbandonedDrafts(now));
+	dispatch(copySwept({ now, keptTransportIds: transportIdsInUse(getState(), now) }));
+	await Promise.allSettled([
+		dispatch(dropStrayDownloads()),
+		dispatch(dropSent(now - HISTORY_DAYS * millisecondsInDay)),
+	]);
+};
 
 /**
  * What the copy could not read is fetched anew. The rows go, or they might turn up

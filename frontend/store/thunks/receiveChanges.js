@@ -3,7 +3,6 @@ import { isUnread } from "../../../contract/vocabulary.js";
 import { isExpired } from "../../utils/rules/directiveRules.js";
 import { lostUnitNotices } from "../../utils/words/couplingNotices.js";
 import { readTransportNews } from "../../utils/words/planNotices.js";
-import { selectServiceTime } from "../selectors/clockSelectors.js";
 import { selectCopiedTransports, selectCouplings } from "../selectors/viewSelectors.js";
 import { entriesOfList } from "../slices/copyLists.js";
 import { changesReceived } from "../slices/copySlice.js";
@@ -53,54 +52,52 @@ const updateAccount = (account, { driver, vehicles, uploadUrl }) =>
 	});
 
 /** Takes one page of changes into the copy, and answers what in it is news to the driver. */
-export const receiveChanges =
-	(page, vehicleId) =>
-	(dispatch, getState, { clock }) => {
-		const state = getState();
-		const known = indexById(selectCopiedTransports(state));
-		const transports = wholeTransports(page.transports, known);
-		const account = selectAccount(state);
-		const now = selectServiceTime(state, clock.now());
-		const directives = page.directives.filter(directive => !isExpired(directive, now));
-		const isOwn = ({ driverId = account.driver.id }) => driverId === account.driver.id;
-		const unread = page.messages.filter(isUnread);
-		const whole = indexById(transports);
-		const told = page.transports.map(one =>
-			readTransportNews(whole.get(one.id) ?? one, known.get(one.id), state.copy.notices),
-		);
-		const news = [
-			...told.flatMap(one => one.news),
-			...notYetIn(state.copy, "messages", unread).map(message => ({
-				kind: "message",
-				message,
-			})),
-			...notYetIn(state.copy, "directives", directives).map(directive => ({
-				kind: "directive",
-				directive,
-			})),
-		];
-		const onVehicle = entry => ({ vehicleId, ...entry });
+export const receiveChanges = (page, vehicleId) => (dispatch, getState) => {
+	const state = getState();
+	const known = indexById(selectCopiedTransports(state));
+	const transports = wholeTransports(page.transports, known);
+	const account = selectAccount(state);
+	const now = page.serviceTime;
+	const directives = page.directives.filter(directive => !isExpired(directive, now));
+	const isOwn = ({ driverId = account.driver.id }) => driverId === account.driver.id;
+	const unread = page.messages.filter(isUnread);
+	const whole = indexById(transports);
+	const told = page.transports.map(one =>
+		readTransportNews(whole.get(one.id) ?? one, known.get(one.id), state.copy.notices),
+	);
+	const news = [
+		...told.flatMap(one => one.news),
+		...notYetIn(state.copy, "messages", unread).map(message => ({
+			kind: "message",
+			message,
+		})),
+		...notYetIn(state.copy, "directives", directives).map(directive => ({
+			kind: "directive",
+			directive,
+		})),
+	];
+	const onVehicle = entry => ({ vehicleId, ...entry });
 
-		dispatch(updateAccount(account, page));
-		dispatch(
-			changesReceived({
-				lists: {
-					...page,
-					transports: [...outdatedTransports(page.unreadable, known), ...transports],
-					couplings: page.couplings.map(onVehicle),
-					tachoSnapshots: page.tachoSnapshots.filter(isOwn).map(onVehicle),
-				},
-				notices: [
-					...told.flatMap(one => one.notices),
-					...lostUnitNotices(page.couplings, selectCouplings(state), account.vehicles),
-					...page.unreadable.map(unreadableNotice),
-				],
-				resolvedIds: [
-					...transports.map(({ id }) => unreadableId("transports", id)),
-					...told.flatMap(one => one.resolvedIds),
-				],
-				now: selectServiceTime(state, clock.now()),
-			}),
-		);
-		return news;
-	};
+	dispatch(updateAccount(account, page));
+	dispatch(
+		changesReceived({
+			lists: {
+				...page,
+				transports: [...outdatedTransports(page.unreadable, known), ...transports],
+				couplings: page.couplings.map(onVehicle),
+				tachoSnapshots: page.tachoSnapshots.filter(isOwn).map(onVehicle),
+			},
+			notices: [
+				...told.flatMap(one => one.notices),
+				...lostUnitNotices(page.couplings, selectCouplings(state), account.vehicles),
+				...page.unreadable.map(unreadableNotice),
+			],
+			resolvedIds: [
+				...transports.map(({ id }) => unreadableId("transports", id)),
+				...told.flatMap(one => one.resolvedIds),
+			],
+			now,
+		}),
+	);
+	return news;
+};

@@ -1,4 +1,5 @@
 import { readChanges } from "../../../contract/schemas/protocol.js";
+import { selectServiceTime } from "../selectors/clockSelectors.js";
 import { selectAccount } from "../slices/sessionSlice.js";
 import { announceNews } from "./alertThunks.js";
 import { receiveChanges } from "./receiveChanges.js";
@@ -6,7 +7,7 @@ import { receiveChanges } from "./receiveChanges.js";
 /** Takes readings that came by socket. The next fetch brings whatever is missed here. */
 export const receiveReadings =
 	event =>
-	async (dispatch, getState, { commit }) => {
+	async (dispatch, getState, { clock, commit }) => {
 		const { vehicleId, uploadUrl } = selectAccount(getState());
 		if (!vehicleId || String(event?.vehicleId) !== vehicleId) return;
 		const { tachoSnapshots, temperatures } = event;
@@ -17,6 +18,7 @@ export const receiveReadings =
 			temperatures,
 		});
 		if (!value) return;
-		dispatch(receiveChanges(value, vehicleId));
+		const serviceTime = selectServiceTime(getState(), clock.now());
+		dispatch(receiveChanges({ ...value, serviceTime }, vehicleId));
 		await Promise.allSettled([dispatch(announceNews([])), commit("copy")]);
 	};

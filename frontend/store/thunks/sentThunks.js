@@ -1,7 +1,6 @@
 import { indexById } from "../../../contract/apply/entries.js";
 import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
 import { findLosses } from "../../utils/rules/lostWork.js";
-import { selectServiceTime } from "../selectors/clockSelectors.js";
 import {
 	selectFileDelivery,
 	selectOwnItems,
@@ -39,22 +38,21 @@ export const readAcknowledged = () => (_dispatch, getState) => {
 
 /** Once that fetch is on disk, what is delivered leaves the outbox, and is kept apart. */
 export const retire =
-	({ items, delivered, trails }, { vehicleId, signal }) =>
-	async (dispatch, getState, { clock, commit }) => {
+	({ items, delivered, trails }, { vehicleId, signal, now }) =>
+	async (dispatch, _getState, { commit }) => {
 		if (items.length + delivered.length + trails.length === 0) return;
-		const fetchedAt = selectServiceTime(getState(), clock.now());
-		dispatch(keepWorkLeftOut(items, vehicleId));
+		dispatch(keepWorkLeftOut(items, vehicleId, now));
 		await commit("copy");
 		// Only while its record is in the outbox can a launch tell that a draft is spent.
 		await commit("drafts");
 		if (signal.aborted) return;
 
 		const entries = [...delivered, ...joinTrails(trails)];
-		dispatch(sentKept(entries.map(entry => ({ files: [], ...entry, fetchedAt }))));
+		dispatch(sentKept(entries.map(entry => ({ files: [], ...entry, fetchedAt: now }))));
 		const [{ status }] = await Promise.allSettled([commit("sent")]);
 		if (signal.aborted) return;
 		const leaving = status === "fulfilled" ? delivered : [];
-		dispatch(outboxActions.itemsFetched({ items, leaving, trails, at: fetchedAt }));
+		dispatch(outboxActions.itemsFetched({ items, leaving, trails, at: now }));
 	};
 
 /** Lets go of what was confirmed before a time, and of its files. Answers whether there was any. */

@@ -1,5 +1,8 @@
 import isEqual from "fast-deep-equal";
-import { selectClockError } from "../../store/selectors/clockSelectors.js";
+import {
+	selectClockError,
+	selectServiceTime,
+} from "../../store/selectors/clockSelectors.js";
 import { clockErrorLearnt, cursorMoved } from "../../store/slices/copySlice.js";
 import { selectHistory } from "../../store/slices/sentSlice.js";
 import { clockErrorAfter } from "../../utils/rules/clockRules.js";
@@ -33,7 +36,10 @@ export const fetchPages = async (
 		dispatch(clockErrorLearnt(clockErrorAfter(selectClockError(getState()), reply)));
 
 		// iOS can tear a write, so the cursor moves only after its data is safe.
-		await onPage(page);
+		await onPage({
+			...page,
+			serviceTime: page.serviceTime ?? selectServiceTime(getState(), clock.now()),
+		});
 		if (signal.aborted) return;
 		since = page.cursor;
 		const { cursor } = getState().copy;

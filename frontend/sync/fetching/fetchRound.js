@@ -1,4 +1,3 @@
-import { selectServiceTime } from "../../store/selectors/clockSelectors.js";
 import { contactMade } from "../../store/slices/lastKnownSlice.js";
 import { selectVehicleId } from "../../store/slices/sessionSlice.js";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
@@ -27,14 +26,17 @@ export const createFetchRound = (parts, app) => {
 		const vehicleId = selectVehicleId(getState());
 		let acknowledged = app.readAcknowledged();
 		const news = [];
+		// As the last reply gave it. The driver can set the phone's clock at any moment.
+		let now;
 
 		const takePage = async page => {
+			now = page.serviceTime;
 			// First, so that what the page no longer shows stays on the screen.
 			if (await app.resendLost(page)) acknowledged = null;
 			if (signal.aborted) return;
 			const readings = readingsIn(getState());
 			news.push(...app.receivePage(page, vehicleId));
-			app.receiveOwnRecords(page.records);
+			app.receiveOwnRecords(page.records, now);
 			if (!hasSameEntries(readings, readingsIn(getState()))) onReadings();
 			await commit("copy");
 		};
@@ -49,11 +51,10 @@ export const createFetchRound = (parts, app) => {
 		dispatch(contactMade(clock.now()));
 		downloads.fetchAhead();
 		if (acknowledged)
-			await app.retire(acknowledged, { vehicleId, signal }).catch(asSaveFailure);
-		const now = selectServiceTime(getState(), clock.now());
+			await app.retire(acknowledged, { vehicleId, signal, now }).catch(asSaveFailure);
 		if (!signal.aborted && Math.abs(now - prunedAt) > PRUNE_EVERY_MS) {
 			prunedAt = now;
-			await app.prune();
+			await app.prune(now);
 		}
 		await Promise.allSettled(["copy", "outbox", "session", "lastKnown"].map(commit));
 	};

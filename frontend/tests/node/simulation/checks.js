@@ -58,7 +58,7 @@ const progressWithout =
 		]),
 	});
 
-export const checkPhoneAgrees = ({ phone, dispatcher, driverId }) => {
+export const checkPhoneAgrees = ({ phone, dispatcher, driverId }, { isTruckWhole }) => {
 	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
 	const progressOf = progressWithout(refusedAndRedone(phone));
 	const current = ({ driverId: id, withdrawnAt }) => id === driverId() && !withdrawnAt;
@@ -69,15 +69,18 @@ export const checkPhoneAgrees = ({ phone, dispatcher, driverId }) => {
 
 	const own = dispatcher.getDriver(driverId());
 	const ofTruck = list => DRIVERS.flatMap(id => dispatcher.getDriver(id)[list]);
-	for (const [selector, atDispatch, ...fields] of [
-		[selectStatuses, own.statuses, "activity", "start", "end"],
-		[selectMessages, own.messages, "text", "readAt"],
+	const truckLists = [
 		[selectRefuels, ofTruck("refuels"), "litres"],
 		[
 			selectCoupledUnits,
 			ofTruck("couplings").filter(unit => !unit.uncoupledAt),
 			"unitId",
 		],
+	];
+	for (const [selector, atDispatch, ...fields] of [
+		[selectStatuses, own.statuses, "activity", "start", "end"],
+		[selectMessages, own.messages, "text", "readAt"],
+		...(isTruckWhole ? truckLists : []),
 	]) {
 		const rowsOf = list => inIdOrder(fieldsOf(list, "id", ...fields));
 		assert.deepEqual(rowsOf(phone.select(selector)), rowsOf(atDispatch));

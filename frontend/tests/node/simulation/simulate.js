@@ -40,14 +40,16 @@ const recover = async (run, { relaunch }) => {
 	await pass();
 
 	// The driver who is signed in comes first, while the phone's copy is still the old one.
-	for (const username of new Set([run.driverId() ?? DRIVERS[0], ...DRIVERS])) {
+	const usernames = [...new Set([run.driverId() ?? DRIVERS[0], ...DRIVERS])];
+	for (const username of usernames) {
 		if (username !== run.driverId()) await phone.dispatch(endSession());
 		run.signIn(username);
 		await pass();
 		const unsent = phone.select(selectOutboxEntries).flatMap(entry => entry.ids);
 		await phone.dispatch(retryFailed(unsent));
 		await pass(2 * MINUTE);
-		checkPhoneAgrees(run);
+		// After a restore, the truck lacks a driver's work until they have signed in.
+		checkPhoneAgrees(run, { isTruckWhole: !run.office || username === usernames.at(-1) });
 	}
 };
 

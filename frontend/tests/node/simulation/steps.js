@@ -1,5 +1,9 @@
 import fc from "fast-check";
 import { ACTIVITY } from "../../../../contract/vocabulary.js";
+import {
+	selectCoupledUnits,
+	selectTransports,
+} from "../../../store/selectors/viewSelectors.js";
 import { markMessagesRead, sendMessage } from "../../../store/thunks/messageThunks.js";
 import { retryFailed } from "../../../store/thunks/recordThunks.js";
 import { signOut } from "../../../store/thunks/sessionThunks.js";
@@ -17,13 +21,10 @@ import {
 	logRefuel,
 	uncoupleUnit,
 } from "../../../store/thunks/vehicleThunks.js";
-import {
-	selectCoupledUnits,
-	selectTransports,
-} from "../../../store/selectors/viewSelectors.js";
 import { planOf } from "../support/plans.js";
-import { DAY, MINUTE, SECOND } from "../support/world.js";
+import { SECOND } from "../support/world.js";
 import { LINK_MISHAPS, LINK_WEIGHTS, UPLOAD_WORK } from "./linkSteps.js";
+import { OFFICE_MISHAPS, OFFICE_WEIGHTS } from "./officeSteps.js";
 
 export const DRIVERS = ["paid", "noreject"];
 export const TRANSPORT_IDS = ["T1", "T2"];
@@ -71,7 +72,7 @@ const DRIVER = {
 	),
 	result: atStop((run, place, stop, n) => {
 		// iOS stores a row with a long note in another way.
-		const fields = { value: `code ${n}`, note: "n".repeat(n % 2 ? 1500 : 1) };
+		const fields = { value: `code ${run.newId()}`, note: "n".repeat(n % 2 ? 1500 : 1) };
 		const taskId = choose(stop.tasks, n).id;
 		const files = choose([[], [{}], [{ isSignature: true }], [{}, {}], []], n);
 		return run.submit(form => saveResult(place, { ...form, taskId, fields }), files);
@@ -98,6 +99,7 @@ const STEPS = {
 	...Object.fromEntries(Object.entries(DRIVER).map(([name, act]) => [name, onDuty(act)])),
 
 	...LINK_MISHAPS,
+	...OFFICE_MISHAPS,
 
 	changePlan: ({ dispatcher }, a, b) => {
 		const id = choose(TRANSPORT_IDS, a);
@@ -128,15 +130,13 @@ const STEPS = {
 			isFull: b % 7 === 0,
 		}),
 	slowStorage: (run, a) => run.slowStorage(choose([0, 1, 300], a)),
-	setClock: ({ phone }, a) => {
-		phone.clockSkewMs = choose([-DAY, -MINUTE, 0, 11 * MINUTE, DAY], a);
-	},
 	kill: ({ phone }) => phone.kill(),
 	killSoon: (run, a, b) => run.killAfter(1 + (a % choose([6, 20, 60], b))),
 };
 
 const WEIGHTS = {
 	...LINK_WEIGHTS,
+	...OFFICE_WEIGHTS,
 	result: 5,
 	breakNetwork: 3,
 	mendNetwork: 2,
