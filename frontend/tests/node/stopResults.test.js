@@ -101,6 +101,27 @@ test("a result and a damage report can be taken back", async () => {
 	);
 });
 
+test("a task that dispatch moves is open at its new stop, and its result is not taken for lost", async () => {
+	const { tap, record, shown, phone, dispatcher, goOnline, pass } = await startRound(
+		{ tasks: labels("A") },
+		{},
+	);
+	await tap(arriveAtStop(S1), scan(S1, "A"));
+	await record();
+	goOnline();
+	phone.requests.length = 0;
+	dispatcher.putTransport(roundOf([{}, { tasks: labels("A") }]));
+	await pass(10 * MINUTE);
+	assert.deepEqual(
+		[
+			nextTask(shown().stops[1]).id,
+			shown().offPlan.length,
+			phone.requestsOf("sendRecords"),
+		],
+		["A", 1, []],
+	);
+});
+
 test("one correction, or one block, settles what two phones have said", async () => {
 	for (const [settle, problems] of [
 		[() => save("count", { number: 10 }), []],

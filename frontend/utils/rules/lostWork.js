@@ -15,6 +15,8 @@ export const findLosses = (before, after) => {
 		.map(({ id }) => id);
 	const taskIds = before.stops
 		.flatMap(stop => stop.tasks)
+		// A task that dispatch has moved leaves its results with the stop where they were made.
+		.filter(task => tasks.get(task.id)?.stopId === task.stopId)
 		.filter(task => isEmptied(task.results, tasks.get(task.id)?.results))
 		.map(({ id }) => id);
 	const isNewOffer = after.revision > before.revision || before.status === "rejected";
