@@ -101,7 +101,8 @@ const startShift = async (t, { direct, proxy, shortCallMs } = {}) => {
 
 	const receivedIds = async () =>
 		(await service.dispatcher.records("paid")).map(({ id }) => id);
-	const untilSent = stepMs => until(() => phone.counts().waiting === 0, stepMs);
+	// The clock moves a little anyway, so that a request that fails by chance is tried again.
+	const untilSent = (stepMs = 20) => until(() => phone.counts().waiting === 0, stepMs);
 	const answerRecords = answer => {
 		gateway.answer = (path, forward) =>
 			path === "/records" ? answer(forward) : forward();
