@@ -1,23 +1,39 @@
 import { attemptsAt } from "../apply/attempts.js";
 import { byTime } from "../apply/entries.js";
+import { offPlanStops } from "../apply/offPlanStops.js";
 import { signaturesOf } from "../apply/stopProblems.js";
-import { problemWith, stopOutcomes } from "../results.js";
+import { stopOutcomes } from "../results.js";
 import { TASK } from "../taskKinds.js";
+import {
+	BY_HAND,
+	describeInFull,
+	everyOutcome,
+	OFF_PLAN,
+	titledOutcome,
+	withOffPlanProblems,
+} from "./findings.js";
+import { formatMinutes } from "./format.js";
 import { html } from "./html.js";
+import { wasLoaded } from "./onBoard.js";
 import { RECEIPT_STYLE } from "./receiptStyle.js";
 import { readStatement, statementOf } from "./statement.js";
-import { formatInFull } from "./times.js";
+import { stopState } from "./states.js";
+import { formatInFull, minutesBetween } from "./times.js";
 import {
 	askedIn,
 	describeLeaving,
-	describeOutcome,
-	dotted,
 	outcomeTitle,
 	stopTitle,
 	transportTitle,
 } from "./words.js";
 
-const TITLES = { load: "Proof of collection", unload: "Proof of delivery" };
+const TITLES = {
+	load: { served: "Proof of collection", unserved: "Attempted collection" },
+	unload: { served: "Proof of delivery", unserved: "Attempted delivery" },
+};
+const ANY_STOP = { served: "Proof of stop", unserved: "Attempted stop" };
+
+const isSignature = outcome => askedIn(outcome).kind === TASK.signature;
 
 const signaturesAt = stop =>
 	stop.tasks
@@ -25,21 +41,24 @@ const signaturesAt = stop =>
 		.sort((a, b) => byTime("doneAt")(a.result, b.result));
 
 /** The photos that go with a problem or with a stop that was not served, as `{id, caption}`. */
-const evidenceAt = stop => [
-	...stopOutcomes(stop)
-		.filter(outcome => outcome.problem && askedIn(outcome).kind !== TASK.signature)
-		.flatMap(outcome =>
-			outcome.result.mediaIds.map(id => ({
-				id,
-				caption: `${outcomeTitle(outcome)}: ${describeOutcome(outcome)}`,
-			})),
-		),
-	...attemptsAt(stop)
-		.flatMap(attempt => attempt.departures)
-		.flatMap(({ mediaIds = [], closedReason }) =>
-			mediaIds.map(id => ({ id, caption: `Not served: ${closedReason}` })),
-		),
-];
+const evidenceAt = stop => {
+	const troubled = new Set(stop.problems.map(({ resultId }) => resultId));
+	return [
+		...attemptsAt(stop)
+			.flatMap(attempt => attempt.departures)
+			.flatMap(leaving =>
+				(leaving.mediaIds ?? []).map(id => ({
+					id,
+					caption: describeLeaving({ leaving }),
+				})),
+			),
+		...everyOutcome(stop)
+			.filter(outcome => troubled.has(outcome.result.id) && !isSignature(outcome))
+			.flatMap(outcome =>
+				outcome.result.mediaIds.map(id => ({ id, caption: titledOutcome(outcome) })),
+			),
+	];
+};
 
 /** The ids of the files that a stop's receipt shows. */
 export const receiptPictureIds = stop => [
@@ -49,123 +68,206 @@ export const receiptPictureIds = stop => [
 
 export const hasReceipt = stop => stopOutcomes(stop).length > 0;
 
+// So that a name written from right to left takes none of its neighbours along.
+const apart = (...parts) =>
+	parts
+		.filter(Boolean)
+		.map((part, index) => html`${index > 0 && " · "}<bdi>${part}</bdi>`);
+
 const picture = (source, label) =>
 	source
 		? html`<img src="${source}" alt="${label}" />`
 		: html`<p class="absent">This picture is not at hand.</p>`;
 
-const statement = lines =>
-	readStatement(lines).map(
-		({ text, isProblem, items }) =>
-			html`<p class="fact ${isProblem && "problem"} ${items.length > 0 && "heads"}">
-					${isProblem && "! "}<bdi>${text}</bdi>
-				</p>
-				${
-					items.length > 0 &&
-					html`<ul class="items">
-						${items.map(item => html`<li><bdi>${item}</bdi></li>`)}
-					</ul>`
-				}`,
-	);
+const section = (heading, content, style) =>
+	html`<section class="${style}">
+		<h2>${heading}</h2>
+		${content}
+	</section>`;
+
+const fact = ({ text, isProblem, items = [] }) =>
+	html`<p class="fact ${isProblem && "problem"} ${items.length > 0 && "heads"}">
+			<bdi>${text}</bdi>
+		</p>
+		${
+			items.length > 0 &&
+			html`<ul class="items">
+				${items.map(item => html`<li><bdi>${item}</bdi></li>`)}
+			</ul>`
+		}`;
 
 const signedSection = ({ transport, stop, pictures, when }, { task, result }) =>
-	html`<section>
-		<h2>
-			${result.statement ? "Signed for" : "As recorded now; no statement was stored with this signature"}
-		</h2>
-		${statement(result.statement ?? statementOf(transport, stop))}
-		<div class="signed">
-			${picture(pictures.get(result.mediaIds[0]), "The signature")}
-			<div>
-				<p class="label">${outcomeTitle({ task, result })}</p>
-				<p class="strong"><bdi>${result.signerName ?? "No name given"}</bdi></p>
-				<p>${when(result.doneAt)}</p>
-				${
-					result.note &&
-					html`<p class="label">Remark</p>
-						<p class="problem"><bdi>${result.note}</bdi></p>`
-				}
-			</div>
-		</div>
-	</section>`;
+	section(
+		result.statement
+			? "Signed for"
+			: "As recorded now; no statement was stored with this signature",
+		html`${readStatement(result.statement ?? statementOf(transport, stop)).map(fact)}
+			<div class="signed">
+				${picture(pictures.get(result.mediaIds[0]), "The signature")}
+				<div>
+					<p class="label">${apart(outcomeTitle({ task, result }))}</p>
+					<p class="strong">${apart(result.signerName ?? "No name given")}</p>
+					<p>${when(result.doneAt)}</p>
+					${
+						result.note &&
+						html`<p class="label">Reservation</p>
+							<p class="problem typed">${apart(result.note)}</p>`
+					}
+				</div>
+			</div>`,
+	);
+
+const unsignedSection = ({ transport, stop }) => {
+	const whyNot = stopOutcomes(stop)
+		.filter(isSignature)
+		.map(outcome => ({ text: titledOutcome(outcome), isProblem: true }));
+	return section(
+		"As recorded, with no signature",
+		[...readStatement(statementOf(transport, stop)), ...whyNot].map(fact),
+	);
+};
+
+const datedList = (heading, outcomes, noteOn, style) =>
+	outcomes.length > 0 &&
+	section(
+		heading,
+		html`<ul class="dated">
+			${outcomes.map(
+				outcome =>
+					html`<li>
+						<p class="strong">
+							${apart(outcomeTitle(outcome))}: ${apart(describeInFull(outcome))}
+						</p>
+						<p class="muted">${noteOn(outcome.result)}</p>
+					</li>`,
+			)}
+		</ul>`,
+		style,
+	);
 
 const laterChanges = ({ stop, when }) => {
 	const changed = new Set(stop.changedAfterSigning);
 	const takenBackAt = new Map(stop.takeBacks.map(({ targetId, at }) => [targetId, at]));
-	const changes = [
-		...stop.tasks.flatMap(task =>
-			task.results.map(result => ({ task, result, problem: problemWith(task, result) })),
-		),
-		...stop.damages.map(result => ({ result })),
-		...stop.extras.map(result => ({ result, isExtra: true })),
-	].filter(({ result }) => changed.has(result.id));
-	const line = outcome => {
-		const { id, voided, replaces, doneAt } = outcome.result;
-		const what = voided ? "Taken back" : replaces ? "Changed" : "Added";
-		return html`<li>
-			<span class="strong"
-				><bdi>${outcomeTitle(outcome)}: ${describeOutcome(outcome)}</bdi></span
-			><br />${what} ${when(voided ? takenBackAt.get(id) : doneAt)}
-		</li>`;
-	};
-	return (
-		changes.length > 0 &&
-		html`<section class="amber">
-			<h2>Changed later, and not signed for</h2>
-			<ul>
-				${changes.map(line)}
-			</ul>
-		</section>`
+	return datedList(
+		"Changed later, and not signed for",
+		everyOutcome(stop).filter(({ result }) => changed.has(result.id)),
+		({ id, voided, replaces, doneAt }) =>
+			voided
+				? `Taken back ${when(takenBackAt.get(id))}`
+				: `${replaces ? "Changed" : "Added"} ${when(doneAt)}`,
+		"amber",
 	);
 };
 
-const attemptRows = ({ transport, stop, names, when }) => {
+/** What happened stays on the receipt, though the plan no longer asks for it. */
+const earlierPlan = ({ stop, offPlan, when }) => {
+	const troubled = new Set(stop.problems.map(({ resultId }) => resultId));
+	const outdated = everyOutcome(stop).filter(
+		({ result }) => result.voided && troubled.has(result.id),
+	);
+	return datedList(
+		`${OFF_PLAN} since`,
+		[...outdated, ...(offPlan ? stopOutcomes(offPlan) : [])],
+		({ doneAt }) => `Recorded ${when(doneAt)}`,
+	);
+};
+
+const attemptTable = ({ transport, stop, names, when }) => {
+	const attempts = attemptsAt(stop);
 	const timeOf = visit =>
-		visit?.at && html`${when(visit.at)}${visit.enteredAt && html`<br />Entered by hand`}`;
-	return attemptsAt(stop).map((attempt, index, all) => {
+		visit?.at &&
+		html`${when(visit.at)}${visit.enteredAt && html`<p class="muted">${BY_HAND}</p>`}`;
+	const rowOf = (attempt, index) => {
+		const { arrival, departure } = attempt;
 		const {
 			driverId = transport.driverId,
 			driverName,
 			vehicleId,
 			unitIds = [],
-		} = attempt.arrival;
-		const ending = describeLeaving(attempt, index === all.length - 1);
-		return html`<tr>
-			<td>${timeOf(attempt.arrival)}</td>
-			<td>
-				${timeOf(attempt.departure)}${ending && html`<p class="problem"><bdi>${ending}</bdi></p>`}
-			</td>
-			<td>
-				<bdi
-					>${dotted(vehicleId && (names.vehicle(vehicleId) ?? vehicleId), ...unitIds)}</bdi
-				>
-			</td>
-			<td><bdi>${names.driver(driverId) ?? driverName ?? driverId}</bdi></td>
-		</tr>`;
-	});
+		} = arrival;
+		const ending = describeLeaving(attempt, index === attempts.length - 1);
+		const minutes = arrival.at && departure && minutesBetween(arrival.at, departure.at);
+		const truck = vehicleId && (names.vehicle(vehicleId) ?? vehicleId);
+		const crew = [
+			["Truck", truck],
+			...unitIds.map(unitId => ["Coupled", unitId]),
+			["Driver", names.driver(driverId) ?? driverName ?? driverId],
+		].filter(([, name]) => name);
+		return html`<tbody>
+			<tr>
+				${attempts.length > 1 && html`<td rowspan="2" class="strong">${index + 1}</td>`}
+				<td>${timeOf(arrival)}</td>
+				<td>${timeOf(departure) ?? "–"}</td>
+				<td>${minutes >= 0 ? formatMinutes(minutes) : "–"}</td>
+			</tr>
+			<tr>
+				<td colspan="3">
+					${crew.map(([role, name]) => html`<span class="crew"><span class="muted">${role}</span> ${apart(name)}</span> `)}
+					${ending && html`<p class="problem">${apart(ending)}</p>`}
+				</td>
+			</tr>
+		</tbody>`;
+	};
+	return (
+		attempts.length > 0 &&
+		html`<section>
+			<table>
+				<thead>
+					<tr>
+						${attempts.length > 1 && html`<th>Attempt</th>`}
+						<th>Arrived</th>
+						<th>Departed</th>
+						<th>On site</th>
+					</tr>
+				</thead>
+				${attempts.map(rowOf)}
+			</table>
+		</section>`
+	);
+};
+
+const photos = ({ stop, pictures }) => {
+	const figures = evidenceAt(stop).map(
+		({ id, caption }) =>
+			html`<figure>
+				${picture(pictures.get(id), caption)}
+				<figcaption>${apart(caption)}</figcaption>
+			</figure>`,
+	);
+	return (
+		figures.length > 0 && section("Photos", html`<div class="photos">${figures}</div>`)
+	);
 };
 
 /**
  * A stop's proof as a page that loads nothing, for the phone and the dispatcher alike.
- * `pictures` maps each of `receiptPictureIds` to a data URI. `names.driver(id)` and
+ * `pictures` maps each of `receiptPictureIds` to a data or blob URI. `names.driver(id)` and
  * `names.vehicle(id)` answer a name and a plate.
  */
 export const receiptHtml = ({ transport, stop, pictures, names }) => {
-	const view = {
-		transport,
-		stop,
-		pictures,
-		names,
-		when: time => formatInFull(time, stop.timeZone),
-	};
-	const title = TITLES[stop.kind] ?? "Proof of stop";
+	const isPlanned = transport.stops.some(({ id }) => id === stop.id);
+	const offPlan = isPlanned
+		? offPlanStops(transport, transport.removed).find(({ id }) => id === stop.id)
+		: undefined;
+	const when = time => formatInFull(time, stop.timeZone);
+	const view = { transport, stop, offPlan, pictures, names, when };
+
+	const isUnserved =
+		stop.problems.some(({ kind }) => kind === "closed") && !wasLoaded(stop);
+	const title = (TITLES[stop.kind] ?? ANY_STOP)[isUnserved ? "unserved" : "served"];
+	const badges = [
+		isUnserved
+			? { label: "Not served", tone: "amber" }
+			: stopState(withOffPlanProblems(view)),
+		stop.changedAfterSigning.length > 0 && {
+			label: "Changed after signing",
+			tone: "amber",
+		},
+	].filter(Boolean);
 	const signatures = signaturesAt(stop);
-	const evidence = evidenceAt(stop);
-	const attempts = attemptRows(view);
-	const isClean = stop.status === "done" && stop.problems.length === 0;
-	const state =
-		stop.status !== "done" ? "Not finished" : isClean ? "Done" : "Done, with problems";
-	const recordId = (signatures.at(-1) ?? stopOutcomes(stop).at(-1))?.result.id;
+	const recordId =
+		(signatures.at(-1) ?? stopOutcomes(stop).at(-1))?.result.id ??
+		attemptsAt(stop).at(-1)?.arrival.id;
 
 	return String(
 		html`<!doctype html>
@@ -180,49 +282,18 @@ export const receiptHtml = ({ transport, stop, pictures, names }) => {
 					<header>
 						<div>
 							<h1>${title}</h1>
-							<p><bdi>${dotted(transportTitle(transport), stopTitle(stop))}</bdi></p>
+							<p>${apart(stopTitle(stop), stop.reference, transportTitle(transport))}</p>
 						</div>
-						<p class="badge ${!isClean && "amber"}">${state}</p>
+						<div class="badges">
+							${badges.map(({ label, tone }) => html`<p class="badge ${tone}">${label}</p>`)}
+						</div>
 					</header>
-					${signatures.map(signed => signedSection(view, signed))}
-					${
-						signatures.length === 0 &&
-						html`<section>
-							<h2>As recorded, with no signature</h2>
-							${statement(statementOf(transport, stop))}
-						</section>`
-					}
-					${laterChanges(view)}
-					${
-						attempts.length > 0 &&
-						html`<section class="whole">
-							<table>
-								<tr>
-									<th>Arrived</th>
-									<th>Departed</th>
-									<th>Truck and trailer</th>
-									<th>Driver</th>
-								</tr>
-								${attempts}
-							</table>
-						</section>`
-					}
-					${
-						evidence.length > 0 &&
-						html`<section>
-							<h2>Photos</h2>
-							${evidence.map(
-								({ id, caption }) =>
-									html`<figure>
-										${picture(pictures.get(id), caption)}
-										<figcaption><bdi>${caption}</bdi></figcaption>
-									</figure>`,
-							)}
-						</section>`
-					}
+					${attemptTable(view)}
+					${signatures.length > 0 ? signatures.map(signed => signedSection(view, signed)) : unsignedSection(view)}
+					${laterChanges(view)} ${earlierPlan(view)} ${photos(view)}
 					<footer>
-						${dotted(recordId && `Record ${recordId}`, `Transport ${transport.id}`, `Stop ${stop.id}`)}.
-						This is not an eCMR.
+						${apart(recordId && `Record ${recordId}`, `Transport ${transport.id}`, stop.id && `Stop ${stop.id}`)}
+						<p>This is not an eCMR.</p>
 					</footer>
 				</body>
 			</html>`,

@@ -5,6 +5,16 @@ export const RECEIPT_STYLE = html`<style>
 	@page {
 		size: A4;
 		margin: 14mm;
+		@bottom-right {
+			content: "Page " counter(page) " of " counter(pages);
+			color: #554e46;
+			font: 9px sans-serif;
+		}
+	}
+	@media screen {
+		html {
+			padding: 20px;
+		}
 	}
 	* {
 		box-sizing: border-box;
@@ -75,19 +85,39 @@ export const RECEIPT_STYLE = html`<style>
 		list-style: none;
 	}
 	li,
-	tr,
+	tbody,
 	figure,
-	.signed,
-	.whole {
+	.signed {
 		break-inside: avoid;
 	}
 	.fact {
-		padding: 2px 0;
-		break-after: auto;
+		padding: 1px 0;
 	}
 	.fact:first-of-type,
 	.strong {
 		font-weight: 700;
+	}
+	.fact.problem {
+		margin: 3px 0;
+		padding: 2px 8px;
+		border-left: 3px solid #b87000;
+		background: #f9f4eb;
+	}
+	.muted {
+		color: #554e46;
+	}
+	.typed {
+		white-space: pre-line;
+	}
+	.dated li {
+		display: flex;
+		justify-content: space-between;
+		gap: 16px;
+	}
+	.dated .muted {
+		flex: none;
+		max-width: 45%;
+		font-size: 11px;
 	}
 	.heads {
 		break-after: avoid;
@@ -96,25 +126,38 @@ export const RECEIPT_STYLE = html`<style>
 		color: #6a4000;
 		font-weight: 700;
 	}
+	.items,
+	.photos {
+		font-size: 0;
+	}
 	.items {
-		display: block;
 		margin: 2px 0 4px;
-		font-size: 11px;
 	}
 	.items li {
 		display: inline-block;
-		width: 33%;
-		padding-right: 8px;
+		width: 33.3%;
+		padding: 1px 8px 1px 0;
+		font-size: 11px;
 		vertical-align: top;
 	}
-	.badge {
+	.badges {
+		display: flex;
 		flex: none;
-		padding: 4px 10px;
-		border: 1px solid #c4dfd6;
+		flex-direction: column;
+		align-items: flex-end;
+		gap: 3px;
+	}
+	.badge {
+		padding: 2px 10px;
+		border: 1px solid #e2ddd6;
 		border-radius: 10px;
-		background: #ebf4f1;
-		color: #07533a;
+		background: #f7f4ef;
 		font-weight: 700;
+	}
+	.badge.green {
+		background: #ebf4f1;
+		border-color: #c4dfd6;
+		color: #07533a;
 	}
 	.badge.amber {
 		background: #f9f4eb;
@@ -127,12 +170,16 @@ export const RECEIPT_STYLE = html`<style>
 		margin-top: 8px;
 		padding-top: 8px;
 		border-top: 1px solid #e2ddd6;
+		break-before: avoid;
 	}
 	.signed img,
 	.signed .absent {
 		flex: none;
-		width: 210px;
-		height: 112px;
+		width: 200px;
+		height: 96px;
+	}
+	figcaption {
+		padding-top: 2px;
 	}
 	.signed p + .label {
 		margin-top: 4px;
@@ -146,12 +193,21 @@ export const RECEIPT_STYLE = html`<style>
 		padding: 2px 10px 2px 0;
 		text-align: left;
 		vertical-align: top;
-		overflow-wrap: normal;
+	}
+	th {
+		white-space: nowrap;
+	}
+	tbody + tbody {
+		border-top: 1px solid #e2ddd6;
+	}
+	.crew {
+		display: inline-block;
+		margin-right: 12px;
 	}
 	figure {
 		display: inline-block;
-		width: 33%;
-		padding: 0 8px 6px 0;
+		width: 33.3%;
+		padding: 0 8px 4px 0;
 		vertical-align: top;
 		font-size: 11px;
 	}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { activityName } from "../../contract/proof/states.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Chips } from "../components/Chips.js";
@@ -17,7 +18,6 @@ import { DRAFT } from "../utils/draftKeys.js";
 import { ROUTE } from "../utils/routes.js";
 import {
 	activitiesOf,
-	activityName,
 	comesTwice,
 	DAYS_BACK,
 	describeSpan,

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { activityName } from "../../contract/proof/states.js";
 import { Badge, Badges } from "../components/Badge.js";
 import { Button } from "../components/Button.js";
 import { DayStepper } from "../components/day/DayStepper.js";
@@ -14,12 +15,7 @@ import { usePhoneNow } from "../hooks/useNow.js";
 import { useDelivery } from "../hooks/useOutbox.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { ROUTE } from "../utils/routes.js";
-import {
-	activityName,
-	DAYS_BACK,
-	describeSpan,
-	statusesOn,
-} from "../utils/rules/activityRules.js";
+import { DAYS_BACK, describeSpan, statusesOn } from "../utils/rules/activityRules.js";
 
 const StatusRow = ({ status, day, onEdit, onLocked, first, last }) => {
 	const recordId = status.partOf ?? status.id;

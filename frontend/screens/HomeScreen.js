@@ -1,4 +1,5 @@
 import { groupBy } from "../../contract/apply/entries.js";
+import { activityName } from "../../contract/proof/states.js";
 import { describeDirective } from "../components/day/DirectiveCard.js";
 import { HomeBanners } from "../components/day/HomeBanners.js";
 import { HomeHeader } from "../components/day/HomeHeader.js";
@@ -22,7 +23,7 @@ import { useTransports } from "../hooks/useTransports.js";
 import { useUnsavedWork } from "../hooks/useUnsavedWork.js";
 import { useDirectives } from "../hooks/useVehicle.js";
 import { ROUTE } from "../utils/routes.js";
-import { activityName, describeSpan } from "../utils/rules/activityRules.js";
+import { describeSpan } from "../utils/rules/activityRules.js";
 import { leftOvers } from "../utils/rules/cargoRules.js";
 import { isStillAdvised } from "../utils/rules/directiveRules.js";
 import { isOffer, workInOrder } from "../utils/rules/transportRules.js";

@@ -1,3 +1,4 @@
+import { activityName } from "../../contract/proof/states.js";
 import { Button } from "../components/Button.js";
 import { LocationBanner } from "../components/day/PermissionBanners.js";
 import { Field } from "../components/Field.js";
@@ -12,7 +13,7 @@ import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { DRAFT } from "../utils/draftKeys.js";
 import { ROUTE } from "../utils/routes.js";
-import { activitiesOf, activityName, noteForm } from "../utils/rules/activityRules.js";
+import { activitiesOf, noteForm } from "../utils/rules/activityRules.js";
 
 export const StatusScreen = ({ navigation }) => {
 	useFixInAdvance();

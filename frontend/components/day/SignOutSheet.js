@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
+import { activityName } from "../../../contract/proof/states.js";
 import { useOutbox, useOutboxCounts } from "../../hooks/useOutbox.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useShift, useStatuses } from "../../hooks/useStatuses.js";
-import { activityName } from "../../utils/rules/activityRules.js";
 import { describeOutbox } from "../../utils/words/outboxWords.js";
 import { Banner } from "../Banner.js";
 import { SwitchRow } from "../ChoiceRows.js";

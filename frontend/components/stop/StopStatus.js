@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { millisecondsInMinute } from "date-fns/constants";
+import { activityName } from "../../../contract/proof/states.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 import { useAction } from "../../hooks/useAction.js";
 import { usePhoneNow } from "../../hooks/useNow.js";
 import { useStatuses } from "../../hooks/useStatuses.js";
 import { ROUTE } from "../../utils/routes.js";
-import { activityName } from "../../utils/rules/activityRules.js";
 import { activityAt } from "../../utils/rules/cargoRules.js";
 import { isAtStop } from "../../utils/rules/transportRules.js";
 import { formatMinutes } from "../../utils/words/format.js";

@@ -5,26 +5,15 @@ import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { z } from "zod";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
+import { ACTIVITY_NAMES, activityName } from "../../../contract/proof/states.js";
 import { refuse, typedText, typedWith } from "../forms/formFields.js";
 import { momentsOn, readClockTime } from "../forms/readTime.js";
 import { formatMinutes, formatSpan, formatTime, formatWhen } from "../words/format.js";
 
 export const DAYS_BACK = 7;
 
-const NAMES = new Map([
-	[ACTIVITY.drivingLoaded, "Driving loaded"],
-	[ACTIVITY.drivingEmpty, "Driving empty"],
-	[ACTIVITY.loading, "Loading"],
-	[ACTIVITY.unloading, "Unloading"],
-	[ACTIVITY.waiting, "Waiting"],
-	[ACTIVITY.break, "Break"],
-	[ACTIVITY.offDuty, "Off duty"],
-]);
-
-export const activityName = activity => NAMES.get(activity) ?? activity;
-
 export const activitiesOf = driver => [
-	...new Set([...NAMES.keys(), ...driver.customActivities]),
+	...new Set([...ACTIVITY_NAMES.keys(), ...driver.customActivities]),
 ];
 
 const startOf = status => Date.parse(status.start);

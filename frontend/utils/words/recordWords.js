@@ -1,5 +1,5 @@
+import { activityName } from "../../../contract/proof/states.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { activityName } from "../rules/activityRules.js";
 import { formatAmount } from "./format.js";
 import { printableCode, stopTitle, taskTitle, transportTitle } from "./transportWords.js";
 
