@@ -18,7 +18,7 @@ import {
 } from "./fleet.js";
 import { versionOfPlan } from "./planConflicts.js";
 import { doubtsAboutPlan } from "./planDoubts.js";
-import { listTransports } from "./publishTransports.js";
+import { findTransports, listTransports } from "./publishTransports.js";
 import {
 	addTacho,
 	addTemperatures,
@@ -27,6 +27,7 @@ import {
 	latestTemperatures,
 } from "./readings.js";
 import { receiveMessage, receiveRecords } from "./receiveRecords.js";
+import { getRouteRecord, getTrail } from "./routeRecord.js";
 import {
 	getPlan,
 	getTransport,
@@ -38,12 +39,15 @@ const READS = {
 	admitFile,
 	doubtsAboutPlan,
 	findOwnFile,
+	findTransports,
 	getChanges,
 	getDriver,
 	getFile,
 	getPlan,
 	getRecords,
+	getRouteRecord,
 	getTemperatures,
+	getTrail,
 	getTransport,
 	latestReading,
 	latestTemperatures,

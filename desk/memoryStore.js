@@ -1,4 +1,6 @@
 import { byTime } from "../contract/apply/entries.js";
+import { KIND } from "../contract/vocabulary.js";
+import { trueMs } from "./phoneClocks.js";
 import { ALWAYS } from "./publish.js";
 
 const parsed = ({ json }) => JSON.parse(json);
@@ -33,6 +35,11 @@ export const createMemoryStore = () => {
 				where(records, row => row.topic === topic),
 				last,
 			).map(parsed),
+		/** By the service's clock, in no order. */
+		positionsBetween: (driverId, fromMs, toMs) =>
+			where(records, row => row.driverId === driverId && row.kind === KIND.position)
+				.map(parsed)
+				.filter(record => trueMs(record) >= fromMs && trueMs(record) <= toMs),
 		recordsOfDriver: (driverId, { kind, last } = {}) => {
 			const fits = row => row.driverId === driverId && (!kind || row.kind === kind);
 			return newest(where(records, fits), last).map(parsed);
@@ -56,6 +63,14 @@ export const createMemoryStore = () => {
 			const row = entries.get(keyOf(...key));
 			return row && parsed(row);
 		},
+		/** The entries whose JSON holds each of `parts`. */
+		newestContaining: (audience, list, parts, count) =>
+			where(entries, row => row.audience === audience && row.list === list)
+				.filter(({ json }) => parts.every(part => json.includes(part)))
+				.sort(byTime("at"))
+				.slice(-count)
+				.reverse()
+				.map(parsed),
 		list: (audience, list, { from = "", to, last } = {}) => {
 			const rows = where(entries, row => row.audience === audience && row.list === list)
 				.filter(({ at }) => at >= from && (!to || at <= to))

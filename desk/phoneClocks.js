@@ -22,6 +22,8 @@ export const clockJudge = (batch, receivedAt) => {
 	};
 };
 
+export const trueMs = ({ at, clockErrorMs = 0 }) => Date.parse(at) - clockErrorMs;
+
 /** A time from a phone, by the service's clock. Nothing has happened later than `now`. */
 export const trueTime = (time, { clockErrorMs = 0 }, now) =>
 	new Date(Math.min(Date.parse(time) - clockErrorMs, now)).toISOString();

@@ -2,6 +2,7 @@ import { groupBy } from "../contract/apply/entries.js";
 import { isFinished } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE } from "./audiences.js";
 import { publish, timingOf } from "./publish.js";
+import { indexTransport, searchTransports } from "./search.js";
 import { findOrder, viewOfOrder, wasMadeBefore } from "./transportViews.js";
 
 /*
@@ -23,10 +24,11 @@ export const summaryOf = transport => {
 	};
 };
 
-const summarise = (desk, transport) => {
+const summarise = (desk, order, transport) => {
 	const { store } = desk;
 	const { id, driverId, createdAt } = transport;
 	store.put(OFFICE, "summaries", id, summaryOf(transport), { at: createdAt });
+	indexTransport(desk, order, transport);
 	store.remove(OFFICE, "unsettled", id);
 	const { currentUntil } = timingOf(desk, "transports", transport);
 	store.setCurrentUntil(ofDriver(driverId), "transports", id, currentUntil);
@@ -42,7 +44,7 @@ export const publishTransport = (desk, order) => {
 		: { id, revision, records: records.length };
 	desk.store.put(OFFICE, "offers", id, { ...offer, driverId, driverIds, withdrawnAt });
 	publish(desk, ofDriver(driverId), "transports", marker);
-	summarise(desk, transport);
+	summarise(desk, order, transport);
 	return withdrawnAt ? marker : transport;
 };
 
@@ -70,7 +72,7 @@ const settle = (desk, id) => {
 	// A phone may have let go of a finished transport, so one that is open again goes whole.
 	const wasFinished = isFinished(desk.store.get(OFFICE, "summaries", id));
 	if (wasFinished && !isFinished(transport)) publishTransport(desk, order);
-	else summarise(desk, transport);
+	else summarise(desk, order, transport);
 };
 
 /** With no `driverId`, everyone's. */
@@ -91,6 +93,11 @@ export const settleBeforeReading = (desk, driverId) => {
 export const listTransports = (desk, { last } = {}) => {
 	settleBeforeReading(desk);
 	return desk.store.list(OFFICE, "summaries", { last }).reverse();
+};
+
+export const findTransports = (desk, text) => {
+	settleBeforeReading(desk);
+	return searchTransports(desk, text);
 };
 
 /**

@@ -2,6 +2,7 @@ import { OFFICE } from "../../desk/audiences.js";
 import { publishRecords, topicOf } from "../../desk/publishRecords.js";
 import { summaryOf } from "../../desk/publishTransports.js";
 import { findOrder, recordsOfTransport, viewOfOrder } from "../../desk/transportViews.js";
+import { indexTransport } from "../../desk/search.js";
 import { createDeskStore } from "../models/deskStore.model.js";
 
 const noteFileUses = `
@@ -65,7 +66,7 @@ const joinUnits = db => {
 	publishRecords.couplings({ store: createDeskStore(db), now: Date.now }, records);
 };
 
-/** What was done stays done, and each summary follows today's rules. */
+/** What was done stays done, and each summary follows today's rules, and each transport can be found. */
 const settleSummaries = db => {
 	const desk = { store: createDeskStore(db) };
 	for (const { id, status } of desk.store.list(OFFICE, "summaries")) {
@@ -78,8 +79,14 @@ const settleSummaries = db => {
 		desk.store.put(OFFICE, "summaries", id, summaryOf(transport), {
 			at: transport.createdAt,
 		});
+		indexTransport(desk, order, transport);
 	}
 };
+
+const indexPositions = `
+	CREATE INDEX positionsByTime ON records (
+		driverId, unixepoch(json ->> 'at', 'subsec') * 1000 - coalesce(json ->> 'clockErrorMs', 0)
+	) WHERE kind = 'position.logged'`;
 
 export const TO_FORMAT_2 = [
 	noteFileUses,
@@ -90,4 +97,5 @@ export const TO_FORMAT_2 = [
 	keepOnlyTransportMarkers,
 	joinUnits,
 	settleSummaries,
+	indexPositions,
 ];

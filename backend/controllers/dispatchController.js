@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { z } from "zod";
-import { decimal, entity, flag, id } from "../../contract/schemas/fields.js";
+import { decimal, entity, flag, id, name } from "../../contract/schemas/fields.js";
 import { readOrRefuse, Refusal } from "../../desk/refusal.js";
 import { sampleTransport } from "../demo/sampleTransport.js";
 import { passwordSchema } from "../services/passwords.js";
 
 const listQuerySchema = entity({ last: decimal(z.int().positive()).optional() });
 const optionalIdSchema = entity({ id: id.optional() });
+const searchQuerySchema = entity({ q: name });
 const sampleQuerySchema = entity({ driverId: id });
 const withdrawalQuerySchema = entity({ spareDone: flag.optional() });
 const accountSchema = z.looseObject({ password: passwordSchema.nullish() });
@@ -36,6 +37,9 @@ export const createDispatchController = ({ auth, desk, transaction }) => ({
 		const sampleId = `T-${randomUUID().slice(0, 6).toUpperCase()}`;
 		res.json(sampleTransport({ id: sampleId, driverId }));
 	},
+
+	findTransports: ({ query }, res) =>
+		res.json(desk.findTransports(readOrRefuse(searchQuerySchema, query).q)),
 
 	getPlan: ({ params }, res) => {
 		const plan = desk.getPlan(params.id);

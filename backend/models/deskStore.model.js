@@ -19,6 +19,12 @@ const recordQueries = db => {
 	const ofTopic = newest("topic = @topic");
 	const ofDriver = newest("driverId = @driverId");
 	const ofKind = newest("driverId = @driverId AND kind = @kind");
+	// Word for word as in the index positionsByTime, or SQLite would not use it.
+	const positions = column(
+		`SELECT json FROM records WHERE kind = 'position.logged' AND driverId = ?
+			AND unixepoch(json ->> 'at', 'subsec') * 1000 - coalesce(json ->> 'clockErrorMs', 0)
+				BETWEEN ? AND ?`,
+	);
 
 	return {
 		addRecord: (record, topic = null) =>
@@ -28,6 +34,8 @@ const recordQueries = db => {
 		latestRecord: () => parseAll(ofAll.all({ last: 1 }))[0],
 		recordsOfTopic: (topic, { last = NO_LIMIT } = {}) =>
 			parseAll(ofTopic.all({ topic, last })).reverse(),
+		positionsBetween: (driverId, fromMs, toMs) =>
+			parseAll(positions.all(driverId, fromMs, toMs)),
 		recordsOfDriver: (driverId, { kind, last = NO_LIMIT } = {}) =>
 			parseAll((kind ? ofKind : ofDriver).all({ driverId, kind, last })).reverse(),
 	};
@@ -47,6 +55,15 @@ const entryQueries = db => {
 	const retime = db.prepare(
 		"UPDATE entries SET currentUntil = ? WHERE audience = ? AND list = ? AND id = ?",
 	);
+	const containing = db
+		.prepare(
+			`SELECT json FROM entries WHERE audience = @audience AND list = @list
+				AND instr(json, @first) AND NOT EXISTS (
+					SELECT 1 FROM json_each(@others) AS part WHERE NOT instr(entries.json, part.value)
+				)
+			ORDER BY at DESC, id DESC LIMIT @count`,
+		)
+		.pluck();
 	const between = db
 		.prepare(
 			`SELECT json FROM entries WHERE audience = ? AND list = ? AND at BETWEEN ? AND ?
@@ -67,6 +84,10 @@ const entryQueries = db => {
 			const json = select.get(audience, list, id);
 			return json && JSON.parse(json);
 		},
+		newestContaining: (audience, list, [first, ...others], count) =>
+			parseAll(
+				containing.all({ audience, list, first, others: JSON.stringify(others), count }),
+			),
 		list: (audience, list, { from = "", to = AFTER_ANY_TIME, last = NO_LIMIT } = {}) =>
 			parseAll(between.all(audience, list, from, to, last)).reverse(),
 	};

@@ -72,7 +72,7 @@ test("a newer format is refused, and left as it is", async () => {
 	assert.ok(before.equals(bytes()));
 });
 
-test("data in format 1 gains its files' owners and its sensors", async t => {
+test("data in format 1 gains its files' owners and its sensors, and can be found", async t => {
 	const { id } = photo();
 	const waiting = { ...message("", { attachmentIds: [id] }), driverId: "paid" };
 	const dataDir = restore(
@@ -82,6 +82,13 @@ test("data in format 1 gains its files' owners and its sensors", async t => {
 	const { url, dispatcher, signIn } = await useService(t, { dataDir });
 	const get = (path, { token }) =>
 		fetch(`${url}/${path}`, { headers: { Authorization: `Bearer ${token}` } });
+	const { address } = (await dispatcher.getTransport("T1")).stops[0];
+	const found = await get(
+		`dispatch/transports?q=${encodeURIComponent(address)}`,
+		dispatcher,
+	);
+	assert.equal((await found.json()).transports[0].id, "T1");
+
 	const next = await signIn("noreject");
 	await assert.rejects(next.upload({ ...photo(), id }), { status: 409 });
 

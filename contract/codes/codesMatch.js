@@ -50,6 +50,13 @@ const recall = text => {
 	return remembered.get(text);
 };
 
+/** The pallet's SSCC, or else the article's GTIN, that a code names however it is written. */
+export const gs1KeysOf = text =>
+	readingsOf(text).flatMap(({ certain, elements }) => {
+		const key = certain && (elements.find(isSscc) ?? elements.find(isKey));
+		return key ? key.slice(2) : [];
+	});
+
 const isSameCode = (wanted, found) => {
 	if (!wanted.plain || !found.plain) return false;
 	if (wanted.plain === found.plain) return true;

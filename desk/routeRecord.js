@@ -1,0 +1,102 @@
+import { byTime, compact, indexById } from "../contract/apply/entries.js";
+import { routeOf } from "../contract/geo/route.js";
+import { thinned, trailOf } from "../contract/geo/trail.js";
+import { timelineOf } from "../contract/timeline.js";
+import { unitKey } from "../contract/vocabulary.js";
+import { ofDriver, ofVehicle } from "./audiences.js";
+import { periodsOf } from "./periods.js";
+import { trueMs, trueTime } from "./phoneClocks.js";
+import { positionOf } from "./publishRecords.js";
+import { getTransport } from "./transportOrders.js";
+
+/* What happened around a transport. Each read is by time, so a long history costs nothing. */
+
+// Enough to reach back to the one that was open when the period began.
+const BEFORE = 30;
+const POINTS_PER_LINE = 1000;
+
+const around = ({ store }, audience, list, { from, to }) => [
+	...indexById([
+		...store.list(audience, list, { to: from, last: BEFORE }),
+		...store.list(audience, list, { from, to }),
+	]).values(),
+];
+
+const statusesIn = (desk, period) =>
+	timelineOf(around(desk, ofDriver(period.driverId), "statuses", period)).filter(
+		status => {
+			const [start, end] = [status.start, status.end].map(
+				time => time && trueTime(time, status, desk.now()),
+			);
+			return start < period.to && !(end <= period.from);
+		},
+	);
+
+const couplingsIn = (desk, period, statuses) => {
+	const { steps, from } = period;
+	const named = steps.filter(step => step.vehicleId);
+	const vehicleIds = new Set(
+		(named.length > 0 ? named : statuses).map(({ vehicleId }) => vehicleId),
+	);
+	const found = [...vehicleIds]
+		.flatMap(id => around(desk, ofVehicle(id), "couplings", period))
+		.filter(({ uncoupledAt }) => !(uncoupledAt <= from));
+	// A unit that was coupled long before is known from the arrivals alone.
+	const known = new Set(found.map(({ unitId }) => unitKey(unitId)));
+	const older = named.flatMap(({ vehicleId, unitIds = [] }) =>
+		unitIds
+			.filter(unitId => !known.has(unitKey(unitId)))
+			.map(unitId => ({ id: unitKey(unitId), unitId, vehicleId })),
+	);
+	return [...older, ...found];
+};
+
+/** A transport's record, with the statuses and couplings of each driver's time on it. */
+export const getRouteRecord = (desk, id) => {
+	const { routePolyline, speedCameras, ...transport } = getTransport(desk, id);
+	const periods = periodsOf(desk, transport).map(period => {
+		const statuses = statusesIn(desk, period);
+		return { ...period, statuses, couplings: couplingsIn(desk, period, statuses) };
+	});
+	return {
+		transport,
+		periods: periods.map(({ driverId, from, to, isRunning, statuses }) =>
+			compact({ driverId, from, to: isRunning ? undefined : to, statuses }),
+		),
+		couplings: [
+			...indexById(periods.flatMap(({ couplings }) => couplings)).values(),
+		].sort(byTime("coupledAt")),
+	};
+};
+
+const positionsIn = ({ store }, { driverId, from, to, steps }) => {
+	const pings = store
+		.positionsBetween(driverId, Date.parse(from), Date.parse(to))
+		.map(record => ({ ...positionOf(record), ms: trueMs(record) }));
+	const atStops = steps
+		.filter(({ lat, lon }) => lat !== undefined && lon !== undefined)
+		.map(step => ({ ...step, ms: Date.parse(step.at) }));
+	return [...pings, ...atStops].sort((a, b) => a.ms - b.ms);
+};
+
+const lengthOf = pieces =>
+	Math.round(pieces.reduce((sum, { metres }) => sum + metres, 0));
+
+/** The way that was planned and the way that was driven, each thin enough to draw. */
+export const getTrail = (desk, id) => {
+	const transport = getTransport(desk, id);
+	const { line, distances } = routeOf(transport.routePolyline, transport.stops);
+	const pieces = periodsOf(desk, transport).flatMap(period =>
+		trailOf(positionsIn(desk, period)),
+	);
+	const plannedMetres = Math.round(distances.at(-1) ?? 0);
+	const drivenMetres = lengthOf(pieces);
+	const step = Math.max(plannedMetres, drivenMetres) / POINTS_PER_LINE;
+	return {
+		plannedMetres,
+		drivenMetres,
+		gapMetres: lengthOf(pieces.filter(({ isGap }) => isGap)),
+		planned: thinned(line, step),
+		driven: pieces.map(({ isGap, points }) => ({ isGap, points: thinned(points, step) })),
+	};
+};
