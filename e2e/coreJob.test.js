@@ -96,6 +96,7 @@ describe("the core job", { concurrency: 2 }, () => {
 		assert.ok(inkShare > 0.005 && inkShare < 0.1, `${inkShare} of the signature is ink`);
 
 		await office.bringToFront();
+		await office.getByRole("button", { name: "Unfold all" }).click();
 		await sees(office, "PAL-003", "No damage", "Signed by D. Aydin");
 		for (const name of ["Secured load", "Receiver's signature"]) {
 			const picture = office.locator("img[src]").and(office.getByAltText(name));
@@ -194,6 +195,7 @@ describe("the core job", { concurrency: 2 }, () => {
 
 		const office = await openDispatcherPage(app);
 		await office.getByRole("navigation").getByText(plan.id).click();
+		await office.getByRole("button", { name: "Unfold all" }).click();
 		await sees(
 			office,
 			"Done, with problems",

@@ -207,8 +207,8 @@ test("news, long lists, old readings and a request that hangs all show", async t
 	await sees(
 		list,
 		"Unread",
-		"Front 4.3 °C · 2 Mar 2020, 08:00",
-		"Rear -18.0 °C · 1 Mar 2020, 06:30",
+		"Front 4.3 °C · Mon 2 Mar 2020, 08:00",
+		"Rear -18.0 °C · Sun 1 Mar 2020, 06:30",
 	);
 	assert.match(await page.title(), /^\(1\) /);
 	await isAccessible(page, "unread");

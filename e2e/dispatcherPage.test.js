@@ -51,6 +51,7 @@ test("the record tells the story of a bad day as it happens", async t => {
 	await signIn();
 	await press("Send sample transport");
 	await sees(page, "Elbufer Cold Store", "No answer yet");
+	await press("Unfold all");
 
 	const [{ id }] = (await driver.fetch()).transports;
 	const work = workOn(id);
@@ -69,8 +70,8 @@ test("the record tells the story of a bad day as it happens", async t => {
 		work.depart("stop-1"),
 	);
 	const first = page.getByRole("region", { name: "Stop 1" });
-	await sees(first, "Done, with problems", "PAL-920", "Wrong code", MARKUP);
-	await sees(first, "Label torn off", "1,860 kg", "File has not arrived yet");
+	await sees(first, "Done, with problems", "PAL-920", "Wrong label", MARKUP);
+	await sees(first, "Label torn off", "1 860 kg", "File has not arrived yet");
 
 	await driver.upload(load);
 	await showsPicture(page, "Secured load");
@@ -92,13 +93,7 @@ test("the record tells the story of a bad day as it happens", async t => {
 	);
 	const second = page.getByRole("region", { name: "Stop 2" });
 	await sees(second, "warning overridden", "Undid Arrived", "No damage", "Dented door");
-	await sees(
-		second,
-		"Replaced",
-		"2 pallets",
-		"One stayed behind",
-		"Changed after signing",
-	);
+	await sees(second, "Replaced", "2 pallets", "One stayed behind", "Not signed for");
 	await sees(second, "Signed by D. Aydin");
 	await showsPicture(page, "Receiver's signature");
 	await sees(page.getByRole("navigation"), "Done, with problems");
@@ -144,8 +139,9 @@ test("pasted JSON is sent, changed and withdrawn, and late work is flagged", asy
 		work.result("unload-count", { number: 3 }),
 		work.depart("stop-2", { closedReason: "Gate locked" }),
 	);
-	const offPlan = page.getByRole("region", { name: "Work outside the plan" });
-	await sees(offPlan, "Travetal Fresh Market", "Pallets delivered", "3 pallets");
+	const offPlan = page.getByRole("region", { name: "Removed: Travetal Fresh Market" });
+	await offPlan.getByText("Removed from the plan").click();
+	await sees(offPlan, "Pallets delivered", "3 pallets");
 	await sees(offPlan, "Came after withdrawal", "Gate locked");
 	await isAccessible(page, "off-plan");
 });

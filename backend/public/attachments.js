@@ -7,7 +7,7 @@ const SHOWN_AS_PICTURE = /^image\/(jpeg|png|webp|gif)$/;
 // A file needs the token, which an <img> or a link cannot send.
 const blobUrls = new Map();
 
-const blobUrlOf = ({ id, sizeBytes }) => {
+export const blobUrlOf = ({ id, sizeBytes }) => {
 	if (!blobUrls.has(id)) {
 		const loading = request("GET", `/media/${id}`, {
 			bytes: sizeBytes,
@@ -67,7 +67,7 @@ export const attachments = (ids, files, description) =>
 	row(
 		ids.map((id, index) => {
 			const file = files.find(each => each.id === id);
-			if (!file) return badge("amber", "File has not arrived yet");
+			if (!file) return badge("grey", "File has not arrived yet");
 			return SHOWN_AS_PICTURE.test(file.mime)
 				? pictureOf(file, ids.length > 1 ? `${description} ${index + 1}` : description)
 				: downloadOf(file);

@@ -1,4 +1,4 @@
-const SVG_TAGS = new Set(["svg", "polyline", "circle"]);
+const SVG_TAGS = new Set(["svg", "g", "path", "circle", "text"]);
 
 const isShown = child => child || child === 0;
 
@@ -24,7 +24,7 @@ export const redraw = (container, data, draw) => {
 	const snapshot = JSON.stringify(data);
 	if (drawn.get(container) === snapshot) return false;
 	drawn.set(container, snapshot);
-	const controls = () => [...container.querySelectorAll("a, button")];
+	const controls = () => [...container.querySelectorAll("a, button, summary")];
 	const identity = control => control.getAttribute("href") ?? control.textContent;
 	const focused = controls().find(control => control === document.activeElement);
 	container.replaceChildren(...[draw(data)].flat(Infinity).filter(isShown));

@@ -1,15 +1,15 @@
-import { ACTIVITY } from "../../contract/vocabulary.js";
+import { formatAmount } from "../../contract/proof/format.js";
+import { activityName } from "../../contract/proof/states.js";
+import { dotted } from "../../contract/proof/words.js";
 import { attachments } from "./attachments.js";
 import { el, onSubmit } from "./dom.js";
 import { cancelDirective } from "./driverForms.js";
 import { newestOf } from "./paging.js";
 import {
-	amount,
 	badge,
 	capitalised,
 	card,
 	clockMark,
-	dotted,
 	empty,
 	facts,
 	line,
@@ -27,11 +27,6 @@ import {
 import { trailSketch } from "./trailSketch.js";
 
 const ROWS_SHOWN = 50;
-
-const activityName = activity =>
-	Object.values(ACTIVITY).includes(activity)
-		? capitalised(activity.replace("_", " "))
-		: activity;
 
 const pagedLines = (name, entries, draw, emptyText) => {
 	const [shown, more] = newestOf(name, entries.toReversed(), ROWS_SHOWN);
@@ -91,7 +86,7 @@ const directiveLine = (
 	const isOver = cancelled || new Date(validUntil) < new Date();
 	return line(
 		muted(`until ${when(validUntil)}`),
-		strong(dotted(stationName, `up to ${amount(maxLitres, "l")}`)),
+		strong(dotted(stationName, `up to ${formatAmount(maxLitres, "l")}`)),
 		isOver ? badge("grey", cancelled ? "Cancelled" : "Expired") : cancelling,
 	);
 };
@@ -136,7 +131,7 @@ export const drawDriverLog = ({ driver, vehicles }) => {
 
 	const refuelEntry = ({ removal, dispute, ...refuel }) => [
 		row(
-			el(removal ? "s" : "strong", {}, amount(refuel.litres, "l")),
+			el(removal ? "s" : "strong", {}, formatAmount(refuel.litres, "l")),
 			refuel.fullTank && badge("grey", "Full tank"),
 			refuel.replaces && badge("blue", "Correction"),
 			removal &&
@@ -150,8 +145,8 @@ export const drawDriverLog = ({ driver, vehicles }) => {
 		muted(
 			dotted(
 				plateOf(refuel.vehicleId),
-				amount(refuel.odometerKm, "km"),
-				refuel.pricePerLitre && amount(refuel.pricePerLitre, "a litre"),
+				formatAmount(refuel.odometerKm, "km"),
+				refuel.pricePerLitre && formatAmount(refuel.pricePerLitre, "a litre"),
 				refuel.stationName,
 			),
 		),

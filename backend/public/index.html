@@ -7,6 +7,7 @@
 		<link rel="icon" href="logo.svg" />
 		<link rel="stylesheet" href="theme.css" />
 		<link rel="stylesheet" href="page.css" />
+		<link rel="stylesheet" href="record.css" />
 		<script src="/socket.io/socket.io.min.js" defer></script>
 		<script src="main.js" type="module"></script>
 	</head>
@@ -39,6 +40,15 @@
 		<div id="signed-in" hidden>
 			<nav aria-label="Transports and drivers">
 				<a class="button main" href="#send">New transport</a>
+				<label
+					>Find a transport
+					<input
+						id="find"
+						type="search"
+						placeholder="Reference, place or label"
+						maxlength="200"
+						autocomplete="off"
+				/></label>
 				<div id="overview" class="stack"></div>
 			</nav>
 
@@ -99,7 +109,11 @@
 					</form>
 				</section>
 
-				<section id="transport" class="stack" hidden></section>
+				<section id="transport" class="stack" hidden>
+					<div id="record-opening" class="stack"></div>
+					<div id="record-route"></div>
+					<div id="record-rest" class="stack"></div>
+				</section>
 
 				<section id="driver" class="stack" hidden>
 					<div id="driver-heading"></div>
@@ -158,6 +172,20 @@
 				</section>
 			</main>
 		</div>
+
+		<dialog id="receipt" aria-labelledby="receipt-title">
+			<div class="card">
+				<form method="dialog">
+					<div class="row">
+						<h2 id="receipt-title" class="grow">Receipt</h2>
+						<button id="print-receipt" type="button" class="main">Print</button>
+						<button>Close</button>
+					</div>
+				</form>
+				<p class="error" role="alert"></p>
+				<div id="receipt-page"></div>
+			</div>
+		</dialog>
 
 		<dialog id="withdraw" aria-labelledby="withdraw-title">
 			<form id="confirm-withdraw" class="card">

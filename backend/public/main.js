@@ -12,8 +12,11 @@ const socket = window.io({
 	auth: send => send({ token: currentToken() }),
 });
 
+const closeDialogs = () =>
+	document.querySelectorAll("dialog").forEach(dialog => dialog.close());
+
 const clearPage = () => {
-	byId("withdraw").close();
+	closeDialogs();
 	forgetFiles();
 	clearViews();
 };
@@ -37,11 +40,12 @@ for (const event of ["connect", "disconnect", "connect_error", "changed"]) {
 }
 
 window.addEventListener("hashchange", () => {
-	byId("withdraw").close();
+	closeDialogs();
 	openView();
 });
 document.addEventListener("visibilitychange", refresh);
 paging.addEventListener("more", refresh);
+byId("find").addEventListener("input", refresh);
 byId("retry").addEventListener("click", () => {
 	showLoading();
 	refresh();

@@ -1,9 +1,9 @@
+import { dotted, printableCode } from "../../contract/proof/words.js";
 import { el } from "./dom.js";
 import { newestOf } from "./paging.js";
 import {
 	badge,
 	capitalised,
-	dotted,
 	empty,
 	muted,
 	row,
@@ -52,7 +52,11 @@ const vehicleItem = ({ plate, tacho, sensors }) =>
 		!tacho && sensors.length === 0 && muted("No readings"),
 	);
 
-export const drawOverview = ({ transports, drivers, vehicles, unread, hash }) => {
+const matchLine = ({ text, stopNumber }) =>
+	stopNumber &&
+	el("p", { class: "small" }, `Stop ${stopNumber}: `, el("bdi", {}, printableCode(text)));
+
+export const drawOverview = ({ transports, drivers, vehicles, unread, hash, found }) => {
 	const link = (href, ...content) =>
 		el("a", { href, "aria-current": href === hash && "page" }, content);
 	const nameOf = id => drivers.find(driver => driver.id === id)?.name;
@@ -69,6 +73,7 @@ export const drawOverview = ({ transports, drivers, vehicles, unread, hash }) =>
 					`${transport.stopsDone} of ${transport.stopCount} stops done`,
 				),
 			),
+			transport.matches?.map(matchLine),
 		);
 	const driverItem = driver =>
 		link(
@@ -84,7 +89,14 @@ export const drawOverview = ({ transports, drivers, vehicles, unread, hash }) =>
 	const writers = drivers.filter(driver => hasWritten.has(driver.id));
 	return [
 		writers.length > 0 && group("New messages", writers.map(driverItem)),
-		group("Transports", shown.map(transportItem), "None yet. Send the sample.", more),
+		found
+			? group(
+					"Found",
+					found.transports.map(transportItem),
+					"No transport has that reference, place or label.",
+					found.more && muted("These are the newest. Type more to find an older one."),
+				)
+			: group("Transports", shown.map(transportItem), "None yet. Send the sample.", more),
 		group(
 			"Drivers",
 			drivers.filter(driver => !hasWritten.has(driver.id)).map(driverItem),

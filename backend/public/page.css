@@ -105,20 +105,6 @@ nav {
 	gap: 12px 32px;
 }
 
-.stop-number {
-	display: grid;
-	place-items: center;
-	flex: none;
-	width: 40px;
-	height: 40px;
-	margin-right: 4px;
-	border-radius: 10px;
-	background: var(--tint);
-	color: var(--tone);
-	font-size: 18px;
-	font-weight: 800;
-}
-
 .lines > li {
 	display: grid;
 	grid-template-columns: minmax(110px, 28%) 1fr;
@@ -189,7 +175,7 @@ nav {
 	border-radius: 14px;
 	background: var(--inset);
 
-	polyline {
+	path {
 		fill: none;
 		stroke: var(--blue);
 		stroke-width: 3;
@@ -214,7 +200,7 @@ dialog::backdrop {
 	background: var(--scrim);
 }
 
-@media (width < 860px) {
+@media screen and (width < 860px) {
 	nav {
 		position: static;
 		max-height: 40vh;

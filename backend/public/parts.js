@@ -1,24 +1,13 @@
 import { describeClockError } from "../../contract/clocks.js";
+import { transportState } from "../../contract/proof/states.js";
+import { formatDayAndTime } from "../../contract/proof/times.js";
 import { el } from "./dom.js";
 
-const TIME = { day: "numeric", month: "short", hour: "2-digit", minute: "2-digit" };
-const THIS_YEAR = new Intl.DateTimeFormat(undefined, TIME);
-const OTHER_YEAR = new Intl.DateTimeFormat(undefined, { ...TIME, year: "numeric" });
-
-export const when = time => {
-	if (!time) return time;
-	const date = new Date(time);
-	return (
-		date.getFullYear() === new Date().getFullYear() ? THIS_YEAR : OTHER_YEAR
-	).format(date);
-};
+export const when = (time, zone) => time && formatDayAndTime(time, Date.now(), zone);
 export const place = ({ lat, lon, accuracyM }) =>
 	lat !== undefined &&
 	lon !== undefined &&
 	`${lat.toFixed(5)}, ${lon.toFixed(5)}${accuracyM ? ` ±${accuracyM} m` : ""}`;
-export const amount = (number, unit) =>
-	[number.toLocaleString(undefined, { maximumFractionDigits: 6 }), unit].join(" ").trim();
-export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 export const capitalised = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 export const badge = (tone, text) => el("span", { class: `badge ${tone}` }, text);
@@ -67,23 +56,15 @@ export const line = (name, ...content) =>
 export const lines = (items, emptyText) =>
 	items.length > 0 ? el("ul", { class: "lines" }, items) : emptyText && empty(emptyText);
 
-const STATUS_BADGES = {
-	new: ["blue", "New"],
-	accepted: ["blue", "Accepted"],
-	in_progress: ["blue", "In progress"],
-	rejected: ["red", "Rejected"],
-	pending: ["grey", "Not reached"],
-	arrived: ["blue", "Arrived"],
-	done: ["green", "Done"],
+/** A dispatcher learns of trouble, and of a rejection, while there is time to act. */
+export const transportBadge = transport => {
+	const { label, tone } = transportState(transport);
+	if (transport.withdrawnAt || transport.status === "done") return badge(tone, label);
+	if (transport.status === "rejected") return badge("red", label);
+	return transport.hasProblems
+		? badge("amber", `${label}, with problems`)
+		: badge(tone, label);
 };
-
-export const statusLook = (status, hasProblems) => {
-	const [tone, text] = STATUS_BADGES[status];
-	return hasProblems ? ["amber", `${text}, with problems`] : [tone, text];
-};
-
-export const transportBadge = ({ status, hasProblems, withdrawnAt }) =>
-	withdrawnAt ? badge("grey", "Withdrawn") : badge(...statusLook(status, hasProblems));
 
 export const tierBadge = ({ tier }) =>
 	tier === "paid" ? badge("green", "Paid") : badge("grey", "Basic");

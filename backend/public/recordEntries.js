@@ -1,99 +1,146 @@
-import { problemWith } from "../../contract/results.js";
-import { isNone } from "../../contract/taskKinds.js";
+import { attemptKeyOf } from "../../contract/apply/attempts.js";
+import { metresBetween } from "../../contract/geo/geometry.js";
+import {
+	BY_HAND,
+	describeAsked,
+	describeInFull,
+	NOT_SIGNED_FOR,
+} from "../../contract/proof/findings.js";
+import { formatDistance } from "../../contract/proof/format.js";
+import { readStatement } from "../../contract/proof/statement.js";
+import {
+	describeLeaving,
+	dotted,
+	outcomeTitle,
+	voidedName,
+} from "../../contract/proof/words.js";
 import { attachments } from "./attachments.js";
 import { el } from "./dom.js";
 import {
-	amount,
 	badge,
 	capitalised,
 	clockMark,
-	dotted,
+	mapLink,
 	muted,
 	place,
 	row,
-	strong,
-	typed,
 	when,
 } from "./parts.js";
 
-export const PROBLEMS = {
-	blocked: "Blocked",
-	damage: "Damage",
-	amount: "Amount differs",
-	mismatch: "Wrong code",
-	closed: "Stop not served",
-};
+/*
+ * What a driver recorded, entry by entry. A `view` has the `transport`, its `periods`, `now`,
+ * `nameOf(driverId)` and `plateOf(vehicleId)`; at a stop, also the `stop` and its `attempts`.
+ */
 
 const LATE = {
 	withdrawn: "Came after withdrawal",
 	reassigned: "Came after reassignment",
 };
+// Nearer than this is the yard.
+const AWAY_METRES = 500;
 
-export const UNPLANNED_DAMAGE = { kind: "damage", label: "Unplanned damage" };
+export const makerOf = ({ transport, nameOf }, { driverId = transport.driverId }) =>
+	driverId !== transport.driverId && `by ${nameOf(driverId)}`;
 
-export const taskName = task => task.label ?? capitalised(task.kind);
-export const stopName = stop => stop.name ?? stop.address;
+export const lateMark = ({ late }, isVoid) =>
+	late && badge(isVoid ? "grey" : "amber", LATE[late]);
 
-/** One thing that a driver recorded. `view` has the transport and `nameOf(driverId)`. */
-export const entry = (view, made, { text, marks, isVoid, details }) => {
-	const { driverId = view.transport.driverId, late, at, doneAt } = made;
-	const maker = driverId !== view.transport.driverId && `by ${view.nameOf(driverId)}`;
+export const truckAndUnits = (view, { vehicleId, unitIds = [] }) =>
+	[vehicleId && view.plateOf(vehicleId), ...unitIds].filter(Boolean).join(" + ");
+
+const whereMade = (stop, made) => {
+	if (!place(made)) return undefined;
+	const metres = stop?.lat === undefined ? 0 : metresBetween(stop, made);
+	const isAway = metres > AWAY_METRES + (made.accuracyM ?? 0);
+	return [" · ", mapLink(made), isAway && ` · ${formatDistance(metres)} from the stop`];
+};
+
+export const entry = (
+	view,
+	made,
+	{ text, isTrouble, isVoid, marks, about = [], details },
+) => {
+	const time = when(made.doneAt ?? made.at, view.stop?.timeZone);
 	return el(
 		"div",
 		{ class: isVoid ? "entry void" : "entry" },
 		row(
-			strong(text),
+			el("strong", { class: isTrouble ? "typed trouble" : "typed" }, text),
 			marks,
-			late && badge("amber", LATE[late]),
+			lateMark(made, isVoid),
 			clockMark(made),
-			muted(dotted(when(doneAt ?? at), maker, place(made))),
+		),
+		el(
+			"p",
+			{ class: "muted small" },
+			dotted(time, makerOf(view, made), ...about),
+			whereMade(view.stop, made),
 		),
 		details,
 	);
 };
 
-const resultText = (task, result) => {
-	const { blockedReason, number, unit, value, signerName, mediaIds } = result;
-	if (blockedReason) return blockedReason;
-	if (task.kind === "damage") return !isNone(result) ? (value ?? "Damaged") : "No damage";
-	if (number !== undefined) return amount(number, unit ?? task.unit);
-	if (task.kind === "signature") return signerName ? `Signed by ${signerName}` : "Signed";
-	if (value) return value;
-	return mediaIds.length === 1 ? "1 photo" : `${mediaIds.length} photos`;
-};
+const statementOf = ({ statement }) =>
+	statement &&
+	el(
+		"div",
+		{ class: "statement" },
+		el("p", { class: "label" }, "Shown to the signer"),
+		readStatement(statement).map(({ text, isProblem, items }) => [
+			el("p", { class: isProblem && "trouble" }, text),
+			muted(items.join(", ")),
+		]),
+	);
 
-export const resultEntry = (view, task, result, { isReplaced, isAfterSigning } = {}) => {
-	const problem = problemWith(task, result);
+export const resultEntry = (view, outcome) => {
+	const { stop, attempts, transport } = view;
+	const { result, problem } = outcome;
+	const isTrouble =
+		problem &&
+		(!result.voided || stop.problems.some(({ resultId }) => resultId === result.id));
+	const key = attemptKeyOf(stop, result);
+	const attempt = attempts.length > 1 && attempts.findIndex(one => one.key === key) + 1;
+	const takeBack = stop.takeBacks.find(({ targetId }) => targetId === result.id);
+	const voidedAt = result.voided === "takenBack" && when(takeBack.at, stop.timeZone);
 	return entry(view, result, {
-		text: resultText(task, result),
-		isVoid: isReplaced,
+		text: describeInFull(outcome),
+		isTrouble,
+		isVoid: result.voided && !isTrouble,
 		marks: [
-			problem && badge(isReplaced ? "grey" : "amber", PROBLEMS[problem]),
 			result.replaces && badge("blue", "Correction"),
-			isReplaced && badge("grey", "Replaced"),
-			isAfterSigning && badge("red", "Changed after signing"),
+			result.afterDeparture && badge("blue", "After Departed"),
+			result.voided && badge("grey", dotted(voidedName(result), voidedAt)),
+			stop.changedAfterSigning.includes(result.id) &&
+				badge("amber", result.voided ? "Changed after signing" : NOT_SIGNED_FOR),
 		],
+		about: [attempt && `Attempt ${attempt}`, result.entry && capitalised(result.entry)],
 		details: [
-			typed(result.note),
-			attachments(result.mediaIds, view.transport.files, taskName(task)),
+			muted(describeAsked(outcome)),
+			attachments(result.mediaIds, transport.files, outcomeTitle(outcome)),
+			statementOf(result),
 		],
 	});
 };
 
-export const visitEntry = (view, visit, isUndone) =>
+/** `voided` says why its time does not count, if it does not. */
+export const visitEntry = (view, visit, voided) =>
 	entry(view, visit, {
-		text: capitalised(visit.step),
-		isVoid: isUndone,
+		text: visit.fromAfar ? "Given up" : capitalised(visit.step),
+		isVoid: voided,
 		marks: [
-			visit.outOfOrder && badge("amber", "Out of order: warning overridden"),
-			visit.closedReason && badge("amber", PROBLEMS.closed),
-			isUndone && badge("grey", "Undone"),
+			visit.enteredAt &&
+				badge("blue", dotted(BY_HAND, when(visit.enteredAt, view.stop.timeZone))),
+			visit.outOfOrder && badge("grey", "Out of order: warning overridden"),
+			voided && badge("grey", voided),
 		],
+		about: [truckAndUnits(view, visit)],
 		details: [
-			typed(visit.closedReason),
+			visit.closedReason &&
+				el(
+					"p",
+					{ class: voided ? "typed muted" : "typed trouble" },
+					describeLeaving({ leaving: visit, comeBack: visit.comeBack }, true),
+				),
 			attachments(visit.mediaIds, view.transport.files, "Photo at the stop"),
 		],
 	});
-
-export const undoEntry = (view, undo) =>
-	entry(view, undo, { text: `Undid ${capitalised(undo.step)}` });

@@ -12,12 +12,13 @@ import { drawOverview } from "./overview.js";
 import { newestQuery, rowsAsked } from "./paging.js";
 import { loadPlan, openChange } from "./planForms.js";
 import { currentRoute, showOnly } from "./route.js";
-import { drawTransport } from "./transportRecord.js";
+import { forgetSearch, search } from "./search.js";
+import { drawFirstScreen, drawRecord, RECORD_PARTS } from "./transportRecord.js";
 
 const TITLE = document.title;
 const DRAWN = [
 	"overview",
-	"transport",
+	...RECORD_PARTS,
 	"driver-heading",
 	"driver-messages",
 	"driver-directives",
@@ -59,11 +60,13 @@ const VIEWS = {
 	},
 
 	transport: {
-		load: (id, signal) => get(transportPath(id), signal),
-		draw: ({ drivers, vehicles }, transport) =>
-			redraw(byId("transport"), { transport, drivers, vehicles }, data =>
-				drawTransport(data, { onWithdraw: () => askToWithdraw(transport.id) }),
-			),
+		load: (id, signal) => get(`${transportPath(id)}/record`, signal),
+		draw: async (fleet, record, { id, isOpening, signal }) => {
+			const actions = { onWithdraw: () => askToWithdraw(id) };
+			if (isOpening) drawFirstScreen(fleet, record, actions);
+			const trail = await get(`${transportPath(id)}/trail`, signal);
+			drawRecord(fleet, record, trail, actions);
+		},
 	},
 
 	driver: {
@@ -96,7 +99,8 @@ const load = async signal => {
 	const { hash } = location;
 	const { view, id } = currentRoute();
 	const overview = await get(`overview${newestQuery()}`, signal);
-	redraw(byId("overview"), { ...overview, hash, rows: rowsAsked() }, drawOverview);
+	const found = await search(overview.transports, signal);
+	redraw(byId("overview"), { ...overview, found, hash, rows: rowsAsked() }, drawOverview);
 	showUnread(overview.unread);
 	const detail = await VIEWS[view].load?.(id, signal);
 	if (hash !== location.hash) return;
@@ -106,11 +110,13 @@ const load = async signal => {
 		plate: vehicle.plate,
 	}));
 	showOnly(view);
-	VIEWS[view].draw({ drivers: overview.drivers, vehicles }, detail, {
-		id,
-		isOpening: hash !== shownHash,
-	});
+	const isOpening = hash !== shownHash;
 	shownHash = hash;
+	await VIEWS[view].draw({ drivers: overview.drivers, vehicles }, detail, {
+		id,
+		isOpening,
+		signal,
+	});
 	if (view === "driver") await markRead(id, overview, signal);
 };
 
@@ -142,5 +148,6 @@ export const openView = () => {
 /** Leaves nothing of the fleet on the page. */
 export const clearViews = () => {
 	showUnread([]);
+	forgetSearch();
 	for (const id of DRAWN) redraw(byId(id), null, () => []);
 };

@@ -1,119 +1,158 @@
-import { isUndone } from "../../contract/apply/attempts.js";
-import { byTime } from "../../contract/apply/entries.js";
-import { currentResult, standingResults } from "../../contract/results.js";
-import { el } from "./dom.js";
+import { attemptsAt } from "../../contract/apply/attempts.js";
+import { groupBy } from "../../contract/apply/entries.js";
 import {
-	amount,
-	badge,
-	capitalised,
+	everyOutcome,
+	OFF_PLAN,
+	recordedStops,
+	withOffPlanProblems,
+} from "../../contract/proof/findings.js";
+import { stopState } from "../../contract/proof/states.js";
+import {
+	describeExpected,
+	describeProblem,
+	describeWindow,
 	dotted,
-	facts,
-	line,
-	lines,
-	muted,
-	notice,
-	row,
-	statusLook,
-	strong,
-	when,
-} from "./parts.js";
-import {
-	PROBLEMS,
-	resultEntry,
-	stopName,
-	taskName,
-	undoEntry,
-	UNPLANNED_DAMAGE,
-	visitEntry,
-} from "./recordEntries.js";
+	outcomeTitle,
+	stopKindName,
+	stopTitle,
+	taskTitle,
+} from "../../contract/proof/words.js";
+import { byId, el } from "./dom.js";
+import { badge, facts, line, lines, muted, notice, row, strong, typed } from "./parts.js";
+import { receiptButton } from "./receiptDialog.js";
+import { resultEntry } from "./recordEntries.js";
+import { visitLines } from "./visitRecord.js";
 
-const windowOf = ({ windowFrom, windowTo }) =>
-	[windowFrom && `from ${when(windowFrom)}`, windowTo && `until ${when(windowTo)}`]
-		.filter(Boolean)
-		.join(" ");
-
-const expectationOf = ({ expectedCode, expectedNumber, unit }) => {
-	const expected = expectedCode ?? (expectedNumber && amount(expectedNumber, unit));
-	return expected && `expected ${expected}`;
+export const stateOf = recorded => {
+	const stop = withOffPlanProblems(recorded);
+	const tone = stop.problems.length > 0 ? "amber" : "grey";
+	return recorded.number ? stopState(stop) : { label: OFF_PLAN, tone };
 };
 
-const problemsOf = stop => {
-	const describe = ({ kind, taskId, reason }) => {
-		const task = stop.tasks.find(({ id }) => id === taskId);
-		const what = dotted(PROBLEMS[kind], task && taskName(task));
-		return el("p", {}, strong(what), reason && `: ${reason}`);
-	};
+export const stopNumberTile = recorded =>
+	el("span", { class: `stop-number ${stateOf(recorded).tone}` }, recorded.number ?? "–");
+
+const resultLines = (view, isOffPlan) => {
+	const outcomes = everyOutcome(view.stop);
+	const byTask = groupBy(outcomes, ({ task }) => task);
+	const entriesOf = own => own.map(outcome => resultEntry(view, outcome));
+	const taskLine = task =>
+		line(
+			[
+				strong(taskTitle(task)),
+				muted(
+					dotted(
+						(task.label || !task.expectedCode) && describeExpected(task),
+						task.required === false && "Optional",
+					),
+				),
+				isOffPlan && badge("grey", OFF_PLAN),
+			],
+			byTask.has(task) ? entriesOf(byTask.get(task)) : muted("No result"),
+			task.askedAgain && muted("Asked again in this attempt"),
+		);
 	return [
-		stop.problems.length > 0 && notice("amber", stop.problems.map(describe)),
-		stop.changedAfterSigning.length > 0 &&
-			notice(
-				"red",
-				"A result changed after signing, so the signature does not cover it.",
-			),
+		view.stop.tasks.map(taskLine),
+		[...groupBy(byTask.get(undefined) ?? [], outcomeTitle)].map(([title, own]) =>
+			line(strong(title), entriesOf(own)),
+		),
 	];
 };
 
-const timesOf = (view, stop) => {
-	const steps = [...stop.visits, ...stop.undos].sort(byTime("at"));
-	const draw = step =>
-		stop.undos.includes(step)
-			? undoEntry(view, step)
-			: visitEntry(view, step, isUndone(stop, step));
-	return line(
-		strong("Times"),
-		steps.length > 0 ? steps.map(draw) : muted("Not arrived yet"),
+const problemsOf = ({ stop, offPlan }) => {
+	const named = { tasks: [...stop.tasks, ...(offPlan?.tasks ?? [])] };
+	const { problems } = withOffPlanProblems({ stop, offPlan });
+	return (
+		problems.length > 0 &&
+		notice(
+			"amber",
+			problems.map(problem => typed(describeProblem(named, problem))),
+		)
 	);
 };
 
-const resultsOf = (view, stop, task, results, standing) =>
-	results.map(result =>
-		resultEntry(view, task, result, {
-			isReplaced: !standing.includes(result),
-			isAfterSigning: stop.changedAfterSigning.includes(result.id),
-		}),
-	);
-
-const taskLine = (view, stop, task) =>
-	line(
-		[
-			strong(taskName(task)),
-			muted(
-				dotted(capitalised(task.kind), expectationOf(task), !task.required && "optional"),
-			),
-		],
-		task.results.length > 0
-			? resultsOf(view, stop, task, task.results, [currentResult(task)])
-			: muted("No result yet"),
-	);
-
-const damageLine = (view, stop) =>
-	stop.damages.length > 0 &&
-	line(
-		strong(UNPLANNED_DAMAGE.label),
-		resultsOf(view, stop, UNPLANNED_DAMAGE, stop.damages, standingResults(stop.damages)),
-	);
-
-export const stopCard = (view, stop, index) => {
-	const [tone, status] = statusLook(stop.status, stop.problems.length > 0);
-	const subtitle = dotted(stop.kind && capitalised(stop.kind), stop.name && stop.address);
+const detailsOf = (record, recorded) => {
+	const { stop, offPlan } = recorded;
+	const view = { ...record, stop, attempts: attemptsAt(stop) };
+	const left = record.onBoard.find(onBoard => onBoard.stop.id === stop.id);
 	return el(
-		"section",
-		{ class: "card", "aria-label": `Stop ${index + 1}` },
-		row(
-			el("span", { class: `stop-number ${tone}` }, index + 1),
-			el("div", { class: "grow" }, el("h3", {}, stopName(stop)), muted(subtitle)),
-			badge(tone, status),
-		),
+		"div",
+		{ class: "stack" },
 		facts({
-			"Time window": windowOf(stop),
+			[stopKindName(stop) ?? "Address"]: stop.address,
+			Reference: stop.reference,
+			Goods: stop.cargo,
+			"Time window": describeWindow(stop, record.now),
+			"Time zone": stop.timeZone,
 			Contact: dotted(stop.contactName, stop.contactPhone),
 			Instructions: stop.instructions,
+			"Still on board": left?.items.join(", "),
 		}),
-		problemsOf(stop),
+		problemsOf(recorded),
 		lines([
-			timesOf(view, stop),
-			stop.tasks.map(task => taskLine(view, stop, task)),
-			damageLine(view, stop),
+			visitLines(view),
+			resultLines(view),
+			offPlan && resultLines({ ...view, stop: offPlan }, true),
 		]),
+		row(receiptButton(record, recorded)),
+	);
+};
+
+// By transport and stop, so that what is unfolded stays so when the record is drawn again.
+const unfolded = new Set();
+const idOf = ({ transportId, id }) =>
+	`stop:${encodeURIComponent(transportId)}/${encodeURIComponent(id)}`;
+
+const foldedStop = (view, recorded) => {
+	const { stop, number } = recorded;
+	const { label, tone } = stateOf(recorded);
+	const id = idOf(stop);
+	const fill = () => {
+		if (details.open) unfolded.add(id);
+		else unfolded.delete(id);
+		if (details.open && details.children.length === 1)
+			details.append(detailsOf(view, recorded));
+	};
+	const details = el(
+		"details",
+		{ id, open: unfolded.has(id) && "open", toggle: fill },
+		el(
+			"summary",
+			{},
+			stopNumberTile(recorded),
+			el("strong", { class: "grow" }, el("bdi", {}, stopTitle(stop))),
+			badge(tone, label),
+		),
+	);
+	fill();
+	return el(
+		"section",
+		{ "aria-label": number ? `Stop ${number}` : `Removed: ${stopTitle(stop)}` },
+		details,
+	);
+};
+
+export const showStop = stop => {
+	const details = byId(idOf(stop));
+	if (!details) return;
+	details.open = true;
+	details.firstChild.focus({ preventScroll: true });
+	// Once it is filled, there is room to bring it to the top.
+	requestAnimationFrame(() => requestAnimationFrame(() => details.scrollIntoView()));
+};
+
+export const stopDetails = view => {
+	const stops = recordedStops(view.transport).map(recorded => foldedStop(view, recorded));
+	const setAll = isOpen => () =>
+		stops.forEach(({ firstChild }) => (firstChild.open = isOpen));
+	return el(
+		"section",
+		{ class: "card folds", "aria-label": "Details" },
+		row(
+			el("h3", { class: "grow" }, "Details"),
+			el("button", { type: "button", click: setAll(true) }, "Unfold all"),
+			el("button", { type: "button", click: setAll(false) }, "Fold all"),
+		),
+		el("div", {}, stops),
 	);
 };

@@ -1,53 +1,25 @@
+import { frameAround, pathThrough } from "../../contract/geo/sketch.js";
 import { el } from "./dom.js";
 
-const WIDTH = 400;
-const HEIGHT = 180;
-const MARGIN = 16;
-const SMALLEST_SPAN_DEGREES = 0.002;
+const SIZE = { width: 400, height: 180 };
 
-const extentOf = values => {
-	const [min, max] = [Math.min(...values), Math.max(...values)];
-	return { middle: (min + max) / 2, span: Math.max(max - min, SMALLEST_SPAN_DEGREES) };
-};
-
-// Each step takes the short way round, so a trail across 180° stays in one piece.
-const unwrapped = positions => {
-	let previous = positions[0].lon;
-	return positions.map(({ lat, lon }) => {
-		previous = lon + 360 * Math.round((previous - lon) / 360);
-		return { lat, lon: previous };
-	});
-};
-
-/** Each position as `[x, y]` in the sketch, north up. */
-export const sketchPoints = given => {
-	const positions = unwrapped(given);
-	const shrink = Math.cos((positions[0].lat * Math.PI) / 180);
-	const east = extentOf(positions.map(({ lon }) => lon * shrink));
-	const north = extentOf(positions.map(({ lat }) => lat));
-	const scale = Math.min(
-		(WIDTH - 2 * MARGIN) / east.span,
-		(HEIGHT - 2 * MARGIN) / north.span,
-	);
-	return positions.map(({ lat, lon }) => [
-		WIDTH / 2 + (lon * shrink - east.middle) * scale,
-		HEIGHT / 2 - (lat - north.middle) * scale,
-	]);
-};
+/** Each position as `{x, y}` in the sketch, north up. */
+export const sketchPoints = positions =>
+	positions.map(frameAround(positions, SIZE).toScreen);
 
 /** The positions' shape, ending in a dot. It needs no map service. */
 export const trailSketch = positions => {
 	const points = sketchPoints(positions);
-	const [cx, cy] = points.at(-1);
+	const { x, y } = points.at(-1);
 	return el(
 		"svg",
 		{
 			class: "trail",
-			viewBox: `0 0 ${WIDTH} ${HEIGHT}`,
+			viewBox: `0 0 ${SIZE.width} ${SIZE.height}`,
 			role: "img",
 			"aria-label": `The last ${positions.length} positions`,
 		},
-		el("polyline", { points: points.join(" ") }),
-		el("circle", { cx, cy, r: 7 }),
+		el("path", { d: pathThrough(points) }),
+		el("circle", { cx: x, cy: y, r: 7 }),
 	);
 };

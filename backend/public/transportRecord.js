@@ -1,10 +1,16 @@
-import { byTime } from "../../contract/apply/entries.js";
+import { byTime, indexById } from "../../contract/apply/entries.js";
+import { attemptLines } from "../../contract/proof/attemptRows.js";
+import { recordedStops } from "../../contract/proof/findings.js";
+import { stillOnBoard } from "../../contract/proof/onBoard.js";
+import { formatInFull } from "../../contract/proof/times.js";
+import { dotted, stopNumber, stopTitle, taskTitle } from "../../contract/proof/words.js";
 import { KIND } from "../../contract/vocabulary.js";
-import { el } from "./dom.js";
-import { offPlanCard } from "./offPlanRecord.js";
+import { byId, el, redraw } from "./dom.js";
+import { couplingCard, routeCard, statusCard } from "./drivenRecord.js";
 import {
 	badge,
 	capitalised,
+	card,
 	facts,
 	line,
 	lines,
@@ -16,9 +22,13 @@ import {
 	typed,
 	when,
 } from "./parts.js";
-import { entry } from "./recordEntries.js";
+import { entry, truckAndUnits } from "./recordEntries.js";
+import { attemptTable } from "./recordTable.js";
 import { linkTo } from "./route.js";
-import { stopCard } from "./stopRecord.js";
+import { stateOf, stopDetails } from "./stopRecord.js";
+
+const FIRST_SCREEN_ROWS = 16;
+const ON_BOARD_NAMED = 6;
 
 const pastDecision = record => ({
 	...record,
@@ -46,49 +56,145 @@ const decisionsOf = view => {
 	);
 };
 
-export const drawTransport = ({ transport, drivers, vehicles }, { onWithdraw }) => {
-	const driverWith = id => drivers.find(driver => driver.id === id);
-	const view = { transport, nameOf: id => driverWith(id)?.name ?? id };
-	const { id, driverId, vehicleId, withdrawnAt } = transport;
-	const isOver = withdrawnAt || transport.status === "rejected";
+const orderCard = view => {
+	const { id, vehicleId, createdAt, revision, withdrawnAt, cargo, notes, removed } =
+		view.transport;
+	const removedStops = indexById(removed.stops);
+	return card(
+		"Order",
+		facts({
+			Id: id,
+			"Planned truck": vehicleId && view.plateOf(vehicleId),
+			Created: when(createdAt),
+			Revision: revision,
+			Withdrawn: when(withdrawnAt),
+			Cargo: cargo,
+			Notes: notes,
+			"Removed from the plan": dotted(
+				...removed.stops.map(stopTitle),
+				...removed.tasks.filter(({ stopId }) => !removedStops.has(stopId)).map(taskTitle),
+			),
+		}),
+		lines([decisionsOf(view)]),
+	);
+};
 
+const actionsOf = ({ id, status, withdrawnAt }, onWithdraw) =>
+	el(
+		"div",
+		{ class: "row screen-only" },
+		el("button", { type: "button", click: () => window.print() }, "Print"),
+		el(
+			"a",
+			{ class: "button", href: linkTo("change", id) },
+			withdrawnAt || status === "rejected" ? "Offer again" : "Change",
+		),
+		!withdrawnAt &&
+			status !== "done" &&
+			el("button", { class: "danger", click: onWithdraw }, "Withdraw"),
+	);
+
+const onBoardNotice = ({ transport, onBoard }) => {
+	const items = onBoard.flatMap(({ stop, items }) =>
+		items.map(item => `${item} (stop ${stopNumber(transport, stop.id)})`),
+	);
+	const more =
+		items.length > ON_BOARD_NAMED &&
+		`${items.length - ON_BOARD_NAMED} more, in the details`;
+	return (
+		items.length > 0 &&
+		notice(
+			"amber",
+			strong("Still on board: "),
+			dotted(...items.slice(0, ON_BOARD_NAMED), more),
+		)
+	);
+};
+
+const opening = (view, { onWithdraw, rows }) => {
+	const { transport, periods } = view;
+	const { driverId, vehicleId, status, rejectReason } = transport;
+	const attempts = attemptLines(transport);
+	const trucks = new Set(
+		attempts.map(({ attempt }) => attempt && truckAndUnits(view, attempt.arrival)),
+	);
+	const made = attempts.filter(({ attempt }) => attempt);
+	const isOtherTruck =
+		vehicleId &&
+		made.some(({ attempt }) => (attempt.arrival.vehicleId ?? vehicleId) !== vehicleId);
+	const isOver = periods.every(({ to }) => to);
+	const lastEnd = periods
+		.map(({ to }) => to)
+		.sort()
+		.at(-1);
 	return [
 		row(
-			el("h2", {}, transport.reference ?? id),
+			el("p", { class: "label print-only" }, "Route record"),
+			el("h2", {}, transport.reference ?? transport.id),
 			el("div", { class: "grow" }, transportBadge(transport)),
-			row(
-				el(
-					"a",
-					{ class: "button", href: linkTo("change", id) },
-					isOver ? "Offer again" : "Change",
-				),
-				!withdrawnAt &&
-					transport.status !== "done" &&
-					el("button", { class: "danger", click: onWithdraw }, "Withdraw"),
-			),
+			actionsOf(transport, onWithdraw),
 		),
-		transport.offPlan.length > 0 &&
-			notice(
-				"amber",
-				"Some work was done outside the plan. It is listed after the stops.",
-			),
-		driverWith(driverId)?.tier === "basic" &&
+		facts({
+			Driver: el("a", { href: linkTo("driver", driverId) }, view.nameOf(driverId)),
+			Truck: dotted(...trucks),
+			"Planned for": isOtherTruck && view.plateOf(vehicleId),
+			Started: made.length > 0 && formatInFull(periods[0].from, made[0].stop.timeZone),
+			Ended:
+				made.length > 0 &&
+				isOver &&
+				(status === "done" || transport.withdrawnAt) &&
+				formatInFull(lastEnd, made.at(-1).stop.timeZone),
+		}),
+		view.isUnsent &&
 			notice("amber", "This driver's basic plan has no transports, so it is not sent."),
-		el(
-			"section",
-			{ class: "card", "aria-label": "Summary" },
-			facts({
-				Driver: el("a", { href: linkTo("driver", driverId) }, view.nameOf(driverId)),
-				Vehicle: vehicles.find(vehicle => vehicle.id === vehicleId)?.plate ?? vehicleId,
-				Created: when(transport.createdAt),
-				Revision: transport.revision,
-				Withdrawn: when(withdrawnAt),
-				Cargo: transport.cargo,
-				Notes: transport.notes,
-			}),
-			lines([decisionsOf(view)]),
-		),
-		transport.stops.map((stop, index) => stopCard(view, stop, index)),
-		offPlanCard(view),
+		rejectReason && notice("red", strong("Rejected: "), rejectReason),
+		onBoardNotice(view),
+		attemptTable(view, attempts, rows),
 	];
+};
+
+const viewOf = ({ drivers, vehicles }, { transport, periods }) => {
+	const [driverById, vehicleById] = [drivers, vehicles].map(indexById);
+	return {
+		transport,
+		periods,
+		now: Date.now(),
+		onBoard: stillOnBoard(transport),
+		isUnsent: driverById.get(transport.driverId)?.tier === "basic",
+		nameOf: id => driverById.get(id)?.name ?? id,
+		plateOf: id => vehicleById.get(id)?.plate ?? id,
+	};
+};
+
+export const RECORD_PARTS = ["record-opening", "record-route", "record-rest"];
+
+/** What fills the screen when a record opens, which takes no longer for a long one. */
+export const drawFirstScreen = (fleet, record, { onWithdraw }) => {
+	const view = viewOf(fleet, record);
+	for (const id of RECORD_PARTS) redraw(byId(id), null, () => []);
+	byId("record-opening").append(
+		...opening(view, { onWithdraw, rows: FIRST_SCREEN_ROWS }).filter(Boolean),
+	);
+};
+
+export const drawRecord = (fleet, record, trail, { onWithdraw }) => {
+	const view = viewOf(fleet, record);
+	// The minutes of a transport that runs go on with the clock.
+	const minute = record.periods.some(({ to }) => !to) && Math.floor(view.now / 60_000);
+	const shown = { fleet, record, minute };
+	const pins = recordedStops(record.transport)
+		.filter(({ stop }) => stop.lat !== undefined)
+		.map(recorded => ({
+			lat: recorded.stop.lat,
+			lon: recorded.stop.lon,
+			number: recorded.number,
+			tone: stateOf(recorded).tone,
+		}));
+	redraw(byId("record-opening"), shown, () => opening(view, { onWithdraw }));
+	redraw(byId("record-route"), { trail, pins }, routeCard);
+	redraw(byId("record-rest"), shown, () => [
+		view.periods.length > 0 && [statusCard(view), couplingCard(view, record.couplings)],
+		orderCard(view),
+		stopDetails(view),
+	]);
 };

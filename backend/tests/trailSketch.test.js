@@ -4,7 +4,7 @@ import { sketchPoints } from "../public/trailSketch.js";
 
 const sketch = (...lons) =>
 	sketchPoints(lons.map((lon, step) => ({ lat: -16.8 + step / 100, lon }))).map(point =>
-		point.map(Math.round),
+		[point.x, point.y].map(Math.round),
 	);
 
 test("a trail across 180° is drawn in one piece, like the same trail anywhere else", () => {

@@ -1,0 +1,89 @@
+import { attemptKeyOf, attemptsAt } from "../apply/attempts.js";
+import { signaturesOf } from "../apply/stopProblems.js";
+import { ACTIVITY } from "../vocabulary.js";
+import { findingsIn, OFF_PLAN, recordedStops } from "./findings.js";
+import { formatMinutes } from "./format.js";
+import { stopState } from "./states.js";
+import { minutesBetween } from "./times.js";
+import { describeLeaving } from "./words.js";
+
+/* The route record's table. A line is a stop's `attempt`, or a stop that has had none. */
+
+const whenArrived = ({ attempt: { arrival } }) =>
+	Date.parse(arrival.at) - (arrival.clockErrorMs ?? 0);
+
+/** The attempts in the order of the day, then the stops that nobody has reached. */
+export const attemptLines = transport => {
+	const lines = recordedStops(transport).flatMap(recorded => {
+		const attempts = attemptsAt(recorded.stop);
+		return attempts.length === 0
+			? { ...recorded, attempts }
+			: attempts.map(attempt => ({ ...recorded, attempts, attempt }));
+	});
+	const made = lines
+		.filter(line => line.attempt)
+		.sort((a, b) => whenArrived(a) - whenArrived(b));
+	const nextArrivals = new Map();
+	for (const line of [...made].reverse()) {
+		const { driverId, at } = line.attempt.arrival;
+		line.nextArrivalAt = nextArrivals.get(driverId);
+		nextArrivals.set(driverId, at);
+	}
+	return [...made, ...lines.filter(line => !line.attempt)];
+};
+
+/** Where the driver forgot Departed, the waiting at later stops is not this one's. */
+const minutesWaiting = (
+	{ attempt: { arrival, departure }, nextArrivalAt },
+	periods,
+	now,
+) => {
+	const period = periods.find(({ driverId }) => driverId === arrival.driverId);
+	const until =
+		departure?.at ?? nextArrivalAt ?? period?.to ?? new Date(now).toISOString();
+	return (period?.statuses ?? [])
+		.filter(({ activity }) => activity === ACTIVITY.waiting)
+		.map(({ start, end = until }) =>
+			minutesBetween(start > arrival.at ? start : arrival.at, end < until ? end : until),
+		)
+		.reduce((sum, minutes) => sum + Math.max(minutes, 0), 0);
+};
+
+const punctualityOf = ({ windowFrom, windowTo }, arrivedAt) => {
+	if (!windowFrom && !windowTo) return undefined;
+	const late = windowTo ? minutesBetween(windowTo, arrivedAt) : 0;
+	const early = windowFrom ? minutesBetween(arrivedAt, windowFrom) : 0;
+	if (late > 0) return { isLate: true, text: `${formatMinutes(late)} late` };
+	return { isLate: false, text: early > 0 ? `${formatMinutes(early)} early` : "On time" };
+};
+
+/** A line's figures and words. `periods` have each driver's statuses. */
+export const readLine = (line, periods, now) => {
+	const { stop, number, offPlan, attempts, attempt } = line;
+	const isLast = attempt === attempts.at(-1);
+	// What was recorded with no arrival that stands goes with the last attempt.
+	const isOwn = result => {
+		const key = attemptKeyOf(stop, result);
+		return key === attempt?.key || (isLast && !attempts.some(other => other.key === key));
+	};
+	const { trouble, settled } = findingsIn(line, { isOwn, isLast });
+	const { arrival, departure } = attempt ?? {};
+	const leaving = attempt && describeLeaving(attempt, isLast);
+	const state = stopState(stop);
+	const isUnfinished =
+		isLast && number && stop.status !== "done" && state.tone === "amber";
+	return {
+		isLast,
+		minutesOnSite: departure && Math.max(minutesBetween(arrival.at, departure.at), 0),
+		minutesWaiting: attempt && minutesWaiting(line, periods, now),
+		punctuality: attempt && punctualityOf(stop, arrival.at),
+		trouble: [leaving, ...trouble, isUnfinished && !stop.comeBack && state.label].filter(
+			Boolean,
+		),
+		notes: [...settled, !number && OFF_PLAN].filter(Boolean),
+		signers: [...stop.tasks, ...(offPlan?.tasks ?? [])]
+			.flatMap(signaturesOf)
+			.filter(isOwn)
+			.map(({ signerName }) => signerName ?? "No name given"),
+	};
+};

@@ -1,0 +1,123 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { attemptLines, readLine } from "../proof/attemptRows.js";
+import { askedOf, NONE, TASK } from "../taskKinds.js";
+import { ACTIVITY, KIND, REASON } from "../vocabulary.js";
+import { idOf, minute, planWith, record, worked } from "./records.js";
+
+const COUNT = { id: "count", kind: TASK.quantity, expectedNumber: 10, tolerance: 1 };
+const CHECK = { id: "check", kind: TASK.damage };
+const label = number => ({
+	id: `l${number}`,
+	kind: TASK.barcode,
+	expectedCode: `P${number}`,
+});
+const REFUSED = { blockedReason: "Refused", reasonCode: REASON.refused };
+
+const at = (number, kind, payload, stamps) =>
+	record(number, kind, { transportId: "T1", stopId: "s1", ...payload }, stamps);
+const answer = (number, task, payload, stamps) =>
+	at(number, KIND.result, { taskId: task.id, asked: askedOf(task), ...payload }, stamps);
+
+const rowsOf = (plan, records, statuses = []) =>
+	attemptLines(worked(plan, records)).map(line => ({
+		stopId: line.stop.id,
+		...readLine(line, [{ driverId: "anna", statuses }], Date.parse(minute(600))),
+	}));
+const wordsOf = (plan, records) =>
+	rowsOf(plan, records).map(({ trouble, notes }) => [trouble, notes]);
+
+test("attempts come in the order of the day, each with its own minutes and lateness", () => {
+	const plan = planWith([], [], [], []);
+	for (const stop of plan.stops)
+		Object.assign(stop, { windowFrom: minute(5), windowTo: minute(40) });
+	const waiting = (from, to) => ({
+		activity: ACTIVITY.waiting,
+		start: minute(from),
+		end: to && minute(to),
+	});
+	const rows = rowsOf(
+		plan,
+		[
+			at(1, KIND.arrived),
+			at(11, KIND.departed, { closedReason: "Closed", comeBack: true }),
+			at(40, KIND.arrived, { stopId: "s3" }, { at: 40.9 }),
+			at(70, KIND.arrived, { follows: idOf(11) }),
+			at(100, KIND.departed, { arrivalId: idOf(70) }),
+		],
+		[waiting(0, 4), waiting(45, 50), waiting(80)],
+	);
+	assert.deepEqual(
+		rows.map(row => [
+			row.stopId,
+			row.minutesOnSite,
+			row.minutesWaiting,
+			row.punctuality?.text,
+		]),
+		[
+			["s1", 10, 3, "4 min early"],
+			["s3", undefined, 5, "On time"],
+			["s1", 30, 20, "30 min late"],
+			["s2", undefined, undefined, undefined],
+			["s4", undefined, undefined, undefined],
+		],
+	);
+	assert.deepEqual(
+		rows.flatMap(row => row.trouble),
+		["Not served: Closed"],
+	);
+});
+
+test("what is clean, corrected or settled later is no trouble", () => {
+	assert.deepEqual(
+		wordsOf(planWith([COUNT, CHECK, label(1)]), [
+			at(1, KIND.arrived, { outOfOrder: true, enteredAt: minute(2) }),
+			answer(2, COUNT, { number: 4 }),
+			answer(3, CHECK, { value: NONE, mediaIds: ["photo"] }),
+			answer(4, label(1), REFUSED),
+			at(5, KIND.departed),
+			answer(6, COUNT, { number: 9, replaces: idOf(2) }),
+			at(7, KIND.arrived, { follows: idOf(5) }),
+			answer(8, label(1), { value: "p1", entry: "typed", arrivalId: idOf(7) }),
+		]),
+		[
+			[[], ["P1: Refused · Opened again"]],
+			[[], []],
+		],
+	);
+});
+
+test("trouble is told as it was asked, in brief, and outlasts the plan", () => {
+	const labels = [1, 2, 3, 4].map(label);
+	const records = [
+		at(1, KIND.arrived),
+		answer(2, COUNT, { number: 8 }),
+		answer(3, CHECK, { value: "Wet" }),
+		answer(4, CHECK, { value: NONE }),
+		...labels.map((task, index) => answer(5 + index, task, REFUSED)),
+		at(9, KIND.departed),
+	];
+	const shortage = "Quantity: 8 · Expected 10 ± 1";
+	const damage = [
+		"Damage check: Wet",
+		"Refused: 4 labels",
+		"Damage check: results disagree",
+	];
+	assert.deepEqual(
+		wordsOf(
+			planWith([{ ...COUNT, expectedNumber: 8 }, CHECK, ...labels, label(5)]),
+			records,
+		),
+		[[[shortage, ...damage, "Needs another attempt"], []]],
+	);
+	assert.deepEqual(wordsOf(planWith([CHECK, ...labels]), records), [
+		[[...damage, `${shortage} · Removed from the plan`], []],
+	]);
+
+	const without = planWith([], []);
+	without.stops.shift();
+	assert.deepEqual(wordsOf(without, records), [
+		[[shortage, ...damage], ["Removed from the plan"]],
+		[[], []],
+	]);
+});
