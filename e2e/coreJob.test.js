@@ -8,7 +8,8 @@ import {
 	task,
 	transportWith,
 } from "../frontend/tests/phone/support/transports.js";
-import { newPhonePage, sees } from "./support/browser.js";
+import { sees } from "./support/browser.js";
+import { openDispatcherPage } from "./support/dispatcherPage.js";
 import { openDriverApp } from "./support/driverApp.js";
 import { followFooter } from "./support/followFooter.js";
 
@@ -24,14 +25,6 @@ const start = async t => {
 	});
 	await app.signIn();
 	return app;
-};
-
-const openDispatcherPage = async ({ browser, service }) => {
-	const page = await newPhonePage(browser, { width: 1280, isMobile: false });
-	await page.goto(`${service.url}/dispatcher/`);
-	await page.getByLabel("Password").fill(service.password);
-	await page.getByRole("button", { name: "Sign in" }).click();
-	return page;
 };
 
 const goHomeUntilAllIsSent = async app => {

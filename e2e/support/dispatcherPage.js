@@ -53,3 +53,12 @@ export const isAccessible = async (page, name) => {
 		await page.screenshot({ path: file, fullPage: true });
 	}
 };
+
+/** The page, signed in, on the service and in the browser of a driver's app. */
+export const openDispatcherPage = async ({ browser, service }) => {
+	const page = await newPhonePage(browser, { width: 1280, isMobile: false });
+	await page.goto(`${service.url}/dispatcher/`);
+	await page.getByLabel("Password").fill(service.password);
+	await page.getByRole("button", { name: "Sign in" }).click();
+	return page;
+};

@@ -1,48 +1,30 @@
+import { stopState, transportState } from "../../contract/proof/states.js";
 import { TASK } from "../../contract/taskKinds.js";
 import { ACTIVITY } from "../../contract/vocabulary.js";
-import { awaitsArrival, isPostponed } from "../utils/rules/transportRules.js";
 
 /* The icon, tone and words that stand for each state, wherever it shows. */
 
-const WITH_PROBLEMS = {
-	label: "Done, with problems",
-	icon: "warning-outline",
-	tone: "amber",
-};
-const DONE = { label: "Done", icon: "checkmark-circle-outline", tone: "green" };
+const STATE_ICONS = new Map([
+	["New", "sparkles-outline"],
+	["Accepted", "thumbs-up-outline"],
+	["In progress", "play-outline"],
+	["Rejected", "close-circle-outline"],
+	["Withdrawn", "remove-circle-outline"],
+	["To do", "ellipse-outline"],
+	["At the stop", "location-outline"],
+	["Come back later", "refresh"],
+	["Needs another attempt", "refresh"],
+	["Done", "checkmark-circle-outline"],
+	["Done, with problems", "warning-outline"],
+]);
 
-export const WITHDRAWN_LOOK = {
-	label: "Withdrawn",
-	icon: "remove-circle-outline",
-	tone: "grey",
-};
+const withIcon = state => ({ ...state, icon: STATE_ICONS.get(state.label) });
 
-const TRANSPORTS = {
-	new: { label: "New", icon: "sparkles-outline", tone: "blue" },
-	accepted: { label: "Accepted", icon: "thumbs-up-outline", tone: "blue" },
-	in_progress: { label: "In progress", icon: "play-outline", tone: "blue" },
-	rejected: { label: "Rejected", icon: "close-circle-outline", tone: "grey" },
-	done: DONE,
-};
+export const transportLook = transport => withIcon(transportState(transport));
 
-export const transportLook = ({ status, withdrawnAt, hasProblems }) => {
-	if (withdrawnAt) return WITHDRAWN_LOOK;
-	return status === "done" && hasProblems ? WITH_PROBLEMS : TRANSPORTS[status];
-};
+export const stopLook = stop => withIcon(stopState(stop));
 
-const STOPS = {
-	pending: { label: "To do", icon: "ellipse-outline", tone: "grey" },
-	arrived: { label: "At the stop", icon: "location-outline", tone: "blue" },
-};
-
-const COMING_BACK = { label: "Come back later", icon: "refresh", tone: "amber" };
-const ANOTHER_ATTEMPT = { ...COMING_BACK, label: "Needs another attempt" };
-
-export const stopLook = stop => {
-	if (stop.status === "done") return stop.problems.length > 0 ? WITH_PROBLEMS : DONE;
-	if (isPostponed(stop)) return stop.comeBack ? COMING_BACK : ANOTHER_ATTEMPT;
-	return awaitsArrival(stop) ? STOPS.pending : STOPS.arrived;
-};
+export const WITHDRAWN_LOOK = transportLook({ withdrawnAt: true });
 
 export const outcomeLook = ({ problem }) =>
 	problem
