@@ -1,8 +1,9 @@
+import { isFinished } from "../../contract/vocabulary.js";
 import { OFFICE } from "../../desk/audiences.js";
 import { publishRecords, topicOf } from "../../desk/publishRecords.js";
-import { summaryOf } from "../../desk/publishTransports.js";
-import { findOrder, recordsOfTransport, viewOfOrder } from "../../desk/transportViews.js";
+import { publishTransport, summaryOf } from "../../desk/publishTransports.js";
 import { indexTransport } from "../../desk/search.js";
+import { findOrder, recordsOfTransport, viewOfOrder } from "../../desk/transportViews.js";
 import { createDeskStore } from "../models/deskStore.model.js";
 
 const noteFileUses = `
@@ -68,10 +69,14 @@ const joinUnits = db => {
 
 /** What was done stays done, and each summary follows today's rules, and each transport can be found. */
 const settleSummaries = db => {
-	const desk = { store: createDeskStore(db) };
+	const desk = { store: createDeskStore(db), now: Date.now };
 	for (const { id, status } of desk.store.list(OFFICE, "summaries")) {
 		const order = findOrder(desk, id);
-		if (status === "done" && (order.driverIds.length > 1 || order.offer.isRepeat)) {
+		const wasOfferedAgain = order.driverIds.length > 1 || order.offer.isRepeat;
+		// The phone's copy does not say which work was of an earlier offer.
+		if (wasOfferedAgain && !isFinished({ status, ...order }))
+			publishTransport(desk, order);
+		if (wasOfferedAgain && status === "done") {
 			order.offer.recordsTakenOver = recordsOfTransport(desk, id).length;
 			desk.store.put(OFFICE, "orders", id, order);
 		}

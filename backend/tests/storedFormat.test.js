@@ -105,6 +105,22 @@ test("data in format 1 gains its files' owners and its sensors, and can be found
 	);
 });
 
+test("a transport in format 1 that a former driver's block finished stays done, until it is offered anew", async t => {
+	const dataDir = restore(
+		1,
+		`UPDATE records SET json = json_set(json, '$.payload.blockedReason', 'Shut') WHERE kind = 'task.result';
+		UPDATE entries SET json = json_set(json, '$.plan.driverId', 'noreject', '$.driverIds[#]', 'noreject',
+			'$.offer.recordsBefore', 3) WHERE list = 'orders';`,
+	);
+	const { dispatcher } = await useService(t, { dataDir });
+	const transport = await dispatcher.getTransport("T1");
+	assert.deepEqual([transport.status, transport.hasProblems], ["done", true]);
+	assert.equal(
+		(await dispatcher.putTransport({ ...transport, driverId: "paid" })).status,
+		"new",
+	);
+});
+
 test("two spellings of a unit in format 1 become one unit", async t => {
 	const fields = {
 		vehicleId: "truck-2",
