@@ -2,6 +2,7 @@ import { CLOCK_TOLERANCE_MS, isClockWrong } from "../contract/clocks.js";
 
 // A batch is dated as it sets out, and may then crawl at 16 kbit/s.
 const SLOWEST_BYTES_PER_MS = 2;
+const WEEKS_MS = 14 * 24 * 3_600_000;
 
 /** How wrong the sender's clock is, if that is more than the way here can explain. */
 const clockErrorOfBatch = ({ sentAt, records }, receivedAt) => {
@@ -15,9 +16,11 @@ const clockErrorOfBatch = ({ sentAt, records }, receivedAt) => {
 export const clockJudge = (batch, receivedAt) => {
 	const errorMs = clockErrorOfBatch(batch, receivedAt);
 	return ({ at }) => {
-		// A record from after its own batch was dated before the clock was last set.
-		if (errorMs !== undefined && at <= batch.sentAt) return errorMs;
 		const aheadMs = Date.parse(at) - Date.parse(receivedAt);
+		// By its own clock it is from the future, or by that alone weeks old: the clock was set since.
+		const ageMs = errorMs - aheadMs;
+		const wasSetSince = ageMs < 0 || (ageMs > WEEKS_MS && -aheadMs < WEEKS_MS);
+		if (errorMs !== undefined && !wasSetSince) return errorMs;
 		return aheadMs > CLOCK_TOLERANCE_MS ? aheadMs : undefined;
 	};
 };

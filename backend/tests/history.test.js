@@ -115,9 +115,10 @@ test("a record is stamped with its clock's error, where that is more than the wa
 			stampOf(-400 * DAY, -365 * DAY),
 			stampOf(-DAY, -4 * MINUTE, backlog),
 			stampOf(0, -365 * DAY),
+			stampOf(-MINUTE, 365 * DAY),
 			stampOf(365 * DAY),
 		],
-		[undefined, 12 * MINUTE, -365 * DAY, undefined, undefined, 365 * DAY],
+		[undefined, 12 * MINUTE, -365 * DAY, undefined, undefined, undefined, 365 * DAY],
 	);
 });
 
