@@ -49,7 +49,7 @@ test("a round is found by a label, and its record, details and receipt tell what
 			"Crates delivered: 9 crates · Expected 10 crates Damage check: Two crates crushed " +
 			"Reservation: Contents not checked Not signed for: Crates delivered D. Aydin",
 		"11 Stormarn Großmarkt DN-58210 12:00 – 14:30 11:26 13:14 1 h 48 1 h 35 34 min early " +
-			"Extra label: ]C100340123450000000017 K. Petersen",
+			"Extra label: 00340123450000000017 K. Petersen",
 		"4 Kantine Am Ziegelbusch DN-58203 Attempt 2 of 2 08:00 – 10:30 15:00 15:09 9 min 4 h 30 late L. Okafor",
 		"16 attempts 4 h 34 1 h 35 1 late 3 with an exception",
 	]);

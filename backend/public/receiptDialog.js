@@ -12,10 +12,10 @@ const error = dialog.querySelector(".error");
 const printButton = byId("print-receipt");
 let frame;
 
-const picturesFor = async ({ files }, stop) => {
-	const wanted = new Set(receiptPictureIds(stop));
+const picturesFor = async (transport, stop) => {
+	const wanted = new Set(receiptPictureIds(transport, stop));
 	const loads = await Promise.allSettled(
-		files
+		transport.files
 			.filter(({ id }) => wanted.has(id))
 			.map(async file => [file.id, await blobUrlOf(file)]),
 	);

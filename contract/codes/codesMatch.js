@@ -8,7 +8,7 @@ import {
 } from "./gs1.js";
 import { plainText } from "./plainText.js";
 
-const SYMBOLOGY_PREFIX = /^\][A-Za-z]\d/;
+export const SYMBOLOGY_PREFIX = /^\][A-Za-z]\d/;
 const MARKED_AS_GS1 = /^\](?:C1|d2|Q3|e0|J1)|\x1d/;
 const REMEMBERED_CODES = 20_000;
 

@@ -35,8 +35,14 @@ const ANY_STOP = { served: "Proof of stop", unserved: "Attempted stop" };
 
 const isSignature = outcome => askedIn(outcome).kind === TASK.signature;
 
-const signaturesAt = stop =>
-	stop.tasks
+const offPlanAt = (transport, stop) =>
+	transport.stops.some(({ id }) => id === stop.id)
+		? offPlanStops(transport, transport.removed).find(({ id }) => id === stop.id)
+		: undefined;
+
+/** Also those whose task dispatch has removed since. */
+const signaturesAt = (stop, offPlan) =>
+	[...stop.tasks, ...(offPlan?.tasks ?? [])]
 		.flatMap(task => signaturesOf(task).map(result => ({ task, result })))
 		.sort((a, b) => byTime("doneAt")(a.result, b.result));
 
@@ -61,8 +67,10 @@ const evidenceAt = stop => {
 };
 
 /** The ids of the files that a stop's receipt shows. */
-export const receiptPictureIds = stop => [
-	...signaturesAt(stop).flatMap(({ result }) => result.mediaIds.slice(0, 1)),
+export const receiptPictureIds = (transport, stop) => [
+	...signaturesAt(stop, offPlanAt(transport, stop)).flatMap(({ result }) =>
+		result.mediaIds.slice(0, 1),
+	),
 	...evidenceAt(stop).map(({ id }) => id),
 ];
 
@@ -245,10 +253,7 @@ const photos = ({ stop, pictures }) => {
  * `names.vehicle(id)` answer a name and a plate.
  */
 export const receiptHtml = ({ transport, stop, pictures, names }) => {
-	const isPlanned = transport.stops.some(({ id }) => id === stop.id);
-	const offPlan = isPlanned
-		? offPlanStops(transport, transport.removed).find(({ id }) => id === stop.id)
-		: undefined;
+	const offPlan = offPlanAt(transport, stop);
 	const when = time => formatInFull(time, stop.timeZone);
 	const view = { transport, stop, offPlan, pictures, names, when };
 
@@ -264,7 +269,7 @@ export const receiptHtml = ({ transport, stop, pictures, names }) => {
 			tone: "amber",
 		},
 	].filter(Boolean);
-	const signatures = signaturesAt(stop);
+	const signatures = signaturesAt(stop, offPlan);
 	const recordId =
 		(signatures.at(-1) ?? stopOutcomes(stop).at(-1))?.result.id ??
 		attemptsAt(stop).at(-1)?.arrival.id;

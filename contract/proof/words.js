@@ -1,3 +1,4 @@
+import { SYMBOLOGY_PREFIX } from "../codes/codesMatch.js";
 import { DAMAGE_REPORT } from "../results.js";
 import { isNone, rulesOf, TASK, unitOf } from "../taskKinds.js";
 import { countOf, formatAmount, formatNumber } from "./format.js";
@@ -24,8 +25,9 @@ export const stopHeading = (transport, stop) =>
 		`Stop ${stopNumber(transport, stop.id)} of ${transport.stops.length}`,
 	);
 
-// A GS1 separator has no glyph.
-export const printableCode = code => code.replaceAll("\x1d", " ");
+// The prefix is the scanner's and not on the label, and a GS1 separator has no glyph.
+export const printableCode = code =>
+	code.replace(SYMBOLOGY_PREFIX, "").replaceAll("\x1d", " ");
 
 // Among a stop's labels, "Barcode" would tell none from another.
 export const taskTitle = task =>

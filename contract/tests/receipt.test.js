@@ -39,7 +39,8 @@ const delivery = (tasks, fields) => {
 	};
 	const html = (name = "Anna Roth", pictures = new Map()) =>
 		receiptHtml({ ...now(), pictures, names: { driver: () => name, vehicle: id => id } });
-	return { plan, add, answer, sign, now, html };
+	const pictureIds = () => receiptPictureIds(now().transport, now().stop);
+	return { plan, add, answer, sign, now, html, pictureIds };
 };
 
 const textOf = html =>
@@ -120,7 +121,7 @@ test("the statement stays as it was signed, and what came later is marked as lat
 		"Damage report: Dented Added",
 		`Record ${signature.id}`,
 	);
-	assert.deepEqual(receiptPictureIds(stop.now().stop), ["ink", "dent"]);
+	assert.deepEqual(stop.pictureIds(), ["ink", "dent"]);
 });
 
 test("each attempt shows with its own times, and a stop that was not served proves no delivery", () => {
@@ -157,7 +158,7 @@ test("each attempt shows with its own times, and a stop that was not served prov
 		...["07:04", "Entered by hand", "07:06", "2 min", "Truck HH-2"],
 		"Quantity: 10 crates",
 	);
-	assert.deepEqual(receiptPictureIds(stop.now().stop), ["gate"]);
+	assert.deepEqual(stop.pictureIds(), ["gate"]);
 });
 
 test("a shortage stays on the receipt when its task is removed", () => {
@@ -172,4 +173,14 @@ test("a shortage stays on the receipt when its task is removed", () => {
 		"Removed from the plan",
 		"8 crates · Expected 10 crates",
 	);
+});
+
+test("a signature and its statement stay when dispatch removes the task", () => {
+	const stop = delivery([COUNT, SIGNATURE]);
+	stop.add(KIND.arrived);
+	stop.answer(COUNT, { number: 8 });
+	stop.sign({ signerName: "D. Aydin" });
+	stop.plan.stops[0].tasks.pop();
+	readsInOrder(stop.html(), "Signed for", "8 crates", "D. Aydin");
+	assert.deepEqual(stop.pictureIds(), ["ink"]);
 });

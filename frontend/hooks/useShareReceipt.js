@@ -20,7 +20,7 @@ const shareReceipt =
 		const { driver, vehicles } = selectAccount(getState());
 		const pictures = new Map();
 		await Promise.allSettled(
-			receiptPictureIds(stop).map(async id => {
+			receiptPictureIds(transport, stop).map(async id => {
 				const name = await within(clock, PICTURE_MS, dispatch(obtainFile({ id })));
 				if (name) pictures.set(id, await pictureSource(name));
 			}),
