@@ -12,8 +12,11 @@ const MOST_OF_THE_WINDOW_BYTES = 300_000;
 export const fileLane = (parts, { signatures }) => {
 	const { dispatch, getOutbox, getUploadUrl, commit, files, resumer } = parts;
 
-	const shareOfWindow = ([{ sizeBytes }]) =>
-		getUploadUrl() ? Math.min(sizeBytes, MOST_OF_THE_WINDOW_BYTES) : sizeBytes;
+	// By what is left, so that the next file starts out of step and fills the others' round trips.
+	const shareOfWindow = ([{ id, sizeBytes }]) =>
+		getUploadUrl()
+			? Math.min(sizeBytes - resumer.bytesArrived(id), MOST_OF_THE_WINDOW_BYTES)
+			: sizeBytes;
 
 	const send = async ([unit], { link, signal, onMoved }) => {
 		const { id, name, fileName, mime, sizeBytes, item } = unit;

@@ -63,5 +63,9 @@ export const createResumer = clock => {
 		return { resume: { partUrl, startsWithBytes, pieceAt, onPartUrl }, retryInMs };
 	};
 
-	return { startTry, forget: id => trails.delete(id) };
+	return {
+		startTry,
+		bytesArrived: id => trails.get(id)?.furthest ?? 0,
+		forget: id => trails.delete(id),
+	};
 };

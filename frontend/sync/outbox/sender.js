@@ -33,10 +33,11 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 	// An upload that moves forward is not one of the tries that the back-off counts.
 	const noteMoved = (lane, [{ id }]) => {
 		unitHolds.forget(id);
-		if (!laneHolds.knows(lane)) return;
-		laneHolds.forget(lane);
-		laneHolds.releaseAll();
-		explainWait(null);
+		if (laneHolds.knows(lane)) {
+			laneHolds.forget(lane);
+			laneHolds.releaseAll();
+			explainWait(null);
+		}
 		pump();
 	};
 
