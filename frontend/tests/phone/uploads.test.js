@@ -91,3 +91,24 @@ test("a photo that can't be sent is marked until it is replaced, and can be set 
 	await driver.sees("At dispatch");
 	await driver.seesNo("Not sent");
 });
+
+test("Retry all sends everything that failed", async () => {
+	await driver.arriveWith(transportWith([task("one", "photo"), task("two", "photo")]));
+	phone.setAirplaneMode(true);
+	for (const label of ["first", "second"]) phone.queuePhoto({ label });
+	await driver.tap("Take photo");
+	await driver.tap("Save 1 photo");
+	await eventually(() => expect(phone.keptFiles).toHaveLength(2));
+	await driver.tap("Save 1 photo");
+	await driver.sees("Done", "On the phone");
+	const kept = phone.keptFiles.map(name => [name, phone.readFile(name)]);
+	for (const [name] of kept) phone.deleteFile(name);
+	phone.setAirplaneMode(false);
+	await driver.back();
+	await driver.tap(/2 failed to send/);
+	const { files } = require("../../device/files.js");
+	for (const [name, bytes] of kept)
+		await files.keepBase64(bytes.toString("base64"), name);
+	await driver.tap("Retry all");
+	await driver.sees("Dispatch has everything");
+});
