@@ -243,4 +243,7 @@ test("news, long lists, old readings and a request that hangs all show", async t
 	await press("Show more statuses");
 	await sees(page, "Wait 0.");
 	assert.equal(await page.getByText("Show more").count(), 0);
+
+	await driver.send(status("break", {}, daysAgo(-365)));
+	await sees(page, "Phone's clock 365 days fast");
 });

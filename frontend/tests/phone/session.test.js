@@ -172,3 +172,25 @@ test("an app built without the service's address says so", async () => {
 	await driver.sees("The app is not set up", /EXPO_PUBLIC_DISPATCH_URL/);
 	expect(phone.requests).toEqual([]);
 });
+
+test("Home names no transport until dispatch has answered, and tells of a wrong clock", async () => {
+	driver.launch();
+	await driver.submitSignIn();
+	await driver.sees("HH-FD 101");
+	phone.setAirplaneMode(true);
+	await phone.kill();
+	await phone.storage.multiRemove(["copy/cursor"]);
+	driver.launch();
+	await driver.tap(/101/);
+	await driver.sees("No answer from dispatch yet");
+	expect(driver.shows("No transport assigned.")).toBe(false);
+
+	const trueNow = Date.now;
+	const fastClock = jest.spyOn(Date, "now").mockImplementation(() => trueNow() + 720_000);
+	phone.setAirplaneMode(false);
+	try {
+		await driver.sees("No transport assigned.", "This phone's clock is 12 minutes fast");
+	} finally {
+		fastClock.mockRestore();
+	}
+});
