@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { TextInput } from "react-native";
 import { LIMITS } from "../../contract/limits.js";
+import { formatAmount } from "../../contract/proof/format.js";
 import { RADIUS, SPACE, TARGET, TYPE } from "../context/theme.js";
 import { themedStyles, usePalette } from "../context/ThemeContext.js";
 import { numberAsTyped, readNumber } from "../utils/forms/readNumber.js";
-import { formatAmount } from "../utils/words/format.js";
 import { Chips } from "./Chips.js";
 import { Icon } from "./Icon.js";
 import { Column, Fill, Line } from "./Layout.js";

@@ -1,12 +1,12 @@
 import { useDispatch } from "react-redux";
 import { receiptHtml, receiptPictureIds } from "../../contract/proof/receipt.js";
+import { stopTitle } from "../../contract/proof/words.js";
 import { pictureSource, shareAsPdf } from "../device/pdf.js";
 import { selectTransport } from "../store/selectors/viewSelectors.js";
 import { selectAccount } from "../store/slices/sessionSlice.js";
 import { obtainFile } from "../store/thunks/fileThunks.js";
 import { stopAt } from "../utils/rules/transportRules.js";
 import { within } from "../utils/within.js";
-import { stopTitle } from "../utils/words/transportWords.js";
 import { useAction } from "./useAction.js";
 
 // Another phone's picture must be fetched, and the receiver is waiting.

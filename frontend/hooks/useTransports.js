@@ -5,18 +5,21 @@ import {
 	selectTransports,
 } from "../store/selectors/viewSelectors.js";
 import { isHeld, noticeDismissed } from "../store/slices/copySlice.js";
-import { addExtraLabel, takeBack } from "../store/thunks/resultThunks.js";
 import {
-	acceptTransport,
-	arriveAtStop,
+	addExtraLabel,
 	blockTasks,
-	departFromStop,
-	rejectTransport,
 	reportDamage,
 	saveResult,
+	takeBack,
+} from "../store/thunks/resultThunks.js";
+import { acceptTransport, rejectTransport } from "../store/thunks/transportThunks.js";
+import {
+	arriveAtStop,
+	backdateStep,
+	departFromStop,
+	tryAgain,
 	undoStep,
-} from "../store/thunks/transportThunks.js";
-import { backdateStep, tryAgain } from "../store/thunks/visitThunks.js";
+} from "../store/thunks/visitThunks.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = {

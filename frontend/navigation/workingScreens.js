@@ -1,3 +1,4 @@
+import { taskTitle } from "../../contract/proof/words.js";
 import { TASK } from "../../contract/taskKinds.js";
 import { ActivityFormScreen } from "../screens/ActivityFormScreen.js";
 import { ActivityLogScreen } from "../screens/ActivityLogScreen.js";
@@ -5,8 +6,8 @@ import { CloseStopScreen } from "../screens/CloseStopScreen.js";
 import { CoupleScreen } from "../screens/CoupleScreen.js";
 import { DamageScreen } from "../screens/DamageScreen.js";
 import { HomeScreen } from "../screens/HomeScreen.js";
-import { LocationScreen } from "../screens/LocationScreen.js";
 import { LabelScreen } from "../screens/LabelScreen.js";
+import { LocationScreen } from "../screens/LocationScreen.js";
 import { MessagesScreen } from "../screens/MessagesScreen.js";
 import { OutboxScreen } from "../screens/OutboxScreen.js";
 import { PictureScreen } from "../screens/PictureScreen.js";
@@ -24,7 +25,6 @@ import { TransportsScreen } from "../screens/TransportsScreen.js";
 import { TruckNavigationScreen } from "../screens/TruckNavigationScreen.js";
 import { VehicleScreen } from "../screens/VehicleScreen.js";
 import { ROUTE } from "../utils/routes.js";
-import { taskTitle } from "../utils/words/transportWords.js";
 
 const titled = (component, title) => ({ component, options: { title } });
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue, useState } from "react";
 import { stillOnBoard } from "../../contract/proof/onBoard.js";
-import { dotted } from "../../contract/proof/words.js";
+import { dotted, transportTitle } from "../../contract/proof/words.js";
 import { currentResult, isBlocked, isOpen } from "../../contract/results.js";
 import { TASK } from "../../contract/taskKinds.js";
 import { endsOfGroup, Row } from "../components/Row.js";
@@ -24,7 +24,6 @@ import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../utils/routes.js";
 import { awaitsArrival, isOurs, stopAt } from "../utils/rules/transportRules.js";
-import { transportTitle } from "../utils/words/transportWords.js";
 
 const LABELS = { id: "all labels", isLabels: true };
 

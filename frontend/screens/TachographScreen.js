@@ -1,16 +1,17 @@
+import { formatMinutes } from "../../contract/proof/format.js";
+import { formatWhen } from "../../contract/proof/times.js";
 import { Badge, Badges } from "../components/Badge.js";
 import { Card } from "../components/Card.js";
+import { LimitBanners } from "../components/day/LimitBanners.js";
+import { TACHO_STATES, TachoBars } from "../components/day/TachoBars.js";
 import { EmptyState, NotInPlan } from "../components/EmptyState.js";
 import { Figure } from "../components/Fact.js";
-import { LimitBanners } from "../components/day/LimitBanners.js";
 import { Line } from "../components/Layout.js";
 import { Screen } from "../components/Screen.js";
-import { TACHO_STATES, TachoBars } from "../components/day/TachoBars.js";
 import { Text } from "../components/Text.js";
 import { useNow } from "../hooks/useNow.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useTachoSnapshots } from "../hooks/useVehicle.js";
-import { formatMinutes, formatWhen } from "../utils/words/format.js";
 import { isStale, remainingMinutes } from "../utils/rules/tachograph.js";
 
 const shown = minutes => (minutes === undefined ? "Unknown" : formatMinutes(minutes));

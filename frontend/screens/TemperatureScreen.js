@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { ActivityIndicator } from "react-native";
 import { formatSpan } from "../../contract/proof/times.js";
+import { transportTitle } from "../../contract/proof/words.js";
 import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { PeriodPicker } from "../components/day/PeriodPicker.js";
@@ -21,7 +22,6 @@ import { periodOf } from "../utils/rules/temperatures.js";
 import { isOffer, needsDriver } from "../utils/rules/transportRules.js";
 import { temperatureReportHtml } from "../utils/words/temperatureReport.js";
 import { truckNote } from "../utils/words/temperatureWords.js";
-import { transportTitle } from "../utils/words/transportWords.js";
 
 // Seen from 1970, no day is today.
 const WITH_DATES = 0;

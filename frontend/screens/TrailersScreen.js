@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { formatWhen } from "../../contract/proof/times.js";
 import { Badges } from "../components/Badge.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
@@ -15,7 +16,6 @@ import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useCoupledUnits, useVehicleVerbs } from "../hooks/useVehicle.js";
 import { ROUTE } from "../utils/routes.js";
 import { UNIT_TYPES } from "../utils/rules/unitRules.js";
-import { formatWhen } from "../utils/words/format.js";
 
 const UnitCard = ({ coupling, onUncouple }) => (
 	<Card>

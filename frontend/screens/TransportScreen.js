@@ -1,8 +1,16 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { offPlanStops } from "../../contract/apply/offPlanStops.js";
+import { countOf } from "../../contract/proof/format.js";
 import { stillOnBoard } from "../../contract/proof/onBoard.js";
-import { dotted } from "../../contract/proof/words.js";
+import {
+	describeProblem,
+	describeWindow,
+	dotted,
+	stopKindName,
+	stopTitle,
+	transportTitle,
+} from "../../contract/proof/words.js";
 import { Banner } from "../components/Banner.js";
 import { Button, SHARE_WIDTH } from "../components/Button.js";
 import { Card } from "../components/Card.js";
@@ -26,14 +34,6 @@ import { useNow } from "../hooks/useNow.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { ROUTE } from "../utils/routes.js";
 import { currentStop, isOffer, needsDriver } from "../utils/rules/transportRules.js";
-import { countOf } from "../utils/words/format.js";
-import {
-	describeProblem,
-	describeWindow,
-	stopKindName,
-	stopTitle,
-	transportTitle,
-} from "../utils/words/transportWords.js";
 
 const FOLDS_FROM = 3;
 

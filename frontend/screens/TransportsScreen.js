@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { isFinished } from "../../contract/vocabulary.js";
 import { Chips } from "../components/Chips.js";
 import { NotInPlan } from "../components/EmptyState.js";
 import { Frame, List, Screen } from "../components/Screen.js";
@@ -6,7 +7,7 @@ import { NoTransports } from "../components/stop/NoTransports.js";
 import { TransportCard } from "../components/stop/TransportCard.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useTransports } from "../hooks/useTransports.js";
-import { isFinished, isOffer, isUnderWay } from "../utils/rules/transportRules.js";
+import { isOffer, isUnderWay } from "../utils/rules/transportRules.js";
 
 const TABS = {
 	new: {

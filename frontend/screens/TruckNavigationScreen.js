@@ -1,4 +1,6 @@
 import { StyleSheet } from "react-native";
+import { formatBearing, formatDistance } from "../../contract/proof/format.js";
+import { stopTitle } from "../../contract/proof/words.js";
 import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
@@ -13,8 +15,6 @@ import { usePlace } from "../hooks/usePlace.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { ROUTE } from "../utils/routes.js";
 import { stopAt } from "../utils/rules/transportRules.js";
-import { formatBearing, formatDistance } from "../utils/words/format.js";
-import { stopTitle } from "../utils/words/transportWords.js";
 
 const describeWay = ({ metres, bearing, onLine }) =>
 	onLine ? formatDistance(metres) : `${formatDistance(metres)} ${formatBearing(bearing)}`;

@@ -1,7 +1,7 @@
+import { formatDay, formatTime } from "../../../contract/proof/times.js";
 import { openWebPage } from "../../device/links.js";
 import { appVersion, privacyUrl, serviceAddress } from "../../device/settings.js";
 import { useLastContact } from "../../hooks/useSettings.js";
-import { formatDay, formatTime } from "../../utils/words/format.js";
 import { Icon } from "../Icon.js";
 import { Row, RowGroup } from "../Row.js";
 

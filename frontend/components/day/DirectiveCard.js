@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
+import { formatAmount } from "../../../contract/proof/format.js";
+import { formatWhen } from "../../../contract/proof/times.js";
 import { ROUTE } from "../../utils/routes.js";
 import { isStillAdvised } from "../../utils/rules/directiveRules.js";
-import { formatAmount, formatWhen } from "../../utils/words/format.js";
 import { Badge, Badges } from "../Badge.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";

@@ -1,5 +1,5 @@
+import { formatWhen } from "../../../contract/proof/times.js";
 import { useTachoSnapshots } from "../../hooks/useVehicle.js";
-import { formatWhen } from "../../utils/words/format.js";
 import { isStale, limitsReached } from "../../utils/rules/tachograph.js";
 import { Banner } from "../Banner.js";
 

@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
+import { formatWhen } from "../../../contract/proof/times.js";
 import { SPACE } from "../../context/theme.js";
 import { openMaps } from "../../device/links.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useFileVerbs } from "../../hooks/useFiles.js";
 import { attachmentsOf } from "../../utils/rules/downloadRules.js";
-import { formatWhen } from "../../utils/words/format.js";
 import { Badges } from "../Badge.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";

@@ -1,8 +1,9 @@
 import { View } from "react-native";
+import { countOf } from "../../../contract/proof/format.js";
+import { formatWhen } from "../../../contract/proof/times.js";
 import { TARGET } from "../../context/theme.js";
 import { themedStyles } from "../../context/ThemeContext.js";
 import { useFileDelivery, usePercentSent } from "../../hooks/useOutbox.js";
-import { countOf, formatWhen } from "../../utils/words/format.js";
 import { fileTitle } from "../../utils/words/outboxWords.js";
 import { describeRecord } from "../../utils/words/recordWords.js";
 import { Badge, Badges } from "../Badge.js";

@@ -1,9 +1,9 @@
 import { format } from "date-fns/format";
 import { useState } from "react";
+import { transportTitle } from "../../../contract/proof/words.js";
 import { readForm } from "../../utils/forms/formFields.js";
 import { hasStarted } from "../../utils/rules/carriage.js";
 import { datesForm } from "../../utils/rules/temperatures.js";
-import { transportTitle } from "../../utils/words/transportWords.js";
 import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
 import { ChoiceRow } from "../ChoiceRows.js";

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { formatNumber } from "../../../contract/proof/format.js";
 import { useForm } from "../../hooks/useForm.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
 import { readForm } from "../../utils/forms/formFields.js";
@@ -10,7 +11,6 @@ import {
 } from "../../utils/forms/refuelForm.js";
 import { directiveNamed } from "../../utils/rules/directiveRules.js";
 import { readingsAround } from "../../utils/rules/refuelRules.js";
-import { formatNumber } from "../../utils/words/format.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { Chips } from "../Chips.js";

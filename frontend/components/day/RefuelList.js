@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { formatAmount, formatNumber } from "../../../contract/proof/format.js";
+import { formatWhen } from "../../../contract/proof/times.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useListedRefuels } from "../../hooks/useVehicle.js";
 import { ROUTE } from "../../utils/routes.js";
 import { refuelsByMonth } from "../../utils/rules/refuelRules.js";
-import { formatAmount, formatNumber, formatWhen } from "../../utils/words/format.js";
 import { Badge, Badges } from "../Badge.js";
 import { Card } from "../Card.js";
 import { EmptyState } from "../EmptyState.js";

@@ -2,13 +2,13 @@ import { startOfDay } from "date-fns/startOfDay";
 import { startOfWeek } from "date-fns/startOfWeek";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
+import { formatMinutes } from "../../../contract/proof/format.js";
 import { themedStyles, usePalette } from "../../context/ThemeContext.js";
 import {
 	clipStretches,
 	minutesByState,
 	stretchesBetween,
 } from "../../utils/rules/tachograph.js";
-import { formatMinutes } from "../../utils/words/format.js";
 import { Card } from "../Card.js";
 import { Column, Line } from "../Layout.js";
 import { SectionLabel, Text } from "../Text.js";

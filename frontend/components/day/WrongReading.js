@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { formatAmount } from "../../../contract/proof/format.js";
+import { formatWhen } from "../../../contract/proof/times.js";
 import { useOwnRefuels, useVehicleVerbs } from "../../hooks/useVehicle.js";
 import { ROUTE } from "../../utils/routes.js";
-import { formatAmount, formatWhen } from "../../utils/words/format.js";
 import { Button } from "../Button.js";
 import { ConfirmSheet } from "../Sheet.js";
 

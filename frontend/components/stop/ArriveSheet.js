@@ -1,6 +1,6 @@
+import { stopNumber, stopTitle } from "../../../contract/proof/words.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { skippedStop } from "../../utils/rules/transportRules.js";
-import { stopNumber, stopTitle } from "../../utils/words/transportWords.js";
 import { Button } from "../Button.js";
 import { ConfirmSheet } from "../Sheet.js";
 

@@ -1,9 +1,8 @@
 import { groupBy } from "../../../contract/apply/entries.js";
-import { dotted } from "../../../contract/proof/words.js";
+import { countOf } from "../../../contract/proof/format.js";
+import { dotted, problemName } from "../../../contract/proof/words.js";
 import { isOpen, outcomesOf, standingResults } from "../../../contract/results.js";
 import { isScanned, labelTasks } from "../../utils/rules/scanRules.js";
-import { countOf } from "../../utils/words/format.js";
-import { problemName } from "../../utils/words/transportWords.js";
 import { outcomeLook, taskIcon } from "../looks.js";
 import { Row } from "../Row.js";
 

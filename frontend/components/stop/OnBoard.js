@@ -1,4 +1,4 @@
-import { stopTitle } from "../../utils/words/transportWords.js";
+import { stopTitle } from "../../../contract/proof/words.js";
 import { Banner } from "../Banner.js";
 
 const NAMED_ITEMS = 6;

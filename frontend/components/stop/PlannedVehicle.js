@@ -1,5 +1,5 @@
+import { isFinished } from "../../../contract/vocabulary.js";
 import { useSession } from "../../hooks/useSession.js";
-import { isFinished } from "../../utils/rules/transportRules.js";
 import { Fact } from "../Fact.js";
 
 const usePlannedPlate = ({ vehicleId }) => {

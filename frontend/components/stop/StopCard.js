@@ -1,5 +1,12 @@
 import { attemptsAt } from "../../../contract/apply/attempts.js";
-import { describeLeaving, dotted } from "../../../contract/proof/words.js";
+import { formatWhen } from "../../../contract/proof/times.js";
+import {
+	describeLeaving,
+	describeWindow,
+	dotted,
+	stopHeading,
+	stopTitle,
+} from "../../../contract/proof/words.js";
 import { useToast } from "../../context/ToastContext.js";
 import { callNumber } from "../../device/links.js";
 import { useNow } from "../../hooks/useNow.js";
@@ -8,12 +15,6 @@ import {
 	isPostponed,
 	windowState,
 } from "../../utils/rules/transportRules.js";
-import { formatWhen } from "../../utils/words/format.js";
-import {
-	describeWindow,
-	stopHeading,
-	stopTitle,
-} from "../../utils/words/transportWords.js";
 import { Badge, Badges } from "../Badge.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";

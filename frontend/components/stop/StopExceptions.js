@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { countOf } from "../../../contract/proof/format.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { ROUTE } from "../../utils/routes.js";
@@ -9,7 +10,6 @@ import {
 	isPostponed,
 	openRequiredTasks,
 } from "../../utils/rules/transportRules.js";
-import { countOf } from "../../utils/words/format.js";
 import { REASONS } from "../../utils/words/reasons.js";
 import { Badge, Badges } from "../Badge.js";
 import { UNSAVED_LOOK } from "../looks.js";

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { hasReceipt } from "../../../contract/proof/receipt.js";
+import { stopTitle, taskAction } from "../../../contract/proof/words.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useShareReceipt } from "../../hooks/useShareReceipt.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
@@ -15,7 +16,6 @@ import {
 	nextTask,
 	skippedStop,
 } from "../../utils/rules/transportRules.js";
-import { stopTitle, taskAction } from "../../utils/words/transportWords.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Line } from "../Layout.js";

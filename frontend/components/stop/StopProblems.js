@@ -1,6 +1,6 @@
+import { countOf } from "../../../contract/proof/format.js";
+import { describeProblem } from "../../../contract/proof/words.js";
 import { isPostponed, openRequiredTasks } from "../../utils/rules/transportRules.js";
-import { countOf } from "../../utils/words/format.js";
-import { describeProblem } from "../../utils/words/transportWords.js";
 import { Banner } from "../Banner.js";
 
 const NAMED_PROBLEMS = 5;

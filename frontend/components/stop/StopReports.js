@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { attemptsAt } from "../../../contract/apply/attempts.js";
+import { countOf } from "../../../contract/proof/format.js";
+import { describeOutcome } from "../../../contract/proof/words.js";
 import { standingResults } from "../../../contract/results.js";
 import { isNone } from "../../../contract/taskKinds.js";
 import { useUnsavedWork } from "../../hooks/useUnsavedWork.js";
 import { ROUTE } from "../../utils/routes.js";
-import { countOf } from "../../utils/words/format.js";
-import { describeOutcome } from "../../utils/words/transportWords.js";
 import { Badge, Badges } from "../Badge.js";
 import { outcomeLook, UNSAVED_LOOK } from "../looks.js";
 import { Row, RowGroup } from "../Row.js";

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { millisecondsInMinute } from "date-fns/constants";
+import { formatMinutes } from "../../../contract/proof/format.js";
 import { activityName } from "../../../contract/proof/states.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 import { useAction } from "../../hooks/useAction.js";
@@ -8,7 +9,6 @@ import { useStatuses } from "../../hooks/useStatuses.js";
 import { ROUTE } from "../../utils/routes.js";
 import { activityAt } from "../../utils/rules/cargoRules.js";
 import { isAtStop } from "../../utils/rules/transportRules.js";
-import { formatMinutes } from "../../utils/words/format.js";
 import { Banner } from "../Banner.js";
 import { Button } from "../Button.js";
 import { activityLook } from "../looks.js";

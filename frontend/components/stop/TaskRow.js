@@ -1,13 +1,13 @@
-import { dotted } from "../../../contract/proof/words.js";
-import { isOpen, outcomesOf } from "../../../contract/results.js";
-import { useHasDraft } from "../../hooks/useDraft.js";
-import { DRAFT } from "../../utils/draftKeys.js";
 import {
 	describeExpected,
 	describeOutcome,
+	dotted,
 	problemName,
 	taskTitle,
-} from "../../utils/words/transportWords.js";
+} from "../../../contract/proof/words.js";
+import { isOpen, outcomesOf } from "../../../contract/results.js";
+import { useHasDraft } from "../../hooks/useDraft.js";
+import { DRAFT } from "../../utils/draftKeys.js";
 import { Badge, Badges } from "../Badge.js";
 import { outcomeLook, taskIcon, UNSAVED_LOOK } from "../looks.js";
 import { Row } from "../Row.js";

@@ -1,16 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
+import { countOf } from "../../../contract/proof/format.js";
 import { stillOnBoard } from "../../../contract/proof/onBoard.js";
-import { SPACE } from "../../context/theme.js";
-import { ROUTE } from "../../utils/routes.js";
-import { currentStop, isOffer, isPostponed } from "../../utils/rules/transportRules.js";
-import { countOf, formatSpan, formatWhen } from "../../utils/words/format.js";
+import { formatSpan, formatWhen } from "../../../contract/proof/times.js";
 import {
 	describeWindow,
 	stopHeading,
 	stopTitle,
 	transportTitle,
-} from "../../utils/words/transportWords.js";
+} from "../../../contract/proof/words.js";
+import { SPACE } from "../../context/theme.js";
+import { ROUTE } from "../../utils/routes.js";
+import { currentStop, isOffer, isPostponed } from "../../utils/rules/transportRules.js";
 import { Badge, Badges } from "../Badge.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";

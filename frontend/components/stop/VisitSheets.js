@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { attemptsAt, madeAt } from "../../../contract/apply/attempts.js";
 import { isAnothers } from "../../../contract/apply/makers.js";
+import { countOf } from "../../../contract/proof/format.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { usePhoneNow } from "../../hooks/useNow.js";
@@ -12,7 +13,6 @@ import {
 	ownAttempt,
 	recordedInAttempt,
 } from "../../utils/rules/transportRules.js";
-import { countOf } from "../../utils/words/format.js";
 import { Button } from "../Button.js";
 import { SwitchRow } from "../ChoiceRows.js";
 import { AS_TYPED, Field } from "../Field.js";

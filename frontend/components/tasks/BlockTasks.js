@@ -1,9 +1,9 @@
 import { useState } from "react";
+import { countOf } from "../../../contract/proof/format.js";
+import { taskTitle } from "../../../contract/proof/words.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
-import { countOf } from "../../utils/words/format.js";
 import { REASONS } from "../../utils/words/reasons.js";
-import { taskTitle } from "../../utils/words/transportWords.js";
 import { Button } from "../Button.js";
 import { ReasonSheet } from "./Reason.js";
 

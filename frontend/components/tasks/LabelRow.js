@@ -1,8 +1,7 @@
-import { dotted } from "../../../contract/proof/words.js";
+import { describeOutcome, dotted, taskTitle } from "../../../contract/proof/words.js";
 import { outcomesOf } from "../../../contract/results.js";
 import { useHasDraft } from "../../hooks/useDraft.js";
 import { DRAFT } from "../../utils/draftKeys.js";
-import { describeOutcome, taskTitle } from "../../utils/words/transportWords.js";
 import { Badge, Badges } from "../Badge.js";
 import { outcomeLook, taskIcon, UNSAVED_LOOK } from "../looks.js";
 import { Row } from "../Row.js";

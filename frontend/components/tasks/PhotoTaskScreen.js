@@ -1,9 +1,9 @@
+import { countOf } from "../../../contract/proof/format.js";
+import { taskTitle } from "../../../contract/proof/words.js";
 import { isOpen } from "../../../contract/results.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
-import { countOf } from "../../utils/words/format.js";
-import { taskTitle } from "../../utils/words/transportWords.js";
 import { Button } from "../Button.js";
 import { EmptyState } from "../EmptyState.js";
 import { Screen } from "../Screen.js";

@@ -1,6 +1,5 @@
-import { dotted } from "../../../contract/proof/words.js";
-import { formatWhen } from "../../utils/words/format.js";
-import { describeOutcome } from "../../utils/words/transportWords.js";
+import { formatWhen } from "../../../contract/proof/times.js";
+import { describeOutcome, dotted } from "../../../contract/proof/words.js";
 import { Banner } from "../Banner.js";
 
 /** What a form is about to correct. Two phones can each have saved a result. */

@@ -1,11 +1,11 @@
-import { isScanned } from "../../utils/rules/scanRules.js";
 import {
 	printableCode,
 	stopNumber,
 	stopTitle,
 	taskTitle,
 	transportTitle,
-} from "../../utils/words/transportWords.js";
+} from "../../../contract/proof/words.js";
+import { isScanned } from "../../utils/rules/scanRules.js";
 import { Banner } from "../Banner.js";
 
 const nameOf = (task, code) => task?.label ?? task?.expectedCode ?? printableCode(code);

@@ -1,4 +1,4 @@
-import { taskTitle } from "../../utils/words/transportWords.js";
+import { taskTitle } from "../../../contract/proof/words.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Line } from "../Layout.js";
 

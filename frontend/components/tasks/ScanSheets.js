@@ -1,10 +1,10 @@
 import { useState } from "react";
+import { printableCode, taskTitle } from "../../../contract/proof/words.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { codeForm } from "../../utils/forms/taskForms.js";
 import { REASONS } from "../../utils/words/reasons.js";
-import { printableCode, taskTitle } from "../../utils/words/transportWords.js";
 import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
 import { Field } from "../Field.js";

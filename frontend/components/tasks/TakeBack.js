@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { outcomeTitle } from "../../../contract/proof/words.js";
+import { describeOutcome, outcomeTitle } from "../../../contract/proof/words.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
-import { describeOutcome } from "../../utils/words/transportWords.js";
 import { Button } from "../Button.js";
 import { ConfirmSheet } from "../Sheet.js";
 

@@ -2,8 +2,8 @@ import isEqual from "fast-deep-equal";
 import { groupBy, indexById } from "../../../contract/apply/entries.js";
 import { settleStop } from "../../../contract/apply/settleStop.js";
 import { settleTransport } from "../../../contract/apply/settleTransport.js";
+import { isFinished } from "../../../contract/vocabulary.js";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
-import { isFinished } from "../../utils/rules/transportRules.js";
 import { isOlderThan } from "./ageing.js";
 
 /*

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
+import { isFinished } from "../../../contract/vocabulary.js";
 import { isDownload } from "../../utils/rules/downloadRules.js";
-import { isFinished } from "../../utils/rules/transportRules.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
 import { HISTORY_DAYS } from "../slices/ageing.js";
 import { copySwept, cursorMoved } from "../slices/copySlice.js";

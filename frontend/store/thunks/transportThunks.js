@@ -2,9 +2,6 @@ import { KIND } from "../../../contract/vocabulary.js";
 import { selectTransport } from "../selectors/viewSelectors.js";
 import { saveRecord } from "./recordThunks.js";
 
-export { arriveAtStop, departFromStop, undoStep } from "./visitThunks.js";
-export { blockTasks, reportDamage, saveResult } from "./resultThunks.js";
-
 // The revision tells dispatch which offer is meant, if the transport is offered again.
 const decide =
 	({ payload, ...record }) =>

@@ -3,14 +3,14 @@ import { test } from "node:test";
 import { encode } from "@googlemaps/polyline-codec/dist/index.esm.js";
 import fc from "fast-check";
 import { boundsOf, nearestOnSegment } from "../../../contract/geo/geometry.js";
-import { cameraAhead, planLeg, progressOn } from "../../utils/geo/guidance.js";
 import { LINE_START, nearestSpot, routeOf } from "../../../contract/geo/route.js";
 import {
 	frameAround,
 	frameFollowing,
 	pathOfRoute,
 } from "../../../contract/geo/sketch.js";
-import { formatBearing } from "../../utils/words/format.js";
+import { formatBearing } from "../../../contract/proof/format.js";
+import { cameraAhead, planLeg, progressOn } from "../../utils/geo/guidance.js";
 
 const SCREEN = { width: 360, height: 400 };
 

@@ -10,8 +10,8 @@ import {
 } from "../../store/selectors/outboxSelectors.js";
 import { selectVehicleId } from "../../store/slices/sessionSlice.js";
 import { retryFailed, setAside } from "../../store/thunks/recordThunks.js";
+import { saveResult } from "../../store/thunks/resultThunks.js";
 import { endSession, signIn } from "../../store/thunks/sessionThunks.js";
-import { saveResult } from "../../store/thunks/transportThunks.js";
 import { FIRST_STOP } from "./support/plans.js";
 import {
 	DAY,

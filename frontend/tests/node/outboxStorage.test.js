@@ -5,19 +5,16 @@ import path from "node:path";
 import { describe, test } from "node:test";
 import { LIMITS } from "../../../contract/limits.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { positionsIn } from "../../store/slices/positionRows.js";
 import { selectOwnItems } from "../../store/selectors/outboxSelectors.js";
-import { endSession } from "../../store/thunks/sessionThunks.js";
-import {
-	arriveAtStop,
-	departFromStop,
-	saveResult,
-} from "../../store/thunks/transportThunks.js";
 import {
 	selectStop,
 	selectTransport,
 	selectTransports,
 } from "../../store/selectors/viewSelectors.js";
+import { positionsIn } from "../../store/slices/positionRows.js";
+import { saveResult } from "../../store/thunks/resultThunks.js";
+import { endSession } from "../../store/thunks/sessionThunks.js";
+import { arriveAtStop, departFromStop } from "../../store/thunks/visitThunks.js";
 import { openDiskFiles } from "./support/diskParts.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import {

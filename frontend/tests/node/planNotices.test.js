@@ -3,7 +3,8 @@ import { test } from "node:test";
 import { unreachableError } from "../../../contract/apiError.js";
 import { noticeDismissed } from "../../store/slices/copySlice.js";
 import { endSession } from "../../store/thunks/sessionThunks.js";
-import { acceptTransport, arriveAtStop } from "../../store/thunks/transportThunks.js";
+import { acceptTransport } from "../../store/thunks/transportThunks.js";
+import { arriveAtStop } from "../../store/thunks/visitThunks.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import { MINUTE, PLATFORMS, startShift } from "./support/world.js";
 

@@ -4,7 +4,8 @@ import { KIND } from "../../../contract/vocabulary.js";
 import { selectStop, selectTransport } from "../../store/selectors/viewSelectors.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { endSession } from "../../store/thunks/sessionThunks.js";
-import { acceptTransport, arriveAtStop } from "../../store/thunks/transportThunks.js";
+import { acceptTransport } from "../../store/thunks/transportThunks.js";
+import { arriveAtStop } from "../../store/thunks/visitThunks.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import {
 	createWorld,

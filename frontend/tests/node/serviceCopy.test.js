@@ -8,11 +8,8 @@ import {
 	selectTransports,
 } from "../../store/selectors/viewSelectors.js";
 import { HISTORY_DAYS } from "../../store/slices/ageing.js";
-import {
-	acceptTransport,
-	arriveAtStop,
-	undoStep,
-} from "../../store/thunks/transportThunks.js";
+import { acceptTransport } from "../../store/thunks/transportThunks.js";
+import { arriveAtStop, undoStep } from "../../store/thunks/visitThunks.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import {
 	DAY,

@@ -1,5 +1,5 @@
 import { plainText } from "../../../contract/codes/plainText.js";
-import { formatNumber } from "../words/format.js";
+import { formatNumber } from "../../../contract/proof/format.js";
 
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([ '.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;

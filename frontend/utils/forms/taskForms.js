@@ -1,7 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { z } from "zod";
 import { LIMITS } from "../../../contract/limits.js";
-import { lastTimeAt } from "../../../contract/proof/times.js";
+import { formatSpan, lastTimeAt } from "../../../contract/proof/times.js";
 import { expectedAmount } from "../../../contract/proof/words.js";
 import {
 	differsFromExpected,
@@ -9,7 +9,6 @@ import {
 	largestAmount,
 	unitOf,
 } from "../../../contract/taskKinds.js";
-import { formatSpan } from "../words/format.js";
 import { reasonCodeOf, REASONS } from "../words/reasons.js";
 import { refuse, typedName, typedNumber, typedText, typedWith } from "./formFields.js";
 import { readClockTime } from "./readTime.js";

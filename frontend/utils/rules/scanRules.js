@@ -8,8 +8,7 @@ import {
 	standingResults,
 } from "../../../contract/results.js";
 import { TASK } from "../../../contract/taskKinds.js";
-import { normaliseCode } from "../../../contract/vocabulary.js";
-import { isFinished } from "./transportRules.js";
+import { isFinished, normaliseCode } from "../../../contract/vocabulary.js";
 
 const SHORTEST_ENDING = 3;
 

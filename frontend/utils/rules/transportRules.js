@@ -6,8 +6,6 @@ import { isFinished } from "../../../contract/vocabulary.js";
 
 const LONGEST_STOP_MS = 12 * 60 * 60 * 1000;
 
-export { isFinished };
-
 export const isOffer = transport => transport.status === "new" && !transport.withdrawnAt;
 
 export const isUnderWay = transport => !isFinished(transport) && !isOffer(transport);

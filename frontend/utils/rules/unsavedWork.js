@@ -1,5 +1,5 @@
+import { stopTitle, taskTitle } from "../../../contract/proof/words.js";
 import { ROUTE, taskParams } from "../routes.js";
-import { stopTitle, taskTitle } from "../words/transportWords.js";
 import { stopAt } from "./transportRules.js";
 
 const ofTask = (transports, transportId, taskId, route) => {

@@ -1,6 +1,6 @@
 import { indexById } from "../../../contract/apply/entries.js";
+import { formatDay, formatTime } from "../../../contract/proof/times.js";
 import { UNIT_TYPES } from "../rules/unitRules.js";
-import { formatDay, formatTime } from "./format.js";
 
 // A service need not say what ended a coupling.
 const isLost = ({ uncoupledAt, uncoupling }, before) =>

@@ -1,7 +1,7 @@
 import { groupBy } from "../../../contract/apply/entries.js";
+import { countOf } from "../../../contract/proof/format.js";
+import { stopTitle, transportTitle } from "../../../contract/proof/words.js";
 import { ROUTE } from "../routes.js";
-import { countOf } from "./format.js";
-import { stopTitle, transportTitle } from "./transportWords.js";
 
 const transportRoute = ({ id }) => ({
 	name: ROUTE.transport,

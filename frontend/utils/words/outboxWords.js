@@ -1,4 +1,4 @@
-import { countOf } from "./format.js";
+import { countOf } from "../../../contract/proof/format.js";
 
 const deliveryFor = ({
 	waiting,

@@ -1,9 +1,13 @@
 import isEqual from "fast-deep-equal";
 import { compact, indexById } from "../../../contract/apply/entries.js";
-import { dotted } from "../../../contract/proof/words.js";
+import { countOf } from "../../../contract/proof/format.js";
+import {
+	describeWindow,
+	dotted,
+	stopTitle,
+	taskTitle,
+} from "../../../contract/proof/words.js";
 import { askedOf } from "../../../contract/taskKinds.js";
-import { countOf } from "./format.js";
-import { describeWindow, stopTitle, taskTitle } from "./transportWords.js";
 
 const NAMED_TASKS = 3;
 const TASK_FIELDS = ["required", ...Object.keys(askedOf({}))];

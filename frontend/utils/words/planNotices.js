@@ -1,8 +1,9 @@
 import { indexById } from "../../../contract/apply/entries.js";
 import { cameLate, isAnothers } from "../../../contract/apply/makers.js";
-import { isFinished, isOffer } from "../rules/transportRules.js";
+import { stopTitle, transportTitle } from "../../../contract/proof/words.js";
+import { isFinished } from "../../../contract/vocabulary.js";
+import { isOffer } from "../rules/transportRules.js";
 import { describePlanChanges, outlineOf } from "./planChanges.js";
-import { stopTitle, transportTitle } from "./transportWords.js";
 
 /*
  * A plan's notice keeps the plan that the driver last saw, as `seen`, so that it tells the

@@ -1,7 +1,12 @@
+import { formatAmount } from "../../../contract/proof/format.js";
 import { activityName } from "../../../contract/proof/states.js";
+import {
+	printableCode,
+	stopTitle,
+	taskTitle,
+	transportTitle,
+} from "../../../contract/proof/words.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { formatAmount } from "./format.js";
-import { printableCode, stopTitle, taskTitle, transportTitle } from "./transportWords.js";
 
 const UNDONE = {
 	arrived: "Arrived undone",

@@ -1,12 +1,12 @@
 import { format } from "date-fns/format";
 import { groupBy } from "../../../contract/apply/entries.js";
+import { countOf } from "../../../contract/proof/format.js";
 import { html } from "../../../contract/proof/html.js";
 import { RECEIPT_STYLE } from "../../../contract/proof/receiptStyle.js";
 import { formatInFull } from "../../../contract/proof/times.js";
+import { transportTitle } from "../../../contract/proof/words.js";
 import { formatCelsius, summarise } from "../rules/temperatures.js";
 import { layOutChart } from "../temperatureChart.js";
-import { countOf } from "./format.js";
-import { transportTitle } from "./transportWords.js";
 
 const CHART = { width: 660, height: 170 };
 const MOST_SINGLE_READINGS = 300;

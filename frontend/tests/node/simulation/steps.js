@@ -6,21 +6,23 @@ import {
 } from "../../../store/selectors/viewSelectors.js";
 import { markMessagesRead, sendMessage } from "../../../store/thunks/messageThunks.js";
 import { retryFailed } from "../../../store/thunks/recordThunks.js";
+import { saveResult } from "../../../store/thunks/resultThunks.js";
 import { signOut } from "../../../store/thunks/sessionThunks.js";
 import { openStatus } from "../../../store/thunks/statusThunks.js";
 import {
 	acceptTransport,
-	arriveAtStop,
-	departFromStop,
 	rejectTransport,
-	saveResult,
-	undoStep,
 } from "../../../store/thunks/transportThunks.js";
 import {
 	coupleUnit,
 	logRefuel,
 	uncoupleUnit,
 } from "../../../store/thunks/vehicleThunks.js";
+import {
+	arriveAtStop,
+	departFromStop,
+	undoStep,
+} from "../../../store/thunks/visitThunks.js";
 import { planOf } from "../support/plans.js";
 import { SECOND } from "../support/world.js";
 import { LINK_MISHAPS, LINK_WEIGHTS, UPLOAD_WORK } from "./linkSteps.js";

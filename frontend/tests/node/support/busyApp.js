@@ -6,7 +6,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { createHttpApi } from "../../../services/httpApi.js";
 import { sendMessage } from "../../../store/thunks/messageThunks.js";
 import { logFixes } from "../../../store/thunks/positionThunks.js";
-import { saveResult } from "../../../store/thunks/transportThunks.js";
+import { saveResult } from "../../../store/thunks/resultThunks.js";
 import { launchDiskApp } from "./diskApp.js";
 import { fixesFrom } from "./plans.js";
 

@@ -1,8 +1,8 @@
 import { createRuntime } from "../../../runtime/createRuntime.js";
 import { selectOutboxCounts } from "../../../store/selectors/outboxSelectors.js";
 import { logFixes } from "../../../store/thunks/positionThunks.js";
+import { saveResult } from "../../../store/thunks/resultThunks.js";
 import { pickVehicle, signIn } from "../../../store/thunks/sessionThunks.js";
-import { saveResult } from "../../../store/thunks/transportThunks.js";
 import { createPhoneStorage } from "../../doubles/phoneStorage.js";
 import { createLife } from "./life.js";
 import { createAlertLog, createMemoryFiles, createMemoryVault } from "./memoryParts.js";
