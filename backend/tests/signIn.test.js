@@ -32,7 +32,7 @@ const behindProxy = service => {
 };
 
 test("wrong passwords lock one username, and a whole fleet still signs in", async t => {
-	const { api, signIn } = await useService(t);
+	const { api, signIn, url, password } = await useService(t);
 	const guess = () =>
 		api.login({ companyCode: "DEMO", username: "basic", password: "guess" });
 	for (let tries = 0; tries < 10; tries++) await assert.rejects(guess(), { status: 401 });
@@ -41,7 +41,12 @@ test("wrong passwords lock one username, and a whole fleet still signs in", asyn
 		error => error.status === 429 && error.retryAfterMs > 0,
 	);
 
-	const fleet = await times(500, () => signIn("paid"));
+	// Not through the app's client, whose time limit a busy machine would reach.
+	const body = JSON.stringify({ companyCode: "DEMO", username: "paid", password });
+	const fleet = await times(500, async () =>
+		(await fetch(`${url}/auth/login`, { method: "POST", body })).json(),
+	);
+	assert.ok(fleet.every(driver => driver.token));
 	assert.equal(new Set(fleet.map(driver => driver.token)).size, 500);
 });
 

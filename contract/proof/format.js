@@ -31,7 +31,7 @@ export const formatDistance = metres =>
 		? `${Math.round(metres / 10) * 10} m`
 		: `${formatNumber(metres / 1000, metres < 10_000 ? 1 : 0)} km`;
 
-const COMPASS = "north north-east east south-east south south-west west north-west".split(
+const COMPASS = "north northeast east southeast south southwest west northwest".split(
 	" ",
 );
 
