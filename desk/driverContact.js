@@ -1,3 +1,4 @@
+import { inTrailOrder } from "../contract/apply/applyToStatuses.js";
 import { byTime } from "../contract/apply/entries.js";
 import { PAYLOADS } from "../contract/schemas/records.js";
 import { timelineOf } from "../contract/timeline.js";
@@ -58,7 +59,7 @@ export const getDriver = (desk, driverId, { last } = {}) => {
 	const refuels = own("refuels");
 	return {
 		...driver,
-		statuses: timelineOf(own("statuses")),
+		statuses: timelineOf(inTrailOrder(own("statuses"))),
 		positions: made(KIND.position).map(positionOf),
 		lastPosition: store.get(OFFICE, "lastPositions", driverId),
 		messages,

@@ -1,4 +1,5 @@
 import { CLOCK_TOLERANCE_MS, isClockWrong } from "../contract/clocks.js";
+import { KIND } from "../contract/vocabulary.js";
 
 // A batch is dated as it sets out, and may then crawl at 16 kbit/s.
 const SLOWEST_BYTES_PER_MS = 2;
@@ -15,12 +16,13 @@ const clockErrorOfBatch = ({ sentAt, records }, receivedAt) => {
 /** Answers, for each record of a batch, the error of the clock that dated it if that was wrong. */
 export const clockJudge = (batch, receivedAt) => {
 	const errorMs = clockErrorOfBatch(batch, receivedAt);
-	return ({ at }) => {
+	return ({ kind, at }) => {
 		const aheadMs = Date.parse(at) - Date.parse(receivedAt);
 		// By its own clock it is from the future, or by that alone weeks old: the clock was set since.
 		const ageMs = errorMs - aheadMs;
 		const wasSetSince = ageMs < 0 || (ageMs > WEEKS_MS && -aheadMs < WEEKS_MS);
-		if (errorMs !== undefined && !wasSetSince) return errorMs;
+		// The app dates a message by the service's clock.
+		if (errorMs !== undefined && !wasSetSince && kind !== KIND.message) return errorMs;
 		return aheadMs > CLOCK_TOLERANCE_MS ? aheadMs : undefined;
 	};
 };

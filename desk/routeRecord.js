@@ -1,3 +1,4 @@
+import { inTrailOrder } from "../contract/apply/applyToStatuses.js";
 import { byTime, compact, indexById } from "../contract/apply/entries.js";
 import { routeOf } from "../contract/geo/route.js";
 import { thinned, trailOf } from "../contract/geo/trail.js";
@@ -23,14 +24,14 @@ const around = ({ store }, audience, list, { from, to }) => [
 ];
 
 const statusesIn = (desk, period) =>
-	timelineOf(around(desk, ofDriver(period.driverId), "statuses", period)).filter(
-		status => {
-			const [start, end] = [status.start, status.end].map(
-				time => time && trueTime(time, status, desk.now()),
-			);
-			return start < period.to && !(end <= period.from);
-		},
-	);
+	timelineOf(
+		inTrailOrder(around(desk, ofDriver(period.driverId), "statuses", period)),
+	).filter(status => {
+		const [start, end] = [status.start, status.end].map(
+			time => time && trueTime(time, status, desk.now()),
+		);
+		return start < period.to && !(end <= period.from);
+	});
 
 const couplingsIn = (desk, period, statuses) => {
 	const { steps, from } = period;

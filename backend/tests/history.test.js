@@ -122,6 +122,28 @@ test("a record is stamped with its clock's error, where that is more than the wa
 	);
 });
 
+test("a message is stamped only if its own time is wrong, since the app corrects it", () => {
+	const { desk, send, now } = openDesk();
+	const datedAt = ms => ({ ...message("Here"), at: iso(now + ms) });
+	send([datedAt(-1000), datedAt(12 * MINUTE)], iso(now + 12 * MINUTE));
+	assert.deepEqual(
+		desk.getRecords("paid").map(({ clockErrorMs }) => clockErrorMs),
+		[undefined, 12 * MINUTE],
+	);
+});
+
+test("statuses from a clock that is a little fast keep their order", () => {
+	const { desk, send, now } = openDesk();
+	const made = Array.from({ length: 20 }, (_, n) =>
+		status("break", {}, iso(now + n * 1000)),
+	);
+	send(made);
+	assert.deepEqual(
+		desk.getDriver("paid").statuses.map(({ id }) => id),
+		made.map(({ id }) => id),
+	);
+});
+
 test("after a ping that is dated a year ahead, a true one is the last position", () => {
 	for (const inBatches of [pings => [pings], pings => pings.map(ping => [ping])]) {
 		const { desk, send } = openDesk();

@@ -30,6 +30,12 @@ const placesInTrail = byId => {
 	return places;
 };
 
+export const inTrailOrder = events => {
+	const places = placesInTrail(indexById(events));
+	const placeOf = event => places.get(event.id) ?? 0;
+	return [...events].sort((a, b) => placeOf(a) - placeOf(b) || compareText(a.id, b.id));
+};
+
 /** Takes one driver's events. Each picked status ends where the next one starts. */
 export const applyToStatuses = (statuses, records) => {
 	const byId = indexById(statuses);
@@ -40,12 +46,6 @@ export const applyToStatuses = (statuses, records) => {
 		if (record.kind !== KIND.statusRemoved) merge(record.id, eventOf(record));
 	}
 
-	const places = placesInTrail(byId);
-	const placeOf = event => places.get(event.id) ?? 0;
-	const events = [...byId.values()].sort(
-		(a, b) => placeOf(a) - placeOf(b) || compareText(a.id, b.id),
-	);
-
 	let nextStart;
 	const withEnd = event => {
 		if (event.manual) return event;
@@ -54,5 +54,8 @@ export const applyToStatuses = (statuses, records) => {
 		nextStart = event.start;
 		return end === event.end ? event : compact({ ...event, end });
 	};
-	return events.reverse().map(withEnd).reverse();
+	return inTrailOrder([...byId.values()])
+		.reverse()
+		.map(withEnd)
+		.reverse();
 };
