@@ -164,7 +164,7 @@ test("a driver's page exchanges messages and shows the trail", async t => {
 		record(KIND.coupled, { vehicleId, unitId: "t1", unitType: "trailer" }),
 	);
 	await sees(page, "Stuck at the gate", "Driving loaded", MARKUP, "53.59000, 10.33333");
-	await sees(page, "412.5 l", "Trailer T1");
+	await sees(page, "412.5 L", "Trailer T1");
 
 	const file = {
 		name: "Lieferschein ü.pdf",
@@ -187,7 +187,7 @@ test("a driver's page exchanges messages and shows the trail", async t => {
 	for (const [label, value] of Object.entries(directive))
 		await page.getByLabel(label).fill(value);
 	await press("Send directive");
-	await sees(page, "up to 400 l");
+	await sees(page, "up to 400 L");
 
 	const { messages, directives } = await driver.fetch();
 	const sent = messages.find(({ from }) => from === "dispatcher");

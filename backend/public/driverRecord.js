@@ -86,7 +86,7 @@ const directiveLine = (
 	const isOver = cancelled || new Date(validUntil) < new Date();
 	return line(
 		muted(`until ${when(validUntil)}`),
-		strong(dotted(stationName, `up to ${formatAmount(maxLitres, "l")}`)),
+		strong(dotted(stationName, `up to ${formatAmount(maxLitres, "L")}`)),
 		isOver ? badge("grey", cancelled ? "Cancelled" : "Expired") : cancelling,
 	);
 };
@@ -131,7 +131,7 @@ export const drawDriverLog = ({ driver, vehicles }) => {
 
 	const refuelEntry = ({ removal, dispute, ...refuel }) => [
 		row(
-			el(removal ? "s" : "strong", {}, formatAmount(refuel.litres, "l")),
+			el(removal ? "s" : "strong", {}, formatAmount(refuel.litres, "L")),
 			refuel.fullTank && badge("grey", "Full tank"),
 			refuel.replaces && badge("blue", "Correction"),
 			removal &&
