@@ -6,7 +6,7 @@ import { MARK, newRecord } from "./testPhone.js";
 
 const FIX = ["lat", "lon", "accuracyM"];
 const EVIDENCE = {
-	[KIND.arrived]: [...FIX, "vehicleId", "unitIds"],
+	[KIND.arrived]: [...FIX, "vehicleId", "unitIds", "windowFrom", "windowTo", "noWindow"],
 	[KIND.result]: [...FIX, "asked", "entry", "statement"],
 };
 

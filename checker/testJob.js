@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { windowToKeep } from "../contract/proof/punctuality.js";
 import { askedOf, NONE, TASK, unitOf } from "../contract/taskKinds.js";
 import { KIND } from "../contract/vocabulary.js";
 import { expect, expectStored, Skipped, skipUnless } from "./expect.js";
@@ -37,7 +38,12 @@ const recordsAt = ({ id: transportId, revision }, stop, vehicleId, mediaIds) => 
 	const fix = { lat: stop.lat, lon: stop.lon, accuracyM: 10 };
 	return {
 		make,
-		arrival: make(KIND.arrived, { ...fix, vehicleId, unitIds: ["CHECK"] }),
+		arrival: make(KIND.arrived, {
+			...fix,
+			...windowToKeep(stop),
+			vehicleId,
+			unitIds: ["CHECK"],
+		}),
 		results: stop.tasks.map(task =>
 			make(KIND.result, {
 				...fix,

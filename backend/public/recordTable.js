@@ -69,20 +69,19 @@ const attemptRow = (view, line, read) => {
 	const { stop, attempt, nextArrivalAt } = line;
 	const { arrival, departure } = attempt ?? {};
 	const day = arrival?.at ?? stop.windowFrom ?? stop.windowTo;
-	const hasWindow = stop.windowFrom || stop.windowTo;
 	const timeOf = visit => [
 		formatWhen(visit.at, day, stop.timeZone),
 		visit.enteredAt && el("p", { class: "muted short" }, "By hand"),
 	];
-	const { punctuality, minutesOnSite, minutesWaiting } = read;
+	const { window, punctuality, minutesOnSite, minutesWaiting } = read;
 	return el(
 		"tr",
 		{},
 		stopCell(view, line),
 		cells([
-			hasWindow && [
+			(window.windowFrom || window.windowTo) && [
 				!attempt && muted(formatDay(day, view.now, stop.timeZone)),
-				unbroken(describeWindow(stop, day)),
+				unbroken(describeWindow(window, day)),
 			],
 			arrival && timeOf(arrival),
 			departure

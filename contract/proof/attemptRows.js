@@ -2,10 +2,10 @@ import { attemptKeyOf, attemptsAt } from "../apply/attempts.js";
 import { signaturesOf } from "../apply/stopProblems.js";
 import { ACTIVITY } from "../vocabulary.js";
 import { findingsIn, OFF_PLAN, recordedStops } from "./findings.js";
-import { formatMinutes } from "./format.js";
+import { punctualityOf, windowAt } from "./punctuality.js";
 import { stopState } from "./states.js";
 import { minutesBetween } from "./times.js";
-import { describeLeaving } from "./words.js";
+import { describeLeaving, describeWindow } from "./words.js";
 
 /* The route record's table. A line is a stop's `attempt`, or a stop that has had none. */
 
@@ -49,13 +49,9 @@ const minutesWaiting = (
 		.reduce((sum, minutes) => sum + Math.max(minutes, 0), 0);
 };
 
-const punctualityOf = ({ windowFrom, windowTo }, arrivedAt) => {
-	if (!windowFrom && !windowTo) return undefined;
-	const late = windowTo ? minutesBetween(windowTo, arrivedAt) : 0;
-	const early = windowFrom ? minutesBetween(arrivedAt, windowFrom) : 0;
-	if (late > 0) return { isLate: true, text: `${formatMinutes(late)} late` };
-	return { isLate: false, text: early > 0 ? `${formatMinutes(early)} early` : "On time" };
-};
+const describeNewWindow = (stop, window, now) =>
+	(window.windowFrom !== stop.windowFrom || window.windowTo !== stop.windowTo) &&
+	`Window changed since: ${describeWindow(stop, now)}`;
 
 /** A line's figures and words. `periods` have each driver's statuses. */
 export const readLine = (line, periods, now) => {
@@ -69,6 +65,7 @@ export const readLine = (line, periods, now) => {
 	const { trouble, settled } = findingsIn(line, { isOwn, isLast });
 	const { arrival, departure } = attempt ?? {};
 	const leaving = attempt && describeLeaving(attempt, isLast);
+	const window = windowAt(stop, arrival);
 	const state = stopState(stop);
 	const isUnfinished =
 		isLast && number && stop.status !== "done" && state.tone === "amber";
@@ -76,11 +73,15 @@ export const readLine = (line, periods, now) => {
 		isLast,
 		minutesOnSite: departure && Math.max(minutesBetween(arrival.at, departure.at), 0),
 		minutesWaiting: attempt && minutesWaiting(line, periods, now),
-		punctuality: attempt && punctualityOf(stop, arrival.at),
+		window,
+		punctuality: attempt && punctualityOf(stop, arrival),
 		trouble: [leaving, ...trouble, isUnfinished && !stop.comeBack && state.label].filter(
 			Boolean,
 		),
-		notes: [...settled, !number && OFF_PLAN].filter(Boolean),
+		notes: [
+			...settled,
+			number ? isLast && describeNewWindow(stop, window, arrival?.at) : OFF_PLAN,
+		].filter(Boolean),
 		signers: [...stop.tasks, ...(offPlan?.tasks ?? [])]
 			.flatMap(signaturesOf)
 			.filter(isOwn)

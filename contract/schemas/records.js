@@ -41,6 +41,9 @@ export const arrivalFields = {
 	enteredAt: time.optional(),
 	follows: id.optional(),
 	outOfOrder: flag.optional(),
+	windowFrom: time.optional(),
+	windowTo: time.optional(),
+	noWindow: flag.optional(),
 	vehicleId: id.optional(),
 	unitIds: atMost(LIMITS.unitsPerVehicle, "units", z.array(name)).optional(),
 };

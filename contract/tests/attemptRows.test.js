@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { attemptLines, readLine } from "../proof/attemptRows.js";
+import { windowToKeep } from "../proof/punctuality.js";
+import { formatTime } from "../proof/times.js";
 import { askedOf, NONE, TASK } from "../taskKinds.js";
 import { ACTIVITY, KIND, REASON } from "../vocabulary.js";
 import { idOf, minute, planWith, record, worked } from "./records.js";
@@ -65,6 +67,29 @@ test("attempts come in the order of the day, each with its own minutes and laten
 	assert.deepEqual(
 		rows.flatMap(row => row.trouble),
 		["Not served: Closed"],
+	);
+});
+
+test("a later window makes no arrival late, or on time", () => {
+	const plan = planWith([], [], []);
+	for (const stop of plan.stops) stop.windowTo = minute(20);
+	const rows = rowsOf(plan, [
+		at(10, KIND.arrived, windowToKeep({ windowTo: minute(4) })),
+		at(30, KIND.arrived, { stopId: "s2", ...windowToKeep({}) }),
+		at(40, KIND.arrived, { stopId: "s3", ...windowToKeep(plan.stops[2]) }),
+	]);
+	const changed = `Window changed since: By ${formatTime(minute(20))}`;
+	assert.deepEqual(
+		rows.map(({ window, punctuality, notes }) => [
+			window.windowTo,
+			punctuality?.text,
+			notes,
+		]),
+		[
+			[minute(4), "6 min late", [changed]],
+			[undefined, undefined, [changed]],
+			[minute(20), "20 min late", []],
+		],
 	);
 });
 

@@ -1,4 +1,5 @@
-import { attemptsAt } from "../../../contract/apply/attempts.js";
+import { attemptsAt, currentAttempt } from "../../../contract/apply/attempts.js";
+import { punctualityOf } from "../../../contract/proof/punctuality.js";
 import { formatWhen } from "../../../contract/proof/times.js";
 import {
 	describeLeaving,
@@ -31,7 +32,8 @@ const LATE = { ...WINDOW_LOOKS.missed, label: "Arrived late" };
 const windowLook = (stop, now) => {
 	if (awaitsArrival(stop) && !isPostponed(stop))
 		return WINDOW_LOOKS[windowState(stop, now)];
-	if (stop.arrivedAt > stop.windowTo) return LATE;
+	const arrival = currentAttempt(stop)?.arrival;
+	if (arrival && punctualityOf(stop, arrival)?.isLate) return LATE;
 	return stop.status !== "done" && windowState(stop, now) === "ahead"
 		? WINDOW_LOOKS.ahead
 		: undefined;

@@ -1,6 +1,7 @@
 import { attemptsAt, madeAt } from "../../../contract/apply/attempts.js";
 import { isAnothers } from "../../../contract/apply/makers.js";
 import { applyRecords } from "../../../contract/applyRecords.js";
+import { windowToKeep } from "../../../contract/proof/punctuality.js";
 import { stopOutcomes } from "../../../contract/results.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { activityAfter } from "../../utils/rules/cargoRules.js";
@@ -76,6 +77,7 @@ const arrivalOf = (context, at) => {
 		// A service that keeps only the times gives a departure no id.
 		follows: before?.id ?? before?.at,
 		outOfOrder: transport && skippedStop(transport, ids.stopId) ? true : undefined,
+		...(stop && windowToKeep(stop)),
 		vehicleId: selectVehicleId(state),
 		unitIds: selectCoupledUnits(state).map(unit => unit.unitId),
 	};

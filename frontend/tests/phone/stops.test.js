@@ -220,6 +220,19 @@ test("a rejection needs three characters, and two accepted transports run side b
 		);
 		expect(transports.map(({ status }) => status)).toEqual(["accepted", "in_progress"]);
 	});
+
+	const rebooked = {
+		...stop,
+		...contact,
+		windowFrom: undefined,
+		windowTo: "2099-01-01T12:00:00Z",
+	};
+	await driver.dispatcher.putTransport({
+		...transportWith([]),
+		id: "T3",
+		stops: [rebooked],
+	});
+	await driver.sees(/^By .*2099/, "Arrived late");
 });
 
 test("a notification that is opened during a save stays open, and the task leads on afterwards", async () => {
