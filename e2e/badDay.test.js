@@ -151,31 +151,61 @@ const driveTheRound = async t => {
 	]);
 };
 
+const typeNameOnSmallestPhone = async (app, name) => {
+	const { page } = app;
+	const usual = page.viewportSize();
+	const isInView = async locator => {
+		const node = await locator.filter({ visible: true }).last().elementHandle();
+		await page.waitForFunction(target => {
+			const { left, width, bottom } = target.getBoundingClientRect();
+			return document.elementFromPoint(left + width / 2, bottom - 2) === target;
+		}, node);
+	};
+	await app.sees("You are signing for");
+	await page.setViewportSize({ width: 320, height: 568 });
+	await page.getByPlaceholder("Remark").waitFor();
+	for (const problem of [/^Label PAL-2/, /^Label PAL-3/, /^Quantity: 16/])
+		await isInView(page.getByText(problem));
+
+	await app.control("Signer's name", "textbox").focus();
+	// As a browser's keyboard does.
+	await page.setViewportSize({ width: 320, height: 310 });
+	await page.keyboard.type(name, { delay: 20 });
+	for (const field of ["Signer's name", "Remark"])
+		await isInView(app.control(field, "textbox"));
+	await page.setViewportSize(usual);
+	await app.sees("Signer's name");
+};
+
 const signAndChange = async t => {
 	const { app, taps } = await start(t);
 	const plan = transportWith([
 		label("PAL-1"),
 		label("PAL-2"),
+		label("PAL-3"),
 		task("count", "quantity", { expectedNumber: 18, unit: "crates" }),
 		task("sign", "signature"),
 	]);
 	Object.assign(plan.stops[0], {
 		kind: "unload",
 		name: "Ünal <i>& Söhne",
+		address: "Marktkamp 4, 23556 Lübeck",
 		reference: "DN-7",
 	});
 	await app.dispatcher.putTransport(plan);
 	await app.signIn();
 	await app.holdUp("PAL-1");
 	await taps("Accept", "Open stop", "Arrived", "Scan labels");
-	await app.sees("1 of 2");
-	await app.tap(/^PAL-2/);
+	await app.sees("1 of 3");
+	await app.tap(/^PAL-3/);
+	await app.tap("Missing", "radio");
+	await taps("Save", /^PAL-2/);
 	await app.takePhoto("leaning", () => app.tap("Refused", "radio"));
 	await taps("Save", "Continue");
 	await app.type("Quantity", "16");
 	await app.tap("Missing", "radio");
 	await app.tap("Save");
-	await app.type("Signer's name", "Зоя Айдын");
+	await typeNameOnSmallestPhone(app, "Зоя Айдын");
 	await app.sign();
 	await taps("Save signature", /^Quantity/);
 	await app.type("Quantity", "17");

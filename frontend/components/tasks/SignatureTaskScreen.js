@@ -2,7 +2,7 @@ import { useState } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { readStatement } from "../../../contract/proof/statement.js";
-import { SPACE } from "../../context/theme.js";
+import { SPACE, TARGET } from "../../context/theme.js";
 import { themedStyles } from "../../context/ThemeContext.js";
 import { exportSignature } from "../../device/signatureImage.js";
 import { useFileVerbs } from "../../hooks/useFiles.js";
@@ -24,18 +24,22 @@ const BARS_HEIGHT = 190;
 // A stroke that starts nearer to the edge is Android's back gesture.
 const EDGE = 40;
 const SHORT_PHONE = 760;
+const SHORTEST_PHONE = 700;
+// A narrower window that is wider than high has been shortened by a keyboard.
+const LEAST_SIDEWAYS = 480;
 const SHOWN_CHANGES = 3;
 
 const useLayout = () => {
 	const { width, height } = useWindowDimensions();
 	const { left, right } = useSafeAreaInsets();
-	const sideways = width > height;
+	const sideways = width > height && width >= LEAST_SIDEWAYS;
 	const room = width - left - right - 2 * EDGE;
 	const tallest = sideways ? height - BARS_HEIGHT : height * 0.3;
 	const isCramped = useIsCramped();
 	return {
 		sideways,
 		isShort: height < SHORT_PHONE,
+		isShortest: height < SHORTEST_PHONE,
 		fieldsScroll: sideways || isCramped,
 		padWidth: Math.min(sideways ? room * 0.6 : room, (tallest * PAD.width) / PAD.height),
 	};
@@ -54,7 +58,7 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 		addStroke,
 		clear,
 	} = useSignature(task);
-	const { sideways, isShort, fieldsScroll, padWidth } = useLayout();
+	const { sideways, isShort, isShortest, fieldsScroll, padWidth } = useLayout();
 	const isTyping = useKeyboardShown();
 	const [isAsking, setAsking] = useState(false);
 	const { earlier } = task;
@@ -97,28 +101,35 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 		</Line>
 	);
 
+	const note = form.field("note");
 	const hideLabel = isShort && !fieldsScroll;
 	const labelled = label => ({
 		label,
 		hideLabel,
 		placeholder: hideLabel ? label : undefined,
 	});
+	// The statement needs the room more than an empty remark does.
+	const sharesLine = isShortest && !fieldsScroll && !isTyping && !note.value;
 	const fields = (
-		<>
-			<Field
-				{...labelled("Signer's name")}
-				autoCapitalize="words"
-				autoCorrect={false}
-				returnKeyType="done"
-				{...form.field("signerName")}
-			/>
-			<Field
-				{...labelled("Remark")}
-				multiline
-				style={styles.remark}
-				{...form.field("note")}
-			/>
-		</>
+		<Column gap="sm" style={sharesLine && styles.line}>
+			<View style={sharesLine && styles.name}>
+				<Field
+					{...labelled("Signer's name")}
+					autoCapitalize="words"
+					autoCorrect={false}
+					returnKeyType="done"
+					{...form.field("signerName")}
+				/>
+			</View>
+			<View style={sharesLine && styles.emptyRemark}>
+				<Field
+					{...labelled("Remark")}
+					multiline
+					style={sharesLine ? styles.oneLine : styles.remark}
+					{...note}
+				/>
+			</View>
+		</Column>
 	);
 
 	return (
@@ -140,7 +151,7 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 					{earlier && strokes.length === 0 && (
 						<PhotoGrid whole pictures={earlier.mediaIds.map(id => ({ media: { id } }))} />
 					)}
-					<Statement lines={statement} />
+					<Statement lines={statement} isTight={isShortest} />
 					{fieldsScroll && fields}
 					{below}
 				</Scroll>
@@ -178,6 +189,10 @@ const useStyles = themedStyles(({ card, line }) => ({
 		backgroundColor: card,
 		borderColor: line,
 	},
+	line: { flexDirection: "row" },
+	name: { flex: 3 },
+	emptyRemark: { flex: 2 },
+	oneLine: { height: TARGET.least, paddingTop: SPACE.lg, paddingBottom: 0 },
 	remark: { maxHeight: 104 },
 	pad: { alignItems: "center" },
 	padBeside: { marginRight: EDGE - SPACE.lg },

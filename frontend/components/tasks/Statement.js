@@ -6,7 +6,7 @@ import { Column, Fill, Line } from "../Layout.js";
 import { Tappable } from "../Tappable.js";
 import { SectionLabel, Text } from "../Text.js";
 
-const Entry = ({ text, isProblem, items, isFirst }) => {
+const Entry = ({ text, isProblem, items, isHeading }) => {
 	const [isUnfolded, setUnfolded] = useState(false);
 	const folds = items.length > 0 && !isProblem;
 	const words = (
@@ -14,7 +14,7 @@ const Entry = ({ text, isProblem, items, isFirst }) => {
 			{isProblem && <Icon name="warning-outline" tone="amber" size={20} />}
 			<Fill>
 				<Text
-					variant={isFirst ? "strong" : "small"}
+					variant={isHeading ? "strong" : "small"}
 					tone={isProblem ? "amber" : undefined}
 				>
 					{text}
@@ -46,13 +46,17 @@ const Entry = ({ text, isProblem, items, isFirst }) => {
 };
 
 /** The lines that a signer sees, which are the lines that are stored. */
-export const Statement = ({ lines }) => {
+export const Statement = ({ lines, isTight }) => {
 	const facts = readStatement(lines);
 	return (
 		<Column gap="xs">
 			<SectionLabel>You are signing for</SectionLabel>
 			{facts.map((fact, index) => (
-				<Entry key={`${index} ${fact.text}`} isFirst={index === 0} {...fact} />
+				<Entry
+					key={`${index} ${fact.text}`}
+					isHeading={index === 0 && !isTight}
+					{...fact}
+				/>
 			))}
 		</Column>
 	);
