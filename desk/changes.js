@@ -50,15 +50,15 @@ export const getChanges = (desk, driverId, query) => {
 	const driver = requireDriver(desk, driverId);
 	desk.vehicleOfDriver.set(driverId, vehicleId);
 	const scope = [driver.id, driver.tier, vehicleId].join(".");
-	const { places, horizon } = readCursor(desk, since, scope);
+	const { marks, horizon } = readCursor(desk, since, scope);
 	// Which transports are open decides what a new phone gets, and what it gets first.
-	if (places[0] === 0) settleBeforeReading(desk, driverId);
+	if (marks[0] === 0) settleBeforeReading(desk, driverId);
 	const readTransport = createTransportReader(desk, records);
 	const streams = streamsFor(driverId, vehicleId);
-	const reached = streams.map((_, index) => places[index] ?? places[0]);
+	const reached = streams.map((_, index) => marks[index] ?? marks[0]);
 	const lists = Object.fromEntries(Object.keys(CHANGE_LISTS).map(list => [list, []]));
 	const page = (upTo, more) => ({
-		cursor: writeCursor(desk, { places: upTo, horizon }, scope),
+		cursor: writeCursor(desk, { marks: upTo, horizon }, scope),
 		more,
 		...historyFor(desk, history),
 		driver,

@@ -122,8 +122,8 @@ const changeQueries = db => {
 		let numbers = numbersAfter.all({ ...query, after });
 		while (numbers.length > 0) {
 			for (const number of numbers) {
-				const { json, ...place } = select.get(number);
-				yield { number, ...place, entry: JSON.parse(json) };
+				const { json, ...address } = select.get(number);
+				yield { number, ...address, entry: JSON.parse(json) };
 			}
 			numbers = numbersAfter.all({ ...query, after: numbers.at(-1) });
 		}

@@ -17,7 +17,7 @@ import {
 	mapLink,
 	muted,
 	notice,
-	place,
+	coordinates,
 	row,
 	strong,
 	tierBadge,
@@ -120,7 +120,7 @@ const statusEntry = status => [
 		!status.end && badge("green", "Now"),
 		status.manual && badge("grey", "Manual"),
 	),
-	muted(dotted(status.end && `until ${when(status.end)}`, place(status))),
+	muted(dotted(status.end && `until ${when(status.end)}`, coordinates(status))),
 	typed(status.note),
 ];
 
@@ -159,7 +159,7 @@ export const drawDriverLog = ({ driver, vehicles }) => {
 			takenBy
 				? `Taken over by ${plateOf(takenBy)} on ${when(at)}`
 				: `Uncoupled ${when(at)}`,
-			place(uncoupling),
+			coordinates(uncoupling),
 		);
 
 	const couplingEntry = ({ unitType, unitId, vehicleId, uncoupledAt, ...coupling }) => [
@@ -167,7 +167,7 @@ export const drawDriverLog = ({ driver, vehicles }) => {
 			strong(`${capitalised(unitType)} ${unitId}`),
 			!uncoupledAt && badge("green", "Coupled"),
 		),
-		muted(dotted(plateOf(vehicleId), place(coupling))),
+		muted(dotted(plateOf(vehicleId), coordinates(coupling))),
 		uncoupledAt &&
 			row(
 				muted(describeEnd(uncoupledAt, coupling.uncoupling)),

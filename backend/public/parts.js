@@ -4,7 +4,7 @@ import { formatDayAndTime } from "../../contract/proof/times.js";
 import { el } from "./dom.js";
 
 export const when = (time, zone) => time && formatDayAndTime(time, Date.now(), zone);
-export const place = ({ lat, lon, accuracyM }) =>
+export const coordinates = ({ lat, lon, accuracyM }) =>
 	lat !== undefined &&
 	lon !== undefined &&
 	`${lat.toFixed(5)}, ${lon.toFixed(5)}${accuracyM ? ` ±${accuracyM} m` : ""}`;
@@ -33,7 +33,7 @@ export const mapLink = ({ lat, lon, accuracyM }) =>
 			rel: "noreferrer",
 			title: "Open on a map",
 		},
-		place({ lat, lon, accuracyM }),
+		coordinates({ lat, lon, accuracyM }),
 	);
 
 export const card = (title, ...content) =>

@@ -22,7 +22,7 @@ import {
 	clockMark,
 	mapLink,
 	muted,
-	place,
+	coordinates,
 	row,
 	when,
 } from "./parts.js";
@@ -49,7 +49,7 @@ export const truckAndUnits = (view, { vehicleId, unitIds = [] }) =>
 	[vehicleId && view.plateOf(vehicleId), ...unitIds].filter(Boolean).join(" + ");
 
 const whereMade = (stop, made) => {
-	if (!place(made)) return undefined;
+	if (!coordinates(made)) return undefined;
 	const metres = stop?.lat === undefined ? 0 : metresBetween(stop, made);
 	const isAway = metres > AWAY_METRES + (made.accuracyM ?? 0);
 	return [" · ", mapLink(made), isAway && ` · ${formatDistance(metres)} from the stop`];

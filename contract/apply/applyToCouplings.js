@@ -24,8 +24,8 @@ export const applyToCouplings = (couplings, records) => {
 			merge(id, compact({ ...payload, driverId, clockErrorMs, coupledAt: at }));
 			continue;
 		}
-		const { couplingId, vehicleId, unitId, ...place } = payload;
-		const uncoupling = compact({ id, at, ...place, driverId, clockErrorMs });
+		const { couplingId, vehicleId, unitId, ...position } = payload;
+		const uncoupling = compact({ id, at, ...position, driverId, clockErrorMs });
 		merge(couplingId, {
 			uncoupling: earlier(byId.get(couplingId)?.uncoupling, uncoupling),
 		});

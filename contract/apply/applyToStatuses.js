@@ -12,28 +12,28 @@ const eventOf = ({ id, kind, at, payload, driverId, clockErrorMs }) =>
 	});
 
 /** An event comes after the one that it `follows`, even if the clock went back. */
-const placesInTrail = byId => {
-	const places = new Map();
+const ranksInTrail = byId => {
+	const ranks = new Map();
 	for (const event of [...byId.values()].sort(byTime("start"))) {
 		const chain = new Set();
 		let link = event;
-		while (link?.start && !places.has(link.id) && !chain.has(link)) {
+		while (link?.start && !ranks.has(link.id) && !chain.has(link)) {
 			chain.add(link);
 			link = byId.get(link.follows);
 		}
-		let place = places.get(link?.id) ?? -Infinity;
+		let rank = ranks.get(link?.id) ?? -Infinity;
 		for (const { id, start } of [...chain].reverse()) {
-			place = Math.max(place + 1, Date.parse(start));
-			places.set(id, place);
+			rank = Math.max(rank + 1, Date.parse(start));
+			ranks.set(id, rank);
 		}
 	}
-	return places;
+	return ranks;
 };
 
 export const inTrailOrder = events => {
-	const places = placesInTrail(indexById(events));
-	const placeOf = event => places.get(event.id) ?? 0;
-	return [...events].sort((a, b) => placeOf(a) - placeOf(b) || compareText(a.id, b.id));
+	const ranks = ranksInTrail(indexById(events));
+	const rankOf = event => ranks.get(event.id) ?? 0;
+	return [...events].sort((a, b) => rankOf(a) - rankOf(b) || compareText(a.id, b.id));
 };
 
 /** Takes one driver's events. Each picked status ends where the next one starts. */

@@ -21,10 +21,10 @@ const PROBLEM = "! ";
 const ITEM = "- ";
 const LABELS_NAMED_SINGLY = 3;
 const WORDS = {
-	load: { place: "Collection from", handedOver: "loaded" },
-	unload: { place: "Delivery to", handedOver: "delivered" },
+	load: { heading: "Collection from", handedOver: "loaded" },
+	unload: { heading: "Delivery to", handedOver: "delivered" },
 };
-const ANY_STOP = { place: "Stop at", handedOver: "scanned" };
+const ANY_STOP = { heading: "Stop at", handedOver: "scanned" };
 
 const bracketed = (text, note) => (note ? `${text} (${note})` : text);
 
@@ -90,7 +90,7 @@ const resultLine = outcome => {
 
 /** What a signature at this stop would confirm now, problems first. */
 export const statementOf = (transport, stop) => {
-	const { place, handedOver } = WORDS[stop.kind] ?? ANY_STOP;
+	const { heading, handedOver } = WORDS[stop.kind] ?? ANY_STOP;
 	const byKind = groupBy(stopOutcomes(stop), outcome => askedIn(outcome).kind);
 	const hasOwnLine = kind => kind !== TASK.barcode && kind !== TASK.signature;
 	const facts = [
@@ -105,7 +105,7 @@ export const statementOf = (transport, stop) => {
 	const isProblem = ([line]) => line.startsWith(PROBLEM);
 	const cargo = cargoOf(transport, stop);
 	return [
-		`${place} ${[stop.name, stop.address].filter(Boolean).join(", ") || stopTitle(stop)}`,
+		`${heading} ${[stop.name, stop.address].filter(Boolean).join(", ") || stopTitle(stop)}`,
 		...facts.filter(isProblem).flat(),
 		`Reference: ${stop.reference ?? transport.reference ?? transport.id}`,
 		cargo && `Goods: ${cargo}`,

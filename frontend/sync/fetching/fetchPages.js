@@ -19,8 +19,8 @@ export const fetchPages = async (
 	{ store: { dispatch, getState }, clock, link },
 	{ vehicleId, signal, onPage },
 ) => {
-	const place = vehicleId ?? "";
-	let since = getState().copy.cursor?.byVehicle[place];
+	const vehicleKey = vehicleId ?? "";
+	let since = getState().copy.cursor?.byVehicle[vehicleKey];
 	let entriesBefore = [];
 	let idlePages = 0;
 
@@ -44,7 +44,7 @@ export const fetchPages = async (
 		since = page.cursor;
 		const { cursor } = getState().copy;
 		const moved = {
-			byVehicle: { ...cursor?.byVehicle, [place]: since },
+			byVehicle: { ...cursor?.byVehicle, [vehicleKey]: since },
 			isAtEnd: !page.more,
 		};
 		if (!isEqual(moved, cursor)) dispatch(cursorMoved(moved));

@@ -12,7 +12,7 @@ const timeOf = ({ time }, now) => {
 };
 
 // Receivers say 0, 0 for "nowhere", and iOS marks an invalid fix with a negative radius.
-const isPlace = ({ lat, lon, accuracyM = 0 }) =>
+const isUsable = ({ lat, lon, accuracyM = 0 }) =>
 	Math.abs(lat) <= 90 &&
 	Math.abs(lon) <= 180 &&
 	(lat !== 0 || lon !== 0) &&
@@ -21,7 +21,7 @@ const isPlace = ({ lat, lon, accuracyM = 0 }) =>
 
 /** The fix with its date put right, or null if there is none or it cannot be true. */
 export const believe = (fix, now) => {
-	if (!fix || !isPlace(fix)) return null;
+	if (!fix || !isUsable(fix)) return null;
 	const time = timeOf(fix, now);
 	return Math.abs(now - time) <= WILDLY_OFF_MS ? { ...fix, time } : null;
 };
