@@ -3,7 +3,7 @@ import { currentResult, isBlocked, outcomesOf } from "../results.js";
 import { isNone, rulesOf, TASK, unitOf } from "../taskKinds.js";
 import { REASON } from "../vocabulary.js";
 import { formatAmount } from "./format.js";
-import { printableCode } from "./words.js";
+import { printableCode, standInOf } from "./words.js";
 
 const STAYS_ON_BOARD = new Set([REASON.refused, REASON.notDelivered]);
 
@@ -41,11 +41,13 @@ export const legsOf = ({ stops }) => {
 	return legs;
 };
 
-const leftOf = ({ task, result, problem }, isGivenUp, neverLoaded) => {
+const leftOf = (outcome, isGivenUp, neverLoaded) => {
+	const { task, result, problem } = outcome;
 	const asked = result.asked ?? task;
 	const stays =
 		STAYS_ON_BOARD.has(result.reasonCode) || (isGivenUp && problem === "blocked");
 	if (!stays || !problem) return [];
+	if (standInOf(outcome)) return [standInOf(outcome)];
 	if (asked.kind === TASK.barcode)
 		return neverLoaded.some(code => codesMatch(code, asked.expectedCode))
 			? []

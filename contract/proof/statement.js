@@ -8,6 +8,7 @@ import {
 	askedIn,
 	describeOutcome,
 	printableCode,
+	standInOf,
 	stopTitle,
 	taskTitle,
 } from "./words.js";
@@ -37,13 +38,16 @@ const nameOfLabel = ({ label, expectedCode }, { value } = {}) => {
 	return label?.includes(code) ? label : bracketed(code, label);
 };
 
-const fateOf = ({ result, problem }, handedOver) => {
+const fateOf = (outcome, handedOver) => {
+	const { result, problem } = outcome;
+	const swap = `not ${handedOver}; ${printableCode(result.value ?? "another")} came in its place`;
+	const isSwapped = Boolean(standInOf(outcome));
 	const fates = {
-		refused: "refused",
+		refused: isSwapped ? `${swap}, and was refused` : "refused",
 		missing: "missing",
-		damage: `${handedOver} with damage`,
+		damage: `${isSwapped ? `${swap},` : handedOver} with damage`,
 		blocked: bracketed("not scanned", result.blockedReason),
-		mismatch: `not ${handedOver}; ${printableCode(result.value ?? "another")} came in its place`,
+		mismatch: swap,
 		extra: `${handedOver}, and not on the list`,
 	};
 	return bracketed(fates[problem] ?? handedOver, result.note);

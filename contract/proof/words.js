@@ -1,4 +1,4 @@
-import { SYMBOLOGY_PREFIX } from "../codes/codesMatch.js";
+import { codesMatch, SYMBOLOGY_PREFIX } from "../codes/codesMatch.js";
 import { DAMAGE_REPORT } from "../results.js";
 import { isNone, rulesOf, TASK, unitOf } from "../taskKinds.js";
 import { countOf, formatAmount, formatNumber } from "./format.js";
@@ -73,13 +73,22 @@ export const askedIn = ({ task, result, isExtra }) =>
 
 export const outcomeTitle = outcome => taskTitle(askedIn(outcome));
 
+/** The code of the pallet that came in place of the one that was asked for, if one did. */
+export const standInOf = outcome => {
+	const [{ expectedCode }, { value }] = [askedIn(outcome), outcome.result];
+	return expectedCode && value && !codesMatch(expectedCode, value)
+		? printableCode(value)
+		: undefined;
+};
+
 export const describeOutcome = outcome => {
 	const { task, result, problem } = outcome;
 	const asked = askedIn(outcome);
 	if (result.blockedReason) {
 		const what =
 			problem === "blocked" ? `Not done: ${result.blockedReason}` : result.blockedReason;
-		return dotted(what, result.note);
+		const standIn = standInOf(outcome);
+		return dotted(what, standIn, standIn && describeExpected(asked), result.note);
 	}
 	return dotted(
 		describeValue(asked, result),

@@ -103,3 +103,26 @@ test("a task's label that starts like a mark stays text", () => {
 		Array(4).fill([false, []]),
 	);
 });
+
+test("a pallet that came in another's place is named, also when it is damaged or refused", () => {
+	const [first, second] = [label(1), label(2)];
+	const fate = (value, blockedReason) => ({
+		value,
+		blockedReason,
+		reasonCode: blockedReason.toLowerCase(),
+	});
+	const lines = statementAt(
+		[first, second],
+		[
+			answer(2, first, fate("PAL-998", "Damaged")),
+			answer(3, second, fate("PAL-999", "Refused")),
+		],
+	);
+	assert.deepEqual(
+		lines.filter(line => line.includes("PAL-")),
+		[
+			"! Label PAL-001: not delivered; PAL-998 came in its place, with damage",
+			"! Label PAL-002: not delivered; PAL-999 came in its place, and was refused",
+		],
+	);
+});

@@ -1,3 +1,4 @@
+import isEqual from "fast-deep-equal";
 import { useDeferredValue } from "react";
 import { EMPTY_HISTORY } from "../../contract/apply/settleStop.js";
 import { currentResult, isBlocked, outcomesOf } from "../../contract/results.js";
@@ -7,7 +8,8 @@ import { useStop } from "./useTransports.js";
 
 /**
  * The route's stop and task. If dispatch has removed them, `isRemoved` is set and they are
- * made from what the route carries, so that the form still works.
+ * made from what the route carries, so that the form still works. `changedTo` is the task,
+ * if dispatch has changed it since the form was opened.
  */
 export const usePlannedTask = route => {
 	const place = usePlace(route);
@@ -31,5 +33,6 @@ export const usePlannedTask = route => {
 		earlier: isCorrection ? earlier : undefined,
 		outcomes: earlier ? outcomesOf(task) : [],
 		isRemoved: !planned,
+		changedTo: isEqual(askedOf(task), askedOf(route.params.task)) ? undefined : task,
 	};
 };

@@ -26,7 +26,7 @@ const FATES = Object.keys(REASONS.fate).map(value => ({ value, label: value }));
 
 /** What became of one pallet, scanned or not. */
 export const LabelScreen = ({ navigation, route }) => {
-	const { place, stop, task, outcomes, isRemoved } = usePlannedTask(route);
+	const { place, stop, task, outcomes, isRemoved, changedTo } = usePlannedTask(route);
 	const { saveResult } = useTransportVerbs();
 	const outcome = outcomes.at(-1);
 	const { result } = outcome ?? {};
@@ -62,7 +62,7 @@ export const LabelScreen = ({ navigation, route }) => {
 		}, navigation.goBack);
 
 	return (
-		<PlanWarning place={place} isRemoved={isRemoved} what="label">
+		<PlanWarning place={place} isRemoved={isRemoved} changedTo={changedTo} what="label">
 			<Screen
 				footer={
 					<Button label="Save" icon="checkmark" busy={form.action.busy} onPress={save} />

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue, useState } from "react";
 import { stillOnBoard } from "../../contract/proof/onBoard.js";
 import { dotted, transportTitle } from "../../contract/proof/words.js";
-import { currentResult, isBlocked, isOpen } from "../../contract/results.js";
+import { isOpen } from "../../contract/results.js";
 import { TASK } from "../../contract/taskKinds.js";
 import { endsOfGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
@@ -23,7 +23,7 @@ import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../utils/routes.js";
-import { awaitsArrival, isOurs, stopAt } from "../utils/rules/transportRules.js";
+import { awaitsArrival, isDone, isOurs, stopAt } from "../utils/rules/transportRules.js";
 
 const LABELS = { id: "all labels", isLabels: true };
 
@@ -35,8 +35,8 @@ const rowsOf = stop => {
 };
 
 const describeProgress = ({ tasks }) => {
-	const answered = tasks.map(currentResult).filter(Boolean);
-	const notDone = answered.filter(isBlocked).length;
+	const answered = tasks.filter(task => !isOpen(task));
+	const notDone = answered.filter(task => !isDone(task)).length;
 	return dotted(
 		"Tasks",
 		`${answered.length - notDone} of ${tasks.length} done`,
@@ -128,7 +128,7 @@ export const StopScreen = ({ route }) => {
 	// The footer answers a tap at once; the long list follows a frame later.
 	const listed = useDeferredValue(transport);
 	const stop = stopAt(transport, place);
-	if (!stop) return <GoneScreen what="stop" transportId={place.transportId} />;
+	if (!stop) return <GoneScreen {...place} />;
 	return (
 		<Frame footer={<StopFooter transport={transport} stop={stop} place={place} />}>
 			<Checklist transport={listed} place={place} />

@@ -52,7 +52,8 @@ const FORMS = new Map([
 ]);
 
 export const TaskScreen = ({ navigation, route }) => {
-	const { place, stop, task, earlier, outcomes, isRemoved } = usePlannedTask(route);
+	const { place, stop, task, earlier, outcomes, isRemoved, changedTo } =
+		usePlannedTask(route);
 	const { saveResult, readStop } = useTransportVerbs();
 	const [isSaved, setSaved] = useState(false);
 
@@ -68,7 +69,7 @@ export const TaskScreen = ({ navigation, route }) => {
 
 	const onSaved = () => setSaved(true);
 	return (
-		<PlanWarning place={place} isRemoved={isRemoved} what="task">
+		<PlanWarning place={place} isRemoved={isRemoved} changedTo={changedTo} what="task">
 			{createElement(FORMS.get(task.kind) ?? UnknownTaskScreen, {
 				key: task.id,
 				place,

@@ -66,7 +66,7 @@ export const TransportScreen = ({ navigation, route }) => {
 	const now = useNow();
 	const [showsAll, setShowsAll] = useState(false);
 	const open = stop => navigation.navigate(ROUTE.stop, { transportId, stopId: stop.id });
-	if (!transport) return <GoneScreen what="transport" transportId={transportId} />;
+	if (!transport) return <GoneScreen transportId={transportId} />;
 
 	const { stops } = transport;
 	const next = needsDriver(transport, now) && currentStop(transport);

@@ -71,8 +71,7 @@ export const TruckNavigationScreen = ({ navigation, route }) => {
 	const place = usePlace(route);
 	const transport = useTransport(place.transportId);
 	const stop = stopAt(transport, place);
-	if (!stop || transport.withdrawnAt)
-		return <GoneScreen what="stop" transportId={place.transportId} />;
+	if (!stop || transport.withdrawnAt) return <GoneScreen {...place} />;
 	return (
 		<Frame
 			footer={

@@ -1,28 +1,47 @@
 import { useNavigation } from "@react-navigation/native";
-import { Button } from "../Button.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useTransport, useTransportVerbs } from "../../hooks/useTransports.js";
+import { isAtStop, removedStopAt } from "../../utils/rules/transportRules.js";
+import { Button, SHARE_WIDTH } from "../Button.js";
 import { EmptyState } from "../EmptyState.js";
+import { Line } from "../Layout.js";
 import { Screen } from "../Screen.js";
 import { Notices } from "./Notices.js";
 import { UnsavedBanner } from "./UnsavedWork.js";
 
-/** In place of a transport or stop that is no longer in the plan. */
-export const GoneScreen = ({ what, transportId }) => {
+/** In place of a transport or stop that is no longer in the plan. A driver who is at that stop can still leave it. */
+export const GoneScreen = ({ transportId, stopId }) => {
 	const navigation = useNavigation();
-	return (
-		<Screen
-			footer={
+	const { departFromStop } = useTransportVerbs();
+	const { run, error } = useAction();
+	const place = { transportId, stopId };
+	const stop = removedStopAt(useTransport(transportId), place);
+	const footer = (
+		<Line wrap gap="sm">
+			{stop && isAtStop(stop) && (
 				<Button
-					label="Back to Home"
-					icon="home-outline"
-					onPress={() => navigation.popToTop()}
+					tone="blue"
+					label="Departed"
+					icon="exit-outline"
+					onPress={() => run(() => departFromStop(place))}
+					style={SHARE_WIDTH}
 				/>
-			}
-		>
+			)}
+			<Button
+				label="Back to Home"
+				icon="home-outline"
+				onPress={() => navigation.popToTop()}
+				style={SHARE_WIDTH}
+			/>
+		</Line>
+	);
+	return (
+		<Screen footer={footer} error={error}>
 			<Notices transportId={transportId} />
 			<UnsavedBanner transportId={transportId} />
 			<EmptyState
 				icon="remove-circle-outline"
-				title={`This ${what} is no longer planned`}
+				title={`This ${stopId ? "stop" : "transport"} is no longer planned`}
 				hint="All that you recorded for it still goes to dispatch."
 			/>
 		</Screen>

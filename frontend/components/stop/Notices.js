@@ -1,27 +1,28 @@
+import { useState } from "react";
+import { countOf } from "../../../contract/proof/format.js";
 import { useNotices, useTransportVerbs } from "../../hooks/useTransports.js";
 import { Banner } from "../Banner.js";
 
 const SHOWN_LINES = 8;
 
-const shortened = lines =>
-	lines.length > SHOWN_LINES
-		? [
-				`${lines.length - SHOWN_LINES} earlier changes, and:`,
-				...lines.slice(-SHOWN_LINES),
-			]
-		: lines;
+/** A long one is folded, and can be put away only once all of it has been shown. */
+const Notice = ({ id, title, lines }) => {
+	const { dismissNotice } = useTransportVerbs();
+	const [isUnfolded, setUnfolded] = useState(false);
+	const shown = isUnfolded ? lines : lines.slice(0, SHOWN_LINES);
+	const hidden = lines.length - shown.length;
+	const action =
+		hidden > 0
+			? {
+					label: `Show ${countOf(hidden, "more change")}`,
+					onPress: () => setUnfolded(true),
+				}
+			: { label: "Got it", onPress: () => dismissNotice(id) };
+	return <Banner title={title} lines={shown} action={action} />;
+};
 
 /** What the dispatcher has changed, until the driver has read it. All, or one transport's. */
-export const Notices = ({ transportId }) => {
-	const { dismissNotice } = useTransportVerbs();
-	return useNotices()
+export const Notices = ({ transportId }) =>
+	useNotices()
 		.filter(notice => !transportId || notice.transportId === transportId)
-		.map(({ id, title, lines }) => (
-			<Banner
-				key={id}
-				title={title}
-				lines={shortened(lines)}
-				action={{ label: "Got it", onPress: () => dismissNotice(id) }}
-			/>
-		));
-};
+		.map(notice => <Notice key={notice.id} {...notice} />);

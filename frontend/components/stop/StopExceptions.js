@@ -11,11 +11,9 @@ import {
 	openRequiredTasks,
 } from "../../utils/rules/transportRules.js";
 import { REASONS } from "../../utils/words/reasons.js";
-import { Badge, Badges } from "../Badge.js";
-import { UNSAVED_LOOK } from "../looks.js";
 import { Row, RowGroup } from "../Row.js";
 import { ReasonSheet } from "../tasks/Reason.js";
-import { useUnsavedGuard } from "./UnsavedWork.js";
+import { UnsavedMark, useUnsavedGuard } from "./UnsavedWork.js";
 import { EarlierTimeSheet, STEP_NAMES, UndoSheet } from "./VisitSheets.js";
 
 /** All that can go differently at a stop: damage, leaving early, closing it, and a tap that was wrong or late. */
@@ -31,6 +29,8 @@ export const StopExceptions = ({ stop, place }) => {
 	const isHere = isAtStop(stop);
 	const hasVisited = Boolean(stop.arrivedAt) && !stop.inherited;
 	const step = stop.departedAt ? "departed" : "arrived";
+	const isStarted = routeName =>
+		unsaved.work.some(({ route, reportId }) => route.name === routeName && !reportId);
 	const closeStop = params =>
 		unsaved.beforeLeaving(
 			() => navigation.navigate(ROUTE.closeStop, { ...place, ...params }),
@@ -59,13 +59,7 @@ export const StopExceptions = ({ stop, place }) => {
 					title="Report damage"
 					onPress={() => navigation.navigate(ROUTE.damage, place)}
 				>
-					{unsaved.work.some(
-						work => work.route.name === ROUTE.damage && !work.reportId,
-					) && (
-						<Badges>
-							<Badge {...UNSAVED_LOOK} />
-						</Badges>
-					)}
+					{isStarted(ROUTE.damage) && <UnsavedMark />}
 				</Row>
 				{isHere && openCount > 0 && (
 					<Row
@@ -76,14 +70,16 @@ export const StopExceptions = ({ stop, place }) => {
 						onPress={() => unsaved.beforeLeaving(() => setSheet("depart"))}
 					/>
 				)}
-				{stop.status !== "done" && (
+				{(stop.status !== "done" || isHere) && (
 					<Row
 						icon="close-circle-outline"
 						tone="red"
 						title="Can't do this stop"
 						detail="Closed, nobody there or refused"
 						onPress={() => closeStop()}
-					/>
+					>
+						{isStarted(ROUTE.closeStop) && <UnsavedMark />}
+					</Row>
 				)}
 				{isPostponed(stop) && (
 					<Row

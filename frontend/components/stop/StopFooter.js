@@ -87,6 +87,7 @@ export const StopFooter = ({ transport, stop, place }) => {
 			onPress: () => run(() => tryAgain(place)),
 		};
 	const beside = !isAhead && (mayArrive ? arrive : again);
+	const isCrowded = Boolean(isAhead || beside) || !stop.departedAt;
 
 	return (
 		<>
@@ -97,7 +98,8 @@ export const StopFooter = ({ transport, stop, place }) => {
 						tone="grey"
 						icon="share-outline"
 						label="Share receipt"
-						iconOnly={Boolean(isAhead || beside) || !stop.departedAt}
+						iconOnly={isCrowded}
+						style={!isCrowded && SHARE_WIDTH}
 						busy={receipt.busy}
 						onPress={receipt.share}
 					/>

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { dotted } from "../../../contract/proof/words.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useDraftVerbs, useUnsavedWork } from "../../hooks/useUnsavedWork.js";
+import { Badge, Badges } from "../Badge.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Card } from "../Card.js";
@@ -12,6 +13,13 @@ import { Sheet } from "../Sheet.js";
 import { Text } from "../Text.js";
 
 const describeWork = ({ title, about }) => dotted(title, about);
+
+/** For the row that leads to a form. */
+export const UnsavedMark = () => (
+	<Badges>
+		<Badge {...UNSAVED_LOOK} />
+	</Badges>
+);
 
 /** Each form can be opened, to save it, or discarded. `onGoOn` follows once none is left. */
 const UnsavedSheet = ({ work, onGoOn, onClose }) => {

@@ -1,3 +1,4 @@
+import { plainText } from "../../../contract/codes/plainText.js";
 import { expectedAmount } from "../../../contract/proof/words.js";
 import {
 	differsFromExpected,
@@ -45,10 +46,11 @@ export const AmountTaskScreen = ({
 		form.action.run(() => draft.submit(record => saveFields(fields, record), onSaved));
 	const none = { value: NONE, mismatch: differsFromExpected(task, 0) || undefined };
 
-	// Neither quick answer is offered over a number that was just typed.
+	// Neither quick answer is offered over a number that was just typed, but None is how to say 0.
+	const mayBeNone = !draft.isStarted || /^[\s0.,]*$/.test(plainText(amount));
 	const footer = (
 		<Line wrap>
-			{(isEmpty || !draft.isStarted) && (
+			{mayBeNone && (
 				<Button tone="grey" label="None" onPress={answer(none)} style={SHARE_WIDTH} />
 			)}
 			{isEmpty && expectedNumber ? (

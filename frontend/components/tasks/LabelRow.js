@@ -2,9 +2,9 @@ import { describeOutcome, dotted, taskTitle } from "../../../contract/proof/word
 import { outcomesOf } from "../../../contract/results.js";
 import { useHasDraft } from "../../hooks/useDraft.js";
 import { DRAFT } from "../../utils/draftKeys.js";
-import { Badge, Badges } from "../Badge.js";
-import { outcomeLook, taskIcon, UNSAVED_LOOK } from "../looks.js";
+import { outcomeLook, taskIcon } from "../looks.js";
 import { Row } from "../Row.js";
+import { UnsavedMark } from "../stop/UnsavedWork.js";
 
 /** A label on the scanner's list: a task, or with `extra` a pallet that no task asked for. */
 export const LabelRow = ({ transportId, task, extra, onOpen, first, last }) => {
@@ -25,11 +25,7 @@ export const LabelRow = ({ transportId, task, extra, onOpen, first, last }) => {
 			first={first}
 			last={last}
 		>
-			{hasDraft && (
-				<Badges>
-					<Badge {...UNSAVED_LOOK} />
-				</Badges>
-			)}
+			{hasDraft && <UnsavedMark />}
 		</Row>
 	);
 };

@@ -2,24 +2,35 @@ import { View } from "react-native";
 import { SPACE } from "../../context/theme.js";
 import { themedStyles } from "../../context/ThemeContext.js";
 import { useIsWithdrawn } from "../../hooks/useTransports.js";
+import { describeTask } from "../../utils/words/planChanges.js";
 import { Banner } from "../Banner.js";
 
-/** Above a form, where it stays in view: what dispatch has taken away while the driver works. */
-export const PlanWarning = ({ place, isRemoved, what, children }) => {
+const SAVE_ANYWAY = [
+	"If you have done it, save it all the same. Dispatch still gets it.",
+];
+
+const warningOf = ({ isWithdrawn, isRemoved, changedTo, what }) => {
+	if (isWithdrawn)
+		return { title: "Dispatch has withdrawn this transport", lines: SAVE_ANYWAY };
+	if (isRemoved)
+		return { title: `Dispatch has removed this ${what}`, lines: SAVE_ANYWAY };
+	return (
+		changedTo && {
+			title: `Dispatch has changed this ${what}`,
+			lines: [`It is now ${describeTask(changedTo)}.`],
+		}
+	);
+};
+
+/** Above a form, where it stays in view: what dispatch has changed or taken away while the driver works. */
+export const PlanWarning = ({ place, children, ...plan }) => {
 	const styles = useStyles();
-	const isWithdrawn = useIsWithdrawn(place.transportId);
+	const warning = warningOf({ ...plan, isWithdrawn: useIsWithdrawn(place.transportId) });
 	return (
 		<View style={styles.page}>
-			{(isWithdrawn || isRemoved) && (
+			{warning && (
 				<View style={styles.warning}>
-					<Banner
-						title={
-							isWithdrawn
-								? "Dispatch has withdrawn this transport"
-								: `Dispatch has removed this ${what}`
-						}
-						lines={["If you have done it, save it all the same. Dispatch still gets it."]}
-					/>
+					<Banner {...warning} />
 				</View>
 			)}
 			{children}

@@ -5,7 +5,7 @@ import {
 	taskTitle,
 	transportTitle,
 } from "../../../contract/proof/words.js";
-import { isScanned } from "../../utils/rules/scanRules.js";
+import { isDone } from "../../utils/rules/transportRules.js";
 import { Banner } from "../Banner.js";
 
 const nameOf = (task, code) => task?.label ?? task?.expectedCode ?? printableCode(code);
@@ -41,7 +41,7 @@ const WORDS = {
 		lines: [`Scan ${printableCode(code)} again.`],
 	}),
 	repeat: ({ task, code, twin }) => ({
-		title: `${task && !isScanned(task) ? "Marked as refused" : "Already scanned"}: ${nameOf(task, code)}`,
+		title: `${task && !isDone(task) ? "Marked as refused" : "Already scanned"}: ${nameOf(task, code)}`,
 		lines: [twin && "Another item on the list has the same code."],
 	}),
 	taken: ({ task }) => ({ title: `Another label was accepted for ${taskTitle(task)}` }),

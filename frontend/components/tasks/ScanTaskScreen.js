@@ -9,7 +9,8 @@ import { useAction } from "../../hooks/useAction.js";
 import { useLabelScanner } from "../../hooks/useLabelScanner.js";
 import { useStop, useTransportVerbs } from "../../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../../utils/routes.js";
-import { isScanned, labelTasks } from "../../utils/rules/scanRules.js";
+import { labelTasks } from "../../utils/rules/scanRules.js";
+import { isDone } from "../../utils/rules/transportRules.js";
 import { CameraBanner } from "../day/PermissionBanners.js";
 import { SCROLLING } from "../FormScroll.js";
 import { endsOfGroup } from "../Row.js";
@@ -100,7 +101,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 				contentContainerStyle={styles.tallyContent}
 			>
 				<Text variant="figure" aria-live="polite">
-					{labels.filter(isScanned).length} of {labels.length}
+					{labels.filter(isDone).length} of {labels.length}
 				</Text>
 				{verdict && <ScanFeedback verdict={verdict} place={place} />}
 			</ScrollView>

@@ -1,7 +1,7 @@
 import { currentResult } from "../../../contract/results.js";
 import { askedOf } from "../../../contract/taskKinds.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { ownAttempt, stopAt } from "../../utils/rules/transportRules.js";
+import { ownAttempt, removedStopAt, stopAt } from "../../utils/rules/transportRules.js";
 import { selectTransport } from "../selectors/viewSelectors.js";
 
 /* The parts that a stop's records are made of. `place` is `{transportId, stopId}`. */
@@ -12,7 +12,8 @@ export const idsOf = files => files.map(file => file.id);
 export const readStopContext = (state, { transportId, stopId }) => {
 	const transport = selectTransport(state, transportId);
 	const stop = stopAt(transport, { stopId });
-	const attempt = stop && ownAttempt(stop);
+	const visited = stop ?? removedStopAt(transport, { stopId });
+	const attempt = visited && ownAttempt(visited);
 	const arrivalId = attempt?.arrival.follows && attempt.arrival.id;
 	return {
 		transport,

@@ -86,3 +86,21 @@ test("a driver is told who did the transport that they were given", async () => 
 	]);
 	assert.equal(next.alerts.shown.at(-1).body, "Marta Keller was at Dock Road 1.");
 });
+
+test("a transport that was withdrawn and offered again out of signal raises an alert", async () => {
+	const { phone, dispatcher, pass, goOffline, goOnline } = await startShift({
+		plan: PLAN,
+	});
+	await phone.dispatch(acceptTransport("T1"));
+	await pass(MINUTE);
+	const alerts = phone.alerts.shown.length;
+	goOffline();
+	dispatcher.withdraw("T1");
+	dispatcher.putTransport(PLAN);
+	goOnline();
+	await pass(11 * MINUTE);
+	assert.deepEqual(
+		phone.alerts.shown.slice(alerts).map(({ title }) => title),
+		["New transport: Transport T1"],
+	);
+});

@@ -63,6 +63,20 @@ test("the driver is told of each kind of change to the plan, and of nothing else
 		"B: Photo changed",
 		"The cargo is now: Gravel",
 	]);
+	const asking = (expectedCode, expectedNumber) => ({
+		stops: [
+			stop("A", {
+				tasks: [
+					{ id: "l", kind: "barcode", expectedCode },
+					{ id: "q", kind: "quantity", expectedNumber },
+				],
+			}),
+		],
+	});
+	assert.deepEqual(describePlanChanges(asking("PAL-001", 10), asking("PAL-009", 8)), [
+		"A: PAL-001 is now PAL-009",
+		"A: Quantity (Expected 10) is now Quantity (Expected 8)",
+	]);
 	assert.deepEqual(
 		describePlanChanges(before, { ...before, status: "done", revision: 2 }),
 		[],

@@ -177,3 +177,20 @@ test("Home puts the job that is due next first, and warns of another truck", asy
 		.map(({ props }) => props.children);
 	expect(inOrder).toEqual(["Transport Urgent", "Transport Backload", "No status yet"]);
 });
+
+test("a typed 0 offers None, and a stop whose tasks are all answered can still be left to come back to", async () => {
+	await driver.arriveWith(deliveries([count("count")]));
+	await driver.tap("Enter quantity");
+	await driver.type("Quantity", "0");
+	await taps("None", /Can't do this stop/);
+	await driver.tap(/No access/, "radio");
+	await driver.back();
+	await driver.sees("Started, not saved");
+	await taps(/Can't do this stop/, "Come back later");
+	await driver.dispatchShows({
+		status: "in_progress",
+		stops: [
+			{ status: "pending", comeBack: true, tasks: [{ results: [{ value: "none" }] }] },
+		],
+	});
+});

@@ -210,3 +210,24 @@ test("each pallet has its own fate, and what is refused is still on board", asyn
 	await driver.tap("Back to Home");
 	await driver.sees("Tachograph", "Still on board", "Driving loaded");
 });
+
+test("a swapped pallet that is then refused keeps its own code, and its unsaved fate shows on the stop", async () => {
+	await scannerFor([label("PAL-1"), label("PAL-2")]);
+	await typeCode("PAL-999");
+	await driver.tap("Accept with a note");
+	await driver.tap(/PAL-1/, "radio");
+	await driver.tap(/Replacement goods/, "radio");
+	await driver.tap("Accept label");
+	await driver.sees("1 of 2");
+	await driver.tap(/^PAL-1/);
+	phone.queuePhoto({ label: "leaning" });
+	await driver.tap(/Refused/, "radio");
+	await eventually(() => driver.view.getByLabelText("Remove photo 1"));
+	await driver.back();
+	await driver.back();
+	await driver.sees("1 of 2 labels", "Started, not saved");
+	for (const name of ["Scan labels", /^PAL-1/, "Save"]) await driver.tap(name);
+	await driver.sees("Refused · PAL-999 · Expected PAL-1");
+	await driver.back();
+	await driver.sees("For 1 Quay Road: PAL-999");
+});

@@ -67,3 +67,25 @@ test("a photo for a stop that dispatch removes can still be sent, also after a r
 		offPlan: [{}, { payload: { asked: { kind: "photo" } } }],
 	});
 });
+
+test("Home tells of a coupling and a refuel correction that were not saved", async () => {
+	await driver.start();
+	await driver.tap("Refuel");
+	await driver.tap("Add refuel");
+	await driver.type("Litres", "300");
+	await driver.type("Odometer (km)", "312400");
+	await driver.tap("Save refuel");
+	await driver.tap(/312.400/);
+	await driver.type("Litres", "330");
+	await driver.back();
+	await driver.back();
+	await driver.tap("Trailers");
+	await driver.tap(/^Couple/);
+	await driver.type("Unit ID", "HH-TR 77");
+	await driver.back();
+	await driver.back();
+	await driver.sees("Started, not saved", "Refuel correction", "Coupling");
+	await driver.tap("Save or discard");
+	await driver.tap("Open to save Refuel correction");
+	expect((await driver.field("Litres")).props.value).toBe("330");
+});

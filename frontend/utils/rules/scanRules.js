@@ -2,13 +2,13 @@ import { byTime } from "../../../contract/apply/entries.js";
 import { codesMatch, gs1Subject } from "../../../contract/codes/codesMatch.js";
 import {
 	currentResult,
-	isBlocked,
 	isOpen,
 	problemWith,
 	standingResults,
 } from "../../../contract/results.js";
 import { TASK } from "../../../contract/taskKinds.js";
 import { isFinished, normaliseCode } from "../../../contract/vocabulary.js";
+import { isDone } from "./transportRules.js";
 
 const SHORTEST_ENDING = 3;
 
@@ -16,12 +16,9 @@ export const labelTasks = stop => stop.tasks.filter(task => task.kind === TASK.b
 
 const problemOf = task => problemWith(task, currentResult(task));
 
-export const isScanned = task =>
-	!isOpen(task) && !isBlocked(currentResult(task)) && problemOf(task) !== "changed";
-
 /** Whether a scan may fill the task unasked. It undoes no other scan, and no refusal. */
 export const awaitsScan = task =>
-	!isScanned(task) && (isOpen(task) || problemOf(task) !== "refused");
+	!isDone(task) && (isOpen(task) || problemOf(task) !== "refused");
 
 /** The newest code that was saved here, as `{task, result}`, whether or not it still counts. */
 export const latestScan = stop =>
@@ -36,7 +33,7 @@ export const latestScan = stop =>
 const expects = (task, code) =>
 	Boolean(task.expectedCode) && codesMatch(task.expectedCode, code);
 
-const isAcceptedInstead = task => isScanned(task) && problemOf(task) === "mismatch";
+const isAcceptedInstead = task => isDone(task) && problemOf(task) === "mismatch";
 
 const holds = (task, code) =>
 	!awaitsScan(task) &&

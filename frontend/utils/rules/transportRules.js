@@ -1,7 +1,13 @@
 import { attemptKeyOf, currentAttempt } from "../../../contract/apply/attempts.js";
 import { byTime } from "../../../contract/apply/entries.js";
-import { isOpen, stopOutcomes } from "../../../contract/results.js";
-import { TASK } from "../../../contract/taskKinds.js";
+import { offPlanStops } from "../../../contract/apply/offPlanStops.js";
+import {
+	currentResult,
+	isBlocked,
+	isOpen,
+	stopOutcomes,
+} from "../../../contract/results.js";
+import { answers, TASK } from "../../../contract/taskKinds.js";
 import { isFinished } from "../../../contract/vocabulary.js";
 
 const LONGEST_STOP_MS = 12 * 60 * 60 * 1000;
@@ -15,6 +21,16 @@ export const isOurs = transport =>
 
 export const stopAt = (transport, { stopId }) =>
 	transport?.stops.find(({ id }) => id === stopId);
+
+/** What the driver has recorded at a stop that the plan no longer has. */
+export const removedStopAt = (transport, place) =>
+	transport && stopAt({ stops: offPlanStops(transport) }, place);
+
+/** Whether the task's result is work that was done, and is what the plan asks for now. */
+export const isDone = task => {
+	const result = currentResult(task);
+	return Boolean(result) && !isBlocked(result) && answers(task, result);
+};
 
 export const openRequiredTasks = stop =>
 	stop.tasks.filter(task => task.required && isOpen(task));
@@ -45,7 +61,7 @@ export const canTryAgain = stop =>
 	!stop.inherited &&
 	!stop.closedByDispatch &&
 	stop.problems.some(({ kind }) =>
-		["closed", "blocked", "refused", "missing"].includes(kind),
+		["closed", "blocked", "refused", "missing", "changed"].includes(kind),
 	);
 
 /** Where the driver is, or else the next stop that is not done. */

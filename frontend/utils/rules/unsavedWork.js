@@ -1,4 +1,5 @@
 import { stopTitle, taskTitle } from "../../../contract/proof/words.js";
+import { FORM } from "../draftKeys.js";
 import { ROUTE, taskParams } from "../routes.js";
 import { stopAt } from "./transportRules.js";
 
@@ -10,41 +11,46 @@ const ofTask = (transports, transportId, taskId, route) => {
 	return task && { title: taskTitle(task), place, params: taskParams(place, task) };
 };
 
-/* For each draft that holds a driver's work, by the first word of its key: the form that it opens in. */
-const FORMS = {
-	task: ([transportId, taskId], { route }, transports) => ({
+const onScreen =
+	(name, title) =>
+	(_key, { route }) => ({ name, title, params: route?.params });
+
+/* For each draft that holds a driver's work: the screen that it opens in. */
+const SCREENS = {
+	[FORM.task]: ([transportId, taskId], { route }, transports) => ({
 		name: ROUTE.task,
 		...ofTask(transports, transportId, taskId, route),
 	}),
-	label: ([transportId, taskId], { route }, transports) => ({
+	[FORM.label]: ([transportId, taskId], { route }, transports) => ({
 		name: ROUTE.label,
 		...ofTask(transports, transportId, taskId, route),
 	}),
-	damage: ([place, reportId], { route }) => ({
+	[FORM.damage]: ([place, reportId], { route }) => ({
 		name: ROUTE.damage,
 		title: "Damage report",
 		place,
 		reportId,
 		params: route?.params ?? place,
 	}),
-	"close stop": ([place], { route }) => ({
+	[FORM.closeStop]: ([place], { route }) => ({
 		name: ROUTE.closeStop,
 		title: "Can't do this stop",
 		place,
 		params: route?.params ?? place,
 	}),
-	message: () => ({ name: ROUTE.messages, title: "Message" }),
-	refuel: (_, { route }) => ({
-		name: ROUTE.refuelForm,
-		title: "Refuel",
-		params: route?.params,
-	}),
+	[FORM.message]: onScreen(ROUTE.messages, "Message"),
+	[FORM.refuel]: onScreen(ROUTE.refuelForm, "Refuel"),
+	[FORM.correctRefuel]: onScreen(ROUTE.refuelForm, "Refuel correction"),
+	[FORM.couple]: onScreen(ROUTE.couple, "Coupling"),
+	// Only its route has its day, and a draft of format 1 has none.
+	[FORM.activity]: (key, draft) =>
+		draft.route && onScreen(ROUTE.activityForm, "Activity record")(key, draft),
 };
 
 /** A draft as `{id, title, about, route, place?, reportId?}`, or nothing if it holds no work to save. */
 export const unsavedWorkOf = ([kind, ...key], draft, transports) => {
 	const { name, params, title, place, reportId } =
-		FORMS[kind]?.(key, draft, transports) ?? {};
+		SCREENS[kind]?.(key, draft, transports) ?? {};
 	if (!title) return [];
 	const transport = transports.find(({ id }) => id === place?.transportId);
 	const about = place && stopTitle(stopAt(transport, place) ?? {});

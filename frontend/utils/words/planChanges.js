@@ -2,6 +2,7 @@ import isEqual from "fast-deep-equal";
 import { compact, indexById } from "../../../contract/apply/entries.js";
 import { countOf } from "../../../contract/proof/format.js";
 import {
+	describeExpected,
 	describeWindow,
 	dotted,
 	stopTitle,
@@ -68,6 +69,12 @@ const compare = (before, after) => {
 	};
 };
 
+/** A task's title, with what it expects where the title does not say so. */
+export const describeTask = task => {
+	const [title, expected] = [taskTitle(task), describeExpected(task)];
+	return expected && title !== task.expectedCode ? `${title} (${expected})` : title;
+};
+
 const taskChanges = (before, after) => {
 	const { old, added, removed, kept } = compare(before.tasks, after.tasks);
 	const changed = kept.filter(task => differ(old.get(task.id), task, TASK_FIELDS));
@@ -75,9 +82,18 @@ const taskChanges = (before, after) => {
 		tasks.length > NAMED_TASKS
 			? countOf(tasks.length, "task")
 			: tasks.map(taskTitle).join(", ");
-	return Object.entries({ added, removed, changed })
-		.filter(([, tasks]) => tasks.length > 0)
-		.map(([verb, tasks]) => `${names(tasks)} ${verb}`);
+	const describeChange = task => {
+		const [was, is] = [old.get(task.id), task].map(describeTask);
+		return was === is ? `${taskTitle(task)} changed` : `${was} is now ${is}`;
+	};
+	return [
+		...Object.entries({ added, removed })
+			.filter(([, tasks]) => tasks.length > 0)
+			.map(([verb, tasks]) => `${names(tasks)} ${verb}`),
+		...(changed.length > NAMED_TASKS
+			? [`${names(changed)} changed`]
+			: changed.map(describeChange)),
+	];
 };
 
 /** What the dispatcher changed between two versions of a transport, a line each. */

@@ -2,7 +2,7 @@ import { indexById } from "../../../contract/apply/entries.js";
 import { cameLate, isAnothers } from "../../../contract/apply/makers.js";
 import { stopTitle, transportTitle } from "../../../contract/proof/words.js";
 import { isFinished } from "../../../contract/vocabulary.js";
-import { isOffer } from "../rules/transportRules.js";
+import { isOffer, isOurs } from "../rules/transportRules.js";
 import { describePlanChanges, outlineOf } from "./planChanges.js";
 
 /*
@@ -47,6 +47,13 @@ const lateWorkNotice = (transport, before) => {
 	};
 };
 
+// A phone with no signal can miss the withdrawal between two offers.
+const isNewOffer = (received, before) =>
+	isOffer(received) &&
+	(!before ||
+		!isOurs(before) ||
+		(!isOffer(before) && received.revision > before.revision));
+
 /**
  * What a transport from dispatch tells the driver: `{news, notices, resolvedIds}`. `before`
  * is the phone's copy of it, if any; of a withdrawn one that it has no copy of, only the id comes.
@@ -55,8 +62,7 @@ export const readTransportNews = (received, before, openNotices) => {
 	const id = planNoticeId(received);
 	const seen = openNotices.find(notice => notice.id === id)?.seen;
 	const known = before ?? seen;
-	const wasOffered = before && !before.withdrawnAt && before.status !== "rejected";
-	if (isOffer(received) && !wasOffered)
+	if (isNewOffer(received, before))
 		return {
 			news: [{ kind: "transport", transport: received }],
 			notices: [],
