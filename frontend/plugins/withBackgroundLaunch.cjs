@@ -1,12 +1,13 @@
 const atIosLaunch = require("./atIosLaunch.cjs");
 
+// The menu's `default()` is nil in a release build, and Swift would stop the app for passing it.
 const START_WITHOUT_SCENE = `#if !DEBUG
     DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
       if application.connectedScenes.isEmpty {
         factory.rootViewFactory.initializeReactHost(
           launchOptions: nil,
           bundleConfiguration: factory.bundleConfiguration,
-          devMenuConfiguration: RCTDevMenuConfiguration.default())
+          devMenuConfiguration: RCTDevMenuConfiguration())
       }
     }
 #endif`;

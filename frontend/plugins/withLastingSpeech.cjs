@@ -1,6 +1,11 @@
 const fs = require("node:fs");
 const path = require("node:path");
-const { withAppDelegate, withDangerousMod } = require("expo/config-plugins");
+const {
+	CodeGenerator,
+	withAppDelegate,
+	withDangerousMod,
+	withSettingsGradle,
+} = require("expo/config-plugins");
 const atIosLaunch = require("./atIosLaunch.cjs");
 
 const IMPORT_AUDIO = "import AVFoundation\n";
@@ -17,27 +22,49 @@ const forIos = config =>
 		return mod;
 	});
 
-const KOTLIN = "android/src/main/java/expo/modules/speech/SpeechModule.kt";
+const LIBRARY = "expo-speech";
+const KOTLIN = "src/main/java/expo/modules/speech/SpeechModule.kt";
 const WITH_ACTIVITY = /OnActivityDestroys \{\s*textToSpeech\.shutdown\(\)\s*\}/;
 const WITH_MODULE = "OnDestroy { _textToSpeech?.shutdown() }";
 
 // expo-speech ends its engine with the activity and never starts it again, though the app
-// lives on when it is swiped away on duty. package.json has it built from this source.
-const forAndroid = config =>
+// lives on when it is swiped away on duty. So android/ gets a mended copy.
+const withMendedCopy = config =>
 	withDangerousMod(config, [
 		"android",
 		mod => {
-			const paths = [mod.modRequest.projectRoot];
-			const library = path.dirname(
-				require.resolve("expo-speech/package.json", { paths }),
-			);
-			const file = path.join(library, KOTLIN);
+			const { projectRoot, platformProjectRoot } = mod.modRequest;
+			const manifest = require.resolve(`${LIBRARY}/package.json`, {
+				paths: [projectRoot],
+			});
+			const original = path.join(path.dirname(manifest), "android");
+			const copy = path.join(platformProjectRoot, LIBRARY);
+			fs.rmSync(copy, { recursive: true, force: true });
+			for (const part of ["build.gradle", "src"])
+				fs.cpSync(path.join(original, part), path.join(copy, part), { recursive: true });
+			const file = path.join(copy, KOTLIN);
 			const source = fs.readFileSync(file, "utf8").replace(WITH_ACTIVITY, WITH_MODULE);
 			if (!source.includes(WITH_MODULE))
-				throw new Error(`${file} has changed. Check whether it still needs this plugin.`);
+				throw new Error(
+					`${LIBRARY} has changed. Check whether it still needs this plugin.`,
+				);
 			fs.writeFileSync(file, source);
 			return mod;
 		},
 	]);
 
-module.exports = config => forAndroid(forIos(config));
+// Without `buildFromSource` in package.json, Expo links its prebuilt library, and this line fails.
+const withCopyLinked = config =>
+	withSettingsGradle(config, mod => {
+		mod.modResults.contents = CodeGenerator.mergeContents({
+			src: mod.modResults.contents,
+			newSrc: `project(":${LIBRARY}").projectDir = new File(rootDir, "${LIBRARY}")`,
+			tag: "lasting-speech",
+			anchor: /useExpoModules\(\)/,
+			offset: 1,
+			comment: "//",
+		}).contents;
+		return mod;
+	});
+
+module.exports = config => withCopyLinked(withMendedCopy(forIos(config)));

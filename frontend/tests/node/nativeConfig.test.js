@@ -12,7 +12,7 @@ const plist = require("@expo/plist").default;
 
 const MODULES = path.dirname(path.dirname(require.resolve("expo/package.json")));
 const MANIFEST = "android/src/main/AndroidManifest.xml";
-const SPEECH = "node_modules/expo-speech";
+const SPEECH_MODULE = "src/main/java/expo/modules/speech/SpeechModule.kt";
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), "fleet-prebuild-"));
 const project = path.join(scratch, "frontend");
@@ -31,10 +31,6 @@ before(async () => {
 		fs.cpSync(path.join(FRONTEND, name), path.join(project, name), { recursive: true });
 	}
 	fs.symlinkSync(MODULES, path.join(scratch, "node_modules"), "junction");
-	// A plugin edits this library, so the project gets a copy.
-	fs.cpSync(path.join(MODULES, "expo-speech"), path.join(project, SPEECH), {
-		recursive: true,
-	});
 	await runExpo(["prebuild", "--no-install"], { cwd: project });
 	manifest = await readManifest(
 		path.join(project, "android/app/src/main/AndroidManifest.xml"),
@@ -119,16 +115,25 @@ test("iOS launches into a scene, and starts the app without one for a background
 		appDelegate,
 		/let factory =[^]*connectedScenes\.isEmpty[^]*initializeReactHost/,
 	);
+	// In a release build `default()` is nil, which this argument may not be.
+	assert.match(appDelegate, /devMenuConfiguration: RCTDevMenuConfiguration\(\)\)/);
 });
 
-test("Android's speech outlives the activity, and is built from that source", () => {
-	const kotlin = read(
-		`${SPEECH}/android/src/main/java/expo/modules/speech/SpeechModule.kt`,
-	);
+test("Android's speech outlives the activity, and is built from a copy of the library", () => {
+	const kotlin = read(`android/expo-speech/${SPEECH_MODULE}`);
 	assert.doesNotMatch(kotlin, /OnActivityDestroys/);
 	assert.match(kotlin, /OnDestroy \{.*shutdown/);
 	const { autolinking } = JSON.parse(read("package.json")).expo;
 	assert.deepEqual(autolinking.android.buildFromSource, ["expo-speech"]);
+	assert.match(read("android/expo-speech/build.gradle"), /expo-module-gradle-plugin/);
+	assert.match(
+		read("android/settings.gradle"),
+		/useExpoModules\(\)[^]*^project\(":expo-speech"\)\.projectDir = .*rootDir, "expo-speech"/m,
+	);
+	assert.match(
+		read(`../node_modules/expo-speech/android/${SPEECH_MODULE}`),
+		/OnActivityDestroys/,
+	);
 });
 
 test("an Android release is signed with the operator's key, or stops", () => {
