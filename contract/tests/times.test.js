@@ -1,6 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { formatInFull, formatSpan, formatWhen, lastTimeAt } from "../proof/times.js";
+import {
+	formatInFull,
+	formatSpan,
+	formatTime,
+	formatWhen,
+	lastTimeAt,
+} from "../proof/times.js";
 import { read } from "../read.js";
 import { planSchema } from "../schemas/transports.js";
 import { planWith } from "./records.js";
@@ -49,6 +55,20 @@ test("a proof tells apart the two times that read the same when the clocks go ba
 		),
 		["Sun 27 Oct 2030, 02:30 (UTC+2)", "Sun 27 Oct 2030, 02:30 (UTC+1)"],
 	);
+});
+
+test("a zone's time is read however a phone's system words it", context => {
+	for (const [zone, worded, expected] of [
+		["Narrow/Space", "5/17/2030, 3:45\u202fPM", "15:45"],
+		["Set/To24Hours", "05/17/2030, 15:45", "15:45"],
+		["From/Zero", "5/17/2030 at 0:30 PM", "12:30"],
+	]) {
+		const hermes = context.mock.method(Intl, "DateTimeFormat", function () {
+			return { format: () => worded };
+		});
+		assert.equal(formatTime(NOW, zone), expected);
+		hermes.mock.restore();
+	}
 });
 
 test("a zone that this device does not know shows its own time, and a plan with one is refused", () => {

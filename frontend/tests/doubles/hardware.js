@@ -37,6 +37,7 @@ export const newHardware = () => ({
 	documents: [],
 	missingApps: [],
 	cancelsPrint: false,
+	losesResults: false,
 	channels: new Set(),
 	lastTap: null,
 	tray: [],

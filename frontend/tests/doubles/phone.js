@@ -122,6 +122,9 @@ export const phone = {
 	goToBackground: () => moveTo("background"),
 	goToForeground: () => moveTo("active"),
 
+	/** On Android, a viewer or share sheet that is swiped away with the app never answers. */
+	loseResults: (losesResults = true) => set({ losesResults }),
+
 	/** Stops the app's timers outright. Behind another app, Android's stop by themselves. */
 	freezeTimers: (timersFrozen = true) => {
 		set({ timersFrozen });

@@ -1,7 +1,9 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import {
 	codedError,
 	IS_ANDROID,
 	nativeCall,
+	never,
 	presentSystemScreen,
 	world,
 } from "../hardware.js";
@@ -13,6 +15,18 @@ const open = (app, entry) => {
 	if (app === "share") presentSystemScreen("The share sheet");
 	if (world.hardware.missingApps.includes(app)) throw new Error(`No app can open ${app}`);
 	world.hardware.opened.push(entry);
+};
+
+// On Android these answer only once the driver is back, and refuse another call until then.
+const forResult = start => {
+	let isPending = false;
+	return nativeCall(run, async (...args) => {
+		if (isPending) throw new Error("Another request is being processed now.");
+		start(...args);
+		isPending = IS_ANDROID;
+		await (IS_ANDROID && world.hardware.losesResults ? never() : nextTurn());
+		isPending = false;
+	});
 };
 
 const contentOf = uri => {
@@ -51,7 +65,7 @@ export const print = {
 };
 
 export const sharing = {
-	shareAsync: nativeCall(run, (uri, { mimeType }) =>
+	shareAsync: forResult((uri, { mimeType }) =>
 		open("share", {
 			kind: "file",
 			via: "share",
@@ -63,7 +77,7 @@ export const sharing = {
 };
 
 export const intentLauncher = {
-	startActivityAsync: nativeCall(run, (_action, { data, type, flags }) => {
+	startActivityAsync: forResult((_action, { data, type, flags }) => {
 		if (!data.startsWith("content://") || !(flags & 1))
 			throw new Error("The viewer may not read it.");
 		const uri = data.replace("content://", "file://");
