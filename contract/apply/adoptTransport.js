@@ -1,3 +1,4 @@
+import { atOnce, mapInSteps } from "../steps.js";
 import { byTime, compact } from "./entries.js";
 import { settleStop } from "./settleStop.js";
 import { settleTransport } from "./settleTransport.js";
@@ -61,13 +62,16 @@ const adoptStop = (
  * Gives a plan, or a transport from a service that keeps only the plain statuses and
  * times, the history lists that records are applied to.
  */
-export const adoptTransport = transport =>
-	settleKeepingDone(settleTransport, {
+export function* adoptInSteps(transport) {
+	return settleKeepingDone(settleTransport, {
 		...transport,
 		decisions: sorted(
 			transport.decisions?.length ? transport.decisions : impliedDecisions(transport),
 			"at",
 		),
 		offPlan: sorted(transport.offPlan, "at"),
-		stops: transport.stops.map(stop => adoptStop(stop, transport)),
+		stops: yield* mapInSteps(transport.stops, stop => adoptStop(stop, transport)),
 	});
+}
+
+export const adoptTransport = transport => atOnce(adoptInSteps(transport));

@@ -10,17 +10,18 @@ const LINK_KEYS = /^(?:00|01|253|255|40[12]|41[47]|80(?:0[346]|1[0378]))$/;
 const WEB_LINK = /^(?:https?|HTTPS?):\/\/[^/?#]+\/([^?#]*)(?:\?([^#]*))?/;
 
 // Elements of these lengths, AI included, need no separator after them.
-const FIXED_LENGTHS = [
-	[/^00/, 20],
-	[/^0[1-3]/, 16],
-	[/^04/, 18],
-	[/^1[1-9]/, 8],
-	[/^20/, 4],
-	[/^3[1-6]/, 10],
-	[/^41/, 16],
-];
+const FIXED_LENGTHS = new Map(
+	[
+		[20, "00"],
+		[16, "01 02 03 41"],
+		[18, "04"],
+		[8, "11 12 13 14 15 16 17 18 19"],
+		[4, "20"],
+		[10, "31 32 33 34 35 36"],
+	].flatMap(([length, starts]) => starts.split(" ").map(start => [start, length])),
+);
 
-const fixedLength = text => FIXED_LENGTHS.find(([start]) => start.test(text))?.[1];
+const fixedLength = text => FIXED_LENGTHS.get(text.slice(0, 2));
 
 const isAi = text => AI.exec(text)?.[0] === text;
 
@@ -41,7 +42,7 @@ const UPC_E_FORMS = [
 
 /** The twelve digits that a UPC-E stands for, or null if the text is none. */
 export const expandUpcE = text => {
-	const form = UPC_E_FORMS.find(([shape]) => shape.test(text));
+	const form = text.length === 8 && UPC_E_FORMS.find(([shape]) => shape.test(text));
 	const upcA = form && text.replace(...form);
 	return upcA && hasCheckDigit(upcA) ? upcA : null;
 };
@@ -81,6 +82,7 @@ export const readElementString = text =>
 
 /** As printed under the bars: `(01)04012345000016(10)LOT7`. `\(` is a bracket in a value. */
 export const readBracketed = text => {
+	if (!text.startsWith("(")) return null;
 	const parts = [...text.matchAll(/\((\d+)\)((?:\\\(|[^(])*)/g)];
 	if (parts.map(([whole]) => whole).join("") !== text) return null;
 	return fromPairs(parts.map(([, ai, value]) => [ai, value.replaceAll("\\(", "(")]));

@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { compact } from "../apply/entries.js";
 import { LIMITS } from "../limits.js";
-import { read } from "../read.js";
+import { read, readInSteps } from "../read.js";
+import { atOnce } from "../steps.js";
 import { normaliseCode } from "../vocabulary.js";
 import {
 	couplingSchema,
@@ -16,7 +17,7 @@ import {
 } from "./entities.js";
 import { decimal, entity, flag, id, name, text, time, uuid } from "./fields.js";
 import { recordSchema } from "./records.js";
-import { transportSchema, withdrawalSchema } from "./transports.js";
+import { readTransportInSteps, transportSchema, withdrawalSchema } from "./transports.js";
 
 export const credentialsSchema = entity({
 	companyCode: name.transform(normaliseCode),
@@ -100,39 +101,50 @@ const changesSchema = entity({
 	...Object.fromEntries(Object.keys(CHANGE_LISTS).map(list => [list, unreadList])),
 });
 
-const schemaFor = (list, entry) =>
-	list === "transports" && entry?.withdrawnAt && !entry.stops?.length
-		? withdrawalSchema
-		: CHANGE_LISTS[list];
+function* readEntry(list, entry) {
+	if (list !== "transports") return read(CHANGE_LISTS[list], entry);
+	const isWithdrawal = entry?.withdrawnAt && !entry.stops?.length;
+	return isWithdrawal
+		? read(withdrawalSchema, entry)
+		: yield* readTransportInSteps(entry);
+}
 
 /**
  * Reads a page of changes entry by entry. One that can't be read goes into
  * `unreadable` as `{list, id, error}`, and hides none of the others.
  */
-export const readChanges = input => {
+export function* readChangesInSteps(input) {
 	const { value: page, error } = read(changesSchema, input);
 	if (error) return { error };
 
 	const unreadable = [];
-	const readEntry = (list, schema, entry) => {
-		const outcome = read(schema, entry);
+	const ifReadable = (list, entry, outcome) => {
 		if (!outcome.error) return [outcome.value];
 		unreadable.push({ list, id: read(id, entry?.id).value, error: outcome.error });
 		return [];
 	};
 
-	const { cursor, more, history, resendSince } = page;
+	const { cursor, more, history, resendSince, driver } = page;
 	const value = { ...compact({ cursor, more, history, resendSince }), unreadable };
 	if (page.uploadUrl) value.uploadUrl = page.uploadUrl;
-	if (page.driver) [value.driver] = readEntry("driver", driverSchema, page.driver);
+	if (driver) [value.driver] = ifReadable("driver", driver, read(driverSchema, driver));
 	for (const list of Object.keys(CHANGE_LISTS)) {
-		value[list] = page[list].flatMap(entry =>
-			readEntry(list, schemaFor(list, entry), entry),
-		);
+		value[list] = [];
+		for (const entry of page[list]) {
+			value[list].push(...ifReadable(list, entry, yield* readEntry(list, entry)));
+			yield;
+		}
 	}
 	return { value };
-};
+}
 
-export const temperaturesReplySchema = entity({
-	temperatures: z.array(temperatureSchema),
-});
+export const readChanges = input => atOnce(readChangesInSteps(input));
+
+const temperaturesReplyOf = reading => entity({ temperatures: z.array(reading) });
+
+export const temperaturesReplySchema = temperaturesReplyOf(temperatureSchema);
+
+const unreadTemperatures = temperaturesReplyOf(z.unknown());
+
+export const readTemperaturesInSteps = input =>
+	readInSteps(unreadTemperatures, input, "temperatures", temperatureSchema);

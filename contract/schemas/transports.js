@@ -1,7 +1,8 @@
 import { z } from "zod";
-import { adoptTransport } from "../apply/adoptTransport.js";
+import { adoptInSteps, adoptTransport } from "../apply/adoptTransport.js";
 import { LIMITS } from "../limits.js";
 import { isKnownZone } from "../proof/times.js";
+import { read, readInSteps } from "../read.js";
 import {
 	amount,
 	atMost,
@@ -147,36 +148,50 @@ const inSeqOrder = transport => ({
 	stops: [...transport.stops].sort((a, b) => a.seq - b.seq),
 });
 
-const transportWith = history => {
-	const task = entity({ ...taskPlan, ...history.task });
+const checkedAndOrdered = schema =>
+	schema.superRefine(refuseRepeatedIds).transform(inSeqOrder);
+
+const stopWith = (ofStop, ofTask) => {
+	const task = entity({ ...taskPlan, ...ofTask });
 	const tasks = atMost(LIMITS.tasksPerStop, "tasks", z.array(task)).default([]);
-	const stop = entity({ ...stopPlan, ...history.stop, tasks });
+	return entity({ ...stopPlan, ...ofStop, tasks });
+};
+
+const transportWith = (stop, ofTransport) => {
 	const stops = z.array(stop).min(1, "needs at least one stop");
 	return entity({
 		...transportPlan,
-		...history.transport,
+		...ofTransport,
 		stops: atMost(LIMITS.stopsPerTransport, "stops", stops),
-	})
-		.superRefine(refuseRepeatedIds)
-		.transform(inSeqOrder);
+	});
 };
 
-/** What the dispatcher owns. Statuses and results in the input are dropped. */
-export const planSchema = transportWith({
-	// A phone whose list of zones is older shows its own times, and so refuses none.
-	stop: {
-		timeZone: name
-			.refine(isKnownZone, "must be a time zone, such as Europe/Lisbon")
-			.optional(),
-	},
+// A phone whose list of zones is older shows its own times, and so refuses none.
+const plannedStop = stopWith({
+	timeZone: name
+		.refine(isKnownZone, "must be a time zone, such as Europe/Lisbon")
+		.optional(),
 });
 
+/** What the dispatcher owns. Statuses and results in the input are dropped. */
+export const planSchema = checkedAndOrdered(transportWith(plannedStop));
+
+const workedStop = stopWith(stopHistory, { results });
+
 /** A plan with what has happened so far, read into the form that `applyRecords` takes. */
-export const transportSchema = transportWith({
-	task: { results },
-	stop: stopHistory,
-	transport: transportHistory,
-}).transform(adoptTransport);
+export const transportSchema = checkedAndOrdered(
+	transportWith(workedStop, transportHistory),
+).transform(adoptTransport);
+
+const withUnreadStops = transportWith(z.unknown(), transportHistory);
+const withReadStops = checkedAndOrdered(z.unknown());
+
+/** `read(transportSchema, input)`, a stop at a time. */
+export function* readTransportInSteps(input) {
+	const parts = yield* readInSteps(withUnreadStops, input, "stops", workedStop);
+	const { value, error } = parts.error ? parts : read(withReadStops, parts.value);
+	return error ? { error } : { value: yield* adoptInSteps(value) };
+}
 
 /** All that a driver is told of a transport that is no longer theirs. */
 export const withdrawalSchema = entity({ id, withdrawnAt: time });

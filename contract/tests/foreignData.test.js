@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { LIMITS } from "../limits.js";
 import { read } from "../read.js";
-import { readChanges } from "../schemas/protocol.js";
+import { readChanges, readChangesInSteps } from "../schemas/protocol.js";
 import { transportSchema } from "../schemas/transports.js";
+import { inTurns } from "../steps.js";
 import { KIND } from "../vocabulary.js";
 import { minute, mustRead, planWith, readTransport, record, worked } from "./records.js";
 
@@ -125,16 +126,30 @@ for (const [message, change] of [
 	],
 ]) {
 	test(`a faulty transport gets the message: ${message}`, () => {
-		assert.equal(
-			read(transportSchema, sentAs(change)).error.slice(0, message.length),
-			message,
-		);
+		const { error } = read(transportSchema, sentAs(change));
+		assert.equal(error.slice(0, message.length), message);
+		const page = mustRead(readChanges({ cursor: 1, transports: [sentAs(change)] }));
+		assert.equal(page.unreadable[0].error, error);
 	});
 }
 
 test("a transport with the most stops allowed is read", () => {
 	const stops = manyStops(LIMITS.stopsPerTransport);
 	assert.equal(readTransport(sentAs(onTransport({ stops }))).stops.length, stops.length);
+});
+
+test("a long transport is read with a pause for each stop, and comes out the same", async () => {
+	const transport = sentAs(onTransport({ stops: manyStops(50).reverse() }));
+	let pauses = 0;
+	const page = await inTurns(
+		readChangesInSteps({ cursor: 1, transports: [transport] }),
+		async () => pauses++,
+	);
+	assert.deepEqual(mustRead(page).transports, [readTransport(transport)]);
+	assert.ok(
+		pauses >= 2 * transport.stops.length,
+		"one to read a stop, and one to settle it",
+	);
 });
 
 test("one bad entry in a page of changes hides no other", () => {

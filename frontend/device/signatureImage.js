@@ -1,5 +1,7 @@
 import { zlibSync } from "fflate";
 import encodeChunks from "png-chunks-encode";
+import { inTurns, mapInSteps } from "../../contract/steps.js";
+import { giveWay } from "./giveWay.js";
 
 const LONG_SIDE = 600;
 const PEN_RADIUS = 2;
@@ -8,8 +10,6 @@ const PEN_EDGE = PEN_RADIUS + 0.5;
 const BITS = 2;
 const WHITE = 3;
 const PER_BYTE = 4;
-// More than a usual signature has. A long scrawl must not hold the screen.
-const SEGMENTS_A_TURN = 400;
 
 const blankSheet = (width, height) => {
 	// Each row of a PNG starts with its filter, and 0 is none.
@@ -75,11 +75,10 @@ export const exportSignature = async ({ strokes, width, height }) => {
 		const points = stroke.map(([x, y]) => [x * scale, y * scale]);
 		return points.map((point, index) => [points[index - 1] ?? point, point]);
 	});
-	for (const [index, [from, to]] of segments.entries()) {
-		drawSegment(sheet, from, to);
-		if ((index + 1) % SEGMENTS_A_TURN === 0)
-			await new Promise(resolve => setTimeout(resolve));
-	}
+	await inTurns(
+		mapInSteps(segments, ([from, to]) => drawSegment(sheet, from, to)),
+		giveWay,
+	);
 	const bytes = Array.from(toPng(sheet), byte => String.fromCharCode(byte));
 	return { base64: btoa(bytes.join("")), mime: "image/png", extension: "png" };
 };

@@ -1,4 +1,5 @@
 import { files } from "../device/files.js";
+import { giveWay } from "../device/giveWay.js";
 import { newId } from "../device/ids.js";
 import { location } from "../device/location.js";
 import { notifications } from "../device/notifications.js";
@@ -13,12 +14,18 @@ import { followPhone } from "./followPhone.js";
 
 /** The one runtime, shared by the screens and the background tasks. */
 export const runtime = createRuntime({
-	api: createHttpApi({ address: serviceAddress.address, adapter: "xhr", appVersion }),
+	api: createHttpApi({
+		address: serviceAddress.address,
+		adapter: "xhr",
+		appVersion,
+		giveWay,
+	}),
 	storage,
 	vault,
 	files,
 	clock: systemClock,
 	newId,
+	giveWay,
 	location,
 	alerts: {
 		requestAccess: notifications.requestAccess,

@@ -1,6 +1,8 @@
 import { applyMiddleware } from "@reduxjs/toolkit";
 import { withExtraArgument } from "redux-thunk";
+import { inTurns } from "../../contract/steps.js";
 import { createLocalPushChannel } from "../services/pushChannel.js";
+import { joinStopsAhead } from "../store/slices/copyTransports.js";
 import { phoneChanged } from "../store/slices/phoneSlice.js";
 import { announceNews, presentAlert } from "../store/thunks/alertThunks.js";
 import { receiveOwnRecords } from "../store/thunks/copyOwnWork.js";
@@ -23,7 +25,7 @@ import { createStore } from "./createStore.js";
 
 /**
  * The app without its screens: one store, one writer and one sender. It takes the API and
- * the hardware, `{api, storage, vault, files, clock, newId, location, alerts}`, and so
+ * the hardware, `{api, storage, vault, files, clock, newId, location, alerts, giveWay}`, and so
  * also runs in Node.
  */
 export const createRuntime = hardware => {
@@ -78,6 +80,9 @@ export const createRuntime = hardware => {
 	const { dispatch } = store;
 
 	const started = loaded.then(async () => {
+		await Promise.allSettled([
+			inTurns(joinStopsAhead(store.getState().copy), hardware.giveWay),
+		]);
 		await Promise.allSettled([dispatch(tidyAfterLaunch()), dispatch(mendCopy())]);
 		await dispatch(restoreSession());
 		dispatch(phoneChanged({ started: true, storageFailing: false }));

@@ -40,7 +40,7 @@ const STORED_SLICES = {
 const never = () => new Promise(() => {});
 
 /** The stored state. It takes plain actions; the runtime adds the thunks. */
-export const createStore = ({ storage, clock }) => {
+export const createStore = ({ storage, clock, giveWay }) => {
 	const engines = {};
 	const reducer = { phone: phoneReducer };
 
@@ -61,6 +61,7 @@ export const createStore = ({ storage, clock }) => {
 			...layout,
 			storage,
 			clock,
+			giveWay,
 			onReadFailure: () => store.dispatch(phoneChanged({ storageFailing: true })),
 			onUnreadable: keys => store.dispatch(rowsUnreadable({ name, count: keys.length })),
 		});

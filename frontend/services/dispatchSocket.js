@@ -9,15 +9,16 @@ const INCOMING = [EVENT.transport, EVENT.message, EVENT.directive, EVENT.reading
 
 /**
  * One socket for one sign-in. `onRefused` says that the service turned it away, after
- * which it stays closed until `reconnect`.
+ * which it stays closed until `reconnect`. `auth` is `{token, appVersion}`: a browser's
+ * socket can carry no header.
  */
-export const openDispatchSocket = (address, token, listeners) => {
+export const openDispatchSocket = (address, auth, listeners) => {
 	const { onConnect, onEvent, onDrop, onRefused } = listeners;
 	// A path in the URL would be taken for a namespace.
 	const { origin, pathname } = new URL(address);
 	const socket = io(origin, {
 		path: `${pathname.replace(/\/$/, "")}/socket.io`,
-		auth: { token },
+		auth,
 		forceNew: true,
 		transports: ["websocket", "polling"],
 		tryAllTransports: true,

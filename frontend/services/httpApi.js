@@ -11,9 +11,10 @@ import { read } from "../../contract/read.js";
 import {
 	loginReplySchema,
 	readBatchReply,
-	readChanges,
-	temperaturesReplySchema,
+	readChangesInSteps,
+	readTemperaturesInSteps,
 } from "../../contract/schemas/protocol.js";
+import { inTurns } from "../../contract/steps.js";
 import { openDispatchSocket } from "./dispatchSocket.js";
 import { createUploader } from "./httpUploads.js";
 
@@ -40,28 +41,31 @@ const asApiError = ({ response }) => {
 
 const by = schema => data => read(schema, data);
 
-const readDatedChanges = (data, headers) => {
-	const { value, error } = readChanges(data);
+function* readDatedChanges(data, headers) {
+	const { value, error } = yield* readChangesInSteps(data);
 	const serviceTime = Date.parse(headers.date) || undefined;
 	return error ? { error } : { value: { ...value, serviceTime } };
-};
+}
 
 /**
  * The dispatch service's operations. Each rejects with an ApiError, and resolves only
  * with a reply that has the protocol's shape. Phones pass `adapter: "xhr"`, since only
- * that one uploads a file by its URI. A `signal` aborts its call.
+ * that one uploads a file by its URI. A `signal` aborts its call. A long reply is
+ * read in turns, with `giveWay` between them.
  */
 export const createHttpApi = ({
 	address,
 	adapter,
 	appVersion,
+	giveWay,
 	shortCallMs = SHORT_CALL_MS,
 	silenceMs = SILENCE_MS,
 }) => {
+	const version = appVersion ? { "X-App-Version": appVersion } : {};
 	const http = axios.create({
 		baseURL: address,
 		adapter,
-		headers: { Accept: "application/json", "X-App-Version": appVersion },
+		headers: { Accept: "application/json", ...version },
 	});
 	const timeFor = bytes => Math.ceil(shortCallMs + bytes / SLOWEST_BYTES_PER_MS);
 
@@ -79,13 +83,13 @@ export const createHttpApi = ({
 		const { data, headers } = await send(token, request);
 		if (!readReply) return undefined;
 		if (typeof data !== "object") throw unreadableError();
-		const { value, error } = readReply(data, headers);
+		const { value, error } = await readReply(data, headers);
 		if (error) throw unreadableError(error);
 		return value;
 	};
 
 	/** A download may take as long as it needs, while bytes keep coming. */
-	const download = async (token, { signal, ...request }, readReply) => {
+	const download = async (token, { signal, ...request }, stepsOfReading) => {
 		const silence = new AbortController();
 		let timer;
 		let isOver = false;
@@ -100,6 +104,7 @@ export const createHttpApi = ({
 			onDownloadProgress: waitAfresh,
 		};
 		try {
+			const readReply = (...reply) => inTurns(stepsOfReading(...reply), giveWay);
 			return await call(token, { ...request, ...limits }, readReply);
 		} finally {
 			isOver = true;
@@ -125,7 +130,7 @@ export const createHttpApi = ({
 		fetchTemperatures: async (token, { vehicleId, from, to }) => {
 			const params = { vehicleId, from, to };
 			const request = { url: "/temperatures", params };
-			return (await download(token, request, by(temperaturesReplySchema))).temperatures;
+			return (await download(token, request, readTemperaturesInSteps)).temperatures;
 		},
 
 		sendRecords: async (token, records, signal, sentAt) => {
@@ -151,10 +156,11 @@ export const createHttpApi = ({
 			const isOurs = url.origin === new URL(address).origin;
 			return {
 				url: url.href,
-				headers: isOurs ? { Authorization: `Bearer ${token}` } : {},
+				headers: isOurs ? { Authorization: `Bearer ${token}`, ...version } : {},
 			};
 		},
 
-		openSocket: (token, listeners) => openDispatchSocket(address, token, listeners),
+		openSocket: (token, listeners) =>
+			openDispatchSocket(address, { token, appVersion }, listeners),
 	};
 };

@@ -5,27 +5,29 @@ const MARGIN = { left: 44, right: 8, top: 12, bottom: 28 };
 const SHORTEST_GAP_MS = 30 * 60 * 1000;
 const GAP_IN_USUAL_STEPS = 4;
 
-const usualStep = times => {
-	const sample = times.slice(0, 200);
+const usualStep = readings => {
+	const sample = readings.slice(0, 200).map(({ at }) => Date.parse(at));
 	const steps = sample.slice(1).map((time, index) => time - sample[index]);
 	return steps.sort((a, b) => a - b)[Math.floor((steps.length - 1) / 2)] ?? 0;
 };
 
 /** Each pixel column keeps its lowest and highest reading, so that no spike is lost. */
-const columnsOf = (readings, xOf) => {
-	const times = readings.map(({ at }) => Date.parse(at));
-	const gap = Math.max(SHORTEST_GAP_MS, GAP_IN_USUAL_STEPS * usualStep(times));
+const columnsOf = (readings, xOf, timeOf) => {
+	const gap = Math.max(SHORTEST_GAP_MS, GAP_IN_USUAL_STEPS * usualStep(readings));
 	const columns = [];
-	readings.forEach(({ celsius }, index) => {
-		const x = Math.round(xOf(times[index]));
-		const column = columns.at(-1);
-		if (column?.x === x) {
-			column.low = Math.min(column.low, celsius);
-			column.high = Math.max(column.high, celsius);
-		} else {
-			const joined = times[index] - times[index - 1] <= gap;
-			columns.push({ x, low: celsius, high: celsius, joined });
+	let column;
+	// As text, like the readings' times, so that only those at a column's edge are parsed.
+	let columnEnd = "";
+	readings.forEach(({ at, celsius }, index) => {
+		if (at >= columnEnd) {
+			const time = Date.parse(at);
+			const x = Math.round(xOf(time));
+			const joined = time - Date.parse(readings[index - 1]?.at) <= gap;
+			columns.push((column = { x, low: celsius, high: celsius, joined }));
+			columnEnd = new Date(Math.ceil(timeOf(x + 0.5))).toISOString();
 		}
+		if (celsius < column.low) column.low = celsius;
+		if (celsius > column.high) column.high = celsius;
 	});
 	return columns;
 };
@@ -36,7 +38,9 @@ export const layOutChart = ({ readings, min, max }, { from, to }, { width, heigh
 	const reach = Math.max(1, Math.ceil(Math.max(max - middle, middle - min)));
 	const [left, right] = [MARGIN.left, width - MARGIN.right];
 	const [top, bottom] = [MARGIN.top, height - MARGIN.bottom];
-	const xOf = time => left + ((time - from) / (to - from || 1)) * (right - left);
+	const msPerDot = (to - from || 1) / Math.max(right - left, 1);
+	const xOf = time => left + (time - from) / msPerDot;
+	const timeOf = x => from + (x - left) * msPerDot;
 	const yOf = celsius =>
 		Number(
 			(top + ((middle + reach - celsius) / (2 * reach)) * (bottom - top)).toFixed(1),
@@ -47,7 +51,7 @@ export const layOutChart = ({ readings, min, max }, { from, to }, { width, heigh
 	return {
 		left,
 		right,
-		path: columnsOf(readings, xOf)
+		path: columnsOf(readings, xOf, timeOf)
 			.map(
 				({ x, low, high, joined }) =>
 					`${joined ? "L" : "M"}${x} ${yOf(low)}V${yOf(high)}`,

@@ -1,13 +1,17 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { isUnread } from "../../../contract/vocabulary.js";
-import { isOlderThan, unlessIdleFor } from "./ageing.js";
+import { unlessIdleFor } from "./ageing.js";
 import { changeEntries, entriesIn } from "./pages.js";
 
 const byId = entry => entry.id;
 
-const datedBy = (field, days) => (entry, now) =>
-	isOlderThan(days, Date.parse(entry[field]), now) ? undefined : entry;
+// The times are all in UTC, and comparing a week of readings as text is quicker than parsing them.
+const datedBy = (field, days) => now => {
+	const oldest = new Date(now - days * millisecondsInDay).toISOString();
+	return entry => (entry[field] < oldest ? undefined : entry);
+};
 
-const idleFor = (days, isInUse) => (entry, now, pages) =>
+const idleFor = (days, isInUse) => (now, pages) => entry =>
 	isInUse(entry, pages) ? entry : unlessIdleFor(days, entry, now);
 
 // The next refuel's odometer is held against the last one, however old.
@@ -36,4 +40,4 @@ export const PAGED_LISTS = {
 export const entriesOfList = (pages, list) => entriesIn(pages, PAGED_LISTS[list].keyOf);
 
 export const sweepList = (pages, { sweep }, now) =>
-	changeEntries(pages, entry => sweep(entry, now, pages));
+	changeEntries(pages, sweep(now, pages));

@@ -2,6 +2,7 @@ import isEqual from "fast-deep-equal";
 import { groupBy, indexById } from "../../../contract/apply/entries.js";
 import { settleStop } from "../../../contract/apply/settleStop.js";
 import { settleTransport } from "../../../contract/apply/settleTransport.js";
+import { mapInSteps } from "../../../contract/steps.js";
 import { isFinished } from "../../../contract/vocabulary.js";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
 import { isOlderThan } from "./ageing.js";
@@ -24,9 +25,36 @@ const rowsOfStop = (transportId, { tasks, problems, changedAfterSigning, ...stop
 		tasks: tasks.slice(part * TASKS_PER_ROW, (part + 1) * TASKS_PER_ROW),
 	}));
 
-// Each stop that was joined from rows and those rows, looked up by either.
+// Each stop and its rows, looked up by either.
 const rowsByStop = new WeakMap();
 const stopByFirstRow = new WeakMap();
+
+const remember = (stop, rows) => {
+	stopByFirstRow.set(rows[0], stop);
+	rowsByStop.set(stop, rows);
+};
+
+const splitStop = (transportId, stop) => {
+	if (!rowsByStop.has(stop)) remember(stop, rowsOfStop(transportId, stop));
+	return rowsByStop.get(stop);
+};
+
+/** Steps that put the copy's own stops in place of equal ones, so that what follows can skip them. */
+export function* withKnownStops(received, copied) {
+	const known = indexById(copied);
+	const transports = [];
+	for (const transport of received) {
+		const before = indexById(known.get(transport.id)?.stops ?? []);
+		const reuse = stop =>
+			isEqual(stop, before.get(stop.id)) ? before.get(stop.id) : stop;
+		transports.push(
+			transport.stops
+				? { ...transport, stops: yield* mapInSteps(transport.stops, reuse) }
+				: transport,
+		);
+	}
+	return transports;
+}
 
 const putIfChanged = (rowsById, row) =>
 	!isEqual(row, rowsById.get(row.id)) && Boolean(rowsById.set(row.id, row));
@@ -40,9 +68,7 @@ export const mergeTransports = (copy, transports, now) => {
 	for (const { stops, routePolyline, speedCameras, ...fields } of transports) {
 		const { id } = fields;
 		const old = heads.get(id);
-		const rows = indexById(
-			stops.flatMap(stop => rowsByStop.get(stop) ?? rowsOfStop(id, stop)),
-		);
+		const rows = indexById(stops.flatMap(stop => splitStop(id, stop)));
 		for (const rowId of old?.rowIds ?? []) if (!rows.has(rowId)) stopRows.delete(rowId);
 
 		const changedRows = [...rows.values()].filter(row => putIfChanged(stopRows, row));
@@ -77,9 +103,22 @@ const joinStop = rows => {
 	const known = stopByFirstRow.get(rows[0]);
 	if (known && hasSameEntries(rowsByStop.get(known), rows)) return known;
 	const stop = settleStop({ ...rows[0].stop, tasks: rows.flatMap(row => row.tasks) });
-	stopByFirstRow.set(rows[0], stop);
-	rowsByStop.set(stop, rows);
+	remember(stop, rows);
 	return stop;
+};
+
+// A kill in mid-write can leave a row missing until the next fetch.
+const rowsNamed = (rowIds, rowsById) =>
+	rowIds.flatMap(rowId => rowsById.get(rowId) ?? []);
+
+const byStop = rows =>
+	[...groupBy(rows, row => row.stopId).values()].filter(([first]) => first.stop);
+
+/** Steps that spare the first screen most of the work of `assembleTransports`. */
+export const joinStopsAhead = ({ transports, stops }) => {
+	const rowsById = indexById(stops);
+	const groups = transports.flatMap(({ rowIds }) => byStop(rowsNamed(rowIds, rowsById)));
+	return mapInSteps(groups, joinStop);
 };
 
 // A transport none of whose rows has changed stays the same object.
@@ -89,15 +128,12 @@ export const assembleTransports = (heads, routes, stopRows) => {
 	const routesById = indexById(routes);
 	const rowsById = indexById(stopRows);
 	const assemble = (fields, route, rows) => {
-		const stops = [...groupBy(rows, row => row.stopId).values()]
-			.filter(([first]) => first.stop)
-			.map(joinStop);
+		const stops = byStop(rows).map(joinStop);
 		return stops.length > 0 ? [settleTransport({ ...route, ...fields, stops })] : [];
 	};
 	return heads.flatMap(({ id, fields, rowIds }) => {
-		// A kill in mid-write can leave a row missing until the next fetch.
 		const route = routesById.get(id) ?? NO_ROUTE;
-		const rows = rowIds.flatMap(rowId => rowsById.get(rowId) ?? []);
+		const rows = rowsNamed(rowIds, rowsById);
 		const parts = [route, ...rows];
 		if (!hasSameEntries(assembled.get(fields)?.parts ?? [], parts))
 			assembled.set(fields, { parts, transports: assemble(fields, route, rows) });

@@ -17,7 +17,7 @@ export const isWholePage = page => Array.isArray(page.entries);
 export const entriesIn = (pages, keyOf) => {
 	const byKey = new Map();
 	for (const page of pages)
-		for (const [key, entry] of indexOf(page, keyOf)) byKey.set(key, entry);
+		indexOf(page, keyOf).forEach((entry, key) => byKey.set(key, entry));
 	return [...byKey.values()];
 };
 

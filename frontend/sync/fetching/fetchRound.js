@@ -1,3 +1,6 @@
+import { inTurns } from "../../../contract/steps.js";
+import { selectCopiedTransports } from "../../store/selectors/viewSelectors.js";
+import { withKnownStops } from "../../store/slices/copyTransports.js";
 import { contactMade } from "../../store/slices/lastKnownSlice.js";
 import { selectVehicleId } from "../../store/slices/sessionSlice.js";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
@@ -19,6 +22,7 @@ export const createFetchRound = (parts, app) => {
 		commit,
 		clock,
 		downloads,
+		giveWay,
 	} = parts;
 	let prunedAt = -Infinity;
 
@@ -33,11 +37,16 @@ export const createFetchRound = (parts, app) => {
 			now = page.serviceTime;
 			// First, so that what the page no longer shows stays on the screen.
 			if (await app.resendLost(page)) acknowledged = null;
+			const transports = await inTurns(
+				withKnownStops(page.transports, selectCopiedTransports(getState())),
+				giveWay,
+			);
 			if (signal.aborted) return;
 			const readings = readingsIn(getState());
-			news.push(...app.receivePage(page, vehicleId));
+			news.push(...app.receivePage({ ...page, transports }, vehicleId));
 			app.receiveOwnRecords(page.records, now);
 			if (!hasSameEntries(readings, readingsIn(getState()))) onReadings();
+			await giveWay?.();
 			await commit("copy");
 		};
 
@@ -52,9 +61,11 @@ export const createFetchRound = (parts, app) => {
 		downloads.fetchAhead();
 		if (acknowledged)
 			await app.retire(acknowledged, { vehicleId, signal, now }).catch(asSaveFailure);
+		await giveWay?.();
 		if (!signal.aborted && Math.abs(now - prunedAt) > PRUNE_EVERY_MS) {
 			prunedAt = now;
 			await app.prune(now);
+			await giveWay?.();
 		}
 		await Promise.allSettled(["copy", "outbox", "session", "lastKnown"].map(commit));
 	};

@@ -1,7 +1,7 @@
 const SMALLEST = 8 * 1024;
 const AT_FIRST = 64 * 1024;
 // Under the 1 MB that proxies allow by default, and quick for a phone to read and encode.
-const LARGEST = 512 * 1024;
+export const LARGEST_PIECE = 512 * 1024;
 
 // How fast pieces grow, and how long one should take, by what the last broken one showed.
 const UNTRIED = { growth: 2, aimedForMs: 10_000 };
@@ -14,7 +14,7 @@ const LOSES_ALL = { growth: 1.25, aimedForMs: 10_000 };
  */
 export const createPieceSize = () => {
 	let size = AT_FIRST;
-	let ceiling = LARGEST;
+	let ceiling = LARGEST_PIECE;
 	let path = UNTRIED;
 
 	const set = wanted => {
@@ -42,7 +42,7 @@ export const createPieceSize = () => {
 		askForLess: bytes => {
 			const isPossible = bytes > SMALLEST;
 			// If not even the least will do, the size of the pieces was not the trouble.
-			ceiling = isPossible ? Math.min(ceiling, bytes / 2) : LARGEST;
+			ceiling = isPossible ? Math.min(ceiling, bytes / 2) : LARGEST_PIECE;
 			set(size);
 			return isPossible;
 		},

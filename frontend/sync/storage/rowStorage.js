@@ -1,3 +1,4 @@
+import { inTurns, mapInSteps } from "../../../contract/steps.js";
 import { createTurns } from "../../utils/turns.js";
 import { readRows } from "./readRows.js";
 
@@ -29,6 +30,7 @@ export const createRowStorage = ({
 	movesEntries,
 	ownFiles = [],
 	onUnreadable,
+	giveWay,
 	...io
 }) => {
 	const prefix = `${name}/`;
@@ -105,7 +107,7 @@ export const createRowStorage = ({
 
 	const getItem = async () => {
 		const state = Object.fromEntries(Object.keys(tables).map(table => [table, []]));
-		for (const [key, text] of await readRows(io, prefix)) {
+		const takeRow = ([key, text]) => {
 			const [field] = key.slice(prefix.length).split("/");
 			const row = parseRow(text);
 			if (text.length >= OWN_FILE_LENGTH) longKeys.add(key);
@@ -113,7 +115,8 @@ export const createRowStorage = ({
 			else if (!(field in tables)) state[field] = row;
 			else if (row?.id !== undefined && tables[field](row)) state[field].push(row);
 			else unreadableKeys.push(key);
-		}
+		};
+		await inTurns(mapInSteps(await readRows(io, prefix), takeRow), giveWay);
 		for (const table of Object.keys(tables))
 			state[table].sort((a, b) => a.seq - b.seq || 0);
 		if (unreadableKeys.length > 0) onUnreadable(unreadableKeys);

@@ -91,4 +91,9 @@ export const timerGlobals = {
 	setInterval: forApp(nodeGlobals.setInterval, { repeats: true }),
 	clearTimeout: clear,
 	clearInterval: clear,
+	// React Native's scheduler runs this one, also while Android's timers stand still.
+	requestIdleCallback: callback => {
+		const { run } = world;
+		nextTurn().then(() => run.isAlive && callback());
+	},
 };

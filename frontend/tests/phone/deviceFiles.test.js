@@ -5,6 +5,7 @@ import { pickPhoto, recoverPhoto, takePhoto } from "../../device/photos.js";
 import { exportSignature } from "../../device/signatureImage.js";
 import { openFile } from "../../device/viewer.js";
 import { phone } from "../doubles/phone.js";
+import { settle } from "../doubles/timers.js";
 
 const isAndroid = phone.platform === "android";
 
@@ -102,6 +103,18 @@ describe("files", () => {
 		expect(phone.opened[0].uri).toMatch(/\/viewing\/[^/]*Note%201\.pdf$/);
 		expect(String(phone.opened[0].content)).toBe("%PDF");
 	});
+
+	test("a file still opens after a viewer was swiped away with the app", async () => {
+		await files.keepBase64(btoa("%PDF"), "kept");
+		phone.loseResults();
+		openFile("kept");
+		await settle();
+		phone.goToBackground();
+		phone.loseResults(false);
+		phone.goToForeground();
+		await openFile("kept");
+		expect(phone.opened).toHaveLength(2);
+	});
 });
 
 describe("signatures", () => {
@@ -122,7 +135,8 @@ describe("signatures", () => {
 		expect(pixel(250, 70)).toEqual([255, 255, 255, 255]);
 	});
 
-	test("a scrawl across the whole pad is about 10 kB", async () => {
+	test("a scrawl across the whole pad is about 10 kB, and needs no timer", async () => {
+		phone.freezeTimers();
 		const scrawl = Array.from({ length: 600 }, (_, step) => [
 			30 + step / 2 + 25 * Math.cos(step / 7),
 			120 + 90 * Math.sin(step / 7) * Math.cos(step / 45),

@@ -14,7 +14,7 @@ let token;
 
 beforeAll(async () => {
 	service = await startService();
-	api = createHttpApi({ address: service.url, adapter: "xhr" });
+	api = createHttpApi({ address: service.url, adapter: "xhr", appVersion: "1.2.3" });
 	const { password } = service;
 	({ token } = await api.login({ companyCode: "DEMO", username: "paid", password }));
 });
@@ -39,12 +39,18 @@ test("a signature reaches the bundled service and comes back the same", async ()
 	});
 	await files.download(api.mediaRequest(token, media), "copy.png");
 	expect(phone.readFile("copy.png").toString("base64")).toBe(base64);
+	expect(phone.requests.map(({ headers }) => headers["X-App-Version"])).toEqual([
+		"1.2.3",
+		"1.2.3",
+	]);
 });
 
 test("the socket hears the dispatcher, whose own line airplane mode leaves open", async () => {
 	const onEvent = jest.fn();
+	const send = jest.spyOn(WebSocket.prototype, "send");
 	const socket = api.openSocket(token, { onEvent });
 	await waitFor(() => expect(socket.isConnected()).toBe(true), PATIENT);
+	expect(send.mock.calls.join()).toContain('"appVersion":"1.2.3"');
 	await service.dispatcher.sendMessage("paid", { text: "Gate 4" });
 	await waitFor(() => expect(onEvent).toHaveBeenCalled(), PATIENT);
 	phone.setAirplaneMode(true);

@@ -47,8 +47,8 @@ export const readingsIn = (readings, vehicleId, { from, to }) => {
 export const summarise = readings => {
 	let [min, max, total] = [Infinity, -Infinity, 0];
 	for (const { celsius } of readings) {
-		min = Math.min(min, celsius);
-		max = Math.max(max, celsius);
+		if (celsius < min) min = celsius;
+		if (celsius > max) max = celsius;
 		total += celsius;
 	}
 	return { min, max, mean: total / readings.length };

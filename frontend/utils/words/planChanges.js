@@ -1,5 +1,5 @@
 import isEqual from "fast-deep-equal";
-import { compact, indexById } from "../../../contract/apply/entries.js";
+import { indexById } from "../../../contract/apply/entries.js";
 import { countOf } from "../../../contract/proof/format.js";
 import {
 	describeExpected,
@@ -36,16 +36,21 @@ const STOP_CHANGES = [
 	[["instructions"], ({ instructions = "none" }) => `new instructions, ${instructions}`],
 ];
 
-const pick = (entry, fields) =>
-	compact(Object.fromEntries(fields.map(field => [field, entry[field]])));
+const pick = (entry, fields) => {
+	const picked = { id: entry.id };
+	for (const field of fields)
+		if (entry[field] !== undefined) picked[field] = entry[field];
+	return picked;
+};
+
 const fieldsOf = rules => rules.flatMap(([fields]) => fields);
 
 /** As much of a transport as `describePlanChanges` compares. */
 export const outlineOf = transport => ({
-	...pick(transport, ["id", "reference", "withdrawnAt", ...fieldsOf(TRANSPORT_CHANGES)]),
+	...pick(transport, ["reference", "withdrawnAt", ...fieldsOf(TRANSPORT_CHANGES)]),
 	stops: transport.stops.map(stop => ({
-		...pick(stop, ["id", ...fieldsOf(STOP_CHANGES)]),
-		tasks: stop.tasks.map(task => pick(task, ["id", ...TASK_FIELDS])),
+		...pick(stop, fieldsOf(STOP_CHANGES)),
+		tasks: stop.tasks.map(task => pick(task, TASK_FIELDS)),
 	})),
 });
 
@@ -121,7 +126,7 @@ export const describePlanChanges = (before, after) => {
 		...(isEqual(idsOf(kept), idsOf(keptInOldOrder))
 			? []
 			: ["The stops are in a new order."]),
-		...kept.flatMap(stopChanges),
+		...kept.filter(stop => stop !== old.get(stop.id)).flatMap(stopChanges),
 		...changesBy(TRANSPORT_CHANGES, before, after),
 	];
 };

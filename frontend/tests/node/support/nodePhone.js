@@ -21,6 +21,7 @@ export const createNodePhone = ({
 	credentialsFor,
 	platform,
 	capBytes,
+	giveWay,
 }) => {
 	let life;
 	let lastFixTime = clock.now;
@@ -84,6 +85,7 @@ export const createNodePhone = ({
 				files: guard(phone.files),
 				alerts: phone.alerts,
 				newId,
+				giveWay,
 				clock: {
 					now: () => clock.now + phone.clockSkewMs,
 					setTimeout: (callback, ms) =>

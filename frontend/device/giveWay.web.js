@@ -1,0 +1,2 @@
+// A browser compiles its JavaScript, so nothing here takes long enough to need it.
+export const giveWay = () => undefined;
