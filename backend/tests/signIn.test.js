@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { promisify } from "node:util";
 import { gzip } from "node:zlib";
+import { createHttpApi } from "../../frontend/services/httpApi.js";
 import { openDatabase } from "../config/database.js";
 import { createAccountModel } from "../models/account.model.js";
 import { createSettingModel } from "../models/setting.model.js";
@@ -122,4 +123,15 @@ test("a company code and a username are found however a keypad writes them", asy
 	const { api, password } = await useService(t);
 	const typed = { companyCode: "ｄｅｍｏ", username: "\u200fＰａｉｄ", password };
 	assert.equal((await api.login(typed)).driver.id, "paid");
+});
+
+test("the app waits a minute for a sign-in, which may stand in line behind a fleet's", async () => {
+	const limits = [];
+	const adapter = async ({ timeout }) => {
+		limits.push(timeout);
+		throw new Error("No answer");
+	};
+	const api = createHttpApi({ address: "http://127.0.0.1", adapter });
+	await Promise.allSettled([api.login({}), api.logout("token")]);
+	assert.deepEqual(limits, [60_000, 20_000]);
 });

@@ -20,6 +20,8 @@ import { createUploader } from "./httpUploads.js";
 
 const SHORT_CALL_MS = 20_000;
 const SILENCE_MS = 60_000;
+// At a shift's start, it waits its turn behind a whole fleet's password checks.
+const SHORT_CALLS_PER_SIGN_IN = 3;
 const LARGEST_DOWNLOAD_BYTES = 10 * LIMITS.jsonBytes;
 // Android's timeout covers the whole call, so it must leave time for a 16 kbit/s link.
 const SLOWEST_BYTES_PER_MS = 2;
@@ -118,7 +120,12 @@ export const createHttpApi = ({
 		login: credentials =>
 			call(
 				null,
-				{ method: "post", url: "/auth/login", data: credentials },
+				{
+					method: "post",
+					url: "/auth/login",
+					data: credentials,
+					timeout: SHORT_CALLS_PER_SIGN_IN * shortCallMs,
+				},
 				by(loginReplySchema),
 			),
 
