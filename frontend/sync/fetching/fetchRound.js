@@ -67,6 +67,8 @@ export const createFetchRound = (parts, app) => {
 			await app.prune(now);
 			await giveWay?.();
 		}
-		await Promise.allSettled(["copy", "outbox", "session", "lastKnown"].map(commit));
+		await Promise.allSettled(
+			["copy", "outbox", "sent", "session", "lastKnown"].map(commit),
+		);
 	};
 };

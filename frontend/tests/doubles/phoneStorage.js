@@ -146,6 +146,7 @@ const open = (disk, { platform, capBytes }) => {
 		capBytes,
 		bytesWritten: 0,
 		usedBytes: () => disk.bytes,
+		textOnDisk: () => [disk.manifest, ...disk.rows.values()].join(),
 
 		/**
 		 * Called with `{operation, step, key}` before each step: begin; row and commit on

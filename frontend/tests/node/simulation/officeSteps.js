@@ -22,10 +22,10 @@ const openOffice = run => {
 	return office;
 };
 
-// Positions reach the phone's disk again only with the fetch after their acknowledgement.
+// Positions reach the phone's disk again only with a write that works, after the fetch that
+// follows their acknowledgement.
 const excusePositionsInMemory = ({ phone, ledger }) => {
-	const { outbox, sent } = phone.state();
-	const kept = JSON.stringify([outbox.positions, sent.pages]);
+	const kept = phone.storage.textOnDisk();
 	for (const id of ledger.positions) if (!kept.includes(id)) ledger.positions.delete(id);
 };
 
