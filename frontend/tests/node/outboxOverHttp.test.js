@@ -89,8 +89,11 @@ const startShift = async (t, { direct, proxy, shortCallMs } = {}) => {
 	});
 	t.after(() => [phone.kill(), gateway.close(), front?.close()] && service.stop());
 
-	/** Each look at the condition lets `stepMs` pass on the phone. */
-	const until = async (isMet, stepMs = 0) => {
+	/**
+	 * Each look at the condition lets `stepMs` pass on the phone. Some must: a timer of 0 ms
+	 * that a reply sets while the clock is being moved is due only 1 ms later.
+	 */
+	const until = async (isMet, stepMs = 1) => {
 		while (!isMet())
 			await sleep(5, null, { signal: t.signal }).then(() => clock.tickAsync(stepMs));
 	};
@@ -101,7 +104,6 @@ const startShift = async (t, { direct, proxy, shortCallMs } = {}) => {
 
 	const receivedIds = async () =>
 		(await service.dispatcher.records("paid")).map(({ id }) => id);
-	// The clock moves a little anyway, so that a request that fails by chance is tried again.
 	const untilSent = (stepMs = 20) => until(() => phone.counts().waiting === 0, stepMs);
 	const answerRecords = answer => {
 		gateway.answer = (path, forward) =>
