@@ -1,7 +1,8 @@
+import { indexById } from "../../contract/apply/entries.js";
 import { EMPTY_HISTORY } from "../../contract/apply/settleStop.js";
 
 /*
- * How each slice that was stored in format 1 is read. iOS can be killed with only some rows
+ * How each slice that was stored in format 1 is read. A kill can come with only some rows
  * rewritten, so each function must also leave alone what it has already changed.
  */
 
@@ -43,7 +44,7 @@ const keptApart = notice =>
 const copy = ({ cursor, ...rest }) => ({
 	...rest,
 	stops: withHistories(rest.stops, rest.transports),
-	notices: rest.notices.map(keptApart),
+	notices: [...indexById(rest.notices.map(keptApart)).values()],
 	cursor:
 		cursor?.since === undefined
 			? (cursor ?? null)

@@ -34,6 +34,7 @@ export const createRowStorage = ({
 	...io
 }) => {
 	const prefix = `${name}/`;
+	const formatKey = `${prefix}_persist`;
 	const longKeys = new Set();
 	const doubtfulKeys = new Set();
 	let unreadableKeys = [];
@@ -81,19 +82,25 @@ export const createRowStorage = ({
 		nextWrite = undefined;
 		const state = wanted;
 		// After a failed write, iOS's manifest can be stale on disk. Only a short row saves it.
-		if (doubtfulKeys.size > 0) doubtfulKeys.add(`${prefix}_persist`);
-		const removals = [];
-		const pairs = [];
+		if (doubtfulKeys.size > 0) doubtfulKeys.add(formatKey);
+		const isNewFormat = onDisk._persist?.version < state._persist?.version;
+		const [removals, pairs, lastPairs] = [[], [], []];
 		for (const [key, row] of changesTo(state)) {
 			// Until the write is known to have worked, the row could hold either value.
 			doubtfulKeys.add(key);
 			if (row === undefined) removals.push(key);
-			else pairs.push([key, textOf(key, row)]);
+			else
+				(isNewFormat && key === formatKey ? lastPairs : pairs).push([
+					key,
+					textOf(key, row),
+				]);
 		}
 		const remove = () => removals.length > 0 && io.storage.multiRemove(removals);
 		const set = () => pairs.length > 0 && io.storage.multiSet(pairs);
 		// Otherwise removals go first, so that they can make room on a full phone.
 		for (const step of movesEntries ? [set, remove] : [remove, set]) await step();
+		// iOS writes on past a row that fails, so the format is raised only once all rows have it.
+		if (lastPairs.length > 0) await io.storage.multiSet(lastPairs);
 		for (const key of removals) longKeys.delete(key);
 		doubtfulKeys.clear();
 		onDisk = state;

@@ -82,6 +82,55 @@ for (const platform of PLATFORMS) {
 	});
 }
 
+for (const platform of PLATFORMS) {
+	test(`format 1 opens whole on ${platform} after a kill, or a failed write and a kill, at any step of its conversion`, async () => {
+		const fixture = fixtureOf(1);
+		fixture.rows["copy/notices/plan T1"] = {
+			id: "plan T1",
+			transportId: "T1",
+			title: "T1 has changed",
+			lines: ["A stop was added."],
+		};
+		const shownAfter = async mishap => {
+			const { phone, pass, goOffline } = await phoneHolding(fixture, platform);
+			goOffline();
+			let steps = 0;
+			phone.launch({
+				onStorageStep: ({ operation }) =>
+					/Set|Remove/.test(operation) ? mishap(++steps, phone) : undefined,
+			});
+			await pass();
+			await phone.launch();
+			const { copy, drafts } = phone.state();
+			const shown = {
+				transport: phone.select(selectTransport, "T1"),
+				notices: copy.notices,
+				cursor: copy.cursor,
+				drafts: drafts.drafts.map(({ values, files }) => [values, files]),
+				counts: phone.counts(),
+				files: await phone.files.list(),
+			};
+			return { steps, shown };
+		};
+
+		const { steps, shown } = await shownAfter(() => {});
+		assert.ok(steps > 10);
+		for (let last = 1; last <= steps; last++) {
+			const kill = (step, phone) => step === last && phone.kill();
+			const failThenKill = (step, phone) => {
+				if (step > last + 1) phone.kill();
+				if (step === last) throw new Error("No space left on device");
+			};
+			for (const mishap of [kill, failThenKill])
+				assert.deepEqual(
+					(await shownAfter(mishap)).shown,
+					shown,
+					`${mishap.name} ${last}`,
+				);
+		}
+	});
+}
+
 test("a transport that a former driver's closure finished in format 1 stays finished", async () => {
 	const fixture = fixtureOf(1);
 	const { fields } = fixture.rows["copy/transports/T1"];
