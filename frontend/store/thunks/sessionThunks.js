@@ -19,6 +19,7 @@ import {
 } from "../slices/sessionSlice.js";
 import { settingsChanged } from "../slices/settingsSlice.js";
 import { presentAlert } from "./alertThunks.js";
+import { dropStrayDownloads } from "./fileThunks.js";
 import { retryFailed } from "./recordThunks.js";
 import { openStatus } from "./statusThunks.js";
 
@@ -43,6 +44,7 @@ const claimCopy =
 		dispatch(copyEmptied());
 		await commit("copy");
 		await dropUnreadableCopy();
+		await dispatch(dropStrayDownloads());
 		dispatch(copyClaimed(owner));
 		await commit("copy");
 	};

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { obtainFile } from "../../store/thunks/fileThunks.js";
 import { markMessagesRead } from "../../store/thunks/messageThunks.js";
+import { endSession } from "../../store/thunks/sessionThunks.js";
 import { isTheFile } from "../../utils/rules/downloadRules.js";
 import { DAY, HOUR, MINUTE, startShift } from "./support/world.js";
 
@@ -51,6 +52,15 @@ test("a file from dispatch is fetched ahead, opens after a restart with no signa
 		await pass();
 		assert.equal((await phone.files.list()).length, files);
 	}
+});
+
+test("the next driver finds no file that was sent to the last one, though their first fetch fails", async () => {
+	const { api, phone } = await shiftWithPaper(() => PAPER);
+	await phone.dispatch(endSession());
+	assert.equal((await phone.files.list()).length, 1);
+	api.setFault({ offline: true, only: ["fetchChanges"] });
+	await phone.signIn("basic");
+	assert.deepEqual(await phone.files.list(), []);
 });
 
 test("a login page is not kept as the file, and is asked for ever more rarely", async () => {
