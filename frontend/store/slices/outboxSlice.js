@@ -55,7 +55,9 @@ const withPartsChanged = ({ items, positions }, { ids, deliveries }, change) => 
 
 const reopened = ({ lastError, setAside, ...part }) => ({ ...part, state: "pending" });
 
-const unsentPart = part => (part.state === "sent" ? { ...part, state: "pending" } : part);
+// What dispatch once had belongs on its record, even if the driver has corrected it since.
+const unsentPart = part =>
+	part.state === "sent" ? { ...part, state: "pending", redone: undefined } : part;
 
 const unsent = ({ fetchedAt, ...item }) => ({
 	...unsentPart(item),

@@ -7,7 +7,7 @@ import {
 	selectOwnSent,
 } from "../selectors/outboxSelectors.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
-import { namesIn } from "../slices/outboxItems.js";
+import { deliveryOf, namesIn } from "../slices/outboxItems.js";
 import { outboxActions } from "../slices/outboxSlice.js";
 import { joinTrails } from "../slices/positionRows.js";
 import {
@@ -82,6 +82,30 @@ const lossesIn = (state, page) => {
 	});
 };
 
+// By payload, which stays the same object while the item's state changes.
+const triedAgain = new WeakSet();
+
+/**
+ * Work on a transport that dispatch had lost was refused, and the page may have it again.
+ * Where the copy showed none of that work, only a service with a `history` is given a try, once.
+ */
+const retryRefusedWork =
+	(page, losses) =>
+	(dispatch, getState, { connection }) => {
+		const named = indexById(page.transports.filter(({ stops }) => stops && page.history));
+		const isWorthATry = ({ payload }) =>
+			losses.some(loss => loss.transportId === payload.transportId) ||
+			(named.has(payload.transportId) && !triedAgain.has(payload));
+		const refused = selectOwnItems(getState()).filter(
+			item => deliveryOf(item) === "failed" && isWorthATry(item),
+		);
+		if (refused.length === 0) return;
+		for (const { payload } of refused) triedAgain.add(payload);
+		const ids = refused.map(({ id }) => id);
+		dispatch(outboxActions.failuresReopened({ ids, deliveries: ["failed"] }));
+		connection.notify({ tryAtOnce: true });
+	};
+
 /**
  * Sends again, under the same ids, what a page shows that dispatch may have lost: because
  * the service says so, or because work has gone from a transport. Answers whether it did.
@@ -94,6 +118,7 @@ export const resendLost =
 		const isNewHistory =
 			page.history !== undefined && page.history !== selectHistory(state, owner);
 		const losses = lossesIn(state, page);
+		dispatch(retryRefusedWork(page, losses));
 		if (!isNewHistory && losses.length === 0) return false;
 
 		const kept = selectOwnSent(state);
@@ -106,18 +131,8 @@ export const resendLost =
 		const entries = kept.filter(entry => entry.fetchedAt >= since);
 		const isDoubtful = item =>
 			!item.fetchedAt || since < Infinity || losses.some(({ isLost }) => isLost(item));
-		const items = selectOwnItems(state);
-		dispatch(
-			outboxActions.sentReopened({ owner, entries, items: items.filter(isDoubtful) }),
-		);
-
-		// Work on a transport that dispatch had lost was refused, and now it has one again.
-		const ids = items
-			.filter(({ payload }) =>
-				losses.some(loss => loss.transportId === payload.transportId),
-			)
-			.map(({ id }) => id);
-		dispatch(outboxActions.failuresReopened({ ids, deliveries: ["failed"] }));
+		const items = selectOwnItems(getState()).filter(isDoubtful);
+		dispatch(outboxActions.sentReopened({ owner, entries, items }));
 
 		await commit("outbox");
 		connection.notify({ tryAtOnce: true });

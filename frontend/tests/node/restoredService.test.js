@@ -1,8 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { statusError } from "../../../contract/apiError.js";
 import { KIND } from "../../../contract/vocabulary.js";
+import { selectSetAsideCount } from "../../store/selectors/outboxSelectors.js";
 import { selectStop, selectTransport } from "../../store/selectors/viewSelectors.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
+import { setAside } from "../../store/thunks/recordThunks.js";
+import { saveResult } from "../../store/thunks/resultThunks.js";
 import { endSession } from "../../store/thunks/sessionThunks.js";
 import { acceptTransport } from "../../store/thunks/transportThunks.js";
 import { arriveAtStop } from "../../store/thunks/visitThunks.js";
@@ -162,6 +166,85 @@ test("work on a transport that the backup lacks shows as refused, and arrives on
 	assert.deepEqual(
 		[idsAt(dispatcher), phone.counts(), resultCount(phone)],
 		[all, NOTHING_UNSENT, 8],
+	);
+});
+
+test("work that is done after a restore, on a transport that the backup lacks, also arrives once it is sent anew", async () => {
+	const { api, phone, pass, dispatcher, receivedIds } = await startShift();
+	const [restore, plan] = [api.backUp(), planOf({ id: "T2" })];
+	dispatcher.putTransport(plan);
+	await pass(HOUR);
+	restore();
+	await phone.dispatch(acceptTransport("T2"));
+	await phone.dispatch(arriveAtStop({ ...FIRST_STOP, transportId: "T2" }));
+	await pass(HOUR);
+	assert.equal(phone.counts().failed, 2);
+
+	dispatcher.putTransport(plan);
+	await pass(HOUR);
+	assert.deepEqual(
+		[phone.counts(), receivedIds(KIND.accepted).length, receivedIds(KIND.arrived).length],
+		[NOTHING_UNSENT, 1, 1],
+	);
+});
+
+test("a service that sends a transport in every answer is not sent a refused record for each", async () => {
+	const { phone, pass } = await startShift();
+	phone.network = async (operation, proceed, token, query) => {
+		if (operation === "sendRecords") throw statusError(422);
+		return proceed(token, { ...query, since: undefined });
+	};
+	await phone.saveResult(1);
+	await pass(DAY);
+	assert.deepEqual([phone.counts().failed, sentIds(phone).length], [1, 2]);
+});
+
+test("a result that was delivered and then corrected is on the record again after a restore", async () => {
+	const { api, phone, pass, dispatcher, receivedIds } = await startShift();
+	const [restore, plan] = [api.backUp(), planOf({ id: "T2" })];
+	dispatcher.putTransport(plan);
+	await pass(SECOND);
+	const place = { ...FIRST_STOP, transportId: "T2" };
+	for (const value of ["PAL-1", "PAL-2"])
+		await phone.dispatch(saveResult(place, { taskId: "s1-1", fields: { value } }));
+	await pass(HOUR);
+	const both = receivedIds(KIND.result);
+	restore();
+	await pass(HOUR);
+	dispatcher.putTransport(plan);
+	await pass(HOUR);
+	assert.deepEqual([both.length, receivedIds(KIND.result)], [2, both]);
+});
+
+test("a restore in the middle of an upload loses no file, and sends nothing that was set aside", async () => {
+	const { api, phone, pass, dispatcher, receivedIds, newId } = await startShift();
+	const restore = api.backUp();
+	const [refused, whole, halfway] = await inTurn(3, number =>
+		phone.keepFile({ sizeBytes: number === 3 ? 5_000_000 : 100 }),
+	);
+	const [givenUp, withPhotos] = [await phone.saveResult(1), newId()];
+	phone.network = async (_operation, proceed, _token, sent) =>
+		sent.id === refused.id || sent[0]?.id === givenUp
+			? Promise.reject(statusError(415))
+			: proceed();
+	await pass(SECOND);
+	api.setFault({ delayMs: SECOND, only: ["uploadMedia"] });
+	await phone.saveResult(2, { id: withPhotos, files: [refused, whole, halfway] });
+	await pass(8 * SECOND);
+	await phone.dispatch(setAside([givenUp, withPhotos]));
+	assert.ok(phone.state().outbox.percentSent[halfway.id] > 20);
+
+	phone.network = null;
+	restore();
+	await pass(HOUR);
+	assert.deepEqual(receivedIds(KIND.result), [withPhotos]);
+	assert.deepEqual(
+		dispatcher.getTransport("T1").files.map(({ id, sizeBytes }) => [id, sizeBytes]),
+		[whole, halfway].map(({ id, sizeBytes }) => [id, sizeBytes]),
+	);
+	assert.deepEqual(
+		[phone.counts(), phone.select(selectSetAsideCount)],
+		[NOTHING_UNSENT, 2],
 	);
 });
 
