@@ -26,8 +26,9 @@ const LARGEST_DOWNLOAD_BYTES = 10 * LIMITS.jsonBytes;
 // Android's timeout covers the whole call, so it must leave time for a 16 kbit/s link.
 const SLOWEST_BYTES_PER_MS = 2;
 
-const readRetryAfter = header => {
-	const ms = /^\d+$/.test(header) ? header * 1000 : Date.parse(header) - Date.now();
+const readRetryAfter = ({ "retry-after": header, date }) => {
+	const now = Date.parse(date) || Date.now();
+	const ms = /^\d+$/.test(header) ? header * 1000 : Date.parse(header) - now;
 	return ms > 0 ? ms : undefined;
 };
 
@@ -37,7 +38,7 @@ const asApiError = ({ response }) => {
 	const { status, data, headers } = response;
 	if (outcomeOf(status) === "refused" && typeof data?.error !== "string")
 		return interceptedError(status);
-	const retryAfterMs = readRetryAfter(headers["retry-after"]);
+	const retryAfterMs = readRetryAfter(headers);
 	return statusError(status, { detail: data?.error, retryAfterMs });
 };
 

@@ -1,8 +1,16 @@
 import { Upload } from "tus-js-client";
-import { ApiError, outcomeOf, unreadableError } from "../../contract/apiError.js";
+import {
+	ApiError,
+	interceptedError,
+	outcomeOf,
+	unreadableError,
+} from "../../contract/apiError.js";
 
 // About this partial upload, and no word on the file: the next try asks where it stands.
 const OUT_OF_STEP = [404, 409, 410, 423];
+
+// About the endpoint, even in JSON: a gateway does not know the path or the method.
+const NOT_OFFERED = [404, 405];
 
 const isNotThere = ({ status }) => status === 500 || outcomeOf(status) === "refused";
 
@@ -13,8 +21,9 @@ const answerOf = async (request, call) => {
 		reply = await request(call);
 	} catch (error) {
 		if (call.method === "HEAD" && isNotThere(error)) return { status: error.status };
-		if (call.method !== "PATCH" || !OUT_OF_STEP.includes(error.status)) throw error;
-		throw new ApiError("An upload was interrupted.", { reached: true });
+		if (call.method === "PATCH" && OUT_OF_STEP.includes(error.status))
+			throw new ApiError("An upload was interrupted.", { reached: true });
+		throw NOT_OFFERED.includes(error.status) ? interceptedError(error.status) : error;
 	}
 	if (!reply.headers["tus-resumable"]) throw unreadableError();
 	// An endpoint may ignore the bytes that come with a creation.

@@ -10,7 +10,8 @@ const UPLOADS_AT_ONCE = 4;
 const MOST_OF_THE_WINDOW_BYTES = 300_000;
 
 export const fileLane = (parts, { signatures }) => {
-	const { dispatch, getOutbox, getUploadUrl, commit, files, resumer } = parts;
+	const { dispatch, getOutbox, commit, files, resumer } = parts;
+	const getUploadUrl = () => (resumer.goesWhole() ? undefined : parts.getUploadUrl());
 
 	// By what is left, so that the next file starts out of step and fills the others' round trips.
 	const shareOfWindow = ([{ id, sizeBytes }]) =>
@@ -39,7 +40,11 @@ export const fileLane = (parts, { signatures }) => {
 			if (!signal.aborted && percent !== getOutbox().percentSent[id])
 				dispatch(outboxActions.uploadProgressed({ fileId: id, percent }));
 		};
-		const { resume, retryInMs } = resumer.startTry(unit, { onMoved, onPartUrl });
+		const uploadUrl = getUploadUrl();
+		const { resume, retryInMs, doubtPieces } = resumer.startTry(unit, {
+			onMoved,
+			onPartUrl,
+		});
 
 		try {
 			// To the network layer, a missing file looks the same as no signal.
@@ -52,7 +57,7 @@ export const fileLane = (parts, { signatures }) => {
 				ownerId: item.id,
 				file: await files.formPart(name, { fileName, mime }),
 				sizeBytes,
-				uploadUrl: getUploadUrl(),
+				uploadUrl,
 				resume,
 				onProgress,
 			};
@@ -62,6 +67,8 @@ export const fileLane = (parts, { signatures }) => {
 			const soonMs = retryInMs(failure);
 			if (soonMs !== undefined) return { later: new Map(), failure, retryInMs: soonMs };
 			if (isRefusal(failure)) return answer({ error: failure.message });
+			if (uploadUrl && !signal.aborted)
+				doubtPieces(failure, () => link.sendRecords([], signal));
 			return { later: new Map([[id, failure.message]]), failure };
 		}
 	};

@@ -5,17 +5,23 @@ import { createServer } from "node:http";
 import { buffer } from "node:stream/consumers";
 import { after, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
-import { startProxy } from "../../../backend/tests/startProxy.js";
 import { shareProcess } from "../../../backend/tests/shareProcess.js";
+import { startProxy } from "../../../backend/tests/startProxy.js";
 import { LIMITS } from "../../../contract/limits.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { createHttpApi } from "../../services/httpApi.js";
-import { sendMessage } from "../../store/thunks/messageThunks.js";
-import { selectDriver } from "../../store/slices/sessionSlice.js";
 import { selectTransport } from "../../store/selectors/viewSelectors.js";
+import { selectDriver } from "../../store/slices/sessionSlice.js";
+import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { createNodePhone } from "./support/nodePhone.js";
 import { planOf } from "./support/plans.js";
-import { createVirtualClock, MINUTE, NOTHING_UNSENT, SECOND } from "./support/world.js";
+import {
+	createVirtualClock,
+	inTurn,
+	MINUTE,
+	NOTHING_UNSENT,
+	SECOND,
+} from "./support/world.js";
 
 const services = shareProcess();
 after(services.end);
@@ -32,7 +38,7 @@ const protocolHeaders = entries =>
 		),
 	);
 
-/** Stands between phone and service. `gateway.answer(path, forward)` picks each reply. */
+/** Stands between phone and service. `gateway.answer(path, forward, method)` picks each reply, or null to hang up. */
 const startGateway = async serviceUrl => {
 	const server = createServer(async (request, response) => {
 		const { url, method, headers } = request;
@@ -53,7 +59,8 @@ const startGateway = async serviceUrl => {
 		const refusal = { status: 502 };
 		const reply = url.startsWith("/socket.io")
 			? refusal
-			: await gateway.answer(url, forward).catch(() => refusal);
+			: await gateway.answer(url, forward, method).catch(() => refusal);
+		if (!reply) return response.destroy();
 		response.writeHead(reply.status ?? 200, {
 			"content-type": reply.type ?? "application/json",
 			...reply.headers,
@@ -167,13 +174,16 @@ for (const [what, reply] of Object.entries({
 	);
 }
 
-for (const [form, header] of Object.entries({
-	seconds: () => "300",
-	"a date": () => new Date(Date.now() + 6 * MINUTE).toUTCString(),
+for (const [form, headers] of Object.entries({
+	seconds: { "Retry-After": "300" },
+	"a date, which the phone's clock has passed,": {
+		Date: "Wed, 01 Jan 2020 08:00:00 GMT",
+		"Retry-After": "Wed, 01 Jan 2020 08:06:00 GMT",
+	},
 })) {
 	test(`a Retry-After header in ${form} is honoured`, options, async t => {
 		const { phone, clock, untilSent, answerRecords } = await startShift(t);
-		answerRecords(async () => ({ status: 429, headers: { "Retry-After": header() } }));
+		answerRecords(async () => ({ status: 429, headers }));
 		await phone.saveResult(1);
 		await phone.connection.sendAll();
 		answerRecords(forward => forward());
@@ -248,6 +258,43 @@ for (const [way, sizeBytes, proxy] of [
 					await service.dispatcher.getMedia(file.id),
 				),
 			);
+		},
+	);
+}
+
+const toPatch = reply => (_path, forward, method) =>
+	method === "PATCH" ? reply : forward();
+
+for (const [way, answer] of Object.entries({
+	"answers PATCH with 405": toPatch({ status: 405, ...LOGIN_PAGE }),
+	"does so in JSON": toPatch({ status: 405, body: '{"error":"Method Not Allowed"}' }),
+	"hangs up on PATCH": toPatch(null),
+	"knows no /uploads": (path, forward) =>
+		path.startsWith("/uploads") ? { status: 404, ...LOGIN_PAGE } : forward(),
+	"drops the tus headers": async (_path, forward) => ({
+		...(await forward()),
+		headers: {},
+	}),
+})) {
+	test(
+		`behind a proxy that ${way}, files arrive whole by POST /media`,
+		options,
+		async t => {
+			const { phone, gateway, service, clock } = await startShift(t);
+			gateway.answer = async (...request) => answer(...request);
+			const files = await inTurn(8, () => phone.keepFile({ sizeBytes: 100_000 }));
+			await phone.saveResult(1, { files });
+			// Time passes between requests, so that a slow machine adds little of it.
+			for (let round = 0; round < 60 && phone.counts().waiting > 0; round++) {
+				await phone.connection.exchange();
+				await phone.connection.fetchNow();
+				await clock.tickAsync(10 * SECOND);
+			}
+			assert.deepEqual(phone.counts(), NOTHING_UNSENT);
+			for (const { id } of files)
+				assert.ok(
+					Buffer.alloc(100_000, id).equals(await service.dispatcher.getMedia(id)),
+				);
 		},
 	);
 }

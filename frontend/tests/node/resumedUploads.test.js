@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { interceptedError } from "../../../contract/apiError.js";
 import { LIMITS } from "../../../contract/limits.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { selectOutboxEntries } from "../../store/selectors/outboxSelectors.js";
@@ -139,6 +140,20 @@ test("with timers frozen, background tasks finish an upload that keeps breaking"
 		await upload.pass(30 * SECOND);
 	}
 	await upload.checkArrived();
+});
+
+test("a file that a proxy lets through neither in pieces nor whole waits, and goes on once pieces pass", async () => {
+	const { phone, pass, checkArrived } = await startUpload(2 * MB, { bodyLimitBytes: MB });
+	phone.network = async (operation, proceed, _token, media) =>
+		operation === "uploadMedia" && media.uploadUrl
+			? Promise.reject(interceptedError(405))
+			: proceed();
+	await pass(HOUR);
+	assert.deepEqual(phone.counts(), { ...NOTHING_UNSENT, waiting: 1 });
+	assert.ok(phone.requestsOf("uploadMedia").length < 30);
+	phone.network = null;
+	await pass(10 * MINUTE);
+	await checkArrived();
 });
 
 test("where no uploadUrl is offered, a file goes whole, and fails if a proxy finds it too large", async () => {
