@@ -18,7 +18,8 @@ export const createSockets = () => {
 
 		const receiveMessage = (socket, record) => {
 			try {
-				return desk.receiveMessage(sessionOf(socket).id, record);
+				const { id, sessionId } = sessionOf(socket);
+				return desk.receiveMessage(id, record, sessionId);
 			} catch (error) {
 				return { id: idToAnswer(record), ...describeError(error) };
 			}
@@ -48,8 +49,8 @@ export const createSockets = () => {
 
 	return {
 		serve,
-		alertDriver: (driverId, event, entry) =>
-			io.to(driverRoom(driverId)).emit(event, entry),
+		alertDriver: (driverId, event, entry, exceptSession) =>
+			io.to(driverRoom(driverId)).except(sessionRoom(exceptSession)).emit(event, entry),
 		endSession: sessionId => io.in(sessionRoom(sessionId)).disconnectSockets(true),
 
 		/** A burst of changes refreshes the dispatcher page once. */

@@ -39,6 +39,7 @@ export const EVENT = {
 	message: "message:new",
 	directive: "directive:new",
 	readings: "readings:new",
+	records: "records:new",
 	sendMessage: "message:send",
 };
 

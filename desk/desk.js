@@ -80,6 +80,7 @@ const EVENT_OF_LIST = {
 	messages: EVENT.message,
 	directives: EVENT.directive,
 	readings: EVENT.readings,
+	records: EVENT.records,
 };
 
 const bindAll = (operations, run) =>
@@ -93,7 +94,8 @@ const bindAll = (operations, run) =>
 /**
  * A dispatch service's rules, with no I/O of their own. `store` has the methods of
  * `createMemoryStore`. Each write is one transaction, and only after it has ended are
- * `onAlert(driverId, event, entry)` and `onChange()` called. Bad input throws a Refusal.
+ * `onAlert(driverId, event, entry, exceptSession?)` and `onChange()` called. Bad input
+ * throws a Refusal.
  */
 export const createDesk = ({ store, companyId, now, newId, onAlert, onChange }) => {
 	const timeNow = () => new Date(now()).toISOString();
@@ -103,8 +105,8 @@ export const createDesk = ({ store, companyId, now, newId, onAlert, onChange }) 
 
 	const write = (operation, args) => {
 		const alerts = [];
-		const alert = (driverId, list, entry) =>
-			alerts.push([driverId, EVENT_OF_LIST[list], entry]);
+		const alert = (driverId, list, ...rest) =>
+			alerts.push([driverId, EVENT_OF_LIST[list], ...rest]);
 		const outcome = store.transaction(() => operation({ ...desk, alert }, ...args));
 		alerts.forEach(details => onAlert(...details));
 		onChange?.();

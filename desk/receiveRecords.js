@@ -58,8 +58,17 @@ const lateness = (driver, offer) => {
 export const idToAnswer = input =>
 	["string", "number"].includes(typeof input?.id) ? input.id : "unknown";
 
-/** Stores the records that are new, and answers a result for each, in order. */
-export const receiveRecords = (desk, driverId, body) => {
+/** The driver's other phones show this work too, and so does whoever has the transport now. */
+const alertOtherPhones = (desk, records, session) => {
+	const shownTo = ({ driverId, late, payload }) =>
+		late === "reassigned" ? findOffer(desk, payload.transportId).driverId : driverId;
+	const work = records.filter(({ kind }) => kind !== KIND.position);
+	for (const driverId of new Set(work.map(shownTo)))
+		desk.alert(driverId, "records", {}, session);
+};
+
+/** Stores the records that are new, and answers a result for each, in order. `session` is the sender's. */
+export const receiveRecords = (desk, driverId, body, session) => {
 	refuseHugeLists(body);
 	const { records, sentAt } = readOrRefuse(batchSchema, body);
 	const driver = requireDriver(desk, driverId);
@@ -113,11 +122,12 @@ export const receiveRecords = (desk, driverId, body) => {
 
 	const byList = groupBy(stored, record => LIST_OF_KIND[record.kind] ?? "positions");
 	for (const [list, ofList] of byList) publishRecords[list](desk, ofList, driverId);
+	alertOtherPhones(desk, stored, session);
 	return { results };
 };
 
 /** The socket's way in, for messages only. */
-export const receiveMessage = (desk, driverId, record) =>
+export const receiveMessage = (desk, driverId, record, session) =>
 	record?.kind === KIND.message
-		? receiveRecords(desk, driverId, { records: [record] }).results[0]
+		? receiveRecords(desk, driverId, { records: [record] }, session).results[0]
 		: { id: idToAnswer(record), status: 400, error: `kind must be ${KIND.message}` };

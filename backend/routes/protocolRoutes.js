@@ -22,8 +22,8 @@ export const protocolRoutes = services => {
 			res.json({ ...desk.getChanges(req.session.id, req.query), uploadUrl: UPLOAD_URL }),
 		)
 		.get("/temperatures", driver, (req, res) => res.json(desk.getTemperatures(req.query)))
-		.post("/records", driver, readJsonInTurn(), (req, res) =>
-			res.json(desk.receiveRecords(req.session.id, req.body)),
+		.post("/records", driver, readJsonInTurn(), ({ session, body }, res) =>
+			res.json(desk.receiveRecords(session.id, body, session.sessionId)),
 		)
 		.post("/media", anyone, readUpload(media.incomingDir), upload)
 		.get("/media/:id", anyone, pageHeaders(), download)

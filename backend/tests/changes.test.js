@@ -197,6 +197,33 @@ onBothApis(
 );
 
 onBothApis(
+	"work is announced to the driver's other phone, and a former driver's to the current one",
+	async ({ api, dispatcher, signIn }, t) => {
+		const [former, ...phones] = await Promise.all(
+			["noreject", "paid", "paid", "noreject"].map(signIn),
+		);
+		for (const driverId of ["noreject", "paid"])
+			await dispatcher.putTransport(sampleTransport({ id: "T1", driverId }));
+		const counts = [];
+		for (const { token } of phones) {
+			let count = 0;
+			let end;
+			counts.push(new Promise(resolve => (end = resolve)));
+			const onEvent = event => (event === "records:new" ? count++ : end(count));
+			await new Promise(onConnect =>
+				t.after(api.openSocket(token, { onConnect, onEvent }).close),
+			);
+		}
+		const accept = workOn("T1").accept();
+		for (const sent of [accept, accept, position()]) await phones[0].send(sent);
+		await former.send(workOn("T1").accept());
+		for (const id of ["paid", "noreject"])
+			await dispatcher.sendMessage(id, { text: "That is all" });
+		assert.deepEqual(await Promise.all(counts), [1, 2, 0]);
+	},
+);
+
+onBothApis(
 	"a phone that takes records gets its work as those, and any other the whole transport",
 	async ({ api, dispatcher, signIn }) => {
 		const [driver, released] = [await signIn("paid"), await signIn("paid")];

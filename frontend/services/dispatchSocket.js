@@ -5,7 +5,7 @@ import { EVENT } from "../../contract/vocabulary.js";
 import { unreachableError, unreadableError } from "../../contract/apiError.js";
 
 const ACK_MS = 4000;
-const INCOMING = [EVENT.transport, EVENT.message, EVENT.directive, EVENT.readings];
+const INCOMING = Object.values(EVENT).filter(event => event !== EVENT.sendMessage);
 
 /**
  * One socket for one sign-in. `onRefused` says that the service turned it away, after
