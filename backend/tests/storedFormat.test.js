@@ -3,12 +3,13 @@ import { cpSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { DatabaseSync } from "@photostructure/sqlite";
+import { isOpen } from "../../contract/results.js";
 import { KIND } from "../../contract/vocabulary.js";
 import { FORMAT_VERSION } from "../config/database.js";
 import { useService } from "./onBothApis.js";
 import { message, record } from "./records.js";
-import { photo } from "./signInDriver.js";
 import { scratchDir } from "./scratchDir.js";
+import { photo } from "./signInDriver.js";
 import { startService } from "./startService.js";
 
 const restore = (format, moreSql = "") => {
@@ -22,6 +23,11 @@ const restore = (format, moreSql = "") => {
 	db.close();
 	return dataDir;
 };
+
+const getterAt =
+	url =>
+	(path, { token }) =>
+		fetch(`${url}/${path}`, { headers: { Authorization: `Bearer ${token}` } });
 
 const SAMPLES = readdirSync(new URL("./fixtures", import.meta.url));
 
@@ -61,6 +67,53 @@ for (const format of SAMPLES.map(name => name.replace("format", ""))) {
 	});
 }
 
+test("data in format 2 keeps its attempts, offers, corrections, file owners and search terms", async t => {
+	const { url, dispatcher, signIn } = await useService(t, { dataDir: restore(2) });
+	const get = getterAt(url);
+	const { driverId, status, stops, pastDecisions, files } =
+		await dispatcher.getTransport("T2");
+	assert.deepEqual(
+		[driverId, status, pastDecisions.map(decision => decision.driverId)],
+		["paid", "new", ["noreject"]],
+	);
+	assert.deepEqual(
+		stops[0].attempts.map(({ closedReason }) => closedReason),
+		["Closed", "Refused"],
+	);
+
+	const [current, former, other] = await Promise.all(
+		["paid", "noreject", "basic"].map(signIn),
+	);
+	const offered = (await current.fetch()).transports.find(({ id }) => id === "T2");
+	assert.deepEqual(offered.stops[0].tasks.map(isOpen), [false, true]);
+	assert.equal(await (await get(files[0].remoteUrl, current)).text(), "the shut gate");
+	assert.equal((await get(files[0].remoteUrl, other)).status, 404);
+
+	const records = await dispatcher.records("noreject");
+	assert.deepEqual(await former.send(...records), Array(11).fill(200));
+	const [id] = records.at(-1).payload.attachmentIds;
+	await assert.rejects(other.upload({ ...photo(), id }), { status: 409 });
+
+	const { refuels } = await dispatcher.getDriver("noreject");
+	assert.deepEqual(
+		new Map(refuels.map(({ odometerKm, removal }) => [odometerKm, Boolean(removal)])),
+		new Map([
+			[3_124_000, true],
+			[312_400, false],
+		]),
+	);
+	for (const text of ["dn 4711", "Hafenstrasse", "pal-0815"]) {
+		const found = await get(
+			`dispatch/transports?q=${encodeURIComponent(text)}`,
+			dispatcher,
+		);
+		assert.deepEqual(
+			(await found.json()).transports.map(({ id }) => id),
+			["T2"],
+		);
+	}
+});
+
 test("a newer format is refused, and left as it is", async () => {
 	const dataDir = restore(1, `PRAGMA user_version = ${FORMAT_VERSION + 1};`);
 	const bytes = () => readFileSync(path.join(dataDir, "dispatch.sqlite"));
@@ -80,8 +133,7 @@ test("data in format 1 gains its files' owners and its sensors, and can be found
 		`INSERT INTO records VALUES (10, '${waiting.id}', 'paid', 'message.sent', NULL, '${JSON.stringify(waiting)}');`,
 	);
 	const { url, dispatcher, signIn } = await useService(t, { dataDir });
-	const get = (path, { token }) =>
-		fetch(`${url}/${path}`, { headers: { Authorization: `Bearer ${token}` } });
+	const get = getterAt(url);
 	const { address } = (await dispatcher.getTransport("T1")).stops[0];
 	const found = await get(
 		`dispatch/transports?q=${encodeURIComponent(address)}`,

@@ -1,16 +1,22 @@
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
+import { isOpen } from "../../../contract/results.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { FORMAT_VERSION } from "../../runtime/createStore.js";
-import { retryFailed } from "../../store/thunks/recordThunks.js";
-import { selectVehicleId } from "../../store/slices/sessionSlice.js";
+import { selectUnsavedWork } from "../../store/selectors/draftSelectors.js";
+import { selectSetAsideCount } from "../../store/selectors/outboxSelectors.js";
 import {
 	selectMessages,
 	selectOpenStatus,
 	selectStop,
 	selectTransport,
 } from "../../store/selectors/viewSelectors.js";
+import { isHeld } from "../../store/slices/copySlice.js";
+import { selectVehicleId } from "../../store/slices/sessionSlice.js";
+import { retryFailed } from "../../store/thunks/recordThunks.js";
+import { endSession } from "../../store/thunks/sessionThunks.js";
+import { ROUTE } from "../../utils/routes.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import { createWorld, HOUR, MINUTE, NOTHING_UNSENT, PLATFORMS } from "./support/world.js";
 
@@ -29,7 +35,7 @@ const phoneHolding = async ({ vault, files, rows }, platform) => {
 	await phone.storage.multiSet(
 		Object.entries(rows).map(([key, row]) => [key, JSON.stringify(row)]),
 	);
-	return world;
+	return { ...world, token };
 };
 
 for (const platform of PLATFORMS) {
@@ -128,6 +134,118 @@ for (const platform of PLATFORMS) {
 					`${mishap.name} ${last}`,
 				);
 		}
+	});
+}
+
+for (const platform of PLATFORMS) {
+	test(`format 2 opens whole with no signal on ${platform}, and goes on from where it was`, async () => {
+		const fixture = fixtureOf(2);
+		const world = await phoneHolding(fixture, platform);
+		const { api, phone, pass, dispatcher, receivedIds } = world;
+		const routePolyline = "_fpeI_rl{@o}@o}@";
+		dispatcher.putTransport(planOf({ tasks: 2, kind: "photo", routePolyline }));
+		await pass(HOUR);
+		world.goOffline();
+		await phone.launch();
+		await pass();
+
+		const { phone: run, settings, drafts, lastKnown, outbox } = phone.state();
+		assert.deepEqual(run.unreadableRows, {});
+		assert.equal(phone.select(selectVehicleId), "truck-1");
+		assert.deepEqual([settings.theme, settings.voice], ["night", false]);
+		assert.deepEqual(
+			[lastKnown.region, lastKnown.contactTime],
+			[{ lat: 53.5, lon: 9.9 }, Date.parse("2030-05-17T06:14:00Z")],
+		);
+		const route = { name: ROUTE.damage, params: FIRST_STOP };
+		assert.deepEqual(
+			drafts.drafts.map(draft => [draft.values, draft.files.length, draft.route]),
+			[[{ description: "Torn wrap" }, 1, route]],
+		);
+		assert.deepEqual(drafts.openForm.at(-1), route);
+		assert.equal(phone.select(selectUnsavedWork).length, 1);
+		assert.equal(phone.select(selectTransport, "T1").routePolyline, routePolyline);
+		const { attempts, tasks } = phone.select(selectStop, FIRST_STOP);
+		assert.deepEqual(
+			attempts.map(({ closedReason }) => closedReason),
+			["Closed", undefined],
+		);
+		assert.deepEqual(
+			tasks.map(task => [task.results.length, isOpen(task)]),
+			[
+				[1, true],
+				[1, false],
+			],
+		);
+		assert.deepEqual(
+			phone.select(selectMessages).map(({ text }) => text),
+			["Use gate 2", "Refused"],
+		);
+		assert.deepEqual(phone.counts(), {
+			...NOTHING_UNSENT,
+			waiting: 1,
+			waitingPositions: 2,
+		});
+		assert.deepEqual(await phone.files.list(), Object.keys(fixture.files));
+		const noticeLines = () =>
+			phone
+				.state()
+				.copy.notices.filter(notice => !isHeld(notice))
+				.flatMap(notice => notice.lines);
+		assert.match(noticeLines().join(), /new address, Quay 7/);
+
+		// The service has the first 20 of the photo's 36 bytes.
+		const {
+			id: ownerId,
+			kind: ownerType,
+			files: [photo],
+		} = outbox.items.at(-1);
+		api.setFault({ breaksAfterBytes: 20 });
+		await assert.rejects(
+			api.uploadMedia(world.token, {
+				...{ id: photo.id, ownerType, ownerId, uploadUrl: "uploads" },
+				file: await phone.files.formPart(photo.name, photo),
+				resume: { pieceAt: () => photo.sizeBytes, onPartUrl: () => {} },
+			}),
+		);
+		const offsets = [];
+		phone.network = (_operation, proceed, token, sent, signal) => {
+			if (sent?.id !== photo.id) return proceed();
+			const pieceAt = offset => offsets.push(offset) && sent.resume.pieceAt(offset);
+			return proceed(token, { ...sent, resume: { ...sent.resume, pieceAt } }, signal);
+		};
+		world.goOnline();
+		await pass(MINUTE);
+
+		assert.equal(offsets[0], 20);
+		// The service has never heard of this phone's history, so what was delivered goes again too.
+		assert.deepEqual(
+			[phone.counts(), phone.select(selectSetAsideCount)],
+			[NOTHING_UNSENT, 1],
+		);
+		assert.deepEqual(receivedIds(KIND.message), []);
+		assert.deepEqual(dispatcher.getTransport("T1").stops[0].attempts, attempts);
+		for (const id of tasks.map(task => task.results[0].mediaIds[0]))
+			assert.equal(await dispatcher.getMedia(id).text(), fixture.files[`${id}.jpg`]);
+		assert.deepEqual(
+			new Set(
+				dispatcher
+					.records("paid")
+					.filter(({ kind }) => kind === KIND.position)
+					.map(({ payload }) => payload.accuracyM),
+			),
+			new Set([4, 8, 12]),
+		);
+		// The plan is back at what the driver last saw.
+		assert.deepEqual(noticeLines(), []);
+
+		dispatcher.putTransport(planOf({ id: "T2", driverId: "noreject" }));
+		dispatcher.withdraw("T2");
+		await phone.dispatch(endSession());
+		await phone.signIn("noreject");
+		await pass();
+		const { title } = phone.state().copy.notices.find(notice => !isHeld(notice));
+		assert.equal(title, "Transport T2 was withdrawn");
 	});
 }
 
