@@ -24,9 +24,11 @@ const openOffice = run => {
 
 // Positions reach the phone's disk again only with a write that works, after the fetch that
 // follows their acknowledgement.
-const excusePositionsInMemory = ({ phone, ledger }) => {
-	const kept = phone.storage.textOnDisk();
-	for (const id of ledger.positions) if (!kept.includes(id)) ledger.positions.delete(id);
+const excusePositionsInMemory = ({ phone, ledger, dispatcher }) => {
+	const kept = JSON.stringify(phone.state().sent.pages);
+	const drivers = [...new Set(ledger.makers.values())].filter(Boolean);
+	for (const { id } of drivers.flatMap(dispatcher.records))
+		if (!kept.includes(id)) ledger.excused.add(id);
 };
 
 export const OFFICE_MISHAPS = {
