@@ -36,13 +36,15 @@ export const workChecks = {
 	"A new status ends the one before": async ({ phone, vehicleId }) => {
 		const isOnDuty = ({ end, removed, manual, activity, note }) =>
 			!end && !removed && !manual && activity !== ACTIVITY.offDuty && note !== MARK;
+		const before = (await phone.fetchAll()).statuses;
 		skipUnless(
-			!(await phone.fetchAll()).statuses.some(isOnDuty),
+			!before.some(isOnDuty),
 			"The driver is on duty, and a new status would end that.",
 		);
 		const open = (activity, fields) =>
 			newRecord(KIND.statusOpened, { vehicleId, activity, note: MARK, ...fields });
-		const first = open(ACTIVITY.break);
+		const follows = before.find(({ end, removed }) => !end && !removed)?.id;
+		const first = open(ACTIVITY.break, { follows });
 		const second = open(ACTIVITY.offDuty, { follows: first.id });
 		await phone.store(first, second);
 		const { statuses } = await phone.fetchAll();

@@ -39,9 +39,10 @@ export const useDraft = (key, initialValues) => {
 		removeFile: file => dispatch(removeDraftFile(form, file)),
 
 		/** As `saveDraft`. `then` follows, unless the driver has left the screen meanwhile. */
-		submit: async (save, then) => {
-			await dispatch(saveDraft(form, save));
-			if (navigation.getState().routes.some(route => route.key === routeKey)) then?.();
+		submit: (save, then) => {
+			const isInStack = () =>
+				navigation.getState().routes.some(route => route.key === routeKey);
+			return dispatch(saveDraft(form, save, () => isInStack() && then?.()));
 		},
 	};
 };

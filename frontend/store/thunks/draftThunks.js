@@ -67,7 +67,7 @@ const spend =
  * `{id, files, values}`, where `id` is for the record.
  */
 export const saveDraft =
-	(form, save) =>
+	(form, save, then) =>
 	async (dispatch, getState, { commit, newId, until }) => {
 		if (getState().drafts.saving.includes(form.id))
 			throw new Error("This is being saved already.");
@@ -95,6 +95,8 @@ export const saveDraft =
 		} finally {
 			dispatch(savingEnded(form.id));
 		}
+		// In the same turn, so that the form is not drawn empty first.
+		then?.();
 		// If this write is lost, the next launch finds the draft's record in the outbox.
 		commit("drafts").catch(() => {});
 	};
