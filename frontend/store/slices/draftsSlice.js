@@ -31,6 +31,11 @@ const slice = createSlice({
 			state.drafts = state.drafts.filter(({ id }) => id !== draft.id);
 			if (!isEmpty) state.drafts.push(draft);
 		},
+		/** The record may be on disk all the same. A launch that finds it keeps what was typed since. */
+		draftSaveFailed: (state, { payload: { id, changedAt } }) => {
+			const draft = state.drafts.find(other => other.id === id);
+			if (draft) draft.failedVersion = changedAt;
+		},
 		draftsRemoved: (state, { payload: ids }) => {
 			state.drafts = state.drafts.filter(({ id }) => !ids.includes(id));
 			state.incoming = state.incoming.filter(file => !ids.includes(file.draftId));
@@ -70,6 +75,7 @@ const slice = createSlice({
 export const draftsReducer = slice.reducer;
 export const {
 	draftStored,
+	draftSaveFailed,
 	draftsRemoved,
 	fileAwaited,
 	fileFailed,

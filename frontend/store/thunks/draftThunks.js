@@ -1,6 +1,7 @@
 import isEqual from "fast-deep-equal";
 import { unlessIdleFor } from "../slices/ageing.js";
 import {
+	draftSaveFailed,
 	draftsRemoved,
 	draftStored,
 	fileNoLongerAwaited,
@@ -56,6 +57,7 @@ const spend =
 			draftStored({
 				...draft,
 				recordId: newId(),
+				failedVersion: undefined,
 				values: pickBy(draft.values, ([name, value]) => value !== values[name]),
 				files: draft.files.filter(file => !files.some(saved => saved.id === file.id)),
 			}),
@@ -88,7 +90,12 @@ export const saveDraft =
 
 			const draft = draftFor(getState(), form, newId);
 			const values = { ...form.initialValues, ...draft.values };
-			await save({ id: draft.recordId, files: draft.files, values });
+			try {
+				await save({ id: draft.recordId, files: draft.files, values });
+			} catch (failure) {
+				dispatch(draftSaveFailed(draft));
+				throw failure;
+			}
 			dispatch(spend(form.id, draft));
 			for (const { id } of known) dispatch(fileNoLongerAwaited(id));
 			dispatch(openFormSaved());
@@ -122,7 +129,8 @@ export const settleDrafts =
 		for (const draft of drafts.drafts) {
 			const item = outbox.items.find(({ id }) => id === draft.recordId);
 			if (!item && phone.unreadableRows.outbox) continue;
-			const isWhollySaved = item && !(draft.changedAt > Date.parse(item.at));
+			const isWhollySaved =
+				item && (draft.failedVersion ?? draft.changedAt) === draft.changedAt;
 			const values = isWhollySaved ? draft.values : {};
 			dispatch(spend(draft.id, { files: item?.files ?? [], values }));
 			if (isWhollySaved) dispatch(openFormSaved());
