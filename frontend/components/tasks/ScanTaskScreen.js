@@ -113,7 +113,9 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 						{camera.denied && (
 							<CameraBanner instead="Or type each code, or mark the labels as blocked." />
 						)}
-						<SectionLabel>{missing.length > 0 ? "Still missing" : "Labels"}</SectionLabel>
+						<SectionLabel>
+							{missing.length > 0 ? `${missing.length} still missing` : "Labels"}
+						</SectionLabel>
 					</>
 				}
 				initialNumToRender={5}

@@ -54,7 +54,7 @@ test("one scanner takes a stop's labels in any order, and names another stop's",
 	await driver.tap("Torch on");
 	await eventually(() => expect(phone.isTorchOn).toBe(true));
 	await typeCode("(00) 3 4012345 000000001 7");
-	await driver.sees("1 of 4", "Still missing", "A", "B", "D");
+	await driver.sees("1 of 4", "3 still missing", "A", "B", "D");
 	await driver.scan(`00${SSCC}`);
 	await driver.sees(`Already scanned: ${SSCC}`, "1 of 4");
 	await pause(TO_THE_NEXT_LABEL_MS);
