@@ -200,6 +200,21 @@ describe("the core job", { concurrency: 2 }, () => {
 		);
 	});
 
+	test("a new offer comes into view, though Home was left at its last tile", async t => {
+		const app = await start(t);
+		await app.sees("No transport assigned.");
+		await app.page.setViewportSize({ width: 320, height: 568 });
+		await app.control("Settings").scrollIntoViewIfNeeded();
+
+		await app.dispatcher.putTransport(sampleTransport({ id: "TR-1", driverId: "paid" }));
+
+		const title = app.page.getByText("TR-1", { exact: true });
+		await app.page.waitForFunction(
+			element => element.getBoundingClientRect().top > 0,
+			await title.elementHandle(),
+		);
+	});
+
 	test("of 200 missing labels, the scanner draws those near the screen, and scrolls to the last", async t => {
 		const app = await start(t);
 		const codes = Array.from({ length: 200 }, (_, index) => `PAL-${index + 1}`);

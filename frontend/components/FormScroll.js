@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useImperativeHandle, useRef } from "react";
 import { Platform, ScrollView, TextInput } from "react-native";
 import { SPACE } from "../context/theme.js";
 
@@ -6,10 +6,11 @@ import { SPACE } from "../context/theme.js";
 export const SCROLLING = { keyboardShouldPersistTaps: "handled", tabIndex: 0 };
 
 /** Keeps the field in use in view as the keyboard takes its room. Only iOS needs the help. */
-export const FormScroll = props => {
+export const FormScroll = ({ ref, ...props }) => {
 	const scroll = useRef(null);
 	const content = useRef(null);
 	const offset = useRef(0);
+	useImperativeHandle(ref, () => scroll.current, []);
 
 	const showField = ({ nativeEvent: { layout } }) =>
 		TextInput.State.currentlyFocusedInput()?.measureLayout(

@@ -44,10 +44,12 @@ export const Frame = ({ footer, error, children }) => {
 	);
 };
 
-export const Scroll = ({ children }) => (
-	<FormScroll style={styles.fill} contentContainerStyle={[styles.content, styles.spaced]}>
-		{children}
-	</FormScroll>
+export const Scroll = props => (
+	<FormScroll
+		style={styles.fill}
+		contentContainerStyle={[styles.content, styles.spaced]}
+		{...props}
+	/>
 );
 
 export const Screen = ({ children, ...frame }) => (

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { groupBy } from "../../contract/apply/entries.js";
 import { activityName } from "../../contract/proof/states.js";
 import { describeDirective } from "../components/day/DirectiveCard.js";
@@ -86,9 +87,8 @@ const OutboxRow = props => {
 	);
 };
 
-const Tiles = ({ navigation, isPaid }) => {
+const Tiles = ({ navigation, isPaid, offers }) => {
 	const unread = useUnreadCount();
-	const offers = useTransports().filter(isOffer).length;
 	const badges = {
 		[ROUTE.messages]: unread > 0 && {
 			label: `${unread} unread`,
@@ -116,6 +116,17 @@ const Tiles = ({ navigation, isPaid }) => {
 	);
 };
 
+/** Home may have been left at its tiles, with the top out of view. */
+const useTopOnNewOffer = offers => {
+	const scroll = useRef(null);
+	const known = useRef(offers);
+	useEffect(() => {
+		if (offers > known.current) scroll.current.scrollTo({ y: 0, animated: false });
+		known.current = offers;
+	}, [offers]);
+	return scroll;
+};
+
 export const HomeScreen = ({ navigation }) => {
 	useAskForPermissions();
 	const now = useNow();
@@ -123,11 +134,13 @@ export const HomeScreen = ({ navigation }) => {
 	const isPaid = useIsPaid();
 	const { current } = useStatuses();
 	const directive = useDirectives().find(one => isStillAdvised(one, now));
+	const offers = useTransports().filter(isOffer).length;
+	const scroll = useTopOnNewOffer(offers);
 
 	return (
 		<Frame>
 			<HomeHeader />
-			<Scroll>
+			<Scroll ref={scroll}>
 				<HomeBanners />
 				{isPaid ? (
 					<Work now={phoneNow} />
@@ -158,7 +171,7 @@ export const HomeScreen = ({ navigation }) => {
 						onPress={() => navigation.navigate(ROUTE.refuel, { tab: "directives" })}
 					/>
 				)}
-				<Tiles navigation={navigation} isPaid={isPaid} />
+				<Tiles navigation={navigation} isPaid={isPaid} offers={offers} />
 			</Scroll>
 		</Frame>
 	);
