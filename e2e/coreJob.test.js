@@ -200,19 +200,28 @@ describe("the core job", { concurrency: 2 }, () => {
 		);
 	});
 
-	test("a new offer comes into view, though Home was left at its last tile", async t => {
+	test("a new offer comes into view, though Home was left at its tiles", async t => {
 		const app = await start(t);
 		await app.sees("No transport assigned.");
 		await app.page.setViewportSize({ width: 320, height: 568 });
+		const offer = id =>
+			app.dispatcher.putTransport(sampleTransport({ id, driverId: "paid" }));
+		const comesIntoView = async id =>
+			app.page.waitForFunction(
+				element => element.getBoundingClientRect().top > 0,
+				await app.page.getByText(id, { exact: true }).first().elementHandle(),
+			);
+
 		await app.control("Settings").scrollIntoViewIfNeeded();
+		await offer("TR-1");
+		await comesIntoView("TR-1");
 
-		await app.dispatcher.putTransport(sampleTransport({ id: "TR-1", driverId: "paid" }));
-
-		const title = app.page.getByText("TR-1", { exact: true });
-		await app.page.waitForFunction(
-			element => element.getBoundingClientRect().top > 0,
-			await title.elementHandle(),
-		);
+		await app.tap(/^Transports/);
+		await app.dispatcher.withdraw("TR-1");
+		await offer("TR-2");
+		await app.sees("TR-2");
+		await app.back();
+		await comesIntoView("TR-2");
 	});
 
 	test("of 200 missing labels, the scanner draws those near the screen, and scrolls to the last", async t => {

@@ -121,7 +121,8 @@ const useTopOnNewOffer = offers => {
 	const scroll = useRef(null);
 	const known = useRef(offers);
 	useEffect(() => {
-		if (offers > known.current) scroll.current.scrollTo({ y: 0, animated: false });
+		const isNew = offer => !known.current.some(({ id }) => id === offer.id);
+		if (offers.some(isNew)) scroll.current.scrollTo({ y: 0, animated: false });
 		known.current = offers;
 	}, [offers]);
 	return scroll;
@@ -134,7 +135,7 @@ export const HomeScreen = ({ navigation }) => {
 	const isPaid = useIsPaid();
 	const { current } = useStatuses();
 	const directive = useDirectives().find(one => isStillAdvised(one, now));
-	const offers = useTransports().filter(isOffer).length;
+	const offers = useTransports().filter(isOffer);
 	const scroll = useTopOnNewOffer(offers);
 
 	return (
@@ -171,7 +172,7 @@ export const HomeScreen = ({ navigation }) => {
 						onPress={() => navigation.navigate(ROUTE.refuel, { tab: "directives" })}
 					/>
 				)}
-				<Tiles navigation={navigation} isPaid={isPaid} offers={offers} />
+				<Tiles navigation={navigation} isPaid={isPaid} offers={offers.length} />
 			</Scroll>
 		</Frame>
 	);
