@@ -10,7 +10,7 @@ import { mendCopy, pruneHistory, tidyAfterLaunch } from "../store/thunks/houseke
 import { receiveChanges } from "../store/thunks/receiveChanges.js";
 import { receiveReadings } from "../store/thunks/receiveReadings.js";
 import {
-	dropSent,
+	dropAllSent,
 	readAcknowledged,
 	resendLost,
 	retire,
@@ -38,8 +38,7 @@ export const createRuntime = hardware => {
 		// On a full phone, what dispatch already has goes before anything that it has not.
 		commit: () =>
 			commit("outbox").catch(async error => {
-				const hasMadeRoom =
-					isStorageFull(error) && (await store.dispatch(dropSent(Infinity)));
+				const hasMadeRoom = isStorageFull(error) && (await store.dispatch(dropAllSent()));
 				if (!hasMadeRoom) throw error;
 				return commit("outbox");
 			}),

@@ -11,7 +11,7 @@ import {
 	savedItemsOf,
 	worseDelivery,
 } from "../slices/outboxItems.js";
-import { countPositions } from "../slices/positionRows.js";
+import { countPositions, isSentRow } from "../slices/positionRows.js";
 import { sentEntriesOf } from "../slices/sentSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
 
@@ -93,9 +93,9 @@ const selectDeliveries = createSelector([selectUndelivered], items => {
 export const selectDelivery = (state, subject) =>
 	selectDeliveries(state).get(subjectKey(subject)) ?? "sent";
 
-export const selectOwnPositionRows = createListSelector(
+export const selectUnsentPositionRows = createListSelector(
 	[state => state.outbox.positions, selectOwner],
-	(rows, owner) => rows.filter(row => row.owner === owner),
+	(rows, owner) => rows.filter(row => row.owner === owner && !isSentRow(row)),
 );
 
 const having = (delivery, units, deliveryOfUnit) =>
@@ -109,7 +109,7 @@ const countsOf = (items, rows) => ({
 });
 
 export const selectOutboxCounts = createSelector(
-	[selectUndelivered, selectOwnPositionRows],
+	[selectUndelivered, selectUnsentPositionRows],
 	countsOf,
 );
 
@@ -136,7 +136,7 @@ const selectItemEntries = createSelector([selectUndelivered], items =>
 
 /** What dispatch does not have whole: each item, and the positions by their delivery. */
 export const selectOutboxEntries = createSelector(
-	[selectItemEntries, selectOwnPositionRows],
+	[selectItemEntries, selectUnsentPositionRows],
 	(entries, rows) => [
 		...entries,
 		...[...groupBy(rows, deliveryOfPart)].map(([delivery, shelf]) => ({

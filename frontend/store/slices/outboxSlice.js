@@ -5,9 +5,11 @@ import { createPlainSlice } from "./plainSlice.js";
 import {
 	addPositions,
 	countPositions,
+	isSentRow,
 	isWholeRow,
+	markSent,
+	markUnsent,
 	positionsIn,
-	takePositions,
 	thinOldest,
 } from "./positionRows.js";
 
@@ -17,8 +19,6 @@ const initialState = {
 	items: [],
 	positions: [],
 	unsavedIds: [],
-	// Positions that were acknowledged since the last fetch, which will put them on disk.
-	sentTrails: [],
 	waitingReason: null,
 	percentSent: {},
 };
@@ -113,18 +113,14 @@ const slice = createPlainSlice({
 			};
 		},
 
-		/** An item stays until its files are delivered too, and it is kept elsewhere. */
-		itemsFetched: (outbox, { items, leaving, trails, at }) => {
-			const [fetched, left, kept] = [
-				indexById(items),
-				indexById(leaving),
-				new Set(trails),
-			];
+		/** An item or a row of positions leaves once it is delivered whole, and kept elsewhere. */
+		itemsFetched: (outbox, { items, leaving, at }) => {
+			const [fetched, left] = [indexById(items), indexById(leaving)];
 			const marked = item =>
 				fetched.has(item.id) && !item.fetchedAt ? { ...item, fetchedAt: at } : item;
 			return {
 				items: outbox.items.filter(item => !left.has(item.id)).map(marked),
-				sentTrails: outbox.sentTrails.filter(trail => !kept.has(trail)),
+				positions: outbox.positions.filter(row => !left.has(row.id)),
 			};
 		},
 
@@ -133,8 +129,9 @@ const slice = createPlainSlice({
 			const [chosen, held] = [indexById(items), indexById(outbox.items)];
 			const back = entries.filter(entry => entry.payload && !held.has(entry.id));
 			const firstSeq = (outbox.items[0]?.seq ?? 1) - back.length;
-			const trails = [...entries, ...outbox.sentTrails].filter(
-				entry => entry.text && entry.owner === owner,
+			const trails = entries.filter(entry => entry.text);
+			const rows = outbox.positions.map(row =>
+				row.owner === owner ? markUnsent(row) : row,
 			);
 			const shelf = { owner, state: "pending" };
 			return {
@@ -142,10 +139,7 @@ const slice = createPlainSlice({
 					...back.map((item, index) => unsent({ ...item, seq: firstSeq + index })),
 					...outbox.items.map(item => (chosen.has(item.id) ? unsent(item) : item)),
 				],
-				positions: withinLimit(
-					addPositions(outbox.positions, shelf, trails.flatMap(positionsIn)),
-				),
-				sentTrails: outbox.sentTrails.filter(trail => trail.owner !== owner),
+				positions: withinLimit(addPositions(rows, shelf, trails.flatMap(positionsIn))),
 			};
 		},
 
@@ -161,18 +155,18 @@ const slice = createPlainSlice({
 			positions: withinLimit(addPositions(positions, shelf, records)),
 		}),
 
-		positionsAnswered: ({ positions, sentTrails }, { rowIds, ids }) => {
+		positionsAnswered: ({ positions }, { rowIds, ids }) => {
 			const answered = new Set(ids);
-			const parts = positions.map(row =>
-				rowIds.includes(row.id)
-					? takePositions(row, answered)
-					: { rows: [row], trails: [] },
-			);
 			return {
-				positions: parts.flatMap(({ rows }) => rows),
-				sentTrails: [...sentTrails, ...parts.flatMap(({ trails }) => trails)],
+				positions: positions.map(row =>
+					rowIds.includes(row.id) ? markSent(row, answered) : row,
+				),
 			};
 		},
+
+		sentPositionsDropped: ({ positions }) => ({
+			positions: positions.filter(row => !isSentRow(row)),
+		}),
 
 		positionsThinned: ({ positions }) => ({ positions: thinOldest(positions) }),
 

@@ -2,6 +2,12 @@ import { groupBy } from "../../../contract/apply/entries.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { deliveryOfPart } from "./outboxItems.js";
 
+/*
+ * A row is `{id, seq, owner, state, count, text}`, with a line for each position. It turns
+ * "sent" where it is, so that no kill finds its positions between two rows. If dispatch has
+ * only some, those move to the same row's `sentLines`.
+ */
+
 const POSITIONS_PER_ROW = 100;
 const ROWS_THINNED_AT_ONCE = 20;
 
@@ -53,7 +59,7 @@ export const addPositions = (rows, shelf, records) => {
 	for (const record of records) {
 		const line = lineOf(record);
 		const row = next[open];
-		if (row && row.count < POSITIONS_PER_ROW) {
+		if (row && !row.sentLines && row.count < POSITIONS_PER_ROW) {
 			next[open] = { ...row, count: row.count + 1, text: `${row.text}\n${line}` };
 			continue;
 		}
@@ -65,25 +71,37 @@ export const addPositions = (rows, shelf, records) => {
 
 const idIn = line => JSON.parse(line)[0];
 
-/** A trail is some of one owner's positions that dispatch has, as `{id, owner, text}`. */
-const trailOf = (owner, lines) => ({ id: idIn(lines[0]), owner, text: lines.join("\n") });
+export const isSentRow = row => row.state === "sent";
 
-/** Takes the positions with these ids out of a row, as a trail. Nothing is left of an emptied row. */
-export const takePositions = (row, ids) => {
-	const byTaken = groupBy(linesIn(row), line => ids.has(idIn(line)));
-	const [taken, left] = [byTaken.get(true), byTaken.get(false)];
-	if (!taken) return { rows: [row], trails: [] };
-	return {
-		rows: left ? [withLines(row, left)] : [],
-		trails: [trailOf(row.owner, taken)],
-	};
+const rejoined = ({ sentLines = [], ...row }, state) =>
+	withLines({ ...row, state }, [...sentLines, ...linesIn(row)]);
+
+export const markSent = (row, ids) => {
+	const bySent = groupBy(linesIn(row), line => ids.has(idIn(line)));
+	const [sent, left] = [bySent.get(true), bySent.get(false)];
+	if (!sent) return row;
+	if (!left) return rejoined(row, "sent");
+	return { ...withLines(row, left), sentLines: [...(row.sentLines ?? []), ...sent] };
 };
 
-export const joinTrails = trails => {
-	const lines = trails.flatMap(linesIn);
+export const markUnsent = row =>
+	isSentRow(row) || row.sentLines ? rejoined(row, "pending") : row;
+
+/**
+ * A trail is some of one owner's positions that dispatch has, as `{id, owner, text}`. After
+ * a torn write it is made again from other rows, and must then not replace the first.
+ */
+const trailOf = (owner, lines) => ({
+	id: [idIn(lines[0]), lines.length, idIn(lines.at(-1))].join(),
+	owner,
+	text: lines.join("\n"),
+});
+
+export const trailsOf = rows => {
+	const lines = rows.flatMap(linesIn);
 	return Array.from({ length: Math.ceil(lines.length / POSITIONS_PER_ROW) }, (_, part) =>
 		trailOf(
-			trails[0].owner,
+			rows[0].owner,
 			lines.slice(part * POSITIONS_PER_ROW, (part + 1) * POSITIONS_PER_ROW),
 		),
 	);

@@ -1,6 +1,9 @@
 import { readRecord } from "../../../contract/schemas/records.js";
 import { positionOf } from "../../utils/rules/fixRules.js";
-import { selectOwnItems, selectOwnPositionRows } from "../selectors/outboxSelectors.js";
+import {
+	selectOwnItems,
+	selectUnsentPositionRows,
+} from "../selectors/outboxSelectors.js";
 import { outboxActions } from "../slices/outboxSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
 
@@ -40,7 +43,7 @@ export const sendNow =
 export const retryFailed =
 	ids =>
 	async (dispatch, getState, { connection, commit }) => {
-		const all = [...selectOwnItems(getState()), ...selectOwnPositionRows(getState())];
+		const all = [...selectOwnItems(getState()), ...selectUnsentPositionRows(getState())];
 		const which = ids
 			? { ids: [ids].flat(), deliveries: ["failed", "aside"] }
 			: { ids: all.map(unit => unit.id), deliveries: ["failed"] };

@@ -9,7 +9,7 @@ import {
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
 import { deliveryOf, namesIn } from "../slices/outboxItems.js";
 import { outboxActions } from "../slices/outboxSlice.js";
-import { joinTrails } from "../slices/positionRows.js";
+import { isSentRow, trailsOf } from "../slices/positionRows.js";
 import {
 	historySeen,
 	selectHistory,
@@ -32,27 +32,29 @@ export const readAcknowledged = () => (_dispatch, getState) => {
 	return {
 		items: sent.filter(item => !item.fetchedAt),
 		delivered: sent.filter(item => isDelivered(state, item)),
-		trails: state.outbox.sentTrails.filter(trail => trail.owner === selectOwner(state)),
+		rows: state.outbox.positions.filter(
+			row => isSentRow(row) && row.owner === selectOwner(state),
+		),
 	};
 };
 
 /** Once that fetch is on disk, what is delivered leaves the outbox, and is kept apart. */
 export const retire =
-	({ items, delivered, trails }, { vehicleId, signal, now }) =>
+	({ items, delivered, rows }, { vehicleId, signal, now }) =>
 	async (dispatch, _getState, { commit }) => {
-		if (items.length + delivered.length + trails.length === 0) return;
+		if (items.length + delivered.length + rows.length === 0) return;
 		dispatch(keepWorkLeftOut(items, vehicleId, now));
 		await commit("copy");
 		// Only while its record is in the outbox can a launch tell that a draft is spent.
 		await commit("drafts");
 		if (signal.aborted) return;
 
-		const entries = [...delivered, ...joinTrails(trails)];
+		const entries = [...delivered, ...trailsOf(rows)];
 		dispatch(sentKept(entries.map(entry => ({ files: [], ...entry, fetchedAt: now }))));
 		const [{ status }] = await Promise.allSettled([commit("sent")]);
 		if (signal.aborted) return;
-		const leaving = status === "fulfilled" ? delivered : [];
-		dispatch(outboxActions.itemsFetched({ items, leaving, trails, at: now }));
+		const leaving = status === "fulfilled" ? [...delivered, ...rows] : [];
+		dispatch(outboxActions.itemsFetched({ items, leaving, at: now }));
 	};
 
 /** Lets go of what was confirmed before a time, and of its files. Answers whether there was any. */
@@ -71,6 +73,13 @@ export const dropSent =
 		);
 		return true;
 	};
+
+/** Lets go of all that is kept only against a restore. Answers whether there was any. */
+export const dropAllSent = () => async (dispatch, getState) => {
+	const hadPositions = getState().outbox.positions.some(isSentRow);
+	dispatch(outboxActions.sentPositionsDropped());
+	return (await dispatch(dropSent(Infinity))) || hadPositions;
+};
 
 const lossesIn = (state, page) => {
 	const known = indexById(selectCopiedTransports(state));

@@ -130,6 +130,37 @@ test("what was acknowledged just before a restore, and never fetched, goes again
 	);
 });
 
+for (const [which, heldBack] of [
+	["all", 0],
+	["some", 1],
+]) {
+	test(`positions, ${which} of them acknowledged and none fetched, outlast a kill and a restore`, async () => {
+		const { api, phone, pass, receivedIds } = await startShift();
+		const restore = api.backUp();
+		api.setFault({ status: 503, only: ["fetchChanges"] });
+		let stuck;
+		phone.network = (operation, proceed, _token, records) => {
+			if (operation !== "sendRecords") return proceed();
+			stuck ??= records.slice(0, heldBack).map(({ id }) => id);
+			return records.some(({ id }) => stuck.includes(id))
+				? Promise.reject(statusError(500))
+				: proceed();
+		};
+		await phone.drive(3);
+		await pass(2 * MINUTE);
+		await phone.launch();
+		assert.equal(receivedIds(KIND.position).length, 3 - heldBack);
+		assert.equal(phone.counts().waitingPositions, heldBack);
+
+		restore();
+		api.setFault();
+		phone.network = null;
+		await pass(HOUR);
+		assert.equal(receivedIds(KIND.position).length, 3);
+		assert.deepEqual(phone.state().outbox.positions, []);
+	});
+}
+
 test("a driver who was signed out during the restore sends their day when they return", async () => {
 	const world = await startShift();
 	const { api, phone, pass, dispatcher } = world;
@@ -257,4 +288,15 @@ test("on a full phone, what dispatch has makes room before any waiting position 
 	phone.storage.capBytes = phone.storage.usedBytes();
 	await phone.saveResult(9);
 	assert.deepEqual([phone.counts().waitingPositions, await phone.files.list()], [50, []]);
+});
+
+test("on a full phone, so do positions that were acknowledged and not yet fetched", async () => {
+	const { phone, pass, goOffline } = await startShift();
+	await phone.drive(100);
+	await pass(SECOND);
+	goOffline();
+	await phone.drive(50);
+	phone.storage.capBytes = phone.storage.usedBytes();
+	await phone.saveResult(1);
+	assert.equal(phone.counts().waitingPositions, 50);
 });

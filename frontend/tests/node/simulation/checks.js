@@ -97,8 +97,7 @@ export const checkAllArrived = async ({ phone, dispatcher, ledger }) => {
 	for (const { id, driverId } of records) {
 		assert.equal(driverId, ledger.makers.get(id), `${id} arrived as another driver's`);
 	}
-	const positions = [...ledger.positions].filter(id => !ledger.excused.has(id));
-	for (const id of [...positions, ...saved.map(item => item.id)]) {
+	for (const id of [...ledger.positions, ...saved.map(item => item.id)]) {
 		assert.ok(received.has(id), `${id} was saved, and is not at dispatch`);
 	}
 	for (const { id, payload, files, shownTo } of saved) {

@@ -22,15 +22,6 @@ const openOffice = run => {
 	return office;
 };
 
-// Positions reach the phone's disk again only with a write that works, after the fetch that
-// follows their acknowledgement.
-const excusePositionsInMemory = ({ phone, ledger, dispatcher }) => {
-	const kept = JSON.stringify(phone.state().sent.pages);
-	const drivers = [...new Set(ledger.makers.values())].filter(Boolean);
-	for (const { id } of drivers.flatMap(dispatcher.records))
-		if (!kept.includes(id)) ledger.excused.add(id);
-};
-
 export const OFFICE_MISHAPS = {
 	backUp: (run, a) => {
 		const office = (run.office ??= openOffice(run));
@@ -43,7 +34,6 @@ export const OFFICE_MISHAPS = {
 		const { backups, log, doings } = run.office;
 		const { restore, logLength } = choose(backups, a);
 		backups.length = (a % backups.length) + 1;
-		excusePositionsInMemory(run);
 		restore();
 		for (const [name, args] of log.slice(logLength)) doings[name](...args);
 	},

@@ -8,7 +8,6 @@ const ignore = () => {};
 /**
  * A world with mishaps, and a ledger kept outside the app: `makers` says whose tap made
  * each id, `saved` holds what was shown as saved, and `positions` those that were stored.
- * A position is `excused` if a restore may rightly have lost it.
  */
 export const createRun = ({ platform, plantFault }) => {
 	const world = createWorld({ platform });
@@ -16,7 +15,6 @@ export const createRun = ({ platform, plantFault }) => {
 		makers: new Map(),
 		saved: new Map(),
 		positions: new Set(),
-		excused: new Set(),
 	};
 	const newId = () => {
 		const id = world.newId();
