@@ -10,7 +10,7 @@ import { mendCopy, pruneHistory, tidyAfterLaunch } from "../store/thunks/houseke
 import { receiveChanges } from "../store/thunks/receiveChanges.js";
 import { receiveReadings } from "../store/thunks/receiveReadings.js";
 import {
-	dropAllSent,
+	dropSent,
 	readAcknowledged,
 	resendLost,
 	retire,
@@ -20,8 +20,8 @@ import { createConnection } from "../sync/connection.js";
 import { createWriter } from "../sync/outbox/writer.js";
 import { createTokenKeeper } from "../sync/tokenKeeper.js";
 import { until } from "../utils/until.js";
-import { isStorageFull } from "../utils/words/saveFailure.js";
 import { createStore } from "./createStore.js";
+import { dropSentPositions, makingRoom } from "./makingRoom.js";
 
 /**
  * The app without its screens: one store, one writer and one sender. It takes the API and
@@ -29,19 +29,23 @@ import { createStore } from "./createStore.js";
  * also runs in Node.
  */
 export const createRuntime = hardware => {
-	const { store: plainStore, loaded, commit, dropUnreadableCopy } = createStore(hardware);
+	const {
+		store: plainStore,
+		loaded,
+		commit: write,
+		dropUnreadableCopy,
+	} = createStore(hardware);
+	const commit = makingRoom(write, () => dropSentPositions(plainStore, write));
 	const tokens = createTokenKeeper(hardware.vault);
 	const pushChannel = createLocalPushChannel(hardware.alerts);
 	const writer = createWriter({
 		dispatch: plainStore.dispatch,
 		getOutbox: () => plainStore.getState().outbox,
 		// On a full phone, what dispatch already has goes before anything that it has not.
-		commit: () =>
-			commit("outbox").catch(async error => {
-				const hasMadeRoom = isStorageFull(error) && (await store.dispatch(dropAllSent()));
-				if (!hasMadeRoom) throw error;
-				return commit("outbox");
-			}),
+		commit: makingRoom(
+			() => commit("outbox"),
+			() => store.dispatch(dropSent(Infinity)),
+		),
 		newId: hardware.newId,
 	});
 

@@ -11,7 +11,7 @@ import {
 	savedItemsOf,
 	worseDelivery,
 } from "../slices/outboxItems.js";
-import { countPositions, isSentRow } from "../slices/positionRows.js";
+import { countPositions, unsentRows } from "../slices/positionRows.js";
 import { sentEntriesOf } from "../slices/sentSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
 
@@ -95,7 +95,7 @@ export const selectDelivery = (state, subject) =>
 
 export const selectUnsentPositionRows = createListSelector(
 	[state => state.outbox.positions, selectOwner],
-	(rows, owner) => rows.filter(row => row.owner === owner && !isSentRow(row)),
+	(rows, owner) => unsentRows(rows).filter(row => row.owner === owner),
 );
 
 const having = (delivery, units, deliveryOfUnit) =>

@@ -5,12 +5,12 @@ import { createPlainSlice } from "./plainSlice.js";
 import {
 	addPositions,
 	countPositions,
-	isSentRow,
 	isWholeRow,
 	markSent,
 	markUnsent,
 	positionsIn,
 	thinOldest,
+	unsentRows,
 } from "./positionRows.js";
 
 export const OUTBOX_TABLES = { items: isWholeItem, positions: isWholeRow };
@@ -65,7 +65,9 @@ const unsent = ({ fetchedAt, ...item }) => ({
 });
 
 const withinLimit = rows =>
-	countPositions(rows) > LIMITS.unsentPositions ? withinLimit(thinOldest(rows)) : rows;
+	countPositions(unsentRows(rows)) > LIMITS.unsentPositions
+		? withinLimit(thinOldest(rows))
+		: rows;
 
 const slice = createPlainSlice({
 	name: "outbox",
@@ -165,7 +167,7 @@ const slice = createPlainSlice({
 		},
 
 		sentPositionsDropped: ({ positions }) => ({
-			positions: positions.filter(row => !isSentRow(row)),
+			positions: unsentRows(positions),
 		}),
 
 		positionsThinned: ({ positions }) => ({ positions: thinOldest(positions) }),

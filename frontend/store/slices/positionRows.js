@@ -73,6 +73,8 @@ const idIn = line => JSON.parse(line)[0];
 
 export const isSentRow = row => row.state === "sent";
 
+export const unsentRows = rows => rows.filter(row => !isSentRow(row));
+
 const rejoined = ({ sentLines = [], ...row }, state) =>
 	withLines({ ...row, state }, [...sentLines, ...linesIn(row)]);
 
@@ -119,10 +121,12 @@ const halve = rows => {
 		);
 };
 
-/** Drops every other one of the oldest positions, so that the trail keeps its shape. */
+/** Drops every other one of the oldest unsent positions, so that the trail keeps its shape. */
 export const thinOldest = rows => {
-	const oldest = rows.slice(0, ROWS_THINNED_AT_ONCE);
+	const oldest = unsentRows(rows).slice(0, ROWS_THINNED_AT_ONCE);
 	const shelves = groupBy(oldest, shelfKey);
-	const thinned = [...shelves.values()].flatMap(halve).sort((a, b) => a.seq - b.seq);
-	return [...thinned, ...rows.slice(ROWS_THINNED_AT_ONCE)];
+	const thinned = [...shelves.values()].flatMap(halve);
+	return [...thinned, ...rows.filter(row => !oldest.includes(row))].sort(
+		(a, b) => a.seq - b.seq,
+	);
 };

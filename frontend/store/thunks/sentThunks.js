@@ -49,9 +49,12 @@ export const retire =
 		await commit("drafts");
 		if (signal.aborted) return;
 
-		const entries = [...delivered, ...trailsOf(rows)];
+		const trails = trailsOf(rows);
+		const entries = [...delivered, ...trails];
 		dispatch(sentKept(entries.map(entry => ({ files: [], ...entry, fetchedAt: now }))));
 		const [{ status }] = await Promise.allSettled([commit("sent")]);
+		// Their rows stay, and the next fetch may join them otherwise.
+		if (status === "rejected") dispatch(sentDropped(trails));
 		if (signal.aborted) return;
 		const leaving = status === "fulfilled" ? [...delivered, ...rows] : [];
 		dispatch(outboxActions.itemsFetched({ items, leaving, at: now }));
@@ -73,13 +76,6 @@ export const dropSent =
 		);
 		return true;
 	};
-
-/** Lets go of all that is kept only against a restore. Answers whether there was any. */
-export const dropAllSent = () => async (dispatch, getState) => {
-	const hadPositions = getState().outbox.positions.some(isSentRow);
-	dispatch(outboxActions.sentPositionsDropped());
-	return (await dispatch(dropSent(Infinity))) || hadPositions;
-};
 
 const lossesIn = (state, page) => {
 	const known = indexById(selectCopiedTransports(state));

@@ -347,6 +347,15 @@ test("30,000 positions are all kept; past that the oldest are thinned, and nothi
 	assert.ok(phone.counts().waitingPositions <= LIMITS.unsentPositions);
 });
 
+test("positions that dispatch has do not count against the limit of unsent ones", async () => {
+	const { phone, pass, goOffline } = await startShift();
+	await phone.drive(10);
+	await pass();
+	goOffline();
+	await phone.drive(LIMITS.unsentPositions);
+	assert.equal(phone.counts().waitingPositions, LIMITS.unsentPositions);
+});
+
 const fillTo1MB = (plan, fill) => {
 	fill(Math.floor(LIMITS.jsonBytes - JSON.stringify(plan).length));
 	const bytes = JSON.stringify(plan).length;

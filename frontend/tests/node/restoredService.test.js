@@ -2,8 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { statusError } from "../../../contract/apiError.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { selectSetAsideCount } from "../../store/selectors/outboxSelectors.js";
+import {
+	selectOwnSent,
+	selectSetAsideCount,
+} from "../../store/selectors/outboxSelectors.js";
 import { selectStop, selectTransport } from "../../store/selectors/viewSelectors.js";
+import { positionsIn } from "../../store/slices/positionRows.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { setAside } from "../../store/thunks/recordThunks.js";
 import { saveResult } from "../../store/thunks/resultThunks.js";
@@ -299,4 +303,31 @@ test("on a full phone, so do positions that were acknowledged and not yet fetche
 	phone.storage.capBytes = phone.storage.usedBytes();
 	await phone.saveResult(1);
 	assert.equal(phone.counts().waitingPositions, 50);
+});
+
+test("a phone that positions have filled can fetch again once they are sent", async () => {
+	const { phone, dispatcher, pass, goOffline, goOnline } = await startShift();
+	goOffline();
+	await phone.drive(1000);
+	phone.storage.capBytes = phone.storage.usedBytes();
+	dispatcher.putTransport(planOf({ id: "T2" }));
+	goOnline();
+	await pass(HOUR);
+	goOffline();
+	await phone.launch();
+	assert.equal(phone.select(selectTransport, "T2")?.id, "T2");
+});
+
+test("positions are kept once, though the first tries to keep them fail", async () => {
+	const { phone, pass } = await startShift();
+	const { multiSet } = phone.storage;
+	phone.storage.multiSet = pairs =>
+		pairs[0][0].startsWith("sent/")
+			? Promise.reject(new Error("disk I/O error"))
+			: multiSet(pairs);
+	await inTurn(3, () => phone.drive(2).then(() => pass(10 * MINUTE)));
+	phone.storage.multiSet = multiSet;
+	await pass(10 * MINUTE);
+	await phone.launch();
+	assert.equal(phone.select(selectOwnSent).flatMap(positionsIn).length, 6);
 });
