@@ -71,6 +71,8 @@ test("when the keyboard takes a form's room, the field in use stays in view", ()
 	const { Scroll } = require("../../components/Screen.js");
 	const view = render(<Scroll />);
 	const scroll = view.UNSAFE_getByType(ScrollView);
+	// The preset gives every ScrollView the same function.
+	scroll.instance.scrollTo.mockClear();
 	const focused = jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValue({
 		measureLayout: (_content, answer) => answer(0, 600, 300, 56),
 	});
