@@ -247,3 +247,18 @@ test("news, long lists, old readings and a request that hangs all show", async t
 	await driver.send(status("break", {}, daysAgo(-365)));
 	await sees(page, "Phone's clock 365 days fast");
 });
+
+test("a record that is opened while another's trail still loads shows alone", async t => {
+	const { page, signIn, dispatcher } = await openPage(browser, t);
+	const ids = ["TR-1", "TR-2"];
+	for (const id of ids)
+		await dispatcher.putTransport(sampleTransport({ id, driverId: "paid" }));
+	await page.route("**/trail", () => {});
+	await signIn();
+
+	for (const id of ids) await open(page, id);
+
+	assert.deepEqual(await page.getByRole("heading", { name: /^TR-/ }).allTextContents(), [
+		"TR-2",
+	]);
+});

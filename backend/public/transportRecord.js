@@ -172,7 +172,7 @@ export const RECORD_PARTS = ["record-opening", "record-route", "record-rest"];
 export const drawFirstScreen = (fleet, record, { onWithdraw }) => {
 	const view = viewOf(fleet, record);
 	for (const id of RECORD_PARTS) redraw(byId(id), null, () => []);
-	byId("record-opening").append(
+	byId("record-opening").replaceChildren(
 		...opening(view, { onWithdraw, rows: FIRST_SCREEN_ROWS }).filter(Boolean),
 	);
 };
