@@ -10,12 +10,14 @@ import {
 } from "../frontend/tests/phone/support/transports.js";
 import { sees } from "./support/browser.js";
 import { openDispatcherPage } from "./support/dispatcherPage.js";
-import { openDriverApp } from "./support/driverApp.js";
+import { NO_LABEL, openDriverApp } from "./support/driverApp.js";
 import { followFooter } from "./support/followFooter.js";
 
 const MOST_TAPS = 7;
 const MOST_ROWS_DRAWN = 20;
 const LIST_SETTLES_MS = 600;
+const SLOW_SCAN_SECONDS = 8;
+const CAMERA_OPENS_WITHIN_MS = 1500;
 
 const start = async t => {
 	const app = await openDriverApp({ deviceScaleFactor: 1 });
@@ -113,7 +115,7 @@ describe("the core job", { concurrency: 2 }, () => {
 		await app.tap("Open stop");
 
 		app.taps = 0;
-		const tapped = await followFooter(app);
+		const tapped = await app.whileCameraMayOpen(() => followFooter(app));
 		assert.equal(tapped[0], "Arrived");
 		assert.ok(app.taps <= MOST_TAPS, `It took ${app.taps} taps: ${tapped.join(", ")}`);
 
@@ -123,6 +125,32 @@ describe("the core job", { concurrency: 2 }, () => {
 			[status, hasProblems, Boolean(stops[0].departedAt)],
 			["done", false, true],
 		);
+	});
+
+	test("after a scan so slow that the browser will not open the camera, a tap opens it", async t => {
+		const app = await start(t);
+		await app.dispatcher.putTransport(
+			transportWith([label("PAL-001"), task("photo", "photo")]),
+		);
+		await app.holdUp(
+			...[NO_LABEL, "PAL-001"].flatMap(held => Array(SLOW_SCAN_SECONDS).fill(held)),
+		);
+		for (const step of ["Accept", "Open stop", "Arrived", "Scan labels"])
+			await app.tap(step);
+
+		// One wait, since each call into the page counts as a gesture.
+		await app.page.waitForFunction(standsMs => {
+			const isOffered = document.querySelector("[aria-label='Take photo']");
+			window.offeredAt = isOffered && (window.offeredAt ?? performance.now());
+			return isOffered && performance.now() - window.offeredAt > standsMs;
+		}, CAMERA_OPENS_WITHIN_MS);
+		await app.takePhoto("load", () => app.tap("Take photo"));
+		await app.tap("Save 1 photo");
+		await app.tap("Departed");
+		await goHomeUntilAllIsSent(app);
+
+		const [{ mediaIds }] = resultsOf(await app.dispatcher.getTransport("T1"), "photo");
+		assert.equal(mediaIds.length, 1);
 	});
 
 	test("the dispatcher's record tells the story of a bad day", async t => {

@@ -8,9 +8,10 @@ import { writeCameraFile } from "./fakeCamera.js";
 import { watchTapPause } from "./tapPause.js";
 
 const HAMBURG = { latitude: 53.5228, longitude: 10.0712 };
+const GESTURE_EVERY_MS = 500;
 
 // A postal code, which the scanner does not read.
-const NO_LABEL = { text: "12345", symbology: "postnet" };
+export const NO_LABEL = { text: "12345", symbology: "postnet" };
 const SIGNATURE = [
 	[
 		[0.15, 0.7],
@@ -88,12 +89,21 @@ export const openDriverApp = async ({ env, isUnhurried, ...pageOptions } = {}) =
 
 		back: () => shown(page.getByRole("link", { name: /back$/i })).click(),
 
+		/**
+		 * A phone's camera may open at any time, and a browser's only soon after a gesture. Any
+		 * call into the page counts as one, so this lets it open for as long as `work` takes.
+		 */
+		whileCameraMayOpen: work => {
+			const gesture = () => page.evaluate(() => {}).catch(() => {});
+			const timer = setInterval(gesture, GESTURE_EVERY_MS);
+			return work().finally(() => clearInterval(timer));
+		},
+
 		/** `openCamera` is what makes the system camera open. */
 		takePhoto: async (text, openCamera) => {
-			const [chooser] = await Promise.all([
-				page.waitForEvent("filechooser"),
-				openCamera(),
-			]);
+			const [chooser] = await app.whileCameraMayOpen(() =>
+				Promise.all([page.waitForEvent("filechooser"), openCamera()]),
+			);
 			await chooser.setFiles(await samplePhoto(text));
 			app.taps += 2;
 		},

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { discardCacheCopy } from "./cacheCopy.js";
+import { mayOpenPicker } from "./mayOpenPicker.js";
 import { askIfOpen } from "./permission.js";
 
 const LONG_SIDE = 1600;
@@ -44,6 +45,7 @@ export const takePhoto = async () => {
 		ImagePicker.requestCameraPermissionsAsync,
 	);
 	if (!granted) return DENIED;
+	if (!mayOpenPicker()) return null;
 	return ImagePicker.launchCameraAsync(PICKER).then(toPhoto, error =>
 		// Up to Android 9, it also asks for storage.
 		error.code === "ERR_USER_REJECTED_PERMISSIONS" ? DENIED : Promise.reject(error),
@@ -51,7 +53,7 @@ export const takePhoto = async () => {
 };
 
 export const pickPhoto = async () =>
-	toPhoto(await ImagePicker.launchImageLibraryAsync(PICKER));
+	mayOpenPicker() ? toPhoto(await ImagePicker.launchImageLibraryAsync(PICKER)) : null;
 
 /** The photo that was being taken when Android ended the app. It comes once. */
 export const recoverPhoto = async () =>
