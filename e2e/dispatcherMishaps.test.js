@@ -81,7 +81,7 @@ test("a draft belongs to its driver and ends at sign-out, and a lost reply doubl
 	await press("Send directive");
 	await sees(page, "does not answer");
 	await press("Send directive");
-	await page.waitForFunction('!document.querySelector("[name=stationName]").value');
+	await page.waitForFunction(() => !document.querySelector("[name=stationName]").value);
 	await press("Cancel the directive for Autohof");
 	await sees(page, "Cancelled");
 	assert.deepEqual(
@@ -213,12 +213,9 @@ test("news, long lists, old readings and a request that hangs all show", async t
 	assert.match(await page.title(), /^\(1\) /);
 	await isAccessible(page, "unread");
 
-	// The page's time limit, cut short for the one request that gets no answer.
-	await page.route(
-		"**/drivers/paid?*",
-		async () => page.evaluate("lastTimeLimit.abort()"),
-		{ times: 1 },
-	);
+	const hanging = "**/drivers/paid?*";
+	// The page's time limit, cut short for each request that gets no answer.
+	await page.route(hanging, () => page.evaluate("lastTimeLimit.abort()"));
 	await page.evaluate(
 		"void (AbortSignal.timeout = () => (window.lastTimeLimit = new AbortController()).signal)",
 	);
@@ -226,6 +223,7 @@ test("news, long lists, old readings and a request that hangs all show", async t
 	await sees(page, "does not answer", "Not up to date");
 	assert.match(await page.title(), /^\(1\) /);
 	await isAccessible(page, "no-answer");
+	await page.unroute(hanging);
 	await press("Try again");
 	await sees(page, "Breakdown", "Live", "Wait 30.");
 	await list.getByText("Unread").waitFor({ state: "detached" });

@@ -7,9 +7,7 @@ import { photo } from "../backend/tests/signInDriver.js";
 import { NONE } from "../contract/taskKinds.js";
 import { KIND } from "../contract/vocabulary.js";
 import { launchBrowser, sees } from "./support/browser.js";
-import { isAccessible, openPage } from "./support/dispatcherPage.js";
-
-const plain = text => text.replace(/\s+/g, " ").trim();
+import { isAccessible, openPage, readAttemptRows } from "./support/dispatcherPage.js";
 
 test("a round is found by a label, and its record, details and receipt tell what happened", async t => {
 	const browser = await launchBrowser();
@@ -38,11 +36,10 @@ test("a round is found by a label, and its record, details and receipt tell what
 	await sees(page.getByRole("region", { name: "Couplings" }), "Trailer HH-TR77");
 
 	const table = page.getByRole("table", { name: "Attempts" });
-	const rowsWith = async hasText =>
-		(await table.getByRole("row").filter({ hasText }).allInnerTexts()).map(row =>
-			plain(row).replace(/ Receipt for.*/, ""),
-		);
-	assert.deepEqual(await rowsWith(/2024|Kantine|Travetal|Stormarn|attempts/), [
+	const rows = (await readAttemptRows(page)).filter(row =>
+		/2024|Kantine|Travetal|Stormarn|attempts/.test(row),
+	);
+	assert.deepEqual(rows, [
 		"Tue 5 Mar 2024",
 		"4 Kantine Am Ziegelbusch DN-58203 Attempt 1 of 2 08:00 – 10:30 08:19 08:21 2 min On time Not served: Closed",
 		"7 Travetal Fresh Market DN-58206 09:00 – 11:30 09:38 09:50 12 min On time PAL-06B: Refused · Too warm " +
@@ -83,7 +80,7 @@ test("a round is found by a label, and its record, details and receipt tell what
 		"void frames[0].addEventListener('beforeprint', () => (window.printed = frames[0].document.images.length))",
 	);
 	await page.getByRole("dialog").getByRole("button", { name: "Print" }).click();
-	await page.waitForFunction("window.printed === 3");
+	await page.waitForFunction(() => window.printed === 3);
 	await press("Close");
 
 	const plan = structuredClone(round.plan);

@@ -12,6 +12,8 @@ const COMMANDS = [
 ];
 const LOOPBACK = ["127.0.0.1", "localhost", "[::1]"];
 const INSTALL_MS = 300_000;
+// The other suites share the cores, of which there may be only two.
+const PATIENCE_MS = 90_000;
 const PLAYWRIGHT_CLI = path.join(
 	path.dirname(createRequire(import.meta.url).resolve("playwright-core/package.json")),
 	"cli.js",
@@ -94,6 +96,7 @@ export const newPhonePage = async (
 		permissions: geolocation ? [...permissions, "geolocation"] : permissions,
 		...options,
 	});
+	context.setDefaultTimeout(PATIENCE_MS);
 	const errors = [];
 	const blocked = [];
 	context.on("weberror", failure => errors.push(failure.error()));

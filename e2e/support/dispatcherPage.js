@@ -54,6 +54,23 @@ export const isAccessible = async (page, name) => {
 	}
 };
 
+/** The text of each row of a record's table, once it has its totals. */
+export const readAttemptRows = async page => {
+	await page
+		.getByRole("table", { name: "Attempts" })
+		.getByText(/^\d+ attempts/)
+		.waitFor();
+	// Found and read in one call: a row that is redrawn between two calls loses its layout.
+	return page.evaluate(() =>
+		[...document.querySelector("table[aria-label=Attempts]").rows].map(row =>
+			row.innerText
+				.replace(/\s+/g, " ")
+				.replace(/ Receipt for.*/, "")
+				.trim(),
+		),
+	);
+};
+
 /** The page, signed in, on the service and in the browser of a driver's app. */
 export const openDispatcherPage = async ({ browser, service }) => {
 	const page = await newPhonePage(browser, { width: 1280, isMobile: false });
