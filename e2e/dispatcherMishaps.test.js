@@ -1,9 +1,12 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
 import { sampleTransport } from "../backend/demo/sampleTransport.js";
 import { daysAgo, message, position, status, workOn } from "../backend/tests/records.js";
 import { launchBrowser, sees } from "./support/browser.js";
 import { isAccessible, openPage } from "./support/dispatcherPage.js";
+
+const PRESS_MS = 200;
 
 let browser;
 before(async () => (browser = await launchBrowser()));
@@ -259,4 +262,22 @@ test("a record that is opened while another's trail still loads shows alone", as
 	assert.deepEqual(await page.getByRole("heading", { name: /^TR-/ }).allTextContents(), [
 		"TR-2",
 	]);
+});
+
+test("a click counts, though the rest of the record arrives in the middle of it", async t => {
+	const { page, signIn, dispatcher } = await openPage(browser, t);
+	await dispatcher.putTransport(sampleTransport({ id: "TR-1", driverId: "paid" }));
+	const trail = new Promise(resolve => page.route("**/trail", resolve, { times: 1 }));
+	await signIn();
+	await open(page, "TR-1");
+	const held = await trail;
+	const response = await held.fetch();
+
+	await page.getByRole("button", { name: "Withdraw", exact: true }).hover();
+	await page.mouse.down();
+	await held.fulfill({ response });
+	await sleep(PRESS_MS);
+	await page.mouse.up();
+
+	await sees(page, "Withdraw transport", "Unfold all");
 });
