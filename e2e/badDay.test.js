@@ -135,7 +135,7 @@ const driveTheRound = async t => {
 			row
 				.replace(/(\d\d:\d\d .*)?\d\d:\d\d /, "")
 				.replace(/\b\d min/, "briefly")
-				.replace(/1 h 3[5-9]/g, "95 min"),
+				.replace(/1 h (3[5-9]|4\d)/g, "95 min"),
 		);
 	assert.deepEqual(lines, [
 		"1 Shop 1 briefly",

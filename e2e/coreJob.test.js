@@ -49,6 +49,7 @@ describe("the core job", { concurrency: 2 }, () => {
 		await app.takePhoto("load", () => app.tap("Save"));
 		await app.tap("Save 1 photo");
 		await app.tap("Departed");
+		await app.stopIsAtDispatch();
 		await app.tap("Next stop");
 
 		await app.setOffline(true);
@@ -135,15 +136,15 @@ describe("the core job", { concurrency: 2 }, () => {
 		await app.holdUp(
 			...[NO_LABEL, "PAL-001"].flatMap(held => Array(SLOW_SCAN_SECONDS).fill(held)),
 		);
-		for (const step of ["Accept", "Open stop", "Arrived", "Scan labels"])
-			await app.tap(step);
+		for (const step of ["Accept", "Open stop", "Arrived"]) await app.tap(step);
 
-		// One wait, since each call into the page counts as a gesture.
-		await app.page.waitForFunction(standsMs => {
+		// Begun before the tap, since each call into the page counts as a gesture.
+		const offerStands = app.page.waitForFunction(standsMs => {
 			const isOffered = document.querySelector("[aria-label='Take photo']");
 			window.offeredAt = isOffered && (window.offeredAt ?? performance.now());
 			return isOffered && performance.now() - window.offeredAt > standsMs;
 		}, CAMERA_OPENS_WITHIN_MS);
+		await Promise.all([offerStands, app.tap("Scan labels")]);
 		await app.takePhoto("load", () => app.tap("Take photo"));
 		await app.tap("Save 1 photo");
 		await app.tap("Departed");

@@ -87,6 +87,11 @@ export const openDriverApp = async ({ env, isUnhurried, ...pageOptions } = {}) =
 
 		sees: (...texts) => sees(page, ...texts),
 
+		stopIsAtDispatch: async () => {
+			await app.sees("At dispatch");
+			await shown(page.getByText("On the phone")).first().waitFor({ state: "detached" });
+		},
+
 		back: () => shown(page.getByRole("link", { name: /back$/i })).click(),
 
 		/**

@@ -96,6 +96,7 @@ const load = async (app, look) => {
 	await app.sees("Done, with problems");
 	await look("stop-done");
 	await app.tap("Departed");
+	await app.stopIsAtDispatch();
 	await app.tap("Next stop");
 };
 
