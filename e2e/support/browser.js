@@ -14,6 +14,7 @@ const LOOPBACK = ["127.0.0.1", "localhost", "[::1]"];
 const INSTALL_MS = 300_000;
 // The other suites share the cores, of which there may be only two.
 const PATIENCE_MS = 90_000;
+const QUOTED_CHARS = 1500;
 const PLAYWRIGHT_CLI = path.join(
 	path.dirname(createRequire(import.meta.url).resolve("playwright-core/package.json")),
 	"cli.js",
@@ -109,6 +110,16 @@ export const newPhonePage = async (
 
 /** Waits until each text is visible in `scope`, a page or a locator. */
 export const sees = async (scope, ...texts) => {
-	for (const text of texts)
-		await scope.getByText(text).filter({ visible: true }).first().waitFor();
+	try {
+		for (const text of texts)
+			await scope.getByText(text).filter({ visible: true }).first().waitFor();
+	} catch (cause) {
+		const shown = await (scope.page?.() ?? scope).locator("body").innerText();
+		throw new Error(
+			`The page shows: ${shown.replace(/\s+/g, " ").slice(0, QUOTED_CHARS)}`,
+			{
+				cause,
+			},
+		);
+	}
 };
