@@ -264,20 +264,34 @@ test("a record that is opened while another's trail still loads shows alone", as
 	]);
 });
 
-test("a click counts, though the rest of the record arrives in the middle of it", async t => {
-	const { page, signIn, dispatcher } = await openPage(browser, t);
-	await dispatcher.putTransport(sampleTransport({ id: "TR-1", driverId: "paid" }));
-	const trail = new Promise(resolve => page.route("**/trail", resolve, { times: 1 }));
+test("a click counts, though the record is redrawn in the middle of it", async t => {
+	const { page, press, signIn, dispatcher } = await openPage(browser, t);
+	const plan = sampleTransport({ id: "TR-1", driverId: "paid" });
+	const clickWhileLoading = async (control, startLoad) => {
+		const trail = new Promise(resolve => page.route("**/trail", resolve, { times: 1 }));
+		await startLoad();
+		const held = await trail;
+		const response = await held.fetch();
+		await control.hover();
+		await page.mouse.down();
+		await held.fulfill({ response });
+		await sleep(PRESS_MS);
+		await page.mouse.up();
+	};
+	await dispatcher.putTransport(plan);
 	await signIn();
-	await open(page, "TR-1");
-	const held = await trail;
-	const response = await held.fetch();
 
-	await page.getByRole("button", { name: "Withdraw", exact: true }).hover();
-	await page.mouse.down();
-	await held.fulfill({ response });
-	await sleep(PRESS_MS);
-	await page.mouse.up();
-
+	const withdraw = page.getByRole("button", { name: "Withdraw", exact: true });
+	await clickWhileLoading(withdraw, () => open(page, "TR-1"));
 	await sees(page, "Withdraw transport", "Unfold all");
+	await press("Keep it");
+
+	for (const [index, unfolded] of [1, 0, 1].entries()) {
+		const notes = `Note ${index}`;
+		await clickWhileLoading(page.locator("summary").first(), () =>
+			dispatcher.putTransport({ ...plan, notes }),
+		);
+		await sees(page, notes);
+		assert.equal(await page.locator("details[open]").count(), unfolded);
+	}
 });

@@ -99,7 +99,6 @@ const detailsOf = (record, recorded) => {
 };
 
 // By transport and stop, so that what is unfolded stays so when the record is drawn again.
-const unfolded = new Set();
 const idOf = ({ transportId, id }) =>
 	`stop:${encodeURIComponent(transportId)}/${encodeURIComponent(id)}`;
 
@@ -108,14 +107,12 @@ const foldedStop = (view, recorded) => {
 	const { label, tone } = stateOf(recorded);
 	const id = idOf(stop);
 	const fill = () => {
-		if (details.open) unfolded.add(id);
-		else unfolded.delete(id);
 		if (details.open && details.children.length === 1)
 			details.append(detailsOf(view, recorded));
 	};
 	const details = el(
 		"details",
-		{ id, open: unfolded.has(id) && "open", toggle: fill },
+		{ id, open: byId(id)?.open && "open", toggle: fill },
 		el(
 			"summary",
 			{},
