@@ -134,8 +134,8 @@ const driveTheRound = async t => {
 		.map(row =>
 			row
 				.replace(/(\d\d:\d\d .*)?\d\d:\d\d /, "")
-				.replace(/\b\d min/, "briefly")
-				.replace(/1 h (3[5-9]|4\d)/g, "95 min"),
+				.replace(/\b[01] min/, "briefly")
+				.replace(/1 h 3[5-9]/g, "95 min"),
 		);
 	assert.deepEqual(lines, [
 		"1 Shop 1 briefly",

@@ -119,7 +119,7 @@ test("the wrong stop keeps nothing, a result is taken back, and a forgotten time
 		"Take back",
 		"Yes, take it back",
 	);
-	await driver.sees("Enter weight", /\(by hand\)/, /On site 3\d min/);
+	await driver.sees("Enter weight", /\(by hand\)/, /On site 3[01] min/);
 	const { stops } = await driver.dispatchShows({
 		stops: [{ status: "arrived", takeBacks: [{}, {}] }],
 	});
