@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { windowToKeep } from "../contract/proof/punctuality.js";
-import { askedOf, NONE, TASK, unitOf } from "../contract/taskKinds.js";
-import { KIND } from "../contract/vocabulary.js";
+import { windowToKeep } from "../contract/rules/punctuality.js";
+import { unitOf } from "../contract/taskKinds/amount.js";
+import { askedOf, TASK } from "../contract/taskKinds/kinds.js";
+import { KIND, NONE } from "../contract/vocabulary.js";
 import { expect, expectStored, Skipped, skipUnless } from "./expect.js";
 import { MARK, newPicture, newRecord } from "./testPhone.js";
 

@@ -1,9 +1,9 @@
+import { group } from "d3-array";
 import { applyToCouplings } from "./apply/applyToCouplings.js";
 import { applyToMessages } from "./apply/applyToMessages.js";
 import { applyToRefuels } from "./apply/applyToRefuels.js";
 import { applyToStatuses } from "./apply/applyToStatuses.js";
 import { applyToTransports } from "./apply/applyToTransports.js";
-import { groupBy } from "./apply/entries.js";
 import { KIND } from "./vocabulary.js";
 
 const APPLIERS = {
@@ -25,6 +25,7 @@ export const LIST_OF_KIND = {
 	[KIND.result]: "transports",
 	[KIND.extraLabel]: "transports",
 	[KIND.damage]: "transports",
+	[KIND.goodsLeft]: "transports",
 	[KIND.statusOpened]: "statuses",
 	[KIND.statusEntered]: "statuses",
 	[KIND.statusRemoved]: "statuses",
@@ -48,7 +49,7 @@ export const LIST_OF_KIND = {
  * leaves a bare entry, with no `start`, `at` or `coupledAt`, until the target comes.
  */
 export const applyRecords = (data, records) => {
-	const byList = groupBy(records, record => LIST_OF_KIND[record.kind]);
+	const byList = group(records, record => LIST_OF_KIND[record.kind]);
 	return Object.fromEntries(
 		Object.entries(data).map(([list, entries]) => [
 			list,

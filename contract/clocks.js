@@ -17,3 +17,7 @@ export const describeClockError = errorMs => {
 	const [unit, ms] = UNITS.find(([, length]) => size >= 2 * length) ?? UNITS.at(-1);
 	return `${Math.round(size / ms)} ${unit}s ${errorMs > 0 ? "fast" : "slow"}`;
 };
+
+/** As a reader would count them from the two times shown. */
+export const minutesBetween = (from, to) =>
+	Math.floor(Date.parse(to) / MINUTE_MS) - Math.floor(Date.parse(from) / MINUTE_MS);

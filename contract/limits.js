@@ -9,6 +9,7 @@ export const LIMITS = {
 	filesPerRecord: 20,
 	stopsPerTransport: 500,
 	tasksPerStop: 500,
+	optionsPerTask: 50,
 	statementLines: 5000,
 	unitsPerVehicle: 1000,
 	speedCameras: 10_000,

@@ -1,4 +1,4 @@
-import { byTime } from "./apply/entries.js";
+import { byTime } from "./apply/order.js";
 
 const OPEN = "~";
 

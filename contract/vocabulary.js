@@ -10,6 +10,7 @@ export const KIND = {
 	result: "task.result",
 	damage: "damage.reported",
 	extraLabel: "label.added",
+	goodsLeft: "goods.left",
 	statusOpened: "status.opened",
 	statusEntered: "status.entered",
 	statusRemoved: "status.removed",
@@ -57,11 +58,24 @@ export const ACTIVITY = {
 // The `reasonCode`s that the rules read. A picked reason may carry any other word too.
 export const REASON = {
 	closed: "closed",
+	nobodyThere: "nobody_there",
+	noAccess: "no_access",
 	refused: "refused",
 	damaged: "damaged",
 	missing: "missing",
+	other: "other",
 	notDelivered: "not_delivered",
+	notLoaded: "not_loaded",
+	unreadable: "unreadable",
+	noCamera: "no_camera",
+	unattended: "unattended",
+	wouldNotSign: "would_not_sign",
 };
+
+// The `value` that says there was no damage, or none of the goods.
+export const NONE = "none";
+
+export const isNone = ({ value }) => value?.trim().toLowerCase() === NONE;
 
 // A Turkish keypad's capital i has a dot.
 export const normaliseCode = text =>

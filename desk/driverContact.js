@@ -1,5 +1,5 @@
-import { inTrailOrder } from "../contract/apply/applyToStatuses.js";
-import { byTime } from "../contract/apply/entries.js";
+import { inStatusOrder } from "../contract/apply/applyToStatuses.js";
+import { byTime } from "../contract/apply/order.js";
 import { PAYLOADS } from "../contract/schemas/records.js";
 import { timelineOf } from "../contract/timeline.js";
 import { KIND } from "../contract/vocabulary.js";
@@ -59,7 +59,7 @@ export const getDriver = (desk, driverId, { last } = {}) => {
 	const refuels = own("refuels");
 	return {
 		...driver,
-		statuses: timelineOf(inTrailOrder(own("statuses"))),
+		statuses: timelineOf(inStatusOrder(own("statuses"))),
 		positions: made(KIND.position).map(positionOf),
 		lastPosition: store.get(OFFICE, "lastPositions", driverId),
 		messages,

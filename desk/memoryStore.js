@@ -1,4 +1,4 @@
-import { byTime } from "../contract/apply/entries.js";
+import { byTime } from "../contract/apply/order.js";
 import { KIND } from "../contract/vocabulary.js";
 import { trueMs } from "./phoneClocks.js";
 import { ALWAYS } from "./publish.js";

@@ -1,4 +1,4 @@
-import { indexById } from "../contract/apply/entries.js";
+import { indexById } from "../contract/indexById.js";
 import { KIND } from "../contract/vocabulary.js";
 import { ofDriver, ofVehicle } from "./audiences.js";
 import { trueTime } from "./phoneClocks.js";

@@ -1,7 +1,7 @@
+import { group } from "d3-array";
 import { attemptsAt } from "../contract/apply/attempts.js";
-import { groupBy } from "../contract/apply/entries.js";
 import { offPlanStops } from "../contract/apply/offPlanStops.js";
-import { stopOutcomes } from "../contract/results.js";
+import { findingsAt } from "../contract/rules/results.js";
 import { trueTime } from "./phoneClocks.js";
 
 // A transport that nobody finishes must not gather its driver's whole future.
@@ -13,7 +13,7 @@ const stepsAt = stop => [
 		[arrival, departure ?? []].flat(),
 	),
 	...(stop.arrivedAt && !stop.departedAt
-		? stopOutcomes(stop).map(({ result }) => ({ ...result, at: result.doneAt }))
+		? findingsAt(stop).map(({ result }) => ({ ...result, at: result.doneAt }))
 		: []),
 ];
 
@@ -29,7 +29,7 @@ export const periodsOf = ({ now }, transport) => {
 		.flatMap(stepsAt)
 		.map(step => ({ ...step, at: trueTime(step.at, step, time) }));
 
-	return [...groupBy(steps, step => step.driverId)]
+	return [...group(steps, step => step.driverId)]
 		.map(([driverId, own]) => {
 			const times = own.map(({ at }) => Date.parse(at)).sort((a, b) => a - b);
 			const goesOn = driverId === transport.driverId && status === "in_progress";

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { fieldName } from "../contract/read.js";
 import { id } from "../contract/schemas/fields.js";
 import { planSchema } from "../contract/schemas/transports.js";
-import { TASK } from "../contract/taskKinds.js";
+import { TASK } from "../contract/taskKinds/kinds.js";
 import { listVehicles } from "./fleet.js";
 import { readOrRefuse } from "./refusal.js";
 

@@ -1,7 +1,10 @@
+import { group } from "d3-array";
 import { amendedRefuelId } from "../contract/apply/applyToRefuels.js";
-import { byTime, compact, groupBy, indexById } from "../contract/apply/entries.js";
+import { byTime } from "../contract/apply/order.js";
 import { applyRecords, LIST_OF_KIND } from "../contract/applyRecords.js";
 import { CLOCK_TOLERANCE_MS } from "../contract/clocks.js";
+import { definedFields } from "../contract/definedFields.js";
+import { indexById } from "../contract/indexById.js";
 import { unitKey } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE, ofVehicle } from "./audiences.js";
 import { statusesAround, unitRecordsAround } from "./neighbours.js";
@@ -22,7 +25,7 @@ const TOPICS = {
 export const topicOf = record => TOPICS[LIST_OF_KIND[record.kind]]?.(record);
 
 export const positionOf = ({ id, at, payload, clockErrorMs }) =>
-	compact({ id, at, ...payload, clockErrorMs });
+	definedFields({ id, at, ...payload, clockErrorMs });
 
 // A phone learns the service's time only to the second.
 const LEEWAY_MS = 2000;
@@ -85,7 +88,7 @@ export const publishRecords = {
 	},
 
 	couplings: (desk, records) => {
-		for (const [topic, ofUnit] of groupBy(records, topicOf)) {
+		for (const [topic, ofUnit] of group(records, topicOf)) {
 			const around = unitRecordsAround(desk, ofUnit, topic);
 			const added = indexById(ofUnit);
 			const earlier = around.filter(({ id }) => !added.has(id));

@@ -1,4 +1,4 @@
-import { groupBy } from "../contract/apply/entries.js";
+import { group } from "d3-array";
 import { isFinished } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE } from "./audiences.js";
 import { publish, timingOf } from "./publish.js";
@@ -49,7 +49,7 @@ export const publishTransport = (desk, order) => {
 };
 
 export const publishWork = (desk, records, driverId) => {
-	for (const [id, work] of groupBy(records, ({ payload }) => payload.transportId)) {
+	for (const [id, work] of group(records, ({ payload }) => payload.transportId)) {
 		const offer = findOffer(desk, id);
 		if (work.some(record => record.late || wasMadeBefore(offer, record))) {
 			publishTransport(desk, findOrder(desk, id));

@@ -1,4 +1,6 @@
-import { byTime, compact, groupBy } from "../contract/apply/entries.js";
+import { group } from "d3-array";
+import { byTime } from "../contract/apply/order.js";
+import { definedFields } from "../contract/definedFields.js";
 import { isInPlan, OFFICE, ofVehicle } from "./audiences.js";
 import { requireDriver, requireVehicle } from "./fleet.js";
 import { publish } from "./publish.js";
@@ -27,7 +29,7 @@ const tellDrivers = (desk, vehicleId, list, readings) => {
 export const addTacho = (desk, vehicleId, body, { demo } = {}) => {
 	requireVehicle(desk, vehicleId);
 	const { snapshots } = readOrRefuse(tachoBatchSchema, body);
-	const entries = snapshots.map(snapshot => compact({ ...snapshot, demo }));
+	const entries = snapshots.map(snapshot => definedFields({ ...snapshot, demo }));
 	for (const entry of entries) {
 		// A crew of two has two readings at one time.
 		const id = [entry.at, entry.driverId].join(" ").trim();
@@ -39,8 +41,8 @@ export const addTacho = (desk, vehicleId, body, { demo } = {}) => {
 
 export const addTemperatures = (desk, body, { demo } = {}) => {
 	const { temperatures } = readOrRefuse(temperatureBatchSchema, body);
-	const entries = temperatures.map(reading => compact({ ...reading, demo }));
-	const byVehicle = groupBy(entries, entry => entry.vehicleId);
+	const entries = temperatures.map(reading => definedFields({ ...reading, demo }));
+	const byVehicle = group(entries, entry => entry.vehicleId);
 	for (const vehicleId of byVehicle.keys()) requireVehicle(desk, vehicleId);
 	for (const entry of entries) {
 		const { vehicleId, at, sensor } = entry;

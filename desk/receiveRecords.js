@@ -1,9 +1,10 @@
+import { group } from "d3-array";
 import { amendedRefuelId } from "../contract/apply/applyToRefuels.js";
-import { compact, groupBy } from "../contract/apply/entries.js";
 import { LIST_OF_KIND } from "../contract/applyRecords.js";
+import { definedFields } from "../contract/definedFields.js";
 import { batchSchema } from "../contract/schemas/protocol.js";
 import { recordSchema } from "../contract/schemas/records.js";
-import { excessOf } from "../contract/taskKinds.js";
+import { numberFault } from "../contract/taskKinds/kinds.js";
 import { KIND } from "../contract/vocabulary.js";
 import { noteFileUses } from "./files.js";
 import { requireDriver } from "./fleet.js";
@@ -26,8 +27,8 @@ const checkTransportRecord = (driver, offer, { kind, payload }, findTask) => {
 	if (kind === KIND.rejected && !driver.allowRouteReject) {
 		throw new Refusal(403, "This driver may not reject transports.");
 	}
-	const excess = payload.number && excessOf(payload, payload.asked ?? findTask());
-	if (excess) throw new Refusal(400, `payload.number ${excess}`);
+	const fault = "number" in payload && numberFault(payload, payload.asked ?? findTask());
+	if (fault) throw new Refusal(400, `payload.number ${fault}`);
 };
 
 /** Any driver may dispute an odometer reading, since a wrong one stops them all. */
@@ -97,7 +98,7 @@ export const receiveRecords = (desk, driverId, body, session) => {
 			return 200;
 		}
 		if (LIST_OF_KIND[value.kind] === "refuels") checkRefuelRecord(desk, driver, value);
-		const record = compact({
+		const record = definedFields({
 			...value,
 			driverId,
 			late: lateStampFor(value),
@@ -120,7 +121,7 @@ export const receiveRecords = (desk, driverId, body, session) => {
 		}
 	});
 
-	const byList = groupBy(stored, record => LIST_OF_KIND[record.kind] ?? "positions");
+	const byList = group(stored, record => LIST_OF_KIND[record.kind] ?? "positions");
 	for (const [list, ofList] of byList) publishRecords[list](desk, ofList, driverId);
 	alertOtherPhones(desk, stored, session);
 	return { results };

@@ -1,7 +1,9 @@
-import { inTrailOrder } from "../contract/apply/applyToStatuses.js";
-import { byTime, compact, indexById } from "../contract/apply/entries.js";
+import { inStatusOrder } from "../contract/apply/applyToStatuses.js";
+import { byTime } from "../contract/apply/order.js";
+import { definedFields } from "../contract/definedFields.js";
 import { routeOf } from "../contract/geo/route.js";
 import { thinned, trailOf } from "../contract/geo/trail.js";
+import { indexById } from "../contract/indexById.js";
 import { timelineOf } from "../contract/timeline.js";
 import { unitKey } from "../contract/vocabulary.js";
 import { ofDriver, ofVehicle } from "./audiences.js";
@@ -25,7 +27,7 @@ const around = ({ store }, audience, list, { from, to }) => [
 
 const statusesIn = (desk, period) =>
 	timelineOf(
-		inTrailOrder(around(desk, ofDriver(period.driverId), "statuses", period)),
+		inStatusOrder(around(desk, ofDriver(period.driverId), "statuses", period)),
 	).filter(status => {
 		const [start, end] = [status.start, status.end].map(
 			time => time && trueTime(time, status, desk.now()),
@@ -62,7 +64,7 @@ export const getRouteRecord = (desk, id) => {
 	return {
 		transport,
 		periods: periods.map(({ driverId, from, to, isRunning, statuses }) =>
-			compact({ driverId, from, to: isRunning ? undefined : to, statuses }),
+			definedFields({ driverId, from, to: isRunning ? undefined : to, statuses }),
 		),
 		couplings: [
 			...indexById(periods.flatMap(({ couplings }) => couplings)).values(),

@@ -1,9 +1,9 @@
 import { gs1KeysOf } from "../contract/codes/codesMatch.js";
 import { plainText } from "../contract/codes/plainText.js";
-import { indexById } from "../contract/apply/entries.js";
-import { everyOutcome, recordedStops } from "../contract/proof/findings.js";
-import { askedIn } from "../contract/proof/words.js";
-import { TASK } from "../contract/taskKinds.js";
+import { indexById } from "../contract/indexById.js";
+import { recordedStops } from "../contract/rules/recordedStops.js";
+import { askedIn, everyFinding } from "../contract/rules/results.js";
+import { TASK } from "../contract/taskKinds/kinds.js";
 import { OFFICE } from "./audiences.js";
 
 /*
@@ -34,8 +34,8 @@ const termsOf = (transport, removed) => {
 	const recorded = recordedStops({ ...transport, removed });
 	const codesAt = stop => [
 		...stop.tasks.map(({ expectedCode }) => expectedCode),
-		...everyOutcome(stop)
-			.filter(outcome => askedIn(outcome).kind === TASK.barcode)
+		...everyFinding(stop)
+			.filter(finding => askedIn(finding).kind === TASK.barcode)
 			.flatMap(({ result }) => [result.value, result.asked?.expectedCode]),
 	];
 	const namesOf = ({ reference, name, address }) => [reference, name, address];

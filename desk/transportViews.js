@@ -1,7 +1,7 @@
 import { adoptTransport } from "../contract/apply/adoptTransport.js";
-import { compact } from "../contract/apply/entries.js";
 import { offPlanStops } from "../contract/apply/offPlanStops.js";
 import { applyRecords } from "../contract/applyRecords.js";
+import { definedFields } from "../contract/definedFields.js";
 import { isDecision } from "../contract/vocabulary.js";
 import { OFFICE } from "./audiences.js";
 import { requireDriver } from "./fleet.js";
@@ -36,7 +36,7 @@ export const viewOfOrder = (desk, { plan, offer, withdrawnAt, driverIds, removed
 			.map(id => [id, requireDriver(desk, id).name]),
 	);
 	const records = recordsOfTransport(desk, plan.id).map((record, index) =>
-		compact({
+		definedFields({
 			...record,
 			driverName: formerNames.get(record.driverId),
 			...stampsOf(offer, record, index),
@@ -44,7 +44,7 @@ export const viewOfOrder = (desk, { plan, offer, withdrawnAt, driverIds, removed
 	);
 	const isPast = record => isDecision(record) && record.earlierOffer;
 	const { transports } = applyRecords(
-		{ transports: [adoptTransport(compact({ ...plan, withdrawnAt }))] },
+		{ transports: [adoptTransport(definedFields({ ...plan, withdrawnAt }))] },
 		records.filter(record => !isPast(record)),
 	);
 	const [transport] = transports;

@@ -4,8 +4,7 @@ import bwipjs from "bwip-js";
 import { record } from "../backend/tests/records.js";
 import { drivenRound, sendRound } from "../backend/tests/round.js";
 import { photo } from "../backend/tests/signInDriver.js";
-import { NONE } from "../contract/taskKinds.js";
-import { KIND } from "../contract/vocabulary.js";
+import { KIND, NONE } from "../contract/vocabulary.js";
 import { launchBrowser, sees } from "./support/browser.js";
 import { isAccessible, openPage, readAttemptRows } from "./support/dispatcherPage.js";
 

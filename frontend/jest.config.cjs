@@ -12,6 +12,8 @@ const PUBLISHED_AS_MODULES = [
 	"@reduxjs",
 	"immer",
 	"suncalc",
+	"p-limit",
+	"yocto-queue",
 ];
 
 const double = name => path.join(__dirname, "tests/doubles", name);
@@ -45,6 +47,7 @@ const project = platform => {
 			...preset.moduleNameMapper,
 			// This build has the app's XHR adapter, and Node's for a test's own dispatcher.
 			"^axios$": inPackage("axios", "dist/node/axios.cjs"),
+			"^d3-array$": path.join(path.dirname(require.resolve("d3-array")), "d3-array.js"),
 			"^tus-js-client$": inPackage("tus-js-client", "lib.es5/browser/index.js"),
 			// What Metro picks for socket.io on a phone: XMLHttpRequest and WebSocket.
 			"^(\\.{1,2}/(?:transports/)?(?:globals|polling-xhr|websocket))\\.node\\.js$":

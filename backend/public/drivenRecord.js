@@ -1,8 +1,9 @@
-import { groupBy } from "../../contract/apply/entries.js";
-import { formatDistance, formatMinutes } from "../../contract/proof/format.js";
-import { activityName } from "../../contract/proof/states.js";
-import { formatDay, formatWhen, minutesBetween } from "../../contract/proof/times.js";
-import { dotted } from "../../contract/proof/words.js";
+import { group } from "d3-array";
+import { minutesBetween } from "../../contract/clocks.js";
+import { formatDistance, formatMinutes } from "../../contract/words/numbers.js";
+import { dotted } from "../../contract/words/results.js";
+import { activityName } from "../../contract/words/states.js";
+import { formatDay, formatWhen } from "../../contract/words/times.js";
 import { el } from "./dom.js";
 import {
 	capitalised,
@@ -55,7 +56,7 @@ const statusesOf = (view, { driverId, from, to, statuses }) => {
 			minutes: Math.max(minutesBetween(begun, ended), 0),
 		};
 	});
-	const totals = [...groupBy(parts, ({ activity }) => activityName(activity))].map(
+	const totals = [...group(parts, ({ activity }) => activityName(activity))].map(
 		([name, own]) => [
 			name,
 			formatMinutes(own.reduce((sum, { minutes }) => sum + minutes, 0)),
@@ -77,7 +78,7 @@ const statusesOf = (view, { driverId, from, to, statuses }) => {
 		(view.periods.length > 1 || driverId !== view.transport.driverId) &&
 			strong(view.nameOf(driverId)),
 		facts(Object.fromEntries(totals)),
-		[...groupBy(parts, ({ start }) => formatDay(start, view.now))].map(([day, own]) => [
+		[...group(parts, ({ start }) => formatDay(start, view.now))].map(([day, own]) => [
 			el("h4", {}, day),
 			el("ol", { class: "statuses small" }, own.map(item)),
 		]),

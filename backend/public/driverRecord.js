@@ -1,6 +1,6 @@
-import { formatAmount } from "../../contract/proof/format.js";
-import { activityName } from "../../contract/proof/states.js";
-import { dotted } from "../../contract/proof/words.js";
+import { formatAmount } from "../../contract/words/numbers.js";
+import { dotted } from "../../contract/words/results.js";
+import { activityName } from "../../contract/words/states.js";
 import { attachments } from "./attachments.js";
 import { el, onSubmit } from "./dom.js";
 import { cancelDirective } from "./driverForms.js";
@@ -10,6 +10,7 @@ import {
 	capitalised,
 	card,
 	clockMark,
+	coordinates,
 	empty,
 	facts,
 	line,
@@ -17,7 +18,6 @@ import {
 	mapLink,
 	muted,
 	notice,
-	coordinates,
 	row,
 	strong,
 	tierBadge,

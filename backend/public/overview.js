@@ -1,4 +1,5 @@
-import { dotted, printableCode } from "../../contract/proof/words.js";
+import { printableCode } from "../../contract/codes/codesMatch.js";
+import { dotted } from "../../contract/words/results.js";
 import { el } from "./dom.js";
 import { newestOf } from "./paging.js";
 import {

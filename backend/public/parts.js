@@ -1,6 +1,6 @@
 import { describeClockError } from "../../contract/clocks.js";
-import { transportState } from "../../contract/proof/states.js";
-import { formatDayAndTime } from "../../contract/proof/times.js";
+import { transportState } from "../../contract/words/states.js";
+import { formatDayAndTime } from "../../contract/words/times.js";
 import { el } from "./dom.js";
 
 export const when = (time, zone) => time && formatDayAndTime(time, Date.now(), zone);

@@ -3,7 +3,7 @@ import {
 	receiptHtml,
 	receiptPictureIds,
 } from "../../contract/proof/receipt.js";
-import { stopTitle } from "../../contract/proof/words.js";
+import { stopTitle } from "../../contract/words/results.js";
 import { blobUrlOf } from "./attachments.js";
 import { byId, el } from "./dom.js";
 

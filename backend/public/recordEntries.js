@@ -1,28 +1,28 @@
 import { attemptKeyOf } from "../../contract/apply/attempts.js";
 import { metresBetween } from "../../contract/geo/geometry.js";
+import { readStatement } from "../../contract/proof/statement.js";
+import { formatDistance } from "../../contract/words/numbers.js";
+import {
+	describeLeaving,
+	dotted,
+	findingTitle,
+	voidedName,
+} from "../../contract/words/results.js";
 import {
 	BY_HAND,
 	describeAsked,
 	describeInFull,
 	NOT_SIGNED_FOR,
-} from "../../contract/proof/findings.js";
-import { formatDistance } from "../../contract/proof/format.js";
-import { readStatement } from "../../contract/proof/statement.js";
-import {
-	describeLeaving,
-	dotted,
-	outcomeTitle,
-	voidedName,
-} from "../../contract/proof/words.js";
+} from "../../contract/words/trouble.js";
 import { attachments } from "./attachments.js";
 import { el } from "./dom.js";
 import {
 	badge,
 	capitalised,
 	clockMark,
+	coordinates,
 	mapLink,
 	muted,
-	coordinates,
 	row,
 	when,
 } from "./parts.js";
@@ -92,9 +92,9 @@ const statementOf = ({ statement }) =>
 		]),
 	);
 
-export const resultEntry = (view, outcome) => {
+export const resultEntry = (view, finding) => {
 	const { stop, attempts, transport } = view;
-	const { result, problem } = outcome;
+	const { result, problem } = finding;
 	const isTrouble =
 		problem &&
 		(!result.voided || stop.problems.some(({ resultId }) => resultId === result.id));
@@ -103,7 +103,7 @@ export const resultEntry = (view, outcome) => {
 	const takeBack = stop.takeBacks.find(({ targetId }) => targetId === result.id);
 	const voidedAt = result.voided === "takenBack" && when(takeBack.at, stop.timeZone);
 	return entry(view, result, {
-		text: describeInFull(outcome),
+		text: describeInFull(finding),
 		isTrouble,
 		isVoid: result.voided && !isTrouble,
 		marks: [
@@ -115,8 +115,8 @@ export const resultEntry = (view, outcome) => {
 		],
 		about: [attempt && `Attempt ${attempt}`, result.entry && capitalised(result.entry)],
 		details: [
-			muted(describeAsked(outcome)),
-			attachments(result.mediaIds, transport.files, outcomeTitle(outcome)),
+			muted(describeAsked(finding)),
+			attachments(result.mediaIds, transport.files, findingTitle(finding)),
 			statementOf(result),
 		],
 	});

@@ -1,12 +1,13 @@
-import { readLine } from "../../contract/proof/attemptRows.js";
-import { countOf, formatMinutes } from "../../contract/proof/format.js";
-import { formatDay, formatWhen } from "../../contract/proof/times.js";
+import { countOf, formatMinutes } from "../../contract/words/numbers.js";
 import {
+	describePunctuality,
 	describeWindow,
 	dotted,
 	stopKindName,
 	stopTitle,
-} from "../../contract/proof/words.js";
+} from "../../contract/words/results.js";
+import { formatDay, formatWhen } from "../../contract/words/times.js";
+import { readLine } from "./attemptRows.js";
 import { el } from "./dom.js";
 import { badge, clockMark, muted, typed } from "./parts.js";
 import { receiptButton } from "./receiptDialog.js";
@@ -89,7 +90,9 @@ const attemptRow = (view, line, read) => {
 				: arrival && muted(nextArrivalAt ? "Not recorded" : "Not yet"),
 			minutesOnSite !== undefined && formatMinutes(minutesOnSite),
 			minutesWaiting > 0 && formatMinutes(minutesWaiting),
-			punctuality?.isLate ? badge("amber", punctuality.text) : punctuality?.text,
+			punctuality?.lateMin > 0
+				? badge("amber", describePunctuality(punctuality))
+				: punctuality && describePunctuality(punctuality),
 			[
 				read.trouble.map(text => el("p", { class: "trouble typed" }, text)),
 				read.notes.map(muted),
@@ -107,7 +110,7 @@ const totalRow = reads => {
 	const sum = field =>
 		formatMinutes(reads.reduce((all, read) => all + (read[field] ?? 0), 0));
 	const count = fits => reads.filter(fits).length;
-	const late = count(({ punctuality }) => punctuality?.isLate);
+	const late = count(({ punctuality }) => punctuality?.lateMin > 0);
 	const troubled = count(({ trouble }) => trouble.length > 0);
 	return el(
 		"tr",

@@ -1,4 +1,4 @@
-import { indexById } from "../../contract/apply/entries.js";
+import { indexById } from "../../contract/indexById.js";
 import { get } from "./api.js";
 import { byId } from "./dom.js";
 

@@ -1,22 +1,22 @@
+import { group } from "d3-array";
 import { attemptsAt } from "../../contract/apply/attempts.js";
-import { groupBy } from "../../contract/apply/entries.js";
 import {
-	everyOutcome,
-	OFF_PLAN,
 	recordedStops,
 	withOffPlanProblems,
-} from "../../contract/proof/findings.js";
-import { stopState } from "../../contract/proof/states.js";
+} from "../../contract/rules/recordedStops.js";
+import { everyFinding } from "../../contract/rules/results.js";
 import {
 	describeExpected,
 	describeProblem,
 	describeWindow,
 	dotted,
-	outcomeTitle,
+	findingTitle,
 	stopKindName,
 	stopTitle,
 	taskTitle,
-} from "../../contract/proof/words.js";
+} from "../../contract/words/results.js";
+import { stopState } from "../../contract/words/states.js";
+import { OFF_PLAN } from "../../contract/words/trouble.js";
 import { byId, el } from "./dom.js";
 import { badge, facts, line, lines, muted, notice, row, strong, typed } from "./parts.js";
 import { receiptButton } from "./receiptDialog.js";
@@ -33,9 +33,9 @@ export const stopNumberTile = recorded =>
 	el("span", { class: `stop-number ${stateOf(recorded).tone}` }, recorded.number ?? "–");
 
 const resultLines = (view, isOffPlan) => {
-	const outcomes = everyOutcome(view.stop);
-	const byTask = groupBy(outcomes, ({ task }) => task);
-	const entriesOf = own => own.map(outcome => resultEntry(view, outcome));
+	const findings = everyFinding(view.stop);
+	const byTask = group(findings, ({ task }) => task);
+	const entriesOf = own => own.map(finding => resultEntry(view, finding));
 	const taskLine = task =>
 		line(
 			[
@@ -53,7 +53,7 @@ const resultLines = (view, isOffPlan) => {
 		);
 	return [
 		view.stop.tasks.map(taskLine),
-		[...groupBy(byTask.get(undefined) ?? [], outcomeTitle)].map(([title, own]) =>
+		[...group(byTask.get(undefined) ?? [], findingTitle)].map(([title, own]) =>
 			line(strong(title), entriesOf(own)),
 		),
 	];

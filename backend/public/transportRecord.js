@@ -1,10 +1,16 @@
-import { byTime, indexById } from "../../contract/apply/entries.js";
-import { attemptLines } from "../../contract/proof/attemptRows.js";
-import { recordedStops } from "../../contract/proof/findings.js";
-import { stillOnBoard } from "../../contract/proof/onBoard.js";
-import { formatInFull } from "../../contract/proof/times.js";
-import { dotted, stopNumber, stopTitle, taskTitle } from "../../contract/proof/words.js";
+import { byTime } from "../../contract/apply/order.js";
+import { indexById } from "../../contract/indexById.js";
+import { stillOnBoard } from "../../contract/rules/goods.js";
+import { recordedStops } from "../../contract/rules/recordedStops.js";
 import { KIND } from "../../contract/vocabulary.js";
+import {
+	dotted,
+	stopNumber,
+	stopTitle,
+	taskTitle,
+} from "../../contract/words/results.js";
+import { formatInFull } from "../../contract/words/times.js";
+import { attemptLines } from "./attemptRows.js";
 import { byId, el, redraw } from "./dom.js";
 import { couplingCard, routeCard, statusCard } from "./drivenRecord.js";
 import {

@@ -1,5 +1,5 @@
 import { attemptKeyOf, isUndone, madeAt } from "../../contract/apply/attempts.js";
-import { compareText } from "../../contract/apply/entries.js";
+import { compareText } from "../../contract/apply/order.js";
 import { capitalised, line, muted, strong } from "./parts.js";
 import { entry, visitEntry } from "./recordEntries.js";
 

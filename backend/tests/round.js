@@ -1,12 +1,12 @@
-import { encode } from "@googlemaps/polyline-codec/dist/index.esm.js";
 import { randomUUID } from "node:crypto";
+import { encode } from "@googlemaps/polyline-codec/dist/index.esm.js";
 import { applyToStop } from "../../contract/apply/applyToStop.js";
 import { metresBetween } from "../../contract/geo/geometry.js";
 import { statementOf } from "../../contract/proof/statement.js";
-import { stopOutcomes } from "../../contract/results.js";
+import { findingsAt } from "../../contract/rules/results.js";
 import { transportSchema } from "../../contract/schemas/transports.js";
-import { askedOf, NONE, TASK } from "../../contract/taskKinds.js";
-import { ACTIVITY, KIND, REASON } from "../../contract/vocabulary.js";
+import { askedOf, TASK } from "../../contract/taskKinds/kinds.js";
+import { ACTIVITY, KIND, NONE, REASON } from "../../contract/vocabulary.js";
 import { record } from "./records.js";
 
 const MINUTE_MS = 60_000;
@@ -158,7 +158,7 @@ const createDriver = (plan, start, { signatureId, photoId }) => {
 				signerName: SIGNERS[number % SIGNERS.length],
 				mediaIds: [signatureId],
 				statement: statementOf(transport, stop),
-				covers: stopOutcomes(stop).map(({ result }) => result.id),
+				covers: findingsAt(stop).map(({ result }) => result.id),
 				...fields,
 			});
 		return {

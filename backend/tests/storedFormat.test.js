@@ -3,7 +3,7 @@ import { cpSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { DatabaseSync } from "@photostructure/sqlite";
-import { isOpen } from "../../contract/results.js";
+import { isOpen } from "../../contract/rules/results.js";
 import { KIND } from "../../contract/vocabulary.js";
 import { FORMAT_VERSION } from "../config/database.js";
 import { useService } from "./onBothApis.js";

@@ -1,5 +1,6 @@
+import { definedFields } from "../definedFields.js";
 import { atOnce, mapInSteps } from "../steps.js";
-import { byTime, compact } from "./entries.js";
+import { byTime } from "./order.js";
 import { settleStop } from "./settleStop.js";
 import { settleTransport } from "./settleTransport.js";
 
@@ -7,14 +8,14 @@ const sorted = (list = [], timeField) => [...list].sort(byTime(timeField));
 
 const impliedVisits = ({ status = "pending", arrivedAt, departedAt }) => [
 	...(arrivedAt || departedAt || status === "arrived"
-		? [compact({ step: "arrived", at: arrivedAt })]
+		? [definedFields({ step: "arrived", at: arrivedAt })]
 		: []),
 	...(departedAt ? [{ step: "departed", at: departedAt }] : []),
 ];
 
 const impliedDecisions = ({ status = "new", rejectReason, decisions, stops }) => {
 	if (status === "new") return [];
-	if (status === "rejected") return [compact({ status, reason: rejectReason })];
+	if (status === "rejected") return [definedFields({ status, reason: rejectReason })];
 	// Work can finish a transport that nobody has accepted, such as a former driver's.
 	const isByWork =
 		status !== "accepted" && decisions && stops.some(stop => stop.visits?.length);
@@ -47,6 +48,7 @@ const adoptStop = (
 		takeBacks: sorted([...takeBacks, ...undos.filter(isTakeBack)], "at"),
 		reopenings: sorted(stop.reopenings, "at"),
 		extras: sorted(stop.extras, "doneAt"),
+		goodsLeft: sorted(stop.goodsLeft, "doneAt"),
 		damages: sorted(stop.damages, "doneAt"),
 		tasks: stop.tasks.map(task => ({
 			...task,

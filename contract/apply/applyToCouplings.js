@@ -1,8 +1,10 @@
+import { definedFields } from "../definedFields.js";
+import { indexById } from "../indexById.js";
 import { KIND, unitKey } from "../vocabulary.js";
-import { byTime, compact, earlier, indexById } from "./entries.js";
+import { byTime, earlier } from "./order.js";
 
 const takeoverBy = ({ id, coupledAt, lat, lon, accuracyM, driverId, vehicleId }, ended) =>
-	compact({
+	definedFields({
 		id,
 		at: coupledAt,
 		lat,
@@ -21,11 +23,11 @@ export const applyToCouplings = (couplings, records) => {
 	const merge = (id, fields) => byId.set(id, { id, ...byId.get(id), ...fields });
 	for (const { id, kind, at, payload, driverId, clockErrorMs } of records) {
 		if (kind === KIND.coupled) {
-			merge(id, compact({ ...payload, driverId, clockErrorMs, coupledAt: at }));
+			merge(id, definedFields({ ...payload, driverId, clockErrorMs, coupledAt: at }));
 			continue;
 		}
 		const { couplingId, vehicleId, unitId, ...position } = payload;
-		const uncoupling = compact({ id, at, ...position, driverId, clockErrorMs });
+		const uncoupling = definedFields({ id, at, ...position, driverId, clockErrorMs });
 		merge(couplingId, {
 			uncoupling: earlier(byId.get(couplingId)?.uncoupling, uncoupling),
 		});
@@ -40,7 +42,7 @@ export const applyToCouplings = (couplings, records) => {
 		const [uncoupledAt] = [coupling.uncoupledAt, uncoupling?.at].filter(Boolean).sort();
 		return uncoupling === coupling.uncoupling && uncoupledAt === coupling.uncoupledAt
 			? coupling
-			: compact({ ...coupling, uncoupling, uncoupledAt });
+			: definedFields({ ...coupling, uncoupling, uncoupledAt });
 	};
 	return [...byId.values()].sort(byTime("coupledAt")).reverse().map(withEnd).reverse();
 };

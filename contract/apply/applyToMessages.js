@@ -1,8 +1,9 @@
+import { definedFields } from "../definedFields.js";
 import { KIND } from "../vocabulary.js";
-import { addEntries, compact } from "./entries.js";
+import { addInOrder } from "./order.js";
 
 const messageOf = ({ id, at, payload, driverId }) =>
-	compact({ ...payload, id, threadId: driverId, from: "driver", sentAt: at });
+	definedFields({ ...payload, id, threadId: driverId, from: "driver", sentAt: at });
 
 export const applyToMessages = (messages, records) => {
 	const firstRead = new Map();
@@ -18,5 +19,5 @@ export const applyToMessages = (messages, records) => {
 		return readAt && !(message.readAt <= readAt) ? { ...message, readAt } : message;
 	};
 	const sent = records.filter(({ kind }) => kind === KIND.message).map(messageOf);
-	return addEntries(messages.map(withReadTime), sent, "sentAt");
+	return addInOrder(messages.map(withReadTime), sent, "sentAt");
 };

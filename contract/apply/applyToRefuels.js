@@ -1,5 +1,7 @@
+import { definedFields } from "../definedFields.js";
+import { indexById } from "../indexById.js";
 import { KIND } from "../vocabulary.js";
-import { byTime, compact, earlier, indexById } from "./entries.js";
+import { byTime, earlier } from "./order.js";
 
 const refuelOf = ({
 	id,
@@ -7,7 +9,7 @@ const refuelOf = ({
 	payload: { refuelledAt, ...fields },
 	driverId,
 	clockErrorMs,
-}) => compact({ ...fields, id, at: refuelledAt ?? at, driverId, clockErrorMs });
+}) => definedFields({ ...fields, id, at: refuelledAt ?? at, driverId, clockErrorMs });
 
 /** The refuel that a record corrects, takes back or disputes. */
 export const amendedRefuelId = ({ payload }) => payload.targetId ?? payload.replaces;
@@ -25,7 +27,7 @@ export const applyToRefuels = (refuels, records) => {
 		if (!targetId) continue;
 		const target = byId.get(targetId) ?? { id: targetId };
 		const mark = kind === KIND.odometerDisputed ? "dispute" : "removal";
-		const made = earlier(target[mark], compact({ id, at, driverId }));
+		const made = earlier(target[mark], definedFields({ id, at, driverId }));
 		byId.set(targetId, { ...target, [mark]: made });
 	}
 	return [...byId.values()].sort(byTime("at"));

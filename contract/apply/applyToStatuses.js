@@ -1,8 +1,10 @@
+import { definedFields } from "../definedFields.js";
+import { indexById } from "../indexById.js";
 import { KIND } from "../vocabulary.js";
-import { byTime, compact, compareText, indexById } from "./entries.js";
+import { byTime, compareText } from "./order.js";
 
 const eventOf = ({ id, kind, at, payload, driverId, clockErrorMs }) =>
-	compact({
+	definedFields({
 		start: at,
 		...payload,
 		id,
@@ -12,7 +14,7 @@ const eventOf = ({ id, kind, at, payload, driverId, clockErrorMs }) =>
 	});
 
 /** An event comes after the one that it `follows`, even if the clock went back. */
-const ranksInTrail = byId => {
+const ranksOf = byId => {
 	const ranks = new Map();
 	for (const event of [...byId.values()].sort(byTime("start"))) {
 		const chain = new Set();
@@ -30,8 +32,8 @@ const ranksInTrail = byId => {
 	return ranks;
 };
 
-export const inTrailOrder = events => {
-	const ranks = ranksInTrail(indexById(events));
+export const inStatusOrder = events => {
+	const ranks = ranksOf(indexById(events));
 	const rankOf = event => ranks.get(event.id) ?? 0;
 	return [...events].sort((a, b) => rankOf(a) - rankOf(b) || compareText(a.id, b.id));
 };
@@ -49,12 +51,12 @@ export const applyToStatuses = (statuses, records) => {
 	let nextStart;
 	const withEnd = event => {
 		if (event.manual) return event;
-		if (event.removed) return compact({ ...event, end: undefined });
+		if (event.removed) return definedFields({ ...event, end: undefined });
 		const end = nextStart && (nextStart > event.start ? nextStart : event.start);
 		nextStart = event.start;
-		return end === event.end ? event : compact({ ...event, end });
+		return end === event.end ? event : definedFields({ ...event, end });
 	};
-	return inTrailOrder([...byId.values()])
+	return inStatusOrder([...byId.values()])
 		.reverse()
 		.map(withEnd)
 		.reverse();

@@ -1,15 +1,18 @@
+import { group } from "d3-array";
+import { definedFields } from "../definedFields.js";
 import { KIND } from "../vocabulary.js";
-import { addEntries, compact, groupBy } from "./entries.js";
+import { addInOrder } from "./order.js";
 import { settleStop } from "./settleStop.js";
 
 const STEPS = { [KIND.arrived]: "arrived", [KIND.departed]: "departed" };
 
 /** A record as an entry of a transport's history, with what the service stamped on it. */
 export const entryOf = ({ kind, at, payload, receivedAt, ...stamps }, fields) =>
-	compact({
+	definedFields({
 		...payload,
 		transportId: undefined,
 		stopId: undefined,
+		outcome: undefined,
 		...stamps,
 		...fields,
 	});
@@ -27,17 +30,19 @@ const LISTS = {
 	[KIND.result]: "results",
 	[KIND.damage]: "damages",
 	[KIND.extraLabel]: "extras",
+	[KIND.goodsLeft]: "goodsLeft",
 };
 
 const listOf = ({ kind, payload }) =>
 	payload.step === "result" ? "takeBacks" : LISTS[kind];
 
 export const applyToStop = (stop, records) => {
-	const byList = groupBy(records, listOf);
+	const byList = group(records, listOf);
 	const added = (list, makeEntry) => (byList.get(list) ?? []).map(makeEntry);
-	const withSteps = list => addEntries(stop[list], added(list, stepOf), "at");
-	const withResults = list => addEntries(stop[list], added(list, resultOf), "doneAt");
-	const results = groupBy(added("results", resultOf), result => result.taskId);
+	const withSteps = list => addInOrder(stop[list], added(list, stepOf), "at");
+	const withResults = list =>
+		addInOrder(stop[list] ?? [], added(list, resultOf), "doneAt");
+	const results = group(added("results", resultOf), result => result.taskId);
 	return settleStop({
 		...stop,
 		visits: withSteps("visits"),
@@ -46,6 +51,7 @@ export const applyToStop = (stop, records) => {
 		takeBacks: withSteps("takeBacks"),
 		damages: withResults("damages"),
 		extras: withResults("extras"),
+		goodsLeft: withResults("goodsLeft"),
 		tasks:
 			results.size === 0
 				? stop.tasks
@@ -53,7 +59,7 @@ export const applyToStop = (stop, records) => {
 						results.has(task.id)
 							? {
 									...task,
-									results: addEntries(task.results, results.get(task.id), "doneAt"),
+									results: addInOrder(task.results, results.get(task.id), "doneAt"),
 								}
 							: task,
 					),

@@ -1,6 +1,8 @@
+import { group } from "d3-array";
+import { indexById } from "../indexById.js";
 import { isDecision, KIND } from "../vocabulary.js";
 import { applyToStop, entryOf } from "./applyToStop.js";
-import { addEntries, groupBy, indexById } from "./entries.js";
+import { addInOrder } from "./order.js";
 import { settleTransport } from "./settleTransport.js";
 
 const DECISIONS = { [KIND.accepted]: "accepted", [KIND.rejected]: "rejected" };
@@ -29,11 +31,11 @@ const applyToTransport = (transport, records) => {
 	const plannedStopId = createStopFinder(transport);
 	const decisions = records.filter(isDecision).map(decisionOf);
 	const work = records.filter(record => !isDecision(record));
-	const workByStop = groupBy(work, plannedStopId);
+	const workByStop = group(work, plannedStopId);
 	return settleTransport({
 		...transport,
-		decisions: addEntries(transport.decisions, decisions, "at"),
-		offPlan: addEntries(transport.offPlan, workByStop.get(undefined) ?? [], "at"),
+		decisions: addInOrder(transport.decisions, decisions, "at"),
+		offPlan: addInOrder(transport.offPlan, workByStop.get(undefined) ?? [], "at"),
 		stops: transport.stops.map(stop =>
 			workByStop.has(stop.id) ? applyToStop(stop, workByStop.get(stop.id)) : stop,
 		),
@@ -41,7 +43,7 @@ const applyToTransport = (transport, records) => {
 };
 
 export const applyToTransports = (transports, records) => {
-	const byTransport = groupBy(records, record => record.payload.transportId);
+	const byTransport = group(records, record => record.payload.transportId);
 	return transports.map(transport =>
 		byTransport.has(transport.id)
 			? applyToTransport(transport, byTransport.get(transport.id))

@@ -1,4 +1,5 @@
-import { compareText, groupBy, indexById } from "./entries.js";
+import { group } from "d3-array";
+import { indexById } from "../indexById.js";
 import {
 	cameLate,
 	isAnothers,
@@ -6,6 +7,7 @@ import {
 	makerOf,
 	mayOverrule,
 } from "./makers.js";
+import { compareText } from "./order.js";
 
 const TO_THE_SECOND = "YYYY-MM-DDTHH:mm:ss".length;
 const secondOf = time => time?.slice(0, TO_THE_SECOND);
@@ -133,7 +135,7 @@ const inOrder = (stop, attempts) => {
  */
 export const attemptsAt = stop => {
 	const standing = stop.visits.filter(visit => !isUndone(stop, visit));
-	const byKey = groupBy(standing, visit => attemptKeyOf(stop, visit));
+	const byKey = group(standing, visit => attemptKeyOf(stop, visit));
 	const keys = new Set(standing.filter(isArrival).map(one => keyOfArrival(stop, one)));
 	return inOrder(
 		stop,

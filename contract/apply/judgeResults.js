@@ -1,7 +1,9 @@
-import { isBlocked, standingResults } from "../results.js";
-import { answers, isNone, rulesOf, TASK } from "../taskKinds.js";
+import { group } from "d3-array";
+import { definedFields } from "../definedFields.js";
+import { isBlocked, standingResults } from "../rules/results.js";
+import { answers, rulesOf, TASK } from "../taskKinds/kinds.js";
+import { isNone } from "../vocabulary.js";
 import { attemptKeyOf, isUndone, visitWith } from "./attempts.js";
-import { compact, groupBy } from "./entries.js";
 import { cameLate, isOfEarlierOffer, mayOverrule } from "./makers.js";
 
 /*
@@ -17,7 +19,7 @@ import { cameLate, isOfEarlierOffer, mayOverrule } from "./makers.js";
 const withMarks = (entry, marks) =>
 	Object.keys(marks).every(name => entry[name] === marks[name])
 		? entry
-		: compact({ ...entry, ...marks });
+		: definedFields({ ...entry, ...marks });
 
 // What has not changed stays the same object, so that nothing redraws or is stored for it.
 const mapKeeping = (list, change) => {
@@ -26,7 +28,7 @@ const mapKeeping = (list, change) => {
 };
 
 const createJudge = (stop, attempts, current) => {
-	const takeBacks = groupBy(stop.takeBacks, ({ targetId }) => targetId);
+	const takeBacks = group(stop.takeBacks, ({ targetId }) => targetId);
 	const attemptOf = result => {
 		const key = attemptKeyOf(stop, result);
 		return attempts.find(attempt => attempt.key === key);
@@ -41,7 +43,7 @@ const createJudge = (stop, attempts, current) => {
 	};
 
 	const judgeList = (results, voidTheRest = () => {}) => {
-		const corrections = groupBy(results, ({ replaces }) => replaces);
+		const corrections = group(results, ({ replaces }) => replaces);
 		const voided = new Map();
 		const voidIf = (why, applies) => {
 			const standing = results.filter(result => !voided.has(result));

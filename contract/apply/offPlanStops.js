@@ -1,6 +1,7 @@
+import { group } from "d3-array";
+import { indexById } from "../indexById.js";
 import { KIND } from "../vocabulary.js";
 import { applyToStop } from "./applyToStop.js";
-import { groupBy, indexById } from "./entries.js";
 import { EMPTY_HISTORY } from "./settleStop.js";
 
 /**
@@ -14,7 +15,7 @@ export const offPlanStops = (transport, removed = { stops: [], tasks: [] }) => {
 	const stopIdOf = ({ payload }) =>
 		payload.stopId ?? removedTasks.get(payload.taskId)?.stopId;
 
-	return [...groupBy(transport.offPlan, stopIdOf)].map(([id, records]) => {
+	return [...group(transport.offPlan, stopIdOf)].map(([id, records]) => {
 		const tasks = records
 			.filter(({ kind }) => kind === KIND.result)
 			.map(({ payload: { taskId, asked } }) => ({

@@ -1,6 +1,6 @@
-import { isOpen, stopOutcomes } from "../results.js";
+import { definedFields } from "../definedFields.js";
+import { findingsAt, isOpen } from "../rules/results.js";
 import { attemptsAt, currentAttempt } from "./attempts.js";
-import { compact } from "./entries.js";
 import { judgeResults } from "./judgeResults.js";
 import { isAnothers, isOfEarlierOffer } from "./makers.js";
 import { changesAfterSigning, problemsAt } from "./stopProblems.js";
@@ -13,6 +13,7 @@ export const EMPTY_HISTORY = {
 	takeBacks: [],
 	damages: [],
 	extras: [],
+	goodsLeft: [],
 };
 
 const statusOf = (stop, attempt) => {
@@ -27,7 +28,7 @@ const statusOf = (stop, attempt) => {
 };
 
 const summaryOf = ({ arrival, departure, leaving }) =>
-	compact({
+	definedFields({
 		arrivedAt: arrival.at,
 		departedAt: departure?.at,
 		closedReason: leaving?.closedReason,
@@ -45,15 +46,15 @@ export const settleStop = history => {
 	};
 	const leaving =
 		current?.leaving && !isOfEarlierOffer(stop, current.leaving) && current.leaving;
-	const outcomes = stopOutcomes(stop);
-	return compact({
+	const findings = findingsAt(stop);
+	return definedFields({
 		...stop,
 		status: statusOf(stop, current),
 		attempts: attempts.map(summaryOf),
 		outOfOrder: current?.arrivals.some(arrival => arrival.outOfOrder) || undefined,
 		comeBack: (leaving && current.comeBack) || undefined,
 		inherited: (current && isAnothers(stop, current.arrival)) || undefined,
-		problems: problemsAt(stop, outcomes, leaving?.closedReason && leaving),
-		changedAfterSigning: changesAfterSigning(stop, outcomes),
+		problems: problemsAt(stop, findings, leaving?.closedReason && leaving),
+		changedAfterSigning: changesAfterSigning(stop, findings),
 	});
 };

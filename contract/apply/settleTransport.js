@@ -1,5 +1,5 @@
+import { definedFields } from "../definedFields.js";
 import { currentAttempt } from "./attempts.js";
-import { compact } from "./entries.js";
 import { offPlanStops } from "./offPlanStops.js";
 
 /** Works out every field of a transport that follows from its decisions and stops. */
@@ -19,7 +19,7 @@ export const settleTransport = transport => {
 	};
 
 	const status = statusNow();
-	return compact({
+	return definedFields({
 		...transport,
 		status,
 		rejectReason: status === "rejected" ? decision.reason : undefined,

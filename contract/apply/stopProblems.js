@@ -1,6 +1,8 @@
-import { problemWith, standingResults } from "../results.js";
-import { rulesOf, TASK } from "../taskKinds.js";
-import { compact, groupBy, indexById } from "./entries.js";
+import { group } from "d3-array";
+import { definedFields } from "../definedFields.js";
+import { indexById } from "../indexById.js";
+import { problemWith, standingResults } from "../rules/results.js";
+import { rulesOf, TASK } from "../taskKinds/kinds.js";
 
 const reasonFor = ({ problem, result }) => {
 	if (problem === "blocked") return result.blockedReason;
@@ -12,7 +14,7 @@ const reasonFor = ({ problem, result }) => {
 const disagrees = task => {
 	if (task.results.length < 2) return false;
 	const done = standingResults(task.results).filter(result => !result.blockedReason);
-	return [...groupBy(done, ({ asked = task }) => asked.kind)].some(([kind, results]) => {
+	return [...group(done, ({ asked = task }) => asked.kind)].some(([kind, results]) => {
 		const { agree } = rulesOf({ kind });
 		return agree && results.some(result => !agree(result, results[0]));
 	});
@@ -32,16 +34,16 @@ const isToldBy = (closure, { problem, result }) =>
 	(Boolean(result.departureId) || result.blockedReason === closure.closedReason);
 
 /** `closure` is the departure that left the stop unserved, which speaks for the tasks that it blocked. */
-export const problemsAt = (stop, outcomes, closure) => [
+export const problemsAt = (stop, findings, closure) => [
 	...(closure ? [{ kind: "closed", reason: closure.closedReason }] : []),
-	...[...outcomes, ...stop.tasks.flatMap(outlastingThePlan)]
-		.filter(outcome => outcome.problem && !(closure && isToldBy(closure, outcome)))
-		.map(outcome =>
-			compact({
-				kind: outcome.problem,
-				taskId: outcome.task?.id,
-				resultId: outcome.result.id,
-				reason: reasonFor(outcome),
+	...[...findings, ...stop.tasks.flatMap(outlastingThePlan)]
+		.filter(finding => finding.problem && !(closure && isToldBy(closure, finding)))
+		.map(finding =>
+			definedFields({
+				kind: finding.problem,
+				taskId: finding.task?.id,
+				resultId: finding.result.id,
+				reason: reasonFor(finding),
 			}),
 		),
 	...stop.tasks.filter(disagrees).map(task => ({ kind: "conflict", taskId: task.id })),
@@ -64,14 +66,14 @@ const lineOf = (result, byId) => {
 };
 
 /** The ids of the results that a signature does not cover, and of those taken back since. */
-export const changesAfterSigning = (stop, outcomes) => {
+export const changesAfterSigning = (stop, findings) => {
 	const willSignAgain = task => task.askedAgain && !stop.departedAt;
 	const signatures = stop.tasks
 		.filter(task => task.results.length > 0 && !willSignAgain(task))
 		.flatMap(task => signaturesOf(task).slice(-1));
 	if (signatures.length === 0) return [];
 
-	const made = outcomes.filter(({ task, result }) => !isSignature(task, result));
+	const made = findings.filter(({ task, result }) => !isSignature(task, result));
 	const all = [
 		...stop.tasks.flatMap(task => task.results),
 		...stop.damages,

@@ -86,3 +86,7 @@ export const gs1Subject = code => {
 	if (elements.some(isSscc)) return "pallet";
 	return elements.length === 1 && isKey(elements[0]) ? "article" : "contents";
 };
+
+// The prefix is the scanner's and not on the label, and a GS1 separator has no glyph.
+export const printableCode = code =>
+	code.replace(SYMBOLOGY_PREFIX, "").replaceAll("\x1d", " ");

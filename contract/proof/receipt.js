@@ -1,31 +1,25 @@
 import { attemptsAt } from "../apply/attempts.js";
-import { byTime } from "../apply/entries.js";
 import { offPlanStops } from "../apply/offPlanStops.js";
+import { byTime } from "../apply/order.js";
 import { signaturesOf } from "../apply/stopProblems.js";
-import { stopOutcomes } from "../results.js";
-import { TASK } from "../taskKinds.js";
+import { minutesBetween } from "../clocks.js";
+import { wasLoaded } from "../rules/goods.js";
+import { withOffPlanProblems } from "../rules/recordedStops.js";
+import { askedIn, everyFinding, findingsAt } from "../rules/results.js";
+import { TASK } from "../taskKinds/kinds.js";
+import { formatMinutes } from "../words/numbers.js";
 import {
-	BY_HAND,
-	describeInFull,
-	everyOutcome,
-	OFF_PLAN,
-	titledOutcome,
-	withOffPlanProblems,
-} from "./findings.js";
-import { formatMinutes } from "./format.js";
-import { html } from "./html.js";
-import { wasLoaded } from "./onBoard.js";
-import { RECEIPT_STYLE } from "./receiptStyle.js";
-import { readStatement, statementOf } from "./statement.js";
-import { stopState } from "./states.js";
-import { formatInFull, minutesBetween } from "./times.js";
-import {
-	askedIn,
 	describeLeaving,
-	outcomeTitle,
+	findingTitle,
 	stopTitle,
 	transportTitle,
-} from "./words.js";
+} from "../words/results.js";
+import { stopState } from "../words/states.js";
+import { formatInFull } from "../words/times.js";
+import { BY_HAND, describeInFull, OFF_PLAN, titledFinding } from "../words/trouble.js";
+import { html } from "./html.js";
+import { RECEIPT_STYLE } from "./receiptStyle.js";
+import { readStatement, statementOf } from "./statement.js";
 
 const TITLES = {
 	load: { served: "Proof of collection", unserved: "Attempted collection" },
@@ -33,7 +27,7 @@ const TITLES = {
 };
 const ANY_STOP = { served: "Proof of stop", unserved: "Attempted stop" };
 
-const isSignature = outcome => askedIn(outcome).kind === TASK.signature;
+const isSignature = finding => askedIn(finding).kind === TASK.signature;
 
 const offPlanAt = (transport, stop) =>
 	transport.stops.some(({ id }) => id === stop.id)
@@ -58,10 +52,10 @@ const evidenceAt = stop => {
 					caption: describeLeaving({ leaving }),
 				})),
 			),
-		...everyOutcome(stop)
-			.filter(outcome => troubled.has(outcome.result.id) && !isSignature(outcome))
-			.flatMap(outcome =>
-				outcome.result.mediaIds.map(id => ({ id, caption: titledOutcome(outcome) })),
+		...everyFinding(stop)
+			.filter(finding => troubled.has(finding.result.id) && !isSignature(finding))
+			.flatMap(finding =>
+				finding.result.mediaIds.map(id => ({ id, caption: titledFinding(finding) })),
 			),
 	];
 };
@@ -74,7 +68,7 @@ export const receiptPictureIds = (transport, stop) => [
 	...evidenceAt(stop).map(({ id }) => id),
 ];
 
-export const hasReceipt = stop => stopOutcomes(stop).length > 0;
+export const hasReceipt = stop => findingsAt(stop).length > 0;
 
 // So that a name written from right to left takes none of its neighbours along.
 const apart = (...parts) =>
@@ -113,7 +107,7 @@ const signedSection = ({ transport, stop, pictures, when }, { task, result }) =>
 			<div class="signed">
 				${picture(pictures.get(result.mediaIds[0]), "The signature")}
 				<div>
-					<p class="label">${apart(outcomeTitle({ task, result }))}</p>
+					<p class="label">${apart(findingTitle({ task, result }))}</p>
 					<p class="strong">${apart(result.signerName ?? "No name given")}</p>
 					<p>${when(result.doneAt)}</p>
 					${
@@ -126,27 +120,27 @@ const signedSection = ({ transport, stop, pictures, when }, { task, result }) =>
 	);
 
 const unsignedSection = ({ transport, stop }) => {
-	const whyNot = stopOutcomes(stop)
+	const whyNot = findingsAt(stop)
 		.filter(isSignature)
-		.map(outcome => ({ text: titledOutcome(outcome), isProblem: true }));
+		.map(finding => ({ text: titledFinding(finding), isProblem: true }));
 	return section(
 		"As recorded, with no signature",
 		[...readStatement(statementOf(transport, stop)), ...whyNot].map(fact),
 	);
 };
 
-const datedList = (heading, outcomes, noteOn, style) =>
-	outcomes.length > 0 &&
+const datedList = (heading, findings, noteOn, style) =>
+	findings.length > 0 &&
 	section(
 		heading,
 		html`<ul class="dated">
-			${outcomes.map(
-				outcome =>
+			${findings.map(
+				finding =>
 					html`<li>
 						<p class="strong">
-							${apart(outcomeTitle(outcome))}: ${apart(describeInFull(outcome))}
+							${apart(findingTitle(finding))}: ${apart(describeInFull(finding))}
 						</p>
-						<p class="muted">${noteOn(outcome.result)}</p>
+						<p class="muted">${noteOn(finding.result)}</p>
 					</li>`,
 			)}
 		</ul>`,
@@ -158,7 +152,7 @@ const laterChanges = ({ stop, when }) => {
 	const takenBackAt = new Map(stop.takeBacks.map(({ targetId, at }) => [targetId, at]));
 	return datedList(
 		"Changed later, and not signed for",
-		everyOutcome(stop).filter(({ result }) => changed.has(result.id)),
+		everyFinding(stop).filter(({ result }) => changed.has(result.id)),
 		({ id, voided, replaces, doneAt }) =>
 			voided
 				? `Taken back ${when(takenBackAt.get(id))}`
@@ -170,12 +164,12 @@ const laterChanges = ({ stop, when }) => {
 /** What happened stays on the receipt, though the plan no longer asks for it. */
 const earlierPlan = ({ stop, offPlan, when }) => {
 	const troubled = new Set(stop.problems.map(({ resultId }) => resultId));
-	const outdated = everyOutcome(stop).filter(
+	const outdated = everyFinding(stop).filter(
 		({ result }) => result.voided && troubled.has(result.id),
 	);
 	return datedList(
 		`${OFF_PLAN} since`,
-		[...outdated, ...(offPlan ? stopOutcomes(offPlan) : [])],
+		[...outdated, ...(offPlan ? findingsAt(offPlan) : [])],
 		({ doneAt }) => `Recorded ${when(doneAt)}`,
 	);
 };
@@ -271,7 +265,7 @@ export const receiptHtml = ({ transport, stop, pictures, names }) => {
 	].filter(Boolean);
 	const signatures = signaturesAt(stop, offPlan);
 	const recordId =
-		(signatures.at(-1) ?? stopOutcomes(stop).at(-1))?.result.id ??
+		(signatures.at(-1) ?? findingsAt(stop).at(-1))?.result.id ??
 		attemptsAt(stop).at(-1)?.arrival.id;
 
 	return String(

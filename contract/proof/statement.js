@@ -1,17 +1,12 @@
-import { groupBy } from "../apply/entries.js";
-import { isOpen, stopOutcomes } from "../results.js";
-import { isNone, TASK } from "../taskKinds.js";
-import { countOf } from "./format.js";
-import { cargoOf } from "./onBoard.js";
-import { formatInFull } from "./times.js";
-import {
-	askedIn,
-	describeOutcome,
-	printableCode,
-	standInOf,
-	stopTitle,
-	taskTitle,
-} from "./words.js";
+import { group } from "d3-array";
+import { printableCode } from "../codes/codesMatch.js";
+import { cargoOf } from "../rules/goods.js";
+import { askedIn, findingsAt, isOpen, standInOf } from "../rules/results.js";
+import { TASK } from "../taskKinds/kinds.js";
+import { isNone } from "../vocabulary.js";
+import { countOf } from "../words/numbers.js";
+import { describeFinding, stopTitle, taskTitle } from "../words/results.js";
+import { formatInFull } from "../words/times.js";
 
 /*
  * A statement is lines of plain text, so that any service can show it as it was signed.
@@ -38,10 +33,10 @@ const nameOfLabel = ({ label, expectedCode }, { value } = {}) => {
 	return label?.includes(code) ? label : bracketed(code, label);
 };
 
-const fateOf = (outcome, handedOver) => {
-	const { result, problem } = outcome;
+const fateOf = (finding, handedOver) => {
+	const { result, problem } = finding;
 	const swap = `not ${handedOver}; ${printableCode(result.value ?? "another")} came in its place`;
-	const isSwapped = Boolean(standInOf(outcome));
+	const isSwapped = Boolean(standInOf(finding));
 	const fates = {
 		refused: isSwapped ? `${swap}, and was refused` : "refused",
 		missing: "missing",
@@ -53,18 +48,18 @@ const fateOf = (outcome, handedOver) => {
 	return bracketed(fates[problem] ?? handedOver, result.note);
 };
 
-const labelLines = (stop, outcomes, handedOver) => {
+const labelLines = (stop, findings, handedOver) => {
 	const labels = [
-		...outcomes.map(outcome => ({
-			name: nameOfLabel(outcome.isExtra ? {} : askedIn(outcome), outcome.result),
-			fate: fateOf(outcome, handedOver),
-			mark: outcome.problem ? PROBLEM : "",
+		...findings.map(finding => ({
+			name: nameOfLabel(finding.isExtra ? {} : askedIn(finding), finding.result),
+			fate: fateOf(finding, handedOver),
+			mark: finding.problem ? PROBLEM : "",
 		})),
 		...stop.tasks
 			.filter(task => task.kind === TASK.barcode && task.required && isOpen(task))
 			.map(task => ({ name: nameOfLabel(task), fate: "not scanned", mark: PROBLEM })),
 	];
-	return [...groupBy(labels, ({ mark, fate }) => mark + fate).values()].flatMap(group => {
+	return [...group(labels, ({ mark, fate }) => mark + fate).values()].flatMap(group => {
 		const [{ mark, fate }] = group;
 		return group.length > LABELS_NAMED_SINGLY
 			? [
@@ -77,16 +72,16 @@ const labelLines = (stop, outcomes, handedOver) => {
 	});
 };
 
-const resultLine = outcome => {
-	const { result, problem } = outcome;
-	const asked = askedIn(outcome);
+const resultLine = finding => {
+	const { result, problem } = finding;
+	const asked = askedIn(finding);
 	const mark = problem ? PROBLEM : "";
 	if (asked.kind !== TASK.damage || result.blockedReason)
-		return [`${mark}${unmarked(taskTitle(asked))}: ${describeOutcome(outcome)}`];
+		return [`${mark}${unmarked(taskTitle(asked))}: ${describeFinding(finding)}`];
 	const photos = result.mediaIds.length > 0 && countOf(result.mediaIds.length, "photo");
 	return [
 		bracketed(
-			`${mark}${isNone(result) ? "" : "Damage: "}${describeOutcome(outcome)}`,
+			`${mark}${isNone(result) ? "" : "Damage: "}${describeFinding(finding)}`,
 			photos,
 		),
 	];
@@ -95,12 +90,12 @@ const resultLine = outcome => {
 /** What a signature at this stop would confirm now, problems first. */
 export const statementOf = (transport, stop) => {
 	const { heading, handedOver } = WORDS[stop.kind] ?? ANY_STOP;
-	const byKind = groupBy(stopOutcomes(stop), outcome => askedIn(outcome).kind);
+	const byKind = group(findingsAt(stop), finding => askedIn(finding).kind);
 	const hasOwnLine = kind => kind !== TASK.barcode && kind !== TASK.signature;
 	const facts = [
 		...labelLines(stop, byKind.get(TASK.barcode) ?? [], handedOver),
-		...[...byKind].flatMap(([kind, outcomes]) =>
-			hasOwnLine(kind) ? outcomes.map(resultLine) : [],
+		...[...byKind].flatMap(([kind, findings]) =>
+			hasOwnLine(kind) ? findings.map(resultLine) : [],
 		),
 		...stop.tasks
 			.filter(task => hasOwnLine(task.kind) && task.required && isOpen(task))

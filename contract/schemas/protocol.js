@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { compact } from "../apply/entries.js";
+import { definedFields } from "../definedFields.js";
 import { LIMITS } from "../limits.js";
 import { read, readInSteps } from "../read.js";
 import { atOnce } from "../steps.js";
@@ -125,7 +125,7 @@ export function* readChangesInSteps(input) {
 	};
 
 	const { cursor, more, history, resendSince, driver } = page;
-	const value = { ...compact({ cursor, more, history, resendSince }), unreadable };
+	const value = { ...definedFields({ cursor, more, history, resendSince }), unreadable };
 	if (page.uploadUrl) value.uploadUrl = page.uploadUrl;
 	if (driver) [value.driver] = ifReadable("driver", driver, read(driverSchema, driver));
 	for (const list of Object.keys(CHANGE_LISTS)) {

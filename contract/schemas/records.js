@@ -1,10 +1,9 @@
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { read } from "../read.js";
-import { excessOf } from "../taskKinds.js";
+import { askedFields, numberFault } from "../taskKinds/kinds.js";
 import { KIND, normaliseCode } from "../vocabulary.js";
 import {
-	amount,
 	atMost,
 	entity,
 	fileIds,
@@ -20,9 +19,12 @@ import {
 	uuid,
 	word,
 } from "./fields.js";
+import { outcomeSchema, placeSchema } from "./outcome.js";
 
 const onOffer = { transportId: id, revision: z.int().optional() };
-const atStop = { ...onOffer, stopId: id };
+// One that can't be read must not cost the record that carries it.
+const withOutcome = { outcome: outcomeSchema.optional().catch(undefined) };
+const atStop = { ...onOffer, stopId: id, ...withOutcome };
 const activity = name.pipe(z.string().min(1, "is empty"));
 
 export const unitId = name.transform(normaliseCode).pipe(z.string().min(1, "is empty"));
@@ -34,11 +36,14 @@ export const rejectReason = text.refine(
 );
 
 const reasonCode = word(name).optional();
-const inAttempt = { arrivalId: id.optional() };
+const byWrongClock = { clockErrorMs: z.number().optional() };
+const inAttempt = { arrivalId: id.optional(), ...byWrongClock };
 
 export const arrivalFields = {
 	...optionalPoint,
 	enteredAt: time.optional(),
+	...byWrongClock,
+	place: placeSchema.optional(),
 	follows: id.optional(),
 	outOfOrder: flag.optional(),
 	windowFrom: time.optional(),
@@ -54,6 +59,8 @@ export const departureFields = {
 	enteredAt: time.optional(),
 	closedReason: text.optional(),
 	reasonCode,
+	note: text.optional(),
+	keptTaskIds: atMost(LIMITS.tasksPerStop, "tasks", z.array(id)).optional(),
 	comeBack: flag.optional(),
 	fromAfar: flag.optional(),
 	mediaIds: fileIds.optional(),
@@ -68,16 +75,6 @@ export const undoFields = {
 	targetAt: time.optional(),
 };
 
-export const askedFields = {
-	// Any word: a kind that this app does not know can still be marked blocked.
-	kind: word(name),
-	label: name.optional(),
-	expectedCode: text.optional(),
-	expectedNumber: amount(positive).optional(),
-	tolerance: amount(z.number().nonnegative("must not be negative")).optional(),
-	unit: name.optional(),
-};
-
 const reportFields = {
 	...inAttempt,
 	...optionalPoint,
@@ -86,7 +83,10 @@ const reportFields = {
 	replaces: id.optional(),
 };
 
-const entry = oneOf(["scanned", "typed"]).optional();
+const codeFields = {
+	entry: oneOf(["scanned", "typed"]).optional(),
+	symbology: word(name).optional(),
+};
 
 const statement = z.preprocess(
 	lines => (typeof lines === "string" ? lines.split("\n") : lines),
@@ -97,8 +97,8 @@ export const resultFields = {
 	...reportFields,
 	asked: entity(askedFields).optional(),
 	value: text.optional(),
-	entry,
-	number: positive.optional(),
+	...codeFields,
+	number: z.number().optional(),
 	unit: name.optional(),
 	mismatch: flag.optional(),
 	blockedReason: text.optional(),
@@ -107,6 +107,23 @@ export const resultFields = {
 	signerName: name.optional(),
 	covers: z.array(id).optional(),
 	statement: statement.optional(),
+	language: name.optional(),
+	signedAt: time.optional(),
+};
+
+const goods = entity({
+	taskId: id.optional(),
+	code: text.optional(),
+	number: positive.optional(),
+	unit: name.optional(),
+});
+
+export const goodsLeftFields = {
+	...inAttempt,
+	...optionalPoint,
+	goods: atMost(2 * LIMITS.tasksPerStop, "goods", z.array(goods)).default([]),
+	where: text,
+	mediaIds: fileIds.default([]),
 };
 
 export const messageFields = {
@@ -140,7 +157,12 @@ export const refuelFields = {
 
 export const PAYLOADS = {
 	[KIND.accepted]: entity(onOffer),
-	[KIND.rejected]: entity({ ...onOffer, reason: rejectReason, reasonCode }),
+	[KIND.rejected]: entity({
+		...onOffer,
+		reason: rejectReason,
+		reasonCode,
+		note: text.optional(),
+	}),
 	[KIND.arrived]: entity({ ...atStop, ...arrivalFields }),
 	[KIND.departed]: entity({ ...atStop, ...departureFields }),
 	[KIND.undone]: entity({ ...atStop, ...undoFields }),
@@ -151,11 +173,12 @@ export const PAYLOADS = {
 		taskId: id,
 		...resultFields,
 	}).superRefine((result, context) => {
-		const message = excessOf(result, result.asked);
+		const message = result.asked && numberFault(result, result.asked);
 		if (message) context.addIssue({ code: "custom", path: ["number"], message });
 	}),
 	[KIND.damage]: entity({ ...atStop, ...reportFields, value: text }),
-	[KIND.extraLabel]: entity({ ...atStop, ...reportFields, value: text, entry }),
+	[KIND.extraLabel]: entity({ ...atStop, ...reportFields, value: text, ...codeFields }),
+	[KIND.goodsLeft]: entity({ ...atStop, ...goodsLeftFields }),
 	[KIND.statusOpened]: entity({
 		vehicleId: id,
 		transportId: id.optional(),
@@ -165,6 +188,7 @@ export const PAYLOADS = {
 		start: time.optional(),
 		follows: id.optional(),
 		replaces: id.optional(),
+		...withOutcome,
 	}),
 	[KIND.statusEntered]: entity({
 		vehicleId: id,
@@ -173,11 +197,12 @@ export const PAYLOADS = {
 		start: time,
 		end: time,
 		replaces: id.optional(),
+		...withOutcome,
 	}).refine(({ start, end }) => end > start, {
 		path: ["end"],
 		error: "must be after start",
 	}),
-	[KIND.statusRemoved]: entity({ vehicleId: id, targetId: id }),
+	[KIND.statusRemoved]: entity({ vehicleId: id, targetId: id, ...withOutcome }),
 	[KIND.position]: entity({
 		vehicleId: id,
 		...fix,

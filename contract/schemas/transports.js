@@ -1,8 +1,9 @@
 import { z } from "zod";
 import { adoptInSteps, adoptTransport } from "../apply/adoptTransport.js";
 import { LIMITS } from "../limits.js";
-import { isKnownZone } from "../proof/times.js";
 import { read, readInSteps } from "../read.js";
+import { askedFields } from "../taskKinds/kinds.js";
+import { isKnownZone } from "../words/times.js";
 import {
 	amount,
 	atMost,
@@ -11,6 +12,8 @@ import {
 	flag,
 	id,
 	name,
+	latitude,
+	longitude,
 	oneOf,
 	point,
 	positive,
@@ -19,8 +22,8 @@ import {
 } from "./fields.js";
 import {
 	arrivalFields,
-	askedFields,
 	departureFields,
+	goodsLeftFields,
 	readRecord,
 	recordSchema,
 	reopeningFields,
@@ -34,13 +37,16 @@ const stopPlan = {
 	id,
 	seq: decimal(z.int()),
 	address: text,
-	...point,
+	lat: latitude.optional(),
+	lon: longitude.optional(),
 	windowFrom: time.optional(),
 	windowTo: time.optional(),
 	kind: oneOf(["load", "unload"]).optional(),
 	name: name.optional(),
 	reference: name.optional(),
 	cargo: text.optional(),
+	customer: text.optional(),
+	language: name.optional(),
 	timeZone: name.optional(),
 	contactName: name.optional(),
 	contactPhone: name.optional(),
@@ -53,6 +59,11 @@ const transportPlan = {
 	vehicleId: id.optional(),
 	reference: name.optional(),
 	revision: decimal(z.int()).optional(),
+	offerRevision: decimal(z.int()).optional(),
+	carrier: z
+		.preprocess(lines => (Array.isArray(lines) ? lines.join("\n") : lines), text)
+		.optional(),
+	customer: text.optional(),
 	cargo: text.default(""),
 	notes: text.default(""),
 	createdAt: time.optional(),
@@ -76,7 +87,7 @@ const results = listOf({
 	id,
 	doneAt: time,
 	...resultFields,
-	number: amount(positive).optional(),
+	number: amount(z.number()).optional(),
 	...madeBy,
 });
 
@@ -99,6 +110,7 @@ const stopHistory = {
 	reopenings: listOf({ id, at: time, ...reopeningFields, ...madeBy }),
 	damages: results,
 	extras: results,
+	goodsLeft: listOf({ id, doneAt: time, ...goodsLeftFields, ...madeBy }),
 };
 
 // A record that a service took, and this app would not make, must not hide its transport.

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { isOpen } from "../results.js";
+import { isOpen } from "../rules/results.js";
 import { idOf, minute, planWith, worked } from "./records.js";
 import {
 	accept,

@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { offPlanStops } from "../apply/offPlanStops.js";
 import { applyRecords } from "../applyRecords.js";
-import { describeOutcome, describeProblem } from "../proof/words.js";
-import { isOpen, stopOutcomes } from "../results.js";
+import { findingsAt, isOpen } from "../rules/results.js";
 import { KIND } from "../vocabulary.js";
+import { describeFinding, describeProblem } from "../words/results.js";
 import { idOf, minute, planWith, readTransport, record, worked } from "./records.js";
 import {
 	accept,
@@ -43,7 +43,7 @@ for (const [what, changed] of [
 		const left = stopAfter([changed], [...scanned, depart(3)]);
 		assert.equal(verdictOn(left), "done: changed");
 		assert.match(
-			describeOutcome(stopOutcomes(left)[0]),
+			describeFinding(findingsAt(left)[0]),
 			/^PAL-001 · Dispatch now asks for/,
 		);
 		assert.equal(
@@ -70,7 +70,7 @@ test("a shortage stays, with what was asked, whatever becomes of its task", () =
 	const lowered = stopAfter([{ ...COUNT, expectedNumber: 8 }], records);
 	assert.equal(verdictOn(lowered), "done: amount");
 	assert.match(
-		describeOutcome(stopOutcomes(lowered)[0]),
+		describeFinding(findingsAt(lowered)[0]),
 		/^8\spallets · Expected 10\spallets/,
 	);
 

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { hasReceipt, receiptHtml, receiptPictureIds } from "../proof/receipt.js";
 import { statementOf } from "../proof/statement.js";
-import { stopOutcomes } from "../results.js";
-import { askedOf, TASK } from "../taskKinds.js";
+import { findingsAt } from "../rules/results.js";
+import { askedOf, TASK } from "../taskKinds/kinds.js";
 import { KIND } from "../vocabulary.js";
 import { minute, planWith, record, worked } from "./records.js";
 
@@ -33,7 +33,7 @@ const delivery = (tasks, fields) => {
 		return answer(tasks.at(-1), {
 			mediaIds: ["ink"],
 			statement: statementOf(transport, stop),
-			covers: stopOutcomes(stop).map(({ result }) => result.id),
+			covers: findingsAt(stop).map(({ result }) => result.id),
 			...payload,
 		});
 	};

@@ -1,4 +1,4 @@
-import { askedOf } from "../taskKinds.js";
+import { askedOf } from "../taskKinds/kinds.js";
 import { KIND } from "../vocabulary.js";
 import { idOf, planWith, record, worked } from "./records.js";
 

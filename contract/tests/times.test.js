@@ -1,14 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { read } from "../read.js";
+import { planSchema } from "../schemas/transports.js";
 import {
 	formatInFull,
 	formatSpan,
 	formatTime,
 	formatWhen,
 	lastTimeAt,
-} from "../proof/times.js";
-import { read } from "../read.js";
-import { planSchema } from "../schemas/transports.js";
+} from "../words/times.js";
 import { planWith } from "./records.js";
 
 process.env.TZ = "Europe/Berlin";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { LIMITS } from "../limits.js";
-import { currentResult } from "../results.js";
+import { currentResult } from "../rules/results.js";
 import { readRecord } from "../schemas/records.js";
 import { KIND } from "../vocabulary.js";
 import { idOf, minute, planWith, record, worked } from "./records.js";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { TextInput } from "react-native";
 import { LIMITS } from "../../contract/limits.js";
-import { formatAmount } from "../../contract/proof/format.js";
+import { formatAmount } from "../../contract/words/numbers.js";
 import { RADIUS, SPACE, TARGET, TYPE } from "../context/theme.js";
 import { themedStyles, usePalette } from "../context/ThemeContext.js";
 import { numberAsTyped, readNumber } from "../utils/forms/readNumber.js";

@@ -1,6 +1,6 @@
-import { stopState, transportState } from "../../contract/proof/states.js";
-import { TASK } from "../../contract/taskKinds.js";
+import { rulesOf } from "../../contract/taskKinds/kinds.js";
 import { ACTIVITY } from "../../contract/vocabulary.js";
+import { stopState, transportState } from "../../contract/words/states.js";
 
 /* The icon, tone and words that stand for each state, wherever it shows. */
 
@@ -26,7 +26,7 @@ export const stopLook = stop => withIcon(stopState(stop));
 
 export const WITHDRAWN_LOOK = transportLook({ withdrawnAt: true });
 
-export const outcomeLook = ({ problem }) =>
+export const findingLook = ({ problem }) =>
 	problem
 		? { icon: "warning-outline", tone: "amber" }
 		: { icon: "checkmark", tone: "green" };
@@ -43,16 +43,7 @@ export const WINDOW_LOOKS = {
 	missed: { label: "Window missed", icon: "alert-circle-outline", tone: "red" },
 };
 
-const TASK_ICONS = new Map([
-	[TASK.photo, "camera-outline"],
-	[TASK.barcode, "barcode-outline"],
-	[TASK.signature, "create-outline"],
-	[TASK.quantity, "layers-outline"],
-	[TASK.weight, "scale-outline"],
-	[TASK.damage, "search-outline"],
-]);
-
-export const taskIcon = task => TASK_ICONS.get(task.kind) ?? "help-circle-outline";
+export const taskIcon = task => rulesOf(task).icon;
 
 const ACTIVITIES = new Map([
 	[ACTIVITY.drivingLoaded, { icon: "truck", tone: "blue" }],

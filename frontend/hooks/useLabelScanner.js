@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import useLatestCallback from "use-latest-callback";
-import { isOpen } from "../../contract/results.js";
+import { isOpen } from "../../contract/rules/results.js";
 import { haptics } from "../device/haptics.js";
 import { systemClock } from "../device/systemClock.js";
 import {

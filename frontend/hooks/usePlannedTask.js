@@ -1,8 +1,8 @@
 import isEqual from "fast-deep-equal";
 import { useDeferredValue } from "react";
 import { EMPTY_HISTORY } from "../../contract/apply/settleStop.js";
-import { currentResult, isBlocked, outcomesOf } from "../../contract/results.js";
-import { answers, askedOf } from "../../contract/taskKinds.js";
+import { currentResult, findingsOf, isBlocked } from "../../contract/rules/results.js";
+import { answers, askedOf } from "../../contract/taskKinds/kinds.js";
 import { usePlace } from "./usePlace.js";
 import { useStop } from "./useTransports.js";
 
@@ -31,7 +31,7 @@ export const usePlannedTask = route => {
 		stop,
 		task: isCorrection && earlier.asked ? { ...task, ...askedOf(earlier.asked) } : task,
 		earlier: isCorrection ? earlier : undefined,
-		outcomes: earlier ? outcomesOf(task) : [],
+		findings: earlier ? findingsOf(task) : [],
 		isRemoved: !planned,
 		changedTo: isEqual(askedOf(task), askedOf(route.params.task)) ? undefined : task,
 	};

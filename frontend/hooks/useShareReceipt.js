@@ -1,6 +1,6 @@
 import { useDispatch } from "react-redux";
 import { receiptHtml, receiptPictureIds } from "../../contract/proof/receipt.js";
-import { stopTitle } from "../../contract/proof/words.js";
+import { stopTitle } from "../../contract/words/results.js";
 import { pictureSource, shareAsPdf } from "../device/pdf.js";
 import { selectTransport } from "../store/selectors/viewSelectors.js";
 import { selectAccount } from "../store/slices/sessionSlice.js";

@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { byTime } from "../../contract/apply/entries.js";
+import { byTime } from "../../contract/apply/order.js";
 import { selectAllTemperatures } from "../store/selectors/viewSelectors.js";
 import { selectVehicleId } from "../store/slices/sessionSlice.js";
 import { fetchTemperatures } from "../store/thunks/vehicleThunks.js";

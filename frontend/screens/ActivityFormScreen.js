@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { activityName } from "../../contract/proof/states.js";
+import { activityName } from "../../contract/words/states.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Chips } from "../components/Chips.js";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { activityName } from "../../contract/proof/states.js";
+import { activityName } from "../../contract/words/states.js";
 import { Badge, Badges } from "../components/Badge.js";
 import { Button } from "../components/Button.js";
 import { DayStepper } from "../components/day/DayStepper.js";
@@ -9,7 +9,7 @@ import { activityLook } from "../components/looks.js";
 import { endsOfGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
 import { Sheet } from "../components/Sheet.js";
-import { DeliveryBadge } from "../components/stop/DeliveryBadge.js";
+import { SyncMark } from "../components/stop/SyncMark.js";
 import { Text } from "../components/Text.js";
 import { usePhoneNow } from "../hooks/useNow.js";
 import { useDelivery } from "../hooks/useOutbox.js";
@@ -32,7 +32,7 @@ const StatusRow = ({ status, day, onEdit, onLocked, first, last }) => {
 		>
 			<Badges>
 				{status.manual && <Badge icon="pencil-outline" tone="grey" label="Manual" />}
-				<DeliveryBadge recordId={recordId} />
+				<SyncMark recordId={recordId} />
 			</Badges>
 		</Row>
 	);

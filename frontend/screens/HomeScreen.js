@@ -1,6 +1,6 @@
+import { group } from "d3-array";
 import { useEffect, useRef } from "react";
-import { groupBy } from "../../contract/apply/entries.js";
-import { activityName } from "../../contract/proof/states.js";
+import { activityName } from "../../contract/words/states.js";
 import { describeDirective } from "../components/day/DirectiveCard.js";
 import { HomeBanners } from "../components/day/HomeBanners.js";
 import { HomeHeader } from "../components/day/HomeHeader.js";
@@ -8,9 +8,9 @@ import { NotInPlan } from "../components/EmptyState.js";
 import { activityLook } from "../components/looks.js";
 import { Row, RowGroup } from "../components/Row.js";
 import { Frame, Scroll } from "../components/Screen.js";
-import { DELIVERY_BADGES } from "../components/stop/DeliveryBadge.js";
 import { NoTransports } from "../components/stop/NoTransports.js";
 import { OnBoard } from "../components/stop/OnBoard.js";
+import { SYNC_MARKS } from "../components/stop/SyncMark.js";
 import { CurrentStopCard, TransportCard } from "../components/stop/TransportCard.js";
 import { UnsavedBanner } from "../components/stop/UnsavedWork.js";
 import { Tile, TileGrid } from "../components/Tile.js";
@@ -56,7 +56,7 @@ const Work = ({ now }) => {
 			/>
 		);
 	}
-	const shown = [...groupBy(work, isOffer).values()].flatMap(cards =>
+	const shown = [...group(work, isOffer).values()].flatMap(cards =>
 		cards.slice(0, CARDS_OF_A_KIND),
 	);
 	return work
@@ -74,7 +74,7 @@ const LeftOvers = ({ now }) => <OnBoard left={leftOvers(useTransports(), now)} /
 
 const OutboxRow = props => {
 	const { delivery, title, detail } = describeOutbox(useOutboxCounts());
-	const { icon, tone } = DELIVERY_BADGES[delivery];
+	const { icon, tone } = SYNC_MARKS[delivery];
 	const isNotAll = useUnsavedWork().length > 0 && delivery === "sent";
 	return (
 		<Row

@@ -1,4 +1,4 @@
-import { activityName } from "../../contract/proof/states.js";
+import { activityName } from "../../contract/words/states.js";
 import { Button } from "../components/Button.js";
 import { LocationBanner } from "../components/day/PermissionBanners.js";
 import { Field } from "../components/Field.js";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue, useState } from "react";
-import { stillOnBoard } from "../../contract/proof/onBoard.js";
-import { dotted, transportTitle } from "../../contract/proof/words.js";
-import { isOpen } from "../../contract/results.js";
-import { TASK } from "../../contract/taskKinds.js";
+import { stillOnBoard } from "../../contract/rules/goods.js";
+import { isOpen } from "../../contract/rules/results.js";
+import { TASK } from "../../contract/taskKinds/kinds.js";
+import { dotted, transportTitle } from "../../contract/words/results.js";
 import { endsOfGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
 import { ArriveSheet } from "../components/stop/ArriveSheet.js";

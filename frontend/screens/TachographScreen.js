@@ -1,5 +1,5 @@
-import { formatMinutes } from "../../contract/proof/format.js";
-import { formatWhen } from "../../contract/proof/times.js";
+import { formatMinutes } from "../../contract/words/numbers.js";
+import { formatWhen } from "../../contract/words/times.js";
 import { Badge, Badges } from "../components/Badge.js";
 import { Card } from "../components/Card.js";
 import { LimitBanners } from "../components/day/LimitBanners.js";

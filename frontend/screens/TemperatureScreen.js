@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { ActivityIndicator } from "react-native";
-import { formatSpan } from "../../contract/proof/times.js";
-import { transportTitle } from "../../contract/proof/words.js";
+import { transportTitle } from "../../contract/words/results.js";
+import { formatSpan } from "../../contract/words/times.js";
 import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { PeriodPicker } from "../components/day/PeriodPicker.js";

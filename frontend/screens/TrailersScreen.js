@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { formatWhen } from "../../contract/proof/times.js";
+import { formatWhen } from "../../contract/words/times.js";
 import { Badges } from "../components/Badge.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
@@ -9,7 +9,7 @@ import { IconTile } from "../components/Icon.js";
 import { Fill, Line } from "../components/Layout.js";
 import { Frame, List } from "../components/Screen.js";
 import { ConfirmSheet } from "../components/Sheet.js";
-import { DeliveryBadge } from "../components/stop/DeliveryBadge.js";
+import { SyncMark } from "../components/stop/SyncMark.js";
 import { Text } from "../components/Text.js";
 import { useToast } from "../context/ToastContext.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
@@ -29,7 +29,7 @@ const UnitCard = ({ coupling, onUncouple }) => (
 			</Fill>
 		</Line>
 		<Badges>
-			<DeliveryBadge recordId={coupling.id} />
+			<SyncMark recordId={coupling.id} />
 		</Badges>
 		<Button tone="red" icon="unlink-outline" label="Uncouple" onPress={onUncouple} />
 	</Card>

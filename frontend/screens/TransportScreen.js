@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { offPlanStops } from "../../contract/apply/offPlanStops.js";
-import { countOf } from "../../contract/proof/format.js";
-import { stillOnBoard } from "../../contract/proof/onBoard.js";
+import { stillOnBoard } from "../../contract/rules/goods.js";
+import { countOf } from "../../contract/words/numbers.js";
 import {
 	describeProblem,
 	describeWindow,
@@ -10,7 +10,7 @@ import {
 	stopKindName,
 	stopTitle,
 	transportTitle,
-} from "../../contract/proof/words.js";
+} from "../../contract/words/results.js";
 import { Banner } from "../components/Banner.js";
 import { Button, SHARE_WIDTH } from "../components/Button.js";
 import { Card } from "../components/Card.js";

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
-import { formatBearing, formatDistance } from "../../contract/proof/format.js";
-import { stopTitle } from "../../contract/proof/words.js";
+import { formatBearing, formatDistance } from "../../contract/words/numbers.js";
+import { stopTitle } from "../../contract/words/results.js";
 import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";

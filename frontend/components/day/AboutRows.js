@@ -1,4 +1,4 @@
-import { formatDay, formatTime } from "../../../contract/proof/times.js";
+import { formatDay, formatTime } from "../../../contract/words/times.js";
 import { openWebPage } from "../../device/links.js";
 import { appVersion, privacyUrl, serviceAddress } from "../../device/settings.js";
 import { useLastContact } from "../../hooks/useSettings.js";

@@ -2,7 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { isSameDay } from "date-fns/isSameDay";
 import { startOfDay } from "date-fns/startOfDay";
 import { StyleSheet, View } from "react-native";
-import { formatDay } from "../../../contract/proof/times.js";
+import { formatDay } from "../../../contract/words/times.js";
 import { TARGET } from "../../context/theme.js";
 import { Icon } from "../Icon.js";
 import { Fill, Line } from "../Layout.js";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { formatAmount } from "../../../contract/proof/format.js";
-import { formatWhen } from "../../../contract/proof/times.js";
+import { formatAmount } from "../../../contract/words/numbers.js";
+import { formatWhen } from "../../../contract/words/times.js";
 import { ROUTE } from "../../utils/routes.js";
 import { isStillAdvised } from "../../utils/rules/directiveRules.js";
 import { Badge, Badges } from "../Badge.js";

@@ -1,5 +1,5 @@
 import { describeClockError, isClockWrong } from "../../../contract/clocks.js";
-import { countOf } from "../../../contract/proof/format.js";
+import { countOf } from "../../../contract/words/numbers.js";
 import { useClockError, useNow } from "../../hooks/useNow.js";
 import { useConnection } from "../../hooks/useOutbox.js";
 import { useIsOnDuty } from "../../hooks/usePosition.js";

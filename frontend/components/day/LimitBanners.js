@@ -1,4 +1,4 @@
-import { formatWhen } from "../../../contract/proof/times.js";
+import { formatWhen } from "../../../contract/words/times.js";
 import { useTachoSnapshots } from "../../hooks/useVehicle.js";
 import { isStale, limitsReached } from "../../utils/rules/tachograph.js";
 import { Banner } from "../Banner.js";

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { formatWhen } from "../../../contract/proof/times.js";
+import { formatWhen } from "../../../contract/words/times.js";
 import { SPACE } from "../../context/theme.js";
 import { openMaps } from "../../device/links.js";
 import { useAction } from "../../hooks/useAction.js";
@@ -9,7 +9,7 @@ import { Badges } from "../Badge.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { FieldError } from "../Field.js";
-import { DeliveryBadge } from "../stop/DeliveryBadge.js";
+import { SyncMark } from "../stop/SyncMark.js";
 import { Thumbnail } from "../tasks/Picture.js";
 import { Text } from "../Text.js";
 
@@ -56,7 +56,7 @@ export const MessageBubble = ({ message }) => {
 				<Text variant="small" tone="muted">
 					{isOwn ? "You" : "Dispatch"} · {formatWhen(sentAt)}
 				</Text>
-				{isOwn && <DeliveryBadge recordId={id} />}
+				{isOwn && <SyncMark recordId={id} />}
 			</Badges>
 		</Card>
 	);

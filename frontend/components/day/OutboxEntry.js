@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { countOf } from "../../../contract/proof/format.js";
-import { formatWhen } from "../../../contract/proof/times.js";
+import { countOf } from "../../../contract/words/numbers.js";
+import { formatWhen } from "../../../contract/words/times.js";
 import { TARGET } from "../../context/theme.js";
 import { themedStyles } from "../../context/ThemeContext.js";
 import { useFileDelivery, usePercentSent } from "../../hooks/useOutbox.js";
@@ -10,7 +10,7 @@ import { Badge, Badges } from "../Badge.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Card } from "../Card.js";
 import { Column, Fill, Line } from "../Layout.js";
-import { DELIVERY_BADGES } from "../stop/DeliveryBadge.js";
+import { SYNC_MARKS } from "../stop/SyncMark.js";
 import { Thumbnail } from "../tasks/Picture.js";
 import { Text } from "../Text.js";
 
@@ -40,7 +40,7 @@ const UnsentFile = ({ file: { id, mime }, title }) => {
 	const styles = useStyles();
 	const delivery = useFileDelivery(id);
 	if (delivery === "sent") return null;
-	const { label, tone } = DELIVERY_BADGES[delivery];
+	const { label, tone } = SYNC_MARKS[delivery];
 	return (
 		<Line>
 			{mime?.startsWith("image/") && (
@@ -83,7 +83,7 @@ export const OutboxEntry = ({ entry, transports, onRetry, onSetAside }) => {
 				</Text>
 			) : null}
 			<Badges>
-				<Badge {...DELIVERY_BADGES[delivery]} />
+				<Badge {...SYNC_MARKS[delivery]} />
 			</Badges>
 			{files.map(file => (
 				<UnsentFile key={file.id} file={file} title={fileTitle(record, file)} />

@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
 import { useState } from "react";
-import { transportTitle } from "../../../contract/proof/words.js";
+import { transportTitle } from "../../../contract/words/results.js";
 import { readForm } from "../../utils/forms/formFields.js";
 import { hasStarted } from "../../utils/rules/carriage.js";
 import { datesForm } from "../../utils/rules/temperatures.js";

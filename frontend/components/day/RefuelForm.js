@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { formatNumber } from "../../../contract/proof/format.js";
+import { formatNumber } from "../../../contract/words/numbers.js";
 import { useForm } from "../../hooks/useForm.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
 import { readForm } from "../../utils/forms/formFields.js";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatAmount, formatNumber } from "../../../contract/proof/format.js";
-import { formatWhen } from "../../../contract/proof/times.js";
+import { formatAmount, formatNumber } from "../../../contract/words/numbers.js";
+import { formatWhen } from "../../../contract/words/times.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useListedRefuels } from "../../hooks/useVehicle.js";
 import { ROUTE } from "../../utils/routes.js";
@@ -12,7 +12,7 @@ import { Figure } from "../Fact.js";
 import { Line } from "../Layout.js";
 import { Row } from "../Row.js";
 import { List } from "../Screen.js";
-import { DeliveryBadge } from "../stop/DeliveryBadge.js";
+import { SyncMark } from "../stop/SyncMark.js";
 
 const MonthTotals = ({ month, refuels, litres, cost, allPriced }) => (
 	<Card tone="blue">
@@ -77,7 +77,7 @@ const RefuelRow = ({ refuel, plate, onOpen }) => {
 				{refuel.dispute && (
 					<Badge icon="warning-outline" tone="amber" label="Odometer disputed" />
 				)}
-				{refuel.isOwn && <DeliveryBadge recordId={refuel.id} />}
+				{refuel.isOwn && <SyncMark recordId={refuel.id} />}
 			</Badges>
 		</Row>
 	);

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
-import { countOf } from "../../../contract/proof/format.js";
+import { countOf } from "../../../contract/words/numbers.js";
 import { FONT } from "../../context/theme.js";
 import { usePalette } from "../../context/ThemeContext.js";
 import { formatCelsius } from "../../utils/rules/temperatures.js";

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { activityName } from "../../../contract/proof/states.js";
+import { activityName } from "../../../contract/words/states.js";
 import { useOutbox, useOutboxCounts } from "../../hooks/useOutbox.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useShift, useStatuses } from "../../hooks/useStatuses.js";

@@ -2,7 +2,7 @@ import { startOfDay } from "date-fns/startOfDay";
 import { startOfWeek } from "date-fns/startOfWeek";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { formatMinutes } from "../../../contract/proof/format.js";
+import { formatMinutes } from "../../../contract/words/numbers.js";
 import { themedStyles, usePalette } from "../../context/ThemeContext.js";
 import {
 	clipStretches,

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { formatAmount } from "../../../contract/proof/format.js";
-import { formatWhen } from "../../../contract/proof/times.js";
+import { formatAmount } from "../../../contract/words/numbers.js";
+import { formatWhen } from "../../../contract/words/times.js";
 import { useOwnRefuels, useVehicleVerbs } from "../../hooks/useVehicle.js";
 import { ROUTE } from "../../utils/routes.js";
 import { Button } from "../Button.js";

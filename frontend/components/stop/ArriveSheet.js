@@ -1,4 +1,4 @@
-import { stopNumber, stopTitle } from "../../../contract/proof/words.js";
+import { stopNumber, stopTitle } from "../../../contract/words/results.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { skippedStop } from "../../utils/rules/transportRules.js";
 import { Button } from "../Button.js";

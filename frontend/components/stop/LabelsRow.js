@@ -1,12 +1,12 @@
-import { groupBy } from "../../../contract/apply/entries.js";
-import { countOf } from "../../../contract/proof/format.js";
-import { dotted, problemName } from "../../../contract/proof/words.js";
-import { isOpen, outcomesOf, standingResults } from "../../../contract/results.js";
+import { group } from "d3-array";
+import { findingsOf, isOpen, standingResults } from "../../../contract/rules/results.js";
+import { countOf } from "../../../contract/words/numbers.js";
+import { dotted, problemName } from "../../../contract/words/results.js";
 import { useUnsavedWork } from "../../hooks/useUnsavedWork.js";
 import { ROUTE } from "../../utils/routes.js";
 import { labelTasks } from "../../utils/rules/scanRules.js";
 import { isDone } from "../../utils/rules/transportRules.js";
-import { outcomeLook, taskIcon } from "../looks.js";
+import { findingLook, taskIcon } from "../looks.js";
 import { Row } from "../Row.js";
 import { UnsavedMark } from "./UnsavedWork.js";
 
@@ -15,10 +15,10 @@ export const LabelsRow = ({ stop, onOpen, first, last }) => {
 	const unsaved = useUnsavedWork({ transportId: stop.transportId, stopId: stop.id });
 	const labels = labelTasks(stop);
 	const problems = labels
-		.flatMap(outcomesOf)
+		.flatMap(findingsOf)
 		.map(({ problem }) => problem)
 		.filter(Boolean);
-	const kinds = groupBy(
+	const kinds = group(
 		[...problems, ...standingResults(stop.extras).map(() => "extra")],
 		kind => kind,
 	);
@@ -27,7 +27,7 @@ export const LabelsRow = ({ stop, onOpen, first, last }) => {
 	return (
 		<Row
 			{...(isComplete || kinds.size > 0
-				? outcomeLook({ problem: kinds.size > 0 })
+				? findingLook({ problem: kinds.size > 0 })
 				: { icon: taskIcon(labels[0]), tone: "blue" })}
 			title={`${labels.filter(isDone).length} of ${countOf(labels.length, "label")}`}
 			detail={dotted(

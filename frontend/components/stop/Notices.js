@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { countOf } from "../../../contract/proof/format.js";
+import { countOf } from "../../../contract/words/numbers.js";
 import { useNotices, useTransportVerbs } from "../../hooks/useTransports.js";
 import { Banner } from "../Banner.js";
 

@@ -1,4 +1,4 @@
-import { stopTitle } from "../../../contract/proof/words.js";
+import { stopTitle } from "../../../contract/words/results.js";
 import { Banner } from "../Banner.js";
 
 const NAMED_ITEMS = 6;

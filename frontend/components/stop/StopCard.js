@@ -1,13 +1,13 @@
 import { attemptsAt, currentAttempt } from "../../../contract/apply/attempts.js";
-import { punctualityOf } from "../../../contract/proof/punctuality.js";
-import { formatWhen } from "../../../contract/proof/times.js";
+import { punctualityOf } from "../../../contract/rules/punctuality.js";
 import {
 	describeLeaving,
 	describeWindow,
 	dotted,
 	stopHeading,
 	stopTitle,
-} from "../../../contract/proof/words.js";
+} from "../../../contract/words/results.js";
+import { formatWhen } from "../../../contract/words/times.js";
 import { useToast } from "../../context/ToastContext.js";
 import { callNumber } from "../../device/links.js";
 import { useNow } from "../../hooks/useNow.js";
@@ -23,8 +23,8 @@ import { Fact } from "../Fact.js";
 import { Column } from "../Layout.js";
 import { stopLook, WINDOW_LOOKS, WITHDRAWN_LOOK } from "../looks.js";
 import { Text } from "../Text.js";
-import { DeliveryBadge } from "./DeliveryBadge.js";
 import { PlannedVehicle } from "./PlannedVehicle.js";
+import { SyncMark } from "./SyncMark.js";
 
 const LATE = { ...WINDOW_LOOKS.missed, label: "Arrived late" };
 
@@ -33,7 +33,7 @@ const windowLook = (stop, now) => {
 	if (awaitsArrival(stop) && !isPostponed(stop))
 		return WINDOW_LOOKS[windowState(stop, now)];
 	const arrival = currentAttempt(stop)?.arrival;
-	if (arrival && punctualityOf(stop, arrival)?.isLate) return LATE;
+	if (arrival && punctualityOf(stop, arrival)?.lateMin > 0) return LATE;
 	return stop.status !== "done" && windowState(stop, now) === "ahead"
 		? WINDOW_LOOKS.ahead
 		: undefined;
@@ -46,7 +46,7 @@ export const StopBadges = ({ stop, now, isWithdrawn }) => {
 			{isWithdrawn && <Badge {...WITHDRAWN_LOOK} />}
 			{!(isWithdrawn && awaitsArrival(stop)) && <Badge {...stopLook(stop)} />}
 			{window && <Badge {...window} />}
-			<DeliveryBadge
+			<SyncMark
 				transportId={stop.transportId}
 				stopId={stop.id}
 				hideIfSent={stop.status === "pending" && !stop.arrivedAt}

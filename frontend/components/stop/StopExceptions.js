@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { countOf } from "../../../contract/proof/format.js";
+import { countOf } from "../../../contract/words/numbers.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { ROUTE } from "../../utils/routes.js";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { hasReceipt } from "../../../contract/proof/receipt.js";
-import { stopTitle, taskAction } from "../../../contract/proof/words.js";
+import { stopTitle, taskAction } from "../../../contract/words/results.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useShareReceipt } from "../../hooks/useShareReceipt.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";

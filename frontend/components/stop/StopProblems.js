@@ -1,5 +1,5 @@
-import { countOf } from "../../../contract/proof/format.js";
-import { describeProblem } from "../../../contract/proof/words.js";
+import { countOf } from "../../../contract/words/numbers.js";
+import { describeProblem } from "../../../contract/words/results.js";
 import { isPostponed, openRequiredTasks } from "../../utils/rules/transportRules.js";
 import { Banner } from "../Banner.js";
 

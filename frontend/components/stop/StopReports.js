@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { attemptsAt } from "../../../contract/apply/attempts.js";
-import { countOf } from "../../../contract/proof/format.js";
-import { describeOutcome } from "../../../contract/proof/words.js";
-import { standingResults } from "../../../contract/results.js";
-import { isNone } from "../../../contract/taskKinds.js";
+import { standingResults } from "../../../contract/rules/results.js";
+import { isNone } from "../../../contract/vocabulary.js";
+import { countOf } from "../../../contract/words/numbers.js";
+import { describeFinding } from "../../../contract/words/results.js";
 import { useUnsavedWork } from "../../hooks/useUnsavedWork.js";
 import { ROUTE } from "../../utils/routes.js";
 import { Badge, Badges } from "../Badge.js";
-import { outcomeLook, UNSAVED_LOOK } from "../looks.js";
+import { findingLook, UNSAVED_LOOK } from "../looks.js";
 import { Row, RowGroup } from "../Row.js";
 import { PhotoGrid } from "../tasks/Photos.js";
 import { SectionLabel } from "../Text.js";
-import { DeliveryBadge } from "./DeliveryBadge.js";
+import { SyncMark } from "./SyncMark.js";
 
 /** The evidence that belongs to no task: damage reports, and photos of a stop that was closed. */
 export const StopReports = ({ stop, place }) => {
@@ -26,15 +26,15 @@ export const StopReports = ({ stop, place }) => {
 				{standingResults(stop.damages).map(report => (
 					<Row
 						key={report.id}
-						{...outcomeLook({ problem: !isNone(report) })}
-						title={describeOutcome({ result: report })}
+						{...findingLook({ problem: !isNone(report) })}
+						title={describeFinding({ result: report })}
 						detail={
 							report.mediaIds.length > 0 && countOf(report.mediaIds.length, "photo")
 						}
 						onPress={() => navigation.navigate(ROUTE.damage, { ...place, report })}
 					>
 						<Badges>
-							<DeliveryBadge recordId={report.id} />
+							<SyncMark recordId={report.id} />
 							{unsaved.some(work => work.reportId === report.id) && (
 								<Badge {...UNSAVED_LOOK} />
 							)}

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { millisecondsInMinute } from "date-fns/constants";
-import { formatMinutes } from "../../../contract/proof/format.js";
-import { activityName } from "../../../contract/proof/states.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
+import { formatMinutes } from "../../../contract/words/numbers.js";
+import { activityName } from "../../../contract/words/states.js";
 import { useAction } from "../../hooks/useAction.js";
 import { usePhoneNow } from "../../hooks/useNow.js";
 import { useStatuses } from "../../hooks/useStatuses.js";

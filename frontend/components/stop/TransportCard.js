@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { countOf } from "../../../contract/proof/format.js";
-import { stillOnBoard } from "../../../contract/proof/onBoard.js";
-import { formatSpan, formatWhen } from "../../../contract/proof/times.js";
+import { stillOnBoard } from "../../../contract/rules/goods.js";
+import { countOf } from "../../../contract/words/numbers.js";
 import {
 	describeWindow,
 	stopHeading,
 	stopTitle,
 	transportTitle,
-} from "../../../contract/proof/words.js";
+} from "../../../contract/words/results.js";
+import { formatSpan, formatWhen } from "../../../contract/words/times.js";
 import { SPACE } from "../../context/theme.js";
 import { ROUTE } from "../../utils/routes.js";
 import { currentStop, isOffer, isPostponed } from "../../utils/rules/transportRules.js";
@@ -22,13 +22,13 @@ import { transportLook } from "../looks.js";
 import { Tappable } from "../Tappable.js";
 import { Text } from "../Text.js";
 import { Decision } from "./Decision.js";
-import { DeliveryBadge } from "./DeliveryBadge.js";
 import { PlannedVehicle } from "./PlannedVehicle.js";
+import { SyncMark } from "./SyncMark.js";
 
 export const TransportBadges = ({ transport }) => (
 	<Badges>
 		<Badge {...transportLook(transport)} />
-		<DeliveryBadge transportId={transport.id} hideIfSent={isOffer(transport)} />
+		<SyncMark transportId={transport.id} hideIfSent={isOffer(transport)} />
 	</Badges>
 );
 

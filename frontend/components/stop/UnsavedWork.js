@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { dotted } from "../../../contract/proof/words.js";
+import { dotted } from "../../../contract/words/results.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useDraftVerbs, useUnsavedWork } from "../../hooks/useUnsavedWork.js";
 import { Badge, Badges } from "../Badge.js";

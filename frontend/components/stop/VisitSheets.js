@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { attemptsAt, madeAt } from "../../../contract/apply/attempts.js";
 import { isAnothers } from "../../../contract/apply/makers.js";
-import { countOf } from "../../../contract/proof/format.js";
+import { countOf } from "../../../contract/words/numbers.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { usePhoneNow } from "../../hooks/useNow.js";

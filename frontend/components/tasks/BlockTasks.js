@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { countOf } from "../../../contract/proof/format.js";
-import { taskTitle } from "../../../contract/proof/words.js";
+import { countOf } from "../../../contract/words/numbers.js";
+import { taskTitle } from "../../../contract/words/results.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { REASONS } from "../../utils/words/reasons.js";

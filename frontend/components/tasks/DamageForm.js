@@ -1,4 +1,4 @@
-import { isNone, NONE } from "../../../contract/taskKinds.js";
+import { isNone, NONE } from "../../../contract/vocabulary.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { usePhotos } from "../../hooks/usePhotos.js";

@@ -1,19 +1,19 @@
-import { formatWhen } from "../../../contract/proof/times.js";
-import { describeOutcome, dotted } from "../../../contract/proof/words.js";
+import { describeFinding, dotted } from "../../../contract/words/results.js";
+import { formatWhen } from "../../../contract/words/times.js";
 import { Banner } from "../Banner.js";
 
 /** What a form is about to correct. Two phones can each have saved a result. */
-export const SavedResult = ({ stop, outcomes }) =>
-	outcomes.length > 0 && (
+export const SavedResult = ({ stop, findings }) =>
+	findings.length > 0 && (
 		<Banner
 			tone="blue"
 			icon="checkmark-circle-outline"
-			title={`Saved ${formatWhen(outcomes.at(-1).result.doneAt, undefined, stop.timeZone)}`}
+			title={`Saved ${formatWhen(findings.at(-1).result.doneAt, undefined, stop.timeZone)}`}
 			lines={[
-				...outcomes.map(outcome =>
+				...findings.map(finding =>
 					dotted(
-						describeOutcome(outcome),
-						outcome.result.driverName && `By ${outcome.result.driverName}`,
+						describeFinding(finding),
+						finding.result.driverName && `By ${finding.result.driverName}`,
 					),
 				),
 				stop.departedAt &&

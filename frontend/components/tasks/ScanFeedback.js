@@ -1,10 +1,10 @@
+import { printableCode } from "../../../contract/codes/codesMatch.js";
 import {
-	printableCode,
 	stopNumber,
 	stopTitle,
 	taskTitle,
 	transportTitle,
-} from "../../../contract/proof/words.js";
+} from "../../../contract/words/results.js";
 import { isDone } from "../../utils/rules/transportRules.js";
 import { Banner } from "../Banner.js";
 

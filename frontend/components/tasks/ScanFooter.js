@@ -1,4 +1,4 @@
-import { taskTitle } from "../../../contract/proof/words.js";
+import { taskTitle } from "../../../contract/words/results.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Line } from "../Layout.js";
 

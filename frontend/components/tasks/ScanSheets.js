@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { printableCode, taskTitle } from "../../../contract/proof/words.js";
+import { printableCode } from "../../../contract/codes/codesMatch.js";
+import { taskTitle } from "../../../contract/words/results.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { DRAFT } from "../../utils/draftKeys.js";

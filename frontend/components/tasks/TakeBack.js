@@ -1,20 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { describeOutcome, outcomeTitle } from "../../../contract/proof/words.js";
+import { describeFinding, findingTitle } from "../../../contract/words/results.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { Button } from "../Button.js";
 import { ConfirmSheet } from "../Sheet.js";
 
-export const TakeBackSheet = ({ place, outcome, onTaken, onClose }) => {
+export const TakeBackSheet = ({ place, finding, onTaken, onClose }) => {
 	const { takeBack } = useTransportVerbs();
 	const confirm = async () => {
-		await takeBack(place, outcome.result);
+		await takeBack(place, finding.result);
 		onTaken();
 	};
 	return (
 		<ConfirmSheet
-			title={`Take back ${outcomeTitle(outcome)}?`}
-			text={`${describeOutcome(outcome)}. It no longer counts${outcome.task ? ", and the task is open again" : ""}. Dispatch sees that you took it back.`}
+			title={`Take back ${findingTitle(finding)}?`}
+			text={`${describeFinding(finding)}. It no longer counts${finding.task ? ", and the task is open again" : ""}. Dispatch sees that you took it back.`}
 			confirm={{ label: "Yes, take it back", tone: "red" }}
 			onConfirm={confirm}
 			onClose={onClose}

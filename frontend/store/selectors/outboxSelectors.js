@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
-import { groupBy, indexById } from "../../../contract/apply/entries.js";
+import { group } from "d3-array";
 import { applyRecords, LIST_OF_KIND } from "../../../contract/applyRecords.js";
+import { indexById } from "../../../contract/indexById.js";
 import { isDecision } from "../../../contract/vocabulary.js";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
 import {
@@ -139,7 +140,7 @@ export const selectOutboxEntries = createSelector(
 	[selectItemEntries, selectUnsentPositionRows],
 	(entries, rows) => [
 		...entries,
-		...[...groupBy(rows, deliveryOfPart)].map(([delivery, shelf]) => ({
+		...[...group(rows, deliveryOfPart)].map(([delivery, shelf]) => ({
 			ids: shelf.map(row => row.id),
 			delivery,
 			failure: shelf.at(-1).lastError,

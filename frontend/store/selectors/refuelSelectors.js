@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { byTime } from "../../../contract/apply/entries.js";
+import { byTime } from "../../../contract/apply/order.js";
 import { withConsumption } from "../../utils/rules/refuelRules.js";
 import { selectDriver, selectVehicleId } from "../slices/sessionSlice.js";
 import { selectDirectives, selectRefuels } from "./viewSelectors.js";

@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { byTime } from "../../../contract/apply/entries.js";
+import { byTime } from "../../../contract/apply/order.js";
 import { isUnread } from "../../../contract/vocabulary.js";
 import { readingsThatCount } from "../../utils/rules/tachograph.js";
 import { stopAt } from "../../utils/rules/transportRules.js";

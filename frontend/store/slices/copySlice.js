@@ -1,4 +1,4 @@
-import { indexById } from "../../../contract/apply/entries.js";
+import { indexById } from "../../../contract/indexById.js";
 import { HISTORY_DAYS, isOlderThan, unlessIdleFor } from "./ageing.js";
 import { PAGED_LISTS, sweepList } from "./copyLists.js";
 import { changeTransports, mergeTransports } from "./copyTransports.js";

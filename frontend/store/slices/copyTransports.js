@@ -1,7 +1,8 @@
+import { group } from "d3-array";
 import isEqual from "fast-deep-equal";
-import { groupBy, indexById } from "../../../contract/apply/entries.js";
 import { settleStop } from "../../../contract/apply/settleStop.js";
 import { settleTransport } from "../../../contract/apply/settleTransport.js";
+import { indexById } from "../../../contract/indexById.js";
 import { mapInSteps } from "../../../contract/steps.js";
 import { isFinished } from "../../../contract/vocabulary.js";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
@@ -112,7 +113,7 @@ const rowsNamed = (rowIds, rowsById) =>
 	rowIds.flatMap(rowId => rowsById.get(rowId) ?? []);
 
 const byStop = rows =>
-	[...groupBy(rows, row => row.stopId).values()].filter(([first]) => first.stop);
+	[...group(rows, row => row.stopId).values()].filter(([first]) => first.stop);
 
 /** Steps that spare the first screen most of the work of `assembleTransports`. */
 export const joinStopsAhead = ({ transports, stops }) => {

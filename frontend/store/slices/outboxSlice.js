@@ -1,4 +1,4 @@
-import { indexById } from "../../../contract/apply/entries.js";
+import { indexById } from "../../../contract/indexById.js";
 import { LIMITS } from "../../../contract/limits.js";
 import { deliveryOfPart, isWholeItem, markRedone } from "./outboxItems.js";
 import { createPlainSlice } from "./plainSlice.js";

@@ -1,4 +1,4 @@
-import { groupBy } from "../../../contract/apply/entries.js";
+import { group } from "d3-array";
 import { KIND } from "../../../contract/vocabulary.js";
 import { deliveryOfPart } from "./outboxItems.js";
 
@@ -79,7 +79,7 @@ const rejoined = ({ sentLines = [], ...row }, state) =>
 	withLines({ ...row, state }, [...sentLines, ...linesIn(row)]);
 
 export const markSent = (row, ids) => {
-	const bySent = groupBy(linesIn(row), line => ids.has(idIn(line)));
+	const bySent = group(linesIn(row), line => ids.has(idIn(line)));
 	const [sent, left] = [bySent.get(true), bySent.get(false)];
 	if (!sent) return row;
 	if (!left) return rejoined(row, "sent");
@@ -124,7 +124,7 @@ const halve = rows => {
 /** Drops every other one of the oldest unsent positions, so that the trail keeps its shape. */
 export const thinOldest = rows => {
 	const oldest = unsentRows(rows).slice(0, ROWS_THINNED_AT_ONCE);
-	const shelves = groupBy(oldest, shelfKey);
+	const shelves = group(oldest, shelfKey);
 	const thinned = [...shelves.values()].flatMap(halve);
 	return [...thinned, ...rows.filter(row => !oldest.includes(row))].sort(
 		(a, b) => a.seq - b.seq,

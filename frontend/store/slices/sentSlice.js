@@ -1,4 +1,4 @@
-import { indexById } from "../../../contract/apply/entries.js";
+import { indexById } from "../../../contract/indexById.js";
 import { changeEntries, entriesIn, isWholePage, mergeIntoPages } from "./pages.js";
 import { createPlainSlice } from "./plainSlice.js";
 

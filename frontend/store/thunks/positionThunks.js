@@ -1,4 +1,4 @@
-import { compact } from "../../../contract/apply/entries.js";
+import { definedFields } from "../../../contract/definedFields.js";
 import { ACTIVITY, KIND } from "../../../contract/vocabulary.js";
 import { ROUTE } from "../../utils/routes.js";
 import { isDriving, isPingDue } from "../../utils/rules/drivingRules.js";
@@ -17,7 +17,7 @@ export const selectShouldTrack = state =>
 const rounded = (value, decimals) => value && Number(value.toFixed(decimals));
 
 const pingOf = (fix, vehicleId) =>
-	compact({
+	definedFields({
 		vehicleId,
 		lat: rounded(fix.lat, 5),
 		lon: rounded(fix.lon, 5),

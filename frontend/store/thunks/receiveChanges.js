@@ -1,4 +1,4 @@
-import { indexById } from "../../../contract/apply/entries.js";
+import { indexById } from "../../../contract/indexById.js";
 import { isUnread } from "../../../contract/vocabulary.js";
 import { isExpired } from "../../utils/rules/directiveRules.js";
 import { lostUnitNotices } from "../../utils/words/couplingNotices.js";

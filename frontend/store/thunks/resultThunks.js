@@ -2,10 +2,10 @@ import isEqual from "fast-deep-equal";
 import { attemptKeyOf } from "../../../contract/apply/attempts.js";
 import {
 	currentResult,
+	findingsAt,
 	standingResults,
-	stopOutcomes,
-} from "../../../contract/results.js";
-import { answers, askedOf, TASK } from "../../../contract/taskKinds.js";
+} from "../../../contract/rules/results.js";
+import { answers, askedOf, TASK } from "../../../contract/taskKinds/kinds.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { recentPosition, saveRecord, saveRecords } from "./recordThunks.js";
 import { blockOf, idsOf, readStopContext, takeBackOf } from "./stopRecords.js";
@@ -60,7 +60,7 @@ export const saveResult =
 			replaces: earlier?.id,
 			covers:
 				task?.kind === TASK.signature
-					? stopOutcomes(stop).map(({ result }) => result.id)
+					? findingsAt(stop).map(({ result }) => result.id)
 					: undefined,
 		};
 		if (

@@ -1,5 +1,5 @@
-import { indexById } from "../../../contract/apply/entries.js";
 import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
+import { indexById } from "../../../contract/indexById.js";
 import { findLosses } from "../../utils/rules/lostWork.js";
 import {
 	selectFileDelivery,

@@ -1,5 +1,5 @@
-import { currentResult } from "../../../contract/results.js";
-import { askedOf } from "../../../contract/taskKinds.js";
+import { currentResult } from "../../../contract/rules/results.js";
+import { askedOf } from "../../../contract/taskKinds/kinds.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { ownAttempt, removedStopAt, stopAt } from "../../utils/rules/transportRules.js";
 import { selectTransport } from "../selectors/viewSelectors.js";

@@ -1,8 +1,8 @@
 import { attemptsAt, madeAt } from "../../../contract/apply/attempts.js";
 import { isAnothers } from "../../../contract/apply/makers.js";
 import { applyRecords } from "../../../contract/applyRecords.js";
-import { windowToKeep } from "../../../contract/proof/punctuality.js";
-import { stopOutcomes } from "../../../contract/results.js";
+import { windowToKeep } from "../../../contract/rules/punctuality.js";
+import { findingsAt } from "../../../contract/rules/results.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { activityAfter } from "../../utils/rules/cargoRules.js";
 import {
@@ -162,7 +162,7 @@ export const tryAgain = place => onTap(place, reopeningOf);
 
 // A departure and its blocks are made in one tap, which shows even where `departureId` was not kept.
 const blockedBy = (stop, visits) =>
-	stopOutcomes(stop).filter(({ result: { blockedReason, departureId, doneAt } }) =>
+	findingsAt(stop).filter(({ result: { blockedReason, departureId, doneAt } }) =>
 		visits.some(visit =>
 			departureId ? departureId === visit.id : blockedReason && doneAt === madeAt(visit),
 		),

@@ -9,7 +9,7 @@ import {
 	frameFollowing,
 	pathOfRoute,
 } from "../../../contract/geo/sketch.js";
-import { formatBearing } from "../../../contract/proof/format.js";
+import { formatBearing } from "../../../contract/words/numbers.js";
 import { cameraAhead, planLeg, progressOn } from "../../utils/geo/guidance.js";
 
 const SCREEN = { width: 360, height: 400 };

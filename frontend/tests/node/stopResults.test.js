@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { attemptsAt } from "../../../contract/apply/attempts.js";
-import { stillOnBoard } from "../../../contract/proof/onBoard.js";
 import { statementOf } from "../../../contract/proof/statement.js";
-import { currentResult, stopOutcomes } from "../../../contract/results.js";
-import { largestAmount, NONE } from "../../../contract/taskKinds.js";
-import { KIND } from "../../../contract/vocabulary.js";
+import { stillOnBoard } from "../../../contract/rules/goods.js";
+import { currentResult, findingsAt } from "../../../contract/rules/results.js";
+import { largestAmount } from "../../../contract/taskKinds/amount.js";
+import { KIND, NONE } from "../../../contract/vocabulary.js";
 import { phoneChanged } from "../../store/slices/phoneSlice.js";
 import {
 	addExtraLabel,
@@ -93,7 +93,7 @@ test("a result and a damage report can be taken back", async () => {
 		reportDamage(S1, { fields: { value: "Dent" } }),
 	);
 	assert.deepEqual(kindsOf((await record()).stops[0]), ["mismatch", "damage"]);
-	await tap(...stopOutcomes(shown().stops[0]).map(({ result }) => takeBack(S1, result)));
+	await tap(...findingsAt(shown().stops[0]).map(({ result }) => takeBack(S1, result)));
 	const { status, hasProblems, stops } = await record();
 	assert.deepEqual(
 		[status, hasProblems, nextTask(stops[0]).id],

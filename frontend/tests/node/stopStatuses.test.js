@@ -18,7 +18,7 @@ const lines = statuses =>
 		.map(({ start, activity }) => `${start.slice(11, 16)} ${activity}`);
 
 /** The statuses at dispatch, which must be the phone's too. */
-const trailOf = async ({ phone, dispatcher, record }) => {
+const statusesOf = async ({ phone, dispatcher, record }) => {
 	const shown = lines(phone.select(selectStatuses));
 	await record();
 	assert.deepEqual(lines(dispatcher.getDriver("paid").statuses), shown);
@@ -31,7 +31,7 @@ test("Arrived and Departed set the status, and end Off duty", async () => {
 		openStatus({ activity: ACTIVITY.offDuty }),
 		...[S1, S2].flatMap(place => [arriveAtStop(place), departFromStop(place)]),
 	);
-	assert.deepEqual(await trailOf(round), [
+	assert.deepEqual(await statusesOf(round), [
 		"06:10 off_duty",
 		"06:20 loading",
 		"06:30 driving_loaded",
@@ -48,7 +48,7 @@ test("a stop that does not say what is done there only ends Off duty", async () 
 		departFromStop(S1),
 		arriveAtStop(S2),
 	);
-	assert.deepEqual(await trailOf(round), [
+	assert.deepEqual(await statusesOf(round), [
 		"06:10 off_duty",
 		"06:20 waiting",
 		"06:30 driving_loaded",
@@ -99,9 +99,9 @@ test("an undo puts the earlier status back, also once dispatch has the later one
 		departFromStop(S1),
 		undoStep(S1, "departed"),
 	);
-	assert.deepEqual(await trailOf(round), ["06:10 off_duty", "06:20 loading"]);
+	assert.deepEqual(await statusesOf(round), ["06:10 off_duty", "06:20 loading"]);
 	await tap(undoStep(S1, "arrived"));
-	assert.deepEqual(await trailOf(round), ["06:10 off_duty"]);
+	assert.deepEqual(await statusesOf(round), ["06:10 off_duty"]);
 	assert.equal(phone.select(selectOpenStatus).activity, ACTIVITY.offDuty);
 	assert.equal(
 		dispatcher.getDriver("paid").statuses.find(status => !status.removed).end,
@@ -119,7 +119,7 @@ test("an undo leaves a status that the driver picked, and finds its own on a clo
 		openStatus({ activity: ACTIVITY.break }),
 	);
 	await round.tap(undoStep(S1, "arrived"));
-	assert.deepEqual(await trailOf(round), ["06:10 waiting", "06:30 break"]);
+	assert.deepEqual(await statusesOf(round), ["06:10 waiting", "06:30 break"]);
 });
 
 test("a time by hand moves the status with it, but never under one that was set since", async () => {
@@ -130,14 +130,17 @@ test("a time by hand moves the status with it, but never under one that was set 
 		departFromStop(S1),
 		backdateStep(S1, "departed", at("06:15")),
 	);
-	assert.deepEqual(await trailOf(round), ["06:04 loading", "06:15 driving_loaded"]);
+	assert.deepEqual(await statusesOf(round), ["06:04 loading", "06:15 driving_loaded"]);
 
 	await tap(
 		openStatus({ activity: ACTIVITY.waiting }),
 		arriveAtStop(S2),
 		backdateStep(S2, "arrived", at("06:45")),
 	);
-	assert.deepEqual((await trailOf(round)).slice(2), ["06:50 waiting", "07:00 unloading"]);
+	assert.deepEqual((await statusesOf(round)).slice(2), [
+		"06:50 waiting",
+		"07:00 unloading",
+	]);
 	await tap(undoStep(S2, "arrived"), undoStep(S1, "departed"));
-	assert.deepEqual(await trailOf(round), ["06:04 loading", "06:50 waiting"]);
+	assert.deepEqual(await statusesOf(round), ["06:04 loading", "06:50 waiting"]);
 });

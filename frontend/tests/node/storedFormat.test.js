@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
-import { isOpen } from "../../../contract/results.js";
+import { isOpen } from "../../../contract/rules/results.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { FORMAT_VERSION } from "../../runtime/createStore.js";
 import { selectUnsavedWork } from "../../store/selectors/draftSelectors.js";

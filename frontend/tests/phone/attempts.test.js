@@ -1,4 +1,4 @@
-import { formatTime } from "../../../contract/proof/times.js";
+import { formatTime } from "../../../contract/words/times.js";
 import { phone } from "../doubles/phone.js";
 import { driverWithPhone, pause } from "./support/driver.js";
 import { resultsOf, task, transportWith } from "./support/transports.js";

@@ -1,7 +1,7 @@
 import "../../../contract/schemas/fields.js";
 import { z } from "zod";
 import { LIMITS } from "../../../contract/limits.js";
-import { formatNumber } from "../../../contract/proof/format.js";
+import { formatNumber } from "../../../contract/words/numbers.js";
 import { readNumber } from "./readNumber.js";
 
 /* Fields of a form, as zod schemas over the text that was typed. */

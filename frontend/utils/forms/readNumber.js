@@ -1,5 +1,5 @@
 import { plainText } from "../../../contract/codes/plainText.js";
-import { formatNumber } from "../../../contract/proof/format.js";
+import { formatNumber } from "../../../contract/words/numbers.js";
 
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([ '.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../../../contract/limits.js";
-import { formatAmount, formatNumber } from "../../../contract/proof/format.js";
+import { formatAmount, formatNumber } from "../../../contract/words/numbers.js";
 import { typedName, typedNumber } from "./formFields.js";
 import { numberAsTyped } from "./readNumber.js";
 

@@ -1,14 +1,14 @@
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { z } from "zod";
 import { LIMITS } from "../../../contract/limits.js";
-import { formatSpan, lastTimeAt } from "../../../contract/proof/times.js";
-import { expectedAmount } from "../../../contract/proof/words.js";
 import {
 	differsFromExpected,
-	isNone,
 	largestAmount,
 	unitOf,
-} from "../../../contract/taskKinds.js";
+} from "../../../contract/taskKinds/amount.js";
+import { isNone } from "../../../contract/vocabulary.js";
+import { expectedAmount } from "../../../contract/words/results.js";
+import { formatSpan, lastTimeAt } from "../../../contract/words/times.js";
 import { reasonCodeOf, REASONS } from "../words/reasons.js";
 import { refuse, typedName, typedNumber, typedText, typedWith } from "./formFields.js";
 import { readClockTime } from "./readTime.js";

@@ -4,10 +4,10 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { z } from "zod";
-import { formatMinutes } from "../../../contract/proof/format.js";
-import { ACTIVITY_NAMES, activityName } from "../../../contract/proof/states.js";
-import { formatSpan, formatTime, formatWhen } from "../../../contract/proof/times.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
+import { formatMinutes } from "../../../contract/words/numbers.js";
+import { ACTIVITY_NAMES, activityName } from "../../../contract/words/states.js";
+import { formatSpan, formatTime, formatWhen } from "../../../contract/words/times.js";
 import { refuse, typedText, typedWith } from "../forms/formFields.js";
 import { momentsOn, readClockTime } from "../forms/readTime.js";
 

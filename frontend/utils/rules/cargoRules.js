@@ -4,7 +4,7 @@ import {
 	stillOnBoard,
 	wasLoaded,
 	wasServed,
-} from "../../../contract/proof/onBoard.js";
+} from "../../../contract/rules/goods.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 import { isUnderWay } from "./transportRules.js";
 

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from "date-fns/constants";
 import { attemptsAt } from "../../../contract/apply/attempts.js";
-import { isBlocked, stopOutcomes } from "../../../contract/results.js";
-import { TASK } from "../../../contract/taskKinds.js";
+import { findingsAt, isBlocked } from "../../../contract/rules/results.js";
+import { TASK } from "../../../contract/taskKinds/kinds.js";
 
 /* When a transport's goods were carried, and by which truck. Times are in ms. */
 
@@ -26,14 +26,14 @@ const callsOf = ({ stops }) =>
 export const hasStarted = transport => callsOf(transport).length > 0;
 
 const endOfStop = stop => {
-	const outcomes = stopOutcomes(stop);
+	const findings = findingsAt(stop);
 	const signedAt = latest(
-		outcomes
+		findings
 			.filter(({ task, result }) => task?.kind === TASK.signature && !isBlocked(result))
 			.map(({ result }) => result.doneAt),
 	);
 	if (!stop.departedAt)
-		return latest([stop.arrivedAt, ...outcomes.map(({ result }) => result.doneAt)]);
+		return latest([stop.arrivedAt, ...findings.map(({ result }) => result.doneAt)]);
 	const departedAt = Date.parse(stop.departedAt);
 	const wasForgotten =
 		signedAt >= Date.parse(stop.arrivedAt) &&

@@ -1,4 +1,4 @@
-import { indexById } from "../../../contract/apply/entries.js";
+import { indexById } from "../../../contract/indexById.js";
 import { KIND } from "../../../contract/vocabulary.js";
 
 const isEmptied = (before, after) => before.length > 0 && after?.length === 0;

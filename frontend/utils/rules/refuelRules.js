@@ -1,5 +1,5 @@
+import { group } from "d3-array";
 import { format } from "date-fns/format";
-import { groupBy } from "../../../contract/apply/entries.js";
 
 /** The readings that a refuel must lie between. With no `corrected` one, it is the newest. */
 export const readingsAround = (refuels, corrected) => {
@@ -38,7 +38,7 @@ const sum = (list, valueOf) => list.reduce((total, entry) => total + valueOf(ent
 
 /** Newest first. The totals are of the driver's own, and `cost` of those that have a price. */
 export const refuelsByMonth = refuels =>
-	[...groupBy(refuels.toReversed(), ({ at }) => format(at, "MMMM yyyy"))].map(
+	[...group(refuels.toReversed(), ({ at }) => format(at, "MMMM yyyy"))].map(
 		([month, entries]) => {
 			const own = entries.filter(refuel => refuel.isOwn);
 			return {

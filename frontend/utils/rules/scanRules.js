@@ -1,12 +1,12 @@
-import { byTime } from "../../../contract/apply/entries.js";
+import { byTime } from "../../../contract/apply/order.js";
 import { codesMatch, gs1Subject } from "../../../contract/codes/codesMatch.js";
 import {
 	currentResult,
 	isOpen,
 	problemWith,
 	standingResults,
-} from "../../../contract/results.js";
-import { TASK } from "../../../contract/taskKinds.js";
+} from "../../../contract/rules/results.js";
+import { TASK } from "../../../contract/taskKinds/kinds.js";
 import { isFinished, normaliseCode } from "../../../contract/vocabulary.js";
 import { isDone } from "./transportRules.js";
 

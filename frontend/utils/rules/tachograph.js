@@ -1,7 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { isSameDay } from "date-fns/isSameDay";
 import { isSameISOWeek } from "date-fns/isSameISOWeek";
-import { countOf, formatMinutes } from "../../../contract/proof/format.js";
+import { countOf, formatMinutes } from "../../../contract/words/numbers.js";
 
 const STALE_AFTER_MS = 10 * millisecondsInMinute;
 const BREAK_MS = 45 * millisecondsInMinute;

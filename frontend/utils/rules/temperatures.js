@@ -1,8 +1,8 @@
+import { group } from "d3-array";
 import { endOfDay } from "date-fns/endOfDay";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { z } from "zod";
-import { groupBy } from "../../../contract/apply/entries.js";
 import { refuse, typedWith } from "../forms/formFields.js";
 import { readDate } from "../forms/readTime.js";
 import { carriageOf } from "./carriage.js";
@@ -56,6 +56,6 @@ export const summarise = readings => {
 
 /** Takes readings in time order. */
 export const bySensor = readings =>
-	[...groupBy(readings, reading => reading.sensor)]
+	[...group(readings, reading => reading.sensor)]
 		.map(([sensor, own]) => ({ sensor, readings: own, ...summarise(own) }))
 		.sort((a, b) => a.sensor.localeCompare(b.sensor));

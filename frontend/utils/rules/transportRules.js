@@ -1,13 +1,13 @@
 import { attemptKeyOf, currentAttempt } from "../../../contract/apply/attempts.js";
-import { byTime } from "../../../contract/apply/entries.js";
 import { offPlanStops } from "../../../contract/apply/offPlanStops.js";
+import { byTime } from "../../../contract/apply/order.js";
 import {
 	currentResult,
+	findingsAt,
 	isBlocked,
 	isOpen,
-	stopOutcomes,
-} from "../../../contract/results.js";
-import { answers, TASK } from "../../../contract/taskKinds.js";
+} from "../../../contract/rules/results.js";
+import { answers, TASK } from "../../../contract/taskKinds/kinds.js";
 import { isFinished } from "../../../contract/vocabulary.js";
 
 const LONGEST_STOP_MS = 12 * 60 * 60 * 1000;
@@ -129,7 +129,7 @@ export const nextTask = stop => {
 /** The driver's results and reports that stand, of those made in the current attempt. */
 export const recordedInAttempt = stop => {
 	const attempt = ownAttempt(stop);
-	return stopOutcomes(stop).filter(
+	return findingsAt(stop).filter(
 		({ result }) => attemptKeyOf(stop, result) === attempt?.key,
 	);
 };

@@ -1,4 +1,4 @@
-import { stopTitle, taskTitle } from "../../../contract/proof/words.js";
+import { stopTitle, taskTitle } from "../../../contract/words/results.js";
 import { FORM } from "../draftKeys.js";
 import { ROUTE, taskParams } from "../routes.js";
 import { stopAt } from "./transportRules.js";

@@ -1,5 +1,5 @@
-import { indexById } from "../../../contract/apply/entries.js";
-import { formatDay, formatTime } from "../../../contract/proof/times.js";
+import { indexById } from "../../../contract/indexById.js";
+import { formatDay, formatTime } from "../../../contract/words/times.js";
 import { UNIT_TYPES } from "../rules/unitRules.js";
 
 // A service need not say what ended a coupling.

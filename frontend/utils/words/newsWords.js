@@ -1,6 +1,6 @@
-import { groupBy } from "../../../contract/apply/entries.js";
-import { countOf } from "../../../contract/proof/format.js";
-import { stopTitle, transportTitle } from "../../../contract/proof/words.js";
+import { group } from "d3-array";
+import { countOf } from "../../../contract/words/numbers.js";
+import { stopTitle, transportTitle } from "../../../contract/words/results.js";
 import { ROUTE } from "../routes.js";
 
 const transportRoute = ({ id }) => ({
@@ -57,7 +57,7 @@ const KINDS = {
 /** One alert for any number of news items. */
 export const describeNews = news => {
 	if (news.length === 1) return KINDS[news[0].kind].describe(news[0]);
-	const groups = [...groupBy(news, item => item.kind)];
+	const groups = [...group(news, item => item.kind)];
 	return {
 		title: groups
 			.map(([kind, items]) => countOf(items.length, KINDS[kind].noun))

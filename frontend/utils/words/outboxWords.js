@@ -1,4 +1,4 @@
-import { countOf } from "../../../contract/proof/format.js";
+import { countOf } from "../../../contract/words/numbers.js";
 
 const deliveryFor = ({
 	waiting,

@@ -1,17 +1,17 @@
 import isEqual from "fast-deep-equal";
-import { indexById } from "../../../contract/apply/entries.js";
-import { countOf } from "../../../contract/proof/format.js";
+import { indexById } from "../../../contract/indexById.js";
+import { askedFields } from "../../../contract/taskKinds/kinds.js";
+import { countOf } from "../../../contract/words/numbers.js";
 import {
 	describeExpected,
 	describeWindow,
 	dotted,
 	stopTitle,
 	taskTitle,
-} from "../../../contract/proof/words.js";
-import { askedOf } from "../../../contract/taskKinds.js";
+} from "../../../contract/words/results.js";
 
 const NAMED_TASKS = 3;
-const TASK_FIELDS = ["required", ...Object.keys(askedOf({}))];
+const TASK_FIELDS = ["required", ...Object.keys(askedFields)];
 
 const TRANSPORT_CHANGES = [
 	[["cargo"], ({ cargo }) => `The cargo is now: ${cargo || "not given"}`],

@@ -1,7 +1,7 @@
-import { indexById } from "../../../contract/apply/entries.js";
 import { cameLate, isAnothers } from "../../../contract/apply/makers.js";
-import { stopTitle, transportTitle } from "../../../contract/proof/words.js";
+import { indexById } from "../../../contract/indexById.js";
 import { isFinished } from "../../../contract/vocabulary.js";
+import { stopTitle, transportTitle } from "../../../contract/words/results.js";
 import { isOffer, isOurs } from "../rules/transportRules.js";
 import { describePlanChanges, outlineOf } from "./planChanges.js";
 

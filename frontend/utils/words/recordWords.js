@@ -1,12 +1,8 @@
-import { formatAmount } from "../../../contract/proof/format.js";
-import { activityName } from "../../../contract/proof/states.js";
-import {
-	printableCode,
-	stopTitle,
-	taskTitle,
-	transportTitle,
-} from "../../../contract/proof/words.js";
+import { printableCode } from "../../../contract/codes/codesMatch.js";
 import { KIND } from "../../../contract/vocabulary.js";
+import { formatAmount } from "../../../contract/words/numbers.js";
+import { stopTitle, taskTitle, transportTitle } from "../../../contract/words/results.js";
+import { activityName } from "../../../contract/words/states.js";
 
 const UNDONE = {
 	arrived: "Arrived undone",
@@ -23,6 +19,7 @@ const TITLES = {
 	[KIND.reopened]: () => "Another attempt",
 	[KIND.extraLabel]: ({ value }) => `Extra label ${printableCode(value)}`,
 	[KIND.result]: (_, task) => (task ? taskTitle(task) : "Task result"),
+	[KIND.goodsLeft]: ({ where }) => `Goods left at ${where}`,
 	[KIND.damage]: () => "Damage report",
 	[KIND.statusOpened]: ({ activity }) => `Status: ${activityName(activity)}`,
 	[KIND.statusEntered]: ({ activity }) => `Activity record: ${activityName(activity)}`,

@@ -1,10 +1,10 @@
+import { group } from "d3-array";
 import { format } from "date-fns/format";
-import { groupBy } from "../../../contract/apply/entries.js";
-import { countOf } from "../../../contract/proof/format.js";
 import { html } from "../../../contract/proof/html.js";
 import { RECEIPT_STYLE } from "../../../contract/proof/receiptStyle.js";
-import { formatInFull } from "../../../contract/proof/times.js";
-import { transportTitle } from "../../../contract/proof/words.js";
+import { countOf } from "../../../contract/words/numbers.js";
+import { transportTitle } from "../../../contract/words/results.js";
+import { formatInFull } from "../../../contract/words/times.js";
 import { formatCelsius, summarise } from "../rules/temperatures.js";
 import { layOutChart } from "../temperatureChart.js";
 
@@ -86,7 +86,7 @@ const eachReading = (readings, stamp) => ({
 
 const eachHour = (readings, stamp) => ({
 	head: ["Hour from", "Readings", "Lowest", "Mean", "Highest"],
-	rows: [...groupBy(readings, ({ at }) => at.slice(0, "YYYY-MM-DDTHH".length))].map(
+	rows: [...group(readings, ({ at }) => at.slice(0, "YYYY-MM-DDTHH".length))].map(
 		([hour, inHour]) => {
 			const { min, mean, max } = summarise(inHour);
 			return [

@@ -1,4 +1,4 @@
-import { formatInFull } from "../../../contract/proof/times.js";
+import { formatInFull } from "../../../contract/words/times.js";
 
 /** What a reader must know about the truck of one of a period's legs. */
 export const truckNote = ({ legs, isTruckAssumed }, index) => {

@@ -1,4 +1,4 @@
-import { isOpen, standingResults } from "../../../../../contract/results.js";
+import { isOpen, standingResults } from "../../../../../contract/rules/results.js";
 
 const saidIn = ({ blockedReason, reasonCode, number, value, signerName }) =>
 	blockedReason ? (reasonCode ?? "blocked") : (number ?? value ?? signerName);

@@ -1,4 +1,4 @@
-import { currentResult } from "../../../../../contract/results.js";
+import { currentResult } from "../../../../../contract/rules/results.js";
 import { selectStop } from "../../../../store/selectors/viewSelectors.js";
 import { saveResult, takeBack } from "../../../../store/thunks/resultThunks.js";
 import { acceptTransport } from "../../../../store/thunks/transportThunks.js";

@@ -2,7 +2,7 @@ import { useDelivery } from "../../hooks/useOutbox.js";
 import { Badge } from "../Badge.js";
 
 // Not "delivered", which to a driver means the goods.
-export const DELIVERY_BADGES = {
+export const SYNC_MARKS = {
 	pending: { label: "On the phone", icon: "time-outline", tone: "amber" },
 	failed: { label: "Failed to send", icon: "alert-circle-outline", tone: "red" },
 	aside: { label: "Not sent", icon: "archive-outline", tone: "grey" },
@@ -13,10 +13,10 @@ export const DELIVERY_BADGES = {
  * Whether dispatch has a record, or all that concerns a transport, stop or task.
  * `hideIfSent` is for something of which nothing may have been recorded yet.
  */
-export const DeliveryBadge = ({ hideIfSent, ...subject }) => {
+export const SyncMark = ({ hideIfSent, ...subject }) => {
 	const delivery = useDelivery(subject);
 	if (hideIfSent && delivery === "sent") return null;
 	const isAboutMany = !subject.recordId && !subject.taskId;
 	const words = delivery === "aside" && isAboutMany && { label: "Not all sent" };
-	return <Badge {...DELIVERY_BADGES[delivery]} {...words} />;
+	return <Badge {...SYNC_MARKS[delivery]} {...words} />;
 };

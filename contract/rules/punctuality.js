@@ -1,5 +1,4 @@
-import { formatMinutes } from "./format.js";
-import { minutesBetween } from "./times.js";
+import { minutesBetween } from "../clocks.js";
 
 /** What an arrival keeps of its stop's window, so that no later plan makes it late or on time. */
 export const windowToKeep = ({ windowFrom, windowTo }) =>
@@ -12,12 +11,13 @@ export const windowAt = (stop, arrival = {}) => {
 	return { windowFrom, windowTo, timeZone: stop.timeZone };
 };
 
-/** `{isLate, text}`, to the minute. Nothing if there was no window. */
+/** `{lateMin, earlyMin}`, by the true time where the phone's clock was wrong. Nothing if there was no window. */
 export const punctualityOf = (stop, arrival) => {
 	const { windowFrom, windowTo } = windowAt(stop, arrival);
 	if (!windowFrom && !windowTo) return undefined;
-	const late = windowTo ? minutesBetween(windowTo, arrival.at) : 0;
-	const early = windowFrom ? minutesBetween(arrival.at, windowFrom) : 0;
-	if (late > 0) return { isLate: true, text: `${formatMinutes(late)} late` };
-	return { isLate: false, text: early > 0 ? `${formatMinutes(early)} early` : "On time" };
+	const at = new Date(Date.parse(arrival.at) - (arrival.clockErrorMs ?? 0)).toJSON();
+	return {
+		lateMin: windowTo ? Math.max(minutesBetween(windowTo, at), 0) : 0,
+		earlyMin: windowFrom ? Math.max(minutesBetween(at, windowFrom), 0) : 0,
+	};
 };

@@ -1,3 +1,5 @@
+import { indexById } from "../indexById.js";
+
 export const compareText = (a = "", b = "") => (a < b ? -1 : a > b ? 1 : 0);
 
 /** Orders by a time field, and by id within one instant, so that every copy agrees. */
@@ -7,26 +9,8 @@ export const byTime = field => (a, b) =>
 /** The earlier of two `{id, at}`, either of which may be missing. */
 export const earlier = (a, b) => (a && b ? (byTime("at")(a, b) <= 0 ? a : b) : (a ?? b));
 
-export const compact = fields => {
-	const defined = {};
-	for (const name in fields) if (fields[name] !== undefined) defined[name] = fields[name];
-	return defined;
-};
-
-export const indexById = list => new Map(list.map(entry => [entry.id, entry]));
-
-export const groupBy = (list, keyOf) => {
-	const groups = new Map();
-	for (const entry of list) {
-		const key = keyOf(entry);
-		if (groups.has(key)) groups.get(key).push(entry);
-		else groups.set(key, [entry]);
-	}
-	return groups;
-};
-
 /** Adds the entries that the list lacks, and keeps it in time order. */
-export const addEntries = (list, entries, timeField) => {
+export const addInOrder = (list, entries, timeField) => {
 	const known = new Set(list.map(entry => entry.id));
 	const added = [...indexById(entries).values()].filter(entry => !known.has(entry.id));
 	return added.length === 0 ? list : [...list, ...added].sort(byTime(timeField));

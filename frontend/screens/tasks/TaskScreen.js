@@ -1,22 +1,22 @@
 import { createElement, useState } from "react";
-import { TASK } from "../../contract/taskKinds.js";
-import { EmptyState } from "../components/EmptyState.js";
-import { Screen } from "../components/Screen.js";
-import { AmountTaskScreen } from "../components/tasks/AmountTaskScreen.js";
-import { BlockButton } from "../components/tasks/BlockTasks.js";
-import { DamageForm } from "../components/tasks/DamageForm.js";
-import { PhotoTaskScreen } from "../components/tasks/PhotoTaskScreen.js";
-import { PlanWarning } from "../components/tasks/PlanWarning.js";
-import { SavedMark } from "../components/tasks/SavedMark.js";
-import { SavedResult } from "../components/tasks/SavedResult.js";
-import { ScanTaskScreen } from "../components/tasks/ScanTaskScreen.js";
-import { SignatureTaskScreen } from "../components/tasks/SignatureTaskScreen.js";
-import { TakeBackButton } from "../components/tasks/TakeBack.js";
-import { usePlannedTask } from "../hooks/usePlannedTask.js";
-import { useTransportVerbs } from "../hooks/useTransports.js";
-import { DRAFT } from "../utils/draftKeys.js";
-import { taskParams } from "../utils/routes.js";
-import { nextTask } from "../utils/rules/transportRules.js";
+import { TASK } from "../../../contract/taskKinds/kinds.js";
+import { EmptyState } from "../../components/EmptyState.js";
+import { Screen } from "../../components/Screen.js";
+import { BlockButton } from "../../components/tasks/BlockTasks.js";
+import { DamageForm } from "../../components/tasks/DamageForm.js";
+import { PlanWarning } from "../../components/tasks/PlanWarning.js";
+import { SavedMark } from "../../components/tasks/SavedMark.js";
+import { SavedResult } from "../../components/tasks/SavedResult.js";
+import { TakeBackButton } from "../../components/tasks/TakeBack.js";
+import { usePlannedTask } from "../../hooks/usePlannedTask.js";
+import { useTransportVerbs } from "../../hooks/useTransports.js";
+import { DRAFT } from "../../utils/draftKeys.js";
+import { taskParams } from "../../utils/routes.js";
+import { nextTask } from "../../utils/rules/transportRules.js";
+import { AmountTaskScreen } from "./AmountTaskScreen.js";
+import { PhotoTaskScreen } from "./PhotoTaskScreen.js";
+import { ScanTaskScreen } from "./ScanTaskScreen.js";
+import { SignatureTaskScreen } from "./SignatureTaskScreen.js";
 
 /*
  * Each kind of task has its own form, which gets:
@@ -52,7 +52,7 @@ const FORMS = new Map([
 ]);
 
 export const TaskScreen = ({ navigation, route }) => {
-	const { place, stop, task, earlier, outcomes, isRemoved, changedTo } =
+	const { place, stop, task, earlier, findings, isRemoved, changedTo } =
 		usePlannedTask(route);
 	const { saveResult, readStop } = useTransportVerbs();
 	const [isSaved, setSaved] = useState(false);
@@ -79,11 +79,11 @@ export const TaskScreen = ({ navigation, route }) => {
 				draftKey: DRAFT.task(place.transportId, task.id),
 				save: result => saveResult(place, { ...result, taskId: task.id, asked: task }),
 				onSaved,
-				above: <SavedResult stop={stop} outcomes={outcomes} />,
+				above: <SavedResult stop={stop} findings={findings} />,
 				below: (
 					<>
-						{outcomes.length > 0 && (
-							<TakeBackButton place={place} outcome={outcomes.at(-1)} />
+						{findings.length > 0 && (
+							<TakeBackButton place={place} finding={findings.at(-1)} />
 						)}
 						<BlockButton place={place} task={task} onSaved={onSaved} />
 					</>

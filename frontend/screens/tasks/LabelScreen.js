@@ -1,35 +1,35 @@
-import { answers } from "../../contract/taskKinds.js";
-import { REASON } from "../../contract/vocabulary.js";
-import { Button } from "../components/Button.js";
-import { Card } from "../components/Card.js";
-import { Chips } from "../components/Chips.js";
-import { Fact } from "../components/Fact.js";
-import { Field, FieldError } from "../components/Field.js";
-import { Screen } from "../components/Screen.js";
-import { guardTap } from "../components/tapGuard.js";
-import { BlockButton } from "../components/tasks/BlockTasks.js";
-import { DraftPhotos } from "../components/tasks/Photos.js";
-import { PlanWarning } from "../components/tasks/PlanWarning.js";
-import { SavedResult } from "../components/tasks/SavedResult.js";
-import { TakeBackButton } from "../components/tasks/TakeBack.js";
-import { SectionLabel } from "../components/Text.js";
-import { useDraft } from "../hooks/useDraft.js";
-import { useForm } from "../hooks/useForm.js";
-import { usePhotos } from "../hooks/usePhotos.js";
-import { usePlannedTask } from "../hooks/usePlannedTask.js";
-import { useTransportVerbs } from "../hooks/useTransports.js";
-import { DRAFT } from "../utils/draftKeys.js";
-import { fateForm } from "../utils/forms/taskForms.js";
-import { REASONS } from "../utils/words/reasons.js";
+import { answers } from "../../../contract/taskKinds/kinds.js";
+import { REASON } from "../../../contract/vocabulary.js";
+import { Button } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { Chips } from "../../components/Chips.js";
+import { Fact } from "../../components/Fact.js";
+import { Field, FieldError } from "../../components/Field.js";
+import { Screen } from "../../components/Screen.js";
+import { guardTap } from "../../components/tapGuard.js";
+import { BlockButton } from "../../components/tasks/BlockTasks.js";
+import { DraftPhotos } from "../../components/tasks/Photos.js";
+import { PlanWarning } from "../../components/tasks/PlanWarning.js";
+import { SavedResult } from "../../components/tasks/SavedResult.js";
+import { TakeBackButton } from "../../components/tasks/TakeBack.js";
+import { SectionLabel } from "../../components/Text.js";
+import { useDraft } from "../../hooks/useDraft.js";
+import { useForm } from "../../hooks/useForm.js";
+import { usePhotos } from "../../hooks/usePhotos.js";
+import { usePlannedTask } from "../../hooks/usePlannedTask.js";
+import { useTransportVerbs } from "../../hooks/useTransports.js";
+import { DRAFT } from "../../utils/draftKeys.js";
+import { fateForm } from "../../utils/forms/taskForms.js";
+import { REASONS } from "../../utils/words/reasons.js";
 
 const FATES = Object.keys(REASONS.fate).map(value => ({ value, label: value }));
 
 /** What became of one pallet, scanned or not. */
 export const LabelScreen = ({ navigation, route }) => {
-	const { place, stop, task, outcomes, isRemoved, changedTo } = usePlannedTask(route);
+	const { place, stop, task, findings, isRemoved, changedTo } = usePlannedTask(route);
 	const { saveResult } = useTransportVerbs();
-	const outcome = outcomes.at(-1);
-	const { result } = outcome ?? {};
+	const finding = findings.at(-1);
+	const { result } = finding ?? {};
 	const hasFate = result?.blockedReason in REASONS.fate && !result.departureId;
 	const draft = useDraft(DRAFT.label(place.transportId, task.id), {
 		fate: hasFate ? result.blockedReason : "",
@@ -69,7 +69,7 @@ export const LabelScreen = ({ navigation, route }) => {
 				}
 				error={form.action.error}
 			>
-				<SavedResult stop={stop} outcomes={outcomes} />
+				<SavedResult stop={stop} findings={findings} />
 				<Card>
 					<Fact icon="barcode-outline" text={task.label && task.expectedCode} />
 					<SectionLabel>What became of it?</SectionLabel>
@@ -83,11 +83,11 @@ export const LabelScreen = ({ navigation, route }) => {
 					<Field label="Note (optional)" multiline {...form.field("note")} />
 					<DraftPhotos draft={draft} photos={photos} takeLabel="Add photo" />
 				</Card>
-				{outcome ? (
+				{finding ? (
 					<TakeBackButton
 						label={result.blockedReason ? "Take back" : "Remove this scan"}
 						place={place}
-						outcome={outcome}
+						finding={finding}
 					/>
 				) : (
 					<BlockButton place={place} task={task} onSaved={navigation.goBack} />

@@ -1,12 +1,30 @@
-import { codesMatch, SYMBOLOGY_PREFIX } from "../codes/codesMatch.js";
-import { DAMAGE_REPORT } from "../results.js";
-import { isNone, rulesOf, TASK, unitOf } from "../taskKinds.js";
-import { countOf, formatAmount, formatNumber } from "./format.js";
+import { printableCode } from "../codes/codesMatch.js";
+import { askedIn, standInOf } from "../rules/results.js";
+import { unitOf } from "../taskKinds/amount.js";
+import { TASK } from "../taskKinds/kinds.js";
+import { isNone } from "../vocabulary.js";
+import { countOf, formatAmount, formatMinutes, formatNumber } from "./numbers.js";
 import { formatSpan, formatWhen } from "./times.js";
 
 /* How the plan and its results are worded, for the driver, the signer and the dispatcher alike. */
 
 const STOP_KINDS = { load: "Load", unload: "Unload" };
+
+const KIND_WORDS = new Map(
+	Object.entries({
+		photo: { name: "Photo", action: "Take photo" },
+		barcode: { name: "Barcode", action: "Scan labels" },
+		signature: { name: "Signature", action: "Get signature" },
+		quantity: { name: "Quantity", action: "Enter quantity" },
+		weight: { name: "Weight", action: "Enter weight" },
+		damage: { name: "Damage check", action: "Check for damage" },
+		reading: { name: "Reading", action: "Enter reading" },
+		choice: { name: "Check", action: "Answer the check" },
+		text: { name: "Text", action: "Enter text" },
+	}),
+);
+
+export const kindName = ({ kind }) => KIND_WORDS.get(kind)?.name ?? `Task: ${kind}`;
 
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 
@@ -25,21 +43,23 @@ export const stopHeading = (transport, stop) =>
 		`Stop ${stopNumber(transport, stop.id)} of ${transport.stops.length}`,
 	);
 
-// The prefix is the scanner's and not on the label, and a GS1 separator has no glyph.
-export const printableCode = code =>
-	code.replace(SYMBOLOGY_PREFIX, "").replaceAll("\x1d", " ");
-
 // Among a stop's labels, "Barcode" would tell none from another.
 export const taskTitle = task =>
 	task.label ??
-	(task.kind === TASK.barcode ? (task.expectedCode ?? "Any label") : rulesOf(task).name);
+	(task.kind === TASK.barcode ? (task.expectedCode ?? "Any label") : kindName(task));
 
-export const taskAction = task => rulesOf(task).action ?? taskTitle(task);
+export const taskAction = task => KIND_WORDS.get(task.kind)?.action ?? taskTitle(task);
 
 export const describeWindow = ({ windowFrom, windowTo, timeZone }, now) => {
 	if (windowFrom && windowTo) return formatSpan(windowFrom, windowTo, now, timeZone);
 	if (windowFrom) return `From ${formatWhen(windowFrom, now, timeZone)}`;
 	return windowTo ? `By ${formatWhen(windowTo, now, timeZone)}` : "No time window";
+};
+
+/** Of what `punctualityOf` answers. */
+export const describePunctuality = ({ lateMin, earlyMin }) => {
+	if (lateMin > 0) return `${formatMinutes(lateMin)} late`;
+	return earlyMin > 0 ? `${formatMinutes(earlyMin)} early` : "On time";
 };
 
 export const expectedAmount = task => {
@@ -63,38 +83,25 @@ const describeValue = (asked, result) => {
 	return isNone(result) ? "None" : printableCode(result.value ?? "Done");
 };
 
-/* An outcome is `{task, result, problem}`, as from `stopOutcomes`. */
-
-const EXTRA_LABEL = { kind: TASK.barcode, label: "Extra label" };
-
-/** The task as it was when the result was made. */
-export const askedIn = ({ task, result, isExtra }) =>
-	result.asked ?? task ?? (isExtra ? EXTRA_LABEL : DAMAGE_REPORT);
-
-export const outcomeTitle = outcome => taskTitle(askedIn(outcome));
-
-/** The code of the pallet that came in place of the one that was asked for, if one did. */
-export const standInOf = outcome => {
-	const [{ expectedCode }, { value }] = [askedIn(outcome), outcome.result];
-	return expectedCode && value && !codesMatch(expectedCode, value)
-		? printableCode(value)
-		: undefined;
+export const findingTitle = finding => {
+	if (finding.task) return taskTitle(askedIn(finding));
+	return finding.isExtra ? "Extra label" : "Damage report";
 };
 
-export const describeOutcome = outcome => {
-	const { task, result, problem } = outcome;
-	const asked = askedIn(outcome);
+export const describeFinding = finding => {
+	const { task, result, problem } = finding;
+	const asked = askedIn(finding);
 	if (result.blockedReason) {
 		const what =
 			problem === "blocked" ? `Not done: ${result.blockedReason}` : result.blockedReason;
-		const standIn = standInOf(outcome);
+		const standIn = standInOf(finding);
 		return dotted(what, standIn, standIn && describeExpected(asked), result.note);
 	}
 	return dotted(
 		describeValue(asked, result),
 		(problem === "amount" || problem === "mismatch") && describeExpected(asked),
 		problem === "changed" &&
-			`Dispatch now asks for: ${task.expectedCode ?? rulesOf(task).name}`,
+			`Dispatch now asks for: ${task.expectedCode ?? kindName(task)}`,
 		result.note && (problem === "remark" ? `Remark: ${result.note}` : result.note),
 	);
 };
@@ -106,6 +113,10 @@ const PROBLEM_NAMES = {
 	damage: "Damage",
 	amount: "Amount differs",
 	mismatch: "Wrong label",
+	bounds: "Out of range",
+	answer: "Check failed",
+	unexpected: "Not as expected",
+	misplaced: "Handed over at another place",
 	extra: "Extra label",
 	remark: "Signed with a remark",
 	changed: "Changed by dispatch since",

@@ -1,11 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { attemptLines, readLine } from "../proof/attemptRows.js";
-import { windowToKeep } from "../proof/punctuality.js";
-import { formatTime } from "../proof/times.js";
-import { askedOf, NONE, TASK } from "../taskKinds.js";
-import { ACTIVITY, KIND, REASON } from "../vocabulary.js";
-import { idOf, minute, planWith, record, worked } from "./records.js";
+import { windowToKeep } from "../../contract/rules/punctuality.js";
+import { askedOf, TASK } from "../../contract/taskKinds/kinds.js";
+import { idOf, minute, planWith, record, worked } from "../../contract/tests/records.js";
+import { ACTIVITY, KIND, NONE, REASON } from "../../contract/vocabulary.js";
+import { formatTime } from "../../contract/words/times.js";
+import { describePunctuality } from "../../contract/words/results.js";
+import { attemptLines, readLine } from "../public/attemptRows.js";
 
 const COUNT = { id: "count", kind: TASK.quantity, expectedNumber: 10, tolerance: 1 };
 const CHECK = { id: "check", kind: TASK.damage };
@@ -54,7 +55,7 @@ test("attempts come in the order of the day, each with its own minutes and laten
 			row.stopId,
 			row.minutesOnSite,
 			row.minutesWaiting,
-			row.punctuality?.text,
+			row.punctuality && describePunctuality(row.punctuality),
 		]),
 		[
 			["s1", 10, 3, "4 min early"],
@@ -82,7 +83,7 @@ test("a later window makes no arrival late, or on time", () => {
 	assert.deepEqual(
 		rows.map(({ window, punctuality, notes }) => [
 			window.windowTo,
-			punctuality?.text,
+			punctuality && describePunctuality(punctuality),
 			notes,
 		]),
 		[

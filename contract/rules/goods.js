@@ -1,9 +1,9 @@
-import { codesMatch } from "../codes/codesMatch.js";
-import { currentResult, isBlocked, outcomesOf } from "../results.js";
-import { isNone, rulesOf, TASK, unitOf } from "../taskKinds.js";
-import { REASON } from "../vocabulary.js";
-import { formatAmount } from "./format.js";
-import { printableCode, standInOf } from "./words.js";
+import { codesMatch, printableCode } from "../codes/codesMatch.js";
+import { unitOf } from "../taskKinds/amount.js";
+import { rulesOf, TASK } from "../taskKinds/kinds.js";
+import { isNone, REASON } from "../vocabulary.js";
+import { formatAmount } from "../words/numbers.js";
+import { currentResult, findingsOf, isBlocked, standInOf } from "./results.js";
 
 const STAYS_ON_BOARD = new Set([REASON.refused, REASON.notDelivered]);
 
@@ -13,7 +13,7 @@ const goodsAt = stop =>
 	stop.tasks
 		.filter(task => rulesOf(task).isGoods)
 		.flatMap(task =>
-			outcomesOf(task).filter(({ result }) => result === currentResult(task)),
+			findingsOf(task).filter(({ result }) => result === currentResult(task)),
 		);
 
 const isAnyHandedOver = stop =>
@@ -41,13 +41,13 @@ export const legsOf = ({ stops }) => {
 	return legs;
 };
 
-const leftOf = (outcome, isGivenUp, neverLoaded) => {
-	const { task, result, problem } = outcome;
+const leftOf = (finding, isGivenUp, neverLoaded) => {
+	const { task, result, problem } = finding;
 	const asked = result.asked ?? task;
 	const stays =
 		STAYS_ON_BOARD.has(result.reasonCode) || (isGivenUp && problem === "blocked");
 	if (!stays || !problem) return [];
-	if (standInOf(outcome)) return [standInOf(outcome)];
+	if (standInOf(finding)) return [standInOf(finding)];
 	if (asked.kind === TASK.barcode)
 		return neverLoaded.some(code => codesMatch(code, asked.expectedCode))
 			? []
@@ -57,8 +57,8 @@ const leftOf = (outcome, isGivenUp, neverLoaded) => {
 };
 
 const leftAt = (transport, stop, neverLoaded) => {
-	const items = goodsAt(stop).flatMap(outcome =>
-		leftOf(outcome, isClosed(stop), neverLoaded),
+	const items = goodsAt(stop).flatMap(finding =>
+		leftOf(finding, isClosed(stop), neverLoaded),
 	);
 	return items.length === 0 && isClosed(stop) && !wasLoaded(stop)
 		? [cargoOf(transport, stop) ?? "The goods"]

@@ -1,8 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
+import { group } from "d3-array";
 import { useDeferredValue, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { groupBy } from "../../../contract/apply/entries.js";
-import { isOpen, outcomesOf, standingResults } from "../../../contract/results.js";
+import { findingsOf, isOpen, standingResults } from "../../../contract/rules/results.js";
+import { CameraBanner } from "../../components/day/PermissionBanners.js";
+import { SCROLLING } from "../../components/FormScroll.js";
+import { endsOfGroup } from "../../components/Row.js";
+import { Frame, List } from "../../components/Screen.js";
+import { BlockSheet } from "../../components/tasks/BlockTasks.js";
+import { LabelRow } from "../../components/tasks/LabelRow.js";
+import { ScanFeedback, VERDICT_TONES } from "../../components/tasks/ScanFeedback.js";
+import { ScanFooter } from "../../components/tasks/ScanFooter.js";
+import { AcceptLabelSheet, TypeCodeSheet } from "../../components/tasks/ScanSheets.js";
+import { TakeBackSheet } from "../../components/tasks/TakeBack.js";
+import { useCamera, Viewfinder } from "../../components/tasks/Viewfinder.js";
+import { SectionLabel, Text } from "../../components/Text.js";
 import { SPACE, TARGET } from "../../context/theme.js";
 import { useScreenAwake } from "../../device/keepAwake.js";
 import { useAction } from "../../hooks/useAction.js";
@@ -11,24 +23,12 @@ import { useStop, useTransportVerbs } from "../../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../../utils/routes.js";
 import { labelTasks } from "../../utils/rules/scanRules.js";
 import { isDone } from "../../utils/rules/transportRules.js";
-import { CameraBanner } from "../day/PermissionBanners.js";
-import { SCROLLING } from "../FormScroll.js";
-import { endsOfGroup } from "../Row.js";
-import { Frame, List } from "../Screen.js";
-import { SectionLabel, Text } from "../Text.js";
-import { BlockSheet } from "./BlockTasks.js";
-import { LabelRow } from "./LabelRow.js";
-import { ScanFeedback, VERDICT_TONES } from "./ScanFeedback.js";
-import { ScanFooter } from "./ScanFooter.js";
-import { AcceptLabelSheet, TypeCodeSheet } from "./ScanSheets.js";
-import { TakeBackSheet } from "./TakeBack.js";
-import { useCamera, Viewfinder } from "./Viewfinder.js";
 
 /** What is missing comes first, then what is wrong, then the rest. */
 const listOf = stop => {
 	const rank = task =>
-		isOpen(task) ? "open" : outcomesOf(task).at(-1).problem ? "wrong" : "clean";
-	const ranked = groupBy(labelTasks(stop), rank);
+		isOpen(task) ? "open" : findingsOf(task).at(-1).problem ? "wrong" : "clean";
+	const ranked = group(labelTasks(stop), rank);
 	const rows = name =>
 		(ranked.get(name) ?? []).map(task => ({ id: `task ${task.id}`, task }));
 	const extras = standingResults(stop.extras).map(extra => ({
@@ -151,7 +151,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 			{sheet?.extra && (
 				<TakeBackSheet
 					place={place}
-					outcome={{ result: sheet.extra, isExtra: true }}
+					finding={{ result: sheet.extra, isExtra: true }}
 					onTaken={scanAgain}
 					onClose={close}
 				/>

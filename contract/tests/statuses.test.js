@@ -11,13 +11,13 @@ const open = (n, activity, fields, stamps) =>
 const couple = (n, unitId, fields) =>
 	record(n, KIND.coupled, { vehicleId, unitId, unitType: "trailer", ...fields });
 
-const trailOf = records =>
+const statusesOf = records =>
 	applyRecords({ statuses: [] }, records)
 		.statuses.filter(status => !status.removed)
 		.map(({ activity, start, end }) => [activity, start, end]);
 
 test("a new status ends the open one at its own start", () => {
-	assert.deepEqual(trailOf([open(1, "loading"), open(5, "break")]), [
+	assert.deepEqual(statusesOf([open(1, "loading"), open(5, "break")]), [
 		["loading", minute(1), minute(5)],
 		["break", minute(5), undefined],
 	]);
@@ -25,7 +25,7 @@ test("a new status ends the open one at its own start", () => {
 
 test("the last status picked is the open one even if the clock went back, and none ends before it starts", () => {
 	assert.deepEqual(
-		trailOf([open(9, "loading"), open(10, "break", { follows: idOf(9) }, { at: 2 })]),
+		statusesOf([open(9, "loading"), open(10, "break", { follows: idOf(9) }, { at: 2 })]),
 		[
 			["loading", minute(9), minute(9)],
 			["break", minute(2), undefined],
@@ -41,7 +41,7 @@ test("removing the open status opens the one before, and a manual record ends no
 		record(6, KIND.statusRemoved, { vehicleId, targetId: idOf(5) }),
 		record(7, KIND.statusEntered, manual),
 	];
-	assert.deepEqual(trailOf(records), [
+	assert.deepEqual(statusesOf(records), [
 		["off_duty", minute(1), undefined],
 		["Wash", minute(2), minute(3)],
 	]);

@@ -1,13 +1,13 @@
-import { countOf } from "../../../contract/proof/format.js";
-import { taskTitle } from "../../../contract/proof/words.js";
-import { isOpen } from "../../../contract/results.js";
+import { isOpen } from "../../../contract/rules/results.js";
+import { countOf } from "../../../contract/words/numbers.js";
+import { taskTitle } from "../../../contract/words/results.js";
+import { Button } from "../../components/Button.js";
+import { EmptyState } from "../../components/EmptyState.js";
+import { Screen } from "../../components/Screen.js";
+import { DraftPhotos } from "../../components/tasks/Photos.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
-import { Button } from "../Button.js";
-import { EmptyState } from "../EmptyState.js";
-import { Screen } from "../Screen.js";
-import { DraftPhotos } from "./Photos.js";
 
 export const PhotoTaskScreen = ({
 	task,

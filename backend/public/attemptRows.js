@@ -1,11 +1,12 @@
-import { attemptKeyOf, attemptsAt } from "../apply/attempts.js";
-import { signaturesOf } from "../apply/stopProblems.js";
-import { ACTIVITY } from "../vocabulary.js";
-import { findingsIn, OFF_PLAN, recordedStops } from "./findings.js";
-import { punctualityOf, windowAt } from "./punctuality.js";
-import { stopState } from "./states.js";
-import { minutesBetween } from "./times.js";
-import { describeLeaving, describeWindow } from "./words.js";
+import { attemptKeyOf, attemptsAt } from "../../contract/apply/attempts.js";
+import { signaturesOf } from "../../contract/apply/stopProblems.js";
+import { minutesBetween } from "../../contract/clocks.js";
+import { punctualityOf, windowAt } from "../../contract/rules/punctuality.js";
+import { recordedStops } from "../../contract/rules/recordedStops.js";
+import { ACTIVITY } from "../../contract/vocabulary.js";
+import { describeLeaving, describeWindow } from "../../contract/words/results.js";
+import { stopState } from "../../contract/words/states.js";
+import { OFF_PLAN, troubleIn } from "../../contract/words/trouble.js";
 
 /* The route record's table. A line is a stop's `attempt`, or a stop that has had none. */
 
@@ -62,7 +63,7 @@ export const readLine = (line, periods, now) => {
 		const key = attemptKeyOf(stop, result);
 		return key === attempt?.key || (isLast && !attempts.some(other => other.key === key));
 	};
-	const { trouble, settled } = findingsIn(line, { isOwn, isLast });
+	const { trouble, settled } = troubleIn(line, { isOwn, isLast });
 	const { arrival, departure } = attempt ?? {};
 	const leaving = attempt && describeLeaving(attempt, isLast);
 	const window = windowAt(stop, arrival);

@@ -82,10 +82,6 @@ export const formatWhen = (time, now = Date.now(), zone) =>
 export const formatDayAndTime = (time, now, zone) =>
 	marked(`${formatDay(time, now, zone)}, ${formatTime(time, zone)}`, time, zone);
 
-/** As a reader would count them from the two times shown. */
-export const minutesBetween = (from, to) =>
-	Math.floor(Date.parse(to) / MINUTE_MS) - Math.floor(Date.parse(from) / MINUTE_MS);
-
 export const formatSpan = (from, to, now = Date.now(), zone) => {
 	const end = isSameDay(from, to, zone) ? formatTime(to, zone) : moment(to, now, zone);
 	return marked(`${moment(from, now, zone)} – ${end}`, to, zone);

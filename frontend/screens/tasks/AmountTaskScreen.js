@@ -1,24 +1,20 @@
 import { plainText } from "../../../contract/codes/plainText.js";
-import { expectedAmount } from "../../../contract/proof/words.js";
-import {
-	differsFromExpected,
-	NONE,
-	rulesOf,
-	unitOf,
-} from "../../../contract/taskKinds.js";
+import { differsFromExpected, unitOf } from "../../../contract/taskKinds/amount.js";
+import { NONE } from "../../../contract/vocabulary.js";
+import { expectedAmount, kindName } from "../../../contract/words/results.js";
+import { Button, SHARE_WIDTH } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { Figure } from "../../components/Fact.js";
+import { NumberField } from "../../components/Field.js";
+import { Line } from "../../components/Layout.js";
+import { Screen } from "../../components/Screen.js";
+import { ReasonField } from "../../components/tasks/Reason.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { numberAsTyped, readNumber } from "../../utils/forms/readNumber.js";
 import { amountForm, amountRules } from "../../utils/forms/taskForms.js";
 import { REASONS } from "../../utils/words/reasons.js";
-import { Button, SHARE_WIDTH } from "../Button.js";
-import { Card } from "../Card.js";
-import { Figure } from "../Fact.js";
-import { NumberField } from "../Field.js";
-import { Line } from "../Layout.js";
-import { Screen } from "../Screen.js";
-import { ReasonField } from "./Reason.js";
 
 export const AmountTaskScreen = ({
 	task,
@@ -85,7 +81,7 @@ export const AmountTaskScreen = ({
 				<NumberField
 					large
 					autoFocus={!earlier && !expectedNumber}
-					label={rulesOf(task).name}
+					label={kindName(task)}
 					unit={unit}
 					rules={rules}
 					{...form.field("amount")}

@@ -1,0 +1,1 @@
+export const indexById = list => new Map(list.map(one => [one.id, one]));

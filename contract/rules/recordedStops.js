@@ -1,0 +1,28 @@
+import { offPlanStops } from "../apply/offPlanStops.js";
+import { indexById } from "../indexById.js";
+
+/**
+ * The plan's stops with their `number`, then the removed ones that were worked on. `offPlan`
+ * is a stop that holds only the work on tasks that were removed from it.
+ */
+export const recordedStops = transport => {
+	const removed = indexById(offPlanStops(transport, transport.removed));
+	const planned = indexById(transport.stops);
+	return [
+		...transport.stops.map((stop, index) => ({
+			stop,
+			number: index + 1,
+			offPlan: removed.get(stop.id),
+		})),
+		...[...removed.values()].filter(({ id }) => !planned.has(id)).map(stop => ({ stop })),
+	];
+};
+
+/** The stop as it is judged with the work on its removed tasks. */
+export const withOffPlanProblems = ({ stop, offPlan }) => ({
+	...stop,
+	problems: [
+		...stop.problems,
+		...(offPlan?.problems.filter(({ taskId }) => taskId) ?? []),
+	],
+});

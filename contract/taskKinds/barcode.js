@@ -1,0 +1,16 @@
+import { codesMatch } from "../codes/codesMatch.js";
+import { text } from "../schemas/fields.js";
+
+export const isLabel = ({ kind }) => kind === "barcode";
+
+export const barcode = {
+	icon: "barcode-outline",
+	fields: { expectedCode: text.optional() },
+	isGoods: true,
+	problem: ({ expectedCode }, { value, mismatch, symbology }) =>
+		mismatch || (expectedCode && value && !codesMatch(expectedCode, value, symbology))
+			? "mismatch"
+			: undefined,
+	agree: (a, b) =>
+		a.value === b.value || codesMatch(a.value, b.value) || codesMatch(b.value, a.value),
+};

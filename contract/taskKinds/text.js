@@ -1,0 +1,9 @@
+import { barcode } from "./barcode.js";
+
+/** A short value, such as a seal's number. It is compared as a label's code is, but is no goods. */
+export const text = {
+	icon: "text-outline",
+	fields: barcode.fields,
+	problem: (asked, result) => barcode.problem(asked, result) && "unexpected",
+	agree: barcode.agree,
+};

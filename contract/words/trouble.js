@@ -1,0 +1,107 @@
+import { group } from "d3-array";
+import { askedIn, everyFinding } from "../rules/results.js";
+import { askedOf, TASK } from "../taskKinds/kinds.js";
+import { countOf } from "./numbers.js";
+import {
+	describeExpected,
+	describeFinding,
+	describeProblem,
+	dotted,
+	findingTitle,
+	problemName,
+	taskTitle,
+	voidedName,
+} from "./results.js";
+
+/* What a reader of the record must know of a stop, beyond its times. */
+
+export const OFF_PLAN = "Removed from the plan";
+export const NOT_SIGNED_FOR = "Not signed for";
+export const BY_HAND = "Entered by hand";
+
+const NAMED_SINGLY = 3;
+const TOLD_BY_VALUE = new Set(["amount", "changed", "extra"]);
+
+/** A finding, with the name of its problem where its own words leave that out. */
+export const describeInFull = finding => {
+	const { problem, result } = finding;
+	if (problem === "remark") {
+		const signed = describeFinding({
+			...finding,
+			result: { ...result, note: undefined },
+		});
+		return `${signed}, with a reservation: ${result.note}`;
+	}
+	const text = describeFinding(finding);
+	const name = problem && !TOLD_BY_VALUE.has(problem) && problemName(problem);
+	const isSaid =
+		name && [text, findingTitle(finding)].some(said => said.startsWith(name));
+	return dotted(!isSaid && name, text);
+};
+
+export const titledFinding = finding =>
+	finding.problem === "remark" && !finding.result.voided
+		? `Reservation: ${finding.result.note}`
+		: `${findingTitle(finding)}: ${describeInFull(finding)}`;
+
+/** What the driver was asked, if the plan asks something else now. */
+export const describeAsked = ({ task, result: { asked } }) =>
+	asked && JSON.stringify(askedOf(asked)) !== JSON.stringify(askedOf(task))
+		? `Asked at the time: ${dotted(taskTitle(asked), describeExpected(asked))}`
+		: undefined;
+
+const countOfTasks = findings =>
+	countOf(
+		findings.length,
+		findings.every(finding => askedIn(finding).kind === TASK.barcode)
+			? "label"
+			: "result",
+	);
+
+const inBrief = (findings, note) =>
+	[...group(findings, ({ problem }) => problem)].flatMap(([problem, alike]) =>
+		(alike.length > NAMED_SINGLY
+			? [`${problemName(problem)}: ${countOfTasks(alike)}`]
+			: alike.map(titledFinding)
+		).map(text => dotted(text, note)),
+	);
+
+const troubleAt = (stop, { isOwn, isLast }, note) => {
+	if (stop.problems.length === 0) return [];
+	const resultIds = new Set(stop.problems.map(({ resultId }) => resultId));
+	const conflicts = stop.problems.filter(({ kind }) => isLast && kind === "conflict");
+	return [
+		...inBrief(
+			everyFinding(stop).filter(
+				({ result }) => resultIds.has(result.id) && isOwn(result),
+			),
+			note,
+		),
+		...conflicts.map(conflict => dotted(describeProblem(stop, conflict), note)),
+	];
+};
+
+/**
+ * One attempt's results that were not clean, in a few lines: the `trouble` that stands, and
+ * what a later attempt has `settled`. `isOwn(result)` picks the attempt's results.
+ */
+export const troubleIn = ({ stop, offPlan }, attempt) => {
+	const own = everyFinding(stop).filter(({ result }) => attempt.isOwn(result));
+	const changed = new Set(stop.changedAfterSigning);
+	const unsigned = own.filter(({ result }) => changed.has(result.id));
+	const titles =
+		unsigned.length > NAMED_SINGLY
+			? countOfTasks(unsigned)
+			: unsigned.map(findingTitle).join(", ");
+	return {
+		trouble: [
+			...troubleAt(stop, attempt),
+			...(offPlan ? troubleAt(offPlan, attempt, OFF_PLAN) : []),
+			...(titles ? [`${NOT_SIGNED_FOR}: ${titles}`] : []),
+		],
+		settled: inBrief(
+			own.filter(({ result }) => result.voided === "reopened" && !result.departureId),
+			voidedName({ voided: "reopened" }),
+		),
+	};
+};
