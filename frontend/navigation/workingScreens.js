@@ -1,4 +1,5 @@
-import { TASK } from "../../contract/taskKinds/kinds.js";
+import { isLabel } from "../../contract/taskKinds/barcode.js";
+import { isSignature } from "../../contract/taskKinds/signature.js";
 import { taskTitle } from "../../contract/words/results.js";
 import { ActivityFormScreen } from "../screens/ActivityFormScreen.js";
 import { ActivityLogScreen } from "../screens/ActivityLogScreen.js";
@@ -28,14 +29,14 @@ import { ROUTE } from "../utils/routes.js";
 
 const titled = (component, title) => ({ component, options: { title } });
 
-const taskOptions = ({ route: { params } }) => {
+const taskOptions = ({ route: { params } }) => ({
+	title: isLabel(params.task) ? "Scan labels" : taskTitle(params.task),
 	// From iOS 26 on, a pen stroke to the right would otherwise swipe the pad away.
-	const swipesBack = params.task.kind !== TASK.signature;
-	return {
-		title: params.task.kind === TASK.barcode ? "Scan labels" : taskTitle(params.task),
-		...(!swipesBack && { gestureEnabled: false, fullScreenGestureEnabled: false }),
-	};
-};
+	...(isSignature(params.task) && {
+		gestureEnabled: false,
+		fullScreenGestureEnabled: false,
+	}),
+});
 
 /** The screens of a driver who has signed in and picked a vehicle. */
 export const WORKING_SCREENS = {

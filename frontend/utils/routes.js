@@ -13,6 +13,7 @@ export const ROUTE = {
 	label: "Label",
 	damage: "Damage",
 	closeStop: "CloseStop",
+	leaveGoods: "LeaveGoods",
 	picture: "Picture",
 	truckNavigation: "TruckNavigation",
 	status: "Status",
@@ -29,7 +30,10 @@ export const ROUTE = {
 };
 
 /** The task's plan travels along, so that its form still works if dispatch removes it meanwhile. */
-export const taskParams = (place, { results, askedAgain, ...task }) => ({
+export const taskParams = (
+	place,
+	{ results, askedAgain, handedOverBefore, ...task },
+) => ({
 	...place,
 	task,
 });
@@ -40,6 +44,7 @@ export const FORM_ROUTES = new Set([
 	ROUTE.label,
 	ROUTE.damage,
 	ROUTE.closeStop,
+	ROUTE.leaveGoods,
 	ROUTE.refuelForm,
 	ROUTE.activityForm,
 	ROUTE.couple,

@@ -1,44 +1,79 @@
+import { pick } from "es-toolkit";
+import { REASON } from "../../../contract/vocabulary.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
-import { reasonForm } from "../../utils/forms/taskForms.js";
-import { reasonCodeOf } from "../../utils/words/reasons.js";
+import { usePhotos } from "../../hooks/usePhotos.js";
+import { typedName } from "../../utils/forms/formFields.js";
+import { NO_REASON, reasonForm } from "../../utils/forms/taskForms.js";
+import { TASK_REASONS } from "../../utils/words/reasons.js";
 import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
-import { Field } from "../Field.js";
+import { Field, FieldError } from "../Field.js";
 import { Sheet } from "../Sheet.js";
-import { Text } from "../Text.js";
+import { guardTap } from "../tapGuard.js";
+import { SectionLabel, Text } from "../Text.js";
+import { DraftPhotos } from "./Photos.js";
 
-/** Picked from a short list, or typed. */
-export const ReasonField = ({ label = "Reason", choices, ...field }) => (
-	<>
-		<Chips
-			label="Common reasons"
-			options={Object.keys(choices).map(value => ({ value, label: value }))}
-			value={field.value}
-			onChange={field.onChange}
-		/>
-		<Field label={label} multiline {...field} />
-	</>
-);
+/** The form's `reasonCode`, picked from `choices`, and its `note`. `onPick` replaces the plain pick. */
+export const ReasonField = ({ form, choices, question, label = "Reason", onPick }) => {
+	const { value, onChange, error } = form.field("reasonCode");
+	// A draft keeps its pick, even if dispatch has changed the task since.
+	const shown =
+		value in choices ? choices : { ...pick(TASK_REASONS, [value]), ...choices };
+	const isExplained = value && value !== REASON.other;
+	return (
+		<>
+			{question && <SectionLabel>{question}</SectionLabel>}
+			<Chips
+				label={question ?? "Common reasons"}
+				options={Object.entries(shown).map(([value, label]) => ({ value, label }))}
+				value={value}
+				onChange={onPick ?? onChange}
+			/>
+			<FieldError error={error} />
+			{value === REASON.damaged && (
+				<Text variant="small" tone="muted">
+					Damaged goods count as handed over. If they stay on the truck, pick Refused.
+				</Text>
+			)}
+			<Field
+				label={isExplained ? "Note (optional)" : label}
+				multiline
+				{...form.field("note")}
+			/>
+		</>
+	);
+};
 
-/** `onSave({reason, reasonCode}, {id})` saves the record. `onSaved` follows, and closes the sheet unless given. */
+/**
+ * `onSave({reasonCode, reason, note, signerName}, {id, files})` saves the record. `onSaved`
+ * follows, and closes the sheet unless given.
+ */
 export const ReasonSheet = ({
 	title,
 	text,
-	label,
-	choices,
 	draftKey,
 	confirm,
 	onSave,
 	onClose,
 	onSaved = onClose,
 	children,
+	...field
 }) => {
-	const form = useForm(useDraft(draftKey, { reason: "" }), reasonForm);
+	const draft = useDraft(draftKey, { ...NO_REASON, signerName: "" });
+	const form = useForm(draft, reasonForm(field.choices, { signerName: typedName }));
+	const photos = usePhotos(draft);
+	const { reasonCode } = draft.values;
+	const asksWho = reasonCode === REASON.wouldNotSign;
+
+	const pickReason = code => {
+		draft.set({ reasonCode: code });
+		if (code === REASON.unattended && photos.count === 0) guardTap(photos.take);
+	};
 	const save = () =>
 		form.submit(
-			({ reason }, record) =>
-				onSave({ reason, reasonCode: reasonCodeOf(choices, reason) }, record),
+			({ signerName, ...why }, record) =>
+				onSave({ ...why, signerName: (asksWho && signerName) || undefined }, record),
 			onSaved,
 		);
 	return (
@@ -46,11 +81,22 @@ export const ReasonSheet = ({
 			title={title}
 			onClose={onClose}
 			error={form.action.error}
-			footer={<Button {...confirm} onPress={save} />}
+			footer={<Button {...confirm} busy={form.action.busy} onPress={save} />}
 		>
 			{text ? <Text>{text}</Text> : null}
 			{children}
-			<ReasonField label={label} choices={choices} {...form.field("reason")} />
+			<ReasonField form={form} onPick={pickReason} {...field} />
+			{asksWho && (
+				<Field
+					label="Who would not sign? (optional)"
+					autoCapitalize="words"
+					autoCorrect={false}
+					{...form.field("signerName")}
+				/>
+			)}
+			{(reasonCode === REASON.unattended || photos.count > 0) && (
+				<DraftPhotos draft={draft} photos={photos} takeLabel="Photo of where it is" />
+			)}
 		</Sheet>
 	);
 };

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { printableCode } from "../../../contract/codes/codesMatch.js";
+import { REASON } from "../../../contract/vocabulary.js";
 import { taskTitle } from "../../../contract/words/results.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
@@ -41,16 +42,18 @@ export const AcceptLabelSheet = ({ place, code, candidates, onAccept, onClose })
 	const [taskId, setTaskId] = useState(
 		candidates.length === 1 ? candidates[0].id : undefined,
 	);
-	const save = ({ reason, reasonCode }, { id }) => {
+	const save = ({ reason, reasonCode, note }, { id }) => {
 		const task = candidates.find(candidate => candidate.id === taskId);
 		if (!task) throw new Error("Pick the label that this one stands for.");
-		return onAccept(task, { id, note: reason, reasonCode, mismatch: true });
+		const ownWords = reasonCode && reasonCode !== REASON.other ? note : reason;
+		return onAccept(task, { id, note: ownWords, reasonCode, mismatch: true });
 	};
 	return (
 		<ReasonSheet
 			title={`Accept ${printableCode(code)}?`}
+			question="Why"
 			label="Note"
-			choices={REASONS.label}
+			choices={REASONS.standIn}
 			draftKey={DRAFT.acceptLabel(place, code)}
 			confirm={{ label: "Accept label" }}
 			onSave={save}
@@ -63,7 +66,6 @@ export const AcceptLabelSheet = ({ place, code, candidates, onAccept, onClose })
 				value={taskId}
 				onChange={setTaskId}
 			/>
-			<SectionLabel>Why</SectionLabel>
 		</ReasonSheet>
 	);
 };

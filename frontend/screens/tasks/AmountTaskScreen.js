@@ -1,19 +1,27 @@
 import { plainText } from "../../../contract/codes/plainText.js";
 import { differsFromExpected, unitOf } from "../../../contract/taskKinds/amount.js";
-import { NONE } from "../../../contract/vocabulary.js";
+import { formatAmount } from "../../../contract/words/numbers.js";
 import { expectedAmount, kindName } from "../../../contract/words/results.js";
 import { Button, SHARE_WIDTH } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Figure } from "../../components/Fact.js";
-import { NumberField } from "../../components/Field.js";
+import { Field, NumberField } from "../../components/Field.js";
 import { Line } from "../../components/Layout.js";
 import { Screen } from "../../components/Screen.js";
 import { ReasonField } from "../../components/tasks/Reason.js";
+import { Text } from "../../components/Text.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
-import { numberAsTyped, readNumber } from "../../utils/forms/readNumber.js";
-import { amountForm, amountRules } from "../../utils/forms/taskForms.js";
+import { numberAsTyped } from "../../utils/forms/readNumber.js";
+import {
+	amountFields,
+	amountForm,
+	amountInAttempt,
+	amountRules,
+	differenceIn,
+	restOf,
+} from "../../utils/forms/taskForms.js";
 import { REASONS } from "../../utils/words/reasons.js";
 
 export const AmountTaskScreen = ({
@@ -25,45 +33,46 @@ export const AmountTaskScreen = ({
 	above,
 	below,
 }) => {
+	const counted = earlier && amountInAttempt(task, earlier);
+	const rest = restOf(task);
+	const isNoneShort = differsFromExpected(rest, 0);
 	const draft = useDraft(draftKey, {
-		amount: earlier?.number ? numberAsTyped(earlier.number) : "",
+		amount: counted > 0 ? numberAsTyped(counted) : "",
+		isNone: counted === 0 && isNoneShort,
+		reasonCode: earlier?.reasonCode ?? "",
 		note: earlier?.note ?? "",
 	});
-	const form = useForm(draft, amountForm(task));
-	const { amount } = draft.values;
-	const { expectedNumber } = task;
+	const form = useForm(draft, amountForm(task, draft.values));
+	const { amount, isNone } = draft.values;
+	const { expectedNumber } = rest;
 	const unit = unitOf(task);
-	const rules = amountRules(task);
+	const difference = differenceIn(task, draft.values);
 	const isCramped = useIsCramped();
-	const isEmpty = amount.trim() === "";
 
 	const saveFields = (fields, { id, files }) => save({ id, fields, files });
-	const answer = fields => () =>
-		form.action.run(() => draft.submit(record => saveFields(fields, record), onSaved));
-	const none = { value: NONE, mismatch: differsFromExpected(task, 0) || undefined };
+	const answer = number => () =>
+		form.action.run(() =>
+			draft.submit(record => saveFields(amountFields(task, number), record), onSaved),
+		);
+	const askForFate = () => draft.set({ isNone: true, amount: "" });
 
 	// Neither quick answer is offered over a number that was just typed, but None is how to say 0.
-	const mayBeNone = !draft.isStarted || /^[\s0.,]*$/.test(plainText(amount));
+	const mayBeNone = !isNone && (!draft.isStarted || /^[\s0.,]*$/.test(plainText(amount)));
+	const main =
+		amount.trim() === "" && expectedNumber && !isNone
+			? { label: "As expected", onPress: answer(expectedNumber) }
+			: { label: "Save", onPress: () => form.submit(saveFields, onSaved) };
 	const footer = (
 		<Line wrap>
 			{mayBeNone && (
-				<Button tone="grey" label="None" onPress={answer(none)} style={SHARE_WIDTH} />
-			)}
-			{isEmpty && expectedNumber ? (
 				<Button
-					label="As expected"
-					icon="checkmark"
-					onPress={answer({ number: expectedNumber, unit })}
-					style={SHARE_WIDTH}
-				/>
-			) : (
-				<Button
-					label="Save"
-					icon="checkmark"
-					onPress={() => form.submit(saveFields, onSaved)}
+					tone="grey"
+					label="None"
+					onPress={isNoneShort ? askForFate : answer(0)}
 					style={SHARE_WIDTH}
 				/>
 			)}
+			<Button icon="checkmark" {...main} style={SHARE_WIDTH} />
 		</Line>
 	);
 
@@ -71,27 +80,39 @@ export const AmountTaskScreen = ({
 		<Screen footer={footer} error={form.action.error}>
 			{above}
 			<Card>
-				{expectedNumber && (
+				{expectedNumber > 0 && (
 					<Figure
-						variant={isCramped ? "heading" : "figure"}
-						label="Expected"
-						value={expectedAmount(task)}
+						variant={isCramped || difference ? "heading" : "figure"}
+						label={task.handedOverBefore ? "Still expected" : "Expected"}
+						value={expectedAmount(rest)}
 					/>
+				)}
+				{task.handedOverBefore > 0 && (
+					<Text variant="small" tone="muted">
+						Handed over before: {formatAmount(task.handedOverBefore, unit)}. Count only
+						this attempt.
+					</Text>
 				)}
 				<NumberField
 					large
 					autoFocus={!earlier && !expectedNumber}
 					label={kindName(task)}
+					placeholder={isNone ? "None" : undefined}
 					unit={unit}
-					rules={rules}
+					rules={amountRules(task)}
 					{...form.field("amount")}
+					onChange={amount => draft.set({ amount, isNone: false })}
 				/>
-				{differsFromExpected(task, readNumber(amount, rules).value) && (
+				{difference === "short" && (
 					<ReasonField
+						form={form}
+						question={isNone ? "What became of it?" : "What became of the rest?"}
 						label="Why does it differ?"
-						choices={REASONS.fate}
-						{...form.field("note")}
+						choices={REASONS.shortfall}
 					/>
+				)}
+				{difference === "over" && (
+					<Field label="Why does it differ?" multiline {...form.field("note")} />
 				)}
 			</Card>
 			{below}

@@ -143,6 +143,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 			{sheet?.block && (
 				<BlockSheet
 					place={place}
+					stop={stop}
 					tasks={sheet.block}
 					onSaved={afterBlocking}
 					onClose={close}

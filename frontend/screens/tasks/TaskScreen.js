@@ -85,7 +85,7 @@ export const TaskScreen = ({ navigation, route }) => {
 						{findings.length > 0 && (
 							<TakeBackButton place={place} finding={findings.at(-1)} />
 						)}
-						<BlockButton place={place} task={task} onSaved={onSaved} />
+						<BlockButton place={place} stop={stop} task={task} onSaved={onSaved} />
 					</>
 				),
 			})}

@@ -75,17 +75,18 @@ export const saveResult =
 	};
 
 export const blockTasks =
-	(place, tasks, { reason, reasonCode }) =>
+	(place, tasks, { id, files = [], reason, ...why }) =>
 	(dispatch, getState, { clock }) => {
 		const { stop, ids } = readStopContext(getState(), place);
 		const fields = {
 			blockedReason: reason,
-			reasonCode,
+			...why,
+			mediaIds: idsOf(files),
 			...recentPosition(getState(), clock.now()),
 		};
-		const recordsFor = task => [
+		const recordsFor = (task, index) => [
 			...rivalsOf(stop, task).map(rival => takeBackOf(ids, rival)),
-			blockOf(ids, task, fields),
+			{ ...blockOf(ids, task, fields), ...(index === 0 && { id, files }) },
 		];
 		return dispatch(saveRecords(tasks.flatMap(recordsFor)));
 	};

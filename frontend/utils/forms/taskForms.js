@@ -1,4 +1,5 @@
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { round } from "es-toolkit";
 import { z } from "zod";
 import { LIMITS } from "../../../contract/limits.js";
 import {
@@ -6,30 +7,89 @@ import {
 	largestAmount,
 	unitOf,
 } from "../../../contract/taskKinds/amount.js";
-import { isNone } from "../../../contract/vocabulary.js";
+import { isNone, NONE, REASON } from "../../../contract/vocabulary.js";
 import { expectedAmount } from "../../../contract/words/results.js";
 import { formatSpan, lastTimeAt } from "../../../contract/words/times.js";
-import { reasonCodeOf, REASONS } from "../words/reasons.js";
+import { REASONS, TASK_REASONS } from "../words/reasons.js";
 import { refuse, typedName, typedNumber, typedText, typedWith } from "./formFields.js";
+import { numberAsTyped, readNumber } from "./readNumber.js";
 import { readClockTime } from "./readTime.js";
 
-export const amountRules = task => ({ max: largestAmount(task) });
+/** The part of a draft that a ReasonField fills. */
+export const NO_REASON = { reasonCode: "", note: "" };
 
-/** A note explains a difference, and goes when the difference does. */
-export const amountForm = task =>
+const reasonFields = { reasonCode: z.string(), note: typedText };
+const PICK_FATE = "Pick what became of the goods.";
+
+/**
+ * Answers `{reasonCode, reason, note}`. `reason` is the picked one in English, or else the
+ * driver's own words. Where goods may be missing, words alone will not do: no rule reads them.
+ */
+export const reasonForm = (choices, fields) =>
+	z.object({ ...reasonFields, ...fields }).transform((values, context) => {
+		const { reasonCode, note, ...rest } = values;
+		const picked = choices[reasonCode] ?? TASK_REASONS[reasonCode];
+		if (picked && reasonCode !== REASON.other)
+			return { ...rest, reasonCode, reason: picked, note: note || undefined };
+		if (!picked && REASON.missing in choices)
+			return refuse(context, PICK_FATE, "reasonCode");
+		const least = LIMITS.rejectReasonMinLength;
+		return note.length < least
+			? refuse(context, `Give a reason of at least ${least} characters.`, "note")
+			: { ...rest, reasonCode: reasonCode || undefined, reason: note };
+	});
+
+// Sums of decimals are not exact.
+const sumOf = (a, b) => round(a + b, 9);
+
+/** The task as this attempt asks it: without what earlier ones handed over. */
+export const restOf = ({ handedOverBefore = 0, ...task }) => ({
+	...task,
+	expectedNumber: task.expectedNumber && sumOf(task.expectedNumber, -handedOverBefore),
+});
+
+export const amountInAttempt = ({ handedOverBefore = 0 }, { number = 0 }) =>
+	sumOf(number, -handedOverBefore);
+
+export const amountRules = task => ({
+	max: largestAmount(task) - (task.handedOverBefore ?? 0),
+});
+
+/** The result for this attempt's amount, which holds the running total. */
+export const amountFields = (task, amount) => {
+	const number = sumOf(task.handedOverBefore ?? 0, amount);
+	return number > 0 ? { number, unit: unitOf(task) } : { value: NONE };
+};
+
+/** "short", "over" or nothing, for an amount's draft. */
+export const differenceIn = (task, { amount, isNone }) => {
+	const number = isNone ? 0 : readNumber(amount, amountRules(task)).value;
+	const rest = restOf(task);
+	if (!differsFromExpected(rest, number)) return undefined;
+	return number < rest.expectedNumber ? "short" : "over";
+};
+
+/** A fate and a note explain a difference, and go when the difference does. */
+export const amountForm = (task, values) =>
 	z
-		.object({ amount: typedNumber(amountRules(task)), note: typedText })
-		.transform(({ amount, note }, context) => {
-			const fields = { number: amount, unit: unitOf(task) };
-			if (!differsFromExpected(task, amount)) return fields;
-			if (!note)
-				return refuse(context, `Say why it is not ${expectedAmount(task)}.`, "note");
-			return {
-				...fields,
-				mismatch: true,
-				note,
-				reasonCode: reasonCodeOf(REASONS.fate, note),
-			};
+		.object({
+			amount: values.isNone ? z.any().transform(() => 0) : typedNumber(amountRules(task)),
+			...reasonFields,
+		})
+		.transform(({ amount, note, ...picked }, context) => {
+			const fields = amountFields(task, amount);
+			const difference = differenceIn(task, { ...values, amount: numberAsTyped(amount) });
+			if (!difference) return fields;
+			const reasonCode = difference === "short" ? picked.reasonCode : undefined;
+			if (reasonCode !== undefined && !(reasonCode in REASONS.shortfall))
+				return refuse(context, PICK_FATE, "reasonCode");
+			if (!note && (reasonCode ?? REASON.other) === REASON.other)
+				return refuse(
+					context,
+					`Say why it is not ${expectedAmount(restOf(task))}.`,
+					"note",
+				);
+			return { ...fields, mismatch: true, reasonCode, note: note || undefined };
 		});
 
 export const signatureForm = z.object({
@@ -43,14 +103,6 @@ export const damageForm = z
 	.object({ description: typedText.min(1, "Describe the damage.") })
 	.transform(({ description: value }) => ({
 		value: isNone({ value }) ? `"${value}"` : value,
-	}));
-
-export const fateForm = z
-	.object({ fate: z.string().min(1, "Pick what became of it."), note: typedText })
-	.transform(({ fate, note }) => ({
-		blockedReason: fate,
-		reasonCode: REASONS.fate[fate],
-		note,
 	}));
 
 const HOURS_BACK = 12;
@@ -68,13 +120,6 @@ export const earlierTimeForm = ({ from = 0, to, timeZone }) =>
 			"time",
 		);
 	});
-
-export const reasonForm = z.object({
-	reason: typedText.min(
-		LIMITS.rejectReasonMinLength,
-		`Give a reason of at least ${LIMITS.rejectReasonMinLength} characters.`,
-	),
-});
 
 export const codeForm = z.object({
 	code: typedText.min(1, "Enter the code on the label."),

@@ -11,6 +11,16 @@ const ofTask = (transports, transportId, taskId, route) => {
 	return task && { title: taskTitle(task), place, params: taskParams(place, task) };
 };
 
+const ofStop =
+	(name, title) =>
+	([place, reportId], { route }) => ({
+		name,
+		title,
+		place,
+		reportId,
+		params: route?.params ?? place,
+	});
+
 const onScreen =
 	(name, title) =>
 	(_key, { route }) => ({ name, title, params: route?.params });
@@ -25,19 +35,15 @@ const SCREENS = {
 		name: ROUTE.label,
 		...ofTask(transports, transportId, taskId, route),
 	}),
-	[FORM.damage]: ([place, reportId], { route }) => ({
-		name: ROUTE.damage,
-		title: "Damage report",
-		place,
-		reportId,
-		params: route?.params ?? place,
-	}),
-	[FORM.closeStop]: ([place], { route }) => ({
-		name: ROUTE.closeStop,
-		title: "Can't do this stop",
-		place,
-		params: route?.params ?? place,
-	}),
+	// A picked reason alone is not worth a question, but its photo is.
+	[FORM.block]: ([place, taskId], { route, files }, transports) =>
+		files.length > 0 && {
+			name: ROUTE.task,
+			...ofTask(transports, place.transportId, taskId, route),
+		},
+	[FORM.damage]: ofStop(ROUTE.damage, "Damage report"),
+	[FORM.closeStop]: ofStop(ROUTE.closeStop, "Can't do this stop"),
+	[FORM.leaveGoods]: ofStop(ROUTE.leaveGoods, "Left it somewhere"),
 	[FORM.message]: onScreen(ROUTE.messages, "Message"),
 	[FORM.refuel]: onScreen(ROUTE.refuelForm, "Refuel"),
 	[FORM.correctRefuel]: onScreen(ROUTE.refuelForm, "Refuel correction"),
@@ -50,7 +56,7 @@ const SCREENS = {
 /** A draft as `{id, title, about, route, place?, reportId?}`, or nothing if it holds no work to save. */
 export const unsavedWorkOf = ([kind, ...key], draft, transports) => {
 	const { name, params, title, place, reportId } =
-		SCREENS[kind]?.(key, draft, transports) ?? {};
+		SCREENS[kind]?.(key, draft, transports) || {};
 	if (!title) return [];
 	const transport = transports.find(({ id }) => id === place?.transportId);
 	const about = place && stopTitle(stopAt(transport, place) ?? {});
