@@ -1,0 +1,45 @@
+import { max, sum } from "d3-array";
+import { attemptKeyOf } from "../apply/attempts.js";
+import { minutesBetween } from "../clocks.js";
+import { timelineOf } from "../timeline.js";
+import { ACTIVITY } from "../vocabulary.js";
+
+/** The last time at which the driver recorded anything in an attempt. */
+export const lastSeenAt = (stop, { key, arrival }) => {
+	const made = [...stop.tasks.flatMap(task => task.results), ...stop.damages];
+	// A correction may be made from anywhere.
+	const own = made.filter(one => !one.replaces && attemptKeyOf(stop, one) === key);
+	return max([arrival.at, ...own.map(({ doneAt }) => doneAt)]);
+};
+
+const minutesWaiting = (statuses, { at: from, driverId }, to) => {
+	const during = statuses.filter(
+		status =>
+			status.start < to &&
+			!(status.end <= from) &&
+			(!driverId || (status.driverId ?? driverId) === driverId),
+	);
+	return sum(
+		timelineOf(during).filter(({ activity }) => activity === ACTIVITY.waiting),
+		({ start, end = to }) =>
+			Math.max(minutesBetween(start > from ? start : from, end < to ? end : to), 0),
+	);
+};
+
+/**
+ * An attempt's whole minutes on site, and those of them with the status Waiting.
+ *
+ * With no departure it is open-ended, and counts only while the truck is known to have been
+ * there, since a status may have stayed open through the drive: up to `until`, such as the
+ * time of signing, or else up to the last thing that was recorded at `stop`.
+ */
+export const timeOnSite = (attempt, statuses, { until, stop } = {}) => {
+	const { arrival, departure } = attempt;
+	const known = until ? new Date(until).toISOString() : stop && lastSeenAt(stop, attempt);
+	const to = departure?.at ?? known ?? arrival.at;
+	return {
+		onSiteMin: Math.max(minutesBetween(arrival.at, to), 0) || 0,
+		waitedMin: minutesWaiting(statuses, arrival, to),
+		isOpenEnded: !departure,
+	};
+};
