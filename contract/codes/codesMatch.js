@@ -7,9 +7,12 @@ import {
 	readElementString,
 } from "./gs1.js";
 import { plainText } from "./plainText.js";
+import { codesInside } from "./wrappers.js";
 
 export const SYMBOLOGY_PREFIX = /^\][A-Za-z]\d/;
 const MARKED_AS_GS1 = /^\](?:C1|d2|Q3|e0|J1)|\x1d/;
+// Codabar's start and stop letters, which some readers report and some do not.
+const CODABAR_ENDS = /^[A-D]([\d$:/.+-]+)[A-D]$/;
 const REMEMBERED_CODES = 20_000;
 
 const isSscc = element => element.startsWith("00");
@@ -21,25 +24,34 @@ const readBareKey = text => {
 	return [text.length === 18 ? `00${text}` : `01${text.padStart(14, "0")}`];
 };
 
-/** `certain` is false where digits merely could be read as GS1 elements. */
+/**
+ * `exact` are the GS1 elements in their own letter case. `certain` is false where digits merely
+ * could be read as such.
+ */
 const readCode = text => {
 	const trimmed = plainText(text);
 	const body = trimmed.replace(SYMBOLOGY_PREFIX, "");
-	const plain = normaliseCode(body).replace(/^\x1d+|\x1d+$/g, "");
-	const marked = MARKED_AS_GS1.test(trimmed);
+	const tight = body.replaceAll(" ", "").replace(/^\x1d+|\x1d+$/g, "");
 	const stated =
-		readDigitalLink(body)?.map(normaliseCode) ??
-		readBracketed(plain) ??
-		(marked ? (readElementString(plain) ?? readBareKey(plain)) : readBareKey(plain));
-	const elements = stated ?? readElementString(plain);
-	return { plain, elements, certain: Boolean(stated ?? elements?.some(isKey)) };
+		readDigitalLink(body) ??
+		readBracketed(tight) ??
+		((MARKED_AS_GS1.test(trimmed) && readElementString(tight)) || readBareKey(tight));
+	const exact = stated ?? readElementString(tight);
+	return {
+		plain: normaliseCode(tight),
+		exact,
+		elements: exact?.map(normaliseCode),
+		certain: Boolean(stated ?? exact?.some(isKey)),
+	};
 };
 
-// Eight digits can be a GTIN-8, and also the short form of a UPC-A.
 const readingsOf = text => {
 	const code = readCode(text);
+	// Eight digits can be a GTIN-8, and also the short form of a UPC-A.
 	const upcA = expandUpcE(code.plain);
-	return upcA ? [code, readCode(upcA)] : [code];
+	return upcA
+		? [code, readCode(upcA)]
+		: [...codesInside(text, code.plain).map(readCode), code];
 };
 
 // A scan is compared with every label of a transport, many times a second.
@@ -57,12 +69,21 @@ export const gs1KeysOf = text =>
 		return key ? key.slice(2) : [];
 	});
 
-const isSameCode = (wanted, found) => {
+const isSameCode = (wanted, found, symbology) => {
 	if (!wanted.plain || !found.plain) return false;
-	if (wanted.plain === found.plain) return true;
+	// GS1 tells letter cases apart, and so does a scanner. A keypad does not.
+	const keepsCase = symbology && wanted.certain && found.certain;
+	if (!keepsCase && wanted.plain === found.plain) return true;
+	if (symbology === "codabar")
+		return (
+			wanted.plain.replace(CODABAR_ENDS, "$1") === found.plain ||
+			found.plain.replace(CODABAR_ENDS, "$1") === wanted.plain ||
+			isSameCode(wanted, found)
+		);
 	if (!wanted.elements || !found.elements) return false;
 
-	const holdsAll = (some, of) => of.elements.every(one => some.elements.includes(one));
+	const form = keepsCase ? "exact" : "elements";
+	const holdsAll = (some, of) => of[form].every(one => some[form].includes(one));
 	if (!wanted.certain)
 		return found.certain && holdsAll(found, wanted) && holdsAll(wanted, found);
 	// An SSCC names one pallet, and a label spreads the rest over further barcodes.
@@ -71,11 +92,14 @@ const isSameCode = (wanted, found) => {
 	);
 };
 
-/** Whether a scanned or typed code is the expected one. In doubt, it is not. */
-export const codesMatch = (expected, scanned) => {
+/**
+ * Whether a scanned or typed code is the expected one. In doubt, it is not. `symbology` is how
+ * the camera read it, such as "code128" or "codabar". A typed code has none.
+ */
+export const codesMatch = (expected, scanned, symbology) => {
 	const readings = recall(String(scanned ?? ""));
 	return recall(String(expected ?? "")).some(wanted =>
-		readings.some(found => isSameCode(wanted, found)),
+		readings.some(found => isSameCode(wanted, found, symbology)),
 	);
 };
 
@@ -87,6 +111,9 @@ export const gs1Subject = code => {
 	return elements.length === 1 && isKey(elements[0]) ? "article" : "contents";
 };
 
-// The prefix is the scanner's and not on the label, and a GS1 separator has no glyph.
+// The prefix is the scanner's and not on the label, and separators have no glyph.
 export const printableCode = code =>
-	code.replace(SYMBOLOGY_PREFIX, "").replaceAll("\x1d", " ");
+	code
+		.replace(SYMBOLOGY_PREFIX, "")
+		.replace(/[\x04\x1d\x1e]+/g, " ")
+		.trim();
