@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import { constants } from "node:zlib";
 import compression from "compression";
 import express from "express";
+import { servePageScript } from "./controllers/pageController.js";
 import { listPlanFields } from "./controllers/planHelpController.js";
 import { answerErrors, notFound } from "./middleware/answerErrors.js";
 import { dataHeaders, pageHeaders } from "./middleware/securityHeaders.js";
@@ -11,8 +12,7 @@ import { protocolRoutes } from "./routes/protocolRoutes.js";
 // Brotli's usual 4 MB window adds up when a whole fleet is answered at once.
 const SMALL_WINDOW = { brotli: { params: { [constants.BROTLI_PARAM_LGWIN]: 16 } } };
 
-const folder = relative =>
-	express.static(fileURLToPath(new URL(relative, import.meta.url)));
+const PAGE_DIR = fileURLToPath(new URL("./public", import.meta.url));
 
 const appNotBuilt = (_req, res) =>
 	res
@@ -30,9 +30,8 @@ export const createApp = (services, { webDir, trustProxy }) =>
 		.use(pageHeaders())
 		.use("/dispatch", dispatchRoutes(services))
 		.get("/dispatcher/fields", listPlanFields)
-		.use("/dispatcher", folder("./public"))
-		// The page words a result by the same rules as the app.
-		.use("/contract", folder("../contract"))
+		.get("/dispatcher/main.js", servePageScript)
+		.use("/dispatcher", express.static(PAGE_DIR))
 		.use(
 			express.static(webDir, { setHeaders: res => res.set("Cache-Control", "no-cache") }),
 		)
