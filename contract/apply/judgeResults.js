@@ -1,31 +1,21 @@
 import { group } from "d3-array";
-import { definedFields } from "../definedFields.js";
-import { isBlocked, standingResults } from "../rules/results.js";
-import { answers, rulesOf, TASK } from "../taskKinds/kinds.js";
-import { isNone } from "../vocabulary.js";
+import { isBlocked } from "../rules/results.js";
+import { answers } from "../taskKinds/kinds.js";
+import { askForTheRest } from "./askForTheRest.js";
 import { attemptKeyOf, isUndone, visitWith } from "./attempts.js";
 import { cameLate, isOfEarlierOffer, mayOverrule } from "./makers.js";
+import { mapKeeping, withMarks } from "./marks.js";
 
 /*
  * No result ever leaves the record. One that no longer counts is marked `voided`, with why:
  *   takenBack    by the driver
  *   replaced     by a correction
  *   overruled    it came late from a former driver, and the task has another's result
- *   reopened     it was blocked in an earlier attempt or offer, or by a departure since undone
+ *   reopened     it was blocked in an earlier attempt or offer, or by a departure since undone;
+ *                or it identified goods in an earlier attempt, which did not hand them over
  *   planChanged  the task now asks for something else, and the driver can still do it
  * One that was made after its attempt's departure is marked `afterDeparture`.
  */
-
-const withMarks = (entry, marks) =>
-	Object.keys(marks).every(name => entry[name] === marks[name])
-		? entry
-		: definedFields({ ...entry, ...marks });
-
-// What has not changed stays the same object, so that nothing redraws or is stored for it.
-const mapKeeping = (list, change) => {
-	const changed = list.map(change);
-	return changed.every((entry, index) => entry === list[index]) ? list : changed;
-};
 
 const createJudge = (stop, attempts, current) => {
 	const takeBacks = group(stop.takeBacks, ({ targetId }) => targetId);
@@ -78,40 +68,26 @@ const createJudge = (stop, attempts, current) => {
 				standing.some(other => !cameLate(other) && !mayOverrule(stop, result, other)),
 			);
 		});
-		return withMarks(task, { results });
+		return withMarks(task, {
+			results,
+			askedAgain: undefined,
+			handedOverBefore: undefined,
+		});
 	};
 
-	return { attemptOf, judgeList, judgeTask };
+	return { judgeList, judgeTask };
 };
 
-/** A stop's `tasks`, `damages` and `extras`, with each result marked. */
+/** A stop's `tasks`, `damages`, `extras` and `goodsLeft`, with each result marked. */
 export const judgeResults = (stop, attempts, current) => {
-	const { attemptOf, judgeList, judgeTask } = createJudge(stop, attempts, current);
-	const tasks = mapKeeping(stop.tasks, judgeTask);
-	const extras = judgeList(stop.extras);
-
-	const isHandedOverNow = result =>
-		attemptOf(result) === current &&
-		!result.afterDeparture &&
-		!isBlocked(result) &&
-		!isNone(result);
-	const handsOverGoods =
-		attempts.length > 1 &&
-		standingResults([
-			...tasks.filter(task => rulesOf(task).isGoods).flatMap(task => task.results),
-			...extras,
-		]).some(isHandedOverNow);
-	const needsNewSignature = task => {
-		if (!handsOverGoods || task.kind !== TASK.signature || !task.required) return false;
-		const signed = standingResults(task.results);
-		return signed.length > 0 && signed.every(result => attemptOf(result) !== current);
-	};
-
-	return {
-		tasks: mapKeeping(tasks, task =>
-			withMarks(task, { askedAgain: needsNewSignature(task) || undefined }),
-		),
+	const { judgeList, judgeTask } = createJudge(stop, attempts, current);
+	const judged = {
+		tasks: mapKeeping(stop.tasks, judgeTask),
 		damages: judgeList(stop.damages),
-		extras,
+		extras: judgeList(stop.extras),
+		goodsLeft: judgeList(stop.goodsLeft ?? []),
 	};
+	return attempts.length > 1
+		? { ...judged, ...askForTheRest({ ...stop, ...judged }) }
+		: judged;
 };

@@ -1,9 +1,13 @@
 import { definedFields } from "../definedFields.js";
+import { handoversAt } from "../rules/handover.js";
+import { isHandedOver, linesAt } from "../rules/lines.js";
+import { attemptPlace, placeChange } from "../rules/place.js";
 import { findingsAt, isOpen } from "../rules/results.js";
 import { attemptsAt, currentAttempt } from "./attempts.js";
+import { changesAfterSigning } from "./changesAfterSigning.js";
 import { judgeResults } from "./judgeResults.js";
 import { isAnothers, isOfEarlierOffer } from "./makers.js";
-import { changesAfterSigning, problemsAt } from "./stopProblems.js";
+import { problemsAt } from "./stopProblems.js";
 
 /** The lists that a stop's records go into, beside its tasks' `results`. */
 export const EMPTY_HISTORY = {
@@ -27,34 +31,63 @@ const statusOf = (stop, attempt) => {
 	return isWorkLeft || comeBack || isOfferedAgain ? "pending" : "done";
 };
 
-const summaryOf = ({ arrival, departure, leaving }) =>
+const summaryOf = (stop, attempt) =>
 	definedFields({
-		arrivedAt: arrival.at,
-		departedAt: departure?.at,
-		closedReason: leaving?.closedReason,
+		arrivedAt: attempt.arrival.at,
+		departedAt: attempt.departure?.at,
+		closedReason: attempt.leaving?.closedReason,
+		place: attemptPlace(stop, attempt),
 	});
 
-/** Works out every field of a stop that follows from its history. */
-export const settleStop = history => {
-	const attempts = attemptsAt(history);
-	const current = currentAttempt(history, attempts);
+/** Where dispatch has moved the stop, what was handed over is misplaced, and the rest is to do there. */
+const afterMove = (stop, attempts) => {
+	const isMoved = attempt => placeChange(stop, attempt)?.isMoved;
+	if (!attempts.some(isMoved)) return {};
+	const { attempts: judged, current, attemptOf } = handoversAt(stop);
+	const lines = linesAt(stop);
+	const handedOverAny = attempt =>
+		lines.length === 0
+			? attempt.isServed
+			: lines.some(
+					line =>
+						(line.before > 0 && attempt !== current && attempt.passes(line.taskId)) ||
+						(line.result && isHandedOver(line) && attemptOf(line.result) === attempt),
+				);
+	const isLeft = line => (current.isLoad ? line.isShort : line.stays > 0);
+	const hasRest = lines.length === 0 ? !current?.isServed : lines.some(isLeft);
+	return {
+		isMisplaced: judged.filter(isMoved).some(handedOverAny),
+		isRedirected: isMoved(current) && current.departure && hasRest,
+	};
+};
+
+/** Works out every field of a stop that follows from its lists. */
+export const settleStop = given => {
+	const attempts = attemptsAt(given);
+	const current = currentAttempt(given, attempts);
 	const stop = {
-		...history,
-		...judgeResults(history, attempts, current),
+		...given,
+		...judgeResults(given, attempts, current),
 		arrivedAt: current?.arrival.at,
 		departedAt: current?.departure?.at,
 	};
 	const leaving =
 		current?.leaving && !isOfEarlierOffer(stop, current.leaving) && current.leaving;
 	const findings = findingsAt(stop);
+	const { isMisplaced, isRedirected } = afterMove(stop, attempts);
+	const redirected = Boolean(isRedirected) && !stop.closedByDispatch;
 	return definedFields({
 		...stop,
-		status: statusOf(stop, current),
-		attempts: attempts.map(summaryOf),
+		status: redirected ? "pending" : statusOf(stop, current),
+		attempts: attempts.map(attempt => summaryOf(stop, attempt)),
 		outOfOrder: current?.arrivals.some(arrival => arrival.outOfOrder) || undefined,
 		comeBack: (leaving && current.comeBack) || undefined,
+		redirected: redirected || undefined,
 		inherited: (current && isAnothers(stop, current.arrival)) || undefined,
-		problems: problemsAt(stop, findings, leaving?.closedReason && leaving),
-		changedAfterSigning: changesAfterSigning(stop, findings),
+		problems: [
+			...(isMisplaced ? [{ kind: "misplaced" }] : []),
+			...problemsAt(stop, findings, leaving?.closedReason && leaving),
+		],
+		changedAfterSigning: changesAfterSigning(stop, findings, attempts),
 	});
 };

@@ -1,8 +1,8 @@
 import { group } from "d3-array";
 import { definedFields } from "../definedFields.js";
-import { indexById } from "../indexById.js";
 import { problemWith, standingResults } from "../rules/results.js";
-import { rulesOf, TASK } from "../taskKinds/kinds.js";
+import { rulesOf } from "../taskKinds/kinds.js";
+import { madeAt } from "./attempts.js";
 
 const reasonFor = ({ problem, result }) => {
 	if (problem === "blocked") return result.blockedReason;
@@ -29,9 +29,10 @@ const outlastingThePlan = task =>
 		.map(result => ({ task, result, problem: problemWith(task, result) }))
 		.filter(({ problem }) => LASTING.has(problem));
 
+// Format 1 kept no `departureId`, but a departure and its blocks are made in one tap.
 const isToldBy = (closure, { problem, result }) =>
 	problem === "blocked" &&
-	(Boolean(result.departureId) || result.blockedReason === closure.closedReason);
+	(Boolean(result.departureId) || result.doneAt === madeAt(closure));
 
 /** `closure` is the departure that left the stop unserved, which speaks for the tasks that it blocked. */
 export const problemsAt = (stop, findings, closure) => [
@@ -49,46 +50,4 @@ export const problemsAt = (stop, findings, closure) => [
 	...stop.tasks.filter(disagrees).map(task => ({ kind: "conflict", taskId: task.id })),
 ];
 
-const isSignature = (task, result) => (result.asked ?? task)?.kind === TASK.signature;
-
-/** The signatures that stand for a task, one for each attempt that had one. */
-export const signaturesOf = task =>
-	standingResults(task.results).filter(
-		result => isSignature(task, result) && !result.blockedReason,
-	);
-
-/** A result's id, and those of all that it corrects. */
-const lineOf = (result, byId) => {
-	const ids = new Set();
-	for (let one = result; one && !ids.has(one.id); one = byId.get(one.replaces))
-		ids.add(one.id);
-	return [...ids];
-};
-
-/** The ids of the results that a signature does not cover, and of those taken back since. */
-export const changesAfterSigning = (stop, findings) => {
-	const willSignAgain = task => task.askedAgain && !stop.departedAt;
-	const signatures = stop.tasks
-		.filter(task => task.results.length > 0 && !willSignAgain(task))
-		.flatMap(task => signaturesOf(task).slice(-1));
-	if (signatures.length === 0) return [];
-
-	const made = findings.filter(({ task, result }) => !isSignature(task, result));
-	const all = [
-		...stop.tasks.flatMap(task => task.results),
-		...stop.damages,
-		...stop.extras,
-	];
-	const takenBack = all.filter(({ voided }) => voided === "takenBack");
-	const byId = takenBack.length > 0 && indexById(all);
-	const changes = signatures.flatMap(({ covers, doneAt }) => {
-		const covered = new Set(covers);
-		const isSignedFor = result =>
-			covers ? covered.has(result.id) : result.doneAt <= doneAt;
-		return [
-			...made.map(({ result }) => result).filter(result => !isSignedFor(result)),
-			...takenBack.filter(result => lineOf(result, byId).some(id => covered.has(id))),
-		];
-	});
-	return [...new Set(changes.map(result => result.id))];
-};
+export { signaturesOf } from "../rules/results.js";

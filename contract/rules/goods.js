@@ -1,69 +1,295 @@
-import { codesMatch, printableCode } from "../codes/codesMatch.js";
-import { unitOf } from "../taskKinds/amount.js";
-import { rulesOf, TASK } from "../taskKinds/kinds.js";
-import { isNone, REASON } from "../vocabulary.js";
-import { formatAmount } from "../words/numbers.js";
-import { currentResult, findingsOf, isBlocked, standInOf } from "./results.js";
+import { group } from "d3-array";
+import { once, sumBy } from "es-toolkit";
+import { attemptKeyOf, currentAttempt } from "../apply/attempts.js";
+import { isOfEarlierOffer } from "../apply/makers.js";
+import { definedFields } from "../definedFields.js";
+import { isFinished } from "../vocabulary.js";
+import { wasServed } from "./handover.js";
+import { followLabels } from "./labels.js";
+import { legsOf, wasLoaded } from "./legs.js";
+import { isHandedOver, linesAt, tidy } from "./lines.js";
+import { keptPlace } from "./place.js";
+import { standingResults } from "./results.js";
 
-const STAYS_ON_BOARD = new Set([REASON.refused, REASON.notDelivered]);
+/*
+ * The one fold that says where a transport's goods are. A part of the cargo is
+ * `{stop, line?, number?, leftOver}`: it is for `stop`, and with no `line` it is all of that
+ * stop's goods. It is left over when no stop is going to take it.
+ */
 
-const isClosed = stop => stop.problems.some(({ kind }) => kind === "closed");
+const UNPLACED_GOODS_MS = 24 * 60 * 60 * 1000;
 
-const goodsAt = stop =>
-	stop.tasks
-		.filter(task => rulesOf(task).isGoods)
-		.flatMap(task =>
-			findingsOf(task).filter(({ result }) => result === currentResult(task)),
+const unitKeyOf = ({ unit = "" }) => unit.toLowerCase();
+const amountsAt = stop => linesAt(stop).filter(line => !line.isLabel);
+const totalOf = ({ handedOver, extra }) => handedOver + extra;
+const isVisited = stop => stop.visits.length > 0 && Boolean(currentAttempt(stop));
+const isGivenUp = stop => stop.status === "done" && !wasServed(stop);
+
+/** A stop's labels and amounts may be the same goods, so where it has labels, those speak for both. */
+const labelsElseAmounts = lines =>
+	lines.some(line => line.isLabel) ? lines.filter(line => line.isLabel) : lines;
+
+const loadedAt = stop => labelsElseAmounts(linesAt(stop).filter(isHandedOver));
+
+/** Until a delivery is tried, and where the only one lists no goods, the loads say best what is aboard. */
+const asLoaded = ({ loads, deliveries }, labels) => {
+	const only = deliveries.length === 1 ? deliveries[0] : undefined;
+	const isUnlisted = only && linesAt(only).length === 0 && !wasServed(only);
+	if (!isUnlisted && deliveries.some(isVisited)) return [];
+	const leftOver = Boolean(only && isGivenUp(only));
+	return loads.flatMap(load =>
+		loadedAt(load).map(line => {
+			const stop = labels.get(line)?.next?.stop ?? only ?? load;
+			return { stop, line, number: totalOf(line), leftOver };
+		}),
+	);
+};
+
+/** A label that a later stop asks for stays its refusing stop's, until that one has dealt with it. */
+const isLabelAboard = ({ stop, line, from, next }, isLegAboard) => {
+	if (next && (next.line.result || !line.isShort) && next.line.open === 0) return false;
+	if (!from) return isLegAboard;
+	if (!from.isLoad) return line.open === 0;
+	if (isHandedOver(from.line)) return true;
+	return from.line.isShort
+		? Boolean(line.result && !line.result.departureId)
+		: isLegAboard && isVisited(stop);
+};
+
+const forDelivery = (stop, isLegAboard, labels) => {
+	const lines = linesAt(stop);
+	if (lines.every(line => line.planned === 0 && !line.result))
+		return isLegAboard && !wasServed(stop) ? [{ stop, leftOver: isGivenUp(stop) }] : [];
+	const isGoingOn = stop.comeBack || stop.redirected;
+	return labelsElseAmounts(lines.filter(line => line.stays > 0))
+		.filter(line =>
+			line.isLabel ? isLabelAboard(labels.get(line), isLegAboard) : isLegAboard,
+		)
+		.map(line => ({
+			stop,
+			line,
+			number: line.stays,
+			leftOver: line.isShort && !isGoingOn,
+		}));
+};
+
+const forLeg = (leg, labels, hasBegun) => {
+	const { loads, deliveries } = leg;
+	const loaded = asLoaded(leg, labels);
+	if (loaded.length > 0) return loaded;
+	const isLoaded = loads.length > 0 ? loads.some(wasLoaded) : hasBegun;
+	// A driver who got as far as a delivery had its goods, unless the loads say otherwise.
+	const mayBeLoaded = !loads.every(load => load.status === "done");
+	return deliveries.flatMap(stop =>
+		forDelivery(stop, isLoaded || (mayBeLoaded && isVisited(stop)), labels),
+	);
+};
+
+const namesAllItsGoods = stop => {
+	const count = linesAt(stop).filter(line => line.isLabel).length;
+	return (
+		count > 0 && amountsAt(stop).every(line => line.isWeighed || line.planned <= count)
+	);
+};
+
+/** Loaded labels that no delivery asks for, where the deliveries name each label that they take. */
+const unclaimedLabels = (legs, labels) => {
+	const lastVague = legs.findLastIndex(leg => !leg.deliveries.every(namesAllItsGoods));
+	return legs.slice(lastVague + 1).flatMap(({ loads }) =>
+		loads.flatMap(stop => {
+			const loaded = loadedAt(stop).filter(line => line.code);
+			const unclaimed = loaded.filter(line => !labels.get(line).next);
+			// If none is asked for again, these codes are of something else, such as papers.
+			return unclaimed.length < loaded.length
+				? unclaimed.map(line => ({ stop, line }))
+				: [];
+		}),
+	);
+};
+
+/** Where every load counted a unit, what went in less what came out is what is aboard. */
+const balanced = (parts, legs) => {
+	const loads = legs.flatMap(leg => leg.loads).filter(wasLoaded);
+	const deliveries = legs.flatMap(leg => leg.deliveries);
+	const countedAt = stops => group(stops.flatMap(amountsAt), unitKeyOf);
+	const [cameIn, wentOut] = [countedAt(loads), countedAt(deliveries)];
+	const numbers = new Map();
+	const surplus = [];
+	for (const [key, lines] of cameIn) {
+		const isOfUnit = line => line && !line.isLabel && unitKeyOf(line) === key;
+		const counts = stop => linesAt(stop).some(isOfUnit);
+		const out = wentOut.get(key) ?? [];
+		let aboard = tidy(sumBy(lines, totalOf) - sumBy(out, totalOf));
+		const isKnown =
+			loads.every(stop =>
+				linesAt(stop).some(
+					line => isOfUnit(line) && (isHandedOver(line) || line.isShort),
+				),
+			) &&
+			(legs[0].loads.length > 0 || !legs[0].deliveries.some(counts));
+		if (!isKnown || aboard < 0) continue;
+
+		const claims = parts.filter(({ line }) => isOfUnit(line));
+		const shortOnes = claims.filter(({ line }) => line.isShort && line.stays > 0);
+		for (const part of new Set([...shortOnes, ...claims])) {
+			numbers.set(part, Math.min(part.number, aboard));
+			aboard = tidy(aboard - numbers.get(part));
+		}
+		const unasked = tidy(
+			aboard - sumBy(out, line => line.planned - line.handedOver - line.stays),
+		);
+		const isListed =
+			parts.some(({ line }) => line?.isLabel) || out.some(line => line.stays > 0);
+		if (
+			key &&
+			unasked > 0 &&
+			!isListed &&
+			!lines[0].isWeighed &&
+			deliveries.every(counts)
+		)
+			surplus.push({ stop: loads.at(-1), line: lines.at(-1), number: unasked });
+	}
+	const capped = parts.map(part => ({
+		...part,
+		number: numbers.get(part) ?? part.number,
+	}));
+	return { capped: capped.filter(({ number }) => number !== 0), surplus };
+};
+
+const keyOfGoods = ({ code, unit, taskId }) =>
+	code ?? (unit ? unitKeyOf({ unit }) : taskId);
+
+/** What is unloaded elsewhere is off the truck until the stop is tried again, or the transport taken up anew. */
+const lessWhatWasLeft = (parts, transport) =>
+	[...group(parts, ({ stop }) => stop)].flatMap(([stop, own]) => {
+		const attemptKey = stop.goodsLeft?.length > 0 && currentAttempt(stop)?.key;
+		const leavings = standingResults(stop.goodsLeft ?? []).filter(
+			left => !attemptKey || attemptKeyOf(stop, left) === attemptKey,
+		);
+		return leavings.reduce((aboard, left) => {
+			const isTakenUp =
+				transport.status === "in_progress" && isOfEarlierOffer(stop, left);
+			const gone = new Map(
+				[...group(left.goods, keyOfGoods)].map(([key, alike]) => [
+					key,
+					sumBy(alike, ({ number = 1 }) => number),
+				]),
+			);
+			return aboard.flatMap(part => {
+				if (isTakenUp && !part.leftOver) return part;
+				if (left.goods.length === 0) return [];
+				const [key, number] = [keyOfGoods(part.line ?? {}), part.number ?? 1];
+				const less = Math.min(gone.get(key) ?? 0, number);
+				gone.set(key, gone.get(key) - less || 0);
+				return less < number ? { ...part, number: tidy(number - less) } : [];
+			});
+		}, own);
+	});
+
+const foldGoods = transport => {
+	const legs = legsOf(transport);
+	const labels = followLabels(legs);
+	const hasBegun = legs.some(leg => [...leg.loads, ...leg.deliveries].some(isVisited));
+	const delivering = legs.filter(leg => leg.deliveries.length > 0);
+	const { capped, surplus } = balanced(
+		delivering.flatMap(leg => forLeg(leg, labels, hasBegun)),
+		delivering,
+	);
+	const listed = new Set(capped.map(({ line }) => line));
+	const unasked = [...unclaimedLabels(delivering, labels), ...surplus]
+		.filter(({ line }) => !listed.has(line) || !line.isLabel)
+		.map(part => ({ ...part, leftOver: isFinished(transport) }));
+	// A transport may end with a collection, whose goods then go where the plan does not say.
+	const { loads, deliveries } = legs.at(-1);
+	const collected = (deliveries.length === 0 ? loads : [])
+		.filter(wasLoaded)
+		.flatMap(stop =>
+			loadedAt(stop).length > 0
+				? asLoaded({ loads: [stop], deliveries }, labels)
+				: { stop, leftOver: false },
 		);
 
-const isAnyHandedOver = stop =>
-	goodsAt(stop).some(({ result }) => !isBlocked(result) && !isNone(result));
+	const followed = [...labels.values()].filter(({ from }) => from);
+	return {
+		onBoard: lessWhatWasLeft([...capped, ...unasked, ...collected], transport).map(
+			({ stop, line, number, leftOver }) =>
+				definedFields({
+					stopId: stop.id,
+					taskId: line?.taskId,
+					code: line?.code,
+					number: line && !line.isLabel ? number : undefined,
+					unit: line?.unit,
+					leftOver: leftOver || Boolean(transport.withdrawnAt),
+				}),
+		),
+		moves: followed
+			.filter(({ line, from }) => !from.isLoad && isHandedOver(line))
+			.map(({ stop, line, from }) => ({
+				code: line.code,
+				fromStopId: from.stop.id,
+				toStopId: stop.id,
+			})),
+		notLoaded: new Set(
+			followed
+				.filter(({ from }) => from.isLoad && from.line.isShort)
+				.filter(({ line }) => !line.result || line.notLoaded)
+				.map(({ line }) => line.taskId),
+		),
+	};
+};
 
-/** Whether some attempt got as far as the goods, whatever is left to do there. */
-export const wasServed = stop =>
-	(stop.status === "done" && !isClosed(stop)) ||
-	stop.attempts.some(({ departedAt, closedReason }) => departedAt && !closedReason);
-
-export const wasLoaded = stop => wasServed(stop) || isAnyHandedOver(stop);
+const folds = new WeakMap();
+const UNTROUBLED = { moves: [], notLoaded: new Set() };
 
 /**
- * The plan does not say which goods go where, so the order of its stops must. A leg is
- * `{loads, deliveries}`: some loads in a row, if any, and the stops up to the next load.
+ *   onBoard    all that is on the truck, as `{stopId, taskId?, code?, number?, unit?, leftOver}`
+ *   moves      labels that one stop refused and a later one took, as `{code, fromStopId, toStopId}`
+ *   notLoaded  the ids of the deliveries' tasks whose label never came aboard
  */
-export const legsOf = ({ stops }) => {
-	const legs = [{ loads: [], deliveries: [] }];
-	for (const stop of stops) {
-		const isLoad = stop.kind === "load";
-		if (isLoad && legs.at(-1).deliveries.length > 0)
-			legs.push({ loads: [], deliveries: [] });
-		legs.at(-1)[isLoad ? "loads" : "deliveries"].push(stop);
-	}
-	return legs;
+export const goodsOf = transport => {
+	if (!folds.has(transport))
+		folds.set(
+			transport,
+			once(() => foldGoods(transport)),
+		);
+	const fold = folds.get(transport);
+	// A scan on a day with no problem does not wait for the fold.
+	const ifTroubled = () => (transport.hasProblems ? fold() : UNTROUBLED);
+	return {
+		get onBoard() {
+			return fold().onBoard;
+		},
+		get moves() {
+			return ifTroubled().moves;
+		},
+		get notLoaded() {
+			return ifTroubled().notLoaded;
+		},
+	};
 };
 
-const leftOf = (finding, isGivenUp, neverLoaded) => {
-	const { task, result, problem } = finding;
-	const asked = result.asked ?? task;
-	const stays =
-		STAYS_ON_BOARD.has(result.reasonCode) || (isGivenUp && problem === "blocked");
-	if (!stays || !problem) return [];
-	if (standInOf(finding)) return [standInOf(finding)];
-	if (asked.kind === TASK.barcode)
-		return neverLoaded.some(code => codesMatch(code, asked.expectedCode))
-			? []
-			: [asked.label ?? printableCode(asked.expectedCode ?? result.value ?? "A pallet")];
-	const rest = Number((asked.expectedNumber - (result.number ?? 0)).toFixed(3));
-	return rest > 0 ? [formatAmount(rest, unitOf(asked))] : [];
-};
-
-const leftAt = (transport, stop, neverLoaded) => {
-	const items = goodsAt(stop).flatMap(finding =>
-		leftOf(finding, isClosed(stop), neverLoaded),
+/** Before arrivals kept their place, a driver could not say where goods were left, so those drop off after a day. */
+const isForgotten = (transport, now) => {
+	if (!isFinished(transport)) return false;
+	const attempts = transport.stops.flatMap(stop => currentAttempt(stop) ?? []);
+	const times = attempts.map(
+		({ arrival, departure = arrival }) => Date.parse(departure.at) || 0,
 	);
-	return items.length === 0 && isClosed(stop) && !wasLoaded(stop)
-		? [cargoOf(transport, stop) ?? "The goods"]
-		: items;
+	return (
+		attempts.length > 0 &&
+		!attempts.some(keptPlace) &&
+		now - Math.max(...times) > UNPLACED_GOODS_MS
+	);
 };
+
+export const onBoardOf = (transport, now) =>
+	isForgotten(transport, now) ? [] : goodsOf(transport).onBoard;
+
+/** What is on the truck with no stop to go to. */
+export const leftOversOf = (transport, now) =>
+	transport.hasProblems || isFinished(transport)
+		? onBoardOf(transport, now).filter(({ leftOver }) => leftOver)
+		: [];
 
 /** The stop's own goods. The transport's cargo is that only if no other stop shares it. */
 export const cargoOf = ({ stops, cargo }, stop) => {
@@ -74,22 +300,11 @@ export const cargoOf = ({ stops, cargo }, stop) => {
 	return stop.cargo ?? ((hasItAll && cargo) || undefined);
 };
 
-/** What refusals and given-up deliveries have left on the truck, as `{stop, items}`. */
+export { legsOf, wasLoaded, wasServed };
 export const stillOnBoard = transport =>
-	legsOf(transport).flatMap(({ loads, deliveries }) => {
-		const troubled = deliveries.filter(
-			stop => stop.problems.length > 0 && !stop.comeBack,
-		);
-		const isEmpty =
-			loads.length > 0 && loads.every(stop => isClosed(stop) && !wasLoaded(stop));
-		if (troubled.length === 0 || isEmpty) return [];
-		const neverLoaded = loads
-			.flatMap(goodsAt)
-			.filter(({ result }) =>
-				[REASON.refused, REASON.missing].includes(result.reasonCode),
-			)
-			.map(({ task }) => task.expectedCode);
-		return troubled
-			.map(stop => ({ stop, items: leftAt(transport, stop, neverLoaded) }))
-			.filter(({ items }) => items.length > 0);
-	});
+	[...group(leftOversOf(transport, 0), ({ stopId }) => stopId)].map(
+		([stopId, goods]) => ({
+			stop: transport.stops.find(({ id }) => id === stopId) ?? { id: stopId },
+			items: goods.map(({ code, number, unit }) => code ?? `${number} ${unit}`),
+		}),
+	);

@@ -26,3 +26,12 @@ export const withOffPlanProblems = ({ stop, offPlan }) => ({
 		...(offPlan?.problems.filter(({ taskId }) => taskId) ?? []),
 	],
 });
+
+/** The stop with its removed tasks too, since the goods that they were for are still somewhere. */
+export const withOffPlanWork = ({ stop, offPlan }) =>
+	offPlan
+		? {
+				...withOffPlanProblems({ stop, offPlan }),
+				tasks: [...stop.tasks, ...offPlan.tasks],
+			}
+		: stop;

@@ -1,6 +1,8 @@
+import { isEqual } from "es-toolkit";
 import { codesMatch, printableCode } from "../codes/codesMatch.js";
 import { isLabel } from "../taskKinds/barcode.js";
 import { answers, rulesOf, TASK } from "../taskKinds/kinds.js";
+import { isSignature } from "../taskKinds/signature.js";
 import { REASON } from "../vocabulary.js";
 
 /*
@@ -85,3 +87,26 @@ export const findingsAt = stop => findingsAmong(stop, standingResults);
 
 /** Like `findingsAt`, with the results that no longer count. */
 export const everyFinding = stop => findingsAmong(stop, results => results);
+
+/** The signatures that stand for a task, one for each attempt that had one. */
+export const signaturesOf = task =>
+	task.results.filter(
+		result =>
+			!result.voided && !result.blockedReason && isSignature(result.asked ?? task),
+	);
+
+const SAID = [
+	"value",
+	"number",
+	"unit",
+	"note",
+	"signerName",
+	"blockedReason",
+	"reasonCode",
+];
+
+const said = value => (value === "" ? undefined : value);
+
+export const saysTheSame = (a, b) =>
+	SAID.every(field => said(a[field]) === said(b[field])) &&
+	isEqual(a.mediaIds, b.mediaIds);

@@ -27,6 +27,8 @@ const AT_LUNCH = { closedReason: "Lunch", comeBack: true };
 const after = n => ({ follows: idOf(n) });
 const within = n => ({ arrivalId: idOf(n) });
 
+const timesAt = stop => stop.attempts.map(({ place, ...times }) => times);
+
 test("a closed stop that is served later has two attempts, and the times of the last", () => {
 	const records = [arrive(1), ...giveUp(2, LABEL), arrive(400, after(3))];
 	assert.equal(verdictOn(stopAfter([LABEL], records.slice(0, 3))), "done: closed");
@@ -40,7 +42,7 @@ test("a closed stop that is served later has two attempts, and the times of the 
 			depart(410, within(400)),
 		],
 	);
-	assert.deepEqual(stop.attempts, [
+	assert.deepEqual(timesAt(stop), [
 		{ arrivedAt: minute(1), departedAt: minute(3), closedReason: "Shut" },
 		{ arrivedAt: minute(400), departedAt: minute(410) },
 	]);
@@ -81,7 +83,7 @@ test("giving up from afar does not make a closed stop of one that was served", (
 		],
 	);
 	assert.deepEqual(
-		[verdictOn(stop), stop.attempts],
+		[verdictOn(stop), timesAt(stop)],
 		["done: blocked", [{ arrivedAt: minute(1), departedAt: minute(3) }]],
 	);
 });

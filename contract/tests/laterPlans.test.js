@@ -118,7 +118,12 @@ test("a clean result stays clean when its task is changed and then removed", () 
 test("off-plan work that this app would refuse hides nothing else", () => {
 	const heavy = {
 		...answer(2, COUNT, { number: 1 }),
-		payload: { transportId: "T1", taskId: "gone", number: 900, unit: "t" },
+		payload: {
+			transportId: "T1",
+			taskId: "gone",
+			number: 900,
+			asked: { kind: "weight", unit: "t" },
+		},
 	};
 	const { offPlan } = asReceived(
 		worked(planWith([]), [heavy, answer(3, COUNT, { number: 8 })]),

@@ -191,7 +191,10 @@ test("damage reported after the signature is a problem that nobody signed for", 
 	assert.deepEqual(stops[0].changedAfterSigning, [idOf(3)]);
 });
 
-const resultWith = fields => [KIND.result, { transportId, taskId: "a", ...fields }];
+const resultWith = fields => [
+	KIND.result,
+	{ transportId, taskId: "a", asked: { kind: "quantity" }, ...fields },
+];
 const rejection = reason => [KIND.rejected, { transportId, reason }];
 const refuelOf = litres => [
 	KIND.refuel,

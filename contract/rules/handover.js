@@ -1,0 +1,78 @@
+import { attemptKeyOf, attemptsAt, currentAttempt } from "../apply/attempts.js";
+import { REASON } from "../vocabulary.js";
+import { attemptPlace } from "./place.js";
+import { isOpen, signaturesOf } from "./results.js";
+
+/* Whether an attempt got as far as handing goods over. */
+
+const FAILING = new Set([
+	REASON.refused,
+	REASON.notDelivered,
+	REASON.closed,
+	REASON.nobodyThere,
+	REASON.noAccess,
+]);
+
+/** Whether a reason says that the goods did not change hands. */
+export const isFailing = reasonCode => FAILING.has(reasonCode);
+
+/** Whether the driver's last word is that the stop could not be served. */
+export const isClosed = stop => stop.problems.some(({ kind }) => kind === "closed");
+
+/** The code of why an attempt failed: it was closed, or left with tasks open for a failing reason. */
+export const failureOf = (stop, { leaving, departures }) => {
+	if (!leaving) return undefined;
+	if (leaving.closedReason) return leaving.reasonCode ?? REASON.other;
+	const onSite = new Set(departures.filter(one => !one.fromAfar).map(({ id }) => id));
+	const failsIt = ({ departureId, reasonCode, voided = "reopened" }) =>
+		departureId &&
+		onSite.has(departureId) &&
+		isFailing(reasonCode) &&
+		voided === "reopened";
+	return stop.tasks.flatMap(task => task.results.filter(failsIt))[0]?.reasonCode;
+};
+
+/**
+ * A stop's attempts, each with:
+ *
+ *   isLoad     whether goods came aboard there
+ *   failure    as `failureOf`
+ *   isServed   whether it was signed for, or ended with no failure
+ *   passes(id) whether the goods that were identified for a task, or as an extra label, changed hands
+ *
+ * With `asSigned`, the current attempt counts as signed for.
+ */
+export const handoversAt = (stop, { asSigned } = {}) => {
+	const attempts = attemptsAt(stop);
+	const currentKey = currentAttempt(stop, attempts)?.key;
+	const signedKeys = new Set(
+		stop.tasks.flatMap(signaturesOf).map(result => attemptKeyOf(stop, result)),
+	);
+	const required = stop.tasks.filter(task => task.required);
+	const isAllDone = required.length > 0 && !required.some(isOpen);
+
+	const judged = attempts.map(attempt => {
+		const isCurrent = attempt.key === currentKey;
+		const isLoad = attemptPlace(stop, attempt).kind === "load";
+		const failure = failureOf(stop, attempt);
+		const hasEnded =
+			attempt.departure || (isCurrent && (isAllDone || stop.closedByDispatch));
+		const isServed = Boolean(
+			signedKeys.has(attempt.key) || (isCurrent && asSigned) || (hasEnded && !failure),
+		);
+		const kept = new Set(attempt.departures.flatMap(one => one.keptTaskIds ?? []));
+		const passes = id => isLoad || isServed || kept.has(id);
+		return { ...attempt, isLoad, failure, isServed, passes };
+	});
+	const byKey = new Map(judged.map(attempt => [attempt.key, attempt]));
+	return {
+		attempts: judged,
+		current: byKey.get(currentKey),
+		attemptOf: result => byKey.get(attemptKeyOf(stop, result)),
+	};
+};
+
+/** Whether some attempt got as far as the goods, whatever is left to do there. */
+export const wasServed = stop =>
+	Boolean(stop.closedByDispatch && !isClosed(stop)) ||
+	handoversAt(stop).attempts.some(({ isServed }) => isServed);

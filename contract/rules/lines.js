@@ -1,0 +1,167 @@
+import { round } from "es-toolkit";
+import { printableCode } from "../codes/codesMatch.js";
+import { differsFromExpected, isWeighed, numberIn, unitOf } from "../taskKinds/amount.js";
+import { isLabel } from "../taskKinds/barcode.js";
+import { rulesOf } from "../taskKinds/kinds.js";
+import { REASON } from "../vocabulary.js";
+import { handoversAt, isFailing } from "./handover.js";
+import { askedIn, currentResult, standInOf, standingResults } from "./results.js";
+
+/*
+ * A line says what became of one label, or one amount, at one stop. `planned` is the sum
+ * of `handedOver`, `refused`, `missing`, `other` and `open`, and `extra` is outside it.
+ *
+ *   damaged    the part of `handedOver` that was damaged
+ *   before     the part of it that earlier attempts handed over
+ *   stays      what a delivery has not taken, and was there to take
+ *   isShort    whether goods are known not to have changed hands
+ *   notLoaded  whether it is missing because it never came aboard
+ */
+
+const DECIMALS = 6;
+const NOT_SCANNED = new Set([REASON.unreadable, REASON.noCamera]);
+const ABSENT = new Set([REASON.missing, REASON.notLoaded]);
+
+/** So that 0.3 less 0.1 is 0.2. */
+export const tidy = number =>
+	Number.isInteger(number) ? number : round(number, DECIMALS);
+
+/** How much a result found to hand over. A pallet whose label could not be scanned is still a pallet. */
+const identifiedBy = (asked, result) => {
+	const { blockedReason, reasonCode } = result;
+	const isDamaged = reasonCode === REASON.damaged;
+	if (isLabel(asked))
+		return !blockedReason || isDamaged || NOT_SCANNED.has(reasonCode) ? 1 : 0;
+	const number = blockedReason ? 0 : (numberIn(result) ?? asked.expectedNumber ?? 0);
+	return isDamaged ? Math.max(number, asked.expectedNumber ?? 0) : number;
+};
+
+/** The running total with which the last attempt before `attempt` handed a task's goods over. */
+export const handedOverBefore = (task, attempt, { attempts, attemptOf }) => {
+	const earlier = attempts.slice(0, Math.max(attempts.indexOf(attempt), 0));
+	for (const one of earlier.reverse().filter(({ passes }) => passes(task.id))) {
+		const result = task.results.findLast(made => attemptOf(made) === one);
+		const counts = result && (!result.voided || result.voided === "replaced");
+		const total = counts ? identifiedBy(askedIn({ task, result }), result) : 0;
+		if (total > 0) return total;
+	}
+	return 0;
+};
+
+/** The fate of what was there to hand over, and was not. */
+const fateOfUnpassed = attempt => {
+	if (!attempt?.failure || attempt.comeBack) return "open";
+	return attempt.failure === REASON.refused ? "refused" : "other";
+};
+
+/** The fate of what a result did not find, and whether that is still on the truck. */
+const shortfallOf = (asked, result, attempt) => {
+	const { reasonCode, blockedReason, departureId } = result;
+	if (reasonCode === REASON.refused)
+		return { fate: "refused", stays: true, isShort: true };
+	if (ABSENT.has(reasonCode)) return { fate: "missing", isShort: true };
+	const isGivenUp =
+		isFailing(reasonCode) ||
+		(blockedReason && attempt?.failure) ||
+		attempt?.departures.some(one => one.id === departureId && one.closedReason);
+	if (isGivenUp) return { fate: "other", stays: true, isShort: true };
+	const number = blockedReason ? undefined : numberIn(result);
+	const isCountedShort =
+		(number === 0 || !isWeighed(asked)) && differsFromExpected(asked, number);
+	return { fate: "other", isShort: isCountedShort };
+};
+
+const lineOf = (finding, stop, handovers) => {
+	const { task, result } = finding;
+	const asked = result ? askedIn(finding) : task;
+	const attempt = (result && handovers.attemptOf(result)) ?? handovers.current;
+	const label = isLabel(asked);
+	const before =
+		task?.results.length > 0 ? handedOverBefore(task, attempt, handovers) : 0;
+	const found = result ? identifiedBy(asked, result) : 0;
+	const passes = result && attempt?.passes(task?.id ?? result.id);
+	const total = passes && found > 0 ? found : before;
+	const planned = label
+		? Number(Boolean(task))
+		: (asked.expectedNumber ?? (found || total));
+	const handedOver = Math.min(total, planned);
+	const code =
+		label && ((result && standInOf(finding)) ?? asked.expectedCode ?? result?.value);
+	const line = {
+		task,
+		result,
+		taskId: task?.id,
+		isLabel: label,
+		isWeighed: !label && isWeighed(asked),
+		code: code ? printableCode(code) : undefined,
+		unit: label
+			? undefined
+			: unitOf({ kind: asked.kind, unit: result?.unit ?? asked.unit }),
+		planned,
+		handedOver,
+		refused: 0,
+		missing: 0,
+		other: 0,
+		open: 0,
+		extra: tidy(total - handedOver),
+		damaged:
+			passes && result.reasonCode === REASON.damaged
+				? tidy(found - (label ? 0 : (numberIn(result) ?? 0)))
+				: 0,
+		before: attempt === handovers.current ? Math.min(before, total) : total,
+		stays: 0,
+		isShort: false,
+		notLoaded: result?.reasonCode === REASON.notLoaded,
+	};
+	const isLoad = attempt ? attempt.isLoad : stop.kind === "load";
+	const settle = (amount, { fate, stays, isShort }, beyondPlan = 0) => {
+		if (amount + beyondPlan <= 0) return;
+		line[fate] = tidy(line[fate] + amount);
+		if (stays && !isLoad) line.stays = tidy(line.stays + amount + beyondPlan);
+		line.isShort ||= Boolean(isShort);
+	};
+
+	const fate = fateOfUnpassed(attempt);
+	const unpassed = { fate, stays: true, isShort: fate !== "open" };
+	if (result) {
+		const seen = Math.max(Math.min(found, planned), handedOver);
+		settle(seen - handedOver, unpassed, Math.max(found - seen - line.extra, 0));
+		settle(planned - seen, shortfallOf(asked, result, attempt));
+	} else {
+		// Goods whose task was optional went with the rest.
+		const isSkipped = !task.required && (attempt?.isServed || stop.closedByDispatch);
+		settle(planned - handedOver, isSkipped ? { fate: "open" } : unpassed);
+	}
+	return line;
+};
+
+// A refused pallet is on the truck, whatever its task asks for by now.
+const outlastsItsTask = ({ voided, reasonCode }) =>
+	voided === "planChanged" && reasonCode === REASON.refused;
+
+const goodsFindingsOf = task => {
+	const result = currentResult(task);
+	return [
+		...task.results.filter(outlastsItsTask).map(earlier => ({ task, result: earlier })),
+		{ task, result },
+	].filter(finding => rulesOf(finding.result ? askedIn(finding) : task).isGoods);
+};
+
+const readLines = (stop, options) => {
+	const handovers = handoversAt(stop, options);
+	return [
+		...stop.tasks.flatMap(goodsFindingsOf),
+		...standingResults(stop.extras).map(result => ({ result, isExtra: true })),
+	].map(finding => lineOf(finding, stop, handovers));
+};
+
+const remembered = new WeakMap();
+
+/** A stop's lines, in its tasks' order. With `asSigned`, as they will be once it is signed for. */
+export const linesAt = (stop, { asSigned } = {}) => {
+	if (asSigned) return readLines(stop, { asSigned });
+	if (!remembered.has(stop)) remembered.set(stop, readLines(stop));
+	return remembered.get(stop);
+};
+
+export const isHandedOver = ({ handedOver, extra }) => handedOver + extra > 0;

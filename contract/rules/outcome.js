@@ -1,0 +1,194 @@
+import { group } from "d3-array";
+import { omit, pick, pickBy, sortBy, sumBy, uniq } from "es-toolkit";
+import { byTime } from "../apply/order.js";
+import { definedFields } from "../definedFields.js";
+import { isSignature } from "../taskKinds/signature.js";
+import { rulesOf } from "../taskKinds/kinds.js";
+import { goodsOf } from "./goods.js";
+import { handoversAt, wasServed } from "./handover.js";
+import { isHandedOver, linesAt, tidy } from "./lines.js";
+import { attemptPlace, visitedPlace } from "./place.js";
+import { recordedStops, withOffPlanWork } from "./recordedStops.js";
+import { askedIn, findingsAt, signaturesOf, standingResults } from "./results.js";
+import { timeOnSite } from "./timeOnSite.js";
+
+const ALWAYS_GIVEN = ["planned", "handedOver", "refused", "missing"];
+const GIVEN_IF_ANY = ["other", "open", "extra", "damaged"];
+const LARGEST_BYTES = 4000;
+const SHORTENED_TEXT = 120;
+
+/** How far the goods got, whether or not the stop is finished. */
+const progressAt = stop => {
+	const lines = linesAt(stop);
+	const isShort = lines.some(line => line.isShort || line.stays > 0);
+	if (lines.some(isHandedOver)) return isShort ? "partly" : "served";
+	return wasServed(stop) && !isShort ? "served" : "not_served";
+};
+
+export const stateOf = stop => (stop.status === "done" ? progressAt(stop) : "open");
+
+const PROOFS = {
+	load: {
+		served: "collection",
+		partly: "part_collection",
+		not_served: "attempted_collection",
+	},
+	unload: {
+		served: "delivery",
+		partly: "part_delivery",
+		not_served: "attempted_delivery",
+	},
+};
+const ANY_PROOF = { served: "stop", partly: "stop", not_served: "attempted_stop" };
+
+const withRemovedTasks = (transport, stop) => {
+	const offPlan = recordedStops(transport).find(one => one.stop.id === stop.id)?.offPlan;
+	return withOffPlanWork({ stop, offPlan });
+};
+
+/** What a stop's receipt proves. It is a return if all the labels that it took were refused elsewhere. */
+export const proofKindOf = (transport, stop) => {
+	const whole = withRemovedTasks(transport, stop);
+	const returned = goodsOf(transport).moves.filter(
+		({ toStopId }) => toStopId === stop.id,
+	);
+	const taken = linesAt(whole).filter(line => line.isLabel && isHandedOver(line));
+	if (returned.length > 0 && returned.length === taken.length) return "return";
+	return (PROOFS[visitedPlace(stop).kind] ?? ANY_PROOF)[progressAt(whole)];
+};
+
+const numbersOf = line => ({
+	...pick(line, ALWAYS_GIVEN),
+	...pickBy(pick(line, GIVEN_IF_ANY), Boolean),
+});
+
+const goodsLineOf = line => ({
+	...definedFields(pick(line, ["taskId", "code", "unit"])),
+	...numbersOf(line),
+});
+
+// Labels and amounts may be the same goods, so they are never added up.
+const totalsOf = lines =>
+	[...group(lines, line => (line.isLabel ? "labels" : line.unit))].map(
+		([unit, alike]) => {
+			const sums = [...ALWAYS_GIVEN, ...GIVEN_IF_ANY].map(name => [
+				name,
+				tidy(sumBy(alike, line => line[name])),
+			]);
+			return definedFields({
+				unit,
+				lines: alike.length,
+				...numbersOf(Object.fromEntries(sums)),
+			});
+		},
+	);
+
+const isClean = line => line.handedOver === line.planned && !line.extra && !line.damaged;
+
+const cut = value =>
+	typeof value === "string" ? [...value].slice(0, SHORTENED_TEXT).join("") : value;
+
+/** With at most `most` of each list. The lines that have no room of their own become totals. */
+const shortened = (outcome, lines, most) => {
+	const named = new Set(lines.filter(line => !isClean(line)).slice(0, most));
+	const lists = {
+		place: outcome.place,
+		attempts: outcome.attempts.slice(-Math.max(most, 1)).map(one => omit(one, ["place"])),
+		goods: [
+			...[...named].map(goodsLineOf),
+			...totalsOf(lines.filter(line => !named.has(line))).slice(0, Math.max(most, 4)),
+		],
+		answers: outcome.answers.slice(0, most),
+		mediaIds: outcome.mediaIds.slice(0, Math.max(most, 1)),
+		leftAt: outcome.leftAt?.slice(0, most),
+	};
+	return {
+		...outcome,
+		...JSON.parse(JSON.stringify(lists, (_name, value) => cut(value))),
+		shortened: true,
+	};
+};
+
+const fits = outcome =>
+	new TextEncoder().encode(JSON.stringify(outcome)).length <= LARGEST_BYTES;
+
+/**
+ * What happened at a stop, for a system that applies no rules; nothing before its first
+ * visit. `statuses` are the driver's. Whoever sends it adds its `version`.
+ */
+export const outcomeOf = (transport, planned, statuses = []) => {
+	if (planned.visits.length === 0) return undefined;
+	const stop = withRemovedTasks(transport, planned);
+	const { attempts, current } = handoversAt(stop);
+	const place = attemptPlace(stop, current);
+	const lines = linesAt(stop);
+	const findings = findingsAt(stop);
+	const signatures = stop.tasks.flatMap(signaturesOf).sort(byTime("doneAt"));
+	const leavings = standingResults(stop.goodsLeft ?? []);
+	const isAnswer = finding => {
+		const asked = askedIn(finding);
+		const { blockedReason, value, number } = finding.result;
+		const says = value !== undefined || number !== undefined;
+		return (
+			finding.task &&
+			says &&
+			!blockedReason &&
+			!rulesOf(asked).isGoods &&
+			!isSignature(asked)
+		);
+	};
+
+	const outcome = definedFields({
+		transportId: transport.id,
+		stopId: stop.id,
+		revision: transport.revision,
+		state: stateOf(stop),
+		place,
+		attempts: attempts.map(attempt => {
+			const own = attemptPlace(stop, attempt);
+			return definedFields({
+				arrivedAt: attempt.arrival.at,
+				departedAt: attempt.departure?.at,
+				waitedMin: timeOnSite(attempt, statuses, { stop }).waitedMin,
+				reasonCode: attempt.failure,
+				place: own.address === place.address && own.name === place.name ? undefined : own,
+			});
+		}),
+		goods: lines.map(goodsLineOf),
+		answers: findings.filter(isAnswer).map(finding =>
+			definedFields({
+				taskId: finding.task.id,
+				...pick(finding.result, ["number", "value"]),
+				unit: finding.result.unit ?? askedIn(finding).unit,
+			}),
+		),
+		leftAt: leavings.length > 0 ? uniq(leavings.map(({ where }) => where)) : undefined,
+		signerName: signatures.at(-1)?.signerName,
+		mediaIds: uniq(
+			[
+				...signatures,
+				...findings.map(({ result }) => result),
+				...attempts.flatMap(({ departures }) => departures),
+				...leavings,
+			].flatMap(({ mediaIds = [] }) => mediaIds),
+		),
+		problems: uniq(stop.problems.map(({ kind }) => kind)),
+	});
+	if (fits(outcome)) return outcome;
+	for (let most = 32; ; most >>= 1) {
+		const shorter = shortened(outcome, lines, most);
+		if (most === 0 || fits(shorter)) return shorter;
+	}
+};
+
+/** Of the outcomes that a stop's records carry, the one that stands. */
+export const latestOutcome = records =>
+	sortBy(
+		records.filter(({ payload }) => payload.outcome),
+		[
+			({ payload }) => payload.outcome.revision ?? 0,
+			({ payload }) => payload.outcome.version,
+			"at",
+			"id",
+		],
+	).at(-1)?.payload.outcome;
