@@ -174,10 +174,10 @@ test("an attempt comes after the one that it follows, even if the clock went bac
 
 test("a driver who takes over at a stop has an attempt of their own once they arrive", () => {
 	const begun = arrive(1, {}, FORMER);
-	assert.deepEqual(stopAfter([], [begun, depart(5)]).attempts, [
+	assert.deepEqual(timesAt(stopAfter([], [begun, depart(5)])), [
 		{ arrivedAt: minute(1), departedAt: minute(5) },
 	]);
-	assert.deepEqual(stopAfter([], [begun, arrive(4), depart(5)]).attempts, [
+	assert.deepEqual(timesAt(stopAfter([], [begun, arrive(4), depart(5)])), [
 		{ arrivedAt: minute(1) },
 		{ arrivedAt: minute(4), departedAt: minute(5) },
 	]);
