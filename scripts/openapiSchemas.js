@@ -2,6 +2,7 @@ import { z } from "zod";
 import { LIMITS } from "../contract/limits.js";
 import { driverSchema } from "../contract/schemas/entities.js";
 import { id, text, time } from "../contract/schemas/fields.js";
+import { outcomeSchema, placeSchema } from "../contract/schemas/outcome.js";
 import * as protocol from "../contract/schemas/protocol.js";
 import { PAYLOADS, recordSchema } from "../contract/schemas/records.js";
 import { withdrawalSchema } from "../contract/schemas/transports.js";
@@ -49,6 +50,8 @@ const SCHEMAS = {
 	TemperaturesReply: protocol.temperaturesReplySchema,
 	Failure: z.object({ error: z.string() }),
 	Driver: driverSchema,
+	Outcome: outcomeSchema,
+	Place: placeSchema,
 	Withdrawal: withdrawalSchema,
 	...named(CHANGE_LISTS, list => pascalCase(list).replace(/(?<=us)es$|s$/, "")),
 	...named(PAYLOADS, kind => `${pascalCase(kind)}Payload`),

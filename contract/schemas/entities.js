@@ -9,104 +9,132 @@ import {
 	id,
 	name,
 	oneOf,
+	optional,
 	optionalPoint,
 	point,
 	positive,
 	text,
 	time,
 } from "./fields.js";
-import { messageFields, refuelFields, unitId, unitType } from "./records.js";
+import {
+	activity,
+	madeAt,
+	messageFields,
+	note,
+	ofRecord,
+	refuelFields,
+	replaces,
+	unitId,
+	unitType,
+	vehicleId,
+} from "./records.js";
 
-const act = { id, at: time, driverId: id.optional() };
+const driverId = optional(id, "Whose record it is.");
+const act = { id: ofRecord, at: madeAt, driverId };
 const minutes = decimal(z.number()).transform(Math.round);
 
 export const driverSchema = entity({
-	id,
-	companyId: id,
-	name,
-	tier: oneOf(["basic", "paid"]),
-	allowRouteReject: flag.default(false),
-	customActivities: atMost(LIMITS.customActivities, "activities", z.array(name)).default(
-		[],
+	id: id.describe("Your id for the driver."),
+	companyId: id.describe("The company's code."),
+	name: name.describe("As the app and receipts show it."),
+	tier: oneOf(["basic", "paid"]).describe(
+		"Send a basic driver no transports, directives or tachograph data.",
 	),
+	allowRouteReject: flag.default(false).describe("The app offers Reject."),
+	customActivities: atMost(LIMITS.customActivities, "activities", z.array(name))
+		.default([])
+		.describe("Further statuses to pick from."),
 });
 
-export const vehicleSchema = entity({ id, plate: name, companyId: id.optional() });
+export const vehicleSchema = entity({
+	id: vehicleId,
+	plate: name.describe("As the driver picks it."),
+	companyId: optional(id, "The company's code."),
+});
 
 export const messageSchema = entity({
-	id,
-	threadId: id.optional(),
-	from: oneOf(["driver", "dispatcher"]),
+	id: id.describe("For the driver's message, that of its record."),
+	threadId: optional(id, "The driver's id: each has one thread."),
+	from: oneOf(["driver", "dispatcher"]).describe("Who wrote it."),
 	...messageFields,
-	sentAt: time,
-	readAt: time.optional(),
+	sentAt: time.describe("When, by the service's clock."),
+	readAt: optional(time, "When the driver read it."),
 });
 
 export const directiveSchema = entity({
-	id,
-	transportId: id.optional(),
-	stationName: name,
+	id: id.describe("Your id for it."),
+	transportId: optional(id, "The transport that it is for."),
+	stationName: name.describe("Where to refuel."),
 	...point,
-	maxLitres: amount(positive),
-	validUntil: time,
-	cancelled: flag.optional(),
+	maxLitres: amount(positive).describe("The most to take."),
+	validUntil: time.describe("After this it is greyed out."),
+	cancelled: optional(flag, "Send it again with this to cancel it."),
 });
 
 export const statusSchema = entity({
-	id,
-	driverId: id.optional(),
-	vehicleId: id.optional(),
-	transportId: id.optional(),
-	activity: name,
-	start: time,
-	end: time.optional(),
+	id: ofRecord,
+	driverId,
+	vehicleId: vehicleId.optional(),
+	transportId: optional(id, "The transport in hand."),
+	activity: name.describe(activity.description),
+	start: time.describe("When it began."),
+	end: optional(time, "Where the next one starts. The open status has none."),
 	...optionalPoint,
-	note: text.optional(),
-	manual: flag.default(false),
-	follows: id.optional(),
-	replaces: id.optional(),
-	removed: flag.optional(),
+	note,
+	manual: flag.default(false).describe("It comes from status.entered."),
+	follows: optional(id, "The status before it."),
+	replaces,
+	removed: optional(flag, "It was taken back or replaced."),
 });
 
 export const refuelSchema = entity({
-	id,
-	at: time,
-	driverId: id.optional(),
+	id: ofRecord,
+	at: time.describe("When the fuel was taken."),
+	driverId,
 	...refuelFields,
-	litres: amount(positive),
-	pricePerLitre: decimal(positive).optional(),
-	odometerKm: amount(z.number()),
-	replaces: id.optional(),
-	removal: entity(act).optional(),
-	dispute: entity(act).optional(),
+	litres: amount(positive).describe("How much was taken."),
+	pricePerLitre: optional(decimal(positive), "In the station's currency."),
+	odometerKm: amount(z.number()).describe("The odometer's reading."),
+	replaces,
+	removal: optional(entity(act), "The record that corrected it or took it back."),
+	dispute: optional(entity(act), "The record that disputes its odometer."),
 });
 
 export const couplingSchema = entity({
-	id,
-	vehicleId: id.optional(),
-	driverId: id.optional(),
+	id: ofRecord,
+	vehicleId: vehicleId.optional(),
+	driverId,
 	unitId,
 	unitType,
-	coupledAt: time,
+	coupledAt: time.describe("When it was coupled."),
 	...optionalPoint,
-	uncoupledAt: time.optional(),
-	uncoupling: entity({ ...act, ...optionalPoint, takenBy: id.optional() }).optional(),
+	uncoupledAt: optional(time, "When it was uncoupled, or coupled anew."),
+	uncoupling: optional(
+		entity({
+			...act,
+			...optionalPoint,
+			takenBy: optional(id, "The vehicle that coupled the unit next."),
+		}),
+		"The record that ended it.",
+	),
 });
 
 export const tachoSnapshotSchema = entity({
-	at: time,
-	driverId: id.optional(),
-	state: oneOf(["driving", "work", "available", "rest"]),
-	drivenTodayMin: minutes,
-	drivenWeekMin: minutes,
-	continuousDrivingMin: minutes,
-	restDueInMin: minutes,
-	demo: flag.optional(),
+	at: time.describe("When it was read."),
+	driverId: optional(id, "Whose hours these are. Absent, they are the truck's."),
+	state: oneOf(["driving", "work", "available", "rest"]).describe(
+		"What the driver is doing.",
+	),
+	drivenTodayMin: minutes.describe("Minutes driven today."),
+	drivenWeekMin: minutes.describe("Minutes driven this week."),
+	continuousDrivingMin: minutes.describe("Minutes driven since the last break."),
+	restDueInMin: minutes.describe("Minutes until a break is due."),
+	demo: optional(flag, "It is made up, and the app says so."),
 });
 
 export const temperatureSchema = entity({
-	vehicleId: id,
-	sensor: name,
-	at: time,
-	celsius: decimal(z.number()),
+	vehicleId,
+	sensor: name.describe("The sensor's name."),
+	at: time.describe("When it was read."),
+	celsius: decimal(z.number()).describe("The temperature."),
 });

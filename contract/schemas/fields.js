@@ -19,6 +19,9 @@ const withoutBlanks = value => {
 /** An object whose null and blank fields count as absent. Unknown fields are dropped. */
 export const entity = shape => z.preprocess(withoutBlanks, z.object(shape));
 
+/** `meaning` becomes the field's description in openapi.json. */
+export const optional = (schema, meaning) => schema.optional().describe(meaning);
+
 // The length is checked first, so that a huge list is refused before it is read.
 export const atMost = (max, what, schema) =>
 	z.preprocess((list, context) => {
@@ -84,12 +87,12 @@ const between = (min, max) => {
 };
 
 export const positive = z.number().positive("must be greater than 0");
-export const latitude = between(-90, 90);
-export const longitude = between(-180, 180);
+export const latitude = between(-90, 90).describe("Degrees north, in WGS 84.");
+export const longitude = between(-180, 180).describe("Degrees east, in WGS 84.");
 export const point = { lat: latitude, lon: longitude };
 
-/** Where the phone was. `accuracyM` is the radius in metres. */
-const accuracyM = decimal(z.number().nonnegative("must not be negative")).optional();
+export const notNegative = z.number().nonnegative("must not be negative");
+const accuracyM = optional(decimal(notNegative), "The fix's radius, in metres.");
 export const fix = { ...point, accuracyM };
 export const optionalPoint = {
 	lat: latitude.optional(),

@@ -1,56 +1,80 @@
 import { z } from "zod";
-import { entity, id, latitude, longitude, name, oneOf, text, time } from "./fields.js";
+import {
+	entity,
+	id,
+	latitude,
+	longitude,
+	name,
+	oneOf,
+	optional,
+	text,
+	time,
+} from "./fields.js";
 
 export const placeSchema = entity({
-	name: name.optional(),
-	address: text.optional(),
+	name: optional(name, "The firm or site."),
+	address: optional(text, "Its address."),
 	lat: latitude.optional(),
 	lon: longitude.optional(),
-	reference: name.optional(),
-	cargo: text.optional(),
-	kind: oneOf(["load", "unload"]).optional(),
+	reference: optional(name, "The stop's delivery-note number."),
+	cargo: optional(text, "The stop's goods, in words."),
+	kind: optional(oneOf(["load", "unload"]), "Whether goods go on or off."),
 });
 
 const count = z.number().nonnegative();
 const listOf = shape => z.array(entity(shape));
 
 export const outcomeSchema = entity({
-	transportId: id.optional(),
-	stopId: id,
-	revision: z.int().optional(),
-	version: z.int().positive(),
-	state: oneOf(["served", "partly", "not_served", "open"]),
-	place: placeSchema.optional(),
+	transportId: optional(id, "The transport's id."),
+	stopId: id.describe("The stop that it speaks of, which need not be the record's."),
+	revision: optional(z.int(), "That of the plan which the driver saw."),
+	version: z
+		.int()
+		.positive()
+		.describe(
+			"Of a stop's outcomes, the last by `revision`, `version`, and the record's `at` and `id` stands.",
+		),
+	state: oneOf(["served", "partly", "not_served", "open"]).describe(
+		"`open` follows an undo, or holds while the driver is to come back.",
+	),
+	place: optional(placeSchema, "Where the last attempt was. Compare it with your plan."),
 	attempts: listOf({
-		arrivedAt: time.optional(),
-		departedAt: time.optional(),
-		waitedMin: count.optional(),
-		reasonCode: name.optional(),
-		place: placeSchema.optional(),
-	}),
+		arrivedAt: optional(time, "When the truck came."),
+		departedAt: optional(time, "When it left, if that was recorded."),
+		waitedMin: optional(count, "Minutes on site with the status Waiting."),
+		reasonCode: optional(name, "Why the attempt failed."),
+		place: optional(placeSchema, "Where it was, if not at the outcome's place."),
+	}).describe("Each time that the truck was there, oldest first."),
 	goods: listOf({
-		taskId: id.optional(),
-		code: text.optional(),
-		unit: name.optional(),
-		lines: z.int().optional(),
-		planned: count,
-		handedOver: count,
-		refused: count,
-		missing: count,
-		other: count.optional(),
-		open: count.optional(),
-		extra: count.optional(),
-		damaged: count.optional(),
-	}),
+		taskId: optional(id, "The task. An extra label and a total have none."),
+		code: optional(text, "The label."),
+		unit: optional(name, "The unit of an amount."),
+		lines: optional(z.int(), "How many lines this total stands for."),
+		planned: count.describe("The sum of handedOver, refused, missing, other and open."),
+		handedOver: count.describe("What was delivered, or at a load collected."),
+		refused: count.describe("What was turned down."),
+		missing: count.describe("What was not there."),
+		other: optional(count, "What fell short for another reason."),
+		open: optional(count, "What is still to do."),
+		extra: optional(count, "What was handed over beyond the plan."),
+		damaged: optional(count, "What of handedOver was damaged."),
+	}).describe("A line for each label and amount. Both may count the same goods."),
 	answers: listOf({
-		taskId: id,
-		number: z.number().optional(),
-		unit: name.optional(),
-		value: text.optional(),
-	}),
-	leftAt: z.array(text).optional(),
-	signerName: name.optional(),
-	mediaIds: z.array(id),
-	problems: z.array(name),
-	shortened: z.boolean().optional(),
+		taskId: id.describe("The task."),
+		number: optional(z.number(), "A reading."),
+		unit: optional(name, "The unit of `number`."),
+		value: optional(text, "The text or option."),
+	}).describe("The results of reading, choice and text tasks."),
+	leftAt: optional(z.array(text), "Where goods that stayed on board were left."),
+	signerName: optional(name, "Who signed."),
+	mediaIds: z.array(id).describe("The stop's photos and signatures."),
+	problems: z
+		.array(name)
+		.describe(
+			"The kinds of problem: closed, blocked, refused, missing, damage, amount, mismatch, extra, remark, bounds, answer, unexpected, misplaced, changed, conflict.",
+		),
+	shortened: optional(
+		z.boolean(),
+		"Some detail is left out for size. The records have it.",
+	),
 });

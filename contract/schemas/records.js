@@ -12,6 +12,7 @@ import {
 	id,
 	name,
 	oneOf,
+	optional,
 	optionalPoint,
 	positive,
 	text,
@@ -21,71 +22,121 @@ import {
 } from "./fields.js";
 import { outcomeSchema, placeSchema } from "./outcome.js";
 
-const onOffer = { transportId: id, revision: z.int().optional() };
-// One that can't be read must not cost the record that carries it.
-const withOutcome = { outcome: outcomeSchema.optional().catch(undefined) };
-const atStop = { ...onOffer, stopId: id, ...withOutcome };
-const activity = name.pipe(z.string().min(1, "is empty"));
+export const vehicleId = id.describe("The truck's id.");
+export const note = optional(
+	text,
+	"The driver's own words. On a signature, a reservation.",
+);
+export const replaces = optional(id, "The record that this one corrects.");
+export const ofRecord = id.describe("The id of its record.");
+const targetId = id.describe("The record that no longer counts.");
+const mediaIds = fileIds.describe("Its pictures, which may arrive after it.");
 
-export const unitId = name.transform(normaliseCode).pipe(z.string().min(1, "is empty"));
-export const unitType = oneOf(["trailer", "container"]);
+const onOffer = {
+	transportId: id.describe("The transport's id."),
+	revision: optional(z.int(), "That of the plan which the driver saw."),
+};
+// One that can't be read must not cost the record that carries it.
+const withOutcome = {
+	outcome: outcomeSchema
+		.optional()
+		.catch(undefined)
+		.describe("What has happened at a stop, if this tap changed that."),
+};
+const atStop = { ...onOffer, stopId: id.describe("The stop's id."), ...withOutcome };
+export const activity = name
+	.pipe(z.string().min(1, "is empty"))
+	.describe(
+		"loading, unloading, driving_loaded, driving_empty, waiting, break, off_duty, or a custom one.",
+	);
+
+export const unitId = name
+	.transform(normaliseCode)
+	.pipe(z.string().min(1, "is empty"))
+	.describe("The unit's plate or number. Compare it without punctuation.");
+export const unitType = oneOf(["trailer", "container"]).describe("What the unit is.");
 
 export const rejectReason = text.refine(
 	reason => reason.trim().length >= LIMITS.rejectReasonMinLength,
 	`needs at least ${LIMITS.rejectReasonMinLength} characters`,
 );
 
-const reasonCode = word(name).optional();
-const byWrongClock = { clockErrorMs: z.number().optional() };
-const inAttempt = { arrivalId: id.optional(), ...byWrongClock };
+export const reasonCode = optional(
+	word(name),
+	"The reason that was picked. Read this, and never the text beside it. At a stop: closed, nobody_there, no_access, refused, not_delivered. For goods: refused, missing, other, not_loaded, and damaged, unreadable or no_camera for what was handed over all the same. For a wrong label: relabelled, replacement. For a signature: unattended, would_not_sign. For a transport: no_hours, wrong_vehicle, no_time.",
+);
+const byWrongClock = {
+	clockErrorMs: optional(
+		z.number(),
+		"How far ahead the phone's clock was, if it was wrong.",
+	),
+};
+const inAttempt = {
+	arrivalId: optional(id, "Its attempt's arrival. Absent means the driver's first."),
+	...byWrongClock,
+};
 
 export const arrivalFields = {
 	...optionalPoint,
-	enteredAt: time.optional(),
+	enteredAt: optional(time, "When the driver gave `at` by hand."),
 	...byWrongClock,
-	place: placeSchema.optional(),
-	follows: id.optional(),
-	outOfOrder: flag.optional(),
-	windowFrom: time.optional(),
-	windowTo: time.optional(),
-	noWindow: flag.optional(),
-	vehicleId: id.optional(),
-	unitIds: atMost(LIMITS.unitsPerVehicle, "units", z.array(name)).optional(),
+	place: optional(placeSchema, "The stop as the driver saw it."),
+	follows: optional(
+		id,
+		"Opens a new attempt, after this departure, or this arrival that had none.",
+	),
+	outOfOrder: optional(flag, "The driver overrode the order of the stops."),
+	windowFrom: optional(time, "The window's start, as the driver saw it."),
+	windowTo: optional(time, "Its end. Lateness is held against this."),
+	noWindow: optional(flag, "The driver saw no window."),
+	vehicleId: vehicleId.optional(),
+	unitIds: optional(
+		atMost(LIMITS.unitsPerVehicle, "units", z.array(name)),
+		"The units that were coupled to it.",
+	),
 };
 
 export const departureFields = {
 	...inAttempt,
 	...optionalPoint,
-	enteredAt: time.optional(),
-	closedReason: text.optional(),
+	enteredAt: optional(time, "When the driver gave `at` by hand."),
+	closedReason: optional(text, "Why the stop could not be served, in English."),
 	reasonCode,
-	note: text.optional(),
-	keptTaskIds: atMost(LIMITS.tasksPerStop, "tasks", z.array(id)).optional(),
-	comeBack: flag.optional(),
-	fromAfar: flag.optional(),
-	mediaIds: fileIds.optional(),
+	note,
+	keptTaskIds: optional(
+		atMost(LIMITS.tasksPerStop, "tasks", z.array(id)),
+		"The goods that the receiver kept although the attempt failed.",
+	),
+	comeBack: optional(flag, "The driver will try again, so nothing is blocked."),
+	fromAfar: optional(flag, "Made later and elsewhere, to give the stop up."),
+	mediaIds: mediaIds.optional(),
 };
 
-export const reopeningFields = { ...inAttempt, departureId: id.optional() };
+export const reopeningFields = {
+	...inAttempt,
+	departureId: optional(id, "The departure after which the stop is taken up again."),
+};
 
 export const undoFields = {
-	step: oneOf(["arrived", "departed", "result"]),
-	taskId: id.optional(),
-	targetId: id.optional(),
-	targetAt: time.optional(),
+	step: oneOf(["arrived", "departed", "result"]).describe(
+		"What is undone. `result` also takes back damage, a label or goods left.",
+	),
+	taskId: optional(id, "The task of the result."),
+	targetId: targetId.optional(),
+	targetAt: optional(time, "The time of a visit that has no id."),
 };
 
 const reportFields = {
 	...inAttempt,
 	...optionalPoint,
-	mediaIds: fileIds.default([]),
-	note: text.optional(),
-	replaces: id.optional(),
+	mediaIds: mediaIds.default([]),
+	note,
+	replaces,
 };
 
 const codeFields = {
-	entry: oneOf(["scanned", "typed"]).optional(),
-	symbology: word(name).optional(),
+	entry: optional(oneOf(["scanned", "typed"]), "How the code came in."),
+	symbology: optional(word(name), "The barcode's type, such as code128."),
 };
 
 const statement = z.preprocess(
@@ -95,73 +146,93 @@ const statement = z.preprocess(
 
 export const resultFields = {
 	...reportFields,
-	asked: entity(askedFields).optional(),
-	value: text.optional(),
+	asked: optional(entity(askedFields), "The task as the driver saw it."),
+	value: optional(
+		text,
+		"The code, text, option or damage. `none` is no damage, or none of the goods.",
+	),
 	...codeFields,
-	number: z.number().optional(),
-	unit: name.optional(),
-	mismatch: flag.optional(),
-	blockedReason: text.optional(),
+	number: optional(
+		z.number(),
+		"A reading, or an amount: the total of all attempts so far.",
+	),
+	unit: optional(name, "The unit of `number`."),
+	mismatch: optional(flag, "The driver saved it over a warning."),
+	blockedReason: optional(text, "Why the task was not done, in English."),
 	reasonCode,
-	departureId: id.optional(),
-	signerName: name.optional(),
-	covers: z.array(id).optional(),
-	statement: statement.optional(),
-	language: name.optional(),
-	signedAt: time.optional(),
+	departureId: optional(id, "The departure that blocked the task."),
+	signerName: optional(name, "Who signed, or would not."),
+	covers: optional(z.array(id), "The results that were signed for."),
+	statement: optional(
+		statement,
+		"The lines that the signer saw. `! ` starts a problem, and `- ` an item of the line above.",
+	),
+	language: optional(name, "That of `statement`, as a BCP 47 tag."),
+	signedAt: optional(time, "When it was signed, if this corrects the name."),
 };
 
 const goods = entity({
-	taskId: id.optional(),
-	code: text.optional(),
-	number: positive.optional(),
-	unit: name.optional(),
+	taskId: optional(id, "The task that the goods were for."),
+	code: optional(text, "Their label."),
+	number: optional(positive, "Their amount."),
+	unit: optional(name, "The unit of `number`."),
 });
 
 export const goodsLeftFields = {
 	...inAttempt,
 	...optionalPoint,
-	goods: atMost(2 * LIMITS.tasksPerStop, "goods", z.array(goods)).default([]),
-	where: text,
-	mediaIds: fileIds.default([]),
+	goods: atMost(2 * LIMITS.tasksPerStop, "goods", z.array(goods))
+		.default([])
+		.describe("What was unloaded, of the goods that were still on board."),
+	where: text.describe("Where they are now, in the driver's words."),
+	mediaIds: mediaIds.default([]),
 };
 
 export const messageFields = {
-	text: text.default(""),
-	attachmentIds: fileIds.default([]),
+	text: text.default("").describe("What was written."),
+	attachmentIds: fileIds.default([]).describe("Its files."),
 	attachments: z
 		.array(
 			entity({
-				id,
-				name: name.optional(),
-				mime: name.optional(),
-				sizeBytes: z.int().nonnegative().optional(),
-				remoteUrl: text.optional(),
+				id: id.describe("The file's id."),
+				name: optional(name, "Its name."),
+				mime: optional(name, "Its media type."),
+				sizeBytes: optional(
+					z.int().nonnegative(),
+					"Exact or absent: the app keeps no download of another size.",
+				),
+				remoteUrl: optional(text, "Where to fetch it. Default: /media/{id}."),
 			}),
 		)
 		.max(LIMITS.filesPerRecord)
-		.default([]),
-	position: entity(fix).optional(),
+		.default([])
+		.describe("What is known of those files."),
+	position: optional(entity(fix), "Where the sender was."),
 };
 
 export const refuelFields = {
-	vehicleId: id,
-	litres: positive.max(LIMITS.litres, `must be at most ${LIMITS.litres}`),
-	pricePerLitre: positive.optional(),
-	odometerKm: z.int().nonnegative("must not be negative"),
-	fullTank: flag,
-	stationName: name.optional(),
-	receiptMediaId: id.optional(),
-	directiveId: id.optional(),
+	vehicleId,
+	litres: positive
+		.max(LIMITS.litres, `must be at most ${LIMITS.litres}`)
+		.describe("How much was taken."),
+	pricePerLitre: optional(positive, "In the station's currency."),
+	odometerKm: z
+		.int()
+		.nonnegative("must not be negative")
+		.describe("The odometer's reading."),
+	fullTank: flag.describe("The tank was filled."),
+	stationName: optional(name, "Where. Keep it from other drivers."),
+	receiptMediaId: optional(id, "The receipt's photo. Keep it from other drivers."),
+	directiveId: optional(id, "The directive that was followed."),
 };
 
 export const PAYLOADS = {
 	[KIND.accepted]: entity(onOffer),
 	[KIND.rejected]: entity({
 		...onOffer,
-		reason: rejectReason,
+		reason: rejectReason.describe("Why, in English."),
 		reasonCode,
-		note: text.optional(),
+		note,
 	}),
 	[KIND.arrived]: entity({ ...atStop, ...arrivalFields }),
 	[KIND.departed]: entity({ ...atStop, ...departureFields }),
@@ -169,45 +240,54 @@ export const PAYLOADS = {
 	[KIND.reopened]: entity({ ...atStop, ...reopeningFields }),
 	[KIND.result]: entity({
 		...atStop,
-		stopId: id.optional(),
-		taskId: id,
+		stopId: optional(id, "The stop's id. The app always sends it."),
+		taskId: id.describe("The task's id."),
 		...resultFields,
 	}).superRefine((result, context) => {
 		const message = result.asked && numberFault(result, result.asked);
 		if (message) context.addIssue({ code: "custom", path: ["number"], message });
 	}),
-	[KIND.damage]: entity({ ...atStop, ...reportFields, value: text }),
-	[KIND.extraLabel]: entity({ ...atStop, ...reportFields, value: text, ...codeFields }),
+	[KIND.damage]: entity({
+		...atStop,
+		...reportFields,
+		value: text.describe("What is damaged."),
+	}),
+	[KIND.extraLabel]: entity({
+		...atStop,
+		...reportFields,
+		value: text.describe("The code of a label that the plan lacks."),
+		...codeFields,
+	}),
 	[KIND.goodsLeft]: entity({ ...atStop, ...goodsLeftFields }),
 	[KIND.statusOpened]: entity({
-		vehicleId: id,
-		transportId: id.optional(),
+		vehicleId,
+		transportId: optional(id, "The transport in hand."),
 		activity,
-		note: text.optional(),
+		note,
 		...optionalPoint,
-		start: time.optional(),
-		follows: id.optional(),
-		replaces: id.optional(),
+		start: optional(time, "When it began, if not at `at`."),
+		follows: optional(id, "The status that it ends, even if the clock went back."),
+		replaces,
 		...withOutcome,
 	}),
 	[KIND.statusEntered]: entity({
-		vehicleId: id,
+		vehicleId,
 		activity,
-		note: text.optional(),
-		start: time,
-		end: time,
-		replaces: id.optional(),
+		note,
+		start: time.describe("When it began."),
+		end: time.describe("When it ended."),
+		replaces,
 		...withOutcome,
 	}).refine(({ start, end }) => end > start, {
 		path: ["end"],
 		error: "must be after start",
 	}),
-	[KIND.statusRemoved]: entity({ vehicleId: id, targetId: id, ...withOutcome }),
+	[KIND.statusRemoved]: entity({ vehicleId, targetId, ...withOutcome }),
 	[KIND.position]: entity({
-		vehicleId: id,
+		vehicleId,
 		...fix,
-		speedKmh: z.number().nonnegative().optional(),
-		heading: z.number().min(0).max(360).optional(),
+		speedKmh: optional(z.number().nonnegative(), "Speed over ground."),
+		heading: optional(z.number().min(0).max(360), "Degrees clockwise from north."),
 	}),
 	[KIND.message]: entity(messageFields).refine(
 		message =>
@@ -215,20 +295,44 @@ export const PAYLOADS = {
 		{ path: ["text"], error: "is empty, and there is no file or position" },
 	),
 	[KIND.messagesRead]: entity({
-		messageIds: z.array(id).min(1).max(LIMITS.batchRecords),
+		messageIds: z
+			.array(id)
+			.min(1)
+			.max(LIMITS.batchRecords)
+			.describe("The dispatcher's messages that were read."),
 	}),
 	[KIND.refuel]: entity(refuelFields),
-	[KIND.refuelCorrected]: entity({ ...refuelFields, replaces: id, refuelledAt: time }),
-	[KIND.refuelRemoved]: entity({ vehicleId: id, targetId: id }),
-	[KIND.odometerDisputed]: entity({ vehicleId: id, targetId: id }),
-	[KIND.coupled]: entity({ vehicleId: id, unitId, unitType, ...optionalPoint }),
-	[KIND.uncoupled]: entity({ vehicleId: id, couplingId: id, unitId, ...optionalPoint }),
+	[KIND.refuelCorrected]: entity({
+		...refuelFields,
+		replaces: id.describe("The refuel that it corrects. Only its driver may."),
+		refuelledAt: time.describe("When the fuel was taken."),
+	}),
+	[KIND.refuelRemoved]: entity({ vehicleId, targetId }),
+	[KIND.odometerDisputed]: entity({
+		vehicleId,
+		targetId: id.describe("The refuel whose odometer reading is wrong."),
+	}),
+	[KIND.coupled]: entity({ vehicleId, unitId, unitType, ...optionalPoint }),
+	[KIND.uncoupled]: entity({
+		vehicleId,
+		couplingId: id.describe("The unit.coupled record that it ends."),
+		unitId,
+		...optionalPoint,
+	}),
 };
+
+const recordId = uuid.describe("Made on the phone, and the same each time it is sent.");
+export const madeAt = time.describe("When, by the phone's clock.");
 
 export const recordSchema = z.discriminatedUnion(
 	"kind",
 	Object.entries(PAYLOADS).map(([kind, payload]) =>
-		z.object({ id: uuid, kind: z.literal(kind), at: time, payload }),
+		z.object({
+			id: recordId,
+			kind: z.literal(kind).describe("What the driver did."),
+			at: madeAt,
+			payload: payload.describe("The fields of this kind."),
+		}),
 	),
 	{
 		error: issue =>

@@ -11,10 +11,11 @@ import {
 	entity,
 	flag,
 	id,
-	name,
 	latitude,
 	longitude,
+	name,
 	oneOf,
+	optional,
 	point,
 	positive,
 	text,
@@ -24,93 +25,120 @@ import {
 	arrivalFields,
 	departureFields,
 	goodsLeftFields,
+	madeAt,
+	note,
+	ofRecord,
 	readRecord,
+	reasonCode,
 	recordSchema,
 	reopeningFields,
 	resultFields,
 	undoFields,
 } from "./records.js";
 
-const taskPlan = { id, required: flag.default(true), ...askedFields };
+const taskPlan = {
+	id: id.describe("Unique within the transport."),
+	required: flag.default(true).describe("The stop is not done without it."),
+	...askedFields,
+};
 
 const stopPlan = {
-	id,
-	seq: decimal(z.int()),
-	address: text,
+	id: id.describe("Unique within the transport."),
+	seq: decimal(z.int()).describe("Decides the order of the stops."),
+	address: text.describe("With no lat and lon, or at 0, 0, the app navigates by this."),
 	lat: latitude.optional(),
 	lon: longitude.optional(),
-	windowFrom: time.optional(),
-	windowTo: time.optional(),
-	kind: oneOf(["load", "unload"]).optional(),
-	name: name.optional(),
-	reference: name.optional(),
-	cargo: text.optional(),
-	customer: text.optional(),
-	language: name.optional(),
-	timeZone: name.optional(),
-	contactName: name.optional(),
-	contactPhone: name.optional(),
-	instructions: text.optional(),
+	windowFrom: optional(time, "The start of the booked window."),
+	windowTo: optional(time, "Its end."),
+	kind: optional(oneOf(["load", "unload"]), "Whether goods go on or off."),
+	name: optional(name, "The firm or site."),
+	reference: optional(name, "Its delivery-note number."),
+	cargo: optional(text, "Its goods, which the receiver signs for."),
+	customer: optional(text, "Whose goods these are. Default: the transport's."),
+	language: optional(
+		name,
+		"The signer's, as a BCP 47 tag. One that the app lacks means English.",
+	),
+	timeZone: optional(name, "An IANA name. The stop's times show in it."),
+	contactName: optional(name, "Whom to ask for."),
+	contactPhone: optional(name, "The number that the app dials."),
+	instructions: optional(text, "For the driver, at this stop."),
 };
 
 const transportPlan = {
-	id,
-	driverId: id,
-	vehicleId: id.optional(),
-	reference: name.optional(),
-	revision: decimal(z.int()).optional(),
-	offerRevision: decimal(z.int()).optional(),
+	id: id.describe("Your id for the transport."),
+	driverId: id.describe("Who has it now."),
+	vehicleId: optional(id, "The truck that is planned."),
+	reference: optional(name, "Its name for people."),
+	revision: optional(decimal(z.int()), "Raise it with each change of the plan."),
+	offerRevision: optional(
+		decimal(z.int()),
+		"The revision at which it was last offered. Earlier answers no longer count.",
+	),
 	carrier: z
 		.preprocess(lines => (Array.isArray(lines) ? lines.join("\n") : lines), text)
-		.optional(),
-	customer: text.optional(),
-	cargo: text.default(""),
-	notes: text.default(""),
-	createdAt: time.optional(),
-	routePolyline: z.string().default(""),
+		.optional()
+		.describe("Who issues the receipt: name and address, as lines."),
+	customer: optional(text, "Whose goods these are."),
+	cargo: text.default("").describe("The load, in words."),
+	notes: text.default("").describe("For the driver."),
+	createdAt: optional(time, "When it was first sent."),
+	routePolyline: z.string().default("").describe("The route, encoded at precision 5."),
 	speedCameras: atMost(
 		LIMITS.speedCameras,
 		"cameras",
-		z.array(entity({ ...point, limitKmh: decimal(positive).optional() })),
-	).default([]),
+		z.array(
+			entity({ ...point, limitKmh: optional(decimal(positive), "Its speed limit.") }),
+		),
+	)
+		.default([])
+		.describe("Truck navigation warns of these."),
 };
 
 const madeBy = {
-	driverId: id.optional(),
-	driverName: name.optional(),
-	earlierOffer: flag.optional(),
-	takenOver: flag.optional(),
-	late: oneOf(["withdrawn", "reassigned"]).optional(),
+	driverId: optional(id, "Who sent the record."),
+	driverName: optional(name, "Their name, if they are a former driver."),
+	earlierOffer: optional(flag, "It was made before the transport was last offered."),
+	takenOver: optional(flag, "It counts as the current driver's own."),
+	late: optional(
+		oneOf(["withdrawn", "reassigned"]),
+		"What had become of the transport when the record arrived.",
+	),
 };
+const made = { id: ofRecord, at: madeAt };
+const done = { id: ofRecord, doneAt: madeAt };
 const listOf = shape => z.array(entity(shape)).default([]);
 const results = listOf({
-	id,
-	doneAt: time,
+	...done,
 	...resultFields,
-	number: amount(z.number()).optional(),
+	number: optional(amount(z.number()), "As in the record."),
 	...madeBy,
 });
 
-const undos = listOf({ id, at: time, ...undoFields, ...madeBy });
+const undos = listOf({ ...made, ...undoFields, ...madeBy });
 
 const stopHistory = {
-	status: oneOf(["pending", "arrived", "done"]).default("pending"),
-	arrivedAt: time.optional(),
-	departedAt: time.optional(),
+	status: oneOf(["pending", "arrived", "done"])
+		.default("pending")
+		.describe("`done` is nothing left to do, and does not mean delivered."),
+	arrivedAt: optional(time, "The last attempt's arrival."),
+	departedAt: optional(time, "The last attempt's departure."),
 	visits: listOf({
-		id: id.optional(),
-		step: oneOf(["arrived", "departed"]),
-		at: time.optional(),
+		id: ofRecord.optional(),
+		step: oneOf(["arrived", "departed"]).describe("Which of the two it is."),
+		at: madeAt.optional(),
 		...arrivalFields,
 		...departureFields,
 		...madeBy,
-	}),
-	undos,
-	takeBacks: undos,
-	reopenings: listOf({ id, at: time, ...reopeningFields, ...madeBy }),
-	damages: results,
-	extras: results,
-	goodsLeft: listOf({ id, doneAt: time, ...goodsLeftFields, ...madeBy }),
+	}).describe("stop.arrived and stop.departed."),
+	undos: undos.describe("Undone arrivals and departures."),
+	takeBacks: undos.describe("stop.undone with the step `result`."),
+	reopenings: listOf({ ...made, ...reopeningFields, ...madeBy }).describe(
+		"stop.reopened.",
+	),
+	damages: results.describe("damage.reported."),
+	extras: results.describe("label.added."),
+	goodsLeft: listOf({ ...done, ...goodsLeftFields, ...madeBy }).describe("goods.left."),
 };
 
 // A record that a service took, and this app would not make, must not hide its transport.
@@ -121,23 +149,27 @@ const offPlan = z.preprocess(
 );
 
 const transportHistory = {
-	status: oneOf(["new", "accepted", "rejected", "in_progress", "done"]).default("new"),
-	rejectReason: text.optional(),
-	withdrawnAt: time.optional(),
-	offPlan: offPlan.default([]),
+	status: oneOf(["new", "accepted", "rejected", "in_progress", "done"])
+		.default("new")
+		.describe("Leave it out if you hand records back. `done` closes the transport."),
+	rejectReason: optional(text, "Why it was rejected."),
+	withdrawnAt: optional(time, "When it was taken from this driver."),
+	offPlan: offPlan.default([]).describe("Whole records for what the plan no longer has."),
 	decisions: z
 		.array(
 			entity({
-				id: id.optional(),
-				at: time.optional(),
-				status: oneOf(["accepted", "rejected"]),
-				reason: text.optional(),
-				reasonCode: name.optional(),
-				revision: decimal(z.int()).optional(),
+				id: ofRecord.optional(),
+				at: madeAt.optional(),
+				status: oneOf(["accepted", "rejected"]).describe("The answer."),
+				reason: optional(text, "Why it was rejected."),
+				reasonCode,
+				note,
+				revision: optional(decimal(z.int()), "The one that was answered."),
 				...madeBy,
 			}),
 		)
-		.optional(),
+		.optional()
+		.describe("The drivers' answers."),
 };
 
 const refuseRepeatedIds = ({ stops }, context) => {
@@ -165,7 +197,9 @@ const checkedAndOrdered = schema =>
 
 const stopWith = (ofStop, ofTask) => {
 	const task = entity({ ...taskPlan, ...ofTask });
-	const tasks = atMost(LIMITS.tasksPerStop, "tasks", z.array(task)).default([]);
+	const tasks = atMost(LIMITS.tasksPerStop, "tasks", z.array(task))
+		.default([])
+		.describe("What to do there.");
 	return entity({ ...stopPlan, ...ofStop, tasks });
 };
 
@@ -174,7 +208,7 @@ const transportWith = (stop, ofTransport) => {
 	return entity({
 		...transportPlan,
 		...ofTransport,
-		stops: atMost(LIMITS.stopsPerTransport, "stops", stops),
+		stops: atMost(LIMITS.stopsPerTransport, "stops", stops).describe("In any order."),
 	});
 };
 
@@ -188,7 +222,9 @@ const plannedStop = stopWith({
 /** What the dispatcher owns. Statuses and results in the input are dropped. */
 export const planSchema = checkedAndOrdered(transportWith(plannedStop));
 
-const workedStop = stopWith(stopHistory, { results });
+const workedStop = stopWith(stopHistory, {
+	results: results.describe("Its task.result records."),
+});
 
 /** A plan with what has happened so far, read into the form that `applyRecords` takes. */
 export const transportSchema = checkedAndOrdered(
@@ -206,4 +242,7 @@ export function* readTransportInSteps(input) {
 }
 
 /** All that a driver is told of a transport that is no longer theirs. */
-export const withdrawalSchema = entity({ id, withdrawnAt: time });
+export const withdrawalSchema = entity({
+	id: id.describe("The transport's id."),
+	withdrawnAt: time.describe("When it was taken from this driver."),
+});

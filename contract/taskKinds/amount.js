@@ -1,6 +1,5 @@
-import { z } from "zod";
 import { LIMITS } from "../limits.js";
-import { amount, name, positive } from "../schemas/fields.js";
+import { amount, name, notNegative, optional, positive } from "../schemas/fields.js";
 import { isNone } from "../vocabulary.js";
 
 // With the codes of UN/ECE Recommendation 20, which other systems write.
@@ -53,9 +52,9 @@ export const numberIn = result => result.number ?? (isNone(result) ? 0 : undefin
 export const quantity = {
 	icon: "layers-outline",
 	fields: {
-		expectedNumber: amount(positive).optional(),
-		tolerance: amount(z.number().nonnegative("must not be negative")).optional(),
-		unit: name.optional(),
+		expectedNumber: optional(amount(positive), "The planned quantity or weight."),
+		tolerance: optional(amount(notNegative), "How far off it may be and still be clean."),
+		unit: optional(name, "Of an amount or reading. A weight's default is kg."),
 	},
 	isGoods: true,
 	problem: (asked, result) => {

@@ -1,11 +1,13 @@
 import { codesMatch } from "../codes/codesMatch.js";
-import { text } from "../schemas/fields.js";
+import { optional, text } from "../schemas/fields.js";
 
 export const isLabel = ({ kind }) => kind === "barcode";
 
 export const barcode = {
 	icon: "barcode-outline",
-	fields: { expectedCode: text.optional() },
+	fields: {
+		expectedCode: optional(text, "The right label or text. Another is a problem."),
+	},
 	isGoods: true,
 	problem: ({ expectedCode }, { value, mismatch, symbology }) =>
 		mismatch || (expectedCode && value && !codesMatch(expectedCode, value, symbology))

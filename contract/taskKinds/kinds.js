@@ -1,6 +1,6 @@
 import { pick } from "es-toolkit";
 import { codesMatch } from "../codes/codesMatch.js";
-import { flag, name, word } from "../schemas/fields.js";
+import { flag, name, optional, word } from "../schemas/fields.js";
 import { quantity, weight } from "./amount.js";
 import { barcode } from "./barcode.js";
 import { choice } from "./choice.js";
@@ -41,10 +41,12 @@ export const rulesOf = ({ kind }) => KINDS.get(kind) ?? UNKNOWN;
 
 export const askedFields = Object.assign(
 	{
-		kind: word(name),
-		label: name.optional(),
-		signerLabel: name.optional(),
-		internal: flag.optional(),
+		kind: word(name).describe(
+			`${[...KINDS.keys()].join(", ")}. Any other can only be blocked.`,
+		),
+		label: optional(name, "Its name for the driver."),
+		signerLabel: optional(name, "Its name for the signer. Default: label."),
+		internal: optional(flag, "Keeps it off the statement and the receipt."),
 	},
 	...[...KINDS.values()].map(({ fields }) => fields),
 );

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
-import { amount, name } from "../schemas/fields.js";
+import { amount, optional } from "../schemas/fields.js";
+import { quantity } from "./amount.js";
 
 export const isOutOfBounds = ({ min = -Infinity, max = Infinity }, number) =>
 	number < min || number > max;
@@ -8,9 +9,9 @@ export const isOutOfBounds = ({ min = -Infinity, max = Infinity }, number) =>
 export const reading = {
 	icon: "thermometer-outline",
 	fields: {
-		unit: name.optional(),
-		min: amount(z.number()).optional(),
-		max: amount(z.number()).optional(),
+		unit: quantity.fields.unit,
+		min: optional(amount(z.number()), "A reading below this is a problem."),
+		max: optional(amount(z.number()), "A reading above this is a problem."),
 	},
 	problem: (asked, { number }) => (isOutOfBounds(asked, number) ? "bounds" : undefined),
 	numberFault: (_asked, number) =>
