@@ -1,4 +1,6 @@
 import { Linking, Platform, Share } from "react-native";
+import { hasPosition } from "../../contract/rules/place.js";
+import { numberToDial } from "../utils/rules/phoneNumber.js";
 
 // encodeURIComponent leaves brackets, which would end a geo: link's label.
 const asText = text =>
@@ -6,9 +8,23 @@ const asText = text =>
 
 const point = ({ lat, lon }) => `${Number(lat).toFixed(6)},${Number(lon).toFixed(6)}`;
 
+/** A target is `{lat, lon, label, address}`. With no position, maps look for its address. */
+const destination = target =>
+	hasPosition(target) ? point(target) : asText(target.address);
+
 const geoLink = target =>
-	`geo:${point(target)}?q=${point(target)}${target.label ? `(${asText(target.label)})` : ""}`;
-const webLink = target => `https://www.openstreetmap.org/directions?to=${point(target)}`;
+	hasPosition(target)
+		? `geo:${point(target)}?q=${point(target)}${target.label ? `(${asText(target.label)})` : ""}`
+		: `geo:0,0?q=${destination(target)}`;
+
+const webLink = target =>
+	`https://www.openstreetmap.org/${hasPosition(target) ? "directions?to" : "search?query"}=${destination(target)}`;
+
+// `ll` alone only centres the map. With it, `q` names a pin there.
+const appleLink = target =>
+	hasPosition(target)
+		? `https://maps.apple.com/?ll=${point(target)}&q=${asText(target.label || point(target))}`
+		: `https://maps.apple.com/?q=${destination(target)}`;
 
 const open = url => Linking.openURL(url);
 
@@ -27,9 +43,9 @@ const firstThatOpens = async attempts => {
 export const openMaps = target =>
 	firstThatOpens([
 		...Platform.select({
-			ios: [() => open(`maps://?daddr=${point(target)}&dirflg=d`)],
+			ios: [() => open(`maps://?daddr=${destination(target)}&dirflg=d`)],
 			android: [
-				() => open(`google.navigation:q=${point(target)}`),
+				() => open(`google.navigation:q=${destination(target)}`),
 				() => open(geoLink(target)),
 			],
 			default: [],
@@ -39,24 +55,20 @@ export const openMaps = target =>
 
 /** On Android navigation apps answer to geo:, and most are missing from the share sheet. */
 export const shareTarget = target => {
-	const message = [target.label, point(target)].filter(Boolean).join("\n");
-	const url = `https://maps.apple.com/?ll=${point(target)}`;
+	const where = hasPosition(target) ? point(target) : target.address;
+	const message = [...new Set([target.label, where])].filter(Boolean).join("\n");
 	return firstThatOpens(
 		Platform.select({
-			ios: [() => Share.share({ message, url })],
+			ios: [() => Share.share({ message, url: appleLink(target) })],
 			android: [() => open(geoLink(target)), () => Share.share({ message })],
 			default: [() => Share.share({ message }), () => open(webLink(target))],
 		}),
 	);
 };
 
-/** Dials the first number in the text, and never a service code such as `*#06#`. */
-export const callNumber = async text => {
-	const [written = ""] = String(text).match(/\+?\d[\d\s()./-]*/) ?? [];
-	const number = written
-		.replace(/^((?:\+|00)[\d\s)]+)\(0\)/, "$1")
-		.replace(/[^\d+]/g, "");
-	return number.length >= 3 && firstThatOpens([() => open(`tel:${number}`)]);
+export const callNumber = async contact => {
+	const number = numberToDial(contact);
+	return Boolean(number) && firstThatOpens([() => open(`tel:${number}`)]);
 };
 
 export const openAppSettings = () => firstThatOpens([() => Linking.openSettings()]);

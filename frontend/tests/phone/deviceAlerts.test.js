@@ -63,7 +63,18 @@ test("a target's label stays text", async () => {
 	expect(phone.opened[0].url).toBe(
 		isAndroid
 			? "geo:52.500000,-0.000000?q=52.500000,-0.000000(Gate%20%28B%29%20%26%20q%3Devil%231)"
-			: "https://maps.apple.com/?ll=52.500000,-0.000000",
+			: "https://maps.apple.com/?ll=52.500000,-0.000000&q=Gate%20%28B%29%20%26%20q%3Devil%231",
+	);
+});
+
+test.each([{}, { lat: 0, lon: 0 }])("a stop at %j is found by its address", async at => {
+	const target = { ...at, label: "Shop", address: "Quay 4 & 5" };
+	await openMaps(target);
+	await shareTarget(target);
+	expect(phone.opened.map(({ url }) => url.replace("Quay%204%20%26%205", "…"))).toEqual(
+		isAndroid
+			? ["google.navigation:q=…", "geo:0,0?q=…"]
+			: ["maps://?daddr=…&dirflg=d", "https://maps.apple.com/?q=…"],
 	);
 });
 

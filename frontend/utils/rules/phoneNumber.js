@@ -1,0 +1,39 @@
+import { plainText } from "../../../contract/codes/plainText.js";
+
+/*
+ * A plan does not say which country a number is in, and a numbering plan that is guessed turns
+ * a right number into a wrong one. So the digits stay as they are written.
+ */
+
+const OPENING_HOURS =
+	/\b\d\d?(?:[:.]\d\d)?(?: ?- ?\d\d?(?:[:.]\d\d)?)? ?(?:uhr|uur|h|[ap]m)\b|\b\d\d?:\d\d\b|\b24\/7\b/gi;
+const UNDIALLED_ZERO = /((?:\+|\b00)[\d )]+)\(0\)/g;
+const RUN = /\+?\d[\d ()./-]*/g;
+const SHORTEST = 6;
+const LONGEST = 15;
+const LONGEST_AREA_CODE = 6;
+
+// A country's prefix is not counted, so that `+49 33203` is still an area code.
+const lengthOf = number => number.replace(/^(?:\+|00)\d\d/, "0").length;
+
+/** Digit groups belong together until a mark, or their sheer length, shows a second number. */
+const firstIn = run => {
+	const isSeveral = run.replace(/^00|\D/g, "").length > LONGEST;
+	let number = "";
+	for (const [, gap, group] of run.matchAll(/([^\d+]*)(\+?\d+)/g)) {
+		const isMarked = /[/(]/.test(gap) && lengthOf(number) > LONGEST_AREA_CODE;
+		const isNext = isSeveral && lengthOf(number) > 8 && /^0|\d{7}/.test(group);
+		if (isMarked || isNext) break;
+		number += group;
+	}
+	return number;
+};
+
+/** The first whole number in a contact's text, and never a service code such as `*#06#`. */
+export const numberToDial = contact => {
+	const text = plainText(contact).replace(UNDIALLED_ZERO, "$1");
+	if (/^\d{3,5}$/.test(text)) return text;
+	return (text.replace(OPENING_HOURS, ";").match(RUN) ?? [])
+		.map(firstIn)
+		.find(number => number.length >= SHORTEST && lengthOf(number) <= LONGEST);
+};
