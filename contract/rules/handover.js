@@ -1,7 +1,7 @@
 import { attemptKeyOf, attemptsAt, currentAttempt } from "../apply/attempts.js";
 import { REASON } from "../vocabulary.js";
 import { attemptPlace } from "./place.js";
-import { isOpen, signaturesOf } from "./results.js";
+import { isOpen, signaturesAt } from "./results.js";
 
 /* Whether an attempt got as far as handing goods over. */
 
@@ -19,6 +19,12 @@ export const isFailing = reasonCode => FAILING.has(reasonCode);
 /** Whether the driver's last word is that the stop could not be served. */
 export const isClosed = stop => stop.problems.some(({ kind }) => kind === "closed");
 
+const firstResult = ({ tasks }, fits) => {
+	for (const { results } of tasks)
+		for (const result of results) if (fits(result)) return result;
+	return undefined;
+};
+
 /** The code of why an attempt failed: it was closed, or left with tasks open for a failing reason. */
 export const failureOf = (stop, { leaving, departures }) => {
 	if (!leaving) return undefined;
@@ -29,7 +35,7 @@ export const failureOf = (stop, { leaving, departures }) => {
 		onSite.has(departureId) &&
 		isFailing(reasonCode) &&
 		voided === "reopened";
-	return stop.tasks.flatMap(task => task.results.filter(failsIt))[0]?.reasonCode;
+	return firstResult(stop, failsIt)?.reasonCode;
 };
 
 /**
@@ -46,17 +52,19 @@ export const handoversAt = (stop, { asSigned } = {}) => {
 	const attempts = attemptsAt(stop);
 	const currentKey = currentAttempt(stop, attempts)?.key;
 	const signedKeys = new Set(
-		stop.tasks.flatMap(signaturesOf).map(result => attemptKeyOf(stop, result)),
+		signaturesAt(stop).map(result => attemptKeyOf(stop, result)),
 	);
-	const required = stop.tasks.filter(task => task.required);
-	const isAllDone = required.length > 0 && !required.some(isOpen);
+	const isAllDone = () => {
+		const required = stop.tasks.filter(task => task.required);
+		return required.length > 0 && !required.some(isOpen);
+	};
 
 	const judged = attempts.map(attempt => {
 		const isCurrent = attempt.key === currentKey;
 		const isLoad = attemptPlace(stop, attempt).kind === "load";
 		const failure = failureOf(stop, attempt);
 		const hasEnded =
-			attempt.departure || (isCurrent && (isAllDone || stop.closedByDispatch));
+			attempt.departure || (isCurrent && (isAllDone() || stop.closedByDispatch));
 		const isServed = Boolean(
 			signedKeys.has(attempt.key) || (isCurrent && asSigned) || (hasEnded && !failure),
 		);

@@ -1,43 +1,74 @@
+import { group } from "d3-array";
 import { codesMatch, gs1KeysOf } from "../codes/codesMatch.js";
 import { normaliseCode } from "../vocabulary.js";
 import { isHandedOver, linesAt } from "./lines.js";
 
-const PLAIN = /^(?:\d{18}|[A-Z]+-?\d{0,7})$/;
-
-// Equal for codes that may match, so that none is compared with all the others.
-const shelfOf = code =>
-	PLAIN.test(code) ? code : (gs1KeysOf(code)[0] ?? normaliseCode(code));
-
 // A pallet that came in another's place may still be asked for by that one's code.
-const codesOf = ({ code, result, task }) => {
-	const expected = (result?.asked ?? task)?.expectedCode;
-	return expected && expected !== code ? [code, expected] : [code];
+const askedCode = line => line.expectedCode ?? line.code;
+
+const ALREADY_PLAIN = /^(?:\d{18}|[A-Z]+-\d+)$/;
+
+const shelves = new WeakMap();
+
+/** Equal for the spellings of one code, so that none is compared with all the others. */
+const shelfOf = ({ line }) => {
+	const code = askedCode(line);
+	if (ALREADY_PLAIN.test(code)) return code;
+	if (!shelves.has(line)) shelves.set(line, gs1KeysOf(code)[0] ?? normaliseCode(code));
+	return shelves.get(line);
 };
 
-const isSame = (a, b) => a === b || codesMatch(a, b) || codesMatch(b, a);
+const isSameCode = (a, b) => codesMatch(a, b) || codesMatch(b, a);
+
+const append = (map, key, value) => map.get(key)?.push(value) ?? map.set(key, [value]);
+
+const SOURCES = { loaded: 0, refused: 1, notLoaded: 2 };
+
+/** Of the labels that wait, a delivery takes one that was loaded for it before one that another refused. */
+const bestOf = (labels, fits) => {
+	let best;
+	for (const label of labels ?? []) {
+		if (label.next || !(label.source < (best?.source ?? Infinity)) || !fits(label))
+			continue;
+		best = label;
+		if (best.source === SOURCES.loaded) break;
+	}
+	return best;
+};
+
+const always = () => true;
 
 /** Labels that wait for a later stop. One code may be on several, and each is taken once. */
 const createPool = () => {
-	const shelves = new Map();
+	const byCode = new Map();
+	let waiting = 0;
+	// Reading a code is slow, so that waits for one which is not there to the letter.
+	let byShelf;
+
+	const spelledOtherwise = label => {
+		byShelf ??= group(
+			[...byCode.values()].flat().filter(({ next }) => !next),
+			shelfOf,
+		);
+		const code = askedCode(label.line);
+		return bestOf(byShelf.get(shelfOf(label)), ({ line }) =>
+			isSameCode(askedCode(line), code),
+		);
+	};
+
 	return {
-		add: label => {
-			for (const code of codesOf(label.line)) {
-				const key = shelfOf(code);
-				if (!shelves.has(key)) shelves.set(key, new Set());
-				shelves.get(key).add({ code, label });
-			}
+		add: (label, source) => {
+			label.source = source;
+			waiting++;
+			append(byCode, label.line.code, label);
+			if (byShelf) append(byShelf, shelfOf(label), label);
 		},
-		take: (line, by) => {
-			if (shelves.size === 0) return undefined;
-			for (const code of codesOf(line)) {
-				const shelf = shelves.get(shelfOf(code)) ?? [];
-				for (const shelved of shelf) {
-					if (!shelved.label.next && !isSame(shelved.code, code)) continue;
-					shelf.delete(shelved);
-					if (!shelved.label.next) return Object.assign(shelved.label, { next: by });
-				}
-			}
-			return undefined;
+		takeFor: label => {
+			if (waiting === 0) return;
+			label.from = bestOf(byCode.get(label.line.code), always) ?? spelledOtherwise(label);
+			if (!label.from) return;
+			label.from.next = label;
+			waiting--;
 		},
 	};
 };
@@ -49,29 +80,22 @@ const createPool = () => {
  */
 export const followLabels = legs => {
 	const labels = new Map();
-	const [loaded, refused, notLoaded] = [createPool(), createPool(), createPool()];
-	const follow = (stops, step) => {
-		for (const stop of stops)
-			for (const line of linesAt(stop)) {
-				if (!line.isLabel) continue;
-				const label = { stop, line };
-				labels.set(line, label);
-				if (line.code) step(label);
-			}
+	const pool = createPool();
+	const follow = (stop, isLoad) => {
+		for (const line of linesAt(stop)) {
+			if (!line.isLabel) continue;
+			const label = { stop, line, isLoad };
+			labels.set(line, label);
+			if (!line.code) continue;
+			if (isLoad)
+				pool.add(label, isHandedOver(line) ? SOURCES.loaded : SOURCES.notLoaded);
+			else pool.takeFor(label);
+			if (line.stays > 0 && line.isShort) pool.add(label, SOURCES.refused);
+		}
 	};
 	for (const { loads, deliveries } of legs) {
-		follow(loads, label => {
-			label.isLoad = true;
-			(isHandedOver(label.line) ? loaded : notLoaded).add(label);
-		});
-		follow(deliveries, label => {
-			const { line } = label;
-			label.from =
-				loaded.take(line, label) ??
-				refused.take(line, label) ??
-				notLoaded.take(line, label);
-			if (line.stays > 0 && line.isShort) refused.add(label);
-		});
+		for (const stop of loads) follow(stop, true);
+		for (const stop of deliveries) follow(stop, false);
 	}
 	return labels;
 };

@@ -71,29 +71,41 @@ const shortfallOf = (asked, result, attempt) => {
 	return { fate: "other", isShort: isCountedShort };
 };
 
+const count = (line, amount, { fate, stays, isShort }, beyondPlan = 0) => {
+	if (amount + beyondPlan <= 0) return;
+	line[fate] = tidy(line[fate] + amount);
+	if (stays && !line.isLoad) line.stays = tidy(line.stays + amount + beyondPlan);
+	line.isShort ||= Boolean(isShort);
+};
+
+const codeOf = (finding, { expectedCode }) => {
+	const value = finding.result?.value;
+	if (!value || value === expectedCode) return expectedCode;
+	return expectedCode ? (standInOf(finding) ?? expectedCode) : printableCode(value);
+};
+
 const lineOf = (finding, stop, handovers) => {
 	const { task, result } = finding;
+	const { current, attempts } = handovers;
 	const asked = result ? askedIn(finding) : task;
-	const attempt = (result && handovers.attemptOf(result)) ?? handovers.current;
+	const isRepeated = attempts.length > 1;
+	const attempt = (isRepeated && result && handovers.attemptOf(result)) || current;
 	const label = isLabel(asked);
-	const before =
-		task?.results.length > 0 ? handedOverBefore(task, attempt, handovers) : 0;
+	const before = isRepeated && task ? handedOverBefore(task, attempt, handovers) : 0;
 	const found = result ? identifiedBy(asked, result) : 0;
-	const passes = result && attempt?.passes(task?.id ?? result.id);
-	const total = passes && found > 0 ? found : before;
-	const planned = label
-		? Number(Boolean(task))
-		: (asked.expectedNumber ?? (found || total));
-	const handedOver = Math.min(total, planned);
-	const code =
-		label && ((result && standInOf(finding)) ?? asked.expectedCode ?? result?.value);
+	const passes = found > 0 && attempt?.passes(task?.id ?? result.id);
+	const total = passes ? found : before;
+	const planned = label ? (task ? 1 : 0) : (asked.expectedNumber ?? (found || total));
+	const handedOver = total < planned ? total : planned;
 	const line = {
 		task,
 		result,
 		taskId: task?.id,
 		isLabel: label,
+		isLoad: attempt ? attempt.isLoad : stop.kind === "load",
 		isWeighed: !label && isWeighed(asked),
-		code: code ? printableCode(code) : undefined,
+		code: label ? codeOf(finding, asked) : undefined,
+		expectedCode: asked.expectedCode,
 		unit: label
 			? undefined
 			: unitOf({ kind: asked.kind, unit: result?.unit ?? asked.unit }),
@@ -103,34 +115,28 @@ const lineOf = (finding, stop, handovers) => {
 		missing: 0,
 		other: 0,
 		open: 0,
-		extra: tidy(total - handedOver),
+		extra: total > planned ? tidy(total - planned) : 0,
 		damaged:
 			passes && result.reasonCode === REASON.damaged
 				? tidy(found - (label ? 0 : (numberIn(result) ?? 0)))
 				: 0,
-		before: attempt === handovers.current ? Math.min(before, total) : total,
+		before: attempt === current && before < total ? before : total,
 		stays: 0,
 		isShort: false,
 		notLoaded: result?.reasonCode === REASON.notLoaded,
 	};
-	const isLoad = attempt ? attempt.isLoad : stop.kind === "load";
-	const settle = (amount, { fate, stays, isShort }, beyondPlan = 0) => {
-		if (amount + beyondPlan <= 0) return;
-		line[fate] = tidy(line[fate] + amount);
-		if (stays && !isLoad) line.stays = tidy(line.stays + amount + beyondPlan);
-		line.isShort ||= Boolean(isShort);
-	};
+	if (passes && handedOver === planned) return line;
 
 	const fate = fateOfUnpassed(attempt);
 	const unpassed = { fate, stays: true, isShort: fate !== "open" };
 	if (result) {
 		const seen = Math.max(Math.min(found, planned), handedOver);
-		settle(seen - handedOver, unpassed, Math.max(found - seen - line.extra, 0));
-		settle(planned - seen, shortfallOf(asked, result, attempt));
+		count(line, seen - handedOver, unpassed, Math.max(found - seen - line.extra, 0));
+		count(line, planned - seen, shortfallOf(asked, result, attempt));
 	} else {
 		// Goods whose task was optional went with the rest.
 		const isSkipped = !task.required && (attempt?.isServed || stop.closedByDispatch);
-		settle(planned - handedOver, isSkipped ? { fate: "open" } : unpassed);
+		count(line, planned - handedOver, isSkipped ? { fate: "open" } : unpassed);
 	}
 	return line;
 };
@@ -139,20 +145,17 @@ const lineOf = (finding, stop, handovers) => {
 const outlastsItsTask = ({ voided, reasonCode }) =>
 	voided === "planChanged" && reasonCode === REASON.refused;
 
-const goodsFindingsOf = task => {
-	const result = currentResult(task);
-	return [
-		...task.results.filter(outlastsItsTask).map(earlier => ({ task, result: earlier })),
-		{ task, result },
-	].filter(finding => rulesOf(finding.result ? askedIn(finding) : task).isGoods);
-};
-
 const readLines = (stop, options) => {
 	const handovers = handoversAt(stop, options);
-	return [
-		...stop.tasks.flatMap(goodsFindingsOf),
-		...standingResults(stop.extras).map(result => ({ result, isExtra: true })),
-	].map(finding => lineOf(finding, stop, handovers));
+	const lines = [];
+	const add = finding => lines.push(lineOf(finding, stop, handovers));
+	for (const task of stop.tasks) {
+		for (const result of task.results) if (outlastsItsTask(result)) add({ task, result });
+		const result = currentResult(task);
+		if (rulesOf(result?.asked ?? task).isGoods) add({ task, result });
+	}
+	for (const result of standingResults(stop.extras)) add({ result, isExtra: true });
+	return lines;
 };
 
 const remembered = new WeakMap();

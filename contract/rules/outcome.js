@@ -1,6 +1,5 @@
 import { group } from "d3-array";
 import { omit, pick, pickBy, sortBy, sumBy, uniq } from "es-toolkit";
-import { byTime } from "../apply/order.js";
 import { definedFields } from "../definedFields.js";
 import { isSignature } from "../taskKinds/signature.js";
 import { rulesOf } from "../taskKinds/kinds.js";
@@ -9,7 +8,7 @@ import { handoversAt, wasServed } from "./handover.js";
 import { isHandedOver, linesAt, tidy } from "./lines.js";
 import { attemptPlace, visitedPlace } from "./place.js";
 import { recordedStops, withOffPlanWork } from "./recordedStops.js";
-import { askedIn, findingsAt, signaturesOf, standingResults } from "./results.js";
+import { askedIn, findingsAt, signaturesAt, standingResults } from "./results.js";
 import { timeOnSite } from "./timeOnSite.js";
 
 const ALWAYS_GIVEN = ["planned", "handedOver", "refused", "missing"];
@@ -123,7 +122,7 @@ export const outcomeOf = (transport, planned, statuses = []) => {
 	const place = attemptPlace(stop, current);
 	const lines = linesAt(stop);
 	const findings = findingsAt(stop);
-	const signatures = stop.tasks.flatMap(signaturesOf).sort(byTime("doneAt"));
+	const signatures = signaturesAt(stop);
 	const leavings = standingResults(stop.goodsLeft ?? []);
 	const isAnswer = finding => {
 		const asked = askedIn(finding);

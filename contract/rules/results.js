@@ -1,4 +1,5 @@
 import { isEqual } from "es-toolkit";
+import { byTime } from "../apply/order.js";
 import { codesMatch, printableCode } from "../codes/codesMatch.js";
 import { isLabel } from "../taskKinds/barcode.js";
 import { answers, rulesOf, TASK } from "../taskKinds/kinds.js";
@@ -88,12 +89,20 @@ export const findingsAt = stop => findingsAmong(stop, standingResults);
 /** Like `findingsAt`, with the results that no longer count. */
 export const everyFinding = stop => findingsAmong(stop, results => results);
 
+const isSigned = (task, result) =>
+	isSignature(result.asked ?? task) && !result.voided && !result.blockedReason;
+
 /** The signatures that stand for a task, one for each attempt that had one. */
-export const signaturesOf = task =>
-	task.results.filter(
-		result =>
-			!result.voided && !result.blockedReason && isSignature(result.asked ?? task),
-	);
+export const signaturesOf = task => task.results.filter(result => isSigned(task, result));
+
+/** Oldest first. */
+export const signaturesAt = stop => {
+	const signatures = [];
+	for (const task of stop.tasks)
+		for (const result of task.results)
+			if (isSigned(task, result)) signatures.push(result);
+	return signatures.sort(byTime("doneAt"));
+};
 
 const SAID = [
 	"value",
