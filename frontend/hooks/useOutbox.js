@@ -1,10 +1,10 @@
 import { useSelector } from "react-redux";
 import {
 	selectCountsLeftBehind,
-	selectDelivery,
-	selectFileDelivery,
+	selectSyncState,
+	selectFileSyncState,
 	selectOutboxCounts,
-	selectOutboxEntries,
+	selectUnsent,
 	selectSetAsideCount,
 } from "../store/selectors/outboxSelectors.js";
 import { retryFailed, sendNow, setAside } from "../store/thunks/recordThunks.js";
@@ -13,10 +13,11 @@ import { useVerbs } from "./useVerbs.js";
 const VERBS = { sendNow, retryFailed, setAside };
 
 /** "pending", "failed", "aside" or "sent", for `{recordId}` or `{transportId, stopId?, taskId?}`. */
-export const useDelivery = subject =>
-	useSelector(state => selectDelivery(state, subject));
+export const useSyncState = subject =>
+	useSelector(state => selectSyncState(state, subject));
 
-export const useFileDelivery = id => useSelector(state => selectFileDelivery(state, id));
+export const useFileSyncState = id =>
+	useSelector(state => selectFileSyncState(state, id));
 
 /** Undefined until the file's upload has begun. */
 export const usePercentSent = id => useSelector(state => state.outbox.percentSent[id]);
@@ -30,7 +31,7 @@ export const useCountsLeftBehind = () => useSelector(selectCountsLeftBehind);
 
 export const useOutbox = () => ({
 	...useVerbs(VERBS),
-	entries: useSelector(selectOutboxEntries),
+	entries: useSelector(selectUnsent),
 	waitingReason: useSelector(state => state.outbox.waitingReason),
 });
 

@@ -12,8 +12,8 @@ import {
 import { SENT_TABLES, sentReducer } from "../store/slices/sentSlice.js";
 import { sessionReducer } from "../store/slices/sessionSlice.js";
 import { SETTING_NAMES, settingsReducer } from "../store/slices/settingsSlice.js";
+import { FROM_FORMAT_1 } from "../sync/storage/migrations.js";
 import { createRowStorage } from "../sync/storage/rowStorage.js";
-import { FROM_FORMAT_1 } from "./migrations.js";
 
 // Stored in each slice's `_persist` row. Raise it, with a migration, when a row changes shape.
 export const FORMAT_VERSION = 2;

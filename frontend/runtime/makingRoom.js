@@ -1,5 +1,5 @@
 import { outboxActions } from "../store/slices/outboxSlice.js";
-import { isSentRow } from "../store/slices/positionRows.js";
+import { isSentRow } from "../sync/storage/positionRows.js";
 import { isStorageFull } from "../utils/words/saveFailure.js";
 
 /** A commit that tries once more on a full phone, if `makeRoom` answers that it has freed any. */

@@ -12,14 +12,14 @@ import { Sheet } from "../components/Sheet.js";
 import { SyncMark } from "../components/stop/SyncMark.js";
 import { Text } from "../components/Text.js";
 import { usePhoneNow } from "../hooks/useNow.js";
-import { useDelivery } from "../hooks/useOutbox.js";
+import { useSyncState } from "../hooks/useOutbox.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { ROUTE } from "../utils/routes.js";
 import { DAYS_BACK, describeSpan, statusesOn } from "../utils/rules/activityRules.js";
 
 const StatusRow = ({ status, day, onEdit, onLocked, first, last }) => {
 	const recordId = status.partOf ?? status.id;
-	const isUnsent = useDelivery({ recordId }) !== "sent";
+	const isUnsent = useSyncState({ recordId }) !== "sent";
 	return (
 		<Row
 			{...activityLook(status.activity)}

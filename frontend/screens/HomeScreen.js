@@ -73,9 +73,9 @@ const Work = ({ now }) => {
 const LeftOvers = ({ now }) => <OnBoard left={leftOvers(useTransports(), now)} />;
 
 const OutboxRow = props => {
-	const { delivery, title, detail } = describeOutbox(useOutboxCounts());
-	const { icon, tone } = SYNC_MARKS[delivery];
-	const isNotAll = useUnsavedWork().length > 0 && delivery === "sent";
+	const { syncState, title, detail } = describeOutbox(useOutboxCounts());
+	const { icon, tone } = SYNC_MARKS[syncState];
+	const isNotAll = useUnsavedWork().length > 0 && syncState === "sent";
 	return (
 		<Row
 			icon={icon}

@@ -1,6 +1,6 @@
 import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
-import { OutboxEntry } from "../components/day/OutboxEntry.js";
+import { OutboxCard } from "../components/day/OutboxCard.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { Frame, List } from "../components/Screen.js";
 import { useOutbox } from "../hooks/useOutbox.js";
@@ -9,8 +9,8 @@ import { useTransports } from "../hooks/useTransports.js";
 export const OutboxScreen = () => {
 	const { entries, waitingReason, sendNow, retryFailed, setAside } = useOutbox();
 	const transports = useTransports();
-	const [failed, waiting, aside] = ["failed", "pending", "aside"].map(delivery =>
-		entries.filter(entry => entry.delivery === delivery),
+	const [failed, waiting, aside] = ["failed", "pending", "aside"].map(syncState =>
+		entries.filter(entry => entry.syncState === syncState),
 	);
 
 	// Retry all sends what waits too.
@@ -27,9 +27,9 @@ export const OutboxScreen = () => {
 		<Frame footer={footer}>
 			<List
 				data={[...failed, ...waiting, ...aside]}
-				keyExtractor={entry => entry.record?.id ?? entry.delivery}
+				keyExtractor={entry => entry.record?.id ?? entry.syncState}
 				renderItem={({ item }) => (
-					<OutboxEntry
+					<OutboxCard
 						entry={item}
 						transports={transports}
 						onRetry={retryFailed}

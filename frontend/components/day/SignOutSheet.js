@@ -15,7 +15,7 @@ export const SignOutSheet = ({ onClose }) => {
 	const { isOffDuty, isShiftHere } = useShift();
 	const [choice, setChoice] = useState();
 	const offDuty = choice ?? isShiftHere;
-	const { delivery, title, detail } = describeOutbox(useOutboxCounts());
+	const { syncState, title, detail } = describeOutbox(useOutboxCounts());
 
 	// Another phone may have opened a status since the last fetch.
 	useEffect(() => {
@@ -42,7 +42,7 @@ export const SignOutSheet = ({ onClose }) => {
 					onChange={setChoice}
 				/>
 			)}
-			{(delivery === "pending" || delivery === "failed") && (
+			{(syncState === "pending" || syncState === "failed") && (
 				<Banner
 					title={title}
 					lines={[

@@ -1,4 +1,4 @@
-import { useDelivery } from "../../hooks/useOutbox.js";
+import { useSyncState } from "../../hooks/useOutbox.js";
 import { Badge } from "../Badge.js";
 
 // Not "delivered", which to a driver means the goods.
@@ -14,9 +14,9 @@ export const SYNC_MARKS = {
  * `hideIfSent` is for something of which nothing may have been recorded yet.
  */
 export const SyncMark = ({ hideIfSent, ...subject }) => {
-	const delivery = useDelivery(subject);
-	if (hideIfSent && delivery === "sent") return null;
+	const syncState = useSyncState(subject);
+	if (hideIfSent && syncState === "sent") return null;
 	const isAboutMany = !subject.recordId && !subject.taskId;
-	const words = delivery === "aside" && isAboutMany && { label: "Not all sent" };
-	return <Badge {...SYNC_MARKS[delivery]} {...words} />;
+	const words = syncState === "aside" && isAboutMany && { label: "Not all sent" };
+	return <Badge {...SYNC_MARKS[syncState]} {...words} />;
 };

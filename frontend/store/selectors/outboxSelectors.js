@@ -3,16 +3,16 @@ import { group } from "d3-array";
 import { applyRecords, LIST_OF_KIND } from "../../../contract/applyRecords.js";
 import { indexById } from "../../../contract/indexById.js";
 import { isDecision } from "../../../contract/vocabulary.js";
+import { countPositions, unsentRows } from "../../sync/storage/positionRows.js";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
 import {
-	deliveryOf,
-	deliveryOfPart,
+	syncStateOf,
+	syncStateOfPart,
 	failureOf,
-	recordOf,
-	savedItemsOf,
-	worseDelivery,
-} from "../slices/outboxItems.js";
-import { countPositions, unsentRows } from "../slices/positionRows.js";
+	onTheWire,
+	savedRecordsOf,
+	worseSyncState,
+} from "../slices/outboxRecords.js";
 import { sentEntriesOf } from "../slices/sentSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
 
@@ -23,27 +23,27 @@ const createListSelector = (inputs, pick) =>
 		memoizeOptions: { resultEqualityCheck: hasSameEntries },
 	});
 
-export const selectOwnItems = createListSelector(
+export const selectOwnRecords = createListSelector(
 	[state => state.outbox.items, state => state.outbox.unsavedIds, selectOwner],
-	(items, unsavedIds, owner) => savedItemsOf({ items, unsavedIds }, owner),
+	(items, unsavedIds, owner) => savedRecordsOf({ items, unsavedIds }, owner),
 );
 
-// Keyed by the payload, which stays the same object while the item's state changes.
+// Keyed by the payload, which stays the same object while the record's state changes.
 const records = new WeakMap();
-const stableRecordOf = item => {
-	if (!records.has(item.payload)) records.set(item.payload, recordOf(item));
-	return records.get(item.payload);
+const stableRecordOf = record => {
+	if (!records.has(record.payload)) records.set(record.payload, onTheWire(record));
+	return records.get(record.payload);
 };
 
 // A refused Accept or Reject did not happen: the driver must be able to decide again.
-const countsOnPhone = item =>
-	!item.fetchedAt && !(item.state === "failed" && isDecision(item));
+const countsOnPhone = record =>
+	!record.fetchedAt && !(record.state === "failed" && isDecision(record));
 
 /** The driver's records for one list that the phone's copy does not hold yet. */
 export const selectOwnRecordsFor = list =>
-	createListSelector([selectOwnItems], items =>
+	createListSelector([selectOwnRecords], items =>
 		items
-			.filter(item => LIST_OF_KIND[item.kind] === list && countsOnPhone(item))
+			.filter(record => LIST_OF_KIND[record.kind] === list && countsOnPhone(record))
 			.map(stableRecordOf),
 	);
 
@@ -60,8 +60,8 @@ export const createApplier = list => {
 	};
 };
 
-const selectUndelivered = createListSelector([selectOwnItems], items =>
-	items.filter(item => deliveryOf(item) !== "sent"),
+const selectUnsentRecords = createListSelector([selectOwnRecords], items =>
+	items.filter(record => syncStateOf(record) !== "sent"),
 );
 
 const subjectKey = ({ recordId, transportId, stopId, taskId }) =>
@@ -80,37 +80,37 @@ const subjectsOf = ({
 		: []),
 ];
 
-const selectDeliveries = createSelector([selectUndelivered], items => {
-	const deliveries = new Map();
-	for (const item of items) {
-		for (const key of subjectsOf(item).map(subjectKey)) {
-			deliveries.set(key, worseDelivery(deliveries.get(key), deliveryOf(item)));
+const selectSyncStates = createSelector([selectUnsentRecords], items => {
+	const syncStates = new Map();
+	for (const record of items) {
+		for (const key of subjectsOf(record).map(subjectKey)) {
+			syncStates.set(key, worseSyncState(syncStates.get(key), syncStateOf(record)));
 		}
 	}
-	return deliveries;
+	return syncStates;
 });
 
 /** "pending", "failed", "aside" or "sent", for a record or all that concerns a transport, stop or task. */
-export const selectDelivery = (state, subject) =>
-	selectDeliveries(state).get(subjectKey(subject)) ?? "sent";
+export const selectSyncState = (state, subject) =>
+	selectSyncStates(state).get(subjectKey(subject)) ?? "sent";
 
 export const selectUnsentPositionRows = createListSelector(
 	[state => state.outbox.positions, selectOwner],
 	(rows, owner) => unsentRows(rows).filter(row => row.owner === owner),
 );
 
-const having = (delivery, units, deliveryOfUnit) =>
-	units.filter(unit => deliveryOfUnit(unit) === delivery);
+const having = (syncState, units, deliveryOfUnit) =>
+	units.filter(unit => deliveryOfUnit(unit) === syncState);
 
 const countsOf = (items, rows) => ({
-	waiting: having("pending", items, deliveryOf).length,
-	failed: having("failed", items, deliveryOf).length,
-	waitingPositions: countPositions(having("pending", rows, deliveryOfPart)),
-	failedPositions: countPositions(having("failed", rows, deliveryOfPart)),
+	waiting: having("pending", items, syncStateOf).length,
+	failed: having("failed", items, syncStateOf).length,
+	waitingPositions: countPositions(having("pending", rows, syncStateOfPart)),
+	failedPositions: countPositions(having("failed", rows, syncStateOfPart)),
 });
 
 export const selectOutboxCounts = createSelector(
-	[selectUndelivered, selectUnsentPositionRows],
+	[selectUnsentRecords, selectUnsentPositionRows],
 	countsOf,
 );
 
@@ -119,30 +119,30 @@ export const selectCountsLeftBehind = createSelector(
 	[state => state.outbox, state => state.session.lapsed?.owner],
 	(outbox, owner) =>
 		countsOf(
-			savedItemsOf(outbox, owner),
+			savedRecordsOf(outbox, owner),
 			outbox.positions.filter(row => row.owner === owner),
 		),
 );
 
-const selectItemEntries = createSelector([selectUndelivered], items =>
-	items.map(item => ({
-		ids: [item.id],
-		delivery: deliveryOf(item),
-		failure: failureOf(item),
-		record: stableRecordOf(item),
-		onlyFilesLeft: item.state === "sent",
-		files: item.files,
+const selectItemEntries = createSelector([selectUnsentRecords], items =>
+	items.map(record => ({
+		ids: [record.id],
+		syncState: syncStateOf(record),
+		failure: failureOf(record),
+		record: stableRecordOf(record),
+		onlyFilesLeft: record.state === "sent",
+		files: record.files,
 	})),
 );
 
-/** What dispatch does not have whole: each item, and the positions by their delivery. */
-export const selectOutboxEntries = createSelector(
+/** What dispatch does not have whole: each record, and the positions by their sync state. */
+export const selectUnsent = createSelector(
 	[selectItemEntries, selectUnsentPositionRows],
 	(entries, rows) => [
 		...entries,
-		...[...group(rows, deliveryOfPart)].map(([delivery, shelf]) => ({
+		...[...group(rows, syncStateOfPart)].map(([syncState, shelf]) => ({
 			ids: shelf.map(row => row.id),
-			delivery,
+			syncState,
 			failure: shelf.at(-1).lastError,
 			positions: countPositions(shelf),
 		})),
@@ -150,12 +150,12 @@ export const selectOutboxEntries = createSelector(
 );
 
 export const selectSetAsideCount = createSelector(
-	[selectOutboxEntries],
-	entries => having("aside", entries, entry => entry.delivery).length,
+	[selectUnsent],
+	entries => having("aside", entries, entry => entry.syncState).length,
 );
 
-const selectOwnFiles = createSelector([selectOwnItems], items =>
-	indexById(items.flatMap(item => item.files)),
+const selectOwnFiles = createSelector([selectOwnRecords], items =>
+	indexById(items.flatMap(record => record.files)),
 );
 
 export const selectOwnSent = createSelector(
@@ -169,12 +169,12 @@ const selectOwnSentFiles = createSelector([selectOwnSent], entries =>
 
 /** As far as this phone remembers, which is for a week after dispatch has a record. */
 export const selectWasMadeHere = (state, recordId) =>
-	[selectOwnItems, selectOwnSent].some(select =>
+	[selectOwnRecords, selectOwnSent].some(select =>
 		select(state).some(({ id }) => id === recordId),
 	);
 
 export const selectOwnFile = (state, id) =>
 	selectOwnFiles(state).get(id) ?? selectOwnSentFiles(state).get(id);
 
-export const selectFileDelivery = (state, id) =>
-	deliveryOfPart(selectOwnFile(state, id) ?? { state: "sent" });
+export const selectFileSyncState = (state, id) =>
+	syncStateOfPart(selectOwnFile(state, id) ?? { state: "sent" });

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { isUnread } from "../../../contract/vocabulary.js";
+import { changeEntries, entriesIn } from "../../sync/storage/pages.js";
 import { unlessIdleFor } from "./ageing.js";
-import { changeEntries, entriesIn } from "./pages.js";
 
 const byId = entry => entry.id;
 

@@ -1,8 +1,8 @@
 import { indexById } from "../../../contract/indexById.js";
+import { isWholePage, mergeIntoPages } from "../../sync/storage/pages.js";
 import { HISTORY_DAYS, isOlderThan, unlessIdleFor } from "./ageing.js";
 import { PAGED_LISTS, sweepList } from "./copyLists.js";
 import { changeTransports, mergeTransports } from "./copyTransports.js";
-import { isWholePage, mergeIntoPages } from "./pages.js";
 import { createPlainSlice } from "./plainSlice.js";
 
 const NOTICE_DAYS = 30;

@@ -1,7 +1,5 @@
 import { indexById } from "../../../contract/indexById.js";
 import { LIMITS } from "../../../contract/limits.js";
-import { deliveryOfPart, isWholeItem, markRedone } from "./outboxItems.js";
-import { createPlainSlice } from "./plainSlice.js";
 import {
 	addPositions,
 	countPositions,
@@ -11,9 +9,11 @@ import {
 	positionsIn,
 	thinOldest,
 	unsentRows,
-} from "./positionRows.js";
+} from "../../sync/storage/positionRows.js";
+import { syncStateOfPart, isWholeRecord, markRedone } from "./outboxRecords.js";
+import { createPlainSlice } from "./plainSlice.js";
 
-export const OUTBOX_TABLES = { items: isWholeItem, positions: isWholeRow };
+export const OUTBOX_TABLES = { items: isWholeRecord, positions: isWholeRow };
 
 const initialState = {
 	items: [],
@@ -28,26 +28,26 @@ const without = (ids, removed) => ids.filter(id => !removed.includes(id));
 const withVerdict = ({ lastError, ...part }, { error }) =>
 	error ? { ...part, state: "failed", lastError: error } : { ...part, state: "sent" };
 
-const withFileChanged = (items, { itemId, fileId }, change) =>
-	items.map(item =>
-		item.id === itemId
+const withFileChanged = (items, { recordId, fileId }, change) =>
+	items.map(record =>
+		record.id === recordId
 			? {
-					...item,
-					files: item.files.map(file => (file.id === fileId ? change(file) : file)),
+					...record,
+					files: record.files.map(file => (file.id === fileId ? change(file) : file)),
 				}
-			: item,
+			: record,
 	);
 
-/** Changes each part of the chosen items and rows whose delivery is one of `deliveries`. */
-const withPartsChanged = ({ items, positions }, { ids, deliveries }, change) => {
+/** Changes each part of the chosen items and rows whose sync state is one of `syncStates`. */
+const withPartsChanged = ({ items, positions }, { ids, syncStates }, change) => {
 	const chosen = new Set(ids);
-	const isMeant = part => deliveries.includes(deliveryOfPart(part));
+	const isMeant = part => syncStates.includes(syncStateOfPart(part));
 	const changed = part => (isMeant(part) ? change(part) : part);
 	return {
-		items: items.map(item =>
-			chosen.has(item.id) && [item, ...item.files].some(isMeant)
-				? { ...changed(item), files: item.files.map(changed) }
-				: item,
+		items: items.map(record =>
+			chosen.has(record.id) && [record, ...record.files].some(isMeant)
+				? { ...changed(record), files: record.files.map(changed) }
+				: record,
 		),
 		positions: positions.map(row => (chosen.has(row.id) ? changed(row) : row)),
 	};
@@ -59,9 +59,9 @@ const reopened = ({ lastError, setAside, ...part }) => ({ ...part, state: "pendi
 const unsentPart = part =>
 	part.state === "sent" ? { ...part, state: "pending", redone: undefined } : part;
 
-const unsent = ({ fetchedAt, ...item }) => ({
-	...unsentPart(item),
-	files: item.files.map(unsentPart),
+const unsent = ({ fetchedAt, ...record }) => ({
+	...unsentPart(record),
+	files: record.files.map(unsentPart),
 });
 
 const withinLimit = rows =>
@@ -73,28 +73,28 @@ const slice = createPlainSlice({
 	name: "outbox",
 	initialState,
 	reducers: {
-		itemsStaged: ({ items, unsavedIds }, added) => ({
+		recordsStaged: ({ items, unsavedIds }, added) => ({
 			items: items.concat(added),
-			unsavedIds: [...unsavedIds, ...added.map(item => item.id)],
+			unsavedIds: [...unsavedIds, ...added.map(record => record.id)],
 		}),
 
-		itemsSaved: ({ items, unsavedIds }, ids) => ({
+		recordsSaved: ({ items, unsavedIds }, ids) => ({
 			items: items.slice(-ids.length).reduce(markRedone, items),
 			unsavedIds: without(unsavedIds, ids),
 		}),
 
-		itemsRemoved: ({ items, unsavedIds }, ids) => {
+		recordsRemoved: ({ items, unsavedIds }, ids) => {
 			const removed = new Set(ids);
 			return {
-				items: items.filter(item => !removed.has(item.id)),
+				items: items.filter(record => !removed.has(record.id)),
 				unsavedIds: without(unsavedIds, ids),
 			};
 		},
 
 		/** `verdicts` maps an id to `{}` if the record was stored, or to `{error}`. */
 		recordsAnswered: ({ items }, verdicts) => ({
-			items: items.map(item =>
-				verdicts[item.id] ? withVerdict(item, verdicts[item.id]) : item,
+			items: items.map(record =>
+				verdicts[record.id] ? withVerdict(record, verdicts[record.id]) : record,
 			),
 		}),
 
@@ -106,22 +106,24 @@ const slice = createPlainSlice({
 			percentSent: { ...percentSent, [fileId]: percent },
 		}),
 
-		fileAnswered: ({ items, percentSent }, { itemId, fileId, ...verdict }) => {
+		fileAnswered: ({ items, percentSent }, { recordId, fileId, ...verdict }) => {
 			const { [fileId]: ended, ...others } = percentSent;
 			const answer = ({ partUrl, ...file }) => withVerdict(file, verdict);
 			return {
-				items: withFileChanged(items, { itemId, fileId }, answer),
+				items: withFileChanged(items, { recordId, fileId }, answer),
 				percentSent: others,
 			};
 		},
 
-		/** An item or a row of positions leaves once it is delivered whole, and kept elsewhere. */
-		itemsFetched: (outbox, { items, leaving, at }) => {
+		/** A record or a row of positions leaves once it is sent whole, and kept elsewhere. */
+		recordsFetched: (outbox, { items, leaving, at }) => {
 			const [fetched, left] = [indexById(items), indexById(leaving)];
-			const marked = item =>
-				fetched.has(item.id) && !item.fetchedAt ? { ...item, fetchedAt: at } : item;
+			const marked = record =>
+				fetched.has(record.id) && !record.fetchedAt
+					? { ...record, fetchedAt: at }
+					: record;
 			return {
-				items: outbox.items.filter(item => !left.has(item.id)).map(marked),
+				items: outbox.items.filter(record => !left.has(record.id)).map(marked),
 				positions: outbox.positions.filter(row => !left.has(row.id)),
 			};
 		},
@@ -131,24 +133,26 @@ const slice = createPlainSlice({
 			const [chosen, held] = [indexById(items), indexById(outbox.items)];
 			const back = entries.filter(entry => entry.payload && !held.has(entry.id));
 			const firstSeq = (outbox.items[0]?.seq ?? 1) - back.length;
-			const trails = entries.filter(entry => entry.text);
+			const bundles = entries.filter(entry => entry.text);
 			const rows = outbox.positions.map(row =>
 				row.owner === owner ? markUnsent(row) : row,
 			);
 			const shelf = { owner, state: "pending" };
 			return {
 				items: [
-					...back.map((item, index) => unsent({ ...item, seq: firstSeq + index })),
-					...outbox.items.map(item => (chosen.has(item.id) ? unsent(item) : item)),
+					...back.map((record, index) => unsent({ ...record, seq: firstSeq + index })),
+					...outbox.items.map(record =>
+						chosen.has(record.id) ? unsent(record) : record,
+					),
 				],
-				positions: withinLimit(addPositions(rows, shelf, trails.flatMap(positionsIn))),
+				positions: withinLimit(addPositions(rows, shelf, bundles.flatMap(positionsIn))),
 			};
 		},
 
 		failuresReopened: (outbox, which) => withPartsChanged(outbox, which, reopened),
 
 		failuresSetAside: (outbox, ids) =>
-			withPartsChanged(outbox, { ids, deliveries: ["failed"] }, part => ({
+			withPartsChanged(outbox, { ids, syncStates: ["failed"] }, part => ({
 				...part,
 				setAside: true,
 			})),

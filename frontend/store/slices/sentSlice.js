@@ -1,5 +1,10 @@
 import { indexById } from "../../../contract/indexById.js";
-import { changeEntries, entriesIn, isWholePage, mergeIntoPages } from "./pages.js";
+import {
+	changeEntries,
+	entriesIn,
+	isWholePage,
+	mergeIntoPages,
+} from "../../sync/storage/pages.js";
 import { createPlainSlice } from "./plainSlice.js";
 
 /*

@@ -2,14 +2,14 @@ import { applyRecords, LIST_OF_KIND } from "../../../contract/applyRecords.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
 import { entriesOfList } from "../slices/copyLists.js";
 import { changesReceived } from "../slices/copySlice.js";
-import { recordOf } from "../slices/outboxItems.js";
+import { onTheWire } from "../slices/outboxRecords.js";
 import { selectDriver } from "../slices/sessionSlice.js";
 
 const VEHICLE_LISTS = ["refuels", "couplings"];
 
 const applyToCopy = (lists, records, now) => (dispatch, getState) => {
 	const { id: driverId } = selectDriver(getState());
-	const own = records.map(record => ({ ...recordOf(record), driverId }));
+	const own = records.map(record => ({ ...onTheWire(record), driverId }));
 	dispatch(changesReceived({ lists: applyRecords(lists, own), now }));
 };
 

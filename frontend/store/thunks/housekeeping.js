@@ -4,7 +4,7 @@ import { isDownload } from "../../utils/rules/downloadRules.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
 import { HISTORY_DAYS } from "../slices/ageing.js";
 import { copySwept, cursorMoved } from "../slices/copySlice.js";
-import { namesIn } from "../slices/outboxItems.js";
+import { namesIn } from "../slices/outboxRecords.js";
 import { sentEntriesOf } from "../slices/sentSlice.js";
 import { dropAbandonedDrafts, settleDrafts } from "./draftThunks.js";
 import { dropStrayDownloads } from "./fileThunks.js";

@@ -1,7 +1,7 @@
 import { readRecord } from "../../../contract/schemas/records.js";
 import { positionOf } from "../../utils/rules/fixRules.js";
 import {
-	selectOwnItems,
+	selectOwnRecords,
 	selectUnsentPositionRows,
 } from "../selectors/outboxSelectors.js";
 import { outboxActions } from "../slices/outboxSlice.js";
@@ -43,10 +43,13 @@ export const sendNow =
 export const retryFailed =
 	ids =>
 	async (dispatch, getState, { connection, commit }) => {
-		const all = [...selectOwnItems(getState()), ...selectUnsentPositionRows(getState())];
+		const all = [
+			...selectOwnRecords(getState()),
+			...selectUnsentPositionRows(getState()),
+		];
 		const which = ids
-			? { ids: [ids].flat(), deliveries: ["failed", "aside"] }
-			: { ids: all.map(unit => unit.id), deliveries: ["failed"] };
+			? { ids: [ids].flat(), syncStates: ["failed", "aside"] }
+			: { ids: all.map(unit => unit.id), syncStates: ["failed"] };
 		dispatch(outboxActions.failuresReopened(which));
 		connection.sendAll();
 		await Promise.allSettled([commit("outbox")]);

@@ -1,15 +1,15 @@
 import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
 import { indexById } from "../../../contract/indexById.js";
+import { isSentRow, bundlesOf } from "../../sync/storage/positionRows.js";
 import { findLosses } from "../../utils/rules/lostWork.js";
 import {
-	selectFileDelivery,
-	selectOwnItems,
+	selectFileSyncState,
+	selectOwnRecords,
 	selectOwnSent,
 } from "../selectors/outboxSelectors.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
-import { deliveryOf, namesIn } from "../slices/outboxItems.js";
+import { syncStateOf, namesIn } from "../slices/outboxRecords.js";
 import { outboxActions } from "../slices/outboxSlice.js";
-import { isSentRow, trailsOf } from "../slices/positionRows.js";
 import {
 	historySeen,
 	selectHistory,
@@ -23,12 +23,12 @@ import { keepWorkLeftOut } from "./copyOwnWork.js";
 // A correction may carry over files that wait in the item that brought them.
 const isDelivered = (state, item) =>
 	[item, ...item.files].every(part => part.state === "sent") &&
-	(item.payload.mediaIds ?? []).every(id => selectFileDelivery(state, id) === "sent");
+	(item.payload.mediaIds ?? []).every(id => selectFileSyncState(state, id) === "sent");
 
 /** What dispatch has acknowledged so far. A fetch that begins now will confirm it. */
 export const readAcknowledged = () => (_dispatch, getState) => {
 	const state = getState();
-	const sent = selectOwnItems(state).filter(item => item.state === "sent");
+	const sent = selectOwnRecords(state).filter(item => item.state === "sent");
 	return {
 		items: sent.filter(item => !item.fetchedAt),
 		delivered: sent.filter(item => isDelivered(state, item)),
@@ -49,7 +49,7 @@ export const retire =
 		await commit("drafts");
 		if (signal.aborted) return;
 
-		const trails = trailsOf(rows);
+		const trails = bundlesOf(rows);
 		const entries = [...delivered, ...trails];
 		dispatch(sentKept(entries.map(entry => ({ files: [], ...entry, fetchedAt: now }))));
 		const [{ status }] = await Promise.allSettled([commit("sent")]);
@@ -57,7 +57,7 @@ export const retire =
 		if (status === "rejected") dispatch(sentDropped(trails));
 		if (signal.aborted) return;
 		const leaving = status === "fulfilled" ? [...delivered, ...rows] : [];
-		dispatch(outboxActions.itemsFetched({ items, leaving, at: now }));
+		dispatch(outboxActions.recordsFetched({ items, leaving, at: now }));
 	};
 
 /** Lets go of what was confirmed before a time, and of its files. Answers whether there was any. */
@@ -101,13 +101,13 @@ const retryRefusedWork =
 		const isWorthATry = ({ payload }) =>
 			losses.some(loss => loss.transportId === payload.transportId) ||
 			(named.has(payload.transportId) && !triedAgain.has(payload));
-		const refused = selectOwnItems(getState()).filter(
-			item => deliveryOf(item) === "failed" && isWorthATry(item),
+		const refused = selectOwnRecords(getState()).filter(
+			item => syncStateOf(item) === "failed" && isWorthATry(item),
 		);
 		if (refused.length === 0) return;
 		for (const { payload } of refused) triedAgain.add(payload);
 		const ids = refused.map(({ id }) => id);
-		dispatch(outboxActions.failuresReopened({ ids, deliveries: ["failed"] }));
+		dispatch(outboxActions.failuresReopened({ ids, syncStates: ["failed"] }));
 		connection.notify({ tryAtOnce: true });
 	};
 
@@ -136,7 +136,7 @@ export const resendLost =
 		const entries = kept.filter(entry => entry.fetchedAt >= since);
 		const isDoubtful = item =>
 			!item.fetchedAt || since < Infinity || losses.some(({ isLost }) => isLost(item));
-		const items = selectOwnItems(getState()).filter(isDoubtful);
+		const items = selectOwnRecords(getState()).filter(isDoubtful);
 		dispatch(outboxActions.sentReopened({ owner, entries, items }));
 
 		await commit("outbox");

@@ -1,5 +1,5 @@
 import { isRefusal } from "../../../contract/apiError.js";
-import { isPending, savedItemsOf } from "../../store/slices/outboxItems.js";
+import { isPending, savedRecordsOf } from "../../store/slices/outboxRecords.js";
 import { outboxActions } from "../../store/slices/outboxSlice.js";
 
 // Enough under way to hide the round trips, and little enough to finish in a short
@@ -20,8 +20,8 @@ export const fileLane = (parts, { signatures }) => {
 			: sizeBytes;
 
 	const send = async ([unit], { link, signal, onMoved }) => {
-		const { id, name, fileName, mime, sizeBytes, item } = unit;
-		const which = { itemId: item.id, fileId: id };
+		const { id, name, fileName, mime, sizeBytes, record } = unit;
+		const which = { recordId: record.id, fileId: id };
 
 		const answer = verdict => {
 			resumer.forget(id);
@@ -53,8 +53,8 @@ export const fileLane = (parts, { signatures }) => {
 			}
 			const media = {
 				id,
-				ownerType: item.kind,
-				ownerId: item.id,
+				ownerType: record.kind,
+				ownerId: record.id,
 				file: await files.formPart(name, { fileName, mime }),
 				sizeBytes,
 				uploadUrl,
@@ -75,10 +75,10 @@ export const fileLane = (parts, { signatures }) => {
 
 	return {
 		waiting: (outbox, owner) =>
-			savedItemsOf(outbox, owner).flatMap(item =>
-				item.files
+			savedRecordsOf(outbox, owner).flatMap(record =>
+				record.files
 					.filter(file => isPending(file) && Boolean(file.isSignature) === signatures)
-					.map(file => ({ ...file, item })),
+					.map(file => ({ ...file, record })),
 			),
 		hasRoom: requests =>
 			requests.length < UPLOADS_AT_ONCE &&

@@ -1,9 +1,13 @@
 import { LIMITS } from "../../../contract/limits.js";
-import { isPending, recordOf, savedItemsOf } from "../../store/slices/outboxItems.js";
+import {
+	isPending,
+	onTheWire,
+	savedRecordsOf,
+} from "../../store/slices/outboxRecords.js";
 import { outboxActions } from "../../store/slices/outboxSlice.js";
-import { positionsIn } from "../../store/slices/positionRows.js";
-import { deliverBatch } from "./deliverBatch.js";
+import { positionsIn } from "../storage/positionRows.js";
 import { fileLane } from "./fileLane.js";
+import { sendBatch } from "./sendBatch.js";
 
 /*
  * A lane is one class of traffic:
@@ -27,16 +31,16 @@ const takeUpTo = (units, limit, sizeOf) => {
 const idsOf = units => units.map(unit => unit.id);
 
 const recordLane = ({ dispatch }) => ({
-	waiting: (outbox, owner) => savedItemsOf(outbox, owner).filter(isPending),
+	waiting: (outbox, owner) => savedRecordsOf(outbox, owner).filter(isPending),
 	hasRoom: requests => requests.length === 0,
 	take: items =>
 		takeUpTo(
 			items.slice(0, LIMITS.batchRecords),
 			BATCH_CHARACTERS,
-			item => JSON.stringify(recordOf(item)).length,
+			record => JSON.stringify(onTheWire(record)).length,
 		),
 	send: async (items, context) => {
-		const { verdicts, failure } = await deliverBatch(items.map(recordOf), context);
+		const { verdicts, failure } = await sendBatch(items.map(onTheWire), context);
 		const later = new Map();
 		const answered = {};
 		for (const [id, verdict] of Object.entries(verdicts)) {
@@ -57,7 +61,7 @@ const positionLane = ({ dispatch, commit }) => ({
 	send: async (rows, context) => {
 		const packed = rows.map(row => ({ row, records: positionsIn(row) }));
 		const all = packed.flatMap(({ records }) => records);
-		const { verdicts, failure } = await deliverBatch(all, context);
+		const { verdicts, failure } = await sendBatch(all, context);
 
 		const later = new Map();
 		for (const { row, records } of packed) {

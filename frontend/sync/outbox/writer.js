@@ -3,9 +3,9 @@ import { createTurns } from "../../utils/turns.js";
 import { describeSaveFailure, isStorageFull } from "../../utils/words/saveFailure.js";
 
 const {
-	itemsStaged,
-	itemsSaved,
-	itemsRemoved,
+	recordsStaged,
+	recordsSaved,
+	recordsRemoved,
 	positionsAdded,
 	positionsThinned,
 	thinningUndone,
@@ -50,15 +50,15 @@ export const createWriter = ({ dispatch, getOutbox, commit, newId }) => {
 			files: files.map(file => ({ ...file, state: "pending" })),
 		}));
 
-		dispatch(itemsStaged(added));
+		dispatch(recordsStaged(added));
 		try {
 			await commitMakingRoom();
 		} catch (cause) {
-			dispatch(itemsRemoved(ids));
+			dispatch(recordsRemoved(ids));
 			await commit().catch(() => {});
 			throw new Error(describeSaveFailure(cause), { cause });
 		}
-		dispatch(itemsSaved(ids));
+		dispatch(recordsSaved(ids));
 	};
 
 	return {

@@ -4,9 +4,9 @@ import { interceptedError, statusError } from "../../../contract/apiError.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import {
 	selectCountsLeftBehind,
-	selectDelivery,
-	selectFileDelivery,
-	selectOutboxEntries,
+	selectSyncState,
+	selectFileSyncState,
+	selectUnsent,
 } from "../../store/selectors/outboxSelectors.js";
 import { selectVehicleId } from "../../store/slices/sessionSlice.js";
 import { retryFailed, setAside } from "../../store/thunks/recordThunks.js";
@@ -25,8 +25,7 @@ import {
 
 const SENDING = ["sendRecords", "uploadMedia"];
 const FIRST_TASK = { ...FIRST_STOP, taskId: "s1-1" };
-const deliveries = phone =>
-	phone.select(selectOutboxEntries).map(entry => entry.delivery);
+const deliveries = phone => phone.select(selectUnsent).map(one => one.syncState);
 
 test("a proxy answers 404 for five minutes; requests follow the back-off, and all then arrives by itself", async () => {
 	const { api, phone, pass, receivedIds, dispatcher } = await offlineShift();
@@ -90,7 +89,7 @@ test("what dispatch refused is tried again at the next sign-in", async () => {
 
 test("what is set aside stays on the phone, and goes only by its own Retry", async () => {
 	const { phone, pass, receivedIds, ids } = await afterRefusals();
-	const positions = phone.select(selectOutboxEntries).at(-1).ids;
+	const positions = phone.select(selectUnsent).at(-1).ids;
 	await phone.dispatch(setAside([ids[0], ...positions]));
 	await phone.dispatch(retryFailed());
 	await pass(MINUTE);
@@ -102,7 +101,7 @@ test("what is set aside stays on the phone, and goes only by its own Retry", asy
 	await pass(MINUTE);
 	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
 	assert.deepEqual(deliveries(phone), ["aside", "aside"]);
-	assert.equal(phone.select(selectDelivery, FIRST_TASK), "aside");
+	assert.equal(phone.select(selectSyncState, FIRST_TASK), "aside");
 	assert.deepEqual(receivedIds(KIND.result), ids.slice(1));
 
 	await phone.dispatch(retryFailed([ids[0], ...positions]));
@@ -119,13 +118,13 @@ test("of three photos the refused one is marked, also through a correction, and 
 		const keptMediaIds = kept.map(file => file.id);
 		await phone.dispatch(saveResult(FIRST_STOP, { taskId: "s1-1", keptMediaIds, files }));
 		await pass(MINUTE);
-		return phone.select(selectDelivery, FIRST_TASK);
+		return phone.select(selectSyncState, FIRST_TASK);
 	};
 
 	assert.equal(await save([], [first, refused, third]), "failed");
 	assert.equal(await save([first, refused, third], [retaken]), "failed");
 	assert.deepEqual(
-		[first, refused, third].map(file => phone.select(selectFileDelivery, file.id)),
+		[first, refused, third].map(file => phone.select(selectFileSyncState, file.id)),
 		["sent", "failed", "sent"],
 	);
 	assert.equal(await save([first, third, retaken], []), "sent");

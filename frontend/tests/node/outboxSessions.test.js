@@ -8,7 +8,7 @@ import {
 	selectTransport,
 	selectTransports,
 } from "../../store/selectors/viewSelectors.js";
-import { deliveryOf } from "../../store/slices/outboxItems.js";
+import { syncStateOf } from "../../store/slices/outboxRecords.js";
 import { selectDriver } from "../../store/slices/sessionSlice.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { setStaySignedIn, signOut } from "../../store/thunks/sessionThunks.js";
@@ -130,7 +130,7 @@ test("B's Accept of a transport does not hide that A's Reject of it was refused"
 	dispatcher.putTransport(planOf({ driverId: "noreject" }));
 	await switchTo(world, "noreject");
 	await phone.dispatch(acceptTransport("T1"));
-	assert.equal(deliveryOf(phone.state().outbox.items[0]), "failed");
+	assert.equal(syncStateOf(phone.state().outbox.items[0]), "failed");
 });
 
 test("a 401 clears the session and the token, and keeps the outbox and the open status", async () => {

@@ -5,16 +5,16 @@ import path from "node:path";
 import { describe, test } from "node:test";
 import { LIMITS } from "../../../contract/limits.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { selectOwnItems } from "../../store/selectors/outboxSelectors.js";
+import { selectOwnRecords } from "../../store/selectors/outboxSelectors.js";
 import {
 	selectStop,
 	selectTransport,
 	selectTransports,
 } from "../../store/selectors/viewSelectors.js";
-import { positionsIn } from "../../store/slices/positionRows.js";
 import { saveResult } from "../../store/thunks/resultThunks.js";
 import { endSession } from "../../store/thunks/sessionThunks.js";
 import { arriveAtStop, departFromStop } from "../../store/thunks/visitThunks.js";
+import { positionsIn } from "../../sync/storage/positionRows.js";
 import { openDiskFiles } from "./support/diskParts.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import {
@@ -29,7 +29,7 @@ import {
 
 const MB = 1024 * 1024;
 const LONG_NOTE = "x".repeat(2000);
-const waitingIds = phone => phone.select(selectOwnItems).map(item => item.id);
+const waitingIds = phone => phone.select(selectOwnRecords).map(item => item.id);
 const longestValue = async phone =>
 	Math.max(...(await phone.storedRows()).map(([, text]) => Buffer.byteLength(text)));
 
@@ -297,7 +297,7 @@ test("a double tap on Departed blocks each open task once", async () => {
 	const depart = departFromStop(FIRST_STOP, { id: newId(), reason: "Gate locked" });
 	await Promise.all([phone.dispatch(depart), phone.dispatch(depart)]);
 	assert.deepEqual(
-		phone.select(selectOwnItems).map(item => item.kind),
+		phone.select(selectOwnRecords).map(item => item.kind),
 		[KIND.arrived, KIND.result, KIND.result, KIND.departed, KIND.statusOpened],
 	);
 });

@@ -7,13 +7,13 @@ import {
 	selectSetAsideCount,
 } from "../../store/selectors/outboxSelectors.js";
 import { selectStop, selectTransport } from "../../store/selectors/viewSelectors.js";
-import { positionsIn } from "../../store/slices/positionRows.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { setAside } from "../../store/thunks/recordThunks.js";
 import { saveResult } from "../../store/thunks/resultThunks.js";
 import { endSession } from "../../store/thunks/sessionThunks.js";
 import { acceptTransport } from "../../store/thunks/transportThunks.js";
 import { arriveAtStop } from "../../store/thunks/visitThunks.js";
+import { positionsIn } from "../../sync/storage/positionRows.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import {
 	createWorld,

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { interceptedError } from "../../../contract/apiError.js";
 import { LIMITS } from "../../../contract/limits.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { selectOutboxEntries } from "../../store/selectors/outboxSelectors.js";
+import { selectUnsent } from "../../store/selectors/outboxSelectors.js";
 import { HOUR, MINUTE, NOTHING_UNSENT, SECOND, startShift } from "./support/world.js";
 
 const only = ["uploadMedia"];
@@ -53,7 +53,7 @@ test("a 413 from a proxy costs no wait, and is not met again", async () => {
 test("a file fails if not even the smallest piece is let through", async () => {
 	const { phone, pass } = await startUpload(300_000, { bodyLimitBytes: 1000 });
 	await pass(MINUTE);
-	assert.match(phone.select(selectOutboxEntries)[0].failure, /too large/);
+	assert.match(phone.select(selectUnsent)[0].failure, /too large/);
 });
 
 for (const [event, interrupt] of Object.entries({

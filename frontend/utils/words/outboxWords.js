@@ -1,6 +1,6 @@
 import { countOf } from "../../../contract/words/numbers.js";
 
-const deliveryFor = ({
+const syncStateFor = ({
 	waiting,
 	failed,
 	waitingPositions,
@@ -17,19 +17,19 @@ const WITH_NOTHING_DUE = {
 	aside: "Nothing waiting to send",
 };
 
-/** `{delivery, title, detail?}` for the counts of what dispatch does not have. */
+/** `{syncState, title, detail?}` for the counts of what dispatch does not have. */
 export const describeOutbox = counts => {
 	const { waiting, failed, waitingPositions, failedPositions, setAside } = counts;
-	const delivery = deliveryFor(counts);
+	const syncState = syncStateFor(counts);
 	const [title, ...rest] = [
-		WITH_NOTHING_DUE[delivery],
+		WITH_NOTHING_DUE[syncState],
 		failed > 0 && `${failed} failed to send`,
 		failedPositions > 0 && `${countOf(failedPositions, "position")} failed to send`,
 		waiting > 0 && `${waiting} waiting to send`,
 		waitingPositions > 0 && `${countOf(waitingPositions, "position")} waiting`,
 		setAside > 0 && `${setAside} set aside`,
 	].filter(Boolean);
-	return { delivery, title, detail: rest.join(" · ") };
+	return { syncState, title, detail: rest.join(" · ") };
 };
 
 /** For a driver whose session has expired, with the counts of what they have not sent. */

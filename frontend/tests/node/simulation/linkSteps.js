@@ -1,4 +1,4 @@
-import { selectOutboxEntries } from "../../../store/selectors/outboxSelectors.js";
+import { selectUnsent } from "../../../store/selectors/outboxSelectors.js";
 import { sendMessage } from "../../../store/thunks/messageThunks.js";
 import { setAside } from "../../../store/thunks/recordThunks.js";
 
@@ -34,7 +34,7 @@ export const UPLOAD_WORK = {
 			Array(1 + (b % 3)).fill({ sizeBytes: choose([40_000, 100_000, 170_001], a) }),
 		),
 	setAside: (run, a) => {
-		const entry = choose(run.phone.select(selectOutboxEntries), a);
+		const entry = choose(run.phone.select(selectUnsent), a);
 		if (entry) run.tap(setAside(entry.ids));
 	},
 };

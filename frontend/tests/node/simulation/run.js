@@ -1,4 +1,4 @@
-import { selectOwnItems } from "../../../store/selectors/outboxSelectors.js";
+import { selectOwnRecords } from "../../../store/selectors/outboxSelectors.js";
 import { selectDriver, selectVehicleId } from "../../../store/slices/sessionSlice.js";
 import { pickVehicle } from "../../../store/thunks/sessionThunks.js";
 import { createWorld, inTurn } from "../support/world.js";
@@ -43,7 +43,7 @@ export const createRun = ({ platform, plantFault }) => {
 	const driverId = () => phone.select(selectDriver)?.id;
 
 	const noteSaved = () => {
-		for (const item of phone.select(selectOwnItems)) {
+		for (const item of phone.select(selectOwnRecords)) {
 			if (!ledger.saved.has(item.id))
 				ledger.saved.set(item.id, { ...item, shownTo: driverId() });
 		}

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import fc from "fast-check";
-import { selectOutboxEntries } from "../../../store/selectors/outboxSelectors.js";
+import { selectUnsent } from "../../../store/selectors/outboxSelectors.js";
 import { retryFailed } from "../../../store/thunks/recordThunks.js";
 import { endSession } from "../../../store/thunks/sessionThunks.js";
 import { planOf } from "../support/plans.js";
@@ -45,7 +45,7 @@ const recover = async (run, { relaunch }) => {
 		if (username !== run.driverId()) await phone.dispatch(endSession());
 		run.signIn(username);
 		await pass();
-		const unsent = phone.select(selectOutboxEntries).flatMap(entry => entry.ids);
+		const unsent = phone.select(selectUnsent).flatMap(entry => entry.ids);
 		await phone.dispatch(retryFailed(unsent));
 		await pass(2 * MINUTE);
 		// After a restore, the truck lacks a driver's work until they have signed in.

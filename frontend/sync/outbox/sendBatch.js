@@ -12,13 +12,13 @@ const verdictOn = result => {
 
 /**
  * Sends records, and answers `{verdicts, failure?}`. A verdict is `{}` for stored,
- * `{error}` for refused or `{later}`; `failure` is what cut the delivery short.
+ * `{error}` for refused or `{later}`; `failure` is what cut the sending short.
  *
  * A batch that is refused whole is halved until the record at fault stands alone. With
  * `suspectsRecord`, so is one that makes the service answer 500, or that a firewall stops
  * while it lets an empty batch through.
  */
-export const deliverBatch = async (records, { link, suspectsRecord, signal }) => {
+export const sendBatch = async (records, { link, suspectsRecord, signal }) => {
 	const verdicts = {};
 	const outageAt = Math.min(FAULTS_THAT_MEAN_AN_OUTAGE, records.length);
 	let faultsInARow = 0;

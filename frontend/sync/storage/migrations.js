@@ -1,5 +1,5 @@
-import { EMPTY_HISTORY } from "../../contract/apply/settleStop.js";
-import { indexById } from "../../contract/indexById.js";
+import { EMPTY_HISTORY } from "../../../contract/apply/settleStop.js";
+import { indexById } from "../../../contract/indexById.js";
 
 /*
  * How each slice that was stored in format 1 is read. A kill can come with only some rows

@@ -1,6 +1,5 @@
 import { group } from "d3-array";
 import { KIND } from "../../../contract/vocabulary.js";
-import { deliveryOfPart } from "./outboxItems.js";
 
 /*
  * A row is `{id, seq, owner, state, count, text}`, with a line for each position. It turns
@@ -50,7 +49,7 @@ export const isWholeRow = row => {
 	}
 };
 
-const shelfKey = row => `${deliveryOfPart(row)} ${row.owner}`;
+const shelfKey = row => `${row.state} ${Boolean(row.setAside)} ${row.owner}`;
 
 /** `shelf` is `{owner, state, lastError?}`: positions share a row only if they share that. */
 export const addPositions = (rows, shelf, records) => {
@@ -90,19 +89,19 @@ export const markUnsent = row =>
 	isSentRow(row) || row.sentLines ? rejoined(row, "pending") : row;
 
 /**
- * A trail is some of one owner's positions that dispatch has, as `{id, owner, text}`. After
+ * A bundle is some of one owner's positions that dispatch has, as `{id, owner, text}`. After
  * a torn write it is made again from other rows, and must then not replace the first.
  */
-const trailOf = (owner, lines) => ({
+const bundleOf = (owner, lines) => ({
 	id: [idIn(lines[0]), lines.length, idIn(lines.at(-1))].join(),
 	owner,
 	text: lines.join("\n"),
 });
 
-export const trailsOf = rows => {
+export const bundlesOf = rows => {
 	const lines = rows.flatMap(linesIn);
 	return Array.from({ length: Math.ceil(lines.length / POSITIONS_PER_ROW) }, (_, part) =>
-		trailOf(
+		bundleOf(
 			rows[0].owner,
 			lines.slice(part * POSITIONS_PER_ROW, (part + 1) * POSITIONS_PER_ROW),
 		),

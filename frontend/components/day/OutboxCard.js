@@ -3,7 +3,7 @@ import { countOf } from "../../../contract/words/numbers.js";
 import { formatWhen } from "../../../contract/words/times.js";
 import { TARGET } from "../../context/theme.js";
 import { themedStyles } from "../../context/ThemeContext.js";
-import { useFileDelivery, usePercentSent } from "../../hooks/useOutbox.js";
+import { useFileSyncState, usePercentSent } from "../../hooks/useOutbox.js";
 import { fileTitle } from "../../utils/words/outboxWords.js";
 import { describeRecord } from "../../utils/words/recordWords.js";
 import { Badge, Badges } from "../Badge.js";
@@ -38,9 +38,9 @@ const Progress = ({ id, title }) => {
 
 const UnsentFile = ({ file: { id, mime }, title }) => {
 	const styles = useStyles();
-	const delivery = useFileDelivery(id);
-	if (delivery === "sent") return null;
-	const { label, tone } = SYNC_MARKS[delivery];
+	const syncState = useFileSyncState(id);
+	if (syncState === "sent") return null;
+	const { label, tone } = SYNC_MARKS[syncState];
 	return (
 		<Line>
 			{mime?.startsWith("image/") && (
@@ -48,7 +48,7 @@ const UnsentFile = ({ file: { id, mime }, title }) => {
 			)}
 			<Fill>
 				<Text numberOfLines={2}>{title}</Text>
-				{delivery === "pending" ? (
+				{syncState === "pending" ? (
 					<Progress id={id} title={title} />
 				) : (
 					<Text variant="small" tone={tone}>
@@ -71,8 +71,8 @@ const wordsFor = ({ record, positions, onlyFilesLeft }, transports) => {
 	return { title, detail: detail.filter(Boolean).join(" · ") };
 };
 
-export const OutboxEntry = ({ entry, transports, onRetry, onSetAside }) => {
-	const { ids, delivery, failure, record, files = [] } = entry;
+export const OutboxCard = ({ entry, transports, onRetry, onSetAside }) => {
+	const { ids, syncState, failure, record, files = [] } = entry;
 	const { title, detail } = wordsFor(entry, transports);
 	return (
 		<Card>
@@ -83,15 +83,15 @@ export const OutboxEntry = ({ entry, transports, onRetry, onSetAside }) => {
 				</Text>
 			) : null}
 			<Badges>
-				<Badge {...SYNC_MARKS[delivery]} />
+				<Badge {...SYNC_MARKS[syncState]} />
 			</Badges>
 			{files.map(file => (
 				<UnsentFile key={file.id} file={file} title={fileTitle(record, file)} />
 			))}
 			{failure && (
 				<Column>
-					<Text tone={delivery === "failed" ? "red" : "muted"}>{failure}</Text>
-					{delivery === "aside" && (
+					<Text tone={syncState === "failed" ? "red" : "muted"}>{failure}</Text>
+					{syncState === "aside" && (
 						<Text tone="muted">You set this aside. It stays on this phone.</Text>
 					)}
 					<Line wrap>
@@ -102,7 +102,7 @@ export const OutboxEntry = ({ entry, transports, onRetry, onSetAside }) => {
 							onPress={() => onRetry(ids)}
 							style={SHARE_WIDTH}
 						/>
-						{delivery === "failed" && (
+						{syncState === "failed" && (
 							<Button
 								tone="grey"
 								icon="archive-outline"

@@ -3,14 +3,11 @@ import { test } from "node:test";
 import { statusError } from "../../../contract/apiError.js";
 import { LIMITS } from "../../../contract/limits.js";
 import { KIND } from "../../../contract/vocabulary.js";
+import { selectSyncState, selectUnsent } from "../../store/selectors/outboxSelectors.js";
+import { selectTransport } from "../../store/selectors/viewSelectors.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
-import {
-	selectDelivery,
-	selectOutboxEntries,
-} from "../../store/selectors/outboxSelectors.js";
 import { retryFailed } from "../../store/thunks/recordThunks.js";
 import { acceptTransport, rejectTransport } from "../../store/thunks/transportThunks.js";
-import { selectTransport } from "../../store/selectors/viewSelectors.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import {
 	HOUR,
@@ -22,9 +19,9 @@ import {
 	startShift,
 } from "./support/world.js";
 
-const failures = phone => phone.select(selectOutboxEntries).map(entry => entry.failure);
-const deliveryOfTask = (phone, number) =>
-	phone.select(selectDelivery, { ...FIRST_STOP, taskId: `s1-${number}` });
+const failures = phone => phone.select(selectUnsent).map(entry => entry.failure);
+const syncStateOfTask = (phone, number) =>
+	phone.select(selectSyncState, { ...FIRST_STOP, taskId: `s1-${number}` });
 
 /** `answer(records, proceed)` stands in for the service's answer to a batch. */
 const answerBatches = (phone, answer) => {
@@ -63,17 +60,17 @@ test("an upload gets 413, then 500, then 201; it is failed with the reason, pend
 	await pass(HOUR);
 	assert.equal(phone.requestsOf("uploadMedia").length, 1);
 	await phone.launch();
-	assert.equal(deliveryOfTask(phone, 1), "failed");
+	assert.equal(syncStateOfTask(phone, 1), "failed");
 	assert.deepEqual(failures(phone), ["It is too large for dispatch."]);
 
 	api.setFault({ status: 500, only: ["uploadMedia"] });
 	await phone.dispatch(retryFailed(id));
 	await pass(SECOND);
-	assert.equal(deliveryOfTask(phone, 1), "pending");
+	assert.equal(syncStateOfTask(phone, 1), "pending");
 
 	api.setFault();
 	await pass(5 * SECOND);
-	assert.equal(deliveryOfTask(phone, 1), "sent");
+	assert.equal(syncStateOfTask(phone, 1), "sent");
 	assert.equal(dispatcher.getMedia(photo.id).size, photo.sizeBytes);
 });
 
@@ -114,7 +111,7 @@ test("a new record and its signature do not wait for an upload", async () => {
 	await phone.saveResult(2, { files: [await phone.keepFile({ isSignature: true })] });
 	await pass();
 	assert.deepEqual(
-		[1, 2].map(task => deliveryOfTask(phone, task)),
+		[1, 2].map(task => syncStateOfTask(phone, task)),
 		["pending", "sent"],
 	);
 });
@@ -128,7 +125,7 @@ test("a waiting photo's file has gone; that item fails with a clear reason and t
 	await pass(MINUTE);
 	assert.deepEqual(failures(phone), ["The file is no longer on this phone."]);
 	assert.deepEqual(
-		[1, 2, 3].map(task => deliveryOfTask(phone, task)),
+		[1, 2, 3].map(task => syncStateOfTask(phone, task)),
 		["failed", "sent", "sent"],
 	);
 
@@ -149,7 +146,7 @@ for (const [how, refuse] of Object.entries({
 		await pass(MINUTE);
 		assert.deepEqual(receivedIds(KIND.result), ids.toSpliced(77, 1));
 		assert.deepEqual(phone.counts(), { ...NOTHING_UNSENT, failed: 1 });
-		assert.equal(deliveryOfTask(phone, 78), "failed");
+		assert.equal(syncStateOfTask(phone, 78), "failed");
 	});
 }
 
