@@ -1,15 +1,15 @@
 import { group } from "d3-array";
-import { once, sumBy } from "es-toolkit";
-import { attemptKeyOf, currentAttempt } from "../apply/attempts.js";
-import { isOfEarlierOffer } from "../apply/makers.js";
+import { once } from "es-toolkit";
+import { currentAttempt } from "../apply/attempts.js";
 import { definedFields } from "../definedFields.js";
 import { isFinished } from "../vocabulary.js";
+import { amountsAt, balanced } from "./amounts.js";
+import { lessWhatWasLeft } from "./goodsLeft.js";
 import { wasServed } from "./handover.js";
 import { followLabels } from "./labels.js";
 import { legsOf, wasLoaded } from "./legs.js";
-import { isHandedOver, linesAt, tidy } from "./lines.js";
+import { isHandedOver, linesAt, totalOf } from "./lines.js";
 import { keptPlace } from "./place.js";
-import { standingResults } from "./results.js";
 
 /*
  * The one fold that says where a transport's goods are. A part of the cargo is
@@ -19,9 +19,6 @@ import { standingResults } from "./results.js";
 
 const UNPLACED_GOODS_MS = 24 * 60 * 60 * 1000;
 
-const unitKeyOf = ({ unit = "" }) => unit.toLowerCase();
-const amountsAt = stop => linesAt(stop).filter(line => !line.isLabel);
-const totalOf = ({ handedOver, extra }) => handedOver + extra;
 const isVisited = stop => stop.visits.length > 0 && Boolean(currentAttempt(stop));
 const isGivenUp = stop => stop.status === "done" && !wasServed(stop);
 
@@ -106,85 +103,6 @@ const unclaimedLabels = (legs, labels) => {
 		}),
 	);
 };
-
-/** Where every load counted a unit, what went in less what came out is what is aboard. */
-const balanced = (parts, legs) => {
-	const loads = legs.flatMap(leg => leg.loads).filter(wasLoaded);
-	const deliveries = legs.flatMap(leg => leg.deliveries);
-	const countedAt = stops => group(stops.flatMap(amountsAt), unitKeyOf);
-	const [cameIn, wentOut] = [countedAt(loads), countedAt(deliveries)];
-	const numbers = new Map();
-	const surplus = [];
-	for (const [key, lines] of cameIn) {
-		const isOfUnit = line => line && !line.isLabel && unitKeyOf(line) === key;
-		const counts = stop => linesAt(stop).some(isOfUnit);
-		const out = wentOut.get(key) ?? [];
-		let aboard = tidy(sumBy(lines, totalOf) - sumBy(out, totalOf));
-		const isKnown =
-			loads.every(stop =>
-				linesAt(stop).some(
-					line => isOfUnit(line) && (isHandedOver(line) || line.isShort),
-				),
-			) &&
-			(legs[0].loads.length > 0 || !legs[0].deliveries.some(counts));
-		if (!isKnown || aboard < 0) continue;
-
-		const claims = parts.filter(({ line }) => isOfUnit(line));
-		const shortOnes = claims.filter(({ line }) => line.isShort && line.stays > 0);
-		for (const part of new Set([...shortOnes, ...claims])) {
-			numbers.set(part, Math.min(part.number, aboard));
-			aboard = tidy(aboard - numbers.get(part));
-		}
-		const unasked = tidy(
-			aboard - sumBy(out, line => line.planned - line.handedOver - line.stays),
-		);
-		const isListed =
-			parts.some(({ line }) => line?.isLabel) || out.some(line => line.stays > 0);
-		if (
-			key &&
-			unasked > 0 &&
-			!isListed &&
-			!lines[0].isWeighed &&
-			deliveries.every(counts)
-		)
-			surplus.push({ stop: loads.at(-1), line: lines.at(-1), number: unasked });
-	}
-	const capped = parts.map(part => ({
-		...part,
-		number: numbers.get(part) ?? part.number,
-	}));
-	return { capped: capped.filter(({ number }) => number !== 0), surplus };
-};
-
-const keyOfGoods = ({ code, unit, taskId }) =>
-	code ?? (unit ? unitKeyOf({ unit }) : taskId);
-
-/** What is unloaded elsewhere is off the truck until the stop is tried again, or the transport taken up anew. */
-const lessWhatWasLeft = (parts, transport) =>
-	[...group(parts, ({ stop }) => stop)].flatMap(([stop, own]) => {
-		const attemptKey = stop.goodsLeft?.length > 0 && currentAttempt(stop)?.key;
-		const leavings = standingResults(stop.goodsLeft ?? []).filter(
-			left => !attemptKey || attemptKeyOf(stop, left) === attemptKey,
-		);
-		return leavings.reduce((aboard, left) => {
-			const isTakenUp =
-				transport.status === "in_progress" && isOfEarlierOffer(stop, left);
-			const gone = new Map(
-				[...group(left.goods, keyOfGoods)].map(([key, alike]) => [
-					key,
-					sumBy(alike, ({ number = 1 }) => number),
-				]),
-			);
-			return aboard.flatMap(part => {
-				if (isTakenUp && !part.leftOver) return part;
-				if (left.goods.length === 0) return [];
-				const [key, number] = [keyOfGoods(part.line ?? {}), part.number ?? 1];
-				const less = Math.min(gone.get(key) ?? 0, number);
-				gone.set(key, gone.get(key) - less || 0);
-				return less < number ? { ...part, number: tidy(number - less) } : [];
-			});
-		}, own);
-	});
 
 const foldGoods = transport => {
 	const legs = legsOf(transport);

@@ -167,4 +167,6 @@ export const linesAt = (stop, { asSigned } = {}) => {
 	return remembered.get(stop);
 };
 
-export const isHandedOver = ({ handedOver, extra }) => handedOver + extra > 0;
+export const totalOf = ({ handedOver, extra }) => handedOver + extra;
+
+export const isHandedOver = line => totalOf(line) > 0;

@@ -1,0 +1,37 @@
+import { group } from "d3-array";
+import { sumBy } from "es-toolkit";
+import { attemptKeyOf, currentAttempt } from "../apply/attempts.js";
+import { isOfEarlierOffer } from "../apply/makers.js";
+import { unitKeyOf } from "./amounts.js";
+import { tidy } from "./lines.js";
+import { standingResults } from "./results.js";
+
+const keyOfGoods = ({ code, unit, taskId }) =>
+	code ?? (unit ? unitKeyOf({ unit }) : taskId);
+
+/** What is unloaded elsewhere is off the truck until the stop is tried again, or the transport taken up anew. */
+export const lessWhatWasLeft = (parts, transport) =>
+	[...group(parts, ({ stop }) => stop)].flatMap(([stop, own]) => {
+		const attemptKey = stop.goodsLeft?.length > 0 && currentAttempt(stop)?.key;
+		const leavings = standingResults(stop.goodsLeft ?? []).filter(
+			left => !attemptKey || attemptKeyOf(stop, left) === attemptKey,
+		);
+		return leavings.reduce((aboard, left) => {
+			const isTakenUp =
+				transport.status === "in_progress" && isOfEarlierOffer(stop, left);
+			const gone = new Map(
+				[...group(left.goods, keyOfGoods)].map(([key, alike]) => [
+					key,
+					sumBy(alike, ({ number = 1 }) => number),
+				]),
+			);
+			return aboard.flatMap(part => {
+				if (isTakenUp && !part.leftOver) return part;
+				if (left.goods.length === 0) return [];
+				const [key, number] = [keyOfGoods(part.line ?? {}), part.number ?? 1];
+				const less = Math.min(gone.get(key) ?? 0, number);
+				gone.set(key, gone.get(key) - less || 0);
+				return less < number ? { ...part, number: tidy(number - less) } : [];
+			});
+		}, own);
+	});
