@@ -2,7 +2,7 @@ import { group } from "d3-array";
 import { indexById } from "../indexById.js";
 import { KIND } from "../vocabulary.js";
 import { applyToStop } from "./applyToStop.js";
-import { EMPTY_HISTORY } from "./settleStop.js";
+import { EMPTY_LISTS } from "./settleStop.js";
 
 /**
  * The work on stops and tasks that the plan no longer has, as settled stops that hold only
@@ -28,7 +28,7 @@ export const offPlanStops = (transport, removed = { stops: [], tasks: [] }) => {
 			id,
 			transportId: transport.id,
 			driverId: transport.driverId,
-			...EMPTY_HISTORY,
+			...EMPTY_LISTS,
 			...known.get(id),
 			tasks: [...indexById(tasks).values()],
 			damages: [],

@@ -10,7 +10,7 @@ import { isAnothers, isOfEarlierOffer } from "./makers.js";
 import { problemsAt } from "./stopProblems.js";
 
 /** The lists that a stop's records go into, beside its tasks' `results`. */
-export const EMPTY_HISTORY = {
+export const EMPTY_LISTS = {
 	visits: [],
 	undos: [],
 	reopenings: [],

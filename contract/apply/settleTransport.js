@@ -6,7 +6,12 @@ import { offPlanStops } from "./offPlanStops.js";
 export const settleTransport = transport => {
 	const { stops, decisions, driverId } = transport;
 	const byCurrentDriver = entry => (entry.driverId ?? driverId) === driverId;
-	const decision = decisions.find(byCurrentDriver);
+	const own = decisions.filter(byCurrentDriver);
+	// A restored service may not know of the later offer that the driver accepted.
+	const isOvertaken = ({ status, revision }) =>
+		status === "rejected" &&
+		own.some(one => one.status === "accepted" && one.revision > revision);
+	const decision = own.find(one => !isOvertaken(one));
 	const begun = stops.filter(stop => stop.status !== "pending" || stop.departedAt);
 
 	const statusNow = () => {

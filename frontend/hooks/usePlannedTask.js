@@ -1,6 +1,6 @@
 import isEqual from "fast-deep-equal";
 import { useDeferredValue } from "react";
-import { EMPTY_HISTORY } from "../../contract/apply/settleStop.js";
+import { EMPTY_LISTS } from "../../contract/apply/settleStop.js";
 import { currentResult, findingsOf, isBlocked } from "../../contract/rules/results.js";
 import { answers, askedOf } from "../../contract/taskKinds/kinds.js";
 import { usePlace } from "./usePlace.js";
@@ -18,7 +18,7 @@ export const usePlannedTask = route => {
 	const planned = plannedStop?.tasks.find(({ id }) => id === route.params.task.id);
 	const task = planned ?? { ...route.params.task, results: [] };
 	const stop = plannedStop ?? {
-		...EMPTY_HISTORY,
+		...EMPTY_LISTS,
 		id: place.stopId,
 		transportId: place.transportId,
 		tasks: [task],

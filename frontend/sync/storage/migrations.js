@@ -1,4 +1,4 @@
-import { EMPTY_HISTORY } from "../../../contract/apply/settleStop.js";
+import { EMPTY_LISTS } from "../../../contract/apply/settleStop.js";
 import { indexById } from "../../../contract/indexById.js";
 
 /*
@@ -22,7 +22,7 @@ const withHistories = (rows, heads) => {
 			...row,
 			...(stop && {
 				stop: {
-					...EMPTY_HISTORY,
+					...EMPTY_LISTS,
 					driverId: transport.driverId,
 					...stop,
 					visits: takenOver(stop.visits, transport),
