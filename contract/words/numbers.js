@@ -1,35 +1,42 @@
-const NO_BREAK_SPACE = "\u00a0";
+import { catalogueOf, say } from "./catalogue.js";
+import { joined } from "./direction.js";
 
-/** Thousands are set apart by spaces, which no driver can take for a decimal mark. */
-export const formatNumber = (number, decimals) => {
-	const text = decimals === undefined ? String(number) : number.toFixed(decimals);
+const NO_BREAK_SPACE = "\u00a0";
+// Past these, the digits of such as 3.3000000000000003 are a computer's, not a scale's.
+const MOST_DECIMALS = 6;
+
+/** Thousands are set apart by spaces, which nobody can take for a decimal mark. */
+export const formatNumber = (number, decimals, language) => {
+	const fixed = number.toFixed(decimals ?? MOST_DECIMALS);
+	const text = decimals === undefined ? String(Number(fixed)) : fixed;
 	const [whole, fraction] = text.split(".");
 	const grouped = whole.replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE);
-	return fraction ? `${grouped}.${fraction}` : grouped;
+	return fraction ? grouped + catalogueOf(language).decimalMark + fraction : grouped;
 };
 
 // The units are the dispatcher's own words, so only these are known to be plurals.
 const PLURAL =
 	/^(box(?=es$)|(?:bag|barrel|bundle|cage|carton|case|container|crate|drum|item|keg|litre|package|pallet|parcel|piece|roll|sack|ton|tonne|unit)(?=s$))/i;
 
-export const formatAmount = (number, unit) => {
+export const formatAmount = (number, unit, language) => {
 	const noun = (number === 1 && PLURAL.exec(unit)?.[1]) || unit;
-	return noun ? `${formatNumber(number)}${NO_BREAK_SPACE}${noun}` : formatNumber(number);
+	return joined([formatNumber(number, undefined, language), noun], NO_BREAK_SPACE);
 };
 
 export const countOf = (count, noun, plural = `${noun}s`) =>
 	`${formatNumber(count)} ${count === 1 ? noun : plural}`;
 
-export const formatMinutes = total => {
+export const formatMinutes = (total, language) => {
 	const minutes = Math.round(total);
-	if (minutes < 60) return `${minutes} min`;
-	return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, "0")}`;
+	if (minutes < 60) return say("time.minutes", { minutes }, language);
+	const rest = String(minutes % 60).padStart(2, "0");
+	return say("time.hours", { hours: Math.floor(minutes / 60), minutes: rest }, language);
 };
 
-export const formatDistance = metres =>
+export const formatDistance = (metres, language) =>
 	metres < 995
 		? `${Math.round(metres / 10) * 10} m`
-		: `${formatNumber(metres / 1000, metres < 10_000 ? 1 : 0)} km`;
+		: `${formatNumber(metres / 1000, metres < 10_000 ? 1 : 0, language)} km`;
 
 const COMPASS = "north northeast east southeast south southwest west northwest".split(
 	" ",

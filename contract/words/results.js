@@ -1,154 +1,211 @@
+import { mapValues } from "es-toolkit";
 import { printableCode } from "../codes/codesMatch.js";
 import { askedIn, standInOf } from "../rules/results.js";
 import { unitOf } from "../taskKinds/amount.js";
-import { TASK } from "../taskKinds/kinds.js";
-import { isNone } from "../vocabulary.js";
-import { countOf, formatAmount, formatMinutes, formatNumber } from "./numbers.js";
+import { isLabel } from "../taskKinds/barcode.js";
+import { pickedOption } from "../taskKinds/choice.js";
+import { rulesOf } from "../taskKinds/kinds.js";
+import { isSignature } from "../taskKinds/signature.js";
+import { isNone, REASON } from "../vocabulary.js";
+import { catalogueOf, say, wordIn } from "./catalogue.js";
+import { bracketed, isolated, joined } from "./direction.js";
+import { formatAmount, formatMinutes, formatNumber } from "./numbers.js";
 import { formatSpan, formatWhen } from "./times.js";
 
-/* How the plan and its results are worded, for the driver, the signer and the dispatcher alike. */
+/*
+ * How the plan and its results are worded, for the driver, the signer and the dispatcher alike.
+ * With no `language`, it is in English. A title is isolated, so it can enter any sentence.
+ */
 
-const STOP_KINDS = { load: "Load", unload: "Unload" };
+const { crew } = catalogueOf();
 
-const KIND_WORDS = new Map(
-	Object.entries({
-		photo: { name: "Photo", action: "Take photo" },
-		barcode: { name: "Barcode", action: "Scan labels" },
-		signature: { name: "Signature", action: "Get signature" },
-		quantity: { name: "Quantity", action: "Enter quantity" },
-		weight: { name: "Weight", action: "Enter weight" },
-		damage: { name: "Damage check", action: "Check for damage" },
-		reading: { name: "Reading", action: "Enter reading" },
-		choice: { name: "Check", action: "Answer the check" },
-		text: { name: "Text", action: "Enter text" },
-	}),
-);
+export const kindName = ({ kind }, language) =>
+	wordIn(catalogueOf(language).kind, kind) ??
+	say("title.unknownKind", { kind }, language);
 
-export const kindName = ({ kind }) => KIND_WORDS.get(kind)?.name ?? `Task: ${kind}`;
+export const dotted = (...parts) => joined(parts, " · ");
 
-export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
+export const transportTitle = ({ reference, id }) =>
+	isolated(reference) ?? say("crew.transport", { id });
 
-export const transportTitle = ({ reference, id }) => reference ?? `Transport ${id}`;
-
-export const stopTitle = ({ name, address }) => name ?? address ?? "A removed stop";
+export const stopTitle = ({ name, address }, language) =>
+	isolated(name ?? address) ?? catalogueOf(language).title.removedStop;
 
 export const stopNumber = ({ stops }, stopId) =>
 	stops.findIndex(({ id }) => id === stopId) + 1;
 
-export const stopKindName = ({ kind }) => STOP_KINDS[kind];
+export const stopKindName = ({ kind }) => crew.stopKind[kind];
 
 export const stopHeading = (transport, stop) =>
 	dotted(
 		stopKindName(stop),
-		`Stop ${stopNumber(transport, stop.id)} of ${transport.stops.length}`,
+		say("crew.stopOf", {
+			number: stopNumber(transport, stop.id),
+			total: transport.stops.length,
+		}),
 	);
 
 // Among a stop's labels, "Barcode" would tell none from another.
-export const taskTitle = task =>
-	task.label ??
-	(task.kind === TASK.barcode ? (task.expectedCode ?? "Any label") : kindName(task));
+export const taskTitle = (task, language) =>
+	isolated(
+		task.label ??
+			(isLabel(task)
+				? (task.expectedCode ?? catalogueOf(language).title.anyLabel)
+				: kindName(task, language)),
+	);
 
-export const taskAction = task => KIND_WORDS.get(task.kind)?.action ?? taskTitle(task);
+export const taskAction = task => wordIn(crew.action, task.kind) ?? taskTitle(task);
 
 export const describeWindow = ({ windowFrom, windowTo, timeZone }, now) => {
 	if (windowFrom && windowTo) return formatSpan(windowFrom, windowTo, now, timeZone);
-	if (windowFrom) return `From ${formatWhen(windowFrom, now, timeZone)}`;
-	return windowTo ? `By ${formatWhen(windowTo, now, timeZone)}` : "No time window";
+	if (windowFrom) return say("time.from", { from: formatWhen(windowFrom, now, timeZone) });
+	return windowTo
+		? say("time.by", { to: formatWhen(windowTo, now, timeZone) })
+		: crew.noWindow;
 };
 
 /** Of what `punctualityOf` answers. */
 export const describePunctuality = ({ lateMin, earlyMin }) => {
-	if (lateMin > 0) return `${formatMinutes(lateMin)} late`;
-	return earlyMin > 0 ? `${formatMinutes(earlyMin)} early` : "On time";
+	if (lateMin > 0) return say("crew.late", { duration: formatMinutes(lateMin) });
+	return earlyMin > 0
+		? say("crew.early", { duration: formatMinutes(earlyMin) })
+		: crew.onTime;
 };
 
-export const expectedAmount = task => {
-	const amount = formatAmount(task.expectedNumber, unitOf(task));
-	return task.tolerance ? `${amount} ± ${formatNumber(task.tolerance)}` : amount;
+export const expectedAmount = (task, language) =>
+	joined(
+		[
+			formatAmount(task.expectedNumber, unitOf(task), language),
+			task.tolerance && formatNumber(task.tolerance, undefined, language),
+		],
+		" ± ",
+	);
+
+export const describeExpected = (task, language) => {
+	const value = task.expectedNumber ? expectedAmount(task, language) : task.expectedCode;
+	if (value) return say("expected.exactly", { value }, language);
+	const { min, max } = mapValues(
+		{ min: task.min, max: task.max },
+		bound => bound !== undefined && formatAmount(bound, unitOf(task), language),
+	);
+	const key = min ? (max ? "between" : "atLeast") : max && "atMost";
+	return key ? say(`expected.${key}`, { min, max }, language) : undefined;
 };
 
-export const describeExpected = task => {
-	if (task.expectedNumber) return `Expected ${expectedAmount(task)}`;
-	return task.expectedCode ? `Expected ${task.expectedCode}` : undefined;
+export const optionName = ({ label, value }, language) =>
+	isolated(label ?? wordIn(catalogueOf(language).option, value) ?? value);
+
+export const reasonName = (reasonCode, language) =>
+	wordIn(catalogueOf(language).reason, reasonCode);
+
+/**
+ * Why, and the driver's note. A stored reason is English, and may hold the driver's own words.
+ * Older records have the picked reason at the start of their note, and it is not said twice.
+ */
+export const describeReason = (record, language) => {
+	const { reasonCode, note, closedReason, blockedReason = closedReason } = record;
+	const picked = reasonName(reasonCode, language);
+	const isEnglish = catalogueOf(language) === catalogueOf();
+	const reason = isEnglish ? (blockedReason ?? picked) : (picked ?? blockedReason);
+	return dotted(!note?.startsWith(reason) && reason, note);
 };
 
-const describeValue = (asked, result) => {
-	if (result.number !== undefined)
-		return formatAmount(result.number, result.unit ?? unitOf(asked));
-	if (asked.kind === TASK.damage)
-		return isNone(result) ? "No damage" : (result.value ?? "See the photo");
-	if (asked.kind === TASK.signature)
-		return result.signerName ? `Signed by ${result.signerName}` : "Signed";
-	if (asked.kind === TASK.photo) return countOf(result.mediaIds.length, "photo");
-	return isNone(result) ? "None" : printableCode(result.value ?? "Done");
+/* What a result says, for the kinds of task that answer with no number or text of their own. */
+const VALUES = {
+	photo: ({ mediaIds }, language) =>
+		say("result.photos", { count: mediaIds.length }, language),
+	signature: ({ signerName: name }, language) =>
+		say(name ? "result.signedBy" : "result.signed", { name }, language),
+	damage: (result, language) =>
+		isNone(result)
+			? say("result.noDamage", {}, language)
+			: (result.value ?? say("result.seePhoto", {}, language)),
+	choice: (result, language, asked) =>
+		optionName(pickedOption(asked, result) ?? result, language),
 };
 
-export const findingTitle = finding => {
-	if (finding.task) return taskTitle(askedIn(finding));
-	return finding.isExtra ? "Extra label" : "Damage report";
+const describeValue = (asked, result, language) => {
+	const { number, value, unit = asked.unit } = result;
+	if (number !== undefined)
+		return formatAmount(number, unitOf({ kind: asked.kind, unit }), language);
+	const ownWay = wordIn(VALUES, asked.kind);
+	if (ownWay) return ownWay(result, language, asked);
+	const { none, done } = catalogueOf(language).result;
+	return isNone(result) && rulesOf(asked).isGoods ? none : printableCode(value ?? done);
 };
 
-export const describeFinding = finding => {
-	const { task, result, problem } = finding;
+export const findingTitle = (finding, language) => {
+	if (finding.task) return taskTitle(askedIn(finding), language);
+	const { extraLabel, damageReport } = catalogueOf(language).title;
+	return finding.isExtra ? extraLabel : damageReport;
+};
+
+const SAYS_WHY_UNSIGNED = new Set([REASON.unattended, REASON.wouldNotSign]);
+
+const describeBlock = (finding, language) => {
+	const { note, signerName: name, ...result } = finding.result;
 	const asked = askedIn(finding);
-	if (result.blockedReason) {
-		const what =
-			problem === "blocked" ? `Not done: ${result.blockedReason}` : result.blockedReason;
-		const standIn = standInOf(finding);
-		return dotted(what, standIn, standIn && describeExpected(asked), result.note);
-	}
+	const isUnsigned = isSignature(asked) && SAYS_WHY_UNSIGNED.has(result.reasonCode);
+	const reason =
+		result.reasonCode === REASON.wouldNotSign && name
+			? say("result.wouldNotSign", { name }, language)
+			: describeReason(result, language);
+	const standIn = standInOf(finding);
 	return dotted(
-		describeValue(asked, result),
-		(problem === "amount" || problem === "mismatch") && describeExpected(asked),
-		problem === "changed" &&
-			`Dispatch now asks for: ${task.expectedCode ?? kindName(task)}`,
-		result.note && (problem === "remark" ? `Remark: ${result.note}` : result.note),
+		finding.problem === "blocked" && !isUnsigned
+			? say("result.notDone", { reason }, language)
+			: reason,
+		standIn,
+		standIn && describeExpected(asked, language),
+		note,
 	);
 };
 
-const PROBLEM_NAMES = {
-	blocked: "Not done",
-	refused: "Refused",
-	missing: "Missing",
-	damage: "Damage",
-	amount: "Amount differs",
-	mismatch: "Wrong label",
-	bounds: "Out of range",
-	answer: "Check failed",
-	unexpected: "Not as expected",
-	misplaced: "Handed over at another place",
-	extra: "Extra label",
-	remark: "Signed with a remark",
-	changed: "Changed by dispatch since",
-	conflict: "Results disagree",
-	closed: "Stop closed",
+const NOT_AS_EXPECTED = new Set(["amount", "mismatch", "bounds", "unexpected"]);
+
+export const describeFinding = (finding, language) => {
+	const { task, result, problem } = finding;
+	if (result.blockedReason) return describeBlock(finding, language);
+	const asked = askedIn(finding);
+	return dotted(
+		describeValue(asked, result, language),
+		NOT_AS_EXPECTED.has(problem) && describeExpected(asked, language),
+		problem === "changed" &&
+			say(
+				"result.askedNow",
+				{ asked: task.expectedCode ?? kindName(task, language) },
+				language,
+			),
+		problem === "remark"
+			? result.note && say("result.remark", { note: result.note }, language)
+			: describeReason(result, language),
+	);
 };
 
-export const problemName = kind => PROBLEM_NAMES[kind];
+export const problemName = (kind, language) => catalogueOf(language).problem[kind];
 
 /** One of a stop's `problems`, with why. */
 export const describeProblem = (stop, { kind, taskId, resultId, reason }) => {
 	const task = stop.tasks.find(({ id }) => id === taskId);
-	const asked = task?.results.find(({ id }) => id === resultId)?.asked ?? task;
+	const result = task?.results.find(({ id }) => id === resultId);
+	const asked = result?.asked ?? task;
 	const name = problemName(kind);
-	const what = asked ? `${taskTitle(asked)}: ${name.toLowerCase()}` : name;
-	return reason ? `${what} (${printableCode(reason)})` : what;
-};
-
-const VOIDED = {
-	takenBack: "Taken back",
-	replaced: "Replaced",
-	overruled: "Came late, and does not count",
-	reopened: "Opened again",
-	planChanged: "For an earlier plan",
+	const why = result?.reasonCode && !result.blockedReason ? describeReason(result) : reason;
+	return bracketed(
+		asked
+			? say("result.titled", { title: taskTitle(asked), text: name.toLowerCase() })
+			: name,
+		why && printableCode(why),
+	);
 };
 
 /** Why a result no longer counts. */
-export const voidedName = ({ voided }) => VOIDED[voided];
+export const voidedName = ({ voided }) => crew.voided[voided];
 
 /** How an attempt from `attemptsAt` ended, if not with the stop served. */
-export const describeLeaving = ({ leaving, comeBack }, isLast) =>
+export const describeLeaving = ({ leaving, comeBack }, isLast, language) =>
 	dotted(
-		leaving?.closedReason && `Not served: ${leaving.closedReason}`,
-		isLast && comeBack && "Coming back later",
+		leaving?.closedReason &&
+			say("result.notServed", { reason: describeReason(leaving, language) }, language),
+		isLast && comeBack && catalogueOf(language).result.comingBack,
 	);

@@ -1,9 +1,10 @@
+import { isEqual } from "es-toolkit";
+import { catalogueOf, say } from "./catalogue.js";
+
 /* Times in words. With a `zone`, an IANA name, they are that place's; else this device's. */
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
-const WEEKDAYS = "Sun Mon Tue Wed Thu Fri Sat".split(" ");
-const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
 const IN_DIGITS = {
 	year: "numeric",
 	month: "numeric",
@@ -31,9 +32,18 @@ const formatterFor = timeZone => {
 
 export const isKnownZone = zone => Boolean(formatterFor(zone));
 
+let deviceZone;
+
+/** Hermes keeps the zone that it started in, so the phone says which it is in now. */
+export const setDeviceZone = zone => {
+	deviceZone = zone;
+};
+
 /** Minutes ahead of UTC. Read from plain digits, since Hermes words zones in each system's way. */
 const offsetAt = (date, zone) => {
-	const text = zone && formatterFor(zone)?.format(date);
+	const formatter =
+		(zone && formatterFor(zone)) || (deviceZone && formatterFor(deviceZone));
+	const text = formatter?.format(date);
 	if (!text) return -date.getTimezoneOffset();
 	const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
 	const hours = /[AP]M/i.test(text) ? (hour % 12) + (/PM/i.test(text) ? 12 : 0) : hour;
@@ -56,13 +66,36 @@ const isSameDay = (a, b, zone) =>
 export const formatTime = (time, zone) =>
 	onTheWall(time, zone).toISOString().slice(11, 16);
 
+const dayAt = (time, zone, language) => {
+	const date = onTheWall(time, zone);
+	const { weekdays, months } = catalogueOf(language);
+	return {
+		weekday: weekdays.split(" ")[date.getUTCDay()],
+		day: date.getUTCDate(),
+		month: months.split(" ")[date.getUTCMonth()],
+		year: date.getUTCFullYear(),
+	};
+};
+
 /** With its year, unless that is the year of `now`. */
 export const formatDay = (time, now = time, zone) => {
-	const date = onTheWall(time, zone);
-	const year = date.getUTCFullYear();
-	const day = `${WEEKDAYS[date.getUTCDay()]} ${date.getUTCDate()} ${MONTHS[date.getUTCMonth()]}`;
-	return year === onTheWall(now, zone).getUTCFullYear() ? day : `${day} ${year}`;
+	const { weekday, day, month, year } = dayAt(time, zone);
+	const isThisYear = year === onTheWall(now, zone).getUTCFullYear();
+	return `${weekday} ${day} ${month}${isThisYear ? "" : ` ${year}`}`;
 };
+
+const formatOffset = (time, zone) => {
+	const offset = offsetAt(new Date(time), zone);
+	const [hours, minutes] = [Math.trunc(Math.abs(offset) / 60), Math.abs(offset) % 60];
+	const ahead = `${offset < 0 ? "-" : "+"}${hours}${minutes ? `:${minutes}` : ""}`;
+	return `UTC${offset ? ahead : ""}`;
+};
+
+// Etc/GMT-3 is three hours ahead, so only a zone that is named after a place goes by its name.
+const nameOfZone = (time, zone) =>
+	/^(?!etc\/).+\//i.test(zone)
+		? `${zone.split("/").at(-1).replaceAll("_", " ")} time`
+		: formatOffset(time, zone);
 
 const moment = (time, now, zone) =>
 	isSameDay(time, now, zone)
@@ -70,9 +103,9 @@ const moment = (time, now, zone) =>
 		: `${formatDay(time, now, zone)}, ${formatTime(time, zone)}`;
 
 const marked = (text, time, zone) =>
-	offsetAt(new Date(time), zone) === offsetAt(new Date(time))
+	!zone || offsetAt(new Date(time), zone) === offsetAt(new Date(time))
 		? text
-		: `${text} ${zone.split("/").at(-1).replaceAll("_", " ")} time`;
+		: `${text} ${nameOfZone(time, zone)}`;
 
 /** The time alone if it is today. It names the zone where this device's clock differs. */
 export const formatWhen = (time, now = Date.now(), zone) =>
@@ -87,12 +120,35 @@ export const formatSpan = (from, to, now = Date.now(), zone) => {
 	return marked(`${moment(from, now, zone)} – ${end}`, to, zone);
 };
 
+const dated = (time, zone, language) => ({
+	day: say("time.day", dayAt(time, zone, language), language),
+	offset: formatOffset(time, zone),
+});
+
 /** For a proof, which is read on another day and in another place. */
-export const formatInFull = (time, zone) => {
-	const offset = offsetAt(new Date(time), zone);
-	const [hours, minutes] = [Math.trunc(Math.abs(offset) / 60), Math.abs(offset) % 60];
-	const ahead = `${offset < 0 ? "-" : "+"}${hours}${minutes ? `:${minutes}` : ""}`;
-	return `${moment(time, 0, zone)} (UTC${offset ? ahead : ""})`;
+export const formatInFull = (time, zone, language) =>
+	say(
+		"time.moment",
+		{ ...dated(time, zone, language), time: formatTime(time, zone) },
+		language,
+	);
+
+/** Nothing if there is no window. */
+export const formatWindowInFull = ({ windowFrom, windowTo, timeZone }, language) => {
+	const [from, to] = [windowFrom, windowTo].map(
+		time => time && formatInFull(time, timeZone, language),
+	);
+	if (!to) return from && say("time.from", { from }, language);
+	if (!from) return say("time.by", { to }, language);
+	const [first, last] = [windowFrom, windowTo].map(time =>
+		dated(time, timeZone, language),
+	);
+	if (!isEqual(first, last)) return say("time.between", { from, to }, language);
+	const times = {
+		from: formatTime(windowFrom, timeZone),
+		to: formatTime(windowTo, timeZone),
+	};
+	return say("time.span", { ...first, ...times }, language);
 };
 
 /** The last time up to `latest`, both in ms, at which the clock on the wall showed this. */

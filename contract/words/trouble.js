@@ -1,7 +1,9 @@
 import { group } from "d3-array";
 import { askedIn, everyFinding } from "../rules/results.js";
-import { askedOf, TASK } from "../taskKinds/kinds.js";
-import { countOf } from "./numbers.js";
+import { isLabel } from "../taskKinds/barcode.js";
+import { askedOf } from "../taskKinds/kinds.js";
+import { say } from "./catalogue.js";
+import { joined } from "./direction.js";
 import {
 	describeExpected,
 	describeFinding,
@@ -22,46 +24,47 @@ export const BY_HAND = "Entered by hand";
 const NAMED_SINGLY = 3;
 const TOLD_BY_VALUE = new Set(["amount", "changed", "extra"]);
 
-/** A finding, with the name of its problem where its own words leave that out. */
-export const describeInFull = finding => {
+/** A finding, with the name of its problem where its title and own words leave that out. */
+export const describeInFull = (finding, language) => {
 	const { problem, result } = finding;
 	if (problem === "remark") {
-		const signed = describeFinding({
-			...finding,
-			result: { ...result, note: undefined },
-		});
-		return `${signed}, with a reservation: ${result.note}`;
+		const signed = describeFinding({ ...finding, result: { ...result, note: undefined } });
+		return say("crew.withReservation", { signed, note: result.note });
 	}
-	const text = describeFinding(finding);
-	const name = problem && !TOLD_BY_VALUE.has(problem) && problemName(problem);
-	const isSaid =
-		name && [text, findingTitle(finding)].some(said => said.startsWith(name));
-	return dotted(!isSaid && name, text);
+	const isToldByTitle = problem === "damage" && !askedIn(finding).label;
+	const isTold = result.blockedReason || TOLD_BY_VALUE.has(problem) || isToldByTitle;
+	return dotted(
+		!isTold && problemName(problem, language),
+		describeFinding(finding, language),
+	);
 };
 
-export const titledFinding = finding =>
-	finding.problem === "remark" && !finding.result.voided
-		? `Reservation: ${finding.result.note}`
-		: `${findingTitle(finding)}: ${describeInFull(finding)}`;
+export const titledFinding = (finding, language) => {
+	const { problem, result } = finding;
+	if (problem === "remark" && !result.voided)
+		return say("result.reservation", { note: result.note }, language);
+	const title = findingTitle(finding, language);
+	return say("result.titled", { title, text: describeInFull(finding, language) }, language);
+};
 
 /** What the driver was asked, if the plan asks something else now. */
 export const describeAsked = ({ task, result: { asked } }) =>
 	asked && JSON.stringify(askedOf(asked)) !== JSON.stringify(askedOf(task))
-		? `Asked at the time: ${dotted(taskTitle(asked), describeExpected(asked))}`
+		? say("crew.askedThen", { asked: dotted(taskTitle(asked), describeExpected(asked)) })
 		: undefined;
 
 const countOfTasks = findings =>
-	countOf(
-		findings.length,
-		findings.every(finding => askedIn(finding).kind === TASK.barcode)
-			? "label"
-			: "result",
+	say(
+		findings.every(finding => isLabel(askedIn(finding)))
+			? "crew.count.label"
+			: "crew.count.result",
+		{ count: findings.length },
 	);
 
 const inBrief = (findings, note) =>
 	[...group(findings, ({ problem }) => problem)].flatMap(([problem, alike]) =>
 		(alike.length > NAMED_SINGLY
-			? [`${problemName(problem)}: ${countOfTasks(alike)}`]
+			? [say("result.titled", { title: problemName(problem), text: countOfTasks(alike) })]
 			: alike.map(titledFinding)
 		).map(text => dotted(text, note)),
 	);
@@ -92,12 +95,12 @@ export const troubleIn = ({ stop, offPlan }, attempt) => {
 	const titles =
 		unsigned.length > NAMED_SINGLY
 			? countOfTasks(unsigned)
-			: unsigned.map(findingTitle).join(", ");
+			: joined(unsigned.map(findingTitle), ", ");
 	return {
 		trouble: [
 			...troubleAt(stop, attempt),
 			...(offPlan ? troubleAt(offPlan, attempt, OFF_PLAN) : []),
-			...(titles ? [`${NOT_SIGNED_FOR}: ${titles}`] : []),
+			...(titles ? [say("crew.notSignedFor", { titles })] : []),
 		],
 		settled: inBrief(
 			own.filter(({ result }) => result.voided === "reopened" && !result.departureId),
