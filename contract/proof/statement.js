@@ -1,12 +1,22 @@
-import { group } from "d3-array";
-import { printableCode } from "../codes/codesMatch.js";
-import { cargoOf } from "../rules/goods.js";
-import { askedIn, findingsAt, isOpen, standInOf } from "../rules/results.js";
-import { TASK } from "../taskKinds/kinds.js";
-import { isNone } from "../vocabulary.js";
-import { countOf } from "../words/numbers.js";
+import { partition, pick } from "es-toolkit";
+import { currentAttempt } from "../apply/attempts.js";
+import { cargoOf, goodsOf } from "../rules/goods.js";
+import { handoversAt } from "../rules/handover.js";
+import { linesAt } from "../rules/lines.js";
+import { visitedPlace } from "../rules/place.js";
+import { askedIn, findingsAt, isOpen, signaturesOf } from "../rules/results.js";
+import { timeOnSite } from "../rules/timeOnSite.js";
+import { isLabel } from "../taskKinds/barcode.js";
+import { rulesOf, TASK } from "../taskKinds/kinds.js";
+import { isSignature } from "../taskKinds/signature.js";
+import { say } from "../words/catalogue.js";
+import { bracketed, isolated, joined } from "../words/direction.js";
+import { describeAmount, describeLabels } from "../words/goods.js";
+import { formatMinutes } from "../words/numbers.js";
 import { describeFinding, stopTitle, taskTitle } from "../words/results.js";
-import { formatInFull } from "../words/times.js";
+import { formatRecorded } from "../words/times.js";
+import { titledFinding } from "../words/trouble.js";
+import { forSigner } from "./signersView.js";
 
 /*
  * A statement is lines of plain text, so that any service can show it as it was signed.
@@ -15,107 +25,17 @@ import { formatInFull } from "../words/times.js";
 
 const PROBLEM = "! ";
 const ITEM = "- ";
-const LABELS_NAMED_SINGLY = 3;
-const WORDS = {
-	load: { heading: "Collection from", handedOver: "loaded" },
-	unload: { heading: "Delivery to", handedOver: "delivered" },
-};
-const ANY_STOP = { heading: "Stop at", handedOver: "scanned" };
-
-const bracketed = (text, note) => (note ? `${text} (${note})` : text);
 
 // A dispatcher's label that starts like a mark is not one.
 const unmarked = text => text.replace(/^([!-])\s/, "$1\u00a0");
 
-const nameOfLabel = ({ label, expectedCode }, { value } = {}) => {
-	const code = printableCode(expectedCode ?? value ?? "").trim();
-	if (!code) return label ?? "with no code given";
-	return label?.includes(code) ? label : bracketed(code, label);
-};
+const toLines = ({ text, isProblem, items = [] }) =>
+	[
+		isProblem ? PROBLEM + text : unmarked(text),
+		...items.map(item => ITEM + isolated(item)),
+	].map(line => line.replace(/[\r\n\u2028\u2029]+/g, " "));
 
-const fateOf = (finding, handedOver) => {
-	const { result, problem } = finding;
-	const swap = `not ${handedOver}; ${printableCode(result.value ?? "another")} came in its place`;
-	const isSwapped = Boolean(standInOf(finding));
-	const fates = {
-		refused: isSwapped ? `${swap}, and was refused` : "refused",
-		missing: "missing",
-		damage: `${isSwapped ? `${swap},` : handedOver} with damage`,
-		blocked: bracketed("not scanned", result.blockedReason),
-		mismatch: swap,
-		extra: `${handedOver}, and not on the list`,
-	};
-	return bracketed(fates[problem] ?? handedOver, result.note);
-};
-
-const labelLines = (stop, findings, handedOver) => {
-	const labels = [
-		...findings.map(finding => ({
-			name: nameOfLabel(finding.isExtra ? {} : askedIn(finding), finding.result),
-			fate: fateOf(finding, handedOver),
-			mark: finding.problem ? PROBLEM : "",
-		})),
-		...stop.tasks
-			.filter(task => task.kind === TASK.barcode && task.required && isOpen(task))
-			.map(task => ({ name: nameOfLabel(task), fate: "not scanned", mark: PROBLEM })),
-	];
-	return [...group(labels, ({ mark, fate }) => mark + fate).values()].flatMap(group => {
-		const [{ mark, fate }] = group;
-		return group.length > LABELS_NAMED_SINGLY
-			? [
-					[
-						`${mark}${countOf(group.length, "label")} ${fate}`,
-						...group.map(({ name }) => ITEM + name),
-					],
-				]
-			: group.map(({ name }) => [`${mark}Label ${name}: ${fate}`]);
-	});
-};
-
-const resultLine = finding => {
-	const { result, problem } = finding;
-	const asked = askedIn(finding);
-	const mark = problem ? PROBLEM : "";
-	if (asked.kind !== TASK.damage || result.blockedReason)
-		return [`${mark}${unmarked(taskTitle(asked))}: ${describeFinding(finding)}`];
-	const photos = result.mediaIds.length > 0 && countOf(result.mediaIds.length, "photo");
-	return [
-		bracketed(
-			`${mark}${isNone(result) ? "" : "Damage: "}${describeFinding(finding)}`,
-			photos,
-		),
-	];
-};
-
-/** What a signature at this stop would confirm now, problems first. */
-export const statementOf = (transport, stop) => {
-	const { heading, handedOver } = WORDS[stop.kind] ?? ANY_STOP;
-	const byKind = group(findingsAt(stop), finding => askedIn(finding).kind);
-	const hasOwnLine = kind => kind !== TASK.barcode && kind !== TASK.signature;
-	const facts = [
-		...labelLines(stop, byKind.get(TASK.barcode) ?? [], handedOver),
-		...[...byKind].flatMap(([kind, findings]) =>
-			hasOwnLine(kind) ? findings.map(resultLine) : [],
-		),
-		...stop.tasks
-			.filter(task => hasOwnLine(task.kind) && task.required && isOpen(task))
-			.map(task => [`${PROBLEM}${taskTitle(task)}: not done`]),
-	];
-	const isProblem = ([line]) => line.startsWith(PROBLEM);
-	const cargo = cargoOf(transport, stop);
-	return [
-		`${heading} ${[stop.name, stop.address].filter(Boolean).join(", ") || stopTitle(stop)}`,
-		...facts.filter(isProblem).flat(),
-		`Reference: ${stop.reference ?? transport.reference ?? transport.id}`,
-		cargo && `Goods: ${cargo}`,
-		...facts.filter(fact => !isProblem(fact)).flat(),
-		stop.arrivedAt && `Arrived ${formatInFull(stop.arrivedAt, stop.timeZone)}`,
-	]
-		.filter(Boolean)
-		.map(line => line.replace(/[\r\n]+/g, " "));
-};
-
-/** A statement's lines as `{text, isProblem, items}`, to show them. */
+/** A statement's lines as `{text, isProblem, items, isFolded}`, to show them. */
 export const readStatement = lines => {
 	const facts = [];
 	for (const line of lines) {
@@ -129,5 +49,125 @@ export const readStatement = lines => {
 				items: [],
 			});
 	}
-	return facts;
+	return facts.map(fact => ({
+		...fact,
+		isFolded: fact.items.length > 0 && !fact.isProblem,
+	}));
+};
+
+const describeAnswer = (finding, language) => {
+	const { result, problem } = finding;
+	const { kind, label } = askedIn(finding);
+	if (kind !== TASK.damage || result.blockedReason)
+		return titledFinding(finding, language);
+	const count = result.mediaIds.length;
+	const text = describeFinding(finding, language);
+	const untitled = problem ? say("statement.damage", { text }, language) : text;
+	return bracketed(
+		label ? titledFinding(finding, language) : untitled,
+		count > 0 && say("result.photos", { count }, language),
+	);
+};
+
+/** What was done at the stop, less what was signed for at an earlier attempt. */
+const workAt = (transport, stop, { asSigned, language }) => {
+	const { current, attemptOf } = handoversAt(stop);
+	const isEarlier = result => attemptOf(result) !== current;
+	const signed = stop.tasks.flatMap(signaturesOf).filter(isEarlier);
+	const covered = new Set(signed.flatMap(({ covers = [] }) => covers));
+	const toSign = findings =>
+		forSigner(findings).filter(
+			({ result }) => !(covered.has(result?.id) && isEarlier(result)),
+		);
+
+	const { notLoaded } = goodsOf(transport);
+	const [labels, amounts] = partition(
+		toSign(linesAt(stop, { asSigned }))
+			.map(line => (notLoaded.has(line.taskId) ? { ...line, notLoaded: true } : line))
+			.filter(line => line.result || line.notLoaded || line.task.required),
+		line => line.isLabel,
+	);
+	const isAnswer = asked => !rulesOf(asked).isGoods && !isSignature(asked);
+	const isUndone = task =>
+		task.required && isOpen(task) && !isLabel(task) && !isSignature(task);
+	return [
+		...describeLabels(labels, visitedPlace(stop).kind, language),
+		...amounts
+			.filter(line => line.result)
+			.map(line => describeAmount(line, language, { namesEarlier: signed.length === 0 })),
+		...toSign(findingsAt(stop).filter(one => isAnswer(askedIn(one)))).map(finding => ({
+			text: describeAnswer(finding, language),
+			isProblem: Boolean(finding.problem),
+		})),
+		...forSigner(stop.tasks.filter(isUndone).map(task => ({ task }))).map(({ task }) => ({
+			text: say("statement.notDone", { title: taskTitle(task, language) }, language),
+			isProblem: true,
+		})),
+	];
+};
+
+/** A statement with no times: where, then the problems, then the rest. */
+export const factsAt = (transport, stop, options) => {
+	const told = (key, values) => ({ text: say(key, values, options.language) });
+	const {
+		name,
+		address,
+		kind,
+		reference = transport.reference,
+		cargo,
+	} = visitedPlace(stop);
+	const place = joined([name, address], ", ") || stopTitle(stop, options.language);
+	const goods = cargoOf(transport, { ...stop, kind, cargo });
+	const [problems, clean] = partition(
+		workAt(transport, stop, options),
+		({ isProblem }) => isProblem,
+	);
+	return [
+		told("statement.heading", { place, context: kind }),
+		...problems,
+		reference && told("statement.reference", { reference }),
+		goods && told("statement.goods", { goods }),
+		...clean,
+	]
+		.filter(Boolean)
+		.flatMap(toLines);
+};
+
+/** The same in any language and at any time, for as long as a signature would confirm the same. */
+export const factsToSign = (transport, stop) =>
+	factsAt(transport, stop, { asSigned: true, language: "en" });
+
+/** The times that a signer confirms. They are plain data, so that a draft can freeze them. */
+export const timesToSign = (stop, statuses, now) => {
+	const attempt = currentAttempt(stop);
+	if (!attempt?.arrival.at) return undefined;
+	return {
+		arrival: pick(attempt.arrival, ["at", "enteredAt", "clockErrorMs"]),
+		...timeOnSite(attempt, statuses, { until: now }),
+	};
+};
+
+export const describeArrival = (arrival, zone, language) =>
+	say("statement.arrived", { time: formatRecorded(arrival, zone, language) }, language);
+
+const describeStay = ({ onSiteMin, waitedMin }, language) => {
+	const [onSite, waited] = [onSiteMin, waitedMin].map(min =>
+		formatMinutes(min, language),
+	);
+	const key = waitedMin > 0 ? "statement.onSiteWaiting" : "statement.onSite";
+	return say(key, { onSite, waited }, language);
+};
+
+/** What a signature at this stop would confirm now. `times` are from `timesToSign`. */
+export const statementOf = (
+	transport,
+	stop,
+	{ language = stop.language, times } = {},
+) => {
+	const { arrival } = times ?? currentAttempt(stop) ?? {};
+	return [
+		...factsAt(transport, stop, { asSigned: true, language }),
+		arrival?.at && describeArrival(arrival, stop.timeZone, language),
+		times && describeStay(times, language),
+	].filter(Boolean);
 };

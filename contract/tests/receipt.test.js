@@ -45,7 +45,7 @@ const delivery = (tasks, fields) => {
 
 const textOf = html =>
 	html
-		.replace(/^[^]*<body>|<\/?bdi>/g, "")
+		.replace(/^[^]*<body>|<\/?bdi>|[\u2068\u2069]/g, "")
 		.replace(/<[^>]*>/g, " ")
 		.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code))
 		.replace(/\s+/g, " ");

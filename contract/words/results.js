@@ -58,7 +58,8 @@ export const taskAction = task => wordIn(crew.action, task.kind) ?? taskTitle(ta
 
 export const describeWindow = ({ windowFrom, windowTo, timeZone }, now) => {
 	if (windowFrom && windowTo) return formatSpan(windowFrom, windowTo, now, timeZone);
-	if (windowFrom) return say("time.from", { from: formatWhen(windowFrom, now, timeZone) });
+	if (windowFrom)
+		return say("time.from", { from: formatWhen(windowFrom, now, timeZone) });
 	return windowTo
 		? say("time.by", { to: formatWhen(windowTo, now, timeZone) })
 		: crew.noWindow;
@@ -190,7 +191,8 @@ export const describeProblem = (stop, { kind, taskId, resultId, reason }) => {
 	const result = task?.results.find(({ id }) => id === resultId);
 	const asked = result?.asked ?? task;
 	const name = problemName(kind);
-	const why = result?.reasonCode && !result.blockedReason ? describeReason(result) : reason;
+	const why =
+		result?.reasonCode && !result.blockedReason ? describeReason(result) : reason;
 	return bracketed(
 		asked
 			? say("result.titled", { title: taskTitle(asked), text: name.toLowerCase() })

@@ -1,67 +1,14 @@
 import { isEqual } from "es-toolkit";
 import { catalogueOf, say } from "./catalogue.js";
+import { formatMinutes } from "./numbers.js";
+import { isSameDay, offsetAt, onTheWall, timesShowing } from "./zones.js";
+
+export { isKnownZone } from "./zones.js";
 
 /* Times in words. With a `zone`, an IANA name, they are that place's; else this device's. */
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
-const IN_DIGITS = {
-	year: "numeric",
-	month: "numeric",
-	day: "numeric",
-	hour: "numeric",
-	minute: "numeric",
-	hour12: true,
-};
-
-const formatters = new Map();
-
-// A phone's list of zones can be older than the service's.
-const formatterFor = timeZone => {
-	try {
-		if (!formatters.has(timeZone))
-			formatters.set(
-				timeZone,
-				new Intl.DateTimeFormat("en-US", { ...IN_DIGITS, timeZone }),
-			);
-	} catch {
-		formatters.set(timeZone, null);
-	}
-	return formatters.get(timeZone);
-};
-
-export const isKnownZone = zone => Boolean(formatterFor(zone));
-
-let deviceZone;
-
-/** Hermes keeps the zone that it started in, so the phone says which it is in now. */
-export const setDeviceZone = zone => {
-	deviceZone = zone;
-};
-
-/** Minutes ahead of UTC. Read from plain digits, since Hermes words zones in each system's way. */
-const offsetAt = (date, zone) => {
-	const formatter =
-		(zone && formatterFor(zone)) || (deviceZone && formatterFor(deviceZone));
-	const text = formatter?.format(date);
-	if (!text) return -date.getTimezoneOffset();
-	const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
-	const hours = /[AP]M/i.test(text) ? (hour % 12) + (/PM/i.test(text) ? 12 : 0) : hour;
-	return (
-		Date.UTC(year, month - 1, day, hours, minute) / MINUTE_MS -
-		Math.floor(date / MINUTE_MS)
-	);
-};
-
-/** A date whose UTC fields are what a clock on the wall shows. */
-const onTheWall = (time, zone) => {
-	const date = new Date(time);
-	return new Date(date.getTime() + offsetAt(date, zone) * MINUTE_MS);
-};
-
-const isSameDay = (a, b, zone) =>
-	onTheWall(a, zone).toISOString().slice(0, 10) ===
-	onTheWall(b, zone).toISOString().slice(0, 10);
 
 export const formatTime = (time, zone) =>
 	onTheWall(time, zone).toISOString().slice(11, 16);
@@ -85,7 +32,7 @@ export const formatDay = (time, now = time, zone) => {
 };
 
 const formatOffset = (time, zone) => {
-	const offset = offsetAt(new Date(time), zone);
+	const offset = offsetAt(time, zone);
 	const [hours, minutes] = [Math.trunc(Math.abs(offset) / 60), Math.abs(offset) % 60];
 	const ahead = `${offset < 0 ? "-" : "+"}${hours}${minutes ? `:${minutes}` : ""}`;
 	return `UTC${offset ? ahead : ""}`;
@@ -103,7 +50,7 @@ const moment = (time, now, zone) =>
 		: `${formatDay(time, now, zone)}, ${formatTime(time, zone)}`;
 
 const marked = (text, time, zone) =>
-	!zone || offsetAt(new Date(time), zone) === offsetAt(new Date(time))
+	!zone || offsetAt(time, zone) === offsetAt(time)
 		? text
 		: `${text} ${nameOfZone(time, zone)}`;
 
@@ -133,6 +80,16 @@ export const formatInFull = (time, zone, language) =>
 		language,
 	);
 
+/** A record's true time, which says so if the phone's clock was wrong or it was given by hand. */
+export const formatRecorded = ({ at, enteredAt, clockErrorMs = 0 }, zone, language) => {
+	const exact = formatInFull(Date.parse(at) - clockErrorMs, zone, language);
+	const time = enteredAt ? say("time.byHand", { time: exact }, language) : exact;
+	if (!clockErrorMs) return time;
+	const duration = formatMinutes(Math.abs(clockErrorMs) / MINUTE_MS, language);
+	const key = clockErrorMs > 0 ? "time.clockFast" : "time.clockSlow";
+	return say(key, { time, duration }, language);
+};
+
 /** Nothing if there is no window. */
 export const formatWindowInFull = ({ windowFrom, windowTo, timeZone }, language) => {
 	const [from, to] = [windowFrom, windowTo].map(
@@ -154,14 +111,6 @@ export const formatWindowInFull = ({ windowFrom, windowTo, timeZone }, language)
 /** The last time up to `latest`, both in ms, at which the clock on the wall showed this. */
 export const lastTimeAt = ({ hours, minutes }, latest, zone) => {
 	const today = onTheWall(latest, zone).setUTCHours(hours, minutes, 0, 0);
-	// The clocks may have changed in between, and shown it twice or not at all.
-	const offsets = [latest, latest - 2 * DAY_MS].map(time =>
-		offsetAt(new Date(time), zone),
-	);
-	const times = [today, today - DAY_MS, today - 2 * DAY_MS].flatMap(wall =>
-		offsets
-			.map(offset => wall - offset * MINUTE_MS)
-			.filter(time => time <= latest && onTheWall(time, zone).getTime() === wall),
-	);
-	return Math.max(...times);
+	const times = [0, 1, 2].flatMap(days => timesShowing(today - days * DAY_MS, zone));
+	return Math.max(...times.filter(time => time <= latest));
 };

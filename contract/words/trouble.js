@@ -28,7 +28,10 @@ const TOLD_BY_VALUE = new Set(["amount", "changed", "extra"]);
 export const describeInFull = (finding, language) => {
 	const { problem, result } = finding;
 	if (problem === "remark") {
-		const signed = describeFinding({ ...finding, result: { ...result, note: undefined } });
+		const signed = describeFinding({
+			...finding,
+			result: { ...result, note: undefined },
+		});
 		return say("crew.withReservation", { signed, note: result.note });
 	}
 	const isToldByTitle = problem === "damage" && !askedIn(finding).label;
@@ -44,7 +47,11 @@ export const titledFinding = (finding, language) => {
 	if (problem === "remark" && !result.voided)
 		return say("result.reservation", { note: result.note }, language);
 	const title = findingTitle(finding, language);
-	return say("result.titled", { title, text: describeInFull(finding, language) }, language);
+	return say(
+		"result.titled",
+		{ title, text: describeInFull(finding, language) },
+		language,
+	);
 };
 
 /** What the driver was asked, if the plan asks something else now. */

@@ -38,6 +38,7 @@ export const en = {
 	title: {
 		unknownKind: "Task: {{kind}}",
 		anyLabel: "Any label",
+		noCode: "with no code given",
 		extraLabel: "Extra label",
 		damageReport: "Damage report",
 		removedStop: "A removed stop",
@@ -108,6 +109,66 @@ export const en = {
 		changed: "Changed by dispatch since",
 		conflict: "Results disagree",
 		closed: "Stop closed",
+	},
+
+	statement: {
+		heading: "Stop at {{place}}",
+		heading_load: "Collection from {{place}}",
+		heading_unload: "Delivery to {{place}}",
+		reference: "Reference: {{reference}}",
+		goods: "Goods: {{goods}}",
+		damage: "Damage: {{text}}",
+		notDone: "{{title}}: not done",
+		arrived: "Arrived {{time}}",
+		onSite: "On site so far: {{onSite}}",
+		onSiteWaiting: "On site so far: {{onSite}}, of which {{waited}} waiting",
+	},
+
+	label: {
+		handedOver: "Label {{name}}: scanned",
+		handedOver_load: "Label {{name}}: loaded",
+		handedOver_unload: "Label {{name}}: delivered",
+		damaged: "Label {{name}}: handed over with damage",
+		extra: "Label {{name}}: handed over, and not on the list",
+		unscanned: "Label {{name}}: handed over, but not scanned",
+		earlier: "Label {{name}}: handed over at an earlier attempt",
+		refused: "Label {{name}}: refused",
+		missing: "Label {{name}}: missing",
+		notLoaded: "Label {{name}}: Not loaded",
+		notHandedOver: "Label {{name}}: not handed over",
+		open: "Label {{name}}: not scanned",
+	},
+
+	// Never fewer than two.
+	labels: {
+		handedOver_other: "{{count}} labels scanned",
+		handedOver_load_other: "{{count}} labels loaded",
+		handedOver_unload_other: "{{count}} labels delivered",
+		damaged_other: "{{count}} labels handed over with damage",
+		extra_other: "{{count}} labels handed over, and not on the list",
+		unscanned_other: "{{count}} labels handed over, but not scanned",
+		earlier_other: "{{count}} labels handed over at an earlier attempt",
+		refused_other: "{{count}} labels refused",
+		missing_other: "{{count}} labels missing",
+		notLoaded_other: "{{count}} labels not loaded",
+		notHandedOver_other: "{{count}} labels not handed over",
+		open_other: "{{count}} labels not scanned",
+	},
+
+	standIn: {
+		handedOver: "Label {{name}}: {{standIn}} came in its place",
+		damaged: "Label {{name}}: {{standIn}} came in its place, with damage",
+		refused: "Label {{name}}: {{standIn}} came in its place, and was refused",
+		notHandedOver:
+			"Label {{name}}: {{standIn}} came in its place, and was not handed over",
+	},
+
+	amount: {
+		refused: "Refused: {{amount}}",
+		missing: "Missing: {{amount}}",
+		damaged: "Of these, damaged: {{amount}}",
+		notHandedOver: "Not handed over: {{amount}}",
+		earlier: "Handed over at an earlier attempt: {{amount}}",
 	},
 
 	signer: {
