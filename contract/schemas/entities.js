@@ -13,7 +13,6 @@ import {
 	optionalPoint,
 	point,
 	positive,
-	text,
 	time,
 } from "./fields.js";
 import {

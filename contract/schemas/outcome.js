@@ -24,9 +24,7 @@ export const placeSchema = entity({
 const count = z.number().nonnegative();
 const listOf = shape => z.array(entity(shape));
 
-export const outcomeSchema = entity({
-	transportId: optional(id, "The transport's id."),
-	stopId: id.describe("The stop that it speaks of, which need not be the record's."),
+export const outcomeRank = {
 	revision: optional(z.int(), "That of the plan which the driver saw."),
 	version: z
 		.int()
@@ -34,6 +32,12 @@ export const outcomeSchema = entity({
 		.describe(
 			"Of a stop's outcomes, the last by `revision`, `version`, and the record's `at` and `id` stands.",
 		),
+};
+
+export const outcomeSchema = entity({
+	transportId: optional(id, "The transport's id."),
+	stopId: id.describe("The stop that it speaks of, which need not be the record's."),
+	...outcomeRank,
 	state: oneOf(["served", "partly", "not_served", "open"]).describe(
 		"`open` follows an undo, or holds while the driver is to come back.",
 	),

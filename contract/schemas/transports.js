@@ -3,7 +3,7 @@ import { adoptInSteps, adoptTransport } from "../apply/adoptTransport.js";
 import { LIMITS } from "../limits.js";
 import { read, readInSteps } from "../read.js";
 import { askedFields } from "../taskKinds/kinds.js";
-import { isKnownZone } from "../words/times.js";
+import { isKnownZone } from "../words/zones.js";
 import {
 	amount,
 	atMost,
@@ -21,6 +21,7 @@ import {
 	text,
 	time,
 } from "./fields.js";
+import { outcomeRank } from "./outcome.js";
 import {
 	arrivalFields,
 	departureFields,
@@ -95,7 +96,7 @@ const transportPlan = {
 		.describe("Truck navigation warns of these."),
 };
 
-const madeBy = {
+export const madeBy = {
 	driverId: optional(id, "Who sent the record."),
 	driverName: optional(name, "Their name, if they are a former driver."),
 	earlierOffer: optional(flag, "It was made before the transport was last offered."),
@@ -139,6 +140,10 @@ const stopHistory = {
 	damages: results.describe("damage.reported."),
 	extras: results.describe("label.added."),
 	goodsLeft: listOf({ ...done, ...goodsLeftFields, ...madeBy }).describe("goods.left."),
+	lastOutcome: optional(
+		entity(outcomeRank),
+		"Of the outcome that stands, so that a replacement phone counts on from it.",
+	),
 };
 
 // A record that a service took, and this app would not make, must not hide its transport.
