@@ -31,7 +31,7 @@ export const useCountsLeftBehind = () => useSelector(selectCountsLeftBehind);
 
 export const useOutbox = () => ({
 	...useVerbs(VERBS),
-	entries: useSelector(selectUnsent),
+	unsent: useSelector(selectUnsent),
 	waitingReason: useSelector(state => state.outbox.waitingReason),
 });
 

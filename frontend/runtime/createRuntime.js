@@ -36,16 +36,16 @@ export const createRuntime = hardware => {
 		dropUnreadableCopy,
 	} = createStore(hardware);
 	const commit = makingRoom(write, () => dropSentPositions(plainStore, write));
+	const { files } = hardware;
 	const tokens = createTokenKeeper(hardware.vault);
 	const pushChannel = createLocalPushChannel(hardware.alerts);
+	// On a full phone, what dispatch already has goes before anything that it has not.
+	const inPlaceOfSent = save =>
+		makingRoom(save, () => store.dispatch(dropSent(Infinity)));
 	const writer = createWriter({
 		dispatch: plainStore.dispatch,
 		getOutbox: () => plainStore.getState().outbox,
-		// On a full phone, what dispatch already has goes before anything that it has not.
-		commit: makingRoom(
-			() => commit("outbox"),
-			() => store.dispatch(dropSent(Infinity)),
-		),
+		commit: inPlaceOfSent(() => commit("outbox")),
 		newId: hardware.newId,
 	});
 
@@ -71,7 +71,12 @@ export const createRuntime = hardware => {
 
 	const parts = {
 		...hardware,
-		commit,
+		files: {
+			...files,
+			keep: inPlaceOfSent(files.keep),
+			keepBase64: inPlaceOfSent(files.keepBase64),
+		},
+		commit: name => (name === "drafts" ? inPlaceOfSent(commit) : commit)(name),
 		dropUnreadableCopy,
 		tokens,
 		pushChannel,

@@ -7,10 +7,10 @@ import { useOutbox } from "../hooks/useOutbox.js";
 import { useTransports } from "../hooks/useTransports.js";
 
 export const OutboxScreen = () => {
-	const { entries, waitingReason, sendNow, retryFailed, setAside } = useOutbox();
+	const { unsent, waitingReason, sendNow, retryFailed, setAside } = useOutbox();
 	const transports = useTransports();
 	const [failed, waiting, aside] = ["failed", "pending", "aside"].map(syncState =>
-		entries.filter(entry => entry.syncState === syncState),
+		unsent.filter(one => one.syncState === syncState),
 	);
 
 	// Retry all sends what waits too.
@@ -27,10 +27,10 @@ export const OutboxScreen = () => {
 		<Frame footer={footer}>
 			<List
 				data={[...failed, ...waiting, ...aside]}
-				keyExtractor={entry => entry.record?.id ?? entry.syncState}
+				keyExtractor={one => one.record?.id ?? one.syncState}
 				renderItem={({ item }) => (
 					<OutboxCard
-						entry={item}
+						unsent={item}
 						transports={transports}
 						onRetry={retryFailed}
 						onSetAside={setAside}

@@ -1,11 +1,11 @@
-import { createTurns } from "../utils/turns.js";
+import pLimit from "p-limit";
 
 /**
  * The token in secure storage, with whom it was given to: after a kill in mid-sign-in,
  * one driver's token must not open another's account.
  */
 export const createTokenKeeper = vault => {
-	const inTurn = createTurns();
+	const inTurn = pLimit(1);
 
 	return {
 		/** Null if there is none. It rejects if the phone will not say, as when locked. */

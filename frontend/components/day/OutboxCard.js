@@ -60,9 +60,9 @@ const UnsentFile = ({ file: { id, mime }, title }) => {
 	);
 };
 
-const wordsFor = ({ record, positions, onlyFilesLeft }, transports) => {
+const wordsFor = ({ record, keptWords, positions, onlyFilesLeft }, transports) => {
 	if (!record) return { title: countOf(positions, "position") };
-	const { title, about } = describeRecord(record, transports);
+	const { title, about } = describeRecord({ ...record, keptWords }, transports);
 	const detail = [
 		formatWhen(record.at),
 		about,
@@ -71,9 +71,9 @@ const wordsFor = ({ record, positions, onlyFilesLeft }, transports) => {
 	return { title, detail: detail.filter(Boolean).join(" · ") };
 };
 
-export const OutboxCard = ({ entry, transports, onRetry, onSetAside }) => {
-	const { ids, syncState, failure, record, files = [] } = entry;
-	const { title, detail } = wordsFor(entry, transports);
+export const OutboxCard = ({ unsent, transports, onRetry, onSetAside }) => {
+	const { ids, syncState, failure, record, files = [] } = unsent;
+	const { title, detail } = wordsFor(unsent, transports);
 	return (
 		<Card>
 			<Text variant="strong">{title}</Text>

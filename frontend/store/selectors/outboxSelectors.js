@@ -6,11 +6,11 @@ import { isDecision } from "../../../contract/vocabulary.js";
 import { countPositions, unsentRows } from "../../sync/storage/positionRows.js";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
 import {
-	syncStateOf,
-	syncStateOfPart,
 	failureOf,
 	onTheWire,
 	savedRecordsOf,
+	syncStateOf,
+	syncStateOfPart,
 	worseSyncState,
 } from "../slices/outboxRecords.js";
 import { sentEntriesOf } from "../slices/sentSlice.js";
@@ -29,10 +29,11 @@ export const selectOwnRecords = createListSelector(
 );
 
 // Keyed by the payload, which stays the same object while the record's state changes.
-const records = new WeakMap();
+const wireRecords = new WeakMap();
 const stableRecordOf = record => {
-	if (!records.has(record.payload)) records.set(record.payload, onTheWire(record));
-	return records.get(record.payload);
+	if (!wireRecords.has(record.payload))
+		wireRecords.set(record.payload, onTheWire(record));
+	return wireRecords.get(record.payload);
 };
 
 // A refused Accept or Reject did not happen: the driver must be able to decide again.
@@ -41,8 +42,8 @@ const countsOnPhone = record =>
 
 /** The driver's records for one list that the phone's copy does not hold yet. */
 export const selectOwnRecordsFor = list =>
-	createListSelector([selectOwnRecords], items =>
-		items
+	createListSelector([selectOwnRecords], records =>
+		records
 			.filter(record => LIST_OF_KIND[record.kind] === list && countsOnPhone(record))
 			.map(stableRecordOf),
 	);
@@ -53,15 +54,15 @@ export const createApplier = list => {
 	return (entries, own) => {
 		const goesOn = entries === last.entries && last.own.every((one, i) => one === own[i]);
 		const [base, added] = goesOn
-			? [last.outcome, own.slice(last.own.length)]
+			? [last.applied, own.slice(last.own.length)]
 			: [entries, own];
-		last = { entries, own, outcome: applyRecords({ [list]: base }, added)[list] };
-		return last.outcome;
+		last = { entries, own, applied: applyRecords({ [list]: base }, added)[list] };
+		return last.applied;
 	};
 };
 
-const selectUnsentRecords = createListSelector([selectOwnRecords], items =>
-	items.filter(record => syncStateOf(record) !== "sent"),
+const selectUnsentRecords = createListSelector([selectOwnRecords], records =>
+	records.filter(record => syncStateOf(record) !== "sent"),
 );
 
 const subjectKey = ({ recordId, transportId, stopId, taskId }) =>
@@ -80,9 +81,9 @@ const subjectsOf = ({
 		: []),
 ];
 
-const selectSyncStates = createSelector([selectUnsentRecords], items => {
+const selectSyncStates = createSelector([selectUnsentRecords], records => {
 	const syncStates = new Map();
-	for (const record of items) {
+	for (const record of records) {
 		for (const key of subjectsOf(record).map(subjectKey)) {
 			syncStates.set(key, worseSyncState(syncStates.get(key), syncStateOf(record)));
 		}
@@ -99,12 +100,12 @@ export const selectUnsentPositionRows = createListSelector(
 	(rows, owner) => unsentRows(rows).filter(row => row.owner === owner),
 );
 
-const having = (syncState, units, deliveryOfUnit) =>
-	units.filter(unit => deliveryOfUnit(unit) === syncState);
+const having = (syncState, list, stateOf) =>
+	list.filter(one => stateOf(one) === syncState);
 
-const countsOf = (items, rows) => ({
-	waiting: having("pending", items, syncStateOf).length,
-	failed: having("failed", items, syncStateOf).length,
+const countsOf = (records, rows) => ({
+	waiting: having("pending", records, syncStateOf).length,
+	failed: having("failed", records, syncStateOf).length,
 	waitingPositions: countPositions(having("pending", rows, syncStateOfPart)),
 	failedPositions: countPositions(having("failed", rows, syncStateOfPart)),
 });
@@ -124,22 +125,23 @@ export const selectCountsLeftBehind = createSelector(
 		),
 );
 
-const selectItemEntries = createSelector([selectUnsentRecords], items =>
-	items.map(record => ({
+const selectRecordCards = createSelector([selectUnsentRecords], records =>
+	records.map(record => ({
 		ids: [record.id],
 		syncState: syncStateOf(record),
 		failure: failureOf(record),
 		record: stableRecordOf(record),
 		onlyFilesLeft: record.state === "sent",
 		files: record.files,
+		keptWords: record.keptWords,
 	})),
 );
 
 /** What dispatch does not have whole: each record, and the positions by their sync state. */
 export const selectUnsent = createSelector(
-	[selectItemEntries, selectUnsentPositionRows],
-	(entries, rows) => [
-		...entries,
+	[selectRecordCards, selectUnsentPositionRows],
+	(cards, rows) => [
+		...cards,
 		...[...group(rows, syncStateOfPart)].map(([syncState, shelf]) => ({
 			ids: shelf.map(row => row.id),
 			syncState,
@@ -151,11 +153,11 @@ export const selectUnsent = createSelector(
 
 export const selectSetAsideCount = createSelector(
 	[selectUnsent],
-	entries => having("aside", entries, entry => entry.syncState).length,
+	unsent => having("aside", unsent, one => one.syncState).length,
 );
 
-const selectOwnFiles = createSelector([selectOwnRecords], items =>
-	indexById(items.flatMap(record => record.files)),
+const selectOwnFiles = createSelector([selectOwnRecords], records =>
+	indexById(records.flatMap(record => record.files)),
 );
 
 export const selectOwnSent = createSelector(

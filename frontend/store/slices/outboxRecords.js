@@ -11,7 +11,8 @@ import { fileIdsIn, isDecision } from "../../../contract/vocabulary.js";
  * of the service's data holds the record. A record or file is marked `redone` once a
  * later record has taken its place, and `setAside` once the driver has given it up; its
  * failure then needs no more attention. A file's `partUrl` is where the service has the
- * part of it that has arrived.
+ * part of it that has arrived, and `wasSent` says that the service once had all of it.
+ * `keptWords` is what a record was called when its driver's plans left the phone.
  */
 
 export const isWholeRecord = record =>

@@ -10,7 +10,7 @@ import {
 	thinOldest,
 	unsentRows,
 } from "../../sync/storage/positionRows.js";
-import { syncStateOfPart, isWholeRecord, markRedone } from "./outboxRecords.js";
+import { isWholeRecord, markRedone, syncStateOfPart } from "./outboxRecords.js";
 import { createPlainSlice } from "./plainSlice.js";
 
 export const OUTBOX_TABLES = { items: isWholeRecord, positions: isWholeRow };
@@ -61,7 +61,9 @@ const unsentPart = part =>
 
 const unsent = ({ fetchedAt, ...record }) => ({
 	...unsentPart(record),
-	files: record.files.map(unsentPart),
+	files: record.files.map(file =>
+		file.state === "sent" ? { ...unsentPart(file), wasSent: true } : file,
+	),
 });
 
 const withinLimit = rows =>
@@ -95,6 +97,14 @@ const slice = createPlainSlice({
 		recordsAnswered: ({ items }, verdicts) => ({
 			items: items.map(record =>
 				verdicts[record.id] ? withVerdict(record, verdicts[record.id]) : record,
+			),
+		}),
+
+		wordsKept: ({ items }, wordsById) => ({
+			items: items.map(record =>
+				wordsById.has(record.id)
+					? { ...record, keptWords: wordsById.get(record.id) }
+					: record,
 			),
 		}),
 

@@ -1,5 +1,5 @@
+import pLimit from "p-limit";
 import { outboxActions } from "../../store/slices/outboxSlice.js";
-import { createTurns } from "../../utils/turns.js";
 import { describeSaveFailure, isStorageFull } from "../../utils/words/saveFailure.js";
 
 const {
@@ -11,12 +11,12 @@ const {
 	thinningUndone,
 } = outboxActions;
 
-const contentOf = ({ kind, payload, files = [] }) =>
+const contentOf = ({ kind, payload: { outcome, ...payload }, files = [] }) =>
 	JSON.stringify([kind, payload, files.map(file => file.id)]);
 
 /** Puts records into the outbox, and resolves only once they are on disk. */
 export const createWriter = ({ dispatch, getOutbox, commit, newId }) => {
-	const inTurn = createTurns();
+	const inTurn = pLimit(1);
 
 	/** Positions are given up only for a write that then works. */
 	const commitMakingRoom = unthinned =>
@@ -30,17 +30,20 @@ export const createWriter = ({ dispatch, getOutbox, commit, newId }) => {
 			throw error;
 		});
 
-	const saveNow = async (owner, records) => {
+	const saveNow = async (owner, records, complete) => {
 		const { items } = getOutbox();
-		const holderOf = ({ id }) => items.find(item => item.id === id);
+		const holderOf = ({ id }) => items.find(held => held.id === id);
 		const isRepeat = record =>
 			holderOf(record)?.owner === owner &&
 			contentOf(holderOf(record)) === contentOf(record);
 		if (records.length === 0 || records.some(isRepeat)) return;
 		const ids = records.map(record => (holderOf(record) ? newId() : record.id));
 		const lastSeq = items.at(-1)?.seq ?? 0;
-		const added = records.map(({ kind, at, payload, files = [] }, index) => ({
-			id: ids[index],
+		const whole = complete(
+			records.map((record, index) => ({ ...record, id: ids[index] })),
+		);
+		const added = whole.map(({ id, kind, at, payload, files = [] }, index) => ({
+			id,
 			kind,
 			at,
 			payload,
@@ -64,9 +67,11 @@ export const createWriter = ({ dispatch, getOutbox, commit, newId }) => {
 	return {
 		/**
 		 * All or none are saved. If one is already here, the whole save is a repeat. One that
-		 * only shares an id with another is new work, and gets an id of its own.
+		 * only shares an id with another is new work, and gets an id of its own. `complete`
+		 * may add to the records, once all earlier saves have ended.
 		 */
-		save: (owner, records) => inTurn(() => saveNow(owner, records)),
+		save: (owner, records, complete = same => same) =>
+			inTurn(() => saveNow(owner, records, complete)),
 
 		/** If the write fails, the positions stay in memory and go with the next one. */
 		savePositions: (owner, records) =>

@@ -1,5 +1,5 @@
+import pLimit from "p-limit";
 import { inTurns, mapInSteps } from "../../../contract/steps.js";
-import { createTurns } from "../../utils/turns.js";
 import { readRows } from "./readRows.js";
 
 // iOS keeps a longer value in a file, and deletes that file before it saves a shorter
@@ -40,7 +40,7 @@ export const createRowStorage = ({
 	let unreadableKeys = [];
 	let onDisk = {};
 	let wanted = onDisk;
-	const inTurn = createTurns();
+	const inTurn = pLimit(1);
 	let nextWrite;
 
 	/** A field's rows, less the entries that `other` has in the same place. */

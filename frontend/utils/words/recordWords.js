@@ -1,7 +1,13 @@
 import { printableCode } from "../../../contract/codes/codesMatch.js";
 import { KIND } from "../../../contract/vocabulary.js";
+import { isolated } from "../../../contract/words/direction.js";
 import { formatAmount } from "../../../contract/words/numbers.js";
-import { stopTitle, taskTitle, transportTitle } from "../../../contract/words/results.js";
+import {
+	dotted,
+	stopTitle,
+	taskTitle,
+	transportTitle,
+} from "../../../contract/words/results.js";
 import { activityName } from "../../../contract/words/states.js";
 
 const UNDONE = {
@@ -19,7 +25,7 @@ const TITLES = {
 	[KIND.reopened]: () => "Another attempt",
 	[KIND.extraLabel]: ({ value }) => `Extra label ${printableCode(value)}`,
 	[KIND.result]: (_, task) => (task ? taskTitle(task) : "Task result"),
-	[KIND.goodsLeft]: ({ where }) => `Goods left at ${where}`,
+	[KIND.goodsLeft]: ({ where }) => `Goods left: ${isolated(where)}`,
 	[KIND.damage]: () => "Damage report",
 	[KIND.statusOpened]: ({ activity }) => `Status: ${activityName(activity)}`,
 	[KIND.statusEntered]: ({ activity }) => `Activity record: ${activityName(activity)}`,
@@ -36,12 +42,15 @@ const TITLES = {
 };
 
 /** A record in a driver's words: `{title, about?}`. */
-export const describeRecord = ({ kind, payload }, transports) => {
+export const describeRecord = ({ kind, payload, keptWords }, transports) => {
 	const transport = transports.find(({ id }) => id === payload.transportId);
 	const stop = transport?.stops.find(({ id }) => id === payload.stopId);
+	if (keptWords && !stop) return keptWords;
 	const task = stop?.tasks.find(({ id }) => id === payload.taskId);
 	return {
 		title: TITLES[kind](payload, task),
-		about: stop ? stopTitle(stop) : transport ? transportTitle(transport) : payload.text,
+		about: transport
+			? dotted(stop && stopTitle(stop), transportTitle(transport))
+			: payload.text,
 	};
 };

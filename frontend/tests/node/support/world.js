@@ -29,10 +29,15 @@ export const createVirtualClock = now => {
 };
 
 /** A dispatch service and a phone, on a clock that moves only with `pass`. */
-export const createWorld = ({ platform = "android", capBytes, offersUploadUrl } = {}) => {
+export const createWorld = ({
+	platform = "android",
+	capBytes,
+	offersUploadUrl,
+	createApi = createFakeApi,
+} = {}) => {
 	const clock = createVirtualClock(Date.parse("2030-05-17T06:00:00Z"));
 	const wait = ms => new Promise(resolve => clock.setTimeout(resolve, ms));
-	const api = createFakeApi({ now: () => clock.now, wait, offersUploadUrl });
+	const api = createApi({ now: () => clock.now, wait, offersUploadUrl });
 	const newId = createIds();
 	const { dispatcher, credentialsFor } = api;
 	const addPhone = options =>
