@@ -1,3 +1,4 @@
+import { withTimeout } from "es-toolkit";
 import { isRunningInExpoGo } from "expo";
 import {
 	Accuracy,
@@ -13,8 +14,8 @@ import {
 	watchPositionAsync,
 } from "expo-location";
 import { defineTask } from "expo-task-manager";
+import pLimit from "p-limit";
 import { Platform } from "react-native";
-import { createTurns } from "../utils/turns.js";
 import { createPolledTracking, FIX_TIMING, toFix } from "./fixes.js";
 import { lifecycle } from "./lifecycle.js";
 
@@ -61,14 +62,12 @@ const fixOrNull = reading =>
 	reading.then(found => found && toFix(found)).catch(() => null);
 
 const currentFix = () =>
-	new Promise(resolve => {
-		const timer = setTimeout(resolve, FIX_TIMING.giveUpMs, null);
-		const options = { ...STEADY, accuracy: Accuracy.High };
-		fixOrNull(getCurrentPositionAsync(options)).then(fix => {
-			clearTimeout(timer);
-			resolve(fix);
-		});
-	});
+	fixOrNull(
+		withTimeout(
+			() => getCurrentPositionAsync({ ...STEADY, accuracy: Accuracy.High }),
+			FIX_TIMING.giveUpMs,
+		),
+	);
 
 const backgroundTracking = {
 	// Always started anew: a registered task says nothing of whether fixes are coming.
@@ -89,7 +88,7 @@ const tracking = isRunningInExpoGo()
 	: backgroundTracking;
 
 // In turn, so that a slow start cannot outlast the stop that followed it.
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 export const location = {
 	access,

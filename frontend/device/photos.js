@@ -4,10 +4,19 @@ import { discardCacheCopy } from "./cacheCopy.js";
 import { mayOpenPicker } from "./mayOpenPicker.js";
 import { askIfOpen } from "./permission.js";
 
-const LONG_SIDE = 1600;
+const USUAL_PIXELS = 1600 * 1200;
+// A long screenshot or till roll may have more, so that its lines stay wide enough to read.
+const READABLE_SIDE = 720;
+const MOST_PIXELS = 6_000_000;
 const JPEG = { format: SaveFormat.JPEG, compress: 0.7 };
 const PICKER = { mediaTypes: ["images"], quality: 1 };
 const DENIED = { denied: true };
+
+const scaleFor = ({ width, height }) => {
+	const toPixels = pixels => Math.sqrt(pixels / (width * height));
+	const readable = Math.min(READABLE_SIDE / Math.min(width, height), toPixels(MOST_PIXELS));
+	return Math.max(toPixels(USUAL_PIXELS), readable);
+};
 
 // The picker hands over full-size files, some of them HEIC or with a location inside.
 const toSmallJpeg = async uri => {
@@ -18,12 +27,12 @@ const toSmallJpeg = async uri => {
 		return held.at(-1);
 	};
 	try {
-		let image = await render();
-		if (Math.max(image.width, image.height) > LONG_SIDE) {
-			context.resize({ [image.width > image.height ? "width" : "height"]: LONG_SIDE });
-			image = await render();
-		}
-		return (await image.saveAsync(JPEG)).uri;
+		const { width, height } = await render();
+		// A JPEG has no transparency. Only a browser has this step: Android's library is mended.
+		context.extent?.({ width, height, backgroundColor: "white" });
+		const scale = scaleFor({ width, height });
+		if (scale < 1) context.resize({ width: Math.round(width * scale) });
+		return (await (await render()).saveAsync(JPEG)).uri;
 	} catch (cause) {
 		throw new Error("This picture cannot be read. Take or pick another.", { cause });
 	} finally {

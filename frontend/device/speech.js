@@ -3,7 +3,7 @@ import { quietly } from "./quietly.js";
 
 // On Android, text past the engine's limit is a rejection that nothing can catch.
 const LONGEST = 500;
-// Android would read in the phone's language. plugins/withLastingSpeech.cjs keeps it audible.
+// Android would read in the phone's language.
 const VOICE = { language: "en" };
 
 export const speech = {

@@ -3,7 +3,6 @@ import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { files } from "./files.js";
-import { oneAtATime } from "./oneAtATime.js";
 
 const GRANT_READ_URI_PERMISSION = 1;
 const LONGEST_NAME = 60;
@@ -24,7 +23,7 @@ export const copyForViewing = async (uri, fileName) => {
 	return copy;
 };
 
-export const openFile = oneAtATime(async (name, { mime, fileName } = {}) => {
+export const openFile = async (name, { mime, fileName } = {}) => {
 	const copy = await copyForViewing(await files.uri(name), fileName || name);
 	const share = () => shareAsync(copy.uri, { mimeType: mime });
 	if (Platform.OS !== "android") return share();
@@ -34,4 +33,4 @@ export const openFile = oneAtATime(async (name, { mime, fileName } = {}) => {
 		type: mime,
 		flags: GRANT_READ_URI_PERMISSION,
 	}).catch(share);
-});
+};

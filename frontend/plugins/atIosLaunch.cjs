@@ -1,15 +1,6 @@
-const { CodeGenerator, withAppDelegate } = require("expo/config-plugins");
+const { withAppDelegate } = require("expo/config-plugins");
+const addLines = require("./addLines.cjs");
 
-/** Adds Swift to the app delegate's launch, once `factory` exists. `tag` names the block. */
+/** Adds Swift to the app delegate's launch, once `factory` exists. */
 module.exports = (config, tag, swift) =>
-	withAppDelegate(config, mod => {
-		mod.modResults.contents = CodeGenerator.mergeContents({
-			src: mod.modResults.contents,
-			newSrc: swift,
-			tag,
-			anchor: /reactNativeDelegate = delegate/,
-			offset: 0,
-			comment: "//",
-		}).contents;
-		return mod;
-	});
+	withAppDelegate(config, mod => addLines(mod, tag, /reactNativeDelegate = delegate/, swift));

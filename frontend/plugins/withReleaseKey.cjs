@@ -1,4 +1,5 @@
-const { CodeGenerator, withAppBuildGradle } = require("expo/config-plugins");
+const { withAppBuildGradle } = require("expo/config-plugins");
+const addLines = require("./addLines.cjs");
 
 const SIGN_OR_STOP = `def releaseKey = ["FLEET_KEYSTORE", "FLEET_KEYSTORE_PASSWORD", "FLEET_KEY_ALIAS", "FLEET_KEY_PASSWORD"]
     .collectEntries { name -> [name, findProperty(name) ?: providers.environmentVariable(name).orNull] }
@@ -23,14 +24,4 @@ if (!missingForKey) {
 // The template signs a release with Android's public debug key. Gradle reads the settings as
 // it builds, so that no password is written to android/. Android Studio injects its own key.
 module.exports = config =>
-	withAppBuildGradle(config, mod => {
-		mod.modResults.contents = CodeGenerator.mergeContents({
-			src: mod.modResults.contents,
-			newSrc: SIGN_OR_STOP,
-			tag: "release-key",
-			anchor: /^dependencies \{/,
-			offset: 0,
-			comment: "//",
-		}).contents;
-		return mod;
-	});
+	withAppBuildGradle(config, mod => addLines(mod, "release-key", /^dependencies \{/, SIGN_OR_STOP));

@@ -1,7 +1,7 @@
+import { withTimeout } from "es-toolkit";
 import { read } from "../../../contract/read.js";
 import { credentialsSchema } from "../../../contract/schemas/protocol.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
-import { within } from "../../utils/within.js";
 import { describeExpiry } from "../../utils/words/outboxWords.js";
 import { noticesToHold } from "../../utils/words/planNotices.js";
 import { describeSaveFailure } from "../../utils/words/saveFailure.js";
@@ -135,7 +135,7 @@ export const signIn =
 /** Unless `offDuty` says otherwise, it ends only a shift that this phone runs. */
 export const signOut =
 	({ offDuty } = {}) =>
-	async (dispatch, getState, { api, connection, clock }) => {
+	async (dispatch, getState, { api, connection }) => {
 		const link = connection.currentLink();
 		const state = getState();
 		const endsShift = (offDuty ?? selectIsShiftHere(state)) && !selectIsOffDuty(state);
@@ -143,7 +143,7 @@ export const signOut =
 			// A full phone must not keep a driver signed in on a shared device.
 			await dispatch(openStatus({ activity: ACTIVITY.offDuty })).catch(() => {});
 		}
-		await within(clock, LAST_SEND_MS, connection.sendAll());
+		await withTimeout(connection.sendAll, LAST_SEND_MS).catch(() => {});
 		const token = await link?.getToken().catch(() => null);
 		if (connection.currentLink() !== link) return;
 		await dispatch(endSession());

@@ -17,17 +17,12 @@ const open = (app, entry) => {
 	world.hardware.opened.push(entry);
 };
 
-// On Android these answer only once the driver is back, and refuse another call until then.
-const forResult = start => {
-	let isPending = false;
-	return nativeCall(run, async (...args) => {
-		if (isPending) throw new Error("Another request is being processed now.");
+// On Android these answer only once the driver is back. As mended, they refuse no later call.
+const forResult = start =>
+	nativeCall(run, async (...args) => {
 		start(...args);
-		isPending = IS_ANDROID;
 		await (IS_ANDROID && world.hardware.losesResults ? never() : nextTurn());
-		isPending = false;
 	});
-};
 
 const contentOf = uri => {
 	const content = world.hardware.files.get(uri);
