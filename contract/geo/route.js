@@ -1,6 +1,7 @@
 // The main file hides its exports from Node, where the service runs this.
 import { decode } from "@googlemaps/polyline-codec/dist/index.esm.js";
 import { lruMemoize } from "reselect";
+import { hasPosition } from "../rules/place.js";
 import { lonNear, metresBetween, nearestOnSegment } from "./geometry.js";
 
 /*
@@ -99,7 +100,7 @@ export const pointAt = ({ line, distances }, { index, along }) => {
 /** Its line is empty if the text is, or is broken, or leads nowhere near any of the stops. */
 export const routeOf = (polyline, stops) => {
 	const route = decodeRoute(polyline.trim());
-	const isTheirs =
-		route !== NO_ROUTE && stops.some(stop => passesWithin(route, stop, FAR_METRES));
-	return isTheirs ? route : NO_ROUTE;
+	const points = stops.filter(hasPosition);
+	if (route === NO_ROUTE || points.length === 0) return route;
+	return points.some(point => passesWithin(route, point, FAR_METRES)) ? route : NO_ROUTE;
 };

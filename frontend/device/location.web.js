@@ -24,14 +24,16 @@ const locate = options =>
 		),
 	);
 
-const locateUnasked = async options => {
+// Each answer is dated now, so none may be much older.
+const locateUnasked = async timeout => {
 	if ((await access()) !== "granted") return null;
 	const [latest] = watched.values();
-	return latest ? toFixNow(latest) : locate(options);
+	return latest
+		? toFixNow(latest)
+		: locate({ maximumAge: FIX_TIMING.trackEveryMs, timeout });
 };
 
-const currentFix = () =>
-	locateUnasked({ maximumAge: FIX_TIMING.trackEveryMs, timeout: FIX_TIMING.giveUpMs });
+const currentFix = () => locateUnasked(FIX_TIMING.giveUpMs);
 
 const tracking = createPolledTracking(currentFix, fixes => onFixes(fixes));
 
@@ -41,7 +43,7 @@ export const location = {
 		await locate({ timeout: QUICK_MS });
 		return access();
 	},
-	lastFix: () => locateUnasked({ maximumAge: FIX_TIMING.maxAgeMs, timeout: QUICK_MS }),
+	lastFix: () => locateUnasked(QUICK_MS),
 	currentFix,
 	watch: onFix => {
 		const report = found => {

@@ -1,5 +1,6 @@
+import { difference, intersection } from "es-toolkit";
 import { useEffect } from "react";
-import { useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 import { lifecycle } from "../device/lifecycle.js";
 import { markMessagesRead, sendMessage } from "../store/thunks/messageThunks.js";
 import { selectMessages, selectUnreadIds } from "../store/selectors/viewSelectors.js";
@@ -11,18 +12,24 @@ export const useMessageVerbs = () => useVerbs(VERBS);
 
 export const useUnreadCount = () => useSelector(state => selectUnreadIds(state).length);
 
-/** The thread. Its messages count as read while it `isShown` and the app is in front. */
-export const useThread = isShown => {
+export const useThread = () => useSelector(selectMessages);
+
+/** Reports as read what is in view while the app is in front. Answers the unread ids that are not. */
+export const useReading = idsInView => {
 	const { markMessagesRead: markRead } = useMessageVerbs();
-	const unread = useUnreadCount();
+	const unreadIds = useSelector(selectUnreadIds);
+	const seenIds = useSelector(
+		state => intersection(selectUnreadIds(state), idsInView),
+		shallowEqual,
+	);
 
 	useEffect(() => {
-		if (!isShown || unread === 0) return undefined;
+		if (seenIds.length === 0) return undefined;
 		// If this can't be saved, the messages simply stay unread.
-		const mark = () => Promise.allSettled([markRead()]);
+		const mark = () => Promise.allSettled([markRead(seenIds)]);
 		if (lifecycle.isForeground()) mark();
 		return lifecycle.onForeground(mark);
-	}, [isShown, unread, markRead]);
+	}, [seenIds, markRead]);
 
-	return useSelector(selectMessages);
+	return difference(unreadIds, seenIds);
 };

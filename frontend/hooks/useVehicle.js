@@ -39,4 +39,5 @@ export const useListedRefuels = () => useSelector(selectListedRefuels);
 export const useOwnRefuels = () => useSelector(selectOwnRefuels);
 export const useDirectives = () => useSelector(ifPaid(selectAdvice));
 export const useCoupledUnits = () => useSelector(selectCoupledUnits);
-export const useTachoSnapshots = () => useSelector(ifPaid(selectTachoSnapshots));
+export const useTachoSnapshots = now =>
+	useSelector(ifPaid(state => selectTachoSnapshots(state, now)));

@@ -4,6 +4,7 @@ import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Chips } from "../components/Chips.js";
 import { DayStepper } from "../components/day/DayStepper.js";
+import { EmptyState } from "../components/EmptyState.js";
 import { Fact } from "../components/Fact.js";
 import { AS_TYPED, Field, FieldError } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
@@ -12,6 +13,7 @@ import { SectionLabel, Text } from "../components/Text.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
 import { usePhoneNow } from "../hooks/useNow.js";
+import { useSyncState } from "../hooks/useOutbox.js";
 import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { DRAFT } from "../utils/draftKeys.js";
@@ -21,6 +23,7 @@ import {
 	comesTwice,
 	DAYS_BACK,
 	describeSpan,
+	LOCKED,
 	manualRecordForm,
 	momentAsTyped,
 	pickedStatusClash,
@@ -82,10 +85,14 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 	const { driver } = useSession();
 	const { statuses, enterActivity, correctStatus, removeStatus } = useStatuses();
 	const [original] = useState(() => statuses.find(({ id }) => id === params.statusId));
+	// An edit that was begun in time may be finished, but not taken up again later.
+	const [isLocked] = useState(
+		useSyncState({ recordId: params.statusId }) === "sent" && Boolean(params.statusId),
+	);
 	const [deleting, setDeleting] = useState(false);
 	const isPicked = original && !original.manual;
 
-	const draft = useDraft(DRAFT.activity(original?.id), valuesOf(original));
+	const draft = useDraft(DRAFT.activity(params.statusId), valuesOf(original));
 	const days = daysOf(params, original);
 	const others = statuses.filter(({ id }) => id !== original?.id);
 	const form = useForm(
@@ -115,6 +122,19 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 
 	const setStartDay = startDay => navigation.setParams({ startDay, endDay: startDay });
 	const setEndDay = endDay => navigation.setParams({ endDay });
+
+	if (isLocked || (params.statusId && !original)) {
+		const discard = () =>
+			form.action.run(() => draft.submit(() => {}, navigation.goBack));
+		return (
+			<Screen
+				footer={<Button tone="red" label="Discard my changes" onPress={discard} />}
+				error={form.action.error}
+			>
+				<EmptyState icon="lock-closed-outline" {...LOCKED} />
+			</Screen>
+		);
+	}
 
 	return (
 		<Screen

@@ -15,7 +15,12 @@ import { usePhoneNow } from "../hooks/useNow.js";
 import { useSyncState } from "../hooks/useOutbox.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { ROUTE } from "../utils/routes.js";
-import { DAYS_BACK, describeSpan, statusesOn } from "../utils/rules/activityRules.js";
+import {
+	DAYS_BACK,
+	describeSpan,
+	LOCKED,
+	statusesOn,
+} from "../utils/rules/activityRules.js";
 
 const StatusRow = ({ status, day, onEdit, onLocked, first, last }) => {
 	const recordId = status.partOf ?? status.id;
@@ -87,11 +92,8 @@ export const ActivityLogScreen = ({ navigation, route }) => {
 				)}
 			/>
 			{isLockShown && (
-				<Sheet title="This record is locked" onClose={() => setLockShown(false)}>
-					<Text>
-						Dispatch has it, so it can’t be changed or deleted. If it is wrong, send your
-						dispatcher a message.
-					</Text>
+				<Sheet title={LOCKED.title} onClose={() => setLockShown(false)}>
+					<Text>{LOCKED.hint}</Text>
 				</Sheet>
 			)}
 		</Frame>

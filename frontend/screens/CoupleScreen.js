@@ -11,6 +11,7 @@ import { RADIUS } from "../context/theme.js";
 import { haptics } from "../device/haptics.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
+import { useSession } from "../hooks/useSession.js";
 import { useVehicleVerbs } from "../hooks/useVehicle.js";
 import { DRAFT } from "../utils/draftKeys.js";
 import { coupleForm, UNIT_TYPES } from "../utils/rules/unitRules.js";
@@ -21,6 +22,7 @@ const TYPE_OPTIONS = Object.entries(UNIT_TYPES).map(([value, label]) => ({
 }));
 
 export const CoupleScreen = ({ navigation }) => {
+	const { vehicle } = useSession();
 	const camera = useCamera();
 	const { coupleUnit } = useVehicleVerbs();
 	const draft = useDraft(DRAFT.couple(), { unitId: "", unitType: "trailer" });
@@ -53,7 +55,8 @@ export const CoupleScreen = ({ navigation }) => {
 			/>
 			<Chips label="Kind of unit" options={TYPE_OPTIONS} {...form.field("unitType")} />
 			<Text variant="small" tone="muted">
-				A unit that is coupled to another vehicle is uncoupled from it first.
+				It is coupled to {vehicle.plate} now. If it is on another vehicle, it is uncoupled
+				from that first.
 			</Text>
 		</Screen>
 	);

@@ -1,11 +1,12 @@
-import isEqual from "fast-deep-equal";
+import { isEqual } from "es-toolkit";
 import { useState } from "react";
+import { Banner } from "../components/Banner.js";
 import { Button } from "../components/Button.js";
 import { RefuelForm } from "../components/day/RefuelForm.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { Screen } from "../components/Screen.js";
 import { ConfirmSheet } from "../components/Sheet.js";
-import { useDraft } from "../hooks/useDraft.js";
+import { useDraft, useHasDraft } from "../hooks/useDraft.js";
 import { useNow } from "../hooks/useNow.js";
 import { useRecentPosition } from "../hooks/usePosition.js";
 import { useSession } from "../hooks/useSession.js";
@@ -20,24 +21,33 @@ import { refuelAsTyped } from "../utils/forms/refuelForm.js";
 import { ROUTE } from "../utils/routes.js";
 import { directiveAt, isStillAdvised } from "../utils/rules/directiveRules.js";
 
-const NewRefuel = ({ navigation, directiveId }) => {
+const NewRefuel = ({ navigation, directiveId, ...params }) => {
 	const now = useNow();
 	const position = useRecentPosition();
-	const { vehicle } = useSession();
+	const { vehicle, vehicles } = useSession();
+	const { vehicleId = vehicle?.id } = params;
 	const { logRefuel } = useVehicleVerbs();
-	const advised = useDirectives().filter(one => isStillAdvised(one, now));
+	const directives = useDirectives();
+	const advised = directives.filter(one => isStillAdvised(one, now));
+	const key = DRAFT.refuel(vehicleId, directiveId);
+	// The station where the truck stands now says nothing of a refuel that was begun earlier.
+	const [wasBegun] = useState(useHasDraft(key));
 	const here =
-		advised.find(({ id }) => id === directiveId) ?? directiveAt(advised, position);
-	const draft = useDraft(
-		DRAFT.refuel(vehicle?.id),
-		refuelAsTyped({ stationName: here?.stationName }),
-	);
+		directives.find(({ id }) => id === directiveId) ??
+		(wasBegun ? undefined : directiveAt(advised, position));
+	const draft = useDraft(key, refuelAsTyped({ stationName: here?.stationName }));
+	const plate = vehicles?.find(({ id }) => id === vehicleId)?.plate ?? vehicleId;
 	return (
 		<RefuelForm
 			draft={draft}
-			refuels={useVehicleRefuels(vehicle?.id)}
+			above={
+				vehicleId !== vehicle?.id && (
+					<Banner icon="truck" title={`This refuel is for ${plate}`} />
+				)
+			}
+			refuels={useVehicleRefuels(vehicleId)}
 			directives={here ? [here, ...advised] : advised}
-			onSave={logRefuel}
+			onSave={record => logRefuel({ ...record, vehicleId })}
 			onSaved={() => navigation.popTo(ROUTE.refuel, { tab: "refuels" })}
 		/>
 	);
@@ -51,7 +61,13 @@ const Correction = ({ navigation, original }) => {
 		keptMediaIds: original.receiptMediaId ? [original.receiptMediaId] : [],
 	};
 	const draft = useDraft(DRAFT.correctRefuel(original.id), saved);
-	const directives = useDirectives().filter(({ id }) => id === original.directiveId);
+	const directives = useDirectives().filter(
+		one =>
+			one.id === original.directiveId ||
+			// An untouched station's name follows no directive that may have come since.
+			(draft.values.stationName !== saved.stationName &&
+				isStillAdvised(one, Date.parse(original.at))),
+	);
 
 	const save = ({ values, ...record }) => {
 		const isChanged =
@@ -93,7 +109,7 @@ const Correction = ({ navigation, original }) => {
 	);
 };
 
-/** A new refuel, perhaps for `directiveId`, or with `refuelId` a correction. */
+/** A new refuel, perhaps for `directiveId` or an earlier `vehicleId`, or with `refuelId` a correction. */
 export const RefuelFormScreen = ({ navigation, route: { params = {} } }) => {
 	const refuels = useOwnRefuels();
 	const [original] = useState(() => refuels.find(({ id }) => id === params.refuelId));

@@ -46,7 +46,7 @@ const Remaining = ({ snapshot, now }) => {
 
 const Readings = () => {
 	const now = useNow();
-	const snapshots = useTachoSnapshots();
+	const snapshots = useTachoSnapshots(now);
 	if (snapshots.length === 0) {
 		return (
 			<EmptyState

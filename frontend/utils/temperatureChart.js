@@ -1,5 +1,8 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import { formatTime } from "../../contract/words/times.js";
+import { dayOf } from "../../contract/words/zones.js";
 
 const MARGIN = { left: 44, right: 8, top: 12, bottom: 28 };
 const SHORTEST_GAP_MS = 30 * 60 * 1000;
@@ -46,7 +49,9 @@ export const layOutChart = ({ readings, min, max }, { from, to }, { width, heigh
 			(top + ((middle + reach - celsius) / (2 * reach)) * (bottom - top)).toFixed(1),
 		);
 	const timeLabel = time =>
-		format(time, to - from > millisecondsInDay ? "d MMM" : "HH:mm");
+		to - from > millisecondsInDay
+			? format(parseISO(dayOf(time)), "d MMM")
+			: formatTime(time);
 
 	return {
 		left,

@@ -44,7 +44,7 @@ export const Composer = () => {
 	const sendPosition = () =>
 		form.action.run(async () => {
 			setLastTried("position");
-			const fix = await refreshFix({ quickly: true });
+			const fix = await refreshFix({ forNow: true });
 			if (!fix) throw new Error("The phone has no position yet. Try again in the open.");
 			await sendMessage({ position: positionOf(fix) });
 		});
@@ -98,6 +98,7 @@ export const Composer = () => {
 					tone="grey"
 					icon="location-outline"
 					label="Send my position"
+					busy={lastTried === "position" && form.action.busy}
 					onPress={access === "granted" ? sendPosition : () => setSheet("location")}
 					style={SHARE_WIDTH}
 				/>
@@ -125,7 +126,7 @@ export const Composer = () => {
 					iconOnly
 					icon="send"
 					label="Send"
-					busy={form.action.busy}
+					busy={lastTried === "send" && form.action.busy}
 					onPress={send}
 				/>
 			</Line>

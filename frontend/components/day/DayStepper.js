@@ -1,8 +1,6 @@
-import { addDays } from "date-fns/addDays";
-import { isSameDay } from "date-fns/isSameDay";
-import { startOfDay } from "date-fns/startOfDay";
 import { StyleSheet, View } from "react-native";
 import { formatDay } from "../../../contract/words/times.js";
+import { isSameDay, startOfDay } from "../../../contract/words/zones.js";
 import { TARGET } from "../../context/theme.js";
 import { Icon } from "../Icon.js";
 import { Fill, Line } from "../Layout.js";
@@ -21,9 +19,9 @@ const Step = ({ label, icon, onPress }) =>
 /** Steps through the days from `daysBack` ago to today. `value` is a time in ms on the day. */
 export const DayStepper = ({ label, value, onChange, daysBack, now }) => {
 	const day = startOfDay(value);
-	const stepBy = days => () => onChange(addDays(day, days).getTime());
+	const stepBy = days => () => onChange(startOfDay(day, days));
 	const isToday = isSameDay(day, now);
-	const isFirst = day <= addDays(startOfDay(now), -daysBack);
+	const isFirst = day <= startOfDay(now, -daysBack);
 	return (
 		<Line>
 			<Step

@@ -4,7 +4,7 @@ import { isStale, limitsReached } from "../../utils/rules/tachograph.js";
 import { Banner } from "../Banner.js";
 
 export const LimitBanners = ({ now }) => {
-	const snapshots = useTachoSnapshots();
+	const snapshots = useTachoSnapshots(now);
 	const latest = snapshots.at(-1);
 	return limitsReached(snapshots, now).map(({ id, title, body }) => (
 		<Banner

@@ -1,6 +1,6 @@
-import { format } from "date-fns/format";
 import { useState } from "react";
 import { transportTitle } from "../../../contract/words/results.js";
+import { dayOf } from "../../../contract/words/zones.js";
 import { readForm } from "../../utils/forms/formFields.js";
 import { hasStarted } from "../../utils/rules/carriage.js";
 import { datesForm } from "../../utils/rules/temperatures.js";
@@ -11,12 +11,10 @@ import { AS_TYPED, Field } from "../Field.js";
 import { RowGroup } from "../Row.js";
 import { Sheet } from "../Sheet.js";
 
-const typedDay = time => format(time, "yyyy-MM-dd");
-
 const DatesSheet = ({ period, now, onPick, onClose }) => {
 	const [typed, setTyped] = useState({
-		first: typedDay(period?.from ?? now),
-		last: typedDay(period?.to ?? now),
+		first: dayOf(period?.from ?? now),
+		last: dayOf(period?.to ?? now),
 	});
 	const [errors, setErrors] = useState({});
 	const field = name => ({

@@ -31,6 +31,7 @@ const stationOptions = directives =>
 /** `refuels` are the vehicle's. `onSave` gets `{id, files, values, fields}`. */
 export const RefuelForm = ({
 	draft,
+	above,
 	refuels,
 	corrected,
 	directives,
@@ -76,6 +77,7 @@ export const RefuelForm = ({
 			}
 			error={form.action.error ?? form.summary}
 		>
+			{above}
 			<Card>
 				<NumberField label="Litres" {...number("litres")} />
 				<NumberField

@@ -77,6 +77,13 @@ const RefuelRow = ({ refuel, plate, onOpen }) => {
 				{refuel.dispute && (
 					<Badge icon="warning-outline" tone="amber" label="Odometer disputed" />
 				)}
+				{refuel.isTooLow && (
+					<Badge
+						icon="warning-outline"
+						tone="amber"
+						label="Odometer below the reading before"
+					/>
+				)}
 				{refuel.isOwn && <SyncMark recordId={refuel.id} />}
 			</Badges>
 		</Row>

@@ -1,8 +1,7 @@
-import { startOfDay } from "date-fns/startOfDay";
-import { startOfWeek } from "date-fns/startOfWeek";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { formatMinutes } from "../../../contract/words/numbers.js";
+import { startOfDay, startOfWeek } from "../../../contract/words/zones.js";
 import { themedStyles, usePalette } from "../../context/ThemeContext.js";
 import {
 	clipStretches,
@@ -62,14 +61,10 @@ const Period = ({ label, stretches }) => {
 };
 
 export const TachoBars = ({ snapshots, now }) => {
-	const monday = startOfWeek(now, { weekStartsOn: 1 }).getTime();
-	const week = stretchesBetween(snapshots, monday, now);
+	const week = stretchesBetween(snapshots, startOfWeek(now), now);
 	return (
 		<>
-			<Period
-				label="Today"
-				stretches={clipStretches(week, startOfDay(now).getTime(), now)}
-			/>
+			<Period label="Today" stretches={clipStretches(week, startOfDay(now), now)} />
 			<Period label="This week, from Monday" stretches={week} />
 		</>
 	);

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { hasPosition } from "../../../contract/rules/place.js";
 import { useToast } from "../../context/ToastContext.js";
 import { openMaps, shareTarget } from "../../device/links.js";
 import { useIsPaid } from "../../hooks/useSession.js";
@@ -8,15 +9,19 @@ import { navigationFor } from "../../utils/rules/drivingRules.js";
 import { Button } from "../Button.js";
 
 /** Opens the navigation that the driver has chosen. `place` is the stop, if `to` is one. */
-export const NavigateButton = ({ to: { lat, lon }, name, place, ...button }) => {
+export const NavigateButton = ({ to: { lat, lon, address }, name, place, ...button }) => {
 	const navigation = useNavigation();
 	const toast = useToast();
 	const isPaid = useIsPaid();
 	const { navType } = useSettings();
 
 	const navigate = async () => {
-		const target = { lat, lon, label: name };
-		const way = navigationFor({ navType, isPaid, hasTransport: Boolean(place) });
+		const target = { lat, lon, address, label: name };
+		const way = navigationFor({
+			navType,
+			isPaid,
+			canFollow: Boolean(place) && hasPosition(target),
+		});
 		if (way === "truck") navigation.navigate(ROUTE.truckNavigation, place);
 		else if (way === "other") await shareTarget(target);
 		else if (!(await openMaps(target))) toast("No maps app could be opened.");

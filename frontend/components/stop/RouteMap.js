@@ -4,29 +4,33 @@ import { NIGHT, RADIUS } from "../../context/theme.js";
 import { themedStyles, usePalette } from "../../context/ThemeContext.js";
 import { canDrawMapbox, MapboxMap } from "../../device/MapboxMap.js";
 import { routeOf } from "../../../contract/geo/route.js";
+import { hasPosition } from "../../../contract/rules/place.js";
 import { RouteSketch } from "./RouteSketch.js";
 
 /**
- * `points` are `{id, lat, lon}` or stops, numbered in order. `follow` is the truck's fix;
- * with `aim`, the view holds both, and a dotted line joins them.
+ * `points` are `{id, lat, lon}` or stops, numbered in order, and left off if they have no position.
+ * `follow` is the truck's fix; with `aim`, the view holds both, and a dotted line joins them.
  */
 export const RouteMap = ({ label, polyline = "", points, follow, aim, style }) => {
 	const styles = useStyles();
 	const palette = usePalette();
 	const [hasTiles, setHasTiles] = useState(canDrawMapbox);
 	const route = routeOf(polyline, points);
-	const pins = points.map(({ id, lat, lon, status, problems }, index) => ({
-		id,
-		lat,
-		lon,
-		label: points.length > 1 ? String(index + 1) : "•",
-		color:
-			problems?.length > 0
-				? palette.troubled
-				: status === "done"
-					? palette.finished
-					: palette.action,
-	}));
+	const pins = points
+		.map(({ id, lat, lon, status, problems }, index) => ({
+			id,
+			lat,
+			lon,
+			label: points.length > 1 ? String(index + 1) : "•",
+			color:
+				problems?.length > 0
+					? palette.troubled
+					: status === "done"
+						? palette.finished
+						: palette.action,
+		}))
+		.filter(hasPosition);
+	if (!follow && pins.length + route.line.length === 0) return null;
 	const drawing = { route, pins, follow, aim, style: styles.fill };
 
 	// Mapbox's own attribution button must stay within a screen reader's reach.

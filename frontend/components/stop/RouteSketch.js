@@ -35,7 +35,7 @@ export const RouteSketch = ({ route, pins, follow, aim, style }) => {
 	const { toScreen } = frame;
 	const hasLine = route.line.length > 0;
 	const path = hasLine && pathOfRoute(route, frame);
-	const straightWay = aim ? [follow, aim] : !hasLine && pins;
+	const straightWay = aim ? [follow, aim] : !hasLine && pins.length > 1 && pins;
 	const stroke = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" };
 	const truck = follow && toScreen(follow);
 

@@ -1,5 +1,5 @@
 import { createSlice, original } from "@reduxjs/toolkit";
-import isEqual from "fast-deep-equal";
+import { isEqual } from "es-toolkit";
 
 /**
  * `account` is `{owner, address, username, driver, vehicles, vehicleId, uploadUrl}` while

@@ -1,4 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { pick } from "es-toolkit";
 
 const initialState = {
 	navType: "external",
@@ -14,9 +15,14 @@ const slice = createSlice({
 	initialState,
 	reducers: {
 		settingsChanged: (state, { payload }) => ({ ...state, ...payload }),
+		/** What can earn a fine, or silence a break alert, is each driver's own choice. */
+		driverChanged: state => ({
+			...state,
+			...pick(initialState, ["radarWarnings", "voice"]),
+		}),
 	},
 });
 
 export const SETTING_NAMES = Object.keys(initialState);
 export const settingsReducer = slice.reducer;
-export const { settingsChanged } = slice.actions;
+export const { settingsChanged, driverChanged } = slice.actions;

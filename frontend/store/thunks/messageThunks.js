@@ -1,9 +1,8 @@
 import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
-import { LIMITS } from "../../../contract/limits.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { selectServiceTime } from "../selectors/clockSelectors.js";
-import { selectMessages, selectUnreadIds } from "../selectors/viewSelectors.js";
-import { saveRecord, saveRecords } from "./recordThunks.js";
+import { selectMessages } from "../selectors/viewSelectors.js";
+import { saveRecord } from "./recordThunks.js";
 
 /** A thread mixes both sides' messages, so these go by the service's clock, and after all that the driver has seen. */
 const timeInThread = (state, phoneTime) => {
@@ -33,12 +32,5 @@ export const sendMessage =
 			}),
 		);
 
-export const markMessagesRead = () => (dispatch, getState) => {
-	const unread = [...selectUnreadIds(getState())];
-	const records = [];
-	while (unread.length > 0) {
-		const messageIds = unread.splice(0, LIMITS.batchRecords);
-		records.push({ kind: KIND.messagesRead, payload: { messageIds } });
-	}
-	return dispatch(saveRecords(records));
-};
+export const markMessagesRead = messageIds =>
+	saveRecord({ kind: KIND.messagesRead, payload: { messageIds } });

@@ -9,6 +9,8 @@ import { phoneChanged } from "../slices/phoneSlice.js";
 import { selectOwner, selectVehicleId } from "../slices/sessionSlice.js";
 import { presentAlert } from "./alertThunks.js";
 
+const STILL_NOW_MS = 10_000;
+
 export const selectShouldTrack = state =>
 	Boolean(selectVehicleId(state)) &&
 	selectOpenStatus(state)?.activity !== ACTIVITY.offDuty;
@@ -74,9 +76,9 @@ const noteAccess =
 export const checkLocationAccess = () => noteAccess(location => location.access());
 export const askForLocation = () => noteAccess(location => location.requestAccess());
 
-/** Gets a fix ready for the taps to come. Answers it, or null. `quickly` settles for a recent one. */
+/** Gets a fix ready for the taps to come. Answers it, or null. `forNow` takes none that is old. */
 export const refreshFix =
-	({ quickly } = {}) =>
+	({ forNow } = {}) =>
 	async (dispatch, _getState, { location, clock }) => {
 		if ((await dispatch(checkLocationAccess())) !== "granted") return null;
 		const keep = found => {
@@ -85,7 +87,8 @@ export const refreshFix =
 			return fix;
 		};
 		const known = keep(await location.lastFix());
-		return quickly && known ? known : (keep(await location.currentFix()) ?? known);
+		if (forNow && Math.abs(clock.now() - known?.time) <= STILL_NOW_MS) return known;
+		return keep(await location.currentFix()) ?? (forNow ? null : known);
 	};
 
 /** After a reboot, only the driver can start the tracking again. They are told once. */
@@ -93,7 +96,7 @@ export const reportTrailGap =
 	() =>
 	async (dispatch, getState, { commit }) => {
 		if (!selectShouldTrack(getState()) || getState().lastKnown.isTrailGapReported) return;
-		const fix = await dispatch(refreshFix({ quickly: true }));
+		const fix = await dispatch(refreshFix());
 		if (fix || getState().phone.locationAccess === "denied") return;
 		dispatch(trailGapReported());
 		await dispatch(

@@ -17,7 +17,7 @@ import {
 	signedIn,
 	signedOut,
 } from "../slices/sessionSlice.js";
-import { settingsChanged } from "../slices/settingsSlice.js";
+import { driverChanged, settingsChanged } from "../slices/settingsSlice.js";
 import { presentAlert } from "./alertThunks.js";
 import { dropStrayDownloads } from "./fileThunks.js";
 import { retryFailed } from "./recordThunks.js";
@@ -34,6 +34,8 @@ const claimCopy =
 	async (dispatch, getState, { commit, dropUnreadableCopy }) => {
 		const { copy } = getState();
 		if (copy.owner === owner) return;
+		dispatch(driverChanged());
+		await commit("settings");
 		const own = copy.notices.filter(notice => !isHeld(notice));
 		dispatch(
 			copyReleased(

@@ -6,18 +6,19 @@ const saveForVehicle =
 	({ payload, ...record }) =>
 	(dispatch, getState, { clock }) => {
 		const state = getState();
-		const whereabouts = {
-			vehicleId: selectVehicleId(state),
-			...recentPosition(state, clock.now()),
-		};
-		return dispatch(saveRecord({ ...record, payload: { ...whereabouts, ...payload } }));
+		const { vehicleId = selectVehicleId(state) } = payload;
+		const position =
+			vehicleId === selectVehicleId(state) && recentPosition(state, clock.now());
+		return dispatch(
+			saveRecord({ ...record, payload: { ...position, ...payload, vehicleId } }),
+		);
 	};
 
-export const logRefuel = ({ id, fields, files = [] }) =>
+export const logRefuel = ({ id, vehicleId, fields, files = [] }) =>
 	saveForVehicle({
 		id,
 		kind: KIND.refuel,
-		payload: { ...fields, receiptMediaId: files[0]?.id },
+		payload: { ...fields, vehicleId, receiptMediaId: files[0]?.id },
 		files,
 	});
 

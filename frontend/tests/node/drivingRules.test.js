@@ -19,8 +19,8 @@ test("a ping is due every 30 s driving and every 5 minutes stopped", () => {
 });
 
 test("truck navigation falls back to external maps on the basic tier", () => {
-	const way = (navType, isPaid, hasTransport = true) =>
-		navigationFor({ navType, isPaid, hasTransport });
+	const way = (navType, isPaid, canFollow = true) =>
+		navigationFor({ navType, isPaid, canFollow });
 	assert.deepEqual(
 		[
 			way("truck", true),

@@ -35,7 +35,11 @@ test("a date is read in any spelling that has one meaning", () => {
 		"١٧\u200f/٥\u200f/٢٠٣٠",
 		"2030–05–17",
 	]) {
-		assert.deepEqual(readDate(text, now), { value: new Date(2030, 4, 17) }, text);
+		assert.deepEqual(
+			readDate(text, now),
+			{ value: new Date(2030, 4, 17, 12).getTime() },
+			text,
+		);
 	}
 	assert.match(readDate("03/04/2030", now).error, /either way round/);
 	assert.match(readDate("31.4.2030", now).error, /no such date/);

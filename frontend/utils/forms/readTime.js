@@ -1,7 +1,6 @@
-import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
-import { getYear } from "date-fns/getYear";
 import { isExists } from "date-fns/isExists";
 import { plainText } from "../../../contract/codes/plainText.js";
+import { onTheWall, timesShowing } from "../../../contract/words/zones.js";
 
 const CLOCK = /^(\d{1,2}?)(?:[:.,h ]?(\d\d))?h? ?(am|pm)?$/;
 const YEAR_FIRST = /^(\d{4})[-./ ](\d\d?)[-./ ](\d\d?)$/;
@@ -19,40 +18,23 @@ export const readClockTime = text => {
 		: { error: "Enter a time such as 08:30." };
 };
 
-const offsetMsAt = time => new Date(time).getTimezoneOffset() * millisecondsInMinute;
-
-/**
- * When the clock shows a time on a day, in ms. That is twice in the hour that repeats
- * as the clocks go back, and never in the one that they skip.
- */
-export const momentsOn = (day, { hours, minutes }) => {
-	const date = new Date(day);
-	const shown = Date.UTC(
-		date.getFullYear(),
-		date.getMonth(),
-		date.getDate(),
-		hours,
-		minutes,
-	);
-	const offsets = [shown - millisecondsInDay, shown + millisecondsInDay].map(offsetMsAt);
-	return [...new Set(offsets)]
-		.filter(offset => offsetMsAt(shown + offset) === offset)
-		.map(offset => shown + offset);
-};
+/** When the clock shows a time on a day, in ms: once, but twice or never as the clocks change. */
+export const momentsOn = (day, { hours, minutes }) =>
+	timesShowing(onTheWall(day).setUTCHours(hours, minutes, 0, 0));
 
 const dayOf = (year, month, day) =>
 	isExists(Number(year), month - 1, Number(day))
-		? { value: new Date(year, month - 1, day) }
+		? { value: timesShowing(Date.UTC(year, month - 1, day, 12))[0] }
 		: { error: "There is no such date." };
 
-/** "2030-05-17", "17.5.2030" or "17/05/30", as `{value: Date}` or `{error}`. */
+/** "2030-05-17", "17.5.2030" or "17/05/30", as `{value}`, its noon in ms, or `{error}`. */
 export const readDate = (text, now) => {
 	const iso = YEAR_FIRST.exec(plainText(text));
 	if (iso) return dayOf(iso[1], iso[2], iso[3]);
 	const [, first, mark, second, typedYear] = YEAR_LAST.exec(plainText(text)) ?? [];
 	if (!first) return { error: "Enter a date as year-month-day." };
 
-	const year = typedYear?.padStart(4, "20") ?? getYear(now);
+	const year = typedYear?.padStart(4, "20") ?? onTheWall(now).getUTCFullYear();
 	if (mark === "." || first > 12 || Number(first) === Number(second)) {
 		return dayOf(year, second, first);
 	}

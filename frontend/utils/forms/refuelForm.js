@@ -5,6 +5,9 @@ import { typedName, typedNumber } from "./formFields.js";
 import { numberAsTyped } from "./readNumber.js";
 
 const FURTHEST_BETWEEN_FILLS_KM = 6000;
+// Above what the heaviest truck burns, and what a cooling unit or heater takes while it stands.
+const MOST_LITRES_A_KM = 1;
+const LITRES_STANDING = 200;
 const LARGEST_ODOMETER_KM = 9_999_999;
 const LARGEST_PRICE = 999_999;
 // Prices have no currency. Until the truck has one to compare with, euros or dollars are assumed.
@@ -67,7 +70,12 @@ const isUsualPrice = (price, refuels) => {
 /** What looks like a slip of the finger, to be asked about. `others` are the vehicle's refuels. */
 export const refuelDoubts = ({ litres, pricePerLitre, odometerKm }, previous, others) => {
 	const km = odometerKm - previous?.odometerKm;
+	const roomLeft = previous?.fullTank
+		? LITRES_STANDING
+		: LIMITS.litres - previous?.litres;
 	return [
+		litres > roomLeft + km * MOST_LITRES_A_KM &&
+			`${formatAmount(litres, "L")} is a lot for ${formatAmount(km, "km")} since the last refuel.`,
 		km > FURTHEST_BETWEEN_FILLS_KM &&
 			`${formatAmount(odometerKm, "km")} is ${formatAmount(km, "km")} since the last refuel.`,
 		pricePerLitre &&

@@ -10,6 +10,7 @@ import {
 	pointAt,
 	routeOf,
 } from "../../../contract/geo/route.js";
+import { hasPosition } from "../../../contract/rules/place.js";
 
 const OFF_ROUTE_METRES = 150;
 const CAMERA_WARNING_METRES = 500;
@@ -23,7 +24,7 @@ export const planLeg = ({ routePolyline, stops }, stopId) => {
 
 	let start;
 	let end = LINE_START;
-	for (const each of stops.slice(0, stops.indexOf(stop) + 1)) {
+	for (const each of stops.slice(0, stops.indexOf(stop) + 1).filter(hasPosition)) {
 		start = end;
 		end = nearestSpot(route, each, start) ?? { ...start, metresOff: Infinity };
 	}
@@ -42,6 +43,7 @@ const isBeyondTheLine = ({ route, stop, start, end }, metresToStop) => {
  */
 export const progressOn = (leg, fix) => {
 	const { route, stop, start, end } = leg;
+	if (!hasPosition(stop)) return undefined;
 	const metres = metresBetween(fix, stop);
 	const here = route && nearestSpot(route, fix, start, end);
 	const tolerance = OFF_ROUTE_METRES + (fix.accuracyM ?? 0);

@@ -1,17 +1,21 @@
-import { addDays } from "date-fns/addDays";
 import { millisecondsInMinute } from "date-fns/constants";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
-import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { z } from "zod";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 import { formatMinutes } from "../../../contract/words/numbers.js";
 import { ACTIVITY_NAMES, activityName } from "../../../contract/words/states.js";
 import { formatSpan, formatTime, formatWhen } from "../../../contract/words/times.js";
+import { offsetAt, startOfDay } from "../../../contract/words/zones.js";
 import { refuse, typedText, typedWith } from "../forms/formFields.js";
 import { momentsOn, readClockTime } from "../forms/readTime.js";
 
 export const DAYS_BACK = 7;
+
+export const LOCKED = {
+	title: "This record is locked",
+	hint: "Dispatch has it, so it can’t be changed or deleted. If it is wrong, send your dispatcher a message.",
+};
 
 export const activitiesOf = driver => [
 	...new Set([...ACTIVITY_NAMES.keys(), ...driver.customActivities]),
@@ -25,15 +29,14 @@ const overlaps = (status, from, to) => startOf(status) < to && endOf(status) > f
 export const describeSpan = ({ start, end }, day) => {
 	if (!end) return `Since ${formatWhen(start, day)}`;
 	const span = formatSpan(start, end, day);
-	return new Date(start).getTimezoneOffset() === new Date(end).getTimezoneOffset()
+	return offsetAt(start) === offsetAt(end)
 		? span
 		: `${span} (${formatMinutes(differenceInMinutes(end, start))})`;
 };
 
 /** Includes what began the day before or ends the day after. */
 export const statusesOn = (statuses, day) => {
-	const from = startOfDay(day).getTime();
-	const to = addDays(from, 1).getTime();
+	const [from, to] = [startOfDay(day), startOfDay(day, 1)];
 	return statuses.filter(
 		status => overlaps(status, from, to) || startOf(status) === from,
 	);

@@ -16,6 +16,6 @@ export const isPingDue = (lastPingTime, time, driving) =>
 	Math.abs(time - lastPingTime) >
 		(driving ? DRIVING_PING_MS : STOPPED_PING_MS) - SLACK_MS;
 
-/** Truck navigation is paid, and needs a transport's line to follow. */
-export const navigationFor = ({ navType, isPaid, hasTransport }) =>
-	navType === "truck" && !(isPaid && hasTransport) ? "external" : navType;
+/** Truck navigation is paid, and needs a transport's line to follow, to a stop with a position. */
+export const navigationFor = ({ navType, isPaid, canFollow }) =>
+	navType === "truck" && !(isPaid && canFollow) ? "external" : navType;

@@ -1,18 +1,33 @@
-import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
-import { isSameDay } from "date-fns/isSameDay";
-import { isSameISOWeek } from "date-fns/isSameISOWeek";
+import {
+	millisecondsInDay,
+	millisecondsInHour,
+	millisecondsInMinute,
+} from "date-fns/constants";
+import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
 import { countOf, formatMinutes } from "../../../contract/words/numbers.js";
+import { isSameDay, startOfWeek } from "../../../contract/words/zones.js";
 
 const STALE_AFTER_MS = 10 * millisecondsInMinute;
 const BREAK_MS = 45 * millisecondsInMinute;
 
 const DRIVING_LIMITS_MIN = { continuous: 270, day: 9 * 60, week: 56 * 60 };
 const WARNING_AHEAD_MIN = 15;
+const SHORTEST_RUN = 3;
 
 export const isStale = (snapshot, now) => now - Date.parse(snapshot.at) > STALE_AFTER_MS;
 
+/** A reading from the future would hide the true ones. A run of them, hours ahead, is a fast clock's. */
+const withoutMisdated = (snapshots, now) => {
+	const countUpTo = time =>
+		snapshots.findLastIndex(({ at }) => Date.parse(at) <= time) + 1;
+	const past = countUpTo(now + CLOCK_TOLERANCE_MS);
+	const soon = countUpTo(now + millisecondsInDay);
+	return snapshots.slice(0, soon - past >= SHORTEST_RUN ? soon : past);
+};
+
 /** Takes the driver's own readings and those that name nobody, and mixes none of the two. */
-export const readingsThatCount = (snapshots, vehicleId) => {
+export const readingsThatCount = (received, vehicleId, now = Infinity) => {
+	const snapshots = withoutMisdated(received, now);
 	const own = snapshots.filter(({ driverId }) => driverId);
 	const trucks = snapshots.filter(one => !one.driverId && one.vehicleId === vehicleId);
 	return own.length > 0 && !(own.at(-1).at < trucks.at(-1)?.at) ? own : trucks;
@@ -25,7 +40,7 @@ export const remainingMinutes = (snapshot, now) => {
 	const isFresh = !isStale(snapshot, now);
 	const week = left("week", snapshot.drivenWeekMin);
 	return {
-		...((isFresh || isSameISOWeek(snapshot.at, now)) && { week }),
+		...((isFresh || startOfWeek(snapshot.at) === startOfWeek(now)) && { week }),
 		...((isFresh || isSameDay(snapshot.at, now)) && {
 			day: Math.min(week, left("day", snapshot.drivenTodayMin)),
 			untilBreak: Math.min(

@@ -1,8 +1,6 @@
 import { group } from "d3-array";
-import { endOfDay } from "date-fns/endOfDay";
-import { startOfDay } from "date-fns/startOfDay";
-import { subDays } from "date-fns/subDays";
 import { z } from "zod";
+import { startOfDay } from "../../../contract/words/zones.js";
 import { refuse, typedWith } from "../forms/formFields.js";
 import { readDate } from "../forms/readTime.js";
 import { carriageOf } from "./carriage.js";
@@ -20,8 +18,7 @@ const DAYS_SHOWN = { today: 1, week: 7 };
 export const periodOf = (choice, context) => {
 	if (choice.kind === "transport") return carriageOf(choice.transport, context);
 	const { vehicleId, now } = context;
-	const from =
-		choice.from ?? startOfDay(subDays(now, DAYS_SHOWN[choice.kind] - 1)).getTime();
+	const from = choice.from ?? startOfDay(now, 1 - DAYS_SHOWN[choice.kind]);
 	const to = Math.max(from, Math.min(choice.to ?? now, now));
 	return { from, to, legs: [{ vehicleId, from, to }] };
 };
@@ -33,7 +30,7 @@ export const datesForm = now => {
 		.transform(({ first, last }, context) =>
 			last < first
 				? refuse(context, "The last day can't be before the first.", "last")
-				: { from: first.getTime(), to: endOfDay(last).getTime() },
+				: { from: startOfDay(first), to: startOfDay(last, 1) - 1 },
 		);
 };
 

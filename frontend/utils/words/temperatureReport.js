@@ -1,10 +1,11 @@
 import { group } from "d3-array";
-import { format } from "date-fns/format";
+import { millisecondsInMinute } from "date-fns/constants";
 import { html } from "../../../contract/proof/html.js";
 import { RECEIPT_STYLE } from "../../../contract/proof/receiptStyle.js";
 import { countOf } from "../../../contract/words/numbers.js";
 import { transportTitle } from "../../../contract/words/results.js";
 import { formatInFull } from "../../../contract/words/times.js";
+import { offsetAt, onTheWall } from "../../../contract/words/zones.js";
 import { formatCelsius, summarise } from "../rules/temperatures.js";
 import { layOutChart } from "../temperatureChart.js";
 
@@ -47,16 +48,20 @@ const STYLE = html`<style>
 
 const spanOf = ({ from, to }) => `${formatInFull(from)} to ${formatInFull(to)}`;
 
-const offsetOf = time => new Date(time).getTimezoneOffset();
+const clockAt = time => onTheWall(time).toISOString().slice(0, 16).replace("T", " ");
+
+// As "+02", or "+0530".
+const offsetText = time => {
+	const offset = offsetAt(time);
+	const size = new Date(Math.abs(offset) * millisecondsInMinute).toISOString();
+	return (offset < 0 ? "-" : "+") + size.slice(11, 16).replace(/:(00)?/, "");
+};
 
 // Where the clocks changed, a time alone could be either of two.
-const stampIn =
-	({ from, to }) =>
-	time =>
-		format(
-			time,
-			offsetOf(from) === offsetOf(to) ? "yyyy-MM-dd HH:mm" : "yyyy-MM-dd HH:mm x",
-		);
+const stampIn = ({ from, to }) =>
+	offsetAt(from) === offsetAt(to)
+		? clockAt
+		: time => `${clockAt(time)} ${offsetText(time)}`;
 
 const chartOf = (sensor, leg) => {
 	const { left, right, path, gridYs, labels } = layOutChart(sensor, leg, CHART);
