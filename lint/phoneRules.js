@@ -47,6 +47,11 @@ export const hermesRules = {
 		},
 		{
 			selector:
+				"MemberExpression[property.name=/^[gs]et(FullYear|Month|Date|Day|Hours|Minutes)$/]",
+			message: "After a border, Date keeps the old zone. Use contract/words/zones.js.",
+		},
+		{
+			selector:
 				"MemberExpression[property.name=/^(canOpenURL|launchScanner|scanFromURLAsync)$/]",
 			message: "This rejects on some phones. See device/links.js and device/Scanner.js.",
 		},

@@ -9,8 +9,11 @@ const asText = text =>
 const point = ({ lat, lon }) => `${Number(lat).toFixed(6)},${Number(lon).toFixed(6)}`;
 
 /** A target is `{lat, lon, label, address}`. With no position, maps look for its address. */
+const describe = target =>
+	hasPosition(target) ? point(target) : (target.address ?? target.label ?? "");
+
 const destination = target =>
-	hasPosition(target) ? point(target) : asText(target.address);
+	hasPosition(target) ? point(target) : asText(describe(target));
 
 const geoLink = target =>
 	hasPosition(target)
@@ -55,8 +58,9 @@ export const openMaps = target =>
 
 /** On Android navigation apps answer to geo:, and most are missing from the share sheet. */
 export const shareTarget = target => {
-	const where = hasPosition(target) ? point(target) : target.address;
-	const message = [...new Set([target.label, where])].filter(Boolean).join("\n");
+	const message = [...new Set([target.label, describe(target)])]
+		.filter(Boolean)
+		.join("\n");
 	return firstThatOpens(
 		Platform.select({
 			ios: [() => Share.share({ message, url: appleLink(target) })],

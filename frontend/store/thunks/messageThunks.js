@@ -1,8 +1,10 @@
+import { chunk } from "es-toolkit";
 import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
+import { LIMITS } from "../../../contract/limits.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { selectServiceTime } from "../selectors/clockSelectors.js";
-import { selectMessages } from "../selectors/viewSelectors.js";
-import { saveRecord } from "./recordThunks.js";
+import { selectMessages, selectUnreadIds } from "../selectors/viewSelectors.js";
+import { saveRecord, saveRecords } from "./recordThunks.js";
 
 /** A thread mixes both sides' messages, so these go by the service's clock, and after all that the driver has seen. */
 const timeInThread = (state, phoneTime) => {
@@ -32,5 +34,13 @@ export const sendMessage =
 			}),
 		);
 
-export const markMessagesRead = messageIds =>
-	saveRecord({ kind: KIND.messagesRead, payload: { messageIds } });
+/** With no `ids`, all that are unread. */
+export const markMessagesRead = ids => (dispatch, getState) =>
+	dispatch(
+		saveRecords(
+			chunk(ids ?? selectUnreadIds(getState()), LIMITS.batchRecords).map(messageIds => ({
+				kind: KIND.messagesRead,
+				payload: { messageIds },
+			})),
+		),
+	);

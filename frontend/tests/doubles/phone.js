@@ -187,10 +187,17 @@ export const phone = {
 
 	/** A fix with no `time` is always fresh. Null means that there is none. */
 	setPosition: fix => {
-		set({ position: fix && (() => toReading(fix)), isPositionHung: false });
+		set({
+			position: fix && (() => toReading(fix)),
+			isPositionHung: false,
+			isPositionLost: false,
+		});
 		if (fix) emit("position", toReading(fix));
 	},
 	hangPosition: () => set({ position: null, isPositionHung: true }),
+	/** As in a tunnel: asking for a fix fails at once, and the last one is remembered. */
+	losePosition: lastKnown =>
+		set({ position: () => toReading(lastKnown), isPositionLost: true }),
 	switchLocation: isLocationOn => set({ isLocationOn }),
 	/** Android's shade takes only the focus. iOS has the switch in its Settings app alone. */
 	switchLocationFromShade: isLocationOn => {

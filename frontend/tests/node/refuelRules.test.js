@@ -109,3 +109,32 @@ test("a correction lies between the readings around it, unless they are disputed
 		/next reading/,
 	);
 });
+
+test("a reading that proves too low is marked, and the next is held against the one before it", () => {
+	const refuels = [fill(120_000, 300, true), fill(12_100, 300, true)];
+	const { previous } = readingsAround(refuels);
+	assert.deepEqual(refuelDoubts(fill(122_000, 300), previous, refuels), []);
+	assert.deepEqual(
+		withConsumption([...refuels, fill(122_000, 300, true)]).map(one => [
+			one.isTooLow,
+			one.per100Km,
+		]),
+		[
+			[undefined, undefined],
+			[true, undefined],
+			[undefined, 30],
+		],
+	);
+});
+
+test("more litres than the truck can have used are asked about", () => {
+	const doubts = (litres, before) => refuelDoubts(fill(120_010, litres), before, []);
+	assert.match(
+		doubts(900, fill(120_000, 300, true)).join(),
+		/900\sL.* a lot for .?10\skm/,
+	);
+	assert.equal(doubts(900, fill(120_000, 900, false)).length, 1);
+	assert.deepEqual(doubts(900, fill(120_000, 50, false)), []);
+	assert.deepEqual(doubts(60, fill(120_000, 300, true)), []);
+	assert.deepEqual(doubts(900, undefined), []);
+});

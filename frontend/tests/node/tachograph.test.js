@@ -4,6 +4,7 @@ import {
 	isStale,
 	limitsReached,
 	minutesByState,
+	readingsThatCount,
 	remainingMinutes,
 	stretchesBetween,
 } from "../../utils/rules/tachograph.js";
@@ -77,4 +78,21 @@ test("a gap in the readings is unknown, not rest", () => {
 		available: 0,
 		unknown: 80,
 	});
+});
+
+test("readings from the future silence no break alert, and a fast tachograph still raises one", () => {
+	const alertsAtZero = (...readings) =>
+		limitsReached(readingsThatCount(readings, undefined, 0), 0).map(
+			({ summary }) => summary,
+		);
+	const tired = minute => reading(minute, { continuousDrivingMin: 262 });
+	assert.deepEqual(alertsAtZero(tired(-1), reading(60)), ["Break due"]);
+	assert.deepEqual(
+		alertsAtZero(tired(-1), ...[1, 2, 3].map(day => reading(day * 2000))),
+		["Break due"],
+	);
+	assert.deepEqual(alertsAtZero(reading(-1), tired(500_000)), []);
+	assert.deepEqual(alertsAtZero(reading(-1), reading(60), reading(118), tired(120)), [
+		"Break due",
+	]);
 });

@@ -48,8 +48,8 @@ test("messages carry text, files and positions both ways", async () => {
 	await driver.seesNo(/unread/);
 });
 
-test("the composer shows the error of what was tried last", async () => {
-	phone.setPosition(null);
+test("an old fix is not sent as the position, and the composer shows the error of what was tried last", async () => {
+	phone.losePosition({ ...DEPOT, time: Date.now() - 90_000 });
 	await driver.start();
 	await driver.tap("Messages");
 	await driver.tap("Send my position");
@@ -104,6 +104,27 @@ test("an unsent activity can be edited or deleted, also once it has left in the 
 	await driverShows({ statuses: [{ activity: "break" }] });
 	await driver.tap(/08:00 – 08:45/);
 	await driver.sees("This record is locked");
+});
+
+test("an edit that was left unsaved cannot change a record that dispatch has got since", async () => {
+	await driver.start();
+	phone.setAirplaneMode(true);
+	await driver.tap("Status");
+	await driver.tap("Customs");
+	await driver.tap("Status");
+	await driver.tap("Activity log");
+	await driver.tap(/Customs/);
+	await driver.type("Note (optional)", "Changed later");
+	for (const _screen of ["form", "log", "status"]) await driver.back();
+	phone.setAirplaneMode(false);
+	await driverShows({ statuses: [{ activity: "Customs" }] });
+	await driver.seesNo(/waiting|on the phone/i);
+	await driver.tap("Save or discard");
+	await driver.tap(/Open to save/);
+	await driver.sees("This record is locked");
+	expect(driver.shows("Save record")).toBe(false);
+	await driver.tap("Discard my changes");
+	await driver.seesNo("Save or discard");
 });
 
 test("without location, the buttons explain and link to settings, and the trail has no coordinates", async () => {

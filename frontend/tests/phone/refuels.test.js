@@ -114,3 +114,32 @@ test("a directive that dispatch cancels shows as cancelled, and leaves Home", as
 	await driver.sees("Tachograph");
 	expect(driver.shows(/Refuel at/)).toBe(false);
 });
+
+test("a draft stays with its truck and its station, and a correction can follow a directive", async () => {
+	const far = { ...DIRECTIVE, lat: 40, lon: 8, validUntil: daysAgo(-1) };
+	await driver.dispatcher.sendDirective("paid", far);
+	await driver.start();
+	await driver.tap("Refuel");
+	await driver.tap("Add refuel");
+	await fillIn("111", "5000");
+	await driver.back();
+	await driver.tap("Refuel here");
+	expect((await driver.field("Litres")).props.value).toBe("");
+	expect((await driver.field("Station (optional)")).props.value).toBe(far.stationName);
+	await driver.back();
+	await driver.back();
+
+	await driver.tap(/101/);
+	await driver.tap(/102/);
+	await driver.tap("Save or discard");
+	await driver.tap(/Open to save/);
+	await driver.sees(/This refuel is for .*101/);
+	await driver.tap("Save refuel");
+	await refuelsShow("paid", [{ vehicleId: "truck-1", litres: 111 }]);
+
+	await driver.tap(/111\sL/);
+	await driver.type("Station (optional)", far.stationName);
+	await driver.tap("Save refuel");
+	await driver.tap(/Directives/, "tab");
+	await driver.sees("Refuelled");
+});

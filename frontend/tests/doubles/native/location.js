@@ -50,7 +50,8 @@ export const getLastKnownPositionAsync = permitted(
 export const getCurrentPositionAsync = permitted(hardware => {
 	if (hardware.isPositionHung) return never();
 	const reading = readPosition(hardware);
-	if (!reading) throw new Error("Current location is unavailable");
+	if (!reading || hardware.isPositionLost)
+		throw new Error("Current location is unavailable");
 	return reading;
 });
 
