@@ -20,10 +20,11 @@ const polylineOf = (points, precision) =>
 		points.map(({ lat, lon }) => [lat, lon]),
 		precision,
 	);
-const depot = at(0, 0, { id: "depot" });
+// At 0, 0 itself, a stop has no position.
+const depot = at(0.00001, 0, { id: "depot" });
 const shop = at(0.1, 0.1, { id: "shop" });
 const outAndBack = {
-	stops: [depot, shop, at(0, 0, { id: "home" })],
+	stops: [depot, shop, { ...depot, id: "home" }],
 	routePolyline: polylineOf([depot, at(0.1), shop, at(0.1), depot]),
 };
 const km = ({ metres }) => Math.round(metres / 100) / 10;
@@ -56,6 +57,19 @@ test("the distance runs along the leg, also on a road that is driven twice", () 
 	assert.equal(km(progressOn(planLeg(outAndBack, "shop"), at(0.02))), 20);
 	assert.equal(km(progressOn(planLeg(outAndBack, "home"), at(0.02))), 2.2);
 	assert.equal(km(progressOn(planLeg(outAndBack, "home"), at(0.1, 0.05))), 16.7);
+});
+
+test("a stop with no position, or at 0, 0, is left out of the route", () => {
+	const line = [at(53.5, 10), at(53.6, 10)];
+	const unplaced = [{ id: "blank" }, at(0, 0, { id: "zero" })];
+	const plan = {
+		routePolyline: polylineOf(line),
+		stops: [...unplaced, { ...line[1], id: "shop" }],
+	};
+	const progress = progressOn(planLeg(plan, "shop"), line[0]);
+	assert.deepEqual([km(progress), progress.onLine], [11.1, true]);
+	assert.equal(progressOn(planLeg(plan, "zero"), line[0]), undefined);
+	assert.deepEqual(routeOf(plan.routePolyline, unplaced).line, line);
 });
 
 test("the truck is off route beyond 150 m and the fix's radius, and is shown the way back", () => {

@@ -4,6 +4,16 @@ import { transportWith } from "./support/transports.js";
 
 const driver = driverWithPhone();
 
+// The tests step through days and type times, so the phone's clock starts each at noon.
+const trueNow = Date.now;
+beforeEach(() => {
+	const aheadMs = new Date(trueNow()).setHours(12, 0, 0, 0) - trueNow();
+	Date.now = () => trueNow() + aheadMs;
+});
+afterAll(() => {
+	Date.now = trueNow;
+});
+
 const driverShows = expected =>
 	eventually(async () => {
 		const record = await driver.dispatcher.getDriver("paid");
@@ -115,7 +125,7 @@ test("an edit that was left unsaved cannot change a record that dispatch has got
 	await driver.tap("Activity log");
 	await driver.tap(/Customs/);
 	await driver.type("Note (optional)", "Changed later");
-	for (const _screen of ["form", "log", "status"]) await driver.back();
+	for (let screens = 3; screens > 0; screens--) await driver.back();
 	phone.setAirplaneMode(false);
 	await driverShows({ statuses: [{ activity: "Customs" }] });
 	await driver.seesNo(/waiting|on the phone/i);
