@@ -20,6 +20,7 @@ import {
 import { driverChanged, settingsChanged } from "../slices/settingsSlice.js";
 import { presentAlert } from "./alertThunks.js";
 import { dropStrayDownloads } from "./fileThunks.js";
+import { keepWords } from "./keepWords.js";
 import { retryFailed } from "./recordThunks.js";
 import { openStatus } from "./statusThunks.js";
 
@@ -34,6 +35,7 @@ const claimCopy =
 	async (dispatch, getState, { commit, dropUnreadableCopy }) => {
 		const { copy } = getState();
 		if (copy.owner === owner) return;
+		await dispatch(keepWords());
 		dispatch(driverChanged());
 		await commit("settings");
 		const own = copy.notices.filter(notice => !isHeld(notice));
