@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { isInPlan } from "../desk/audiences.js";
 import { CHANGE_LISTS } from "../contract/schemas/protocol.js";
-import { expect, expectUnauthorised } from "./expect.js";
+import { expect, expectUnauthorised, lacksUnless } from "./expect.js";
 import { newPicture, trySocket } from "./testPhone.js";
 
 const DAY_MS = 86_400_000;
@@ -12,6 +12,16 @@ const lastDay = vehicleId => ({
 	from: new Date(Date.now() - DAY_MS).toISOString(),
 	to: new Date().toISOString(),
 });
+
+/** Makes a call that a service need not have. */
+const ifServed = (call, cost) =>
+	call.catch(error => {
+		lacksUnless(
+			![404, 405, 501].includes(error.status),
+			`${error.call} is not served, so ${cost}.`,
+		);
+		throw error;
+	});
 
 export const accessChecks = {
 	"A wrong password is refused": ({ api, credentials }) =>
@@ -24,21 +34,12 @@ export const accessChecks = {
 		for (const [what, token] of Object.entries(BAD_TOKENS)) {
 			const calls = {
 				"GET /changes": () => api.fetchChanges(token, { vehicleId }),
-				"GET /temperatures": () => api.fetchTemperatures(token, lastDay(vehicleId)),
 				"POST /records": () => api.sendRecords(token, []),
 				"POST /media": () => api.uploadMedia(token, newPicture("message")),
 			};
 			for (const [name, call] of Object.entries(calls)) {
 				await expectUnauthorised(`${name} with ${what}`, call());
 			}
-		}
-	},
-
-	"The socket needs a token": async context => {
-		for (const [what, token] of Object.entries(BAD_TOKENS)) {
-			const { socket, outcome } = await trySocket(context, token);
-			socket.close();
-			expect(outcome === "refused", `A socket with ${what} was ${outcome}, not refused.`);
 		}
 	},
 
@@ -68,13 +69,39 @@ export const accessChecks = {
 		}
 	},
 
-	"Temperatures can be fetched by date": ({ api, token, vehicleId }) =>
-		api.fetchTemperatures(token, lastDay(vehicleId)),
+	"There is a socket, and it needs a token": async context => {
+		const stateWith = async token => {
+			const { socket, state } = await trySocket(context, token);
+			socket.close();
+			return state;
+		};
+		const own = await stateWith(context.token);
+		expect(own !== "refused", "A socket with a valid token was refused.");
+		lacksUnless(
+			own === "connected",
+			`No Socket.IO answers at ${context.api.address}/socket.io, so the app hears of new work only when it polls.`,
+		);
+		for (const [what, token] of Object.entries(BAD_TOKENS)) {
+			const state = await stateWith(token);
+			expect(state === "refused", `A socket with ${what} was ${state}, not refused.`);
+		}
+	},
+
+	"Temperatures can be fetched by date, with a token": async ({
+		api,
+		token,
+		vehicleId,
+	}) => {
+		const fetchWith = given => api.fetchTemperatures(given, lastDay(vehicleId));
+		await ifServed(fetchWith(token), "no report goes back further than a week");
+		for (const [what, bad] of Object.entries(BAD_TOKENS))
+			await expectUnauthorised(`GET /temperatures with ${what}`, fetchWith(bad));
+	},
 };
 
 export const lastCheck = {
 	"Signing out ends the token": async ({ api, token, vehicleId }) => {
-		await api.logout(token);
+		await ifServed(api.logout(token), "a token outlives its sign-out");
 		await expectUnauthorised(
 			"GET /changes after signing out",
 			api.fetchChanges(token, { vehicleId }),

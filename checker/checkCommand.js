@@ -18,17 +18,17 @@ const download = (url, headers) =>
 		validateStatus: null,
 	});
 
-const announcement = ({ address, credentials, testVehicleId }) =>
+const announcement = ({ address, credentials, transportId, testVehicleId }) =>
 	[
 		`Checking ${address} as driver "${credentials.username}". Use a test driver.`,
 		"This tries one wrong password, and will write:",
-		`  - 6 messages that start with "${MARK}", and up to 6 pictures of one pixel`,
-		"  - 2 statuses, Break and then Off duty, unless the driver is on duty",
-		"  - on the driver's first new transport that has a photo task and no work: the whole\n" +
-			"    job with made-up results, then a second attempt, a take-back and an extra label",
+		`  - on transport ${transportId}, if nobody has begun it: the whole job with made-up results,\n` +
+			"    then a second attempt, damage, undos and a rejection",
+		`  - 3 messages that start with "${MARK}", a file of 3 MB and a few of one pixel`,
+		"  - statuses that end as Off duty, unless the driver is on duty",
 		testVehicleId &&
-			`  - on vehicle ${testVehicleId}: a position at 0, 0, a refuel that is then taken back,\n` +
-				"    and trailer PROTOCOL-CHECK coupled and uncoupled",
+			`  - on vehicle ${testVehicleId}: a position at the transport's stop, a refuel that is then\n` +
+				"    taken back, and trailer PROTOCOL-CHECK coupled and uncoupled",
 	]
 		.filter(Boolean)
 		.join("\n");
@@ -42,23 +42,23 @@ const isAgreed = async () => {
 	return false;
 };
 
-/** Prints what it will write and then each check's outcome. Resolves true if none failed. */
+/** Prints what it will write and then each check's verdict. Resolves true if none failed. */
 export const checkCommand = async ({ ask, ...target }) => {
 	console.log(`${announcement(target)}\n`);
 	if (ask && !(await isAgreed())) return false;
 
 	const counts = { passed: 0, failed: 0, skipped: 0, lacking: 0 };
 	const api = createHttpApi(target);
-	for await (const { title, outcome, detail } of runChecks({
+	for await (const { title, verdict, detail } of runChecks({
 		...target,
 		api,
 		download,
 	})) {
-		counts[outcome] += 1;
-		console.log(`${LABELS[outcome]}  ${title}`);
+		counts[verdict] += 1;
+		console.log(`${LABELS[verdict]}  ${title}`);
 		if (detail) console.log(`         ${detail}`);
 	}
-	const tally = Object.entries(counts).map(([outcome, count]) => `${count} ${outcome}`);
+	const tally = Object.entries(counts).map(([verdict, count]) => `${count} ${verdict}`);
 	console.log(`\n${tally.join(", ")}.`);
 	return counts.failed === 0;
 };

@@ -1,25 +1,22 @@
 import { accessChecks, lastCheck } from "./accessChecks.js";
-import { additionChecks } from "./additionChecks.js";
+import { dayChecks } from "./dayChecks.js";
 import { expect, Lacking, Skipped } from "./expect.js";
+import { jobChecks } from "./jobChecks.js";
 import { named, withNamedCalls } from "./namedCalls.js";
-import { recordChecks } from "./recordChecks.js";
-import { createTestJob } from "./testJob.js";
 import { createTestPhone } from "./testPhone.js";
 import { uploadChecks } from "./uploadChecks.js";
-import { workChecks } from "./workChecks.js";
 
-const CHECKS = {
+export const CHECKS = {
 	...accessChecks,
-	...recordChecks,
+	...jobChecks,
 	...uploadChecks,
-	...workChecks,
-	...additionChecks,
+	...dayChecks,
 	...lastCheck,
 };
 
 const TIMEOUT_SECONDS = 20;
 
-const outcomeOfError = error => {
+const verdictOn = error => {
 	if (error instanceof Skipped) return "skipped";
 	return error instanceof Lacking ? "lacking" : "failed";
 };
@@ -27,20 +24,31 @@ const outcomeOfError = error => {
 const attempt = async (title, check) => {
 	try {
 		await check();
-		return { title, outcome: "passed" };
+		return { title, verdict: "passed" };
 	} catch (error) {
 		const call = error.call ? `${error.call}: ` : "";
 		const status = error.status ? ` (HTTP ${error.status})` : "";
 		return {
 			title,
-			outcome: outcomeOfError(error),
+			verdict: verdictOn(error),
 			detail: call + error.message + status,
 		};
 	}
 };
 
+/** The app only says that dispatch can't be reached. An operator needs to know why. */
+const explainSilence = async (error, { api, download }) => {
+	const cause = error.unanswered && (await download?.(api.address, {}).catch(why => why));
+	if (!cause?.code) throw error;
+	const hint = /CERT|UNABLE_TO_VERIFY/.test(cause.code)
+		? "The service's certificate is not trusted, and a phone refuses it too"
+		: "Nothing answers at this address";
+	throw new Error(`${hint}: ${cause.message || cause.code}.`);
+};
+
 const signIn = async ({
 	credentials,
+	transportId,
 	testVehicleId,
 	timeoutSeconds = TIMEOUT_SECONDS,
 	...target
@@ -50,35 +58,33 @@ const signIn = async ({
 	const download =
 		target.download &&
 		((url, headers) => named(`GET ${url}`, target.download(url, headers), timeoutMs));
-	const session = await api.login(credentials);
+	const session = await api
+		.login(credentials)
+		.catch(error => explainSilence(error, { api, download }));
 	const ids = session.vehicles.map(vehicle => vehicle.id);
 	const vehicleId = testVehicleId ?? ids[0];
 	expect(ids.length > 0, "The sign-in lists no vehicles, so the driver can pick none.");
 	expect(ids.includes(vehicleId), `The sign-in lists no vehicle "${vehicleId}".`);
-	const phone = createTestPhone(api, session, vehicleId);
 	const isTestVehicle = testVehicleId !== undefined;
-	const context = {
-		...session,
-		api,
+	const link = { ...session, api, download, timeoutMs, vehicleId };
+	return {
+		...link,
 		credentials,
-		download,
-		timeoutMs,
-		phone,
-		vehicleId,
+		transportId,
 		isTestVehicle,
+		phone: createTestPhone(link),
 	};
-	return { ...context, job: createTestJob(context) };
 };
 
-/** Runs the driver's side of the protocol, yielding `{title, outcome, detail?}` as it goes. */
-export async function* runChecks(target) {
+/** Runs the driver's side of the protocol, yielding `{title, verdict, detail?}` as it goes. */
+export async function* runChecks(target, checks = CHECKS) {
 	let context;
 	yield await attempt(
 		"The driver can sign in",
 		async () => (context = await signIn(target)),
 	);
 	if (!context) return;
-	for (const [title, check] of Object.entries(CHECKS)) {
+	for (const [title, check] of Object.entries(checks)) {
 		yield await attempt(title, () => check(context));
 	}
 }

@@ -1,116 +1,114 @@
 import { randomUUID } from "node:crypto";
 import { windowToKeep } from "../contract/rules/punctuality.js";
+import { hasPosition } from "../contract/rules/place.js";
+import { readRecord } from "../contract/schemas/records.js";
 import { unitOf } from "../contract/taskKinds/amount.js";
+import { optionsOf } from "../contract/taskKinds/choice.js";
 import { askedOf, TASK } from "../contract/taskKinds/kinds.js";
-import { KIND, NONE } from "../contract/vocabulary.js";
-import { expect, expectStored, Skipped, skipUnless } from "./expect.js";
-import { MARK, newPicture, newRecord } from "./testPhone.js";
+import { KIND, NONE, REASON } from "../contract/vocabulary.js";
+import { expect } from "./expect.js";
+import { fullPayload } from "./fullPayload.js";
+import { entriesOf } from "./losses.js";
+import { MARK, newRecord } from "./testPhone.js";
 
-const NEEDS_TRANSPORT = "Send the test driver a new transport that has a photo task.";
+const HAMBURG = { lat: 53.54, lon: 9.98 };
 
-const isPhoto = ({ kind }) => kind === TASK.photo;
-const tasksOf = ({ stops }) => stops.flatMap(stop => stop.tasks);
-
-// One that is offered again is new too, and may hold somebody's work.
-const isUntouched = ({ withdrawnAt, status, stops }) =>
-	!withdrawnAt &&
-	status === "new" &&
-	stops.every(({ visits, damages, tasks }) =>
-		[visits, damages, ...tasks.map(task => task.results)].every(
-			list => list.length === 0,
-		),
-	);
-
-const amountFor = task => ({ number: task.expectedNumber ?? 1, unit: unitOf(task) });
-
-const answerTo = (task, mediaIds) =>
-	new Map([
+const answerTo = (task, mediaIds) => {
+	const amount = { number: task.expectedNumber ?? 1, unit: unitOf(task) };
+	const code = { value: task.expectedCode ?? MARK, entry: "typed" };
+	const answers = new Map([
 		[TASK.photo, { mediaIds }],
-		[TASK.barcode, { value: task.expectedCode ?? MARK, entry: "typed" }],
+		[TASK.barcode, code],
 		[TASK.signature, { mediaIds, signerName: MARK, statement: [MARK] }],
-		[TASK.quantity, amountFor(task)],
-		[TASK.weight, amountFor(task)],
+		[TASK.quantity, amount],
+		[TASK.weight, amount],
 		[TASK.damage, { value: NONE }],
-	]).get(task.kind) ?? { blockedReason: MARK };
-
-const recordsAt = ({ id: transportId, revision }, stop, vehicleId, mediaIds) => {
-	const make = (kind, fields) =>
-		newRecord(kind, { transportId, revision, stopId: stop.id, ...fields });
-	const fix = { lat: stop.lat, lon: stop.lon, accuracyM: 10 };
-	return {
-		make,
-		arrival: make(KIND.arrived, {
-			...fix,
-			...windowToKeep(stop),
-			vehicleId,
-			unitIds: ["CHECK"],
-		}),
-		results: stop.tasks.map(task =>
-			make(KIND.result, {
-				...fix,
-				taskId: task.id,
-				asked: askedOf(task),
-				...answerTo(task, mediaIds),
-			}),
-		),
-		departure: make(KIND.departed, fix),
-	};
+		[TASK.reading, { number: task.min ?? task.max ?? 0, unit: task.unit }],
+		[TASK.choice, { value: optionsOf(task)[0].value }],
+		[TASK.text, code],
+	]);
+	const answer = answers.get(task.kind) ?? { blockedReason: MARK };
+	return { taskId: task.id, asked: askedOf(task), ...answer };
 };
 
-const doJob = async ({ api, token, phone, vehicleId }) => {
-	const { transports } = await phone.fetchAll();
-	const transport = transports.find(
-		each => isUntouched(each) && tasksOf(each).some(isPhoto),
+const findTransport = async ({ phone, transportId }) => {
+	const { transports } = await phone.view();
+	const transport = transports.findLast(({ id }) => id === transportId);
+	expect(transport, `/changes has no transport "${transportId}" for this driver.`);
+	// One that is offered again is new too, and may hold somebody's work.
+	expect(
+		transport.status === "new" &&
+			!transport.withdrawnAt &&
+			entriesOf({ stops: transport.stops }).length === 0,
+		`Transport "${transportId}" is not new and untouched. Each run needs a new one.`,
 	);
-	skipUnless(transport, NEEDS_TRANSPORT);
-	const { id: transportId, revision } = transport;
-	const photoId = randomUUID();
-	const photoTask = tasksOf(transport).find(isPhoto);
-	const isPhotoResult = ({ payload }) => payload.taskId === photoTask.id;
-
-	const sendPhoto = async result => {
-		expectStored(
-			"A result whose photo has not arrived yet",
-			(await phone.send(result))[0],
-		);
-		await api.uploadMedia(token, newPicture("result", result.id, photoId));
-	};
-
-	await phone.store(newRecord(KIND.accepted, { transportId, revision }));
-	const sent = [];
-	for (const stop of transport.stops) {
-		const atStop = recordsAt(transport, stop, vehicleId, [photoId]);
-		const photoResult = atStop.results.find(isPhotoResult);
-		await phone.store(atStop.arrival);
-		if (photoResult) await sendPhoto(photoResult);
-		if (atStop.results.length > 0) await phone.store(...atStop.results);
-		await phone.store(atStop.departure);
-		sent.push({ ...atStop, photoResult });
-	}
-
-	/** The transport as the app reads it now, with the photo's stop and task. */
-	const fetch = async () => {
-		const now = (await phone.fetchAll()).transports.findLast(
-			({ id }) => id === transportId,
-		);
-		expect(now?.stops, `Transport ${transportId} has left /changes.`);
-		const task = tasksOf(now).find(({ id }) => id === photoTask.id);
-		expect(task, `Transport ${transportId} has lost its task ${photoTask.id}.`);
-		return { transport: now, task, stop: now.stops.find(({ id }) => id === task.stopId) };
-	};
-	return { sent, atPhoto: sent.find(({ photoResult }) => photoResult), fetch };
+	expect(
+		transport.stops.some(({ tasks }) => tasks.length > 0),
+		`Transport "${transportId}" needs a task.`,
+	);
+	return transport;
 };
 
-/** A clean job on a transport that nobody has begun. `run` does it; `done` waits on that. */
-export const createTestJob = context => {
-	let outcome;
-	return {
-		run: () => (outcome = doJob(context)),
-		done: () =>
-			outcome.catch(error => {
-				throw error instanceof Skipped
-					? error
-					: new Skipped("The job above must be stored first.");
-			}),
+/** Makes the records of a job on the named transport. `full` gives one every field. */
+export const createTestJob = async context => {
+	const transport = await findTransport(context);
+	const stop = transport.stops.find(({ tasks }) => tasks.length > 0);
+	const [task] = stop.tasks;
+	const photoId = randomUUID();
+	const { lat, lon } = transport.stops.find(hasPosition) ?? HAMBURG;
+	const given = {
+		...{ transportId: transport.id, revision: transport.revision ?? 1, stopId: stop.id },
+		...{ vehicleId: context.vehicleId, lat, lon },
 	};
+	const make = (kind, fields) =>
+		readRecord(newRecord(kind, { ...given, ...fields })).value;
+	const references = {
+		...{ taskId: task.id, keptTaskIds: [task.id], asked: { kind: task.kind } },
+		...{ mediaIds: [photoId], receiptMediaId: photoId, clockErrorMs: 2 },
+		...{ reasonCode: REASON.refused, language: "de", symbology: "code128" },
+	};
+	const full = (kind, fields) =>
+		make(kind, fullPayload(kind, { ...given, ...references, ...fields }));
+	const corrected = (kind, fields) => {
+		const first = make(kind, fields);
+		return [first, full(kind, { ...fields, replaces: first.id })];
+	};
+
+	const visit = (at, fields) => [
+		...at.tasks.map(one => make(KIND.result, { ...fields, ...answerTo(one, [photoId]) })),
+		make(KIND.departed, fields),
+	];
+	const delivery = [
+		make(KIND.accepted),
+		...transport.stops.flatMap(at => [
+			make(KIND.arrived, { stopId: at.id, ...windowToKeep(at) }),
+			...visit(at, { stopId: at.id }),
+		]),
+	];
+
+	/** A second attempt, which is corrected, closed, undone and at last done as planned. */
+	const badDay = () => {
+		const atStop = delivery.filter(({ payload }) => payload.stopId === stop.id);
+		const [first, result, departure] = [atStop[0], atStop[1], atStop.at(-1)];
+		const reopening = full(KIND.reopened, {
+			arrivalId: first.id,
+			departureId: departure.id,
+		});
+		const arrival = full(KIND.arrived, { follows: departure.id });
+		const again = { arrivalId: arrival.id };
+		const reports = [KIND.damage, KIND.extraLabel].flatMap(kind =>
+			corrected(kind, { ...again, value: MARK }),
+		);
+		const closure = full(KIND.departed, again);
+		const names = { replaces: result.id, covers: [result.id], departureId: closure.id };
+		const correction = full(KIND.result, { ...again, ...names });
+		const undo = (step, { id, at }) =>
+			full(KIND.undone, { step, targetId: id, targetAt: at });
+		return [
+			...[reopening, arrival, ...reports, closure, correction],
+			...[undo("departed", closure), undo("result", correction), ...visit(stop, again)],
+		];
+	};
+
+	return { transport, photoId, delivery, badDay, make, full, corrected };
 };

@@ -1,7 +1,10 @@
-import { randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
+import { chunk, pick } from "es-toolkit";
+import { applyRecords } from "../contract/applyRecords.js";
+import { LIMITS } from "../contract/limits.js";
 import { CHANGE_LISTS } from "../contract/schemas/protocol.js";
-import { expect, expectStored } from "./expect.js";
+import { expect, expectStored, skipUnless } from "./expect.js";
 
 const MOST_PAGES = 1000;
 
@@ -13,10 +16,13 @@ export const PICTURE = Buffer.from(
 	"base64",
 );
 
+// As large as a photo. A PNG's reader ignores what follows its end.
+export const PHOTO = Buffer.concat([PICTURE, randomBytes(3_000_000)]);
+
 let lastMs = 0;
 
 // No two records share a time, just as no two taps do.
-const nextTime = () =>
+export const nextTime = () =>
 	new Date((lastMs = Math.max(lastMs + 1, Date.now()))).toISOString();
 
 export const newRecord = (kind, payload) => ({
@@ -26,41 +32,54 @@ export const newRecord = (kind, payload) => ({
 	payload,
 });
 
-export const newPicture = (ownerType, ownerId = randomUUID(), id = randomUUID()) => ({
+export const newPicture = (
+	ownerType,
+	ownerId = randomUUID(),
+	id = randomUUID(),
+	bytes = PICTURE,
+) => ({
 	id,
 	ownerType,
 	ownerId,
-	file: new File([PICTURE], "check.png", { type: "image/png" }),
+	file: new File([bytes], "check.png", { type: "image/png" }),
 });
 
-/** Resolves with the socket and whether it `connected`, was `refused` or stayed `silent`. */
+/** Resolves with the socket and its `state`: `connected`, `refused`, `absent` or `silent`. */
 export const trySocket = async ({ api, timeoutMs }, token) => {
 	let socket;
 	const answer = new Promise(resolve => {
 		socket = api.openSocket(token, {
 			onConnect: () => resolve("connected"),
+			onDrop: () => resolve("absent"),
 			onRefused: () => resolve("refused"),
 		});
 	});
-	const outcome = await Promise.race([
-		answer,
-		sleep(timeoutMs, "silent", { ref: false }),
-	]);
-	return { socket, outcome };
+	const state = await Promise.race([answer, sleep(timeoutMs, "silent", { ref: false })]);
+	return { socket, state };
 };
 
 /** Does what the app does with a sign-in, and fails in plain words. */
-export const createTestPhone = (api, { token }, vehicleId) => {
+export const createTestPhone = ({ api, download, token, vehicleId }) => {
 	const fetchAll = async since => {
 		const all = { cursor: since, more: true };
 		const lists = [...Object.keys(CHANGE_LISTS), "unreadable"];
 		for (let pages = 0; all.more; pages++) {
 			expect(pages < MOST_PAGES, `/changes still says "more" after ${MOST_PAGES} pages.`);
-			const page = await api.fetchChanges(token, { since: all.cursor, vehicleId });
+			const query = { since: all.cursor, vehicleId, records: true };
+			const page = await api.fetchChanges(token, query);
 			for (const list of lists) all[list] = (all[list] ?? []).concat(page[list]);
 			Object.assign(all, { cursor: page.cursor, more: page.more });
 		}
 		return all;
+	};
+
+	const view = async () => {
+		const { records, transports, ...lists } = await fetchAll();
+		const plans = transports.filter(({ stops }) => stops);
+		return applyRecords(
+			{ ...pick(lists, ["statuses", "refuels"]), transports: plans },
+			records,
+		);
 	};
 
 	const send = async (...records) => {
@@ -75,10 +94,24 @@ export const createTestPhone = (api, { token }, vehicleId) => {
 		});
 	};
 
-	const store = async (...records) =>
-		(await send(...records)).forEach((result, index) =>
-			expectStored(`A ${records[index].kind} record`, result),
-		);
+	const store = async (...records) => {
+		for (const batch of chunk(records, LIMITS.batchRecords)) {
+			const results = await send(...batch);
+			results.forEach((result, index) => expectStored(batch[index].kind, result));
+		}
+	};
 
-	return { fetchAll, send, store };
+	const expectFile = async (file, bytes) => {
+		skipUnless(download, "There is no HTTP service to download from.");
+		const { url, headers } = api.mediaRequest(token, file);
+		const { status, data } = await download(url, headers);
+		expect(status === 200, `GET ${url} got ${status} with the uploader's token.`);
+		expect(bytes.equals(data), "The file came back with other bytes.");
+		// A link at another origin carries no token.
+		if (!headers.Authorization) return;
+		const open = await download(url, {});
+		expect(open.status === 401, `GET ${url} with no token got ${open.status}, not 401.`);
+	};
+
+	return { fetchAll, view, send, store, expectFile };
 };

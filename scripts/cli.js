@@ -6,8 +6,9 @@ const USAGE = `Usage:
       Starts the bundled dispatch service, with the app and the dispatcher page.
       It reads PORT, HOST, DATA_DIR and DEMO_PASSWORD.
 
-  fleet-driver-dispatch check URL --company CODE --username NAME [options]
+  fleet-driver-dispatch check URL --company CODE --username NAME --transport ID [options]
       Checks a dispatch service against the protocol, as a test driver.
+      --transport ID   A new test transport of that driver's. The check works on no other.
       --password TEXT  The driver's password. CHECK_PASSWORD keeps it off the command line.
       --vehicle ID     A test vehicle. Without one, no position, refuel or coupling is sent.
       --timeout N      Seconds to wait for each answer. The default is 20.
@@ -17,6 +18,7 @@ const OPTIONS = {
 	company: { type: "string" },
 	username: { type: "string" },
 	password: { type: "string" },
+	transport: { type: "string" },
 	vehicle: { type: "string" },
 	timeout: { type: "string" },
 	yes: { type: "boolean" },
@@ -45,12 +47,18 @@ const start = async () => {
 	await runService();
 };
 
-const check = async (url, { company, username, vehicle, timeout, yes, ...rest }) => {
-	const password = rest.password ?? process.env.CHECK_PASSWORD;
+const check = async (url, options) => {
+	const { company, username, transport, vehicle, timeout, yes } = options;
+	const password = options.password ?? process.env.CHECK_PASSWORD;
 	if (!/^https?:\/\//i.test(url) || !URL.canParse(url)) {
 		refuse("check needs the service's address, such as https://dispatch.example.com.");
 	}
-	for (const [name, value] of Object.entries({ company, username, password })) {
+	for (const [name, value] of Object.entries({
+		company,
+		username,
+		password,
+		transport,
+	})) {
 		if (!value) refuse(`check needs --${name}.`);
 	}
 	if (timeout !== undefined && !(timeout > 0 && timeout <= 3600)) {
@@ -61,6 +69,7 @@ const check = async (url, { company, username, vehicle, timeout, yes, ...rest })
 	const hasPassed = await checkCommand({
 		address: url.replace(/\/+$/, ""),
 		credentials: { companyCode: company, username, password },
+		transportId: transport.trim(),
 		testVehicleId: vehicle,
 		timeoutSeconds: timeout,
 		ask: process.stdin.isTTY && !yes,
