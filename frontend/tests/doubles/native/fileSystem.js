@@ -139,6 +139,9 @@ export class Directory {
 }
 
 export const Paths = {
+	get availableDiskSpace() {
+		return world.hardware.isDiskFull ? 0 : 2 ** 30;
+	},
 	get document() {
 		return new Directory(world.hardware.container, "documents");
 	},
