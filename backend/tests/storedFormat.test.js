@@ -6,6 +6,7 @@ import { DatabaseSync } from "@photostructure/sqlite";
 import { isOpen } from "../../contract/rules/results.js";
 import { KIND } from "../../contract/vocabulary.js";
 import { FORMAT_VERSION } from "../config/database.js";
+import { TO_FORMAT_2 } from "../config/format2.js";
 import { useService } from "./onBothApis.js";
 import { message, record } from "./records.js";
 import { scratchDir } from "./scratchDir.js";
@@ -197,4 +198,26 @@ test("two spellings of a unit in format 1 become one unit", async t => {
 	await (await signIn("basic")).send(uncoupling);
 	const [{ unitId, uncoupledAt }] = (await dispatcher.getDriver("basic")).couplings;
 	assert.deepEqual([unitId, uncoupledAt], ["TR-1", uncoupling.at]);
+});
+
+test("the step to format 2 makes of the format 1 sample what it always has", () => {
+	const db = new DatabaseSync(path.join(restore(1), "dispatch.sqlite"));
+	const rows = () =>
+		db
+			.prepare(
+				"SELECT audience, list, id, at, currentUntil, json FROM entries ORDER BY number",
+			)
+			.all()
+			.map(row => Object.values(row).join(" "));
+	const before = rows();
+	TO_FORMAT_2.forEach(part => (typeof part === "string" ? db.exec(part) : part(db)));
+	const after = rows();
+	db.close();
+	assert.deepEqual(
+		after.filter(row => !before.includes(row)),
+		readFileSync(new URL("./fixtures/format1/inFormat2.txt", import.meta.url), "utf8")
+			.trimEnd()
+			.split("\n"),
+	);
+	assert.equal(before.filter(row => !after.includes(row)).length, 1);
 });
