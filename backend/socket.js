@@ -1,3 +1,4 @@
+import { throttle } from "es-toolkit";
 import { Server } from "socket.io";
 import { EVENT } from "../contract/vocabulary.js";
 import { idToAnswer } from "../desk/receiveRecords.js";
@@ -11,7 +12,13 @@ const sessionRoom = sessionId => `session:${sessionId}`;
 
 export const createSockets = () => {
 	const io = new Server();
-	let refreshTimer;
+	const atMostOften = send => throttle(send, PAGE_REFRESH_MS, { edges: ["trailing"] });
+	const moved = new Set();
+	const tellChanged = atMostOften(() => io.to(DISPATCHERS).emit("changed"));
+	const tellMoved = atMostOften(() => {
+		io.to(DISPATCHERS).emit("moved", [...moved]);
+		moved.clear();
+	});
 
 	const serve = (httpServer, { auth, desk }) => {
 		const sessionOf = socket => auth.authenticate(socket.handshake.auth.token);
@@ -53,12 +60,11 @@ export const createSockets = () => {
 			io.to(driverRoom(driverId)).except(sessionRoom(exceptSession)).emit(event, entry),
 		endSession: sessionId => io.in(sessionRoom(sessionId)).disconnectSockets(true),
 
-		/** A burst of changes refreshes the dispatcher page once. */
-		refreshDispatchers: () => {
-			refreshTimer ??= setTimeout(() => {
-				refreshTimer = undefined;
-				io.to(DISPATCHERS).emit("changed");
-			}, PAGE_REFRESH_MS);
+		/** A burst of changes refreshes a page once, and a position only a page that shows it. */
+		refreshDispatchers: movedDriverId => {
+			if (!movedDriverId) return tellChanged();
+			moved.add(movedDriverId);
+			tellMoved();
 		},
 	};
 };

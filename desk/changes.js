@@ -2,7 +2,7 @@ import { CHANGE_LISTS } from "../contract/schemas/protocol.js";
 import { FLEET, isInPlan, ofDriver, ofVehicle } from "./audiences.js";
 import { readCursor, writeCursor } from "./cursors.js";
 import { requireDriver } from "./fleet.js";
-import { asSeenBy } from "./privacy.js";
+import { asSeenBy, isAnothersReading } from "./privacy.js";
 import { createTransportReader, settleBeforeReading } from "./publishTransports.js";
 import { readOrRefuse } from "./refusal.js";
 import { changesQuerySchema } from "./requests.js";
@@ -41,19 +41,14 @@ const historyFor = (desk, known) => {
 
 export const getChanges = (desk, driverId, query) => {
 	const { store } = desk;
-	const {
-		since = "",
-		vehicleId,
-		history,
-		records,
-	} = readOrRefuse(changesQuerySchema, query);
+	const { since = "", vehicleId, history } = readOrRefuse(changesQuerySchema, query);
 	const driver = requireDriver(desk, driverId);
 	desk.vehicleOfDriver.set(driverId, vehicleId);
 	const scope = [driver.id, driver.tier, vehicleId].join(".");
 	const { marks, horizon } = readCursor(desk, since, scope);
 	// Which transports are open decides what a new phone gets, and what it gets first.
 	if (marks[0] === 0) settleBeforeReading(desk, driverId);
-	const readTransport = createTransportReader(desk, records);
+	const readTransport = createTransportReader(desk);
 	const streams = streamsFor(driverId, vehicleId);
 	const reached = streams.map((_, index) => marks[index] ?? marks[0]);
 	const lists = Object.fromEntries(Object.keys(CHANGE_LISTS).map(list => [list, []]));
@@ -75,6 +70,7 @@ export const getChanges = (desk, driverId, query) => {
 		};
 		for (const change of store.changes({ ...stream, ...range })) {
 			if (!isInPlan(driver, change.list) || isBare(change)) continue;
+			if (isAnothersReading(driverId, change.list, change.entry)) continue;
 			if (isSecondCopy(change, vehicleId)) continue;
 			const sent = OF_TRANSPORTS.includes(change.list) ? readTransport(change) : change;
 			if (sent) {

@@ -27,19 +27,17 @@ import {
 	latestTemperatures,
 } from "./readings.js";
 import { receiveMessage, receiveRecords } from "./receiveRecords.js";
+import { followRecords } from "./recordFeed.js";
 import { getRouteRecord, getTrail } from "./routeRecord.js";
-import {
-	getPlan,
-	getTransport,
-	putTransport,
-	withdrawTransport,
-} from "./transportOrders.js";
+import { getPlan, putTransport, withdrawTransport } from "./transportOrders.js";
+import { getTransport } from "./transportRecord.js";
 
 const READS = {
 	admitFile,
 	doubtsAboutPlan,
 	findOwnFile,
 	findTransports,
+	followRecords,
 	getChanges,
 	getDriver,
 	getFile,
@@ -94,8 +92,8 @@ const bindAll = (operations, run) =>
 /**
  * A dispatch service's rules, with no I/O of their own. `store` has the methods of
  * `createMemoryStore`. Each write is one transaction, and only after it has ended are
- * `onAlert(driverId, event, entry, exceptSession?)` and `onChange()` called. Bad input
- * throws a Refusal.
+ * `onAlert(driverId, event, entry, exceptSession?)` and `onChange(movedDriverId?)` called;
+ * that names a driver whose position is all that has changed. Bad input throws a Refusal.
  */
 export const createDesk = ({ store, companyId, now, newId, onAlert, onChange }) => {
 	const timeNow = () => new Date(now()).toISOString();
@@ -107,10 +105,14 @@ export const createDesk = ({ store, companyId, now, newId, onAlert, onChange }) 
 		const alerts = [];
 		const alert = (driverId, list, ...rest) =>
 			alerts.push([driverId, EVENT_OF_LIST[list], ...rest]);
-		const outcome = store.transaction(() => operation({ ...desk, alert }, ...args));
+		let movedDriverId;
+		const noteOnlyMoved = driverId => (movedDriverId = driverId);
+		const answer = store.transaction(() =>
+			operation({ ...desk, alert, noteOnlyMoved }, ...args),
+		);
 		alerts.forEach(details => onAlert(...details));
-		onChange?.();
-		return outcome;
+		onChange?.(movedDriverId);
+		return answer;
 	};
 
 	return {

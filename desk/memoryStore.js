@@ -25,7 +25,8 @@ export const createMemoryStore = () => {
 
 		addRecord: (record, topic) => {
 			const { id, driverId, kind } = record;
-			records.set(id, { driverId, kind, topic, json: JSON.stringify(record) });
+			const arrival = records.size + 1;
+			records.set(id, { arrival, driverId, kind, topic, json: JSON.stringify(record) });
 		},
 		ownerOfRecord: id => records.get(id)?.driverId,
 		findRecord: id => (records.has(id) ? parsed(records.get(id)) : undefined),
@@ -35,6 +36,16 @@ export const createMemoryStore = () => {
 				where(records, row => row.topic === topic),
 				last,
 			).map(parsed),
+		lastArrivalBy: (arrival, time) =>
+			where(records, row => row.arrival <= arrival && parsed(row).receivedAt <= time).at(
+				-1,
+			)?.arrival ?? 0,
+		/** As `{arrival, json}`. With no `driverId`, everyone's. */
+		recordsAfter: (arrival, count, driverId) =>
+			where(
+				records,
+				row => row.arrival > arrival && (driverId ?? row.driverId) === row.driverId,
+			).slice(0, count),
 		/** By the service's clock, in no order. */
 		positionsBetween: (driverId, fromMs, toMs) =>
 			where(records, row => row.driverId === driverId && row.kind === KIND.position)
@@ -63,10 +74,12 @@ export const createMemoryStore = () => {
 			const row = entries.get(keyOf(...key));
 			return row && parsed(row);
 		},
-		/** The entries whose JSON holds each of `parts`. */
+		/** The entries whose JSON holds each of `parts`, where a quotation mark counts as a space. */
 		newestContaining: (audience, list, parts, count) =>
 			where(entries, row => row.audience === audience && row.list === list)
-				.filter(({ json }) => parts.every(part => json.includes(part)))
+				.filter(({ json }) =>
+					parts.every(part => json.replaceAll('"', " ").includes(part)),
+				)
 				.sort(byTime("at"))
 				.slice(-count)
 				.reverse()

@@ -1,11 +1,35 @@
 import { group } from "d3-array";
+import { inStatusOrder } from "../contract/apply/applyToStatuses.js";
 import { attemptsAt } from "../contract/apply/attempts.js";
 import { offPlanStops } from "../contract/apply/offPlanStops.js";
+import { indexById } from "../contract/indexById.js";
 import { findingsAt } from "../contract/rules/results.js";
+import { timelineOf } from "../contract/timeline.js";
+import { ofDriver } from "./audiences.js";
 import { trueTime } from "./phoneClocks.js";
 
 // A transport that nobody finishes must not gather its driver's whole future.
 const LONGEST_SILENCE_MS = 7 * 24 * 60 * 60 * 1000;
+
+// Enough to reach back to the one that was open when the period began.
+const BEFORE = 30;
+
+export const entriesDuring = ({ store }, audience, list, { from, to }) => [
+	...indexById([
+		...store.list(audience, list, { to: from, last: BEFORE }),
+		...store.list(audience, list, { from, to }),
+	]).values(),
+];
+
+const statusesIn = (desk, period) =>
+	timelineOf(
+		inStatusOrder(entriesDuring(desk, ofDriver(period.driverId), "statuses", period)),
+	).filter(status => {
+		const [start, end] = [status.start, status.end].map(
+			time => time && trueTime(time, status, desk.now()),
+		);
+		return start < period.to && !(end <= period.from);
+	});
 
 /** The arrivals and departures that stand, and the results made where the driver has not left. */
 const stepsAt = stop => [
@@ -22,8 +46,8 @@ const stepsAt = stop => [
  * to their last departure, or to now or the withdrawal if they have not finished it.
  * `steps` are what they recorded at its stops.
  */
-export const periodsOf = ({ now }, transport) => {
-	const time = now();
+export const periodsOf = (desk, transport) => {
+	const time = desk.now();
 	const { stops, status, withdrawnAt } = transport;
 	const steps = [...stops, ...offPlanStops(transport)]
 		.flatMap(stepsAt)
@@ -46,5 +70,6 @@ export const periodsOf = ({ now }, transport) => {
 				steps: own,
 			};
 		})
+		.map(period => ({ ...period, statuses: statusesIn(desk, period) }))
 		.sort((a, b) => Date.parse(a.from) - Date.parse(b.from));
 };

@@ -9,20 +9,16 @@ import { unitKey } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE, ofVehicle } from "./audiences.js";
 import { statusesAround, unitRecordsAround } from "./neighbours.js";
 import { publish } from "./publish.js";
-import { publishWork } from "./publishTransports.js";
-import { transportTopic } from "./transportViews.js";
 
 const unitTopic = unitId => `unit:${unitKey(unitId)}`;
 const refuelTopic = id => `refuel:${id}`;
 
-const TOPICS = {
-	transports: ({ payload }) => transportTopic(payload.transportId),
-	couplings: ({ payload }) => unitTopic(payload.unitId),
-	refuels: record => amendedRefuelId(record) && refuelTopic(amendedRefuelId(record)),
+/** Records of one topic are applied together, whoever made them. A transport is a topic too. */
+export const topicOf = record => {
+	if (LIST_OF_KIND[record.kind] === "couplings") return unitTopic(record.payload.unitId);
+	const refuelId = LIST_OF_KIND[record.kind] === "refuels" && amendedRefuelId(record);
+	return refuelId ? refuelTopic(refuelId) : undefined;
 };
-
-/** Records of one topic are applied together, whoever made them. */
-export const topicOf = record => TOPICS[LIST_OF_KIND[record.kind]]?.(record);
 
 export const positionOf = ({ id, at, payload, clockErrorMs }) =>
 	definedFields({ id, at, ...payload, clockErrorMs });
@@ -42,20 +38,18 @@ const changedBy = (records, list, entries = []) => {
 	return after.filter(entry => !before.has(entry));
 };
 
-/** The same for part of a history. At its edges entries may change for that alone. */
+/** The same for part of a list. At its edges entries may change for that alone. */
 const changedInPart = (records, list, entries) => {
 	const settle = given => applyRecords({ [list]: entries }, given)[list];
 	const before = new Set(settle([]).map(entry => JSON.stringify(entry)));
 	return settle(records).filter(entry => !before.has(JSON.stringify(entry)));
 };
 
-/** For each list: how newly stored records of one driver reach the stored entries. */
+/** For each list but the transports: how newly stored records of one driver reach the stored entries. */
 export const publishRecords = {
-	transports: publishWork,
-
 	statuses: (desk, records, driverId) => {
-		const trail = statusesAround(desk, records, driverId);
-		for (const status of changedInPart(records, "statuses", trail)) {
+		const around = statusesAround(desk, records, driverId);
+		for (const status of changedInPart(records, "statuses", around)) {
 			publish(desk, ofDriver(driverId), "statuses", status);
 		}
 	},

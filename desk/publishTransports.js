@@ -1,9 +1,16 @@
 import { group } from "d3-array";
-import { isFinished } from "../contract/vocabulary.js";
+import { pick } from "es-toolkit";
+import { onBoardOf } from "../contract/rules/goods.js";
+import { isFinished, KIND } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE } from "./audiences.js";
 import { publish, timingOf } from "./publish.js";
 import { indexTransport, searchTransports } from "./search.js";
-import { findOrder, viewOfOrder, wasMadeBefore } from "./transportViews.js";
+import {
+	findOrder,
+	transportIdOf,
+	viewOfOrder,
+	wasMadeBefore,
+} from "./transportViews.js";
 
 /*
  * Working out a transport costs as much as it is long, so the driver's ordinary work does
@@ -12,46 +19,61 @@ import { findOrder, viewOfOrder, wasMadeBefore } from "./transportViews.js";
  * a marker: the transport is worked out when a phone is sent it.
  */
 
+const IN_SUMMARY = [
+	"id",
+	"reference",
+	"driverId",
+	"cargo",
+	"status",
+	"hasProblems",
+	"withdrawnAt",
+];
+
 /** Who has a transport, and under which offer: all that an arriving record needs. */
 export const findOffer = ({ store }, id) => store.get(OFFICE, "offers", id);
 
-export const summaryOf = transport => {
-	const { id, reference, driverId, cargo, status, hasProblems, withdrawnAt } = transport;
-	return {
-		...{ id, reference, driverId, cargo, status, hasProblems, withdrawnAt },
-		stopCount: transport.stops.length,
-		stopsDone: transport.stops.filter(stop => stop.status === "done").length,
-	};
-};
-
 const summarise = (desk, order, transport) => {
-	const { store } = desk;
-	const { id, driverId, createdAt } = transport;
-	store.put(OFFICE, "summaries", id, summaryOf(transport), { at: createdAt });
+	const { id, stops, createdAt } = transport;
+	const summary = {
+		...pick(transport, IN_SUMMARY),
+		stopCount: stops.length,
+		stopsDone: stops.filter(stop => stop.status === "done").length,
+	};
+	desk.store.put(OFFICE, "summaries", id, summary, { at: createdAt });
 	indexTransport(desk, order, transport);
-	store.remove(OFFICE, "unsettled", id);
-	const { currentUntil } = timingOf(desk, "transports", transport);
-	store.setCurrentUntil(ofDriver(driverId), "transports", id, currentUntil);
+	desk.store.remove(OFFICE, "unsettled", id);
 };
 
-/** Has the transport sent whole, and answers what the current driver is sent. */
+const retimeMarker = (desk, transport) => {
+	const { id, driverId } = transport;
+	const { currentUntil } = timingOf(desk, "transports", transport);
+	desk.store.setCurrentUntil(ofDriver(driverId), "transports", id, currentUntil);
+};
+
+/** Has the transport sent whole, and answers what its driver is told. */
 export const publishTransport = (desk, order) => {
 	const { transport, records } = viewOfOrder(desk, order);
 	const { id, driverId, revision, withdrawnAt } = transport;
 	const { offer, driverIds } = order;
-	const marker = withdrawnAt
-		? { id, withdrawnAt }
-		: { id, revision, records: records.length };
+	const withdrawal = withdrawnAt && { id, withdrawnAt };
+	// A withdrawn transport still goes whole if its goods are, or were, left on the truck.
+	const isBare =
+		withdrawal &&
+		onBoardOf(transport, desk.now()).length === 0 &&
+		!records.some(({ kind }) => kind === KIND.goodsLeft);
+	const marker = isBare ? withdrawal : { id, revision, records: records.length };
 	desk.store.put(OFFICE, "offers", id, { ...offer, driverId, driverIds, withdrawnAt });
 	publish(desk, ofDriver(driverId), "transports", marker);
+	retimeMarker(desk, transport);
 	summarise(desk, order, transport);
-	return withdrawnAt ? marker : transport;
+	return withdrawal ?? transport;
 };
 
 export const publishWork = (desk, records, driverId) => {
-	for (const [id, work] of group(records, ({ payload }) => payload.transportId)) {
+	for (const [id, work] of group(records, transportIdOf)) {
 		const offer = findOffer(desk, id);
-		if (work.some(record => record.late || wasMadeBefore(offer, record))) {
+		const isLate = offer.driverId !== driverId || offer.withdrawnAt;
+		if (isLate || work.some(record => wasMadeBefore(offer, record))) {
 			publishTransport(desk, findOrder(desk, id));
 			continue;
 		}
@@ -69,10 +91,11 @@ export const publishWork = (desk, records, driverId) => {
 const settle = (desk, id) => {
 	const order = findOrder(desk, id);
 	const { transport } = viewOfOrder(desk, order);
-	// A phone may have let go of a finished transport, so one that is open again goes whole.
 	const wasFinished = isFinished(desk.store.get(OFFICE, "summaries", id));
-	if (wasFinished && !isFinished(transport)) publishTransport(desk, order);
-	else summarise(desk, order, transport);
+	// A phone may have let go of a finished transport, so one that is open again goes whole.
+	if (wasFinished && !isFinished(transport)) return publishTransport(desk, order);
+	if (!wasFinished) retimeMarker(desk, transport);
+	summarise(desk, order, transport);
 };
 
 /** With no `driverId`, everyone's. */
@@ -102,10 +125,9 @@ export const findTransports = (desk, text) => {
 
 /**
  * For one page: turns a stored marker or record into `{list, entry}` for the phone, or into
- * nothing where the transport that goes whole has it. A phone that does not say that it
- * `takesRecords` is sent the whole transport for each.
+ * nothing where the transport that goes whole has it.
  */
-export const createTransportReader = (desk, takesRecords) => {
+export const createTransportReader = desk => {
 	const sentWhole = new Set();
 
 	const whole = id => {
@@ -120,9 +142,9 @@ export const createTransportReader = (desk, takesRecords) => {
 	return ({ list, entry }) => {
 		if (list === "transports")
 			return entry.withdrawnAt ? { list, entry } : whole(entry.id);
-		const id = entry.record.payload.transportId;
-		const { revision, withdrawnAt } = findOffer(desk, id);
+		const id = transportIdOf(entry.record);
+		const { revision, withdrawnAt, driverId } = findOffer(desk, id);
 		if (revision !== entry.offered || withdrawnAt || sentWhole.has(id)) return undefined;
-		return takesRecords ? { list, entry: entry.record } : whole(id);
+		return { list, entry: { ...entry.record, driverId } };
 	};
 };

@@ -3,6 +3,7 @@ import { byTime } from "../contract/apply/order.js";
 import { definedFields } from "../contract/definedFields.js";
 import { isInPlan, OFFICE, ofVehicle } from "./audiences.js";
 import { requireDriver, requireVehicle } from "./fleet.js";
+import { isAnothersReading } from "./privacy.js";
 import { publish } from "./publish.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
 import {
@@ -19,10 +20,12 @@ const MOST_BY_SOCKET = 20;
 
 /** So that phones need not poll. A longer run of readings is left to their next fetch. */
 const tellDrivers = (desk, vehicleId, list, readings) => {
-	const newest = [...readings].sort(byTime("at")).slice(-MOST_BY_SOCKET);
+	const inOrder = [...readings].sort(byTime("at"));
 	for (const [driverId, driven] of desk.vehicleOfDriver) {
-		if (driven === vehicleId && isInPlan(requireDriver(desk, driverId), list))
-			desk.alert(driverId, "readings", { vehicleId, [list]: newest });
+		if (driven !== vehicleId || !isInPlan(requireDriver(desk, driverId), list)) continue;
+		const own = inOrder.filter(reading => !isAnothersReading(driverId, list, reading));
+		if (own.length > 0)
+			desk.alert(driverId, "readings", { vehicleId, [list]: own.slice(-MOST_BY_SOCKET) });
 	}
 };
 

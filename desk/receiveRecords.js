@@ -11,9 +11,9 @@ import { requireDriver } from "./fleet.js";
 import { refuseDeepNesting, refuseHugeLists } from "./inputSize.js";
 import { clockJudge } from "./phoneClocks.js";
 import { publishRecords, topicOf } from "./publishRecords.js";
-import { findOffer } from "./publishTransports.js";
+import { findOffer, publishWork } from "./publishTransports.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
-import { findOrder } from "./transportViews.js";
+import { findOrder, transportIdOf, transportTopic } from "./transportViews.js";
 
 const taskOf = ({ plan, removed }, { taskId }) =>
 	[...plan.stops.flatMap(stop => stop.tasks), ...removed.tasks].find(
@@ -22,7 +22,11 @@ const taskOf = ({ plan, removed }, { taskId }) =>
 
 const checkTransportRecord = (driver, offer, { kind, payload }, findTask) => {
 	if (!offer?.driverIds.includes(driver.id)) {
-		throw new Refusal(403, `Transport "${payload.transportId}" was never this driver's.`);
+		// A restored backup may lack the transport, or that it was given to this driver.
+		throw new Refusal(
+			403,
+			`Dispatch has no transport "${payload.transportId}" for you. Ask your dispatcher to send it again; your work then goes by itself.`,
+		);
 	}
 	if (kind === KIND.rejected && !driver.allowRouteReject) {
 		throw new Refusal(403, "This driver may not reject transports.");
@@ -37,6 +41,12 @@ const checkRefuelRecord = ({ store }, driver, record) => {
 	const owner = targetId && store.ownerOfRecord(targetId);
 	if (owner && owner !== driver.id) {
 		throw new Refusal(403, "This refuel is another driver's.");
+	}
+};
+
+const checkUncoupling = ({ store }, { couplingId, vehicleId }) => {
+	if ((store.findRecord(couplingId)?.payload.vehicleId ?? vehicleId) !== vehicleId) {
+		throw new Refusal(403, "This unit was coupled to another vehicle.");
 	}
 };
 
@@ -63,8 +73,8 @@ export const idToAnswer = input =>
 const alertOtherPhones = (desk, records, session) => {
 	const shownTo = ({ driverId, late, payload }) =>
 		late === "reassigned" ? findOffer(desk, payload.transportId).driverId : driverId;
-	const work = records.filter(({ kind }) => kind !== KIND.position);
-	for (const driverId of new Set(work.map(shownTo)))
+	const shown = records.filter(({ kind }) => kind !== KIND.position);
+	for (const driverId of new Set(shown.map(shownTo)))
 		desk.alert(driverId, "records", {}, session);
 };
 
@@ -77,6 +87,7 @@ export const receiveRecords = (desk, driverId, body, session) => {
 	const clockErrorOf = clockJudge({ records, sentAt }, receivedAt);
 	const orders = new Map();
 	const stored = [];
+	const work = [];
 
 	const lateStampFor = record => {
 		if (LIST_OF_KIND[record.kind] !== "transports") return undefined;
@@ -98,6 +109,7 @@ export const receiveRecords = (desk, driverId, body, session) => {
 			return 200;
 		}
 		if (LIST_OF_KIND[value.kind] === "refuels") checkRefuelRecord(desk, driver, value);
+		if (value.kind === KIND.uncoupled) checkUncoupling(desk, value.payload);
 		const record = definedFields({
 			...value,
 			driverId,
@@ -105,7 +117,11 @@ export const receiveRecords = (desk, driverId, body, session) => {
 			clockErrorMs: clockErrorOf(value),
 			receivedAt,
 		});
-		desk.store.addRecord(record, topicOf(record));
+		const transportId = transportIdOf(record);
+		const isWork =
+			transportId && findOffer(desk, transportId)?.driverIds.includes(driverId);
+		desk.store.addRecord(record, isWork ? transportTopic(transportId) : topicOf(record));
+		if (isWork) work.push(record);
 		noteFileUses(desk, record);
 		stored.push(record);
 		return 201;
@@ -122,8 +138,10 @@ export const receiveRecords = (desk, driverId, body, session) => {
 	});
 
 	const byList = group(stored, record => LIST_OF_KIND[record.kind] ?? "positions");
-	for (const [list, ofList] of byList) publishRecords[list](desk, ofList, driverId);
+	for (const [list, ofList] of byList) publishRecords[list]?.(desk, ofList, driverId);
+	publishWork(desk, work, driverId);
 	alertOtherPhones(desk, stored, session);
+	if (stored.every(({ kind }) => kind === KIND.position)) desk.noteOnlyMoved(driverId);
 	return { results };
 };
 

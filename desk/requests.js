@@ -1,13 +1,19 @@
 import { z } from "zod";
 import { LIMITS } from "../contract/limits.js";
 import { tachoSnapshotSchema, temperatureSchema } from "../contract/schemas/entities.js";
-import { atMost, entity, flag, id, text, time } from "../contract/schemas/fields.js";
+import { atMost, entity, id, text, time } from "../contract/schemas/fields.js";
 
 export const changesQuerySchema = entity({
 	since: text.optional(),
 	vehicleId: id.optional(),
 	history: id.optional(),
-	records: flag.default(false),
+});
+
+export const feedQuerySchema = entity({
+	since: z
+		.string()
+		.regex(/^(0|\d{1,15}-\d{1,14})$/, "must be the cursor of an earlier answer, or empty")
+		.default("0"),
 });
 
 export const temperaturesQuerySchema = entity({

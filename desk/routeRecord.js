@@ -1,48 +1,28 @@
-import { inStatusOrder } from "../contract/apply/applyToStatuses.js";
+import { omit } from "es-toolkit";
 import { byTime } from "../contract/apply/order.js";
 import { definedFields } from "../contract/definedFields.js";
 import { routeOf } from "../contract/geo/route.js";
 import { thinned, trailOf } from "../contract/geo/trail.js";
 import { indexById } from "../contract/indexById.js";
-import { timelineOf } from "../contract/timeline.js";
 import { unitKey } from "../contract/vocabulary.js";
-import { ofDriver, ofVehicle } from "./audiences.js";
-import { periodsOf } from "./periods.js";
-import { trueMs, trueTime } from "./phoneClocks.js";
+import { ofVehicle } from "./audiences.js";
+import { entriesDuring } from "./periods.js";
+import { trueMs } from "./phoneClocks.js";
 import { positionOf } from "./publishRecords.js";
-import { getTransport } from "./transportOrders.js";
+import { readTransport } from "./transportRecord.js";
 
 /* What happened around a transport. Each read is by time, so a long history costs nothing. */
 
-// Enough to reach back to the one that was open when the period began.
-const BEFORE = 30;
 const POINTS_PER_LINE = 1000;
 
-const around = ({ store }, audience, list, { from, to }) => [
-	...indexById([
-		...store.list(audience, list, { to: from, last: BEFORE }),
-		...store.list(audience, list, { from, to }),
-	]).values(),
-];
-
-const statusesIn = (desk, period) =>
-	timelineOf(
-		inStatusOrder(around(desk, ofDriver(period.driverId), "statuses", period)),
-	).filter(status => {
-		const [start, end] = [status.start, status.end].map(
-			time => time && trueTime(time, status, desk.now()),
-		);
-		return start < period.to && !(end <= period.from);
-	});
-
-const couplingsIn = (desk, period, statuses) => {
-	const { steps, from } = period;
+const couplingsIn = (desk, period) => {
+	const { steps, statuses, from } = period;
 	const named = steps.filter(step => step.vehicleId);
 	const vehicleIds = new Set(
 		(named.length > 0 ? named : statuses).map(({ vehicleId }) => vehicleId),
 	);
 	const found = [...vehicleIds]
-		.flatMap(id => around(desk, ofVehicle(id), "couplings", period))
+		.flatMap(id => entriesDuring(desk, ofVehicle(id), "couplings", period))
 		.filter(({ uncoupledAt }) => !(uncoupledAt <= from));
 	// A unit that was coupled long before is known from the arrivals alone.
 	const known = new Set(found.map(({ unitId }) => unitKey(unitId)));
@@ -56,18 +36,14 @@ const couplingsIn = (desk, period, statuses) => {
 
 /** A transport's record, with the statuses and couplings of each driver's time on it. */
 export const getRouteRecord = (desk, id) => {
-	const { routePolyline, speedCameras, ...transport } = getTransport(desk, id);
-	const periods = periodsOf(desk, transport).map(period => {
-		const statuses = statusesIn(desk, period);
-		return { ...period, statuses, couplings: couplingsIn(desk, period, statuses) };
-	});
+	const { transport, periods } = readTransport(desk, id);
 	return {
-		transport,
+		transport: omit(transport, ["routePolyline", "speedCameras"]),
 		periods: periods.map(({ driverId, from, to, isRunning, statuses }) =>
 			definedFields({ driverId, from, to: isRunning ? undefined : to, statuses }),
 		),
 		couplings: [
-			...indexById(periods.flatMap(({ couplings }) => couplings)).values(),
+			...indexById(periods.flatMap(period => couplingsIn(desk, period))).values(),
 		].sort(byTime("coupledAt")),
 	};
 };
@@ -87,11 +63,9 @@ const lengthOf = pieces =>
 
 /** The way that was planned and the way that was driven, each thin enough to draw. */
 export const getTrail = (desk, id) => {
-	const transport = getTransport(desk, id);
+	const { transport, periods } = readTransport(desk, id);
 	const { line, distances } = routeOf(transport.routePolyline, transport.stops);
-	const pieces = periodsOf(desk, transport).flatMap(period =>
-		trailOf(positionsIn(desk, period)),
-	);
+	const pieces = periods.flatMap(period => trailOf(positionsIn(desk, period)));
 	const plannedMetres = Math.round(distances.at(-1) ?? 0);
 	const drivenMetres = lengthOf(pieces);
 	const step = Math.max(plannedMetres, drivenMetres) / POINTS_PER_LINE;

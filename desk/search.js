@@ -1,6 +1,6 @@
+import { uniq, uniqBy } from "es-toolkit";
 import { gs1KeysOf } from "../contract/codes/codesMatch.js";
 import { plainText } from "../contract/codes/plainText.js";
-import { indexById } from "../contract/indexById.js";
 import { recordedStops } from "../contract/rules/recordedStops.js";
 import { askedIn, everyFinding } from "../contract/rules/results.js";
 import { TASK } from "../contract/taskKinds/kinds.js";
@@ -8,8 +8,8 @@ import { OFFICE } from "./audiences.js";
 
 /*
  * Each transport has `searchTerms`, which are `{text, stopNumber, keys}`, and all their keys in
- * one short entry of `searchKeys` for the store to look through. Keys hold only capitals
- * and digits, so they match no name or mark of the JSON around them.
+ * one short entry of `searchKeys` for the store to look through. Keys hold only capitals,
+ * digits and underscores, so they match no name or mark of the JSON around them.
  */
 
 const MOST_FOUND = 50;
@@ -27,8 +27,21 @@ const keyOf = (text, letters = {}) =>
 		.normalize("NFD")
 		.replace(/[^\p{L}\p{N}]/gu, "");
 
+const wordsOf = text =>
+	plainText(text)
+		.split(/[^\p{L}\p{M}\p{N}]+/u)
+		.flatMap(word => keyOf(word) || []);
+
+/** As `_DN_1_`, which is no part of `_DN_10_`. */
+const wordsKeyOf = text => `_${wordsOf(text).join("_")}_`;
+
 const keysOf = text =>
-	[...new Set([keyOf(text), keyOf(text, SPELLED_OUT), ...gs1KeysOf(text)])].join(" ");
+	uniq([
+		keyOf(text),
+		keyOf(text, SPELLED_OUT),
+		...gs1KeysOf(text),
+		wordsKeyOf(text),
+	]).join(" ");
 
 const termsOf = (transport, removed) => {
 	const recorded = recordedStops({ ...transport, removed });
@@ -40,19 +53,24 @@ const termsOf = (transport, removed) => {
 	];
 	const namesOf = ({ reference, name, address }) => [reference, name, address];
 	const termsAt = (texts, stopNumber) =>
-		[...new Set(texts)].filter(Boolean).map(text => ({ text, stopNumber }));
+		uniq(texts)
+			.filter(Boolean)
+			.map(text => ({ text, stopNumber }));
 	return [
 		...termsAt([transport.id, transport.reference]),
 		...recorded.flatMap(({ stop, number, offPlan }) =>
 			termsAt(
-				[...namesOf(stop), ...[stop, offPlan ?? []].flat().flatMap(codesAt)],
+				[
+					...[...stop.attempts.map(({ place }) => place), stop].flatMap(namesOf),
+					...[stop, offPlan ?? []].flat().flatMap(codesAt),
+				],
 				number,
 			),
 		),
 	];
 };
 
-/** Makes a transport findable by its references, its places and every label planned or read. */
+/** Makes a transport findable by its references, the places that were planned or visited, and every label planned or read. */
 export const indexTransport = ({ store }, { removed }, transport) => {
 	const { id, createdAt } = transport;
 	const before = store.get(OFFICE, "searchTerms", id) ?? [];
@@ -61,34 +79,37 @@ export const indexTransport = ({ store }, { removed }, transport) => {
 		...term,
 		keys: knownKeys.get(term.text) ?? keysOf(term.text),
 	}));
-	const keys = [...new Set(terms.map(term => term.keys))].join(" ");
+	const keys = uniq(terms.map(term => term.keys)).join(" ");
 	store.put(OFFICE, "searchTerms", id, terms);
 	store.put(OFFICE, "searchKeys", id, { id, keys }, { at: createdAt });
 };
 
-/** The newest transports that have the text as a whole, or else that have each of its words. */
+/**
+ * The transports that have exactly the text, then as whole words, then as any part, or else
+ * that have each of its words. Of each of those, the newest come first.
+ */
 export const searchTransports = ({ store }, text) => {
-	const having = parts =>
-		parts.length === 0
-			? []
-			: store
-					.newestContaining(OFFICE, "searchKeys", parts, MOST_FOUND + 1)
-					.map(({ id }) => ({ id, parts }));
-	const asWhole = [...new Set([...gs1KeysOf(text), keyOf(text)])]
-		.filter(Boolean)
-		.flatMap(key => having([key]));
+	const having = (...parts) =>
+		store
+			.newestContaining(OFFICE, "searchKeys", parts, MOST_FOUND + 1)
+			.map(({ id }) => ({ id, parts }));
+	const keys = uniq([...gs1KeysOf(text), keyOf(text)]).filter(Boolean);
+	const asWhole = [
+		...keys.map(key => ` ${key} `),
+		...(keys.length > 0 ? [wordsKeyOf(text)] : []),
+		...keys,
+	].flatMap(part => having(part));
 	const words = text.split(/[\s,]+/, MOST_WORDS).flatMap(word => keyOf(word) || []);
-	const found = [
-		...indexById(
-			asWhole.length > 0 || words.length < 2 ? asWhole : having(words),
-		).values(),
-	];
+	const found = uniqBy(
+		asWhole.length > 0 || words.length < 2 ? asWhole : having(...words),
+		({ id }) => id,
+	);
 
 	const describe = ({ id, parts }) => ({
 		...store.get(OFFICE, "summaries", id),
 		matches: store
 			.get(OFFICE, "searchTerms", id)
-			.filter(({ keys }) => parts.some(part => keys.includes(part)))
+			.filter(term => parts.some(part => ` ${term.keys} `.includes(part)))
 			.slice(0, MATCHES_SHOWN)
 			.map(({ keys, ...match }) => match),
 	});

@@ -1,23 +1,17 @@
 import { planSchema } from "../contract/schemas/transports.js";
 import { ofDriver, OFFICE } from "./audiences.js";
-import { describeFiles } from "./files.js";
 import { alertDriver, requireDriver } from "./fleet.js";
 import { refuseConflict, refuseIfDone } from "./planConflicts.js";
 import { publish } from "./publish.js";
 import { publishTransport, settleTransports } from "./publishTransports.js";
-import { readOrRefuse, Refusal } from "./refusal.js";
+import { readOrRefuse } from "./refusal.js";
+import { getTransport } from "./transportRecord.js";
 import {
 	findOrder,
 	recordsOfTransport,
+	requireOrder,
 	statusOfTransport,
-	viewOfOrder,
 } from "./transportViews.js";
-
-const requireOrder = (desk, id) => {
-	const order = findOrder(desk, id);
-	if (!order) throw new Refusal(404, `There is no transport "${id}".`);
-	return order;
-};
 
 const saveOrder = (desk, order) => {
 	const { id, driverId } = order.plan;
@@ -53,17 +47,9 @@ const contentOf = ({ revision, createdAt, ...content }) => JSON.stringify(conten
 
 export const getPlan = (desk, id) => requireOrder(desk, id).plan;
 
-/** The dispatcher's whole record of a transport. */
-export const getTransport = (desk, id) => {
-	const order = requireOrder(desk, id);
-	const { transport, pastDecisions, records } = viewOfOrder(desk, order);
-	const files = describeFiles(desk, records);
-	return { ...transport, pastDecisions, removed: order.removed, files };
-};
-
 /** Sends a transport, or changes the one with its id. `intent` is for `refuseConflict`. */
 export const putTransport = (desk, input, intent) => {
-	const given = readOrRefuse(planSchema, input);
+	const { offerRevision, ...given } = readOrRefuse(planSchema, input);
 	const { id, driverId } = given;
 	requireDriver(desk, driverId);
 	const known = findOrder(desk, id);
@@ -80,10 +66,11 @@ export const putTransport = (desk, input, intent) => {
 		createdAt: given.createdAt ?? known?.plan.createdAt ?? at,
 		revision: Math.max(given.revision ?? 0, (known?.plan.revision ?? 0) + 1),
 	};
-	if (known && !known.withdrawnAt && known.plan.driverId !== driverId) {
-		const withdrawal = { id, withdrawnAt: at };
+	if (known && known.plan.driverId !== driverId) {
+		const withdrawal = { id, withdrawnAt: known.withdrawnAt ?? at };
 		publish(desk, ofDriver(known.plan.driverId), "transports", withdrawal);
-		alertDriver(desk, known.plan.driverId, "transports", withdrawal);
+		if (!known.withdrawnAt)
+			alertDriver(desk, known.plan.driverId, "transports", withdrawal);
 	}
 	const driverIds = known?.driverIds ?? [];
 	const newOffer = () => ({

@@ -1,13 +1,26 @@
 import { adoptTransport } from "../contract/apply/adoptTransport.js";
 import { offPlanStops } from "../contract/apply/offPlanStops.js";
-import { applyRecords } from "../contract/applyRecords.js";
+import { applyRecords, LIST_OF_KIND } from "../contract/applyRecords.js";
 import { definedFields } from "../contract/definedFields.js";
 import { isDecision } from "../contract/vocabulary.js";
 import { OFFICE } from "./audiences.js";
 import { requireDriver } from "./fleet.js";
+import { Refusal } from "./refusal.js";
 
 // An order is the dispatcher's side of a transport: its plan, and who has had it.
 export const findOrder = ({ store }, id) => store.get(OFFICE, "orders", id);
+
+export const requireOrder = (desk, id) => {
+	const order = findOrder(desk, id);
+	if (!order) throw new Refusal(404, `There is no transport "${id}".`);
+	return order;
+};
+
+/** A status has to do with a transport only through the outcome that it may carry. */
+export const transportIdOf = ({ kind, payload }) =>
+	LIST_OF_KIND[kind] === "transports"
+		? payload.transportId
+		: payload.outcome?.transportId;
 
 export const transportTopic = id => `transport:${id}`;
 export const recordsOfTransport = ({ store }, id) =>
@@ -43,8 +56,9 @@ export const viewOfOrder = (desk, { plan, offer, withdrawnAt, driverIds, removed
 		}),
 	);
 	const isPast = record => isDecision(record) && record.earlierOffer;
+	const offered = definedFields({ ...plan, offerRevision: offer.revision, withdrawnAt });
 	const { transports } = applyRecords(
-		{ transports: [adoptTransport(definedFields({ ...plan, withdrawnAt }))] },
+		{ transports: [adoptTransport(offered)] },
 		records.filter(record => !isPast(record)),
 	);
 	const [transport] = transports;

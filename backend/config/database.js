@@ -86,7 +86,8 @@ export const openDatabase = dataDir => {
 	db.pragma("synchronous = FULL");
 	db.transaction(() => {
 		MIGRATIONS.slice(version).forEach(step => run(db, step));
-		db.pragma(`user_version = ${FORMAT_VERSION}`);
+		// Only if it changes, since a full disk takes no write.
+		if (version < FORMAT_VERSION) db.pragma(`user_version = ${FORMAT_VERSION}`);
 	}).exclusive();
 	return db;
 };

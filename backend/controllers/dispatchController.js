@@ -3,20 +3,28 @@ import { z } from "zod";
 import { decimal, entity, flag, id, name } from "../../contract/schemas/fields.js";
 import { readOrRefuse, Refusal } from "../../desk/refusal.js";
 import { sampleTransport } from "../demo/sampleTransport.js";
-import { passwordSchema } from "../services/passwords.js";
+import { newPasswordSchema } from "../services/passwords.js";
+import { doubtsInText } from "./planHelpController.js";
 
 const listQuerySchema = entity({ last: decimal(z.int().positive()).optional() });
 const optionalIdSchema = entity({ id: id.optional() });
 const searchQuerySchema = entity({ q: name });
 const sampleQuerySchema = entity({ driverId: id });
 const withdrawalQuerySchema = entity({ spareDone: flag.optional() });
-const accountSchema = z.looseObject({ password: passwordSchema.nullish() });
+const accountSchema = z.looseObject({ password: newPasswordSchema.nullish() });
 
 // A proxy that compresses marks a version as weak, and that changes nothing here.
 const intentOf = req => ({
 	mustBeNew: req.get("If-None-Match") === "*",
 	versions: req.get("If-Match")?.match(/\d[\w-]*/g) ?? undefined,
 });
+
+// The doubts come first, since some compare the plan with the one that it replaces.
+const sendPlan = (desk, req, plan, intent) => {
+	const { doubts, more } = doubtsInText(desk, plan, req.pasted);
+	const transport = desk.putTransport(plan, { ...intentOf(req), ...intent });
+	return { ...transport, doubts, moreDoubts: more };
+};
 
 export const createDispatchController = ({ auth, desk, transaction }) => ({
 	overview: (req, res) =>
@@ -47,7 +55,7 @@ export const createDispatchController = ({ auth, desk, transaction }) => ({
 	},
 
 	postTransport: (req, res) =>
-		res.json(desk.putTransport(req.body, { ...intentOf(req), spareDone: true })),
+		res.json(sendPlan(desk, req, req.body, { spareDone: true })),
 
 	putTransport: (req, res) => {
 		const { params, body } = req;
@@ -55,7 +63,7 @@ export const createDispatchController = ({ auth, desk, transaction }) => ({
 		if (bodyId !== params.id) {
 			throw new Refusal(400, `id is "${bodyId}", but this is transport "${params.id}".`);
 		}
-		res.json(desk.putTransport({ ...body, id: bodyId }, intentOf(req)));
+		res.json(sendPlan(desk, req, { ...body, id: bodyId }));
 	},
 
 	withdrawTransport: ({ params, query }, res) =>
@@ -76,6 +84,13 @@ export const createDispatchController = ({ auth, desk, transaction }) => ({
 
 	cancelDirective: ({ params }, res) =>
 		res.json(desk.cancelDirective(params.id, params.directiveId)),
+
+	getRecords: ({ params, query }, res) =>
+		res.json(
+			"since" in query
+				? desk.followRecords(query, params.id)
+				: desk.getRecords(params.id),
+		),
 
 	getDriver: (req, res) =>
 		res.json(desk.getDriver(req.params.id, readOrRefuse(listQuerySchema, req.query))),

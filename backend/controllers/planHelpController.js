@@ -7,21 +7,29 @@ const DOUBTS_SHOWN = 20;
 
 const partOf = ({ value }, step) =>
 	value.elements?.[step] ??
-	value.members.findLast(({ name }) => (name.value ?? name.name) === step);
+	value.members?.findLast(({ name }) => (name.value ?? name.name) === step);
 
-/** Answers the plan's doubts, each with where its field starts and ends in the text. */
-export const checkPlan = desk => (req, res) => {
-	// A change may leave its id to the address.
-	const all = desk.doubtsAboutPlan({
-		id: "any",
-		...readOrRefuse(z.looseObject({}), req.body),
-	});
-	const whole = all.length > 0 && { value: parse(req.pasted, { mode: "json5" }).body };
+/** The first of a plan's doubts, each with where its field starts and ends in the plan's `text`. */
+export const doubtsInText = (desk, plan, text) => {
+	const all = desk.doubtsAboutPlan(plan);
+	const whole = all.length > 0 && { value: parse(text, { mode: "json5" }).body };
 	const doubts = all.slice(0, DOUBTS_SHOWN).map(({ path, message }) => {
-		const { start, end } = path.reduce(partOf, whole).loc;
+		const { start, end } = path.reduce(
+			(node, step) => partOf(node, step) ?? node,
+			whole,
+		).loc;
 		return { message, start: start.offset, end: end.offset };
 	});
-	res.json({ doubts, more: all.length - doubts.length });
+	return { doubts, more: all.length - doubts.length };
+};
+
+// A change may leave its id to the address.
+export const checkPlan = desk => (req, res) => {
+	const plan = {
+		id: req.query.id ?? "any",
+		...readOrRefuse(z.looseObject({}), req.body),
+	};
+	res.json(doubtsInText(desk, plan, req.pasted));
 };
 
 const TYPE_WORDS = {

@@ -14,20 +14,36 @@ export const createAccountModel = db => {
 		.pluck();
 	const deleteExpired = db.prepare("DELETE FROM sessions WHERE expiresAt < ?");
 
+	const storeSession = db.transaction(({ id, username, expiresAt }) => {
+		deleteExpired.run(Date.now());
+		insertSession.run(id, username, expiresAt);
+	});
+	// A full disk must not keep the dispatcher out. Such a session ends with the process.
+	const unstored = new Map();
+
 	return {
 		find: username => select.get(username),
 
 		/** Ends the account's sessions, and answers their ids. */
 		save: db.transaction(account => {
 			upsert.run(account);
-			return deleteOfAccount.all(account.username);
+			const inMemory = [...unstored.values()]
+				.filter(({ id }) => id === account.id)
+				.map(({ sessionId }) => sessionId);
+			inMemory.forEach(sessionId => unstored.delete(sessionId));
+			return [...inMemory, ...deleteOfAccount.all(account.username)];
 		}),
 
-		addSession: db.transaction(({ id, username, expiresAt }) => {
-			deleteExpired.run(Date.now());
-			insertSession.run(id, username, expiresAt);
-		}),
-		findSession: id => selectSession.get(id),
-		removeSession: id => deleteSession.run(id),
+		addSession: session => {
+			try {
+				storeSession(session);
+			} catch (error) {
+				console.error(`A sign-in is not stored: ${error.message}`);
+				const { role, id } = select.get(session.username);
+				unstored.set(session.id, { sessionId: session.id, role, id });
+			}
+		},
+		findSession: id => selectSession.get(id) ?? unstored.get(id),
+		removeSession: id => unstored.delete(id) || deleteSession.run(id),
 	};
 };

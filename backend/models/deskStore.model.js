@@ -19,6 +19,16 @@ const recordQueries = db => {
 	const ofTopic = newest("topic = @topic");
 	const ofDriver = newest("driverId = @driverId");
 	const ofKind = newest("driverId = @driverId AND kind = @kind");
+	const lastBy = column(
+		`SELECT arrival FROM records WHERE arrival <= ? AND json ->> 'receivedAt' <= ?
+		ORDER BY arrival DESC LIMIT 1`,
+	);
+	const arrivals = where =>
+		column(
+			`SELECT arrival FROM records WHERE ${where} AND arrival > @after ORDER BY arrival LIMIT @count`,
+		);
+	const [allAfter, driversAfter] = ["TRUE", "driverId = @driverId"].map(arrivals);
+	const atArrival = db.prepare("SELECT arrival, json FROM records WHERE arrival = ?");
 	// Word for word as in the index positionsByTime, or SQLite would not use it.
 	const positions = column(
 		`SELECT json FROM records WHERE kind = 'position.logged' AND driverId = ?
@@ -34,6 +44,13 @@ const recordQueries = db => {
 		latestRecord: () => parseAll(ofAll.all({ last: 1 }))[0],
 		recordsOfTopic: (topic, { last = NO_LIMIT } = {}) =>
 			parseAll(ofTopic.all({ topic, last })).reverse(),
+		lastArrivalBy: (arrival, time) => lastBy.get(arrival, time) ?? 0,
+		// Lazy, since a page of large records ends early.
+		*recordsAfter(after, count, driverId) {
+			const query = driverId ? driversAfter : allAfter;
+			for (const arrival of query.all({ after, count, driverId: driverId ?? null }))
+				yield atArrival.get(arrival);
+		},
 		positionsBetween: (driverId, fromMs, toMs) =>
 			parseAll(positions.all(driverId, fromMs, toMs)),
 		recordsOfDriver: (driverId, { kind, last = NO_LIMIT } = {}) =>
@@ -58,8 +75,9 @@ const entryQueries = db => {
 	const containing = db
 		.prepare(
 			`SELECT json FROM entries WHERE audience = @audience AND list = @list
-				AND instr(json, @first) AND NOT EXISTS (
-					SELECT 1 FROM json_each(@others) AS part WHERE NOT instr(entries.json, part.value)
+				AND instr(json, trim(@first)) AND NOT EXISTS (
+					SELECT 1 FROM json_each(@parts) AS part
+					WHERE NOT instr(replace(entries.json, '"', ' '), part.value)
 				)
 			ORDER BY at DESC, id DESC LIMIT @count`,
 		)
@@ -84,9 +102,15 @@ const entryQueries = db => {
 			const json = select.get(audience, list, id);
 			return json && JSON.parse(json);
 		},
-		newestContaining: (audience, list, [first, ...others], count) =>
+		newestContaining: (audience, list, parts, count) =>
 			parseAll(
-				containing.all({ audience, list, first, others: JSON.stringify(others), count }),
+				containing.all({
+					audience,
+					list,
+					first: parts[0],
+					parts: JSON.stringify(parts),
+					count,
+				}),
 			),
 		list: (audience, list, { from = "", to = AFTER_ANY_TIME, last = NO_LIMIT } = {}) =>
 			parseAll(between.all(audience, list, from, to, last)).reverse(),

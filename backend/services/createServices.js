@@ -15,9 +15,21 @@ export const createServices = ({ dataDir, passwordCost }, sockets) => {
 	const settings = createSettingModel(db);
 	const store = createDeskStore(db, settings.get("storeId"));
 	const service = { store, now: Date.now, newId: randomUUID };
-	store.transaction(() => beginRun(service));
+	// On a full disk the run begins with the first write that works, and reads go on until then.
+	let hasBegun = false;
+	const transaction = work => {
+		if (!hasBegun) store.transaction(() => beginRun(service));
+		hasBegun = true;
+		return store.transaction(work);
+	};
+	try {
+		transaction(() => {});
+	} catch (error) {
+		console.error(`Nothing can be stored for now: ${error.message}`);
+	}
 	const desk = createDesk({
 		...service,
+		store: { ...store, transaction },
 		companyId: DEMO_COMPANY,
 		onAlert: sockets.alertDriver,
 		onChange: sockets.refreshDispatchers,
@@ -35,10 +47,10 @@ export const createServices = ({ dataDir, passwordCost }, sockets) => {
 		auth,
 		media,
 		uploads: createUploadStore({ dataDir, desk, media }),
-		transaction: store.transaction,
+		transaction,
 		close: () => {
 			try {
-				endRun(service);
+				if (hasBegun) endRun(service);
 			} catch (error) {
 				console.error(`The time of this stop is not noted: ${error.message}`);
 			}

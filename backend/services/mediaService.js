@@ -1,4 +1,4 @@
-import { mkdirSync, rmSync } from "node:fs";
+import { mkdirSync, readdirSync, rmSync } from "node:fs";
 import { open, rename, rm } from "node:fs/promises";
 import path from "node:path";
 import { LIMITS } from "../../contract/limits.js";
@@ -8,12 +8,16 @@ const flush = async target => {
 	await handle.sync().finally(() => handle.close());
 };
 
+// The end has the extension. Half of a character could not be put in a header.
+const endOf = name => name.slice(-LIMITS.nameLength).replace(/^\p{Surrogate}/u, "");
+
 /** Files lie on disk under random names, so no id or name from outside picks a path. */
 export const createMediaService = ({ dataDir, desk }) => {
 	const incomingDir = path.join(dataDir, "incoming");
 	const mediaDir = path.join(dataDir, "media");
-	rmSync(incomingDir, { recursive: true, force: true });
 	[incomingDir, mediaDir].forEach(folder => mkdirSync(folder, { recursive: true }));
+	// The folder stays, since a full disk might not give it back.
+	for (const name of readdirSync(incomingDir)) rmSync(path.join(incomingDir, name));
 
 	return {
 		incomingDir,
@@ -24,19 +28,19 @@ export const createMediaService = ({ dataDir, desk }) => {
 			const target = path.join(mediaDir, upload.filename);
 			await flush(upload.path);
 			await rename(upload.path, target);
-			let outcome;
+			let added;
 			try {
 				await flush(mediaDir);
-				outcome = desk.addFile({
+				added = desk.addFile({
 					...fields,
-					name: upload.originalname.slice(-LIMITS.nameLength),
+					name: endOf(upload.originalname),
 					mime: upload.mimetype.slice(0, LIMITS.nameLength),
 					sizeBytes: upload.size,
 					storedAs: upload.filename,
 				});
-				return outcome;
+				return added;
 			} finally {
-				if (!outcome?.isNew) await rm(target);
+				if (!added?.isNew) await rm(target);
 			}
 		},
 

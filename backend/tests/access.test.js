@@ -22,7 +22,7 @@ test("drivers and the dispatcher each keep to their own side", async t => {
 		401,
 	);
 	await assert.rejects(signIn("dispatch"), { status: 401 });
-	const takeover = { name: "Not the dispatcher", tier: "paid", password: "other" };
+	const takeover = { name: "Not the dispatcher", tier: "paid", password: "another one" };
 	await assert.rejects(dispatcher.updateDriver("Dispatch", takeover), { status: 409 });
 	await assert.rejects(dispatcher.getDriver("Dispatch"), { status: 404 });
 });

@@ -224,36 +224,78 @@ onBothApis(
 );
 
 onBothApis(
-	"a phone that takes records gets its work as those, and any other the whole transport",
+	"a phone gets a plan whole, with the revision of its offer, and work as its records",
 	async ({ api, dispatcher, signIn }) => {
-		const [driver, released] = [await signIn("paid"), await signIn("paid")];
+		const driver = await signIn("paid");
 		const plan = sampleTransport({ id: "T1", driverId: "paid" });
 		let since;
 		const fetch = async () => {
 			const page = await api.fetchChanges(driver.token, { since, records: true });
 			since = page.cursor;
-			return [page.transports.map(({ status }) => status), ids(page.records)];
+			return [
+				page.transports.map(one => [one.status, one.offerRevision]),
+				ids(page.records),
+			];
 		};
 		await dispatcher.putTransport(plan);
-		await Promise.all([fetch(), released.fetch()]);
+		assert.deepEqual(await fetch(), [[["new", 1]], []]);
 
 		const work = workOn("T1");
 		await driver.send(work.reject());
 		await dispatcher.putTransport(plan);
-		assert.deepEqual(await fetch(), [["new"], []]);
-		await released.fetch();
+		assert.deepEqual(await fetch(), [[["new", 2]], []]);
 
 		const made = [work.accept(), work.arrive("stop-1")];
 		await driver.send(...made);
 		assert.deepEqual(await fetch(), [[], ids(made)]);
-		const { transports, records } = await released.fetch();
-		assert.deepEqual(
-			[transports.map(({ status }) => status), records],
-			[["in_progress"], []],
+		await dispatcher.putTransport({ ...plan, notes: "Dock 9", offerRevision: 7 });
+		assert.deepEqual(await fetch(), [[["in_progress", 2]], []]);
+		assert.deepEqual(await fetch(), [[], []]);
+	},
+);
+
+onBothApis(
+	"a tachograph reading that names a driver goes to no other",
+	async (world, t) => {
+		const { api, dispatcher, signIn } = world;
+		const driver = await signIn("paid");
+		await driver.fetch();
+		let onEvent;
+		const heard = new Promise(resolve => (onEvent = (_event, entry) => resolve(entry)));
+		await new Promise(onConnect =>
+			t.after(api.openSocket(driver.token, { onConnect, onEvent }).close),
 		);
+		const crew = [undefined, "paid", "noreject"];
+		await dispatcher.addTacho(
+			"truck-1",
+			crew.map(driverId => ({ ...SNAPSHOT, driverId })),
+		);
+
+		for (const { tachoSnapshots } of [await heard, await driver.fetch()])
+			assert.deepEqual(tachoSnapshots.map(({ driverId }) => driverId).sort(), [
+				"paid",
+				undefined,
+			]);
+	},
+);
+
+onBothApis(
+	"a unit is uncoupled only from the vehicle that is named",
+	async ({ signIn }) => {
+		const [owner, other] = [await signIn("paid"), await signIn("basic")];
+		const coupling = couple("truck-1", "T1");
+		const fromAnother = () =>
+			record(KIND.uncoupled, {
+				vehicleId: "truck-2",
+				unitId: "T1",
+				couplingId: coupling.id,
+			});
+		await other.send(fromAnother());
+		await owner.send(coupling);
+		assert.deepEqual(await other.send(fromAnother()), [403]);
 		assert.deepEqual(
-			[await fetch(), (await released.fetch()).transports],
-			[[[], []], []],
+			(await owner.fetch()).couplings.map(({ id, uncoupledAt }) => [id, uncoupledAt]),
+			[[coupling.id, undefined]],
 		);
 	},
 );

@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
+import { once } from "node:events";
 import { test } from "node:test";
+import { io } from "socket.io-client";
 import { sampleTransport } from "../demo/sampleTransport.js";
 import { onBothApis, useService } from "./onBothApis.js";
-import { daysAgo, DIRECTIVE, message, workOn } from "./records.js";
+import { daysAgo, DIRECTIVE, message, position, workOn } from "./records.js";
 
 const STOP = { id: "s1", seq: 1, address: "Marktkamp 4", lat: 53, lon: 10 };
 const PLAN = { id: "T1", driverId: "paid", stops: [STOP] };
@@ -114,9 +116,10 @@ test("a driver's change that would change nothing is refused", async t => {
 	const REFUSED = [
 		[{ password: "" }, /400: password is empty/],
 		[{ password: "  " }, /400: password is empty/],
+		[{ password: "1" }, /400: password must have at least 8 characters$/],
 		[{ pasword: "secret" }, /400: A driver has no field "pasword"/],
 		[
-			{ password: "new", allowRouteRejection: false },
+			{ password: "long enough", allowRouteRejection: false },
 			/400: .* no field "allowRouteRejection"/,
 		],
 		[[], /400: The data must be an object/],
@@ -150,4 +153,94 @@ test("the overview has who wrote, by arrival, and each sensor's newest reading",
 	const newest = [reading("Front", 0, 4), reading("Rear", 3, -18)];
 	await dispatcher.addTemperatures([...newest, reading("Front", 1, 9)]);
 	assert.deepEqual((await overview()).vehicles[2].sensors, newest);
+});
+
+test("a plan is sent in spite of its doubts, and the answer names them", async t => {
+	const { dispatcher, signIn } = await useService(t);
+	const doubtsOf = async plan =>
+		(await dispatcher.putTransport(plan)).doubts.map(({ message }) => message);
+	const weight = { id: "w", kind: "weight", expectedNumber: 66_000 };
+	const { lat, lon, ...nowhere } = { ...STOP, id: "s2", seq: 2 };
+	assert.deepEqual(
+		await doubtsOf({
+			id: "T0",
+			driverId: "basic",
+			stops: [{ ...STOP, lat: 0, lon: 0, windowTo: daysAgo(1), tasks: [weight] }],
+		}),
+		[
+			'driverId "basic" has the basic plan, and is sent no transports',
+			"stops[0].windowTo is in the past",
+			"stops[0].lat and lon are 0, 0, so the stop has no position and is found by its address",
+			"stops[0].tasks[0].expectedNumber can't be recorded: an amount must be at most 60000 kg",
+		],
+	);
+	const visited = { ...STOP, reference: "DN-1", tasks: [{ ...weight, unit: "LBR" }] };
+	assert.deepEqual(await doubtsOf({ ...PLAN, stops: [visited, nowhere] }), []);
+
+	await (await signIn("paid")).send(workOn("T1").arrive("s1"));
+	const changed = [
+		{ ...nowhere, seq: 0, address: "Dock 9" },
+		{ ...visited, reference: undefined, address: "Quay 1" },
+	];
+	assert.deepEqual(await doubtsOf({ ...PLAN, stops: changed }), [
+		"stops[1].address has changed, though a driver has been to this stop",
+		"stops[1].reference has changed, though a driver has been to this stop",
+	]);
+	assert.deepEqual(await doubtsOf({ ...PLAN, stops: [nowhere] }), [
+		'stops lacks "s1", which a driver has been to',
+	]);
+});
+
+test("records are followed page by page, everyone's or one driver's", async t => {
+	const { call, signIn } = withCalls(await useService(t));
+	const [first, second] = [await signIn("paid"), await signIn("basic")];
+	const follow = async (path, since = "") => {
+		const { records, cursor, more } = (await call("GET", `${path}?since=${since}`)).body;
+		const rest = more ? await follow(path, cursor) : { pages: [], cursor };
+		return { ...rest, pages: [records.map(({ id }) => id), ...rest.pages] };
+	};
+	const sent = [];
+	for (const driver of [first, second, first, first]) {
+		const batch = Array.from({ length: 400 }, () => position());
+		await driver.send(...batch);
+		sent.push(batch.map(({ id }) => id));
+	}
+
+	const [all, own] = [await follow("records"), await follow("drivers/paid/records")];
+	assert.deepEqual([all.pages.length, all.pages.flat()], [2, sent.flat()]);
+	assert.deepEqual(
+		[own.pages.length, own.pages.flat()],
+		[2, sent.toSpliced(1, 1).flat()],
+	);
+	assert.deepEqual(await follow("records", all.cursor), { ...all, pages: [[]] });
+	const later = message("Corrected");
+	await second.send(later);
+	assert.deepEqual((await follow("records", all.cursor)).pages, [[later.id]]);
+	assert.match(
+		(await call("GET", "records?since=today")).body.error,
+		/must be the cursor/,
+	);
+	assert.equal((await call("GET", "drivers/nobody/records?since=")).status, 404);
+});
+
+test("a position tells the page only whose it is, and other work that all may have changed", async t => {
+	const { url, dispatcher, signIn } = await useService(t);
+	const driver = await signIn("paid");
+	const page = io(url, { auth: { token: dispatcher.token } });
+	t.after(() => page.close());
+	await once(page, "connect");
+	const heardAfter = async (event, ...records) => {
+		const heard = [];
+		const note = (...details) => heard.push(details);
+		page.onAny(note);
+		await Promise.all([once(page, event), driver.send(...records)]);
+		page.offAny(note);
+		return heard;
+	};
+
+	await heardAfter("moved", position());
+	assert.deepEqual(await heardAfter("moved", position()), [["moved", ["paid"]]]);
+	assert.deepEqual(await heardAfter("changed", position(), message("Here")), [
+		["changed"],
+	]);
 });

@@ -106,7 +106,7 @@ test("a file that can't be written is answered with 500, and can be sent again",
 	assert.equal(String(await dispatcher.getMedia(file.id)), contentOf(file.id));
 });
 
-test("on a full disk, writes are answered with 500, reads go on, and nothing is half kept", async t => {
+test("on a full disk, writes are answered with 500, starts, sign-ins and reads go on, and nothing is half kept", async t => {
 	const dataDir = scratchDir();
 	const full = await useService(t, { dataDir, diskBytes: 1024 * 1024 });
 	const driver = await full.signIn("paid");
@@ -125,6 +125,15 @@ test("on a full disk, writes are answered with 500, reads go on, and nothing is 
 	assert.ok(acknowledged.length > 0);
 	assert.deepEqual(ids((await driver.fetch()).messages), ids(acknowledged));
 	await full.stop();
+
+	const noRoom = await useService(t, { dataDir, port: full.port, diskBytes: 512 });
+	assert.deepEqual(ids(await noRoom.dispatcher.records("paid")), ids(acknowledged));
+	assert.match(
+		await (await fetch(`${noRoom.url}/dispatcher/main.js`)).text(),
+		/dispatcherToken/,
+	);
+	await assert.rejects(driver.send(...batch), { status: 500 });
+	await noRoom.stop();
 
 	const { dispatcher } = await useService(t, { dataDir, port: full.port });
 	assert.deepEqual(await driver.send(...batch), Array(batch.length).fill(201));

@@ -18,7 +18,8 @@ const paste = async (body, method = "POST", id = "") => {
 		headers,
 		body,
 	});
-	return response.json();
+	const { doubts, ...answer } = await response.json();
+	return answer;
 };
 const changed = fields => JSON.stringify({ ...CLEAN, ...fields });
 
@@ -56,7 +57,7 @@ const REFUSED = [
 	[`[${TEXT}]`, /must be an object/],
 	["[".repeat(100_000) + "]".repeat(100_000), /nested more than 32 levels/],
 	[changed({ driverId: "nobody" }), /no driver "nobody"/],
-	[changed({ stops: [{ ...FIRST, lat: null }] }), /stops\[0\].lat is missing/],
+	[changed({ stops: [{ ...FIRST, address: null }] }), /stops\[0\].address is missing/],
 	[TEXT.replace("53.5", "NaN"), /stops\[0\].lat must be a plain number/],
 	[changed({ stops: [{ ...FIRST, windowTo: "01/02/2030" }] }), /windowTo must be a time/],
 	[changed({ stops: [FIRST, FIRST] }), /stops\[1\].id "1" is the id of another stop/],

@@ -136,3 +136,14 @@ test("the dispatcher reads a file's name as it was on the phone", async t => {
 		SENT_AND_READ.map(([, read]) => read),
 	);
 });
+
+test("a long name is cut between characters, and its file can be fetched", async t => {
+	const { signIn, dispatcher } = await useService(t);
+	const end = `${"a".repeat(195)}.pdf`;
+	const { id } = await (
+		await signIn("paid")
+	).upload(photo("%PDF", "application/pdf", `Note 📦${end}`));
+	assert.equal(String(await dispatcher.getMedia(id)), "%PDF");
+	const { attachments } = await dispatcher.sendMessage("paid", { attachmentIds: [id] });
+	assert.equal(attachments[0].name, end);
+});

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { placeOf } from "../../contract/rules/place.js";
 import { KIND } from "../../contract/vocabulary.js";
 import { addDemoFleet } from "../../desk/demoFleet.js";
 import { createDesk } from "../../desk/desk.js";
@@ -242,3 +243,44 @@ onBothStores(
 		assert.deepEqual([transports[0].id, transports.length, more], ["N509", 50, true]);
 	},
 );
+
+onBothStores("an exact match comes first, and a visited place is still found", world => {
+	const { desk, send, plan } = world;
+	const put = (id, reference) => {
+		world.minute++;
+		const stop = { id: "s", seq: 1, address: "Dock Road, 22113 Hamburg", reference };
+		desk.putTransport({ id, driverId: "basic", stops: [stop] });
+	};
+	put("exact", "2113");
+	put("word", "PO 2113");
+	for (let number = 1; number <= 200; number++) put(`N${number}`, `DN-${number}`);
+	const idsFor = text => desk.findTransports(text).transports.map(({ id }) => id);
+	assert.deepEqual(idsFor("dn 1").slice(0, 2), ["N1", "N199"]);
+	assert.deepEqual(idsFor("2113").slice(0, 3), ["exact", "word", "N200"]);
+	assert.deepEqual(desk.getTrail("exact").planned, []);
+
+	const [load, shop] = plan.stops;
+	send([work.arrive(shop.id, { place: placeOf(shop) })]);
+	desk.putTransport({
+		...plan,
+		stops: [load, { ...shop, name: "Shop B", reference: "X-2" }],
+	});
+	for (const text of ["DN-58214", "Travetal", "Shop B"])
+		assert.deepEqual(idsFor(text), ["T1"]);
+});
+
+onBothStores("a follower of the records misses none that came after a restore", world => {
+	const { desk, send } = world;
+	const kept = position();
+	send([kept]);
+	world.minute++;
+	// The cursor of a fifth record that arrived now, and that the backup lacks.
+	const since = `5-${START + world.minute * MINUTE}`;
+	world.minute++;
+	const later = Array.from({ length: 6 }, () => position());
+	send(later);
+	assert.deepEqual(
+		desk.followRecords({ since }).records.map(({ id }) => id),
+		later.map(({ id }) => id),
+	);
+});

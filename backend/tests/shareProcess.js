@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { createTurns } from "../../frontend/utils/turns.js";
+import pLimit from "p-limit";
 import { signInDispatcher } from "./dispatcherClient.js";
 import { inBackend, PASSWORD, TEST_ENV } from "./startService.js";
 
@@ -17,7 +17,7 @@ const startHost = () => {
 	const ended = once(child, "exit");
 	let errors = "";
 	child.stderr.on("data", text => (errors += text));
-	const inTurn = createTurns();
+	const inTurn = pLimit(1);
 
 	return {
 		ask: message =>

@@ -10,6 +10,7 @@ import { keepDemoReadingsFresh } from "../demo/demoReadings.js";
 import { signInDispatcher } from "./dispatcherClient.js";
 import { useService } from "./onBothApis.js";
 import { scratchDir } from "./scratchDir.js";
+import { signInDriver } from "./signInDriver.js";
 import { spawnService, startService } from "./startService.js";
 
 test("with no password given, one is made at first start and keeps working", async t => {
@@ -28,16 +29,21 @@ test("with no password given, one is made at first start and keeps working", asy
 	assert.notEqual((await start(scratchDir())).password, first.password);
 });
 
-test("a new DEMO_PASSWORD ends the old one and its sign-ins", async t => {
+test("a new DEMO_PASSWORD ends the old one and its sign-ins, and spares a driver's own", async t => {
 	const first = await useService(t, { dataDir: scratchDir() });
 	const driver = await first.signIn("paid");
+	await first.dispatcher.updateDriver("basic", { password: "only mine" });
 	await first.stop();
 	const { dataDir, port } = first;
-	const second = await useService(t, { dataDir, port, env: { DEMO_PASSWORD: "new" } });
+	const given = DEMO_PASSWORD => ({ dataDir, port, env: { DEMO_PASSWORD } });
+	await assert.rejects(startService(given("1")), /DEMO_PASSWORD must have at least 8/);
+	const second = await useService(t, given("a new password"));
 
 	await second.signIn("paid");
 	await assert.rejects(first.signIn("paid"), { status: 401 });
 	await assert.rejects(driver.fetch(), { status: 401 });
+	await assert.rejects(second.signIn("basic"), { status: 401 });
+	await signInDriver(second.api, "basic", "only mine");
 });
 
 test("a start that can't work says why", async t => {

@@ -14,6 +14,16 @@ import { photo } from "./signInDriver.js";
 const BYTES = randomBytes(100_000);
 const WITH_BYTES = { "Content-Type": "application/offset+octet-stream" };
 
+const PATIENCE_MS = 30_000;
+
+const until = async (what, isSo) => {
+	const deadline = Date.now() + PATIENCE_MS;
+	while (!isSo()) {
+		assert.ok(Date.now() < deadline, `Waited in vain until ${what}`);
+		await sleep(10);
+	}
+};
+
 const metadataOf = fields =>
 	Object.entries(fields)
 		.map(([key, value]) => `${key} ${btoa(value)}`)
@@ -141,7 +151,7 @@ test("the bytes of a request that has gone quiet are kept, and the next one take
 	const stalled = upload.stall(30_000);
 	t.after(() => stalled.destroy());
 	const [bytesFile] = partialFiles(service.dataDir).sort();
-	while (statSync(bytesFile).size < 30_000) await sleep(10);
+	await until("the bytes are on disk", () => statSync(bytesFile).size >= 30_000);
 	assert.equal(await upload.offset(), 30_000);
 	await upload.patch(30_000);
 	assert.deepEqual(await service.dispatcher.getMedia(upload.id), BYTES);
@@ -166,7 +176,7 @@ test("after a kill, an upload goes on, one at its last byte is kept, and a week-
 	for (const file of [...old.files, begun.files[1]]) utimesSync(file, longAgo, longAgo);
 
 	const after = await useService(t, { dataDir });
-	while (partialFiles(dataDir).length > 4) await sleep(10);
+	await until("the old upload is swept", () => partialFiles(dataDir).length <= 4);
 	assert.equal(await tusFor(after, driver, old.id).offset(), "status 404");
 	assert.equal(await tusFor(after, driver, whole.id).offset(), BYTES.length);
 	await tusFor(after, driver, begun.id).patch(500);

@@ -1,5 +1,4 @@
 import { definedFields } from "../definedFields.js";
-import { indexById } from "../indexById.js";
 import { KIND, unitKey } from "../vocabulary.js";
 import { byTime, earlier } from "./order.js";
 
@@ -19,17 +18,25 @@ const takeoverBy = ({ id, coupledAt, lat, lon, accuracyM, driverId, vehicleId },
  * coupling, on whichever vehicle that was.
  */
 export const applyToCouplings = (couplings, records) => {
-	const byId = indexById(couplings);
-	const merge = (id, fields) => byId.set(id, { id, ...byId.get(id), ...fields });
+	// By vehicle too, so that an uncoupling ends nothing on a vehicle that it does not name.
+	const ofNoVehicle = new Set(
+		couplings.filter(one => !one.vehicleId).map(({ id }) => id),
+	);
+	const keyOf = ({ vehicleId, id }) => (ofNoVehicle.has(id) ? id : `${vehicleId}\n${id}`);
+	const byKey = new Map(couplings.map(coupling => [keyOf(coupling), coupling]));
+	const merge = fields =>
+		byKey.set(keyOf(fields), { ...byKey.get(keyOf(fields)), ...fields });
 	for (const { id, kind, at, payload, driverId, clockErrorMs } of records) {
 		if (kind === KIND.coupled) {
-			merge(id, definedFields({ ...payload, driverId, clockErrorMs, coupledAt: at }));
+			merge(definedFields({ id, ...payload, driverId, clockErrorMs, coupledAt: at }));
 			continue;
 		}
 		const { couplingId, vehicleId, unitId, ...position } = payload;
 		const uncoupling = definedFields({ id, at, ...position, driverId, clockErrorMs });
-		merge(couplingId, {
-			uncoupling: earlier(byId.get(couplingId)?.uncoupling, uncoupling),
+		const ended = { id: couplingId, vehicleId };
+		merge({
+			...ended,
+			uncoupling: earlier(byKey.get(keyOf(ended))?.uncoupling, uncoupling),
 		});
 	}
 
@@ -44,5 +51,9 @@ export const applyToCouplings = (couplings, records) => {
 			? coupling
 			: definedFields({ ...coupling, uncoupling, uncoupledAt });
 	};
-	return [...byId.values()].sort(byTime("coupledAt")).reverse().map(withEnd).reverse();
+	const inOrder = [...byKey.keys()]
+		.sort()
+		.map(key => byKey.get(key))
+		.sort(byTime("coupledAt"));
+	return inOrder.reverse().map(withEnd).reverse();
 };
