@@ -45,15 +45,16 @@ export const LIST_OF_KIND = {
  *
  * Transports come from `transportSchema` or `adoptTransport`. Records come from
  * `readRecord`, with `driverId` added, and `late` if the transport had already been
- * withdrawn or reassigned. A removal or an uncoupling that arrives before its target
- * leaves a bare entry, with no `start`, `at` or `coupledAt`, until the target comes.
+ * withdrawn or reassigned. One that names a `revision` below the transport's
+ * `offerRevision` is of an earlier offer. A removal or an uncoupling that arrives before its
+ * target leaves a bare entry, with no `start`, `at` or `coupledAt`, until the target comes.
  */
 export const applyRecords = (data, records) => {
 	const byList = group(records, record => LIST_OF_KIND[record.kind]);
 	return Object.fromEntries(
 		Object.entries(data).map(([list, entries]) => [
 			list,
-			APPLIERS[list](entries, byList.get(list) ?? []),
+			APPLIERS[list](entries, list === "transports" ? records : (byList.get(list) ?? [])),
 		]),
 	);
 };

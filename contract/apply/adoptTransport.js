@@ -22,8 +22,8 @@ const impliedDecisions = ({ status = "new", rejectReason, decisions, stops }) =>
 	return isByWork ? [] : [{ status: "accepted" }];
 };
 
-// A dispatcher may call a stop or a transport done without the driver's records.
-const settleKeepingDone = (settle, given) => {
+/** Settles a stop or a transport. One that a dispatcher, or an earlier version's rules, called done stays done. */
+export const keepingDone = (settle, given) => {
 	const settled = settle(given);
 	return given.status === "done" && settled.status !== "done"
 		? settle({ ...given, closedByDispatch: true })
@@ -36,7 +36,7 @@ const adoptStop = (
 	{ undos = [], takeBacks = [], ...stop },
 	{ id: transportId, driverId },
 ) =>
-	settleKeepingDone(settleStop, {
+	keepingDone(settleStop, {
 		...stop,
 		transportId,
 		driverId,
@@ -62,10 +62,10 @@ const adoptStop = (
 
 /**
  * Gives a plan, or a transport from a service that keeps only the plain statuses and
- * times, the history lists that records are applied to.
+ * times, the lists that records are applied to.
  */
 export function* adoptInSteps(transport) {
-	return settleKeepingDone(settleTransport, {
+	return keepingDone(settleTransport, {
 		...transport,
 		decisions: sorted(
 			transport.decisions?.length ? transport.decisions : impliedDecisions(transport),

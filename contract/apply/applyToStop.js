@@ -1,12 +1,14 @@
 import { group } from "d3-array";
 import { definedFields } from "../definedFields.js";
 import { KIND } from "../vocabulary.js";
-import { addInOrder } from "./order.js";
+import { mergeInOrder } from "./mergeInOrder.js";
 import { settleStop } from "./settleStop.js";
+
+export const secondOf = time => time?.replace(/\.\d+Z$/, "");
 
 const STEPS = { [KIND.arrived]: "arrived", [KIND.departed]: "departed" };
 
-/** A record as an entry of a transport's history, with what the service stamped on it. */
+/** A record as an entry of a transport, with what the service stamped on it. */
 export const entryOf = ({ kind, at, payload, receivedAt, ...stamps }, fields) =>
 	definedFields({
 		...payload,
@@ -36,16 +38,30 @@ const LISTS = {
 const listOf = ({ kind, payload }) =>
 	payload.step === "result" ? "takeBacks" : LISTS[kind];
 
+// A service that keeps only a stop's two times gives visits with no id.
+const givesWay = (implied, visits) =>
+	visits.some(
+		({ id, step, at, follows, arrivalId }) =>
+			id &&
+			step === implied.step &&
+			(secondOf(at) === secondOf(implied.at) || !(follows || arrivalId)),
+	);
+
+const withoutImplied = visits =>
+	visits.every(({ id }) => id)
+		? visits
+		: visits.filter(visit => visit.id || !givesWay(visit, visits));
+
 export const applyToStop = (stop, records) => {
 	const byList = group(records, listOf);
 	const added = (list, makeEntry) => (byList.get(list) ?? []).map(makeEntry);
-	const withSteps = list => addInOrder(stop[list], added(list, stepOf), "at");
+	const withSteps = list => mergeInOrder(stop[list], added(list, stepOf), "at");
 	const withResults = list =>
-		addInOrder(stop[list] ?? [], added(list, resultOf), "doneAt");
+		mergeInOrder(stop[list] ?? [], added(list, resultOf), "doneAt");
 	const results = group(added("results", resultOf), result => result.taskId);
 	return settleStop({
 		...stop,
-		visits: withSteps("visits"),
+		visits: withoutImplied(withSteps("visits")),
 		undos: withSteps("undos"),
 		reopenings: withSteps("reopenings"),
 		takeBacks: withSteps("takeBacks"),
@@ -59,7 +75,7 @@ export const applyToStop = (stop, records) => {
 						results.has(task.id)
 							? {
 									...task,
-									results: addInOrder(task.results, results.get(task.id), "doneAt"),
+									results: mergeInOrder(task.results, results.get(task.id), "doneAt"),
 								}
 							: task,
 					),

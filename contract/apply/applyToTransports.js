@@ -1,8 +1,10 @@
 import { group } from "d3-array";
 import { indexById } from "../indexById.js";
+import { atOnce, mapInSteps } from "../steps.js";
 import { isDecision, KIND } from "../vocabulary.js";
 import { applyToStop, entryOf } from "./applyToStop.js";
-import { addInOrder } from "./order.js";
+import { outcomesIn, withLastOutcomes } from "./lastOutcome.js";
+import { mergeInOrder } from "./mergeInOrder.js";
 import { settleTransport } from "./settleTransport.js";
 
 const DECISIONS = { [KIND.accepted]: "accepted", [KIND.rejected]: "rejected" };
@@ -27,26 +29,41 @@ const createStopFinder = ({ stops }) => {
 	};
 };
 
-const applyToTransport = (transport, records) => {
-	const plannedStopId = createStopFinder(transport);
-	const decisions = records.filter(isDecision).map(decisionOf);
+const withOffer =
+	({ offerRevision }) =>
+	record =>
+		record.payload.revision < offerRevision && !record.takenOver
+			? { ...record, earlierOffer: true }
+			: record;
+
+/** A status bears on a transport only by the outcome that it carries. */
+export const isStatus = ({ kind }) => kind.startsWith("status.");
+
+export const transportIdOf = record =>
+	(isStatus(record) ? record.payload.outcome : record.payload)?.transportId;
+
+export function* applyInSteps(given, bearing) {
+	const transport = withLastOutcomes(given, outcomesIn(bearing));
+	const records = bearing.filter(record => !isStatus(record)).map(withOffer(transport));
+	if (records.length === 0) return transport;
+	const decisions = records.filter(record => isDecision(record) && !record.earlierOffer);
 	const work = records.filter(record => !isDecision(record));
-	const workByStop = group(work, plannedStopId);
+	const workByStop = group(work, createStopFinder(transport));
 	return settleTransport({
 		...transport,
-		decisions: addInOrder(transport.decisions, decisions, "at"),
-		offPlan: addInOrder(transport.offPlan, workByStop.get(undefined) ?? [], "at"),
-		stops: transport.stops.map(stop =>
+		decisions: mergeInOrder(transport.decisions, decisions.map(decisionOf), "at"),
+		offPlan: mergeInOrder(transport.offPlan, workByStop.get(undefined) ?? [], "at"),
+		stops: yield* mapInSteps(transport.stops, stop =>
 			workByStop.has(stop.id) ? applyToStop(stop, workByStop.get(stop.id)) : stop,
 		),
 	});
-};
+}
 
 export const applyToTransports = (transports, records) => {
-	const byTransport = group(records, record => record.payload.transportId);
+	const byTransport = group(records, transportIdOf);
 	return transports.map(transport =>
 		byTransport.has(transport.id)
-			? applyToTransport(transport, byTransport.get(transport.id))
+			? atOnce(applyInSteps(transport, byTransport.get(transport.id)))
 			: transport,
 	);
 };

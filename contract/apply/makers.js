@@ -1,4 +1,4 @@
-/* Whose an entry of a stop's history is. `stop.driverId` is the transport's driver now. */
+/* Whose an entry of a stop is. `stop.driverId` is the transport's driver now. */
 
 export const isAnothers = (stop, { driverId, takenOver }) =>
 	!takenOver && Boolean(driverId && stop.driverId) && driverId !== stop.driverId;

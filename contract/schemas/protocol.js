@@ -17,7 +17,12 @@ import {
 } from "./entities.js";
 import { decimal, entity, flag, id, name, text, time, uuid } from "./fields.js";
 import { recordSchema } from "./records.js";
-import { readTransportInSteps, transportSchema, withdrawalSchema } from "./transports.js";
+import {
+	madeBy,
+	readTransportInSteps,
+	transportSchema,
+	withdrawalSchema,
+} from "./transports.js";
 
 export const credentialsSchema = entity({
 	companyCode: name.transform(normaliseCode),
@@ -79,7 +84,7 @@ export const mediaReplySchema = entity({ id, remoteUrl: text });
 export const CHANGE_LISTS = {
 	vehicles: vehicleSchema,
 	transports: transportSchema,
-	records: recordSchema,
+	records: z.intersection(recordSchema, entity(madeBy)),
 	messages: messageSchema,
 	directives: directiveSchema,
 	statuses: statusSchema,

@@ -26,6 +26,18 @@ const refuel = {
 	fullTank: fc.boolean(),
 };
 
+const outcome = maybe(
+	fc.record({ ...atStop, revision: fc.nat(3), version: anyOf(1, 2, 3) }).map(which => ({
+		...which,
+		state: "open",
+		attempts: [],
+		goods: [],
+		answers: [],
+		mediaIds: [],
+		problems: [],
+	})),
+);
+
 const PAYLOADS = {
 	[KIND.accepted]: { transportId },
 	[KIND.rejected]: { transportId, reason: anyOf("Too far", "No hours") },
@@ -33,6 +45,7 @@ const PAYLOADS = {
 		...atStop,
 		outOfOrder: maybe(fc.boolean()),
 		follows: maybe(anyId),
+		place: maybe(anyOf({ name: "Here" }, { name: "Far away", lat: 48, lon: 11 })),
 		enteredAt: maybe(anyMinute.map(minute)),
 	},
 	[KIND.departed]: {
@@ -40,6 +53,8 @@ const PAYLOADS = {
 		closedReason: maybe(anyOf("Shut")),
 		comeBack: maybe(anyOf(true)),
 		fromAfar: maybe(anyOf(true)),
+		keptTaskIds: maybe(anyOf(["count"])),
+		outcome,
 	},
 	[KIND.reopened]: { ...inAttempt, departureId: anyId },
 	[KIND.extraLabel]: { ...inAttempt, value: anyOf("X1", "X2") },
@@ -63,7 +78,13 @@ const PAYLOADS = {
 		covers: maybe(fc.array(anyId)),
 	},
 	[KIND.damage]: { ...atStop, value: anyOf("none", "Dent"), replaces: maybe(anyId) },
+	[KIND.goodsLeft]: {
+		...inAttempt,
+		goods: anyOf([{ taskId: "count", number: 1 }]),
+		where: anyOf("Depot"),
+	},
 	[KIND.statusOpened]: {
+		outcome,
 		...status,
 		follows: maybe(anyId),
 		start: maybe(anyMinute.map(minute)),
@@ -110,7 +131,7 @@ const anyRecordsOf = kinds =>
 		);
 
 /** The same records, some of them repeated, shuffled and cut into batches. */
-const anyDeliveryOf = records =>
+const anySendingOf = records =>
 	fc
 		.subarray(records)
 		.map(repeats => [...records, ...repeats])
@@ -152,7 +173,7 @@ test("the generator makes every kind of record", () => {
 
 for (const [subject, pattern] of Object.entries({
 	"every kind": /./,
-	transports: /^(transport|stop|task|damage|label)\./,
+	transports: /^(transport|stop|task|damage|label|goods)\./,
 	statuses: /^status\./,
 	refuels: /^refuel\./,
 	couplings: /^unit\./,
@@ -160,7 +181,7 @@ for (const [subject, pattern] of Object.entries({
 	test(`repeating, reordering or regrouping records of ${subject} changes nothing`, () => {
 		const kinds = Object.values(KIND).filter(kind => pattern.test(kind));
 		const anyCase = anyRecordsOf(kinds).chain(records =>
-			fc.tuple(anyOf(records), anyDeliveryOf(records)),
+			fc.tuple(anyOf(records), anySendingOf(records)),
 		);
 		fc.assert(
 			fc.property(anyCase, ([records, batches]) => {

@@ -2,11 +2,9 @@ import { applyMiddleware } from "@reduxjs/toolkit";
 import { withExtraArgument } from "redux-thunk";
 import { inTurns } from "../../contract/steps.js";
 import { createLocalPushChannel } from "../services/pushChannel.js";
-import { joinStopsAhead } from "../store/slices/copyTransports.js";
 import { phoneChanged } from "../store/slices/phoneSlice.js";
 import { announceNews, presentAlert } from "../store/thunks/alertThunks.js";
-import { receiveOwnRecords } from "../store/thunks/copyOwnWork.js";
-import { mendCopy, pruneHistory, tidyAfterLaunch } from "../store/thunks/housekeeping.js";
+import { mendCopy, dropOld, tidyAfterLaunch } from "../store/thunks/housekeeping.js";
 import { receiveChanges } from "../store/thunks/receiveChanges.js";
 import { receiveReadings } from "../store/thunks/receiveReadings.js";
 import {
@@ -18,6 +16,7 @@ import {
 import { endSession, restoreSession } from "../store/thunks/sessionThunks.js";
 import { createConnection } from "../sync/connection.js";
 import { createWriter } from "../sync/outbox/writer.js";
+import { joinStopsAhead } from "../sync/storage/transportRows.js";
 import { createTokenKeeper } from "../sync/tokenKeeper.js";
 import { until } from "../utils/until.js";
 import { createStore } from "./createStore.js";
@@ -58,13 +57,12 @@ export const createRuntime = hardware => {
 		{
 			onExpired: run(() => endSession({ expired: true })),
 			receivePage: run(receiveChanges),
-			receiveOwnRecords: run(receiveOwnRecords),
 			announce: run(announceNews),
 			receiveReadings: run(receiveReadings),
 			readAcknowledged: run(readAcknowledged),
 			resendLost: run(resendLost),
 			retire: run(retire),
-			prune: run(pruneHistory),
+			prune: run(dropOld),
 		},
 	);
 	pushChannel.onNotification(run(presentAlert));

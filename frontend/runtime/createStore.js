@@ -1,35 +1,32 @@
 import { configureStore } from "@reduxjs/toolkit";
 import { persistReducer, persistStore } from "redux-persist";
-import { COPY_TABLES, copyReducer } from "../store/slices/copySlice.js";
-import { DRAFT_TABLES, draftsReducer } from "../store/slices/draftsSlice.js";
+import { copyReducer } from "../store/slices/copySlice.js";
+import { draftsReducer } from "../store/slices/draftsSlice.js";
 import { LAST_KNOWN_NAMES, lastKnownReducer } from "../store/slices/lastKnownSlice.js";
-import { OUTBOX_TABLES, outboxReducer } from "../store/slices/outboxSlice.js";
+import { outboxReducer } from "../store/slices/outboxSlice.js";
 import {
 	phoneChanged,
 	phoneReducer,
 	rowsUnreadable,
 } from "../store/slices/phoneSlice.js";
-import { SENT_TABLES, sentReducer } from "../store/slices/sentSlice.js";
+import { sentReducer } from "../store/slices/sentSlice.js";
 import { sessionReducer } from "../store/slices/sessionSlice.js";
 import { SETTING_NAMES, settingsReducer } from "../store/slices/settingsSlice.js";
-import { FROM_FORMAT_1 } from "../sync/storage/migrations.js";
+import { FORMAT_VERSION, migrated } from "../sync/storage/migrations.js";
 import { createRowStorage } from "../sync/storage/rowStorage.js";
-
-// Stored in each slice's `_persist` row. Raise it, with a migration, when a row changes shape.
-export const FORMAT_VERSION = 2;
+import { TABLES } from "../sync/storage/tables.js";
 
 const STORED_SLICES = {
 	lastKnown: { reducer: lastKnownReducer, fields: LAST_KNOWN_NAMES },
-	outbox: { reducer: outboxReducer, tables: OUTBOX_TABLES },
+	outbox: { reducer: outboxReducer },
 	copy: {
 		reducer: copyReducer,
-		tables: COPY_TABLES,
 		fields: ["owner", "cursor", "clockErrorMs", "raisedWarnings"],
 		movesEntries: true,
 		ownFiles: ["stops"],
 	},
-	sent: { reducer: sentReducer, tables: SENT_TABLES, movesEntries: true },
-	drafts: { reducer: draftsReducer, tables: DRAFT_TABLES, fields: ["openForm"] },
+	sent: { reducer: sentReducer, movesEntries: true },
+	drafts: { reducer: draftsReducer, fields: ["openForm"] },
 	session: {
 		reducer: sessionReducer,
 		fields: ["account", "companyCode", "expired", "lapsed"],
@@ -47,14 +44,14 @@ export const createStore = ({ storage, clock, giveWay }) => {
 	// An older app would misread a newer one's rows, and then overwrite them. So it stops.
 	const migrate = async (name, stored) => {
 		const version = stored._persist?.version ?? FORMAT_VERSION;
-		if (version === FORMAT_VERSION) return stored;
-		if (version < FORMAT_VERSION) return FROM_FORMAT_1[name]?.(stored) ?? stored;
+		if (version <= FORMAT_VERSION) return migrated(name, stored, version);
 		store.dispatch(phoneChanged({ storageFailing: true, storageTooNew: true }));
 		return never();
 	};
 
 	for (const [name, slice] of Object.entries(STORED_SLICES)) {
-		const { reducer: ofSlice, tables = {}, fields = [], ...layout } = slice;
+		const { reducer: ofSlice, fields = [], ...layout } = slice;
+		const tables = TABLES[name] ?? {};
 		engines[name] = createRowStorage({
 			name,
 			tables,

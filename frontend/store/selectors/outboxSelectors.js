@@ -165,6 +165,12 @@ export const selectOwnSent = createSelector(
 	(sent, owner) => sentEntriesOf({ sent }).filter(entry => entry.owner === owner),
 );
 
+/** The driver's records that dispatch has stored, and that the copy has been given. */
+export const selectConfirmed = state =>
+	[...selectOwnSent(state), ...selectOwnRecords(state)].filter(
+		record => record.state === "sent" && record.fetchedAt,
+	);
+
 const selectOwnSentFiles = createSelector([selectOwnSent], entries =>
 	indexById(entries.flatMap(entry => entry.files)),
 );

@@ -3,8 +3,8 @@ import { byTime } from "../../../contract/apply/order.js";
 import { isUnread } from "../../../contract/vocabulary.js";
 import { readingsThatCount } from "../../utils/rules/tachograph.js";
 import { stopAt } from "../../utils/rules/transportRules.js";
-import { entriesOfList } from "../slices/copyLists.js";
-import { assembleTransports } from "../slices/copyTransports.js";
+import { entriesOfList } from "../../sync/storage/copyLists.js";
+import { assembleTransports } from "../../sync/storage/transportRows.js";
 import { selectVehicleId } from "../slices/sessionSlice.js";
 import { createApplier, selectOwnRecordsFor } from "./outboxSelectors.js";
 
@@ -70,7 +70,7 @@ export const selectCoupledUnits = createSelector(
 );
 
 export const selectTachoSnapshots = createSelector(
-	[selectCopied("tachoSnapshots", "at"), selectVehicleId],
+	[selectCopied("tachoSnapshots", "at"), selectVehicleId, (_, now) => now],
 	readingsThatCount,
 );
 

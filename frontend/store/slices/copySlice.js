@@ -1,22 +1,18 @@
+import { mapValues } from "es-toolkit";
 import { indexById } from "../../../contract/indexById.js";
-import { isWholePage, mergeIntoPages } from "../../sync/storage/pages.js";
-import { HISTORY_DAYS, isOlderThan, unlessIdleFor } from "./ageing.js";
-import { PAGED_LISTS, sweepList } from "./copyLists.js";
-import { changeTransports, mergeTransports } from "./copyTransports.js";
+import { mergeIntoPages } from "../../sync/storage/pages.js";
+import { changeTransports, putTransports } from "../../sync/storage/transportRows.js";
+import { isOlderThan, KEPT_DAYS, unlessIdleFor } from "../../utils/rules/ageing.js";
+import { PAGED_LISTS, sweepList } from "../../sync/storage/copyLists.js";
 import { createPlainSlice } from "./plainSlice.js";
 
-const NOTICE_DAYS = 30;
-const UNFINISHED_DAYS = 60;
-
 const sweepTransport = (head, now) => {
-	if (head.finishedAt === null) return unlessIdleFor(UNFINISHED_DAYS, head, now);
-	return isOlderThan(HISTORY_DAYS, head.finishedAt, now) ? undefined : head;
+	if (head.finishedAt === null)
+		return unlessIdleFor(KEPT_DAYS.unfinishedTransports, head, now);
+	return isOlderThan(KEPT_DAYS.finishedTransports, head.finishedAt, now)
+		? undefined
+		: head;
 };
-
-const forEachList = valueOf =>
-	Object.fromEntries(
-		Object.entries(PAGED_LISTS).map(([list, rules]) => [list, valueOf(list, rules)]),
-	);
 
 /**
  * The phone's copy of what the service holds for one driver. `notices` tell the driver
@@ -31,15 +27,7 @@ const initialState = {
 	routes: [],
 	transports: [],
 	notices: [],
-	...forEachList(() => []),
-};
-
-export const COPY_TABLES = {
-	stops: row => Array.isArray(row.tasks),
-	routes: route => typeof route.routePolyline === "string",
-	transports: head => Boolean(head.fields) && Array.isArray(head.rowIds),
-	notices: notice => Array.isArray(notice.lines),
-	...forEachList(() => isWholePage),
+	...mapValues(PAGED_LISTS, () => []),
 };
 
 export const isHeld = notice => Boolean(notice.heldFor);
@@ -87,11 +75,25 @@ const slice = createPlainSlice({
 		clockErrorLearnt: (_, clockErrorMs) => ({ clockErrorMs }),
 
 		changesReceived: (copy, { lists, notices = [], resolvedIds = [], now }) => ({
-			...mergeTransports(copy, lists.transports ?? [], now),
-			...forEachList((list, { keyOf }) =>
+			...putTransports(copy, lists.transports ?? [], now),
+			...mapValues(PAGED_LISTS, ({ keyOf }, list) =>
 				mergeIntoPages(copy[list], lists[list] ?? [], keyOf),
 			),
 			notices: withNotices(copy.notices, notices, resolvedIds),
+		}),
+
+		leftOutResent: (copy, ids) => ({
+			transports: copy.transports.map(head =>
+				ids.includes(head.id)
+					? {
+							...head,
+							fields: {
+								...head.fields,
+								leftOut: mapValues(head.fields.leftOut ?? {}, () => true),
+							},
+						}
+					: head,
+			),
 		}),
 
 		warningsRaised: (_, raisedWarnings) => ({ raisedWarnings }),
@@ -100,14 +102,14 @@ const slice = createPlainSlice({
 			notices: notices.filter(notice => notice.id !== id),
 		}),
 
-		/** A transport with work that dispatch does not have yet stays, whatever its age. */
+		/** A transport that is in use stays, whatever its age. */
 		copySwept: (copy, { now, keptTransportIds }) => ({
 			...changeTransports(copy, head =>
 				keptTransportIds.has(head.id) ? head : sweepTransport(head, now),
 			),
-			...forEachList((list, rules) => sweepList(copy[list], rules, now)),
+			...mapValues(PAGED_LISTS, (rules, list) => sweepList(copy[list], rules, now)),
 			notices: copy.notices.flatMap(
-				notice => unlessIdleFor(NOTICE_DAYS, notice, now) ?? [],
+				notice => unlessIdleFor(KEPT_DAYS.notices, notice, now) ?? [],
 			),
 		}),
 	},
@@ -121,6 +123,7 @@ export const {
 	cursorMoved,
 	clockErrorLearnt,
 	changesReceived,
+	leftOutResent,
 	warningsRaised,
 	noticeDismissed,
 	copySwept,

@@ -15,14 +15,6 @@ import { fileIdsIn, isDecision } from "../../../contract/vocabulary.js";
  * `keptWords` is what a record was called when its driver's plans left the phone.
  */
 
-export const isWholeRecord = record =>
-	typeof record.kind === "string" &&
-	typeof record.owner === "string" &&
-	Number.isInteger(record.seq) &&
-	Boolean(record.payload) &&
-	Array.isArray(record.files) &&
-	record.files.every(file => typeof file?.name === "string");
-
 export const onTheWire = ({ id, kind, at, payload }) => ({ id, kind, at, payload });
 
 export const namesIn = holders =>

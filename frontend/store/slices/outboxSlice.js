@@ -3,17 +3,14 @@ import { LIMITS } from "../../../contract/limits.js";
 import {
 	addPositions,
 	countPositions,
-	isWholeRow,
 	markSent,
 	markUnsent,
 	positionsIn,
 	thinOldest,
 	unsentRows,
 } from "../../sync/storage/positionRows.js";
-import { isWholeRecord, markRedone, syncStateOfPart } from "./outboxRecords.js";
+import { markRedone, syncStateOfPart } from "./outboxRecords.js";
 import { createPlainSlice } from "./plainSlice.js";
-
-export const OUTBOX_TABLES = { items: isWholeRecord, positions: isWholeRow };
 
 const initialState = {
 	items: [],
@@ -126,8 +123,8 @@ const slice = createPlainSlice({
 		},
 
 		/** A record or a row of positions leaves once it is sent whole, and kept elsewhere. */
-		recordsFetched: (outbox, { items, leaving, at }) => {
-			const [fetched, left] = [indexById(items), indexById(leaving)];
+		recordsFetched: (outbox, { records, leaving, at }) => {
+			const [fetched, left] = [indexById(records), indexById(leaving)];
 			const marked = record =>
 				fetched.has(record.id) && !record.fetchedAt
 					? { ...record, fetchedAt: at }
@@ -138,12 +135,12 @@ const slice = createPlainSlice({
 			};
 		},
 
-		/** What was sent of `items` waits again, and before all else, so do the kept `entries`. */
-		sentReopened: (outbox, { owner, items, entries }) => {
-			const [chosen, held] = [indexById(items), indexById(outbox.items)];
-			const back = entries.filter(entry => entry.payload && !held.has(entry.id));
+		/** What was sent of `records` waits again, and before all else, so does what was `kept`. */
+		sentReopened: (outbox, { owner, records, kept }) => {
+			const [chosen, held] = [indexById(records), indexById(outbox.items)];
+			const back = kept.filter(({ id, payload }) => payload && !held.has(id));
 			const firstSeq = (outbox.items[0]?.seq ?? 1) - back.length;
-			const bundles = entries.filter(entry => entry.text);
+			const bundles = kept.filter(({ text }) => text);
 			const rows = outbox.positions.map(row =>
 				row.owner === owner ? markUnsent(row) : row,
 			);

@@ -1,24 +1,14 @@
 import { indexById } from "../../../contract/indexById.js";
-import {
-	changeEntries,
-	entriesIn,
-	isWholePage,
-	mergeIntoPages,
-} from "../../sync/storage/pages.js";
+import { changeEntries, entriesIn, mergeIntoPages } from "../../sync/storage/pages.js";
 import { createPlainSlice } from "./plainSlice.js";
 
 /*
- * What dispatch has confirmed, kept for a while in case it loses it. An entry is an outbox
- * item, or some positions as `{id, owner, text}`. Either has `files`, and `fetchedAt` by
- * the service's clock. `histories` says which history of the service each owner last saw.
+ * What dispatch has confirmed, kept for a while in case it loses it. Each is a record of the
+ * outbox, or some positions as `{id, owner, text}`, with `files`, and `fetchedAt` by the
+ * service's clock. `histories` says which history of the service each owner last saw.
  */
 
 const byId = entry => entry.id;
-
-export const SENT_TABLES = {
-	pages: isWholePage,
-	histories: row => typeof row.history === "string",
-};
 
 const slice = createPlainSlice({
 	name: "sent",

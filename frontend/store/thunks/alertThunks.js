@@ -22,9 +22,9 @@ const announceLimits =
 	() =>
 	async (dispatch, getState, { clock }) => {
 		const state = getState();
-		const snapshots = selectTachoSnapshots(state);
-		const latest = snapshots.at(-1);
 		const now = selectServiceTime(state, clock.now());
+		const snapshots = selectTachoSnapshots(state, now);
+		const latest = snapshots.at(-1);
 		if (!latest || !selectIsPaid(state) || isStale(latest, now)) return;
 		const reached = limitsReached(snapshots, now);
 		const announced = state.copy.raisedWarnings;

@@ -1,11 +1,12 @@
 import { millisecondsInDay } from "date-fns/constants";
+import { leftOversOf } from "../../../contract/rules/goods.js";
 import { isFinished } from "../../../contract/vocabulary.js";
+import { KEPT_DAYS } from "../../utils/rules/ageing.js";
 import { isDownload } from "../../utils/rules/downloadRules.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
-import { HISTORY_DAYS } from "../slices/ageing.js";
 import { copySwept, cursorMoved } from "../slices/copySlice.js";
 import { namesIn } from "../slices/outboxRecords.js";
-import { sentEntriesOf } from "../slices/sentSlice.js";
+import { sentEntriesOf, sentKept } from "../slices/sentSlice.js";
 import { dropAbandonedDrafts, settleDrafts } from "./draftThunks.js";
 import { dropStrayDownloads } from "./fileThunks.js";
 import { dropSent } from "./sentThunks.js";
@@ -17,21 +18,24 @@ const isPlannedAfter = (transport, time) =>
 const transportIdsInUse = (state, now) =>
 	new Set([
 		...state.outbox.items
-			.filter(item => !item.redone)
-			.map(item => item.payload.transportId),
+			.filter(record => !record.redone)
+			.map(record => record.payload.transportId),
 		...state.drafts.drafts.map(draft => draft.route?.params?.transportId),
 		...selectCopiedTransports(state)
-			.filter(transport => isPlannedAfter(transport, now))
+			.filter(
+				transport =>
+					isPlannedAfter(transport, now) || leftOversOf(transport, now).length > 0,
+			)
 			.map(({ id }) => id),
 	]);
 
 /** Drops what is old by `now`, the service's time. Nothing unsent ever goes, whatever its age. */
-export const pruneHistory = now => async (dispatch, getState) => {
+export const dropOld = now => async (dispatch, getState) => {
 	dispatch(dropAbandonedDrafts(now));
 	dispatch(copySwept({ now, keptTransportIds: transportIdsInUse(getState(), now) }));
 	await Promise.allSettled([
 		dispatch(dropStrayDownloads()),
-		dispatch(dropSent(now - HISTORY_DAYS * millisecondsInDay)),
+		dispatch(dropSent(now - KEPT_DAYS.sentWork * millisecondsInDay)),
 	]);
 };
 
@@ -54,9 +58,9 @@ export const mendCopy =
  */
 export const tidyAfterLaunch =
 	() =>
-	async (dispatch, getState, { files }) => {
+	async (dispatch, getState, { files, commit }) => {
 		await dispatch(settleDrafts());
-		const { outbox, drafts, phone } = getState();
+		const { outbox, drafts, phone, session } = getState();
 
 		// A row that can't be read today may name files, and may be readable tomorrow.
 		if (["outbox", "drafts", "sent"].some(name => phone.unreadableRows[name])) return;
@@ -66,5 +70,9 @@ export const tidyAfterLaunch =
 		const stray = (await files.list()).filter(
 			name => !named.has(name) && !isDownload(name),
 		);
-		await Promise.all(stray.map(files.remove));
+		if (session.companyCode || stray.length === 0)
+			return Promise.all(stray.map(files.remove));
+		// Files, though nobody has ever signed in: storage was lost. With no date, they never age.
+		dispatch(sentKept(stray.map(name => ({ id: name, files: [{ name }] }))));
+		return commit("sent");
 	};

@@ -1,10 +1,12 @@
+import { mapValues } from "es-toolkit";
+import { applyRecords, LIST_OF_KIND } from "../../../contract/applyRecords.js";
 import { indexById } from "../../../contract/indexById.js";
 import { isUnread } from "../../../contract/vocabulary.js";
 import { isExpired } from "../../utils/rules/directiveRules.js";
 import { lostUnitNotices } from "../../utils/words/couplingNotices.js";
 import { readTransportNews } from "../../utils/words/planNotices.js";
 import { selectCopiedTransports, selectCouplings } from "../selectors/viewSelectors.js";
-import { entriesOfList } from "../slices/copyLists.js";
+import { entriesOfList } from "../../sync/storage/copyLists.js";
 import { changesReceived } from "../slices/copySlice.js";
 import { accountChanged, selectAccount } from "../slices/sessionSlice.js";
 
@@ -22,23 +24,24 @@ const unreadableNotice = ({ list, id, error }) => ({
 	lines: [`Tell your dispatcher: ${list}${id ? ` "${id}"` : ""}: ${error}.`],
 });
 
-// Of a withdrawn transport only the id comes. The phone keeps the rest, to show what it was.
-const wholeTransports = (received, known) =>
-	received.flatMap(transport => {
-		if (transport.stops) return [transport];
-		return known.has(transport.id) ? [{ ...known.get(transport.id), ...transport }] : [];
-	});
-
-// The last readable version of a transport stays in use.
-const outdatedTransports = (unreadable, known) =>
-	unreadable
-		.filter(({ list, id }) => list === "transports" && known.has(id))
-		.map(({ id }) => ({ ...known.get(id), outdated: true }));
-
 const notYetIn = (copy, list, entries) => {
 	if (entries.length === 0) return entries;
 	const known = indexById(entriesOfList(copy[list], list));
 	return entries.filter(entry => !known.has(entry.id));
+};
+
+// Whether a list also holds what other drivers did.
+const IS_SHARED = { statuses: false, messages: false, refuels: true, couplings: true };
+
+/** The entries of a list that the page changes. What it leaves out of one is not forgotten. */
+const changedIn = (copy, list, sent, records) => {
+	if (sent.length + records.length === 0) return [];
+	const known = indexById(entriesOfList(copy[list], list));
+	const filled = sent.map(entry => ({ ...known.get(entry.id), ...entry }));
+	const entries = [...indexById([...known.values(), ...filled]).values()];
+	return applyRecords({ [list]: entries }, records)[list].filter(
+		entry => entry !== known.get(entry.id),
+	);
 };
 
 const updateAccount = (account, { driver, vehicles, uploadUrl }) =>
@@ -51,19 +54,18 @@ const updateAccount = (account, { driver, vehicles, uploadUrl }) =>
 				: account.vehicles,
 	});
 
-/** Takes one page of changes into the copy, and answers what in it is news to the driver. */
+/** Takes one page from `mergePage` into the copy, and answers what in it is news to the driver. */
 export const receiveChanges = (page, vehicleId) => (dispatch, getState) => {
 	const state = getState();
 	const known = indexById(selectCopiedTransports(state));
-	const transports = wholeTransports(page.transports, known);
+	const transports = page.transports.filter(({ stops }) => stops);
 	const account = selectAccount(state);
 	const now = page.serviceTime;
 	const directives = page.directives.filter(directive => !isExpired(directive, now));
 	const isOwn = ({ driverId = account.driver.id }) => driverId === account.driver.id;
 	const unread = page.messages.filter(isUnread);
-	const whole = indexById(transports);
 	const told = page.transports.map(one =>
-		readTransportNews(whole.get(one.id) ?? one, known.get(one.id), state.copy.notices),
+		readTransportNews(one, known.get(one.id), state.copy.notices),
 	);
 	const news = [
 		...told.flatMap(one => one.news),
@@ -77,23 +79,37 @@ export const receiveChanges = (page, vehicleId) => (dispatch, getState) => {
 		})),
 	];
 	const onVehicle = entry => ({ vehicleId, ...entry });
+	const sent = { ...page, couplings: page.couplings.map(onVehicle) };
+	const worked = mapValues(IS_SHARED, (isShared, list) =>
+		changedIn(
+			state.copy,
+			list,
+			sent[list],
+			page.records.filter(
+				record => LIST_OF_KIND[record.kind] === list && (isShared || isOwn(record)),
+			),
+		),
+	);
+	const couplings = worked.couplings.filter(one => one.vehicleId === vehicleId);
 
 	dispatch(updateAccount(account, page));
 	dispatch(
 		changesReceived({
 			lists: {
 				...page,
-				transports: [...outdatedTransports(page.unreadable, known), ...transports],
-				couplings: page.couplings.map(onVehicle),
+				...worked,
+				transports,
 				tachoSnapshots: page.tachoSnapshots.filter(isOwn).map(onVehicle),
 			},
 			notices: [
 				...told.flatMap(one => one.notices),
-				...lostUnitNotices(page.couplings, selectCouplings(state), account.vehicles),
+				...lostUnitNotices(couplings, selectCouplings(state), account.vehicles),
 				...page.unreadable.map(unreadableNotice),
 			],
 			resolvedIds: [
-				...transports.map(({ id }) => unreadableId("transports", id)),
+				...transports
+					.filter(({ outdated, withdrawnAt }) => !outdated || withdrawnAt)
+					.map(({ id }) => unreadableId("transports", id)),
 				...told.flatMap(one => one.resolvedIds),
 			],
 			now,

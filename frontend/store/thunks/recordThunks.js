@@ -6,6 +6,7 @@ import {
 } from "../selectors/outboxSelectors.js";
 import { outboxActions } from "../slices/outboxSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
+import { withOutcomes } from "./withOutcomes.js";
 
 const RECENT_FIX_MS = 2 * 60 * 1000;
 
@@ -28,7 +29,7 @@ export const saveRecords =
 			if (error) throw new Error(`Not saved: ${error.replaceAll("payload.", "")}.`);
 			return { ...value, files };
 		});
-		await writer.save(owner, records);
+		await writer.save(owner, records, saved => withOutcomes(getState(), saved));
 		connection.notify({ tryAtOnce: true });
 	};
 
@@ -49,7 +50,7 @@ export const retryFailed =
 		];
 		const which = ids
 			? { ids: [ids].flat(), syncStates: ["failed", "aside"] }
-			: { ids: all.map(unit => unit.id), syncStates: ["failed"] };
+			: { ids: all.map(({ id }) => id), syncStates: ["failed"] };
 		dispatch(outboxActions.failuresReopened(which));
 		connection.sendAll();
 		await Promise.allSettled([commit("outbox")]);

@@ -1,13 +1,15 @@
+import { min } from "d3-array";
 import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
 import { indexById } from "../../../contract/indexById.js";
 import { isSentRow, bundlesOf } from "../../sync/storage/positionRows.js";
-import { findLosses } from "../../utils/rules/lostWork.js";
 import {
+	selectConfirmed,
 	selectFileSyncState,
 	selectOwnRecords,
 	selectOwnSent,
 } from "../selectors/outboxSelectors.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
+import { leftOutResent } from "../slices/copySlice.js";
 import { syncStateOf, namesIn } from "../slices/outboxRecords.js";
 import { outboxActions } from "../slices/outboxSlice.js";
 import {
@@ -18,53 +20,100 @@ import {
 	sentKept,
 } from "../slices/sentSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
-import { keepWorkLeftOut } from "./copyOwnWork.js";
 
-// A correction may carry over files that wait in the item that brought them.
-const isDelivered = (state, item) =>
-	[item, ...item.files].every(part => part.state === "sent") &&
-	(item.payload.mediaIds ?? []).every(id => selectFileSyncState(state, id) === "sent");
+// A correction may carry over files that wait in the record that brought them.
+const isSentWhole = (state, record) =>
+	syncStateOf(record) === "sent" &&
+	(record.payload.mediaIds ?? []).every(id => selectFileSyncState(state, id) === "sent");
 
 /** What dispatch has acknowledged so far. A fetch that begins now will confirm it. */
 export const readAcknowledged = () => (_dispatch, getState) => {
 	const state = getState();
-	const sent = selectOwnRecords(state).filter(item => item.state === "sent");
+	const own = selectOwnRecords(state);
+	// What was refused and redone goes only once dispatch has what took its place.
+	const awaited = new Set(
+		own.flatMap(({ state, payload }) =>
+			state === "sent" ? [] : [payload.targetId, payload.replaces],
+		),
+	);
+	const mayLeave = record =>
+		isSentWhole(state, record) && (record.state === "sent" || !awaited.has(record.id));
 	return {
-		items: sent.filter(item => !item.fetchedAt),
-		delivered: sent.filter(item => isDelivered(state, item)),
+		records: own.filter(record => record.state === "sent" && !record.fetchedAt),
+		whole: own.filter(mayLeave),
 		rows: state.outbox.positions.filter(
 			row => isSentRow(row) && row.owner === selectOwner(state),
 		),
 	};
 };
 
-/** Once that fetch is on disk, what is delivered leaves the outbox, and is kept apart. */
+// By payload, which stays the same object while the record's state changes.
+const triedAgain = new WeakSet();
+
+/** Sends again, under the same ids, what was confirmed since a time, and all that no fetch has confirmed. */
+const resendSince =
+	since =>
+	async (dispatch, getState, { commit, connection }) => {
+		const state = getState();
+		const kept = selectOwnSent(state).filter(({ fetchedAt }) => fetchedAt >= since);
+		const records = selectOwnRecords(state).filter(
+			record => !record.fetchedAt || since < Infinity,
+		);
+		for (const { payload } of [...kept, ...records]) triedAgain.delete(payload);
+		dispatch(outboxActions.sentReopened({ owner: selectOwner(state), records, kept }));
+		await commit("outbox");
+		connection.notify({ tryAtOnce: true });
+		dispatch(sentDropped(kept));
+		await commit("sent");
+	};
+
+/**
+ * What a transport at dispatch lacks goes again, with all that followed it. It goes once
+ * until dispatch has shown it, since a service may always leave it out. Answers whether any did.
+ */
+const resendLeftOut = acknowledged => async (dispatch, getState) => {
+	const state = getState();
+	const lacking = selectCopiedTransports(state).filter(({ leftOut = {} }) =>
+		Object.values(leftOut).includes(false),
+	);
+	if (lacking.length === 0) return false;
+	const isLost = ({ id }) => lacking.some(({ leftOut }) => leftOut[id] === false);
+	const lost = [...selectConfirmed(state), ...acknowledged].filter(isLost);
+	if (lost.length > 0)
+		await dispatch(resendSince(min(lost, one => one.fetchedAt) ?? Infinity));
+	dispatch(leftOutResent(lacking.map(({ id }) => id)));
+	return lost.length > 0;
+};
+
+/** Once that fetch is on disk, what has arrived whole leaves the outbox, and is kept apart. */
 export const retire =
-	({ items, delivered, rows }, { vehicleId, signal, now }) =>
+	({ records, whole, rows }, { signal, now }) =>
 	async (dispatch, _getState, { commit }) => {
-		if (items.length + delivered.length + rows.length === 0) return;
-		dispatch(keepWorkLeftOut(items, vehicleId, now));
-		await commit("copy");
+		if (await dispatch(resendLeftOut(records))) return;
+		if (records.length + whole.length + rows.length === 0) return;
 		// Only while its record is in the outbox can a launch tell that a draft is spent.
 		await commit("drafts");
 		if (signal.aborted) return;
 
-		const trails = bundlesOf(rows);
-		const entries = [...delivered, ...trails];
-		dispatch(sentKept(entries.map(entry => ({ files: [], ...entry, fetchedAt: now }))));
+		const bundles = bundlesOf(rows);
+		dispatch(
+			sentKept(
+				[...whole, ...bundles].map(one => ({ files: [], ...one, fetchedAt: now })),
+			),
+		);
 		const [{ status }] = await Promise.allSettled([commit("sent")]);
 		// Their rows stay, and the next fetch may join them otherwise.
-		if (status === "rejected") dispatch(sentDropped(trails));
+		if (status === "rejected") dispatch(sentDropped(bundles));
 		if (signal.aborted) return;
-		const leaving = status === "fulfilled" ? [...delivered, ...rows] : [];
-		dispatch(outboxActions.recordsFetched({ items, leaving, at: now }));
+		const leaving = status === "fulfilled" ? [...whole, ...rows] : [];
+		dispatch(outboxActions.recordsFetched({ records, leaving, at: now }));
 	};
 
 /** Lets go of what was confirmed before a time, and of its files. Answers whether there was any. */
 export const dropSent =
 	before =>
 	async (dispatch, getState, { commit, files }) => {
-		const old = sentEntriesOf(getState()).filter(entry => entry.fetchedAt < before);
+		const old = sentEntriesOf(getState()).filter(({ fetchedAt }) => fetchedAt < before);
 		if (old.length === 0) return false;
 		dispatch(sentDropped(old));
 		await commit("sent");
@@ -77,32 +126,16 @@ export const dropSent =
 		return true;
 	};
 
-const lossesIn = (state, page) => {
-	const known = indexById(selectCopiedTransports(state));
-	return page.transports.flatMap(transport => {
-		const before = known.get(transport.id);
-		const isLost =
-			before && !before.withdrawnAt && transport.stops && findLosses(before, transport);
-		return isLost ? { transportId: transport.id, isLost } : [];
-	});
-};
-
-// By payload, which stays the same object while the item's state changes.
-const triedAgain = new WeakSet();
-
-/**
- * Work on a transport that dispatch had lost was refused, and the page may have it again.
- * Where the copy showed none of that work, only a service with a `history` is given a try, once.
- */
+/** Work on a transport that dispatch had lost was refused. It gets one more try when that comes again. */
 const retryRefusedWork =
-	(page, losses) =>
+	page =>
 	(dispatch, getState, { connection }) => {
-		const named = indexById(page.transports.filter(({ stops }) => stops && page.history));
-		const isWorthATry = ({ payload }) =>
-			losses.some(loss => loss.transportId === payload.transportId) ||
-			(named.has(payload.transportId) && !triedAgain.has(payload));
+		const named = indexById(page.transports.filter(({ stops }) => stops));
 		const refused = selectOwnRecords(getState()).filter(
-			item => syncStateOf(item) === "failed" && isWorthATry(item),
+			record =>
+				named.has(record.payload.transportId) &&
+				syncStateOf(record) === "failed" &&
+				!triedAgain.has(record.payload),
 		);
 		if (refused.length === 0) return;
 		for (const { payload } of refused) triedAgain.add(payload);
@@ -111,38 +144,19 @@ const retryRefusedWork =
 		connection.notify({ tryAtOnce: true });
 	};
 
-/**
- * Sends again, under the same ids, what a page shows that dispatch may have lost: because
- * the service says so, or because work has gone from a transport. Answers whether it did.
- */
+/** Answers whether the page names another history, in which case what may be lost goes again. */
 export const resendLost =
 	page =>
-	async (dispatch, getState, { commit, connection }) => {
-		const state = getState();
-		const owner = selectOwner(state);
-		const isNewHistory =
-			page.history !== undefined && page.history !== selectHistory(state, owner);
-		const losses = lossesIn(state, page);
-		dispatch(retryRefusedWork(page, losses));
-		if (!isNewHistory && losses.length === 0) return false;
-
-		const kept = selectOwnSent(state);
-		const since = Math.min(
-			(isNewHistory && Date.parse(page.resendSince) - CLOCK_TOLERANCE_MS) || Infinity,
-			...kept
-				.filter(entry => losses.some(({ isLost }) => isLost(entry)))
-				.map(entry => entry.fetchedAt),
+	async (dispatch, getState, { commit }) => {
+		const owner = selectOwner(getState());
+		const { history } = page;
+		dispatch(retryRefusedWork(page));
+		if (history === undefined || history === selectHistory(getState(), owner))
+			return false;
+		await dispatch(
+			resendSince(Date.parse(page.resendSince) - CLOCK_TOLERANCE_MS || Infinity),
 		);
-		const entries = kept.filter(entry => entry.fetchedAt >= since);
-		const isDoubtful = item =>
-			!item.fetchedAt || since < Infinity || losses.some(({ isLost }) => isLost(item));
-		const items = selectOwnRecords(getState()).filter(isDoubtful);
-		dispatch(outboxActions.sentReopened({ owner, entries, items }));
-
-		await commit("outbox");
-		connection.notify({ tryAtOnce: true });
-		dispatch(sentDropped(entries));
-		if (isNewHistory) dispatch(historySeen({ owner, history: page.history }));
+		dispatch(historySeen({ owner, history }));
 		await commit("sent");
 		return true;
 	};

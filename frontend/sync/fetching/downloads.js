@@ -3,16 +3,19 @@ import { LIMITS } from "../../../contract/limits.js";
 import { isUnread } from "../../../contract/vocabulary.js";
 import { selectServiceTime } from "../../store/selectors/clockSelectors.js";
 import { selectMessages } from "../../store/selectors/viewSelectors.js";
-import { HISTORY_DAYS, isOlderThan } from "../../store/slices/ageing.js";
+import { isOlderThan } from "../../utils/rules/ageing.js";
 import {
 	attachmentsOf,
 	downloadName,
 	isTheFile,
 } from "../../utils/rules/downloadRules.js";
 
+const FETCHED_AHEAD_DAYS = 7;
+
 const isWorthFetching = (message, now) =>
 	message.from === "dispatcher" &&
-	(isUnread(message) || !isOlderThan(HISTORY_DAYS, Date.parse(message.sentAt), now));
+	(isUnread(message) ||
+		!isOlderThan(FETCHED_AHEAD_DAYS, Date.parse(message.sentAt), now));
 
 /** Downloads files for one sign-in. */
 export const createDownloads = ({ store: { getState }, files, clock }, link) => {

@@ -1,9 +1,9 @@
-import { EMPTY_LISTS } from "../../../contract/apply/settleStop.js";
-import { indexById } from "../../../contract/indexById.js";
+import { uniqBy } from "es-toolkit";
+import { withCodedReason } from "./codedReasons.js";
 
 /*
- * How each slice that was stored in format 1 is read. A kill can come with only some rows
- * rewritten, so each function must also leave alone what it has already changed.
+ * A step never changes, so it calls none of the app's rules. A kill can come with only some
+ * rows rewritten, so each step must also leave alone what it or a later one has changed.
  */
 
 // What was done stays done, though a new driver would now have to try a closed stop again.
@@ -14,7 +14,7 @@ const takenOver = (entries, { status, driverId }) =>
 			: entry,
 	);
 
-const withHistories = (rows, heads) => {
+const withLists = (rows, heads) => {
 	const transports = new Map(heads.map(({ id, fields }) => [id, fields]));
 	return rows.map(({ stop, tasks, ...row }) => {
 		const transport = transports.get(row.transportId) ?? {};
@@ -22,7 +22,7 @@ const withHistories = (rows, heads) => {
 			...row,
 			...(stop && {
 				stop: {
-					...EMPTY_LISTS,
+					...{ reopenings: [], takeBacks: [], damages: [], extras: [] },
 					driverId: transport.driverId,
 					...stop,
 					visits: takenOver(stop.visits, transport),
@@ -41,14 +41,32 @@ const withHistories = (rows, heads) => {
 const keptApart = notice =>
 	notice.seen ? notice : { ...notice, id: notice.id.replace(/^plan /, "earlier plan ") };
 
-const copy = ({ cursor, ...rest }) => ({
+const copyOfFormat2 = ({ cursor, ...rest }) => ({
 	...rest,
-	stops: withHistories(rest.stops, rest.transports),
-	notices: [...indexById(rest.notices.map(keptApart)).values()],
+	stops: withLists(rest.stops, rest.transports),
+	notices: uniqBy(rest.notices.map(keptApart), ({ id }) => id),
 	cursor:
 		cursor?.since === undefined
 			? (cursor ?? null)
 			: { byVehicle: { [cursor.vehicleId ?? ""]: cursor.since }, isAtEnd: true },
 });
 
-export const FROM_FORMAT_1 = { copy };
+const withGoodsLeft = row =>
+	row.stop && !row.stop.goodsLeft
+		? { ...row, stop: { ...row.stop, goodsLeft: [] } }
+		: row;
+
+// What each format after the first changes, by slice. Add one whenever a row changes shape.
+const STEPS = [
+	{ copy: copyOfFormat2 },
+	{
+		copy: copy => ({ ...copy, stops: copy.stops.map(withGoodsLeft) }),
+		drafts: slice => ({ ...slice, drafts: slice.drafts.map(withCodedReason) }),
+	},
+];
+
+/** Stored in each slice's `_persist` row. */
+export const FORMAT_VERSION = STEPS.length + 1;
+
+export const migrated = (name, stored, version) =>
+	STEPS.slice(version - 1).reduce((slice, step) => step[name]?.(slice) ?? slice, stored);

@@ -7,9 +7,9 @@ import {
 	selectTransport,
 	selectTransports,
 } from "../../store/selectors/viewSelectors.js";
-import { HISTORY_DAYS } from "../../store/slices/ageing.js";
 import { acceptTransport } from "../../store/thunks/transportThunks.js";
 import { arriveAtStop, undoStep } from "../../store/thunks/visitThunks.js";
+import { KEPT_DAYS } from "../../utils/rules/ageing.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import {
 	DAY,
@@ -197,9 +197,12 @@ const finishWithPhoto = async fault => {
 	return { ...world, heldAfter, everything: { transports: ["T1"], files: [photo.name] } };
 };
 
-test(`a delivered transport and its files go after ${HISTORY_DAYS} days, and not before`, async () => {
+test(`a delivered transport and its files go after ${KEPT_DAYS.finishedTransports} days, and not before`, async () => {
 	const { phone, heldAfter, everything } = await finishWithPhoto();
-	assert.deepEqual(await heldAfter(HISTORY_DAYS * DAY - 2 * MINUTE), everything);
+	assert.deepEqual(
+		await heldAfter(KEPT_DAYS.finishedTransports * DAY - 2 * MINUTE),
+		everything,
+	);
 	assert.deepEqual(await heldAfter(3 * MINUTE), { transports: [], files: [] });
 	assert.doesNotMatch(JSON.stringify(await phone.storedRows()), /T1/);
 });

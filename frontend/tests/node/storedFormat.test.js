@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { isOpen } from "../../../contract/rules/results.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { FORMAT_VERSION } from "../../runtime/createStore.js";
+import { FORMAT_VERSION } from "../../sync/storage/migrations.js";
 import { selectUnsavedWork } from "../../store/selectors/draftSelectors.js";
 import { selectSetAsideCount } from "../../store/selectors/outboxSelectors.js";
 import {

@@ -14,6 +14,7 @@ const NAMED_TASKS = 3;
 const TASK_FIELDS = ["required", ...Object.keys(askedFields)];
 
 const TRANSPORT_CHANGES = [
+	[["reference"], ({ reference }) => `The reference is now: ${reference || "none"}`],
 	[["cargo"], ({ cargo }) => `The cargo is now: ${cargo || "not given"}`],
 	[["notes"], ({ notes }) => `The notes are now: ${notes || "none"}`],
 	[["routePolyline"], () => "The route has changed."],
@@ -47,7 +48,7 @@ const fieldsOf = rules => rules.flatMap(([fields]) => fields);
 
 /** As much of a transport as `describePlanChanges` compares. */
 export const outlineOf = transport => ({
-	...pick(transport, ["reference", "withdrawnAt", ...fieldsOf(TRANSPORT_CHANGES)]),
+	...pick(transport, ["withdrawnAt", ...fieldsOf(TRANSPORT_CHANGES)]),
 	stops: transport.stops.map(stop => ({
 		...pick(stop, fieldsOf(STOP_CHANGES)),
 		tasks: stop.tasks.map(task => pick(task, TASK_FIELDS)),
@@ -55,7 +56,7 @@ export const outlineOf = transport => ({
 });
 
 const differ = (before, after, fields) =>
-	fields.some(field => before[field] !== after[field]);
+	fields.some(field => !isEqual(before[field], after[field]));
 
 const changesBy = (rules, before, after) =>
 	rules
@@ -104,8 +105,11 @@ const taskChanges = (before, after) => {
 /** What the dispatcher changed between two versions of a transport, a line each. */
 export const describePlanChanges = (before, after) => {
 	if (after.withdrawnAt) {
-		return before.withdrawnAt
-			? []
+		if (before.withdrawnAt) return [];
+		return after.isLost
+			? [
+					"Dispatch no longer has this offer. If you expect it, ask your dispatcher to send it again.",
+				]
 			: ["It is no longer yours. All that you recorded still goes to dispatch."];
 	}
 	const { old, added, removed, kept, keptInOldOrder } = compare(
@@ -120,7 +124,6 @@ export const describePlanChanges = (before, after) => {
 		].map(change => `${stopTitle(stop)}: ${change}`);
 
 	return [
-		...(before.withdrawnAt ? ["It is yours again."] : []),
 		...added.map(stop => `Stop added: ${stopTitle(stop)}`),
 		...removed.map(stop => `Stop removed: ${stopTitle(stop)}`),
 		...(isEqual(idsOf(kept), idsOf(keptInOldOrder))

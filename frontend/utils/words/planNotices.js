@@ -1,23 +1,19 @@
+import { difference, union } from "es-toolkit";
 import { cameLate, isAnothers } from "../../../contract/apply/makers.js";
+import { isOfferedAgain } from "../../../contract/apply/mergeTransport.js";
 import { indexById } from "../../../contract/indexById.js";
 import { isFinished } from "../../../contract/vocabulary.js";
 import { stopTitle, transportTitle } from "../../../contract/words/results.js";
 import { isOffer, isOurs } from "../rules/transportRules.js";
 import { describePlanChanges, outlineOf } from "./planChanges.js";
 
-/*
- * A plan's notice keeps the plan that the driver last saw, as `seen`, so that it tells the
- * difference from that however many changes come. With no `lines`, it is not shown.
- */
-
 const planNoticeId = ({ id }) => `plan ${id}`;
 
-const planNotice = (seen, transport) => ({
+const planNotice = (transport, lines) => ({
 	id: planNoticeId(transport),
 	transportId: transport.id,
 	title: `${transportTitle(transport)} ${transport.withdrawnAt ? "was withdrawn" : "has changed"}`,
-	lines: describePlanChanges(seen, transport),
-	seen,
+	lines,
 });
 
 const lateWorkAt = stop =>
@@ -48,49 +44,58 @@ const lateWorkNotice = (transport, before) => {
 };
 
 // A phone with no signal can miss the withdrawal between two offers.
-const isNewOffer = (received, before) =>
-	isOffer(received) &&
-	(!before ||
-		!isOurs(before) ||
-		(!isOffer(before) && received.revision > before.revision));
+const isNewOffer = (transport, before) =>
+	isOffer(transport) && (!before || !isOurs(before) || isOfferedAgain(before, transport));
+
+/** A driver who knew that it was not theirs needs only the alert of a new offer. */
+const standingLine = (transport, known, isNew) => {
+	if (isNew)
+		return known.status && isOurs(known) && "Dispatch has offered it to you anew.";
+	return known.withdrawnAt && !transport.withdrawnAt && "It is yours again.";
+};
 
 /**
- * What a transport from dispatch tells the driver: `{news, notices, resolvedIds}`. `before`
- * is the phone's copy of it, if any; of a withdrawn one that it has no copy of, only the id comes.
+ * What a transport from dispatch tells the driver: `{news, notices, resolvedIds}`. It is held
+ * against what they were last shown: `before`, the phone's copy, or else a held notice's `seen`.
  */
 export const readTransportNews = (received, before, openNotices) => {
 	const id = planNoticeId(received);
-	const seen = openNotices.find(notice => notice.id === id)?.seen;
-	const known = before ?? seen;
-	if (isNewOffer(received, before))
-		return {
-			news: [{ kind: "transport", transport: received }],
-			notices: [],
-			resolvedIds: [id],
-		};
-	if (!known) return { news: [], notices: [], resolvedIds: [] };
+	const open = openNotices.find(notice => notice.id === id);
+	const known = before ?? open?.seen;
+	const isNew = isNewOffer(received, before);
+	const offers = isNew ? [{ kind: "transport", transport: received }] : [];
+	if (!known) return { news: offers, notices: [], resolvedIds: isNew ? [id] : [] };
 
 	const transport = received.stops ? received : { ...known, ...received };
-	const changes = describePlanChanges(known, transport);
-	const notice =
-		(changes.length > 0 || !before) && planNotice(seen ?? outlineOf(before), transport);
+	const changes = [
+		standingLine(transport, known, isNew) || [],
+		describePlanChanges(known, transport),
+	].flat();
 	const late = before && lateWorkNotice(transport, before);
 	const lines = [...changes, ...(late?.lines ?? [])];
+	const isRewritten = changes.length > 0 || isNew || !before;
+	// The way back to the old plan is told in just the lines that no longer hold.
+	const stillTrue = () =>
+		Boolean(transport.withdrawnAt) !== Boolean(known.withdrawnAt)
+			? []
+			: difference(open?.lines ?? [], describePlanChanges(transport, known));
+	const notice = isRewritten && planNotice(transport, union(stillTrue(), changes));
 	return {
-		news: lines.length > 0 ? [{ kind: "change", transport, lines }] : [],
+		news: isNew || lines.length === 0 ? offers : [{ kind: "change", transport, lines }],
 		notices: [notice, late].filter(one => one?.lines?.length > 0),
 		resolvedIds: notice ? [id] : [],
 	};
 };
 
-/** The notices to keep for a driver whose copy goes, so that they hear of what changes meanwhile. */
-export const noticesToHold = (transports, notices) => [
-	...notices,
-	...transports
-		.filter(
-			transport =>
-				!isFinished(transport) &&
-				!notices.some(({ id }) => id === planNoticeId(transport)),
-		)
-		.map(transport => planNotice(outlineOf(transport), transport)),
-];
+/**
+ * The notices to keep for a driver whose copy goes. Each open transport has one, with its
+ * plan as `seen`, so that they hear of what changes meanwhile. With no `lines`, it is not shown.
+ */
+export const noticesToHold = (transports, notices) => {
+	const byId = indexById(notices);
+	for (const transport of transports.filter(one => !isFinished(one))) {
+		const notice = byId.get(planNoticeId(transport)) ?? planNotice(transport, []);
+		byId.set(notice.id, { ...notice, seen: outlineOf(transport) });
+	}
+	return [...byId.values()];
+};

@@ -1,12 +1,13 @@
 import { group } from "d3-array";
 import isEqual from "fast-deep-equal";
+import { hasSameEntries } from "../../utils/hasSameEntries.js";
+import { keepingDone } from "../../../contract/apply/adoptTransport.js";
 import { settleStop } from "../../../contract/apply/settleStop.js";
 import { settleTransport } from "../../../contract/apply/settleTransport.js";
 import { indexById } from "../../../contract/indexById.js";
 import { mapInSteps } from "../../../contract/steps.js";
 import { isFinished } from "../../../contract/vocabulary.js";
-import { hasSameEntries } from "../../utils/hasSameEntries.js";
-import { isOlderThan } from "./ageing.js";
+import { isOlderThan } from "../../utils/rules/ageing.js";
 
 /*
  * A transport is stored as a head, `{id, fields, rowIds, finishedAt, idleSince?}`, a route,
@@ -40,27 +41,10 @@ const splitStop = (transportId, stop) => {
 	return rowsByStop.get(stop);
 };
 
-/** Steps that put the copy's own stops in place of equal ones, so that what follows can skip them. */
-export function* withKnownStops(received, copied) {
-	const known = indexById(copied);
-	const transports = [];
-	for (const transport of received) {
-		const before = indexById(known.get(transport.id)?.stops ?? []);
-		const reuse = stop =>
-			isEqual(stop, before.get(stop.id)) ? before.get(stop.id) : stop;
-		transports.push(
-			transport.stops
-				? { ...transport, stops: yield* mapInSteps(transport.stops, reuse) }
-				: transport,
-		);
-	}
-	return transports;
-}
-
 const putIfChanged = (rowsById, row) =>
 	!isEqual(row, rowsById.get(row.id)) && Boolean(rowsById.set(row.id, row));
 
-export const mergeTransports = (copy, transports, now) => {
+export const putTransports = (copy, transports, now) => {
 	if (transports.length === 0) return {};
 	const heads = indexById(copy.transports);
 	const routes = indexById(copy.routes);
@@ -103,7 +87,10 @@ export const changeTransports = (copy, change) => {
 const joinStop = rows => {
 	const known = stopByFirstRow.get(rows[0]);
 	if (known && hasSameEntries(rowsByStop.get(known), rows)) return known;
-	const stop = settleStop({ ...rows[0].stop, tasks: rows.flatMap(row => row.tasks) });
+	const stop = keepingDone(settleStop, {
+		...rows[0].stop,
+		tasks: rows.flatMap(row => row.tasks),
+	});
 	remember(stop, rows);
 	return stop;
 };
@@ -130,7 +117,9 @@ export const assembleTransports = (heads, routes, stopRows) => {
 	const rowsById = indexById(stopRows);
 	const assemble = (fields, route, rows) => {
 		const stops = byStop(rows).map(joinStop);
-		return stops.length > 0 ? [settleTransport({ ...route, ...fields, stops })] : [];
+		return stops.length > 0
+			? [keepingDone(settleTransport, { ...route, ...fields, stops })]
+			: [];
 	};
 	return heads.flatMap(({ id, fields, rowIds }) => {
 		const route = routesById.get(id) ?? NO_ROUTE;
