@@ -17,7 +17,7 @@ const noticesOn = phone =>
 		.copy.notices.filter(({ heldFor, lines }) => !heldFor && lines.length > 0)
 		.map(({ title, lines }) => [title, ...lines]);
 
-test("a notice tells the difference from what the driver last saw, across a restart", async () => {
+test("a notice tells each change, also a change back, and nothing that no longer holds", async () => {
 	const { phone, dispatcher, pass } = await startShift({ plan: at("X") });
 	const change = async plan => {
 		dispatcher.putTransport(plan);
@@ -30,7 +30,10 @@ test("a notice tells the difference from what the driver last saw, across a rest
 		"Z: new address, Z",
 		"The cargo is now: Sand",
 	]);
-	assert.deepEqual(await change(at("X")), []);
+	assert.deepEqual(await change(at("X")), [
+		"X: new address, X",
+		"The cargo is now: Pallets",
+	]);
 	await change(at("Y"));
 	phone.dispatch(noticeDismissed("plan T1"));
 	assert.deepEqual(await change(at("X")), ["X: new address, X"]);
