@@ -5,6 +5,7 @@ import { Composer } from "../components/day/Composer.js";
 import { MessageBubble } from "../components/day/MessageBubble.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { Frame, List, Scroll } from "../components/Screen.js";
+import { SPACE } from "../context/theme.js";
 import { useReading, useThread } from "../hooks/useMessages.js";
 
 const renderMessage = ({ item }) => <MessageBubble message={item} />;
@@ -24,6 +25,14 @@ export const MessagesScreen = () => {
 	);
 	const unseenIds = useReading(useIsFocused() ? idsInView : []);
 
+	// A message that has just come is about to count as seen, and needs no button.
+	const count = newestFirst.length;
+	const [settledCount, setSettledCount] = useState();
+	useEffect(() => {
+		const timer = setTimeout(setSettledCount, 2 * IN_VIEW.minimumViewTime, count);
+		return () => clearTimeout(timer);
+	}, [count]);
+
 	const lastOwnId = newestFirst.find(({ from }) => from === "driver")?.id;
 	useEffect(() => {
 		list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -32,13 +41,14 @@ export const MessagesScreen = () => {
 	const showUnseen = () =>
 		list.current.scrollToIndex({
 			index: newestFirst.findIndex(({ id }) => id === unseenIds.at(-1)),
+			viewOffset: SPACE.lg,
 		});
 
 	return (
 		<Frame
 			footer={
 				<>
-					{unseenIds.length > 0 && (
+					{unseenIds.length > 0 && settledCount === count && (
 						<Button
 							tone="blue"
 							icon="mail-unread-outline"
@@ -50,7 +60,7 @@ export const MessagesScreen = () => {
 				</>
 			}
 		>
-			{newestFirst.length > 0 ? (
+			{count > 0 ? (
 				<List
 					ref={list}
 					inverted

@@ -1,3 +1,4 @@
+import { fireEvent } from "@testing-library/react-native";
 import { phone } from "../doubles/phone.js";
 import { DEPOT, driverWithPhone, eventually } from "./support/driver.js";
 import { transportWith } from "./support/transports.js";
@@ -56,6 +57,53 @@ test("messages carry text, files and positions both ways", async () => {
 	expect(Buffer.from(sent).toString()).toBe("12,50");
 	await driver.back();
 	await driver.seesNo(/unread/);
+});
+
+test("a message counts as read only once it has been on screen", async () => {
+	const ROW = 100;
+	const layOut = (target, y, height) =>
+		fireEvent(target, "layout", {
+			nativeEvent: { layout: { x: 0, y, width: 390, height } },
+		});
+	// The thread is upside down, and two rows high.
+	const scrollBack = (rows, ...newestFirst) => {
+		const thread = driver.view
+			.UNSAFE_getByProps({ inverted: true })
+			.findByType("RCTScrollView");
+		layOut(thread, 0, 2 * ROW);
+		newestFirst.forEach((text, row) =>
+			layOut(driver.view.getByText(text), row * ROW, ROW),
+		);
+		fireEvent.scroll(thread, {
+			nativeEvent: {
+				contentOffset: { x: 0, y: rows * ROW },
+				contentSize: { width: 390, height: newestFirst.length * ROW },
+				layoutMeasurement: { width: 390, height: 2 * ROW },
+			},
+		});
+	};
+	const unreadAre = texts =>
+		eventually(async () => {
+			const { messages } = await driver.dispatcher.getDriver("paid");
+			expect(messages.filter(({ readAt }) => !readAt).map(({ text }) => text)).toEqual(
+				texts,
+			);
+		});
+	for (const text of ["First", "Second", "Third"])
+		await driver.dispatcher.sendMessage("paid", { text });
+	await driver.start();
+	await driver.tap("Messages, 3 unread");
+	await driver.sees("Third");
+	scrollBack(0, "Third", "Second", "First");
+	await unreadAre(["First"]);
+	scrollBack(1, "Third", "Second", "First");
+	await unreadAre([]);
+
+	await driver.dispatcher.sendMessage("paid", { text: "Load cancelled" });
+	await driver.sees("Show 1 unread");
+	await unreadAre(["Load cancelled"]);
+	scrollBack(0, "Load cancelled", "Third", "Second", "First");
+	await unreadAre([]);
 });
 
 test("an old fix is not sent as the position, and the composer shows the error of what was tried last", async () => {

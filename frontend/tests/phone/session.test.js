@@ -194,3 +194,23 @@ test("Home names no transport until dispatch has answered, and tells of a wrong 
 		fastClock.mockRestore();
 	}
 });
+
+test("speed camera warnings stay with the driver who switched them on", async () => {
+	const areOnFor = async username => {
+		await driver.signIn(username);
+		await driver.tap("Settings");
+		const { props } = await eventually(() =>
+			driver.view.getByRole("switch", { name: /Speed camera/ }),
+		);
+		await driver.back();
+		return props.accessibilityState?.checked ?? props["aria-checked"];
+	};
+	await driver.start("paid");
+	await driver.tap("Settings");
+	await driver.tap(/Speed camera/, "switch");
+	await driver.back();
+	await driver.signOut();
+	expect(await areOnFor("paid")).toBe(true);
+	await driver.signOut();
+	expect(await areOnFor("basic")).toBe(false);
+});
