@@ -4,7 +4,7 @@ import {
 	isDownload,
 } from "../../utils/rules/downloadRules.js";
 import { selectOwnFile } from "../selectors/outboxSelectors.js";
-import { entriesOfList } from "../slices/copyLists.js";
+import { entriesOfList } from "../../sync/storage/copyLists.js";
 
 const attachmentsInCopy = ({ copy }) =>
 	entriesOfList(copy.messages, "messages").flatMap(attachmentsOf);
