@@ -9,7 +9,7 @@ import {
 import { plainText } from "./plainText.js";
 import { codesInside } from "./wrappers.js";
 
-export const SYMBOLOGY_PREFIX = /^\][A-Za-z]\d/;
+const SYMBOLOGY_PREFIX = /^\][A-Za-z]\d/;
 const MARKED_AS_GS1 = /^\](?:C1|d2|Q3|e0|J1)|\x1d/;
 // Codabar's start and stop letters, which some readers report and some do not.
 const CODABAR_ENDS = /^[A-D]([\d$:/.+-]+)[A-D]$/;

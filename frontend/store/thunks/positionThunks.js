@@ -33,11 +33,11 @@ const keepFix = fix => dispatch => {
 	dispatch(seenAt(fix));
 };
 
-/** Takes fixes as the phone delivers them, and keeps those that are due as pings. */
+/** Takes fixes as the phone reports them, and keeps those that are due as pings. */
 export const logFixes =
-	delivered =>
+	reported =>
 	async (dispatch, getState, { writer, connection, newId, clock, commit }) => {
-		const fixes = delivered.flatMap(fix => believe(fix, clock.now()) ?? []);
+		const fixes = reported.flatMap(fix => believe(fix, clock.now()) ?? []);
 		const state = getState();
 		if (fixes.length === 0 || !selectShouldTrack(state)) return;
 
