@@ -1,5 +1,3 @@
-// The dispatcher page loads this with no bundler, so it can use no package.
-
 const MARKUP = Symbol("markup");
 
 const escape = value =>

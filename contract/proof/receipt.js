@@ -1,299 +1,198 @@
-import { attemptsAt } from "../apply/attempts.js";
-import { offPlanStops } from "../apply/offPlanStops.js";
+import { attemptKeyOf, attemptsAt, currentAttempt } from "../apply/attempts.js";
 import { byTime } from "../apply/order.js";
-import { signaturesOf } from "../apply/stopProblems.js";
-import { minutesBetween } from "../clocks.js";
-import { wasLoaded } from "../rules/goods.js";
-import { withOffPlanProblems } from "../rules/recordedStops.js";
-import { askedIn, everyFinding, findingsAt } from "../rules/results.js";
-import { TASK } from "../taskKinds/kinds.js";
-import { formatMinutes } from "../words/numbers.js";
-import {
-	describeLeaving,
-	findingTitle,
-	stopTitle,
-	transportTitle,
-} from "../words/results.js";
-import { stopState } from "../words/states.js";
-import { formatInFull } from "../words/times.js";
-import { BY_HAND, describeInFull, OFF_PLAN, titledFinding } from "../words/trouble.js";
+import { metresBetween } from "../geo/geometry.js";
+import { proofKindOf } from "../rules/outcome.js";
+import { attemptPlace, hasPosition, visitedPlace } from "../rules/place.js";
+import { recordedStops, withOffPlanWork } from "../rules/recordedStops.js";
+import { askedIn, findingsAt, signaturesOf } from "../rules/results.js";
+import { isSignature } from "../taskKinds/signature.js";
+import { languageOf, say } from "../words/catalogue.js";
+import { isolated, withoutMarks } from "../words/direction.js";
+import { formatDistance } from "../words/numbers.js";
+import { dotted, findingTitle, stopTitle } from "../words/results.js";
+import { formatRecorded } from "../words/times.js";
+import { titledFinding } from "../words/trouble.js";
 import { html } from "./html.js";
+import { earlierPlan, laterChanges, whereGoodsWent } from "./receiptAfterwards.js";
+import { attemptSections } from "./receiptAttempts.js";
+import { details, fact, picture, section } from "./receiptParts.js";
+import { photosAt } from "./receiptPictures.js";
 import { RECEIPT_STYLE } from "./receiptStyle.js";
-import { readStatement, statementOf } from "./statement.js";
+import { forSigner, unfailedFindingsAt } from "./signersView.js";
+import { factsAt, readStatement } from "./statement.js";
 
-const TITLES = {
-	load: { served: "Proof of collection", unserved: "Attempted collection" },
-	unload: { served: "Proof of delivery", unserved: "Attempted delivery" },
+/** With the tasks that dispatch has removed since. `first` is a signature before its name was corrected. */
+const workAt = (transport, stop) => {
+	const { offPlan } = recordedStops(transport).find(one => one.stop.id === stop.id) ?? {};
+	const whole = withOffPlanWork({ stop, offPlan });
+	const signatures = forSigner(
+		whole.tasks.flatMap(task => signaturesOf(task).map(result => ({ task, result }))),
+	)
+		.map(({ task, result }) => ({
+			task,
+			result,
+			first: task.results.find(({ doneAt }) => doneAt === result.signedAt) ?? result,
+		}))
+		.sort((a, b) => byTime("doneAt")(a.first, b.first));
+	return { offPlan, whole, signatures };
 };
-const ANY_STOP = { served: "Proof of stop", unserved: "Attempted stop" };
-
-const isSignature = finding => askedIn(finding).kind === TASK.signature;
-
-const offPlanAt = (transport, stop) =>
-	transport.stops.some(({ id }) => id === stop.id)
-		? offPlanStops(transport, transport.removed).find(({ id }) => id === stop.id)
-		: undefined;
-
-/** Also those whose task dispatch has removed since. */
-const signaturesAt = (stop, offPlan) =>
-	[...stop.tasks, ...(offPlan?.tasks ?? [])]
-		.flatMap(task => signaturesOf(task).map(result => ({ task, result })))
-		.sort((a, b) => byTime("doneAt")(a.result, b.result));
-
-/** The photos that go with a problem or with a stop that was not served, as `{id, caption}`. */
-const evidenceAt = stop => {
-	const troubled = new Set(stop.problems.map(({ resultId }) => resultId));
-	return [
-		...attemptsAt(stop)
-			.flatMap(attempt => attempt.departures)
-			.flatMap(leaving =>
-				(leaving.mediaIds ?? []).map(id => ({
-					id,
-					caption: describeLeaving({ leaving }),
-				})),
-			),
-		...everyFinding(stop)
-			.filter(finding => troubled.has(finding.result.id) && !isSignature(finding))
-			.flatMap(finding =>
-				finding.result.mediaIds.map(id => ({ id, caption: titledFinding(finding) })),
-			),
-	];
-};
-
-/** The ids of the files that a stop's receipt shows. */
-export const receiptPictureIds = (transport, stop) => [
-	...signaturesAt(stop, offPlanAt(transport, stop)).flatMap(({ result }) =>
-		result.mediaIds.slice(0, 1),
-	),
-	...evidenceAt(stop).map(({ id }) => id),
-];
 
 export const hasReceipt = stop => findingsAt(stop).length > 0;
 
-// So that a name written from right to left takes none of its neighbours along.
-const apart = (...parts) =>
-	parts
-		.filter(Boolean)
-		.map((part, index) => html`${index > 0 && " · "}<bdi>${part}</bdi>`);
+/** The ids of the files that a stop's receipt shows. */
+export const receiptPictureIds = (transport, stop) => {
+	const { whole, signatures } = workAt(transport, stop);
+	return [
+		...signatures.flatMap(({ result }) => result.mediaIds.slice(0, 1)),
+		...photosAt(whole).map(({ id }) => id),
+	];
+};
 
-const picture = (source, label) =>
-	source
-		? html`<img src="${source}" alt="${label}" />`
-		: html`<p class="absent">This picture is not at hand.</p>`;
+/** That of the last signature, or else the stop's. */
+export const receiptLanguage = (transport, stop) =>
+	languageOf(workAt(transport, stop).signatures.at(-1)?.result.language ?? stop.language);
 
-const section = (heading, content, style) =>
-	html`<section class="${style}">
-		<h2>${heading}</h2>
-		${content}
-	</section>`;
+/** Such as "Proof of delivery DN-17", to name a page or a file. */
+export const receiptName = (
+	transport,
+	stop,
+	language = receiptLanguage(transport, stop),
+) => {
+	const place = visitedPlace(stop);
+	const title = say(`proof.${proofKindOf(transport, stop)}`, {}, language);
+	return withoutMarks(`${title} ${place.reference ?? stopTitle(place, language)}`);
+};
 
-const fact = ({ text, isProblem, items = [] }) =>
-	html`<p class="fact ${isProblem && "problem"} ${items.length > 0 && "heads"}">
-			<bdi>${text}</bdi>
-		</p>
-		${
-			items.length > 0 &&
-			html`<ul class="items">
-				${items.map(item => html`<li><bdi>${item}</bdi></li>`)}
-			</ul>`
-		}`;
+const whereSigned = ({ stop, language, tell }, signature) => {
+	if (!hasPosition(signature)) return undefined;
+	const position = `${signature.lat.toFixed(5)}, ${signature.lon.toFixed(5)}`;
+	const key = attemptKeyOf(stop, signature);
+	const place = attemptPlace(
+		stop,
+		attemptsAt(stop).find(one => one.key === key),
+	);
+	if (!hasPosition(place)) return position;
+	const distance = formatDistance(metresBetween(place, signature), language);
+	return tell("receipt.fromAddress", { position, distance });
+};
 
-const signedSection = ({ transport, stop, pictures, when }, { task, result }) =>
-	section(
-		result.statement
-			? "Signed for"
-			: "As recorded now; no statement was stored with this signature",
-		html`${readStatement(result.statement ?? statementOf(transport, stop)).map(fact)}
+const signedSection = (view, { task, result, first }) => {
+	const { transport, stop, language, tell, when } = view;
+	const lines = result.statement ?? factsAt(transport, stop, { language });
+	return section(
+		tell(result.statement ? "receipt.signedFor" : "receipt.noStatement"),
+		html`<div lang="${result.statement ? languageOf(result.language) : language}">
+				${readStatement(lines).map(fact)}
+			</div>
+			${result.note && fact({ text: tell("result.reservation", { note: result.note }), isProblem: true })}
 			<div class="signed">
-				${picture(pictures.get(result.mediaIds[0]), "The signature")}
+				${picture(view, result.mediaIds[0], tell("kind.signature"))}
 				<div>
-					<p class="label">${apart(findingTitle({ task, result }))}</p>
-					<p class="strong">${apart(result.signerName ?? "No name given")}</p>
-					<p>${when(result.doneAt)}</p>
-					${
-						result.note &&
-						html`<p class="label">Reservation</p>
-							<p class="problem typed">${apart(result.note)}</p>`
-					}
+					<h2>${findingTitle({ task, result }, language)}</h2>
+					<b>${isolated(result.signerName) ?? tell("receipt.noName")}</b>
+					<p>${when({ ...first, doneAt: result.signedAt ?? result.doneAt })}</p>
+					${details(view, { signedAt: whereSigned(view, first) })}
 				</div>
 			</div>`,
+		"statement",
 	);
+};
 
-const unsignedSection = ({ transport, stop }) => {
-	const whyNot = findingsAt(stop)
-		.filter(isSignature)
-		.map(finding => ({ text: titledFinding(finding), isProblem: true }));
+/** For a last attempt that nobody signed for. Why it failed, if it did, is told with its times. */
+const unsignedSection = ({
+	transport,
+	stop,
+	signatures,
+	signedLines,
+	language,
+	tell,
+}) => {
+	const key = currentAttempt(stop)?.key;
+	if (signatures.some(({ result }) => !key || attemptKeyOf(stop, result) === key))
+		return undefined;
+	const whyNot = forSigner(unfailedFindingsAt(stop))
+		.filter(finding => isSignature(askedIn(finding)) && finding.problem === "blocked")
+		.map(finding => ({ text: titledFinding(finding, language), isProblem: true }));
+	const facts = readStatement(factsAt(transport, stop, { language })).filter(
+		({ text, isProblem }) => isProblem || !signedLines.has(text),
+	);
 	return section(
-		"As recorded, with no signature",
-		[...readStatement(statementOf(transport, stop)), ...whyNot].map(fact),
+		tell("receipt.unsigned"),
+		html`<div>${[...facts, ...whyNot].map(fact)}</div>`,
+		"statement",
 	);
 };
 
-const datedList = (heading, findings, noteOn, style) =>
-	findings.length > 0 &&
-	section(
-		heading,
-		html`<ul class="dated">
-			${findings.map(
-				finding =>
-					html`<li>
-						<p class="strong">
-							${apart(findingTitle(finding))}: ${apart(describeInFull(finding))}
-						</p>
-						<p class="muted">${noteOn(finding.result)}</p>
-					</li>`,
-			)}
-		</ul>`,
-		style,
-	);
-
-const laterChanges = ({ stop, when }) => {
-	const changed = new Set(stop.changedAfterSigning);
-	const takenBackAt = new Map(stop.takeBacks.map(({ targetId, at }) => [targetId, at]));
-	return datedList(
-		"Changed later, and not signed for",
-		everyFinding(stop).filter(({ result }) => changed.has(result.id)),
-		({ id, voided, replaces, doneAt }) =>
-			voided
-				? `Taken back ${when(takenBackAt.get(id))}`
-				: `${replaces ? "Changed" : "Added"} ${when(doneAt)}`,
-		"amber",
-	);
-};
-
-/** What happened stays on the receipt, though the plan no longer asks for it. */
-const earlierPlan = ({ stop, offPlan, when }) => {
-	const troubled = new Set(stop.problems.map(({ resultId }) => resultId));
-	const outdated = everyFinding(stop).filter(
-		({ result }) => result.voided && troubled.has(result.id),
-	);
-	return datedList(
-		`${OFF_PLAN} since`,
-		[...outdated, ...(offPlan ? findingsAt(offPlan) : [])],
-		({ doneAt }) => `Recorded ${when(doneAt)}`,
-	);
-};
-
-const attemptTable = ({ transport, stop, names, when }) => {
-	const attempts = attemptsAt(stop);
-	const timeOf = visit =>
-		visit?.at &&
-		html`${when(visit.at)}${visit.enteredAt && html`<p class="muted">${BY_HAND}</p>`}`;
-	const rowOf = (attempt, index) => {
-		const { arrival, departure } = attempt;
-		const {
-			driverId = transport.driverId,
-			driverName,
-			vehicleId,
-			unitIds = [],
-		} = arrival;
-		const ending = describeLeaving(attempt, index === attempts.length - 1);
-		const minutes = arrival.at && departure && minutesBetween(arrival.at, departure.at);
-		const truck = vehicleId && (names.vehicle(vehicleId) ?? vehicleId);
-		const crew = [
-			["Truck", truck],
-			...unitIds.map(unitId => ["Coupled", unitId]),
-			["Driver", names.driver(driverId) ?? driverName ?? driverId],
-		].filter(([, name]) => name);
-		return html`<tbody>
-			<tr>
-				${attempts.length > 1 && html`<td rowspan="2" class="strong">${index + 1}</td>`}
-				<td>${timeOf(arrival)}</td>
-				<td>${timeOf(departure) ?? "–"}</td>
-				<td>${minutes >= 0 ? formatMinutes(minutes) : "–"}</td>
-			</tr>
-			<tr>
-				<td colspan="3">
-					${crew.map(([role, name]) => html`<span class="crew"><span class="muted">${role}</span> ${apart(name)}</span> `)}
-					${ending && html`<p class="problem">${apart(ending)}</p>`}
-				</td>
-			</tr>
-		</tbody>`;
-	};
-	return (
-		attempts.length > 0 &&
-		html`<section>
-			<table>
-				<thead>
-					<tr>
-						${attempts.length > 1 && html`<th>Attempt</th>`}
-						<th>Arrived</th>
-						<th>Departed</th>
-						<th>On site</th>
-					</tr>
-				</thead>
-				${attempts.map(rowOf)}
-			</table>
-		</section>`
-	);
-};
-
-const photos = ({ stop, pictures }) => {
-	const figures = evidenceAt(stop).map(
-		({ id, caption }) =>
-			html`<figure>
-				${picture(pictures.get(id), caption)}
-				<figcaption>${apart(caption)}</figcaption>
-			</figure>`,
-	);
-	return (
-		figures.length > 0 && section("Photos", html`<div class="photos">${figures}</div>`)
-	);
-};
+const figure = (view, { id, title, made, mayBePaper }) =>
+	html`<figure class="${mayBePaper && "paper"}">
+		<figcaption><b>${title}</b> <small>${view.when(made)}</small></figcaption>
+		<div>${picture(view, id, title)}</div>
+	</figure>`;
 
 /**
  * A stop's proof as a page that loads nothing, for the phone and the dispatcher alike.
- * `pictures` maps each of `receiptPictureIds` to a data or blob URI. `names.driver(id)` and
- * `names.vehicle(id)` answer a name and a plate.
+ *
+ *   pictures  maps each of `receiptPictureIds` to a data or blob URI
+ *   names     `driver(id)` and `vehicle(id)` answer a name and a plate
+ *   statuses  the driver's, for the wait
+ *   language  the frame's. A statement stays as it was signed
  */
-export const receiptHtml = ({ transport, stop, pictures, names }) => {
-	const offPlan = offPlanAt(transport, stop);
-	const when = time => formatInFull(time, stop.timeZone);
-	const view = { transport, stop, offPlan, pictures, names, when };
-
-	const isUnserved =
-		stop.problems.some(({ kind }) => kind === "closed") && !wasLoaded(stop);
-	const title = (TITLES[stop.kind] ?? ANY_STOP)[isUnserved ? "unserved" : "served"];
-	const badges = [
-		isUnserved
-			? { label: "Not served", tone: "amber" }
-			: stopState(withOffPlanProblems(view)),
-		stop.changedAfterSigning.length > 0 && {
-			label: "Changed after signing",
-			tone: "amber",
-		},
-	].filter(Boolean);
-	const signatures = signaturesAt(stop, offPlan);
+export const receiptHtml = ({
+	transport,
+	stop,
+	pictures,
+	names,
+	statuses = [],
+	...asked
+}) => {
+	const language = languageOf(asked.language ?? receiptLanguage(transport, stop));
+	const work = workAt(transport, stop);
+	const { signatures } = work;
+	const tell = (key, values) => say(key, values, language);
+	const view = {
+		...{ transport, stop, pictures, names, statuses, language, tell, ...work },
+		signedLines: new Set(signatures.flatMap(({ result }) => result.statement ?? [])),
+		when: ({ doneAt, at = doneAt, clockErrorMs }) =>
+			formatRecorded({ at, clockErrorMs }, stop.timeZone, language),
+	};
+	const { reference = transport.reference } = visitedPlace(stop);
 	const recordId =
 		(signatures.at(-1) ?? findingsAt(stop).at(-1))?.result.id ??
-		attemptsAt(stop).at(-1)?.arrival.id;
+		currentAttempt(stop)?.arrival.id;
+	const changes = laterChanges(view);
+	const photos = photosAt(work.whole, language);
 
 	return String(
 		html`<!doctype html>
-			<html lang="en">
+			<html lang="${language}">
 				<head>
 					<meta charset="utf-8" />
 					<meta name="viewport" content="width=device-width" />
-					<title>${title}: ${stop.reference ?? stopTitle(stop)}</title>
+					<title>${receiptName(transport, stop, language)}</title>
 					${RECEIPT_STYLE}
 				</head>
-				<body>
+				<body class="${photos.length === 1 && "lone"}">
 					<header>
-						<div>
-							<h1>${title}</h1>
-							<p>${apart(stopTitle(stop), stop.reference, transportTitle(transport))}</p>
-						</div>
-						<div class="badges">
-							${badges.map(({ label, tone }) => html`<p class="badge ${tone}">${label}</p>`)}
-						</div>
+						<h1>${tell(`proof.${proofKindOf(transport, stop)}`)}</h1>
+						${changes && html`<p class="badge">${tell("receipt.changedAfterSigning")}</p>`}
 					</header>
-					${attemptTable(view)}
-					${signatures.length > 0 ? signatures.map(signed => signedSection(view, signed)) : unsignedSection(view)}
-					${laterChanges(view)} ${earlierPlan(view)} ${photos(view)}
+					${details(view, {
+						carrier: transport.carrier,
+						customer: stop.customer ?? transport.customer,
+						transport: reference !== transport.reference && transport.reference,
+					})}
+					${signatures.map(signature => signedSection(view, signature))}
+					${unsignedSection(view)} ${changes} ${attemptSections(view)}
+					${whereGoodsWent(view)} ${earlierPlan(view)}
 					<footer>
-						${apart(recordId && `Record ${recordId}`, `Transport ${transport.id}`, stop.id && `Stop ${stop.id}`)}
-						<p>This is not an eCMR.</p>
+						${dotted(
+							tell("receipt.notEcmr"),
+							recordId && tell("receipt.recordId", { id: recordId }),
+							tell("receipt.transportId", { id: transport.id }),
+							stop.id && tell("receipt.stopId", { id: stop.id }),
+						)}
 					</footer>
+					${photos.map(photo => figure(view, photo))}
 				</body>
 			</html>`,
 	);

@@ -1,13 +1,13 @@
 import { html } from "./html.js";
 
-// iOS ignores @page, and is given its margins by the call that prints.
+// iOS ignores @page, and is given its margins by the call that prints. A lone photo gets
+// what the first page has left. Among several, what may be paper is printed large.
 export const RECEIPT_STYLE = html`<style>
 	@page {
 		size: A4;
 		margin: 14mm;
 		@bottom-right {
-			content: "Page " counter(page) " of " counter(pages);
-			color: #554e46;
+			content: counter(page) " / " counter(pages);
 			font: 9px sans-serif;
 		}
 	}
@@ -18,6 +18,7 @@ export const RECEIPT_STYLE = html`<style>
 	}
 	* {
 		box-sizing: border-box;
+		margin: 0;
 		-webkit-print-color-adjust: exact;
 		print-color-adjust: exact;
 	}
@@ -27,208 +28,162 @@ export const RECEIPT_STYLE = html`<style>
 		color: #1b1916;
 		background: #fff;
 		font:
-			500 13px/1.4 Inter,
+			500 12px/1.35 Inter,
 			-apple-system,
 			Roboto,
-			"Helvetica Neue",
 			Arial,
 			sans-serif;
 		overflow-wrap: anywhere;
 	}
-	h1,
-	h2,
-	p,
-	ul,
-	figure {
-		margin: 0;
-		padding: 0;
+	header,
+	.dated {
+		display: flex;
+		align-items: baseline;
+		justify-content: space-between;
+		gap: 16px;
 	}
-	h1 {
-		font-size: 24px;
-		font-weight: 800;
-		letter-spacing: -0.3px;
+	header {
+		margin-bottom: 8px;
+		padding-bottom: 6px;
+		border-bottom: 3px solid #004bd5;
 	}
 	h2,
 	th,
-	.label {
+	dt,
+	small,
+	footer {
 		color: #554e46;
-		font-size: 10.5px;
-		font-weight: 700;
+		font-size: 10px;
+	}
+	h2,
+	th {
 		letter-spacing: 0.7px;
 		text-transform: uppercase;
 	}
-	h2 {
-		margin-bottom: 6px;
-		break-after: avoid;
-	}
-	header {
-		display: flex;
-		align-items: flex-start;
-		justify-content: space-between;
-		gap: 16px;
-		padding-bottom: 10px;
-		border-bottom: 3px solid #004bd5;
-	}
 	section {
-		margin-top: 10px;
-		padding: 10px 14px;
+		margin-top: 8px;
+		padding: 8px 12px;
 		border: 1px solid #e2ddd6;
-		border-radius: 14px;
+		border-radius: 12px;
 		-webkit-box-decoration-break: clone;
 		box-decoration-break: clone;
 	}
-	section.amber {
-		background: #f9f4eb;
-		border-color: #eeddc2;
+	dl {
+		display: flex;
+		flex-wrap: wrap;
+		gap: 3px 24px;
+		margin-top: 3px;
 	}
-	ul {
-		list-style: none;
+	dd {
+		white-space: pre-line;
 	}
+	body > dl > div {
+		flex: 1;
+	}
+	h2,
+	.heads {
+		break-after: avoid;
+	}
+	dl,
 	li,
 	tbody,
 	figure,
+	.dated,
 	.signed {
 		break-inside: avoid;
 	}
 	.fact {
-		padding: 1px 0;
+		margin-top: 2px;
 	}
-	.fact:first-of-type,
 	.strong {
 		font-weight: 700;
 	}
-	.fact.problem {
-		margin: 3px 0;
+	.statement .fact:first-child {
+		font-size: 14px;
+		font-weight: 700;
+	}
+	.problem,
+	.badge,
+	.amber {
+		background: #f9f4eb;
+		color: #6a4000;
+	}
+	.problem,
+	.badge {
 		padding: 2px 8px;
 		border-left: 3px solid #b87000;
-		background: #f9f4eb;
-	}
-	.muted {
-		color: #554e46;
-	}
-	.typed {
-		white-space: pre-line;
-	}
-	.dated li {
-		display: flex;
-		justify-content: space-between;
-		gap: 16px;
-	}
-	.dated .muted {
-		flex: none;
-		max-width: 45%;
-		font-size: 11px;
-	}
-	.heads {
-		break-after: avoid;
-	}
-	.problem {
-		color: #6a4000;
 		font-weight: 700;
 	}
-	.items,
-	.photos {
-		font-size: 0;
+	ul {
+		padding: 0 0 0 11px;
 	}
-	.items {
-		margin: 2px 0 4px;
-	}
-	.items li {
+	li {
 		display: inline-block;
-		width: 33.3%;
-		padding: 1px 8px 1px 0;
+		width: 33%;
+		padding-right: 8px;
 		font-size: 11px;
 		vertical-align: top;
-	}
-	.badges {
-		display: flex;
-		flex: none;
-		flex-direction: column;
-		align-items: flex-end;
-		gap: 3px;
-	}
-	.badge {
-		padding: 2px 10px;
-		border: 1px solid #e2ddd6;
-		border-radius: 10px;
-		background: #f7f4ef;
-		font-weight: 700;
-	}
-	.badge.green {
-		background: #ebf4f1;
-		border-color: #c4dfd6;
-		color: #07533a;
-	}
-	.badge.amber {
-		background: #f9f4eb;
-		border-color: #eeddc2;
-		color: #6a4000;
-	}
-	.signed {
-		display: flex;
-		gap: 16px;
-		margin-top: 8px;
-		padding-top: 8px;
-		border-top: 1px solid #e2ddd6;
-		break-before: avoid;
-	}
-	.signed img,
-	.signed .absent {
-		flex: none;
-		width: 200px;
-		height: 96px;
-	}
-	figcaption {
-		padding-top: 2px;
-	}
-	.signed p + .label {
-		margin-top: 4px;
 	}
 	table {
 		width: 100%;
 		border-collapse: collapse;
-	}
-	th,
-	td {
-		padding: 2px 10px 2px 0;
 		text-align: left;
-		vertical-align: top;
 	}
-	th {
-		white-space: nowrap;
+	.dated small {
+		flex: none;
+		max-width: 45%;
 	}
-	tbody + tbody {
+	.signed {
+		display: flex;
+		gap: 16px;
+		margin-top: 6px;
+		padding-top: 6px;
 		border-top: 1px solid #e2ddd6;
+		break-before: avoid;
 	}
-	.crew {
-		display: inline-block;
-		margin-right: 12px;
+	.signed > :first-child {
+		flex: none;
+		width: 200px;
+		height: 80px;
+		object-fit: contain;
+	}
+	footer,
+	figure {
+		margin-top: 8px;
 	}
 	figure {
 		display: inline-block;
-		width: 33.3%;
-		padding: 0 8px 4px 0;
+		width: 50%;
+		padding-right: 8px;
 		vertical-align: top;
-		font-size: 11px;
 	}
-	figure img,
-	figure .absent {
+	figure img {
 		display: block;
-		width: 100%;
-		height: 150px;
-		border-radius: 10px;
-		background: #f7f4ef;
+		max-width: 100%;
+		max-height: 112mm;
 	}
-	img {
-		object-fit: contain;
+	.paper,
+	.lone figure {
+		display: grid;
+		flex: 1;
+		grid-template-rows: auto 1fr;
+		width: 165mm;
+		max-width: 100%;
 	}
-	.absent {
-		padding: 12px;
-		color: #554e46;
+	.paper img {
+		max-height: 245mm;
 	}
-	footer {
-		margin-top: 10px;
-		color: #554e46;
-		font-size: 10.5px;
+	.lone {
+		display: flex;
+		flex-direction: column;
+		min-height: 99vh;
+	}
+	.lone figure div {
+		position: relative;
+		min-height: 75mm;
+	}
+	.lone figure img {
+		position: absolute;
+		max-height: 100%;
 	}
 </style>`;

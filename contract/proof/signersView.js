@@ -1,3 +1,6 @@
+import { handoversAt } from "../rules/handover.js";
+import { findingsAt } from "../rules/results.js";
+
 /* A finding, a line or a `{task}`, as the statement and the receipt may show it. */
 
 const askedOf = ({ task, result }) => result?.asked ?? task ?? {};
@@ -18,3 +21,11 @@ export const forSigner = findings =>
 				? { ...finding, result: { ...finding.result, asked: renamed(asked) } }
 				: { ...finding, task: renamed(asked) };
 		});
+
+/** Without the tasks that a failed attempt left undone, since its one reason speaks for them all. */
+export const unfailedFindingsAt = stop => {
+	const { attemptOf } = handoversAt(stop);
+	return findingsAt(stop).filter(
+		({ result }) => !(result.departureId && attemptOf(result)?.failure),
+	);
+};

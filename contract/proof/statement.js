@@ -4,7 +4,7 @@ import { cargoOf, goodsOf } from "../rules/goods.js";
 import { handoversAt } from "../rules/handover.js";
 import { linesAt } from "../rules/lines.js";
 import { visitedPlace } from "../rules/place.js";
-import { askedIn, findingsAt, isOpen, signaturesOf } from "../rules/results.js";
+import { askedIn, isOpen, signaturesOf } from "../rules/results.js";
 import { timeOnSite } from "../rules/timeOnSite.js";
 import { isLabel } from "../taskKinds/barcode.js";
 import { rulesOf, TASK } from "../taskKinds/kinds.js";
@@ -16,7 +16,7 @@ import { formatMinutes } from "../words/numbers.js";
 import { describeFinding, stopTitle, taskTitle } from "../words/results.js";
 import { formatRecorded } from "../words/times.js";
 import { titledFinding } from "../words/trouble.js";
-import { forSigner } from "./signersView.js";
+import { forSigner, unfailedFindingsAt } from "./signersView.js";
 
 /*
  * A statement is lines of plain text, so that any service can show it as it was signed.
@@ -95,10 +95,12 @@ const workAt = (transport, stop, { asSigned, language }) => {
 		...amounts
 			.filter(line => line.result)
 			.map(line => describeAmount(line, language, { namesEarlier: signed.length === 0 })),
-		...toSign(findingsAt(stop).filter(one => isAnswer(askedIn(one)))).map(finding => ({
-			text: describeAnswer(finding, language),
-			isProblem: Boolean(finding.problem),
-		})),
+		...toSign(unfailedFindingsAt(stop).filter(one => isAnswer(askedIn(one)))).map(
+			finding => ({
+				text: describeAnswer(finding, language),
+				isProblem: Boolean(finding.problem),
+			}),
+		),
 		...forSigner(stop.tasks.filter(isUndone).map(task => ({ task }))).map(({ task }) => ({
 			text: say("statement.notDone", { title: taskTitle(task, language) }, language),
 			isProblem: true,

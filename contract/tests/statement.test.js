@@ -1,7 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { readStatement, statementOf } from "../proof/statement.js";
-import { idOf, planWith, worked } from "./records.js";
+import {
+	factsToSign,
+	readStatement,
+	statementOf,
+	timesToSign,
+} from "../proof/statement.js";
+import { drop, load, pallets, signature } from "./goodsDay.js";
+import { proofDay } from "./proofDay.js";
+import { idOf, minute, planWith, worked } from "./records.js";
 import { answer, arrive, COUNT, DAMAGE, extra, LABEL, report, SIGN } from "./stopWork.js";
 
 const label = number => ({ ...LABEL, id: `l${number}`, expectedCode: `PAL-00${number}` });
@@ -125,5 +132,124 @@ test("a pallet that came in another's place is named, also when it is damaged or
 			"! Label PAL-001: PAL-998 came in its place, with damage",
 			"! Label PAL-002: PAL-999 came in its place, and was refused",
 		],
+	);
+});
+
+const factsOf = (...args) => statementAt(...args).slice(1, -1);
+
+test("readings, choices and texts have their line, under the signer's name for them", () => {
+	const tasks = [
+		{
+			id: "cold",
+			kind: "reading",
+			label: "T-CORE",
+			signerLabel: "Temperature",
+			unit: "°C",
+			max: -18,
+		},
+		{ id: "warm", kind: "reading", unit: "°C", min: 2, max: 8 },
+		{ id: "empties", kind: "reading", label: "Empties taken" },
+		{ id: "seal", kind: "choice", label: "Seal whole" },
+		{ id: "number", kind: "text", label: "Seal", expectedCode: "S-1" },
+		{ id: "own", kind: "choice", label: "Tail lift stowed", internal: true },
+		{ id: "later", kind: "text", label: "Gate code", internal: true },
+	];
+	const results = [
+		{ number: -19.5 },
+		{ number: 9 },
+		{ number: 0 },
+		{ value: "yes" },
+		{ value: "S-2" },
+		{ value: "no" },
+	];
+	assert.deepEqual(
+		factsOf(
+			tasks,
+			results.map((fields, n) => answer(n + 2, tasks[n], fields)),
+		),
+		[
+			"! Reading: Out of range · 9 °C · Expected 2 °C to 8 °C",
+			"! Seal: Not as expected · S-2 · Expected S-1",
+			"Temperature: -19.5 °C",
+			"Empties taken: 0",
+			"Seal whole: Yes",
+		],
+	);
+});
+
+test("a shortfall says how much had which fate, whatever the note says", () => {
+	const told = (reasonCode, language) =>
+		factsOf([COUNT], [answer(2, COUNT, { number: 6, reasonCode, note: "Wet" })], {
+			stop: { language },
+		})[0];
+	assert.equal(
+		told("refused"),
+		"! Quantity: 6 pallets · Expected 10 pallets · Refused: 4 pallets · Wet",
+	);
+	assert.equal(
+		told("damaged"),
+		"! Quantity: 10 pallets · Expected 10 pallets · Of these, damaged: 4 pallets · Wet",
+	);
+	assert.equal(
+		told("missing", "de"),
+		"! Menge: 6 pallets · Soll: 10 pallets · Fehlmenge: 4 pallets · Wet",
+	);
+});
+
+test("a label that was missing at its load is not loaded at its drop", () => {
+	const day = proofDay(load("yard", [{ ...LABEL, id: "on" }]), drop("shop", [LABEL]));
+	day.arrive("yard");
+	day.fate("on", "missing");
+	day.depart();
+	day.arrive("shop");
+	assert.equal(day.statement("shop")[1], "! Label PAL-001: Not loaded");
+});
+
+test("the wait is signed for, and neither the clock nor the language changes the facts", () => {
+	const day = proofDay(drop("shop", [pallets("count", 2), signature("sign")]));
+	day.arrive("shop");
+	const facts = () => factsToSign(day.transport(), day.stop("shop"));
+	const before = facts();
+	const statuses = [{ id: "w", activity: "waiting", start: minute(1), end: minute(31) }];
+	const times = timesToSign(day.stop("shop"), statuses, Date.parse(minute(71)));
+	assert.equal(
+		day.statement("shop", { times }).at(-1),
+		"On site so far: 1 h 10, of which 30 min waiting",
+	);
+	day.change("shop", { language: "fr" });
+	day.add("stop.arrived", { enteredAt: minute(2) });
+	assert.deepEqual(facts(), before);
+	day.count("count", 2);
+	assert.notDeepEqual(facts(), before);
+});
+
+test("each piece of text that runs from right to left is isolated, and none can override", () => {
+	const count = { ...COUNT, label: "משטחים" };
+	const lines = statementAt([count], [answer(2, count, { number: 10 })], {
+		stop: {
+			name: "مخازن النيل",
+			address: "3-5 Dock Street",
+			reference: "\u202eDN-17",
+			cargo: "a\u2069 א",
+		},
+	});
+	assert.deepEqual(lines.slice(0, -1), [
+		"Delivery to \u2068مخازن النيل\u2069, 3-5 Dock Street",
+		"Reference: DN-17",
+		"Goods: \u2068a א\u2069",
+		"\u2068משטחים\u2069: 10 pallets",
+	]);
+});
+
+test("numbers and units of other systems read as people write them", () => {
+	const weight = {
+		id: "w",
+		kind: "weight",
+		expectedNumber: 3.3000000000000003,
+		unit: "LBR",
+	};
+	assert.deepEqual(
+		factsOf([weight], [answer(2, weight, { number: 66000, unit: "LBR" })]),
+		["! Weight: 66 000 lb · Expected 3.3 lb"],
 	);
 });

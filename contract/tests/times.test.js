@@ -108,3 +108,8 @@ for (const [what, [hours, minutes], latest, zone, expected] of [
 	test(`a time given by hand is the last that the clock showed: ${what}`, () =>
 		assert.equal(lastTimeAt({ hours, minutes }, at(latest), zone), at(expected)));
 }
+
+test("a zone that is named after no place is marked by its offset", () => {
+	assert.equal(formatWhen(NOW, NOW, "Etc/GMT-3"), "13:00 UTC+3");
+	assert.equal(formatWhen(NOW, NOW, "UTC"), "10:00 UTC");
+});

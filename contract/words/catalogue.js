@@ -3,9 +3,13 @@ import "intl-pluralrules";
 import { mapValues, once } from "es-toolkit";
 import { createInstance } from "i18next";
 import { isolated } from "./direction.js";
+import { de } from "./languages/de.js";
 import { en } from "./languages/en.js";
+import { es } from "./languages/es.js";
+import { fr } from "./languages/fr.js";
+import { pl } from "./languages/pl.js";
 
-export const CATALOGUES = { en };
+export const CATALOGUES = { en, de, fr, es, pl };
 
 export const LANGUAGES = Object.entries(CATALOGUES).map(([code, { name }]) => ({
 	code,

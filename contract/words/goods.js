@@ -1,5 +1,4 @@
 import { group } from "d3-array";
-import { printableCode } from "../codes/codesMatch.js";
 import { isHandedOver } from "../rules/lines.js";
 import { askedIn, problemWith, standInOf } from "../rules/results.js";
 import { catalogueOf, say } from "./catalogue.js";
@@ -10,6 +9,7 @@ import {
 	describeFinding,
 	describeReason,
 	dotted,
+	labelName,
 	reasonName,
 	taskTitle,
 } from "./results.js";
@@ -17,13 +17,6 @@ import {
 /* The lines of `linesAt` in the signer's words, as `{text, isProblem, items}`. */
 
 const LABELS_NAMED_SINGLY = 3;
-
-const nameOfLabel = (line, language) => {
-	const { label, expectedCode } = line.result?.asked ?? line.task ?? {};
-	const code = printableCode(expectedCode ?? line.result?.value ?? "").trim();
-	if (!code) return label ?? catalogueOf(language).title.noCode;
-	return label?.includes(code) ? label : bracketed(code, label);
-};
 
 /** Which of the catalogue's sentences tells what became of a label. */
 const sentenceFor = line => {
@@ -38,10 +31,15 @@ const sentenceFor = line => {
 };
 
 const CLEAN = new Set(["handedOver", "earlier"]);
-const SAYS_WHY = new Set(["notLoaded", "missing", "refused", "damaged"]);
 
-// Older records have the picked reason as their note.
-const ownWords = ({ note, reasonCode }) => (note === reasonName(reasonCode) ? "" : note);
+/** The driver's note, and the reason unless the fate or the attempt's own ending tells it. */
+const reasonFor = ({ result, refused, missing, damaged, isShort }, language) => {
+	if (!result?.note && !result?.reasonCode && !result?.blockedReason) return undefined;
+	const isTold = refused + missing + damaged > 0 || (result.departureId && isShort);
+	if (!isTold) return describeReason(result, language);
+	// Older records have the picked reason as their note.
+	return result.note === reasonName(result.reasonCode) ? undefined : result.note;
+};
 
 /** `context` is the kind of stop. Labels with the same fate are counted, and named below. */
 export const describeLabels = (lines, context, language) => {
@@ -50,11 +48,9 @@ export const describeLabels = (lines, context, language) => {
 		const sentence = sentenceFor(line);
 		return {
 			sentence,
-			name: nameOfLabel(line, language),
+			name: labelName(line, language),
 			standIn: result && standInOf(line),
-			why:
-				(result?.note || result?.reasonCode || result?.blockedReason) &&
-				(SAYS_WHY.has(sentence) ? ownWords(result) : describeReason(result, language)),
+			why: reasonFor(line, language),
 		};
 	});
 	const fateOf = ({ sentence, standIn, why }) => [sentence, standIn, why].join("\n");
@@ -88,19 +84,19 @@ export const describeAmount = (line, language, { namesEarlier }) => {
 	const amountOf = number => formatAmount(number, unit, language);
 	const part = (key, number) =>
 		number > 0 && say(`amount.${key}`, { amount: amountOf(number) }, language);
-	const expected = isProblem && describeExpected(rest, language);
-	const text = result.blockedReason
-		? dotted(describeFinding({ task, result, problem }, language), expected)
+	const isUncounted = result.blockedReason && !line.isShort;
+	const text = isUncounted
+		? describeFinding({ task, result, problem }, language)
 		: dotted(
 				handedOver > 0
 					? amountOf(handedOver)
 					: before === 0 && catalogueOf(language).result.none,
-				expected,
+				isProblem && describeExpected(rest, language),
 				part("refused", refused),
 				part("missing", missing),
 				part("damaged", damaged),
 				part("notHandedOver", stays - refused),
-				ownWords(result),
+				reasonFor(line, language),
 				namesEarlier && part("earlier", before),
 			);
 	const title = taskTitle(asked, language);

@@ -54,6 +54,14 @@ export const taskTitle = (task, language) =>
 				: kindName(task, language)),
 	);
 
+/** A label by its code, and by its task's name where that says more. */
+export const labelName = ({ task, result }, language) => {
+	const { label, expectedCode } = result?.asked ?? task ?? {};
+	const code = printableCode(expectedCode ?? result?.value ?? "").trim();
+	if (!code) return label ?? catalogueOf(language).title.noCode;
+	return label?.includes(code) ? label : bracketed(code, label);
+};
+
 export const taskAction = task => wordIn(crew.action, task.kind) ?? taskTitle(task);
 
 export const describeWindow = ({ windowFrom, windowTo, timeZone }, now) => {

@@ -1,5 +1,5 @@
 import { group } from "d3-array";
-import { askedIn, everyFinding } from "../rules/results.js";
+import { askedIn, everyFinding, standInOf } from "../rules/results.js";
 import { isLabel } from "../taskKinds/barcode.js";
 import { askedOf } from "../taskKinds/kinds.js";
 import { say } from "./catalogue.js";
@@ -8,8 +8,10 @@ import {
 	describeExpected,
 	describeFinding,
 	describeProblem,
+	describeReason,
 	dotted,
 	findingTitle,
+	labelName,
 	problemName,
 	taskTitle,
 	voidedName,
@@ -42,8 +44,18 @@ export const describeInFull = (finding, language) => {
 	);
 };
 
+/** A label's code is its title and its result, and is said once. */
 export const titledFinding = (finding, language) => {
 	const { problem, result } = finding;
+	const standIn = standInOf(finding);
+	if (standIn || (isLabel(askedIn(finding)) && !problem && !result.blockedReason)) {
+		const key = standIn ? "standIn.handedOver" : "label.handedOver";
+		return dotted(
+			say(key, { name: labelName(finding, language), standIn }, language),
+			problem === "mismatch" && problemName(problem, language),
+			describeReason(result, language),
+		);
+	}
 	if (problem === "remark" && !result.voided)
 		return say("result.reservation", { note: result.note }, language);
 	const title = findingTitle(finding, language);

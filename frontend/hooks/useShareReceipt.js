@@ -1,41 +1,56 @@
+import { withTimeout } from "es-toolkit";
 import { useDispatch } from "react-redux";
-import { receiptHtml, receiptPictureIds } from "../../contract/proof/receipt.js";
-import { stopTitle } from "../../contract/words/results.js";
+import {
+	receiptHtml,
+	receiptName,
+	receiptPictureIds,
+} from "../../contract/proof/receipt.js";
 import { pictureSource, shareAsPdf } from "../device/pdf.js";
-import { selectTransport } from "../store/selectors/viewSelectors.js";
+import { selectStatuses, selectTransport } from "../store/selectors/viewSelectors.js";
 import { selectAccount } from "../store/slices/sessionSlice.js";
 import { obtainFile } from "../store/thunks/fileThunks.js";
 import { stopAt } from "../utils/rules/transportRules.js";
-import { within } from "../utils/within.js";
 import { useAction } from "./useAction.js";
 
 // Another phone's picture must be fetched, and the receiver is waiting.
 const PICTURE_MS = 4000;
+// Mail adds a third, and many servers take no more than 10 MB.
+const PICTURES_BYTES = 7_000_000;
 
-const shareReceipt =
-	place =>
-	async (dispatch, getState, { clock }) => {
-		const transport = selectTransport(getState(), place.transportId);
-		const stop = stopAt(transport, place);
-		const { driver, vehicles } = selectAccount(getState());
-		const pictures = new Map();
-		await Promise.allSettled(
-			receiptPictureIds(transport, stop).map(async id => {
-				const name = await within(clock, PICTURE_MS, dispatch(obtainFile({ id })));
-				if (name) pictures.set(id, await pictureSource(name));
-			}),
-		);
-		const names = {
+const picturesFor = async (ids, dispatch) => {
+	const obtained = await Promise.allSettled(
+		ids.map(id => withTimeout(() => dispatch(obtainFile({ id })), PICTURE_MS)),
+	);
+	const pictures = new Map();
+	// One at a time, since one that must shrink is unpacked in memory.
+	for (const [index, { value: name }] of obtained.entries())
+		if (name)
+			pictures.set(
+				ids[index],
+				await pictureSource(name, PICTURES_BYTES / ids.length).catch(() => undefined),
+			);
+	return pictures;
+};
+
+const shareReceipt = place => async (dispatch, getState) => {
+	const state = getState();
+	const transport = selectTransport(state, place.transportId);
+	const stop = stopAt(transport, place);
+	const { driver, vehicles } = selectAccount(state);
+	const html = receiptHtml({
+		transport,
+		stop,
+		statuses: selectStatuses(state),
+		pictures: await picturesFor(receiptPictureIds(transport, stop), dispatch),
+		names: {
 			driver: id => (id === driver.id ? driver.name : undefined),
 			vehicle: id => vehicles.find(vehicle => vehicle.id === id)?.plate,
-		};
-		const html = receiptHtml({ transport, stop, pictures, names });
-		await shareAsPdf(html, `Receipt ${stop.reference ?? stopTitle(stop)}`).catch(
-			cause => {
-				throw new Error("The receipt could not be made. Try again.", { cause });
-			},
-		);
-	};
+		},
+	});
+	await shareAsPdf(html, receiptName(transport, stop)).catch(cause => {
+		throw new Error("The receipt could not be made. Try again.", { cause });
+	});
+};
 
 export const useShareReceipt = place => {
 	const dispatch = useDispatch();

@@ -1,0 +1,93 @@
+import { group } from "d3-array";
+import { goodsOf } from "../rules/goods.js";
+import { linesAt } from "../rules/lines.js";
+import { visitedPlace } from "../rules/place.js";
+import { recordedStops } from "../rules/recordedStops.js";
+import { everyFinding, findingsAt, standingResults } from "../rules/results.js";
+import { joined } from "../words/direction.js";
+import { formatAmount } from "../words/numbers.js";
+import { stopTitle } from "../words/results.js";
+import { titledFinding } from "../words/trouble.js";
+import { datedList } from "./receiptParts.js";
+import { isSigned } from "./receiptPictures.js";
+import { forSigner } from "./signersView.js";
+
+/* What a receipt says of the time since the work was done or signed for. */
+
+const unsigned = findings => forSigner(findings).filter(finding => !isSigned(finding));
+
+export const laterChanges = ({ stop, signatures, language, tell, when }) => {
+	const changed = new Set(stop.changedAfterSigning);
+	const takeBacks = new Map(stop.takeBacks.map(one => [one.targetId, one]));
+	const noted = (key, made) => tell(`receipt.${key}`, { time: when(made) });
+	const results = unsigned(everyFinding(stop))
+		.filter(({ result }) => changed.has(result.id))
+		.map(finding => {
+			const { id, voided, replaces } = finding.result;
+			return [
+				titledFinding(finding, language),
+				voided
+					? noted("takenBack", takeBacks.get(id))
+					: noted(replaces ? "changed" : "added", finding.result),
+			];
+		});
+	const times = stop.visits
+		.filter(({ id }) => changed.has(id))
+		.map(({ step, enteredAt, clockErrorMs }) => [
+			tell(step === "arrived" ? "receipt.arrivalByHand" : "receipt.departureByHand"),
+			noted("changed", { at: enteredAt, clockErrorMs }),
+		]);
+	const names = signatures
+		.filter(({ result }) => result.signedAt)
+		.map(({ result, first: { signerName: name } }) => [
+			tell(name ? "receipt.nameCorrected" : "receipt.nameAdded", { name }),
+			noted("changed", result),
+		]);
+	return datedList(tell("receipt.later"), [...results, ...times, ...names], "amber");
+};
+
+/** What happened stays on the receipt, though the plan no longer asks for it. */
+export const earlierPlan = ({ stop, offPlan, language, tell, when }) => {
+	const troubled = new Set(stop.problems.map(({ resultId }) => resultId));
+	const outdated = everyFinding(stop).filter(
+		({ result }) => result.voided && troubled.has(result.id),
+	);
+	return datedList(
+		tell("receipt.offPlan"),
+		unsigned([...outdated, ...(offPlan ? findingsAt(offPlan) : [])]).map(finding => [
+			titledFinding(finding, language),
+			when(finding.result),
+		]),
+	);
+};
+
+const returnsAt = ({ transport, stop, language, tell }) => {
+	const moves = goodsOf(transport).moves.filter(({ fromStopId, toStopId }) =>
+		[fromStopId, toStopId].includes(stop.id),
+	);
+	const stopWith = id => recordedStops(transport).find(one => one.stop.id === id).stop;
+	return [...group(moves, move => `${move.fromStopId}\n${move.toStopId}`).values()].map(
+		alike => {
+			const stops = [alike[0].fromStopId, alike[0].toStopId].map(stopWith);
+			const [from, to] = stops.map(one => stopTitle(visitedPlace(one), language));
+			const codes = new Set(alike.map(({ code }) => code));
+			const wasRefused = linesAt(stops[0]).some(
+				line => codes.has(line.code) && line.refused > 0,
+			);
+			const key = wasRefused ? "receipt.refusedAndReturned" : "receipt.returned";
+			return [tell(key, { from, to, goods: joined([...codes], ", ") })];
+		},
+	);
+};
+
+export const whereGoodsWent = view => {
+	const { stop, language, tell, when } = view;
+	const named = ({ code, number, unit }) =>
+		code ?? (number && formatAmount(number, unit, language));
+	const left = standingResults(stop.goodsLeft ?? []).map(leaving => {
+		const goods = joined(leaving.goods.map(named), ", ");
+		const key = goods ? "receipt.left" : "receipt.allLeft";
+		return [tell(key, { goods, where: leaving.where }), when(leaving)];
+	});
+	return datedList(tell("receipt.afterwards"), [...returnsAt(view), ...left]);
+};
