@@ -151,7 +151,7 @@ test("a shortage stays on the receipt when its task is removed", () => {
 	stop.plan.stops[0].tasks = [LABEL];
 	readsInOrder(
 		stop.html(),
-		"Proof of delivery",
+		"Proof of part delivery",
 		"Removed from the plan",
 		"8 crates · Expected 10 crates",
 	);
