@@ -35,7 +35,7 @@ export const accessChecks = {
 			const calls = {
 				"GET /changes": () => api.fetchChanges(token, { vehicleId }),
 				"POST /records": () => api.sendRecords(token, []),
-				"POST /media": () => api.uploadMedia(token, newPicture("message")),
+				"POST /media": () => api.uploadMedia(token, newPicture()),
 			};
 			for (const [name, call] of Object.entries(calls)) {
 				await expectUnauthorised(`${name} with ${what}`, call());

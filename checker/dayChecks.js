@@ -46,7 +46,7 @@ const checks = {
 
 	"Messages come back with every field": async context => {
 		const { api, token, job } = context;
-		const picture = newPicture("message");
+		const picture = newPicture();
 		const { id, remoteUrl } = await api.uploadMedia(token, picture);
 		const { name, type: mime, size: sizeBytes } = picture.file;
 		const attachments = [{ id, name, mime, sizeBytes, remoteUrl }];
@@ -55,7 +55,7 @@ const checks = {
 		const early = job.make(KIND.message, { text: MARK, attachmentIds: [laterId] });
 		const read = job.full(KIND.messagesRead, { messageIds: [message.id] });
 		await roundTrip(context, [message, early, read], NOT_BACK);
-		await api.uploadMedia(token, newPicture("message", early.id, laterId));
+		await api.uploadMedia(token, newPicture(KIND.message, early.id, laterId));
 	},
 
 	"A message by socket is acknowledged and stored once": async context => {

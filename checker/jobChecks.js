@@ -46,7 +46,7 @@ const countWork = async ({ phone, transportId }) => {
 const afterwards = {
 	"A photo of real size comes back whole, and only with a token": async context => {
 		const { api, token, job, phone } = context;
-		const photo = newPicture("result", job.delivery[2].id, job.photoId, PHOTO);
+		const photo = newPicture(KIND.result, job.delivery[2].id, job.photoId, PHOTO);
 		const file = await api.uploadMedia(token, photo);
 		const again = await api.uploadMedia(token, photo);
 		expect(again.remoteUrl === file.remoteUrl, "The same file got two remoteUrls.");

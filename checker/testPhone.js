@@ -4,6 +4,7 @@ import { chunk, pick } from "es-toolkit";
 import { applyRecords } from "../contract/applyRecords.js";
 import { LIMITS } from "../contract/limits.js";
 import { CHANGE_LISTS } from "../contract/schemas/protocol.js";
+import { KIND } from "../contract/vocabulary.js";
 import { expect, expectStored, skipUnless } from "./expect.js";
 
 const MOST_PAGES = 1000;
@@ -33,7 +34,7 @@ export const newRecord = (kind, payload) => ({
 });
 
 export const newPicture = (
-	ownerType,
+	ownerType = KIND.message,
 	ownerId = randomUUID(),
 	id = randomUUID(),
 	bytes = PICTURE,

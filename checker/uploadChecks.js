@@ -13,7 +13,7 @@ const failureOf = call =>
 /** A picture's upload as the app makes it, which the link breaks after the first piece. */
 const beginUpload = async ({ api, token, uploadUrl }) => {
 	skipUnless(uploadUrl, "It needs an uploadUrl.");
-	const picture = newPicture("message");
+	const picture = newPicture();
 	let partUrl;
 	const send = (resume, withToken = token) => {
 		const onPartUrl = url => (partUrl = url);

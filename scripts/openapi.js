@@ -15,12 +15,14 @@ const json = name => ({ "application/json": { schema: refTo(name) } });
 const body = content => ({ required: true, content });
 const reply = (description, name) => ({ description, content: json(name) });
 const failure = description => reply(description, "Failure");
-const query = (name, required, schema = { type: "string" }) => ({
+const query = (name, description, more) => ({
 	name,
 	in: "query",
-	required,
-	schema,
+	description,
+	schema: { type: "string" },
+	...more,
 });
+const required = true;
 
 const operation = (operationId, summary, { responses, ...rest }) => ({
 	operationId,
@@ -38,7 +40,13 @@ const operation = (operationId, summary, { responses, ...rest }) => ({
 const UPLOAD = {
 	allOf: [refTo("MediaFields")],
 	required: ["file"],
-	properties: { file: { type: "string", contentMediaType: "application/octet-stream" } },
+	properties: {
+		file: {
+			description: "Its bytes. A phone percent-encodes the filename.",
+			type: "string",
+			contentMediaType: "application/octet-stream",
+		},
+	},
 };
 
 const PATHS = {
@@ -61,10 +69,12 @@ const PATHS = {
 		get: operation("fetchChanges", "Fetch what has changed since a cursor", {
 			description: "With no cursor, or an unknown one, answer all that is current.",
 			parameters: [
-				query("since", false),
-				query("vehicleId", false),
-				query("history", false),
-				query("records", false, { type: "boolean" }),
+				query("since", "The last answer's cursor."),
+				query("vehicleId", "The truck that the driver has picked."),
+				query("history", "The last history that the phone saw."),
+				query("records", "Always true: the app applies records itself.", {
+					schema: { type: "boolean" },
+				}),
 			],
 			responses: { 200: reply("One page. The app asks again while `more`.", "Changes") },
 		}),
@@ -72,9 +82,9 @@ const PATHS = {
 	"/temperatures": {
 		get: operation("fetchTemperatures", "Fetch a vehicle's readings in a range", {
 			parameters: [
-				query("vehicleId", true),
-				query("from", true, TIME),
-				query("to", true, TIME),
+				query("vehicleId", "The truck.", { required }),
+				query("from", "The range's start.", { required, schema: TIME }),
+				query("to", "Its end.", { required, schema: TIME }),
 			],
 			responses: { 200: reply("The readings, both ends included.", "TemperaturesReply") },
 		}),
@@ -103,7 +113,7 @@ const PATHS = {
 	},
 	"/media/{id}": {
 		get: operation("downloadMedia", "Fetch a file that has no remoteUrl of its own", {
-			parameters: [{ ...query("id", true), in: "path" }],
+			parameters: [query("id", "The file's id.", { required, in: "path" })],
 			responses: {
 				200: { description: "The file's bytes.", content: { "*/*": {} } },
 				404: failure("There is no such file, or this driver may not see it."),
@@ -119,7 +129,7 @@ export const openapiDocument = () => ({
 		version: "1",
 		description:
 			"What the app needs from a dispatch service. An optional field may also be null, " +
-			"and unknown fields are ignored. integration.md has the socket and the rules.",
+			"and unknown fields are ignored. Your ids may be text or whole numbers. integration.md has the rules.",
 	},
 	security: [{ token: [] }],
 	paths: PATHS,

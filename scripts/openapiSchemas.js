@@ -1,7 +1,8 @@
+import { mapValues } from "es-toolkit";
 import { z } from "zod";
 import { LIMITS } from "../contract/limits.js";
 import { driverSchema } from "../contract/schemas/entities.js";
-import { id, text, time } from "../contract/schemas/fields.js";
+import { optional } from "../contract/schemas/fields.js";
 import { outcomeSchema, placeSchema } from "../contract/schemas/outcome.js";
 import * as protocol from "../contract/schemas/protocol.js";
 import { PAYLOADS, recordSchema } from "../contract/schemas/records.js";
@@ -16,22 +17,30 @@ const named = (schemas, nameOf) =>
 		Object.entries(schemas).map(([key, schema]) => [nameOf(key), schema]),
 	);
 
-const listIn = (list, schema) =>
-	z
-		.array(list === "transports" ? z.union([schema, withdrawalSchema]) : schema)
-		.optional();
-
 // The app reads a page and a batch entry by entry, so the wholes are put together here.
+const LISTS = {
+	vehicles: "Those to pick from.",
+	transports: "The driver's plans, and the withdrawals of those that were theirs.",
+	records: "The driver's, and anyone's at those transports, as they were sent.",
+	messages: "The dispatcher's, and the driver's unless they are in `records`.",
+	directives: "Where to refuel.",
+	statuses: "The driver's, unless they are in `records`.",
+	refuels: "The vehicle's, unless they are in `records`.",
+	couplings: "The vehicle's, unless they are in `records`.",
+	tachoSnapshots: "The vehicle's tachograph readings.",
+	temperatures: "The vehicle's temperature readings.",
+};
+
+const listIn = (schema, list) =>
+	optional(
+		z.array(list === "transports" ? z.union([schema, withdrawalSchema]) : schema),
+		LISTS[list],
+	);
+
 const changes = z.object({
-	cursor: text,
-	more: z.boolean().optional(),
-	history: id.optional(),
-	resendSince: time.optional(),
-	driver: driverSchema.optional(),
-	uploadUrl: protocol.uploadUrl,
-	...Object.fromEntries(
-		Object.entries(CHANGE_LISTS).map(([list, schema]) => [list, listIn(list, schema)]),
-	),
+	...protocol.pageFields,
+	driver: optional(driverSchema, "The driver, if anything of theirs has changed."),
+	...mapValues(CHANGE_LISTS, listIn),
 });
 
 const SCHEMAS = {
@@ -39,21 +48,27 @@ const SCHEMAS = {
 	LoginReply: protocol.loginReplySchema,
 	Changes: changes,
 	Batch: z.object({
-		sentAt: time.optional(),
-		records: z.array(recordSchema).max(LIMITS.batchRecords),
+		sentAt: protocol.sentAt,
+		records: z
+			.array(recordSchema)
+			.max(LIMITS.batchRecords)
+			.describe("Store each alone, so that a bad one refuses no other."),
 	}),
 	BatchReply: protocol.batchReplySchema,
-	Record: recordSchema,
 	RecordResult: protocol.recordResultSchema,
 	MediaFields: protocol.mediaFieldsSchema,
 	MediaReply: protocol.mediaReplySchema,
 	TemperaturesReply: protocol.temperaturesReplySchema,
-	Failure: z.object({ error: z.string() }),
+	Failure: z.object({
+		error: z.string().describe("A sentence that the driver may be shown."),
+	}),
 	Driver: driverSchema,
 	Outcome: outcomeSchema,
 	Place: placeSchema,
 	Withdrawal: withdrawalSchema,
 	...named(CHANGE_LISTS, list => pascalCase(list).replace(/(?<=us)es$|s$/, "")),
+	Record: recordSchema,
+	KeptRecord: CHANGE_LISTS.records,
 	...named(PAYLOADS, kind => `${pascalCase(kind)}Payload`),
 };
 

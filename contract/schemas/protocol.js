@@ -25,9 +25,9 @@ import {
 } from "./transports.js";
 
 export const credentialsSchema = entity({
-	companyCode: name.transform(normaliseCode),
-	username: name,
-	password: z.string().max(LIMITS.nameLength, "is too long"),
+	companyCode: name.transform(normaliseCode).describe("Ignore its case and spaces."),
+	username: name.describe("The driver's."),
+	password: z.string().max(LIMITS.nameLength, "is too long").describe("As it was typed."),
 });
 
 // One that can't be read only means that files go by `POST /media`.
@@ -37,27 +37,34 @@ export const uploadUrl = text
 	.describe("A tus 1.0 endpoint at the service's own origin, for uploads that resume.");
 
 export const loginReplySchema = entity({
-	token: z.string(),
-	driver: driverSchema,
-	vehicles: z.array(vehicleSchema),
+	token: z.string().describe("Comes back as `Authorization: Bearer`."),
+	driver: driverSchema.describe("Who has signed in."),
+	vehicles: z.array(vehicleSchema).describe("Those to pick from."),
 	uploadUrl,
 });
 
+export const sentAt = time
+	.optional()
+	.catch(undefined)
+	.describe("The phone's clock as it sent.");
+
 /** Each record is read alone, with `readRecord`, so that a bad one refuses no other. */
 export const batchSchema = entity({
-	sentAt: time.optional().catch(undefined),
+	sentAt,
 	records: z
 		.array(z.unknown())
 		.max(LIMITS.batchRecords, `has more than ${LIMITS.batchRecords} records`),
 });
 
 export const recordResultSchema = entity({
-	id,
-	status: decimal(z.int()),
-	error: z.string().optional().catch(undefined),
+	id: id.describe("The record's id."),
+	status: decimal(z.int()).describe("201 stored, 200 known, 4xx refused, 5xx try again."),
+	error: z.string().optional().catch(undefined).describe("Why, for the driver."),
 });
 
-export const batchReplySchema = entity({ results: z.array(recordResultSchema) });
+export const batchReplySchema = entity({
+	results: z.array(recordResultSchema).describe("One for each record."),
+});
 
 const unreadResults = entity({ results: z.array(z.unknown()) });
 
@@ -69,7 +76,11 @@ export const readBatchReply = input => {
 	return { value: { results } };
 };
 
-const mediaFields = { id: uuid, ownerType: name, ownerId: id };
+const mediaFields = {
+	id: uuid.describe("The id by which records name the file."),
+	ownerType: name.describe("The kind of the record that names it."),
+	ownerId: id.describe("That record's id."),
+};
 export const mediaFieldsSchema = entity(mediaFields);
 
 /** A tus upload's metadata. */
@@ -79,7 +90,10 @@ export const uploadFieldsSchema = entity({
 	filetype: text.default("application/octet-stream"),
 });
 
-export const mediaReplySchema = entity({ id, remoteUrl: text });
+export const mediaReplySchema = entity({
+	id: id.describe("The file's id."),
+	remoteUrl: text.describe("Where to fetch it. It may be relative."),
+});
 
 export const CHANGE_LISTS = {
 	vehicles: vehicleSchema,
@@ -96,13 +110,22 @@ export const CHANGE_LISTS = {
 
 const unreadList = z.array(z.unknown()).default([]);
 
-const changesSchema = entity({
-	cursor: text,
-	more: flag.default(false),
-	history: id.optional().catch(undefined),
-	resendSince: time.optional().catch(undefined),
-	driver: z.unknown().optional(),
+export const pageFields = {
+	cursor: text.describe("Any text. It comes back as `since`."),
+	more: flag.default(false).describe("There is a further page."),
+	history: id.optional().catch(undefined).describe("Changes after a restore."),
+	resendSince: time
+		.optional()
+		.catch(undefined)
+		.describe(
+			"If the request names another history: up to when you have all that you acknowledged.",
+		),
 	uploadUrl,
+};
+
+const changesSchema = entity({
+	...pageFields,
+	driver: z.unknown().optional(),
 	...Object.fromEntries(Object.keys(CHANGE_LISTS).map(list => [list, unreadList])),
 });
 
@@ -145,7 +168,8 @@ export function* readChangesInSteps(input) {
 
 export const readChanges = input => atOnce(readChangesInSteps(input));
 
-const temperaturesReplyOf = reading => entity({ temperatures: z.array(reading) });
+const temperaturesReplyOf = reading =>
+	entity({ temperatures: z.array(reading).describe("Those in the range.") });
 
 export const temperaturesReplySchema = temperaturesReplyOf(temperatureSchema);
 
