@@ -2,6 +2,7 @@ import { group } from "d3-array";
 import { partition, pick, uniq } from "es-toolkit";
 import { applyRecords, LIST_OF_KIND } from "../contract/applyRecords.js";
 import { readChanges } from "../contract/schemas/protocol.js";
+import { KIND } from "../contract/vocabulary.js";
 import { expect, lacksUnless } from "./expect.js";
 
 const WHOLE = "all of it";
@@ -12,6 +13,10 @@ const ADDITIONS = new Set([
 	...["signedAt", "uncoupling", "stop.departed.note", "transport.rejected.note"],
 	...["signerLabel", "internal", "options", "min", "max"].map(name => `asked.${name}`),
 ]);
+
+// It also let one send only a stop's times and results. Those must still say this much.
+const OF_ANY_RESULT =
+	/^(all of it|stopId|doneAt|value|number|unit|note|mediaIds|signerName|blockedReason|replaces)$/;
 
 // In a service that applies records, these show a record's kind, time, owner and effect.
 const WORKED_OUT = [
@@ -73,6 +78,15 @@ const isAddition = ({ kind, field }) => {
 	);
 };
 
+const sendsOnlyTimes = ({ transports }, { id }) =>
+	entriesOf(transports.findLast(one => one.id === id) ?? {}).some(
+		visit => visit.step === "departed" && !visit.id,
+	);
+
+const isBeyondTimes = ({ kind, field }) =>
+	LIST_OF_KIND[kind] === "transports" &&
+	!(kind === KIND.result && OF_ANY_RESULT.test(field));
+
 const inWords = losses =>
 	[...group(losses, ({ kind }) => kind)]
 		.map(([kind, lost]) => `${kind}: ${uniq(lost.map(({ field }) => field)).join(", ")}`)
@@ -91,7 +105,11 @@ export const expectBack = async (phone, sent, { since, transport, withoutAny }) 
 	const back = fetches.flatMap(one => [...one.records, ...entriesById(one).values()]);
 	lacksUnless(!withoutAny || back.some(isOurs), withoutAny);
 	const losses = fetches.flatMap(changes => lossesIn(changes, sent, transport));
-	const [optional, needed] = partition(losses, isAddition);
+	const isPlain = sendsOnlyTimes(fetches[1], transport);
+	const [optional, needed] = partition(
+		losses,
+		loss => isAddition(loss) || (isPlain && isBeyondTimes(loss)),
+	);
 	expect(needed.length === 0, `/changes loses or changes ${inWords(needed)}.`);
 	lacksUnless(optional.length === 0, `/changes leaves out ${inWords(optional)}.`);
 };

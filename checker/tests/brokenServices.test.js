@@ -178,6 +178,34 @@ for (const [style, newService] of Object.entries(SERVICES)) {
 	});
 }
 
+test("one that sends only a stop's times and results passes, unless the results lose something", async () => {
+	const verdictsKeeping = fields => {
+		const api = workingService();
+		const plain = ({ decisions, stops, ...transport }) => ({
+			...transport,
+			stops: stops.map(stop => ({
+				...pick(stop, ["id", "seq", "address", "status", "arrivedAt", "departedAt"]),
+				tasks: stop.tasks.map(task => ({
+					...task,
+					results: task.results.map(result => pick(result, fields)),
+				})),
+			})),
+		});
+		const fetchChanges = async (...input) => {
+			const page = await api.fetchChanges(...input);
+			return readChanges({ ...page, transports: page.transports.map(plain) }).value;
+		};
+		return verdictsOn({ ...api, fetchChanges });
+	};
+	const some = "id doneAt value number unit note mediaIds blockedReason replaces".split(
+		" ",
+	);
+	const { failed, lacking } = await verdictsKeeping([...some, "signerName"]);
+	assert.deepEqual(failed, []);
+	assert.match(lacking.join(), /stop.undone: all of it/);
+	assert.match((await verdictsKeeping(some)).failed.join(), /task.result: signerName/);
+});
+
 const changingValues = change => api =>
 	changingRecords(api, ({ payload, ...record }) => ({
 		...record,
