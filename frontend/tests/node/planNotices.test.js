@@ -90,7 +90,7 @@ test("a driver is told who did the transport that they were given", async () => 
 	assert.equal(next.alerts.shown.at(-1).body, "Marta Keller was at Dock Road 1.");
 });
 
-test("a transport that was withdrawn and offered again out of signal raises an alert", async () => {
+test("a transport that was withdrawn and offered again out of signal raises an alert, and tells what is new", async () => {
 	const { phone, dispatcher, pass, goOffline, goOnline } = await startShift({
 		plan: PLAN,
 	});
@@ -99,11 +99,51 @@ test("a transport that was withdrawn and offered again out of signal raises an a
 	const alerts = phone.alerts.shown.length;
 	goOffline();
 	dispatcher.withdraw("T1");
-	dispatcher.putTransport(PLAN);
+	dispatcher.putTransport(at("Mill Lane"));
 	goOnline();
 	await pass(11 * MINUTE);
 	assert.deepEqual(
 		phone.alerts.shown.slice(alerts).map(({ title }) => title),
 		["New transport: Transport T1"],
 	);
+	assert.deepEqual(noticesOn(phone), [
+		[
+			"Transport T1 has changed",
+			"Dispatch has offered it to you anew.",
+			"Mill Lane: new address, Mill Lane",
+		],
+	]);
+});
+
+test("a job that goes while its return is still on show is told as withdrawn", async () => {
+	const { phone, dispatcher, pass } = await startShift({ plan: PLAN });
+	await phone.dispatch(arriveAtStop(FIRST_STOP));
+	await phone.saveResult(1);
+	const toldAfter = async driverId => {
+		await pass(MINUTE);
+		dispatcher.putTransport({ ...PLAN, driverId });
+		await pass(MINUTE);
+		return noticesOn(phone).flat();
+	};
+	const gone = await toldAfter("noreject");
+	assert.equal(gone[0], "Transport T1 was withdrawn");
+	assert.deepEqual(await toldAfter("paid"), [
+		"Transport T1 has changed",
+		"It is yours again.",
+	]);
+	assert.deepEqual(await toldAfter("noreject"), gone);
+});
+
+test("a plan that comes again with a choice's same options tells nothing of them", async () => {
+	const tasks = [{ id: "seal", kind: "choice", options: [{ value: "whole" }] }];
+	const plan = { ...PLAN, stops: [{ ...PLAN.stops[0], tasks }] };
+	const { phone, dispatcher, pass } = await startShift({ plan });
+	dispatcher.putTransport({
+		...plan,
+		stops: [{ ...plan.stops[0], contactName: "Gate" }],
+	});
+	await pass(MINUTE);
+	assert.deepEqual(noticesOn(phone), [
+		["Transport T1 has changed", "Dock Road 1: new contact"],
+	]);
 });

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { statusError } from "../../../contract/apiError.js";
 import { KIND } from "../../../contract/vocabulary.js";
+import { createFakeApi } from "../../services/fakeApi.js";
 import {
 	selectOwnSent,
 	selectSetAsideCount,
@@ -11,10 +12,12 @@ import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { setAside } from "../../store/thunks/recordThunks.js";
 import { saveResult } from "../../store/thunks/resultThunks.js";
 import { endSession } from "../../store/thunks/sessionThunks.js";
-import { acceptTransport } from "../../store/thunks/transportThunks.js";
+import { acceptTransport, rejectTransport } from "../../store/thunks/transportThunks.js";
 import { arriveAtStop } from "../../store/thunks/visitThunks.js";
 import { positionsIn } from "../../sync/storage/positionRows.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
+import { createRuleFreeApi } from "./support/ruleFreeApi.js";
+import { sendWhole } from "./support/thinServices.js";
 import {
 	createWorld,
 	DAY,
@@ -53,20 +56,9 @@ const work = async ({ phone, pass }) => {
 	return photos;
 };
 
-/** As another operator's service: no word of its history, and transports always whole. */
-const withoutAdditions = (phone, rewrite = transport => transport) => {
-	phone.network = async (operation, proceed, token, query) => {
-		if (operation !== "fetchChanges") return proceed();
-		const { history, resendSince, ...page } = await proceed(token, {
-			vehicleId: query.vehicleId,
-		});
-		return { ...page, transports: page.transports.map(rewrite) };
-	};
-};
-
 for (const [which, setUp] of Object.entries({
 	"says so": () => {},
-	"does not say so": withoutAdditions,
+	"does not say so": sendWhole,
 })) {
 	test(`a service that is restored and ${which} gets the missing work again, once, files included`, async () => {
 		const world = await startShift();
@@ -102,9 +94,9 @@ for (const [which, setUp] of Object.entries({
 	});
 }
 
-test("a service that always leaves things out gets nothing twice", async () => {
+test("a service that always leaves things out does not get them for ever", async () => {
 	const world = await startShift();
-	withoutAdditions(world.phone, transport => ({
+	sendWhole(world.phone, transport => ({
 		...transport,
 		stops: transport.stops.map(stop => ({
 			...stop,
@@ -113,8 +105,9 @@ test("a service that always leaves things out gets nothing twice", async () => {
 		})),
 	}));
 	await work(world);
+	await world.phone.launch();
 	await world.pass(DAY);
-	assert.deepEqual(sentIds(world.phone), []);
+	assert.deepEqual([sentIds(world.phone), resultCount(world.phone)], [[], 8]);
 });
 
 test("what was acknowledged just before a restore, and never fetched, goes again", async () => {
@@ -221,6 +214,63 @@ test("work that is done after a restore, on a transport that the backup lacks, a
 		[phone.counts(), receivedIds(KIND.accepted).length, receivedIds(KIND.arrived).length],
 		[NOTHING_UNSENT, 1, 1],
 	);
+});
+
+const noticesOn = phone => phone.state().copy.notices.flatMap(({ lines }) => lines);
+
+for (const [service, createApi] of Object.entries({
+	"the bundled service": createFakeApi,
+	"a service with no history": createRuleFreeApi,
+})) {
+	test(`a job that was rejected, offered again and accepted stays accepted after a restore of ${service}`, async () => {
+		const { api, phone, pass, dispatcher, receivedIds } = await startShift({
+			plan: planOf(),
+			createApi,
+		});
+		await phone.dispatch(rejectTransport({ transportId: "T1", reason: "Too far" }));
+		await pass(HOUR);
+		const restore = api.backUp();
+		dispatcher.putTransport(planOf());
+		await pass(MINUTE);
+		await phone.dispatch(acceptTransport("T1"));
+		await pass(HOUR);
+		restore();
+		await pass(HOUR);
+		assert.deepEqual(
+			[phone.select(selectTransport, "T1").status, receivedIds(KIND.accepted).length],
+			["accepted", 1],
+		);
+	});
+
+	test(`an offer that the backup of ${service} lacks leaves Home with a reason, and can come again`, async () => {
+		const { api, phone, pass, dispatcher } = await startShift({ createApi });
+		const restore = api.backUp();
+		await pass(HOUR);
+		dispatcher.putTransport(planOf({ id: "T2" }));
+		await pass(HOUR);
+		restore();
+		// Only a refusal can show the loss where the service does not tell of a restore.
+		if (createApi === createRuleFreeApi) await phone.dispatch(acceptTransport("T2"));
+		await pass(HOUR);
+		const isWithdrawn = id => Boolean(phone.select(selectTransport, id).withdrawnAt);
+		assert.deepEqual(["T1", "T2"].map(isWithdrawn), [false, true]);
+		assert.match(noticesOn(phone).join(), /^Dispatch no longer has this offer/);
+
+		dispatcher.putTransport(planOf({ id: "T2" }));
+		await pass(HOUR);
+		assert.deepEqual(
+			[isWithdrawn("T2"), noticesOn(phone), phone.counts()],
+			[false, [], NOTHING_UNSENT],
+		);
+	});
+}
+
+test("a plain restart of the service does not make a phone with an offer fetch everything", async () => {
+	const { api, phone, pass } = await startShift();
+	await pass(HOUR);
+	api.restart();
+	await pass(HOUR);
+	assert.ok(phone.requestsOf("fetchChanges").every(({ args }) => args[1].since));
 });
 
 test("a service that sends a transport in every answer is not sent a refused record for each", async () => {

@@ -1,16 +1,25 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { readChanges } from "../../../contract/schemas/protocol.js";
+import { leftOversOf } from "../../../contract/rules/goods.js";
+import { KIND } from "../../../contract/vocabulary.js";
 import {
 	selectMessages,
 	selectStop,
 	selectTransport,
 	selectTransports,
 } from "../../store/selectors/viewSelectors.js";
+import { saveRecord } from "../../store/thunks/recordThunks.js";
+import { saveResult } from "../../store/thunks/resultThunks.js";
 import { acceptTransport } from "../../store/thunks/transportThunks.js";
-import { arriveAtStop, undoStep } from "../../store/thunks/visitThunks.js";
+import {
+	arriveAtStop,
+	departFromStop,
+	undoStep,
+} from "../../store/thunks/visitThunks.js";
 import { KEPT_DAYS } from "../../utils/rules/ageing.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
+import { roundOf } from "./support/round.js";
+import { plainTransport, sendWhole } from "./support/thinServices.js";
 import {
 	DAY,
 	HOUR,
@@ -23,21 +32,6 @@ import {
 
 const resultCount = phone => phone.select(selectStop, FIRST_STOP).tasks[0].results.length;
 const transportIds = phone => phone.select(selectTransports).map(({ id }) => id);
-const pick = (entry, fields) =>
-	Object.fromEntries(fields.map(name => [name, entry[name] ?? null]));
-
-/** Each transport comes as `rewrite` leaves it, as from another operator's service. */
-const rewriteTransports = (phone, rewrite) => {
-	phone.network = async (operation, proceed, token, query) => {
-		if (operation !== "fetchChanges") return proceed();
-		const answer = await proceed(token, { ...query, records: false });
-		const sent = JSON.stringify({
-			...answer,
-			transports: answer.transports.map(rewrite),
-		});
-		return readChanges(JSON.parse(sent)).value;
-	};
-};
 
 const watch = (phone, select) => {
 	const seen = [select()];
@@ -99,7 +93,7 @@ test("work on a withdrawn transport stays on the phone after dispatch has it", a
 
 test("one bad transport hides no other, and the driver is told which field is at fault", async () => {
 	const { phone, pass, dispatcher } = await startShift();
-	rewriteTransports(phone, transport =>
+	sendWhole(phone, transport =>
 		transport.id === "bad"
 			? { ...transport, stops: [{ ...transport.stops[0], lat: "north" }] }
 			: transport,
@@ -119,7 +113,7 @@ test("one bad transport hides no other, and the driver is told which field is at
 test("a transport that turns unreadable stays in use, and its done tasks stay done", async () => {
 	const { phone, pass } = await startShift();
 	const counts = watch(phone, () => resultCount(phone));
-	rewriteTransports(phone, transport => ({ ...transport, createdAt: "yesterday" }));
+	sendWhole(phone, transport => ({ ...transport, createdAt: "yesterday" }));
 	await phone.saveResult(1);
 	await pass(5 * MINUTE);
 	assert.deepEqual(phone.state().outbox.items, []);
@@ -128,34 +122,7 @@ test("a transport that turns unreadable stays in use, and its done tasks stay do
 
 test("a service that keeps only the plain statuses and times shows the same progress", async () => {
 	const { phone, pass } = await startShift({ plan: planOf() });
-	rewriteTransports(phone, transport => ({
-		...pick(transport, [
-			"id",
-			"driverId",
-			"status",
-			"rejectReason",
-			"cargo",
-			"createdAt",
-		]),
-		stops: transport.stops.map(stop => ({
-			...pick(stop, [
-				"id",
-				"seq",
-				"address",
-				"lat",
-				"lon",
-				"status",
-				"arrivedAt",
-				"departedAt",
-			]),
-			tasks: stop.tasks.map(task => ({
-				...pick(task, ["id", "kind", "required"]),
-				results: task.results.map(result =>
-					pick(result, ["id", "value", "number", "doneAt"]),
-				),
-			})),
-		})),
-	}));
+	sendWhole(phone, plainTransport);
 	const statuses = watch(phone, () => phone.select(selectTransport, "T1").status);
 	const arrive = () => phone.dispatch(arriveAtStop(FIRST_STOP));
 	const undo = () => phone.dispatch(undoStep(FIRST_STOP, "arrived"));
@@ -226,6 +193,69 @@ test("a file that nothing names goes at launch", async () => {
 	await phone.keepFile();
 	await phone.launch();
 	assert.deepEqual(await phone.files.list(), []);
+});
+
+test("no file goes because storage was lost, at that launch or a later one", async () => {
+	const { phone, pass, goOffline, goOnline, clock } = await startShift();
+	goOffline();
+	const photo = await phone.keepFile();
+	await phone.saveResult(1, { files: [photo] });
+	await phone.storage.multiRemove(await phone.storage.getAllKeys());
+	goOnline();
+	await phone.launch();
+	await phone.signIn();
+	clock.setSystemTime(clock.now + 100 * DAY);
+	await phone.launch();
+	await pass(MINUTE);
+	assert.deepEqual(await phone.files.list(), [photo.name]);
+});
+
+test("a refused result leaves the outbox once dispatch has its correction, and its photo a week later", async () => {
+	const { api, phone, pass, clock } = await startShift();
+	api.setFault({ status: 422, only: ["sendRecords"] });
+	await phone.saveResult(1, { files: [await phone.keepFile()] });
+	await pass(MINUTE);
+	api.setFault({ status: 503, only: ["sendRecords"] });
+	await phone.saveResult(1, { value: "PAL-2" });
+	await pass(HOUR);
+	assert.equal(phone.state().outbox.items.length, 2);
+	api.setFault();
+	await pass(HOUR);
+	assert.deepEqual(phone.state().outbox.items, []);
+	clock.setSystemTime(clock.now + 8 * DAY);
+	await phone.launch();
+	await pass(MINUTE);
+	assert.deepEqual(await phone.files.list(), []);
+});
+
+test("a withdrawn transport stays for as long as its goods are on board", async () => {
+	const tasks = [{ id: "count", kind: "quantity", expectedNumber: 5 }];
+	const plan = roundOf([{ kind: "load", tasks }, { kind: "unload" }]);
+	const { phone, pass, dispatcher, clock } = await startShift({ plan });
+	await phone.dispatch(arriveAtStop(FIRST_STOP));
+	await phone.dispatch(
+		saveResult(FIRST_STOP, { taskId: "count", fields: { number: 5 } }),
+	);
+	await phone.dispatch(departFromStop(FIRST_STOP));
+	await pass(HOUR);
+	dispatcher.withdraw("T1");
+	const heldAfter = async days => {
+		await pass(HOUR);
+		clock.setSystemTime(clock.now + days * DAY);
+		await phone.launch();
+		await pass(MINUTE);
+		return transportIds(phone);
+	};
+	assert.deepEqual(await heldAfter(90), ["T1"]);
+	const goods = leftOversOf(phone.select(selectTransport, "T1"), clock.now);
+	assert.deepEqual(
+		goods.map(({ number }) => number),
+		[5],
+	);
+
+	const payload = { transportId: "T1", stopId: goods[0].stopId, goods, where: "Depot" };
+	await phone.dispatch(saveRecord({ kind: KIND.goodsLeft, payload }));
+	assert.deepEqual(await heldAfter(8), []);
 });
 
 test("an unfinished transport and its notice go once long dead, unless planned ahead or worked on", async () => {
