@@ -48,6 +48,7 @@ export function* applyInSteps(given, bearing) {
 	if (records.length === 0) return transport;
 	const decisions = records.filter(record => isDecision(record) && !record.earlierOffer);
 	const work = records.filter(record => !isDecision(record));
+	yield;
 	const workByStop = group(work, createStopFinder(transport));
 	return settleTransport({
 		...transport,

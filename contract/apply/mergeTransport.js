@@ -51,10 +51,12 @@ export function* mergeTransport({ known, sent, records, own }) {
 	const base = sent ?? known;
 	const theirs = yield* applyInSteps(base, records);
 	const inBase = yield* recordsIn(base);
+	const given = [
+		...inBase.filter(({ id }) => base.leftOut?.[id] === undefined),
+		...records,
+	];
 	const shown = new Set(
-		[...inBase.filter(({ id }) => !(id in (base.leftOut ?? {}))), ...records].map(
-			record => record.id ?? likenessOf(record),
-		),
+		yield* mapInSteps(given, record => record.id ?? likenessOf(record)),
 	);
 	const isShown = record => shown.has(record.id) || shown.has(likenessOf(record));
 
@@ -79,7 +81,7 @@ export function* mergeTransport({ known, sent, records, own }) {
 	);
 	const merged = yield* applyInSteps(
 		withLastOutcomes(theirs, counted),
-		remembered.map(stamped),
+		yield* mapInSteps(remembered, stamped),
 	);
 
 	const lacking = [...(sent ? [] : inBase), ...remembered].filter(
@@ -90,8 +92,8 @@ export function* mergeTransport({ known, sent, records, own }) {
 	);
 	// The phone's own stop stands in for an equal one, so that nothing redraws or is stored for it.
 	const knownStops = indexById(known?.stops ?? []);
-	const stops = yield* mapInSteps(merged.stops, given => {
-		const stop = withoutStaleDone(settleStop, given, reopened.has(given.id));
+	const stops = yield* mapInSteps(merged.stops, one => {
+		const stop = withoutStaleDone(settleStop, one, reopened.has(one.id));
 		return isEqual(stop, knownStops.get(stop.id)) ? knownStops.get(stop.id) : stop;
 	});
 	// A service says no more of a withdrawn transport, and nothing readable of an outdated one.

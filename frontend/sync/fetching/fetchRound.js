@@ -1,17 +1,10 @@
-import { omit } from "es-toolkit";
-import { hasSameEntries } from "../../utils/hasSameEntries.js";
-import { readChanges } from "../../../contract/schemas/protocol.js";
 import { inTurns } from "../../../contract/steps.js";
-import { isDecision } from "../../../contract/vocabulary.js";
-import { selectServiceTime } from "../../store/selectors/clockSelectors.js";
-import { selectOwnRecords } from "../../store/selectors/outboxSelectors.js";
-import { selectTransports } from "../../store/selectors/viewSelectors.js";
-import { cursorMoved } from "../../store/slices/copySlice.js";
 import { contactMade } from "../../store/slices/lastKnownSlice.js";
-import { selectAccount, selectVehicleId } from "../../store/slices/sessionSlice.js";
-import { isOffer } from "../../utils/rules/transportRules.js";
+import { selectVehicleId } from "../../store/slices/sessionSlice.js";
+import { hasSameEntries } from "../../utils/hasSameEntries.js";
 import { describeSaveFailure } from "../../utils/words/saveFailure.js";
 import { fetchPages } from "./fetchPages.js";
+import { watchForLostOffers } from "./lostOffers.js";
 import { mergePage } from "./mergePage.js";
 
 const PRUNE_EVERY_MS = 6 * 60 * 60 * 1000;
@@ -32,23 +25,19 @@ export const createFetchRound = (parts, app) => {
 		giveWay,
 	} = parts;
 	let prunedAt = -Infinity;
-	const lookedInto = new WeakSet();
 
 	return async ({ signal, isStopped, onReadings }) => {
 		const vehicleId = selectVehicleId(getState());
 		const acknowledged = app.readAcknowledged();
 		const news = [];
-		const heardOf = new Set();
+		const lostOffers = watchForLostOffers(parts.store, vehicleId);
 		let hasResent = false;
-		let hasGoneBack = false;
 		// As the last reply gave it. The driver can set the phone's clock at any moment.
 		let now;
 
 		const takePage = async page => {
 			now = page.serviceTime;
-			for (const { id } of [...page.transports, ...page.unreadable]) heardOf.add(id);
-			const lastContact = selectServiceTime(getState(), getState().lastKnown.contactTime);
-			hasGoneBack ||= Date.parse(page.resendSince) < lastContact;
+			lostOffers.notePage(page);
 			if (await app.resendLost(page)) hasResent = true;
 			if (signal.aborted) return;
 			const merged = await inTurns(
@@ -64,37 +53,12 @@ export const createFetchRound = (parts, app) => {
 		};
 		const onPage = page => takePage(page).catch(asSaveFailure);
 
-		/** No service can tell of an offer that it has lost, so the phone asks for all that it has. */
-		const dropLostOffers = async () => {
-			const unheardOf = () =>
-				selectTransports(getState()).filter(one => isOffer(one) && !heardOf.has(one.id));
-			const refused = selectOwnRecords(getState()).filter(
-				({ kind, state, payload }) =>
-					isDecision({ kind }) && state === "failed" && !lookedInto.has(payload),
-			);
-			const isDoubted = ({ id }) =>
-				hasGoneBack || refused.some(({ payload }) => payload.transportId === id);
-			if (signal.aborted || !unheardOf().some(isDoubted)) return;
-			const { cursor } = getState().copy;
-			dispatch(
-				cursorMoved({ ...cursor, byVehicle: omit(cursor.byVehicle, [vehicleId ?? ""]) }),
-			);
-			await fetchPages(parts, { vehicleId, signal, onPage });
-			if (signal.aborted) return;
-			const withdrawnAt = new Date(now).toISOString();
-			const transports = unheardOf().map(({ id }) => ({ id, withdrawnAt, isLost: true }));
-			const { uploadUrl } = selectAccount(getState());
-			await onPage({
-				...readChanges({ cursor: "none", uploadUrl }).value,
-				transports,
-				serviceTime: now,
-			});
-			for (const { payload } of refused) lookedInto.add(payload);
-		};
-
 		try {
 			await fetchPages(parts, { vehicleId, signal, onPage });
-			await dropLostOffers();
+			if (!signal.aborted && lostOffers.askAfresh()) {
+				await fetchPages(parts, { vehicleId, signal, onPage });
+				if (!signal.aborted) await onPage(lostOffers.asWithdrawals());
+			}
 		} finally {
 			if (!isStopped()) await Promise.allSettled([app.announce(news)]);
 		}
