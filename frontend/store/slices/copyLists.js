@@ -1,1 +1,0 @@
-export { entriesOfList } from "../../sync/storage/copyLists.js";
