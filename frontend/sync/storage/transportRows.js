@@ -117,9 +117,7 @@ export const assembleTransports = (heads, routes, stopRows) => {
 	const rowsById = indexById(stopRows);
 	const assemble = (fields, route, rows) => {
 		const stops = byStop(rows).map(joinStop);
-		return stops.length > 0
-			? [keepingDone(settleTransport, { ...route, ...fields, stops })]
-			: [];
+		return stops.length > 0 ? [settleTransport({ ...route, ...fields, stops })] : [];
 	};
 	return heads.flatMap(({ id, fields, rowIds }) => {
 		const route = routesById.get(id) ?? NO_ROUTE;

@@ -88,10 +88,23 @@ for (const platform of PLATFORMS) {
 	});
 }
 
-for (const platform of PLATFORMS) {
-	test(`format 1 opens whole on ${platform} after a kill, or a failed write and a kill, at any step of its conversion`, async () => {
-		const fixture = fixtureOf(1);
-		fixture.rows["copy/notices/plan T1"] = {
+const OLD_DRAFT = {
+	id: '["https://dispatch.invalid","DEMO","paid"] ["close stop",{"transportId":"T1","stopId":"s1"}]',
+	recordId: "702928a1-5a51-4e91-b1fd-97fa8c071a2d",
+	route: { name: ROUTE.closeStop, params: FIRST_STOP },
+	values: { reason: "Closed: gate locked" },
+	files: [],
+};
+
+const CONVERSIONS = PLATFORMS.flatMap(platform =>
+	[1, 2].map(format => ({ format, platform })),
+);
+
+for (const { format, platform } of CONVERSIONS) {
+	test(`format ${format} opens whole on ${platform} after a kill, or a failed write and a kill, at any step of its conversion`, async () => {
+		const fixture = fixtureOf(format);
+		fixture.rows[`drafts/drafts/${OLD_DRAFT.id}`] = OLD_DRAFT;
+		fixture.rows["copy/notices/plan T1"] ??= {
 			id: "plan T1",
 			transportId: "T1",
 			title: "T1 has changed",
@@ -121,6 +134,10 @@ for (const platform of PLATFORMS) {
 
 		const { steps, shown } = await shownAfter(() => {});
 		assert.ok(steps > 10);
+		assert.deepEqual(shown.drafts.at(-1), [
+			{ reasonCode: "closed", note: "gate locked" },
+			[],
+		]);
 		for (let last = 1; last <= steps; last++) {
 			const kill = (step, phone) => step === last && phone.kill();
 			const failThenKill = (step, phone) => {
@@ -275,6 +292,18 @@ test("a transport that a former driver's closure finished in format 1 stays fini
 		[status, stops[0].problems],
 		["done", [{ kind: "closed", reason: "Shut" }]],
 	);
+});
+
+test("a transport that was stored as done stays done, whatever today's rules make of it", async () => {
+	const fixture = fixtureOf(2);
+	const { fields } = fixture.rows["copy/transports/T1"];
+	const { stop } = fixture.rows['copy/stops/["T1","s1",0]'];
+	fields.status = stop.status = "done";
+	const { phone, goOffline } = await phoneHolding(fixture, "android");
+	goOffline();
+	await phone.launch();
+	const { status, stops } = phone.select(selectTransport, "T1");
+	assert.deepEqual([status, stops[0].tasks.some(isOpen)], ["done", true]);
 });
 
 test("a store of a newer format is neither read as ours nor changed, and the driver is told", async () => {
