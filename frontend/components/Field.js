@@ -47,6 +47,7 @@ export const Field = ({
 	value,
 	onChange,
 	style,
+	leading,
 	children,
 	...input
 }) => {
@@ -55,6 +56,26 @@ export const Field = ({
 	const text = useTypedText(value, onChange);
 	const [focused, setFocused] = useState(false);
 
+	const box = (
+		<TextInput
+			aria-label={label}
+			aria-invalid={Boolean(error)}
+			maxLength={LONGEST_INPUT}
+			maxFontSizeMultiplier={2}
+			placeholderTextColor={muted}
+			{...text}
+			onFocus={() => setFocused(true)}
+			onBlur={() => setFocused(false)}
+			style={[
+				styles.input,
+				input.multiline && styles.multiline,
+				focused && styles.focused,
+				error && styles.invalid,
+				style,
+			]}
+			{...input}
+		/>
+	);
 	return (
 		<Column gap="sm">
 			{!hideLabel && (
@@ -62,24 +83,14 @@ export const Field = ({
 					{label}
 				</Text>
 			)}
-			<TextInput
-				aria-label={label}
-				aria-invalid={Boolean(error)}
-				maxLength={LONGEST_INPUT}
-				maxFontSizeMultiplier={2}
-				placeholderTextColor={muted}
-				{...text}
-				onFocus={() => setFocused(true)}
-				onBlur={() => setFocused(false)}
-				style={[
-					styles.input,
-					input.multiline && styles.multiline,
-					focused && styles.focused,
-					error && styles.invalid,
-					style,
-				]}
-				{...input}
-			/>
+			{leading ? (
+				<Line gap="sm">
+					{leading}
+					<Fill>{box}</Fill>
+				</Line>
+			) : (
+				box
+			)}
 			<FieldError error={error} />
 			{children}
 		</Column>

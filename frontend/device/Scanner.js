@@ -15,6 +15,9 @@ const ALL_LABELS = {
 // Android's `data` is a display value, and it sends a missing value as the text "null".
 const readCode = ({ raw, data }) => [raw, data].find(text => text && text !== "null");
 
+// iOS gives some as Apple's ids, such as "org.iso.Code39".
+const symbologyOf = ({ type }) => type?.split(".").at(-1).toLowerCase() || "unknown";
+
 const isInView = (corners, { width, height }) => {
 	const middle = axis =>
 		corners.reduce((sum, corner) => sum + corner[axis], 0) / corners.length;
@@ -45,7 +48,7 @@ export const useCameraAccess = () => {
 };
 
 /**
- * Calls `onCode` many times a second while a label is in view. The camera also decodes the
+ * Calls `onCode(code, symbology)` many times a second while a label is in view. The camera also decodes the
  * part of its frame that the view crops off: for a label there, it calls `onUnseen`.
  */
 export const Scanner = ({ torch = false, onCode, onUnseen, onError, style }) => {
@@ -57,7 +60,7 @@ export const Scanner = ({ torch = false, onCode, onUnseen, onError, style }) => 
 		const isUnseen =
 			view && scan.cornerPoints?.length > 0 && !isInView(scan.cornerPoints, view);
 		if (isUnseen) onUnseen?.();
-		else if (code) onCode(code);
+		else if (code) onCode(code, symbologyOf(scan));
 	});
 
 	return (

@@ -29,12 +29,12 @@ const createScanner = ({ verbs, place, getLatest, setRemark }) => {
 		);
 	};
 
-	const count = async (task, { code, entry }, { id, ...fields } = {}) => {
+	const count = async (task, { code, entry, symbology }, { id, ...fields } = {}) => {
 		await verbs.saveResult(place, {
 			id,
 			taskId: task.id,
 			asked: task,
-			fields: { value: code, entry, ...fields },
+			fields: { value: code, entry, symbology, ...fields },
 		});
 		haptics.success();
 		// Labels that were marked as not done are scanned one after another too.
@@ -45,8 +45,8 @@ const createScanner = ({ verbs, place, getLatest, setRemark }) => {
 
 	const session = createScanSession({
 		clock: systemClock,
-		judge: (code, entry) =>
-			judgeScan(code, { stop: stopNow(), transports: verbs.readTransports(), entry }),
+		judge: ({ code, ...read }) =>
+			judgeScan(code, { stop: stopNow(), transports: verbs.readTransports(), ...read }),
 		act: async verdict => {
 			if (verdict.kind === "match" || verdict.kind === "free")
 				return count(verdict.task, verdict);

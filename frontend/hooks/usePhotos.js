@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
+import useLatestCallback from "use-latest-callback";
 import { LIMITS } from "../../contract/limits.js";
 import { pickPhoto, recoverPhoto, takePhoto } from "../device/photos.js";
 
@@ -11,10 +12,13 @@ const recoverOrExplain = async () => {
 	throw new Error("The app was closed while the camera was open. Take the photo again.");
 };
 
-/** Photos for a draft. One that was awaited when the app ended is claimed as the form opens. */
+/**
+ * Photos for a draft. One that was awaited when the app ended is claimed as the form opens.
+ * `onTaken` follows a photo that the driver has confirmed in the camera.
+ */
 export const usePhotos = (
 	draft,
-	{ keptCount = 0, most = LIMITS.filesPerRecord, startAtOnce } = {},
+	{ keptCount = 0, most = LIMITS.filesPerRecord, startAtOnce, onTaken } = {},
 ) => {
 	const add = getPhoto =>
 		draft.addFile(
@@ -27,11 +31,15 @@ export const usePhotos = (
 			{ isPhoto: true },
 		);
 
+	const tell = useLatestCallback(file => file && onTaken?.());
+	const take = () => add(takePhoto).then(tell);
+
 	const claim = useEffectEvent(() => {
-		if (draft.values.awaitsPhoto && draft.arriving.length === 0) add(recoverOrExplain);
+		if (draft.values.awaitsPhoto && draft.arriving.length === 0)
+			add(recoverOrExplain).then(tell);
 	});
 	const start = useEffectEvent(() => {
-		if (startAtOnce && !draft.isStarted && !draft.failure) add(takePhoto);
+		if (startAtOnce && !draft.isStarted && !draft.failure) take();
 	});
 	useEffect(() => {
 		claim();
@@ -44,7 +52,7 @@ export const usePhotos = (
 		...draft.failure,
 		count,
 		isFull: count >= most,
-		take: () => add(takePhoto),
+		take,
 		pick: () => add(pickPhoto),
 	};
 };

@@ -4,8 +4,7 @@ import { countOf } from "../../../contract/words/numbers.js";
 import { dotted, problemName } from "../../../contract/words/results.js";
 import { useUnsavedWork } from "../../hooks/useUnsavedWork.js";
 import { ROUTE } from "../../utils/routes.js";
-import { labelTasks } from "../../utils/rules/scanRules.js";
-import { isDone } from "../../utils/rules/transportRules.js";
+import { labelTally, labelTasks } from "../../utils/rules/scanRules.js";
 import { findingLook, taskIcon } from "../looks.js";
 import { Row } from "../Row.js";
 import { UnsavedMark } from "./UnsavedWork.js";
@@ -14,6 +13,7 @@ import { UnsavedMark } from "./UnsavedWork.js";
 export const LabelsRow = ({ stop, onOpen, first, last }) => {
 	const unsaved = useUnsavedWork({ transportId: stop.transportId, stopId: stop.id });
 	const labels = labelTasks(stop);
+	const { done, asked } = labelTally(stop);
 	const problems = labels
 		.flatMap(findingsOf)
 		.map(({ problem }) => problem)
@@ -29,9 +29,10 @@ export const LabelsRow = ({ stop, onOpen, first, last }) => {
 			{...(isComplete || kinds.size > 0
 				? findingLook({ problem: kinds.size > 0 })
 				: { icon: taskIcon(labels[0]), tone: "blue" })}
-			title={`${labels.filter(isDone).length} of ${countOf(labels.length, "label")}`}
+			title={`${done} of ${countOf(asked, "label")}`}
 			detail={dotted(
 				...[...kinds].map(([kind, { length }]) => `${problemName(kind)}: ${length}`),
+				asked < labels.length && `Not loaded: ${labels.length - asked}`,
 			)}
 			onPress={onOpen && (() => onOpen(labels.find(isOpen) ?? labels[0]))}
 			first={first}

@@ -8,6 +8,7 @@ import {
 } from "../../../contract/words/results.js";
 import { useHasDraft } from "../../hooks/useDraft.js";
 import { DRAFT } from "../../utils/draftKeys.js";
+import { restOf } from "../../utils/forms/taskForms.js";
 import { Badge, Badges } from "../Badge.js";
 import { findingLook, taskIcon, UNSAVED_LOOK } from "../looks.js";
 import { Row } from "../Row.js";
@@ -19,8 +20,8 @@ export const TaskRow = ({ transportId, task, onOpen, first, last }) => {
 	const troubled = findings.findLast(({ problem }) => problem);
 	const toDo = dotted(
 		!task.required && "Optional",
-		task.askedAgain && "For this attempt too",
-		describeExpected(task),
+		task.askedAgain && (task.handedOverBefore ? "The rest" : "For this attempt too"),
+		describeExpected(restOf(task)),
 	);
 	const isDone = findings.length > 0;
 

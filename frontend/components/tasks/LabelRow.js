@@ -2,9 +2,16 @@ import { findingsOf } from "../../../contract/rules/results.js";
 import { describeFinding, dotted, taskTitle } from "../../../contract/words/results.js";
 import { useHasDraft } from "../../hooks/useDraft.js";
 import { DRAFT } from "../../utils/draftKeys.js";
+import { isNotLoaded } from "../../utils/rules/scanRules.js";
 import { findingLook, taskIcon } from "../looks.js";
 import { Row } from "../Row.js";
 import { UnsavedMark } from "../stop/UnsavedWork.js";
+
+const NOT_LOADED = {
+	icon: "remove-circle-outline",
+	tone: "grey",
+	detail: "Not loaded. Scan it if it is here after all.",
+};
 
 /** A label on the scanner's list: a task, or with `extra` a pallet that no task asked for. */
 export const LabelRow = ({ transportId, task, extra, onOpen, first, last }) => {
@@ -16,11 +23,14 @@ export const LabelRow = ({ transportId, task, extra, onOpen, first, last }) => {
 		task && dotted(task.label && task.expectedCode, !task.required && "Optional");
 	const title = extra ? "Extra pallet" : taskTitle(task);
 	const detail = finding ? describeFinding(finding) : toDo;
+	const look = finding ? findingLook(finding) : { icon: taskIcon(task), tone: "blue" };
+	const isAbsent = task && isNotLoaded(task);
 	return (
 		<Row
-			{...(finding ? findingLook(finding) : { icon: taskIcon(task), tone: "blue" })}
+			{...look}
 			title={title}
 			detail={detail === title ? "Scanned" : detail}
+			{...(isAbsent && NOT_LOADED)}
 			onPress={() => onOpen({ task, extra })}
 			first={first}
 			last={last}

@@ -1,4 +1,5 @@
 import { printableCode } from "../../../contract/codes/codesMatch.js";
+import { currentResult, isOpen, standInOf } from "../../../contract/rules/results.js";
 import {
 	stopNumber,
 	stopTitle,
@@ -7,6 +8,9 @@ import {
 } from "../../../contract/words/results.js";
 import { isDone } from "../../utils/rules/transportRules.js";
 import { Banner } from "../Banner.js";
+
+const standInFor = task =>
+	task && !isOpen(task) ? standInOf({ task, result: currentResult(task) }) : undefined;
 
 const nameOf = (task, code) => task?.label ?? task?.expectedCode ?? printableCode(code);
 
@@ -35,14 +39,19 @@ export const VERDICT_TONES = {
 const WORDS = {
 	counted: ({ task, code }) => ({
 		title: `${task ? "Scanned" : "Extra pallet:"} ${nameOf(task, code)}`,
+		...(standInFor(task) && {
+			tone: "amber",
+			title: `Accepted ${standInFor(task)}`,
+			lines: [`In place of ${taskTitle(task)}.`],
+		}),
 	}),
 	unsaved: ({ error, code }) => ({
 		title: error,
 		lines: [`Scan ${printableCode(code)} again.`],
 	}),
 	repeat: ({ task, code, twin }) => ({
-		title: `${task && !isDone(task) ? "Marked as refused" : "Already scanned"}: ${nameOf(task, code)}`,
-		lines: [twin && "Another item on the list has the same code."],
+		title: `${task && !isDone(task) ? "Marked as refused" : "Already scanned"}: ${standInFor(task) ?? nameOf(task, code)}`,
+		lines: [twin && "Another label on the list has the same code."],
 	}),
 	taken: ({ task }) => ({ title: `Another label was accepted for ${taskTitle(task)}` }),
 	ending: ({ tasks, code }) =>

@@ -32,9 +32,9 @@ export const Viewfinder = ({ camera, onCode, tone, style }) => {
 			{camera.works && isFocused && (
 				<Scanner
 					torch={torch}
-					onCode={code => {
+					onCode={(code, symbology) => {
 						hint.seen();
-						onCode(code);
+						onCode(code, symbology);
 					}}
 					onUnseen={hint.unseen}
 					onError={camera.onError}

@@ -12,6 +12,7 @@ import { usePhotos } from "../../hooks/usePhotos.js";
 export const PhotoTaskScreen = ({
 	task,
 	earlier,
+	addsPage,
 	draftKey,
 	save,
 	onSaved,
@@ -20,22 +21,23 @@ export const PhotoTaskScreen = ({
 }) => {
 	const draft = useDraft(draftKey, { keptMediaIds: earlier?.mediaIds ?? [] });
 	const { keptMediaIds } = draft.values;
-	const photos = usePhotos(draft, {
-		keptCount: keptMediaIds.length,
-		startAtOnce: isOpen(task),
-	});
-	const { count } = photos;
 	const action = useAction();
-
-	const isUnchanged = earlier && !draft.isStarted;
-	const savePhotos = () =>
+	const savePhotos = then =>
 		action.run(() =>
 			draft.submit(({ id, files, values }) => {
 				if (files.length + values.keptMediaIds.length === 0)
 					throw new Error("Take a photo first.");
 				return save({ id, files, keptMediaIds: values.keptMediaIds });
-			}, onSaved),
+			}, then),
 		);
+	const photos = usePhotos(draft, {
+		keptCount: keptMediaIds.length,
+		startAtOnce: isOpen(task) || addsPage,
+		// The first photo leads on. Who adds a second may well have a third.
+		onTaken: () => savePhotos(() => onSaved({ stays: Boolean(earlier), hasPages: true })),
+	});
+	const { count } = photos;
+	const isUnchanged = earlier && !draft.isStarted;
 
 	const footer =
 		count === 0 ? (
@@ -45,7 +47,7 @@ export const PhotoTaskScreen = ({
 				label={`${isUnchanged ? "Keep" : "Save"} ${countOf(count, "photo")}`}
 				icon="checkmark"
 				busy={action.busy}
-				onPress={savePhotos}
+				onPress={() => savePhotos(onSaved)}
 			/>
 		);
 

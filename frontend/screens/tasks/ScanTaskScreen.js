@@ -21,13 +21,14 @@ import { useAction } from "../../hooks/useAction.js";
 import { useLabelScanner } from "../../hooks/useLabelScanner.js";
 import { useStop, useTransportVerbs } from "../../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../../utils/routes.js";
-import { labelTasks } from "../../utils/rules/scanRules.js";
-import { isDone } from "../../utils/rules/transportRules.js";
+import { isNotLoaded, labelTally, labelTasks } from "../../utils/rules/scanRules.js";
 
 /** What is missing comes first, then what is wrong, then the rest. */
 const listOf = stop => {
-	const rank = task =>
-		isOpen(task) ? "open" : findingsOf(task).at(-1).problem ? "wrong" : "clean";
+	const rank = task => {
+		if (isOpen(task)) return "open";
+		return isNotLoaded(task) || findingsOf(task).at(-1).problem ? "wrong" : "clean";
+	};
 	const ranked = group(labelTasks(stop), rank);
 	const rows = name =>
 		(ranked.get(name) ?? []).map(task => ({ id: `task ${task.id}`, task }));
@@ -54,8 +55,8 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 	const [sheet, setSheet] = useState(null);
 	const close = () => setSheet(null);
 
-	const labels = labelTasks(stop);
-	const missing = labels.filter(isOpen);
+	const { done, asked } = labelTally(stop);
+	const missing = labelTasks(stop).filter(isOpen);
 	const stillRequired = missing.filter(label => label.required);
 	// The count comes first; the list follows a frame later.
 	const listed = listOf(useDeferredValue(stop));
@@ -77,7 +78,11 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 			onAccept={() => setSheet({ accept: verdict })}
 			onExtra={() =>
 				action.run(() =>
-					addExtraLabel(place, { value: verdict?.code, entry: verdict?.entry }),
+					addExtraLabel(place, {
+						value: verdict?.code,
+						entry: verdict?.entry,
+						symbology: verdict?.symbology,
+					}),
 				)
 			}
 			onScanAgain={scanAgain}
@@ -92,7 +97,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 			<Viewfinder
 				camera={camera}
 				tone={VERDICT_TONES[verdict?.kind]}
-				onCode={code => seen(code, { paused: Boolean(sheet) })}
+				onCode={(code, symbology) => seen(code, { symbology, paused: Boolean(sheet) })}
 				style={styles.camera}
 			/>
 			<ScrollView
@@ -101,7 +106,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 				contentContainerStyle={styles.tallyContent}
 			>
 				<Text variant="figure" aria-live="polite">
-					{labels.filter(isDone).length} of {labels.length}
+					{done} of {asked}
 				</Text>
 				{verdict && <ScanFeedback verdict={verdict} place={place} />}
 			</ScrollView>

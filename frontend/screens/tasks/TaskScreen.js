@@ -1,7 +1,7 @@
 import { createElement, useState } from "react";
-import { TASK } from "../../../contract/taskKinds/kinds.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { Screen } from "../../components/Screen.js";
+import { AddPage } from "../../components/tasks/AddPage.js";
 import { BlockButton } from "../../components/tasks/BlockTasks.js";
 import { DamageForm } from "../../components/tasks/DamageForm.js";
 import { PlanWarning } from "../../components/tasks/PlanWarning.js";
@@ -14,16 +14,20 @@ import { DRAFT } from "../../utils/draftKeys.js";
 import { taskParams } from "../../utils/routes.js";
 import { nextTask } from "../../utils/rules/transportRules.js";
 import { AmountTaskScreen } from "./AmountTaskScreen.js";
+import { ChoiceTaskScreen } from "./ChoiceTaskScreen.js";
 import { PhotoTaskScreen } from "./PhotoTaskScreen.js";
+import { ReadingTaskScreen } from "./ReadingTaskScreen.js";
 import { ScanTaskScreen } from "./ScanTaskScreen.js";
 import { SignatureTaskScreen } from "./SignatureTaskScreen.js";
+import { TextTaskScreen } from "./TextTaskScreen.js";
 
 /*
  * Each kind of task has its own form, which gets:
  *   place, stop, task   where the driver is; `earlier` is the result to correct, if any
  *   draftKey            the name of its draft
  *   save(result)        saves `{id, fields, files?, keptMediaIds?}` as the task's result
- *   onSaved()           leads on to the next open task
+ *   onSaved()           leads on to the next open task. With `{stays}` it shows this one
+ *                       anew, and with `{hasPages}` the next offers to add a page to it
  *   above, below        what every task shows: what is saved, and the ways out
  */
 
@@ -42,40 +46,55 @@ const UnknownTaskScreen = ({ task, above, below }) => (
 	</Screen>
 );
 
-const FORMS = new Map([
-	[TASK.photo, PhotoTaskScreen],
-	[TASK.barcode, ScanTaskScreen],
-	[TASK.signature, SignatureTaskScreen],
-	[TASK.quantity, AmountTaskScreen],
-	[TASK.weight, AmountTaskScreen],
-	[TASK.damage, DamageTaskScreen],
-]);
+const FORMS = new Map(
+	Object.entries({
+		photo: PhotoTaskScreen,
+		barcode: ScanTaskScreen,
+		signature: SignatureTaskScreen,
+		quantity: AmountTaskScreen,
+		weight: AmountTaskScreen,
+		damage: DamageTaskScreen,
+		reading: ReadingTaskScreen,
+		choice: ChoiceTaskScreen,
+		text: TextTaskScreen,
+	}),
+);
 
 export const TaskScreen = ({ navigation, route }) => {
 	const { place, stop, task, earlier, findings, isRemoved, changedTo } =
 		usePlannedTask(route);
 	const { saveResult, readStop } = useTransportVerbs();
-	const [isSaved, setSaved] = useState(false);
+	const [saved, setSaved] = useState(null);
+	const [cameFrom, setCameFrom] = useState({});
 
-	const leadOn = () => {
-		const saved = readStop(place);
-		const next = saved && !saved.departedAt && nextTask(saved);
-		if (!next) return navigation.goBack();
-		// The screen stays and only its task changes, which spares a transition.
+	// The screen stays and only its task changes, which spares a transition.
+	const show = (next, from) => {
 		navigation.setParams(taskParams(place, next));
-		setSaved(false);
+		setCameFrom(from);
+		setSaved(null);
 	};
-	if (isSaved) return <SavedMark onShown={leadOn} />;
+	const leadOn = () => {
+		if (saved.stays) return show(task, {});
+		const stopNow = readStop(place);
+		const next = stopNow && !stopNow.departedAt && nextTask(stopNow);
+		if (next) show(next, { photoTask: saved.hasPages && task });
+		else navigation.goBack();
+	};
+	if (saved) return <SavedMark onShown={leadOn} />;
 
-	const onSaved = () => setSaved(true);
+	const onSaved = (how = {}) => setSaved(how);
 	return (
 		<PlanWarning place={place} isRemoved={isRemoved} changedTo={changedTo} what="task">
+			{cameFrom.photoTask && (
+				<AddPage onPress={() => show(cameFrom.photoTask, { addsPage: true })} />
+			)}
 			{createElement(FORMS.get(task.kind) ?? UnknownTaskScreen, {
 				key: task.id,
 				place,
 				stop,
 				task,
 				earlier,
+				addsPage: cameFrom.addsPage,
 				draftKey: DRAFT.task(place.transportId, task.id),
 				save: result => saveResult(place, { ...result, taskId: task.id, asked: task }),
 				onSaved,

@@ -54,7 +54,7 @@ const stopAwaiting = (form, id, file) => (dispatch, getState) => {
 /**
  * Adds what `getSource` brings to a draft: a source for `keepFile`, `{denied}` or nothing.
  * The draft awaits it from this moment. Android may end the app while its camera is open,
- * so with `isPhoto` the stored draft says so too.
+ * so with `isPhoto` the stored draft says so too. Answers the file, if one was added.
  */
 export const addDraftFile =
 	(form, getSource, { isPhoto } = {}) =>
@@ -71,12 +71,16 @@ export const addDraftFile =
 		}));
 
 		const isAwaited = selectIncoming(getState(), form.id).some(one => one.id === id);
-		if (!isAwaited) return file && files.remove(file.name);
+		if (!isAwaited) {
+			if (file) await files.remove(file.name);
+			return undefined;
+		}
 		const stored = dispatch(stopAwaiting(form, id, file));
 		dispatch(
 			isArriving(failure) ? fileNoLongerAwaited(id) : fileFailed({ id, ...failure }),
 		);
 		await stored;
+		return file;
 	};
 
 /** Takes a file out of a draft, or gives up one that is still on its way. */

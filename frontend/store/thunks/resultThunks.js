@@ -1,35 +1,32 @@
-import isEqual from "fast-deep-equal";
-import { attemptKeyOf } from "../../../contract/apply/attempts.js";
+import { attemptKeyOf, currentAttempt } from "../../../contract/apply/attempts.js";
 import {
 	currentResult,
 	findingsAt,
+	isBlocked,
+	saysTheSame,
 	standingResults,
 } from "../../../contract/rules/results.js";
-import { answers, askedOf, TASK } from "../../../contract/taskKinds/kinds.js";
+import { answers, askedOf } from "../../../contract/taskKinds/kinds.js";
+import { isSignature } from "../../../contract/taskKinds/signature.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { recentPosition, saveRecord, saveRecords } from "./recordThunks.js";
 import { blockOf, idsOf, readStopContext, takeBackOf } from "./stopRecords.js";
 
-const SAID = [
-	"value",
-	"number",
-	"unit",
-	"note",
-	"signerName",
-	"blockedReason",
-	"reasonCode",
-];
-
-const saysTheSame = (result, payload) =>
-	SAID.every(field => (result[field] || undefined) === (payload[field] || undefined)) &&
-	isEqual(result.mediaIds, payload.mediaIds);
+/** The amount that an earlier attempt handed over, which the running total replaces. */
+const totalSoFar = (stop, task) =>
+	task?.handedOverBefore &&
+	standingResults(task.results).findLast(
+		result =>
+			!isBlocked(result) && attemptKeyOf(stop, result) !== currentAttempt(stop).key,
+	);
 
 /** Two phones can each have made a result, and a correction then settles both. */
 const rivalsOf = (stop, task) => {
-	const current = stop && currentResult(task);
+	const current = stop && task && currentResult(task);
 	if (!current) return [];
+	// An earlier attempt's signature, and what it handed over, stand beside this one's.
 	const isRival = result =>
-		task.kind !== TASK.signature ||
+		!(isSignature(task) || task.handedOverBefore) ||
 		attemptKeyOf(stop, result) === attemptKeyOf(stop, current);
 	return standingResults(task.results).filter(
 		result => result !== current && isRival(result),
@@ -49,19 +46,20 @@ export const saveResult =
 		const { stop, ids } = readStopContext(getState(), place);
 		const task = taskAt(stop, taskId);
 		const earlier = task && currentResult(task);
-		const rivals = task ? rivalsOf(stop, task) : [];
+		const rivals = rivalsOf(stop, task);
+		const replaced = totalSoFar(stop, task) || earlier;
 		const payload = {
 			...ids,
 			...recentPosition(getState(), clock.now()),
 			taskId,
 			asked: (asked ?? task) && askedOf(asked ?? task),
-			...fields,
-			mediaIds: [...keptMediaIds, ...idsOf(files)],
-			replaces: earlier?.id,
 			covers:
-				task?.kind === TASK.signature
+				task && isSignature(task)
 					? findingsAt(stop).map(({ result }) => result.id)
 					: undefined,
+			...fields,
+			mediaIds: [...keptMediaIds, ...idsOf(files)],
+			replaces: replaced?.id,
 		};
 		if (
 			earlier &&
@@ -71,7 +69,8 @@ export const saveResult =
 		)
 			return;
 		const record = { id, kind: KIND.result, payload, files };
-		await dispatch(saveRecords([...rivals.map(rival => takeBackOf(ids, rival)), record]));
+		const outdone = earlier && earlier !== replaced ? [...rivals, earlier] : rivals;
+		await dispatch(saveRecords([...outdone.map(one => takeBackOf(ids, one)), record]));
 	};
 
 export const blockTasks =
@@ -117,6 +116,6 @@ export const addExtraLabel =
 export const takeBack = (place, result) => (dispatch, getState) => {
 	const { stop, ids } = readStopContext(getState(), place);
 	const task = taskAt(stop, result.taskId);
-	const results = [result, ...(task ? rivalsOf(stop, task) : [])];
+	const results = [result, ...rivalsOf(stop, task)];
 	return dispatch(saveRecords(results.map(one => takeBackOf(ids, one))));
 };

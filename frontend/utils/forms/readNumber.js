@@ -12,13 +12,8 @@ const LONGEST = 24;
 const numberOf = (whole, fraction = "") =>
 	Number(`0${whole.replace(/\D/g, "")}.${fraction}`);
 
-/**
- * Reads a number above 0 as a driver types it. Answers `{value}`, `{error}`, or
- * `{choices}` when a mark could be a decimal mark or a thousands mark and both fit.
- * With `oneMarkIsDecimal`, as for a price per litre, there is no such doubt.
- */
-export const readNumber = (text, { integer, max = Infinity, oneMarkIsDecimal } = {}) => {
-	const typed = plainText(String(text ?? ""));
+const readUnsigned = (text, { integer, max = Infinity, oneMarkIsDecimal, signed }) => {
+	const typed = plainText(text);
 	if (!typed) return { error: "Enter a number." };
 	if (typed.startsWith("-")) return { error: "The number must be greater than 0." };
 	if (/[^\d '.,]/.test(typed) || !/\d/.test(typed) || NOT_A_DIGIT.test(text)) {
@@ -34,7 +29,8 @@ export const readNumber = (text, { integer, max = Infinity, oneMarkIsDecimal } =
 		...(grouped ? [numberOf(grouped[1], grouped[3])] : []),
 	];
 	if (readings.length === 0) return { error: "Check the commas, points and spaces." };
-	if (readings[0] === 0) return { error: "The number must be greater than 0." };
+	if (readings[0] === 0 && !signed)
+		return { error: "The number must be greater than 0." };
 	if (integer && !Number.isInteger(readings[0]))
 		return { error: "Enter a whole number." };
 
@@ -44,8 +40,45 @@ export const readNumber = (text, { integer, max = Infinity, oneMarkIsDecimal } =
 	return fitting.length === 1 ? { value: fitting[0] } : { choices: fitting };
 };
 
+// A sign stands before the number, or behind it as on a till roll, and a degree may follow.
+const SIGNED = /^([-+]?) ?(.*?) ?(?:° ?[CF]?)? ?([-+]?)$/i;
+
+const splitSign = text => {
+	const [, before, digits, behind] = SIGNED.exec(plainText(text));
+	return {
+		digits: before ? digits + behind : digits,
+		isNegative: (before || behind) === "-",
+	};
+};
+
+/** The same text with the other sign. */
+export const withOtherSign = text => {
+	const { digits, isNegative } = splitSign(text);
+	return isNegative ? digits : `-${digits}`;
+};
+
+const readSigned = (text, rules) => {
+	const { digits, isNegative } = splitSign(text);
+	// Its sign is gone, but a second one or a ² must not pass.
+	const isOdd = /^[-+]/.test(digits) || NOT_A_DIGIT.test(text);
+	const { value, choices, error } = readUnsigned(isOdd ? "?" : digits, rules);
+	const signed = number => (isNegative && number !== 0 ? -number : number);
+	if (error) return { error };
+	return choices
+		? { choices: choices.map(signed).sort((a, b) => a - b) }
+		: { value: signed(value) };
+};
+
+/**
+ * Reads a number above 0 as a driver types it, or with `signed` any number. Answers `{value}`,
+ * `{error}`, or `{choices}` when a mark could be a decimal mark or a thousands mark and both
+ * fit. With `oneMarkIsDecimal`, as for a price per litre, there is no such doubt.
+ */
+export const readNumber = (text, rules = {}) =>
+	(rules.signed ? readSigned : readUnsigned)(String(text ?? ""), rules);
+
 /** Text for a field that reads back as this number and no other. */
 export const numberAsTyped = number => {
 	const text = String(number);
-	return GROUPED.test(text) ? `${text}0` : text;
+	return GROUPED.test(String(Math.abs(number))) ? `${text}0` : text;
 };

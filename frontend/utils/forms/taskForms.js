@@ -1,12 +1,13 @@
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
-import { round } from "es-toolkit";
 import { z } from "zod";
 import { LIMITS } from "../../../contract/limits.js";
+import { tidy } from "../../../contract/rules/lines.js";
 import {
 	differsFromExpected,
 	largestAmount,
 	unitOf,
 } from "../../../contract/taskKinds/amount.js";
+import { rulesOf } from "../../../contract/taskKinds/kinds.js";
 import { isNone, NONE, REASON } from "../../../contract/vocabulary.js";
 import { expectedAmount } from "../../../contract/words/results.js";
 import { formatSpan, lastTimeAt } from "../../../contract/words/times.js";
@@ -39,17 +40,14 @@ export const reasonForm = (choices, fields) =>
 			: { ...rest, reasonCode: reasonCode || undefined, reason: note };
 	});
 
-// Sums of decimals are not exact.
-const sumOf = (a, b) => round(a + b, 9);
-
 /** The task as this attempt asks it: without what earlier ones handed over. */
 export const restOf = ({ handedOverBefore = 0, ...task }) => ({
 	...task,
-	expectedNumber: task.expectedNumber && sumOf(task.expectedNumber, -handedOverBefore),
+	expectedNumber: task.expectedNumber && tidy(task.expectedNumber - handedOverBefore),
 });
 
 export const amountInAttempt = ({ handedOverBefore = 0 }, { number = 0 }) =>
-	sumOf(number, -handedOverBefore);
+	tidy(number - handedOverBefore);
 
 export const amountRules = task => ({
 	max: largestAmount(task) - (task.handedOverBefore ?? 0),
@@ -57,7 +55,7 @@ export const amountRules = task => ({
 
 /** The result for this attempt's amount, which holds the running total. */
 export const amountFields = (task, amount) => {
-	const number = sumOf(task.handedOverBefore ?? 0, amount);
+	const number = task.handedOverBefore ? tidy(task.handedOverBefore + amount) : amount;
 	return number > 0 ? { number, unit: unitOf(task) } : { value: NONE };
 };
 
@@ -91,6 +89,44 @@ export const amountForm = (task, values) =>
 				);
 			return { ...fields, mismatch: true, reasonCode, note: note || undefined };
 		});
+
+export const READING_RULES = { signed: true, max: LIMITS.quantity };
+
+export const isProblem = (task, fields) => Boolean(rulesOf(task).problem(task, fields));
+
+/** A note explains a problem, and goes when the problem does. `mismatch` tells a service that keeps no rules. */
+const explained = (task, { note, ...fields }) =>
+	isProblem(task, fields)
+		? { ...fields, mismatch: true, note: note || undefined }
+		: fields;
+
+export const readingForm = task =>
+	z
+		.object({ number: typedNumber(READING_RULES), note: typedText })
+		.transform(values => explained(task, { ...values, unit: task.unit }));
+
+export const choiceForm = task =>
+	z.object({ value: z.string(), note: typedText }).transform((values, context) => {
+		const fields = explained(task, values);
+		return fields.mismatch && !fields.note
+			? refuse(context, "Say what is wrong.", "note")
+			: fields;
+	});
+
+export const textForm = task =>
+	z
+		.object({
+			value: typedName.min(1, "Type it, or scan it."),
+			symbology: z.string(),
+			note: typedText,
+		})
+		.transform(({ symbology, ...values }) =>
+			explained(task, {
+				...values,
+				entry: symbology ? "scanned" : "typed",
+				symbology: symbology || undefined,
+			}),
+		);
 
 export const signatureForm = z.object({
 	signerName: typedName,

@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit";
 import { byTime } from "../../../contract/apply/order.js";
 import { codesMatch, gs1Subject } from "../../../contract/codes/codesMatch.js";
 import {
@@ -6,13 +7,21 @@ import {
 	problemWith,
 	standingResults,
 } from "../../../contract/rules/results.js";
-import { TASK } from "../../../contract/taskKinds/kinds.js";
-import { isFinished, normaliseCode } from "../../../contract/vocabulary.js";
+import { isLabel } from "../../../contract/taskKinds/barcode.js";
+import { isFinished, normaliseCode, REASON } from "../../../contract/vocabulary.js";
 import { isDone } from "./transportRules.js";
 
 const SHORTEST_ENDING = 3;
 
-export const labelTasks = stop => stop.tasks.filter(task => task.kind === TASK.barcode);
+export const labelTasks = stop => stop.tasks.filter(isLabel);
+
+export const isNotLoaded = task => currentResult(task)?.reasonCode === REASON.notLoaded;
+
+/** The labels that are counted, and those to count: one that never came aboard is not asked for. */
+export const labelTally = stop => {
+	const asked = labelTasks(stop).filter(task => !isNotLoaded(task));
+	return { done: asked.filter(isDone).length, asked: asked.length };
+};
 
 const problemOf = task => problemWith(task, currentResult(task));
 
@@ -30,26 +39,22 @@ export const latestScan = stop =>
 		.sort((a, b) => byTime("doneAt")(a.result, b.result))
 		.at(-1);
 
-const expects = (task, code) =>
-	Boolean(task.expectedCode) && codesMatch(task.expectedCode, code);
-
 const isAcceptedInstead = task => isDone(task) && problemOf(task) === "mismatch";
 
-const holds = (task, code) =>
-	!awaitsScan(task) &&
-	(codesMatch(currentResult(task).value, code) ||
-		(expects(task, code) && !isAcceptedInstead(task)));
-
-const homeOf = (code, here, transports) => {
-	for (const transport of transports) {
-		if (isFinished(transport) && transport.id !== here.transportId) continue;
+/** The stop that still waits for a label, or else the last one that had it: its drop, not its load. */
+const homeOf = (expects, here, transports) => {
+	const [own, others] = partition(transports, ({ id }) => id === here.transportId);
+	let last;
+	for (const transport of [...own, ...others.filter(other => !isFinished(other))]) {
 		for (const stop of transport.stops) {
 			const isHere = stop.id === here.id && transport.id === here.transportId;
-			const task = !isHere && stop.tasks.find(one => expects(one, code));
-			if (task) return { transport, stop, task };
+			const task = !isHere && stop.tasks.find(one => isLabel(one) && expects(one));
+			if (!task) continue;
+			if (stop.status !== "done" && isOpen(task)) return { transport, stop, task };
+			if (!last || last.transport === transport) last = { transport, stop, task };
 		}
 	}
-	return undefined;
+	return last;
 };
 
 /** A pallet's label has its SSCC in one barcode, and what is on the pallet in others. */
@@ -71,7 +76,7 @@ const endingIn = (labels, typed) => {
 };
 
 /**
- * What a code means at a stop. `entry` is "scanned" or "typed".
+ * What a code means at a stop. `entry` is "scanned", with a `symbology`, or "typed".
  *   {kind: "match", task}                  an expected label
  *   {kind: "free", task, inDoubt}          fills a task that expects no particular code
  *   {kind: "repeat", task?, twin?}         counted already; `twin` expects the same code
@@ -80,25 +85,30 @@ const endingIn = (labels, typed) => {
  *   {kind: "contents", task?}              says what is on a pallet; it could fill `task`
  *   {kind: "mismatch", candidates, home?}  could stand for a candidate; `home` is where it belongs
  */
-export const judgeScan = (code, { stop, transports, entry }) => {
+export const judgeScan = (code, { stop, transports, entry, symbology }) => {
+	const isCode = other => Boolean(other) && codesMatch(other, code, symbology);
+	const expects = task => isCode(task.expectedCode);
+	const holds = task =>
+		!awaitsScan(task) &&
+		(isCode(currentResult(task).value) || (expects(task) && !isAcceptedInstead(task)));
 	const labels = labelTasks(stop);
 	const lacking = labels.filter(awaitsScan);
 	const candidates = [
 		...lacking.filter(isOpen),
 		...lacking.filter(task => !isOpen(task)),
 	];
-	const expecting = candidates.find(task => expects(task, code));
-	const holder = labels.find(task => holds(task, code));
+	const expecting = candidates.find(expects);
+	const holder = labels.find(holds);
 	// A label that was accepted in another's place still counts for its own task.
 	if (holder && !(expecting && isAcceptedInstead(holder)))
 		return { kind: "repeat", task: holder, twin: expecting };
 	if (expecting) return { kind: "match", task: expecting };
-	const taken = labels.find(task => expects(task, code));
+	const taken = labels.find(expects);
 	if (taken) return { kind: "taken", task: taken };
-	if (standingResults(stop.extras).some(({ value }) => codesMatch(value, code)))
+	if (standingResults(stop.extras).some(({ value }) => isCode(value)))
 		return { kind: "repeat" };
 
-	const home = homeOf(code, stop, transports);
+	const home = homeOf(expects, stop, transports);
 	if (home) return { kind: "mismatch", candidates, home };
 	const task = candidates.find(candidate => !candidate.expectedCode);
 	const tasks = entry === "typed" ? endingIn(labels, code) : [];

@@ -1,5 +1,5 @@
+import pLimit from "p-limit";
 import { gs1Subject } from "../../../contract/codes/codesMatch.js";
-import { createTurns } from "../turns.js";
 
 // A code that the camera has not reported for this long has left the view.
 const OUT_OF_VIEW_MS = 1500;
@@ -11,8 +11,8 @@ const SAME_LABEL_MS = 300;
 const KNOWN = new Set(["match", "repeat", "taken"]);
 
 /**
- * Turns the camera's stream of codes into one verdict per label. `judge(code, entry)` gives a
- * verdict from `judgeScan`, and `act(verdict)` is awaited before the next is judged. If that
+ * Turns the camera's stream of codes into one verdict per label. `judge(scan)` gives a verdict
+ * from `judgeScan` for `{code, entry, symbology}`, and `act(verdict)` is awaited before the next is judged. If that
  * fails, `typed` rejects; for the camera, `onFailure(code, error)` is called.
  */
 export const createScanSession = ({ judge, act, onFailure, clock }) => {
@@ -20,17 +20,18 @@ export const createScanSession = ({ judge, act, onFailure, clock }) => {
 	let rightOneSeenAt = -Infinity;
 	let doubt = null;
 
-	const inTurn = createTurns();
+	const inTurn = pLimit(1);
 	const fromCamera = (code, step) => inTurn(step).catch(error => onFailure(code, error));
-	const settle = (code, entry) => act({ ...judge(code, entry), code, entry });
+	const settle = scan => act({ ...judge(scan), ...scan });
 
 	const dropDoubt = () => {
 		clock.clearTimeout(doubt);
 		doubt = null;
 	};
 
-	const consider = (code, sighting) => {
-		const verdict = judge(code, "scanned");
+	const consider = (scan, sighting) => {
+		const { code } = scan;
+		const verdict = judge(scan);
 		// An SSCC goes before its label's other barcodes, and no label has two.
 		const isPallet = gs1Subject(code) === "pallet";
 		const isPassedOver =
@@ -42,18 +43,18 @@ export const createScanSession = ({ judge, act, onFailure, clock }) => {
 		if (verdict.kind === "mismatch" || verdict.kind === "contents" || verdict.inDoubt) {
 			doubt = clock.setTimeout(() => {
 				doubt = null;
-				fromCamera(code, () => settle(code, "scanned"));
+				fromCamera(code, () => settle(scan));
 			}, WAIT_FOR_RIGHT_ONE_MS);
 			return;
 		}
 		sighting.isRight = true;
 		rightOneSeenAt = sighting.firstAt;
-		return act({ ...verdict, code, entry: "scanned" });
+		return act({ ...verdict, ...scan });
 	};
 
 	return {
 		/** While `paused`, a label in view stays known, and a new one waits. */
-		seen: (code, { paused } = {}) => {
+		seen: (code, { paused, symbology } = {}) => {
 			const now = clock.now();
 			const last = sightings.get(code);
 			if (last && Math.abs(now - last.at) < OUT_OF_VIEW_MS) {
@@ -64,10 +65,10 @@ export const createScanSession = ({ judge, act, onFailure, clock }) => {
 			if (paused) return;
 			const sighting = { firstAt: now, at: now };
 			sightings.set(code, sighting);
-			fromCamera(code, () => consider(code, sighting));
+			fromCamera(code, () => consider({ code, entry: "scanned", symbology }, sighting));
 		},
 
-		typed: code => inTurn(() => settle(code, "typed")),
+		typed: code => inTurn(() => settle({ code, entry: "typed" })),
 
 		/** Makes every label count as newly seen. */
 		reset: () => {
