@@ -6,7 +6,7 @@ import { SPACE } from "../context/theme.js";
 export const SCROLLING = { keyboardShouldPersistTaps: "handled", tabIndex: 0 };
 
 /** Keeps the field in use in view as the keyboard takes its room. Only iOS needs the help. */
-export const FormScroll = ({ ref, ...props }) => {
+export const FormScroll = ({ ref, onLayout, onScroll, ...props }) => {
 	const scroll = useRef(null);
 	const content = useRef(null);
 	const offset = useRef(0);
@@ -22,7 +22,14 @@ export const FormScroll = ({ ref, ...props }) => {
 			// The field is somewhere else, as in a footer.
 			() => {},
 		);
-	const noteOffset = ({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y);
+	const handleLayout = event => {
+		showField(event);
+		onLayout?.(event);
+	};
+	const handleScroll = event => {
+		offset.current = event.nativeEvent.contentOffset.y;
+		onScroll?.(event);
+	};
 
 	const isIos = Platform.OS === "ios";
 	return (
@@ -30,8 +37,8 @@ export const FormScroll = ({ ref, ...props }) => {
 			{...SCROLLING}
 			ref={scroll}
 			innerViewRef={content}
-			onLayout={isIos ? showField : undefined}
-			onScroll={isIos ? noteOffset : undefined}
+			onLayout={isIos ? handleLayout : onLayout}
+			onScroll={isIos ? handleScroll : onScroll}
 			{...props}
 		/>
 	);

@@ -1,10 +1,15 @@
-import isEqual from "fast-deep-equal";
-import { statementOf } from "../../contract/proof/statement.js";
+import { difference, isEqual, mapValues } from "es-toolkit";
+import { useState } from "react";
+import { factsToSign, statementOf, timesToSign } from "../../contract/proof/statement.js";
+import { languageOf, signerWords } from "../../contract/words/catalogue.js";
 import { signatureForm } from "../utils/forms/taskForms.js";
+import { lastSignerAt } from "../utils/rules/lastSigner.js";
 import { stopAt } from "../utils/rules/transportRules.js";
 import { useDraft } from "./useDraft.js";
 import { useForm } from "./useForm.js";
-import { useTransport } from "./useTransports.js";
+import { usePhoneNow } from "./useNow.js";
+import { useStatuses } from "./useStatuses.js";
+import { useTransport, useTransports } from "./useTransports.js";
 
 // In the pad's own units, of which it is 600 wide.
 const LARGEST_DOT = 20;
@@ -16,37 +21,81 @@ const isDot = strokes =>
 			([x, y]) => Math.hypot(x - strokes[0][0][0], y - strokes[0][0][1]) <= LARGEST_DOT,
 		);
 
+const linesAdded = (transport, stop, { statement, language, times }) =>
+	difference(statementOf(transport, stop, { language, times }), statement ?? []);
+
+const AS_SIGNED = ["note", "statement", "language", "covers", "lat", "lon", "accuracyM"];
+
+/** A slip in the name is mended with all else as it was signed. */
+const renamed = (earlier, signerName) => ({
+	fields: {
+		...Object.fromEntries(AS_SIGNED.map(field => [field, earlier[field]])),
+		signedAt: earlier.signedAt ?? earlier.doneAt,
+		signerName,
+	},
+	keptMediaIds: earlier.mediaIds,
+});
+
 /**
- * A signature's draft. The first stroke fixes the statement, and strokes made under another
- * statement than today's are not on the pad: `changedLines` then says what is new.
+ * A signature's draft. Each stroke keeps the statement that was on screen, in its language,
+ * and the first one freezes its times. Strokes made under other facts than today's are not on
+ * the pad: `changedLines` then says what is new.
  */
-export const useSignature = ({ place, stop, earlier, draftKey }) => {
-	const transport = useTransport(place.transportId);
+export const useSignature = ({ place, stop: lastKnownStop, earlier, draftKey }) => {
+	const transport = useTransport(place.transportId) ?? {
+		id: place.transportId,
+		stops: [],
+	};
+	const transports = useTransports();
+	const { statuses } = useStatuses();
+	const now = usePhoneNow();
 	const draft = useDraft(draftKey, {
 		signerName: earlier?.signerName ?? "",
 		note: earlier?.note ?? "",
 		strokes: [],
 	});
-	const { statement: signedFor = [], signerName } = draft.values;
+	const signed = draft.values;
 	const planned = stopAt(transport, place);
+	const stop = planned ?? lastKnownStop;
+	const [language, setLanguage] = useState(languageOf(signed.language ?? stop.language));
+
+	const hasInk = signed.strokes.length > 0;
 	// If dispatch removes the stop, what the signer has seen stays as it is.
-	const statement =
-		planned || signedFor.length === 0
-			? statementOf(transport ?? { id: place.transportId, stops: [] }, planned ?? stop)
-			: signedFor;
-	const isOutdated = draft.values.strokes.length > 0 && !isEqual(signedFor, statement);
-	const strokes = isOutdated ? [] : draft.values.strokes;
+	const isFrozen = hasInk && !planned;
+	const facts = isFrozen ? signed.facts : factsToSign(transport, stop);
+	const isOutdated = hasInk && !isEqual(signed.facts, facts);
+	const strokes = isOutdated ? [] : signed.strokes;
+	const times = strokes.length > 0 ? signed.times : timesToSign(stop, statuses, now);
+	const statement = isFrozen
+		? signed.statement
+		: statementOf(transport, stop, { language, times });
+	const shown = {
+		statement,
+		facts,
+		times,
+		language: isFrozen ? signed.language : language,
+	};
+
+	const words = signerWords(language);
+	const isRenaming =
+		earlier &&
+		strokes.length === 0 &&
+		draft.isStarted &&
+		signed.note === (earlier.note ?? "");
+	const schema = signatureForm(isRenaming ? undefined : words.emptyPad);
 
 	return {
-		form: useForm({ ...draft, values: { ...draft.values, strokes } }, signatureForm),
-		statement,
+		form: useForm({ ...draft, values: { ...signed, strokes } }, schema),
+		...shown,
+		words,
+		setLanguage,
 		strokes,
-		changedLines: isOutdated
-			? statement.filter(line => !signedFor.includes(line))
-			: undefined,
+		changedLines: isOutdated && linesAdded(transport, stop, signed),
+		lastSigner: !earlier && !signed.signerName && lastSignerAt(stop, transports, now),
 		isUntouched: !draft.isStarted,
-		isDoubtful: strokes.length > 0 && !signerName.trim() && isDot(strokes),
-		addStroke: stroke => draft.set({ statement, strokes: [...strokes, stroke] }),
-		clear: () => draft.set({ statement: undefined, strokes: [] }),
+		isDoubtful: strokes.length > 0 && !signed.signerName.trim() && isDot(strokes),
+		withName: isRenaming && (signerName => renamed(earlier, signerName)),
+		addStroke: stroke => draft.set({ ...shown, strokes: [...strokes, stroke] }),
+		clear: () => draft.set({ ...mapValues(shown, () => undefined), strokes: [] }),
 	};
 };

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
-import { FIXED, FONT, RADIUS } from "../../context/theme.js";
+import { FIXED, FONT } from "../../context/theme.js";
 
 // Strokes are kept in this box, whatever the pad's size, so turning the phone moves no ink.
 export const PAD = { width: 600, height: 320 };
@@ -43,7 +43,7 @@ const createStroke = show => {
 };
 
 /** Keep it out of any ScrollView, which would compete for the finger. */
-export const SignaturePad = ({ width, strokes, onStroke }) => {
+export const SignaturePad = ({ width, hint, isLocked, strokes, onStroke }) => {
 	const [drawing, setDrawing] = useState([]);
 	const [stroke] = useState(() => createStroke(setDrawing));
 	const scale = PAD.width / width;
@@ -56,6 +56,7 @@ export const SignaturePad = ({ width, strokes, onStroke }) => {
 	};
 	const pen = Gesture.Pan()
 		.withTestId("pen")
+		.enabled(!isLocked)
 		.runOnJS(true)
 		.minDistance(0)
 		.maxPointers(1)
@@ -69,6 +70,7 @@ export const SignaturePad = ({ width, strokes, onStroke }) => {
 				accessible
 				role="img"
 				aria-label="Signature pad"
+				aria-disabled={isLocked}
 				collapsable={false}
 				style={[styles.pad, { width, height: PAD.height / scale }]}
 			>
@@ -91,7 +93,7 @@ export const SignaturePad = ({ width, strokes, onStroke }) => {
 						fontSize={28}
 						fill={FIXED.hint}
 					>
-						Sign here
+						{hint}
 					</SvgText>
 					<Ink strokes={strokes} />
 					<Ink strokes={drawing} />
@@ -105,8 +107,7 @@ const styles = StyleSheet.create({
 	pad: {
 		backgroundColor: FIXED.paper,
 		borderColor: FIXED.guide,
-		borderWidth: 1.5,
-		borderRadius: RADIUS.input,
+		borderTopWidth: 1.5,
 		overflow: "hidden",
 	},
 	paper: { pointerEvents: "none" },

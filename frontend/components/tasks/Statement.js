@@ -6,14 +6,20 @@ import { Column, Fill, Line } from "../Layout.js";
 import { Tappable } from "../Tappable.js";
 import { SectionLabel, Text } from "../Text.js";
 
-const Entry = ({ text, isProblem, items, isHeading }) => {
+// A line that starts with an Arabic name is still a sentence of the signer's language.
+const LEFT_TO_RIGHT = {
+	dir: "ltr",
+	style: { writingDirection: "ltr", textAlign: "left" },
+};
+
+const Fact = ({ text, isProblem, items, isFolded: folds, isHeading }) => {
 	const [isUnfolded, setUnfolded] = useState(false);
-	const folds = items.length > 0 && !isProblem;
 	const words = (
 		<Line gap="sm" style={!folds && styles.top}>
 			{isProblem && <Icon name="warning-outline" tone="amber" size={20} />}
 			<Fill>
 				<Text
+					{...LEFT_TO_RIGHT}
 					variant={isHeading ? "strong" : "small"}
 					tone={isProblem ? "amber" : undefined}
 				>
@@ -37,7 +43,7 @@ const Entry = ({ text, isProblem, items, isHeading }) => {
 				words
 			)}
 			{items.length > 0 && (isUnfolded || !folds) && (
-				<Text variant="small" tone="muted">
+				<Text {...LEFT_TO_RIGHT} variant="small" tone="muted">
 					{items.join("\n")}
 				</Text>
 			)}
@@ -46,13 +52,13 @@ const Entry = ({ text, isProblem, items, isHeading }) => {
 };
 
 /** The lines that a signer sees, which are the lines that are stored. */
-export const Statement = ({ lines, isTight }) => {
+export const Statement = ({ heading, lines, isTight }) => {
 	const facts = readStatement(lines);
 	return (
 		<Column gap="xs">
-			<SectionLabel>You are signing for</SectionLabel>
+			<SectionLabel>{heading}</SectionLabel>
 			{facts.map((fact, index) => (
-				<Entry
+				<Fact
 					key={`${index} ${fact.text}`}
 					isHeading={index === 0 && !isTight}
 					{...fact}

@@ -128,11 +128,13 @@ export const textForm = task =>
 			}),
 		);
 
-export const signatureForm = z.object({
-	signerName: typedName,
-	note: typedText,
-	strokes: z.array(z.unknown()).min(1, "The pad is empty. Ask for a signature first."),
-});
+/** With no words for an empty pad, as when only the name is corrected, it may be empty. */
+export const signatureForm = emptyPad =>
+	z.object({
+		signerName: typedName,
+		note: typedText,
+		strokes: z.array(z.unknown()).min(emptyPad ? 1 : 0, emptyPad),
+	});
 
 // In quotes, a description can't be taken for the answer that there is no damage.
 export const damageForm = z

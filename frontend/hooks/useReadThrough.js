@@ -1,0 +1,40 @@
+import { useRef, useState } from "react";
+
+// Rounding, and the gap under the last line.
+const SLACK = 4;
+// A page keeps its last line in view.
+const PAGE = 0.8;
+
+/**
+ * Whether a text at the top of a scroll view has been on screen to its end. A new `version`
+ * must be read anew, so give the scroll view that as its key. `inset` is the room above the text.
+ */
+export const useReadThrough = (version, inset) => {
+	const scroll = useRef(null);
+	const sizes = useRef({});
+	const [unread, setUnread] = useState();
+
+	const measure = changed => {
+		const before =
+			sizes.current.version === version ? sizes.current : { top: 0, version };
+		const { top, view, text } = (sizes.current = { ...before, ...changed });
+		if (!view || !text) return;
+		// Once read, it stays so, though a fold opens or the keyboard comes.
+		sizes.current.isRead ||= top + view + SLACK >= inset + text;
+		setUnread(sizes.current.isRead ? undefined : version);
+	};
+
+	return {
+		isUnread: unread === version,
+		scrollProps: {
+			ref: scroll,
+			scrollEventThrottle: 16,
+			persistentScrollbar: true,
+			onLayout: ({ nativeEvent }) => measure({ view: nativeEvent.layout.height }),
+			onScroll: ({ nativeEvent }) => measure({ top: nativeEvent.contentOffset.y }),
+		},
+		onTextLayout: ({ nativeEvent }) => measure({ text: nativeEvent.layout.height }),
+		turnPage: () =>
+			scroll.current.scrollTo({ y: sizes.current.top + PAGE * sizes.current.view }),
+	};
+};
