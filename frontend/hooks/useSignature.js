@@ -80,7 +80,7 @@ export const useSignature = ({ place, stop: lastKnownStop, earlier, draftKey }) 
 	const isRenaming =
 		earlier &&
 		strokes.length === 0 &&
-		draft.isStarted &&
+		signed.signerName !== (earlier.signerName ?? "") &&
 		signed.note === (earlier.note ?? "");
 	const schema = signatureForm(isRenaming ? undefined : words.emptyPad);
 

@@ -35,7 +35,11 @@ export const DRAFT = {
 	status: () => [FORM.status],
 	activity: statusId => [FORM.activity, statusId],
 	message: () => [FORM.message],
-	refuel: vehicleId => [FORM.refuel, vehicleId],
+	refuel: (vehicleId, directiveId) => [
+		FORM.refuel,
+		vehicleId,
+		...(directiveId ? [directiveId] : []),
+	],
 	correctRefuel: refuelId => [FORM.correctRefuel, refuelId],
 	couple: () => [FORM.couple],
 };

@@ -31,7 +31,8 @@ export const keepFile =
 		return {
 			id,
 			name,
-			fileName: fileName.slice(-LIMITS.nameLength),
+			// The cut may fall within an emoji.
+			fileName: fileName.slice(-LIMITS.nameLength).replace(/^[\udc00-\udfff]/, ""),
 			mime,
 			sizeBytes,
 			isSignature,

@@ -40,6 +40,11 @@ const valuesOf = (form, { values, route }) => {
 	const { reason, fate, ...rest } = values;
 	if (form === "label" && fate) return { ...rest, reasonCode: FATES[fate] };
 	if (CHOICES[form] && reason) return { ...rest, ...split(CHOICES[form], reason) };
+	// The pad is kept for as long as the facts are the same, and the arrival is not among them.
+	if (values.statement && !values.facts) {
+		const facts = values.statement.filter(line => !line.startsWith("Arrived "));
+		return { ...values, facts, language: "en" };
+	}
 	const isAmount =
 		"amount" in values || ["quantity", "weight"].includes(route?.params?.task?.kind);
 	return form === "task" && isAmount && values.note

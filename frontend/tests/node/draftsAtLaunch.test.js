@@ -5,6 +5,7 @@ import { draftId } from "../../store/slices/draftsSlice.js";
 import { selectOwner } from "../../store/slices/sessionSlice.js";
 import { saveDraft, setDraftValues } from "../../store/thunks/draftThunks.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
+import { withCodedReason } from "../../sync/storage/codedReasons.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { MINUTE, startShift } from "./support/world.js";
 
@@ -51,4 +52,41 @@ test("what is typed after a save that failed stays, though its record reached th
 	await typeMessage(phone, "Loaded, two short");
 	await phone.launch();
 	assert.deepEqual(typedOn(phone), ["Loaded, two short"]);
+});
+
+test("a draft of format 2 keeps its picked reason, and the driver's words apart from it", () => {
+	const place = { transportId: "T1", stopId: "s1" };
+	const opened = (key, values) =>
+		withCodedReason({ id: draftId("paid", key), values }).values;
+	const task = DRAFT.task("T1", "t1");
+	const drafts = [
+		[
+			DRAFT.closeStop(place),
+			{ reason: "Closed: gate locked" },
+			{ reasonCode: "closed", note: "gate locked" },
+		],
+		[
+			DRAFT.depart(place),
+			{ reason: "Customer refused" },
+			{ reasonCode: "refused", note: "" },
+		],
+		[DRAFT.reject("T1"), { reason: "Ill" }, { note: "Ill" }],
+		[
+			DRAFT.label("T1", "t1"),
+			{ fate: "Damaged", note: "Wet" },
+			{ reasonCode: "damaged", note: "Wet" },
+		],
+		[
+			task,
+			{ amount: "6", note: "Refused as wet" },
+			{ amount: "6", reasonCode: "refused", note: "Refused as wet" },
+		],
+		[
+			task,
+			{ signerName: "Ida", note: "Missing strap" },
+			{ signerName: "Ida", note: "Missing strap" },
+		],
+	];
+	for (const [key, stored, expected] of drafts)
+		assert.deepEqual(opened(key, stored), expected);
 });

@@ -1,7 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { numberAsTyped, readNumber } from "../../utils/forms/readNumber.js";
+import {
+	numberAsTyped,
+	readNumber,
+	withOtherSign,
+} from "../../utils/forms/readNumber.js";
 
 const WEIGHT = { max: 60_000 };
 
@@ -80,4 +84,31 @@ test("a saved number reads back as itself when its form opens again", () => {
 		seed: 1,
 		examples: [[1125]],
 	});
+});
+
+test("a reading takes a sign however it is typed, and may be 0", () => {
+	const signed = { signed: true };
+	readsAs(
+		signed,
+		{ value: -19.5 },
+		"-19,5",
+		"−19.5",
+		"– 19,5",
+		"19,5-",
+		"-١٩٫٥",
+		"-19.5 °C",
+	);
+	readsAs(signed, { value: 4 }, "4", "+4", "4°", "＋４");
+	readsAs(signed, { value: 0 }, "0", "-0", "0,0");
+	readsAs(signed, { choices: [-1500, -1.5] }, "-1.500");
+	readsAs(signed, { value: -1.125 }, numberAsTyped(-1.125));
+	for (const text of ["", "-", "--4", "-4-", "+-4", "4-5", "-10²", "cold"])
+		assert.ok(readNumber(text, signed).error, text);
+	assert.deepEqual(["", "19", "−19", "+19", "19-"].map(withOtherSign), [
+		"-",
+		"-19",
+		"19",
+		"-19",
+		"19",
+	]);
 });

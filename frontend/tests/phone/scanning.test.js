@@ -218,7 +218,8 @@ test("a swapped pallet that is then refused keeps its own code, and its unsaved 
 	await driver.tap(/PAL-1/, "radio");
 	await driver.tap(/Replacement goods/, "radio");
 	await driver.tap("Accept label");
-	await driver.sees("1 of 2");
+	await driver.sees("1 of 2", "Accepted PAL-999", "In place of PAL-1.");
+	expect(driver.shows(/Scanned/)).toBe(false);
 	await driver.tap(/^PAL-1/);
 	phone.queuePhoto({ label: "leaning" });
 	await driver.tap(/Refused/, "radio");

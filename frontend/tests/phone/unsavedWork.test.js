@@ -52,7 +52,8 @@ test("leaving a stop asks about what was started, and a restart after Save bring
 test("a photo for a stop that dispatch removes can still be sent, also after a restart", async () => {
 	const plan = transportWith([task("photo", "photo")], []);
 	await driver.arriveWith(plan);
-	await addPhoto("Take photo");
+	await driver.tap("Take photo");
+	await addPhoto("Choose from gallery");
 	await driver.back();
 	await driver.dispatcher.putTransport({ ...plan, stops: plan.stops.slice(1) });
 	await driver.sees("This stop is no longer planned", "Started, not saved");

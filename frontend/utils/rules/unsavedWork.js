@@ -45,7 +45,11 @@ const SCREENS = {
 	[FORM.closeStop]: ofStop(ROUTE.closeStop, "Can't do this stop"),
 	[FORM.leaveGoods]: ofStop(ROUTE.leaveGoods, "Left it somewhere"),
 	[FORM.message]: onScreen(ROUTE.messages, "Message"),
-	[FORM.refuel]: onScreen(ROUTE.refuelForm, "Refuel"),
+	[FORM.refuel]: ([vehicleId, directiveId]) => ({
+		name: ROUTE.refuelForm,
+		title: "Refuel",
+		params: { vehicleId, directiveId },
+	}),
 	[FORM.correctRefuel]: onScreen(ROUTE.refuelForm, "Refuel correction"),
 	[FORM.couple]: onScreen(ROUTE.couple, "Coupling"),
 	// Only its route has its day, and a draft of format 1 has none.
