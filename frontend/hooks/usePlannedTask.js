@@ -1,4 +1,4 @@
-import isEqual from "fast-deep-equal";
+import { isEqual } from "es-toolkit";
 import { useDeferredValue } from "react";
 import { EMPTY_LISTS } from "../../contract/apply/settleStop.js";
 import { currentResult, findingsOf, isBlocked } from "../../contract/rules/results.js";

@@ -73,14 +73,14 @@ export const TaskScreen = ({ navigation, route }) => {
 		setCameFrom(from);
 		setSaved(null);
 	};
-	const leadOn = () => {
-		if (saved.stays) return show(task, {});
+	const leadOn = ({ stays, hasPages }) => {
+		if (stays) return show(task, {});
 		const stopNow = readStop(place);
 		const next = stopNow && !stopNow.departedAt && nextTask(stopNow);
-		if (next) show(next, { photoTask: saved.hasPages && task });
+		if (next) show(next, { photoTask: hasPages && task });
 		else navigation.goBack();
 	};
-	if (saved) return <SavedMark onShown={leadOn} />;
+	if (saved) return <SavedMark onShown={() => leadOn(saved)} />;
 
 	const onSaved = (how = {}) => setSaved(how);
 	return (

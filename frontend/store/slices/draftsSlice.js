@@ -11,8 +11,6 @@ import { signedOut } from "./sessionSlice.js";
  */
 const initialState = { drafts: [], openForm: null, incoming: [], saving: [] };
 
-export const DRAFT_TABLES = { drafts: draft => Array.isArray(draft.files) };
-
 export const draftId = (owner, key) => `${owner} ${JSON.stringify(key)}`;
 
 /** Nothing for another driver's draft. */

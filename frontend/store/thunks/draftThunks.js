@@ -1,5 +1,5 @@
-import isEqual from "fast-deep-equal";
-import { unlessIdleFor } from "../slices/ageing.js";
+import { isEqual, pickBy } from "es-toolkit";
+import { KEPT_DAYS, unlessIdleFor } from "../../utils/rules/ageing.js";
 import {
 	draftSaveFailed,
 	draftsRemoved,
@@ -14,14 +14,10 @@ import {
 } from "../slices/draftsSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
 
-const ABANDONED_AFTER_DAYS = 30;
-
 /*
  * The store alone makes a draft and the id of its record, so nothing that comes late can
  * bring back an id that is spent. `form` is `{id, route, initialValues}`.
  */
-
-const pickBy = (object, keep) => Object.fromEntries(Object.entries(object).filter(keep));
 
 const draftFor = (state, { id, route }, newId) => ({
 	id,
@@ -38,7 +34,7 @@ export const changeDraft =
 		const next = { ...draft, ...change(draft), changedAt: clock.now() };
 		const values = pickBy(
 			next.values,
-			([name, value]) => !isEqual(value, form.initialValues[name]),
+			(value, name) => !isEqual(value, form.initialValues[name]),
 		);
 		dispatch(draftStored({ ...next, values }));
 		return Promise.allSettled([commit("drafts")]);
@@ -58,7 +54,7 @@ const spend =
 				...draft,
 				recordId: newId(),
 				failedVersion: undefined,
-				values: pickBy(draft.values, ([name, value]) => value !== values[name]),
+				values: pickBy(draft.values, (value, name) => value !== values[name]),
 				files: draft.files.filter(file => !files.some(saved => saved.id === file.id)),
 			}),
 		);
@@ -141,7 +137,7 @@ export const settleDrafts =
 /** Their files go at the next launch, when nothing names them any more. */
 export const dropAbandonedDrafts = now => (dispatch, getState) => {
 	for (const draft of getState().drafts.drafts) {
-		const kept = unlessIdleFor(ABANDONED_AFTER_DAYS, draft, now);
+		const kept = unlessIdleFor(KEPT_DAYS.drafts, draft, now);
 		if (kept !== draft) dispatch(kept ? draftStored(kept) : draftsRemoved([draft.id]));
 	}
 };
