@@ -9,7 +9,7 @@ import { SYNC_MARKS } from "../stop/SyncMark.js";
 const Saved = ({ stop, findings }) => {
 	const navigation = useNavigation();
 	const { result } = findings.at(-1);
-	const unsent = useOutbox().entries.find(({ ids }) => ids.includes(result.id));
+	const unsent = useOutbox().unsent.find(({ ids }) => ids.includes(result.id));
 	const mark = unsent && SYNC_MARKS[unsent.syncState];
 	const isRefused = unsent && unsent.syncState !== "pending";
 	const lacks = unsent?.onlyFilesLeft ? "lacks a file of this" : "does not have this";

@@ -52,7 +52,7 @@ export const SignaturePad = ({ width, hint, isLocked, strokes, onStroke }) => {
 		stroke.add([within(x * scale, PAD.width), within(y * scale, PAD.height)]);
 	const finish = () => {
 		const points = stroke.finish();
-		if (points.length > 0) onStroke(points);
+		if (points.length > 0 && !isLocked) onStroke(points);
 	};
 	const pen = Gesture.Pan()
 		.withTestId("pen")
