@@ -99,13 +99,6 @@ const afterwards = {
 			"They are not in /changes, so a new phone shows them as still on board.",
 		),
 
-	"A rejection comes back": context => {
-		skipUnless(context.driver.allowRouteReject, "This driver may not reject transports.");
-		return roundTrip(context, [
-			context.job.full(KIND.rejected, { reasonCode: "no_time" }),
-		]);
-	},
-
 	"An unknown cursor gets everything": ({ phone, job: { delivery, transport } }) =>
 		expectBack(phone, delivery, { since: "never-given", transport }),
 
@@ -114,6 +107,13 @@ const afterwards = {
 			(await phone.fetchAll()).records.every(({ driverId }) => driverId),
 			"They have no driverId, so a reassigned transport shows another's work as one's own.",
 		),
+
+	"A rejection comes back": context => {
+		skipUnless(context.driver.allowRouteReject, "This driver may not reject transports.");
+		return roundTrip(context, [
+			context.job.full(KIND.rejected, { reasonCode: "no_time" }),
+		]);
+	},
 };
 
 export const jobChecks = {

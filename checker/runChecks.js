@@ -28,11 +28,7 @@ const attempt = async (title, check) => {
 	} catch (error) {
 		const call = error.call ? `${error.call}: ` : "";
 		const status = error.status ? ` (HTTP ${error.status})` : "";
-		return {
-			title,
-			verdict: verdictOn(error),
-			detail: call + error.message + status,
-		};
+		return { title, verdict: verdictOn(error), detail: call + error.message + status };
 	}
 };
 
@@ -67,13 +63,8 @@ const signIn = async ({
 	expect(ids.includes(vehicleId), `The sign-in lists no vehicle "${vehicleId}".`);
 	const isTestVehicle = testVehicleId !== undefined;
 	const link = { ...session, api, download, timeoutMs, vehicleId };
-	return {
-		...link,
-		credentials,
-		transportId,
-		isTestVehicle,
-		phone: createTestPhone(link),
-	};
+	const phone = createTestPhone(link);
+	return { ...link, phone, credentials, transportId, isTestVehicle };
 };
 
 /** Runs the driver's side of the protocol, yielding `{title, verdict, detail?}` as it goes. */

@@ -50,21 +50,19 @@ const findTransport = async ({ phone, transportId }) => {
 };
 
 /** Makes the records of a job on the named transport. `full` gives one every field. */
-export const createTestJob = async context => {
+export const createTestJob = async ({ vehicleId, ...context }) => {
 	const transport = await findTransport(context);
 	const stop = transport.stops.find(({ tasks }) => tasks.length > 0);
 	const [task] = stop.tasks;
 	const photoId = randomUUID();
 	const { lat, lon } = transport.stops.find(hasPosition) ?? HAMBURG;
-	const given = {
-		...{ transportId: transport.id, revision: transport.revision ?? 1, stopId: stop.id },
-		...{ vehicleId: context.vehicleId, lat, lon },
-	};
+	const { id: transportId, revision = 1 } = transport;
+	const given = { transportId, revision, stopId: stop.id, vehicleId, lat, lon };
 	const make = (kind, fields) =>
 		readRecord(newRecord(kind, { ...given, ...fields })).value;
 	const references = {
 		...{ taskId: task.id, keptTaskIds: [task.id], asked: { kind: task.kind } },
-		...{ mediaIds: [photoId], receiptMediaId: photoId, clockErrorMs: 2 },
+		...{ mediaIds: [photoId], receiptMediaId: photoId, clockErrorMs: 2, planned: 12.5 },
 		...{ reasonCode: REASON.refused, language: "de", symbology: "code128" },
 	};
 	const full = (kind, fields) =>
@@ -90,10 +88,8 @@ export const createTestJob = async context => {
 	const badDay = () => {
 		const atStop = delivery.filter(({ payload }) => payload.stopId === stop.id);
 		const [first, result, departure] = [atStop[0], atStop[1], atStop.at(-1)];
-		const reopening = full(KIND.reopened, {
-			arrivalId: first.id,
-			departureId: departure.id,
-		});
+		const afterFirst = { arrivalId: first.id, departureId: departure.id };
+		const reopening = full(KIND.reopened, afterFirst);
 		const arrival = full(KIND.arrived, { follows: departure.id });
 		const again = { arrivalId: arrival.id };
 		const reports = [KIND.damage, KIND.extraLabel].flatMap(kind =>

@@ -30,6 +30,7 @@ import {
 
 const driverId = optional(id, "Whose record it is.");
 const act = { id: ofRecord, at: madeAt, driverId };
+const takenBy = optional(id, "The vehicle that coupled the unit next.");
 const minutes = decimal(z.number()).transform(Math.round);
 
 export const driverSchema = entity({
@@ -37,7 +38,7 @@ export const driverSchema = entity({
 	companyId: id.describe("The company's code."),
 	name: name.describe("As the app and receipts show it."),
 	tier: oneOf(["basic", "paid"]).describe(
-		"Send a basic driver no transports, directives or tachograph data.",
+		"Basic gets no transports, directives or tachograph.",
 	),
 	allowRouteReject: flag.default(false).describe("The app offers Reject."),
 	customActivities: atMost(LIMITS.customActivities, "activities", z.array(name))
@@ -93,7 +94,7 @@ export const refuelSchema = entity({
 	...refuelFields,
 	litres: amount(positive).describe("How much was taken."),
 	pricePerLitre: optional(decimal(positive), "In the station's currency."),
-	odometerKm: amount(z.number()).describe("The odometer's reading."),
+	odometerKm: amount(z.number()).describe("As the dial reads."),
 	replaces,
 	removal: optional(entity(act), "The record that corrected it or took it back."),
 	dispute: optional(entity(act), "The record that disputes its odometer."),
@@ -108,22 +109,13 @@ export const couplingSchema = entity({
 	coupledAt: time.describe("When it was coupled."),
 	...optionalPoint,
 	uncoupledAt: optional(time, "When it was uncoupled, or coupled anew."),
-	uncoupling: optional(
-		entity({
-			...act,
-			...optionalPoint,
-			takenBy: optional(id, "The vehicle that coupled the unit next."),
-		}),
-		"The record that ended it.",
-	),
+	uncoupling: optional(entity({ ...act, ...optionalPoint, takenBy }), "What ended it."),
 });
 
 export const tachoSnapshotSchema = entity({
 	at: time.describe("When it was read."),
 	driverId: optional(id, "Whose hours these are. Absent, they are the truck's."),
-	state: oneOf(["driving", "work", "available", "rest"]).describe(
-		"What the driver is doing.",
-	),
+	state: oneOf(["driving", "work", "available", "rest"]).describe("The driver's."),
 	drivenTodayMin: minutes.describe("Minutes driven today."),
 	drivenWeekMin: minutes.describe("Minutes driven this week."),
 	continuousDrivingMin: minutes.describe("Minutes driven since the last break."),

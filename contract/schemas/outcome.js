@@ -11,27 +11,26 @@ import {
 	time,
 } from "./fields.js";
 
-export const placeSchema = entity({
+export const placeFields = {
 	name: optional(name, "The firm or site."),
 	address: optional(text, "Its address."),
 	lat: latitude.optional(),
 	lon: longitude.optional(),
 	reference: optional(name, "The stop's delivery-note number."),
-	cargo: optional(text, "The stop's goods, in words."),
+	cargo: optional(text, "The stop's goods, which the receiver signs for."),
 	kind: optional(oneOf(["load", "unload"]), "Whether goods go on or off."),
-});
+};
+
+export const placeSchema = entity(placeFields);
 
 const count = z.number().nonnegative();
 const listOf = shape => z.array(entity(shape));
 
+export const revision = optional(z.int(), "That of the plan which the driver saw.");
+
 export const outcomeRank = {
-	revision: optional(z.int(), "That of the plan which the driver saw."),
-	version: z
-		.int()
-		.positive()
-		.describe(
-			"Of a stop's outcomes, the last by `revision`, `version`, and the record's `at` and `id` stands.",
-		),
+	revision,
+	version: z.int().positive().describe("A correction has a higher one."),
 };
 
 export const outcomeSchema = entity({
@@ -77,8 +76,5 @@ export const outcomeSchema = entity({
 		.describe(
 			"The kinds of problem: closed, blocked, refused, missing, damage, amount, mismatch, extra, remark, bounds, answer, unexpected, misplaced, changed, conflict.",
 		),
-	shortened: optional(
-		z.boolean(),
-		"Some detail is left out for size. The records have it.",
-	),
+	shortened: optional(z.boolean(), "Detail that the records have is left out for size."),
 });

@@ -117,9 +117,7 @@ export const pageFields = {
 	resendSince: time
 		.optional()
 		.catch(undefined)
-		.describe(
-			"If the request names another history: up to when you have all that you acknowledged.",
-		),
+		.describe("For another `history`: until when you have all that you acknowledged."),
 	uploadUrl,
 };
 

@@ -20,30 +20,22 @@ import {
 	uuid,
 	word,
 } from "./fields.js";
-import { outcomeSchema, placeSchema } from "./outcome.js";
+import { outcomeSchema, placeSchema, revision } from "./outcome.js";
 
 export const vehicleId = id.describe("The truck's id.");
-export const note = optional(
-	text,
-	"The driver's own words. On a signature, a reservation.",
-);
+export const note = optional(text, "The driver's words, or a signer's reservation.");
 export const replaces = optional(id, "The record that this one corrects.");
 export const ofRecord = id.describe("The id of its record.");
-const targetId = id.describe("The record that no longer counts.");
+const targetId = id.describe("The record that is undone, taken back or disputed.");
 const mediaIds = fileIds.describe("Its pictures, which may arrive after it.");
 
-const onOffer = {
-	transportId: id.describe("The transport's id."),
-	revision: optional(z.int(), "That of the plan which the driver saw."),
-};
+const onOffer = { transportId: id.describe("The transport's id."), revision };
 // One that can't be read must not cost the record that carries it.
-const withOutcome = {
-	outcome: outcomeSchema
-		.optional()
-		.catch(undefined)
-		.describe("What has happened at a stop, if this tap changed that."),
-};
-const atStop = { ...onOffer, stopId: id.describe("The stop's id."), ...withOutcome };
+const outcome = outcomeSchema
+	.optional()
+	.catch(undefined)
+	.describe("What has happened at a stop, if this tap changed that.");
+const atStop = { ...onOffer, stopId: id.describe("The stop's id."), outcome };
 export const activity = name
 	.pipe(z.string().min(1, "is empty"))
 	.describe(
@@ -65,26 +57,22 @@ export const reasonCode = optional(
 	word(name),
 	"The reason that was picked. Read this, and never the text beside it. At a stop: closed, nobody_there, no_access, refused, not_delivered. For goods: refused, missing, other, not_loaded, and damaged, unreadable or no_camera for what was handed over all the same. For a wrong label: relabelled, replacement. For a signature: unattended, would_not_sign. For a transport: no_hours, wrong_vehicle, no_time.",
 );
-const byWrongClock = {
-	clockErrorMs: optional(
-		z.number(),
-		"How far ahead the phone's clock was, if it was wrong.",
-	),
-};
+const clockErrorMs = optional(
+	z.number(),
+	"How far ahead the phone's clock was, if wrong.",
+);
+const enteredAt = optional(time, "When the driver gave `at` by hand.");
 const inAttempt = {
 	arrivalId: optional(id, "Its attempt's arrival. Absent means the driver's first."),
-	...byWrongClock,
+	clockErrorMs,
 };
 
 export const arrivalFields = {
 	...optionalPoint,
-	enteredAt: optional(time, "When the driver gave `at` by hand."),
-	...byWrongClock,
+	enteredAt,
+	clockErrorMs,
 	place: optional(placeSchema, "The stop as the driver saw it."),
-	follows: optional(
-		id,
-		"Opens a new attempt, after this departure, or this arrival that had none.",
-	),
+	follows: optional(id, "Opens a new attempt, after this last visit of the one before."),
 	outOfOrder: optional(flag, "The driver overrode the order of the stops."),
 	windowFrom: optional(time, "The window's start, as the driver saw it."),
 	windowTo: optional(time, "Its end. Lateness is held against this."),
@@ -99,7 +87,7 @@ export const arrivalFields = {
 export const departureFields = {
 	...inAttempt,
 	...optionalPoint,
-	enteredAt: optional(time, "When the driver gave `at` by hand."),
+	enteredAt,
 	closedReason: optional(text, "Why the stop could not be served, in English."),
 	reasonCode,
 	note,
@@ -149,13 +137,10 @@ export const resultFields = {
 	asked: optional(entity(askedFields), "The task as the driver saw it."),
 	value: optional(
 		text,
-		"The code, text, option or damage. `none` is no damage, or none of the goods.",
+		"A code, text, option or damage. `none`: no damage, or no goods.",
 	),
 	...codeFields,
-	number: optional(
-		z.number(),
-		"A reading, or an amount: the total of all attempts so far.",
-	),
+	number: optional(z.number(), "A reading, or the amount of all attempts so far."),
 	unit: optional(name, "The unit of `number`."),
 	mismatch: optional(flag, "The driver saved it over a warning."),
 	blockedReason: optional(text, "Why the task was not done, in English."),
@@ -199,7 +184,7 @@ export const messageFields = {
 				mime: optional(name, "Its media type."),
 				sizeBytes: optional(
 					z.int().nonnegative(),
-					"Exact or absent: the app keeps no download of another size.",
+					"A download of another size is dropped.",
 				),
 				remoteUrl: optional(text, "Where to fetch it. Default: /media/{id}."),
 			}),
@@ -216,10 +201,7 @@ export const refuelFields = {
 		.max(LIMITS.litres, `must be at most ${LIMITS.litres}`)
 		.describe("How much was taken."),
 	pricePerLitre: optional(positive, "In the station's currency."),
-	odometerKm: z
-		.int()
-		.nonnegative("must not be negative")
-		.describe("The odometer's reading."),
+	odometerKm: z.int().nonnegative("must not be negative").describe("As the dial reads."),
 	fullTank: flag.describe("The tank was filled."),
 	stationName: optional(name, "Where. Keep it from other drivers."),
 	receiptMediaId: optional(id, "The receipt's photo. Keep it from other drivers."),
@@ -268,7 +250,7 @@ export const PAYLOADS = {
 		start: optional(time, "When it began, if not at `at`."),
 		follows: optional(id, "The status that it ends, even if the clock went back."),
 		replaces,
-		...withOutcome,
+		outcome,
 	}),
 	[KIND.statusEntered]: entity({
 		vehicleId,
@@ -277,12 +259,12 @@ export const PAYLOADS = {
 		start: time.describe("When it began."),
 		end: time.describe("When it ended."),
 		replaces,
-		...withOutcome,
+		outcome,
 	}).refine(({ start, end }) => end > start, {
 		path: ["end"],
 		error: "must be after start",
 	}),
-	[KIND.statusRemoved]: entity({ vehicleId, targetId, ...withOutcome }),
+	[KIND.statusRemoved]: entity({ vehicleId, targetId, outcome }),
 	[KIND.position]: entity({
 		vehicleId,
 		...fix,
@@ -308,10 +290,7 @@ export const PAYLOADS = {
 		refuelledAt: time.describe("When the fuel was taken."),
 	}),
 	[KIND.refuelRemoved]: entity({ vehicleId, targetId }),
-	[KIND.odometerDisputed]: entity({
-		vehicleId,
-		targetId: id.describe("The refuel whose odometer reading is wrong."),
-	}),
+	[KIND.odometerDisputed]: entity({ vehicleId, targetId }),
 	[KIND.coupled]: entity({ vehicleId, unitId, unitType, ...optionalPoint }),
 	[KIND.uncoupled]: entity({
 		vehicleId,

@@ -1,3 +1,4 @@
+import { pick } from "es-toolkit";
 import { z } from "zod";
 import { adoptInSteps, adoptTransport } from "../apply/adoptTransport.js";
 import { LIMITS } from "../limits.js";
@@ -11,8 +12,6 @@ import {
 	entity,
 	flag,
 	id,
-	latitude,
-	longitude,
 	name,
 	oneOf,
 	optional,
@@ -21,7 +20,7 @@ import {
 	text,
 	time,
 } from "./fields.js";
-import { outcomeRank } from "./outcome.js";
+import { outcomeRank, placeFields } from "./outcome.js";
 import {
 	arrivalFields,
 	departureFields,
@@ -47,18 +46,14 @@ const stopPlan = {
 	id: id.describe("Unique within the transport."),
 	seq: decimal(z.int()).describe("Decides the order of the stops."),
 	address: text.describe("With no lat and lon, or at 0, 0, the app navigates by this."),
-	lat: latitude.optional(),
-	lon: longitude.optional(),
+	...pick(placeFields, ["lat", "lon"]),
 	windowFrom: optional(time, "The start of the booked window."),
 	windowTo: optional(time, "Its end."),
-	kind: optional(oneOf(["load", "unload"]), "Whether goods go on or off."),
-	name: optional(name, "The firm or site."),
-	reference: optional(name, "Its delivery-note number."),
-	cargo: optional(text, "Its goods, which the receiver signs for."),
+	...pick(placeFields, ["kind", "name", "reference", "cargo"]),
 	customer: optional(text, "Whose goods these are. Default: the transport's."),
 	language: optional(
 		name,
-		"The signer's, as a BCP 47 tag. One that the app lacks means English.",
+		"The signer's, as a BCP 47 tag. An unknown one means English.",
 	),
 	timeZone: optional(name, "An IANA name. The stop's times show in it."),
 	contactName: optional(name, "Whom to ask for."),
@@ -72,10 +67,7 @@ const transportPlan = {
 	vehicleId: optional(id, "The truck that is planned."),
 	reference: optional(name, "Its name for people."),
 	revision: optional(decimal(z.int()), "Raise it with each change of the plan."),
-	offerRevision: optional(
-		decimal(z.int()),
-		"The revision at which it was last offered. Earlier answers no longer count.",
-	),
+	offerRevision: optional(decimal(z.int()), "The revision that was last offered."),
 	carrier: z
 		.preprocess(lines => (Array.isArray(lines) ? lines.join("\n") : lines), text)
 		.optional()
@@ -88,9 +80,7 @@ const transportPlan = {
 	speedCameras: atMost(
 		LIMITS.speedCameras,
 		"cameras",
-		z.array(
-			entity({ ...point, limitKmh: optional(decimal(positive), "Its speed limit.") }),
-		),
+		z.array(entity({ ...point, limitKmh: optional(decimal(positive), "Its limit.") })),
 	)
 		.default([])
 		.describe("Truck navigation warns of these."),
@@ -103,7 +93,7 @@ export const madeBy = {
 	takenOver: optional(flag, "It counts as the current driver's own."),
 	late: optional(
 		oneOf(["withdrawn", "reassigned"]),
-		"What had become of the transport when the record arrived.",
+		"The transport was so when it came.",
 	),
 };
 const made = { id: ofRecord, at: madeAt };
@@ -117,8 +107,9 @@ const results = listOf({
 });
 
 const undos = listOf({ ...made, ...undoFields, ...madeBy });
+const reopenings = listOf({ ...made, ...reopeningFields, ...madeBy });
 
-const stopHistory = {
+const stopWork = {
 	status: oneOf(["pending", "arrived", "done"])
 		.default("pending")
 		.describe("`done` is nothing left to do, and does not mean delivered."),
@@ -134,16 +125,11 @@ const stopHistory = {
 	}).describe("stop.arrived and stop.departed."),
 	undos: undos.describe("Undone arrivals and departures."),
 	takeBacks: undos.describe("stop.undone with the step `result`."),
-	reopenings: listOf({ ...made, ...reopeningFields, ...madeBy }).describe(
-		"stop.reopened.",
-	),
+	reopenings: reopenings.describe("stop.reopened."),
 	damages: results.describe("damage.reported."),
 	extras: results.describe("label.added."),
 	goodsLeft: listOf({ ...done, ...goodsLeftFields, ...madeBy }).describe("goods.left."),
-	lastOutcome: optional(
-		entity(outcomeRank),
-		"Of the outcome that stands, so that a replacement phone counts on from it.",
-	),
+	lastOutcome: optional(entity(outcomeRank), "So that a new phone counts on from it."),
 };
 
 // A record that a service took, and this app would not make, must not hide its transport.
@@ -153,7 +139,7 @@ const offPlan = z.preprocess(
 	z.array(z.intersection(recordSchema, z.object(madeBy))),
 );
 
-const transportHistory = {
+const transportWork = {
 	status: oneOf(["new", "accepted", "rejected", "in_progress", "done"])
 		.default("new")
 		.describe("Leave it out if you hand records back. `done` closes the transport."),
@@ -179,12 +165,12 @@ const transportHistory = {
 
 const refuseRepeatedIds = ({ stops }, context) => {
 	const seen = { stop: new Set(), task: new Set() };
-	const check = (what, item, path) => {
-		if (seen[what].has(item.id)) {
-			const message = `"${item.id}" is the id of another ${what} too`;
+	const check = (what, part, path) => {
+		if (seen[what].has(part.id)) {
+			const message = `"${part.id}" is the id of another ${what} too`;
 			context.addIssue({ code: "custom", path: [...path, "id"], message });
 		}
-		seen[what].add(item.id);
+		seen[what].add(part.id);
 	};
 	stops.forEach((stop, s) => {
 		check("stop", stop, ["stops", s]);
@@ -227,16 +213,16 @@ const plannedStop = stopWith({
 /** What the dispatcher owns. Statuses and results in the input are dropped. */
 export const planSchema = checkedAndOrdered(transportWith(plannedStop));
 
-const workedStop = stopWith(stopHistory, {
+const workedStop = stopWith(stopWork, {
 	results: results.describe("Its task.result records."),
 });
 
 /** A plan with what has happened so far, read into the form that `applyRecords` takes. */
 export const transportSchema = checkedAndOrdered(
-	transportWith(workedStop, transportHistory),
+	transportWith(workedStop, transportWork),
 ).transform(adoptTransport);
 
-const withUnreadStops = transportWith(z.unknown(), transportHistory);
+const withUnreadStops = transportWith(z.unknown(), transportWork);
 const withReadStops = checkedAndOrdered(z.unknown());
 
 /** `read(transportSchema, input)`, a stop at a time. */

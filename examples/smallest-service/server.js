@@ -60,7 +60,7 @@ const keep = ({ id, kind, at, payload }, driver, plans) => {
 const app = express().use(express.static(APP), express.json({ limit: "1mb" }));
 
 app.post("/auth/login", ({ body = {} }, res) => {
-	const driver = DRIVERS.find(({ id }) => id === body.username);
+	const driver = DRIVERS.find(({ id }) => id === body.username?.toLowerCase?.());
 	if (!driver || body.companyCode !== driver.companyId || body.password !== PASSWORD)
 		refuse(401, "The company, name or password is wrong.");
 	const token = randomUUID();
