@@ -13,7 +13,7 @@ import {
 	syncStateOfPart,
 	worseSyncState,
 } from "../slices/outboxRecords.js";
-import { sentEntriesOf } from "../slices/sentSlice.js";
+import { selectSent } from "../slices/sentSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
 
 /** Answers the same array as before while it holds the same entries. */
@@ -162,7 +162,7 @@ const selectOwnFiles = createSelector([selectOwnRecords], records =>
 
 export const selectOwnSent = createSelector(
 	[state => state.sent, selectOwner],
-	(sent, owner) => sentEntriesOf({ sent }).filter(entry => entry.owner === owner),
+	(sent, owner) => selectSent({ sent }).filter(entry => entry.owner === owner),
 );
 
 /** The driver's records that dispatch has stored, and that the copy has been given. */

@@ -32,7 +32,7 @@ const slice = createPlainSlice({
 export const sentReducer = slice.reducer;
 export const { sentKept, sentDropped, historySeen } = slice.actions;
 
-export const sentEntriesOf = ({ sent }) => entriesIn(sent.pages, byId);
+export const selectSent = ({ sent }) => entriesIn(sent.pages, byId);
 
 export const selectHistory = (state, owner) =>
 	state.sent.histories.find(({ id }) => id === owner)?.history;

@@ -6,7 +6,7 @@ import { isDownload } from "../../utils/rules/downloadRules.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
 import { copySwept, cursorMoved } from "../slices/copySlice.js";
 import { namesIn } from "../slices/outboxRecords.js";
-import { sentEntriesOf, sentKept } from "../slices/sentSlice.js";
+import { selectSent, sentKept } from "../slices/sentSlice.js";
 import { dropAbandonedDrafts, settleDrafts } from "./draftThunks.js";
 import { dropStrayDownloads } from "./fileThunks.js";
 import { dropSent } from "./sentThunks.js";
@@ -65,7 +65,7 @@ export const tidyAfterLaunch =
 		// A row that can't be read today may name files, and may be readable tomorrow.
 		if (["outbox", "drafts", "sent"].some(name => phone.unreadableRows[name])) return;
 		const named = new Set(
-			namesIn([...outbox.items, ...drafts.drafts, ...sentEntriesOf(getState())]),
+			namesIn([...outbox.items, ...drafts.drafts, ...selectSent(getState())]),
 		);
 		const stray = (await files.list()).filter(
 			name => !named.has(name) && !isDownload(name),

@@ -16,7 +16,7 @@ import {
 	historySeen,
 	selectHistory,
 	sentDropped,
-	sentEntriesOf,
+	selectSent,
 	sentKept,
 } from "../slices/sentSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
@@ -113,7 +113,7 @@ export const retire =
 export const dropSent =
 	before =>
 	async (dispatch, getState, { commit, files }) => {
-		const old = sentEntriesOf(getState()).filter(({ fetchedAt }) => fetchedAt < before);
+		const old = selectSent(getState()).filter(({ fetchedAt }) => fetchedAt < before);
 		if (old.length === 0) return false;
 		dispatch(sentDropped(old));
 		await commit("sent");

@@ -284,7 +284,7 @@ test("a service that sends a transport in every answer is not sent a refused rec
 	assert.deepEqual([phone.counts().failed, sentIds(phone).length], [1, 2]);
 });
 
-test("a result that was delivered and then corrected is on the record again after a restore", async () => {
+test("a result that was sent and then corrected is on the record again after a restore", async () => {
 	const { api, phone, pass, dispatcher, receivedIds } = await startShift();
 	const [restore, plan] = [api.backUp(), planOf({ id: "T2" })];
 	dispatcher.putTransport(plan);

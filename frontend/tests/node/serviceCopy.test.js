@@ -164,7 +164,7 @@ const finishWithPhoto = async fault => {
 	return { ...world, heldAfter, everything: { transports: ["T1"], files: [photo.name] } };
 };
 
-test(`a delivered transport and its files go after ${KEPT_DAYS.finishedTransports} days, and not before`, async () => {
+test(`a finished transport and its files go after ${KEPT_DAYS.finishedTransports} days, and not before`, async () => {
 	const { phone, heldAfter, everything } = await finishWithPhoto();
 	assert.deepEqual(
 		await heldAfter(KEPT_DAYS.finishedTransports * DAY - 2 * MINUTE),

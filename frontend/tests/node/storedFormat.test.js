@@ -235,7 +235,7 @@ for (const platform of PLATFORMS) {
 		await pass(MINUTE);
 
 		assert.equal(offsets[0], 20);
-		// The service has never heard of this phone's history, so what was delivered goes again too.
+		// The service has never heard of this phone's history, so what was sent goes again too.
 		assert.deepEqual(
 			[phone.counts(), phone.select(selectSetAsideCount)],
 			[NOTHING_UNSENT, 1],

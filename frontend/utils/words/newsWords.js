@@ -54,13 +54,13 @@ const KINDS = {
 	},
 };
 
-/** One alert for any number of news items. */
+/** One alert for any amount of news. */
 export const describeNews = news => {
 	if (news.length === 1) return KINDS[news[0].kind].describe(news[0]);
-	const groups = [...group(news, item => item.kind)];
+	const groups = [...group(news, one => one.kind)];
 	return {
 		title: groups
-			.map(([kind, items]) => countOf(items.length, KINDS[kind].noun))
+			.map(([kind, alike]) => countOf(alike.length, KINDS[kind].noun))
 			.join(", "),
 		body: "From dispatch",
 		summary: `${news.length} updates`,
