@@ -32,7 +32,10 @@ import {
 } from "../utils/rules/activityRules.js";
 
 const NO_MOMENT = { text: "", season: "" };
-const SEASON_OPTIONS = SEASONS.map(value => ({ value, label: value }));
+const SEASON_OPTIONS = [
+	{ value: SEASONS[0], label: "Summer time" },
+	{ value: SEASONS[1], label: "Winter time" },
+];
 
 const valuesOf = ({ activity = "", note = "", start, end } = {}) => {
 	const [from, to] = [start, end].map(time => (time ? momentAsTyped(time) : NO_MOMENT));

@@ -48,7 +48,7 @@ const takesUpTime = status => status.manual || status.activity !== ACTIVITY.offD
 const clashMessage = (status, now) =>
 	`This overlaps ${activityName(status.activity)}, ${describeSpan(status, now)}.`;
 
-/** The two passes through the hour that repeats as the clocks go back. */
+/** The two passes through the hour that repeats as the clocks go back, as drafts store them. */
 export const SEASONS = ["Summer time", "Winter time"];
 
 const momentsTyped = (day, text) => {
