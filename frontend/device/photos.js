@@ -15,7 +15,10 @@ const DENIED = { denied: true };
 
 const scaleFor = ({ width, height }) => {
 	const toPixels = pixels => Math.sqrt(pixels / (width * height));
-	const readable = Math.min(READABLE_SIDE / Math.min(width, height), toPixels(MOST_PIXELS));
+	const readable = Math.min(
+		READABLE_SIDE / Math.min(width, height),
+		toPixels(MOST_PIXELS),
+	);
 	return Math.max(toPixels(USUAL_PIXELS), readable);
 };
 

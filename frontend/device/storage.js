@@ -8,7 +8,9 @@ const KEYS_A_READ = 200;
 // Its time also grows with the square of a call's keys.
 const inTurn = pLimit(1);
 const multiGet = async keys =>
-	(await inTurn.map(chunk(keys, KEYS_A_READ), some => AsyncStorage.multiGet(some))).flat();
+	(
+		await inTurn.map(chunk(keys, KEYS_A_READ), some => AsyncStorage.multiGet(some))
+	).flat();
 
 // A failed change rejects with a list of errors, in which nobody would find the full disk.
 const throwFirst = errors => Promise.reject([errors].flat()[0]);

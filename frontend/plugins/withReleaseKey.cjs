@@ -24,4 +24,6 @@ if (!missingForKey) {
 // The template signs a release with Android's public debug key. Gradle reads the settings as
 // it builds, so that no password is written to android/. Android Studio injects its own key.
 module.exports = config =>
-	withAppBuildGradle(config, mod => addLines(mod, "release-key", /^dependencies \{/, SIGN_OR_STOP));
+	withAppBuildGradle(config, mod =>
+		addLines(mod, "release-key", /^dependencies \{/, SIGN_OR_STOP),
+	);

@@ -65,7 +65,7 @@ test("Android gets only the permissions in use, counting those that libraries br
 			"POST_NOTIFICATIONS",
 			"RECEIVE_BOOT_COMPLETED",
 			"VIBRATE",
-"WAKE_LOCK",
+			"WAKE_LOCK",
 			"WRITE_EXTERNAL_STORAGE",
 		],
 	);
@@ -129,7 +129,9 @@ test("Gradle mends the libraries before each build, and stops if one has moved",
 	const { autolinking } = JSON.parse(read("package.json")).expo;
 	assert.deepEqual(
 		autolinking.android.buildFromSource.toSorted(),
-		MENDS.map(({ library }) => library).filter(name => name.startsWith("expo-")).sort(),
+		MENDS.map(({ library }) => library)
+			.filter(name => name.startsWith("expo-"))
+			.sort(),
 	);
 
 	// Copies that lie nearer to the plugin than the installed libraries do.
@@ -142,7 +144,8 @@ test("Gradle mends the libraries before each build, and stops if one has moved",
 			cwd: path.join(project, "android"),
 			encoding: "utf8",
 		});
-	const sources = () => MENDS.map(mend => read(`node_modules/${sourceOf(mend)}`)).join("");
+	const sources = () =>
+		MENDS.map(mend => read(`node_modules/${sourceOf(mend)}`)).join("");
 
 	assert.equal(build().status, 0);
 	const mended = sources();
@@ -154,7 +157,10 @@ test("Gradle mends the libraries before each build, and stops if one has moved",
 	assert.equal(build().status, 0);
 	assert.equal(sources(), mended);
 
-	fs.writeFileSync(path.join(project, "node_modules/expo-speech/package.json"), '{"version": "99.0.0"}');
+	fs.writeFileSync(
+		path.join(project, "node_modules/expo-speech/package.json"),
+		'{"version": "99.0.0"}',
+	);
 	const { status, stderr } = build();
 	assert.equal(status, 1);
 	assert.match(stderr, /expo-speech is no longer .* Check its mend/);

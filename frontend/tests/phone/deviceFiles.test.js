@@ -85,7 +85,11 @@ describe("files", () => {
 
 	test("a document keeps its name, and always has a type", async () => {
 		phone.queueDocument({ name: "CMR 12", content: "x" });
-		expect(await pickDocument()).toEqual({ uri: expect.any(String), name: "CMR 12", mime: "application/octet-stream" });
+		expect(await pickDocument()).toEqual({
+			uri: expect.any(String),
+			name: "CMR 12",
+			mime: "application/octet-stream",
+		});
 	});
 
 	test("a file opens under its own name, in a viewer where there is one", async () => {
