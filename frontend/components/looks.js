@@ -1,28 +1,34 @@
 import { rulesOf } from "../../contract/taskKinds/kinds.js";
 import { ACTIVITY } from "../../contract/vocabulary.js";
 import { stopState, transportState } from "../../contract/words/states.js";
+import { awaitsArrival, isBeingCorrected } from "../utils/rules/transportRules.js";
 
 /* The icon, tone and words that stand for each state, wherever it shows. */
 
-const STATE_ICONS = new Map([
-	["New", "sparkles-outline"],
-	["Accepted", "thumbs-up-outline"],
-	["In progress", "play-outline"],
-	["Rejected", "close-circle-outline"],
-	["Withdrawn", "remove-circle-outline"],
-	["To do", "ellipse-outline"],
-	["At the stop", "location-outline"],
-	["Come back later", "refresh"],
-	["Needs another attempt", "refresh"],
-	["Done", "checkmark-circle-outline"],
-	["Done, with problems", "warning-outline"],
-]);
+const ICONS = {
+	new: "sparkles-outline",
+	accepted: "thumbs-up-outline",
+	in_progress: "play-outline",
+	rejected: "close-circle-outline",
+	pending: "ellipse-outline",
+	arrived: "location-outline",
+	done: "checkmark-circle-outline",
+};
 
-const withIcon = state => ({ ...state, icon: STATE_ICONS.get(state.label) });
+const withIcon = (state, status) => {
+	const troubled = status === "done" ? "warning-outline" : "refresh";
+	return { ...state, icon: state.tone === "amber" ? troubled : ICONS[status] };
+};
 
-export const transportLook = transport => withIcon(transportState(transport));
+export const transportLook = transport =>
+	transport.withdrawnAt
+		? { ...transportState(transport), icon: "remove-circle-outline" }
+		: withIcon(transportState(transport), transport.status);
 
-export const stopLook = stop => withIcon(stopState(stop));
+export const stopLook = stop =>
+	isBeingCorrected(stop)
+		? { label: "Being corrected", icon: "pencil-outline", tone: "amber" }
+		: withIcon(stopState(stop), awaitsArrival(stop) ? "pending" : stop.status);
 
 export const WITHDRAWN_LOOK = transportLook({ withdrawnAt: true });
 

@@ -1,5 +1,7 @@
 import { useSelector } from "react-redux";
+import { selectClockError } from "../store/selectors/clockSelectors.js";
 import {
+	selectOpenStatus,
 	selectStop,
 	selectTransport,
 	selectTransports,
@@ -16,10 +18,14 @@ import { acceptTransport, rejectTransport } from "../store/thunks/transportThunk
 import {
 	arriveAtStop,
 	backdateStep,
+	beginWork,
 	departFromStop,
+	leaveGoods,
 	tryAgain,
 	undoStep,
 } from "../store/thunks/visitThunks.js";
+import { asksWhenWorkBegan, callsAround } from "../utils/rules/visitTimes.js";
+import { nextPlace } from "../utils/rules/workOrder.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = {
@@ -32,17 +38,30 @@ const VERBS = {
 	blockTasks,
 	reportDamage,
 	backdateStep,
+	beginWork,
+	leaveGoods,
 	tryAgain,
 	addExtraLabel,
 	takeBack,
 	dismissNotice: noticeDismissed,
 	readStop: place => (_dispatch, getState) => selectStop(getState(), place),
 	readTransports: () => (_dispatch, getState) => selectTransports(getState()),
+	readNextPlace:
+		() =>
+		(_dispatch, getState, { clock }) =>
+			nextPlace(selectTransports(getState()), clock.now(), selectClockError(getState())),
+	readWaitToAskAbout: place => (_dispatch, getState) => {
+		const open = selectOpenStatus(getState());
+		const calls = callsAround(selectTransports(getState()), place);
+		return asksWhenWorkBegan(calls, open) ? open : undefined;
+	},
 };
 
 export const useTransportVerbs = () => useVerbs(VERBS);
 
 export const useTransports = () => useSelector(selectTransports);
+
+export const useCalls = place => callsAround(useTransports(), place);
 
 export const useTransport = id => useSelector(state => selectTransport(state, id));
 

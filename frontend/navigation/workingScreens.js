@@ -6,6 +6,7 @@ import { ActivityLogScreen } from "../screens/ActivityLogScreen.js";
 import { CloseStopScreen } from "../screens/CloseStopScreen.js";
 import { CoupleScreen } from "../screens/CoupleScreen.js";
 import { HomeScreen } from "../screens/HomeScreen.js";
+import { LeaveGoodsScreen } from "../screens/LeaveGoodsScreen.js";
 import { LocationScreen } from "../screens/LocationScreen.js";
 import { MessagesScreen } from "../screens/MessagesScreen.js";
 import { OutboxScreen } from "../screens/OutboxScreen.js";
@@ -58,6 +59,7 @@ export const WORKING_SCREENS = {
 	},
 	[ROUTE.damage]: titled(DamageScreen, "Report damage"),
 	[ROUTE.closeStop]: titled(CloseStopScreen, "Can't do this stop"),
+	[ROUTE.leaveGoods]: titled(LeaveGoodsScreen, "Left it somewhere"),
 	[ROUTE.picture]: titled(PictureScreen, "Picture"),
 	[ROUTE.truckNavigation]: titled(TruckNavigationScreen, "Truck navigation"),
 	[ROUTE.status]: titled(StatusScreen, "Status"),

@@ -1,6 +1,7 @@
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Screen } from "../components/Screen.js";
+import { KeptGoods, keptIn } from "../components/stop/KeptGoods.js";
 import { DraftPhotos } from "../components/tasks/Photos.js";
 import { PlanWarning } from "../components/tasks/PlanWarning.js";
 import { ReasonField } from "../components/tasks/Reason.js";
@@ -11,8 +12,8 @@ import { usePhotos } from "../hooks/usePhotos.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useStop, useTransportVerbs } from "../hooks/useTransports.js";
 import { DRAFT } from "../utils/draftKeys.js";
-import { reasonForm } from "../utils/forms/taskForms.js";
-import { reasonCodeOf, REASONS } from "../utils/words/reasons.js";
+import { NO_REASON, reasonForm } from "../utils/forms/taskForms.js";
+import { REASONS } from "../utils/words/reasons.js";
 
 /** With `fromAfar` in the route, it gives up a stop that the driver has already left. */
 export const CloseStopScreen = ({ navigation, route }) => {
@@ -20,22 +21,15 @@ export const CloseStopScreen = ({ navigation, route }) => {
 	const stop = useStop(place);
 	const { fromAfar } = route.params;
 	const { departFromStop } = useTransportVerbs();
-	const draft = useDraft(DRAFT.closeStop(place), { reason: "" });
-	const form = useForm(draft, reasonForm);
+	const draft = useDraft(DRAFT.closeStop(place), NO_REASON);
+	const form = useForm(draft, reasonForm(REASONS.stop));
 	const photos = usePhotos(draft);
 
 	const leave = comeBack => () =>
-		form.submit(({ reason }, { id, files }) => {
-			const reasonCode = reasonCodeOf(REASONS.stop, reason);
-			return departFromStop(place, {
-				id,
-				files,
-				reason,
-				reasonCode,
-				closed: true,
-				comeBack,
-				fromAfar,
-			});
+		form.submit((why, { id, files, values }) => {
+			const keptTaskIds = stop && keptIn(stop, values);
+			const how = { ...why, closed: true, comeBack, fromAfar, keptTaskIds };
+			return departFromStop(place, { id, files, ...how });
 		}, navigation.goBack);
 
 	const { busy } = form.action;
@@ -67,9 +61,10 @@ export const CloseStopScreen = ({ navigation, route }) => {
 						: "Dispatch will see that you were here, and why the open tasks were not done."}
 				</Text>
 				<Card>
-					<ReasonField choices={REASONS.stop} {...form.field("reason")} />
+					<ReasonField form={form} choices={REASONS.stop} />
 					<DraftPhotos draft={draft} photos={photos} takeLabel="Add photo" />
 				</Card>
+				{stop && <KeptGoods stop={stop} draftKey={DRAFT.closeStop(place)} />}
 			</Screen>
 		</PlanWarning>
 	);

@@ -1,5 +1,6 @@
 import { group } from "d3-array";
 import { useEffect, useRef } from "react";
+import { countOf } from "../../contract/words/numbers.js";
 import { activityName } from "../../contract/words/states.js";
 import { describeDirective } from "../components/day/DirectiveCard.js";
 import { HomeBanners } from "../components/day/HomeBanners.js";
@@ -15,7 +16,7 @@ import { CurrentStopCard, TransportCard } from "../components/stop/TransportCard
 import { UnsavedBanner } from "../components/stop/UnsavedWork.js";
 import { Tile, TileGrid } from "../components/Tile.js";
 import { useUnreadCount } from "../hooks/useMessages.js";
-import { useNow, usePhoneNow } from "../hooks/useNow.js";
+import { useClockError, useNow, usePhoneNow } from "../hooks/useNow.js";
 import { useOutboxCounts } from "../hooks/useOutbox.js";
 import { useAskForPermissions } from "../hooks/usePermissions.js";
 import { useIsPaid } from "../hooks/useSession.js";
@@ -25,12 +26,11 @@ import { useUnsavedWork } from "../hooks/useUnsavedWork.js";
 import { useDirectives } from "../hooks/useVehicle.js";
 import { ROUTE } from "../utils/routes.js";
 import { describeSpan } from "../utils/rules/activityRules.js";
-import { leftOvers } from "../utils/rules/cargoRules.js";
 import { isStillAdvised } from "../utils/rules/directiveRules.js";
-import { isOffer, workInOrder } from "../utils/rules/transportRules.js";
+import { isOffer } from "../utils/rules/transportRules.js";
+import { workInOrder } from "../utils/rules/workOrder.js";
 import { describeOutbox } from "../utils/words/outboxWords.js";
 
-// The rest are one tap away, under Transports.
 const CARDS_OF_A_KIND = 3;
 const LOCKED = { label: "Paid", icon: "lock-closed-outline", tone: "grey" };
 
@@ -45,9 +45,8 @@ const TILES = [
 	{ route: ROUTE.settings, icon: "settings-outline", tone: "grey" },
 ];
 
-const Work = ({ now }) => {
-	const transports = useTransports();
-	const work = workInOrder(transports, now);
+const Work = ({ now, navigation }) => {
+	const work = workInOrder(useTransports(), now, useClockError());
 	if (work.length === 0) {
 		return (
 			<NoTransports
@@ -56,21 +55,27 @@ const Work = ({ now }) => {
 			/>
 		);
 	}
-	const shown = [...group(work, isOffer).values()].flatMap(cards =>
-		cards.slice(0, CARDS_OF_A_KIND),
-	);
-	return work
-		.filter(transport => shown.includes(transport))
-		.map(transport =>
-			isOffer(transport) ? (
-				<TransportCard key={transport.id} transport={transport} />
-			) : (
-				<CurrentStopCard key={transport.id} transport={transport} />
-			),
+	const kinds = [...group(work, one => (isOffer(one) ? "new" : "active"))];
+	const shown = kinds.flatMap(([, cards]) => cards.slice(0, CARDS_OF_A_KIND));
+	const cardOf = transport => {
+		const Card = isOffer(transport) ? TransportCard : CurrentStopCard;
+		return <Card key={transport.id} transport={transport} />;
+	};
+	const restOf = ([tab, { length }]) =>
+		length > CARDS_OF_A_KIND && (
+			<Row
+				key={tab}
+				icon="cube-outline"
+				tone="blue"
+				title={countOf(length - CARDS_OF_A_KIND, `more ${tab} transport`)}
+				onPress={() => navigation.navigate(ROUTE.transports, { tab })}
+			/>
 		);
+	return [work.filter(one => shown.includes(one)).map(cardOf), kinds.map(restOf)];
 };
 
-const LeftOvers = ({ now }) => <OnBoard left={leftOvers(useTransports(), now)} />;
+const LeftOvers = () =>
+	useTransports().map(transport => <OnBoard key={transport.id} transport={transport} />);
 
 const OutboxRow = props => {
 	const { syncState, title, detail } = describeOutbox(useOutboxCounts());
@@ -144,11 +149,11 @@ export const HomeScreen = ({ navigation }) => {
 			<Scroll ref={scroll}>
 				<HomeBanners />
 				{isPaid ? (
-					<Work now={phoneNow} />
+					<Work now={phoneNow} navigation={navigation} />
 				) : (
 					<NotInPlan feature="Transports from dispatch come" />
 				)}
-				<LeftOvers now={phoneNow} />
+				<LeftOvers />
 				<UnsavedBanner />
 				<RowGroup>
 					<Row

@@ -1,16 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue, useState } from "react";
-import { stillOnBoard } from "../../contract/rules/goods.js";
+import useLatestCallback from "use-latest-callback";
 import { isOpen } from "../../contract/rules/results.js";
-import { TASK } from "../../contract/taskKinds/kinds.js";
+import { isLabel } from "../../contract/taskKinds/barcode.js";
 import { dotted, transportTitle } from "../../contract/words/results.js";
 import { endsOfGroup, Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
 import { ArriveSheet } from "../components/stop/ArriveSheet.js";
 import { GoneScreen } from "../components/stop/GoneScreen.js";
 import { LabelsRow } from "../components/stop/LabelsRow.js";
+import { LastStop } from "../components/stop/LastStop.js";
 import { Notices } from "../components/stop/Notices.js";
-import { OnBoard } from "../components/stop/OnBoard.js";
+import { GoodsLeft, OnBoard } from "../components/stop/OnBoard.js";
 import { StopCard } from "../components/stop/StopCard.js";
 import { StopExceptions } from "../components/stop/StopExceptions.js";
 import { StopFooter } from "../components/stop/StopFooter.js";
@@ -18,19 +19,26 @@ import { StopProblems } from "../components/stop/StopProblems.js";
 import { StopReports } from "../components/stop/StopReports.js";
 import { StopStatus } from "../components/stop/StopStatus.js";
 import { TaskRow } from "../components/stop/TaskRow.js";
+import { ForgottenDeparture, WorkBeganSheet } from "../components/stop/TimeSheets.js";
 import { SectionLabel } from "../components/Text.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
-import { useTransport } from "../hooks/useTransports.js";
+import { useTransport, useTransportVerbs } from "../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../utils/routes.js";
-import { awaitsArrival, isDone, isOurs, stopAt } from "../utils/rules/transportRules.js";
+import {
+	awaitsArrival,
+	isBeingCorrected,
+	isDone,
+	isOurs,
+	stopAt,
+} from "../utils/rules/transportRules.js";
 
 const LABELS = { id: "all labels", isLabels: true };
 
 const rowsOf = stop => {
-	const first = stop.tasks.find(task => task.kind === TASK.barcode);
+	const first = stop.tasks.find(isLabel);
 	return stop.tasks.flatMap(task =>
-		task === first ? LABELS : task.kind === TASK.barcode ? [] : task,
+		task === first ? LABELS : isLabel(task) ? [] : task,
 	);
 };
 
@@ -44,37 +52,33 @@ const describeProgress = ({ tasks }) => {
 	);
 };
 
-const Checklist = ({ transport, place }) => {
+const Checklist = ({ transport, place, onOpenTask }) => {
 	const navigation = useNavigation();
-	const [taskBeforeArrival, setTaskBeforeArrival] = useState(null);
 	const { transportId } = place;
 	const stop = stopAt(transport, place);
 	if (!stop) return null;
 
 	const canWork = transport.status !== "new" && transport.status !== "rejected";
-	const mustArrive = awaitsArrival(stop) && isOurs(transport);
-	const show = task => {
-		setTaskBeforeArrival(null);
-		navigation.navigate(ROUTE.task, taskParams(place, task));
-	};
-	const open = task =>
-		mustArrive && isOpen(task) ? setTaskBeforeArrival(task) : show(task);
-	const onOpen = canWork ? open : undefined;
+	const onOpen = canWork ? onOpenTask : undefined;
 	const rows = rowsOf(stop);
 
 	const above = (
 		<>
 			<Notices transportId={transportId} />
-			{canWork && stop.arrivedAt && !stop.inherited && <StopStatus stop={stop} />}
+			{canWork && stop.arrivedAt && !stop.inherited && !stop.redirected && (
+				<StopStatus stop={stop} place={place} />
+			)}
+			{canWork && awaitsArrival(stop) && <LastStop ahead={place} />}
 			<StopCard transport={transport} stop={stop} />
 			<StopProblems stop={stop} />
-			<OnBoard left={stillOnBoard(transport).filter(left => left.stop === stop)} />
+			<OnBoard transport={transport} stopId={stop.id} />
 			{rows.length > 0 && <SectionLabel>{describeProgress(stop)}</SectionLabel>}
 		</>
 	);
 	const below = (
 		<>
 			<StopReports stop={stop} place={place} />
+			<GoodsLeft transport={transport} stopId={stop.id} />
 			{canWork && <StopExceptions stop={stop} place={place} />}
 			<Row
 				icon="map-outline"
@@ -88,37 +92,68 @@ const Checklist = ({ transport, place }) => {
 	);
 
 	return (
-		<>
-			<List
-				grouped
-				data={rows}
-				initialNumToRender={6}
-				above={above}
-				below={below}
-				renderItem={({ item, index }) =>
-					item.isLabels ? (
-						<LabelsRow stop={stop} onOpen={onOpen} {...endsOfGroup(index, rows.length)} />
-					) : (
-						<TaskRow
-							transportId={transportId}
-							task={item}
-							onOpen={onOpen}
-							{...endsOfGroup(index, rows.length)}
-						/>
-					)
-				}
-			/>
-			{taskBeforeArrival && (
-				<ArriveSheet
-					transport={transport}
-					place={place}
-					onArrived={() => show(taskBeforeArrival)}
-					onSkip={() => show(taskBeforeArrival)}
-					onClose={() => setTaskBeforeArrival(null)}
-				/>
-			)}
-		</>
+		<List
+			grouped
+			data={rows}
+			initialNumToRender={6}
+			above={above}
+			below={below}
+			renderItem={({ item, index }) =>
+				item.isLabels ? (
+					<LabelsRow stop={stop} onOpen={onOpen} {...endsOfGroup(index, rows.length)} />
+				) : (
+					<TaskRow
+						transportId={transportId}
+						task={item}
+						onOpen={onOpen}
+						{...endsOfGroup(index, rows.length)}
+					/>
+				)
+			}
+		/>
 	);
+};
+
+/** Opens a task, after the one question that it may need: whether the driver has arrived, or when a wait ended. */
+const useTaskOpening = (transport, stop, place) => {
+	const navigation = useNavigation();
+	const { readWaitToAskAbout } = useTransportVerbs();
+	const [asked, setAsked] = useState(null);
+	const [answeredWaitId, setAnsweredWaitId] = useState(null);
+	const show = task => {
+		setAsked(null);
+		navigation.navigate(ROUTE.task, taskParams(place, task));
+	};
+	const openOnSite = task => {
+		const wait = readWaitToAskAbout(place);
+		if (wait && wait.id !== answeredWaitId) setAsked({ task, wait });
+		else show(task);
+	};
+	const open = useLatestCallback(task => {
+		if (!isOpen(task)) show(task);
+		else if (awaitsArrival(stop) && isOurs(transport) && !isBeingCorrected(stop))
+			setAsked({ task });
+		else openOnSite(task);
+	});
+	const goOn = () => {
+		setAnsweredWaitId(asked.wait?.id);
+		show(asked.task);
+	};
+	// Closing one question leaves the one that it led to.
+	const sheet = { place, onClose: () => setAsked(now => (now === asked ? null : now)) };
+	const question = asked?.wait ? (
+		<WorkBeganSheet {...sheet} stop={stop} onAnswered={goOn} />
+	) : (
+		asked && (
+			<ArriveSheet
+				{...sheet}
+				transport={transport}
+				onArrived={() => openOnSite(asked.task)}
+				onSkip={goOn}
+			/>
+		)
+	);
+	return { open, question };
 };
 
 export const StopScreen = ({ route }) => {
@@ -128,10 +163,16 @@ export const StopScreen = ({ route }) => {
 	// The footer answers a tap at once; the long list follows a frame later.
 	const listed = useDeferredValue(transport);
 	const stop = stopAt(transport, place);
+	const { open, question } = useTaskOpening(transport, stop, place);
 	if (!stop) return <GoneScreen {...place} />;
 	return (
-		<Frame footer={<StopFooter transport={transport} stop={stop} place={place} />}>
-			<Checklist transport={listed} place={place} />
+		<Frame
+			footer={
+				<StopFooter transport={transport} stop={stop} place={place} onOpenTask={open} />
+			}
+		>
+			<Checklist transport={listed} place={place} onOpenTask={open} />
+			{question ?? <ForgottenDeparture place={place} />}
 		</Frame>
 	);
 };

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { offPlanStops } from "../../contract/apply/offPlanStops.js";
-import { stillOnBoard } from "../../contract/rules/goods.js";
 import { countOf } from "../../contract/words/numbers.js";
 import {
 	describeProblem,
@@ -24,21 +23,27 @@ import { Decision } from "../components/stop/Decision.js";
 import { GoneScreen } from "../components/stop/GoneScreen.js";
 import { NavigateButton } from "../components/stop/NavigateButton.js";
 import { Notices } from "../components/stop/Notices.js";
-import { OnBoard } from "../components/stop/OnBoard.js";
+import { GoodsLeft, OnBoard } from "../components/stop/OnBoard.js";
 import { PlannedVehicle } from "../components/stop/PlannedVehicle.js";
 import { RouteMap } from "../components/stop/RouteMap.js";
 import { StopBadges } from "../components/stop/StopCard.js";
-import { TransportBadges } from "../components/stop/TransportCard.js";
+import { DoneAlready, TransportBadges } from "../components/stop/TransportCard.js";
 import { SectionLabel, Text } from "../components/Text.js";
 import { useNow } from "../hooks/useNow.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { ROUTE } from "../utils/routes.js";
-import { currentStop, isOffer, needsDriver } from "../utils/rules/transportRules.js";
+import {
+	currentStop,
+	isOffer,
+	needsDriver,
+	shownPlace,
+} from "../utils/rules/transportRules.js";
 
 const FOLDS_FROM = 3;
 
 const StopRow = ({ stop, number, now, isWithdrawn, onOpen, first, last }) => {
 	const { tone } = stopLook(stop);
+	const place = shownPlace(stop);
 	const when = dotted(stopKindName(stop), describeWindow(stop, now));
 	return (
 		<Row
@@ -49,8 +54,8 @@ const StopRow = ({ stop, number, now, isWithdrawn, onOpen, first, last }) => {
 					</Text>
 				</IconTile>
 			}
-			title={stopTitle(stop)}
-			detail={stop.name ? `${stop.address}\n${when}` : when}
+			title={stopTitle(place)}
+			detail={place.name ? `${place.address}\n${when}` : when}
 			onPress={() => onOpen(stop)}
 			first={first}
 			last={last}
@@ -121,12 +126,14 @@ export const TransportScreen = ({ navigation, route }) => {
 					{transportTitle(transport)}
 				</Text>
 				<TransportBadges transport={transport} />
+				<DoneAlready transport={transport} />
 				<Fact icon="close-circle-outline" text={transport.rejectReason} />
 				<Fact icon="cube-outline" text={transport.cargo} />
 				<PlannedVehicle transport={transport} />
 				<Fact icon="information-circle-outline" text={transport.notes} />
 			</Card>
-			<OnBoard left={stillOnBoard(transport)} />
+			<OnBoard transport={transport} />
+			<GoodsLeft transport={transport} />
 			{offPlan.length > 0 && (
 				<Banner title="At stops or tasks that dispatch removed" lines={offPlan} />
 			)}

@@ -1,4 +1,5 @@
 import { attemptsAt, currentAttempt } from "../../../contract/apply/attempts.js";
+import { keptPlace, placeChange } from "../../../contract/rules/place.js";
 import { punctualityOf } from "../../../contract/rules/punctuality.js";
 import {
 	describeLeaving,
@@ -13,10 +14,13 @@ import { callNumber } from "../../device/links.js";
 import { useNow } from "../../hooks/useNow.js";
 import {
 	awaitsArrival,
+	isAtStop,
 	isPostponed,
+	shownPlace,
 	windowState,
 } from "../../utils/rules/transportRules.js";
 import { Badge, Badges } from "../Badge.js";
+import { Banner } from "../Banner.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { Fact } from "../Fact.js";
@@ -55,6 +59,25 @@ export const StopBadges = ({ stop, now, isWithdrawn }) => {
 	);
 };
 
+const describePlace = ({ name, address, reference, cargo }) =>
+	[name, address, reference, cargo].filter(Boolean).join(", ");
+
+/** The plan as it is now, beside the place where the driver was. */
+const PlanSince = ({ stop }) => {
+	const change = !awaitsArrival(stop) && placeChange(stop, currentAttempt(stop));
+	if (!change) return null;
+	return (
+		<Banner
+			tone={change.isMoved ? "amber" : "grey"}
+			title={`Dispatch has since ${change.isMoved ? "moved" : "changed"} this stop`}
+			lines={[
+				`Now: ${describePlace(stop)}`,
+				change.isMoved && isAtStop(stop) && "Tap Departed here before you go there.",
+			]}
+		/>
+	);
+};
+
 const describeAttempts = (stop, now) => {
 	const describeStep = (name, visit) =>
 		visit?.at &&
@@ -63,6 +86,9 @@ const describeAttempts = (stop, now) => {
 		dotted(
 			all.length > 1 && `Attempt ${index + 1}`,
 			attempt.arrival.driverName,
+			(awaitsArrival(stop) || index < all.length - 1) &&
+				placeChange(stop, attempt) &&
+				`At ${describePlace(keptPlace(attempt))}`,
 			describeStep("Arrived", attempt.arrival),
 			describeStep("Departed", attempt.departure),
 			describeLeaving(attempt, false),
@@ -75,6 +101,7 @@ export const StopCard = ({ transport, stop }) => {
 	const now = useNow();
 	const toast = useToast();
 	const { contactName, contactPhone } = stop;
+	const place = shownPlace(stop);
 	const call = async () => {
 		if (!(await callNumber(contactPhone)))
 			toast(`This phone can't call ${contactPhone}.`);
@@ -87,14 +114,14 @@ export const StopCard = ({ transport, stop }) => {
 					{stopHeading(transport, stop)}
 				</Text>
 				<Text variant="title" role="heading">
-					{stopTitle(stop)}
+					{stopTitle(place)}
 				</Text>
 			</Column>
 			<StopBadges stop={stop} now={now} isWithdrawn={Boolean(transport.withdrawnAt)} />
 			<Column gap="sm">
-				<Fact icon="location-outline" text={stop.name && stop.address} />
+				<Fact icon="location-outline" text={place.name && place.address} />
 				<Fact icon="time-outline" text={describeWindow(stop, now)} />
-				<Fact icon="cube-outline" text={dotted(stop.reference, stop.cargo)} />
+				<Fact icon="cube-outline" text={dotted(place.reference, place.cargo)} />
 				{describeAttempts(stop, now).map((text, index) => (
 					<Fact key={index} icon="flag-outline" text={text} />
 				))}
@@ -102,6 +129,7 @@ export const StopCard = ({ transport, stop }) => {
 				<Fact icon="information-circle-outline" text={stop.instructions} />
 				<Fact icon="person-outline" text={!contactPhone && contactName} />
 			</Column>
+			<PlanSince stop={stop} />
 			{contactPhone && (
 				<Button
 					tone="green"

@@ -1,21 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { hasReceipt } from "../../../contract/proof/receipt.js";
+import { placeChange } from "../../../contract/rules/place.js";
+import { REASON } from "../../../contract/vocabulary.js";
 import { stopTitle, taskAction } from "../../../contract/words/results.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useClockError, usePhoneNow } from "../../hooks/useNow.js";
 import { useShareReceipt } from "../../hooks/useShareReceipt.js";
-import { useTransportVerbs } from "../../hooks/useTransports.js";
-import { ROUTE, taskParams } from "../../utils/routes.js";
+import { useCalls, useTransports, useTransportVerbs } from "../../hooks/useTransports.js";
+import { ROUTE } from "../../utils/routes.js";
+import { identifiedGoods } from "../../utils/rules/cargoRules.js";
 import {
 	awaitsArrival,
 	canTryAgain,
-	currentStop,
+	isAtStop,
+	isBeingCorrected,
 	isOffer,
 	isOurs,
 	isPostponed,
 	nextTask,
 	skippedStop,
 } from "../../utils/rules/transportRules.js";
+import { nextPlace } from "../../utils/rules/workOrder.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Line } from "../Layout.js";
@@ -23,87 +29,103 @@ import { taskIcon } from "../looks.js";
 import { ArriveSheet } from "./ArriveSheet.js";
 import { Decision } from "./Decision.js";
 import { NavigateButton } from "./NavigateButton.js";
+import { DepartedEarlierSheet } from "./TimeSheets.js";
 import { useUnsavedGuard } from "./UnsavedWork.js";
+import { DepartSheet } from "./VisitSheets.js";
 
-/** The Button's props for the step that is not Arrived. */
-const stepOn = ({ transport, stop, place, navigation, depart }) => {
-	const task = stop.status === "arrived" && !stop.inherited && nextTask(stop);
-	if (task) {
-		return {
-			label: taskAction(task),
-			icon: taskIcon(task),
-			onPress: () => navigation.navigate(ROUTE.task, taskParams(place, task)),
-		};
-	}
-	if (
-		!awaitsArrival(stop) &&
-		!stop.departedAt &&
-		!stop.inherited &&
-		!stop.closedByDispatch
-	)
-		return { label: "Departed", icon: "exit-outline", onPress: depart };
+const MOVED = { closed: true, reason: "Moved by dispatch", reasonCode: REASON.other };
 
-	const next = isOurs(transport) && currentStop(transport);
-	if (next && next.id !== stop.id) {
-		return {
-			label: "Next stop",
-			icon: "arrow-forward",
-			onPress: () => navigation.replace(ROUTE.stop, { ...place, stopId: next.id }),
-		};
-	}
-	return {
-		label: "Back to Home",
-		icon: "home-outline",
-		onPress: () => navigation.popToTop(),
-	};
-};
+export const ShareReceiptButton = ({ receipt }) => (
+	<Button
+		tone="grey"
+		icon="share-outline"
+		label="Share receipt"
+		busy={receipt.busy}
+		onPress={receipt.share}
+		style={SHARE_WIDTH}
+	/>
+);
 
 /** The one next action at a stop. One button takes each in turn, and so keeps a screen reader's focus. */
-export const StopFooter = ({ transport, stop, place }) => {
+export const StopFooter = ({ transport, stop, place, onOpenTask }) => {
 	const navigation = useNavigation();
-	const { arriveAtStop, departFromStop, tryAgain } = useTransportVerbs();
+	const { arriveAtStop, departFromStop, tryAgain, readNextPlace } = useTransportVerbs();
 	const { run, error } = useAction();
 	const receipt = useShareReceipt(place);
 	const unsaved = useUnsavedGuard(place);
-	const [warning, setWarning] = useState(false);
+	const calls = useCalls(place);
+	const day = [useTransports(), usePhoneNow(), useClockError()];
+	// "arrive", "why" or "when"
+	const [sheet, setSheet] = useState(null);
 	if (isOffer(transport)) return <Decision transportId={transport.id} />;
 
+	const isHere = isAtStop(stop) && !stop.closedByDispatch;
 	const mayArrive = awaitsArrival(stop) && isOurs(transport);
+	const task = (isHere || isBeingCorrected(stop)) && nextTask(stop);
+	const isMoved = isHere && placeChange(stop, calls.own?.attempt)?.isMoved;
+	const isElsewhere = to =>
+		to && (to.stopId !== place.stopId || to.transportId !== place.transportId);
+	const next = !isHere && nextPlace(...day);
 	// A stop to come back to leads on to the others first.
-	const isAhead =
-		mayArrive && (!isPostponed(stop) || currentStop(transport)?.id === stop.id);
-	const arrive = {
+	const isAhead = mayArrive && !task && !(isPostponed(stop) && isElsewhere(next));
+
+	const leaveAndGoOn = async how => {
+		await departFromStop(place, how);
+		const to = readNextPlace();
+		if (isElsewhere(to) && navigation.isFocused()) navigation.replace(ROUTE.stop, to);
+	};
+	const leave = () => {
+		if (calls.next) setSheet("when");
+		else if (!task) run(leaveAndGoOn);
+		else if (isMoved && identifiedGoods(stop).length === 0)
+			run(() => leaveAndGoOn(MOVED));
+		else setSheet("why");
+	};
+
+	const arrive = mayArrive && {
 		label: "Arrived",
 		icon: "flag-outline",
 		onPress: () =>
-			skippedStop(transport, stop.id) ? setWarning(true) : run(() => arriveAtStop(place)),
+			skippedStop(transport, stop.id)
+				? setSheet("arrive")
+				: run(() => arriveAtStop(place)),
 	};
-	const depart = () => unsaved.beforeLeaving(() => run(() => departFromStop(place)));
-	const step = isAhead ? arrive : stepOn({ transport, stop, place, navigation, depart });
+	const depart = isHere && {
+		label: "Departed",
+		icon: "exit-outline",
+		onPress: () => unsaved.beforeLeaving(leave),
+	};
+	const work = task && {
+		label: taskAction(task),
+		icon: taskIcon(task),
+		onPress: () => onOpenTask(task),
+	};
 	const again = isOurs(transport) &&
 		canTryAgain(stop) && {
 			label: "Try again",
 			icon: "refresh",
 			onPress: () => run(() => tryAgain(place)),
 		};
-	const beside = !isAhead && (mayArrive ? arrive : again);
-	const isCrowded = Boolean(isAhead || beside) || !stop.departedAt;
+	const onward = isElsewhere(next)
+		? {
+				label: "Next stop",
+				icon: "arrow-forward",
+				onPress: () => navigation.replace(ROUTE.stop, next),
+			}
+		: {
+				label: "Back to Home",
+				icon: "home-outline",
+				onPress: () => navigation.popToTop(),
+			};
+	const step = (isAhead && arrive) || (isMoved && depart) || work || depart || onward;
+	const beside = [arrive, depart, work, again].find(one => one && one !== step);
+	const open = { stop, place, onClose: () => setSheet(null) };
 
 	return (
 		<>
 			{(error ?? receipt.error) && <Banner tone="red" title={error ?? receipt.error} />}
 			<Line wrap gap="sm">
-				{hasReceipt(stop) && (
-					<Button
-						tone="grey"
-						icon="share-outline"
-						label="Share receipt"
-						iconOnly={isCrowded}
-						style={!isCrowded && SHARE_WIDTH}
-						busy={receipt.busy}
-						onPress={receipt.share}
-					/>
-				)}
+				{hasReceipt(stop) && !task && <ShareReceiptButton receipt={receipt} />}
 				{isAhead && (
 					<NavigateButton
 						to={stop}
@@ -115,13 +137,9 @@ export const StopFooter = ({ transport, stop, place }) => {
 				{beside && <Button tone="blue" {...beside} style={SHARE_WIDTH} />}
 				<Button {...step} style={SHARE_WIDTH} />
 			</Line>
-			{warning && (
-				<ArriveSheet
-					transport={transport}
-					place={place}
-					onClose={() => setWarning(false)}
-				/>
-			)}
+			{sheet === "arrive" && <ArriveSheet transport={transport} {...open} />}
+			{sheet === "why" && <DepartSheet {...open} />}
+			{sheet === "when" && <DepartedEarlierSheet call={calls.own} {...open} />}
 			{unsaved.sheet}
 		</>
 	);

@@ -1,6 +1,10 @@
 import { countOf } from "../../../contract/words/numbers.js";
 import { describeProblem } from "../../../contract/words/results.js";
-import { isPostponed, openRequiredTasks } from "../../utils/rules/transportRules.js";
+import {
+	isBeingCorrected,
+	isPostponed,
+	openRequiredTasks,
+} from "../../utils/rules/transportRules.js";
 import { Banner } from "../Banner.js";
 
 const NAMED_PROBLEMS = 5;
@@ -13,7 +17,11 @@ export const StopProblems = ({ stop }) => {
 			{isPostponed(stop) && !stop.comeBack && openRequiredTasks(stop).length > 0 && (
 				<Banner
 					title={`${countOf(openRequiredTasks(stop).length, "task")} open since you left`}
-					lines={["Tap Arrived when you are there again."]}
+					lines={[
+						isBeingCorrected(stop)
+							? "Put it right from where you are."
+							: "Tap Arrived when you are there again.",
+					]}
 				/>
 			)}
 			{problems.length > 0 && (
@@ -31,7 +39,7 @@ export const StopProblems = ({ stop }) => {
 				<Banner
 					title="Changed after signing"
 					lines={[
-						`${countOf(changedAfterSigning.length, "result")} not signed for. Dispatch sees this. Get a new signature if the signer is still there.`,
+						`${countOf(changedAfterSigning.length, "change")} not signed for. Dispatch sees this. Get a new signature if the signer is still there.`,
 					]}
 				/>
 			)}

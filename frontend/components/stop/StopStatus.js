@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { millisecondsInMinute } from "date-fns/constants";
+import { timeOnSite } from "../../../contract/rules/timeOnSite.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 import { formatMinutes } from "../../../contract/words/numbers.js";
+import { dotted } from "../../../contract/words/results.js";
 import { activityName } from "../../../contract/words/states.js";
 import { useAction } from "../../hooks/useAction.js";
 import { usePhoneNow } from "../../hooks/useNow.js";
 import { useStatuses } from "../../hooks/useStatuses.js";
+import { useCalls } from "../../hooks/useTransports.js";
 import { ROUTE } from "../../utils/routes.js";
 import { activityAt } from "../../utils/rules/cargoRules.js";
 import { isAtStop } from "../../utils/rules/transportRules.js";
@@ -15,24 +17,33 @@ import { activityLook } from "../looks.js";
 import { Row } from "../Row.js";
 
 /** The driver's status and time on site. Waiting is one tap, and so is going on. */
-export const StopStatus = ({ stop }) => {
+export const StopStatus = ({ stop, place }) => {
 	const navigation = useNavigation();
 	const now = usePhoneNow();
-	const { current, openStatus } = useStatuses();
+	const { current, statuses, openStatus } = useStatuses();
 	const { run, error } = useAction();
-	const isHere = isAtStop(stop);
+	const { own, next } = useCalls(place);
+	if (!own) return null;
+
+	const isHere = isAtStop(stop) && !next;
 	const isWaiting = current?.activity === ACTIVITY.waiting;
 	const other = isWaiting ? activityAt(stop) : ACTIVITY.waiting;
-	const minutes =
-		Math.max(0, (Date.parse(stop.departedAt) || now) - Date.parse(stop.arrivedAt)) /
-		millisecondsInMinute;
+	const until = isHere ? now : undefined;
+	const { onSiteMin, waitedMin, isOpenEnded } = timeOnSite(own.attempt, statuses, {
+		stop,
+		until,
+	});
+	const past = isOpenEnded ? "Was on site at least" : "Was on site";
 
 	return (
 		<>
 			<Row
 				{...activityLook(current?.activity)}
 				title={current ? activityName(current.activity) : "No status yet"}
-				detail={`${isHere ? "On site" : "Was on site"} ${formatMinutes(minutes)}`}
+				detail={dotted(
+					`${isHere ? "On site" : past} ${formatMinutes(onSiteMin)}`,
+					waitedMin > 0 && `waited ${formatMinutes(waitedMin)}`,
+				)}
 				trailing={
 					isHere && (
 						<Button

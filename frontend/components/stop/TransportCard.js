@@ -1,17 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { stillOnBoard } from "../../../contract/rules/goods.js";
+import { leftOversOf } from "../../../contract/rules/goods.js";
 import { countOf } from "../../../contract/words/numbers.js";
 import {
 	describeWindow,
 	stopHeading,
+	stopNumber,
 	stopTitle,
 	transportTitle,
 } from "../../../contract/words/results.js";
 import { formatSpan, formatWhen } from "../../../contract/words/times.js";
 import { SPACE } from "../../context/theme.js";
+import { usePhoneNow } from "../../hooks/useNow.js";
 import { ROUTE } from "../../utils/routes.js";
-import { currentStop, isOffer, isPostponed } from "../../utils/rules/transportRules.js";
+import {
+	currentStop,
+	isBeingCorrected,
+	isDone,
+	isOffer,
+	isPostponed,
+	shownPlace,
+} from "../../utils/rules/transportRules.js";
 import { Badge, Badges } from "../Badge.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
@@ -46,6 +55,23 @@ const describeSpanOfWork = stops => {
 		: `${formatWhen(from, undefined, first.timeZone)} – ${formatWhen(to, undefined, last.timeZone)}`;
 };
 
+/** For a job that was begun before this offer, by this driver or another. */
+export const DoneAlready = ({ transport }) => {
+	const { status, withdrawnAt, stops } = transport;
+	const stop =
+		["new", "accepted"].includes(status) && !withdrawnAt && currentStop(transport);
+	if (!stop) return null;
+	const doneStops = stops.filter(one => one.status === "done").length;
+	const doneTasks = stop.status === "done" ? 0 : stop.tasks.filter(isDone).length;
+	const done = [
+		doneStops > 0 && `${doneStops} of ${countOf(stops.length, "stop")}`,
+		doneTasks > 0 &&
+			`${countOf(doneTasks, "task")} at stop ${stopNumber(transport, stop.id)}`,
+	].filter(Boolean);
+	const text = `Done already: ${done.join(", and ")}. It goes on at ${stopTitle(stop)}.`;
+	return done.length > 0 && <Fact icon="checkmark-done" text={text} />;
+};
+
 const Heading = ({ transport, onPress, children }) => (
 	<Tappable onPress={onPress} style={styles.heading}>
 		<Line>
@@ -56,12 +82,14 @@ const Heading = ({ transport, onPress, children }) => (
 		</Line>
 		<TransportBadges transport={transport} />
 		{children}
+		<DoneAlready transport={transport} />
 	</Tappable>
 );
 
 export const TransportCard = ({ transport, onAccepted }) => {
 	const navigation = useNavigation();
 	const { id: transportId, stops, cargo } = transport;
+	const now = usePhoneNow();
 	const ends = stops.length > 1 ? [stops[0], stops.at(-1)] : stops;
 	return (
 		<Card>
@@ -71,7 +99,7 @@ export const TransportCard = ({ transport, onAccepted }) => {
 			>
 				<Fact
 					icon="git-commit-outline"
-					text={ends.map(stopTitle).join(" → ")}
+					text={ends.map(shownPlace).map(stopTitle).join(" → ")}
 					lines={4}
 				/>
 				<Fact
@@ -80,7 +108,7 @@ export const TransportCard = ({ transport, onAccepted }) => {
 				/>
 				<Fact icon="cube-outline" text={cargo} lines={2} />
 				<PlannedVehicle transport={transport} />
-				{stillOnBoard(transport).length > 0 && (
+				{leftOversOf(transport, now).length > 0 && (
 					<Fact icon="cube-outline" tone="amber" text="Goods are still on board" />
 				)}
 			</Heading>
@@ -95,7 +123,10 @@ export const TransportCard = ({ transport, onAccepted }) => {
 export const CurrentStopCard = ({ transport }) => {
 	const navigation = useNavigation();
 	const stop = currentStop(transport);
-	const postponed = transport.stops.filter(isPostponed);
+	const place = shownPlace(stop);
+	const postponed = transport.stops.filter(
+		one => isPostponed(one) && !isBeingCorrected(one),
+	);
 	const open = () =>
 		navigation.navigate(ROUTE.stop, { transportId: transport.id, stopId: stop.id });
 	return (
@@ -105,9 +136,9 @@ export const CurrentStopCard = ({ transport }) => {
 					<Text variant="label" tone="blue">
 						{stopHeading(transport, stop)}
 					</Text>
-					<Text variant="title">{stopTitle(stop)}</Text>
+					<Text variant="title">{stopTitle(place)}</Text>
 				</Column>
-				<Fact icon="location-outline" text={stop.name && stop.address} />
+				<Fact icon="location-outline" text={place.name && place.address} />
 				<Fact icon="time-outline" text={describeWindow(stop)} />
 				<Fact
 					icon="refresh"

@@ -1,41 +1,45 @@
 import { useState } from "react";
-import { attemptsAt, madeAt } from "../../../contract/apply/attempts.js";
-import { isAnothers } from "../../../contract/apply/makers.js";
+import { isClosed, isFailing } from "../../../contract/rules/handover.js";
 import { countOf } from "../../../contract/words/numbers.js";
-import { useDraft } from "../../hooks/useDraft.js";
-import { useForm } from "../../hooks/useForm.js";
-import { usePhoneNow } from "../../hooks/useNow.js";
-import { useTransportVerbs } from "../../hooks/useTransports.js";
+import { useCalls, useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
-import { earlierTimeForm } from "../../utils/forms/taskForms.js";
 import {
-	awaitsArrival,
-	ownAttempt,
+	openRequiredTasks,
 	recordedInAttempt,
 } from "../../utils/rules/transportRules.js";
-import { Button } from "../Button.js";
+import { reasonsFor } from "../../utils/words/reasons.js";
 import { SwitchRow } from "../ChoiceRows.js";
-import { AS_TYPED, Field } from "../Field.js";
+import { Row, RowGroup } from "../Row.js";
 import { ConfirmSheet, Sheet } from "../Sheet.js";
-import { Text } from "../Text.js";
+import { ReasonSheet } from "../tasks/Reason.js";
+import { KeptGoods, keptIn } from "./KeptGoods.js";
+import {
+	ArrivedEarlierSheet,
+	DepartedEarlierSheet,
+	WorkBeganSheet,
+} from "./TimeSheets.js";
 
-export const STEP_NAMES = { arrived: "Arrived", departed: "Departed" };
+const undoTitle = stop => (stop.departedAt ? "Undo Departed" : "Undo Arrived");
 
-export const UndoSheet = ({ stop, place, step, onClose }) => {
+/** Undoes the stop's last step. */
+export const UndoSheet = ({ stop, place, onUndone, onClose }) => {
 	const { undoStep } = useTransportVerbs();
 	const [withResults, setWithResults] = useState(true);
+	const step = stop.departedAt ? "departed" : "arrived";
 	const saved = step === "arrived" ? recordedInAttempt(stop) : [];
 	const opens =
 		step === "departed" &&
-		stop.problems.some(({ kind }) => kind === "closed" || kind === "blocked");
+		(isClosed(stop) || stop.problems.some(({ kind }) => kind === "blocked"));
+	const undo = async () => {
+		await undoStep(place, step, { withResults: withResults && saved.length > 0 });
+		onUndone?.();
+	};
 	return (
 		<ConfirmSheet
-			title={`Undo ${STEP_NAMES[step]}?`}
+			title={`${undoTitle(stop)}?`}
 			text={`Dispatch sees the first time and that you undid it.${opens ? " What you left undone opens again." : ""}`}
 			confirm={{ label: "Undo" }}
-			onConfirm={() =>
-				undoStep(place, step, { withResults: withResults && saved.length > 0 })
-			}
+			onConfirm={undo}
 			onClose={onClose}
 		>
 			{saved.length > 0 && (
@@ -50,63 +54,54 @@ export const UndoSheet = ({ stop, place, step, onClose }) => {
 	);
 };
 
-/** What an earlier time for `step` must lie between, and whether the step was tapped already. */
-const boundsOf = (stop, step, now) => {
-	const attempt = ownAttempt(stop);
-	const isNewAttempt = step === "arrived" && awaitsArrival(stop);
-	const tapped = isNewAttempt
-		? []
-		: step === "arrived"
-			? attempt.arrivals
-			: attempt.departures;
-	const own = attemptsAt(stop).filter(other => isNewAttempt || other.key !== attempt.key);
-	const before =
-		step === "departed"
-			? attempt.arrival
-			: own.findLast(other => other.departure && !isAnothers(stop, other.arrival))
-					?.departure;
-	const limits = [
-		...tapped.map(madeAt),
-		!isNewAttempt && step === "arrived" && attempt.departure?.at,
-	];
-	return {
-		wasTapped: tapped.length > 0,
-		from: Date.parse(before?.at) || undefined,
-		to: Math.min(now, ...limits.filter(Boolean).map(Date.parse)),
-		timeZone: stop.timeZone,
+/** Departed with required tasks open. */
+export const DepartSheet = ({ stop, place, onClose }) => {
+	const { departFromStop } = useTransportVerbs();
+	const open = openRequiredTasks(stop);
+	const draftKey = DRAFT.depart(place);
+	const depart = (why, { id, files, values }) => {
+		const keptTaskIds = isFailing(why.reasonCode) ? keptIn(stop, values) : undefined;
+		return departFromStop(place, { id, files, ...why, keptTaskIds });
 	};
+	return (
+		<ReasonSheet
+			title="Why are tasks open?"
+			text={`Dispatch will see ${countOf(open.length, "task")} as not done, with this reason.`}
+			choices={reasonsFor(open, stop, { isLeaving: true })}
+			draftKey={draftKey}
+			confirm={{ label: "Depart anyway" }}
+			onSave={depart}
+			onClose={onClose}
+			below={<KeptGoods stop={stop} draftKey={draftKey} isAsked={isFailing} />}
+		/>
+	);
 };
 
-/** For a driver who forgot to tap Arrived or Departed, or tapped it late. */
-export const EarlierTimeSheet = ({ stop, place, step, onClose }) => {
-	const { arriveAtStop, departFromStop, backdateStep } = useTransportVerbs();
-	const bounds = boundsOf(stop, step, usePhoneNow());
-	const form = useForm(
-		useDraft(DRAFT.earlierTime(place, step), { time: "" }),
-		earlierTimeForm(bounds),
+/** The ways to put right a tap that was wrong, late or forgotten. */
+export const CorrectionsSheet = sheet => {
+	const { stop, place, onClose } = sheet;
+	const [picked, setPicked] = useState(null);
+	const { own } = useCalls(place);
+	const call = stop.inherited ? undefined : own;
+	if (!call || picked === "arrived")
+		return <ArrivedEarlierSheet {...sheet} isFirst={!call} />;
+	if (picked === "began") return <WorkBeganSheet {...sheet} />;
+	if (picked === "departed")
+		return <DepartedEarlierSheet call={call} onClose={onClose} />;
+	if (picked === "undo") return <UndoSheet {...sheet} />;
+
+	const row = (what, title, icon = "time-outline") => (
+		<Row icon={icon} tone="grey" title={title} onPress={() => setPicked(what)} />
 	);
-	const record = step === "arrived" ? arriveAtStop : departFromStop;
-	const save = () =>
-		form.submit(
-			at => (bounds.wasTapped ? backdateStep(place, step, at) : record(place, { at })),
-			onClose,
-		);
+	const mayHaveLeft = stop.departedAt || openRequiredTasks(stop).length === 0;
 	return (
-		<Sheet
-			title={`${STEP_NAMES[step]} earlier`}
-			onClose={onClose}
-			error={form.action.error}
-			footer={<Button label="Save time" onPress={save} />}
-		>
-			<Text>Dispatch sees that you entered this time by hand.</Text>
-			<Field
-				label="Time at the stop"
-				placeholder="08:30"
-				inputMode="decimal"
-				autoFocus
-				{...AS_TYPED}
-				{...form.field("time")}
-			/>
+		<Sheet title="Correct times or undo" onClose={onClose}>
+			<RowGroup>
+				{row("arrived", "Arrived earlier")}
+				{row("began", "Work began", "hourglass-outline")}
+				{mayHaveLeft && row("departed", "Departed earlier")}
+				{row("undo", undoTitle(stop), "arrow-undo-outline")}
+			</RowGroup>
 		</Sheet>
 	);
 };

@@ -1,10 +1,15 @@
+import { group } from "d3-array";
+import { pick } from "es-toolkit";
 import { attemptsAt, madeAt } from "../../../contract/apply/attempts.js";
 import { isAnothers } from "../../../contract/apply/makers.js";
 import { applyRecords } from "../../../contract/applyRecords.js";
+import { goodsOf } from "../../../contract/rules/goods.js";
+import { placeOf } from "../../../contract/rules/place.js";
 import { windowToKeep } from "../../../contract/rules/punctuality.js";
-import { findingsAt } from "../../../contract/rules/results.js";
-import { KIND } from "../../../contract/vocabulary.js";
-import { activityAfter } from "../../utils/rules/cargoRules.js";
+import { findingsAt, isOpen } from "../../../contract/rules/results.js";
+import { isSignature } from "../../../contract/taskKinds/signature.js";
+import { ACTIVITY, KIND, REASON } from "../../../contract/vocabulary.js";
+import { activityAfter, activityAt } from "../../utils/rules/cargoRules.js";
 import {
 	awaitsArrival,
 	isAtStop,
@@ -13,16 +18,27 @@ import {
 	skippedStop,
 	stopAt,
 } from "../../utils/rules/transportRules.js";
-import { selectCoupledUnits, selectTransports } from "../selectors/viewSelectors.js";
+import { callsAround, callsOf, timeLimits } from "../../utils/rules/visitTimes.js";
+import { timeFault } from "../../utils/words/timeWords.js";
+import {
+	selectCoupledUnits,
+	selectOpenStatus,
+	selectTransports,
+} from "../selectors/viewSelectors.js";
 import { selectVehicleId } from "../slices/sessionSlice.js";
 import { recentPosition, saveRecords } from "./recordThunks.js";
+import { statusOpening } from "./statusThunks.js";
 import { blockOf, idsOf, readStopContext, takeBackOf } from "./stopRecords.js";
 import {
 	activityOnArrival,
-	statusAfterVisit,
-	statusesTakenBack,
-	statusMoved,
+	arrivedAt,
+	departedAt,
+	statusRecords,
+	undone,
+	workBeganAt,
 } from "./visitStatuses.js";
+
+const NOT_LOADED = { blockedReason: "Not loaded", reasonCode: REASON.notLoaded };
 
 const iso = time => new Date(time).toISOString();
 
@@ -34,9 +50,15 @@ const onTap =
 	(place, make) =>
 	async (dispatch, getState, { clock, newId }) => {
 		const [state, now] = [getState(), clock.now()];
-		const records = make({ ...readStopContext(state, place), state, now, newId });
+		const calls = callsAround(selectTransports(state), place);
+		const records = make({ ...readStopContext(state, place), calls, state, now, newId });
 		await dispatch(saveRecords(records.map(one => ({ ...one, at: one.at ?? iso(now) }))));
 	};
+
+const checkTime = ({ now, stop }, calls, step, at) => {
+	const fault = at && timeFault(at, timeLimits(calls, step, now), now, stop?.timeZone);
+	if (fault) throw new Error(fault);
+};
 
 /** A time that the driver gives by hand is the record's own, and where the phone is now says nothing of it. */
 const visitRecord = ({ state, now }, { at, payload, ...record }) => ({
@@ -45,57 +67,13 @@ const visitRecord = ({ state, now }, { at, payload, ...record }) => ({
 	payload: { ...payload, ...(at ? { enteredAt: iso(now) } : recentPosition(state, now)) },
 });
 
+const opening = ({ state, now, ids: { transportId } }, activity) =>
+	activity ? statusOpening(state, now, { activity, transportId }) : [];
+
 const undoOf = (ids, { id, step, at }) => ({
 	kind: KIND.undone,
 	payload: { ...ids, step, targetId: id, targetAt: at },
 });
-
-const reopeningAfter = (ids, departureId) => ({
-	kind: KIND.reopened,
-	payload: { ...ids, departureId },
-});
-
-const reopeningOf = ({ ids, attempt }) =>
-	attempt?.lastWord && !attempt.isReopened
-		? [reopeningAfter(ids, attempt.lastWord.id)]
-		: [];
-
-/** The driver's own last attempt, even if they never left it, or else the last departure. */
-const visitToFollow = stop => {
-	const attempts = attemptsAt(stop);
-	const own = attempts.findLast(({ arrival }) => !isAnothers(stop, arrival));
-	return own
-		? (own.departure ?? own.arrival)
-		: attempts.findLast(({ departure }) => departure)?.departure;
-};
-
-const arrivalOf = (context, at) => {
-	const { state, transport, stop, ids } = context;
-	const before = stop && visitToFollow(stop);
-	const payload = {
-		...ids,
-		// A service that keeps only the times gives a departure no id.
-		follows: before?.id ?? before?.at,
-		outOfOrder: transport && skippedStop(transport, ids.stopId) ? true : undefined,
-		...(stop && windowToKeep(stop)),
-		vehicleId: selectVehicleId(state),
-		unitIds: selectCoupledUnits(state).map(unit => unit.unitId),
-	};
-	return visitRecord(context, { id: context.newId(), kind: KIND.arrived, at, payload });
-};
-
-/** Opens an attempt. `at` is an earlier time, for a driver who forgot to tap. */
-export const arriveAtStop = (place, { at } = {}) =>
-	onTap(place, context => {
-		const { state, now, stop } = context;
-		if (stop && isAtStop(stop)) return [];
-		const activity = activityOnArrival(state, stop);
-		return [
-			...reopeningOf(context),
-			arrivalOf(context, at),
-			...statusAfterVisit(state, now, { activity, transportId: place.transportId, at }),
-		];
-	});
 
 /** The transport and the stop as they will be with these records. */
 const after = ({ transport, ids, now, newId }, records) => {
@@ -108,76 +86,164 @@ const after = ({ transport, ids, now, newId }, records) => {
 	return { transport: changed, stop: stopAt(changed, ids) };
 };
 
-const drivingOn = (context, records, at) => {
-	const { state, now, transport } = context;
+/** The driver's own last attempt, even if they never left it, or else the last departure. */
+const visitToFollow = stop => {
+	const attempts = attemptsAt(stop);
+	const own = attempts.findLast(({ arrival }) => !isAnothers(stop, arrival));
+	return own
+		? (own.departure ?? own.arrival)
+		: attempts.findLast(({ departure }) => departure)?.departure;
+};
+
+const notLoadedTasks = (context, arrival) => {
+	if (!context.stop || !context.transport.hasProblems) return [];
+	const { transport, stop } = after(context, [arrival]);
+	const { notLoaded } = goodsOf(transport);
+	return stop.tasks.filter(task => notLoaded.has(task.id) && isOpen(task));
+};
+
+/** The records that open an attempt, the `ids` of what is made in it, and the `calls` before it. */
+const arriving = (context, at) => {
+	const { state, transport, stop } = context;
+	const calls = { before: callsOf(selectTransports(state)).at(-1) };
+	checkTime(context, calls, "arrived", at);
+	const before = stop && visitToFollow(stop);
+	const id = context.newId();
+	const payload = {
+		...context.ids,
+		// A service that keeps only the times gives a departure no id.
+		follows: before?.id ?? before?.at,
+		outOfOrder:
+			transport && skippedStop(transport, context.ids.stopId) ? true : undefined,
+		...(stop && { ...windowToKeep(stop), place: placeOf(stop) }),
+		vehicleId: selectVehicleId(state),
+		unitIds: selectCoupledUnits(state).map(unit => unit.unitId),
+	};
+	const arrival = visitRecord(context, { id, kind: KIND.arrived, at, payload });
+	const ids = { ...context.ids, arrivalId: payload.follows && id };
+	const blocks = notLoadedTasks(context, arrival).map(task => ({
+		...blockOf(ids, task, { ...NOT_LOADED, replaces: undefined }),
+		at,
+	}));
+	return { records: [arrival, ...blocks], ids, calls };
+};
+
+/** Opens an attempt. `at` is an earlier time, for a driver who forgot to tap, and may have `waited` since. */
+export const arriveAtStop = (place, { at, waited } = {}) =>
+	onTap(place, context => {
+		const { state, stop } = context;
+		if (stop && isAtStop(stop)) return [];
+		const { records, calls } = arriving(context, at);
+		const statuses = at
+			? statusRecords(context, arrivedAt, { at, calls, stop, waited })
+			: opening(context, activityOnArrival(stop, selectOpenStatus(state)));
+		return [...records, ...statuses];
+	});
+
+/** Says when the work began: now, or `at` an earlier time. `activity` is for a stop with no kind. */
+export const beginWork = (place, { at, activity: picked } = {}) =>
+	onTap(place, context => {
+		const { stop, calls } = context;
+		const activity = activityAt(stop ?? {}) ?? picked;
+		if (!calls.own || !activity) return [];
+		checkTime(context, calls, "began", at);
+		return at
+			? statusRecords(context, workBeganAt, { at, calls, activity })
+			: opening(context, activity);
+	});
+
+const drivingOn = (context, records) => {
+	const { state, now, transport, calls } = context;
+	// By now the truck may have been emptied at the next stop.
+	if (calls.next?.stop.kind === "unload") return ACTIVITY.drivingLoaded;
 	const others = selectTransports(state).filter(other => other !== transport);
-	const activity = activityAfter(after(context, records).transport, others, now);
-	return statusAfterVisit(state, now, { activity, transportId: transport.id, at });
+	return activityAfter(after(context, records).transport, others, now);
+};
+
+const statusesOnLeaving = (context, records, at) => {
+	const { own, next } = context.calls;
+	const driving = drivingOn(context, records);
+	if (at && own)
+		return statusRecords(context, departedAt, { at, calls: context.calls, driving });
+	if (!at) return next && !next.attempt.departure ? [] : opening(context, driving);
+	const calls = { own: { stop: context.stop, attempt: { arrival: { at } } } };
+	return statusRecords(context, departedAt, { at, calls, driving });
 };
 
 /**
  * Leaves a stop, and arrives first if the driver had not. `reason` blocks each required task
  * that is still open; with `closed` it is also why the stop could not be served, and with
- * `comeBack` too it blocks nothing. With `fromAfar`, the driver gives up a stop that they
- * have left and were to come back to.
+ * `comeBack` too it blocks nothing. `keptTaskIds` are the goods that the receiver kept all
+ * the same. With `fromAfar`, the driver gives up a stop that they have left and were to come
+ * back to.
  */
-export const departFromStop = (
-	place,
-	{ id, at, reason, reasonCode, closed, comeBack, fromAfar, files = [] } = {},
-) =>
+export const departFromStop = (place, how = {}) =>
 	onTap(place, context => {
 		const { transport, stop, attempt, newId } = context;
-		const isFromAfar = (fromAfar && Boolean(attempt?.departure)) || undefined;
-		const arrival = stop && !isFromAfar && awaitsArrival(stop) && arrivalOf(context, at);
-		const arriving = arrival ? [...reopeningOf(context), arrival] : [];
-		const ids = arrival
-			? { ...context.ids, arrivalId: arrival.payload.follows && arrival.id }
-			: context.ids;
+		const { at, reason, reasonCode, note, closed, comeBack, files = [] } = how;
+		const fromAfar = (how.fromAfar && Boolean(attempt?.departure)) || undefined;
+		const arrives = stop && !fromAfar && awaitsArrival(stop);
+		if (!arrives) checkTime(context, context.calls, "departed", at);
+		const { records: first = [], ids, calls } = arrives ? arriving(context, at) : context;
 
-		const departureId = id ?? newId();
+		const id = how.id ?? newId();
 		const open =
-			stop && reason && !comeBack ? openRequiredTasks(after(context, arriving).stop) : [];
+			stop && reason && !comeBack ? openRequiredTasks(after(context, first).stop) : [];
+		const why = { blockedReason: reason, reasonCode, note, departureId: id };
 		const payload = {
 			...ids,
-			...(closed && { closedReason: reason, reasonCode, comeBack }),
-			fromAfar: isFromAfar,
+			...(closed && { closedReason: reason, reasonCode, note, comeBack }),
+			fromAfar,
+			keptTaskIds: how.keptTaskIds?.length > 0 ? how.keptTaskIds : undefined,
 			mediaIds: files.length > 0 ? idsOf(files) : undefined,
 		};
 		const records = [
-			...arriving,
+			...first,
 			...open.map(task =>
-				blockOf(ids, task, { blockedReason: reason, reasonCode, departureId }),
+				blockOf(ids, task, {
+					...why,
+					signerName: isSignature(task) ? how.signerName : undefined,
+				}),
 			),
-			visitRecord(context, { id: departureId, kind: KIND.departed, at, payload, files }),
-			// A service that knows no second attempt refuses this, and would overlook `comeBack`.
-			...(payload.comeBack ? [reopeningAfter(ids, departureId)] : []),
+			visitRecord(context, { id, kind: KIND.departed, at, payload, files }),
 		];
-		return transport && !isFromAfar
-			? [...records, ...drivingOn(context, records, at)]
+		return transport && !fromAfar
+			? [...records, ...statusesOnLeaving({ ...context, calls }, records, at)]
 			: records;
 	});
 
 /** Puts a stop that was given up back among those to do. */
-export const tryAgain = place => onTap(place, reopeningOf);
-
-// A departure and its blocks are made in one tap, which shows even where `departureId` was not kept.
-const blockedBy = (stop, visits) =>
-	findingsAt(stop).filter(({ result: { blockedReason, departureId, doneAt } }) =>
-		visits.some(visit =>
-			departureId ? departureId === visit.id : blockedReason && doneAt === madeAt(visit),
-		),
+export const tryAgain = place =>
+	onTap(place, ({ ids, attempt }) =>
+		attempt?.lastWord && !attempt.comeBack
+			? [{ kind: KIND.reopened, payload: { ...ids, departureId: attempt.lastWord.id } }]
+			: [],
 	);
 
+/** An undone departure's blocks end with it, so the one that takes its place makes them again. */
+const blocksMoved = ({ stop, ids }, visits, departureId) =>
+	(stop ? findingsAt(stop) : [])
+		.filter(({ result }) => visits.some(({ id }) => id && id === result.departureId))
+		.map(({ task, result }) =>
+			blockOf(ids, task, {
+				...pick(result, ["blockedReason", "reasonCode", "note", "signerName"]),
+				departureId,
+			}),
+		);
+
 /** Gives the earlier time of a step that was tapped late. The tap stays on the record. */
-export const backdateStep = (place, step, at) =>
+export const backdateStep = (place, step, at, { waited } = {}) =>
 	onTap(place, context => {
-		const { state, stop, attempt, ids, newId } = context;
-		const visits = (step === "arrived" ? attempt?.arrivals : attempt?.departures) ?? [];
+		const { stop, attempt, ids, calls, newId } = context;
+		const isArrival = step === "arrived";
+		const visits = (isArrival ? attempt?.arrivals : attempt?.departures) ?? [];
 		if (visits.length === 0 || visits[0].at === at) return [];
+		checkTime(context, calls, step, at);
 		// The earliest time counts, so one that was given too early has to go.
 		const tooEarly = visits.filter(visit => visit.enteredAt && visit.at < at);
-		const { lat, lon, accuracyM, fromAfar, ...said } =
-			step === "arrived" ? attempt.arrival : attempt.leaving;
+		const { lat, lon, accuracyM, fromAfar, ...said } = isArrival
+			? attempt.arrival
+			: attempt.leaving;
 		const mediaIds = tooEarly.flatMap(visit => visit.mediaIds ?? []);
 		const payload = {
 			...said,
@@ -189,11 +255,10 @@ export const backdateStep = (place, step, at) =>
 		return [
 			...tooEarly.map(visit => undoOf(ids, visit)),
 			visitRecord(context, { id, kind: KIND[step], at, payload }),
-			...blockedBy(stop, tooEarly).map(
-				({ task, result: { blockedReason, reasonCode } }) =>
-					blockOf(ids, task, { blockedReason, reasonCode, departureId: id }),
-			),
-			...statusMoved(state, visits, at),
+			...blocksMoved(context, tooEarly, id),
+			...(isArrival
+				? statusRecords(context, arrivedAt, { at, calls, stop, waited })
+				: statusesOnLeaving(context, [], at)),
 		];
 	});
 
@@ -208,14 +273,37 @@ const visitsUndoneBy = (step, { arrivals, departures, lastWord, leaving, leftAt 
 
 /** With `withResults`, what was saved in the attempt is taken back too. */
 export const undoStep = (place, step, { withResults } = {}) =>
-	onTap(place, ({ state, stop, attempt, ids }) => {
+	onTap(place, context => {
+		const { stop, attempt, ids, calls } = context;
 		if (!attempt) return [];
 		const visits = visitsUndoneBy(step, attempt);
-		// The undo alone opens what was blocked, but a service that did not know that would not say so.
-		const results = withResults ? recordedInAttempt(stop) : blockedBy(stop, visits);
+		const results = withResults ? recordedInAttempt(stop) : [];
 		return [
 			...results.map(({ result }) => takeBackOf(ids, result)),
 			...visits.map(visit => undoOf(ids, visit)),
-			...statusesTakenBack(state, visits),
+			...statusRecords(context, undone, { visits, calls }),
 		];
 	});
+
+/** Says `where` some of a transport's `onBoard` goods were left. Each stop's are a record of their own. */
+export const leaveGoods =
+	(transportId, { id, goods, where, files = [] }) =>
+	(dispatch, getState, { clock }) => {
+		const state = getState();
+		const records = [...group(goods, ({ stopId }) => stopId)].map(
+			([stopId, own], index) => ({
+				...(index === 0 && { id, files }),
+				kind: KIND.goodsLeft,
+				payload: {
+					...readStopContext(state, { transportId, stopId }).ids,
+					...recentPosition(state, clock.now()),
+					goods: own
+						.filter(one => one.code ?? one.number ?? one.taskId)
+						.map(one => pick(one, ["taskId", "code", "number", "unit"])),
+					where,
+					mediaIds: idsOf(files),
+				},
+			}),
+		);
+		return dispatch(saveRecords(records));
+	};

@@ -1,50 +1,43 @@
-import { millisecondsInDay } from "date-fns/constants";
-import {
-	legsOf,
-	stillOnBoard,
-	wasLoaded,
-	wasServed,
-} from "../../../contract/rules/goods.js";
+import { group } from "d3-array";
+import { attemptKeyOf } from "../../../contract/apply/attempts.js";
+import { leftOversOf, onBoardOf } from "../../../contract/rules/goods.js";
+import { handoversAt } from "../../../contract/rules/handover.js";
+import { linesAt } from "../../../contract/rules/lines.js";
+import { recordedStops } from "../../../contract/rules/recordedStops.js";
+import { signaturesOf } from "../../../contract/rules/results.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
-import { isUnderWay } from "./transportRules.js";
-
-// By then, what was left over has been dealt with at a depot.
-const LEFT_OVER_FOR_MS = millisecondsInDay;
 
 const WORK_AT = { load: ACTIVITY.loading, unload: ACTIVITY.unloading };
 
 /** The status for working at a stop, if the stop says which. */
 export const activityAt = stop => WORK_AT[stop.kind];
 
-const lastDeparture = ({ stops }) =>
-	Math.max(...stops.map(stop => Date.parse(stop.departedAt) || 0));
-
-/** What refusals and given-up stops have left on the truck, as `{transport, stop, items}`. */
-export const leftOvers = (transports, now) =>
-	transports
-		.filter(transport => transport.hasProblems)
-		.filter(
-			transport =>
-				isUnderWay(transport) || now - lastDeparture(transport) < LEFT_OVER_FOR_MS,
-		)
-		.flatMap(transport => stillOnBoard(transport).map(left => ({ transport, ...left })));
-
-const isToDeliver = stop => stop.status !== "done" && !wasServed(stop);
-
-const isCarrying = transport =>
-	legsOf(transport).some(
-		({ loads, deliveries }) =>
-			(loads.length === 0 || loads.some(wasLoaded)) &&
-			(deliveries.length === 0 || deliveries.some(isToDeliver)),
-	);
-
 /** The status for driving on from a stop of `transport`, as it is after the departure. */
 export const activityAfter = (transport, others, now) => {
-	const begun = others.filter(
-		other => other.status === "in_progress" && isUnderWay(other),
-	);
-	const isLoaded =
-		[transport, ...begun].some(isCarrying) ||
-		leftOvers([transport, ...others], now).length > 0;
+	const aboard = one =>
+		one === transport || one.status === "in_progress"
+			? onBoardOf(one, now)
+			: leftOversOf(one, now);
+	const isLoaded = [transport, ...others].some(one => aboard(one).length > 0);
 	return isLoaded ? ACTIVITY.drivingLoaded : ACTIVITY.drivingEmpty;
+};
+
+/** What is on board with no stop to go to, as `{stop, goods}`: all of it, or one stop's. */
+export const leftOversByStop = (transport, now, stopId) => {
+	const byStop = group(leftOversOf(transport, now), one => one.stopId);
+	return (byStop.size > 0 ? recordedStops(transport) : [])
+		.filter(({ stop }) => byStop.has(stop.id) && stop.id === (stopId ?? stop.id))
+		.map(({ stop }) => ({ stop, goods: byStop.get(stop.id) }));
+};
+
+/** The lines that the open attempt has scanned or counted and nobody has signed for, as `{id, line}`. */
+export const identifiedGoods = stop => {
+	const { current } = handoversAt(stop);
+	const isSigned = stop.tasks
+		.flatMap(signaturesOf)
+		.some(result => attemptKeyOf(stop, result) === current?.key);
+	if (!current || current.isLoad || current.departure || isSigned) return [];
+	return linesAt(stop, { asSigned: true })
+		.filter(line => line.result && line.handedOver + line.extra > line.before)
+		.map(line => ({ id: line.taskId ?? line.result.id, line }));
 };

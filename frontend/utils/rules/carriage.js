@@ -1,7 +1,7 @@
 import { millisecondsInHour } from "date-fns/constants";
 import { attemptsAt } from "../../../contract/apply/attempts.js";
 import { findingsAt, isBlocked } from "../../../contract/rules/results.js";
-import { TASK } from "../../../contract/taskKinds/kinds.js";
+import { isSignature } from "../../../contract/taskKinds/signature.js";
 
 /* When a transport's goods were carried, and by which truck. Times are in ms. */
 
@@ -29,7 +29,7 @@ const endOfStop = stop => {
 	const findings = findingsAt(stop);
 	const signedAt = latest(
 		findings
-			.filter(({ task, result }) => task?.kind === TASK.signature && !isBlocked(result))
+			.filter(({ task, result }) => task && isSignature(task) && !isBlocked(result))
 			.map(({ result }) => result.doneAt),
 	);
 	if (!stop.departedAt)

@@ -1,14 +1,17 @@
 import { attemptKeyOf, currentAttempt } from "../../../contract/apply/attempts.js";
 import { offPlanStops } from "../../../contract/apply/offPlanStops.js";
 import { byTime } from "../../../contract/apply/order.js";
+import { linesAt } from "../../../contract/rules/lines.js";
+import { visitedPlace } from "../../../contract/rules/place.js";
 import {
 	currentResult,
 	findingsAt,
 	isBlocked,
 	isOpen,
 } from "../../../contract/rules/results.js";
-import { answers, TASK } from "../../../contract/taskKinds/kinds.js";
-import { isFinished } from "../../../contract/vocabulary.js";
+import { answers } from "../../../contract/taskKinds/kinds.js";
+import { isSignature } from "../../../contract/taskKinds/signature.js";
+import { isFinished, REASON } from "../../../contract/vocabulary.js";
 
 const LONGEST_STOP_MS = 12 * 60 * 60 * 1000;
 
@@ -45,24 +48,35 @@ export const isAtStop = stop =>
 export const awaitsArrival = stop =>
 	stop.status === "pending" || (stop.status === "arrived" && Boolean(stop.inherited));
 
+/** Where the driver is to go, or else where they were. */
+export const shownPlace = stop => (awaitsArrival(stop) ? stop : visitedPlace(stop));
+
 /**
  * The driver has left, and must come again. It then waits until the other stops are done,
- * unless dispatch has offered the transport anew since.
+ * unless dispatch has moved it, or offered the transport anew since.
  */
 export const isPostponed = stop =>
 	stop.status === "pending" &&
 	Boolean(stop.departedAt) &&
 	!stop.inherited &&
+	!stop.redirected &&
 	!currentAttempt(stop).lastWord.earlierOffer;
+
+/** Only what the driver took back since leaving is open, so it can be put right from anywhere. */
+export const isBeingCorrected = stop =>
+	isPostponed(stop) &&
+	!stop.comeBack &&
+	openRequiredTasks(stop).every(task => task.results.at(-1)?.voided === "takenBack");
+
+const WORTH_ANOTHER_TRY = new Set(["closed", "blocked", "refused", "missing", "changed"]);
 
 export const canTryAgain = stop =>
 	stop.status === "done" &&
 	Boolean(stop.departedAt) &&
 	!stop.inherited &&
 	!stop.closedByDispatch &&
-	stop.problems.some(({ kind }) =>
-		["closed", "blocked", "refused", "missing", "changed"].includes(kind),
-	);
+	(stop.problems.some(({ kind }) => WORTH_ANOTHER_TRY.has(kind)) ||
+		linesAt(stop).some(({ isShort, stays }) => isShort && stays > 0));
 
 /** Where the driver is, or else the next stop that is not done. */
 export const currentStop = ({ stops }) => {
@@ -87,34 +101,12 @@ export const needsDriver = (transport, now) =>
 		!transport.withdrawnAt &&
 		now - Date.parse(currentStop(transport)?.arrivedAt) < LONGEST_STOP_MS);
 
-const dueAt = ({ windowTo, windowFrom }) =>
-	Date.parse(windowTo ?? windowFrom) || Infinity;
-
-const dueTime = transport => {
-	const stop = currentStop(transport);
-	// Of two stops that the driver has not left, they are at the later one.
-	if (isAtStop(stop)) return -Date.parse(stop.arrivedAt);
-	// With no window, a job that has begun goes on, and one that has not goes by its later stops.
-	if (dueAt(stop) < Infinity) return dueAt(stop);
-	if (transport.status === "in_progress") return 0;
-	return Math.min(Number.MAX_SAFE_INTEGER, ...transport.stops.map(dueAt));
-};
-
-/** What the driver has to do or to answer, with the job that is due next first. */
-export const workInOrder = (transports, now) =>
-	transports
-		.filter(
-			transport =>
-				needsDriver(transport, now) || (isOffer(transport) && currentStop(transport)),
-		)
-		.sort((a, b) => dueTime(a) - dueTime(b) || isOffer(a) - isOffer(b));
-
 /** The first stop before this one that the driver has not been to. Coming back skips none. */
 export const skippedStop = ({ stops }, stopId) => {
 	const index = stops.findIndex(stop => stop.id === stopId);
-	if (index < 0 || isPostponed(stops[index]) || canTryAgain(stops[index]))
-		return undefined;
-	return stops.slice(0, index).find(stop => awaitsArrival(stop) && !isPostponed(stop));
+	const wasTried = stop => isPostponed(stop) || stop.redirected || canTryAgain(stop);
+	if (index < 0 || wasTried(stops[index])) return undefined;
+	return stops.slice(0, index).find(stop => awaitsArrival(stop) && !wasTried(stop));
 };
 
 /**
@@ -123,14 +115,16 @@ export const skippedStop = ({ stops }, stopId) => {
  */
 export const nextTask = stop => {
 	const open = openRequiredTasks(stop);
-	return open.find(task => task.kind !== TASK.signature) ?? open[0];
+	return open.find(task => !isSignature(task)) ?? open[0];
 };
 
 /** The driver's results and reports that stand, of those made in the current attempt. */
 export const recordedInAttempt = stop => {
 	const attempt = ownAttempt(stop);
 	return findingsAt(stop).filter(
-		({ result }) => attemptKeyOf(stop, result) === attempt?.key,
+		({ result }) =>
+			attemptKeyOf(stop, result) === attempt?.key &&
+			result.reasonCode !== REASON.notLoaded,
 	);
 };
 
