@@ -7,6 +7,7 @@ const eventOf = ({ id, kind, at, payload, driverId, clockErrorMs }) =>
 	definedFields({
 		start: at,
 		...payload,
+		outcome: undefined,
 		id,
 		driverId,
 		clockErrorMs,

@@ -135,25 +135,20 @@ const useTaskOpening = (transport, stop, place) => {
 			setAsked({ task });
 		else openOnSite(task);
 	});
-	const goOn = () => {
-		setAnsweredWaitId(asked.wait?.id);
-		show(asked.task);
+	const ask = ({ task, wait }) => {
+		const goOn = () => {
+			setAnsweredWaitId(wait?.id);
+			show(task);
+		};
+		// Closing one question leaves the one that it led to.
+		const sheet = { place, onClose: () => setAsked(now => (now === asked ? null : now)) };
+		return wait ? (
+			<WorkBeganSheet {...sheet} stop={stop} onAnswered={goOn} />
+		) : (
+			<ArriveSheet {...sheet} transport={transport} onArrived={() => openOnSite(task)} onSkip={goOn} />
+		);
 	};
-	// Closing one question leaves the one that it led to.
-	const sheet = { place, onClose: () => setAsked(now => (now === asked ? null : now)) };
-	const question = asked?.wait ? (
-		<WorkBeganSheet {...sheet} stop={stop} onAnswered={goOn} />
-	) : (
-		asked && (
-			<ArriveSheet
-				{...sheet}
-				transport={transport}
-				onArrived={() => openOnSite(asked.task)}
-				onSkip={goOn}
-			/>
-		)
-	);
-	return { open, question };
+	return { open, question: asked && ask(asked) };
 };
 
 export const StopScreen = ({ route }) => {

@@ -55,7 +55,6 @@ test("Acceptance 2: a transport is done after Accept, Arrived and all tasks at b
 	await driver.tap("Save");
 	await driver.tap("Departed");
 
-	await driver.tap("Next stop");
 	await driver.tap("Arrived");
 	await driver.tap("Enter quantity");
 	await driver.type("Quantity", "18");
@@ -133,7 +132,7 @@ test("Acceptance 5: a message and a refuel wait offline, and arrive within 30 s 
 		{ messages: [{ text: "Stuck at the border" }], refuels: [{ litres: 400 }] },
 		30_000,
 	);
-	await driver.sees("At dispatch");
+	await driver.sees("Sent to dispatch");
 });
 
 test("Acceptance 6: a wrong barcode warns, and offers a retry or accepting with a note", async () => {
@@ -163,7 +162,7 @@ test("Acceptance 7: an odometer below the vehicle's last one, by any driver, is 
 	await driver.start("basic");
 	await driver.tap("Refuel");
 	await addRefuel("300", "120 000");
-	await driver.sees("At dispatch");
+	await driver.sees("Sent to dispatch");
 	await driver.back();
 	await driver.signOut();
 

@@ -29,12 +29,12 @@ test("a closed stop is served later, offline and across a restart, and both atte
 		"Next stop",
 		"Arrived",
 		"Waiting",
-		"Unloading",
 		"Enter quantity",
+		"Just now",
 		"As expected",
 		"Departed",
 	);
-	await driver.sees("Driving loaded");
+	await driver.sees("Left 2 Quay Road", "Driving loaded");
 	await driver.relaunch();
 	await driver.sees("Come back to: 1 Quay Road");
 	await taps("Open stop", "Arrived", "Enter quantity", "As expected", "Departed");
@@ -73,7 +73,7 @@ test("a stop that was given up is undone, or tried again on a finished transport
 	);
 	await leave("Refused", "Close stop and depart");
 	await driver.sees("Tasks · 0 of 2 done · 1 not done", "For 1 Quay Road: 10");
-	await taps(/Undo Departed/, "Undo");
+	await taps("Correct times or undo", /Undo Departed/, "Undo");
 	await driver.sees("Enter quantity", "Unloading");
 
 	await leave("No access", "Close stop and depart");
@@ -97,7 +97,7 @@ test("the wrong stop keeps nothing, a result is taken back, and a forgotten time
 	await driver.type("Weight (kg)", "915");
 	await driver.tap("Save");
 	await driver.dispatchShows({ status: "done", hasProblems: false });
-	await taps(/Undo Arrived/, "Undo");
+	await taps("Correct times or undo", /Undo Arrived/, "Undo");
 	await driver.sees("To do");
 	await driver.dispatchShows({
 		stops: [{ status: "pending", tasks: [{ results: [{ voided: "takenBack" }] }] }],
@@ -109,7 +109,7 @@ test("the wrong stop keeps nothing, a result is taken back, and a forgotten time
 	await driver.tap(/Arrived earlier/);
 	await driver.type("Time at the stop", formatTime(Date.now() + 5 * 60_000));
 	await driver.tap("Save time");
-	await driver.sees(/Give a time within/);
+	await driver.sees(/Give a time up to/);
 	await driver.type("Time at the stop", formatTime(earlier));
 	await taps(
 		"Save time",

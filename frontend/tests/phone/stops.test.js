@@ -42,7 +42,7 @@ test("a double tap makes one record, and does not trigger the next action", asyn
 	await driver.tap("Enter quantity");
 	await driver.type("Quantity", "3");
 	await driver.doubleTap("Save", "Departed");
-	await driver.sees("Done", "Departed", "At dispatch");
+	await driver.sees("Done", "Departed", "Sent to dispatch");
 	await driver.dispatchShows({ status: "done" });
 	expect(await kindsAtDispatch()).toEqual([
 		"status.opened",
@@ -66,7 +66,7 @@ test("the second stop first is logged, and the transport is done only with the f
 		stops: [{ status: "pending" }, { status: "done", outOfOrder: true }],
 	});
 
-	await driver.tap("Next stop");
+	await driver.sees("Left 2 Quay Road");
 	await driver.tap("Arrived");
 	await enterQuantity("1");
 	const { stops } = await driver.dispatchShows({ status: "done" });
@@ -130,7 +130,7 @@ test("Departed with tasks open asks why, and both Departed and Arrived can be un
 	await driver.field("Quantity");
 	await driver.back();
 
-	await driver.tap(/With 1 task open/);
+	await driver.tap("Departed");
 	await driver.tap(/Nothing delivered/, "radio");
 	await driver.tap("Depart anyway");
 	const departed = await driver.dispatchShows({ status: "done", hasProblems: true });
@@ -139,6 +139,7 @@ test("Departed with tasks open asks why, and both Departed and Arrived can be un
 	]);
 
 	for (const step of ["Departed", "Arrived"]) {
+		await driver.tap("Correct times or undo");
 		await driver.tap(new RegExp(`Undo ${step}`));
 		await driver.tap("Undo");
 	}

@@ -121,7 +121,10 @@ export const driverWithPhone = () => {
 				await eventually(() => driver.shows(text) || missing(text));
 		},
 
-		shows: text => view.queryAllByText(text).length > 0,
+		/** In words, or as a mark that a screen reader names. */
+		shows: text =>
+			view.queryAllByText(text).length > 0 ||
+			view.queryAllByLabelText(text).some(({ props }) => props.role === "img"),
 
 		seesNo: text => eventually(() => expect(driver.shows(text)).toBe(false)),
 
