@@ -45,14 +45,19 @@ export const samplePhoto = async text => ({
  * what the driver taps, with the system camera as two. With `isUnhurried`, taps keep a
  * person's pace, as a benchmark needs.
  */
-export const openDriverApp = async ({ env, isUnhurried, ...pageOptions } = {}) => {
+export const openDriverApp = async ({
+	env,
+	service: given,
+	isUnhurried,
+	...pageOptions
+} = {}) => {
 	const folder = mkdtempSync(path.join(tmpdir(), "camera-"));
 	const cameraFile = path.join(folder, "camera.y4m");
 	const holdUp = (...labels) => writeCameraFile(cameraFile, ...labels);
 	await holdUp(NO_LABEL);
 
 	const [service, browser] = await Promise.all([
-		startService({ env }),
+		given ?? startService({ env }),
 		launchBrowser({ cameraFile }),
 	]);
 	const page = await newPhonePage(browser, {
@@ -87,8 +92,10 @@ export const openDriverApp = async ({ env, isUnhurried, ...pageOptions } = {}) =
 
 		sees: (...texts) => sees(page, ...texts),
 
+		seesSent: () => control("Sent to dispatch", "img").first().waitFor(),
+
 		stopIsAtDispatch: async () => {
-			await app.sees("At dispatch");
+			await app.seesSent();
 			await shown(page.getByText("On the phone")).first().waitFor({ state: "detached" });
 		},
 

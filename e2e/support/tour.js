@@ -217,7 +217,7 @@ const useTheRest = async (app, look) => {
 	await app.tap("Save record");
 	await app.sees("09:15 – 10:00");
 	await look("activity-log");
-	await app.sees("At dispatch");
+	await app.seesSent();
 	await app.tap(/^Waiting/);
 	await look("activity-locked");
 	await app.tap("Close");

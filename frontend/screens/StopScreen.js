@@ -145,7 +145,12 @@ const useTaskOpening = (transport, stop, place) => {
 		return wait ? (
 			<WorkBeganSheet {...sheet} stop={stop} onAnswered={goOn} />
 		) : (
-			<ArriveSheet {...sheet} transport={transport} onArrived={() => openOnSite(task)} onSkip={goOn} />
+			<ArriveSheet
+				{...sheet}
+				transport={transport}
+				onArrived={() => openOnSite(task)}
+				onSkip={goOn}
+			/>
 		);
 	};
 	return { open, question: asked && ask(asked) };
