@@ -26,7 +26,7 @@ export const sendDirective = (desk, driverId, body) => {
 	return twin ?? sendToDriver(desk, driverId, "directives", directive);
 };
 
-/** It also expires, for the phones that know no more than that. */
+/** It also expires, so that it leaves the phone as an expired one does. */
 export const cancelDirective = (desk, driverId, id) => {
 	const directive = desk.store.get(ofDriver(driverId), "directives", id);
 	if (!directive) throw new Refusal(404, `There is no directive "${id}".`);

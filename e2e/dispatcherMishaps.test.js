@@ -2,7 +2,16 @@ import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { sampleTransport } from "../backend/demo/sampleTransport.js";
-import { daysAgo, message, position, status, workOn } from "../backend/tests/records.js";
+import {
+	daysAgo,
+	DIRECTIVE,
+	message,
+	position,
+	record,
+	status,
+	workOn,
+} from "../backend/tests/records.js";
+import { KIND } from "../contract/vocabulary.js";
 import { launchBrowser, sees } from "./support/browser.js";
 import { isAccessible, openPage } from "./support/dispatcherPage.js";
 
@@ -21,7 +30,7 @@ const loseNextReply = (page, url) =>
 	page.route(url, route => route.fetch().then(() => route.abort()), { times: 1 });
 
 test("a draft belongs to its driver and ends at sign-out, and a lost reply doubles nothing", async t => {
-	const { page, press, signIn, dispatcher } = await openPage(browser, t);
+	const { page, press, signIn, dispatcher, driver } = await openPage(browser, t);
 	const text = page.getByLabel("Message", { exact: true });
 	const draft = async () => [
 		await text.inputValue(),
@@ -75,10 +84,10 @@ test("a draft belongs to its driver and ends at sign-out, and a lost reply doubl
 	for (const [label, value] of Object.entries(directive))
 		await page.getByLabel(label).fill(value);
 	await press("Send directive");
-	await sees(page, "must be at most 1500");
+	await sees(page, "Most litres must be at most 1500");
 	await page.getByLabel("Most litres").fill("450");
 	await press("Send directive");
-	await sees(page, "is in the past");
+	await sees(page, "Valid until is in the past");
 	await page.getByLabel("Valid until").fill("2099-01-01T18:00");
 	await loseNextReply(page, "**/directives");
 	await press("Send directive");
@@ -91,6 +100,12 @@ test("a draft belongs to its driver and ends at sign-out, and a lost reply doubl
 		(await dispatcher.getDriver("paid")).directives.map(({ cancelled }) => cancelled),
 		[true],
 	);
+
+	const { id: directiveId } = await dispatcher.sendDirective("paid", DIRECTIVE);
+	const refuel = { vehicleId: "truck-1", litres: 300, odometerKm: 1000, fullTank: true };
+	await driver.send(record(KIND.refuel, { ...refuel, directiveId }));
+	await sees(page, "Followed");
+	assert.equal(await page.getByRole("button", { name: "Cancel" }).count(), 0);
 
 	await text.fill("Not for the next shift");
 	await page.getByLabel("Station").fill("Nor this");
@@ -118,6 +133,8 @@ test("slips in a plan are named before it is sent, and no plan overwrites anothe
 	await pasted.fill(
 		`\`\`\`json\n// seq: "kind"\n${JSON.stringify(slips, null, 2)}\n\`\`\``,
 	);
+	await press("Edit the sample first");
+	await press("Keep my text");
 	await press("Send transport");
 	const SELECTED = {
 		'vehicleId "truck-9" is not a vehicle': /^"vehicleId": "truck-9"$/,
@@ -182,6 +199,12 @@ test("slips in a plan are named before it is sent, and no plan overwrites anothe
 	await press("Send transport");
 	await sees(page, "a new one needs another id");
 	assert.equal((await dispatcher.getTransport("T1")).cargo, plan.cargo);
+
+	await press("Edit the sample first");
+	await press("Replace it with the sample");
+	await page.waitForFunction(() =>
+		/"id": "T-/.test(document.querySelector("textarea").value),
+	);
 });
 
 test("news, long lists, old readings and a request that hangs all show", async t => {
@@ -247,6 +270,12 @@ test("news, long lists, old readings and a request that hangs all show", async t
 
 	await driver.send(status("break", {}, daysAgo(-365)));
 	await sees(page, "Phone's clock 365 days fast");
+
+	const loaded = [];
+	page.on("request", request => loaded.push(new URL(request.url()).pathname));
+	await driver.send(position({ lat: 54.25 }));
+	await sees(page, "54.25000, 10.01000");
+	assert.deepEqual(loaded, ["/dispatch/drivers/paid"]);
 });
 
 test("a record that is opened while another's trail still loads shows alone", async t => {

@@ -79,7 +79,7 @@ test("a round is found by a label, and its record, details and receipt tell what
 		"void frames[0].addEventListener('beforeprint', () => (window.printed = frames[0].document.images.length))",
 	);
 	await page.getByRole("dialog").getByRole("button", { name: "Print" }).click();
-	await page.waitForFunction(() => window.printed === 3);
+	assert.equal(await (await page.waitForFunction(() => window.printed)).jsonValue(), 3);
 	await press("Close");
 
 	const plan = structuredClone(round.plan);

@@ -33,7 +33,6 @@ export const createDispatchController = ({ auth, desk, transaction }) => ({
 			vehicles: desk.listVehicles().map(vehicle => ({
 				...vehicle,
 				tacho: desk.latestReading(vehicle.id, "tachoSnapshots"),
-				temperature: desk.latestReading(vehicle.id, "temperatures"),
 				sensors: desk.latestTemperatures(vehicle.id),
 			})),
 			unread: desk.listUnread(),

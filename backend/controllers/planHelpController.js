@@ -26,7 +26,7 @@ export const doubtsInText = (desk, plan, text) => {
 // A change may leave its id to the address.
 export const checkPlan = desk => (req, res) => {
 	const plan = {
-		id: req.query.id ?? "any",
+		id: req.query.id || "any",
 		...readOrRefuse(z.looseObject({}), req.body),
 	};
 	res.json(doubtsInText(desk, plan, req.pasted));

@@ -1,5 +1,3 @@
-import { betweenClicks } from "./betweenClicks.js";
-
 const TOKEN_KEY = "dispatcherToken";
 const ANSWER_MS = 10_000;
 const SLOWEST_BYTES_PER_MS = 12;
@@ -64,8 +62,7 @@ export const call = async (method, path, body, options) => {
 	).data;
 };
 
-export const get = (path, signal) =>
-	betweenClicks(call("GET", path, undefined, { signal }), signal);
+export const get = (path, signal) => call("GET", path, undefined, { signal });
 
 export const transportPath = id => `transports/${encodeURIComponent(id)}`;
 export const driverPath = id => `drivers/${encodeURIComponent(id)}`;

@@ -1,75 +1,70 @@
+import { throttle } from "es-toolkit";
 import { request } from "./api.js";
-import { el } from "./dom.js";
-import { badge, row } from "./parts.js";
+import { badge, button, html, row } from "./parts.js";
+import { update } from "./state.js";
 
 const SHOWN_AS_PICTURE = /^image\/(jpeg|png|webp|gif)$/;
 
 // A file needs the token, which an <img> or a link cannot send.
-const blobUrls = new Map();
+const loads = new Map();
+const drawSoon = throttle(() => update(), 100);
 
-export const blobUrlOf = ({ id, sizeBytes }) => {
-	if (!blobUrls.has(id)) {
-		const loading = request("GET", `/media/${id}`, {
+/** Has a `url` or a `failure` once it has `ended`. */
+export const loadOf = ({ id, sizeBytes }) => {
+	if (!loads.has(id)) {
+		const load = {};
+		load.ended = request("GET", `/media/${id}`, {
 			bytes: sizeBytes,
-			read: response => response.blob(),
-		});
-		blobUrls.set(
-			id,
-			loading.then(({ data }) => URL.createObjectURL(data)),
-		);
-		loading.catch(() => blobUrls.delete(id));
+			read: reply => reply.blob(),
+		})
+			.then(({ data }) => (load.url = URL.createObjectURL(data)))
+			.catch(failure => (load.failure = failure))
+			.then(drawSoon);
+		loads.set(id, load);
 	}
-	return blobUrls.get(id);
+	return loads.get(id);
+};
+
+export const forgetFailures = () => {
+	for (const [id, { failure }] of loads) if (failure) loads.delete(id);
+	update();
 };
 
 export const forgetFiles = () => {
-	blobUrls.forEach(url => url.then(URL.revokeObjectURL, () => {}));
-	blobUrls.clear();
+	loads.forEach(load => load.ended.then(() => URL.revokeObjectURL(load.url)));
+	loads.clear();
 };
 
-const showFailure = (element, drawAgain) => error => {
-	const click = () => failure.replaceWith(drawAgain());
-	const failure = row(
-		badge("red", `The file can't be loaded. ${error.message}`),
-		el("button", { type: "button", click }, "Load it again"),
-	);
-	element.replaceWith(failure);
+const save = async file => {
+	const load = loadOf(file);
+	await load.ended;
+	const link = { href: load.url, download: file.name };
+	if (load.url) Object.assign(document.createElement("a"), link).click();
 };
 
-const pictureOf = (file, description) => {
-	const image = el("img", { class: "picture", alt: description });
-	const link = el("a", { target: "_blank" }, image);
-	blobUrlOf(file).then(
-		url => (link.href = image.src = url),
-		showFailure(link, () => pictureOf(file, description)),
-	);
-	return link;
-};
-
-const downloadOf = file => {
-	const save = url => el("a", { href: url, download: file.name }).click();
-	const click = () =>
-		blobUrlOf(file).then(
-			save,
-			showFailure(button, () => downloadOf(file)),
-		);
-	const button = el(
-		"button",
-		{ type: "button", click, class: "file" },
-		`Save ${file.name}`,
-	);
-	return button;
+const attachment = (file, description) => {
+	if (!file) return badge("grey", "File has not arrived yet");
+	const { failure } = loads.get(file.id) ?? {};
+	if (failure)
+		return [
+			badge("red", `The file can't be loaded. ${failure.message}`),
+			button("Load it again", forgetFailures),
+		];
+	if (!SHOWN_AS_PICTURE.test(file.mime))
+		return button(`Save ${file.name}`, () => save(file), "file");
+	const { url = false } = loadOf(file);
+	const picture = html`<img class="picture" src=${url} alt=${description} />`;
+	return html`<a href=${url} target="_blank">${picture}</a>`;
 };
 
 /** `files` are those that have arrived. A record may come before its files. */
 export const attachments = (ids, files, description) =>
 	ids?.length > 0 &&
 	row(
-		ids.map((id, index) => {
-			const file = files.find(each => each.id === id);
-			if (!file) return badge("grey", "File has not arrived yet");
-			return SHOWN_AS_PICTURE.test(file.mime)
-				? pictureOf(file, ids.length > 1 ? `${description} ${index + 1}` : description)
-				: downloadOf(file);
-		}),
+		ids.map((id, index) =>
+			attachment(
+				files.find(file => file.id === id),
+				ids.length > 1 ? `${description} ${index + 1}` : description,
+			),
+		),
 	);

@@ -1,61 +1,96 @@
+import { group } from "d3-array";
 import { attemptKeyOf, attemptsAt } from "../../contract/apply/attempts.js";
-import { signaturesOf } from "../../contract/apply/stopProblems.js";
-import { minutesBetween } from "../../contract/clocks.js";
+import { goodsOf } from "../../contract/rules/goods.js";
+import { attemptPlace, placeChange, visitedPlace } from "../../contract/rules/place.js";
 import { punctualityOf, windowAt } from "../../contract/rules/punctuality.js";
 import { recordedStops } from "../../contract/rules/recordedStops.js";
-import { ACTIVITY } from "../../contract/vocabulary.js";
-import { describeLeaving, describeWindow } from "../../contract/words/results.js";
+import {
+	findingsAt,
+	signaturesOf,
+	standingResults,
+} from "../../contract/rules/results.js";
+import { timeOnSite } from "../../contract/rules/timeOnSite.js";
+import { listGoods } from "../../contract/words/onBoard.js";
+import {
+	describeLeaving,
+	describeWindow,
+	dotted,
+	expectedAmount,
+	problemName,
+	stopTitle,
+	taskTitle,
+} from "../../contract/words/results.js";
 import { stopState } from "../../contract/words/states.js";
 import { OFF_PLAN, troubleIn } from "../../contract/words/trouble.js";
 
-/* The route record's table. A line is a stop's `attempt`, or a stop that has had none. */
+/* The route record's table. A line is a stop's `attempt`, or a stop that is still to be reached. */
 
 const whenArrived = ({ attempt: { arrival } }) =>
 	Date.parse(arrival.at) - (arrival.clockErrorMs ?? 0);
 
-/** The attempts in the order of the day, then the stops that nobody has reached. */
+/** The attempts in the order of the day, then the stops that nobody has reached where they now are. */
 export const attemptLines = transport => {
-	const lines = recordedStops(transport).flatMap(recorded => {
-		const attempts = attemptsAt(recorded.stop);
-		return attempts.length === 0
-			? { ...recorded, attempts }
-			: attempts.map(attempt => ({ ...recorded, attempts, attempt }));
-	});
-	const made = lines
-		.filter(line => line.attempt)
+	const stops = recordedStops(transport).map(one => ({
+		...one,
+		attempts: attemptsAt(one.stop),
+	}));
+	const made = stops
+		.flatMap(recorded => recorded.attempts.map(attempt => ({ ...recorded, attempt })))
 		.sort((a, b) => whenArrived(a) - whenArrived(b));
-	const nextArrivals = new Map();
-	for (const line of [...made].reverse()) {
-		const { driverId, at } = line.attempt.arrival;
-		line.nextArrivalAt = nextArrivals.get(driverId);
-		nextArrivals.set(driverId, at);
-	}
-	return [...made, ...lines.filter(line => !line.attempt)];
+	const lastOfDriver = new Map(made.map(line => [line.attempt.arrival.driverId, line]));
+	for (const line of lastOfDriver.values()) line.isLatest = true;
+	return [
+		...made,
+		...stops.filter(({ stop, attempts }) => attempts.length === 0 || stop.redirected),
+	];
 };
 
-/** Where the driver forgot Departed, the waiting at later stops is not this one's. */
-const minutesWaiting = (
-	{ attempt: { arrival, departure }, nextArrivalAt },
-	periods,
-	now,
-) => {
-	const period = periods.find(({ driverId }) => driverId === arrival.driverId);
-	const until =
-		departure?.at ?? nextArrivalAt ?? period?.to ?? new Date(now).toISOString();
-	return (period?.statuses ?? [])
-		.filter(({ activity }) => activity === ACTIVITY.waiting)
-		.map(({ start, end = until }) =>
-			minutesBetween(start > arrival.at ? start : arrival.at, end < until ? end : until),
-		)
-		.reduce((sum, minutes) => sum + Math.max(minutes, 0), 0);
+/** What the plan says by now, where that is not what the driver saw. */
+const planChanges = ({ stop, attempt }, isOwn, isLast, window) => {
+	const change = placeChange(stop, attempt);
+	const isOtherWindow =
+		window.windowFrom !== stop.windowFrom || window.windowTo !== stop.windowTo;
+	const amounts = findingsAt(stop).filter(
+		({ task, result }) =>
+			task?.expectedNumber &&
+			result.asked &&
+			result.asked.expectedNumber !== task.expectedNumber &&
+			isOwn(result),
+	);
+	return [
+		change &&
+			`${change.isMoved ? "Moved" : "Changed"} since: ` +
+				dotted(...change.fields.map(field => stop[field] ?? `no ${field}`)),
+		isLast &&
+			isOtherWindow &&
+			`Window changed since: ${describeWindow(stop, attempt?.arrival.at)}`,
+		...amounts.map(
+			({ task }) => `${taskTitle(task)}: the plan is now ${expectedAmount(task)}`,
+		),
+	];
 };
 
-const describeNewWindow = (stop, window, now) =>
-	(window.windowFrom !== stop.windowFrom || window.windowTo !== stop.windowTo) &&
-	`Window changed since: ${describeWindow(stop, now)}`;
+/** Where goods went that this stop did not take, and where those came from that it did. */
+const goodsMoved = (transport, stop) => {
+	const placeWith = id =>
+		stopTitle(visitedPlace(transport.stops.find(one => one.id === id) ?? stop));
+	const moves = goodsOf(transport).moves.filter(({ fromStopId, toStopId }) =>
+		[fromStopId, toStopId].includes(stop.id),
+	);
+	const wayOf = move =>
+		`refused at ${placeWith(move.fromStopId)}, returned at ${placeWith(move.toStopId)}`;
+	return [
+		...[...group(moves, wayOf)].map(
+			([way, goods]) => `${listGoods(goods, transport, stop)}: ${way}`,
+		),
+		...standingResults(stop.goodsLeft).map(
+			({ goods, where }) => `${listGoods(goods, transport, stop)}: left at ${where}`,
+		),
+	];
+};
 
-/** A line's figures and words. `periods` have each driver's statuses. */
-export const readLine = (line, periods, now) => {
+/** A line's figures and words. `statuses` are those of all the transport's drivers. */
+export const readLine = (line, { transport, statuses }) => {
 	const { stop, number, offPlan, attempts, attempt } = line;
 	const isLast = attempt === attempts.at(-1);
 	// What was recorded with no arrival that stands goes with the last attempt.
@@ -64,24 +99,38 @@ export const readLine = (line, periods, now) => {
 		return key === attempt?.key || (isLast && !attempts.some(other => other.key === key));
 	};
 	const { trouble, settled } = troubleIn(line, { isOwn, isLast });
-	const { arrival, departure } = attempt ?? {};
-	const leaving = attempt && describeLeaving(attempt, isLast);
-	const window = windowAt(stop, arrival);
+	const window = windowAt(stop, attempt?.arrival);
 	const state = stopState(stop);
 	const isUnfinished =
-		isLast && number && stop.status !== "done" && state.tone === "amber";
+		isLast &&
+		number &&
+		stop.status !== "done" &&
+		state.tone === "amber" &&
+		!stop.comeBack &&
+		!stop.redirected;
+	const isMisplaced =
+		placeChange(stop, attempt)?.isMoved &&
+		stop.problems.some(({ kind }) => kind === "misplaced");
+	const isRetimed = [...(attempt?.arrivals ?? []), ...(attempt?.departures ?? [])].some(
+		({ id }) => stop.changedAfterSigning.includes(id),
+	);
 	return {
 		isLast,
-		minutesOnSite: departure && Math.max(minutesBetween(arrival.at, departure.at), 0),
-		minutesWaiting: attempt && minutesWaiting(line, periods, now),
+		place: attemptPlace(stop, attempt),
+		...(attempt && timeOnSite(attempt, statuses, { stop })),
 		window,
-		punctuality: attempt && punctualityOf(stop, arrival),
-		trouble: [leaving, ...trouble, isUnfinished && !stop.comeBack && state.label].filter(
-			Boolean,
-		),
+		punctuality: attempt && punctualityOf(stop, attempt.arrival),
+		trouble: [
+			attempt && describeLeaving(attempt, isLast),
+			isMisplaced && problemName("misplaced"),
+			...trouble,
+			isRetimed && "A time was changed after signing",
+			isUnfinished && state.label,
+		].filter(Boolean),
 		notes: [
 			...settled,
-			number ? isLast && describeNewWindow(stop, window, arrival?.at) : OFF_PLAN,
+			...(isLast ? goodsMoved(transport, stop) : []),
+			...(number ? planChanges(line, isOwn, isLast, window) : [OFF_PLAN]),
 		].filter(Boolean),
 		signers: [...stop.tasks, ...(offPlan?.tasks ?? [])]
 			.flatMap(signaturesOf)

@@ -1,45 +1,69 @@
-import { group } from "d3-array";
+import { group, sum } from "d3-array";
 import { minutesBetween } from "../../contract/clocks.js";
+import { hasPosition, visitedPlace } from "../../contract/rules/place.js";
 import { formatDistance, formatMinutes } from "../../contract/words/numbers.js";
 import { dotted } from "../../contract/words/results.js";
 import { activityName } from "../../contract/words/states.js";
 import { formatDay, formatWhen } from "../../contract/words/times.js";
-import { el } from "./dom.js";
 import {
-	capitalised,
+	box,
 	card,
+	describeUncoupling,
 	empty,
 	facts,
+	html,
 	line,
 	lines,
 	muted,
+	paragraph,
 	strong,
+	unitName,
 	when,
 } from "./parts.js";
-import { routeSketch } from "./routeSketch.js";
+import { sketch } from "./sketch.js";
+import { nameOf, plateOf } from "./state.js";
+import { stateOf } from "./stopRecord.js";
 
 /* What happened between the stops: the way, the statuses and the couplings. */
 
-const key = (style, text) => el("li", {}, el("span", { class: `key ${style}` }), text);
+const key = (style, text) => box("row", html`<span class="key ${style}"></span>`, text);
 
-export const routeCard = ({ trail, pins }) => {
+export const routeCard = ({ stops }, trail) => {
 	const { planned, driven, plannedMetres, drivenMetres, gapMetres } = trail;
+	const pins = stops.map(recorded => ({
+		...visitedPlace(recorded.stop),
+		number: recorded.number ?? "–",
+		tone: stateOf(recorded).tone,
+	}));
 	return card(
 		"Route",
 		facts({
 			Driven: driven.length > 0 ? formatDistance(drivenMetres) : "No positions",
 			Planned: planned.length > 0 ? formatDistance(plannedMetres) : "No line",
 		}),
-		routeSketch(trail, pins),
-		el(
-			"ul",
-			{ class: "legend small" },
+		sketch(
+			"The way that was driven, over the planned line and the stops",
+			trail,
+			pins.filter(hasPosition),
+		),
+		box(
+			"row legend small",
 			planned.length > 0 && key("planned", "Planned"),
 			driven.length > 0 && key("driven", "Driven"),
 			gapMetres > 0 &&
 				key("gap", `No positions: ${formatDistance(gapMetres)}, counted straight`),
 		),
 	);
+};
+
+const statusItem = ({ activity, start, minutes, note, manual }) => {
+	const name = paragraph(
+		"grow typed",
+		dotted(activityName(activity), manual && "Manual", note),
+	);
+	return html`<li>
+		${muted(formatWhen(start, start))}${name}${muted(formatMinutes(minutes))}
+	</li>`;
 };
 
 const statusesOf = (view, { driverId, from, to, statuses }) => {
@@ -57,66 +81,38 @@ const statusesOf = (view, { driverId, from, to, statuses }) => {
 		};
 	});
 	const totals = [...group(parts, ({ activity }) => activityName(activity))].map(
-		([name, own]) => [
-			name,
-			formatMinutes(own.reduce((sum, { minutes }) => sum + minutes, 0)),
-		],
+		([name, own]) => [name, formatMinutes(sum(own, ({ minutes }) => minutes))],
 	);
-	const item = ({ activity, start, minutes, note, manual }) =>
-		el(
-			"li",
-			{},
-			el("span", { class: "muted" }, formatWhen(start, start)),
-			el(
-				"span",
-				{ class: "grow typed" },
-				dotted(activityName(activity), manual && "Manual", note),
-			),
-			el("span", { class: "muted" }, formatMinutes(minutes)),
-		);
 	return [
 		(view.periods.length > 1 || driverId !== view.transport.driverId) &&
-			strong(view.nameOf(driverId)),
+			strong(nameOf(driverId)),
 		facts(Object.fromEntries(totals)),
 		[...group(parts, ({ start }) => formatDay(start, view.now))].map(([day, own]) => [
-			el("h4", {}, day),
-			el("ol", { class: "statuses small" }, own.map(item)),
+			html`<h4>${day}</h4>`,
+			html`<ol class="statuses small">
+				${own.map(statusItem)}
+			</ol>`,
 		]),
 	];
 };
 
 export const statusCard = view => {
 	const periods = view.periods.filter(({ statuses }) => statuses.length > 0);
-	return card(
-		"Statuses",
-		periods.length > 0
-			? periods.map(period => statusesOf(view, period))
-			: empty("None in this time."),
-	);
+	const drawn = periods.map(period => statusesOf(view, period));
+	return card("Statuses", periods.length > 0 ? drawn : empty("None in this time."));
 };
 
-export const couplingCard = (view, couplings) => {
-	const draw = ({
-		unitType = "unit",
-		unitId,
-		vehicleId,
-		coupledAt,
-		uncoupledAt,
-		uncoupling,
-	}) => {
-		const ending = uncoupling?.takenBy
-			? `Taken over by ${view.plateOf(uncoupling.takenBy)}`
-			: "Uncoupled";
-		return line(
-			strong(`${capitalised(unitType)} ${unitId}`),
-			muted(
-				dotted(
-					view.plateOf(vehicleId),
-					`Coupled ${when(coupledAt) ?? "earlier"}`,
-					uncoupledAt && `${ending} ${when(uncoupledAt)}`,
-				),
+const couplingLine = coupling =>
+	line(
+		strong(unitName(coupling)),
+		muted(
+			dotted(
+				plateOf(coupling.vehicleId),
+				`Coupled ${when(coupling.coupledAt) ?? "earlier"}`,
+				describeUncoupling(coupling.uncoupledAt, coupling.uncoupling),
 			),
-		);
-	};
-	return card("Couplings", lines(couplings.map(draw), "None in this time."));
-};
+		),
+	);
+
+export const couplingCard = ({ couplings }) =>
+	card("Couplings", lines(couplings.map(couplingLine), "None in this time."));

@@ -1,18 +1,21 @@
+import { upperFirst } from "es-toolkit";
+import { ref } from "lit-html/directives/ref.js";
 import { formatAmount } from "../../contract/words/numbers.js";
 import { dotted } from "../../contract/words/results.js";
 import { activityName } from "../../contract/words/states.js";
 import { attachments } from "./attachments.js";
-import { el, onSubmit } from "./dom.js";
-import { cancelDirective } from "./driverForms.js";
+import { cancelForm, directiveForm, messageForm } from "./driverForms.js";
 import { newestOf } from "./paging.js";
 import {
 	badge,
-	capitalised,
+	box,
 	card,
 	clockMark,
 	coordinates,
+	describeUncoupling,
 	empty,
 	facts,
+	html,
 	line,
 	lines,
 	mapLink,
@@ -22,80 +25,72 @@ import {
 	strong,
 	tierBadge,
 	typed,
+	unitName,
 	when,
 } from "./parts.js";
-import { trailSketch } from "./trailSketch.js";
+import { sketch } from "./sketch.js";
+import { plateOf } from "./state.js";
 
 const ROWS_SHOWN = 50;
 
-const pagedLines = (name, entries, draw, emptyText) => {
-	const [shown, more] = newestOf(name, entries.toReversed(), ROWS_SHOWN);
+const pagedLines = (name, list, draw, emptyText) => {
+	const [shown, more] = newestOf(name, list.toReversed(), ROWS_SHOWN);
 	return [lines(shown.map(draw), emptyText), more];
 };
 
-const clockRow = made => made?.clockErrorMs && row(clockMark(made));
-
-const timedLines = (name, entries, timeField, draw) =>
-	pagedLines(
-		name,
-		entries,
-		each =>
-			line(
-				muted(when(each[timeField])),
-				el("div", { class: "entry" }, draw(each), clockRow(each)),
-			),
-		`No ${name} yet.`,
-	);
-
-export const drawDriverHeading = driver =>
-	row(
-		el("h2", {}, driver.name),
-		tierBadge(driver),
-		muted(`${driver.allowRouteReject ? "May" : "May not"} reject transports`),
-	);
-
-export const drawMessages = ({ messages, files }) => {
-	const bubble = ({ from, text, attachmentIds, position, sentAt, readAt }) => {
-		const progress = readAt ? `read ${when(readAt)}` : "not read yet";
-		return el(
-			"li",
-			{ class: `bubble ${from}` },
-			typed(text),
-			position && el("p", {}, "Position ", mapLink(position)),
-			attachments(attachmentIds, files, "Attached picture"),
-			muted(dotted(capitalised(from), when(sentAt), from === "dispatcher" && progress)),
-		);
-	};
-	const [shown, more] = newestOf("messages", messages.toReversed());
-	return messages.length > 0
-		? [more, el("ol", {}, shown.reverse().map(bubble))]
-		: empty("No messages yet.");
+const timedCard = (name, list, timeField, draw) => {
+	const timed = one =>
+		line(muted(when(one[timeField])), box("entry", draw(one), clockMark(one)));
+	return card(upperFirst(name), pagedLines(name, list, timed, `No ${name} yet.`));
 };
 
-const directiveLine = (
-	driverId,
-	{ id, stationName, maxLitres, validUntil, cancelled },
-) => {
-	const cancelling = el(
-		"form",
-		{},
-		el("p", { class: "error", role: "alert" }),
-		el("button", { "aria-label": `Cancel the directive for ${stationName}` }, "Cancel"),
-	);
-	onSubmit(cancelling, () => cancelDirective(driverId, id));
+const bubble = ({ from, text, attachmentIds, position, sentAt, readAt }, files) => {
+	const progress = readAt ? `read ${when(readAt)}` : "not read yet";
+	const content = [
+		typed(text),
+		position && typed(["Position ", mapLink(position)]),
+		attachments(attachmentIds, files, "Attached picture"),
+		muted(dotted(upperFirst(from), when(sentAt), from === "dispatcher" && progress)),
+	];
+	return html`<li class="bubble ${from}">${content}</li>`;
+};
+
+const thread = ({ messages, files }) => {
+	if (messages.length === 0) return empty("No messages yet.");
+	const [shown, more] = newestOf("messages", messages.toReversed());
+	const showNewest = element => {
+		if (!element || element.dataset.newest === shown[0].id) return;
+		element.dataset.newest = shown[0].id;
+		queueMicrotask(() => (element.scrollTop = element.scrollHeight));
+	};
+	const bubbles = shown.toReversed().map(message => bubble(message, files));
+	return html`<div
+		class="thread"
+		role="log"
+		aria-label="Thread"
+		tabindex="0"
+		${ref(showNewest)}
+	>
+		${more}
+		<ol>
+			${bubbles}
+		</ol>
+	</div>`;
+};
+
+const directiveLine = (driver, directive) => {
+	const { id, stationName, maxLitres, validUntil, cancelled } = directive;
+	const refuel = driver.refuels.find(one => one.directiveId === id && !one.removal);
 	const isOver = cancelled || new Date(validUntil) < new Date();
+	const ending = refuel
+		? badge("green", `Followed ${when(refuel.at)}`)
+		: isOver && badge("grey", cancelled ? "Cancelled" : "Expired");
 	return line(
 		muted(`until ${when(validUntil)}`),
 		strong(dotted(stationName, `up to ${formatAmount(maxLitres, "L")}`)),
-		isOver ? badge("grey", cancelled ? "Cancelled" : "Expired") : cancelling,
+		ending || cancelForm(driver.id, directive),
 	);
 };
-
-export const drawDirectives = ({ id, directives, tier }) => [
-	tier === "basic" &&
-		notice("amber", "This driver's basic plan has no directives, so none is sent."),
-	pagedLines("directives", directives, directive => directiveLine(id, directive)),
-];
 
 const positionCard = ({ lastPosition, positions }) =>
 	card(
@@ -108,8 +103,12 @@ const positionCard = ({ lastPosition, positions }) =>
 						Speed:
 							lastPosition.speedKmh >= 0 && `${Math.round(lastPosition.speedKmh)} km/h`,
 					}),
-					clockRow(lastPosition),
-					trailSketch(positions),
+					clockMark(lastPosition),
+					sketch(
+						`The last ${positions.length} positions`,
+						{ driven: [{ points: positions }] },
+						[{ ...positions.at(-1), tone: "blue" }],
+					),
 				]
 			: empty("No position yet."),
 	);
@@ -119,26 +118,21 @@ const statusEntry = status => [
 		strong(activityName(status.activity)),
 		!status.end && badge("green", "Now"),
 		status.manual && badge("grey", "Manual"),
+		status.replaces && badge("blue", "Correction"),
 	),
 	muted(dotted(status.end && `until ${when(status.end)}`, coordinates(status))),
 	typed(status.note),
 ];
 
-export const drawDriverLog = ({ driver, vehicles }) => {
-	const plateOf = id => vehicles.find(vehicle => vehicle.id === id)?.plate ?? id;
-
-	const isCorrected = ({ id }) => driver.refuels.some(({ replaces }) => replaces === id);
-
-	const refuelEntry = ({ removal, dispute, ...refuel }) => [
+const refuelEntry = ({ refuels, files }, { removal, dispute, ...refuel }) => {
+	const isCorrected = refuels.some(({ replaces }) => replaces === refuel.id);
+	return [
 		row(
-			el(removal ? "s" : "strong", {}, formatAmount(refuel.litres, "L")),
+			strong(formatAmount(refuel.litres, "L"), removal && "void"),
 			refuel.fullTank && badge("grey", "Full tank"),
 			refuel.replaces && badge("blue", "Correction"),
 			removal &&
-				badge(
-					"amber",
-					`${isCorrected(refuel) ? "Corrected" : "Taken back"} ${when(removal.at)}`,
-				),
+				badge("amber", `${isCorrected ? "Corrected" : "Taken back"} ${when(removal.at)}`),
 			dispute &&
 				badge("amber", `Odometer disputed by ${dispute.driverId}, ${when(dispute.at)}`),
 		),
@@ -150,38 +144,44 @@ export const drawDriverLog = ({ driver, vehicles }) => {
 				refuel.stationName,
 			),
 		),
-		refuel.receiptMediaId &&
-			attachments([refuel.receiptMediaId], driver.files, "Receipt"),
-	];
-
-	const describeEnd = (at, { takenBy, ...uncoupling } = {}) =>
-		dotted(
-			takenBy
-				? `Taken over by ${plateOf(takenBy)} on ${when(at)}`
-				: `Uncoupled ${when(at)}`,
-			coordinates(uncoupling),
-		);
-
-	const couplingEntry = ({ unitType, unitId, vehicleId, uncoupledAt, ...coupling }) => [
-		row(
-			strong(`${capitalised(unitType)} ${unitId}`),
-			!uncoupledAt && badge("green", "Coupled"),
-		),
-		muted(dotted(plateOf(vehicleId), coordinates(coupling))),
-		uncoupledAt &&
-			row(
-				muted(describeEnd(uncoupledAt, coupling.uncoupling)),
-				clockMark(coupling.uncoupling),
-			),
-	];
-
-	return [
-		positionCard(driver),
-		card("Trail", timedLines("statuses", driver.statuses, "start", statusEntry)),
-		card("Refuels", timedLines("refuels", driver.refuels, "at", refuelEntry)),
-		card(
-			"Couplings",
-			timedLines("couplings", driver.couplings, "coupledAt", couplingEntry),
-		),
+		refuel.receiptMediaId && attachments([refuel.receiptMediaId], files, "Receipt"),
 	];
 };
+
+const couplingEntry = ({ uncoupling = {}, ...coupling }) => [
+	row(strong(unitName(coupling)), !coupling.uncoupledAt && badge("green", "Coupled")),
+	muted(dotted(plateOf(coupling.vehicleId), coordinates(coupling))),
+	muted(
+		dotted(describeUncoupling(coupling.uncoupledAt, uncoupling), coordinates(uncoupling)),
+	),
+	clockMark(uncoupling),
+];
+
+export const driverView = ({ driver }) => [
+	row(
+		html`<h2>${driver.name}</h2>`,
+		tierBadge(driver),
+		muted(`${driver.allowRouteReject ? "May" : "May not"} reject transports`),
+	),
+	box(
+		"columns",
+		box(
+			"stack",
+			card("Messages", thread(driver), messageForm(driver.id)),
+			card(
+				"Refuel directives",
+				driver.tier === "basic" &&
+					notice("amber", "This driver's basic plan has no directives, so none is sent."),
+				pagedLines("directives", driver.directives, one => directiveLine(driver, one)),
+				directiveForm(driver.id),
+			),
+		),
+		box(
+			"stack",
+			positionCard(driver),
+			timedCard("statuses", driver.statuses, "start", statusEntry),
+			timedCard("refuels", driver.refuels, "at", one => refuelEntry(driver, one)),
+			timedCard("couplings", driver.couplings, "coupledAt", couplingEntry),
+		),
+	),
+];

@@ -1,35 +1,63 @@
-import { call, get, setToken, transportPath } from "./api.js";
-import { byId } from "./dom.js";
-import { keepDrafts, showDraft } from "./drafts.js";
-import { submitDirective, submitMessage } from "./driverForms.js";
-import { asText, sendNewTransport, submitChange, submitNewPlan } from "./planForms.js";
+import { render } from "lit-html";
+import { alert, html } from "./parts.js";
+import { update } from "./state.js";
 
-const FORMS = {
-	"sign-in": async ({ form, fields }) => {
-		setToken((await call("POST", "login", fields)).token);
-		form.elements.password.value = "";
-	},
-
-	"send-sample": async ({ fields, button }) => {
-		const sample = await get(`sample?${new URLSearchParams(fields)}`);
-		if (button === "edit") byId("send-json").elements.json.value = asText(sample);
-		else await sendNewTransport(sample);
-	},
-
-	"confirm-withdraw": async ({ owner: id, button }) => {
-		if (button !== "cancel") await call("DELETE", `${transportPath(id)}?spareDone=true`);
-		byId("withdraw").close();
-	},
-
-	"send-json": submitNewPlan,
-	"change-json": submitChange,
-	"send-message": submitMessage,
-	"send-directive": submitDirective,
+const LABELS = {
+	companyCode: "Company code",
+	username: "Username",
+	password: "Password",
+	text: "Message",
+	attachmentIds: "Files",
+	position: "Position",
+	stationName: "Station",
+	lat: "Latitude",
+	lon: "Longitude",
+	maxLitres: "Most litres",
+	validUntil: "Valid until",
 };
 
-export const connectForms = () => {
-	for (const [id, submit] of Object.entries(FORMS)) {
-		keepDrafts(id, submit);
-		showDraft(id);
+// The service's sentences begin with a field's name in JSON.
+const withLabels = message =>
+	message.replace(
+		/(?<=^|; )(?:position\.)?(\w+)(?= )/g,
+		(name, field) => LABELS[field] ?? name,
+	);
+
+/** Each form by its key, with its element, which keeps what was typed while it is off the page. */
+export const drafts = new Map();
+
+const send = async (draft, event, submit) => {
+	event.preventDefault();
+	if (draft.isBusy) return;
+	const fields = Object.fromEntries(new FormData(draft.form));
+	Object.assign(draft, { isBusy: true, error: undefined });
+	update();
+	try {
+		await submit(draft, fields, event.submitter?.name);
+	} catch ({ message }) {
+		draft.error = withLabels(message);
 	}
+	draft.isBusy = false;
+	update();
 };
+
+/** `submit(draft, fields, buttonName)` may throw, and `draw(draft)` gives the form's content. */
+export const keptForm = (key, submit, draw) => {
+	if (!drafts.has(key)) drafts.set(key, { key, form: document.createElement("form") });
+	const draft = drafts.get(key);
+	draft.form.onsubmit = event => send(draft, event, submit);
+	render(draw(draft), draft.form);
+	return draft.form;
+};
+
+export const labelled = (name, control) =>
+	html`<label>${LABELS[name] ?? name}${control}</label>`;
+
+export const submitButton = (text, { name = "", style = "" } = { style: "main" }) =>
+	html`<button name=${name} class=${style}>${text}</button>`;
+
+/** A form's end: why it was not sent, and its buttons. */
+export const actions = ({ error, isBusy }, ...buttons) => [
+	alert(error),
+	html`<fieldset class="row" ?disabled=${isBusy}>${buttons}</fieldset>`,
+];

@@ -1,64 +1,44 @@
-import { currentToken, request, session, setToken } from "./api.js";
+import { render } from "lit-html";
+import { io } from "socket.io-client";
+import { currentToken, session } from "./api.js";
 import { forgetFiles } from "./attachments.js";
-import { byId } from "./dom.js";
-import { dropAllDrafts } from "./drafts.js";
-import { connectForms } from "./forms.js";
-import { showConnected, showLoading } from "./freshness.js";
-import { forgetPaging, paging } from "./paging.js";
-import { clearViews, openView, refresh } from "./refresh.js";
+import { layout } from "./layout.js";
+import { openView, refresh, refreshView } from "./refresh.js";
+import { forgetFleet, page, state, update } from "./state.js";
 
-const socket = window.io({
-	autoConnect: false,
-	auth: send => send({ token: currentToken() }),
-});
+const TITLE = document.title;
 
-const closeDialogs = () =>
-	document.querySelectorAll("dialog").forEach(dialog => dialog.close());
-
-const clearPage = () => {
-	closeDialogs();
-	forgetFiles();
-	clearViews();
-};
+const socket = io({ autoConnect: false, auth: send => send({ token: currentToken() }) });
 
 const showSession = () => {
-	const isSignedIn = Boolean(currentToken());
-	byId("signed-out").hidden = isSignedIn;
-	byId("signed-in").hidden = byId("sign-out").hidden = !isSignedIn;
 	socket.disconnect();
-	if (isSignedIn) socket.connect();
-	else clearPage();
+	forgetFiles();
+	forgetFleet();
+	if (currentToken()) socket.connect();
 	openView();
 };
 
 // A refresh also finds out whether a lost connection means a lost sign-in.
-for (const event of ["connect", "disconnect", "connect_error", "changed"]) {
+for (const event of ["connect", "disconnect", "connect_error"]) {
 	socket.on(event, () => {
-		if (event !== "changed") showConnected(socket.connected);
+		update({ isConnected: socket.connected });
 		refresh();
 	});
 }
-
-window.addEventListener("hashchange", () => {
-	closeDialogs();
-	openView();
+socket.on("changed", refresh);
+socket.on("moved", driverIds => {
+	const { driver, record } = state.opened ?? {};
+	const running = record?.periods.find(({ to }) => !to);
+	if (driverIds.includes(driver?.id ?? running?.driverId)) refreshView();
 });
+
+page.addEventListener("draw", () => {
+	const unread = state.overview?.unread.length;
+	document.title = unread ? `(${unread}) ${TITLE}` : TITLE;
+	render(layout(), document.body);
+});
+page.addEventListener("stale", refresh);
 document.addEventListener("visibilitychange", refresh);
-paging.addEventListener("more", refresh);
-byId("find").addEventListener("input", refresh);
-byId("retry").addEventListener("click", () => {
-	showLoading();
-	refresh();
-});
-
-// Drafts outlast a sign-in that merely runs out, and end here.
-byId("sign-out").addEventListener("click", () => {
-	request("POST", "/auth/logout", { keepalive: true }).catch(() => {});
-	setToken(null);
-	dropAllDrafts();
-	forgetPaging();
-});
-
+window.addEventListener("hashchange", openView);
 session.addEventListener("change", showSession);
-connectForms();
 showSession();

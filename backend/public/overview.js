@@ -1,18 +1,24 @@
+import { partition, upperFirst } from "es-toolkit";
+import { repeat } from "lit-html/directives/repeat.js";
 import { printableCode } from "../../contract/codes/codesMatch.js";
+import { indexById } from "../../contract/indexById.js";
 import { dotted } from "../../contract/words/results.js";
-import { el } from "./dom.js";
+import { labelled } from "./forms.js";
 import { newestOf } from "./paging.js";
 import {
 	badge,
-	capitalised,
+	box,
 	empty,
+	html,
 	muted,
 	row,
+	strong,
 	tierBadge,
 	transportBadge,
 	when,
 } from "./parts.js";
 import { linkTo } from "./route.js";
+import { askFor, state } from "./state.js";
 
 const CELSIUS = new Intl.NumberFormat(undefined, {
 	minimumFractionDigits: 1,
@@ -20,89 +26,104 @@ const CELSIUS = new Intl.NumberFormat(undefined, {
 	signDisplay: "negative",
 });
 
-const group = (title, items, emptyText, more) =>
-	el(
-		"section",
-		{},
-		el("h2", { class: "label" }, title),
-		items.length > 0
-			? el(
-					"ul",
-					{},
-					items.map(item => el("li", {}, item)),
-				)
-			: empty(emptyText),
-		more,
+const section = (title, list, draw, emptyText, more) => {
+	const items = repeat(
+		list,
+		({ id }) => id,
+		one => html`<li>${draw(one)}</li>`,
 	);
+	return html`<section>
+		<h2 class="label">${title}</h2>
+		${
+			list.length > 0
+				? html`<ul>
+						${items}
+					</ul>`
+				: empty(emptyText)
+		}${more}
+	</section>`;
+};
 
-const heading = (text, mark) => row(el("strong", { class: "grow" }, text), mark);
+const heading = (text, ...marks) => row(strong(text, "grow"), marks);
 
-const sensorLine = ({ sensor, celsius, at }) =>
-	muted(dotted(`${sensor} ${CELSIUS.format(celsius)} °C`, when(at)));
+const link = (href, ...content) =>
+	html`<a href=${href} aria-current=${href === location.hash && "page"}>${content}</a>`;
 
 const vehicleItem = ({ plate, tacho, sensors }) =>
-	el(
-		"div",
-		{},
+	box(
+		"",
 		heading(
 			plate,
-			[tacho, ...sensors].some(reading => reading?.demo) && badge("grey", "Demo data"),
+			[tacho, ...sensors].some(one => one?.demo) && badge("grey", "Demo data"),
 		),
-		tacho && muted(dotted(capitalised(tacho.state), when(tacho.at))),
-		sensors.map(sensorLine),
+		tacho && muted(dotted(upperFirst(tacho.state), when(tacho.at))),
+		sensors.map(({ sensor, celsius, at }) =>
+			muted(dotted(`${sensor} ${CELSIUS.format(celsius)} °C`, when(at))),
+		),
 		!tacho && sensors.length === 0 && muted("No readings"),
 	);
 
 const matchLine = ({ text, stopNumber }) =>
 	stopNumber &&
-	el("p", { class: "small" }, `Stop ${stopNumber}: `, el("bdi", {}, printableCode(text)));
+	html`<p class="small">Stop ${stopNumber}: <bdi>${printableCode(text)}</bdi></p>`;
 
-export const drawOverview = ({ transports, drivers, vehicles, unread, hash, found }) => {
-	const link = (href, ...content) =>
-		el("a", { href, "aria-current": href === hash && "page" }, content);
-	const nameOf = id => drivers.find(driver => driver.id === id)?.name;
-
+const fleet = ({ transports, drivers, vehicles, unread }, found) => {
+	const [driverById, newest] = [drivers, transports].map(indexById);
 	const hasWritten = new Set(unread.map(({ driverId }) => driverId));
 
-	const transportItem = transport =>
-		link(
-			linkTo("transport", transport.id),
-			heading(transport.reference ?? transport.id, transportBadge(transport)),
+	// What was found may be some seconds old.
+	const transportItem = ({ matches, ...listed }) => {
+		const transport = newest.get(listed.id) ?? listed;
+		const { id, reference = id, driverId, stopsDone, stopCount } = transport;
+		return link(
+			linkTo("transport", id),
+			heading(reference, transportBadge(transport)),
 			muted(
-				dotted(
-					nameOf(transport.driverId),
-					`${transport.stopsDone} of ${transport.stopCount} stops done`,
-				),
+				dotted(driverById.get(driverId)?.name, `${stopsDone} of ${stopCount} stops done`),
 			),
-			transport.matches?.map(matchLine),
+			matches?.map(matchLine),
 		);
+	};
 	const driverItem = driver =>
 		link(
 			linkTo("driver", driver.id),
-			heading(driver.name, [
+			heading(
+				driver.name,
 				hasWritten.has(driver.id) && badge("red", "Unread"),
 				tierBadge(driver),
-			]),
+			),
 			muted(`Signs in as ${driver.id}`),
 		);
 
 	const [shown, more] = newestOf("transports", transports);
-	const writers = drivers.filter(driver => hasWritten.has(driver.id));
+	const [writers, others] = partition(drivers, ({ id }) => hasWritten.has(id));
 	return [
-		writers.length > 0 && group("New messages", writers.map(driverItem)),
+		writers.length > 0 && section("New messages", writers, driverItem),
 		found
-			? group(
+			? section(
 					"Found",
-					found.transports.map(transportItem),
+					found.transports,
+					transportItem,
 					"No transport has that reference, place or label.",
-					found.more && muted("These are the newest. Type more to find an older one."),
+					found.more && muted("There are more. Type more to find another."),
 				)
-			: group("Transports", shown.map(transportItem), "None yet. Send the sample.", more),
-		group(
-			"Drivers",
-			drivers.filter(driver => !hasWritten.has(driver.id)).map(driverItem),
-			"No other drivers.",
-		),
-		group("Vehicles", vehicles.map(vehicleItem), "No vehicles."),
+			: section("Transports", shown, transportItem, "None yet. Send the sample.", more),
+		section("Drivers", others, driverItem, "No other drivers."),
+		section("Vehicles", vehicles, vehicleItem, "No vehicles."),
 	];
 };
+
+const searchField = html`<input
+	type="search"
+	placeholder="Reference, place or label"
+	maxlength="200"
+	autocomplete="off"
+	@input=${({ target }) => askFor({ query: target.value.trim() })}
+/>`;
+
+export const overview = () =>
+	html`<nav aria-label="Transports and drivers">
+		<a class="button main" href="#send">New transport</a>
+		${labelled("Find a transport", searchField)}
+		${state.overview && box("stack", fleet(state.overview, state.found))}
+	</nav>`;

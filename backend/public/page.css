@@ -8,15 +8,8 @@
 	border-bottom: 1px solid var(--line);
 	background: var(--card);
 }
-#connection {
-	flex: 1 1 auto;
-}
 
-#retry {
-	justify-self: start;
-}
-
-:is(.doubts, .conflict) > .notice {
+.question > .notice {
 	display: grid;
 	gap: 8px;
 
@@ -34,7 +27,6 @@
 #signed-out {
 	max-width: 420px;
 	margin: 10vh auto;
-	padding: 16px;
 }
 
 #signed-in {
@@ -128,7 +120,7 @@ nav {
 	justify-items: start;
 	gap: 4px;
 }
-.entry.void strong {
+.void {
 	color: var(--muted);
 	font-weight: 400;
 	text-decoration: line-through;
@@ -166,25 +158,6 @@ nav {
 	&.dispatcher {
 		justify-self: end;
 		background: var(--blue-tint);
-	}
-}
-
-.trail {
-	width: 100%;
-	height: 180px;
-	border-radius: 14px;
-	background: var(--inset);
-
-	path {
-		fill: none;
-		stroke: var(--blue);
-		stroke-width: 3;
-		stroke-linejoin: round;
-	}
-	circle {
-		fill: var(--blue);
-		stroke: var(--card);
-		stroke-width: 2;
 	}
 }
 

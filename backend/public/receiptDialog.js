@@ -1,70 +1,84 @@
 import {
 	hasReceipt,
 	receiptHtml,
+	receiptLanguage,
 	receiptPictureIds,
 } from "../../contract/proof/receipt.js";
+import { visitedPlace } from "../../contract/rules/place.js";
 import { stopTitle } from "../../contract/words/results.js";
-import { blobUrlOf } from "./attachments.js";
-import { byId, el } from "./dom.js";
-
-const dialog = byId("receipt");
-const error = dialog.querySelector(".error");
-const printButton = byId("print-receipt");
-let frame;
+import { forgetFailures, loadOf } from "./attachments.js";
+import { alert, button, html, row } from "./parts.js";
+import { closeDialog, nameOf, openDialog, plateOf, update } from "./state.js";
 
 const picturesFor = async (transport, stop) => {
 	const wanted = new Set(receiptPictureIds(transport, stop));
-	const loads = await Promise.allSettled(
-		transport.files
-			.filter(({ id }) => wanted.has(id))
-			.map(async file => [file.id, await blobUrlOf(file)]),
-	);
+	const files = transport.files.filter(({ id }) => wanted.has(id));
+	forgetFailures();
+	const loads = files.map(loadOf);
+	await Promise.all(loads.map(({ ended }) => ended));
 	return {
-		pictures: new Map(loads.filter(({ value }) => value).map(({ value }) => value)),
-		failure: loads.find(({ reason }) => reason)?.reason,
+		pictures: new Map(
+			loads.flatMap(({ url }, index) => (url ? [[files[index].id, url]] : [])),
+		),
+		failure: loads.find(({ failure }) => failure)?.failure,
 	};
 };
 
-const showReceipt = async ({ transport, nameOf, plateOf }, stop) => {
+const showReceipt = async ({ transport, statuses }, stop) => {
+	const shown = {};
+	const print = () => shown.frame?.contentWindow.print();
+	const printOnKey = event => {
+		if (event.key !== "p" || !(event.ctrlKey || event.metaKey)) return;
+		event.preventDefault();
+		print();
+	};
+	const change = changes => {
+		Object.assign(shown, changes);
+		update();
+	};
+	const showIn = language => {
+		const names = { driver: nameOf, vehicle: plateOf };
+		const { pictures } = shown;
+		const page = receiptHtml({ transport, stop, pictures, names, statuses, language });
+		change({ language, page, frame: undefined });
+	};
+	const languageButton = () =>
+		shown.language
+			? button("In the signer's language", () => showIn(undefined))
+			: button("In English", () => showIn("en"));
 	// It runs no script. It shares our origin so that it can be printed and show our pictures.
-	const own = el("iframe", {
-		title: "Receipt",
-		sandbox: "allow-same-origin allow-modals",
-	});
-	frame = own;
-	printButton.disabled = true;
-	error.textContent = "";
-	byId("receipt-page").replaceChildren(own);
-	dialog.showModal();
+	const frame = () =>
+		html`<iframe
+			title="Receipt"
+			sandbox="allow-same-origin allow-modals"
+			.srcdoc=${shown.page}
+			@load=${({ target }) => change({ frame: target })}
+		></iframe>`;
 
-	const { pictures, failure } = await picturesFor(transport, stop);
-	if (frame !== own) return;
-	if (failure) error.textContent = `A picture can't be loaded. ${failure.message}`;
-	own.addEventListener("load", () => (printButton.disabled = false));
-	const names = { driver: nameOf, vehicle: plateOf };
-	own.srcdoc = receiptHtml({ transport, stop, pictures, names });
+	openDialog(() => {
+		const content = [
+			row(
+				html`<h2 id="dialog-title" class="grow">Receipt</h2>`,
+				shown.page && receiptLanguage(transport, stop) !== "en" && languageButton(),
+				html`<button class="main" ?disabled=${!shown.frame} @click=${print}>
+					Print
+				</button>`,
+				button("Close", closeDialog),
+			),
+			shown.failure && alert(`A picture can't be loaded. ${shown.failure.message}`),
+			shown.page && frame(),
+		];
+		return html`<div class="card receipt" @keydown=${printOnKey}>${content}</div>`;
+	});
+	Object.assign(shown, await picturesFor(transport, stop));
+	showIn(undefined);
 };
 
 /** A stop with no results still has its times to prove. */
-export const receiptButton = (view, { stop }, style) =>
+export const receiptButton = (view, { stop }, style = "") =>
 	(stop.attempts.length > 0 || hasReceipt(stop)) &&
-	el(
-		"button",
-		{
-			type: "button",
-			class: `${style ?? ""} screen-only`,
-			click: () => showReceipt(view, stop),
-		},
-		"Receipt",
-		el("span", { class: "spoken" }, ` for ${stopTitle(stop)}`),
+	button(
+		["Receipt", html`<span class="spoken"> for ${stopTitle(visitedPlace(stop))}</span>`],
+		() => showReceipt(view, stop),
+		`${style} screen-only`,
 	);
-
-const print = () => frame.contentWindow.print();
-
-printButton.addEventListener("click", print);
-dialog.addEventListener("keydown", event => {
-	if (event.key !== "p" || !(event.ctrlKey || event.metaKey)) return;
-	event.preventDefault();
-	print();
-});
-dialog.addEventListener("close", () => dialog.open || frame.remove());

@@ -227,15 +227,8 @@ button.plain {
 		}
 	}
 }
-.legend,
-.legend li {
-	display: flex;
-	flex-wrap: wrap;
-	align-items: center;
-	gap: 4px 20px;
-}
-.legend li {
-	column-gap: 8px;
+.legend {
+	column-gap: 20px;
 }
 .key {
 	width: 24px;
@@ -313,23 +306,17 @@ button.plain {
 	font-size: 14px;
 }
 
-#receipt {
+dialog:has(.receipt) {
 	width: min(820px, 100% - 16px);
 	max-width: none;
+}
+.card.receipt {
+	display: flex;
+	flex-direction: column;
+	height: calc(100dvh - 48px);
 
-	.card {
-		display: flex;
-		flex-direction: column;
-		height: calc(100dvh - 48px);
-	}
-	#receipt-page {
-		flex: 1;
-		min-height: 0;
-	}
 	iframe {
-		display: block;
-		width: 100%;
-		height: 100%;
+		flex: 1;
 		border: 1px solid var(--line);
 		border-radius: 14px;
 		background: #ffffff;

@@ -1,7 +1,10 @@
+import { upperFirst } from "es-toolkit";
 import { attemptKeyOf } from "../../contract/apply/attempts.js";
 import { metresBetween } from "../../contract/geo/geometry.js";
 import { readStatement } from "../../contract/proof/statement.js";
+import { attemptPlace, hasPosition } from "../../contract/rules/place.js";
 import { formatDistance } from "../../contract/words/numbers.js";
+import { listGoods } from "../../contract/words/onBoard.js";
 import {
 	describeLeaving,
 	dotted,
@@ -15,42 +18,48 @@ import {
 	NOT_SIGNED_FOR,
 } from "../../contract/words/trouble.js";
 import { attachments } from "./attachments.js";
-import { el } from "./dom.js";
 import {
 	badge,
-	capitalised,
+	box,
 	clockMark,
 	coordinates,
 	mapLink,
 	muted,
+	paragraph,
 	row,
+	strong,
 	when,
 } from "./parts.js";
+import { nameOf, plateOf } from "./state.js";
 
-/*
- * What a driver recorded, entry by entry. A `view` has the `transport`, its `periods`, `now`,
- * `nameOf(driverId)` and `plateOf(vehicleId)`; at a stop, also the `stop` and its `attempts`.
- */
+/* What a driver recorded, entry by entry. At a stop, the `view` also has the `stop` and its `attempts`. */
 
 const LATE = {
 	withdrawn: "Came after withdrawal",
 	reassigned: "Came after reassignment",
 };
+const AFTER_SIGNING = "Changed after signing";
 // Nearer than this is the yard.
 const AWAY_METRES = 500;
 
-export const makerOf = ({ transport, nameOf }, { driverId = transport.driverId }) =>
+export const makerOf = ({ transport }, { driverId = transport.driverId }) =>
 	driverId !== transport.driverId && `by ${nameOf(driverId)}`;
 
 export const lateMark = ({ late }, isVoid) =>
 	late && badge(isVoid ? "grey" : "amber", LATE[late]);
 
-export const truckAndUnits = (view, { vehicleId, unitIds = [] }) =>
-	[vehicleId && view.plateOf(vehicleId), ...unitIds].filter(Boolean).join(" + ");
+export const truckAndUnits = ({ vehicleId, unitIds = [] }) =>
+	[vehicleId && plateOf(vehicleId), ...unitIds].filter(Boolean).join(" + ");
 
-const whereMade = (stop, made) => {
+const attemptOf = ({ stop, attempts }, made) => {
+	const key = attemptKeyOf(stop, made);
+	return attempts.find(attempt => attempt.key === key);
+};
+
+const whereMade = (view, made) => {
 	if (!coordinates(made)) return undefined;
-	const metres = stop?.lat === undefined ? 0 : metresBetween(stop, made);
+	const place = view.stop ? attemptPlace(view.stop, attemptOf(view, made)) : {};
+	const metres = hasPosition(place) ? metresBetween(place, made) : 0;
 	const isAway = metres > AWAY_METRES + (made.accuracyM ?? 0);
 	return [" · ", mapLink(made), isAway && ` · ${formatDistance(metres)} from the stop`];
 };
@@ -61,36 +70,34 @@ export const entry = (
 	{ text, isTrouble, isVoid, marks, about = [], details },
 ) => {
 	const time = when(made.doneAt ?? made.at, view.stop?.timeZone);
-	return el(
-		"div",
-		{ class: isVoid ? "entry void" : "entry" },
-		row(
-			el("strong", { class: isTrouble ? "typed trouble" : "typed" }, text),
-			marks,
-			lateMark(made, isVoid),
-			clockMark(made),
-		),
-		el(
-			"p",
-			{ class: "muted small" },
+	const style = `typed ${isTrouble ? "trouble" : ""} ${isVoid ? "void" : ""}`;
+	return box(
+		"entry",
+		row(strong(text, style), marks, lateMark(made, isVoid), clockMark(made)),
+		paragraph("muted small", [
 			dotted(time, makerOf(view, made), ...about),
-			whereMade(view.stop, made),
-		),
+			whereMade(view, made),
+		]),
 		details,
 	);
 };
 
 const statementOf = ({ statement }) =>
 	statement &&
-	el(
-		"div",
-		{ class: "statement" },
-		el("p", { class: "label" }, "Shown to the signer"),
+	box(
+		"statement",
+		paragraph("label", "Shown to the signer"),
 		readStatement(statement).map(({ text, isProblem, items }) => [
-			el("p", { class: isProblem && "trouble" }, text),
+			paragraph(isProblem ? "trouble" : "", text),
 			muted(items.join(", ")),
 		]),
 	);
+
+const voidedMark = ({ stop }, result) => {
+	const takeBack = stop.takeBacks.find(({ targetId }) => targetId === result.id);
+	const at = result.voided === "takenBack" && when(takeBack.at, stop.timeZone);
+	return result.voided && badge("grey", dotted(voidedName(result), at));
+};
 
 export const resultEntry = (view, finding) => {
 	const { stop, attempts, transport } = view;
@@ -98,10 +105,7 @@ export const resultEntry = (view, finding) => {
 	const isTrouble =
 		problem &&
 		(!result.voided || stop.problems.some(({ resultId }) => resultId === result.id));
-	const key = attemptKeyOf(stop, result);
-	const attempt = attempts.length > 1 && attempts.findIndex(one => one.key === key) + 1;
-	const takeBack = stop.takeBacks.find(({ targetId }) => targetId === result.id);
-	const voidedAt = result.voided === "takenBack" && when(takeBack.at, stop.timeZone);
+	const attempt = attempts.length > 1 && attempts.indexOf(attemptOf(view, result)) + 1;
 	return entry(view, result, {
 		text: describeInFull(finding),
 		isTrouble,
@@ -109,11 +113,11 @@ export const resultEntry = (view, finding) => {
 		marks: [
 			result.replaces && badge("blue", "Correction"),
 			result.afterDeparture && badge("blue", "After Departed"),
-			result.voided && badge("grey", dotted(voidedName(result), voidedAt)),
+			voidedMark(view, result),
 			stop.changedAfterSigning.includes(result.id) &&
-				badge("amber", result.voided ? "Changed after signing" : NOT_SIGNED_FOR),
+				badge("amber", result.voided || result.signedAt ? AFTER_SIGNING : NOT_SIGNED_FOR),
 		],
-		about: [attempt && `Attempt ${attempt}`, result.entry && capitalised(result.entry)],
+		about: [attempt && `Attempt ${attempt}`, result.entry && upperFirst(result.entry)],
 		details: [
 			muted(describeAsked(finding)),
 			attachments(result.mediaIds, transport.files, findingTitle(finding)),
@@ -122,23 +126,34 @@ export const resultEntry = (view, finding) => {
 	});
 };
 
+export const goodsLeftEntry = (view, left) =>
+	entry(view, left, {
+		text: `Left at ${left.where}`,
+		isVoid: left.voided,
+		marks: voidedMark(view, left),
+		details: [
+			muted(listGoods(left.goods, view.transport, view.stop, Infinity)),
+			attachments(left.mediaIds, view.transport.files, "Where the goods were left"),
+		],
+	});
+
 /** `voided` says why its time does not count, if it does not. */
 export const visitEntry = (view, visit, voided) =>
 	entry(view, visit, {
-		text: visit.fromAfar ? "Given up" : capitalised(visit.step),
+		text: visit.fromAfar ? "Given up" : upperFirst(visit.step),
 		isVoid: voided,
 		marks: [
 			visit.enteredAt &&
 				badge("blue", dotted(BY_HAND, when(visit.enteredAt, view.stop.timeZone))),
+			view.stop.changedAfterSigning.includes(visit.id) && badge("amber", AFTER_SIGNING),
 			visit.outOfOrder && badge("grey", "Out of order: warning overridden"),
 			voided && badge("grey", voided),
 		],
-		about: [truckAndUnits(view, visit)],
+		about: [truckAndUnits(visit)],
 		details: [
 			visit.closedReason &&
-				el(
-					"p",
-					{ class: voided ? "typed muted" : "typed trouble" },
+				paragraph(
+					voided ? "typed muted" : "typed trouble",
 					describeLeaving({ leaving: visit, comeBack: visit.comeBack }, true),
 				),
 			attachments(visit.mediaIds, view.transport.files, "Photo at the stop"),

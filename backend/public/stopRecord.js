@@ -1,10 +1,11 @@
 import { group } from "d3-array";
-import { attemptsAt } from "../../contract/apply/attempts.js";
-import {
-	recordedStops,
-	withOffPlanProblems,
-} from "../../contract/rules/recordedStops.js";
+import { xor } from "es-toolkit";
+import { repeat } from "lit-html/directives/repeat.js";
+import { attemptsAt, currentAttempt } from "../../contract/apply/attempts.js";
+import { placeChange, visitedPlace } from "../../contract/rules/place.js";
+import { withOffPlanProblems } from "../../contract/rules/recordedStops.js";
 import { everyFinding } from "../../contract/rules/results.js";
+import { listGoods } from "../../contract/words/onBoard.js";
 import {
 	describeExpected,
 	describeProblem,
@@ -17,10 +18,23 @@ import {
 } from "../../contract/words/results.js";
 import { stopState } from "../../contract/words/states.js";
 import { OFF_PLAN } from "../../contract/words/trouble.js";
-import { byId, el } from "./dom.js";
-import { badge, facts, line, lines, muted, notice, row, strong, typed } from "./parts.js";
+import {
+	badge,
+	box,
+	button,
+	facts,
+	html,
+	line,
+	lines,
+	muted,
+	notice,
+	row,
+	strong,
+	typed,
+} from "./parts.js";
 import { receiptButton } from "./receiptDialog.js";
-import { resultEntry } from "./recordEntries.js";
+import { goodsLeftEntry, resultEntry } from "./recordEntries.js";
+import { state, update } from "./state.js";
 import { visitLines } from "./visitRecord.js";
 
 export const stateOf = recorded => {
@@ -30,11 +44,10 @@ export const stateOf = recorded => {
 };
 
 export const stopNumberTile = recorded =>
-	el("span", { class: `stop-number ${stateOf(recorded).tone}` }, recorded.number ?? "–");
+	box(`stop-number ${stateOf(recorded).tone}`, recorded.number ?? "–");
 
 const resultLines = (view, isOffPlan) => {
-	const findings = everyFinding(view.stop);
-	const byTask = group(findings, ({ task }) => task);
+	const byTask = group(everyFinding(view.stop), ({ task }) => task);
 	const entriesOf = own => own.map(finding => resultEntry(view, finding));
 	const taskLine = task =>
 		line(
@@ -62,94 +75,91 @@ const resultLines = (view, isOffPlan) => {
 const problemsOf = ({ stop, offPlan }) => {
 	const named = { tasks: [...stop.tasks, ...(offPlan?.tasks ?? [])] };
 	const { problems } = withOffPlanProblems({ stop, offPlan });
-	return (
-		problems.length > 0 &&
-		notice(
-			"amber",
-			problems.map(problem => typed(describeProblem(named, problem))),
-		)
-	);
+	const described = problems.map(problem => typed(describeProblem(named, problem)));
+	return problems.length > 0 && notice("amber", described);
 };
 
-const detailsOf = (record, recorded) => {
+const detailsOf = (whole, recorded) => {
 	const { stop, offPlan } = recorded;
-	const view = { ...record, stop, attempts: attemptsAt(stop) };
-	const left = record.onBoard.find(onBoard => onBoard.stop.id === stop.id);
-	return el(
-		"div",
-		{ class: "stack" },
+	const { transport } = whole;
+	const view = { ...whole, stop, attempts: attemptsAt(stop) };
+	const place = visitedPlace(stop);
+	const leftOvers = transport.onBoard.filter(
+		one => one.leftOver && one.stopId === stop.id,
+	);
+	const left = stop.goodsLeft.map(one => goodsLeftEntry(view, one));
+	return box(
+		"stack",
 		facts({
-			[stopKindName(stop) ?? "Address"]: stop.address,
-			Reference: stop.reference,
-			Goods: stop.cargo,
-			"Time window": describeWindow(stop, record.now),
+			[stopKindName(place) ?? "Address"]: place.address,
+			Reference: place.reference,
+			Goods: place.cargo,
+			"The plan now":
+				placeChange(stop, currentAttempt(stop)) &&
+				dotted(stop.name, stop.address, stop.reference, stop.cargo),
+			Customer: stop.customer,
+			"Time window": describeWindow(stop, view.now),
 			"Time zone": stop.timeZone,
 			Contact: dotted(stop.contactName, stop.contactPhone),
 			Instructions: stop.instructions,
-			"Still on board": left?.items.join(", "),
+			"Still on board":
+				leftOvers.length > 0 && listGoods(leftOvers, transport, stop, Infinity),
 		}),
 		problemsOf(recorded),
 		lines([
 			visitLines(view),
 			resultLines(view),
 			offPlan && resultLines({ ...view, stop: offPlan }, true),
+			left.length > 0 && line(strong("Left somewhere"), left),
 		]),
-		row(receiptButton(record, recorded)),
+		row(receiptButton(view, recorded)),
 	);
 };
 
-// By transport and stop, so that what is unfolded stays so when the record is drawn again.
-const idOf = ({ transportId, id }) =>
-	`stop:${encodeURIComponent(transportId)}/${encodeURIComponent(id)}`;
+// Only what is unfolded is drawn, since a transport may have thousands of results.
+const unfolded = () => state.opened.unfolded ?? new Set();
+const unfold = ids => update({ opened: { ...state.opened, unfolded: new Set(ids) } });
+const elementIdOf = ({ id }) => `stop:${encodeURIComponent(id)}`;
 
 const foldedStop = (view, recorded) => {
 	const { stop, number } = recorded;
 	const { label, tone } = stateOf(recorded);
-	const id = idOf(stop);
-	const fill = () => {
-		if (details.open && details.children.length === 1)
-			details.append(detailsOf(view, recorded));
+	const title = stopTitle(visitedPlace(stop));
+	const isOpen = unfolded().has(stop.id);
+	const onToggle = ({ target }) => {
+		if (!target.isConnected || target.open === unfolded().has(stop.id)) return;
+		unfold(xor([...unfolded()], [stop.id]));
 	};
-	const details = el(
-		"details",
-		{ id, open: byId(id)?.open && "open", toggle: fill },
-		el(
-			"summary",
-			{},
-			stopNumberTile(recorded),
-			el("strong", { class: "grow" }, el("bdi", {}, stopTitle(stop))),
-			badge(tone, label),
-		),
-	);
-	fill();
-	return el(
-		"section",
-		{ "aria-label": number ? `Stop ${number}` : `Removed: ${stopTitle(stop)}` },
-		details,
-	);
+	const summary = [
+		stopNumberTile(recorded),
+		strong(html`<bdi>${title}</bdi>`, "grow"),
+		badge(tone, label),
+	];
+	return html`<section aria-label=${number ? `Stop ${number}` : `Removed: ${title}`}>
+		<details id=${elementIdOf(stop)} ?open=${isOpen} @toggle=${onToggle}>
+			<summary>${summary}</summary>
+			${isOpen && detailsOf(view, recorded)}
+		</details>
+	</section>`;
 };
 
 export const showStop = stop => {
-	const details = byId(idOf(stop));
-	if (!details) return;
-	details.open = true;
-	details.firstChild.focus({ preventScroll: true });
-	// Once it is filled, there is room to bring it to the top.
-	requestAnimationFrame(() => requestAnimationFrame(() => details.scrollIntoView()));
+	unfold([...unfolded(), stop.id]);
+	const details = document.getElementById(elementIdOf(stop));
+	details?.querySelector("summary").focus({ preventScroll: true });
+	details?.scrollIntoView();
 };
 
 export const stopDetails = view => {
-	const stops = recordedStops(view.transport).map(recorded => foldedStop(view, recorded));
-	const setAll = isOpen => () =>
-		stops.forEach(({ firstChild }) => (firstChild.open = isOpen));
-	return el(
-		"section",
-		{ class: "card folds", "aria-label": "Details" },
-		row(
-			el("h3", { class: "grow" }, "Details"),
-			el("button", { type: "button", click: setAll(true) }, "Unfold all"),
-			el("button", { type: "button", click: setAll(false) }, "Fold all"),
-		),
-		el("div", {}, stops),
+	const idOf = ({ stop }) => stop.id;
+	const heading = row(
+		html`<h3 class="grow">Details</h3>`,
+		button("Unfold all", () => unfold(view.stops.map(idOf))),
+		button("Fold all", () => unfold([])),
 	);
+	const stops = repeat(view.stops, idOf, recorded => foldedStop(view, recorded));
+	return html`<section class="card folds" aria-label="Details">
+		${heading}
+		<div>${stops}</div>
+	</section>`;
 };

@@ -48,9 +48,9 @@
 	margin: 0;
 	min-width: 0;
 }
-[hidden],
-[role="alert"]:empty {
-	display: none !important;
+fieldset {
+	padding: 0;
+	border: 0;
 }
 :focus-visible {
 	outline: 3px solid var(--blue);
@@ -129,6 +129,7 @@ textarea {
 	resize: vertical;
 }
 textarea.code {
+	height: 45vh;
 	font:
 		13px/1.5 ui-monospace,
 		monospace;

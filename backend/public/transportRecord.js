@@ -1,27 +1,30 @@
+import { group, max } from "d3-array";
+import { partition, upperFirst } from "es-toolkit";
 import { byTime } from "../../contract/apply/order.js";
 import { indexById } from "../../contract/indexById.js";
-import { stillOnBoard } from "../../contract/rules/goods.js";
+import { visitedPlace } from "../../contract/rules/place.js";
 import { recordedStops } from "../../contract/rules/recordedStops.js";
 import { KIND } from "../../contract/vocabulary.js";
-import {
-	dotted,
-	stopNumber,
-	stopTitle,
-	taskTitle,
-} from "../../contract/words/results.js";
+import { countOf } from "../../contract/words/numbers.js";
+import { listGoods } from "../../contract/words/onBoard.js";
+import { dotted, stopTitle, taskTitle } from "../../contract/words/results.js";
 import { formatInFull } from "../../contract/words/times.js";
+import { call, transportPath } from "./api.js";
 import { attemptLines } from "./attemptRows.js";
-import { byId, el, redraw } from "./dom.js";
 import { couplingCard, routeCard, statusCard } from "./drivenRecord.js";
+import { actions, drafts, keptForm, submitButton } from "./forms.js";
 import {
 	badge,
-	capitalised,
+	box,
+	button,
 	card,
 	facts,
+	html,
 	line,
 	lines,
 	muted,
 	notice,
+	paragraph,
 	row,
 	strong,
 	transportBadge,
@@ -31,10 +34,11 @@ import {
 import { entry, truckAndUnits } from "./recordEntries.js";
 import { attemptTable } from "./recordTable.js";
 import { linkTo } from "./route.js";
-import { stateOf, stopDetails } from "./stopRecord.js";
+import { closeDialog, driverWith, nameOf, openDialog, plateOf, state } from "./state.js";
+import { stopDetails } from "./stopRecord.js";
 
 const FIRST_SCREEN_ROWS = 16;
-const ON_BOARD_NAMED = 6;
+const STOPS_NAMED = 6;
 
 const pastDecision = record => ({
 	...record,
@@ -48,7 +52,7 @@ const decisionsOf = view => {
 	const draw = decision => {
 		const isVoid = decision.isPast || decision.driverId !== driverId;
 		return entry(view, decision, {
-			text: capitalised(decision.status),
+			text: upperFirst(decision.status),
 			isVoid,
 			marks: isVoid && badge("grey", "Earlier offer"),
 			details: typed(decision.reason),
@@ -70,7 +74,7 @@ const orderCard = view => {
 		"Order",
 		facts({
 			Id: id,
-			"Planned truck": vehicleId && view.plateOf(vehicleId),
+			"Planned truck": vehicleId && plateOf(vehicleId),
 			Created: when(createdAt),
 			Revision: revision,
 			Withdrawn: when(withdrawnAt),
@@ -85,122 +89,120 @@ const orderCard = view => {
 	);
 };
 
-const actionsOf = ({ id, status, withdrawnAt }, onWithdraw) =>
-	el(
-		"div",
-		{ class: "row screen-only" },
-		el("button", { type: "button", click: () => window.print() }, "Print"),
-		el(
-			"a",
-			{ class: "button", href: linkTo("change", id) },
-			withdrawnAt || status === "rejected" ? "Offer again" : "Change",
-		),
-		!withdrawnAt &&
-			status !== "done" &&
-			el("button", { class: "danger", click: onWithdraw }, "Withdraw"),
-	);
+const viewOf = record => ({
+	...record,
+	stops: recordedStops(record.transport),
+	statuses: record.periods.flatMap(({ statuses }) => statuses),
+	now: Date.now(),
+});
 
-const onBoardNotice = ({ transport, onBoard }) => {
-	const items = onBoard.flatMap(({ stop, items }) =>
-		items.map(item => `${item} (stop ${stopNumber(transport, stop.id)})`),
-	);
-	const more =
-		items.length > ON_BOARD_NAMED &&
-		`${items.length - ON_BOARD_NAMED} more, in the details`;
-	return (
-		items.length > 0 &&
-		notice(
-			"amber",
-			strong("Still on board: "),
-			dotted(...items.slice(0, ON_BOARD_NAMED), more),
-		)
+const describeOnBoard = ({ transport, stops }, goods) => {
+	const byStop = group(goods, ({ stopId }) => stopId);
+	const named = stops
+		.filter(({ stop }) => byStop.has(stop.id))
+		.slice(0, STOPS_NAMED)
+		.map(({ stop, number }) => {
+			const whose = number ? `stop ${number}` : stopTitle(visitedPlace(stop));
+			return `${listGoods(byStop.get(stop.id), transport, stop)} (${whose})`;
+		});
+	const more = byStop.size - named.length;
+	return dotted(...named, more > 0 && `goods of ${countOf(more, "more stop")}`);
+};
+
+const withdrawDialog = () => {
+	const view = viewOf(state.opened.record);
+	const { id, onBoard } = view.transport;
+	const submit = async (_draft, _fields, button) => {
+		if (button !== "keep") await call("DELETE", `${transportPath(id)}?spareDone=true`);
+		closeDialog();
+	};
+	const form = draft => [
+		html`<h2 id="dialog-title">Withdraw this transport?</h2>`,
+		typed("The driver is told, and work that is already done stays in the record."),
+		onBoard.length > 0 &&
+			notice(
+				"amber",
+				strong("On board: "),
+				describeOnBoard(view, onBoard),
+				typed("These goods stay on the truck. Tell the driver where to take them."),
+			),
+		actions(
+			draft,
+			submitButton("Keep it", { name: "keep" }),
+			submitButton("Withdraw transport", { style: "danger" }),
+		),
+	];
+	return box("card", keptForm("withdraw", submit, form));
+};
+
+const askToWithdraw = () => {
+	drafts.delete("withdraw");
+	openDialog(withdrawDialog);
+};
+
+const heading = transport => {
+	const { id, reference = id, status, withdrawnAt } = transport;
+	const change = withdrawnAt || status === "rejected" ? "Offer again" : "Change";
+	return row(
+		paragraph("label print-only", "Route record"),
+		html`<h2>${reference}</h2>`,
+		box("grow", transportBadge(transport)),
+		box(
+			"row screen-only",
+			button("Print", () => window.print()),
+			html`<a class="button" href=${linkTo("change", id)}>${change}</a>`,
+			!withdrawnAt && status !== "done" && button("Withdraw", askToWithdraw, "danger"),
+		),
 	);
 };
 
-const opening = (view, { onWithdraw, rows }) => {
+const mainFacts = (view, made, goods) => {
 	const { transport, periods } = view;
-	const { driverId, vehicleId, status, rejectReason } = transport;
-	const attempts = attemptLines(transport);
-	const trucks = new Set(
-		attempts.map(({ attempt }) => attempt && truckAndUnits(view, attempt.arrival)),
-	);
-	const made = attempts.filter(({ attempt }) => attempt);
+	const { driverId, vehicleId, status, withdrawnAt } = transport;
+	const arrivals = made.map(({ attempt }) => attempt.arrival);
 	const isOtherTruck =
-		vehicleId &&
-		made.some(({ attempt }) => (attempt.arrival.vehicleId ?? vehicleId) !== vehicleId);
-	const isOver = periods.every(({ to }) => to);
-	const lastEnd = periods
-		.map(({ to }) => to)
-		.sort()
-		.at(-1);
+		vehicleId && arrivals.some(one => (one.vehicleId ?? vehicleId) !== vehicleId);
+	const isOver = periods.every(({ to }) => to) && (status === "done" || withdrawnAt);
+	return facts({
+		Driver: html`<a href=${linkTo("driver", driverId)}>${nameOf(driverId)}</a>`,
+		Truck: dotted(...new Set(arrivals.map(truckAndUnits))),
+		"Planned for": isOtherTruck && plateOf(vehicleId),
+		Started: made.length > 0 && formatInFull(periods[0].from, made[0].stop.timeZone),
+		Ended:
+			made.length > 0 &&
+			isOver &&
+			formatInFull(
+				max(periods, ({ to }) => to),
+				made.at(-1).stop.timeZone,
+			),
+		"On board": !isOver && describeOnBoard(view, goods),
+	});
+};
+
+/** Until the `trail` has come, only what fills the screen is drawn, which takes no longer for a long record. */
+export const transportView = ({ record, trail }) => {
+	const view = viewOf(record);
+	const { driverId, rejectReason, onBoard } = view.transport;
+	const attempts = attemptLines(view.transport);
+	const [leftOvers, underWay] = partition(onBoard, ({ leftOver }) => leftOver);
 	return [
-		row(
-			el("p", { class: "label print-only" }, "Route record"),
-			el("h2", {}, transport.reference ?? transport.id),
-			el("div", { class: "grow" }, transportBadge(transport)),
-			actionsOf(transport, onWithdraw),
+		heading(view.transport),
+		mainFacts(
+			view,
+			attempts.filter(({ attempt }) => attempt),
+			underWay,
 		),
-		facts({
-			Driver: el("a", { href: linkTo("driver", driverId) }, view.nameOf(driverId)),
-			Truck: dotted(...trucks),
-			"Planned for": isOtherTruck && view.plateOf(vehicleId),
-			Started: made.length > 0 && formatInFull(periods[0].from, made[0].stop.timeZone),
-			Ended:
-				made.length > 0 &&
-				isOver &&
-				(status === "done" || transport.withdrawnAt) &&
-				formatInFull(lastEnd, made.at(-1).stop.timeZone),
-		}),
-		view.isUnsent &&
+		driverWith(driverId)?.tier === "basic" &&
 			notice("amber", "This driver's basic plan has no transports, so it is not sent."),
 		rejectReason && notice("red", strong("Rejected: "), rejectReason),
-		onBoardNotice(view),
-		attemptTable(view, attempts, rows),
+		leftOvers.length > 0 &&
+			notice("amber", strong("Still on board: "), describeOnBoard(view, leftOvers)),
+		attemptTable(view, attempts, trail ? Infinity : FIRST_SCREEN_ROWS),
+		trail && [
+			routeCard(view, trail),
+			view.periods.length > 0 && [statusCard(view), couplingCard(view)],
+			orderCard(view),
+			stopDetails(view),
+		],
 	];
-};
-
-const viewOf = ({ drivers, vehicles }, { transport, periods }) => {
-	const [driverById, vehicleById] = [drivers, vehicles].map(indexById);
-	return {
-		transport,
-		periods,
-		now: Date.now(),
-		onBoard: stillOnBoard(transport),
-		isUnsent: driverById.get(transport.driverId)?.tier === "basic",
-		nameOf: id => driverById.get(id)?.name ?? id,
-		plateOf: id => vehicleById.get(id)?.plate ?? id,
-	};
-};
-
-export const RECORD_PARTS = ["record-opening", "record-route", "record-rest"];
-
-/** What fills the screen when a record opens, which takes no longer for a long one. */
-export const drawFirstScreen = (fleet, record, { onWithdraw }) => {
-	const view = viewOf(fleet, record);
-	for (const id of RECORD_PARTS) redraw(byId(id), null, () => []);
-	byId("record-opening").replaceChildren(
-		...opening(view, { onWithdraw, rows: FIRST_SCREEN_ROWS }).filter(Boolean),
-	);
-};
-
-export const drawRecord = (fleet, record, trail, { onWithdraw }) => {
-	const view = viewOf(fleet, record);
-	// The minutes of a transport that runs go on with the clock.
-	const minute = record.periods.some(({ to }) => !to) && Math.floor(view.now / 60_000);
-	const shown = { fleet, record, minute };
-	const pins = recordedStops(record.transport)
-		.filter(({ stop }) => stop.lat !== undefined)
-		.map(recorded => ({
-			lat: recorded.stop.lat,
-			lon: recorded.stop.lon,
-			number: recorded.number,
-			tone: stateOf(recorded).tone,
-		}));
-	redraw(byId("record-opening"), shown, () => opening(view, { onWithdraw }));
-	redraw(byId("record-route"), { trail, pins }, routeCard);
-	redraw(byId("record-rest"), shown, () => [
-		view.periods.length > 0 && [statusCard(view), couplingCard(view, record.couplings)],
-		orderCard(view),
-		stopDetails(view),
-	]);
 };

@@ -1,6 +1,7 @@
+import { upperFirst } from "es-toolkit";
 import { attemptKeyOf, isUndone, madeAt } from "../../contract/apply/attempts.js";
 import { compareText } from "../../contract/apply/order.js";
-import { capitalised, line, muted, strong } from "./parts.js";
+import { line, muted, strong } from "./parts.js";
 import { entry, visitEntry } from "./recordEntries.js";
 
 const inOrderMade = steps => steps.toSorted((a, b) => compareText(madeAt(a), madeAt(b)));
@@ -34,7 +35,7 @@ const leftOverLine = view => {
 	]);
 	const draw = step =>
 		stop.undos.includes(step)
-			? entry(view, step, { text: `Undid ${capitalised(step.step)}` })
+			? entry(view, step, { text: `Undid ${upperFirst(step.step)}` })
 			: visitEntry(view, step, isUndone(stop, step) && "Undone");
 	return steps.length > 0 && line(strong("In no attempt"), steps.map(draw));
 };

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { windowToKeep } from "../../contract/rules/punctuality.js";
 import { askedOf, TASK } from "../../contract/taskKinds/kinds.js";
+import * as goods from "../../contract/tests/goodsDay.js";
 import { idOf, minute, planWith, record, worked } from "../../contract/tests/records.js";
 import { ACTIVITY, KIND, NONE, REASON } from "../../contract/vocabulary.js";
 import { formatTime } from "../../contract/words/times.js";
@@ -22,11 +23,18 @@ const at = (number, kind, payload, stamps) =>
 const answer = (number, task, payload, stamps) =>
 	at(number, KIND.result, { taskId: task.id, asked: askedOf(task), ...payload }, stamps);
 
-const rowsOf = (plan, records, statuses = []) =>
-	attemptLines(worked(plan, records)).map(line => ({
+const rowsIn = (transport, statuses = []) =>
+	attemptLines(transport).map(line => ({
 		stopId: line.stop.id,
-		...readLine(line, [{ driverId: "anna", statuses }], Date.parse(minute(600))),
+		...readLine(line, { transport, statuses }),
 	}));
+const rowsOf = (plan, records, statuses) => rowsIn(worked(plan, records), statuses);
+const toldOf = day =>
+	rowsIn(day.transport()).map(({ place, trouble, notes }) => [
+		place.name,
+		trouble,
+		notes,
+	]);
 const wordsOf = (plan, records) =>
 	rowsOf(plan, records).map(({ trouble, notes }) => [trouble, notes]);
 
@@ -53,16 +61,18 @@ test("attempts come in the order of the day, each with its own minutes and laten
 	assert.deepEqual(
 		rows.map(row => [
 			row.stopId,
-			row.minutesOnSite,
-			row.minutesWaiting,
+			row.onSiteMin,
+			row.waitedMin,
+			row.isOpenEnded,
 			row.punctuality && describePunctuality(row.punctuality),
 		]),
 		[
-			["s1", 10, 3, "4 min early"],
-			["s3", undefined, 5, "On time"],
-			["s1", 30, 20, "30 min late"],
-			["s2", undefined, undefined, undefined],
-			["s4", undefined, undefined, undefined],
+			["s1", 10, 3, false, "4 min early"],
+			// With no departure, the wait at minute 45 may have been on the road.
+			["s3", 0, 0, true, "On time"],
+			["s1", 30, 20, false, "30 min late"],
+			["s2", undefined, undefined, undefined, undefined],
+			["s4", undefined, undefined, undefined, undefined],
 		],
 	);
 	assert.deepEqual(
@@ -134,7 +144,12 @@ test("trouble is told as it was asked, in brief, and outlasts the plan", () => {
 			planWith([{ ...COUNT, expectedNumber: 8 }, CHECK, ...labels, label(5)]),
 			records,
 		),
-		[[[shortage, ...damage, "Needs another attempt"], []]],
+		[
+			[
+				[shortage, ...damage, "Needs another attempt"],
+				["Quantity: the plan is now 8 ± 1"],
+			],
+		],
 	);
 	assert.deepEqual(wordsOf(planWith([CHECK, ...labels]), records), [
 		[[...damage, `${shortage} · Removed from the plan`], []],
@@ -146,4 +161,70 @@ test("trouble is told as it was asked, in brief, and outlasts the plan", () => {
 		[[shortage, ...damage], ["Removed from the plan"]],
 		[[], []],
 	]);
+});
+
+const FAR_AWAY = { name: "Shop B", address: "Ring 2", reference: "DN-2", lat: 54.2 };
+
+test("a delivery stays at its place when the stop is moved, and is a problem", () => {
+	const day = goods.dayWith(
+		goods.drop("Shop A", [goods.label("P1")], { reference: "DN-1" }),
+	);
+	day.arrive("Shop A");
+	day.scan("P1");
+	day.depart();
+	day.change("Shop A", { address: "Shop A Road 1a" });
+	assert.deepEqual(toldOf(day), [["Shop A", [], ["Changed since: Shop A Road 1a"]]]);
+	day.change("Shop A", FAR_AWAY);
+	assert.deepEqual(toldOf(day), [
+		["Shop A", ["Handed over at another place"], ["Moved since: Shop B · Ring 2 · DN-2"]],
+	]);
+});
+
+test("a refusal stays where it was made, and the moved stop is still to be reached", () => {
+	const day = goods.dayWith(goods.drop("Shop A", [goods.label("P1")]));
+	day.arrive("Shop A");
+	day.close(REASON.refused);
+	day.change("Shop A", FAR_AWAY);
+	const [refusal, toDo] = toldOf(day);
+	assert.deepEqual(
+		[refusal[0], refusal[1].length, toDo],
+		["Shop A", 1, ["Shop B", [], []]],
+	);
+	assert.match(refusal[1][0], /^Not served/);
+});
+
+test("an amount that the plan has raised since is no shortage, and is named", () => {
+	const day = goods.dayWith(goods.drop("Shop", [goods.pallets("count", 5)]));
+	day.arrive("Shop");
+	day.count("count", 5);
+	day.depart();
+	day.change("Shop", { tasks: [goods.pallets("count", 8)] });
+	assert.deepEqual(toldOf(day), [
+		["Shop", [], ["Quantity: the plan is now 8\u00A0pallets"]],
+	]);
+});
+
+test("refused goods are followed to the stop that took them, or to where they were left", () => {
+	const day = goods.dayWith(
+		goods.drop(
+			"Shop",
+			["P1", "P2"].map(id => goods.label(id)),
+		),
+		goods.drop("Depot", [goods.label("back", "P1")]),
+	);
+	day.arrive("Shop");
+	for (const id of ["P1", "P2"]) day.fate(id, REASON.refused);
+	day.depart();
+	day.add(KIND.goodsLeft, {
+		goods: [{ taskId: "P2", code: "P2" }],
+		where: "Cold store 3",
+	});
+	day.arrive("Depot");
+	day.scan("back");
+	day.depart();
+	const returned = "P1: refused at Shop, returned at Depot";
+	assert.deepEqual(
+		toldOf(day).map(([, , notes]) => notes),
+		[[returned, "P2: left at Cold store 3"], [returned]],
+	);
 });

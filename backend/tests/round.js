@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { encode } from "@googlemaps/polyline-codec/dist/index.esm.js";
 import { applyToStop } from "../../contract/apply/applyToStop.js";
+import { placeOf } from "../../contract/rules/place.js";
 import { metresBetween } from "../../contract/geo/geometry.js";
 import { statementOf } from "../../contract/proof/statement.js";
 import { findingsAt } from "../../contract/rules/results.js";
@@ -140,6 +141,7 @@ const createDriver = (plan, start, { signatureId, photoId }) => {
 		const arrival = note(KIND.arrived, {
 			...VEHICLE,
 			unitIds: [TRAILER],
+			place: placeOf(stop),
 			...arrivalFields,
 		});
 		if (arrivalFields?.follows) ids.arrivalId = arrival.id;

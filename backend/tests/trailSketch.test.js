@@ -1,11 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { sketchPoints } from "../public/trailSketch.js";
+import { frameAround } from "../../contract/geo/sketch.js";
 
-const sketch = (...lons) =>
-	sketchPoints(lons.map((lon, step) => ({ lat: -16.8 + step / 100, lon }))).map(point =>
-		[point.x, point.y].map(Math.round),
-	);
+const sketch = (...lons) => {
+	const points = lons.map((lon, step) => ({ lat: -16.8 + step / 100, lon }));
+	const { toScreen } = frameAround(points, { width: 400, height: 180 });
+	return points.map(toScreen).map(({ x, y }) => [x, y].map(Math.round));
+};
 
 test("a trail across 180° is drawn in one piece, like the same trail anywhere else", () => {
 	assert.deepEqual(

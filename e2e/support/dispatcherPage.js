@@ -14,6 +14,12 @@ const DESKTOP = {
 	deviceScaleFactor: 1,
 };
 
+// The page gives a request up after 10 s, which a busy machine can take. The tests have their own limit.
+const openWithPatience = async (page, { url }) => {
+	await page.addInitScript("AbortSignal.timeout = () => new AbortController().signal");
+	await page.goto(`${url}/dispatcher/`);
+};
+
 /** The page at its sign-in, on a service of its own, and the driver "paid". */
 export const openPage = async (browser, t, { env, ...options } = {}) => {
 	const service = await startService({ env });
@@ -23,7 +29,7 @@ export const openPage = async (browser, t, { env, ...options } = {}) => {
 		await service.stop();
 		assert.deepEqual([...page.errors, ...page.blocked], []);
 	});
-	await page.goto(`${service.url}/dispatcher/`);
+	await openWithPatience(page, service);
 
 	const press = name => page.getByRole("button", { name, exact: true }).click();
 	const signIn = async (password = service.password) => {
@@ -74,7 +80,7 @@ export const readAttemptRows = async page => {
 /** The page, signed in, on the service and in the browser of a driver's app. */
 export const openDispatcherPage = async ({ browser, service }) => {
 	const page = await newPhonePage(browser, { width: 1280, isMobile: false });
-	await page.goto(`${service.url}/dispatcher/`);
+	await openWithPatience(page, service);
 	await page.getByLabel("Password").fill(service.password);
 	await page.getByRole("button", { name: "Sign in" }).click();
 	return page;

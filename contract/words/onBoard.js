@@ -1,0 +1,19 @@
+import { cargoOf } from "../rules/goods.js";
+import { joined } from "./direction.js";
+import { formatAmount } from "./numbers.js";
+
+const NAMED_GOODS = 6;
+
+/** One of `onBoard`. With neither a label nor an amount, it is all of the stop's goods. */
+export const describeGoods = ({ taskId, code, number, unit }, transport, stop) => {
+	if (number) return formatAmount(number, unit);
+	return code ?? (taskId ? "A pallet" : (cargoOf(transport, stop) ?? "The goods"));
+};
+
+export const listGoods = (goods, transport, stop, most = NAMED_GOODS) => {
+	const named = (goods.length > 0 ? goods.slice(0, most) : [{}]).map(one =>
+		describeGoods(one, transport, stop),
+	);
+	const more = goods.length - most;
+	return `${joined(named, ", ")}${more > 0 ? ` and ${more} more` : ""}`;
+};
