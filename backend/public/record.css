@@ -46,12 +46,13 @@ button.plain {
 }
 
 .attempts {
-	container-type: inline-size;
+	overflow-x: auto;
 	font-variant-numeric: normal;
 	padding: 8px 16px;
 
 	table {
 		width: 100%;
+		min-width: 720px;
 		border-collapse: collapse;
 		font-size: 13px;
 		line-height: 20px;
@@ -135,50 +136,6 @@ button.plain {
 	}
 }
 
-@media screen {
-	@container (width < 720px) {
-		.attempts {
-			thead,
-			td:empty {
-				display: none;
-			}
-			tr {
-				display: flex;
-				flex-wrap: wrap;
-				gap: 6px 12px;
-				padding-block: 10px;
-			}
-			tbody tr:first-child {
-				border-top: 0;
-			}
-			:is(th, td, .wide th) {
-				padding: 0;
-			}
-			:is([scope="row"], [data-name="Exception"]) {
-				width: 100%;
-			}
-			[data-name="Signer"] {
-				display: flex;
-				flex-wrap: wrap;
-				align-items: baseline;
-				gap: 8px;
-				width: 100%;
-			}
-			[data-name="Signer"]:not(:has(p))::before {
-				display: none;
-			}
-			td::before {
-				content: attr(data-name);
-				display: block;
-				color: var(--muted);
-				font-size: 12px;
-				font-weight: 700;
-				text-transform: uppercase;
-			}
-		}
-	}
-}
-
 .sketch {
 	width: 100%;
 	max-height: 420px;
@@ -215,16 +172,6 @@ button.plain {
 		font-weight: 700;
 		text-anchor: middle;
 		dominant-baseline: central;
-	}
-}
-@media screen and (width < 520px) {
-	.sketch {
-		circle:not(:only-child) {
-			r: 18px;
-		}
-		text {
-			font-size: 20px;
-		}
 	}
 }
 .legend {
@@ -374,6 +321,7 @@ dialog:has(.receipt) {
 		margin-top: 12px;
 	}
 	.card {
+		overflow: visible;
 		box-shadow: none;
 		box-decoration-break: clone;
 	}
