@@ -3,10 +3,12 @@ import { PNG } from "pngjs";
 import { signerWords } from "../../../contract/words/catalogue.js";
 import { world } from "../doubles/hardware.js";
 import { phone } from "../doubles/phone.js";
-import { driverWithPhone, eventually } from "./support/driver.js";
+import { driverWithPhone, eventually, pause } from "./support/driver.js";
 import { resultsOf, task, transportWith } from "./support/transports.js";
 
 const driver = driverWithPhone();
+
+const UNTIL_THE_PAD_IS_TOLD_MS = 30;
 
 const filesOf = result =>
 	eventually(() => Promise.all(result.mediaIds.map(driver.dispatcher.getMedia)));
@@ -265,12 +267,14 @@ test("the pad waits until the statement was on screen, what was signed stays in 
 	fireEvent(scroll, "layout", { nativeEvent: { layout: { height: 300 } } });
 	fireEvent(heading, "layout", { nativeEvent: { layout: { height: 500 } } });
 	await driver.sees(german.readOn);
+	await driver.type(german.name, "Ida Brnadt");
+	await pause(UNTIL_THE_PAD_IS_TOLD_MS);
 	await driver.draw([10, 10], [80, 40]);
 	await driver.tap(german.save);
 	await driver.sees(german.emptyPad);
 	fireEvent.scroll(scroll, { nativeEvent: { contentOffset: { y: 220 } } });
 	await driver.seesNo(german.readOn);
-	await driver.type(german.name, "Ida Brnadt");
+	await pause(UNTIL_THE_PAD_IS_TOLD_MS);
 	await driver.draw([10, 10], [80, 40]);
 
 	await driver.tap(german.language);
