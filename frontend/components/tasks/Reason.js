@@ -58,6 +58,7 @@ export const ReasonSheet = ({
 	onClose,
 	onSaved = onClose,
 	children,
+	below,
 	...field
 }) => {
 	const draft = useDraft(draftKey, { ...NO_REASON, signerName: "" });
@@ -97,6 +98,7 @@ export const ReasonSheet = ({
 			{(reasonCode === REASON.unattended || photos.count > 0) && (
 				<DraftPhotos draft={draft} photos={photos} takeLabel="Photo of where it is" />
 			)}
+			{below}
 		</Sheet>
 	);
 };

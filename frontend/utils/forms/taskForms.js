@@ -1,4 +1,3 @@
-import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { z } from "zod";
 import { LIMITS } from "../../../contract/limits.js";
 import { tidy } from "../../../contract/rules/lines.js";
@@ -10,11 +9,9 @@ import {
 import { rulesOf } from "../../../contract/taskKinds/kinds.js";
 import { isNone, NONE, REASON } from "../../../contract/vocabulary.js";
 import { expectedAmount } from "../../../contract/words/results.js";
-import { formatSpan, lastTimeAt } from "../../../contract/words/times.js";
 import { REASONS, TASK_REASONS } from "../words/reasons.js";
-import { refuse, typedName, typedNumber, typedText, typedWith } from "./formFields.js";
+import { refuse, typedName, typedNumber, typedText } from "./formFields.js";
 import { numberAsTyped, readNumber } from "./readNumber.js";
-import { readClockTime } from "./readTime.js";
 
 /** The part of a draft that a ReasonField fills. */
 export const NO_REASON = { reasonCode: "", note: "" };
@@ -142,22 +139,6 @@ export const damageForm = z
 	.transform(({ description: value }) => ({
 		value: isNone({ value }) ? `"${value}"` : value,
 	}));
-
-const HOURS_BACK = 12;
-
-/** A time of day at the stop, between `from` and `to` in ms. Answers it as a record's time. */
-export const earlierTimeForm = ({ from = 0, to, timeZone }) =>
-	z.object({ time: typedWith(readClockTime) }).transform(({ time }, context) => {
-		const earliest = Math.max(from, to - HOURS_BACK * millisecondsInHour);
-		const minute = lastTimeAt(time, to, timeZone);
-		if (minute + millisecondsInMinute > earliest)
-			return new Date(Math.max(minute, earliest)).toISOString();
-		return refuse(
-			context,
-			`Give a time within ${formatSpan(earliest, to, to, timeZone)}.`,
-			"time",
-		);
-	});
 
 export const codeForm = z.object({
 	code: typedText.min(1, "Enter the code on the label."),
