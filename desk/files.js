@@ -1,3 +1,4 @@
+import { pick, uniqBy } from "es-toolkit";
 import { LIMITS } from "../contract/limits.js";
 import { fileIdsIn } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE } from "./audiences.js";
@@ -9,12 +10,9 @@ const noSuchFile = id => new Refusal(404, `There is no file "${id}".`);
 // Whose records name a file, as `{driverId, transportId}`, the earliest first.
 const usesOf = ({ store }, id) => store.get(OFFICE, "fileUses", id) ?? [];
 
-export const describeFile = ({ id, name, mime, sizeBytes }) => ({
-	id,
-	name,
-	mime,
-	sizeBytes,
-	remoteUrl: `media/${id}`,
+export const describeFile = file => ({
+	...pick(file, ["id", "name", "mime", "sizeBytes"]),
+	remoteUrl: `media/${file.id}`,
 });
 
 /**
@@ -27,7 +25,7 @@ export const describeFiles = (desk, records) => {
 			.flatMap(id => findFile(desk, id) ?? [])
 			.filter(file => !driverId || file.driverId === driverId),
 	);
-	return [...new Map(files.map(file => [file.id, describeFile(file)])).values()];
+	return uniqBy(files, ({ id }) => id).map(describeFile);
 };
 
 /** A record may come before its files, and from then on their ids are its driver's. */

@@ -106,11 +106,8 @@ export const createMemoryStore = () => {
 		backUp: () => {
 			const backup = [[...records], [...entries], latestChange];
 			return () => {
-				[records, entries, latestChange] = [
-					new Map(backup[0]),
-					new Map(backup[1]),
-					backup[2],
-				];
+				[records, entries] = backup.slice(0, 2).map(rows => new Map(rows));
+				latestChange = backup[2];
 			};
 		},
 	};

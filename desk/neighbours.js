@@ -3,7 +3,7 @@ import { KIND } from "../contract/vocabulary.js";
 import { ofDriver, ofVehicle } from "./audiences.js";
 import { trueTime } from "./phoneClocks.js";
 
-/* The part of a history that new records can change, so that its length costs nothing. */
+/* The part of a list that new records can change, so that its length costs nothing. */
 
 // Enough to reach past those that were taken back, or entered by hand.
 const BEFORE = 20;

@@ -12,7 +12,7 @@ const statusTiming = (status, now) => {
 	const { start, end, removed, follows } = status;
 	if (!start) return { currentUntil: NEVER };
 	const at = trueTime(start, status, now);
-	// A phone orders a trail by these links, so no clock may take one out of the middle.
+	// A phone orders its statuses by these links, so no clock may take one out of the middle.
 	if (removed || (end && follows)) return { at, currentUntil: daysAfter(now, 7) };
 	return { at, currentUntil: end ? daysAfter(trueTime(end, status, now), 7) : ALWAYS };
 };

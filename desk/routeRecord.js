@@ -1,4 +1,4 @@
-import { omit } from "es-toolkit";
+import { omit, sumBy } from "es-toolkit";
 import { byTime } from "../contract/apply/order.js";
 import { definedFields } from "../contract/definedFields.js";
 import { routeOf } from "../contract/geo/route.js";
@@ -11,7 +11,7 @@ import { trueMs } from "./phoneClocks.js";
 import { positionOf } from "./publishRecords.js";
 import { readTransport } from "./transportRecord.js";
 
-/* What happened around a transport. Each read is by time, so a long history costs nothing. */
+/* What happened around a transport. Each read is by time, so a long past costs nothing. */
 
 const POINTS_PER_LINE = 1000;
 
@@ -58,8 +58,7 @@ const positionsIn = ({ store }, { driverId, from, to, steps }) => {
 	return [...pings, ...atStops].sort((a, b) => a.ms - b.ms);
 };
 
-const lengthOf = pieces =>
-	Math.round(pieces.reduce((sum, { metres }) => sum + metres, 0));
+const lengthOf = pieces => Math.round(sumBy(pieces, ({ metres }) => metres));
 
 /** The way that was planned and the way that was driven, each thin enough to draw. */
 export const getTrail = (desk, id) => {
