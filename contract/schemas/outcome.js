@@ -33,6 +33,11 @@ export const outcomeRank = {
 	version: z.int().positive().describe("A correction has a higher one."),
 };
 
+export const waitFields = {
+	arrivedAt: optional(time, "When the truck came."),
+	waitedMin: optional(count, "Minutes on site with the status Waiting."),
+};
+
 export const outcomeSchema = entity({
 	transportId: optional(id, "The transport's id."),
 	stopId: id.describe("The stop that it speaks of, which need not be the record's."),
@@ -42,9 +47,8 @@ export const outcomeSchema = entity({
 	),
 	place: optional(placeSchema, "Where the last attempt was. Compare it with your plan."),
 	attempts: listOf({
-		arrivedAt: optional(time, "When the truck came."),
+		...waitFields,
 		departedAt: optional(time, "When it left, if that was recorded."),
-		waitedMin: optional(count, "Minutes on site with the status Waiting."),
 		reasonCode: optional(name, "Why the attempt failed."),
 		place: optional(placeSchema, "Where it was, if not at the outcome's place."),
 	}).describe("Each time that the truck was there, oldest first."),

@@ -55,7 +55,7 @@ export const rejectReason = text.refine(
 
 export const reasonCode = optional(
 	word(name),
-	"The reason that was picked. Read this, and never the text beside it. At a stop: closed, nobody_there, no_access, refused, not_delivered. For goods: refused, missing, other, not_loaded, and damaged, unreadable or no_camera for what was handed over all the same. For a wrong label: relabelled, replacement. For a signature: unattended, would_not_sign. For a transport: no_hours, wrong_vehicle, no_time.",
+	"The reason that was picked. Read this, and never the text beside it. At a stop: closed, nobody_there, no_access, refused, not_delivered. For goods: refused, missing, other, not_loaded, and damaged, unreadable or no_camera for what was handed over all the same. For a wrong label: relabelled, replacement. For a signature: unattended, would_not_sign. For other tasks: not_allowed, no_instrument, illegible, unreachable. For a transport: no_hours, wrong_vehicle, no_time. Anywhere: other.",
 );
 const clockErrorMs = optional(
 	z.number(),

@@ -20,7 +20,7 @@ import {
 	text,
 	time,
 } from "./fields.js";
-import { outcomeRank, placeFields } from "./outcome.js";
+import { outcomeRank, placeFields, waitFields } from "./outcome.js";
 import {
 	arrivalFields,
 	departureFields,
@@ -109,6 +109,11 @@ const results = listOf({
 const undos = listOf({ ...made, ...undoFields, ...madeBy });
 const reopenings = listOf({ ...made, ...reopeningFields, ...madeBy });
 
+const lastOutcome = entity({
+	...outcomeRank,
+	waits: optional(z.array(entity(waitFields)), "Its attempts that had a wait."),
+});
+
 const stopWork = {
 	status: oneOf(["pending", "arrived", "done"])
 		.default("pending")
@@ -129,7 +134,7 @@ const stopWork = {
 	damages: results.describe("damage.reported."),
 	extras: results.describe("label.added."),
 	goodsLeft: listOf({ ...done, ...goodsLeftFields, ...madeBy }).describe("goods.left."),
-	lastOutcome: optional(entity(outcomeRank), "So that a new phone counts on from it."),
+	lastOutcome: optional(lastOutcome, "Of the outcome that stands, for a new phone."),
 };
 
 // A record that a service took, and this app would not make, must not hide its transport.
