@@ -104,7 +104,9 @@ export const MapboxMap = ({
 	style,
 }) => {
 	const { isPrepared, onLoaded, onError } = useLoading(onFail);
-	const [firstView] = useState(() => viewOf(follow ? [follow] : [...line, ...pins]));
+	const [firstView] = useState(() =>
+		viewOf(line.length + pins.length > 0 ? [...line, ...pins] : [follow]),
+	);
 	// The compiler would send the whole line to the map again for each fix.
 	const shape = useMemo(() => toFeature("LineString", line.map(toPosition)), [line]);
 

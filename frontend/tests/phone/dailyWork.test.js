@@ -158,7 +158,7 @@ test("an unsent activity can be edited or deleted, also once it has left in the 
 	phone.setAirplaneMode(false);
 	await driverShows({ statuses: [{ activity: "waiting", manual: true }] });
 	await enter("Break", "8", "8:45");
-	await driver.sees("08:00 – 08:45", "At dispatch");
+	await driver.sees("08:00 – 08:45", "Sent to dispatch");
 	await driverShows({ statuses: [{ activity: "break" }] });
 	await driver.tap(/08:00 – 08:45/);
 	await driver.sees("This record is locked");

@@ -130,7 +130,7 @@ test("a draft stays with its truck and its station, and a correction can follow 
 	await driver.back();
 
 	await driver.tap(/101/);
-	await driver.tap(/102/);
+	await driver.tap(/202/);
 	await driver.tap("Save or discard");
 	await driver.tap(/Open to save/);
 	await driver.sees(/This refuel is for .*101/);

@@ -89,7 +89,7 @@ test("the outbox lists what waits and what failed, with Send now and Retry", asy
 	await driver.arriveWith(
 		transportWith([task("photo", "photo", { label: "Delivery note" })]),
 	);
-	await driver.sees("At dispatch");
+	await driver.sees("Sent to dispatch");
 	phone.setAirplaneMode(true, { silently: true });
 	phone.queuePhoto({ label: "note" });
 	await driver.tap("Take photo");
