@@ -55,8 +55,8 @@ export const CoupleScreen = ({ navigation }) => {
 			/>
 			<Chips label="Kind of unit" options={TYPE_OPTIONS} {...form.field("unitType")} />
 			<Text variant="small" tone="muted">
-				It is coupled to {vehicle.plate} now. If it is on another vehicle, it is uncoupled
-				from that first.
+				It will be coupled to {vehicle.plate}. If it is on another vehicle, it is
+				uncoupled from that first.
 			</Text>
 		</Screen>
 	);
