@@ -11,7 +11,7 @@ const withoutUi = {
 };
 
 export default [
-	{ ignores: ["frontend/{dist,android,ios,.expo}/", "data/"] },
+	{ ignores: ["frontend/{dist,android,ios,.expo}/", "data/", "examples/*/app/"] },
 	...expo,
 	{
 		languageOptions: { ecmaVersion: "latest" },
