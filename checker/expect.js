@@ -1,4 +1,4 @@
-import { outcomeOf } from "../contract/apiError.js";
+import { meaningOfStatus } from "../contract/apiError.js";
 
 /** Thrown by a check that cannot run. The message says what it needs. */
 export class Skipped extends Error {}
@@ -22,14 +22,14 @@ const worded = ({ status, error }) => (error ? `${status} (${error})` : status);
 
 export const expectStored = (what, result) =>
 	expect(
-		outcomeOf(result.status) === "stored",
+		meaningOfStatus(result.status) === "stored",
 		`${what} got ${worded(result)}, not 201.`,
 	);
 
 export const expectStatus = (what, result, status) =>
 	expect(result.status === status, `${what} got ${worded(result)}, not ${status}.`);
 
-export const isRefused = ({ status }) => outcomeOf(status) === "refused";
+export const isRefused = ({ status }) => meaningOfStatus(status) === "refused";
 
 export const expectRefused = (what, result) =>
 	expect(isRefused(result), `${what} got ${worded(result)}, not a 4xx.`);

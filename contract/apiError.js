@@ -1,7 +1,7 @@
 const LATER = new Set([408, 429]);
 
 /** What an HTTP status, or none, means for the thing that was sent. */
-export const outcomeOf = status => {
+export const meaningOfStatus = status => {
 	if (status === 200 || status === 201) return "stored";
 	if (status === 401) return "unauthorised";
 	return status >= 400 && status < 500 && !LATER.has(status) ? "refused" : "retry";
@@ -31,7 +31,9 @@ const DETAIL_LENGTH = 300;
 export const reasonFor = (status, detail) => {
 	const reason =
 		REASONS[status] ??
-		(outcomeOf(status) === "refused" ? "Dispatch refused this" : "Dispatch has a fault");
+		(meaningOfStatus(status) === "refused"
+			? "Dispatch refused this"
+			: "Dispatch has a fault");
 	return typeof detail === "string" && detail
 		? `${reason}: ${detail.slice(0, DETAIL_LENGTH)}`
 		: `${reason}.`;
@@ -51,7 +53,7 @@ export const interceptedError = status =>
 
 /** Whether sending the same again is of no use. What is too large is so whoever says it. */
 export const isRefusal = ({ status, intercepted }) =>
-	outcomeOf(status) === "refused" && (!intercepted || status === 413);
+	meaningOfStatus(status) === "refused" && (!intercepted || status === 413);
 
 export const unreachableError = () =>
 	new ApiError("Dispatch can't be reached.", { unanswered: true });

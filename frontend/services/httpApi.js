@@ -1,7 +1,7 @@
 import axios from "axios";
 import {
 	interceptedError,
-	outcomeOf,
+	meaningOfStatus,
 	statusError,
 	unreachableError,
 	unreadableError,
@@ -36,7 +36,7 @@ const asApiError = ({ response }) => {
 	// A reply that breaks off in mid-body fails with its status still 200.
 	if (!(response?.status >= 300)) return unreachableError();
 	const { status, data, headers } = response;
-	if (outcomeOf(status) === "refused" && typeof data?.error !== "string")
+	if (meaningOfStatus(status) === "refused" && typeof data?.error !== "string")
 		return interceptedError(status);
 	const retryAfterMs = readRetryAfter(headers);
 	return statusError(status, { detail: data?.error, retryAfterMs });

@@ -2,7 +2,7 @@ import { Upload } from "tus-js-client";
 import {
 	ApiError,
 	interceptedError,
-	outcomeOf,
+	meaningOfStatus,
 	unreadableError,
 } from "../../contract/apiError.js";
 
@@ -12,7 +12,8 @@ const OUT_OF_STEP = [404, 409, 410, 423];
 // About the endpoint, even in JSON: a gateway does not know the path or the method.
 const NOT_OFFERED = [404, 405];
 
-const isNotThere = ({ status }) => status === 500 || outcomeOf(status) === "refused";
+const isNotThere = ({ status }) =>
+	status === 500 || meaningOfStatus(status) === "refused";
 
 /** tus starts afresh after any HEAD that it is shown has failed, so it sees only those that mean it. */
 const answerOf = async (request, call) => {

@@ -1,11 +1,16 @@
-import { ApiError, isRefusal, outcomeOf, reasonFor } from "../../../contract/apiError.js";
+import {
+	ApiError,
+	isRefusal,
+	meaningOfStatus,
+	reasonFor,
+} from "../../../contract/apiError.js";
 
 const FAULTS_THAT_MEAN_AN_OUTAGE = 3;
 
 const verdictOn = result => {
 	if (!result) return { later: "Dispatch did not confirm it." };
 	const reason = () => reasonFor(result.status, result.error);
-	const outcome = outcomeOf(result.status);
+	const outcome = meaningOfStatus(result.status);
 	if (outcome === "stored") return {};
 	return outcome === "refused" ? { error: reason() } : { later: reason() };
 };
