@@ -27,15 +27,22 @@ const refuel = {
 };
 
 const outcome = maybe(
-	fc.record({ ...atStop, revision: fc.nat(3), version: anyOf(1, 2, 3) }).map(which => ({
-		...which,
-		state: "open",
-		attempts: [],
-		goods: [],
-		answers: [],
-		mediaIds: [],
-		problems: [],
-	})),
+	fc
+		.record({
+			...atStop,
+			revision: fc.nat(3),
+			version: anyOf(1, 2, 3),
+			attempts: fc.nat(2).map(waitedMin => [{ arrivedAt: minute(1), waitedMin }]),
+		})
+		.map(which => ({
+			...which,
+			state: "open",
+			attempts: [],
+			goods: [],
+			answers: [],
+			mediaIds: [],
+			problems: [],
+		})),
 );
 
 const PAYLOADS = {

@@ -44,7 +44,7 @@ const numbered = (state, stop, outcome) => {
 	const unfetched = outcomesIn(selectOwnRecords(state)).filter(
 		({ transportId, stopId }) => transportId === stop.transportId && stopId === stop.id,
 	);
-	const seen = highestOf([stop.lastOutcome, ...unfetched, outcome]);
+	const { waits, ...seen } = highestOf([stop.lastOutcome, ...unfetched, outcome]);
 	return { ...outcome, ...seen, version: (seen.version ?? 0) + 1 };
 };
 

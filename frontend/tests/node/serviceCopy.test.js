@@ -1,19 +1,18 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { leftOversOf } from "../../../contract/rules/goods.js";
-import { KIND } from "../../../contract/vocabulary.js";
 import {
 	selectMessages,
 	selectStop,
 	selectTransport,
 	selectTransports,
 } from "../../store/selectors/viewSelectors.js";
-import { saveRecord } from "../../store/thunks/recordThunks.js";
 import { saveResult } from "../../store/thunks/resultThunks.js";
 import { acceptTransport } from "../../store/thunks/transportThunks.js";
 import {
 	arriveAtStop,
 	departFromStop,
+	leaveGoods,
 	undoStep,
 } from "../../store/thunks/visitThunks.js";
 import { KEPT_DAYS } from "../../utils/rules/ageing.js";
@@ -253,8 +252,7 @@ test("a withdrawn transport stays for as long as its goods are on board", async 
 		[5],
 	);
 
-	const payload = { transportId: "T1", stopId: goods[0].stopId, goods, where: "Depot" };
-	await phone.dispatch(saveRecord({ kind: KIND.goodsLeft, payload }));
+	await phone.dispatch(leaveGoods("T1", { goods, where: "Depot" }));
 	assert.deepEqual(await heldAfter(8), []);
 });
 

@@ -15,9 +15,11 @@ import {
 import { isHeld } from "../../store/slices/copySlice.js";
 import { selectVehicleId } from "../../store/slices/sessionSlice.js";
 import { retryFailed } from "../../store/thunks/recordThunks.js";
+import { saveResult } from "../../store/thunks/resultThunks.js";
 import { endSession } from "../../store/thunks/sessionThunks.js";
 import { ROUTE } from "../../utils/routes.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
+import { roundOf } from "./support/round.js";
 import { createWorld, HOUR, MINUTE, NOTHING_UNSENT, PLATFORMS } from "./support/world.js";
 
 // A fixture is never edited. A new format gets a new one, and the old ones must still open.
@@ -267,6 +269,61 @@ for (const platform of PLATFORMS) {
 		await pass();
 		const { title } = phone.state().copy.notices.find(notice => !isHeld(notice));
 		assert.equal(title, "Transport T2 was withdrawn");
+	});
+}
+
+for (const platform of PLATFORMS) {
+	test(`format 3 opens whole with no signal on ${platform}, and counts its outcomes on`, async () => {
+		const fixture = fixtureOf(3);
+		const { phone, pass, dispatcher, goOffline, goOnline } = await phoneHolding(
+			fixture,
+			platform,
+		);
+		const tasks = [{ id: "count", kind: "quantity", expectedNumber: 10 }];
+		dispatcher.putTransport(roundOf([{ kind: "unload", tasks }, { kind: "unload" }]));
+		await pass(HOUR);
+		goOffline();
+		await phone.launch();
+
+		const { phone: run, drafts, copy } = phone.state();
+		const [first, second] = phone.select(selectTransport, "T1").stops;
+		assert.deepEqual(
+			{
+				unreadable: run.unreadableRows,
+				drafts: drafts.drafts.map(({ values }) => values),
+				notices: copy.notices.flatMap(({ lines }) => lines),
+				statuses: [first.status, second.status],
+				place: first.visits[0].place.address,
+				goodsLeft: first.goodsLeft.map(({ where, goods }) => [where, goods[0].number]),
+				counts: phone.counts(),
+				files: await phone.files.list(),
+			},
+			{
+				unreadable: {},
+				drafts: [{ reasonCode: "closed", note: "gate locked" }],
+				notices: ["The notes are now: Use gate 2"],
+				statuses: ["done", "arrived"],
+				place: "Dock Road 1",
+				goodsLeft: [["Depot", 4]],
+				counts: { ...NOTHING_UNSENT, waiting: 3, waitingPositions: 2 },
+				files: Object.keys(fixture.files),
+			},
+		);
+
+		const id = "5a30d64f-37b6-4d4c-9d5c-292754163015";
+		await phone.dispatch(
+			saveResult(FIRST_STOP, { id, taskId: "count", fields: { number: 10 } }),
+		);
+		goOnline();
+		await pass(10 * MINUTE);
+		assert.deepEqual(phone.counts(), NOTHING_UNSENT);
+		assert.deepEqual(
+			dispatcher
+				.records("paid")
+				.flatMap(({ payload }) => payload.outcome?.version ?? [])
+				.sort(),
+			[1, 2, 3, 4, 5],
+		);
 	});
 }
 

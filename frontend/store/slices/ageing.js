@@ -1,1 +1,0 @@
-export { unlessIdleFor } from "../../utils/rules/ageing.js";
