@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { latestOutcome } from "../../../contract/rules/outcome.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { createFakeApi } from "../../services/fakeApi.js";
-import { selectStatuses } from "../../store/selectors/viewSelectors.js";
+import { selectStatuses, selectStop } from "../../store/selectors/viewSelectors.js";
 import { saveResult } from "../../store/thunks/resultThunks.js";
 import { correctStatus, openStatus } from "../../store/thunks/statusThunks.js";
 import {
@@ -117,6 +117,23 @@ for (const [service, createApi] of Object.entries({
 				[KIND.result, 4, 30, 6],
 			],
 		);
+	});
+
+	test(`a driver who takes over knows how long the one before waited, with ${service}`, async () => {
+		const plan = roundOf([CRATES, {}]);
+		const { phone, addPhone, pass, dispatcher } = await startShift({ plan, createApi });
+		await phone.dispatch(openStatus({ activity: "waiting" }));
+		await phone.dispatch(arriveAtStop(S1));
+		await pass(35 * MINUTE);
+		await phone.dispatch(departFromStop(S1, SHUT));
+		await pass(MINUTE);
+		dispatcher.putTransport({ ...plan, driverId: "noreject" });
+		const next = addPhone();
+		await next.launch();
+		await next.signIn("noreject");
+		await pass(MINUTE);
+		const { version, waits } = next.select(selectStop, S1).lastOutcome;
+		assert.deepEqual([version, waits.map(({ waitedMin }) => waitedMin)], [1, [35]]);
 	});
 }
 
