@@ -77,7 +77,7 @@ const TURNS = {
 	newPhone: takeNewPhone,
 	anotherDriverTakesTheTruck: async run => {
 		if (hasReturns(run.day)) return;
-		await auditPhone(run);
+		if (run.day.visits.length > 0) await auditPhone(run);
 		run.day.plan.driverId = DRIVERS.find(id => id !== run.day.plan.driverId);
 		run.isWithdrawn = false;
 		sendPlan(run);
