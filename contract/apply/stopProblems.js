@@ -49,5 +49,3 @@ export const problemsAt = (stop, findings, closure) => [
 		),
 	...stop.tasks.filter(disagrees).map(task => ({ kind: "conflict", taskId: task.id })),
 ];
-
-export { signaturesOf } from "../rules/results.js";

@@ -1,4 +1,3 @@
-import { group } from "d3-array";
 import { once } from "es-toolkit";
 import { currentAttempt } from "../apply/attempts.js";
 import { definedFields } from "../definedFields.js";
@@ -53,12 +52,32 @@ const isLabelAboard = ({ stop, line, from, next }, isLegAboard) => {
 		: isLegAboard && isVisited(stop);
 };
 
+const namesAllItsGoods = stop => {
+	const count = linesAt(stop).filter(line => line.isLabel).length;
+	return (
+		count > 0 && amountsAt(stop).every(line => line.isWeighed || line.planned <= count)
+	);
+};
+
+/** Where labels name all of a stop's goods and one is not handed over, it is what the amounts lack too. */
+const stayingAt = stop => {
+	const lines = linesAt(stop);
+	const staying = lines.filter(line => line.stays > 0);
+	const isToldByLabels =
+		staying.length > 0 &&
+		lines.some(line => line.isLabel && !isHandedOver(line)) &&
+		namesAllItsGoods(stop);
+	return isToldByLabels
+		? staying.filter(line => line.isLabel)
+		: labelsElseAmounts(staying);
+};
+
 const forDelivery = (stop, isLegAboard, labels) => {
 	const lines = linesAt(stop);
 	if (lines.every(line => line.planned === 0 && !line.result))
 		return isLegAboard && !wasServed(stop) ? [{ stop, leftOver: isGivenUp(stop) }] : [];
 	const isGoingOn = stop.comeBack || stop.redirected;
-	return labelsElseAmounts(lines.filter(line => line.stays > 0))
+	return stayingAt(stop)
 		.filter(line =>
 			line.isLabel ? isLabelAboard(labels.get(line), isLegAboard) : isLegAboard,
 		)
@@ -79,13 +98,6 @@ const forLeg = (leg, labels, hasBegun) => {
 	const mayBeLoaded = !loads.every(load => load.status === "done");
 	return deliveries.flatMap(stop =>
 		forDelivery(stop, isLoaded || (mayBeLoaded && isVisited(stop)), labels),
-	);
-};
-
-const namesAllItsGoods = stop => {
-	const count = linesAt(stop).filter(line => line.isLabel).length;
-	return (
-		count > 0 && amountsAt(stop).every(line => line.isWeighed || line.planned <= count)
 	);
 };
 
@@ -217,12 +229,3 @@ export const cargoOf = ({ stops, cargo }, stop) => {
 		others.every(isOpposite) || (others.length === 1 && !(stop.kind && others[0].kind));
 	return stop.cargo ?? ((hasItAll && cargo) || undefined);
 };
-
-export { legsOf, wasLoaded, wasServed };
-export const stillOnBoard = transport =>
-	[...group(leftOversOf(transport, 0), ({ stopId }) => stopId)].map(
-		([stopId, goods]) => ({
-			stop: transport.stops.find(({ id }) => id === stopId) ?? { id: stopId },
-			items: goods.map(({ code, number, unit }) => code ?? `${number} ${unit}`),
-		}),
-	);

@@ -218,6 +218,21 @@ test("a label that was missing at its load is one exception, and not on the truc
 	);
 });
 
+test("the count of a drop whose only pallet never came aboard leaves nothing on the truck", () => {
+	const day = dayWith(
+		load("depot", [label("in1", "P1"), label("in2", "P2")]),
+		drop("first", [label("P1"), pallets("count", 1)]),
+		drop("second", [label("P2")]),
+	);
+	day.arrive("depot");
+	day.fate("in1", "missing");
+	day.scan("in2");
+	day.arrive("first");
+	day.fate("P1", "not_loaded");
+	day.close("closed");
+	assert.deepEqual(aboard(day), ["second: P2"]);
+});
+
 test("two cages with one code are two cages", () => {
 	const day = dayWith(
 		load("depot", [label("in1", "CAGE"), label("in2", "CAGE")]),
