@@ -10,7 +10,8 @@ import { openDriverApp } from "./support/driverApp.js";
 
 const DROPS = 14;
 const [CLOSED, REFUSED, WAITED, CHANGED, REMOVED] = [2, 4, 6, 9, 12];
-const WAIT_MINUTES = 95;
+const [DRIVE_MINUTES, WORK_MINUTES, WAIT_MINUTES] = [5, 10, 95];
+const ROUND_MINUTES = 360;
 
 const tasksAt = drop =>
 	drop === REFUSED
@@ -29,17 +30,30 @@ const ROUND = {
 	})),
 };
 
-const setClockBack = (app, minutes) =>
-	app.page.evaluate(ms => {
-		Date.now = () => new Date().getTime() - ms;
-	}, minutes * 60_000);
-
-// A batch from just before the clock jumps must not get through, or it proves the clock wrong.
-const loseMorningBatches = app =>
-	app.page.route("**/records", route => {
-		const ageMs = Date.now() - Date.parse(route.request().postDataJSON().sentAt);
-		return ageMs >= WAIT_MINUTES * 60_000 ? route.abort() : route.continue();
-	});
+/**
+ * The round is driven with no signal, by a clock that stands still until it is moved, and lies
+ * wholly in the past. With a signal the phone has the true time, as dispatch would else see.
+ */
+const steppedClock = async app => {
+	let now = Date.now() - ROUND_MINUTES * 60_000;
+	const set = time =>
+		app.page.evaluate(ms => (Date.now = () => ms ?? new Date().getTime()) && null, time);
+	await app.page.route("**/records", route =>
+		Date.parse(route.request().postDataJSON().sentAt) <= now
+			? route.abort()
+			: route.continue(),
+	);
+	return {
+		pass: async minutes => {
+			await app.setOffline(true);
+			await set((now += minutes * 60_000));
+		},
+		findSignal: async () => {
+			await set(null);
+			await app.setOffline(false);
+		},
+	};
+};
 
 const start = async t => {
 	const app = await openDriverApp({ deviceScaleFactor: 1 });
@@ -63,16 +77,31 @@ const plain = text => text.replace(/\s+/g, " ").trim();
 
 const driveTheRound = async t => {
 	const { app, taps } = await start(t);
-	const serve = () => taps("Arrived", "Enter quantity", "As expected", "Departed");
+	const clock = await steppedClock(app);
+	const arrive = async () => {
+		await clock.pass(DRIVE_MINUTES);
+		await app.tap("Arrived");
+		await app.sees("At the stop");
+	};
+	const leave = async (how = "Departed") => {
+		await app.control(how).waitFor();
+		await clock.pass(WORK_MINUTES);
+		await app.tap(how);
+	};
+	const serve = async () => {
+		await taps("Enter quantity", "As expected");
+		await leave();
+	};
 
 	const mishaps = {
 		[CLOSED]: async () => {
-			await taps("Arrived", /^Can't do this stop/);
+			await app.tap(/^Can't do this stop/);
 			await app.tap("Closed", "radio");
-			await app.tap("Come back later");
+			await leave("Come back later");
+			await app.tap("Next stop");
 		},
 		[REFUSED]: async () => {
-			await taps("Arrived", "Scan labels", "Type code");
+			await taps("Scan labels", "Type code");
 			await app.type("Code", "pal-41");
 			await app.tap("Check code");
 			await app.sees("1 of 2");
@@ -81,20 +110,24 @@ const driveTheRound = async t => {
 			await taps("Save", "Continue");
 			await app.type("Signer's name", "D. Aydin");
 			await app.sign();
-			await taps("Save signature", "Departed");
+			await app.tap("Save signature");
+			await leave();
 		},
 		[WAITED]: async () => {
-			await taps("Arrived", "Waiting");
+			await app.tap("Waiting");
 			await app.control("Unloading").waitFor();
-			await setClockBack(app, 0);
-			await app.setOffline(false);
-			await taps("Unloading", "Enter quantity", "As expected", "Departed");
+			await clock.pass(WAIT_MINUTES);
+			await taps("Enter quantity", "Just now", "As expected");
+			await leave();
 		},
 		[CHANGED]: async () => {
-			await taps("Arrived", "Enter quantity");
+			await app.tap("Enter quantity");
 			await app.type("Quantity", "8");
 			await app.tap("Missing", "radio");
-			await taps("Save", "Departed");
+			await app.tap("Save");
+			await leave();
+			await app.sees(`Left Shop ${CHANGED}`);
+			await clock.findSignal();
 			const asDelivered = stop =>
 				stop.seq === CHANGED
 					? { ...stop, tasks: [{ ...stop.tasks[0], expectedNumber: 8 }] }
@@ -111,48 +144,48 @@ const driveTheRound = async t => {
 	await app.dispatcher.putTransport(ROUND);
 	await app.signIn();
 	await app.sees("Transport T1");
-	// The morning has no signal, and lies that much earlier than the rest of the day.
-	await app.setOffline(true);
-	await loseMorningBatches(app);
-	await setClockBack(app, WAIT_MINUTES);
+	await clock.pass(0);
 	await taps("Accept", "Open stop");
 	for (let drop = 1; drop <= DROPS; drop++) {
 		if (drop === REMOVED) continue;
 		await app.control(`Shop ${drop}`, "heading").waitFor();
+		await arrive();
 		await (mishaps[drop] ?? serve)();
-		await app.tap("Next stop");
 	}
 	await app.control(`Shop ${CLOSED}`, "heading").waitFor();
+	await arrive();
 	await serve();
 	await app.tap("Back to Home");
-	await app.sees("Dispatch has everything", "For Shop 4: PAL-42");
+	await app.sees("For Shop 4: PAL-42");
+	await app.tap("Left it somewhere");
+	await app.type("Where, or with whom?", "Depot, bay 4");
+	await app.tap("Save");
+	await app.control("Settings").waitFor();
+	await clock.findSignal();
+	await app.sees("Dispatch has everything");
+	assert.deepEqual((await app.dispatcher.getTransport("T1")).onBoard, []);
 
 	const rows = await readAttemptRows(await openRecord(app));
-	// Each line without its clock times, and with the time that its taps took as "briefly".
+	// Without the times of day, which have their date after midnight.
 	const lines = rows
 		.filter(row => /Shop|attempts/.test(row))
-		.map(row =>
-			row
-				.replace(/(\d\d:\d\d .*)?\d\d:\d\d /, "")
-				.replace(/\b[01] min/, "briefly")
-				.replace(/1 h 3[5-9]/g, "95 min"),
-		);
+		.map(row => row.replace(/(\w{3} \d+ \w{3}( \d{4})?, )?\d\d:\d\d (– )?/g, ""));
 	assert.deepEqual(lines, [
-		"1 Shop 1 briefly",
-		"2 Shop 2 Attempt 1 of 2 briefly Not served: Closed",
-		"3 Shop 3 briefly",
-		"4 Shop 4 briefly PAL-42: Refused D. Aydin",
-		"5 Shop 5 briefly",
-		"6 Shop 6 95 min 95 min",
-		"7 Shop 7 briefly",
-		"8 Shop 8 briefly",
-		"9 Shop 9 briefly Quantity: 8 crates · Expected 10 crates · Missing",
-		"10 Shop 10 briefly",
-		"11 Shop 11 briefly",
-		"12 Shop 13 briefly",
-		"13 Shop 14 briefly",
-		"2 Shop 2 Attempt 2 of 2 briefly",
-		"14 attempts 95 min 95 min None late 3 with an exception",
+		"1 Shop 1 10 min",
+		"2 Shop 2 Attempt 1 of 2 10 min Not served: Closed",
+		"3 Shop 3 10 min",
+		"4 Shop 4 10 min PAL-42: Refused D. Aydin",
+		"5 Shop 5 10 min",
+		"6 Shop 6 1 h 45 1 h 35",
+		"7 Shop 7 10 min",
+		"8 Shop 8 10 min",
+		"9 Shop 9 10 min Quantity: 8 crates · Expected 10 crates · Missing",
+		"10 Shop 10 10 min",
+		"11 Shop 11 10 min",
+		"12 Shop 13 10 min",
+		"13 Shop 14 10 min",
+		"2 Shop 2 Attempt 2 of 2 10 min",
+		"14 attempts 3 h 55 1 h 35 None late 3 with an exception",
 	]);
 };
 

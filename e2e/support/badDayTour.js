@@ -44,9 +44,12 @@ export const tourABadDay = async (app, look) => {
 
 	await taps("Next stop", /^Arrived earlier/);
 	await look("earlier-time");
-	await taps("Close", "Arrived");
+	await taps("Close", "Arrived", "Correct times or undo");
+	await look("corrections");
+	await taps("Close", "Waiting", "Scan labels");
+	await look("work-began");
 	await app.holdUp(...CODES.slice(0, 5));
-	await app.tap("Scan labels");
+	await app.tap("Just now");
 	await app.sees("5 of 6");
 	await app.lookAway();
 	await app.tap(/^PAL-101/);
@@ -60,6 +63,12 @@ export const tourABadDay = async (app, look) => {
 	await app.tap("Continue");
 	await app.sees("As expected");
 	await look("quantity-expected");
+	await app.back();
+	await app.tap("Departed");
+	await app.tap("Customer refused", "radio");
+	await app.control("All of them", "switch").scrollIntoViewIfNeeded();
+	await look("kept-goods");
+	await taps("Close", "Enter quantity");
 	await app.type("Quantity", "17");
 	await app.tap("Missing", "radio");
 	await app.tap("Save");
@@ -71,10 +80,15 @@ export const tourABadDay = async (app, look) => {
 	await app.back();
 	await app.tap("Departed");
 	await look("unsaved");
-	await app.tap("Discard Damage report");
+	await taps("Discard Damage report", /^Left Nordlicht/);
 	await app.sees("Still on board", "Try again");
 	await look("stop-refused");
-	await app.tap(/^All stops and route/);
+	await app.tap("Left it somewhere");
+	await app.type("Where, or with whom?", "Depot, bay 4");
+	await look("leave-goods");
+	await taps("Save", /^Depot, bay 4/);
+	await look("goods-left");
+	await taps("Yes, take it back", /^All stops and route/);
 	await look("transport-bad-day");
 	await app.back();
 	await app.back();

@@ -9,6 +9,7 @@ import { watchTapPause } from "./tapPause.js";
 
 const HAMBURG = { latitude: 53.5228, longitude: 10.0712 };
 const GESTURE_EVERY_MS = 500;
+const SCROLLS_WITHIN_MS = 500;
 
 // A postal code, which the scanner does not read.
 export const NO_LABEL = { text: "12345", symbology: "postnet" };
@@ -121,6 +122,14 @@ export const openDriverApp = async ({
 		},
 
 		sign: async () => {
+			await control("Signature pad", "img").waitFor();
+			const readOn = control("Read to the end to sign");
+			while (await readOn.isVisible()) {
+				await endTapPause();
+				await readOn
+					.dispatchEvent("click", {}, { timeout: SCROLLS_WITHIN_MS })
+					.catch(() => {});
+			}
 			const pad = await control("Signature pad", "img").boundingBox();
 			const moveTo = ([x, y]) =>
 				page.mouse.move(pad.x + x * pad.width, pad.y + y * pad.height, { steps: 4 });

@@ -86,18 +86,19 @@ const load = async (app, look) => {
 	await look("weight");
 	await app.tap(/^1\s860/, "radio");
 	await app.takePhoto("load", () => app.tap("Save"));
-	await app.takePhoto("straps", () => app.tap("Take another"));
-	await app.sees("Save 2 photos");
+	await app.takePhoto("straps", () => app.tap("Add page"));
+	await app.sees("Keep 2 photos");
 	await look("photo");
 	await app.tap("Open photo 1");
 	await look("picture");
 	await app.back();
-	await app.tap("Save 2 photos");
+	await app.tap("Keep 2 photos");
 	await app.sees("Done, with problems");
 	await look("stop-done");
 	await app.tap("Departed");
+	await app.control("Undo Departed").waitFor();
 	await app.stopIsAtDispatch();
-	await app.tap("Next stop");
+	await look("stop-next");
 };
 
 const unload = async (app, look) => {
@@ -110,6 +111,7 @@ const unload = async (app, look) => {
 	await app.back();
 	await app.tap("Enter quantity");
 	await app.type("Quantity", "2");
+	await app.tap("Other", "radio");
 	await app.type("Why does it differ?", "One pallet stayed at the cold store");
 	await look("quantity");
 	await app.tap("Can't do this");

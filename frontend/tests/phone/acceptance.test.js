@@ -50,7 +50,6 @@ test("Acceptance 2: a transport is done after Accept, Arrived and all tasks at b
 	phone.queuePhoto({ label: "load" });
 	await driver.tap("Scan labels");
 	await driver.scan("PAL-001");
-	await driver.tap("Save 1 photo");
 	await driver.type("Weight (kg)", "1.250,5");
 	await driver.tap("Save");
 	await driver.tap("Departed");
