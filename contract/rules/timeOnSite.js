@@ -1,5 +1,6 @@
 import { max, sum } from "d3-array";
 import { attemptKeyOf } from "../apply/attempts.js";
+import { isAnothers } from "../apply/makers.js";
 import { minutesBetween } from "../clocks.js";
 import { timelineOf } from "../timeline.js";
 import { ACTIVITY } from "../vocabulary.js";
@@ -26,6 +27,15 @@ const minutesWaiting = (statuses, { at: from, driverId }, to) => {
 	);
 };
 
+/** A phone has no former driver's statuses, only what that one's outcome said. */
+const waitOfAnother = (stop, arrival, statuses) =>
+	stop &&
+	isAnothers(stop, arrival) &&
+	!statuses.some(({ driverId }) => driverId === arrival.driverId)
+		? (stop.lastOutcome?.waits?.find(wait => wait.arrivedAt === arrival.at)?.waitedMin ??
+			0)
+		: undefined;
+
 /**
  * An attempt's whole minutes on site, and those of them with the status Waiting.
  *
@@ -39,7 +49,8 @@ export const timeOnSite = (attempt, statuses, { until, stop } = {}) => {
 	const to = departure?.at ?? known ?? arrival.at;
 	return {
 		onSiteMin: Math.max(minutesBetween(arrival.at, to), 0) || 0,
-		waitedMin: minutesWaiting(statuses, arrival, to),
+		waitedMin:
+			waitOfAnother(stop, arrival, statuses) ?? minutesWaiting(statuses, arrival, to),
 		isOpenEnded: !departure,
 	};
 };

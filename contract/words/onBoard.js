@@ -1,12 +1,18 @@
+import { codesMatch } from "../codes/codesMatch.js";
 import { cargoOf } from "../rules/goods.js";
+import { visitedPlace } from "../rules/place.js";
 import { joined } from "./direction.js";
 import { formatAmount } from "./numbers.js";
+import { stopTitle } from "./results.js";
 
 const NAMED_GOODS = 6;
 
 /** One of `onBoard`. With neither a label nor an amount, it is all of the stop's goods. */
 export const describeGoods = ({ taskId, code, number, unit }, transport, stop) => {
 	if (number) return formatAmount(number, unit);
+	const { label, expectedCode } = stop.tasks.find(({ id }) => id === taskId) ?? {};
+	// A pallet that came in another's place goes by its own code.
+	if (label && (!code || !expectedCode || codesMatch(expectedCode, code))) return label;
 	return code ?? (taskId ? "A pallet" : (cargoOf(transport, stop) ?? "The goods"));
 };
 
@@ -16,4 +22,9 @@ export const listGoods = (goods, transport, stop, most = NAMED_GOODS) => {
 	);
 	const more = goods.length - most;
 	return `${joined(named, ", ")}${more > 0 ? ` and ${more} more` : ""}`;
+};
+
+export const describeWhose = stop => {
+	const place = visitedPlace(stop);
+	return `${place.kind === "load" ? "From" : "For"} ${stopTitle(place)}`;
 };

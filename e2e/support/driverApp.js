@@ -9,7 +9,6 @@ import { watchTapPause } from "./tapPause.js";
 
 const HAMBURG = { latitude: 53.5228, longitude: 10.0712 };
 const GESTURE_EVERY_MS = 500;
-const SCROLLS_WITHIN_MS = 500;
 
 // A postal code, which the scanner does not read.
 export const NO_LABEL = { text: "12345", symbology: "postnet" };
@@ -28,6 +27,14 @@ const SIGNATURE = [
 		[0.4, 0.5],
 	],
 ];
+
+// As a finger does, which is no tap.
+const turnPage = async node => {
+	let page = node;
+	while (getComputedStyle(page).overflowY !== "auto") page = page.parentElement;
+	page.scrollBy(0, page.clientHeight / 2);
+	await new Promise(resolve => setTimeout(resolve, 50));
+};
 
 export const samplePhoto = async text => ({
 	name: "photo.png",
@@ -122,13 +129,10 @@ export const openDriverApp = async ({
 		},
 
 		sign: async () => {
-			await control("Signature pad", "img").waitFor();
-			const readOn = control("Read to the end to sign");
-			while (await readOn.isVisible()) {
-				await endTapPause();
-				await readOn
-					.dispatchEvent("click", {}, { timeout: SCROLLS_WITHIN_MS })
-					.catch(() => {});
+			const isLocked = () =>
+				control("Signature pad", "img").getAttribute("aria-disabled");
+			while ((await isLocked()) === "true") {
+				await shown(page.getByText("You are signing for")).evaluate(turnPage);
 			}
 			const pad = await control("Signature pad", "img").boundingBox();
 			const moveTo = ([x, y]) =>

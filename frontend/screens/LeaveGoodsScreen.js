@@ -15,7 +15,7 @@ import { useTransport, useTransportVerbs } from "../hooks/useTransports.js";
 import { DRAFT } from "../utils/draftKeys.js";
 import { typedText } from "../utils/forms/formFields.js";
 import { leftOversByStop } from "../utils/rules/cargoRules.js";
-import { describeGoods, describeWhose } from "../utils/words/goodsWords.js";
+import { describeGoods, describeWhose } from "../../contract/words/onBoard.js";
 
 const leavingForm = choices =>
 	z.object({

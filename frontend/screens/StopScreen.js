@@ -25,6 +25,7 @@ import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useTransport, useTransportVerbs } from "../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../utils/routes.js";
+import { isNotLoaded } from "../utils/rules/scanRules.js";
 import {
 	awaitsArrival,
 	isBeingCorrected,
@@ -42,7 +43,8 @@ const rowsOf = stop => {
 	);
 };
 
-const describeProgress = ({ tasks }) => {
+const describeProgress = stop => {
+	const tasks = stop.tasks.filter(task => !isNotLoaded(task));
 	const answered = tasks.filter(task => !isOpen(task));
 	const notDone = answered.filter(task => !isDone(task)).length;
 	return dotted(

@@ -1,6 +1,6 @@
 import { useDraft } from "../../hooks/useDraft.js";
 import { identifiedGoods } from "../../utils/rules/cargoRules.js";
-import { describeGoods } from "../../utils/words/goodsWords.js";
+import { describeGoods } from "../../../contract/words/onBoard.js";
 import { GoodsPicker } from "./GoodsPicker.js";
 
 /** Of a failing attempt's draft: the goods that it says were kept, and that still can be. */
@@ -15,10 +15,14 @@ export const KeptGoods = ({ stop, draftKey, isAsked = () => true }) => {
 	if (!isAsked(draft.values.reasonCode)) return null;
 	const goods = identifiedGoods(stop).map(({ id, line }) => ({
 		id,
-		title: describeGoods({
-			...line,
-			number: line.isLabel ? undefined : line.handedOver + line.extra - line.before,
-		}),
+		title: describeGoods(
+			{
+				...line,
+				number: line.isLabel ? undefined : line.handedOver + line.extra - line.before,
+			},
+			undefined,
+			stop,
+		),
 	}));
 	return (
 		<GoodsPicker

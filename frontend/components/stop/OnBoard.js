@@ -6,7 +6,7 @@ import { usePhoneNow } from "../../hooks/useNow.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { ROUTE } from "../../utils/routes.js";
 import { leftOversByStop } from "../../utils/rules/cargoRules.js";
-import { describeWhose, listGoods } from "../../utils/words/goodsWords.js";
+import { describeWhose, listGoods } from "../../../contract/words/onBoard.js";
 import { Badges } from "../Badge.js";
 import { Banner } from "../Banner.js";
 import { Row, RowGroup } from "../Row.js";

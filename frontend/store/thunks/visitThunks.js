@@ -1,6 +1,6 @@
 import { group } from "d3-array";
 import { pick } from "es-toolkit";
-import { attemptsAt, madeAt } from "../../../contract/apply/attempts.js";
+import { attemptsAt, currentAttempt, madeAt } from "../../../contract/apply/attempts.js";
 import { isAnothers } from "../../../contract/apply/makers.js";
 import { applyRecords } from "../../../contract/applyRecords.js";
 import { goodsOf } from "../../../contract/rules/goods.js";
@@ -212,13 +212,13 @@ export const departFromStop = (place, how = {}) =>
 			: records;
 	});
 
-/** Puts a stop that was given up back among those to do. */
+/** Puts a stop that this driver or a former one gave up back among those to do. */
 export const tryAgain = place =>
-	onTap(place, ({ ids, attempt }) =>
-		attempt?.lastWord && !attempt.comeBack
-			? [{ kind: KIND.reopened, payload: { ...ids, departureId: attempt.lastWord.id } }]
-			: [],
-	);
+	onTap(place, ({ ids, stop }) => {
+		const { lastWord, comeBack } = (stop && currentAttempt(stop)) ?? {};
+		const payload = { ...ids, departureId: lastWord?.id };
+		return lastWord && !comeBack ? [{ kind: KIND.reopened, payload }] : [];
+	});
 
 /** An undone departure's blocks end with it, so the one that takes its place makes them again. */
 const blocksMoved = ({ stop, ids }, visits, departureId) =>

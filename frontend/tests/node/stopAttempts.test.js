@@ -11,6 +11,7 @@ import {
 	saveResult,
 	takeBack,
 } from "../../store/thunks/resultThunks.js";
+import { acceptTransport } from "../../store/thunks/transportThunks.js";
 import {
 	arriveAtStop,
 	backdateStep,
@@ -327,4 +328,41 @@ test("a refused stop that dispatch moves is to do at its new place, and the refu
 		[problems, ...attempts.map(({ place, closedReason }) => [place.name, closedReason])],
 		[[], ["Shop A", "Refused"], ["Warehouse", undefined]],
 	);
+});
+
+test("a driver who takes over a truck with refused goods can try that stop again", async () => {
+	const stops = [
+		{ kind: "unload", tasks: [{ id: "count", kind: "quantity", expectedNumber: 3 }] },
+		{},
+	];
+	const { tap, shown, dispatcher, api, goOnline, pass } = await startRound(...stops);
+	goOnline();
+	await pass();
+	dispatcher.putTransport(roundOf(stops, { driverId: "noreject" }));
+	const { token } = await api.login(api.credentialsFor("noreject"));
+	const made = (kind, time, fields) => ({
+		id: crypto.randomUUID(),
+		kind,
+		at: at(time),
+		payload: { ...S1, ...fields },
+	});
+	await api.sendRecords(token, [
+		made(KIND.arrived, "06:05"),
+		made(KIND.result, "06:06", { taskId: "count", number: 2, reasonCode: "refused" }),
+		made(KIND.departed, "06:08"),
+	]);
+	dispatcher.putTransport(roundOf(stops));
+	await pass(HOUR);
+	await tap(acceptTransport("T1"));
+	assert.deepEqual(
+		[shown().stops[0].status, canTryAgain(shown().stops[0])],
+		["done", true],
+	);
+	await tap(tryAgain(S1), arriveAtStop(S1));
+	assert.equal(nextTask(shown().stops[0]).id, "count");
+	await tap(
+		saveResult(S1, { taskId: "count", fields: { number: 3 } }),
+		departFromStop(S1),
+	);
+	assert.deepEqual(leftOvers(dispatcher.getTransport("T1")), []);
 });

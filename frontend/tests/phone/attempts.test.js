@@ -1,5 +1,6 @@
 import { formatTime } from "../../../contract/words/times.js";
 import { phone } from "../doubles/phone.js";
+import { settle } from "../doubles/timers.js";
 import { driverWithPhone, pause } from "./support/driver.js";
 import { label, resultsOf, task, transportWith } from "./support/transports.js";
 
@@ -260,9 +261,10 @@ test("a refusal asks what was kept, and the rest is left somewhere after the tra
 	await taps("Left it somewhere", "Save");
 	await driver.sees(/Say where the goods are/);
 	await driver.type("Where, or with whom?", "Depot");
+	await settle();
 	await driver.relaunch();
 	await driver.tap("Save");
-	await driver.sees("No transport assigned.");
+	await driver.sees("Left somewhere", "Depot");
 	expect(driver.shows("Still on board")).toBe(false);
 	phone.setAirplaneMode(false);
 	await driver.dispatchShows({

@@ -73,7 +73,6 @@ const WORTH_ANOTHER_TRY = new Set(["closed", "blocked", "refused", "missing", "c
 export const canTryAgain = stop =>
 	stop.status === "done" &&
 	Boolean(stop.departedAt) &&
-	!stop.inherited &&
 	!stop.closedByDispatch &&
 	(stop.problems.some(({ kind }) => WORTH_ANOTHER_TRY.has(kind)) ||
 		linesAt(stop).some(({ isShort, stays }) => isShort && stays > 0));
