@@ -1,7 +1,13 @@
 const MARKUP = Symbol("markup");
 
+const SPECIAL = [..."&<>\"'"];
+
+// With no JIT, this gets through a photo's megabytes many times faster than a pattern does.
 const escape = value =>
-	String(value).replace(/[&<>"']/g, char => `&#${char.charCodeAt(0)};`);
+	SPECIAL.reduce(
+		(text, char) => text.replaceAll(char, `&#${char.charCodeAt(0)};`),
+		String(value),
+	);
 
 const render = value => {
 	if (Array.isArray(value)) return value.map(render).join("");

@@ -89,7 +89,7 @@ const signedSection = (view, { task, result, first }) => {
 				${picture(view, result.mediaIds[0], tell("kind.signature"))}
 				<div>
 					<h2>${findingTitle({ task, result }, language)}</h2>
-					<b>${isolated(result.signerName) ?? tell("receipt.noName")}</b>
+					<strong>${isolated(result.signerName) ?? tell("receipt.noName")}</strong>
 					<p>${when({ ...first, doneAt: result.signedAt ?? result.doneAt })}</p>
 					${details(view, { signedAt: whereSigned(view, first) })}
 				</div>
@@ -125,7 +125,7 @@ const unsignedSection = ({
 
 const figure = (view, { id, title, made, mayBePaper }) =>
 	html`<figure class="${mayBePaper && "paper"}">
-		<figcaption><b>${title}</b> <small>${view.when(made)}</small></figcaption>
+		<figcaption><strong>${title}</strong> <small>${view.when(made)}</small></figcaption>
 		<div>${picture(view, id, title)}</div>
 	</figure>`;
 

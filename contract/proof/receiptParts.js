@@ -42,7 +42,8 @@ export const datedList = (heading, rows, style) =>
 	section(
 		heading,
 		rows.map(
-			([what, when]) => html`<p class="dated"><b>${what}</b> <small>${when}</small></p>`,
+			([what, when]) =>
+				html`<p class="dated"><strong>${what}</strong> <small>${when}</small></p>`,
 		),
 		style,
 	);

@@ -18,8 +18,10 @@ export const transportState = ({ status, withdrawnAt, hasProblems }) => {
 	return status === "done" && hasProblems ? WITH_PROBLEMS : TRANSPORTS[status];
 };
 
-export const stopState = ({ status, problems, departedAt, comeBack, inherited }) => {
+export const stopState = stop => {
+	const { status, problems, departedAt, comeBack, inherited, redirected } = stop;
 	if (status === "done") return problems.length > 0 ? WITH_PROBLEMS : DONE;
+	if (redirected) return { label: "To do at a new place", tone: "amber" };
 	if (inherited || (status === "pending" && !departedAt))
 		return { label: "To do", tone: "grey" };
 	if (status === "arrived") return { label: "At the stop", tone: "blue" };

@@ -3,8 +3,6 @@ import { catalogueOf, say } from "./catalogue.js";
 import { formatMinutes } from "./numbers.js";
 import { isSameDay, offsetAt, onTheWall, timesShowing } from "./zones.js";
 
-export { isKnownZone } from "./zones.js";
-
 /* Times in words. With a `zone`, an IANA name, they are that place's; else this device's. */
 
 const MINUTE_MS = 60_000;

@@ -1,4 +1,5 @@
 import { group } from "d3-array";
+import { partition } from "es-toolkit";
 import { askedIn, everyFinding, standInOf } from "../rules/results.js";
 import { isLabel } from "../taskKinds/barcode.js";
 import { askedOf } from "../taskKinds/kinds.js";
@@ -24,6 +25,7 @@ export const NOT_SIGNED_FOR = "Not signed for";
 export const BY_HAND = "Entered by hand";
 
 const NAMED_SINGLY = 3;
+const OF_WHOLE_STOP = new Set(["conflict", "misplaced"]);
 const TOLD_BY_VALUE = new Set(["amount", "changed", "extra"]);
 
 /** A finding, with the name of its problem where its title and own words leave that out. */
@@ -91,7 +93,7 @@ const inBrief = (findings, note) =>
 const troubleAt = (stop, { isOwn, isLast }, note) => {
 	if (stop.problems.length === 0) return [];
 	const resultIds = new Set(stop.problems.map(({ resultId }) => resultId));
-	const conflicts = stop.problems.filter(({ kind }) => isLast && kind === "conflict");
+	const ofStop = stop.problems.filter(({ kind }) => isLast && OF_WHOLE_STOP.has(kind));
 	return [
 		...inBrief(
 			everyFinding(stop).filter(
@@ -99,7 +101,7 @@ const troubleAt = (stop, { isOwn, isLast }, note) => {
 			),
 			note,
 		),
-		...conflicts.map(conflict => dotted(describeProblem(stop, conflict), note)),
+		...ofStop.map(problem => dotted(describeProblem(stop, problem), note)),
 	];
 };
 
@@ -110,20 +112,25 @@ const troubleAt = (stop, { isOwn, isLast }, note) => {
 export const troubleIn = ({ stop, offPlan }, attempt) => {
 	const own = everyFinding(stop).filter(({ result }) => attempt.isOwn(result));
 	const changed = new Set(stop.changedAfterSigning);
-	const unsigned = own.filter(({ result }) => changed.has(result.id));
+	const [renamed, unsigned] = partition(
+		own.filter(({ result }) => changed.has(result.id)),
+		({ result }) => result.signedAt,
+	);
 	const titles =
 		unsigned.length > NAMED_SINGLY
 			? countOfTasks(unsigned)
 			: joined(unsigned.map(findingTitle), ", ");
+	const isRetimed = stop.visits.some(one => changed.has(one.id) && attempt.isOwn(one));
+	const isSettled = ({ result, problem }) =>
+		problem && result.voided === "reopened" && !result.departureId;
 	return {
 		trouble: [
 			...troubleAt(stop, attempt),
 			...(offPlan ? troubleAt(offPlan, attempt, OFF_PLAN) : []),
-			...(titles ? [say("crew.notSignedFor", { titles })] : []),
-		],
-		settled: inBrief(
-			own.filter(({ result }) => result.voided === "reopened" && !result.departureId),
-			voidedName({ voided: "reopened" }),
-		),
+			titles && say("crew.notSignedFor", { titles }),
+			renamed.length > 0 && say("crew.renamed"),
+			isRetimed && say("crew.retimed"),
+		].filter(Boolean),
+		settled: inBrief(own.filter(isSettled), voidedName({ voided: "reopened" })),
 	};
 };

@@ -267,6 +267,8 @@ export const en = {
 		withReservation: "{{signed}}, with a reservation: {{note}}",
 		askedThen: "Asked at the time: {{asked}}",
 		notSignedFor: "Not signed for: {{titles}}",
+		renamed: "Changed after signing: the signer's name",
+		retimed: "Changed after signing: a time, by hand",
 		count: {
 			label_one: "{{count}} label",
 			label_other: "{{count}} labels",
