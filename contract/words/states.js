@@ -21,8 +21,7 @@ export const transportState = ({ status, withdrawnAt, hasProblems }) => {
 export const stopState = stop => {
 	const { status, problems, departedAt, comeBack, inherited, redirected } = stop;
 	if (status === "done") return problems.length > 0 ? WITH_PROBLEMS : DONE;
-	if (redirected) return { label: "To do at a new place", tone: "amber" };
-	if (inherited || (status === "pending" && !departedAt))
+	if (inherited || redirected || (status === "pending" && !departedAt))
 		return { label: "To do", tone: "grey" };
 	if (status === "arrived") return { label: "At the stop", tone: "blue" };
 	return { label: comeBack ? "Come back later" : "Needs another attempt", tone: "amber" };

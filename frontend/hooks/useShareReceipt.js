@@ -6,6 +6,7 @@ import {
 	receiptPictureIds,
 } from "../../contract/proof/receipt.js";
 import { pictureSource, shareAsPdf } from "../device/pdf.js";
+import { selectOwnFile } from "../store/selectors/outboxSelectors.js";
 import { selectStatuses, selectTransport } from "../store/selectors/viewSelectors.js";
 import { selectAccount } from "../store/slices/sessionSlice.js";
 import { obtainFile } from "../store/thunks/fileThunks.js";
@@ -17,20 +18,26 @@ const PICTURE_MS = 4000;
 // Mail adds a third, and many servers take no more than 10 MB.
 const PICTURES_BYTES = 7_000_000;
 
-const picturesFor = async (ids, dispatch) => {
-	const obtained = await Promise.allSettled(
-		ids.map(id => withTimeout(() => dispatch(obtainFile({ id })), PICTURE_MS)),
-	);
-	const pictures = new Map();
-	// One at a time, since one that must shrink is unpacked in memory.
-	for (const [index, { value: name }] of obtained.entries())
-		if (name)
-			pictures.set(
-				ids[index],
-				await pictureSource(name, PICTURES_BYTES / ids.length).catch(() => undefined),
-			);
-	return pictures;
-};
+const picturesFor =
+	ids =>
+	async (dispatch, getState, { files }) => {
+		const obtained = await Promise.allSettled(
+			ids.map(async id => {
+				const own = selectOwnFile(getState(), id);
+				if (own && (await files.exists(own.name))) return own.name;
+				return withTimeout(() => dispatch(obtainFile({ id })), PICTURE_MS);
+			}),
+		);
+		const pictures = new Map();
+		// One at a time, since one that must shrink is unpacked in memory.
+		for (const [index, { value: name }] of obtained.entries())
+			if (name)
+				pictures.set(
+					ids[index],
+					await pictureSource(name, PICTURES_BYTES / ids.length).catch(() => undefined),
+				);
+		return pictures;
+	};
 
 const shareReceipt = place => async (dispatch, getState) => {
 	const state = getState();
@@ -41,7 +48,7 @@ const shareReceipt = place => async (dispatch, getState) => {
 		transport,
 		stop,
 		statuses: selectStatuses(state),
-		pictures: await picturesFor(receiptPictureIds(transport, stop), dispatch),
+		pictures: await dispatch(picturesFor(receiptPictureIds(transport, stop))),
 		names: {
 			driver: id => (id === driver.id ? driver.name : undefined),
 			vehicle: id => vehicles.find(vehicle => vehicle.id === id)?.plate,

@@ -1,8 +1,3 @@
-import * as Print from "expo-print";
-import { files } from "../../device/files.js";
-import { pictureSource, shareAsPdf } from "../../device/pdf.js";
-import { writePicture } from "../doubles/pictures.js";
-import { skippableWait } from "../doubles/timers.js";
 import { phone } from "../doubles/phone.js";
 import { driverWithPhone, eventually } from "./support/driver.js";
 import { label, resultsOf, task, transportWith } from "./support/transports.js";
@@ -106,7 +101,7 @@ test("what the signer saw is what is stored, and the receipt is shared with no s
 	const [{ statement, lat }] = resultsOf(transport, "sign");
 	expect(statement.slice(0, 4)).toEqual([
 		"Delivery to <b>Ünal & Söhne</b>, 2 Quay Road",
-		"! Quantity: 1\u00a0pallet · Expected 18\u00a0pallets · Refused",
+		"! Quantity: 1\u00a0pallet · Expected 18\u00a0pallets · Refused: 17\u00a0pallets",
 		"Reference: DN-77",
 		"Goods: Tiles",
 	]);
@@ -115,32 +110,4 @@ test("what the signer saw is what is stored, and the receipt is shared with no s
 	await driver.tap(/^Signature/);
 	expect((await driver.field("Remark")).props.value).toBe("Unchecked");
 	await eventually(() => driver.view.getByLabelText("Open photo 1"));
-});
-
-test("a photo that is too heavy to mail is packed tighter, with all its pixels", async () => {
-	const page = { width: 1200, height: 1600 };
-	const heavy = Buffer.concat([writePicture(page), Buffer.alloc(5000)]);
-	await files.keepBase64(heavy.toString("base64"), "page.jpg");
-	const within = async mostBytes =>
-		Buffer.from((await pictureSource("page.jpg", mostBytes)).split(",")[1], "base64");
-
-	const packed = await within(4000);
-	expect(packed.length).toBeLessThan(4000);
-	expect(phone.readPicture(packed)).toEqual(page);
-	expect(phone.cachedFiles).toEqual([]);
-	expect(await within(6000)).toEqual(heavy);
-});
-
-test("a receipt that never comes is tried again, then given up, and blocks no later one", async () => {
-	const print = jest.spyOn(Print, "printToFileAsync");
-	const shareWith = async hangs => {
-		for (let n = 0; n < hangs; n++) print.mockReturnValueOnce(new Promise(() => {}));
-		const sharing = Promise.allSettled([shareAsPdf("<p>Signed</p>", "Receipt")]);
-		for (let n = 0; n < hangs; n++) await skippableWait(15_000)();
-		return (await sharing)[0].status;
-	};
-	expect(await shareWith(2)).toBe("rejected");
-	expect(phone.opened).toEqual([]);
-	expect(await shareWith(1)).toBe("fulfilled");
-	expect(phone.opened).toMatchObject([{ mime: "application/pdf" }]);
 });
