@@ -49,8 +49,8 @@ export const SignerFields = ({ form, words, lastSigner, isTight, hideLabel }) =>
 
 const styles = StyleSheet.create({
 	line: { flexDirection: "row", alignItems: "flex-end" },
-	name: { flex: 3 },
-	emptyRemark: { flex: 2 },
+	name: { flex: 5 },
+	emptyRemark: { flex: 4 },
 	oneLine: { height: TARGET.least, paddingTop: SPACE.lg, paddingBottom: 0 },
 	remark: { maxHeight: 104 },
 });

@@ -159,7 +159,7 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 					{below}
 				</Scroll>
 				<View style={styles.desk}>
-					<Column gap="sm" style={styles.fields}>
+					<Column gap="sm" style={[styles.fields, !fieldsScroll && styles.spaced]}>
 						{!fieldsScroll && fields}
 						<FieldError error={form.errors.strokes} />
 					</Column>
@@ -203,7 +203,8 @@ const useStyles = themedStyles(({ card, line, scrim }) => ({
 		backgroundColor: card,
 		borderColor: line,
 	},
-	fields: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+	fields: { paddingHorizontal: SPACE.lg },
+	spaced: { paddingVertical: SPACE.sm },
 	pad: { alignSelf: "center" },
 	cover: {
 		position: "absolute",

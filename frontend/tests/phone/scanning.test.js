@@ -232,3 +232,22 @@ test("a swapped pallet that is then refused keeps its own code, and its unsaved 
 	await driver.back();
 	await driver.sees("For 1 Quay Road: PAL-999");
 });
+
+test("a label that was not loaded is not asked for at its drop, and can still be scanned", async () => {
+	const atDrop = code => task(`${code} out`, "barcode", { expectedCode: code });
+	const plan = transportWith([label("A"), label("B")], [atDrop("A"), atDrop("B")]);
+	plan.stops[0].kind = "load";
+	plan.stops[1].kind = "unload";
+	await driver.arriveWith(plan);
+	await driver.tap("Scan labels");
+	await driver.scan("A");
+	await driver.sees("1 of 2");
+	await driver.tap("Can't do this");
+	await driver.tap(/Goods missing/, "radio");
+	for (const name of ["Mark as blocked", "Departed", "Arrived"]) await driver.tap(name);
+	await driver.sees("0 of 1 label", "Not loaded: 1");
+	await driver.tap("Scan labels");
+	await driver.sees(/^Not loaded\. Scan it/);
+	await driver.scan("B");
+	await driver.sees("Scanned B", "1 of 2");
+});
