@@ -123,12 +123,12 @@ export const settleDrafts =
 		const { outbox, drafts, phone } = getState();
 		if (drafts.drafts.length === 0) return;
 		for (const draft of drafts.drafts) {
-			const item = outbox.items.find(({ id }) => id === draft.recordId);
-			if (!item && phone.unreadableRows.outbox) continue;
+			const record = outbox.items.find(({ id }) => id === draft.recordId);
+			if (!record && phone.unreadableRows.outbox) continue;
 			const isWhollySaved =
-				item && (draft.failedVersion ?? draft.changedAt) === draft.changedAt;
+				record && (draft.failedVersion ?? draft.changedAt) === draft.changedAt;
 			const values = isWhollySaved ? draft.values : {};
-			dispatch(spend(draft.id, { files: item?.files ?? [], values }));
+			dispatch(spend(draft.id, { files: record?.files ?? [], values }));
 			if (isWhollySaved) dispatch(openFormSaved());
 		}
 		await commit("drafts");

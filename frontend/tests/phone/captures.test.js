@@ -320,3 +320,17 @@ test("a missing signature has its own reasons, with a photo or a name", async ()
 	const transport = await driver.dispatchShows({ stops: [{ tasks: [{ results }] }] });
 	expect(await labelsOf(resultsOf(transport, "sign")[0])).toEqual(["porch"]);
 });
+
+test("a result that did not reach dispatch says so on its own screen, and why", async () => {
+	await driver.arriveWith(transportWith([task("photo", "photo")]));
+	phone.setAirplaneMode(true);
+	phone.queuePhoto({ label: "gone" });
+	await driver.tap("Take photo");
+	await driver.tap(/^Photo/);
+	await driver.sees(/^Saved .* · On the phone$/);
+	phone.deleteFile(phone.keptFiles[0]);
+	phone.setAirplaneMode(false);
+	await driver.sees(/^Saved .* · Failed to send$/, /no longer on this phone/);
+	await driver.tap("Open Outbox");
+	await driver.sees("Set aside");
+});

@@ -35,7 +35,7 @@ test("a scan that the plan no longer asks for is open again, or a problem to go 
 	await driver.sees("1 Quay Road: PAL-001 is now PAL-009", "0 of 1 label");
 	await taps("Got it", "Scan labels");
 	await driver.scan("PAL-009");
-	await driver.tap("Departed");
+	await taps("Departed", /^Left 1 Quay Road/);
 
 	await replan([task("first", "signature")], [label("PAL-2")]);
 	await driver.sees(

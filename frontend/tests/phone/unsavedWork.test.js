@@ -52,7 +52,9 @@ test("leaving a stop asks about what was started, and a restart after Save bring
 test("a photo for a stop that dispatch removes can still be sent, also after a restart", async () => {
 	const plan = transportWith([task("photo", "photo")], []);
 	await driver.arriveWith(plan);
+	phone.setPermission("camera", "denied");
 	await driver.tap("Take photo");
+	await driver.sees("The app can't use the camera");
 	await addPhoto("Choose from gallery");
 	await driver.back();
 	await driver.dispatcher.putTransport({ ...plan, stops: plan.stops.slice(1) });
