@@ -41,7 +41,7 @@ export const LIST_OF_KIND = {
 
 /**
  * Applies records to whichever of the lists above `data` holds, and answers new lists.
- * The outcome depends on which records exist, never on their order or on repeats.
+ * The answer depends on which records exist, never on their order or on repeats.
  *
  * Transports come from `transportSchema` or `adoptTransport`. Records come from
  * `readRecord`, with `driverId` added, and `late` if the transport had already been

@@ -63,7 +63,20 @@ export const receiveChanges = (page, vehicleId) => (dispatch, getState) => {
 	const now = page.serviceTime;
 	const directives = page.directives.filter(directive => !isExpired(directive, now));
 	const isOwn = ({ driverId = account.driver.id }) => driverId === account.driver.id;
-	const unread = page.messages.filter(isUnread);
+	const onVehicle = entry => ({ vehicleId, ...entry });
+	const sent = { ...page, couplings: page.couplings.map(onVehicle) };
+	const worked = mapValues(IS_SHARED, (isShared, list) =>
+		changedIn(
+			state.copy,
+			list,
+			sent[list],
+			page.records.filter(
+				record => LIST_OF_KIND[record.kind] === list && (isShared || isOwn(record)),
+			),
+		),
+	);
+	const couplings = worked.couplings.filter(one => one.vehicleId === vehicleId);
+	const unread = worked.messages.filter(isUnread);
 	const told = page.transports.map(one =>
 		readTransportNews(one, known.get(one.id), state.copy.notices),
 	);
@@ -78,19 +91,6 @@ export const receiveChanges = (page, vehicleId) => (dispatch, getState) => {
 			directive,
 		})),
 	];
-	const onVehicle = entry => ({ vehicleId, ...entry });
-	const sent = { ...page, couplings: page.couplings.map(onVehicle) };
-	const worked = mapValues(IS_SHARED, (isShared, list) =>
-		changedIn(
-			state.copy,
-			list,
-			sent[list],
-			page.records.filter(
-				record => LIST_OF_KIND[record.kind] === list && (isShared || isOwn(record)),
-			),
-		),
-	);
-	const couplings = worked.couplings.filter(one => one.vehicleId === vehicleId);
 
 	dispatch(updateAccount(account, page));
 	dispatch(

@@ -14,6 +14,7 @@ import {
 	selectTransport,
 } from "../../store/selectors/viewSelectors.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
+import { saveRecord } from "../../store/thunks/recordThunks.js";
 import { saveResult, takeBack } from "../../store/thunks/resultThunks.js";
 import { endSession, pickVehicle } from "../../store/thunks/sessionThunks.js";
 import { openStatus } from "../../store/thunks/statusThunks.js";
@@ -274,4 +275,26 @@ test("a service that drops fields it does not know thins nothing, also after ano
 	}
 	assert.deepEqual([kept(), timesSent(phone)], [["Dock Road 1", "Wet", [photo.id]], 1]);
 	assert.equal(dispatcher.records().filter(({ kind }) => kind === KIND.result).length, 1);
+});
+
+test("a message that only a record calls read raises no alert on a new phone", async () => {
+	const { api, tap, newPhone, clock } = await startDay({ createApi: createRuleFreeApi });
+	await tap(saveRecord({ kind: KIND.messagesRead, payload: { messageIds: ["old"] } }));
+	const { fetchChanges } = api;
+	const sentAt = new Date(clock.now).toISOString();
+	const messages = ["old", "new"].map(id => ({
+		id,
+		from: "dispatcher",
+		text: id,
+		sentAt,
+	}));
+	api.fetchChanges = async (...query) => ({
+		...(await fetchChanges(...query)),
+		transports: [],
+		messages: readChanges({ cursor: 1, messages }).value.messages,
+	});
+	assert.deepEqual(
+		(await newPhone()).alerts.shown.map(({ body }) => body),
+		["new"],
+	);
 });
