@@ -4,6 +4,7 @@ import { definedFields } from "../contract/definedFields.js";
 import { routeOf } from "../contract/geo/route.js";
 import { thinned, trailOf } from "../contract/geo/trail.js";
 import { indexById } from "../contract/indexById.js";
+import { goodsOf } from "../contract/rules/goods.js";
 import { unitKey } from "../contract/vocabulary.js";
 import { ofVehicle } from "./audiences.js";
 import { entriesDuring } from "./periods.js";
@@ -39,6 +40,7 @@ export const getRouteRecord = (desk, id) => {
 	const { transport, periods } = readTransport(desk, id);
 	return {
 		transport: omit(transport, ["routePolyline", "speedCameras"]),
+		moves: goodsOf(transport).moves,
 		periods: periods.map(({ driverId, from, to, isRunning, statuses }) =>
 			definedFields({ driverId, from, to: isRunning ? undefined : to, statuses }),
 		),

@@ -1,5 +1,4 @@
 import { rollup } from "d3-array";
-import { definedFields } from "../contract/definedFields.js";
 import { onBoardOf } from "../contract/rules/goods.js";
 import { outcomeOf } from "../contract/rules/outcome.js";
 import { describeFiles } from "./files.js";
@@ -19,29 +18,25 @@ const versionsByStop = ({ stops }, records) => {
 	);
 };
 
-/** The dispatcher's whole record of a transport, and the periods in which it was worked on. */
+/** The dispatcher's record of a transport, its `records`, and the `periods` in which it was worked on. */
 export const readTransport = (desk, id) => {
 	const order = requireOrder(desk, id);
 	const { transport: worked, pastDecisions, records } = viewOfOrder(desk, order);
-	const transport = { ...worked, removed: order.removed };
-	const periods = periodsOf(desk, transport);
+	const files = describeFiles(desk, records);
+	const transport = { ...worked, pastDecisions, removed: order.removed, files };
+	transport.onBoard = onBoardOf(transport, desk.now());
+	return { transport, records, periods: periodsOf(desk, transport) };
+};
+
+export const getTransport = (desk, id) => {
+	const { transport, records, periods } = readTransport(desk, id);
 	const statuses = periods.flatMap(period => period.statuses);
 	const versions = versionsByStop(transport, records);
 	const withOutcome = stop => {
 		const outcome = outcomeOf(transport, stop, statuses);
-		const version = versions.get(stop.id);
-		return definedFields({ ...stop, outcome: outcome && { ...outcome, version } });
+		return outcome
+			? { ...stop, outcome: { ...outcome, version: versions.get(stop.id) } }
+			: stop;
 	};
-	return {
-		periods,
-		transport: {
-			...transport,
-			stops: transport.stops.map(withOutcome),
-			onBoard: onBoardOf(transport, desk.now()),
-			pastDecisions,
-			files: describeFiles(desk, records),
-		},
-	};
+	return { ...transport, stops: transport.stops.map(withOutcome) };
 };
-
-export const getTransport = (desk, id) => readTransport(desk, id).transport;

@@ -1,6 +1,5 @@
 import { group } from "d3-array";
 import { attemptKeyOf, attemptsAt } from "../../contract/apply/attempts.js";
-import { goodsOf } from "../../contract/rules/goods.js";
 import { attemptPlace, placeChange, visitedPlace } from "../../contract/rules/place.js";
 import { punctualityOf, windowAt } from "../../contract/rules/punctuality.js";
 import { recordedStops } from "../../contract/rules/recordedStops.js";
@@ -71,10 +70,10 @@ const planChanges = ({ stop, attempt }, isOwn, isLast, window) => {
 };
 
 /** Where goods went that this stop did not take, and where those came from that it did. */
-const goodsMoved = (transport, stop) => {
+const goodsMoved = ({ transport, moves: all }, stop) => {
 	const placeWith = id =>
 		stopTitle(visitedPlace(transport.stops.find(one => one.id === id) ?? stop));
-	const moves = goodsOf(transport).moves.filter(({ fromStopId, toStopId }) =>
+	const moves = all.filter(({ fromStopId, toStopId }) =>
 		[fromStopId, toStopId].includes(stop.id),
 	);
 	const wayOf = move =>
@@ -89,8 +88,8 @@ const goodsMoved = (transport, stop) => {
 	];
 };
 
-/** A line's figures and words. `statuses` are those of all the transport's drivers. */
-export const readLine = (line, { transport, statuses }) => {
+/** A line's figures and words. The `view` has the `transport`, its `moves`, and all its drivers' `statuses`. */
+export const readLine = (line, view) => {
 	const { stop, number, offPlan, attempts, attempt } = line;
 	const isLast = attempt === attempts.at(-1);
 	// What was recorded with no arrival that stands goes with the last attempt.
@@ -117,7 +116,7 @@ export const readLine = (line, { transport, statuses }) => {
 	return {
 		isLast,
 		place: attemptPlace(stop, attempt),
-		...(attempt && timeOnSite(attempt, statuses, { stop })),
+		...(attempt && timeOnSite(attempt, view.statuses, { stop })),
 		window,
 		punctuality: attempt && punctualityOf(stop, attempt.arrival),
 		trouble: [
@@ -129,7 +128,7 @@ export const readLine = (line, { transport, statuses }) => {
 		].filter(Boolean),
 		notes: [
 			...settled,
-			...(isLast ? goodsMoved(transport, stop) : []),
+			...(isLast ? goodsMoved(view, stop) : []),
 			...(number ? planChanges(line, isOwn, isLast, window) : [OFF_PLAN]),
 		].filter(Boolean),
 		signers: [...stop.tasks, ...(offPlan?.tasks ?? [])]

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { goodsOf } from "../../contract/rules/goods.js";
 import { windowToKeep } from "../../contract/rules/punctuality.js";
 import { askedOf, TASK } from "../../contract/taskKinds/kinds.js";
 import * as goods from "../../contract/tests/goodsDay.js";
@@ -26,7 +27,7 @@ const answer = (number, task, payload, stamps) =>
 const rowsIn = (transport, statuses = []) =>
 	attemptLines(transport).map(line => ({
 		stopId: line.stop.id,
-		...readLine(line, { transport, statuses }),
+		...readLine(line, { transport, statuses, moves: goodsOf(transport).moves }),
 	}));
 const rowsOf = (plan, records, statuses) => rowsIn(worked(plan, records), statuses);
 const toldOf = day =>
