@@ -7,7 +7,7 @@ import { recordedStops, withOffPlanWork } from "../rules/recordedStops.js";
 import { askedIn, findingsAt, signaturesOf } from "../rules/results.js";
 import { isSignature } from "../taskKinds/signature.js";
 import { languageOf, say } from "../words/catalogue.js";
-import { isolated, withoutMarks } from "../words/direction.js";
+import { isolated, joined, withoutMarks } from "../words/direction.js";
 import { formatDistance } from "../words/numbers.js";
 import { dotted, findingTitle, stopTitle } from "../words/results.js";
 import { formatRecorded } from "../words/times.js";
@@ -20,6 +20,8 @@ import { photosAt } from "./receiptPictures.js";
 import { RECEIPT_STYLE } from "./receiptStyle.js";
 import { forSigner, unfailedFindingsAt } from "./signersView.js";
 import { factsAt, readStatement } from "./statement.js";
+
+const EXACT_METRES = 50;
 
 /** With the tasks that dispatch has removed since. `first` is a signature before its name was corrected. */
 const workAt = (transport, stop) => {
@@ -65,7 +67,9 @@ export const receiptName = (
 
 const whereSigned = ({ stop, language, tell }, signature) => {
 	if (!hasPosition(signature)) return undefined;
-	const position = `${signature.lat.toFixed(5)}, ${signature.lon.toFixed(5)}`;
+	const { lat, lon, accuracyM } = signature;
+	const doubt = accuracyM > EXACT_METRES && formatDistance(accuracyM, language);
+	const position = joined([`${lat.toFixed(5)}, ${lon.toFixed(5)}`, doubt], " ± ");
 	const key = attemptKeyOf(stop, signature);
 	const place = attemptPlace(
 		stop,

@@ -203,14 +203,14 @@ test("a clean receipt says who, for whom, when and where, and nothing twice", ()
 	day.arrive("shop");
 	day.scan("P-1");
 	day.answer("cmr", { mediaIds: ["page1", "page2"] });
-	day.signAt("shop", { lat: 53.501, lon: 9.9 });
+	day.signAt("shop", { lat: 53.501, lon: 9.9, accuracyM: 800 });
 	day.depart();
 	const statuses = [{ id: "w", activity: "waiting", start: minute(1), end: minute(3) }];
 	const html = day.receipt("shop", { statuses });
 	readsInOrder(
 		html,
 		"Proof of delivery Carrier Roth Haulage Quay 12 Customer Dairy AG",
-		"Signed at 53.50100, 9.90000, 110 m from the address",
+		"Signed at 53.50100, 9.90000 ± 800 m, 110 m from the address",
 		"Booked window Fri 17 May 2030, 08:00 – 10:00 (UTC+2)",
 		"On site 4 min Waiting 2 min",
 	);
