@@ -270,6 +270,10 @@ export const en = {
 		renamed: "Changed after signing: the signer's name",
 		retimed: "Changed after signing: a time, by hand",
 		count: {
+			attempt_one: "{{count}} attempt",
+			attempt_other: "{{count}} attempts",
+			change_one: "{{count}} change",
+			change_other: "{{count}} changes",
 			label_one: "{{count}} label",
 			label_other: "{{count}} labels",
 			result_one: "{{count}} result",
