@@ -15,7 +15,6 @@ import {
 	describeWindow,
 	dotted,
 	expectedAmount,
-	problemName,
 	stopTitle,
 	taskTitle,
 } from "../../contract/words/results.js";
@@ -107,12 +106,6 @@ export const readLine = (line, view) => {
 		state.tone === "amber" &&
 		!stop.comeBack &&
 		!stop.redirected;
-	const isMisplaced =
-		placeChange(stop, attempt)?.isMoved &&
-		stop.problems.some(({ kind }) => kind === "misplaced");
-	const isRetimed = [...(attempt?.arrivals ?? []), ...(attempt?.departures ?? [])].some(
-		({ id }) => stop.changedAfterSigning.includes(id),
-	);
 	return {
 		isLast,
 		place: attemptPlace(stop, attempt),
@@ -121,9 +114,7 @@ export const readLine = (line, view) => {
 		punctuality: attempt && punctualityOf(stop, attempt.arrival),
 		trouble: [
 			attempt && describeLeaving(attempt, isLast),
-			isMisplaced && problemName("misplaced"),
 			...trouble,
-			isRetimed && "A time was changed after signing",
 			isUnfinished && state.label,
 		].filter(Boolean),
 		notes: [
