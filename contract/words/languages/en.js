@@ -269,11 +269,11 @@ export const en = {
 		notSignedFor: "Not signed for: {{titles}}",
 		renamed: "Changed after signing: the signer's name",
 		retimed: "Changed after signing: a time, by hand",
+		moreGoods_one: "goods of {{count}} more stop",
+		moreGoods_other: "goods of {{count}} more stops",
 		count: {
 			attempt_one: "{{count}} attempt",
 			attempt_other: "{{count}} attempts",
-			change_one: "{{count}} change",
-			change_other: "{{count}} changes",
 			label_one: "{{count}} label",
 			label_other: "{{count}} labels",
 			result_one: "{{count}} result",
