@@ -174,12 +174,12 @@ const driveTheRound = async t => {
 		"1 Shop 1 10 min",
 		"2 Shop 2 Attempt 1 of 2 10 min Not served: Closed",
 		"3 Shop 3 10 min",
-		"4 Shop 4 10 min PAL-42: Refused D. Aydin",
+		"4 Shop 4 10 min PAL-42: Refused PAL-42: left at Depot, bay 4 D. Aydin",
 		"5 Shop 5 10 min",
 		"6 Shop 6 1 h 45 1 h 35",
 		"7 Shop 7 10 min",
 		"8 Shop 8 10 min",
-		"9 Shop 9 10 min Quantity: 8 crates · Expected 10 crates · Missing",
+		"9 Shop 9 10 min Quantity: 8 crates · Expected 10 crates · Missing Quantity: the plan is now 8 crates",
 		"10 Shop 10 10 min",
 		"11 Shop 11 10 min",
 		"12 Shop 13 10 min",
@@ -189,21 +189,28 @@ const driveTheRound = async t => {
 	]);
 };
 
-const typeNameOnSmallestPhone = async (app, name) => {
+const endsInView = target => {
+	const { left, width, bottom } = target.getBoundingClientRect();
+	return document.elementFromPoint(left + width / 2, bottom - 2) === target;
+};
+
+/** `toSignature` leads to the pad, which must stay locked until each problem has been in view. */
+const readAndTypeOnSmallestPhone = async (app, toSignature, name) => {
 	const { page } = app;
 	const usual = page.viewportSize();
-	const isInView = async locator => {
-		const node = await locator.filter({ visible: true }).last().elementHandle();
-		await page.waitForFunction(target => {
-			const { left, width, bottom } = target.getBoundingClientRect();
-			return document.elementFromPoint(left + width / 2, bottom - 2) === target;
-		}, node);
-	};
-	await app.sees("You are signing for");
+	const nodeOf = locator => locator.filter({ visible: true }).last().elementHandle();
+	const isInView = async locator =>
+		page.waitForFunction(endsInView, await nodeOf(locator));
 	await page.setViewportSize({ width: 320, height: 568 });
-	await page.getByPlaceholder("Remark").waitFor();
-	for (const problem of [/^Label PAL-2/, /^Label PAL-3/, /^Quantity: 16/])
-		await isInView(page.getByText(problem));
+	await toSignature();
+	await app.control("Read to the end to sign").waitFor();
+	const unseen = new Set([/^Label PAL-2/, /^Label PAL-3/, /^Quantity: 16/]);
+	await app.readStatement(async () => {
+		for (const problem of unseen)
+			if (await page.evaluate(endsInView, await nodeOf(page.getByText(problem))))
+				unseen.delete(problem);
+	});
+	assert.deepEqual([...unseen], []);
 
 	await app.control("Signer's name", "textbox").focus();
 	// As a browser's keyboard does.
@@ -242,8 +249,7 @@ const signAndChange = async t => {
 	await taps("Save", "Continue");
 	await app.type("Quantity", "16");
 	await app.tap("Missing", "radio");
-	await app.tap("Save");
-	await typeNameOnSmallestPhone(app, "Зоя Айдын");
+	await readAndTypeOnSmallestPhone(app, () => app.tap("Save"), "Зоя Айдын");
 	await app.sign();
 	await taps("Save signature", /^Quantity/);
 	await app.type("Quantity", "17");

@@ -128,12 +128,20 @@ export const openDriverApp = async ({
 			app.taps += 2;
 		},
 
-		sign: async () => {
-			const isLocked = () =>
-				control("Signature pad", "img").getAttribute("aria-disabled");
-			while ((await isLocked()) === "true") {
+		/** Scrolls until the pad unlocks, and awaits `look` at each position. */
+		readStatement: async look => {
+			for (;;) {
+				const isLocked = await control("Signature pad", "img").getAttribute(
+					"aria-disabled",
+				);
+				await look?.();
+				if (isLocked !== "true") return;
 				await shown(page.getByText("You are signing for")).evaluate(turnPage);
 			}
+		},
+
+		sign: async () => {
+			await app.readStatement();
 			const pad = await control("Signature pad", "img").boundingBox();
 			const moveTo = ([x, y]) =>
 				page.mouse.move(pad.x + x * pad.width, pad.y + y * pad.height, { steps: 4 });

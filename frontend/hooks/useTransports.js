@@ -26,6 +26,7 @@ import {
 } from "../store/thunks/visitThunks.js";
 import { asksWhenWorkBegan, callsAround } from "../utils/rules/visitTimes.js";
 import { nextPlace } from "../utils/rules/workOrder.js";
+import { usePhoneNow } from "./useNow.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = {
@@ -50,18 +51,20 @@ const VERBS = {
 		() =>
 		(_dispatch, getState, { clock }) =>
 			nextPlace(selectTransports(getState()), clock.now(), selectClockError(getState())),
-	readWaitToAskAbout: place => (_dispatch, getState) => {
-		const open = selectOpenStatus(getState());
-		const calls = callsAround(selectTransports(getState()), place);
-		return asksWhenWorkBegan(calls, open) ? open : undefined;
-	},
+	readWaitToAskAbout:
+		place =>
+		(_dispatch, getState, { clock }) => {
+			const open = selectOpenStatus(getState());
+			const calls = callsAround(selectTransports(getState()), place, clock.now());
+			return asksWhenWorkBegan(calls, open) ? open : undefined;
+		},
 };
 
 export const useTransportVerbs = () => useVerbs(VERBS);
 
 export const useTransports = () => useSelector(selectTransports);
 
-export const useCalls = place => callsAround(useTransports(), place);
+export const useCalls = place => callsAround(useTransports(), place, usePhoneNow());
 
 export const useTransport = id => useSelector(state => selectTransport(state, id));
 

@@ -1,5 +1,6 @@
 import { group } from "d3-array";
 import { useEffect, useRef } from "react";
+import { leftOversOf } from "../../contract/rules/goods.js";
 import { countOf } from "../../contract/words/numbers.js";
 import { activityName } from "../../contract/words/states.js";
 import { describeDirective } from "../components/day/DirectiveCard.js";
@@ -74,8 +75,10 @@ const Work = ({ now, navigation }) => {
 	return [work.filter(one => shown.includes(one)).map(cardOf), kinds.map(restOf)];
 };
 
-const LeftOvers = () =>
-	useTransports().map(transport => <OnBoard key={transport.id} transport={transport} />);
+const LeftOvers = ({ now }) =>
+	useTransports()
+		.filter(transport => leftOversOf(transport, now).length > 0)
+		.map(transport => <OnBoard key={transport.id} transport={transport} />);
 
 const OutboxRow = props => {
 	const { syncState, title, detail } = describeOutbox(useOutboxCounts());
@@ -153,7 +156,7 @@ export const HomeScreen = ({ navigation }) => {
 				) : (
 					<NotInPlan feature="Transports from dispatch come" />
 				)}
-				<LeftOvers />
+				<LeftOvers now={phoneNow} />
 				<UnsavedBanner />
 				<RowGroup>
 					<Row

@@ -8,7 +8,7 @@ export const SYNC_MARKS = {
 	pending: { label: "On the phone", icon: "time-outline", tone: "amber" },
 	failed: { label: "Failed to send", icon: "alert-circle-outline", tone: "red" },
 	aside: { label: "Not sent", icon: "archive-outline", tone: "grey" },
-	sent: { label: "Sent to dispatch", icon: "checkmark-done", tone: "green" },
+	sent: { label: "Sent to dispatch", icon: "checkmark", tone: "green" },
 };
 
 /** Words are for what waits or has failed. What was sent is a tick, which a screen reader names. */

@@ -6,11 +6,11 @@ import { formatWhen } from "../../../contract/words/times.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { usePhoneNow } from "../../hooks/useNow.js";
-import { useCalls, useTransports, useTransportVerbs } from "../../hooks/useTransports.js";
+import { useCalls, useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { earlierTimeForm } from "../../utils/forms/earlierTimeForm.js";
 import { activityAt } from "../../utils/rules/cargoRules.js";
-import { callsOf, forgottenCall, timeLimits } from "../../utils/rules/visitTimes.js";
+import { forgottenCall, timeLimits } from "../../utils/rules/visitTimes.js";
 import { callTitle } from "../../utils/words/timeWords.js";
 import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
@@ -56,7 +56,7 @@ const TimeSheet = ({
 			<Text>{text}</Text>
 			<Field
 				label="Time at the stop"
-				placeholder="08:30"
+				placeholder="hh:mm"
 				inputMode="decimal"
 				autoFocus={!likely}
 				{...AS_TYPED}
@@ -73,14 +73,13 @@ export const ArrivedEarlierSheet = ({ isFirst, ...sheet }) => {
 	const { arriveAtStop, backdateStep } = useTransportVerbs();
 	const [waited, setWaited] = useState(false);
 	const { place } = sheet;
-	const calls = useCalls(place);
-	const last = callsOf(useTransports()).at(-1);
+	const calls = useCalls(isFirst ? {} : place);
 	return (
 		<TimeSheet
 			{...sheet}
 			title="Arrived earlier"
 			step="arrived"
-			calls={isFirst ? { before: last } : calls}
+			calls={calls}
 			onSave={at =>
 				isFirst
 					? arriveAtStop(place, { at, waited })

@@ -18,7 +18,7 @@ import {
 	skippedStop,
 	stopAt,
 } from "../../utils/rules/transportRules.js";
-import { callsAround, callsOf, timeLimits } from "../../utils/rules/visitTimes.js";
+import { callsAround, lastCall, timeLimits } from "../../utils/rules/visitTimes.js";
 import { timeFault } from "../../utils/words/timeWords.js";
 import {
 	selectCoupledUnits,
@@ -50,7 +50,7 @@ const onTap =
 	(place, make) =>
 	async (dispatch, getState, { clock, newId }) => {
 		const [state, now] = [getState(), clock.now()];
-		const calls = callsAround(selectTransports(state), place);
+		const calls = callsAround(selectTransports(state), place, now);
 		const records = make({ ...readStopContext(state, place), calls, state, now, newId });
 		await dispatch(saveRecords(records.map(one => ({ ...one, at: one.at ?? iso(now) }))));
 	};
@@ -105,7 +105,7 @@ const notLoadedTasks = (context, arrival) => {
 /** The records that open an attempt, the `ids` of what is made in it, and the `calls` before it. */
 const arriving = (context, at) => {
 	const { state, transport, stop } = context;
-	const calls = { before: callsOf(selectTransports(state)).at(-1) };
+	const calls = { before: lastCall(selectTransports(state), context.now) };
 	checkTime(context, calls, "arrived", at);
 	const before = stop && visitToFollow(stop);
 	const id = context.newId();

@@ -303,3 +303,18 @@ test("a truck is on time by a phone that is an hour fast, also before dispatch h
 		punctualityOf(stop, attemptsAt(stop)[0].arrival).lateMin;
 	assert.deepEqual([lateness(shown()), lateness(await round.record())], [0, 0]);
 });
+
+test("a stop that a wrong clock dated a year ahead does not count as later than the next", async () => {
+	const round = await startRound(LOAD, UNLOAD);
+	const { tap, phone, clock } = round;
+	phone.clockSkewMs = 365 * 24 * HOUR;
+	await tap(arrive(S1), depart(S1));
+	phone.clockSkewMs = 0;
+	await tap(arrive(S2));
+	assert.equal(
+		callsAround(phone.select(selectTransports), S2, clock.now).next,
+		undefined,
+	);
+	await tap(depart(S2));
+	assert.equal(phone.select(selectOpenStatus).activity, ACTIVITY.drivingEmpty);
+});

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { attemptsAt, madeAt } from "../../../contract/apply/attempts.js";
 import { isAnothers } from "../../../contract/apply/makers.js";
+import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
 import { recordedStops } from "../../../contract/rules/recordedStops.js";
 import { lastSeenAt } from "../../../contract/rules/timeOnSite.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
@@ -28,22 +29,29 @@ const callsAt = remembering(stop =>
 );
 
 /** In the order of the day. */
-export const callsOf = remembering(transports =>
+const callsOf = remembering(transports =>
 	transports
 		.flatMap(recordedStops)
 		.flatMap(({ stop }) => (stop.visits.length > 0 ? callsAt(stop) : []))
 		.sort((a, b) => a.trueMs - b.trueMs),
 );
 
+// One that a wrong clock dated ahead must not seem to follow all that comes after it.
+const isPast = ({ trueMs, attempt }, now) =>
+	Math.min(trueMs, Date.parse(attempt.arrival.at)) <= now + CLOCK_TOLERANCE_MS;
+
+export const lastCall = (transports, now) =>
+	callsOf(transports).findLast(call => isPast(call, now));
+
 /** The driver's last call at a stop, and the ones around it. With none there, it is yet to come. */
-export const callsAround = (transports, { transportId, stopId }) => {
+export const callsAround = (transports, { transportId, stopId }, now = Infinity) => {
 	const calls = callsOf(transports);
 	const index = calls.findLastIndex(
 		call => call.stopId === stopId && call.transportId === transportId,
 	);
-	return index < 0
-		? { before: calls.at(-1) }
-		: { before: calls[index - 1], own: calls[index], next: calls[index + 1] };
+	if (index < 0) return { before: lastCall(transports, now) };
+	const next = calls.slice(index + 1).find(call => isPast(call, now));
+	return { before: calls[index - 1], own: calls[index], next };
 };
 
 /** The call before the driver's latest, if they never tapped Departed there and still can. */
@@ -60,7 +68,7 @@ export const forgottenCall = ({ before, own, next }) =>
 
 /** The planned stop that the driver is on the way from, if they left it within a shift. */
 export const lastLeftCall = (transports, now) => {
-	const call = callsOf(transports).at(-1);
+	const call = lastCall(transports, now);
 	const isRecent = now - Date.parse(call?.attempt.departure?.at) < millisecondsInDay / 2;
 	return isRecent && call.stop.seq !== undefined && !call.stop.inherited
 		? call

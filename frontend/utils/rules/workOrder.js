@@ -7,7 +7,7 @@ import {
 	isUnderWay,
 	needsDriver,
 } from "./transportRules.js";
-import { callsOf } from "./visitTimes.js";
+import { lastCall } from "./visitTimes.js";
 
 // A stop that opens this soon is worth setting off for.
 const SOON_MS = 2 * millisecondsInHour;
@@ -38,7 +38,7 @@ const rankOf = (transport, now) => {
  * opens. `now` is the phone's time, whose error the windows do not share.
  */
 export const workInOrder = (transports, now, clockErrorMs = 0) => {
-	const last = callsOf(transports).at(-1);
+	const last = lastCall(transports, now);
 	const here = transports.filter(
 		transport =>
 			transport.id === last?.transportId &&
