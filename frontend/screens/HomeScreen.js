@@ -1,7 +1,6 @@
 import { group } from "d3-array";
 import { useEffect, useRef } from "react";
 import { leftOversOf } from "../../contract/rules/goods.js";
-import { countOf } from "../../contract/words/numbers.js";
 import { activityName } from "../../contract/words/states.js";
 import { describeDirective } from "../components/day/DirectiveCard.js";
 import { HomeBanners } from "../components/day/HomeBanners.js";
@@ -30,6 +29,7 @@ import { describeSpan } from "../utils/rules/activityRules.js";
 import { isStillAdvised } from "../utils/rules/directiveRules.js";
 import { isOffer } from "../utils/rules/transportRules.js";
 import { workInOrder } from "../utils/rules/workOrder.js";
+import { countOf } from "../utils/words/countOf.js";
 import { describeOutbox } from "../utils/words/outboxWords.js";
 
 const CARDS_OF_A_KIND = 3;

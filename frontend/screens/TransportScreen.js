@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { offPlanStops } from "../../contract/apply/offPlanStops.js";
-import { countOf } from "../../contract/words/numbers.js";
 import {
 	describeProblem,
 	describeWindow,
@@ -38,6 +37,7 @@ import {
 	needsDriver,
 	shownPlace,
 } from "../utils/rules/transportRules.js";
+import { countOf } from "../utils/words/countOf.js";
 
 const FOLDS_FROM = 3;
 

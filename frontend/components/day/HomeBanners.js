@@ -1,8 +1,8 @@
 import { describeClockError, isClockWrong } from "../../../contract/clocks.js";
-import { countOf } from "../../../contract/words/numbers.js";
 import { useClockError, useNow } from "../../hooks/useNow.js";
 import { useConnection } from "../../hooks/useOutbox.js";
 import { useIsOnDuty } from "../../hooks/usePosition.js";
+import { countOf } from "../../utils/words/countOf.js";
 import { Banner } from "../Banner.js";
 import { Notices } from "../stop/Notices.js";
 import { LimitBanners } from "./LimitBanners.js";

@@ -1,10 +1,10 @@
-import { countOf } from "../../../contract/words/numbers.js";
 import { describeProblem } from "../../../contract/words/results.js";
 import {
 	isBeingCorrected,
 	isPostponed,
 	openRequiredTasks,
 } from "../../utils/rules/transportRules.js";
+import { countOf } from "../../utils/words/countOf.js";
 import { Banner } from "../Banner.js";
 
 const NAMED_PROBLEMS = 5;

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { leftOversOf } from "../../../contract/rules/goods.js";
-import { countOf } from "../../../contract/words/numbers.js";
 import {
 	describeWindow,
 	stopHeading,
@@ -21,6 +20,7 @@ import {
 	isPostponed,
 	shownPlace,
 } from "../../utils/rules/transportRules.js";
+import { countOf } from "../../utils/words/countOf.js";
 import { Badge, Badges } from "../Badge.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { isClosed, isFailing } from "../../../contract/rules/handover.js";
-import { countOf } from "../../../contract/words/numbers.js";
 import { useCalls, useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import {
 	openRequiredTasks,
 	recordedInAttempt,
 } from "../../utils/rules/transportRules.js";
+import { countOf } from "../../utils/words/countOf.js";
 import { reasonsFor } from "../../utils/words/reasons.js";
 import { SwitchRow } from "../ChoiceRows.js";
 import { Row, RowGroup } from "../Row.js";
