@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { countOf } from "../../../contract/words/numbers.js";
 import { useNotices, useTransportVerbs } from "../../hooks/useTransports.js";
+import { countOf } from "../../utils/words/countOf.js";
 import { Banner } from "../Banner.js";
 
 const SHOWN_LINES = 8;

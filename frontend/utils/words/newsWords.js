@@ -1,7 +1,7 @@
 import { group } from "d3-array";
-import { countOf } from "../../../contract/words/numbers.js";
 import { stopTitle, transportTitle } from "../../../contract/words/results.js";
 import { ROUTE } from "../routes.js";
+import { countOf } from "./countOf.js";
 
 const transportRoute = ({ id }) => ({
 	name: ROUTE.transport,

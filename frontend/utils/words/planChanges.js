@@ -1,7 +1,6 @@
 import isEqual from "fast-deep-equal";
 import { indexById } from "../../../contract/indexById.js";
 import { askedFields } from "../../../contract/taskKinds/kinds.js";
-import { countOf } from "../../../contract/words/numbers.js";
 import {
 	describeExpected,
 	describeWindow,
@@ -9,6 +8,7 @@ import {
 	stopTitle,
 	taskTitle,
 } from "../../../contract/words/results.js";
+import { countOf } from "./countOf.js";
 
 const NAMED_TASKS = 3;
 const TASK_FIELDS = ["required", ...Object.keys(askedFields)];
