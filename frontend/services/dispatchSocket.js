@@ -5,6 +5,9 @@ import { EVENT } from "../../contract/vocabulary.js";
 import { unreachableError, unreadableError } from "../../contract/apiError.js";
 
 const ACK_MS = 4000;
+// With no signal, a try is free and shows when it returns. With no socket behind HTTP, it is neither.
+const WAIT_FOR_SIGNAL_MS = 5000;
+const WAIT_FOR_SOCKET_MS = 10 * 60_000;
 const INCOMING = Object.values(EVENT).filter(event => event !== EVENT.sendMessage);
 
 /**
@@ -13,7 +16,7 @@ const INCOMING = Object.values(EVENT).filter(event => event !== EVENT.sendMessag
  * socket can carry no header.
  */
 export const openDispatchSocket = (address, auth, listeners) => {
-	const { onConnect, onEvent, onDrop, onRefused } = listeners;
+	const { onConnect, onEvent, onDrop, onRefused, isServiceUp } = listeners;
 	// A path in the URL would be taken for a namespace.
 	const { origin, pathname } = new URL(address);
 	const socket = io(origin, {
@@ -24,7 +27,12 @@ export const openDispatchSocket = (address, auth, listeners) => {
 		tryAllTransports: true,
 	});
 
-	const lost = () => (socket.active ? onDrop?.() : onRefused?.());
+	const lost = () => {
+		socket.io.reconnectionDelayMax(
+			isServiceUp?.() ? WAIT_FOR_SOCKET_MS : WAIT_FOR_SIGNAL_MS,
+		);
+		(socket.active ? onDrop : onRefused)?.();
+	};
 	socket.on("connect", () => onConnect?.());
 	socket.on("connect_error", lost);
 	socket.on("disconnect", reason => reason !== "io client disconnect" && lost());

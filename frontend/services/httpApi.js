@@ -92,7 +92,7 @@ export const createHttpApi = ({
 	};
 
 	/** A download may take as long as it needs, while bytes keep coming. */
-	const download = async (token, { signal, ...request }, stepsOfReading) => {
+	const download = async (token, { signal, onProgress, ...request }, stepsOfReading) => {
 		const silence = new AbortController();
 		let timer;
 		let isOver = false;
@@ -104,7 +104,10 @@ export const createHttpApi = ({
 		const limits = {
 			timeout: timeFor(LARGEST_DOWNLOAD_BYTES),
 			signal: signal ? AbortSignal.any([signal, silence.signal]) : silence.signal,
-			onDownloadProgress: waitAfresh,
+			onDownloadProgress: () => {
+				waitAfresh();
+				onProgress?.();
+			},
 		};
 		try {
 			const readReply = (...reply) => inTurns(stepsOfReading(...reply), giveWay);
@@ -132,12 +135,12 @@ export const createHttpApi = ({
 
 		logout: token => call(token, { method: "post", url: "/auth/logout" }),
 
-		fetchChanges: (token, params, signal) =>
-			download(token, { url: "/changes", params, signal }, readDatedChanges),
+		fetchChanges: (token, params, signal, onProgress) =>
+			download(token, { url: "/changes", params, signal, onProgress }, readDatedChanges),
 
-		fetchTemperatures: async (token, { vehicleId, from, to }) => {
+		fetchTemperatures: async (token, { vehicleId, from, to }, signal, onProgress) => {
 			const params = { vehicleId, from, to };
-			const request = { url: "/temperatures", params };
+			const request = { url: "/temperatures", params, signal, onProgress };
 			return (await download(token, request, readTemperaturesInSteps)).temperatures;
 		},
 

@@ -3,7 +3,7 @@ import { read } from "../../contract/read.js";
 import { mediaReplySchema } from "../../contract/schemas/protocol.js";
 import { uploadByTus } from "./tusUpload.js";
 
-// A piece is sized to take half a minute at most, and little is lost by giving one up.
+// A piece is sized to take a few seconds, and little is lost by giving one up.
 const LONGEST_PIECE_MS = 45_000;
 
 /** Undefined unless the service offers an endpoint at its own origin, the only one that gets the token. */
@@ -15,18 +15,17 @@ export const tusEndpointOf = (address, uploadUrl) => {
 
 /**
  * `uploadMedia`: by tus where `media` has an `uploadUrl`, and else as one form. Its `file`
- * is a Blob, or a phone's form part, and `onProgress` is told the share that has been sent.
+ * is a Blob, or a phone's form part, and `onRequest` is told each request's size first.
  */
 export const createUploader = ({ address, send, call, timeFor }) => {
 	const inPieces = (token, endpoint, media, signal) => {
-		const request = ({ url, onSent, ...details }) => {
+		const request = ({ url, ...details }) => {
 			// Behind a proxy, a tus server often names a host or scheme that only it knows.
 			const { pathname, search } = new URL(url);
 			return send(token, {
 				...details,
 				url: new URL(address).origin + pathname + search,
 				timeout: Math.min(timeFor(details.data?.byteLength ?? 0), LONGEST_PIECE_MS),
-				onUploadProgress: onSent && (({ loaded }) => onSent(loaded)),
 				signal,
 			});
 		};
@@ -34,7 +33,7 @@ export const createUploader = ({ address, send, call, timeFor }) => {
 	};
 
 	const asForm = async (token, media, signal) => {
-		const { id, ownerType, ownerId, file, sizeBytes = file.size, onProgress } = media;
+		const { id, ownerType, ownerId, file, sizeBytes = file.size } = media;
 		const data = new FormData();
 		data.append("id", id);
 		data.append("ownerType", ownerType);
@@ -45,16 +44,28 @@ export const createUploader = ({ address, send, call, timeFor }) => {
 			url: "/media",
 			data,
 			timeout: timeFor(sizeBytes),
-			onUploadProgress: onProgress && (({ loaded }) => onProgress(loaded / sizeBytes)),
+			onUploadProgress: media.onProgress,
 			signal,
 		};
+		media.onRequest?.(sizeBytes);
 		const reply = await call(token, request, body => read(mediaReplySchema, body));
 		if (reply.id.toLowerCase() !== id.toLowerCase())
 			throw unreadableError("it names another file");
 		return reply;
 	};
 
-	return (token, media, signal) => {
+	// The length tells the file from a login page.
+	const isThere = async (token, { id, sizeBytes, onRequest }, signal) => {
+		onRequest?.(0);
+		const request = { method: "head", url: `/media/${encodeURIComponent(id)}`, signal };
+		return send(token, request).then(
+			({ headers }) => Number(headers["content-length"]) === sizeBytes,
+			error => (error.unanswered ? Promise.reject(error) : false),
+		);
+	};
+
+	return async (token, media, signal) => {
+		if (media.wasSent && (await isThere(token, media, signal))) return { id: media.id };
 		const endpoint = tusEndpointOf(address, media.uploadUrl);
 		return endpoint
 			? inPieces(token, endpoint, media, signal)

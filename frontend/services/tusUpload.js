@@ -36,15 +36,14 @@ const answerOf = async (request, call) => {
 const httpStackOver = request => ({
 	createRequest: (method, url) => {
 		const headers = {};
-		let onSent;
 		return {
 			getMethod: () => method,
 			getURL: () => url,
 			getHeader: name => headers[name],
 			setHeader: (name, value) => void (headers[name] = value),
-			setProgressHandler: handler => void (onSent = handler),
+			setProgressHandler: () => {},
 			send: async piece => {
-				const call = { method, url, headers, data: piece?.bytes, onSent };
+				const call = { method, url, headers, data: piece?.bytes };
 				const reply = await answerOf(request, call);
 				return {
 					getStatus: () => reply.status,
@@ -78,8 +77,8 @@ const asApiError = ({ causingError }) => {
 
 /**
  * One try at a tus upload, which resolves once the service has the whole file.
- * `request({method, url, headers, data?, onSent?})` answers `{status, headers}` or rejects
- * with an ApiError. `resume` is:
+ * `request({method, url, headers, data?})` answers `{status, headers}` or rejects
+ * with an ApiError, and the media's `onRequest` is told each one's size first. `resume` is:
  *
  * - `partUrl`: the partial upload to go on with, if any; `onPartUrl` is told of it
  * - `pieceAt(offset)`: how many bytes to send next, now that the service has that many
@@ -87,19 +86,21 @@ const asApiError = ({ causingError }) => {
  */
 export const uploadByTus = (request, endpoint, media) =>
 	new Promise((resolve, reject) => {
-		const { id, ownerType, ownerId, file, resume, onProgress } = media;
+		const { id, ownerType, ownerId, file, resume, onRequest } = media;
 		const upload = new Upload(file, {
 			endpoint,
 			uploadUrl: resume.partUrl,
 			metadata: { id, ownerType, ownerId, filename: file.name, filetype: file.type },
 			uploadDataDuringCreation: resume.startsWithBytes,
-			httpStack: httpStackOver(request),
+			httpStack: httpStackOver(call => {
+				onRequest?.(call.data?.byteLength ?? 0);
+				return request(call);
+			}),
 			fileReader: readerOfPieces(resume.pieceAt),
 			// The outbox keeps the address and does the retries, whose timers Android would freeze.
 			fingerprint: async () => null,
 			retryDelays: null,
 			onUploadUrlAvailable: () => resume.onPartUrl(upload.url),
-			onProgress: (sent, total) => onProgress?.(sent / total),
 			onSuccess: () => resolve({ id }),
 			onError: error => reject(asApiError(error)),
 		});

@@ -30,11 +30,6 @@ export const createConnection = (parts, app) => {
 			store.dispatch(phoneChanged({ offline }));
 	};
 
-	const catchUp = (options = {}) => {
-		sender.sendNow(options);
-		return fetcher?.fetchNow({ afresh: options.afresh });
-	};
-
 	const close = () => {
 		fetcher?.stop();
 		link?.close();
@@ -42,9 +37,10 @@ export const createConnection = (parts, app) => {
 		sender.use(null);
 	};
 
-	const wake = options => {
+	const wake = () => {
 		link?.reconnectSocket();
-		return catchUp({ afresh: true, ...options });
+		sender.sendNow();
+		return fetcher?.fetchNow({ afresh: true });
 	};
 
 	return {
@@ -56,7 +52,10 @@ export const createConnection = (parts, app) => {
 			link = createLink(parts, session, {
 				onExpired: app.onExpired,
 				onReach: reached => setOffline(!reached),
-				onConnect: catchUp,
+				onBack: () => {
+					sender.linkIsBack();
+					fetcher.linkIsBack();
+				},
 				onReadings: app.receiveReadings,
 				onNews: () => fetcher.fetchNow(),
 			});
@@ -69,14 +68,17 @@ export const createConnection = (parts, app) => {
 		close,
 
 		/** For "Send now" and the return to the foreground. */
-		wake: () => wake(),
+		wake,
 
 		/** The phone's word is a cue only: sending goes on while it says offline. */
 		networkChanged: isOnline => {
 			const wasOffline = phoneSaidOffline || store.getState().phone.offline;
 			phoneSaidOffline = !isOnline;
 			if (!isOnline) setOffline(true);
-			else if (wasOffline) wake({ reconnected: true });
+			else if (wasOffline) {
+				link?.endRequests();
+				wake();
+			}
 		},
 
 		fetchNow: options => fetcher?.fetchNow(options),

@@ -1,5 +1,7 @@
 import { ApiError, statusError } from "../../contract/apiError.js";
 import { EVENT, KIND } from "../../contract/vocabulary.js";
+import { createLinkGauge, SMALLEST_REQUEST } from "./linkGauge.js";
+import { createLinkWatch } from "./linkWatch.js";
 
 const SOCKET_RETRY_MS = 60_000;
 
@@ -8,12 +10,25 @@ const SOCKET_RETRY_MS = 60_000;
  * nothing and reports nothing, so a late answer can't touch the next driver's session.
  */
 export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) => {
-	const { onExpired, onReach, onConnect, onNews, onReadings } = listeners;
+	const { onExpired, onReach, onBack, onNews, onReadings } = listeners;
 	let socket;
 	let socketRetry;
 	let wasConnected = false;
 	let closed = false;
 	let stopWaitingForSocket;
+	let isReached = true;
+
+	const gauge = createLinkGauge(clock);
+	const watch = createLinkWatch({
+		clock,
+		gauge,
+		probe: ({ signal }) => api.sendRecords(token, [], signal),
+		onBack: () => {
+			if (closed) return;
+			if (!socket.isConnected()) socket.reconnect();
+			onBack();
+		},
+	});
 
 	const lostSocket = () => {
 		// A fetch shows whether the signal has gone or the session has.
@@ -25,11 +40,14 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 		api.openSocket(token, {
 			onConnect: () => {
 				wasConnected = true;
-				onConnect();
+				watch.socketConnected();
+				onBack();
+				onNews();
 			},
 			onEvent: (event, payload) =>
 				event === EVENT.readings ? onReadings(payload) : onNews(),
 			onDrop: lostSocket,
+			isServiceUp: () => isReached,
 			onRefused: () => {
 				lostSocket();
 				clock.clearTimeout(socketRetry);
@@ -47,22 +65,24 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 		return token;
 	};
 
-	const call = async (request, signal) => {
+	const call = async (details, request) => {
 		try {
-			const answer = await request(await getToken());
-			if (!closed) onReach(true);
+			await getToken();
+			const answer = await watch.run(details, request);
+			if (!closed) onReach((isReached = true));
 			return answer;
 		} catch (error) {
 			if (!closed && error.status === 401) onExpired();
-			else if (!closed && !signal?.aborted) onReach(Boolean(error.reached));
+			else if (!closed && !details.signal?.aborted)
+				onReach((isReached = Boolean(error.reached)));
 			throw error;
 		}
 	};
 
 	// A backlog goes in one request, which is sooner than one acknowledgement each.
-	const sendRecords = (currentToken, records, signal) => {
+	const sendRecords = (records, { signal }) => {
 		const post = () =>
-			api.sendRecords(currentToken, records, signal, new Date(clock.now()).toISOString());
+			api.sendRecords(token, records, signal, new Date(clock.now()).toISOString());
 		const isOneMessage = records.length === 1 && records[0].kind === KIND.message;
 		if (!isOneMessage || !socket.isConnected()) return post();
 		return new Promise((resolve, reject) => {
@@ -74,13 +94,25 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 	return {
 		owner,
 		getToken,
-		sendRecords: (records, signal) =>
-			call(current => sendRecords(current, records, signal), signal),
-		uploadMedia: (media, signal) =>
-			call(current => api.uploadMedia(current, media, signal), signal),
+		gauge,
+		endRequests: watch.endAll,
+		sendRecords: records => {
+			const bytes = JSON.stringify(records).length;
+			const details = { kind: "records", bytes, isBulky: bytes > SMALLEST_REQUEST };
+			return call(details, hooks => sendRecords(records, hooks));
+		},
+		uploadMedia: media =>
+			call({ kind: "file", isBulky: true }, ({ signal, ...hooks }) =>
+				api.uploadMedia(token, { ...media, ...hooks }, signal),
+			),
 		fetchChanges: (query, signal) =>
-			call(current => api.fetchChanges(current, query, signal), signal),
-		fetchTemperatures: query => call(current => api.fetchTemperatures(current, query)),
+			call({ kind: "changes", isBulky: true, signal }, hooks =>
+				api.fetchChanges(token, query, hooks.signal, hooks.onProgress),
+			),
+		fetchTemperatures: query =>
+			call({ kind: "temperatures" }, hooks =>
+				api.fetchTemperatures(token, query, hooks.signal, hooks.onProgress),
+			),
 		mediaRequest: async media => api.mediaRequest(await getToken(), media),
 		isSocketUp: () => Boolean(socket?.isConnected()),
 		reconnectSocket: () => socket?.reconnect(),
@@ -88,6 +120,7 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 		stopWaitingForSocket: () => stopWaitingForSocket?.(),
 		close: () => {
 			closed = true;
+			watch.stop();
 			clock.clearTimeout(socketRetry);
 			socket?.close();
 		},

@@ -27,6 +27,7 @@ export const createFetcher = (parts, link, app) => {
 	let fetchedAt = -Infinity;
 	// When a fetch last brought readings that the socket had not.
 	let surprisedAt = clock.now();
+	let waitsForLink = false;
 	let stopped = false;
 
 	// The driver can set the clock, either way.
@@ -53,8 +54,10 @@ export const createFetcher = (parts, link, app) => {
 		}
 		if (signal.aborted) return;
 		run = null;
+		waitsForLink = Boolean(failure?.unanswered);
 		fetchedAt = clock.now();
 		dispatch(phoneChanged({ fetchError: failure?.message ?? null }));
+		if (failure?.retryInMs) return backoff.pause(FAILURE, failure.retryInMs);
 		if (failure) {
 			return backoff.hold(
 				failure.retryAfterMs ? RETRY_AFTER : FAILURE,
@@ -70,6 +73,7 @@ export const createFetcher = (parts, link, app) => {
 		if (stopped || backoff.isHeld(RETRY_AFTER)) return Promise.resolve();
 		clock.clearTimeout(timer);
 		backoff.releaseAll();
+		waitsForLink = false;
 		if (run && !afresh) {
 			run.wanted = true;
 			return run.done;
@@ -82,6 +86,8 @@ export const createFetcher = (parts, link, app) => {
 
 	return {
 		fetchNow,
+
+		linkIsBack: () => waitsForLink && fetchNow(),
 
 		recordsSent: () => {
 			const untilPollMs = Math.max(0, pollMs() - msSince(fetchedAt));

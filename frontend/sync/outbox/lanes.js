@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { LIMITS } from "../../../contract/limits.js";
 import {
 	isPending,
@@ -10,37 +11,44 @@ import { fileLane } from "./fileLane.js";
 import { sendBatch } from "./sendBatch.js";
 
 /*
- * A lane is one class of traffic:
- *   waiting(outbox, owner)    its unsent units, in the order made
- *   hasRoom(requests)         whether to start a request beside those under way
- *   take(units)               the units of the next request
- *   send(units, context)      answers {later: Map of unit id to reason, failure?},
- *                             with `retryInMs` for a failure that does not count as a try
+ * A lane is one class of traffic, of records, rows of positions or files:
+ *   waiting(outbox, owner)   what is unsent, in the order made
+ *   atOnce                   the most requests side by side
+ *   leastBytes(first)        what a request can't go below, if it can't shrink
+ *   take(due, bytes)         what the next request is for
+ *   send(taken, context)     answers {later?: Map of id to reason, failure?}
  */
 
 // A character can take three bytes, and the body must stay under the service's limit.
 const BATCH_CHARACTERS = LIMITS.jsonBytes / 4;
-const POSITION_BATCHES_AT_ONCE = 2;
 
-const takeUpTo = (units, limit, sizeOf) => {
+const takeUpTo = (list, limit, sizeOf) => {
 	let total = 0;
-	const end = units.findIndex(unit => (total += sizeOf(unit)) > limit);
-	return end === -1 ? units : units.slice(0, Math.max(end, 1));
+	const end = list.findIndex(one => (total += sizeOf(one)) > limit);
+	return end === -1 ? list : list.slice(0, Math.max(end, 1));
 };
 
-const idsOf = units => units.map(unit => unit.id);
+const lengthOf = record => JSON.stringify(onTheWire(record)).length;
+
+const batchOf = (records, size) => {
+	const most = takeUpTo(
+		records.slice(0, LIMITS.batchRecords),
+		BATCH_CHARACTERS,
+		lengthOf,
+	);
+	// The record that crosses the line goes too, so that no sliver is left over.
+	const fitting = takeUpTo(most, size(sumBy(most, lengthOf)), lengthOf);
+	return most.slice(0, fitting.length + 1);
+};
+
+const idsOf = list => list.map(({ id }) => id);
 
 const recordLane = ({ dispatch }) => ({
 	waiting: (outbox, owner) => savedRecordsOf(outbox, owner).filter(isPending),
-	hasRoom: requests => requests.length === 0,
-	take: items =>
-		takeUpTo(
-			items.slice(0, LIMITS.batchRecords),
-			BATCH_CHARACTERS,
-			record => JSON.stringify(onTheWire(record)).length,
-		),
-	send: async (items, context) => {
-		const { verdicts, failure } = await sendBatch(items.map(onTheWire), context);
+	atOnce: 1,
+	take: batchOf,
+	send: async (records, context) => {
+		const { verdicts, failure } = await sendBatch(records.map(onTheWire), context);
 		const later = new Map();
 		const answered = {};
 		for (const [id, verdict] of Object.entries(verdicts)) {
@@ -56,11 +64,20 @@ const recordLane = ({ dispatch }) => ({
 const positionLane = ({ dispatch, commit }) => ({
 	waiting: ({ positions }, owner) =>
 		positions.filter(row => row.owner === owner && isPending(row)),
-	hasRoom: requests => requests.length < POSITION_BATCHES_AT_ONCE,
-	take: rows => takeUpTo(rows, LIMITS.batchRecords, row => row.count),
+	atOnce: 2,
+	// As a record, a position is twice as long as its line in a row.
+	take: (rows, size) =>
+		takeUpTo(
+			takeUpTo(rows, LIMITS.batchRecords, row => row.count),
+			size(),
+			row => 2 * row.text.length,
+		),
 	send: async (rows, context) => {
 		const packed = rows.map(row => ({ row, records: positionsIn(row) }));
-		const all = packed.flatMap(({ records }) => records);
+		const all = batchOf(
+			packed.flatMap(({ records }) => records),
+			context.size,
+		);
 		const { verdicts, failure } = await sendBatch(all, context);
 
 		const later = new Map();

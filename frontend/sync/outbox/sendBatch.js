@@ -23,7 +23,7 @@ const verdictOn = result => {
  * `suspectsRecord`, so is one that makes the service answer 500, or that a firewall stops
  * while it lets an empty batch through.
  */
-export const sendBatch = async (records, { link, suspectsRecord, signal }) => {
+export const sendBatch = async (records, { link, suspectsRecord }) => {
 	const verdicts = {};
 	const outageAt = Math.min(FAULTS_THAT_MEAN_AN_OUTAGE, records.length);
 	let faultsInARow = 0;
@@ -31,13 +31,13 @@ export const sendBatch = async (records, { link, suspectsRecord, signal }) => {
 	let emptyBatchPasses;
 	const mayBeOneRecord = async ({ status, intercepted }) => {
 		if (!intercepted) return status === 500;
-		emptyBatchPasses ??= await link.sendRecords([], signal).then(() => true, isRefusal);
+		emptyBatchPasses ??= await link.sendRecords([]).then(() => true, isRefusal);
 		return emptyBatchPasses;
 	};
 
 	const deliver = async batch => {
 		try {
-			const answered = await link.sendRecords(batch, signal);
+			const answered = await link.sendRecords(batch);
 			// Some databases give a UUID back in capitals.
 			const results = new Map(answered.map(one => [one.id.toLowerCase(), one]));
 			if (!batch.some(({ id }) => results.has(id))) {

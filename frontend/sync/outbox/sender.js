@@ -1,7 +1,9 @@
-import { createBackoff } from "../backoff.js";
-import { createLanes } from "./lanes.js";
-import { createResumer } from "./resumer.js";
 import { outboxActions } from "../../store/slices/outboxSlice.js";
+import { createBackoff } from "../backoff.js";
+import { SMALLEST_REQUEST } from "../linkGauge.js";
+import { openFile, waitingFiles } from "./fileLane.js";
+import { createLanes } from "./lanes.js";
+import { createUploadWay } from "./uploadWay.js";
 
 const SERVICE = "service";
 
@@ -11,14 +13,12 @@ const SERVICE = "service";
  */
 export const createSender = ({ onRecordsSent, ...parts }) => {
 	const { dispatch, getOutbox, commit, clock } = parts;
-	const lanes = createLanes({ ...parts, resumer: createResumer(clock) }).map(lane => ({
+	const lanes = createLanes({ ...parts, way: createUploadWay() }).map(lane => ({
 		...lane,
 		requests: [],
-		aborter: new AbortController(),
-		wasTurnedAway: false,
 	}));
 	const laneHolds = createBackoff(clock, () => pump());
-	const unitHolds = createBackoff(clock, () => pumpSoon());
+	const idHolds = createBackoff(clock, () => pumpSoon());
 	// What the service asked for with Retry-After, which "Send now" does not cut short.
 	const retryAfter = createBackoff(clock, () => pump());
 	let link = null;
@@ -30,80 +30,81 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 			dispatch(outboxActions.waitingReasonSet(reason));
 	};
 
-	// An upload that moves forward is not one of the tries that the back-off counts.
-	const noteMoved = (lane, [{ id }]) => {
-		unitHolds.forget(id);
-		if (laneHolds.knows(lane)) {
-			laneHolds.forget(lane);
-			laneHolds.releaseAll();
-			explainWait(null);
-		}
-		pump();
+	const noteSuccess = lane => {
+		laneHolds.forget(lane);
+		laneHolds.releaseAll();
+		lane.wasTurnedAway = lane.waitsForLink = false;
 	};
 
-	const noteOutcome = (lane, units, { later, failure, retryInMs }) => {
-		if (retryInMs !== undefined) return laneHolds.pause(lane, retryInMs);
-		for (const { id } of units) {
-			if (later.has(id)) unitHolds.hold(id);
-			else if (!failure) unitHolds.forget(id);
+	const noteFailure = (lane, failure) => {
+		lane.wasTurnedAway = failure.status === 500 || Boolean(failure.intercepted);
+		// With the socket down too, an error may be a proxy's word that it has lost dispatch.
+		lane.waitsForLink = !failure.reached || !link.isSocketUp();
+		lane.triesSoon = Boolean(failure.retryInMs);
+		if (lane.triesSoon) laneHolds.pause(lane, failure.retryInMs);
+		else laneHolds.hold(lane);
+		if (!failure.retryAfterMs) return;
+		retryAfter.forget(SERVICE);
+		retryAfter.hold(SERVICE, failure.retryAfterMs);
+	};
+
+	const noteEnd = (lane, taken, { later = new Map(), failure }) => {
+		for (const { id } of taken) {
+			if (later.has(id) && !failure?.retryInMs) idHolds.hold(id);
+			else if (!failure) idHolds.forget(id);
 		}
-		lane.wasTurnedAway = failure?.status === 500 || Boolean(failure?.intercepted);
-		if (failure?.retryAfterMs) {
-			retryAfter.forget(SERVICE);
-			retryAfter.hold(SERVICE, failure.retryAfterMs);
-		}
-		if (failure) {
-			laneHolds.hold(lane);
-		} else {
-			laneHolds.forget(lane);
-			laneHolds.releaseAll();
-		}
+		if (failure) noteFailure(lane, failure);
+		else noteSuccess(lane);
 		explainWait(failure?.message ?? [...later.values()][0] ?? null);
 		if (!failure && lane === lanes[0]) onRecordsSent();
 	};
 
-	const send = async (lane, units) => {
-		const suspectsRecord =
-			lane.wasTurnedAway || units.some(({ id }) => unitHolds.triesOf(id) > 0);
-		const { requests } = lane;
-		const { signal } = lane.aborter;
-		requests.push(units);
-		const onMoved = () => signal.aborted || noteMoved(lane, units);
-		const outcome = await lane.send(units, { link, suspectsRecord, signal, onMoved });
-		requests.splice(requests.indexOf(units), 1);
-		if (!signal.aborted) noteOutcome(lane, units, outcome);
-		// If this write is lost, the units go again and the service knows their ids.
+	const send = async (lane, taken) => {
+		const [{ requests }, ownLink] = [lane, link];
+		requests.push(taken);
+		const ending = await lane.send(taken, {
+			link,
+			size: left => ownLink.gauge.share(requests.length, left),
+			suspectsRecord:
+				lane.wasTurnedAway || taken.some(({ id }) => idHolds.triesOf(id) > 0),
+			// An upload that moves forward is not one of the tries that the back-off counts.
+			onMoved: () => {
+				if (link === ownLink) noteEnd(lane, taken, {});
+				pump();
+			},
+		});
+		requests.splice(requests.indexOf(taken), 1);
+		if (link === ownLink) noteEnd(lane, taken, ending);
+		// If this write is lost, the same goes again and the service knows its ids.
 		commit().catch(() => {});
 		pump();
 	};
 
 	const dueIn = lane => {
-		const underWay = new Set(lane.requests.flat().map(unit => unit.id));
+		const underWay = new Set(lane.requests.flat().map(({ id }) => id));
 		return lane
 			.waiting(getOutbox(), link.owner)
-			.filter(({ id }) => !underWay.has(id) && !unitHolds.isHeld(id))
-			.sort((a, b) => unitHolds.triesOf(a.id) - unitHolds.triesOf(b.id));
+			.filter(({ id }) => !underWay.has(id) && !idHolds.isHeld(id))
+			.sort((a, b) => idHolds.triesOf(a.id) - idHolds.triesOf(b.id));
 	};
 
-	// After a failure the signal may be brief, so one request gets all of it.
-	const hasRoom = lane =>
-		laneHolds.knows(lane) ? lane.requests.length === 0 : lane.hasRoom(lane.requests);
+	// A service that answers with errors gets one request at a time.
+	const countAtOnce = (lane, first) => {
+		if (laneHolds.knows(lane) && !lane.waitsForLink) return 1;
+		const leastBytes = Math.max(lane.leastBytes?.(first) ?? 0, 2 * SMALLEST_REQUEST);
+		return Math.min(lane.atOnce, Math.ceil(link.gauge.budget() / leastBytes));
+	};
 
 	const fill = lane => {
-		if (laneHolds.isHeld(lane) || !hasRoom(lane)) return;
+		if (laneHolds.isHeld(lane) || lane.requests.length >= lane.atOnce) return;
 		let due = dueIn(lane);
-		while (due.length > 0 && hasRoom(lane)) {
-			const units = lane.take(due);
-			due = due.slice(units.length);
-			send(lane, units);
+		while (due.length > 0 && lane.requests.length < countAtOnce(lane, due[0])) {
+			const taken = lane.take(due, left =>
+				link.gauge.share(countAtOnce(lane, due[0]), left),
+			);
+			due = due.slice(taken.length);
+			send(lane, taken);
 		}
-	};
-
-	// Left open, dead requests would use up the five connections that Android allows.
-	const giveUpWaiting = lane => {
-		lane.aborter.abort();
-		lane.aborter = new AbortController();
-		lane.requests = [];
 	};
 
 	const isBusy = lane => lane.requests.length > 0;
@@ -113,7 +114,7 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 		pumpTimer = null;
 		for (const lane of link && !retryAfter.isHeld(SERVICE) ? lanes : []) {
 			fill(lane);
-			if (isBusy(lane)) break;
+			if (isBusy(lane) || (laneHolds.isHeld(lane) && lane.triesSoon)) break;
 		}
 		if (lanes.some(isBusy)) return;
 		for (const resolve of whenIdle) resolve();
@@ -125,15 +126,20 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 		pumpTimer ??= clock.setTimeout(pump, 0);
 	};
 
+	const use = nextLink => {
+		link = nextLink;
+		for (const lane of lanes) lane.requests = [];
+		for (const holds of [laneHolds, idHolds, retryAfter]) holds.forgetAll();
+		explainWait(null);
+		// With no signal too, while the driver may still be where the photo was taken.
+		for (const file of waitingFiles(getOutbox(), link?.owner))
+			openFile(parts, file).catch(() => {});
+		pump();
+	};
+
 	return {
-		/** `link` is `{owner, sendRecords, uploadMedia}`, or null while nobody is signed in. */
-		use: nextLink => {
-			link = nextLink;
-			lanes.forEach(giveUpWaiting);
-			for (const holds of [laneHolds, unitHolds, retryAfter]) holds.forgetAll();
-			explainWait(null);
-			pump();
-		},
+		/** Takes the link of the driver who is signed in, or null while nobody is. */
+		use,
 
 		/** There is more to send. A driver's record is worth a try at once: if it goes, all do. */
 		notify: ({ tryAtOnce }) => {
@@ -141,11 +147,18 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 			pumpSoon();
 		},
 
-		/** With `reconnected`, whatever is under way went out over a link that is gone. */
-		sendNow: ({ reconnected } = {}) => {
-			if (reconnected) lanes.forEach(giveUpWaiting);
+		/** Ends the waits that the link caused, and no others. */
+		linkIsBack: () => {
+			for (const lane of lanes.filter(one => one.waitsForLink)) {
+				laneHolds.release(lane);
+				for (const { id } of lane.waiting(getOutbox(), link.owner)) idHolds.release(id);
+			}
+			pump();
+		},
+
+		sendNow: () => {
 			laneHolds.forgetAll();
-			unitHolds.releaseAll();
+			idHolds.releaseAll();
 			pump();
 		},
 

@@ -59,7 +59,15 @@ export const HARD_LINKS = {
 		{ photos: 5 },
 	],
 	"1 Mbit/s, one silent 3 s hole": [
-		named(1000, 300, [[5, 3], [3600, 0]], "silent"),
+		named(
+			1000,
+			300,
+			[
+				[5, 3],
+				[3600, 0],
+			],
+			"silent",
+		),
 		{ positions: 1000, photos: 10 },
 	],
 	"1 Mbit/s, a silent 2 s hole every 20 s": [
@@ -75,7 +83,8 @@ export const limitOf = (bytes, link) => {
 	let [leftS, passedS] = [(bytes * 8) / bitsPerSecond, 0];
 	for (let index = 0; ; index++) {
 		const [upS, downS] = spells[index % spells.length];
-		if (handshakeS + leftS <= upS) return passedS + handshakeS + leftS + roundTripMs / 1000;
+		if (handshakeS + leftS <= upS)
+			return passedS + handshakeS + leftS + roundTripMs / 1000;
 		leftS -= upS - handshakeS;
 		passedS += upS + downS;
 	}

@@ -34,7 +34,11 @@ export const createLinkWorld = (shape, makeApi = createFakeApi) => {
 };
 
 /** Lets the link come and go until `backlog`, as `{records, positions, files}`, is confirmed. */
-export const timeBacklog = async ({ clock, link, service, shape }, backlog, onFirstSignal) => {
+export const timeBacklog = async (
+	{ clock, link, service, shape },
+	backlog,
+	onFirstSignal,
+) => {
 	const { records, positions, files } = backlog;
 	const bytesOf = list => sumBy(list, one => one.sizeBytes ?? JSON.stringify(one).length);
 	const all = [...records, ...positions, ...files];
@@ -43,12 +47,16 @@ export const timeBacklog = async ({ clock, link, service, shape }, backlog, onFi
 		(Math.max(start, ...list.map(({ id }) => service.confirmedAt.get(id) ?? Infinity)) -
 			start) /
 		SECOND;
-	const stage = list => ({ seconds: secondsFor(list), limit: limitOf(bytesOf(list), shape) });
+	const stage = list => ({
+		seconds: secondsFor(list),
+		limit: limitOf(bytesOf(list), shape),
+	});
 
 	link.play(shape.spells);
 	onFirstSignal();
 	const giveUpAt = start + GIVE_UP_AT_LIMITS * stage(all).limit * SECOND;
-	while (secondsFor(all) === Infinity && clock.now < giveUpAt) await clock.tickAsync(5 * SECOND);
+	while (secondsFor(all) === Infinity && clock.now < giveUpAt)
+		await clock.tickAsync(5 * SECOND);
 	return {
 		results: stage(records),
 		all: stage(all),
@@ -103,7 +111,13 @@ export const runOurs = async (shape, work) => {
 		const taskId = `${stopId}-${1 + (n % TASKS_PER_STOP)}`;
 		const own = files.filter((_, index) => index % results === n);
 		const mediaIds = own.map(({ id }) => id);
-		const payload = { transportId: "T1", stopId, taskId, value: `340123450000${100_000 + n}`, mediaIds };
+		const payload = {
+			transportId: "T1",
+			stopId,
+			taskId,
+			value: `340123450000${100_000 + n}`,
+			mediaIds,
+		};
 		return { kind: KIND.result, payload, files: own };
 	};
 	await phone.dispatch(saveRecords(times(results, resultOf)));

@@ -2,6 +2,7 @@ import { createPipe } from "./pipe.js";
 
 const HEADER_BYTES = 450;
 const DOWNLOAD_STEP_BYTES = 4000;
+const DOWNLINK_TIMES = 4;
 const REFUSED_AFTER_MS = 20;
 const FIRST_SYN_RETRY_MS = 1000;
 // As many to one host as Android allows.
@@ -16,7 +17,9 @@ const never = () => new Promise(() => {});
  */
 export const createVirtualLink = (clock, shape) => {
 	const { bitsPerSecond, roundTripMs, handshakeTrips = 2, drop = "resets" } = shape;
-	const [up, down] = [0, 1].map(() => createPipe(clock, bitsPerSecond / 8000));
+	const [up, down] = [1, DOWNLINK_TIMES].map(times =>
+		createPipe(clock, (times * bitsPerSecond) / 8000),
+	);
 	const [connections, idle, queue, stalled] = [new Set(), [], [], []];
 	let running = 0;
 	let isUp = true;

@@ -12,7 +12,8 @@ export const createVirtualService = ({ clock, link, api, proxy }) => {
 	const confirmedAt = new Map();
 
 	const answerTus = ({ method, url, headers }, bytes) => {
-		const id = method === "POST" ? idIn(headers["Upload-Metadata"]) : url.split("/").at(-1);
+		const id =
+			method === "POST" ? idIn(headers["Upload-Metadata"]) : url.split("/").at(-1);
 		if (method === "POST")
 			parts.set(id, { offset: 0, size: Number(headers["Upload-Length"]) });
 		const part = parts.get(id);

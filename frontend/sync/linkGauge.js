@@ -1,0 +1,107 @@
+import { clamp } from "es-toolkit";
+
+export const SMALLEST_REQUEST = 4 * 1024;
+// Under the 1 MB that proxies allow by default, and quick for a phone to read and encode.
+export const LARGEST_REQUEST = 512 * 1024;
+
+// A request that has died in silence is not missed before it is due.
+const LONGEST_MS = 4000;
+const STALE_AFTER_MS = 2 * 60_000;
+// On an untried link a day's results go in one request, with the time that 24 kbit/s needs.
+const UNTRIED = { bytes: 30_000, ms: LONGEST_MS };
+const SLOW_BYTES_PER_MS = 3;
+const GOLDEN_RATIO = 0.618;
+
+const NO_STRETCH = { bytes: 0, ms: 0 };
+
+/**
+ * The one rule for a request's size. Each request costs a round trip, and what is under way
+ * when the link breaks is lost. The two cost least with √(2 × stretch × round trip) under way,
+ * where a stretch is the time between breaks. A stretch that carries nothing halves it.
+ */
+export const createLinkGauge = clock => {
+	let roundTripMs = 1000;
+	let lately = UNTRIED;
+	let carriedAt = -Infinity;
+	let stretch = NO_STRETCH;
+	let earlierStretchMs = Infinity;
+	let ceiling = Infinity;
+	let turn = 0;
+
+	// The driver can set the clock, either way.
+	const msSince = time => Math.max(Math.abs(clock.now() - time), 1);
+	const isUntried = () => msSince(carriedAt) > STALE_AFTER_MS;
+	const bytesPerMs = () => {
+		const { bytes, ms } = isUntried() ? UNTRIED : lately;
+		return bytes / ms;
+	};
+
+	/** How many bytes to have under way, in all. */
+	const budget = () => {
+		const stretchMs = Math.max(stretch.ms, earlierStretchMs);
+		const ms = Math.min(
+			Math.sqrt(2 * stretchMs * roundTripMs),
+			0.7 * stretchMs,
+			Math.max(LONGEST_MS, 3 * roundTripMs),
+		);
+		return Math.max(SMALLEST_REQUEST, Math.min(ms * bytesPerMs(), ceiling));
+	};
+
+	return {
+		budget,
+
+		/**
+		 * The size of one of `count` requests side by side, as an even part of the bytes `left`.
+		 * They differ in size, so that each fills the others' round trips.
+		 */
+		share: (count, left) => {
+			const weight = count > 1 ? 0.5 + ((turn++ * GOLDEN_RATIO) % 1) : 1;
+			const most = clamp((budget() * weight) / count, SMALLEST_REQUEST, LARGEST_REQUEST);
+			return Math.ceil(left ? left / Math.ceil(left / most) : most);
+		},
+
+		/** With a new connection's two round trips and some to spare, more if the radio may sleep. */
+		allowedMs: bytes =>
+			3 * roundTripMs +
+			(isUntried()
+				? 3000 + bytes / SLOW_BYTES_PER_MS
+				: 500 + (1.25 * bytes) / bytesPerMs()),
+
+		answered: (bytes, startedAt) => {
+			const tookMs = msSince(startedAt);
+			// A small request shows the round trip, and a larger one the speed.
+			const isSmall = bytes < SMALLEST_REQUEST / 2;
+			roundTripMs = Math.min(tookMs, roundTripMs * (isSmall ? 1.1 : 1));
+			// A handshake explains three round trips. The rest is a slow service, which less would not help.
+			if (bytes < 1.25 * SMALLEST_REQUEST)
+				roundTripMs = Math.max(roundTripMs, tookMs / 3);
+			const { from = startedAt } = stretch;
+			stretch = { from, bytes: stretch.bytes + bytes, ms: msSince(from) };
+			ceiling += bytes / 2;
+			if (isSmall) return;
+			const ms = Math.min(
+				msSince(carriedAt),
+				Math.max(tookMs - roundTripMs, tookMs / 10),
+			);
+			const weight = isUntried() ? 0 : 0.75;
+			lately = { bytes: lately.bytes * weight + bytes, ms: lately.ms * weight + ms };
+			carriedAt = clock.now();
+		},
+
+		/**
+		 * The link broke with `lost` bytes under way, or none if it may have been down before they
+		 * set out. Answers whether another try could get further: this one got somewhere, or less can go.
+		 */
+		broke: lost => {
+			const [ended, tried] = [stretch, Math.min(lost, budget())];
+			stretch = NO_STRETCH;
+			if (lost > 0 && ended.bytes > SMALLEST_REQUEST / 2)
+				earlierStretchMs = Math.max(
+					ended.ms,
+					earlierStretchMs < Infinity ? earlierStretchMs / 2 : 0,
+				);
+			else if (tried > SMALLEST_REQUEST) ceiling = tried / 2;
+			return ended.bytes > 0 || tried > SMALLEST_REQUEST;
+		},
+	};
+};
