@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import { countOf } from "../../../contract/words/numbers.js";
 import { formatWhen } from "../../../contract/words/times.js";
 import { TARGET } from "../../context/theme.js";
 import { themedStyles } from "../../context/ThemeContext.js";
 import { useFileSyncState, usePercentSent } from "../../hooks/useOutbox.js";
+import { countOf } from "../../utils/words/countOf.js";
 import { fileTitle } from "../../utils/words/outboxWords.js";
 import { describeRecord } from "../../utils/words/recordWords.js";
 import { Badge, Badges } from "../Badge.js";

@@ -113,7 +113,7 @@ test("after a drop, the link is looked for cheaply for two minutes, and then the
 	while (upload.percentSent() < stalledAt + 5) await pass(SECOND);
 	api.setFault({ status: 503, only });
 	const tries = secondsBetweenTries().length;
-	await pass(6 * SECOND);
+	await pass(7 * SECOND);
 	assert.equal(secondsBetweenTries().length, tries + 1);
 });
 

@@ -64,10 +64,11 @@ test("a photo that can't be sent is marked until it is replaced, and can be set 
 	phone.setAirplaneMode(true);
 	phone.queuePhoto({ label: "first" });
 	await driver.tap("Take photo");
+	await driver.sees("Take one photo or several.");
 	phone.queuePhoto({ label: "second" });
-	await driver.tap("Take another");
+	await driver.tap("Add page");
 	await eventually(() => expect(phone.keptFiles).toHaveLength(2));
-	await driver.tap("Save 2 photos");
+	await driver.tap("Keep 2 photos");
 	await driver.sees("Take one photo or several.");
 	phone.deleteFile(phone.keptFiles[1]);
 	phone.setAirplaneMode(false);
@@ -88,7 +89,7 @@ test("a photo that can't be sent is marked until it is replaced, and can be set 
 	await driver.tap("Save 1 photo");
 	await driver.sees("Take one photo or several.");
 	await driver.back();
-	await driver.sees("At dispatch");
+	await driver.sees("Sent to dispatch");
 	await driver.seesNo("Not sent");
 });
 
@@ -97,9 +98,7 @@ test("Retry all sends everything that failed", async () => {
 	phone.setAirplaneMode(true);
 	for (const label of ["first", "second"]) phone.queuePhoto({ label });
 	await driver.tap("Take photo");
-	await driver.tap("Save 1 photo");
 	await eventually(() => expect(phone.keptFiles).toHaveLength(2));
-	await driver.tap("Save 1 photo");
 	await driver.sees("Done", "On the phone");
 	const kept = phone.keptFiles.map(name => [name, phone.readFile(name)]);
 	for (const [name] of kept) phone.deleteFile(name);

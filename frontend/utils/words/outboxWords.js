@@ -1,4 +1,4 @@
-import { countOf } from "../../../contract/words/numbers.js";
+import { countOf } from "./countOf.js";
 
 const syncStateFor = ({
 	waiting,
