@@ -23,7 +23,10 @@ import {
 import { outcomeSchema, placeSchema, revision } from "./outcome.js";
 
 export const vehicleId = id.describe("The truck's id.");
-export const note = optional(text, "The driver's words, or a signer's reservation.");
+export const note = optional(
+	text,
+	"The driver's words, or else the picked reason in English. On a signature, a reservation.",
+);
 export const replaces = optional(id, "The record that this one corrects.");
 export const ofRecord = id.describe("The id of its record.");
 const targetId = id.describe("The record that is undone, taken back or disputed.");
