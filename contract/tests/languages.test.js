@@ -9,7 +9,7 @@ import { REASON } from "../vocabulary.js";
 delete Intl.PluralRules;
 const { CATALOGUES, languageOf, say } = await import("../words/catalogue.js");
 const { formatAmount } = await import("../words/numbers.js");
-const { describeFinding } = await import("../words/results.js");
+const { describeFinding, describeReason } = await import("../words/results.js");
 const { formatInFull } = await import("../words/times.js");
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
@@ -100,4 +100,13 @@ test("a picked reason is worded from its code, and the driver's own words stay",
 		told({ blockedReason: "Too dark", reasonCode: "other" }, "de"),
 		"Nicht erledigt: Too dark",
 	);
+});
+
+test("a note that carries the picked reason's English does not say it again", () => {
+	const told = (note, language) =>
+		describeReason({ reasonCode: "refused", note }, language);
+	assert.equal(told("Refused"), "Refused");
+	assert.equal(told("Refused", "de"), "Annahme verweigert");
+	assert.equal(told("Refused. Wet", "de"), "Annahme verweigert · Wet");
+	assert.equal(told("Refused by Kim", "de"), "Annahme verweigert · Refused by Kim");
 });

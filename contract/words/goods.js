@@ -10,7 +10,7 @@ import {
 	describeReason,
 	dotted,
 	labelName,
-	reasonName,
+	ownWords,
 	taskTitle,
 } from "./results.js";
 
@@ -36,9 +36,7 @@ const CLEAN = new Set(["handedOver", "earlier"]);
 const reasonFor = ({ result, refused, missing, damaged, isShort }, language) => {
 	if (!result?.note && !result?.reasonCode && !result?.blockedReason) return undefined;
 	const isTold = refused + missing + damaged > 0 || (result.departureId && isShort);
-	if (!isTold) return describeReason(result, language);
-	// Older records have the picked reason as their note.
-	return result.note === reasonName(result.reasonCode) ? undefined : result.note;
+	return isTold ? ownWords(result) : describeReason(result, language);
 };
 
 /** `context` is the kind of stop. Labels with the same fate are counted, and named below. */

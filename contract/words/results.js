@@ -107,16 +107,21 @@ export const optionName = ({ label, value }, language) =>
 export const reasonName = (reasonCode, language) =>
 	wordIn(catalogueOf(language).reason, reasonCode);
 
-/**
- * Why, and the driver's note. A stored reason is English, and may hold the driver's own words.
- * Older records have the picked reason at the start of their note, and it is not said twice.
- */
+/** For services that read no codes, a note may be the picked reason's English, or start with it. */
+export const ownWords = ({ note, reasonCode }) => {
+	const english = reasonName(reasonCode);
+	if (!english || !note?.startsWith(english)) return note;
+	const rest = note.slice(english.length);
+	return /^([.,:;]|$)/.test(rest) ? rest.slice(1).trim() : note;
+};
+
+/** Why, and the driver's note. A stored reason is English, and may hold their own words. */
 export const describeReason = (record, language) => {
-	const { reasonCode, note, closedReason, blockedReason = closedReason } = record;
+	const { reasonCode, closedReason, blockedReason = closedReason } = record;
 	const picked = reasonName(reasonCode, language);
 	const isEnglish = catalogueOf(language) === catalogueOf();
 	const reason = isEnglish ? (blockedReason ?? picked) : (picked ?? blockedReason);
-	return dotted(!note?.startsWith(reason) && reason, note);
+	return dotted(reason, ownWords(record));
 };
 
 /* What a result says, for the kinds of task that answer with no number or text of their own. */
