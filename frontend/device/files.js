@@ -2,6 +2,9 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { discardCacheCopy } from "./cacheCopy.js";
 import { newId } from "./ids.js";
 
+// The system's camera fails on a full phone as if the driver had cancelled.
+const ROOM_FOR_CAMERA_BYTES = 50_000_000;
+
 // A name may hold an id from the dispatcher, which must never pick a path.
 const toDiskName = name =>
 	name.replace(/^\.|[^\w.-]/g, char => `~${char.charCodeAt(0).toString(16)}~`);
@@ -72,6 +75,8 @@ export const files = {
 			await File.downloadFileAsync(url, draft, { headers });
 			await check?.(new FilePart(draft.uri));
 		}),
+
+	isNearlyFull: async () => Paths.availableDiskSpace < ROOM_FOR_CAMERA_BYTES,
 
 	exists: async name => fileNamed(name).exists,
 

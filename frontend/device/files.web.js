@@ -42,6 +42,8 @@ export const files = {
 		return put(name, bytes);
 	},
 
+	isNearlyFull: async () => false,
+
 	exists: async name => Boolean(await get(name, blobs)),
 
 	remove: async name => {

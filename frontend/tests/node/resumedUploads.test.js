@@ -108,12 +108,11 @@ test("after a drop, the link is looked for cheaply for two minutes, and then the
 	);
 	assert.ok(waits[0] < 0.2 && waits.length < 120);
 
-	const stalledAt = upload.percentSent();
 	api.setFault({ delayMs: SECOND, only });
-	while (upload.percentSent() < stalledAt + 5) await pass(SECOND);
+	while (!(upload.percentSent() >= 5)) await pass(SECOND);
 	api.setFault({ status: 503, only });
 	const tries = secondsBetweenTries().length;
-	await pass(7 * SECOND);
+	await pass(6.5 * SECOND);
 	assert.equal(secondsBetweenTries().length, tries + 1);
 });
 

@@ -43,6 +43,7 @@ export const openDiskFiles = folder => {
 			await writeFile(pathOf(`${name}.part`), bytes);
 			await rename(pathOf(`${name}.part`), pathOf(name));
 		},
+		isNearlyFull: async () => false,
 		exists: async name => existsSync(pathOf(name)),
 		remove: name => rm(pathOf(name), { force: true }),
 		list: () => readdir(media),

@@ -9,6 +9,7 @@ export const createMemoryFiles = () => {
 	return {
 		put: async (name, bytes) => void contents.set(name, bytes),
 		keep: async (uri, name) => contents.set(name, Buffer.from(uri)).get(name).length,
+		isNearlyFull: async () => false,
 		exists: async name => contents.has(name),
 		remove: async name => void contents.delete(name),
 		list: async () => [...contents.keys()],
