@@ -1,10 +1,10 @@
 import { group } from "d3-array";
 import { findingsOf, isOpen, standingResults } from "../../../contract/rules/results.js";
-import { countOf } from "../../../contract/words/numbers.js";
 import { dotted, problemName } from "../../../contract/words/results.js";
 import { useUnsavedWork } from "../../hooks/useUnsavedWork.js";
 import { ROUTE } from "../../utils/routes.js";
 import { labelTally, labelTasks } from "../../utils/rules/scanRules.js";
+import { countOf } from "../../utils/words/countOf.js";
 import { findingLook, taskIcon } from "../looks.js";
 import { Row } from "../Row.js";
 import { UnsavedMark } from "./UnsavedWork.js";

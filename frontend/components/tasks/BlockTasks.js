@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { countOf } from "../../../contract/words/numbers.js";
 import { taskTitle } from "../../../contract/words/results.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
+import { countOf } from "../../utils/words/countOf.js";
 import { reasonsFor } from "../../utils/words/reasons.js";
 import { Button } from "../Button.js";
 import { ReasonSheet } from "./Reason.js";

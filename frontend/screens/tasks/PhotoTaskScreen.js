@@ -1,5 +1,4 @@
 import { isOpen } from "../../../contract/rules/results.js";
-import { countOf } from "../../../contract/words/numbers.js";
 import { taskTitle } from "../../../contract/words/results.js";
 import { Button } from "../../components/Button.js";
 import { EmptyState } from "../../components/EmptyState.js";
@@ -8,6 +7,7 @@ import { DraftPhotos } from "../../components/tasks/Photos.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
+import { countOf } from "../../utils/words/countOf.js";
 
 export const PhotoTaskScreen = ({
 	task,
