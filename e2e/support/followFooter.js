@@ -11,7 +11,11 @@ const findOffer = async ({ standsMs, tapped }) => {
 		return alpha === 1 && blue - red > 150;
 	};
 	const offerNow = () => {
-		if (window.isAtWork() || document.querySelector("input[type=file]")) return null;
+		if (
+			window.isAtWork() ||
+			document.querySelector("input[type=file], [role=progressbar]")
+		)
+			return null;
 		const button = [...document.querySelectorAll("[role=button]")].findLast(
 			node => node.checkVisibility() && isSolidBlue(node),
 		);
