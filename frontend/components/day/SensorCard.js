@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
-import { countOf } from "../../../contract/words/numbers.js";
 import { FONT } from "../../context/theme.js";
 import { usePalette } from "../../context/ThemeContext.js";
 import { formatCelsius } from "../../utils/rules/temperatures.js";
 import { layOutChart } from "../../utils/temperatureChart.js";
+import { countOf } from "../../utils/words/countOf.js";
 import { Card } from "../Card.js";
 import { Figure } from "../Fact.js";
 import { Line } from "../Layout.js";

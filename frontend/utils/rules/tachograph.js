@@ -4,8 +4,9 @@ import {
 	millisecondsInMinute,
 } from "date-fns/constants";
 import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
-import { countOf, formatMinutes } from "../../../contract/words/numbers.js";
+import { formatMinutes } from "../../../contract/words/numbers.js";
 import { isSameDay, startOfWeek } from "../../../contract/words/zones.js";
+import { countOf } from "../words/countOf.js";
 
 const STALE_AFTER_MS = 10 * millisecondsInMinute;
 const BREAK_MS = 45 * millisecondsInMinute;

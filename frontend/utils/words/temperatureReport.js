@@ -2,12 +2,12 @@ import { group } from "d3-array";
 import { millisecondsInMinute } from "date-fns/constants";
 import { html } from "../../../contract/proof/html.js";
 import { RECEIPT_STYLE } from "../../../contract/proof/receiptStyle.js";
-import { countOf } from "../../../contract/words/numbers.js";
 import { transportTitle } from "../../../contract/words/results.js";
 import { formatInFull } from "../../../contract/words/times.js";
 import { offsetAt, onTheWall } from "../../../contract/words/zones.js";
 import { formatCelsius, summarise } from "../rules/temperatures.js";
 import { layOutChart } from "../temperatureChart.js";
+import { countOf } from "./countOf.js";
 
 const CHART = { width: 660, height: 170 };
 const MOST_SINGLE_READINGS = 300;
