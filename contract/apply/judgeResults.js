@@ -10,7 +10,8 @@ import { mapKeeping, withMarks } from "./marks.js";
  * No result ever leaves the record. One that no longer counts is marked `voided`, with why:
  *   takenBack    by the driver
  *   replaced     by a correction
- *   overruled    it came late from a former driver, and the task has another's result
+ *   overruled    it came late from a former driver, and the task has another's result;
+ *                but what a departure blocked does not overrule what was done
  *   reopened     it was blocked in an earlier attempt or offer, or by a departure since undone;
  *                or it identified goods in an earlier attempt, which did not hand them over
  *   planChanged  the task now asks for something else, and the driver can still do it
@@ -65,7 +66,12 @@ const createJudge = (stop, attempts, current) => {
 					(!hasLeftForGood || standing.some(other => answers(task, other))),
 			);
 			voidIf("overruled", (result, standing) =>
-				standing.some(other => !cameLate(other) && !mayOverrule(stop, result, other)),
+				standing.some(
+					other =>
+						!cameLate(other) &&
+						!mayOverrule(stop, result, other) &&
+						!(other.departureId && !isBlocked(result)),
+				),
 			);
 		});
 		return withMarks(task, {

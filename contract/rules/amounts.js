@@ -7,54 +7,59 @@ export const unitKeyOf = ({ unit = "" }) => unit.toLowerCase();
 
 export const amountsAt = stop => linesAt(stop).filter(line => !line.isLabel);
 
+const countsByUnit = stops =>
+	group(
+		stops.flatMap(stop => amountsAt(stop).map(line => ({ stop, line }))),
+		({ line }) => unitKeyOf(line),
+	);
+
+const stopsAmong = counts => new Set(counts.map(({ stop }) => stop)).size;
+const sumOf = (counts, numberOf) => sumBy(counts, ({ line }) => numberOf(line));
+
 /**
- * Where every load counted a unit, what went in less what came out is what is aboard.
- * Answers the `parts`, `capped` at that, and the `surplus` that no delivery asks for.
+ * Where every load counted a unit, what went in less what came out is what is `aboard`.
+ * Answers that by `unitKeyOf`, with the `surplus` of it that no delivery asks for and the
+ * `last` count that came in.
  */
-export const balanced = (parts, legs) => {
+export const balancesOf = legs => {
 	const loads = legs.flatMap(leg => leg.loads).filter(wasLoaded);
 	const deliveries = legs.flatMap(leg => leg.deliveries);
-	const countedAt = stops => group(stops.flatMap(amountsAt), unitKeyOf);
-	const [cameIn, wentOut] = [countedAt(loads), countedAt(deliveries)];
-	const numbers = new Map();
-	const surplus = [];
-	for (const [key, lines] of cameIn) {
-		const isOfUnit = line => line && !line.isLabel && unitKeyOf(line) === key;
-		const counts = stop => linesAt(stop).some(isOfUnit);
-		const out = wentOut.get(key) ?? [];
-		let aboard = tidy(sumBy(lines, totalOf) - sumBy(out, totalOf));
-		const isKnown =
-			loads.every(stop =>
-				linesAt(stop).some(
-					line => isOfUnit(line) && (isHandedOver(line) || line.isShort),
-				),
-			) &&
-			(legs[0].loads.length > 0 || !legs[0].deliveries.some(counts));
-		if (!isKnown || aboard < 0) continue;
+	const fromTheStart = countsByUnit(
+		legs[0]?.loads.length === 0 ? legs[0].deliveries : [],
+	);
+	const wentOut = countsByUnit(deliveries);
+	const balances = new Map();
+	for (const [key, counts] of countsByUnit(loads)) {
+		const cameIn = counts.filter(({ line }) => isHandedOver(line) || line.isShort);
+		// A count with nothing expected is of something else, such as empties.
+		const out = (wentOut.get(key) ?? []).filter(({ line }) => line.expectedNumber);
+		const aboard = tidy(sumOf(cameIn, totalOf) - sumOf(out, totalOf));
+		if (stopsAmong(cameIn) < loads.length || fromTheStart.has(key) || aboard < 0)
+			continue;
 
-		const claims = parts.filter(({ line }) => isOfUnit(line));
-		const shortOnes = claims.filter(({ line }) => line.isShort && line.stays > 0);
-		for (const part of new Set([...shortOnes, ...claims])) {
-			numbers.set(part, Math.min(part.number, aboard));
-			aboard = tidy(aboard - numbers.get(part));
-		}
-		const unasked = tidy(
-			aboard - sumBy(out, line => line.planned - line.handedOver - line.stays),
-		);
-		const isListed =
-			parts.some(({ line }) => line?.isLabel) || out.some(line => line.stays > 0);
-		if (
-			key &&
-			unasked > 0 &&
-			!isListed &&
-			!lines[0].isWeighed &&
-			deliveries.every(counts)
-		)
-			surplus.push({ stop: loads.at(-1), line: lines.at(-1), number: unasked });
+		const isExact = [...cameIn, ...out].every(({ line }) => line.isExact);
+		const asked = sumOf(out, line => line.planned - line.handedOver);
+		const isAllCounted = key && isExact && stopsAmong(out) === deliveries.length;
+		const surplus = isAllCounted ? tidy(aboard - asked) : 0;
+		balances.set(key, { aboard, surplus, last: cameIn.at(-1) });
 	}
-	const capped = parts.map(part => ({
-		...part,
-		number: numbers.get(part) ?? part.number,
-	}));
-	return { capped: capped.filter(({ number }) => number !== 0), surplus };
+	return balances;
+};
+
+/** No more of a unit is listed than is aboard. What a stop is known to have refused comes first. */
+export const capped = (parts, balances) => {
+	const rest = new Map([...balances].map(([key, { aboard }]) => [key, aboard]));
+	const numbers = new Map();
+	const counted = parts.filter(
+		({ line }) => line && !line.isLabel && rest.has(unitKeyOf(line)),
+	);
+	const refused = counted.filter(({ line }) => line.isShort && line.stays > 0);
+	for (const part of new Set([...refused, ...counted])) {
+		const key = unitKeyOf(part.line);
+		numbers.set(part, Math.min(part.number, rest.get(key)));
+		rest.set(key, tidy(rest.get(key) - numbers.get(part)));
+	}
+	return parts
+		.map(part => (numbers.has(part) ? { ...part, number: numbers.get(part) } : part))
+		.filter(({ number }) => number !== 0);
 };

@@ -2,7 +2,7 @@ import { once } from "es-toolkit";
 import { currentAttempt } from "../apply/attempts.js";
 import { definedFields } from "../definedFields.js";
 import { isFinished } from "../vocabulary.js";
-import { amountsAt, balanced } from "./amounts.js";
+import { amountsAt, balancesOf, capped, unitKeyOf } from "./amounts.js";
 import { lessWhatWasLeft } from "./goodsLeft.js";
 import { wasServed } from "./handover.js";
 import { followLabels } from "./labels.js";
@@ -27,33 +27,20 @@ const labelsElseAmounts = lines =>
 
 const loadedAt = stop => labelsElseAmounts(linesAt(stop).filter(isHandedOver));
 
-/** Until a delivery is tried, and where the only one lists no goods, the loads say best what is aboard. */
-const asLoaded = ({ loads, deliveries }, labels) => {
-	const only = deliveries.length === 1 ? deliveries[0] : undefined;
-	const isUnlisted = only && linesAt(only).length === 0 && !wasServed(only);
-	if (!isUnlisted && deliveries.some(isVisited)) return [];
-	const leftOver = Boolean(only && isGivenUp(only));
-	return loads.flatMap(load =>
-		loadedAt(load).map(line => {
-			const stop = labels.get(line)?.next?.stop ?? only ?? load;
-			return { stop, line, number: totalOf(line), leftOver };
-		}),
+const asLoaded = (loads, labels, only) =>
+	loads.flatMap(load =>
+		loadedAt(load).map(line => ({
+			stop: labels.get(line)?.next?.stop ?? only ?? load,
+			line,
+			number: totalOf(line),
+			leftOver: Boolean(only && isGivenUp(only)),
+		})),
 	);
-};
 
-/** A label that a later stop asks for stays its refusing stop's, until that one has dealt with it. */
-const isLabelAboard = ({ stop, line, from, next }, isLegAboard) => {
-	if (next && (next.line.result || !line.isShort) && next.line.open === 0) return false;
-	if (!from) return isLegAboard;
-	if (!from.isLoad) return line.open === 0;
-	if (isHandedOver(from.line)) return true;
-	return from.line.isShort
-		? Boolean(line.result && !line.result.departureId)
-		: isLegAboard && isVisited(stop);
-};
+const listsNoGoods = stop => linesAt(stop).every(line => !line.planned && !line.extra);
 
 const namesAllItsGoods = stop => {
-	const count = linesAt(stop).filter(line => line.isLabel).length;
+	const count = linesAt(stop).filter(line => line.isLabel && line.expectedCode).length;
 	return (
 		count > 0 && amountsAt(stop).every(line => line.isWeighed || line.planned <= count)
 	);
@@ -72,76 +59,125 @@ const stayingAt = stop => {
 		: labelsElseAmounts(staying);
 };
 
-const forDelivery = (stop, isLegAboard, labels) => {
-	const lines = linesAt(stop);
-	if (lines.every(line => line.planned === 0 && !line.result))
-		return isLegAboard && !wasServed(stop) ? [{ stop, leftOver: isGivenUp(stop) }] : [];
-	const isGoingOn = stop.comeBack || stop.redirected;
-	return stayingAt(stop)
-		.filter(line =>
-			line.isLabel ? isLabelAboard(labels.get(line), isLegAboard) : isLegAboard,
-		)
-		.map(line => ({
-			stop,
-			line,
-			number: line.stays,
-			leftOver: line.isShort && !isGoingOn,
-		}));
+/** A label that a later stop asks for stays its refusing stop's, until that one has dealt with it. */
+const isLabelAboard = ({ stop, line, from, next, isGone }, isLegAboard) => {
+	if (next?.line.open === 0) return false;
+	if (from && !from.isLoad) return line.open === 0;
+	if (from && isHandedOver(from.line)) return true;
+	// The driver's own word on this pallet outweighs what other stops say.
+	if (isGone || from?.line.isShort)
+		return Boolean(line.result && !line.result.departureId);
+	return isLegAboard && (!from || isVisited(stop));
 };
 
-const forLeg = (leg, labels, hasBegun) => {
-	const { loads, deliveries } = leg;
-	const loaded = asLoaded(leg, labels);
-	if (loaded.length > 0) return loaded;
+/** The deliveries say what is aboard for them. One that lists no goods has all that was loaded. */
+const forLeg = ({ loads, deliveries }, { labels, balances, hasBegun }) => {
 	const isLoaded = loads.length > 0 ? loads.some(wasLoaded) : hasBegun;
 	// A driver who got as far as a delivery had its goods, unless the loads say otherwise.
 	const mayBeLoaded = !loads.every(load => load.status === "done");
-	return deliveries.flatMap(stop =>
-		forDelivery(stop, isLoaded || (mayBeLoaded && isVisited(stop)), labels),
-	);
+	return deliveries.flatMap(stop => {
+		const isLegAboard = isLoaded || (mayBeLoaded && isVisited(stop));
+		if (listsNoGoods(stop)) {
+			if (!isLegAboard || wasServed(stop)) return [];
+			const loaded = deliveries.length === 1 ? asLoaded(loads, labels, stop) : [];
+			return loaded.length > 0 ? loaded : { stop, leftOver: isGivenUp(stop) };
+		}
+		const isGoingOn = stop.comeBack || stop.redirected;
+		return stayingAt(stop)
+			.filter(line =>
+				line.isLabel
+					? isLabelAboard(labels.get(line), isLegAboard)
+					: isLegAboard || balances.has(unitKeyOf(line)),
+			)
+			.map(line => ({
+				stop,
+				line,
+				number: line.stays,
+				leftOver: line.isShort && !isGoingOn,
+			}));
+	});
 };
 
-/** Loaded labels that no delivery asks for, where the deliveries name each label that they take. */
-const unclaimedLabels = (legs, labels) => {
+/**
+ * What was loaded and no delivery asks for. A load's tasks may be for papers or empties too,
+ * so this takes a sign: more came aboard than was planned, the plan has changed since, or
+ * another pallet went in its place.
+ */
+const unaskedFor = (legs, { labels, balances }, transport) => {
 	const lastVague = legs.findLastIndex(leg => !leg.deliveries.every(namesAllItsGoods));
-	return legs.slice(lastVague + 1).flatMap(({ loads }) =>
-		loads.flatMap(stop => {
+	const unclaimed = legs
+		.slice(lastVague + 1)
+		.flatMap(({ loads }) => loads)
+		.flatMap(stop => {
 			const loaded = loadedAt(stop).filter(line => line.code);
-			const unclaimed = loaded.filter(line => !labels.get(line).next);
-			// If none is asked for again, these codes are of something else, such as papers.
-			return unclaimed.length < loaded.length
-				? unclaimed.map(line => ({ stop, line }))
-				: [];
-		}),
+			const rest = loaded.filter(line => !labels.get(line).next);
+			return rest.length < loaded.length ? rest.map(line => ({ stop, line })) : [];
+		});
+	const surplus = [...balances.values()]
+		.filter(one => one.surplus > 0)
+		.map(one => ({ ...one.last, number: one.surplus }));
+	const swappedOut = once(
+		() =>
+			new Set(
+				[...labels.values()]
+					.filter(({ from }) => from)
+					.map(({ line }) => line.expectedCode),
+			),
 	);
+	const hasSign = ({ line }) =>
+		line.extra > 0 ||
+		line.result?.revision < transport.revision ||
+		swappedOut().has(line.code);
+	return (unclaimed.length > 0 ? unclaimed : surplus)
+		.filter(hasSign)
+		.map(part => ({ ...part, leftOver: isFinished(transport) }));
+};
+
+/** A transport may end with a collection, whose goods then go where the plan does not say. */
+const collected = ({ loads, deliveries }, labels) =>
+	(deliveries.length === 0 ? loads : [])
+		.filter(wasLoaded)
+		.flatMap(stop => (loadedAt(stop).length > 0 ? asLoaded([stop], labels) : { stop }));
+
+const partsAboard = (transport, legs, labels) => {
+	const [loads, deliveries] = ["loads", "deliveries"].map(name =>
+		legs.flatMap(leg => leg[name]),
+	);
+	const loaded = loads.filter(wasLoaded);
+	// Until a delivery is tried, the loads say best what is aboard.
+	const isAsLoaded =
+		legs[0].loads.length > 0 &&
+		!deliveries.some(isVisited) &&
+		loaded.every(stop => loadedAt(stop).length > 0);
+	if (isAsLoaded)
+		return asLoaded(
+			loaded,
+			labels,
+			deliveries.length === 1 && legs.length === 1 ? deliveries[0] : undefined,
+		);
+
+	const delivering = legs.filter(leg => leg.deliveries.length > 0);
+	const known = {
+		labels,
+		balances: balancesOf(delivering),
+		hasBegun: [...loads, ...deliveries].some(isVisited),
+	};
+	return [
+		...capped(
+			delivering.flatMap(leg => forLeg(leg, known)),
+			known.balances,
+		),
+		...unaskedFor(delivering, known, transport),
+		...collected(legs.at(-1), labels),
+	];
 };
 
 const foldGoods = transport => {
 	const legs = legsOf(transport);
 	const labels = followLabels(legs);
-	const hasBegun = legs.some(leg => [...leg.loads, ...leg.deliveries].some(isVisited));
-	const delivering = legs.filter(leg => leg.deliveries.length > 0);
-	const { capped, surplus } = balanced(
-		delivering.flatMap(leg => forLeg(leg, labels, hasBegun)),
-		delivering,
-	);
-	const listed = new Set(capped.map(({ line }) => line));
-	const unasked = [...unclaimedLabels(delivering, labels), ...surplus]
-		.filter(({ line }) => !listed.has(line) || !line.isLabel)
-		.map(part => ({ ...part, leftOver: isFinished(transport) }));
-	// A transport may end with a collection, whose goods then go where the plan does not say.
-	const { loads, deliveries } = legs.at(-1);
-	const collected = (deliveries.length === 0 ? loads : [])
-		.filter(wasLoaded)
-		.flatMap(stop =>
-			loadedAt(stop).length > 0
-				? asLoaded({ loads: [stop], deliveries }, labels)
-				: { stop, leftOver: false },
-		);
-
 	const followed = [...labels.values()].filter(({ from }) => from);
 	return {
-		onBoard: lessWhatWasLeft([...capped, ...unasked, ...collected], transport).map(
+		onBoard: lessWhatWasLeft(partsAboard(transport, legs, labels), transport).map(
 			({ stop, line, number, leftOver }) =>
 				definedFields({
 					stopId: stop.id,
@@ -149,7 +185,7 @@ const foldGoods = transport => {
 					code: line?.code,
 					number: line && !line.isLabel ? number : undefined,
 					unit: line?.unit,
-					leftOver: leftOver || Boolean(transport.withdrawnAt),
+					leftOver: Boolean(leftOver || transport.withdrawnAt),
 				}),
 		),
 		moves: followed

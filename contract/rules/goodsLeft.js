@@ -6,9 +6,6 @@ import { unitKeyOf } from "./amounts.js";
 import { tidy } from "./lines.js";
 import { standingResults } from "./results.js";
 
-const keyOfGoods = ({ code, unit, taskId }) =>
-	code ?? (unit ? unitKeyOf({ unit }) : taskId);
-
 /** What is unloaded elsewhere is off the truck until the stop is tried again, or the transport taken up anew. */
 export const lessWhatWasLeft = (parts, transport) =>
 	[...group(parts, ({ stop }) => stop)].flatMap(([stop, own]) => {
@@ -19,6 +16,13 @@ export const lessWhatWasLeft = (parts, transport) =>
 		return leavings.reduce((aboard, left) => {
 			const isTakenUp =
 				transport.status === "in_progress" && isOfEarlierOffer(stop, left);
+			// A load's count may have been listed then, where a delivery's is now.
+			const taskIds = new Set(aboard.map(({ line }) => line?.taskId));
+			const named = new Set(
+				left.goods.map(({ taskId }) => taskId).filter(id => id && taskIds.has(id)),
+			);
+			const keyOfGoods = goods =>
+				goods.code ?? (named.has(goods.taskId) ? goods.taskId : unitKeyOf(goods));
 			const gone = new Map(
 				[...group(left.goods, keyOfGoods)].map(([key, alike]) => [
 					key,

@@ -43,6 +43,7 @@ export const failureOf = (stop, { leaving, departures }) => {
  *
  *   isLoad     whether goods came aboard there
  *   failure    as `failureOf`
+ *   isSigned   whether it has a signature
  *   isServed   whether it was signed for, or ended with no failure
  *   passes(id) whether the goods that were identified for a task, or as an extra label, changed hands
  *
@@ -65,12 +66,11 @@ export const handoversAt = (stop, { asSigned } = {}) => {
 		const failure = failureOf(stop, attempt);
 		const hasEnded =
 			attempt.departure || (isCurrent && (isAllDone() || stop.closedByDispatch));
-		const isServed = Boolean(
-			signedKeys.has(attempt.key) || (isCurrent && asSigned) || (hasEnded && !failure),
-		);
+		const isSigned = signedKeys.has(attempt.key) || Boolean(isCurrent && asSigned);
+		const isServed = isSigned || Boolean(hasEnded && !failure);
 		const kept = new Set(attempt.departures.flatMap(one => one.keptTaskIds ?? []));
 		const passes = id => isLoad || isServed || kept.has(id);
-		return { ...attempt, isLoad, failure, isServed, passes };
+		return { ...attempt, isLoad, failure, isSigned, isServed, passes };
 	});
 	const byKey = new Map(judged.map(attempt => [attempt.key, attempt]));
 	return {

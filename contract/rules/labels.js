@@ -6,19 +6,23 @@ import { isHandedOver, linesAt } from "./lines.js";
 // A pallet that came in another's place may still be asked for by that one's code.
 const askedCode = line => line.expectedCode ?? line.code;
 
-const ALREADY_PLAIN = /^(?:\d{18}|[A-Z]+-\d+)$/;
+const SSCC = /^(?:\(00\)|00)?(\d{18})$/;
+const PLAIN = /^[A-Z]+-\d+$/;
 
 const shelves = new WeakMap();
 
 /** Equal for the spellings of one code, so that none is compared with all the others. */
 const shelfOf = ({ line }) => {
 	const code = askedCode(line);
-	if (ALREADY_PLAIN.test(code)) return code;
+	const plain = SSCC.exec(code)?.[1] ?? (PLAIN.test(code) && code);
+	if (plain) return plain;
 	if (!shelves.has(line)) shelves.set(line, gs1KeysOf(code)[0] ?? normaliseCode(code));
 	return shelves.get(line);
 };
 
-const isSameCode = (a, b) => codesMatch(a, b) || codesMatch(b, a);
+/** Of two codes on one shelf. */
+const isSameCode = (a, b) =>
+	(SSCC.test(a) && SSCC.test(b)) || codesMatch(a, b) || codesMatch(b, a);
 
 const append = (map, key, value) => map.get(key)?.push(value) ?? map.set(key, [value]);
 
@@ -27,6 +31,7 @@ const SOURCES = { loaded: 0, refused: 1, notLoaded: 2 };
 /** Of the labels that wait, a delivery takes one that was loaded for it before one that another refused. */
 const bestOf = (labels, fits) => {
 	let best;
+	while (labels?.[0]?.next) labels.shift();
 	for (const label of labels ?? []) {
 		if (label.next || !(label.source < (best?.source ?? Infinity)) || !fits(label))
 			continue;
@@ -64,9 +69,11 @@ const createPool = () => {
 			if (byShelf) append(byShelf, shelfOf(label), label);
 		},
 		takeFor: label => {
+			label.isGone = byCode.has(label.line.code);
 			if (waiting === 0) return;
 			label.from = bestOf(byCode.get(label.line.code), always) ?? spelledOtherwise(label);
 			if (!label.from) return;
+			label.isGone = false;
 			label.from.next = label;
 			waiting--;
 		},
@@ -76,7 +83,7 @@ const createPool = () => {
 /**
  * Follows each label by its code. Answers a `{stop, line}` for each line that is a label,
  * by its line. A delivery's has `from`, that of the load or the refusal that it came from,
- * which has it as `next`.
+ * which has it as `next`; or it `isGone`, if other stops took all that had its code.
  */
 export const followLabels = legs => {
 	const labels = new Map();

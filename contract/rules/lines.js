@@ -5,7 +5,13 @@ import { isLabel } from "../taskKinds/barcode.js";
 import { rulesOf } from "../taskKinds/kinds.js";
 import { REASON } from "../vocabulary.js";
 import { handoversAt, isFailing } from "./handover.js";
-import { askedIn, currentResult, standInOf, standingResults } from "./results.js";
+import {
+	askedIn,
+	currentResult,
+	signaturesAt,
+	standInOf,
+	standingResults,
+} from "./results.js";
 
 /*
  * A line says what became of one label, or one amount, at one stop. `planned` is the sum
@@ -20,6 +26,7 @@ import { askedIn, currentResult, standInOf, standingResults } from "./results.js
 
 const DECIMALS = 6;
 const NOT_SCANNED = new Set([REASON.unreadable, REASON.noCamera]);
+const RETRACTED = new Set(["takenBack", "overruled", "planChanged"]);
 const ABSENT = new Set([REASON.missing, REASON.notLoaded]);
 
 /** So that 0.3 less 0.1 is 0.2. */
@@ -41,7 +48,7 @@ export const handedOverBefore = (task, attempt, { attempts, attemptOf }) => {
 	const earlier = attempts.slice(0, Math.max(attempts.indexOf(attempt), 0));
 	for (const one of earlier.reverse().filter(({ passes }) => passes(task.id))) {
 		const result = task.results.findLast(made => attemptOf(made) === one);
-		const counts = result && (!result.voided || result.voided === "replaced");
+		const counts = result && !RETRACTED.has(result.voided);
 		const total = counts ? identifiedBy(askedIn({ task, result }), result) : 0;
 		if (total > 0) return total;
 	}
@@ -63,6 +70,7 @@ const shortfallOf = (asked, result, attempt) => {
 	const isGivenUp =
 		isFailing(reasonCode) ||
 		(blockedReason && attempt?.failure) ||
+		(departureId && reasonCode === REASON.other && !attempt?.isSigned) ||
 		attempt?.departures.some(one => one.id === departureId && one.closedReason);
 	if (isGivenUp) return { fate: "other", stays: true, isShort: true };
 	const number = blockedReason ? undefined : numberIn(result);
@@ -105,7 +113,9 @@ const lineOf = (finding, stop, handovers) => {
 		isLoad: attempt ? attempt.isLoad : stop.kind === "load",
 		isWeighed: !label && isWeighed(asked),
 		code: label ? codeOf(finding, asked) : undefined,
+		isExact: label || !(asked.tolerance || isWeighed(asked)),
 		expectedCode: asked.expectedCode,
+		expectedNumber: asked.expectedNumber,
 		unit: label
 			? undefined
 			: unitOf({ kind: asked.kind, unit: result?.unit ?? asked.unit }),
@@ -141,20 +151,34 @@ const lineOf = (finding, stop, handovers) => {
 	return line;
 };
 
-// A refused pallet is on the truck, whatever its task asks for by now.
-const outlastsItsTask = ({ voided, reasonCode }) =>
-	voided === "planChanged" && reasonCode === REASON.refused;
+/** What a departure blocks it says nothing new of, so the driver's last word on those goods holds. */
+const decisiveResult = task => {
+	const result = currentResult(task);
+	const isLastWord = ({ departureId, voided, blockedReason }) =>
+		!departureId && (!voided || (voided === "reopened" && blockedReason));
+	return (result?.departureId && task.results.findLast(isLastWord)) || result;
+};
+
+/** Goods that were refused or signed for are that, whatever their task asks for by now. */
+const outlastsItsTask = (stop, { id, voided, reasonCode }) =>
+	voided === "planChanged" &&
+	(reasonCode === REASON.refused ||
+		signaturesAt(stop).some(({ covers }) => covers?.includes(id)));
 
 const readLines = (stop, options) => {
 	const handovers = handoversAt(stop, options);
 	const lines = [];
-	const add = finding => lines.push(lineOf(finding, stop, handovers));
+	const add = (task, result) => {
+		if (rulesOf(result?.asked ?? task).isGoods)
+			lines.push(lineOf({ task, result }, stop, handovers));
+	};
 	for (const task of stop.tasks) {
-		for (const result of task.results) if (outlastsItsTask(result)) add({ task, result });
-		const result = currentResult(task);
-		if (rulesOf(result?.asked ?? task).isGoods) add({ task, result });
+		for (const result of task.results)
+			if (outlastsItsTask(stop, result)) add(task, result);
+		add(task, decisiveResult(task));
 	}
-	for (const result of standingResults(stop.extras)) add({ result, isExtra: true });
+	for (const result of standingResults(stop.extras))
+		lines.push(lineOf({ result, isExtra: true }, stop, handovers));
 	return lines;
 };
 

@@ -1,5 +1,6 @@
 import { offPlanStops } from "../apply/offPlanStops.js";
 import { indexById } from "../indexById.js";
+import { currentResult } from "./results.js";
 
 /**
  * The plan's stops with their `number`, then the removed ones that were worked on. `offPlan`
@@ -32,6 +33,6 @@ export const withOffPlanWork = ({ stop, offPlan }) =>
 	offPlan
 		? {
 				...withOffPlanProblems({ stop, offPlan }),
-				tasks: [...stop.tasks, ...offPlan.tasks],
+				tasks: [...stop.tasks, ...offPlan.tasks.filter(currentResult)],
 			}
 		: stop;

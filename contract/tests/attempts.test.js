@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { linesAt } from "../rules/lines.js";
 import { isOpen } from "../rules/results.js";
 import { idOf, minute, planWith, worked } from "./records.js";
 import {
@@ -170,6 +171,20 @@ test("an attempt comes after the one that it follows, even if the clock went bac
 		stop.attempts.map(({ arrivedAt }) => arrivedAt),
 		[minute(50), minute(5)],
 	);
+});
+
+test("a former driver's delivery counts, though the next driver found the place shut", () => {
+	const stop = stopAfter(
+		[LABEL],
+		[
+			arrive(1, {}, LATE),
+			answer(2, LABEL, { value: "PAL-001" }, LATE),
+			depart(3, {}, LATE),
+			arrive(4),
+			...giveUp(5, LABEL),
+		],
+	);
+	assert.equal(linesAt(stop)[0].handedOver, 1);
 });
 
 test("a driver who takes over at a stop has an attempt of their own once they arrive", () => {

@@ -233,6 +233,21 @@ test("the count of a drop whose only pallet never came aboard leaves nothing on 
 	assert.deepEqual(aboard(day), ["second: P2"]);
 });
 
+test("a pallet stays on the truck when another drop's went in its place", () => {
+	const day = dayWith(
+		load("depot", [label("in1", "X"), label("in2", "Y")]),
+		drop("first", [label("X")]),
+		drop("second", [label("Y")]),
+	);
+	day.arrive("depot");
+	day.scan("in1", "in2");
+	day.arrive("first");
+	day.answer("X", { value: "Y", mismatch: true });
+	day.arrive("second");
+	day.fate("Y", "missing");
+	assert.deepEqual(leftOver(day), ["depot: X"]);
+});
+
 test("two cages with one code are two cages", () => {
 	const day = dayWith(
 		load("depot", [label("in1", "CAGE"), label("in2", "CAGE")]),
@@ -289,9 +304,129 @@ test("the goods of a delivery that dispatch removes are still on the truck", () 
 	day.arrive("for P1");
 	day.close("refused");
 	day.plan.stops.splice(1, 2);
+	day.plan.revision++;
 	day.arrive("for P3");
 	day.scan("P3");
 	assert.deepEqual(leftOver(day), ["for P1: P1", "depot: P2"]);
+});
+
+test("goods stay on the truck across a second load", () => {
+	const day = dayWith(
+		load("depot", [label("in1", "X"), label("in2", "Y"), pallets("in", 2)]),
+		drop("first", [label("X"), pallets("a", 1)]),
+		load("farm", [pallets("more", 2)]),
+		drop("second", [label("Y")]),
+		drop("third", [pallets("b", 2)]),
+	);
+	day.arrive("depot");
+	day.scan("in1", "in2");
+	day.count("in", 2);
+	assert.deepEqual(aboard(day), ["first: X", "second: Y"]);
+	day.arrive("first");
+	day.scan("X");
+	day.count("a", 1);
+	day.arrive("farm");
+	day.count("more", 2);
+	assert.deepEqual(aboard(day), ["second: Y", "third: 2 pallets"]);
+});
+
+test("papers, empties and a meter's difference leave nothing on board on a clean day", () => {
+	const litres = id => ({
+		id,
+		kind: "quantity",
+		expectedNumber: 9000,
+		tolerance: 99,
+		unit: "l",
+	});
+	const day = dayWith(
+		load("depot", [
+			label("in", "X"),
+			label("CMR-1"),
+			pallets("full", 1),
+			pallets("empties", 1),
+			litres("pumped"),
+		]),
+		drop("shop", [label("X"), pallets("out", 1), litres("drawn")]),
+	);
+	day.arrive("depot");
+	day.scan("in", "CMR-1");
+	for (const [id, number] of [
+		["full", 1],
+		["empties", 1],
+		["pumped", 9040],
+	])
+		day.count(id, number);
+	day.arrive("shop");
+	day.scan("X");
+	day.count("out", 1);
+	day.count("drawn", 8990);
+	assert.deepEqual(aboard(day), []);
+});
+
+test("a driver who leaves with no goods touched and no signature has delivered nothing", () => {
+	for (const task of [label("P1"), pallets("count", 1)]) {
+		const day = dayWith(drop("shop", [task, signature("sign")]));
+		day.arrive("shop");
+		day.depart("other");
+		assert.deepEqual(
+			[leftOver(day).length, proofAt(day, "shop")],
+			[1, "attempted_delivery"],
+		);
+	}
+});
+
+test("a stop that lists no number has all its goods on board once it is refused", () => {
+	const day = countedDrop(undefined);
+	day.close("refused");
+	assert.deepEqual(leftOver(day), ["shop: all"]);
+});
+
+test("a second attempt that finds the place shut does not find what was missing", () => {
+	const day = dayWith(
+		drop("shop", [label("P1"), label("P2"), label("P3"), signature("sign")]),
+	);
+	day.arrive("shop");
+	day.fate("P1", "unreadable");
+	day.fate("P2", "missing");
+	day.fate("P3", "refused");
+	day.sign("sign");
+	day.depart();
+	day.arrive("shop");
+	day.close("closed");
+	assert.deepEqual(leftOver(day), ["shop: P3"]);
+	assert.deepEqual(
+		outcomeAt(day, "shop").goods.map(line => [
+			line.handedOver,
+			line.missing,
+			line.refused,
+		]),
+		[
+			[1, 0, 0],
+			[0, 1, 0],
+			[0, 0, 1],
+		],
+	);
+});
+
+test("a pallet that was signed for stays delivered, though its task is changed or blocked afterwards", () => {
+	const later = [
+		day =>
+			day.change("shop", { tasks: [label("P1", "Q"), label("P2"), signature("sign")] }),
+		day => {
+			const departureId = day.add(KIND.departed, { closedReason: "From another phone" });
+			day.answer("P1", { blockedReason: "From another phone", departureId });
+		},
+	];
+	for (const happen of later) {
+		const day = labelledDrop();
+		day.sign("sign");
+		happen(day);
+		const taken = outcomeAt(day, "shop").goods.filter(line => line.handedOver);
+		assert.deepEqual(
+			taken.map(({ code }) => code),
+			["P1", "P2"],
+		);
+	}
 });
 
 test("a collection at the end is aboard, and asks for nothing", () => {

@@ -36,7 +36,13 @@ export const dayWith = (...stops) => {
 	const task = id => stop(here).tasks.find(one => one.id === id);
 	const add = (kind, fields) => {
 		const { arrivalId } = visits.get(here) ?? {};
-		const payload = { transportId: "T1", stopId: here, arrivalId, ...fields };
+		const payload = {
+			transportId: "T1",
+			stopId: here,
+			revision: plan.revision,
+			arrivalId,
+			...fields,
+		};
 		records.push(record(records.length + 1, kind, payload));
 		return records.at(-1).id;
 	};
