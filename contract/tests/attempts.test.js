@@ -14,6 +14,7 @@ import {
 	FORMER,
 	giveUp,
 	LABEL,
+	LATE,
 	marksOn,
 	reopen,
 	report,

@@ -38,9 +38,9 @@ const FAULTS = {
 		planted(KIND.arrived, () => ({ place: undefined })),
 		/place: 'Place/,
 	],
-	"a wait that runs on until the tap that ends it": [
+	"a drive or a wait that begins only when it is tapped in": [
 		planted(KIND.statusOpened, () => ({ start: undefined })),
-		/waitedMin/,
+		/driving_|waitedMin/,
 	],
 };
 
