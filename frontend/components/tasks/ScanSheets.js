@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { printableCode } from "../../../contract/codes/codesMatch.js";
-import { REASON } from "../../../contract/vocabulary.js";
 import { taskTitle } from "../../../contract/words/results.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
@@ -45,8 +44,7 @@ export const AcceptLabelSheet = ({ place, code, candidates, onAccept, onClose })
 	const save = ({ reason, reasonCode, note }, { id }) => {
 		const task = candidates.find(candidate => candidate.id === taskId);
 		if (!task) throw new Error("Pick the label that this one stands for.");
-		const ownWords = reasonCode && reasonCode !== REASON.other ? note : reason;
-		return onAccept(task, { id, note: ownWords, reasonCode, mismatch: true });
+		return onAccept(task, { id, reasonCode, note: note ?? reason, mismatch: true });
 	};
 	return (
 		<ReasonSheet

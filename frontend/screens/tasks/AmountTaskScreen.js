@@ -1,7 +1,7 @@
 import { plainText } from "../../../contract/codes/plainText.js";
 import { differsFromExpected, unitOf } from "../../../contract/taskKinds/amount.js";
 import { formatAmount } from "../../../contract/words/numbers.js";
-import { expectedAmount, kindName } from "../../../contract/words/results.js";
+import { expectedAmount, kindName, ownWords } from "../../../contract/words/results.js";
 import { Button, SHARE_WIDTH } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Figure } from "../../components/Fact.js";
@@ -40,7 +40,7 @@ export const AmountTaskScreen = ({
 		amount: counted > 0 ? numberAsTyped(counted) : "",
 		isNone: counted === 0 && isNoneShort,
 		reasonCode: earlier?.reasonCode ?? "",
-		note: earlier?.note ?? "",
+		note: (earlier && ownWords(earlier)) ?? "",
 	});
 	const form = useForm(draft, amountForm(task, draft.values));
 	const { amount, isNone } = draft.values;

@@ -324,6 +324,10 @@ test("a shortfall's fate is picked, and no words of the driver's change it", asy
 		asked,
 	);
 	assert.deepEqual(fillIn(COUNT, { isNone: true }).errors, asked);
+	assert.equal(
+		fillIn(COUNT, { amount: "6", reasonCode: "refused" }).value.note,
+		"Refused",
+	);
 	const typed = { ...NO_REASON, note: "Customer refused" };
 	assert.deepEqual(readForm(reasonForm(reasonsFor([COUNT], {})), typed).errors, asked);
 

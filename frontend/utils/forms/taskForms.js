@@ -8,7 +8,7 @@ import {
 } from "../../../contract/taskKinds/amount.js";
 import { rulesOf } from "../../../contract/taskKinds/kinds.js";
 import { isNone, NONE, REASON } from "../../../contract/vocabulary.js";
-import { expectedAmount } from "../../../contract/words/results.js";
+import { expectedAmount, reasonName } from "../../../contract/words/results.js";
 import { REASONS, TASK_REASONS } from "../words/reasons.js";
 import { refuse, typedName, typedNumber, typedText } from "./formFields.js";
 import { numberAsTyped, readNumber } from "./readNumber.js";
@@ -84,7 +84,13 @@ export const amountForm = (task, values) =>
 					`Say why it is not ${expectedAmount(restOf(task))}.`,
 					"note",
 				);
-			return { ...fields, mismatch: true, reasonCode, note: note || undefined };
+			// A service that reads no codes has only the note.
+			return {
+				...fields,
+				mismatch: true,
+				reasonCode,
+				note: note || reasonName(reasonCode),
+			};
 		});
 
 export const READING_RULES = { signed: true, max: LIMITS.quantity };
