@@ -213,7 +213,7 @@ export const es = {
 		departureByHand: "La hora de salida se introdujo a mano",
 		nameCorrected: "Se corrigió el nombre del firmante. Decía: {{name}}",
 		nameAdded: "Se añadió el nombre del firmante",
-		offPlan: "Retirado después de la orden",
+		offPlan: "Retirado posteriormente de la orden",
 		afterwards: "Destino de la mercancía",
 		refusedAndReturned: "Mercancía rechazada en {{from}} y devuelta en {{to}}: {{goods}}",
 		returned: "Mercancía no entregada en {{from}} y devuelta en {{to}}: {{goods}}",

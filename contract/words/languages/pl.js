@@ -174,7 +174,7 @@ export const pl = {
 	amount: {
 		refused: "Odmowa przyjęcia: {{amount}}",
 		missing: "Brak: {{amount}}",
-		damaged: "W tym uszkodzone: {{amount}}",
+		damaged: "W tym z uszkodzeniami: {{amount}}",
 		notHandedOver: "Nie przekazano: {{amount}}",
 		earlier: "Przekazano przy wcześniejszej próbie: {{amount}}",
 	},
@@ -193,7 +193,7 @@ export const pl = {
 
 	receipt: {
 		carrier: "Przewoźnik",
-		customer: "Zleceniodawca",
+		customer: "Klient",
 		transport: "Transport",
 		signedFor: "Potwierdzono podpisem",
 		noStatement: "Stan obecny; z tym podpisem nie zapisano żadnej treści",
