@@ -20,6 +20,7 @@ import { StopReports } from "../components/stop/StopReports.js";
 import { StopStatus } from "../components/stop/StopStatus.js";
 import { TaskRow } from "../components/stop/TaskRow.js";
 import { ForgottenDeparture, WorkBeganSheet } from "../components/stop/TimeSheets.js";
+import { SavedMark } from "../components/tasks/SavedMark.js";
 import { SectionLabel } from "../components/Text.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
@@ -158,7 +159,7 @@ const useTaskOpening = (transport, stop, place) => {
 	return { open, question: asked && ask(asked) };
 };
 
-export const StopScreen = ({ route }) => {
+export const StopScreen = ({ navigation, route }) => {
 	useFixInAdvance();
 	const place = usePlace(route);
 	const transport = useTransport(place.transportId);
@@ -166,11 +167,20 @@ export const StopScreen = ({ route }) => {
 	const listed = useDeferredValue(transport);
 	const stop = stopAt(transport, place);
 	const { open, question } = useTaskOpening(transport, stop, place);
+	const [leadsTo, setLeadsTo] = useState(null);
+	if (leadsTo)
+		return <SavedMark onShown={() => navigation.replace(ROUTE.stop, leadsTo)} />;
 	if (!stop) return <GoneScreen {...place} />;
 	return (
 		<Frame
 			footer={
-				<StopFooter transport={transport} stop={stop} place={place} onOpenTask={open} />
+				<StopFooter
+					transport={transport}
+					stop={stop}
+					place={place}
+					onOpenTask={open}
+					onLeadOn={setLeadsTo}
+				/>
 			}
 		>
 			<Checklist transport={listed} place={place} onOpenTask={open} />

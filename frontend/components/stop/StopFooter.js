@@ -47,7 +47,7 @@ export const ShareReceiptButton = ({ receipt }) => (
 );
 
 /** The one next action at a stop. One button takes each in turn, and so keeps a screen reader's focus. */
-export const StopFooter = ({ transport, stop, place, onOpenTask }) => {
+export const StopFooter = ({ transport, stop, place, onOpenTask, onLeadOn }) => {
 	const navigation = useNavigation();
 	const { arriveAtStop, departFromStop, tryAgain, readNextPlace } = useTransportVerbs();
 	const { run, error } = useAction();
@@ -72,7 +72,7 @@ export const StopFooter = ({ transport, stop, place, onOpenTask }) => {
 	const leaveAndGoOn = async how => {
 		await departFromStop(place, how);
 		const to = readNextPlace();
-		if (isElsewhere(to) && navigation.isFocused()) navigation.replace(ROUTE.stop, to);
+		if (isElsewhere(to)) onLeadOn(to);
 	};
 	const leave = () => {
 		if (calls.next) setSheet("when");
