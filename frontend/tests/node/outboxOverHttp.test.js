@@ -358,3 +358,61 @@ test(
 		assert.deepEqual(strays, []);
 	},
 );
+
+test(
+	"where HTTP answers and there is no socket, it is tried ever more seldom",
+	options,
+	async t => {
+		const gateway = await startGateway();
+		t.after(gateway.close);
+		const waits = [];
+		// Socket.IO keeps the timer function that it finds as it is made.
+		const real = globalThis.setTimeout;
+		const timer = t.mock.method(globalThis, "setTimeout", (step, ms) => {
+			const isWait = ms !== 20 * SECOND && ms > 400;
+			if (isWait) waits.push(ms);
+			return real(step, isWait ? 0 : ms);
+		});
+		const socket = createHttpApi({ address: gateway.url }).openSocket("token", {
+			isServiceUp: () => true,
+		});
+		timer.mock.restore();
+		t.after(socket.close);
+		while (waits.length < 12) await sleep(5, null, { signal: t.signal });
+		assert.equal(waits[11], 10 * MINUTE);
+	},
+);
+
+test(
+	"a file that the service still has is not sent again, and a login page does not pass for it",
+	options,
+	async t => {
+		const { gateway, service } = await startShift(t);
+		const [direct, gated] = [service, gateway].map(({ url }) =>
+			createHttpApi({ address: url }),
+		);
+		const { token } = await direct.login({
+			companyCode: "DEMO",
+			username: "paid",
+			password: service.password,
+		});
+		const id = randomUUID();
+		const media = {
+			id,
+			ownerType: "task.result",
+			ownerId: id,
+			file: new File(["photo"], "a.jpg"),
+			sizeBytes: 5,
+			wasSent: true,
+		};
+		const sizesSentBy = async api => {
+			const sizes = [];
+			await api.uploadMedia(token, { ...media, onRequest: size => sizes.push(size) });
+			return sizes;
+		};
+		assert.deepEqual(await sizesSentBy(direct), [0, 5]);
+		assert.deepEqual(await sizesSentBy(direct), [0]);
+		gateway.answer = async () => LOGIN_PAGE;
+		await assert.rejects(sizesSentBy(gated));
+	},
+);

@@ -219,3 +219,52 @@ test("with timers frozen, a background task retries once the wait has passed by 
 	await phone.connection.exchange();
 	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
 });
+
+test("a hanging request is ended soon after a later one is answered, and goes again", async () => {
+	const { phone, pass } = await startShift();
+	phone.network = () => {
+		phone.network = null;
+		return never();
+	};
+	await phone.saveResult(1);
+	await pass(5 * SECOND);
+	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
+});
+
+test("a service that takes 15 s over each batch, and none over an empty one, still gets everything", async () => {
+	const { phone, pass, wait } = await startShift();
+	phone.network = async (operation, proceed, _token, records) => {
+		if (operation === "sendRecords" && records.length > 0) await wait(15 * SECOND);
+		return proceed();
+	};
+	await phone.saveResult(1);
+	await phone.drive(1000);
+	await pass(5 * MINUTE);
+	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
+});
+
+test("an answer ends a wait that the link caused, and not one for a service's errors", async () => {
+	for (const [fault, waiting] of [
+		[{ offline: true }, 0],
+		[{ status: 503 }, 1],
+	]) {
+		const { api, phone, pass } = await startShift();
+		api.setFault({ ...fault, only: ["sendRecords", "fetchChanges"] });
+		await phone.saveResult(1);
+		await pass(12 * MINUTE);
+		api.setFault();
+		await phone.connection.fetchNow();
+		await pass(SECOND);
+		assert.equal(phone.counts().waiting, waiting);
+	}
+});
+
+test("the search for the link ends after two minutes, even while fetches are answered", async () => {
+	const { api, phone, pass } = await startShift();
+	api.setFault({ offline: true, only });
+	await phone.saveResult(1);
+	await pass(3 * MINUTE);
+	phone.requests.length = 0;
+	await pass(HOUR);
+	assert.ok(phone.requests.length < 200, `${phone.requests.length} requests`);
+});

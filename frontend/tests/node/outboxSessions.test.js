@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { statusError } from "../../../contract/apiError.js";
 import { ACTIVITY, KIND } from "../../../contract/vocabulary.js";
+import { selectUnsent } from "../../store/selectors/outboxSelectors.js";
 import {
 	selectMessages,
 	selectOpenStatus,
@@ -14,6 +15,7 @@ import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { setStaySignedIn, signOut } from "../../store/thunks/sessionThunks.js";
 import { openStatus } from "../../store/thunks/statusThunks.js";
 import { acceptTransport, rejectTransport } from "../../store/thunks/transportThunks.js";
+import { describeRecord } from "../../utils/words/recordWords.js";
 import { planOf } from "./support/plans.js";
 import {
 	createWorld,
@@ -199,3 +201,20 @@ for (const [when, turnOff] of Object.entries({
 		assert.equal(receivedIds(KIND.message).length, 2);
 	});
 }
+
+test("on a shared phone, unsent work on a withdrawn transport keeps its names", async () => {
+	const plan = planOf({ reference: "DN-701" });
+	const world = await offlineShift({ plan });
+	const { api, phone, dispatcher } = world;
+	await phone.saveResult(1);
+	await switchTo(world, "basic");
+	dispatcher.withdraw("T1");
+	const goOnline = () => api.setFault({ status: 503, only: ["sendRecords"] });
+	await switchTo({ ...world, goOnline }, "paid");
+	const [{ record, keptWords }] = phone.select(selectUnsent);
+	const { about } = describeRecord(
+		{ ...record, keptWords },
+		phone.select(selectTransports),
+	);
+	assert.match(about, /Dock Road 1.*DN-701/);
+});

@@ -4,7 +4,15 @@ import { interceptedError } from "../../../contract/apiError.js";
 import { LIMITS } from "../../../contract/limits.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { selectUnsent } from "../../store/selectors/outboxSelectors.js";
-import { HOUR, MINUTE, NOTHING_UNSENT, SECOND, startShift } from "./support/world.js";
+import { keepFile } from "../../store/thunks/draftFileThunks.js";
+import {
+	HOUR,
+	inTurn,
+	MINUTE,
+	NOTHING_UNSENT,
+	SECOND,
+	startShift,
+} from "./support/world.js";
 
 const only = ["uploadMedia"];
 const MB = 1_000_000;
@@ -169,4 +177,64 @@ test("where no uploadUrl is offered, a file goes whole, and fails if a proxy fin
 	await capped.pass(HOUR);
 	assert.equal(capped.phone.counts().failed, 1);
 	assert.deepEqual(capped.secondsBetweenTries(), []);
+});
+
+test("nothing shows as sent before the service has a byte of it", async () => {
+	const { pass, percentSent } = await startUpload(150_000, { breaksAfterBytes: 0 });
+	await pass(MINUTE);
+	assert.equal(percentSent(), undefined);
+});
+
+test("after a restart of the service a photo is not uploaded again, and after a restore it is", async () => {
+	const { api, phone, pass, dispatcher } = await startShift();
+	const restore = api.backUp();
+	const file = await phone.keepFile({ sizeBytes: 300_000 });
+	await phone.saveResult(1, { files: [file] });
+	await pass(SECOND);
+	let pieces = 0;
+	phone.network = (operation, proceed, token, media, signal) => {
+		if (operation !== "uploadMedia") return proceed();
+		const pieceAt = offset => ++pieces && media.resume.pieceAt(offset);
+		return proceed(token, { ...media, resume: { ...media.resume, pieceAt } }, signal);
+	};
+	api.restart();
+	await pass(5 * MINUTE);
+	assert.deepEqual([phone.requestsOf("uploadMedia").length, pieces], [2, 0]);
+	restore();
+	await pass(5 * MINUTE);
+	assert.equal(dispatcher.getMedia(file.id).size, 300_000);
+});
+
+for (const length of [0, 4096]) {
+	test(`a power cut leaves ${length} bytes of a photo; the driver is told at launch, with no signal, and none of it is sent`, async () => {
+		const { phone, pass, dispatcher, goOffline, goOnline } = await startShift();
+		goOffline();
+		const [whole, cut] = await inTurn(2, () => phone.keepFile({ sizeBytes: 50_000 }));
+		await phone.saveResult(1, { files: [whole, cut] });
+		await phone.files.put(cut.name, Buffer.alloc(length));
+		await phone.launch();
+		await pass();
+		assert.match(phone.select(selectUnsent)[0].failure, /damaged.*Take it again/);
+		goOnline();
+		await pass(MINUTE);
+		assert.deepEqual(
+			dispatcher.getTransport("T1").files.map(({ id }) => id),
+			[whole.id],
+		);
+	});
+}
+
+test("a full phone gives up a photo that dispatch has for a new signature", async () => {
+	const { phone, pass } = await startUpload(300_000);
+	await pass(10 * MINUTE);
+	const [sent] = await phone.files.list();
+	const { keep } = phone.files;
+	phone.files.keep = async (...args) =>
+		(await phone.files.exists(sent))
+			? Promise.reject(new Error("No space left on device"))
+			: keep(...args);
+	const { name } = await phone.dispatch(
+		keepFile({ uri: "ink", fileName: "signature.png", isSignature: true }),
+	);
+	assert.deepEqual(await phone.files.list(), [name]);
 });

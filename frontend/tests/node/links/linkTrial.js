@@ -3,6 +3,7 @@ import { sumBy } from "es-toolkit";
 import { KIND } from "../../../../contract/vocabulary.js";
 import { createFakeApi } from "../../../services/fakeApi.js";
 import { createHttpApi } from "../../../services/httpApi.js";
+import { selectTransport } from "../../../store/selectors/viewSelectors.js";
 import { onTheWire } from "../../../store/slices/outboxRecords.js";
 import { saveRecords } from "../../../store/thunks/recordThunks.js";
 import { positionsIn } from "../../../sync/storage/positionRows.js";
@@ -15,6 +16,7 @@ import { createVirtualService } from "./virtualService.js";
 import { openVirtualSocket } from "./virtualSocket.js";
 
 const TASKS_PER_STOP = 10;
+const GIVE_UP_S = 600;
 const GIVE_UP_AT_LIMITS = 10;
 
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
@@ -55,7 +57,7 @@ export const timeBacklog = async (
 	link.play(shape.spells);
 	onFirstSignal();
 	const giveUpAt = start + GIVE_UP_AT_LIMITS * stage(all).limit * SECOND;
-	while (secondsFor(all) === Infinity && clock.now < giveUpAt)
+	while (!all.every(({ id }) => service.confirmedAt.has(id)) && clock.now < giveUpAt)
 		await clock.tickAsync(5 * SECOND);
 	return {
 		results: stage(records),
@@ -135,4 +137,19 @@ export const runOurs = async (shape, work) => {
 	);
 	phone.connection.close();
 	return { ...figures, backlog };
+};
+
+/** The seconds of signal from a transport being sent, during a drop, until an idle phone has it. */
+export const timeNewTransport = async shape => {
+	const { clock, link, api, phone } = await startOnLink(shape);
+	link.play(shape.spells);
+	await clock.tickAsync(shape.spells[0][0] * SECOND + 100);
+	api.dispatcher.putTransport(planOf({ id: "T2", stops: 5, tasks: 4 }));
+	let seconds = 0;
+	while (!phone.select(selectTransport, "T2") && seconds < GIVE_UP_S) {
+		await clock.tickAsync(SECOND / 2);
+		if (link.isUp()) seconds += 0.5;
+	}
+	phone.connection.close();
+	return seconds < GIVE_UP_S ? seconds : Infinity;
 };

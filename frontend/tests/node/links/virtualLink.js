@@ -111,6 +111,7 @@ export const createVirtualLink = (clock, shape) => {
 		requestOn,
 		whileAlive,
 		end,
+		isUp: () => isUp,
 		bytesSent: () => up.bytesCarried,
 
 		/**

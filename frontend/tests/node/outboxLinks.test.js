@@ -1,0 +1,43 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { drawLinks, HARD_LINKS } from "./links/drawLinks.js";
+import { runOurs, timeNewTransport } from "./links/linkTrial.js";
+
+const { SEED = 1, LINKS = 3 } = process.env;
+
+const checkWithin = ({ seconds, limit }, times) =>
+	assert.ok(seconds <= times * limit, `${seconds} s, where the limit is ${limit} s`);
+
+for (const [name, [link, work]] of Object.entries(HARD_LINKS)) {
+	// Its windows are four round trips, and a handshake and tus's HEAD take two.
+	const times = link.roundTripMs === 2000 ? 5 : 1.5;
+	test(`${name}: everything arrives within ${times} times the link's limit`, async () => {
+		checkWithin((await runOurs(link, work)).all, times);
+	});
+}
+
+for (const [link, work] of drawLinks(Number(SEED), Number(LINKS))) {
+	const { bitsPerSecond, roundTripMs, drop, proxy } = link;
+	test(`${bitsPerSecond} bit/s, ${roundTripMs} ms, drops that are "${drop}"${proxy ? ", a proxy" : ""}: a day's work arrives, and so does a new transport`, async () => {
+		const { results, all, sentOverPayload } = await runOurs(link, work);
+		checkWithin(results, 1.3);
+		checkWithin(all, 2);
+		assert.ok(sentOverPayload <= 1.5, `${sentOverPayload} times the payload went up`);
+		assert.ok((await timeNewTransport(link)) < 60);
+	});
+}
+
+test("a 900 kB file through a buffering proxy, in stretches of 170 kB, costs under 1.5 times its size", async () => {
+	const link = {
+		bitsPerSecond: 250_000,
+		roundTripMs: 300,
+		spells: [[6, 2]],
+		proxy: true,
+	};
+	const { all, sentOverPayload } = await runOurs(link, {
+		photos: 1,
+		photoBytes: 900_000,
+	});
+	checkWithin(all, 2);
+	assert.ok(sentOverPayload < 1.5, `${sentOverPayload}`);
+});
