@@ -81,6 +81,7 @@ export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 		for (const request of overdueAt(askedAt)) {
 			if (!isProbe(request)) patience.set(request.kind, 2 * request.patience);
 			request.end();
+			if (doubt) doubt.isWorthATry = true;
 		}
 		// Later, so that those who have just been told of a loss are waiting by then.
 		if (doubt?.hasLoss && doubt.isWorthATry) clock.setTimeout(onBack, 0);

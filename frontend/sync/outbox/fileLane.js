@@ -26,7 +26,7 @@ export const fileLane = (parts, { signatures }) => {
 	const { dispatch, getOutbox, commit, way } = parts;
 	const getUploadUrl = () => (way.goesWhole ? undefined : parts.getUploadUrl());
 
-	const send = async ([waiting], { link, size, onMoved }) => {
+	const send = async ([waiting], { link, size, isLooking, onMoved }) => {
 		const { id, sizeBytes, wasSent, record } = waiting;
 		const which = { recordId: record.id, fileId: id };
 		const [uploadUrl, learnFrom] = [getUploadUrl(), way.startTry()];
@@ -55,12 +55,9 @@ export const fileLane = (parts, { signatures }) => {
 		try {
 			const file = await openFile(parts, waiting);
 			if (!file) return {};
-			const resume = {
-				partUrl,
-				startsWithBytes: way.startsWithBytes,
-				pieceAt,
-				onPartUrl,
-			};
+			// Quick tries on a link that is down must not each read and encode a photo.
+			const startsWithBytes = way.startsWithBytes && (!isLooking || waiting.isSignature);
+			const resume = { partUrl, startsWithBytes, pieceAt, onPartUrl };
 			const owner = { ownerType: record.kind, ownerId: record.id };
 			await link.uploadMedia({
 				id,

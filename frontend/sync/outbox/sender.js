@@ -33,7 +33,7 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 	const noteSuccess = lane => {
 		laneHolds.forget(lane);
 		laneHolds.releaseAll();
-		lane.wasTurnedAway = lane.waitsForLink = false;
+		lane.wasTurnedAway = lane.waitsForLink = lane.triesSoon = false;
 	};
 
 	const noteFailure = (lane, failure) => {
@@ -64,6 +64,7 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 		requests.push(taken);
 		const ending = await lane.send(taken, {
 			link,
+			isLooking: lane.triesSoon,
 			size: left => ownLink.gauge.share(requests.length, left),
 			suspectsRecord:
 				lane.wasTurnedAway || taken.some(({ id }) => idHolds.triesOf(id) > 0),

@@ -3,7 +3,8 @@ import { test } from "node:test";
 import { drawLinks, HARD_LINKS } from "./links/drawLinks.js";
 import { runOurs, timeNewTransport } from "./links/linkTrial.js";
 
-const { SEED = 1, LINKS = 3 } = process.env;
+const SEED = Number(process.env.SEED ?? 1);
+const LINKS = Number(process.env.LINKS ?? 3);
 
 const checkWithin = ({ seconds, limit }, times) =>
 	assert.ok(seconds <= times * limit, `${seconds} s, where the limit is ${limit} s`);
@@ -16,7 +17,7 @@ for (const [name, [link, work]] of Object.entries(HARD_LINKS)) {
 	});
 }
 
-for (const [link, work] of drawLinks(Number(SEED), Number(LINKS))) {
+for (const [link, work] of drawLinks(SEED, LINKS)) {
 	const { bitsPerSecond, roundTripMs, drop, proxy } = link;
 	test(`${bitsPerSecond} bit/s, ${roundTripMs} ms, drops that are "${drop}"${proxy ? ", a proxy" : ""}: a day's work arrives, and so does a new transport`, async () => {
 		const { results, all, sentOverPayload } = await runOurs(link, work);
