@@ -39,12 +39,12 @@ export const openService = async environment => {
 	// Only now, so that a start that fails cannot make a password that nobody sees.
 	demo.save();
 	const url = urlOf(server.address());
-	return { url, server, services, settings, newPassword: demo.newPassword };
+	return { url, server, services, settings, demo };
 };
 
 const start = async environment => {
-	const { url, services, settings, newPassword } = await openService(environment);
-	console.log(banner(url, settings, newPassword));
+	const { url, services, settings, demo } = await openService(environment);
+	console.log(banner(url, settings, demo));
 	if (settings.demoReadings) keepDemoReadingsFresh(services.desk);
 
 	process.on("exit", services.close);

@@ -1,8 +1,9 @@
 import { pick, uniqBy } from "es-toolkit";
 import { LIMITS } from "../contract/limits.js";
 import { fileIdsIn } from "../contract/vocabulary.js";
-import { ofDriver, OFFICE } from "./audiences.js";
+import { OFFICE } from "./audiences.js";
 import { Refusal, tooLarge } from "./refusal.js";
+import { findOffer } from "./transportViews.js";
 
 const findFile = ({ store }, id) => store.get(OFFICE, "files", id);
 const noSuchFile = id => new Refusal(404, `There is no file "${id}".`);
@@ -71,9 +72,9 @@ export const shareFile = (desk, driverId, id) => {
 	return describeFile(file);
 };
 
-const hasTransport = ({ store }, driverId, id) => {
-	const transport = id && store.get(ofDriver(driverId), "transports", id);
-	return transport && !transport.withdrawnAt;
+const hasTransport = (desk, driverId, id) => {
+	const offer = id && findOffer(desk, id);
+	return offer?.driverId === driverId && !offer.withdrawnAt;
 };
 
 // Only the uploader's own record counts, so naming a file's id gives no access to it.

@@ -6,11 +6,13 @@ import { ofDriver, OFFICE } from "./audiences.js";
 import { publish, timingOf } from "./publish.js";
 import { indexTransport, searchTransports } from "./search.js";
 import {
+	findOffer,
 	findOrder,
 	transportIdOf,
 	viewOfOrder,
 	wasMadeBefore,
 } from "./transportViews.js";
+import { writeWhileReading } from "./writeWhileReading.js";
 
 /*
  * Working out a transport costs as much as it is long, so the driver's ordinary work does
@@ -28,9 +30,6 @@ const IN_SUMMARY = [
 	"hasProblems",
 	"withdrawnAt",
 ];
-
-/** Who has a transport, and under which offer: all that an arriving record needs. */
-export const findOffer = ({ store }, id) => store.get(OFFICE, "offers", id);
 
 const summarise = (desk, order, transport) => {
 	const { id, stops, createdAt } = transport;
@@ -50,17 +49,21 @@ const retimeMarker = (desk, transport) => {
 	desk.store.setCurrentUntil(ofDriver(driverId), "transports", id, currentUntil);
 };
 
+/** Then it still goes whole once withdrawn. A driver who never took it on learns nothing of another's work. */
+const leavesGoodsWithDriver = (desk, transport, records) =>
+	records.some(
+		({ driverId, kind }) => driverId === transport.driverId && kind !== KIND.rejected,
+	) &&
+	(onBoardOf(transport, desk.now()).length > 0 ||
+		records.some(({ kind }) => kind === KIND.goodsLeft));
+
 /** Has the transport sent whole, and answers what its driver is told. */
 export const publishTransport = (desk, order) => {
 	const { transport, records } = viewOfOrder(desk, order);
 	const { id, driverId, revision, withdrawnAt } = transport;
 	const { offer, driverIds } = order;
 	const withdrawal = withdrawnAt && { id, withdrawnAt };
-	// A withdrawn transport still goes whole if its goods are, or were, left on the truck.
-	const isBare =
-		withdrawal &&
-		onBoardOf(transport, desk.now()).length === 0 &&
-		!records.some(({ kind }) => kind === KIND.goodsLeft);
+	const isBare = withdrawal && !leavesGoodsWithDriver(desk, transport, records);
 	const marker = isBare ? withdrawal : { id, revision, records: records.length };
 	desk.store.put(OFFICE, "offers", id, { ...offer, driverId, driverIds, withdrawnAt });
 	publish(desk, ofDriver(driverId), "transports", marker);
@@ -104,14 +107,8 @@ export const settleTransports = (desk, driverId) => {
 		if (!driverId || unsettled.driverId === driverId) settle(desk, unsettled.id);
 };
 
-export const settleBeforeReading = (desk, driverId) => {
-	try {
-		desk.store.transaction(() => settleTransports(desk, driverId));
-	} catch (error) {
-		// On a full disk, a summary that lags is better than no answer.
-		console.error(`The transports' summaries are not up to date: ${error.message}`);
-	}
-};
+export const settleBeforeReading = (desk, driverId) =>
+	writeWhileReading(desk, () => settleTransports(desk, driverId));
 
 export const listTransports = (desk, { last } = {}) => {
 	settleBeforeReading(desk);

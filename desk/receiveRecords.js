@@ -11,9 +11,9 @@ import { requireDriver } from "./fleet.js";
 import { refuseDeepNesting, refuseHugeLists } from "./inputSize.js";
 import { clockJudge } from "./phoneClocks.js";
 import { publishRecords, topicOf } from "./publishRecords.js";
-import { findOffer, publishWork } from "./publishTransports.js";
+import { publishWork } from "./publishTransports.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
-import { findOrder, transportIdOf, transportTopic } from "./transportViews.js";
+import { findOffer, findOrder, transportIdOf, transportTopic } from "./transportViews.js";
 
 const taskOf = ({ plan, removed }, { taskId }) =>
 	[...plan.stops.flatMap(stop => stop.tasks), ...removed.tasks].find(

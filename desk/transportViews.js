@@ -10,6 +10,9 @@ import { Refusal } from "./refusal.js";
 // An order is the dispatcher's side of a transport: its plan, and who has had it.
 export const findOrder = ({ store }, id) => store.get(OFFICE, "orders", id);
 
+/** Who has a transport, and under which offer: all that an arriving record needs. */
+export const findOffer = ({ store }, id) => store.get(OFFICE, "offers", id);
+
 export const requireOrder = (desk, id) => {
 	const order = findOrder(desk, id);
 	if (!order) throw new Refusal(404, `There is no transport "${id}".`);

@@ -207,7 +207,7 @@ test("slips in a plan are named before it is sent, and no plan overwrites anothe
 	);
 });
 
-test("news, long lists, old readings and a request that hangs all show", async t => {
+test("news, long lists, old readings and a request that hangs all show, and the page recovers by itself", async t => {
 	const { page, press, signIn, dispatcher, driver } = await openPage(browser, t, {
 		timezoneId: "UTC",
 	});
@@ -249,8 +249,9 @@ test("news, long lists, old readings and a request that hangs all show", async t
 	await sees(page, "does not answer", "Not up to date");
 	assert.match(await page.title(), /^\(1\) /);
 	await isAccessible(page, "no-answer");
-	await page.unroute(hanging);
 	await press("Try again");
+	await sees(page, "does not answer");
+	await page.unroute(hanging);
 	await sees(page, "Breakdown", "Live", "Wait 30.");
 	await list.getByText("Unread").waitFor({ state: "detached" });
 	assert.match(await page.title(), /^Dispatcher/);

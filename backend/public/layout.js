@@ -5,7 +5,7 @@ import { actions, drafts, keptForm, labelled, submitButton } from "./forms.js";
 import { overview } from "./overview.js";
 import { alert, badge, box, button, html, muted, row } from "./parts.js";
 import { changeView, sendView } from "./planForms.js";
-import { refresh } from "./refresh.js";
+import { refreshNow } from "./refresh.js";
 import { state, update } from "./state.js";
 import { transportView } from "./transportRecord.js";
 
@@ -52,7 +52,7 @@ const signOut = () => {
 
 const retry = () => {
 	update({ isLoading: true, failure: undefined });
-	refresh();
+	refreshNow();
 };
 
 // "Live" means both that the last load worked and that the next change will be heard of.

@@ -3,7 +3,7 @@ import { io } from "socket.io-client";
 import { currentToken, session } from "./api.js";
 import { forgetFiles } from "./attachments.js";
 import { layout } from "./layout.js";
-import { openView, refresh, refreshView } from "./refresh.js";
+import { openView, refresh, refreshNow, refreshView } from "./refresh.js";
 import { forgetFleet, page, state, update } from "./state.js";
 
 const TITLE = document.title;
@@ -37,7 +37,7 @@ page.addEventListener("draw", () => {
 	document.title = unread ? `(${unread}) ${TITLE}` : TITLE;
 	render(layout(), document.body);
 });
-page.addEventListener("stale", refresh);
+page.addEventListener("stale", refreshNow);
 document.addEventListener("visibilitychange", refresh);
 window.addEventListener("hashchange", openView);
 session.addEventListener("change", showSession);

@@ -46,13 +46,12 @@ button.plain {
 }
 
 .attempts {
-	overflow-x: auto;
+	container-type: inline-size;
 	font-variant-numeric: normal;
 	padding: 8px 16px;
 
 	table {
 		width: 100%;
-		min-width: 720px;
 		border-collapse: collapse;
 		font-size: 13px;
 		line-height: 20px;
@@ -133,6 +132,50 @@ button.plain {
 	.total {
 		border-top-color: var(--outline);
 		font-weight: 700;
+	}
+}
+
+@media screen {
+	@container (width < 720px) {
+		.attempts {
+			thead,
+			td:empty {
+				display: none;
+			}
+			tr {
+				display: flex;
+				flex-wrap: wrap;
+				gap: 6px 12px;
+				padding-block: 10px;
+			}
+			tbody tr:first-child {
+				border-top: 0;
+			}
+			:is(th, td, .wide th) {
+				padding: 0;
+			}
+			:is([scope="row"], [data-name="Exception"]) {
+				width: 100%;
+			}
+			[data-name="Signer"] {
+				display: flex;
+				flex-wrap: wrap;
+				align-items: baseline;
+				gap: 8px;
+				width: 100%;
+			}
+			[data-name="Signer"]:not(:has(p))::before {
+				display: none;
+			}
+			td::before {
+				content: attr(data-name);
+				display: block;
+				color: var(--muted);
+				font-size: 12px;
+				font-weight: 700;
+				text-transform: uppercase;
+			}
+		}
 	}
 }
 
@@ -321,7 +364,6 @@ dialog:has(.receipt) {
 		margin-top: 12px;
 	}
 	.card {
-		overflow: visible;
 		box-shadow: none;
 		box-decoration-break: clone;
 	}

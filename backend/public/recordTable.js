@@ -1,5 +1,6 @@
 import { sum } from "d3-array";
-import { countOf, formatMinutes } from "../../contract/words/numbers.js";
+import { say } from "../../contract/words/catalogue.js";
+import { formatMinutes } from "../../contract/words/numbers.js";
 import {
 	describePunctuality,
 	describeWindow,
@@ -120,7 +121,7 @@ const totalRow = reads => {
 		late > 0 ? `${late} late` : "None late",
 		troubled > 0 ? `${troubled} with an exception` : "None",
 	];
-	return tableRow(countOf(reads.length, "attempt"), cells, "total");
+	return tableRow(say("crew.count.attempt", { count: reads.length }), cells, "total");
 };
 
 /** Only the first `limit` of the `lines` are drawn. */

@@ -1,3 +1,4 @@
+import { delay, noop } from "es-toolkit";
 import { call, currentToken, driverPath, get, transportPath } from "./api.js";
 import { newestQuery } from "./paging.js";
 import { loadPlan } from "./planForms.js";
@@ -6,6 +7,10 @@ import { state, update } from "./state.js";
 
 // A search reads every transport, and a busy fleet has the page refresh all the time.
 const SEARCH_AGAIN_MS = 10_000;
+
+const LONGEST_REST_MS = 3000;
+// A page rests for some times as long as its load took, so that it can't keep the service busy.
+const REST_FACTOR = 5;
 
 const search = async signal => {
 	const { query: q, found } = state;
@@ -52,16 +57,23 @@ let loading;
 let isStale = false;
 let isOverviewStale = false;
 
-/** Loads the open view again. Calls that come meanwhile share one more load. */
+/** Loads the open view again, until the service answers. Calls that come meanwhile share one more load. */
 export const refreshView = async () => {
 	isStale = true;
 	if (loading) return;
 	while (isStale && currentToken()) {
-		const withOverview = isOverviewStale || Boolean(state.failure);
+		const withOverview = isOverviewStale || !state.overview;
 		isStale = isOverviewStale = false;
 		loading = new AbortController();
-		const failure = await load(loading.signal, withOverview).catch(error => error);
-		if (!loading.signal.aborted) update({ isLoading: false, failure });
+		const { signal } = loading;
+		const started = performance.now();
+		const failure = await load(signal, withOverview).catch(error => error);
+		const mayPass = Boolean(failure) && !(failure.status < 500);
+		isStale ||= mayPass;
+		isOverviewStale ||= mayPass && withOverview;
+		if (!signal.aborted) update({ isLoading: false, failure });
+		const restMs = mayPass ? Infinity : (performance.now() - started) * REST_FACTOR;
+		await delay(Math.min(restMs, LONGEST_REST_MS), { signal }).catch(noop);
 	}
 	loading = undefined;
 };
@@ -71,9 +83,15 @@ export const refresh = () => {
 	refreshView();
 };
 
-/** Opens the view in the address, without waiting for a load that is under way. */
+/** For what the dispatcher asks, which waits for no load that is under way. */
+export const refreshNow = () => {
+	loading?.abort();
+	refresh();
+};
+
+/** Opens the view in the address. The overview stays, since its changes are announced. */
 export const openView = () => {
 	loading?.abort();
 	update({ opened: undefined, dialog: undefined, isLoading: true, failure: undefined });
-	refresh();
+	refreshView();
 };

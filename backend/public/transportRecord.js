@@ -5,7 +5,7 @@ import { indexById } from "../../contract/indexById.js";
 import { visitedPlace } from "../../contract/rules/place.js";
 import { recordedStops } from "../../contract/rules/recordedStops.js";
 import { KIND } from "../../contract/vocabulary.js";
-import { countOf } from "../../contract/words/numbers.js";
+import { say } from "../../contract/words/catalogue.js";
 import { listGoods } from "../../contract/words/onBoard.js";
 import { dotted, stopTitle, taskTitle } from "../../contract/words/results.js";
 import { formatInFull } from "../../contract/words/times.js";
@@ -106,7 +106,7 @@ const describeOnBoard = ({ transport, stops }, goods) => {
 			return `${listGoods(byStop.get(stop.id), transport, stop)} (${whose})`;
 		});
 	const more = byStop.size - named.length;
-	return dotted(...named, more > 0 && `goods of ${countOf(more, "more stop")}`);
+	return dotted(...named, more > 0 && say("crew.moreGoods", { count: more }));
 };
 
 const withdrawDialog = () => {

@@ -94,9 +94,13 @@ test("opening a former driver's photo reads the same few entries, however many t
 	const desk = createDesk({ store, companyId: "DEMO", now: Date.now, onAlert: () => {} });
 	addDemoFleet(desk);
 	const { id } = desk.addFile({ id: photo().id, driverId: "paid" }).file;
-	desk.putTransport(sampleTransport({ id: "T0", driverId: "paid" }));
+	const { stops } = desk.putTransport(sampleTransport({ id: "T0", driverId: "paid" }));
 	desk.receiveRecords("paid", {
-		records: [workOn("T0").result("load-photo", { mediaIds: [id] })],
+		records: [
+			workOn("T0").arrive(stops[0].id),
+			workOn("T0").result("load-pallet-1", { value: "PAL-001" }),
+			workOn("T0").result("load-photo", { mediaIds: [id] }),
+		],
 	});
 	for (let n = 0; n < 30; n++)
 		desk.putTransport(sampleTransport({ id: `T${n}`, driverId: "noreject" }));
@@ -109,7 +113,8 @@ test("opening a former driver's photo reads the same few entries, however many t
 		reads.map(read => read.callCount()),
 		[4, 0, 0],
 	);
-	desk.withdrawTransport("T0");
+	desk.receiveRecords("noreject", { records: [workOn("T0").accept()] });
+	assert.equal(desk.withdrawTransport("T0").onBoard.length, 1);
 	assert.throws(() => desk.getFile(id, "noreject"), { status: 404 });
 });
 

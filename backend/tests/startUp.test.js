@@ -44,6 +44,7 @@ test("a new DEMO_PASSWORD ends the old one and its sign-ins, and spares a driver
 	await assert.rejects(driver.fetch(), { status: 401 });
 	await assert.rejects(second.signIn("basic"), { status: 401 });
 	await signInDriver(second.api, "basic", "only mine");
+	assert.match(second.output(), /as before for basic;/);
 });
 
 test("a start that can't work says why", async t => {
