@@ -1,9 +1,23 @@
 import { useFonts } from "expo-font";
+import { useEffect } from "react";
 import { useSelector, useStore } from "react-redux";
-import { openFormChanged } from "../store/slices/draftsSlice.js";
+import { fileNoLongerAwaited, openFormChanged } from "../store/slices/draftsSlice.js";
 import { useVerbs } from "./useVerbs.js";
 
+/** Android may end the screens and keep the store. A camera or picker that was open never answers then. */
+const useForgetPickersAtEnd = () => {
+	const store = useStore();
+	useEffect(
+		() => () =>
+			store
+				.getState()
+				.drafts.incoming.forEach(({ id }) => store.dispatch(fileNoLongerAwaited(id))),
+		[store],
+	);
+};
+
 export const useLaunch = fonts => {
+	useForgetPickersAtEnd();
 	// Without its fonts the app is still of use.
 	const [loaded, failed] = useFonts(fonts);
 	return {

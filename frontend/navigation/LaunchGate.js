@@ -34,7 +34,8 @@ export const LaunchGate = ({ fonts, children }) => {
 				<Banner
 					title="The phone's storage does not answer"
 					lines={[
-						"Nothing is lost, and the app keeps trying. If this stays, restart the phone.",
+						"Nothing has been deleted, and the app keeps trying. If this stays, restart the phone.",
+						"If that does not help, call your dispatcher. Installing the app afresh makes it work again, but deletes all that has not been sent.",
 					]}
 				/>
 			)}

@@ -31,7 +31,7 @@ module.exports = [
 			["toBundle(PersistableBundle::class.java)", "toBundle(Bundle::class.java)"],
 			[
 				"taskManagerUtils.scheduleJob(context, mTask, data)",
-				`val awake = context.getSystemService(android.os.PowerManager::class.java)
+				`val awake = (context.getSystemService(Context.POWER_SERVICE) as android.os.PowerManager)
         .newWakeLock(android.os.PowerManager.PARTIAL_WAKE_LOCK, "expo-location:fixes")
       awake.setReferenceCounted(false)
       awake.acquire(15_000L)
@@ -40,7 +40,7 @@ module.exports = [
 		],
 	},
 	{
-		// Android saves a picture's transparent parts as black in a JPEG.
+		// Android saves a picture's transparent parts as black in a JPEG. iOS's default is white.
 		library: "expo-image-manipulator",
 		version: "57.0.23",
 		file: "expo/modules/imagemanipulator/ImageManipulatorModule.kt",
@@ -66,6 +66,18 @@ module.exports = [
 			[
 				"OnActivityDestroys {\n      textToSpeech.shutdown()\n    }",
 				"OnDestroy { _textToSpeech?.shutdown() }",
+			],
+		],
+	},
+	{
+		// A camera that is open as the activity ends never answers, and each later one is "cancelled".
+		library: "expo-image-picker",
+		version: "57.0.22",
+		file: "expo/modules/imagepicker/ImagePickerModule.kt",
+		edits: [
+			[
+				"Name(moduleName)\n\n",
+				"Name(moduleName)\n    OnActivityDestroys { isPickerOpen = false }\n\n",
 			],
 		],
 	},

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { activityName } from "../../contract/words/states.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
@@ -10,6 +10,7 @@ import { AS_TYPED, Field, FieldError } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
 import { ConfirmSheet } from "../components/Sheet.js";
 import { SectionLabel, Text } from "../components/Text.js";
+import { lifecycle } from "../device/lifecycle.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
 import { usePhoneNow } from "../hooks/useNow.js";
@@ -28,13 +29,12 @@ import {
 	momentAsTyped,
 	pickedStatusClash,
 	pickedStatusForm,
-	SEASONS,
 } from "../utils/rules/activityRules.js";
 
 const NO_MOMENT = { text: "", season: "" };
 const SEASON_OPTIONS = [
-	{ value: SEASONS[0], label: "Summer time" },
-	{ value: SEASONS[1], label: "Winter time" },
+	{ value: "summer", label: "Summer time" },
+	{ value: "winter", label: "Winter time" },
 ];
 
 const valuesOf = ({ activity = "", note = "", start, end } = {}) => {
@@ -82,16 +82,21 @@ const Moment = ({ name, day, time, season, now }) => (
 	</Card>
 );
 
+/** An edit that was begun in time may be finished, but not taken up again later. */
+const useIsLocked = recordId => {
+	const isSent = useSyncState({ recordId }) === "sent" && Boolean(recordId);
+	const [isLocked, setLocked] = useState(isSent);
+	useEffect(() => lifecycle.onForeground(() => setLocked(isSent)), [isSent]);
+	return isLocked;
+};
+
 /** A new manual record, or with `statusId` an edit. A picked status keeps its times. */
 export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 	const now = usePhoneNow();
 	const { driver } = useSession();
 	const { statuses, enterActivity, correctStatus, removeStatus } = useStatuses();
 	const [original] = useState(() => statuses.find(({ id }) => id === params.statusId));
-	// An edit that was begun in time may be finished, but not taken up again later.
-	const [isLocked] = useState(
-		useSyncState({ recordId: params.statusId }) === "sent" && Boolean(params.statusId),
-	);
+	const isLocked = useIsLocked(params.statusId);
 	const [deleting, setDeleting] = useState(false);
 	const isPicked = original && !original.manual;
 

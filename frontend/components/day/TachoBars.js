@@ -1,13 +1,10 @@
+import { sum } from "es-toolkit";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { formatMinutes } from "../../../contract/words/numbers.js";
 import { startOfDay, startOfWeek } from "../../../contract/words/zones.js";
 import { themedStyles, usePalette } from "../../context/ThemeContext.js";
-import {
-	clipStretches,
-	minutesByState,
-	stretchesBetween,
-} from "../../utils/rules/tachograph.js";
+import { minutesByState } from "../../utils/rules/tachograph.js";
 import { Card } from "../Card.js";
 import { Column, Line } from "../Layout.js";
 import { SectionLabel, Text } from "../Text.js";
@@ -42,9 +39,8 @@ const Bar = ({ label, tone, minutes, share }) => {
 	);
 };
 
-const Period = ({ label, stretches }) => {
-	const minutes = minutesByState(stretches);
-	const total = Object.values(minutes).reduce((sum, part) => sum + part, 0) || 1;
+const Period = ({ label, minutes }) => {
+	const total = sum(Object.values(minutes)) || 1;
 	return (
 		<Card>
 			<SectionLabel>{label}</SectionLabel>
@@ -60,15 +56,15 @@ const Period = ({ label, stretches }) => {
 	);
 };
 
-export const TachoBars = ({ snapshots, now }) => {
-	const week = stretchesBetween(snapshots, startOfWeek(now), now);
-	return (
-		<>
-			<Period label="Today" stretches={clipStretches(week, startOfDay(now), now)} />
-			<Period label="This week, from Monday" stretches={week} />
-		</>
-	);
-};
+export const TachoBars = ({ snapshots, now }) => (
+	<>
+		<Period label="Today" minutes={minutesByState(snapshots, startOfDay(now), now)} />
+		<Period
+			label="This week, from Monday"
+			minutes={minutesByState(snapshots, startOfWeek(now), now)}
+		/>
+	</>
+);
 
 const useStyles = themedStyles(({ line }) => ({
 	track: { height: 14, borderRadius: 7, overflow: "hidden", backgroundColor: line },

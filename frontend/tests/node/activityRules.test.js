@@ -83,15 +83,15 @@ test("a time that came twice is asked about, and one that was skipped is refused
 	assert.deepEqual(Object.keys(enterOn(autumn).errors).sort(), ["endTime", "startTime"]);
 
 	const { value } = enterOn(autumn, {
-		startSeason: "Summer time",
-		endSeason: "Winter time",
+		startSeason: "summer",
+		endSeason: "winter",
 	});
 	assert.deepEqual(
 		[value.start, value.end],
 		["2030-10-27T00:40:00.000Z", "2030-10-27T01:10:00.000Z"],
 	);
 	assert.equal(describeSpan(value, autumn), "02:40 – 02:10 (30 min)");
-	assert.deepEqual(momentAsTyped(value.end), { text: "02:10", season: "Winter time" });
+	assert.deepEqual(momentAsTyped(value.end), { text: "02:10", season: "winter" });
 
 	const spring = new Date(2030, 2, 31, 12);
 	assert.match(enterOn(spring, { endTime: "04:00" }).errors.startTime, /skipped/);

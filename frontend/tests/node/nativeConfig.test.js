@@ -151,9 +151,10 @@ test("Gradle mends the libraries before each build, and stops if one has moved",
 	const mended = sources();
 	assert.doesNotMatch(
 		mended,
-		/tries > 0|throw lastSQLite|scheduleJob|OnActivityDestroys|throw \w+(InProgress|AlreadyStarted)/,
+		/tries > 0|throw lastSQLite|scheduleJob|OnActivityDestroys \{\s+textToSpeech|throw \w+(InProgress|AlreadyStarted)/,
 	);
 	assert.match(mended, /eraseColor\(android.graphics.Color.WHITE\)/);
+	assert.match(mended, /OnActivityDestroys \{ isPickerOpen = false \}/);
 	assert.equal(build().status, 0);
 	assert.equal(sources(), mended);
 

@@ -6,7 +6,6 @@ import {
 	minutesByState,
 	readingsThatCount,
 	remainingMinutes,
-	stretchesBetween,
 } from "../../utils/rules/tachograph.js";
 
 const MINUTE = 60_000;
@@ -71,13 +70,15 @@ test("a gap in the readings is unknown, not rest", () => {
 		[10, "rest"],
 		[100, "work"],
 	].map(([minute, state]) => reading(minute, { state }));
-	assert.deepEqual(minutesByState(stretchesBetween(readings, 0, 104 * MINUTE)), {
+	assert.deepEqual(minutesByState(readings, 0, 104 * MINUTE), {
 		rest: 15,
 		driving: 5,
 		work: 4,
 		available: 0,
 		unknown: 80,
 	});
+	const { driving, rest, unknown } = minutesByState(readings, 7 * MINUTE, 30 * MINUTE);
+	assert.deepEqual([driving, rest, unknown], [3, 10, 10]);
 });
 
 test("readings from the future silence no break alert, and a fast tachograph still raises one", () => {

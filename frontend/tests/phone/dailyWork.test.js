@@ -1,4 +1,5 @@
 import { fireEvent } from "@testing-library/react-native";
+import { world } from "../doubles/hardware.js";
 import { phone } from "../doubles/phone.js";
 import { DEPOT, driverWithPhone, eventually } from "./support/driver.js";
 import { transportWith } from "./support/transports.js";
@@ -173,16 +174,37 @@ test("an edit that was left unsaved cannot change a record that dispatch has got
 	await driver.tap("Activity log");
 	await driver.tap(/Customs/);
 	await driver.type("Note (optional)", "Changed later");
-	for (let screens = 3; screens > 0; screens--) await driver.back();
 	phone.setAirplaneMode(false);
 	await driverShows({ statuses: [{ activity: "Customs" }] });
-	await driver.seesNo(/waiting|on the phone/i);
+	await eventually(() => {
+		phone.goToBackground();
+		phone.goToForeground();
+		expect(driver.shows("This record is locked")).toBe(true);
+	});
+	for (let screens = 3; screens > 0; screens--) await driver.back();
 	await driver.tap("Save or discard");
 	await driver.tap(/Open to save/);
 	await driver.sees("This record is locked");
 	expect(driver.shows("Save record")).toBe(false);
 	await driver.tap("Discard my changes");
 	await driver.seesNo("Save or discard");
+});
+
+test("a form gets its photo, or asks again, when the screens end under the camera and the app lives on", async () => {
+	await driver.start();
+	await driver.tap("Refuel");
+	await driver.tap("Add refuel");
+	await driver.type("Litres", "300");
+	phone.queuePhoto({ staysOpen: true });
+	await driver.tap("Photo of receipt");
+	await eventually(() => expect(world.hardware.photos).toEqual([]));
+	driver.view.unmount();
+	phone.leavePendingPhoto({ label: "receipt" });
+	driver.open();
+
+	expect((await driver.field("Litres")).props.value).toBe("300");
+	if (phone.platform === "ios") await driver.sees(/Take the photo again/);
+	else await eventually(() => driver.view.getByLabelText("Remove photo 1"));
 });
 
 test("without location, the buttons explain and link to settings, and the trail has no coordinates", async () => {

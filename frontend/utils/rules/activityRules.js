@@ -48,8 +48,8 @@ const takesUpTime = status => status.manual || status.activity !== ACTIVITY.offD
 const clashMessage = (status, now) =>
 	`This overlaps ${activityName(status.activity)}, ${describeSpan(status, now)}.`;
 
-/** The two passes through the hour that repeats as the clocks go back, as drafts store them. */
-export const SEASONS = ["Summer time", "Winter time"];
+/** The two passes through the hour that repeats as the clocks go back. */
+const SEASONS = ["summer", "winter"];
 
 const momentsTyped = (day, text) => {
 	const { value } = readClockTime(text);

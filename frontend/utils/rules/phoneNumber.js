@@ -5,8 +5,13 @@ import { plainText } from "../../../contract/codes/plainText.js";
  * a right number into a wrong one. So the digits stay as they are written.
  */
 
-const OPENING_HOURS =
-	/\b\d\d?(?:[:.]\d\d)?(?: ?- ?\d\d?(?:[:.]\d\d)?)? ?(?:uhr|uur|h|[ap]m)\b|\b\d\d?:\d\d\b|\b24\/7\b/gi;
+const NOT_DIALLED = [
+	// Opening hours, by their word or by their shape.
+	/\b\d\d?(?:[:.]\d\d)?(?: ?- ?\d\d?(?:[:.]\d\d)?)? ?(?:uhr|uur|h|[ap]m)\b/gi,
+	/\b\d\d?[:h]\d\d\b|\b24\/7\b|(?<![\d.])\d\d?\.\d\d ?- ?\d\d?\.\d\d(?![\d.])/gi,
+	// What belongs to the word before it, as in "Gate 4" or "Mon-Fri 8-16", where a number follows.
+	/(?<=\p{L}\.? )[1-9]\d?(?: ?- ?\d\d?)?(?= \(?(?:0\d\d|\+))/gu,
+];
 const UNDIALLED_ZERO = /((?:\+|\b00)[\d )]+)\(0\)/g;
 const RUN = /\+?\d[\d ()./-]*/g;
 const SHORTEST = 6;
@@ -31,9 +36,13 @@ const firstIn = run => {
 
 /** The first whole number in a contact's text, and never a service code such as `*#06#`. */
 export const numberToDial = contact => {
-	const text = plainText(contact).replace(UNDIALLED_ZERO, "$1");
+	const text = plainText(contact.trim().replace(/[\n\t]/g, ";")).replace(
+		UNDIALLED_ZERO,
+		"$1",
+	);
 	if (/^\d{3,5}$/.test(text)) return text;
-	return (text.replace(OPENING_HOURS, ";").match(RUN) ?? [])
+	const numbers = NOT_DIALLED.reduce((rest, shape) => rest.replace(shape, ";"), text);
+	return (numbers.match(RUN) ?? [])
 		.map(firstIn)
 		.find(number => number.length >= SHORTEST && lengthOf(number) <= LONGEST);
 };

@@ -3,6 +3,7 @@ import {
 	millisecondsInHour,
 	millisecondsInMinute,
 } from "date-fns/constants";
+import { mapValues } from "es-toolkit";
 import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
 import { formatMinutes } from "../../../contract/words/numbers.js";
 import { isSameDay, startOfWeek } from "../../../contract/words/zones.js";
@@ -109,36 +110,19 @@ export const limitsReached = (snapshots, now) => {
 };
 
 /**
- * The stretches `{state, from, to}` in ms that fill a period. A reading holds until the
- * next one or until it is stale; after that the time is "unknown", never rest.
+ * How a period in ms was spent. A reading holds until the next one or until it is stale; after
+ * that the time is "unknown", never rest.
  */
-export const stretchesBetween = (snapshots, from, to) => {
-	const stretches = [];
-	let reached = from;
-	const extend = (state, until) => {
-		const end = Math.min(until, to);
-		if (end <= reached) return;
-		if (stretches.at(-1)?.state === state) stretches.at(-1).to = end;
-		else stretches.push({ state, from: reached, to: end });
-		reached = end;
-	};
-	const times = snapshots.map(({ at }) => Date.parse(at));
-	snapshots.forEach(({ state }, index) => {
-		extend("unknown", times[index]);
-		extend(state, Math.min(times[index + 1] ?? Infinity, times[index] + STALE_AFTER_MS));
-	});
-	extend("unknown", to);
-	return stretches;
-};
-
-export const clipStretches = (stretches, from, to) =>
-	stretches
-		.filter(stretch => stretch.to > from && stretch.from < to)
-		.map(one => ({ ...one, from: Math.max(one.from, from), to: Math.min(one.to, to) }));
-
-export const minutesByState = stretches => {
-	const minutes = { driving: 0, work: 0, available: 0, rest: 0, unknown: 0 };
-	for (const { state, from, to } of stretches)
-		minutes[state] += (to - from) / millisecondsInMinute;
-	return minutes;
+export const minutesByState = (snapshots, from, to) => {
+	const spentMs = { driving: 0, work: 0, available: 0, rest: 0, unknown: to - from };
+	let nextTime = to;
+	for (const { at, state } of snapshots.toReversed()) {
+		if (nextTime <= from) break;
+		const time = Date.parse(at);
+		const ms = Math.min(nextTime, time + STALE_AFTER_MS) - Math.max(time, from);
+		spentMs[state] += Math.max(0, ms);
+		spentMs.unknown -= Math.max(0, ms);
+		nextTime = Math.min(time, to);
+	}
+	return mapValues(spentMs, ms => ms / millisecondsInMinute);
 };
