@@ -27,7 +27,7 @@ const roundOf = () => {
 	return { ...plan, reference: "TR-2050", vehicleId: "truck-2", stops };
 };
 
-/** The screens of a round with a closed stop and a refused pallet. */
+/** The screens of a round with a closed stop, a wait, a refused pallet and a stop that is moved. */
 export const tourABadDay = async (app, look) => {
 	const taps = async (...names) => {
 		for (const name of names) await app.tap(name);
@@ -94,4 +94,20 @@ export const tourABadDay = async (app, look) => {
 	await app.back();
 	await app.sees("Come back to: Hansen Bakery");
 	await look("home-bad-day");
+
+	await taps("Open stop", "Arrived");
+	await app.stopIsAtDispatch();
+	const plan = roundOf();
+	Object.assign(plan.stops[0], {
+		name: "Hansen Warehouse",
+		address: "Mill Lane 9",
+		lat: 51,
+	});
+	await app.dispatcher.putTransport(plan);
+	await app.tap("Got it");
+	await app.page.getByText("Dispatch has since moved this stop").scrollIntoViewIfNeeded();
+	await look("stop-moved");
+	await taps(/^All stops and route/, /Nordlicht Market/, "Try again", "Arrived");
+	await app.sees("When did you leave Hansen Bakery?");
+	await look("forgotten-departure");
 };

@@ -1,6 +1,7 @@
 import { attemptsAt, currentAttempt } from "../../../contract/apply/attempts.js";
 import { keptPlace, placeChange } from "../../../contract/rules/place.js";
 import { punctualityOf } from "../../../contract/rules/punctuality.js";
+import { joined } from "../../../contract/words/direction.js";
 import {
 	describeLeaving,
 	describeWindow,
@@ -60,7 +61,7 @@ export const StopBadges = ({ stop, now, isWithdrawn }) => {
 };
 
 const describePlace = ({ name, address, reference, cargo }) =>
-	[name, address, reference, cargo].filter(Boolean).join(", ");
+	joined([name, address, reference, cargo].filter(Boolean), ", ");
 
 /** The plan as it is now, beside the place where the driver was. */
 const PlanSince = ({ stop }) => {

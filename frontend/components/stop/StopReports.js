@@ -13,7 +13,7 @@ import { PhotoGrid } from "../tasks/Photos.js";
 import { SectionLabel } from "../Text.js";
 import { SyncMark } from "./SyncMark.js";
 
-/** The evidence that belongs to no task: damage reports, and photos of a stop that was closed. */
+/** The evidence that belongs to no task: damage reports, and photos that went with a departure. */
 export const StopReports = ({ stop, place }) => {
 	const navigation = useNavigation();
 	const unsaved = useUnsavedWork(place);
@@ -42,7 +42,7 @@ export const StopReports = ({ stop, place }) => {
 					</Row>
 				))}
 			</RowGroup>
-			{photoIds.length > 0 && <SectionLabel>Why it was not served</SectionLabel>}
+			{photoIds.length > 0 && <SectionLabel>Photos on leaving</SectionLabel>}
 			<PhotoGrid pictures={photoIds.map(id => ({ media: { id } }))} />
 		</>
 	);

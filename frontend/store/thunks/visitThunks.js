@@ -277,7 +277,12 @@ export const undoStep = (place, step, { withResults } = {}) =>
 		const { stop, attempt, ids, calls } = context;
 		if (!attempt) return [];
 		const visits = visitsUndoneBy(step, attempt);
-		const results = withResults ? recordedInAttempt(stop) : [];
+		const isBlockOfArrival = ({ result }) =>
+			visits.includes(attempt.arrival) && result.reasonCode === REASON.notLoaded;
+		const results = [
+			...(withResults ? recordedInAttempt(stop) : []),
+			...(stop ? findingsAt(stop).filter(isBlockOfArrival) : []),
+		];
 		return [
 			...results.map(({ result }) => takeBackOf(ids, result)),
 			...visits.map(visit => undoOf(ids, visit)),

@@ -303,7 +303,9 @@ test("a label that was missing at loading is not asked for at its drop, and is o
 			reasonCode: "missing",
 		}),
 	);
-	await tap(departFromStop(S1), arriveAtStop(S2));
+	await tap(departFromStop(S1), arriveAtStop(S2), undoStep(S2, "arrived"));
+	assert.equal(nextTask(shown().stops[1]).id, "drop A");
+	await tap(arriveAtStop(S2));
 	assert.equal(nextTask(shown().stops[1]).id, "drop B");
 	await tap(scan(S2, "drop B", "B"), departFromStop(S2));
 	const { status, stops } = await record();

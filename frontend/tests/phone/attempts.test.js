@@ -21,7 +21,7 @@ const leave = async (reason, how) => {
 	await driver.tap(new RegExp(reason), "radio");
 	await driver.tap(how);
 };
-const trail = async () =>
+const statusesAtDispatch = async () =>
 	(await driver.dispatcher.getDriver("paid")).statuses.map(({ activity }) => activity);
 
 test("a closed stop is served later, offline and across a restart, and both attempts keep their times", async () => {
@@ -59,7 +59,7 @@ test("a closed stop is served later, offline and across a restart, and both atte
 	});
 	expect(stops[0].arrivedAt > stops[1].departedAt).toBe(true);
 	expect(stops.map(stop => stop.outOfOrder)).toEqual([undefined, undefined]);
-	expect(await trail()).toEqual([
+	expect(await statusesAtDispatch()).toEqual([
 		"driving_loaded",
 		"unloading",
 		"waiting",
@@ -105,7 +105,7 @@ test("the wrong stop keeps nothing, a result is taken back, and a forgotten time
 	await driver.dispatchShows({
 		stops: [{ status: "pending", tasks: [{ results: [{ voided: "takenBack" }] }] }],
 	});
-	expect(await trail()).toEqual([]);
+	expect(await statusesAtDispatch()).toEqual([]);
 
 	const earlier = new Date(Date.now() - 30 * 60_000);
 	earlier.setSeconds(0, 0);
@@ -225,7 +225,11 @@ test("a forgotten Departed is asked for at the next stop, and a result is put ri
 		stops: [{ departedAt: expect.any(String) }, { status: "arrived" }],
 	});
 	expect(stops[0].departedAt).toBe(stops[0].tasks[0].results[0].doneAt);
-	expect(await trail()).toEqual(["unloading", "driving_loaded", "unloading"]);
+	expect(await statusesAtDispatch()).toEqual([
+		"unloading",
+		"driving_loaded",
+		"unloading",
+	]);
 
 	await taps(
 		/All stops and route/,
