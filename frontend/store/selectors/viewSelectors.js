@@ -1,4 +1,4 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { byTime } from "../../../contract/apply/order.js";
 import { isUnread } from "../../../contract/vocabulary.js";
 import { readingsThatCount } from "../../utils/rules/tachograph.js";
@@ -72,6 +72,8 @@ export const selectCoupledUnits = createSelector(
 export const selectTachoSnapshots = createSelector(
 	[selectCopied("tachoSnapshots", "at"), selectVehicleId, (_, now) => now],
 	readingsThatCount,
+	// The default would remember every `now` for ever.
+	{ memoize: lruMemoize, argsMemoize: lruMemoize },
 );
 
 export const selectAllTemperatures = selectCopied("temperatures", "at");

@@ -58,6 +58,7 @@ const unsentPart = part =>
 
 const unsent = ({ fetchedAt, ...record }) => ({
 	...unsentPart(record),
+	wasResent: true,
 	files: record.files.map(file =>
 		file.state === "sent" ? { ...unsentPart(file), wasSent: true } : file,
 	),

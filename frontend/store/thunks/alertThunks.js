@@ -1,9 +1,15 @@
 import { ROUTE } from "../../utils/routes.js";
 import { isDriving } from "../../utils/rules/drivingRules.js";
 import { isStale, limitsReached } from "../../utils/rules/tachograph.js";
+import { isOffer } from "../../utils/rules/transportRules.js";
 import { describeNews } from "../../utils/words/newsWords.js";
 import { selectServiceTime } from "../selectors/clockSelectors.js";
-import { selectOpenStatus, selectTachoSnapshots } from "../selectors/viewSelectors.js";
+import {
+	selectOpenStatus,
+	selectTachoSnapshots,
+	selectTransport,
+	selectUnreadIds,
+} from "../selectors/viewSelectors.js";
 import { warningsRaised } from "../slices/copySlice.js";
 import { selectIsPaid } from "../slices/sessionSlice.js";
 
@@ -42,10 +48,17 @@ const announceLimits =
 		}
 	};
 
+// The driver's own answer, or their reading it, may have come on a later page.
+const isStillNews = (state, { kind, transport, message }) => {
+	if (kind === "transport") return isOffer(selectTransport(state, transport.id));
+	return kind !== "message" || selectUnreadIds(state).includes(message.id);
+};
+
 /** However much one fetch brought, it makes one alert. */
 export const announceNews =
 	news =>
-	async (dispatch, _getState, { pushChannel }) => {
+	async (dispatch, getState, { pushChannel }) => {
 		await dispatch(announceLimits());
-		if (news.length > 0) await pushChannel.emit(describeNews(news));
+		const current = news.filter(one => isStillNews(getState(), one));
+		if (current.length > 0) await pushChannel.emit(describeNews(current));
 	};

@@ -68,17 +68,17 @@ const resendSince =
 	};
 
 /**
- * What a transport at dispatch lacks goes again, with all that followed it. It goes once
- * until dispatch has shown it, since a service may always leave it out. Answers whether any did.
+ * What a transport at dispatch lacks goes again, as do the `others`, with all that followed. It goes
+ * once until dispatch has shown it, since a service may always leave it out. Answers whether any did.
  */
-const resendLeftOut = acknowledged => async (dispatch, getState) => {
+const resendLeftOut = (acknowledged, others) => async (dispatch, getState) => {
 	const state = getState();
 	const lacking = selectCopiedTransports(state).filter(({ leftOut = {} }) =>
 		Object.values(leftOut).includes(false),
 	);
-	if (lacking.length === 0) return false;
+	if (lacking.length + others.length === 0) return false;
 	const isLost = ({ id }) => lacking.some(({ leftOut }) => leftOut[id] === false);
-	const lost = [...selectConfirmed(state), ...acknowledged].filter(isLost);
+	const lost = [...selectConfirmed(state), ...acknowledged].filter(isLost).concat(others);
 	if (lost.length > 0)
 		await dispatch(resendSince(min(lost, one => one.fetchedAt) ?? Infinity));
 	dispatch(leftOutResent(lacking.map(({ id }) => id)));
@@ -87,9 +87,9 @@ const resendLeftOut = acknowledged => async (dispatch, getState) => {
 
 /** Once that fetch is on disk, what has arrived whole leaves the outbox, and is kept apart. */
 export const retire =
-	({ records, whole, rows }, { signal, now }) =>
+	({ records, whole, rows }, { lost, signal, now }) =>
 	async (dispatch, _getState, { commit }) => {
-		if (await dispatch(resendLeftOut(records))) return;
+		if (await dispatch(resendLeftOut(records, lost))) return;
 		if (records.length + whole.length + rows.length === 0) return;
 		// Only while its record is in the outbox can a launch tell that a draft is spent.
 		await commit("drafts");

@@ -1,21 +1,29 @@
 import { group } from "d3-array";
-import { isEqual, once, sortBy, xor } from "es-toolkit";
+import { isEqual, maxBy, once, sortBy, xor } from "es-toolkit";
 import { isStatus } from "../../../contract/apply/applyToTransports.js";
 import { highestOf, outcomesIn } from "../../../contract/apply/lastOutcome.js";
 import { applyRecords } from "../../../contract/applyRecords.js";
 import { outcomeOf } from "../../../contract/rules/outcome.js";
 import { ACTIVITY, KIND } from "../../../contract/vocabulary.js";
-import { openRequiredTasks, stopAt } from "../../utils/rules/transportRules.js";
-import { selectOwnRecords } from "../selectors/outboxSelectors.js";
+import {
+	openRequiredTasks,
+	removedStopAt,
+	stopAt,
+} from "../../utils/rules/transportRules.js";
+import { selectConfirmed, selectOwnRecords } from "../selectors/outboxSelectors.js";
 import {
 	selectStatuses,
-	selectStop,
 	selectTransport,
 	selectTransports,
 } from "../selectors/viewSelectors.js";
 
 // Every stop whose Departed was forgotten seems to last until now.
 const MOST_STOPS_WAITED_AT = 4;
+
+const visitedStopAt = (transport, place) =>
+	stopAt(transport, place) ?? removedStopAt(transport, place);
+
+const keyOf = ({ transportId, id, stopId = id }) => JSON.stringify([transportId, stopId]);
 
 const hasOutcome = stop =>
 	stop.status === "done" || stop.attempts.some(({ departedAt }) => departedAt);
@@ -39,13 +47,23 @@ const stopsWaitedAt = (state, statuses) => {
 	return sortBy(stops, ["arrivedAt"]).reverse();
 };
 
+const outcomesAt = (stop, records) =>
+	outcomesIn(records).filter(outcome => keyOf(outcome) === keyOf(stop));
+
 /** After a restore the plan's revision can go back, and the new outcome must still be the last. */
-const numbered = (state, stop, outcome) => {
-	const unfetched = outcomesIn(selectOwnRecords(state)).filter(
-		({ transportId, stopId }) => transportId === stop.transportId && stopId === stop.id,
-	);
-	const { waits, ...seen } = highestOf([stop.lastOutcome, ...unfetched, outcome]);
+const numbered = (outcome, earlier) => {
+	const { waits, ...seen } = highestOf([...earlier, outcome]);
 	return { ...outcome, ...seen, version: (seen.version ?? 0) + 1 };
+};
+
+/** Unless it was finished or signed for, a stop that dispatch took away was called off, whatever was scanned. */
+const atRemovedStop = (state, { offPlan }, stop, outcome) => {
+	const earlier = outcomesAt(stop, [...selectConfirmed(state), ...offPlan]);
+	const wasFinished =
+		(maxBy(earlier, ({ version }) => version)?.state ?? "open") !== "open";
+	const calledOff = !wasFinished &&
+		!outcome.signerName && { state: "not_served", goods: [] };
+	return numbered({ ...outcome, ...calledOff }, earlier);
 };
 
 /** A tap's records, of which one carries the outcome of each stop whose outcome the tap changes. */
@@ -61,23 +79,29 @@ export const withOutcomes = (state, records) => {
 	const changedOutcome = stop => {
 		const transport = selectTransport(state, stop.transportId);
 		const [after] = applyRecords({ transports: [transport] }, records).transports;
-		const stopAfter = stopAt(after, { stopId: stop.id });
+		const stopAfter = visitedStopAt(after, { stopId: stop.id });
 		const was = hasOutcome(stop) && outcomeOf(transport, stop, selectStatuses(state));
 		const is =
 			(was || hasOutcome(stopAfter)) && outcomeOf(after, stopAfter, statusesAfter());
-		return is && !isEqual(is, was) && numbered(state, stop, is);
+		if (!is || isEqual(is, was)) return undefined;
+		return transport.stops.includes(stop)
+			? numbered(is, [stop.lastOutcome, ...outcomesAt(stop, selectOwnRecords(state))])
+			: atRemovedStop(state, transport, stop, is);
 	};
 
 	const atStop = group(
 		records.filter(({ payload }) => payload.stopId),
-		({ payload }) => selectStop(state, payload),
+		({ payload }) => keyOf(payload),
 	);
 	const carried = new Map();
-	for (const [stop, own] of atStop)
+	for (const own of atStop.values()) {
+		const [{ payload }] = own;
+		const stop = visitedStopAt(selectTransport(state, payload.transportId), payload);
 		if (stop && mayGetOutcome(stop, own)) carried.set(own.at(-1), changedOutcome(stop));
+	}
 	const waitedAt = ofStatuses.length > 0 ? stopsWaitedAt(state, statusesAfter()) : [];
 	for (const stop of waitedAt
-		.filter(one => !atStop.has(one))
+		.filter(one => !atStop.has(keyOf(one)))
 		.slice(0, MOST_STOPS_WAITED_AT)) {
 		const carrier = ofStatuses.findLast(record => !carried.get(record));
 		if (carrier) carried.set(carrier, changedOutcome(stop));

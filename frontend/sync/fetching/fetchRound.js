@@ -4,7 +4,7 @@ import { selectVehicleId } from "../../store/slices/sessionSlice.js";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
 import { describeSaveFailure } from "../../utils/words/saveFailure.js";
 import { fetchPages } from "./fetchPages.js";
-import { watchForLostOffers } from "./lostOffers.js";
+import { watchForLosses } from "./losses.js";
 import { mergePage } from "./mergePage.js";
 
 const PRUNE_EVERY_MS = 6 * 60 * 60 * 1000;
@@ -30,14 +30,14 @@ export const createFetchRound = (parts, app) => {
 		const vehicleId = selectVehicleId(getState());
 		const acknowledged = app.readAcknowledged();
 		const news = [];
-		const lostOffers = watchForLostOffers(parts.store, vehicleId);
+		const losses = watchForLosses(parts.store, vehicleId);
 		let hasResent = false;
 		// As the last reply gave it. The driver can set the phone's clock at any moment.
 		let now;
 
 		const takePage = async page => {
 			now = page.serviceTime;
-			lostOffers.notePage(page);
+			losses.notePage(page);
 			if (await app.resendLost(page)) hasResent = true;
 			if (signal.aborted) return;
 			const merged = await inTurns(
@@ -55,9 +55,9 @@ export const createFetchRound = (parts, app) => {
 
 		try {
 			await fetchPages(parts, { vehicleId, signal, onPage });
-			if (!signal.aborted && lostOffers.askAfresh()) {
+			if (!signal.aborted && losses.askAfresh()) {
 				await fetchPages(parts, { vehicleId, signal, onPage });
-				if (!signal.aborted) await onPage(lostOffers.asWithdrawals());
+				if (!signal.aborted) await onPage(losses.lostTransports());
 			}
 		} finally {
 			if (!isStopped()) await Promise.allSettled([app.announce(news)]);
@@ -65,7 +65,9 @@ export const createFetchRound = (parts, app) => {
 		if (signal.aborted) return;
 		dispatch(contactMade(clock.now()));
 		downloads.fetchAhead();
-		if (!hasResent) await app.retire(acknowledged, { signal, now }).catch(asSaveFailure);
+		const lost = losses.lostRecords(acknowledged.records);
+		if (!hasResent)
+			await app.retire(acknowledged, { lost, signal, now }).catch(asSaveFailure);
 		await giveWay?.();
 		if (!signal.aborted && Math.abs(now - prunedAt) > PRUNE_EVERY_MS) {
 			prunedAt = now;

@@ -1,4 +1,4 @@
-import isEqual from "fast-deep-equal";
+import { isEqual } from "es-toolkit";
 
 /*
  * A long list is stored in pages, `{id, seq, level?, entries}`, one row each. What is added

@@ -1,5 +1,5 @@
 import { group } from "d3-array";
-import isEqual from "fast-deep-equal";
+import { isEqual } from "es-toolkit";
 import { hasSameEntries } from "../../utils/hasSameEntries.js";
 import { keepingDone } from "../../../contract/apply/adoptTransport.js";
 import { settleStop } from "../../../contract/apply/settleStop.js";
@@ -18,7 +18,11 @@ import { isOlderThan } from "../../utils/rules/ageing.js";
 const TASKS_PER_ROW = 10;
 const NO_ROUTE = { routePolyline: "", speedCameras: [] };
 
-const rowsOfStop = (transportId, { tasks, problems, changedAfterSigning, ...stop }) =>
+// The lists that are left out follow from the rest.
+const rowsOfStop = (
+	transportId,
+	{ tasks, attempts, problems, changedAfterSigning, ...stop },
+) =>
 	Array.from({ length: Math.ceil(tasks.length / TASKS_PER_ROW) || 1 }, (_, part) => ({
 		id: JSON.stringify([transportId, stop.id, part]),
 		transportId,

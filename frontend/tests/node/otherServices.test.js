@@ -97,7 +97,9 @@ for (const [service, createApi] of Object.entries(SERVICES)) {
 			departFromStop(S1),
 			openStatus({ activity: "break" }),
 		);
-		for (const one of [phone, await newPhone()])
+		const replacement = await newPhone();
+		assert.deepEqual(replacement.alerts.shown, []);
+		for (const one of [phone, replacement])
 			assert.deepEqual(
 				[
 					progressOn(one),
@@ -224,6 +226,7 @@ test("a service that keeps only plain statuses does not end a second attempt, or
 		[["in_progress", "done", "arrived"], 10],
 	);
 	assert.deepEqual([phone.state().outbox.items, timesSent(phone)], [[], 2]);
+	assert.doesNotMatch(noticesOn(phone).join(), /marked it done/);
 });
 
 test("a stop that such a service's dispatcher calls done is done", async () => {
@@ -234,6 +237,7 @@ test("a stop that such a service's dispatcher calls done is done", async () => {
 		return { ...plain, stops: stops.with(0, { ...stops[0], status: "done" }) };
 	});
 	await tap(sendMessage({ text: "Nothing to load here" }));
+	assert.equal(noticesOn(phone).at(-1), "Dock Road 1: dispatch has marked it done");
 	assert.deepEqual(progressOn(phone), ["in_progress", "done", "pending"]);
 });
 

@@ -152,6 +152,40 @@ test("a correction stands though a restore has taken the plan's revision back", 
 	assert.equal(latestOutcome(dispatcher.records("paid")).goods[0].handedOver, 6);
 });
 
+for (const [scanned, sent] of [
+	[["A"], [[1, "not_served", 0, 20]]],
+	[
+		["A", "B"],
+		[
+			[1, "served", 2, 0],
+			[2, "served", 2, 20],
+		],
+	],
+]) {
+	test(`leaving a stop that dispatch removed after ${scanned.length} of its 2 labels tells the wait, and hands over no more`, async () => {
+		const plan = roundOf([{ kind: "unload", tasks: labels("A", "B") }, {}]);
+		const { phone, pass, dispatcher } = await startShift({ plan });
+		await phone.dispatch(arriveAtStop(S1));
+		for (const code of scanned) await phone.dispatch(scan(S1, code));
+		await pass(MINUTE);
+		await phone.dispatch(openStatus({ activity: "waiting" }));
+		await pass(10 * MINUTE);
+		dispatcher.putTransport({ ...plan, stops: plan.stops.slice(1) });
+		await pass(10 * MINUTE);
+		await phone.dispatch(departFromStop(S1));
+		await pass(MINUTE);
+		assert.deepEqual(
+			outcomesAt(dispatcher).map(({ version, state, goods, attempts }) => [
+				version,
+				state,
+				goods.length,
+				attempts[0].waitedMin,
+			]),
+			sent,
+		);
+	});
+}
+
 test("closing the largest stop sends one small outcome", async () => {
 	const codes = Array.from({ length: 500 }, (_, n) => `${n}`.padStart(60, "0"));
 	const { tap, record, dispatcher } = await startRound({

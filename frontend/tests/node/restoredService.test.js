@@ -12,6 +12,7 @@ import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { setAside } from "../../store/thunks/recordThunks.js";
 import { saveResult } from "../../store/thunks/resultThunks.js";
 import { endSession } from "../../store/thunks/sessionThunks.js";
+import { openStatus } from "../../store/thunks/statusThunks.js";
 import { acceptTransport, rejectTransport } from "../../store/thunks/transportThunks.js";
 import { arriveAtStop } from "../../store/thunks/visitThunks.js";
 import { positionsIn } from "../../sync/storage/positionRows.js";
@@ -254,7 +255,7 @@ for (const [service, createApi] of Object.entries({
 		await pass(HOUR);
 		const isWithdrawn = id => Boolean(phone.select(selectTransport, id).withdrawnAt);
 		assert.deepEqual(["T1", "T2"].map(isWithdrawn), [false, true]);
-		assert.match(noticesOn(phone).join(), /^Dispatch no longer has this offer/);
+		assert.match(noticesOn(phone).join(), /^Dispatch no longer has this transport/);
 
 		dispatcher.putTransport(planOf({ id: "T2" }));
 		await pass(HOUR);
@@ -264,6 +265,79 @@ for (const [service, createApi] of Object.entries({
 		);
 	});
 }
+
+test("a job under way that the backup lacks stays with a reason, until it comes again or the driver gives it up", async () => {
+	const { api, phone, pass, dispatcher, receivedIds } = await startShift();
+	const restore = api.backUp();
+	await pass(HOUR);
+	for (const id of ["T2", "T3"]) {
+		dispatcher.putTransport(planOf({ id }));
+		await pass(MINUTE);
+		await phone.dispatch(acceptTransport(id));
+	}
+	await pass(HOUR);
+	const [, acceptOfT3] = receivedIds(KIND.accepted);
+	const standing = () =>
+		["T2", "T3"]
+			.map(id => phone.select(selectTransport, id))
+			.map(one => (one.withdrawnAt ? "gone" : one.status));
+	restore();
+	await pass(HOUR);
+	assert.deepEqual(standing(), ["accepted", "accepted"]);
+	assert.equal(
+		noticesOn(phone).filter(line => /set your Accept aside/.test(line)).length,
+		2,
+	);
+
+	dispatcher.putTransport(planOf({ id: "T2" }));
+	await phone.dispatch(setAside([acceptOfT3]));
+	await pass(HOUR);
+	assert.deepEqual(
+		[
+			standing(),
+			noticesOn(phone)
+				.map(line => line.split(".")[0])
+				.sort(),
+			dispatcher.getTransport("T2").status,
+		],
+		[
+			["accepted", "gone"],
+			["Dispatch has it again", "Dispatch no longer has this transport"],
+			"accepted",
+		],
+	);
+	phone.requests.length = 0;
+	await pass(HOUR);
+	assert.ok(phone.requestsOf("fetchChanges").every(({ args }) => args[1].since));
+});
+
+test("with no history, a lost status and message go again, and one that is always left out only once", async () => {
+	const { api, phone, pass, dispatcher } = await startShift({
+		createApi: createRuleFreeApi,
+	});
+	await phone.dispatch(openStatus({ activity: "waiting" }));
+	await pass(HOUR);
+	const restore = api.backUp();
+	await phone.dispatch(openStatus({ activity: "break" }));
+	await phone.dispatch(sendMessage({ text: "Flat tyre" }));
+	await pass(HOUR);
+	const all = idsAt(dispatcher);
+	restore();
+	await pass(HOUR);
+	assert.deepEqual([all.length, idsAt(dispatcher)], [3, all]);
+
+	phone.network = async (operation, proceed, token, query) => {
+		if (operation !== "fetchChanges") return proceed();
+		const page = await proceed(token, { ...query, since: undefined });
+		return { ...page, records: page.records.slice(0, 1) };
+	};
+	phone.requests.length = 0;
+	await phone.dispatch(openStatus({ activity: "waiting" }));
+	await pass(HOUR);
+	await phone.launch();
+	await pass(HOUR);
+	assert.equal(sentIds(phone).length, 2);
+});
 
 test("a plain restart of the service does not make a phone with an offer fetch everything", async () => {
 	const { api, phone, pass } = await startShift();

@@ -1,4 +1,4 @@
-import isEqual from "fast-deep-equal";
+import { isEqual, pick } from "es-toolkit";
 import { indexById } from "../../../contract/indexById.js";
 import { askedFields } from "../../../contract/taskKinds/kinds.js";
 import {
@@ -11,7 +11,7 @@ import {
 import { countOf } from "./countOf.js";
 
 const NAMED_TASKS = 3;
-const TASK_FIELDS = ["required", ...Object.keys(askedFields)];
+const TASK_FIELDS = ["id", "required", ...Object.keys(askedFields)];
 
 const TRANSPORT_CHANGES = [
 	[["reference"], ({ reference }) => `The reference is now: ${reference || "none"}`],
@@ -37,18 +37,11 @@ const STOP_CHANGES = [
 	[["instructions"], ({ instructions = "none" }) => `new instructions, ${instructions}`],
 ];
 
-const pick = (entry, fields) => {
-	const picked = { id: entry.id };
-	for (const field of fields)
-		if (entry[field] !== undefined) picked[field] = entry[field];
-	return picked;
-};
-
-const fieldsOf = rules => rules.flatMap(([fields]) => fields);
+const fieldsOf = rules => ["id", "status", ...rules.flatMap(([fields]) => fields)];
 
 /** As much of a transport as `describePlanChanges` compares. */
 export const outlineOf = transport => ({
-	...pick(transport, ["withdrawnAt", ...fieldsOf(TRANSPORT_CHANGES)]),
+	...pick(transport, ["withdrawnAt", "isLost", ...fieldsOf(TRANSPORT_CHANGES)]),
 	stops: transport.stops.map(stop => ({
 		...pick(stop, fieldsOf(STOP_CHANGES)),
 		tasks: stop.tasks.map(task => pick(task, TASK_FIELDS)),
@@ -102,13 +95,20 @@ const taskChanges = (before, after) => {
 	];
 };
 
+const LOST_UNDER_WAY =
+	"Dispatch no longer has this transport. Ask your dispatcher to send it again. If it is called off, set your Accept aside in the Outbox.";
+
+// One that the driver's own work finishes is not `closedByDispatch`.
+const isCalledDone = (before, after) =>
+	after.closedByDispatch && before.status !== "done";
+
 /** What the dispatcher changed between two versions of a transport, a line each. */
 export const describePlanChanges = (before, after) => {
 	if (after.withdrawnAt) {
 		if (before.withdrawnAt) return [];
 		return after.isLost
 			? [
-					"Dispatch no longer has this offer. If you expect it, ask your dispatcher to send it again.",
+					"Dispatch no longer has this transport. If you expect it, ask your dispatcher to send it again.",
 				]
 			: ["It is no longer yours. All that you recorded still goes to dispatch."];
 	}
@@ -121,9 +121,12 @@ export const describePlanChanges = (before, after) => {
 		[
 			...changesBy(STOP_CHANGES, old.get(stop.id), stop),
 			...taskChanges(old.get(stop.id), stop),
+			...(isCalledDone(old.get(stop.id), stop) ? ["dispatch has marked it done"] : []),
 		].map(change => `${stopTitle(stop)}: ${change}`);
 
 	return [
+		...(after.isLost && !before.isLost ? [LOST_UNDER_WAY] : []),
+		...(isCalledDone(before, after) ? ["Dispatch has marked it done."] : []),
 		...added.map(stop => `Stop added: ${stopTitle(stop)}`),
 		...removed.map(stop => `Stop removed: ${stopTitle(stop)}`),
 		...(isEqual(idsOf(kept), idsOf(keptInOldOrder))

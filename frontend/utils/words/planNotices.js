@@ -51,7 +51,10 @@ const isNewOffer = (transport, before) =>
 const standingLine = (transport, known, isNew) => {
 	if (isNew)
 		return known.status && isOurs(known) && "Dispatch has offered it to you anew.";
-	return known.withdrawnAt && !transport.withdrawnAt && "It is yours again.";
+	if (transport.withdrawnAt || transport.isLost) return undefined;
+	return known.withdrawnAt
+		? "It is yours again."
+		: known.isLost && "Dispatch has it again.";
 };
 
 /**
