@@ -1,16 +1,13 @@
-import { useEffect, useRef, useState } from "react";
+import { useRef } from "react";
+import { useMoment } from "./useMoment.js";
 
 const SHOWN_MS = 2000;
 const SEEN_FOR_MS = 1000;
 
 /** Android reports one code a frame, so a label outside the picture can hide the one in it. */
 export const useCloserHint = () => {
-	const [isShown, setShown] = useState(false);
+	const [isShown, setShown] = useMoment(SHOWN_MS);
 	const seenAt = useRef(-Infinity);
-	useEffect(() => {
-		const timer = isShown && setTimeout(() => setShown(false), SHOWN_MS);
-		return () => clearTimeout(timer);
-	}, [isShown]);
 	return {
 		isShown,
 		seen: () => {

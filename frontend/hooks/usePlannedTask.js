@@ -3,8 +3,9 @@ import { useDeferredValue } from "react";
 import { EMPTY_LISTS } from "../../contract/apply/settleStop.js";
 import { currentResult, findingsOf, isBlocked } from "../../contract/rules/results.js";
 import { answers, askedOf } from "../../contract/taskKinds/kinds.js";
+import { resultOf } from "../utils/forms/taskForms.js";
 import { usePlace } from "./usePlace.js";
-import { useStop } from "./useTransports.js";
+import { useStop, useTransportVerbs } from "./useTransports.js";
 
 /**
  * The route's stop and task. If dispatch has removed them, `isRemoved` is set and they are
@@ -13,6 +14,7 @@ import { useStop } from "./useTransports.js";
  */
 export const usePlannedTask = route => {
 	const place = usePlace(route);
+	const { saveResult } = useTransportVerbs();
 	// Deferred, so that a form is not redrawn for its own save just before it closes.
 	const plannedStop = useDeferredValue(useStop(place));
 	const planned = plannedStop?.tasks.find(({ id }) => id === route.params.task.id);
@@ -26,13 +28,17 @@ export const usePlannedTask = route => {
 	const earlier = currentResult(task);
 	// A correction answers what was asked the first time, whatever the plan says now.
 	const isCorrection = earlier && !isBlocked(earlier) && answers(task, earlier);
+	const asked =
+		isCorrection && earlier.asked ? { ...task, ...askedOf(earlier.asked) } : task;
 	return {
 		place,
 		stop,
-		task: isCorrection && earlier.asked ? { ...task, ...askedOf(earlier.asked) } : task,
+		task: asked,
 		earlier: isCorrection ? earlier : undefined,
 		findings: earlier ? findingsOf(task) : [],
 		isRemoved: !planned,
 		changedTo: isEqual(askedOf(task), askedOf(route.params.task)) ? undefined : task,
+		save: (fields, record) =>
+			saveResult(place, { ...resultOf(fields, record), taskId: task.id, asked }),
 	};
 };

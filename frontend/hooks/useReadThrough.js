@@ -7,9 +7,9 @@ const PAGE = 0.8;
 
 /**
  * Whether a text at the top of a scroll view has been on screen to its end. A new `version`
- * must be read anew, so give the scroll view that as its key. `inset` is the room above the text.
+ * must be read anew, so give the scroll view that as its key.
  */
-export const useReadThrough = (version, inset) => {
+export const useReadThrough = version => {
 	const scroll = useRef(null);
 	const sizes = useRef({});
 	const [unread, setUnread] = useState();
@@ -17,10 +17,10 @@ export const useReadThrough = (version, inset) => {
 	const measure = changed => {
 		const before =
 			sizes.current.version === version ? sizes.current : { top: 0, version };
-		const { top, view, text } = (sizes.current = { ...before, ...changed });
-		if (!view || !text) return;
+		const { top, view, end } = (sizes.current = { ...before, ...changed });
+		if (!view || !end) return;
 		// Once read, it stays so, though a fold opens or the keyboard comes.
-		sizes.current.isRead ||= top + view + SLACK >= inset + text;
+		sizes.current.isRead ||= top + view + SLACK >= end;
 		setUnread(sizes.current.isRead ? undefined : version);
 	};
 
@@ -33,7 +33,8 @@ export const useReadThrough = (version, inset) => {
 			onLayout: ({ nativeEvent }) => measure({ view: nativeEvent.layout.height }),
 			onScroll: ({ nativeEvent }) => measure({ top: nativeEvent.contentOffset.y }),
 		},
-		onTextLayout: ({ nativeEvent }) => measure({ text: nativeEvent.layout.height }),
+		onTextLayout: ({ nativeEvent: { layout } }) =>
+			measure({ end: layout.y + layout.height }),
 		turnPage: () =>
 			scroll.current.scrollTo({ y: sizes.current.top + PAGE * sizes.current.view }),
 	};

@@ -27,13 +27,9 @@ const linesAdded = (transport, stop, { statement, language, times }) =>
 const AS_SIGNED = ["note", "statement", "language", "covers", "lat", "lon", "accuracyM"];
 
 /** A slip in the name is mended with all else as it was signed. */
-const renamed = (earlier, signerName) => ({
-	fields: {
-		...Object.fromEntries(AS_SIGNED.map(field => [field, earlier[field]])),
-		signedAt: earlier.signedAt ?? earlier.doneAt,
-		signerName,
-	},
-	keptMediaIds: earlier.mediaIds,
+const asSigned = earlier => ({
+	...Object.fromEntries(AS_SIGNED.map(field => [field, earlier[field]])),
+	signedAt: earlier.signedAt ?? earlier.doneAt,
 });
 
 /**
@@ -94,7 +90,7 @@ export const useSignature = ({ place, stop: lastKnownStop, earlier, draftKey }) 
 		lastSigner: !earlier && !signed.signerName && lastSignerAt(stop, transports, now),
 		isUntouched: !draft.isStarted,
 		isDoubtful: strokes.length > 0 && !signed.signerName.trim() && isDot(strokes),
-		withName: isRenaming && (signerName => renamed(earlier, signerName)),
+		asSigned: isRenaming && asSigned(earlier),
 		addStroke: stroke => draft.set({ ...shown, strokes: [...strokes, stroke] }),
 		clear: () => draft.set({ ...mapValues(shown, () => undefined), strokes: [] }),
 	};

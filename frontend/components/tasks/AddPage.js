@@ -1,18 +1,41 @@
 import { useNavigation } from "@react-navigation/native";
+import { greatest } from "d3-array";
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import useLatestCallback from "use-latest-callback";
+import { byTime } from "../../../contract/apply/order.js";
+import { LIMITS } from "../../../contract/limits.js";
+import { findingsAt, isBlocked, isOpen } from "../../../contract/rules/results.js";
+import { TASK } from "../../../contract/taskKinds/kinds.js";
 import { SPACE } from "../../context/theme.js";
+import { ROUTE, taskParams } from "../../utils/routes.js";
 import { Icon } from "../Icon.js";
 import { guardTap } from "../tapGuard.js";
 import { Tappable } from "../Tappable.js";
 import { Text } from "../Text.js";
 
-/** The way back to a photo that has just saved itself. In the header, it takes no room from the next task. */
-export const AddPage = ({ onPress }) => {
+/** The photo task, if the last thing saved at the stop is its photo and it has room for more. */
+const justPhotographed = stop => {
+	const last = greatest(findingsAt(stop), (a, b) => byTime("doneAt")(a.result, b.result));
+	const hasRoom =
+		last?.task?.kind === TASK.photo &&
+		!isBlocked(last.result) &&
+		last.result.mediaIds.length < LIMITS.filesPerRecord;
+	return hasRoom && !stop.departedAt && !isOpen(last.task) ? last.task : undefined;
+};
+
+/** The way back to a photo that has just saved itself. In the header, it takes no room from what follows. */
+export const AddPage = ({ place, stop, shownTaskId }) => {
 	const navigation = useNavigation();
-	const press = useLatestCallback(() => guardTap(onPress));
+	const task = justPhotographed(stop);
+	const isOffered = Boolean(task) && task.id !== shownTaskId;
+	const press = useLatestCallback(() =>
+		guardTap(() =>
+			navigation.navigate(ROUTE.task, { ...taskParams(place, task), addsPage: true }),
+		),
+	);
 	useEffect(() => {
+		if (!isOffered) return undefined;
 		const headerRight = () => (
 			<Tappable aria-label="Add page" onPress={press} style={styles.button}>
 				<Icon name="camera-outline" tone="blue" />
@@ -23,7 +46,7 @@ export const AddPage = ({ onPress }) => {
 		);
 		navigation.setOptions({ headerRight });
 		return () => navigation.setOptions({ headerRight: undefined });
-	}, [navigation, press]);
+	}, [navigation, press, isOffered]);
 	return null;
 };
 

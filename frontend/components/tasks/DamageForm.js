@@ -13,14 +13,13 @@ import { DraftPhotos } from "./Photos.js";
 
 /**
  * For a damage task and for a report that nobody planned. The button says whether there is
- * damage, never the text. `earlier` is the result to correct; `onSave` gets `{id, fields,
- * files, keptMediaIds}`.
+ * damage, never the text. `earlier` is the result to correct.
  */
 export const DamageForm = ({
 	draftKey,
 	earlier,
 	canBeNone,
-	onSave,
+	save,
 	onSaved,
 	above,
 	below,
@@ -34,18 +33,13 @@ export const DamageForm = ({
 	const photos = usePhotos(draft, { keptCount: draft.values.keptMediaIds.length });
 	const form = useForm(draft, damageForm);
 
-	const saveFields = (fields, { id, files, values }) =>
-		onSave({ id, fields, files, keptMediaIds: values.keptMediaIds });
-	const saveNone = record => {
-		const text = record.values.description.trim();
-		// What described the damage goes with it.
-		return saveFields(
-			{ value: NONE, note: wasDamaged && text === earlierText ? undefined : text },
-			record,
-		);
+	const text = draft.values.description.trim();
+	// What described the damage goes with it.
+	const none = {
+		value: NONE,
+		note: wasDamaged && text === earlierText ? undefined : text,
 	};
-
-	const isEmpty = !draft.values.description.trim() && photos.count === 0;
+	const isEmpty = !text && photos.count === 0;
 	const { busy } = form.action;
 	const footer = (
 		<Line wrap>
@@ -55,7 +49,7 @@ export const DamageForm = ({
 					label="No damage"
 					icon="checkmark"
 					busy={busy}
-					onPress={() => form.action.run(() => draft.submit(saveNone, onSaved))}
+					onPress={() => form.answer(none, save, onSaved)}
 					style={SHARE_WIDTH}
 				/>
 			)}
@@ -64,7 +58,7 @@ export const DamageForm = ({
 					label="Save damage"
 					icon="warning-outline"
 					busy={busy}
-					onPress={() => form.submit(saveFields, onSaved)}
+					onPress={() => form.submit(save, onSaved)}
 					style={SHARE_WIDTH}
 				/>
 			)}

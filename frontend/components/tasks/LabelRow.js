@@ -1,11 +1,13 @@
 import { findingsOf } from "../../../contract/rules/results.js";
 import { describeFinding, dotted, taskTitle } from "../../../contract/words/results.js";
 import { useHasDraft } from "../../hooks/useDraft.js";
+import { useSyncState } from "../../hooks/useOutbox.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { isNotLoaded } from "../../utils/rules/scanRules.js";
 import { findingLook, taskIcon } from "../looks.js";
 import { Row } from "../Row.js";
 import { UnsavedMark } from "../stop/UnsavedWork.js";
+import { isRefused, RefusedMark } from "./RefusedMark.js";
 
 const NOT_LOADED = {
 	icon: "remove-circle-outline",
@@ -16,6 +18,7 @@ const NOT_LOADED = {
 /** A label on the scanner's list: a task, or with `extra` a pallet that no task asked for. */
 export const LabelRow = ({ transportId, task, extra, onOpen, first, last }) => {
 	const hasDraft = useHasDraft(DRAFT.label(transportId, task?.id));
+	const syncState = useSyncState({ recordId: extra?.id, transportId, taskId: task?.id });
 	const finding = extra
 		? { result: extra, problem: "extra", isExtra: true }
 		: findingsOf(task).at(-1);
@@ -35,7 +38,11 @@ export const LabelRow = ({ transportId, task, extra, onOpen, first, last }) => {
 			first={first}
 			last={last}
 		>
-			{hasDraft && <UnsavedMark />}
+			{hasDraft ? (
+				<UnsavedMark />
+			) : (
+				isRefused(syncState) && <RefusedMark syncState={syncState} />
+			)}
 		</Row>
 	);
 };

@@ -1,13 +1,16 @@
 import { ActivityIndicator, View } from "react-native";
 import { RADIUS, SPACE } from "../../context/theme.js";
 import { themedStyles, useInk } from "../../context/ThemeContext.js";
+import { useFileSyncState } from "../../hooks/useOutbox.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { CameraBanner } from "../day/PermissionBanners.js";
 import { Column, Line } from "../Layout.js";
 import { Text } from "../Text.js";
-import { FileMark } from "./FileMark.js";
 import { Thumbnail } from "./Picture.js";
+import { RefusedMark } from "./RefusedMark.js";
+
+const FileMark = ({ id }) => <RefusedMark syncState={useFileSyncState(id)} />;
 
 const Arriving = () => (
 	<View role="progressbar" aria-label="Adding the photo" style={useStyles().arriving}>

@@ -1,11 +1,10 @@
-import { pick } from "es-toolkit";
 import { REASON } from "../../../contract/vocabulary.js";
+import { reasonName } from "../../../contract/words/results.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
 import { typedName } from "../../utils/forms/formFields.js";
 import { NO_REASON, reasonForm } from "../../utils/forms/taskForms.js";
-import { TASK_REASONS } from "../../utils/words/reasons.js";
 import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
 import { Field, FieldError } from "../Field.js";
@@ -19,7 +18,9 @@ export const ReasonField = ({ form, choices, question, label = "Reason", onPick 
 	const { value, onChange, error } = form.field("reasonCode");
 	// A draft keeps its pick, even if dispatch has changed the task since.
 	const shown =
-		value in choices ? choices : { ...pick(TASK_REASONS, [value]), ...choices };
+		value in choices || !reasonName(value)
+			? choices
+			: { [value]: reasonName(value), ...choices };
 	const isExplained = value && value !== REASON.other;
 	return (
 		<>

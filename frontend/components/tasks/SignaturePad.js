@@ -1,29 +1,30 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useEffect, useState } from "react";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector, State } from "react-native-gesture-handler";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
 import { FIXED, FONT } from "../../context/theme.js";
+import { useMoment } from "../../hooks/useMoment.js";
 
 // Strokes are kept in this box, whatever the pad's size, so turning the phone moves no ink.
 export const PAD = { width: 600, height: 320 };
+
+const UNTIL_THE_FINGER_LIFTS_MS = 2000;
 
 const within = (value, max) => Math.round(Math.min(max, Math.max(0, value)) * 10) / 10;
 
 // The line back to its own start makes a single point show as a dot.
 const pathOf = stroke => `M${stroke[0]}L${stroke.join("L")}`;
 
-const Ink = ({ strokes }) => {
-	return (
-		<Path
-			d={strokes.map(pathOf).join("")}
-			fill="none"
-			stroke={FIXED.ink}
-			strokeWidth={4}
-			strokeLinecap="round"
-			strokeLinejoin="round"
-		/>
-	);
-};
+const Ink = ({ strokes }) => (
+	<Path
+		d={strokes.map(pathOf).join("")}
+		fill="none"
+		stroke={FIXED.ink}
+		strokeWidth={4}
+		strokeLinecap="round"
+		strokeLinejoin="round"
+	/>
+);
 
 // Touches come faster than renders, so the stroke under the finger is kept outside React.
 const createStroke = show => {
@@ -42,15 +43,27 @@ const createStroke = show => {
 	};
 };
 
+/** Android takes a stroke from the screen's edge for its back gesture: it cuts it off, and then goes back. */
+const useBackGuard = () => {
+	const [wasCutOff, setCutOff] = useMoment(UNTIL_THE_FINGER_LIFTS_MS);
+	useEffect(() => {
+		if (!wasCutOff || Platform.OS !== "android") return undefined;
+		return BackHandler.addEventListener("hardwareBackPress", () => true).remove;
+	}, [wasCutOff]);
+	return setCutOff;
+};
+
 /** Keep it out of any ScrollView, which would compete for the finger. */
 export const SignaturePad = ({ width, hint, isLocked, strokes, onStroke }) => {
 	const [drawing, setDrawing] = useState([]);
 	const [stroke] = useState(() => createStroke(setDrawing));
+	const setCutOff = useBackGuard();
 	const scale = PAD.width / width;
 
 	const extend = ({ x, y }) =>
 		stroke.add([within(x * scale, PAD.width), within(y * scale, PAD.height)]);
-	const finish = () => {
+	const finish = ({ state }) => {
+		setCutOff(state === State.CANCELLED);
 		const points = stroke.finish();
 		if (points.length > 0 && !isLocked) onStroke(points);
 	};

@@ -55,7 +55,7 @@ const Fact = ({ text, isProblem, items, isFolded: folds, isHeading }) => {
 export const Statement = ({ heading, lines, isTight }) => {
 	const facts = readStatement(lines);
 	return (
-		<Column gap="xs">
+		<Column gap="xs" style={isTight && styles.tight}>
 			<SectionLabel>{heading}</SectionLabel>
 			{facts.map((fact, index) => (
 				<Fact
@@ -69,6 +69,7 @@ export const Statement = ({ heading, lines, isTight }) => {
 };
 
 const styles = StyleSheet.create({
+	tight: { gap: 0 },
 	top: { alignItems: "flex-start" },
 	fold: { justifyContent: "center" },
 });

@@ -49,11 +49,7 @@ export const AmountTaskScreen = ({
 	const difference = differenceIn(task, draft.values);
 	const isCramped = useIsCramped();
 
-	const saveFields = (fields, { id, files }) => save({ id, fields, files });
-	const answer = number => () =>
-		form.action.run(() =>
-			draft.submit(record => saveFields(amountFields(task, number), record), onSaved),
-		);
+	const answer = number => () => form.answer(amountFields(task, number), save, onSaved);
 	const askForFate = () => draft.set({ isNone: true, amount: "" });
 
 	// Neither quick answer is offered over a number that was just typed, but None is how to say 0.
@@ -61,7 +57,7 @@ export const AmountTaskScreen = ({
 	const main =
 		amount.trim() === "" && expectedNumber && !isNone
 			? { label: "As expected", onPress: answer(expectedNumber) }
-			: { label: "Save", onPress: () => form.submit(saveFields, onSaved) };
+			: { label: "Save", onPress: () => form.submit(save, onSaved) };
 	const footer = (
 		<Line wrap>
 			{mayBeNone && (

@@ -19,13 +19,9 @@ export const ChoiceTaskScreen = ({ earlier, draftKey, save, onSaved, ...frame })
 	const options = optionsOf(task);
 	const picked = pickedOption(task, draft.values);
 
-	const saveFields = (fields, { id }) => save({ id, fields });
 	const pick = ({ value, problem }) => {
 		draft.set({ value });
-		if (!problem)
-			form.action.run(() =>
-				draft.submit(record => saveFields({ value }, record), onSaved),
-			);
+		if (!problem) form.answer({ value }, save, onSaved);
 	};
 	return (
 		<AnswerForm
@@ -33,7 +29,7 @@ export const ChoiceTaskScreen = ({ earlier, draftKey, save, onSaved, ...frame })
 			form={form}
 			warning={picked?.problem && "Dispatch will see this as a problem"}
 			noteLabel="What is wrong?"
-			onSave={picked?.problem && (() => form.submit(saveFields, onSaved))}
+			onSave={picked?.problem && (() => form.submit(save, onSaved))}
 		>
 			<View role="radiogroup" aria-label={taskTitle(task)}>
 				{options.map((option, index) => (

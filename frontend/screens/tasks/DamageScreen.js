@@ -5,6 +5,7 @@ import { TakeBackButton } from "../../components/tasks/TakeBack.js";
 import { usePlace } from "../../hooks/usePlace.js";
 import { useStop, useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
+import { resultOf } from "../../utils/forms/taskForms.js";
 
 /** Damage that no task asked about. With `report` in the route, it corrects that report. */
 export const DamageScreen = ({ navigation, route }) => {
@@ -17,7 +18,9 @@ export const DamageScreen = ({ navigation, route }) => {
 			<DamageForm
 				draftKey={DRAFT.damage(place, report?.id)}
 				earlier={report}
-				onSave={damage => reportDamage(place, { ...damage, earlier: report })}
+				save={(fields, record) =>
+					reportDamage(place, { ...resultOf(fields, record), earlier: report })
+				}
 				onSaved={navigation.goBack}
 				above={
 					report && stop && <SavedResult stop={stop} findings={[{ result: report }]} />

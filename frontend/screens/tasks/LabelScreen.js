@@ -16,7 +16,6 @@ import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
 import { usePlannedTask } from "../../hooks/usePlannedTask.js";
-import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { reasonForm } from "../../utils/forms/taskForms.js";
 import { REASONS } from "../../utils/words/reasons.js";
@@ -25,8 +24,8 @@ const FATE_FORM = reasonForm(REASONS.labelFate);
 
 /** What became of one pallet, scanned or not. */
 export const LabelScreen = ({ navigation, route }) => {
-	const { place, stop, task, findings, isRemoved, changedTo } = usePlannedTask(route);
-	const { saveResult } = useTransportVerbs();
+	const { place, stop, task, findings, isRemoved, changedTo, save } =
+		usePlannedTask(route);
 	const finding = findings.at(-1);
 	const { result } = finding ?? {};
 	const hasFate = result?.reasonCode in REASONS.labelFate && !result.departureId;
@@ -42,30 +41,24 @@ export const LabelScreen = ({ navigation, route }) => {
 		draft.set({ reasonCode });
 		if (reasonCode !== REASON.missing && photos.count === 0) photos.take();
 	};
-	const save = () =>
-		form.submit(({ reason, ...fate }, { id, files, values }) => {
+	const saveFate = () =>
+		form.submit(({ reason, ...fate }, record) => {
 			const wasThere =
 				result && answers(task, result) && fate.reasonCode !== REASON.missing;
-			const fields = {
-				...(wasThere && pick(result, ["value", "entry", "symbology"])),
-				blockedReason: reason,
-				...fate,
-			};
-			return saveResult(place, {
-				id,
-				taskId: task.id,
-				asked: task,
-				fields,
-				files,
-				keptMediaIds: values.keptMediaIds,
-			});
+			const scan = wasThere && pick(result, ["value", "entry", "symbology"]);
+			return save({ ...scan, blockedReason: reason, ...fate }, record);
 		}, navigation.goBack);
 
 	return (
 		<PlanWarning place={place} isRemoved={isRemoved} changedTo={changedTo} what="label">
 			<Screen
 				footer={
-					<Button label="Save" icon="checkmark" busy={form.action.busy} onPress={save} />
+					<Button
+						label="Save"
+						icon="checkmark"
+						busy={form.action.busy}
+						onPress={saveFate}
+					/>
 				}
 				error={form.action.error}
 			>

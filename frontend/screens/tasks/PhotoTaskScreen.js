@@ -1,7 +1,8 @@
 import { isOpen } from "../../../contract/rules/results.js";
 import { taskTitle } from "../../../contract/words/results.js";
-import { Button } from "../../components/Button.js";
+import { Button, SHARE_WIDTH } from "../../components/Button.js";
 import { EmptyState } from "../../components/EmptyState.js";
+import { Line } from "../../components/Layout.js";
 import { Screen } from "../../components/Screen.js";
 import { DraftPhotos } from "../../components/tasks/Photos.js";
 import { useAction } from "../../hooks/useAction.js";
@@ -24,17 +25,17 @@ export const PhotoTaskScreen = ({
 	const action = useAction();
 	const savePhotos = then =>
 		action.run(() =>
-			draft.submit(({ id, files, values }) => {
-				if (files.length + values.keptMediaIds.length === 0)
+			draft.submit(record => {
+				if (record.files.length + record.values.keptMediaIds.length === 0)
 					throw new Error("Take a photo first.");
-				return save({ id, files, keptMediaIds: values.keptMediaIds });
+				return save({}, record);
 			}, then),
 		);
 	const photos = usePhotos(draft, {
 		keptCount: keptMediaIds.length,
 		startAtOnce: isOpen(task) || addsPage,
 		// The first photo leads on. Who adds a second may well have a third.
-		onTaken: () => savePhotos(() => onSaved({ stays: Boolean(earlier), hasPages: true })),
+		onTaken: () => savePhotos(() => onSaved({ stays: Boolean(earlier) })),
 	});
 	const { count } = photos;
 	const isUnchanged = earlier && !draft.isStarted;
@@ -43,12 +44,22 @@ export const PhotoTaskScreen = ({
 		count === 0 ? (
 			<Button label="Take photo" icon="camera-outline" onPress={photos.take} />
 		) : (
-			<Button
-				label={`${isUnchanged ? "Keep" : "Save"} ${countOf(count, "photo")}`}
-				icon="checkmark"
-				busy={action.busy}
-				onPress={() => savePhotos(onSaved)}
-			/>
+			<Line wrap gap="sm">
+				{!photos.isFull && (
+					<Button
+						tone="blue"
+						label="Take another"
+						onPress={photos.take}
+						style={SHARE_WIDTH}
+					/>
+				)}
+				<Button
+					label={`${isUnchanged ? "Keep" : "Save"} ${countOf(count, "photo")}`}
+					busy={action.busy}
+					onPress={() => savePhotos(onSaved)}
+					style={SHARE_WIDTH}
+				/>
+			</Line>
 		);
 
 	return (
@@ -64,10 +75,9 @@ export const PhotoTaskScreen = ({
 			<DraftPhotos
 				draft={draft}
 				photos={photos}
-				takeLabel={count > 0 && "Take another"}
 				withoutCamera="Or choose a photo from the gallery, or mark the task as blocked."
 			/>
-			{count === 0 && (
+			{!photos.isFull && (
 				<Button
 					tone="grey"
 					icon="images-outline"

@@ -35,7 +35,7 @@ export const ReadingTaskScreen = ({ earlier, draftKey, save, onSaved, ...frame }
 			{...frame}
 			form={form}
 			warning={isProblem(task, { number }) && "This is out of range"}
-			onSave={() => form.submit((fields, { id }) => save({ id, fields }), onSaved)}
+			onSave={() => form.submit(save, onSaved)}
 		>
 			<NumberField
 				large

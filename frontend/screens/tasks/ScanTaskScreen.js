@@ -3,13 +3,13 @@ import { group } from "d3-array";
 import { useDeferredValue, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { findingsOf, isOpen, standingResults } from "../../../contract/rules/results.js";
+import { Banner } from "../../components/Banner.js";
 import { CameraBanner } from "../../components/day/PermissionBanners.js";
 import { SCROLLING } from "../../components/FormScroll.js";
 import { endsOfGroup } from "../../components/Row.js";
 import { Frame, List } from "../../components/Screen.js";
 import { BlockSheet } from "../../components/tasks/BlockTasks.js";
 import { LabelRow } from "../../components/tasks/LabelRow.js";
-import { ScanFeedback, VERDICT_TONES } from "../../components/tasks/ScanFeedback.js";
 import { ScanFooter } from "../../components/tasks/ScanFooter.js";
 import { AcceptLabelSheet, TypeCodeSheet } from "../../components/tasks/ScanSheets.js";
 import { TakeBackSheet } from "../../components/tasks/TakeBack.js";
@@ -22,6 +22,7 @@ import { useLabelScanner } from "../../hooks/useLabelScanner.js";
 import { useStop, useTransportVerbs } from "../../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../../utils/routes.js";
 import { isNotLoaded, labelTally, labelTasks } from "../../utils/rules/scanRules.js";
+import { describeVerdict } from "../../utils/words/scanVerdicts.js";
 
 /** What is missing comes first, then what is wrong, then the rest. */
 const listOf = stop => {
@@ -55,6 +56,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 	const [sheet, setSheet] = useState(null);
 	const close = () => setSheet(null);
 
+	const feedback = verdict && describeVerdict(verdict, place);
 	const { done, asked } = labelTally(stop);
 	const missing = labelTasks(stop).filter(isOpen);
 	const stillRequired = missing.filter(label => label.required);
@@ -96,7 +98,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 		<Frame footer={footer} error={action.error}>
 			<Viewfinder
 				camera={camera}
-				tone={VERDICT_TONES[verdict?.kind]}
+				tone={feedback?.tone}
 				onCode={(code, symbology) => seen(code, { symbology, paused: Boolean(sheet) })}
 				style={styles.camera}
 			/>
@@ -108,7 +110,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 				<Text variant="figure" aria-live="polite">
 					{done} of {asked}
 				</Text>
-				{verdict && <ScanFeedback verdict={verdict} place={place} />}
+				{feedback && <Banner {...feedback} />}
 			</ScrollView>
 			<List
 				grouped

@@ -48,39 +48,32 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 	const styles = useStyles();
 	const { keepFile } = useFileVerbs();
 	const signature = useSignature(task);
-	const { form, words, language, strokes, changedLines, withName } = signature;
+	const { form, words, language, strokes, changedLines, asSigned } = signature;
 	const version = JSON.stringify([language, signature.facts]);
-	const { isUnread, scrollProps, onTextLayout, turnPage } = useReadThrough(
-		version,
-		SPACE.lg,
-	);
+	const { isUnread, scrollProps, onTextLayout, turnPage } = useReadThrough(version);
 	const { sideways, isShort, fieldsScroll, padWidth } = useLayout();
 	const isTyping = useKeyboardShown();
 	const [isAsking, setAsking] = useState(false);
 	const { earlier } = task;
 
 	const saveSignature = () =>
-		form.submit(async ({ signerName, note }, { id, files, values }) => {
+		form.submit(async ({ signerName, note }, record) => {
 			const image = await exportSignature({ strokes, ...PAD });
 			const file = await keepFile({
 				...image,
 				fileName: "signature.png",
 				isSignature: true,
 			});
-			await save({
-				id,
-				fields: {
-					signerName,
-					note,
-					statement: values.statement,
-					language: values.language,
-				},
-				files: [file, ...files],
-			});
+			const { statement, language } = record.values;
+			await save({ signerName, note, statement, language }, { ...record, files: [file] });
 		}, onSaved);
 	const saveName = () =>
 		form.submit(
-			({ signerName }, { id }) => save({ id, ...withName(signerName) }),
+			({ signerName }, { id }) =>
+				save(
+					{ ...asSigned, signerName },
+					{ id, values: { keptMediaIds: earlier.mediaIds } },
+				),
 			onSaved,
 		);
 
@@ -88,7 +81,7 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 		if (isTyping) return { label: words.doneTyping, onPress: Keyboard.dismiss };
 		if (earlier && signature.isUntouched)
 			return { label: "Keep signature", onPress: onSaved };
-		if (withName) return { label: "Correct the name", onPress: saveName };
+		if (asSigned) return { label: "Correct the name", onPress: saveName };
 		return {
 			label: words.save,
 			onPress: signature.isDoubtful ? () => setAsking(true) : saveSignature,
@@ -116,11 +109,13 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 		</Line>
 	);
 
+	// On a short phone, the offer of a name would push the statement out of view.
+	const hasRoomForSigner = !isShort || fieldsScroll || isTyping || strokes.length > 0;
 	const fields = (
 		<SignerFields
 			form={form}
 			words={words}
-			lastSigner={signature.lastSigner}
+			lastSigner={hasRoomForSigner && signature.lastSigner}
 			isTight={!fieldsScroll && !isTyping}
 			hideLabel={!fieldsScroll && isShort}
 		/>
@@ -130,7 +125,7 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 		<Frame footer={footer} error={form.action.error}>
 			<View style={[styles.page, sideways && styles.sideways]}>
 				<Scroll key={version} {...scrollProps}>
-					<Column gap="lg" onLayout={onTextLayout}>
+					<Column gap="lg" onLayout={onTextLayout} style={isShort && styles.raised}>
 						{changedLines && (
 							<Banner
 								title={words.changed}
@@ -204,6 +199,7 @@ const useStyles = themedStyles(({ card, line, scrim }) => ({
 		borderColor: line,
 	},
 	fields: { paddingHorizontal: SPACE.lg },
+	raised: { marginTop: -SPACE.sm },
 	spaced: { paddingVertical: SPACE.sm },
 	pad: { alignSelf: "center" },
 	cover: {

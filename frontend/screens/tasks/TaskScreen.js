@@ -25,15 +25,12 @@ import { TextTaskScreen } from "./TextTaskScreen.js";
  * Each kind of task has its own form, which gets:
  *   place, stop, task   where the driver is; `earlier` is the result to correct, if any
  *   draftKey            the name of its draft
- *   save(result)        saves `{id, fields, files?, keptMediaIds?}` as the task's result
- *   onSaved()           leads on to the next open task. With `{stays}` it shows this one
- *                       anew, and with `{hasPages}` the next offers to add a page to it
+ *   save                for `form.submit`: saves the fields and the draft's files as the result
+ *   onSaved()           leads on to the next open task, or with `{stays}` shows this one anew
  *   above, below        what every task shows: what is saved, and the ways out
  */
 
-const DamageTaskScreen = ({ save, ...form }) => (
-	<DamageForm canBeNone onSave={save} {...form} />
-);
+const DamageTaskScreen = form => <DamageForm canBeNone {...form} />;
 
 const UnknownTaskScreen = ({ task, above, below }) => (
 	<Screen footer={below}>
@@ -61,42 +58,34 @@ const FORMS = new Map(
 );
 
 export const TaskScreen = ({ navigation, route }) => {
-	const { place, stop, task, earlier, findings, isRemoved, changedTo } =
+	const { place, stop, task, earlier, findings, isRemoved, changedTo, save } =
 		usePlannedTask(route);
-	const { saveResult, readStop } = useTransportVerbs();
+	const { readStop } = useTransportVerbs();
 	const [saved, setSaved] = useState(null);
-	const [cameFrom, setCameFrom] = useState({});
 
-	// The screen stays and only its task changes, which spares a transition.
-	const show = (next, from) => {
-		navigation.setParams(taskParams(place, next));
-		setCameFrom(from);
-		setSaved(null);
-	};
-	const leadOn = ({ stays, hasPages }) => {
-		if (stays) return show(task, {});
+	const leadOn = ({ stays }) => {
 		const stopNow = readStop(place);
-		const next = stopNow && !stopNow.departedAt && nextTask(stopNow);
-		if (next) show(next, { photoTask: hasPages && task });
-		else navigation.goBack();
+		const next = stays ? task : stopNow && !stopNow.departedAt && nextTask(stopNow);
+		if (!next) return navigation.goBack();
+		// The screen stays and only its task changes, which spares a transition.
+		navigation.setParams({ ...taskParams(place, next), addsPage: undefined });
+		setSaved(null);
 	};
 	if (saved) return <SavedMark onShown={() => leadOn(saved)} />;
 
 	const onSaved = (how = {}) => setSaved(how);
 	return (
 		<PlanWarning place={place} isRemoved={isRemoved} changedTo={changedTo} what="task">
-			{cameFrom.photoTask && (
-				<AddPage onPress={() => show(cameFrom.photoTask, { addsPage: true })} />
-			)}
+			<AddPage place={place} stop={stop} shownTaskId={task.id} />
 			{createElement(FORMS.get(task.kind) ?? UnknownTaskScreen, {
 				key: task.id,
 				place,
 				stop,
 				task,
 				earlier,
-				addsPage: cameFrom.addsPage,
+				addsPage: route.params.addsPage,
 				draftKey: DRAFT.task(place.transportId, task.id),
-				save: result => saveResult(place, { ...result, taskId: task.id, asked: task }),
+				save,
 				onSaved,
 				above: <SavedResult stop={stop} findings={findings} />,
 				below: (

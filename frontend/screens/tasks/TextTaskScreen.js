@@ -49,7 +49,7 @@ export const TextTaskScreen = ({ earlier, draftKey, save, onSaved, ...frame }) =
 			{...frame}
 			form={form}
 			warning={differs && "This is not the expected one"}
-			onSave={() => form.submit((fields, { id }) => save({ id, fields }), onSaved)}
+			onSave={() => form.submit(save, onSaved)}
 		>
 			<Field
 				{...AS_TYPED}

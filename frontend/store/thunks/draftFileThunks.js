@@ -8,6 +8,7 @@ import {
 	selectIncoming,
 } from "../slices/draftsSlice.js";
 import { changeDraft, setDraftValues } from "./draftThunks.js";
+import { dropSent } from "./sentThunks.js";
 
 const MEGABYTE = 1024 * 1024;
 
@@ -64,6 +65,9 @@ export const addDraftFile =
 		dispatch(fileAwaited({ id, draftId: form.id }));
 		if (isPhoto) await dispatch(setDraftValues(form, { awaitsPhoto: true }));
 		const fetchFile = async () => {
+			// On a full phone the system's camera fails as if it were cancelled, so room is made first.
+			if (isPhoto && (await files.isNearlyFull()))
+				await dispatch(dropSent(Infinity)).catch(() => {});
 			const source = await getSource();
 			return source?.uri ? { file: await dispatch(keepFile(source)) } : { ...source };
 		};

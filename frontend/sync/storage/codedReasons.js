@@ -1,4 +1,6 @@
-/* Up to format 2, a draft held a picked reason as its words. These lists are as they were then. */
+import { mapValues } from "es-toolkit";
+
+/* Up to format 2, a draft held what was picked as its words. These lists are as they were then. */
 
 const FATES = { Refused: "refused", Damaged: "damaged", Missing: "missing" };
 
@@ -27,6 +29,8 @@ const CHOICES = {
 	"accept label": { Relabelled: "relabelled", "Replacement goods": "replacement" },
 };
 
+const SEASONS = { "Summer time": "summer", "Winter time": "winter" };
+
 const split = (choices, text) => {
 	const words = Object.keys(choices).find(picked => text.startsWith(picked));
 	if (!words) return { note: text };
@@ -40,9 +44,16 @@ const valuesOf = (form, { values, route }) => {
 	const { reason, fate, ...rest } = values;
 	if (form === "label" && fate) return { ...rest, reasonCode: FATES[fate] };
 	if (CHOICES[form] && reason) return { ...rest, ...split(CHOICES[form], reason) };
-	// The pad is kept for as long as the facts are the same, and the arrival is not among them.
+	if (form === "activity")
+		return mapValues(values, (value, name) =>
+			name.endsWith("Season") ? (SEASONS[value] ?? value) : value,
+		);
+	// The ink is kept while the facts are the same. The arrival and our own id are not among them.
 	if (values.statement && !values.facts) {
-		const facts = values.statement.filter(line => !line.startsWith("Arrived "));
+		const ownId = `Reference: ${route?.params?.transportId}`;
+		const facts = values.statement.filter(
+			line => !line.startsWith("Arrived ") && line !== ownId,
+		);
 		return { ...values, facts, language: "en" };
 	}
 	const isAmount =

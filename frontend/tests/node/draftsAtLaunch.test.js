@@ -1,12 +1,16 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { factsToSign } from "../../../contract/proof/statement.js";
 import { selectMessages } from "../../store/selectors/viewSelectors.js";
 import { draftId } from "../../store/slices/draftsSlice.js";
 import { selectOwner } from "../../store/slices/sessionSlice.js";
 import { saveDraft, setDraftValues } from "../../store/thunks/draftThunks.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
+import { takeBack } from "../../store/thunks/resultThunks.js";
+import { arriveAtStop } from "../../store/thunks/visitThunks.js";
 import { withCodedReason } from "../../sync/storage/codedReasons.js";
 import { DRAFT } from "../../utils/draftKeys.js";
+import { labels, S1, scan, startRound } from "./support/round.js";
 import { MINUTE, startShift } from "./support/world.js";
 
 const typeMessage = (phone, text) => {
@@ -70,6 +74,7 @@ test("a draft of format 2 keeps its picked reason, and the driver's words apart 
 			{ reason: "Customer refused" },
 			{ reasonCode: "refused", note: "" },
 		],
+		[DRAFT.activity(), { startSeason: "Winter time" }, { startSeason: "winter" }],
 		[DRAFT.reject("T1"), { reason: "Ill" }, { note: "Ill" }],
 		[
 			DRAFT.label("T1", "t1"),
@@ -89,4 +94,31 @@ test("a draft of format 2 keeps its picked reason, and the driver's words apart 
 	];
 	for (const [key, stored, expected] of drafts)
 		assert.deepEqual(opened(key, stored), expected);
+});
+
+test("ink that format 2 kept still stands under the same facts, and under no others", async () => {
+	const tasks = [...labels("A", "B"), { id: "sign", kind: "signature" }];
+	const { tap, shown } = await startRound({ kind: "unload", tasks });
+	await tap(arriveAtStop(S1), scan(S1, "A"), scan(S1, "B"));
+	const stored = {
+		strokes: [[[10, 10]]],
+		statement: [
+			"Delivery to Dock Road 1",
+			"Reference: T1",
+			"Goods: Pallets",
+			"Label A: delivered",
+			"Label B: delivered",
+			"Arrived Fri 17 May 2030, 06:10 (UTC)",
+		],
+	};
+	const draft = withCodedReason({
+		id: draftId("paid", DRAFT.task("T1", "sign")),
+		route: { params: S1 },
+		values: stored,
+	});
+	const factsNow = () => factsToSign(shown(), shown().stops[0]);
+	assert.deepEqual(draft.values, { ...stored, facts: factsNow(), language: "en" });
+	assert.deepEqual(withCodedReason(draft), draft);
+	await tap(takeBack(S1, shown().stops[0].tasks[1].results[0]));
+	assert.notDeepEqual(draft.values.facts, factsNow());
 });

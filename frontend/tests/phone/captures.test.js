@@ -1,4 +1,4 @@
-import { fireEvent } from "@testing-library/react-native";
+import { act, fireEvent } from "@testing-library/react-native";
 import { PNG } from "pngjs";
 import { signerWords } from "../../../contract/words/catalogue.js";
 import { world } from "../doubles/hardware.js";
@@ -114,6 +114,22 @@ test("a photo saves itself and leads on, and further pages can be added, removed
 		"rear",
 		"seal",
 	]);
+});
+
+test("a stroke that Android takes for its back gesture does not close the pad", async () => {
+	await driver.arriveWith(transportWith([task("sign", "signature")]));
+	await driver.tap("Get signature");
+	await driver.sees("You are signing for");
+	const { State } = require("react-native-gesture-handler");
+	const pen = require("react-native-gesture-handler/jest-utils");
+	const events = [State.BEGAN, State.ACTIVE, State.CANCELLED].map(state => ({
+		state,
+		x: 2,
+		y: 40,
+	}));
+	act(() => pen.fireGestureHandler(pen.getByGestureTestId("pen"), events));
+	await driver.back();
+	expect(driver.shows("You are signing for")).toBe(phone.platform === "android");
 });
 
 test("an amount is read as typed, asks for a note if it differs, and survives the back button", async () => {
@@ -265,7 +281,7 @@ test("the pad waits until the statement was on screen, what was signed stays in 
 	const heading = driver.view.getByText(german.heading);
 	const scroll = driver.view.UNSAFE_getAllByProps({ persistentScrollbar: true })[0];
 	fireEvent(scroll, "layout", { nativeEvent: { layout: { height: 300 } } });
-	fireEvent(heading, "layout", { nativeEvent: { layout: { height: 500 } } });
+	fireEvent(heading, "layout", { nativeEvent: { layout: { y: 16, height: 500 } } });
 	await driver.sees(german.readOn);
 	await driver.type(german.name, "Ida Brnadt");
 	await pause(UNTIL_THE_PAD_IS_TOLD_MS);

@@ -9,7 +9,7 @@ import {
 import { rulesOf } from "../../../contract/taskKinds/kinds.js";
 import { isNone, NONE, REASON } from "../../../contract/vocabulary.js";
 import { expectedAmount, reasonName } from "../../../contract/words/results.js";
-import { REASONS, TASK_REASONS } from "../words/reasons.js";
+import { REASONS } from "../words/reasons.js";
 import { refuse, typedName, typedNumber, typedText } from "./formFields.js";
 import { numberAsTyped, readNumber } from "./readNumber.js";
 
@@ -26,7 +26,7 @@ const PICK_FATE = "Pick what became of the goods.";
 export const reasonForm = (choices, fields) =>
 	z.object({ ...reasonFields, ...fields }).transform((values, context) => {
 		const { reasonCode, note, ...rest } = values;
-		const picked = choices[reasonCode] ?? TASK_REASONS[reasonCode];
+		const picked = choices[reasonCode] ?? reasonName(reasonCode);
 		if (picked && reasonCode !== REASON.other)
 			return { ...rest, reasonCode, reason: picked, note: note || undefined };
 		if (!picked && REASON.missing in choices)
@@ -36,6 +36,14 @@ export const reasonForm = (choices, fields) =>
 			? refuse(context, `Give a reason of at least ${least} characters.`, "note")
 			: { ...rest, reasonCode: reasonCode || undefined, reason: note };
 	});
+
+/** What `useForm` saves, as `saveResult` and `reportDamage` take it. */
+export const resultOf = (fields, { id, files, values }) => ({
+	id,
+	fields,
+	files,
+	keptMediaIds: values.keptMediaIds,
+});
 
 /** The task as this attempt asks it: without what earlier ones handed over. */
 export const restOf = ({ handedOverBefore = 0, ...task }) => ({

@@ -1,30 +1,15 @@
-import { pick } from "es-toolkit";
 import { rulesOf } from "../../../contract/taskKinds/kinds.js";
 import { REASON } from "../../../contract/vocabulary.js";
+import { reasonName } from "../../../contract/words/results.js";
 
 /* What a driver can pick, as `{reasonCode: its words}`. The codes are stored and sent. */
 
 const OTHER = { [REASON.other]: "Other" };
 
-export const TASK_REASONS = {
-	[REASON.notDelivered]: "Nothing delivered",
-	[REASON.missing]: "Goods missing",
-	[REASON.refused]: "Customer refused",
-	[REASON.unreadable]: "Label unreadable",
-	[REASON.noCamera]: "Camera not working",
-	[REASON.unattended]: "Left unattended",
-	[REASON.wouldNotSign]: "Would not sign",
-	not_allowed: "Not allowed here",
-	no_instrument: "Nothing to measure with",
-	illegible: "Can't be read",
-	unreachable: "Can't get at it",
-};
+const named = (...codes) =>
+	Object.fromEntries(codes.map(code => [code, reasonName(code)]));
 
-const FATES = {
-	[REASON.refused]: "Refused",
-	[REASON.damaged]: "Damaged",
-	[REASON.missing]: "Missing",
-};
+const FATES = named(REASON.refused, REASON.damaged, REASON.missing);
 
 export const REASONS = {
 	reject: {
@@ -34,15 +19,12 @@ export const REASONS = {
 		...OTHER,
 	},
 	stop: {
-		[REASON.closed]: "Closed",
-		[REASON.nobodyThere]: "Nobody there",
-		[REASON.refused]: "Refused",
-		[REASON.noAccess]: "No access",
+		...named(REASON.closed, REASON.nobodyThere, REASON.refused, REASON.noAccess),
 		...OTHER,
 	},
 	labelFate: FATES,
 	shortfall: { ...FATES, ...OTHER },
-	standIn: { relabelled: "Relabelled", replacement: "Replacement goods", ...OTHER },
+	standIn: { ...named("relabelled", "replacement"), ...OTHER },
 };
 
 const OWN_REASONS = new Map([
@@ -63,11 +45,12 @@ export const reasonsFor = (tasks, stop, { isLeaving } = {}) => {
 	const hasGoods = tasks.some(isGoods);
 	const mayHaveFailed = hasGoods || isLeaving;
 	const [first = [], ...others] = tasks.map(ownReasons);
-	const codes = [
-		mayHaveFailed && stop.kind !== "load" && REASON.notDelivered,
-		hasGoods && REASON.missing,
-		mayHaveFailed && REASON.refused,
-		...first.filter(code => others.every(own => own.includes(code))),
-	];
-	return { ...pick(TASK_REASONS, codes.filter(Boolean)), ...OTHER };
+	const shared = first.filter(code => others.every(own => own.includes(code)));
+	return {
+		...(mayHaveFailed && stop.kind !== "load" && named(REASON.notDelivered)),
+		...(hasGoods && { [REASON.missing]: "Goods missing" }),
+		...(mayHaveFailed && { [REASON.refused]: "Customer refused" }),
+		...named(...shared),
+		...OTHER,
+	};
 };

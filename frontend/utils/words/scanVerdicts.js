@@ -6,8 +6,7 @@ import {
 	taskTitle,
 	transportTitle,
 } from "../../../contract/words/results.js";
-import { isDone } from "../../utils/rules/transportRules.js";
-import { Banner } from "../Banner.js";
+import { isDone } from "../rules/transportRules.js";
 
 const standInFor = task =>
 	task && !isOpen(task) ? standInOf({ task, result: currentResult(task) }) : undefined;
@@ -26,18 +25,9 @@ const describeWanted = candidates => {
 		: "It is not on this stop's list.";
 };
 
-export const VERDICT_TONES = {
-	counted: "green",
-	repeat: "blue",
-	taken: "blue",
-	ending: "blue",
-	contents: "blue",
-	mismatch: "amber",
-	unsaved: "red",
-};
-
 const WORDS = {
 	counted: ({ task, code }) => ({
+		tone: "green",
 		title: `${task ? "Scanned" : "Extra pallet:"} ${nameOf(task, code)}`,
 		...(standInFor(task) && {
 			tone: "amber",
@@ -46,6 +36,7 @@ const WORDS = {
 		}),
 	}),
 	unsaved: ({ error, code }) => ({
+		tone: "red",
 		title: error,
 		lines: [`Scan ${printableCode(code)} again.`],
 	}),
@@ -63,12 +54,14 @@ const WORDS = {
 		lines: ["Scan the SSCC, the one that starts with (00)."],
 	}),
 	mismatch: ({ code, home, candidates }, place) => ({
+		tone: "amber",
 		title: `Wrong label: ${nameOf(home?.task, code)}`,
 		lines: [home ? describeHome(home, place) : describeWanted(candidates)],
 	}),
 };
 
-/** What the scanner made of the last label. */
-export const ScanFeedback = ({ verdict, place }) => (
-	<Banner tone={VERDICT_TONES[verdict.kind]} {...WORDS[verdict.kind](verdict, place)} />
-);
+/** What the scanner made of the last label, for a Banner. */
+export const describeVerdict = (verdict, place) => ({
+	tone: "blue",
+	...WORDS[verdict.kind](verdict, place),
+});
