@@ -24,6 +24,7 @@ const inkFor = tone => {
 export const Button = ({
 	label,
 	icon,
+	lines,
 	iconOnly,
 	tone,
 	busy,
@@ -67,7 +68,13 @@ export const Button = ({
 					<Icon name={icon} tone={ink} size={iconOnly ? 26 : 22} />
 				)}
 				{!iconOnly && (
-					<Text variant="strong" tone={ink} center style={styles.label}>
+					<Text
+						variant="strong"
+						tone={ink}
+						center
+						numberOfLines={lines}
+						style={styles.label}
+					>
 						{label}
 					</Text>
 				)}

@@ -1,3 +1,4 @@
+import { mapValues } from "es-toolkit";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../context/theme.js";
 
@@ -18,9 +19,7 @@ export const Fill = ({ style, ...props }) => (
 	<View style={[styles.fill, style]} {...props} />
 );
 
-const gaps = StyleSheet.create(
-	Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
-);
+const gaps = StyleSheet.create(mapValues(SPACE, gap => ({ gap })));
 
 const styles = StyleSheet.create({
 	line: { flexDirection: "row", alignItems: "center" },

@@ -1,3 +1,4 @@
+import { mapValues } from "es-toolkit";
 import { StatusBar } from "expo-status-bar";
 import { createContext, useContext } from "react";
 import { StyleSheet } from "react-native";
@@ -29,18 +30,18 @@ export const themedStyles = define => {
 	};
 };
 
-const byTone = (tones, define) =>
-	Object.fromEntries(Object.entries(tones).map(([name, tone]) => [name, define(tone)]));
-
 const useInks = themedStyles(({ tones, text, muted }) => ({
-	...byTone(tones, tone => ({ color: tone.text })),
+	...mapValues(tones, tone => ({ color: tone.text })),
 	main: { color: text },
 	muted: { color: muted },
 	onFill: { color: FIXED.onFill },
 }));
 
 const useTints = themedStyles(({ tones }) =>
-	byTone(tones, ({ fill, border }) => ({ backgroundColor: fill, borderColor: border })),
+	mapValues(tones, ({ fill, border }) => ({
+		backgroundColor: fill,
+		borderColor: border,
+	})),
 );
 
 /** The style for text or an icon in a tone, "muted", "onFill", or with nothing the main colour. */

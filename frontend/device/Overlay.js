@@ -1,4 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
+import { omit } from "es-toolkit";
 import {
 	createContext,
 	useContext,
@@ -17,9 +18,6 @@ import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 
 const SetLayers = createContext(null);
 const IsOverlaid = createContext(false);
-
-const without = (layers, id) =>
-	Object.fromEntries(Object.entries(layers).filter(([key]) => key !== id));
 
 export const useIsOverlaid = () => useContext(IsOverlaid);
 
@@ -67,7 +65,7 @@ export const Overlay = ({ label, onClose, children }) => {
 	useLayoutEffect(() => {
 		// The layer would not hear of a keyboard that is already up.
 		Keyboard.dismiss();
-		return () => setLayers(layers => without(layers, id));
+		return () => setLayers(layers => omit(layers, [id]));
 	}, [id, setLayers]);
 
 	useEffect(

@@ -4,5 +4,5 @@ export const pickDocument = async () => {
 	const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
 	if (!assets?.length) return null;
 	const [{ uri, name, mimeType }] = assets;
-	return { uri, name, mime: mimeType || "application/octet-stream" };
+	return { uri, fileName: name, mime: mimeType || "application/octet-stream" };
 };

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+import { html } from "../../contract/proof/html.js";
 import { formatTime } from "../../contract/words/times.js";
 import { dayOf } from "../../contract/words/zones.js";
 
@@ -35,8 +36,15 @@ const columnsOf = (readings, xOf, timeOf) => {
 	return columns;
 };
 
-/** One sensor's chart as an SVG path and labels, for the screen and for print. The line breaks at a gap. */
-export const layOutChart = ({ readings, min, max }, { from, to }, { width, height }) => {
+const ON_PAPER = { grid: "#e2ddd6", line: "#004bd5", ink: "#554e46", fontSize: 12 };
+
+/** One sensor's chart as SVG, for the screen and for print. The line breaks at a gap. */
+export const layOutChart = (
+	{ readings, min, max },
+	{ from, to },
+	{ width, height },
+	look = ON_PAPER,
+) => {
 	const middle = Math.round((min + max) / 2);
 	const reach = Math.max(1, Math.ceil(Math.max(max - middle, middle - min)));
 	const [left, right] = [MARGIN.left, width - MARGIN.right];
@@ -53,25 +61,35 @@ export const layOutChart = ({ readings, min, max }, { from, to }, { width, heigh
 			? format(parseISO(dayOf(time)), "d MMM")
 			: formatTime(time);
 
-	return {
-		left,
-		right,
-		path: columnsOf(readings, xOf, timeOf)
-			.map(
-				({ x, low, high, joined }) =>
-					`${joined ? "L" : "M"}${x} ${yOf(low)}V${yOf(high)}`,
-			)
-			.join(""),
-		gridYs: [-1, 0, 1].map(step => yOf(middle + step * reach)),
-		labels: [
-			...[-1, 0, 1].map(step => {
-				const celsius = middle + step * reach;
-				return { text: `${celsius}°`, x: left - 6, y: yOf(celsius) + 5, anchor: "end" };
-			}),
-			...["start", "middle", "end"].map((anchor, index) => {
-				const time = from + ((to - from) * index) / 2;
-				return { text: timeLabel(time), x: xOf(time), y: height - 6, anchor };
-			}),
-		],
-	};
+	const label = (text, x, y, anchor) =>
+		html`<text x="${x}" y="${y}" text-anchor="${anchor}">${text}</text>`;
+	const degrees = [middle - reach, middle, middle + reach].map(celsius => [
+		html`<path d="M${left} ${yOf(celsius)}H${right}" stroke="${look.grid}" />`,
+		label(`${celsius}°`, left - 6, yOf(celsius) + 5, "end"),
+	]);
+	const times = ["start", "middle", "end"].map((anchor, index) => {
+		const time = from + ((to - from) * index) / 2;
+		return label(timeLabel(time), xOf(time), height - 6, anchor);
+	});
+	const path = columnsOf(readings, xOf, timeOf).map(
+		({ x, low, high, joined }) => `${joined ? "L" : "M"}${x} ${yOf(low)}V${yOf(high)}`,
+	);
+
+	return html`<svg viewBox="0 0 ${width} ${height}">
+		<g
+			fill="${look.ink}"
+			font-size="${look.fontSize}"
+			font-family="${look.font ?? "inherit"}"
+		>
+			${degrees}${times}
+		</g>
+		<path
+			d="${path.join("")}"
+			fill="none"
+			stroke="${look.line}"
+			stroke-width="2.5"
+			stroke-linecap="round"
+			stroke-linejoin="round"
+		/>
+	</svg>`;
 };

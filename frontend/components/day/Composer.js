@@ -19,6 +19,11 @@ import { CameraBanner, LocationBanner } from "./PermissionBanners.js";
 
 const MESSAGE_FORM = z.object({ text: typedText });
 const MOST_FILES = 5;
+const ARRIVING = {
+	icon: "hourglass-outline",
+	label: "Adding…",
+	"aria-label": "Stop adding the file",
+};
 
 export const Composer = () => {
 	const { sendMessage } = useMessageVerbs();
@@ -49,12 +54,11 @@ export const Composer = () => {
 			await sendMessage({ position: positionOf(fix) });
 		});
 
-	const attachFile = () =>
-		draft.addFile(async () => {
-			const picked = await pickDocument();
-			return picked && { ...picked, fileName: picked.name };
-		});
-
+	const sources = [
+		["camera-outline", "Take photo", photos.take],
+		["images-outline", "Choose from gallery", photos.pick],
+		["document-outline", "Choose file", () => draft.addFile(pickDocument)],
+	];
 	const closeAnd = attach => () => {
 		setLastTried("attach");
 		close();
@@ -69,24 +73,18 @@ export const Composer = () => {
 			<FieldError error={error} />
 			{photos.count > 0 && (
 				<Line wrap gap="sm">
-					{draft.files.map(file => (
+					{[...draft.files, ...draft.arriving].map(file => (
 						<Button
 							key={file.id}
 							tone="grey"
-							icon="close"
-							label={file.fileName}
-							aria-label={`Remove ${file.fileName}`}
-							onPress={() => draft.removeFile(file)}
-							style={SHARE_WIDTH}
-						/>
-					))}
-					{draft.arriving.map(file => (
-						<Button
-							key={file.id}
-							tone="grey"
-							icon="hourglass-outline"
-							label="Adding…"
-							aria-label="Stop adding the file"
+							lines={2}
+							{...(file.name
+								? {
+										icon: "close",
+										label: file.fileName,
+										"aria-label": `Remove ${file.fileName}`,
+									}
+								: ARRIVING)}
 							onPress={() => draft.removeFile(file)}
 							style={SHARE_WIDTH}
 						/>
@@ -133,21 +131,9 @@ export const Composer = () => {
 			{sheet === "attach" && (
 				<Sheet title="Attach" onClose={close}>
 					<RowGroup>
-						<Row
-							icon="camera-outline"
-							title="Take photo"
-							onPress={closeAnd(photos.take)}
-						/>
-						<Row
-							icon="images-outline"
-							title="Choose from gallery"
-							onPress={closeAnd(photos.pick)}
-						/>
-						<Row
-							icon="document-outline"
-							title="Choose file"
-							onPress={closeAnd(attachFile)}
-						/>
+						{sources.map(([icon, title, attach]) => (
+							<Row key={title} icon={icon} title={title} onPress={closeAnd(attach)} />
+						))}
 					</RowGroup>
 				</Sheet>
 			)}

@@ -33,17 +33,18 @@ const MonthTotals = ({ month, refuels, litres, cost, allPriced }) => (
 	</Card>
 );
 
+const marksOf = ({ isOwn, fullTank, per100Km, replaces, dispute, isTooLow }) =>
+	[
+		!isOwn && ["person-outline", "grey", "Another driver"],
+		fullTank ? ["water", "grey", "Full tank"] : ["water-outline", "grey", "Part fill"],
+		per100Km && ["analytics-outline", "blue", `${per100Km.toFixed(1)} L/100 km`],
+		replaces && ["pencil-outline", "grey", "Corrected"],
+		dispute && ["warning-outline", "amber", "Odometer disputed"],
+		isTooLow && ["warning-outline", "amber", "Odometer below the reading before"],
+	].filter(Boolean);
+
 const RefuelRow = ({ refuel, plate, onOpen }) => {
-	const {
-		litres,
-		pricePerLitre,
-		stationName,
-		at,
-		odometerKm,
-		fullTank,
-		per100Km,
-		receiptMediaId,
-	} = refuel;
+	const { litres, pricePerLitre, stationName, at, odometerKm, receiptMediaId } = refuel;
 	const facts = [
 		formatWhen(at),
 		plate,
@@ -58,32 +59,9 @@ const RefuelRow = ({ refuel, plate, onOpen }) => {
 			onPress={refuel.isOwn ? onOpen : undefined}
 		>
 			<Badges>
-				{!refuel.isOwn && (
-					<Badge icon="person-outline" tone="grey" label="Another driver" />
-				)}
-				<Badge
-					icon={fullTank ? "water" : "water-outline"}
-					tone="grey"
-					label={fullTank ? "Full tank" : "Part fill"}
-				/>
-				{per100Km && (
-					<Badge
-						icon="analytics-outline"
-						tone="blue"
-						label={`${per100Km.toFixed(1)} L/100 km`}
-					/>
-				)}
-				{refuel.replaces && <Badge icon="pencil-outline" tone="grey" label="Corrected" />}
-				{refuel.dispute && (
-					<Badge icon="warning-outline" tone="amber" label="Odometer disputed" />
-				)}
-				{refuel.isTooLow && (
-					<Badge
-						icon="warning-outline"
-						tone="amber"
-						label="Odometer below the reading before"
-					/>
-				)}
+				{marksOf(refuel).map(([icon, tone, label]) => (
+					<Badge key={label} icon={icon} tone={tone} label={label} />
+				))}
 				{refuel.isOwn && <SyncMark recordId={refuel.id} />}
 			</Badges>
 		</Row>

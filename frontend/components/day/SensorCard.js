@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
-import Svg, { Path, Text as SvgText } from "react-native-svg";
+import { SvgXml } from "react-native-svg";
 import { FONT } from "../../context/theme.js";
 import { usePalette } from "../../context/ThemeContext.js";
 import { formatCelsius } from "../../utils/rules/temperatures.js";
@@ -16,10 +16,17 @@ const HEIGHT = 170;
 export const SensorCard = ({ sensor, from, to }) => {
 	const palette = usePalette();
 	const [width, setWidth] = useState(260);
-	const { left, right, path, gridYs, labels } = layOutChart(
+	const chart = layOutChart(
 		sensor,
 		{ from, to },
 		{ width, height: HEIGHT },
+		{
+			grid: palette.line,
+			line: palette.tones.blue.text,
+			ink: palette.muted,
+			font: FONT.regular,
+			fontSize: 14,
+		},
 	);
 	return (
 		<Card>
@@ -35,33 +42,7 @@ export const SensorCard = ({ sensor, from, to }) => {
 				aria-label={`Temperature chart for ${sensor.sensor}`}
 				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
 			>
-				<Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`}>
-					<Path
-						d={gridYs.map(y => `M${left} ${y}H${right}`).join("")}
-						stroke={palette.line}
-					/>
-					<Path
-						d={path}
-						fill="none"
-						stroke={palette.tones.blue.text}
-						strokeWidth={2.5}
-						strokeLinecap="round"
-						strokeLinejoin="round"
-					/>
-					{labels.map(({ text, x, y, anchor }, index) => (
-						<SvgText
-							key={index}
-							x={x}
-							y={y}
-							textAnchor={anchor}
-							fontFamily={FONT.regular}
-							fontSize={14}
-							fill={palette.muted}
-						>
-							{text}
-						</SvgText>
-					))}
-				</Svg>
+				<SvgXml xml={String(chart)} width="100%" height={HEIGHT} />
 			</View>
 			<Line wrap>
 				<Figure variant="strong" label="Lowest" value={formatCelsius(sensor.min)} />

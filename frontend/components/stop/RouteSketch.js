@@ -1,3 +1,4 @@
+import { range } from "es-toolkit";
 import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
@@ -13,11 +14,10 @@ import {
 const GRID_STEP = 40;
 
 const gridOf = ({ width, height }) => {
-	const steps = length =>
-		Array.from({ length: length / GRID_STEP }, (_, index) => (index + 0.5) * GRID_STEP);
+	const steps = length => range(GRID_STEP / 2, length, GRID_STEP);
 	return [
-		...steps(width + GRID_STEP).map(x => `M${x} 0V${height}`),
-		...steps(height + GRID_STEP).map(y => `M0 ${y}H${width}`),
+		...steps(width).map(x => `M${x} 0V${height}`),
+		...steps(height).map(y => `M0 ${y}H${width}`),
 	].join("");
 };
 

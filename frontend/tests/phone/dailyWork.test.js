@@ -271,4 +271,8 @@ test("older temperatures are fetched, and say so when they can't be", async () =
 	phone.setAirplaneMode(false);
 	await driver.tap("Try again");
 	await driver.sees("-18.0 °C", "Print");
+	const chart = driver.view.getByLabelText("Temperature chart for Front");
+	expect(chart.findAllByType("RNSVGTSpan").map(({ props }) => props.content)).toContain(
+		"-18°",
+	);
 });

@@ -87,7 +87,7 @@ describe("files", () => {
 		phone.queueDocument({ name: "CMR 12", content: "x" });
 		expect(await pickDocument()).toEqual({
 			uri: expect.any(String),
-			name: "CMR 12",
+			fileName: "CMR 12",
 			mime: "application/octet-stream",
 		});
 	});

@@ -1,5 +1,6 @@
 import { group } from "d3-array";
 import { millisecondsInMinute } from "date-fns/constants";
+import { chunk } from "es-toolkit";
 import { html } from "../../../contract/proof/html.js";
 import { RECEIPT_STYLE } from "../../../contract/proof/receiptStyle.js";
 import { transportTitle } from "../../../contract/words/results.js";
@@ -20,8 +21,6 @@ const STYLE = html`<style>
 	}
 	svg {
 		width: 100%;
-		font-size: 12px;
-		fill: #554e46;
 	}
 	table {
 		table-layout: fixed;
@@ -63,29 +62,11 @@ const stampIn = ({ from, to }) =>
 		? clockAt
 		: time => `${clockAt(time)} ${offsetText(time)}`;
 
-const chartOf = (sensor, leg) => {
-	const { left, right, path, gridYs, labels } = layOutChart(sensor, leg, CHART);
-	return html`<svg viewBox="0 0 ${CHART.width} ${CHART.height}">
-		${gridYs.map(y => html`<path d="M${left} ${y}H${right}" stroke="#e2ddd6" />`)}
-		<path
-			d="${path}"
-			fill="none"
-			stroke="#004bd5"
-			stroke-width="2"
-			stroke-linecap="round"
-			stroke-linejoin="round"
-		/>
-		${labels.map(({ text, x, y, anchor }) => html`<text x="${x}" y="${y}" text-anchor="${anchor}">${text}</text>`)}
-	</svg>`;
-};
-
 const eachReading = (readings, stamp) => ({
 	look: "pairs",
 	head: Array(READINGS_A_ROW).fill(["Time", "Reading"]).flat(),
-	rows: Array.from({ length: Math.ceil(readings.length / READINGS_A_ROW) }, (_, row) =>
-		readings
-			.slice(row * READINGS_A_ROW, (row + 1) * READINGS_A_ROW)
-			.flatMap(({ at, celsius }) => [stamp(at), formatCelsius(celsius)]),
+	rows: chunk(readings, READINGS_A_ROW).map(row =>
+		row.flatMap(({ at, celsius }) => [stamp(at), formatCelsius(celsius)]),
 	),
 });
 
@@ -132,7 +113,7 @@ const sensorSection = (sensor, leg) =>
 				${formatCelsius(sensor.min)} · mean ${formatCelsius(sensor.mean)} · highest
 				${formatCelsius(sensor.max)}
 			</p>
-			${chartOf(sensor, leg)}
+			${layOutChart(sensor, leg, CHART)}
 		</div>
 		${tableOf(sensor.readings, leg)}
 	</section>`;
