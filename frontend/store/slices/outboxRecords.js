@@ -12,8 +12,9 @@ import { fileIdsIn, isDecision } from "../../../contract/vocabulary.js";
  * later record has taken its place, and `setAside` once the driver has given it up; its
  * failure then needs no more attention. A file's `partUrl` is where the service has the
  * part of it that has arrived, and `wasSent` says that the service once had all of it.
- * `keptWords` is what a record was called when its driver's plans left the phone, and
- * `wasResent` says that it went again because dispatch might have lost it.
+ * `keptWords` is what a record was called when its driver's plans left the phone.
+ * `wasResent` says that it went again because dispatch might have lost it, and `wasRetried`
+ * that it was refused and has had its one more try.
  */
 
 export const onTheWire = ({ id, kind, at, payload }) => ({ id, kind, at, payload });

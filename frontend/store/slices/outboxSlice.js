@@ -35,15 +35,15 @@ const withFileChanged = (items, { recordId, fileId }, change) =>
 			: record,
 	);
 
-/** Changes each part of the chosen items and rows whose sync state is one of `syncStates`. */
-const withPartsChanged = ({ items, positions }, { ids, syncStates }, change) => {
+/** Changes each part of the chosen records and rows whose sync state is one of `syncStates`, and `marks` the record. */
+const withPartsChanged = ({ items, positions }, { ids, syncStates, marks }, change) => {
 	const chosen = new Set(ids);
 	const isMeant = part => syncStates.includes(syncStateOfPart(part));
 	const changed = part => (isMeant(part) ? change(part) : part);
 	return {
 		items: items.map(record =>
 			chosen.has(record.id) && [record, ...record.files].some(isMeant)
-				? { ...changed(record), files: record.files.map(changed) }
+				? { ...changed(record), ...marks, files: record.files.map(changed) }
 				: record,
 		),
 		positions: positions.map(row => (chosen.has(row.id) ? changed(row) : row)),
@@ -56,7 +56,7 @@ const reopened = ({ lastError, setAside, ...part }) => ({ ...part, state: "pendi
 const unsentPart = part =>
 	part.state === "sent" ? { ...part, state: "pending", redone: undefined } : part;
 
-const unsent = ({ fetchedAt, ...record }) => ({
+const unsent = ({ fetchedAt, wasRetried, ...record }) => ({
 	...unsentPart(record),
 	wasResent: true,
 	files: record.files.map(file =>

@@ -47,9 +47,6 @@ export const readAcknowledged = () => (_dispatch, getState) => {
 	};
 };
 
-// By payload, which stays the same object while the record's state changes.
-const triedAgain = new WeakSet();
-
 /** Sends again, under the same ids, what was confirmed since a time, and all that no fetch has confirmed. */
 const resendSince =
 	since =>
@@ -59,7 +56,6 @@ const resendSince =
 		const records = selectOwnRecords(state).filter(
 			record => !record.fetchedAt || since < Infinity,
 		);
-		for (const { payload } of [...kept, ...records]) triedAgain.delete(payload);
 		dispatch(outboxActions.sentReopened({ owner: selectOwner(state), records, kept }));
 		await commit("outbox");
 		connection.notify({ tryAtOnce: true });
@@ -135,12 +131,17 @@ const retryRefusedWork =
 			record =>
 				named.has(record.payload.transportId) &&
 				syncStateOf(record) === "failed" &&
-				!triedAgain.has(record.payload),
+				!record.wasRetried,
 		);
 		if (refused.length === 0) return;
-		for (const { payload } of refused) triedAgain.add(payload);
 		const ids = refused.map(({ id }) => id);
-		dispatch(outboxActions.failuresReopened({ ids, syncStates: ["failed"] }));
+		dispatch(
+			outboxActions.failuresReopened({
+				ids,
+				syncStates: ["failed"],
+				marks: { wasRetried: true },
+			}),
+		);
 		connection.notify({ tryAtOnce: true });
 	};
 

@@ -3,11 +3,12 @@ import { isEqual } from "es-toolkit";
 /*
  * A long list is stored in pages, `{id, seq, level?, entries}`, one row each. What is added
  * gets a page of its own, so that no older one is rewritten for it. Small pages are then
- * joined, twice over, so that there are few rows: an entry is written three times in all.
+ * joined, twice over, so that there are few rows: an entry is written three times at most.
  */
 
 // Far below Android's 2 MB.
 const PAGE_CHARACTERS = 50_000;
+const SMALL_PAGE_CHARACTERS = PAGE_CHARACTERS / 4;
 const PAGES_JOINED = 8;
 const LEVELS = [1, 2];
 
@@ -40,6 +41,7 @@ const pagesAfter = (pages, entries, level) => {
 		}
 		added.at(-1).entries.push(entry);
 		size += JSON.stringify(entry).length;
+		if (size > SMALL_PAGE_CHARACTERS) delete added.at(-1).level;
 	}
 	return added;
 };

@@ -354,6 +354,8 @@ test("a service that sends a transport in every answer is not sent a refused rec
 		return proceed(token, { ...query, since: undefined });
 	};
 	await phone.saveResult(1);
+	await pass(HOUR);
+	await phone.launch();
 	await pass(DAY);
 	assert.deepEqual([phone.counts().failed, sentIds(phone).length], [1, 2]);
 });
