@@ -23,9 +23,6 @@ export const formatAmount = (number, unit, language) => {
 	return joined([formatNumber(number, undefined, language), noun], NO_BREAK_SPACE);
 };
 
-export const countOf = (count, noun, plural = `${noun}s`) =>
-	`${formatNumber(count)} ${count === 1 ? noun : plural}`;
-
 export const formatMinutes = (total, language) => {
 	const minutes = Math.round(total);
 	if (minutes < 60) return say("time.minutes", { minutes }, language);

@@ -180,7 +180,7 @@ export const de = {
 
 	receipt: {
 		carrier: "Frachtführer",
-		customer: "Auftraggeber",
+		customer: "Kunde",
 		transport: "Transport",
 		signedFor: "Mit Unterschrift bestätigt",
 		noStatement: "Jetziger Stand; zu dieser Unterschrift wurde kein Text gespeichert",

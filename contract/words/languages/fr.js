@@ -183,7 +183,7 @@ export const fr = {
 
 	receipt: {
 		carrier: "Transporteur",
-		customer: "Donneur d'ordre",
+		customer: "Client",
 		transport: "Transport",
 		signedFor: "Confirmé par signature",
 		noStatement: "État actuel ; aucun texte n'a été enregistré avec cette signature",
@@ -203,8 +203,8 @@ export const fr = {
 		truck: "Véhicule",
 		coupled: "Remorque/conteneur",
 		driver: "Conducteur",
-		planChanged: "L'exploitation a modifié l'ordre depuis : {{plan}}",
-		planMoved: "L'exploitation a déplacé cet arrêt depuis : {{plan}}",
+		planChanged: "L'exploitation a depuis modifié l'ordre de transport : {{plan}}",
+		planMoved: "L'exploitation a depuis déplacé cet arrêt : {{plan}}",
 		changedAfterSigning: "Modifié après signature",
 		later: "Modifié ensuite, et non signé",
 		added: "Ajouté le {{time}}",
@@ -212,7 +212,7 @@ export const fr = {
 		takenBack: "Annulé le {{time}}",
 		arrivalByHand: "L'heure d'arrivée a été saisie à la main",
 		departureByHand: "L'heure de départ a été saisie à la main",
-		nameCorrected: "Le nom du signataire a été corrigé. Il était : {{name}}",
+		nameCorrected: "Le nom du signataire a été corrigé. Ancien nom : {{name}}",
 		nameAdded: "Le nom du signataire a été ajouté",
 		offPlan: "Retiré de l'ordre depuis",
 		afterwards: "Suite donnée à la marchandise",
