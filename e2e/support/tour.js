@@ -86,8 +86,7 @@ const load = async (app, look) => {
 	await look("weight");
 	await app.tap(/^1\s860/, "radio");
 	await app.takePhoto("load", () => app.tap("Save"));
-	await app.tap(/^Secured load/);
-	await app.takePhoto("straps", () => app.tap("Take another"));
+	await app.takePhoto("straps", () => app.tap("Add page"));
 	await app.sees("Keep 2 photos");
 	await look("photo");
 	await app.tap("Open photo 1");

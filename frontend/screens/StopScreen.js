@@ -20,6 +20,7 @@ import { StopReports } from "../components/stop/StopReports.js";
 import { StopStatus } from "../components/stop/StopStatus.js";
 import { TaskRow } from "../components/stop/TaskRow.js";
 import { ForgottenDeparture, WorkBeganSheet } from "../components/stop/TimeSheets.js";
+import { AddPage } from "../components/tasks/AddPage.js";
 import { SavedMark } from "../components/tasks/SavedMark.js";
 import { SectionLabel } from "../components/Text.js";
 import { usePlace } from "../hooks/usePlace.js";
@@ -183,6 +184,7 @@ export const StopScreen = ({ navigation, route }) => {
 				/>
 			}
 		>
+			<AddPage place={place} stop={stop} />
 			<Checklist transport={listed} place={place} onOpenTask={open} />
 			{question ?? <ForgottenDeparture place={place} />}
 		</Frame>
