@@ -2,7 +2,7 @@ import { files } from "../../device/files.js";
 import { pictureSource, shareAsPdf } from "../../device/pdf.js";
 import { phone } from "../doubles/phone.js";
 import { writePicture } from "../doubles/pictures.js";
-import { settle, skippableWait } from "../doubles/timers.js";
+import { skippableWait } from "../doubles/timers.js";
 
 beforeEach(phone.reset);
 
@@ -21,19 +21,19 @@ test("a photo that is too heavy to mail is packed tighter, with all its pixels",
 });
 
 test("a receipt that never comes is tried again, then given up, and blocks no later one", async () => {
-	const print = jest.spyOn(jest.requireMock("expo-print"), "printToFileAsync");
-	const shareAfter = async hangs => {
-		print.mockClear();
-		for (let n = 0; n < hangs; n++) print.mockReturnValueOnce(new Promise(() => {}));
+	const library = jest.requireMock("expo-print");
+	const made = await library.printToFileAsync({ html: "<p>Signed</p>" });
+	const print = jest.spyOn(library, "printToFileAsync");
+	const hang = new Promise(() => {});
+	const shareWhenPrintAnswers = async (...answers) => {
+		for (const answer of answers) print.mockReturnValueOnce(answer);
 		const sharing = Promise.allSettled([shareAsPdf("<p>Signed</p>", "Receipt")]);
-		for (let n = 1; n <= hangs; n++) {
-			while (print.mock.calls.length < n) await settle();
-			await skippableWait(15_000)();
-		}
-		return (await sharing)[0];
+		await skippableWait(3_600_000)();
+		return (await sharing)[0].status;
 	};
-	expect(await shareAfter(2)).toMatchObject({ status: "rejected" });
+	expect(await shareWhenPrintAnswers(hang, hang)).toBe("rejected");
 	expect(phone.opened).toEqual([]);
-	expect(await shareAfter(1)).toEqual({ status: "fulfilled" });
+	expect(await shareWhenPrintAnswers(hang, Promise.resolve(made))).toBe("fulfilled");
 	expect(phone.opened).toMatchObject([{ mime: "application/pdf" }]);
+	expect(print).toHaveBeenCalledTimes(4);
 });
