@@ -3,7 +3,7 @@ import { gs1KeysOf } from "../contract/codes/codesMatch.js";
 import { plainText } from "../contract/codes/plainText.js";
 import { recordedStops } from "../contract/rules/recordedStops.js";
 import { askedIn, everyFinding } from "../contract/rules/results.js";
-import { TASK } from "../contract/taskKinds/kinds.js";
+import { isLabel } from "../contract/taskKinds/barcode.js";
 import { OFFICE } from "./audiences.js";
 
 /*
@@ -48,7 +48,7 @@ const termsOf = (transport, removed) => {
 	const codesAt = stop => [
 		...stop.tasks.map(({ expectedCode }) => expectedCode),
 		...everyFinding(stop)
-			.filter(finding => askedIn(finding).kind === TASK.barcode)
+			.filter(finding => isLabel(askedIn(finding)))
 			.flatMap(({ result }) => [result.value, result.asked?.expectedCode]),
 	];
 	const namesOf = ({ reference, name, address }) => [reference, name, address];
@@ -86,7 +86,7 @@ export const indexTransport = ({ store }, { removed }, transport) => {
 
 /**
  * The transports that have exactly the text, then as whole words, then as any part, or else
- * that have each of its words. Of each of those, the newest come first.
+ * that have each of its words, whole and then in part. Of each of those, the newest come first.
  */
 export const searchTransports = ({ store }, text) => {
 	const having = (...parts) =>
@@ -94,14 +94,15 @@ export const searchTransports = ({ store }, text) => {
 			.newestContaining(OFFICE, "searchKeys", parts, MOST_FOUND + 1)
 			.map(({ id }) => ({ id, parts }));
 	const keys = uniq([...gs1KeysOf(text), keyOf(text)]).filter(Boolean);
-	const asWhole = [
-		...keys.map(key => ` ${key} `),
-		...(keys.length > 0 ? [wordsKeyOf(text)] : []),
-		...keys,
-	].flatMap(part => having(part));
-	const words = text.split(/[\s,]+/, MOST_WORDS).flatMap(word => keyOf(word) || []);
+	if (keys.length === 0) return { transports: [], more: false };
+	const words = text.split(/[\s,]+/, MOST_WORDS).filter(word => keyOf(word));
+	const asWhole = [...keys.map(key => ` ${key} `), wordsKeyOf(text), ...keys].flatMap(
+		part => having(part),
+	);
+	const wordByWord = () =>
+		[wordsKeyOf, word => keyOf(word)].flatMap(toKey => having(...words.map(toKey)));
 	const found = uniqBy(
-		asWhole.length > 0 || words.length < 2 ? asWhole : having(...words),
+		asWhole.length > 0 || words.length < 2 ? asWhole : wordByWord(),
 		({ id }) => id,
 	);
 

@@ -1,6 +1,6 @@
 import { group, sum } from "d3-array";
 import { minutesBetween } from "../../contract/clocks.js";
-import { hasPosition, visitedPlace } from "../../contract/rules/place.js";
+import { attemptPlace, hasPosition } from "../../contract/rules/place.js";
 import { formatDistance, formatMinutes } from "../../contract/words/numbers.js";
 import { dotted } from "../../contract/words/results.js";
 import { activityName } from "../../contract/words/states.js";
@@ -28,12 +28,12 @@ import { stateOf } from "./stopRecord.js";
 
 const key = (style, text) => box("row", html`<span class="key ${style}"></span>`, text);
 
-export const routeCard = ({ stops }, trail) => {
+export const routeCard = (attempts, trail) => {
 	const { planned, driven, plannedMetres, drivenMetres, gapMetres } = trail;
-	const pins = stops.map(recorded => ({
-		...visitedPlace(recorded.stop),
-		number: recorded.number ?? "–",
-		tone: stateOf(recorded).tone,
+	const pins = attempts.map(one => ({
+		...attemptPlace(one.stop, one.attempt),
+		number: one.number ?? "–",
+		tone: stateOf(one).tone,
 	}));
 	return card(
 		"Route",

@@ -91,6 +91,7 @@ const detailsOf = (whole, recorded) => {
 	return box(
 		"stack",
 		facts({
+			"Tried at": stop.redirected && place.name,
 			[stopKindName(place) ?? "Address"]: place.address,
 			Reference: place.reference,
 			Goods: place.cargo,
@@ -124,7 +125,8 @@ const elementIdOf = ({ id }) => `stop:${encodeURIComponent(id)}`;
 const foldedStop = (view, recorded) => {
 	const { stop, number } = recorded;
 	const { label, tone } = stateOf(recorded);
-	const title = stopTitle(visitedPlace(stop));
+	// A stop that was moved is to do at its new place, and its details name both.
+	const title = stopTitle(stop.redirected ? stop : visitedPlace(stop));
 	const isOpen = unfolded().has(stop.id);
 	const onToggle = ({ target }) => {
 		if (!target.isConnected || target.open === unfolded().has(stop.id)) return;

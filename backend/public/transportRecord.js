@@ -199,7 +199,7 @@ export const transportView = ({ record, trail }) => {
 			notice("amber", strong("Still on board: "), describeOnBoard(view, leftOvers)),
 		attemptTable(view, attempts, trail ? Infinity : FIRST_SCREEN_ROWS),
 		trail && [
-			routeCard(view, trail),
+			routeCard(attempts, trail),
 			view.periods.length > 0 && [statusCard(view), couplingCard(view)],
 			orderCard(view),
 			stopDetails(view),

@@ -73,7 +73,7 @@ const uncouple = ({ id, payload }, at) =>
 	record(KIND.uncoupled, { ...payload, couplingId: id }, minute(at));
 
 onBothStores(
-	"the record has what happened in its time, and reads no more in a long history",
+	"the record has what happened in its time, and reads no more with a long past",
 	world => {
 		const { desk, send, plan } = world;
 		const otherWork = from =>
@@ -256,6 +256,7 @@ onBothStores("an exact match comes first, and a visited place is still found", w
 	for (let number = 1; number <= 200; number++) put(`N${number}`, `DN-${number}`);
 	const idsFor = text => desk.findTransports(text).transports.map(({ id }) => id);
 	assert.deepEqual(idsFor("dn 1").slice(0, 2), ["N1", "N199"]);
+	assert.equal(idsFor("hamburg DN-1")[0], "N1");
 	assert.deepEqual(idsFor("2113").slice(0, 3), ["exact", "word", "N200"]);
 	assert.deepEqual(desk.getTrail("exact").planned, []);
 
