@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from "date-fns/constants";
+import pLimit from "p-limit";
 import { LIMITS } from "../../../contract/limits.js";
 import { isUnread } from "../../../contract/vocabulary.js";
 import { selectServiceTime } from "../../store/selectors/clockSelectors.js";
@@ -21,8 +22,7 @@ const isWorthFetching = (message, now) =>
 export const createDownloads = ({ store: { getState }, files, clock }, link) => {
 	const underWay = new Map();
 	const failures = new Map();
-	let isFetchingAhead = false;
-	let isWantedAgain = false;
+	const inTurn = pLimit(1);
 
 	const download = async (media, name) => {
 		if (await files.exists(name)) return name;
@@ -63,17 +63,11 @@ export const createDownloads = ({ store: { getState }, files, clock }, link) => 
 	};
 
 	/** Gets the files of recent messages, newest first, so that they open with no signal. */
-	const fetchAhead = async () => {
-		isWantedAgain = true;
-		if (isFetchingAhead) return;
-		isFetchingAhead = true;
-		while (isWantedAgain) {
-			isWantedAgain = false;
-			for (const media of wantedAhead())
-				await obtain(media).catch(() => noteFailure(media));
-		}
-		isFetchingAhead = false;
+	const fetchWanted = async () => {
+		for (const media of wantedAhead())
+			await obtain(media).catch(() => noteFailure(media));
 	};
+	const fetchAhead = () => inTurn.pendingCount === 0 && inTurn(fetchWanted);
 
 	return { obtain, fetchAhead };
 };

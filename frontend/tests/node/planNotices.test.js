@@ -42,7 +42,7 @@ test("a notice tells each change, also a change back, and nothing that no longer
 for (const platform of PLATFORMS) {
 	test(`a driver hears what changed while another used the phone, and the other does not (${platform})`, async () => {
 		const { phone, dispatcher, pass } = await startShift({ plan: PLAN, platform });
-		for (const id of ["T2", "T3"]) dispatcher.putTransport({ ...PLAN, id });
+		for (const id of ["T2", "T3", "T4"]) dispatcher.putTransport({ ...PLAN, id });
 		await pass(MINUTE);
 		for (const transportId of ["T1", "T2", "T3"])
 			await phone.dispatch(acceptTransport(transportId));
@@ -56,6 +56,8 @@ for (const platform of PLATFORMS) {
 		await handTo("noreject");
 		dispatcher.withdraw("T1");
 		dispatcher.putTransport({ ...at("Mill Lane"), id: "T2" });
+		dispatcher.withdraw("T3");
+		dispatcher.putTransport({ ...PLAN, id: "T3" });
 		await phone.launch();
 		await pass(MINUTE);
 		assert.deepEqual(noticesOn(phone), []);
@@ -67,6 +69,7 @@ for (const platform of PLATFORMS) {
 				"It is no longer yours. All that you recorded still goes to dispatch.",
 			],
 			["Transport T2 has changed", "Mill Lane: new address, Mill Lane"],
+			["Transport T3 has changed", "Dispatch has offered it to you anew."],
 		]);
 	});
 }
@@ -144,6 +147,17 @@ test("a plan that comes again with a choice's same options tells nothing of them
 	});
 	await pass(MINUTE);
 	assert.deepEqual(noticesOn(phone), [
-		["Transport T1 has changed", "Dock Road 1: new contact"],
+		["Transport T1 has changed", "Dock Road 1: the contact is now Gate"],
+	]);
+});
+
+test("a stop that becomes another customer's names the one that it replaces", async () => {
+	const called = (name, lat) => ({ ...PLAN, stops: [{ ...PLAN.stops[0], name, lat }] });
+	const { phone, dispatcher, pass } = await startShift({ plan: called("Bakery", 53.5) });
+	dispatcher.putTransport(called("Dairy", 53.6));
+	await pass(MINUTE);
+	assert.deepEqual(noticesOn(phone)[0].slice(1), [
+		"Dairy: in place of Bakery",
+		"Dairy: new position on the map",
 	]);
 });

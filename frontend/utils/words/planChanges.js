@@ -22,18 +22,30 @@ const TRANSPORT_CHANGES = [
 ];
 
 const STOP_CHANGES = [
-	[["address", "lat", "lon"], ({ address }) => `new address, ${address}`],
+	[["name"], (_, before) => `in place of ${stopTitle(before)}`],
+	[
+		["address", "lat", "lon"],
+		({ address }, before) =>
+			address === before.address ? "new position on the map" : `new address, ${address}`,
+	],
 	[
 		["windowFrom", "windowTo", "timeZone"],
-		stop => `new time, ${describeWindow(stop, 0)}`,
+		stop =>
+			(stop.windowFrom ?? stop.windowTo)
+				? `new time, ${describeWindow(stop, 0)}`
+				: "any time will do",
 	],
-	[["name", "kind"], () => "new name or kind of stop"],
+	[["kind"], ({ kind }) => `now a stop to ${kind ?? "call at"}`],
 	[
 		["reference", "cargo"],
 		({ reference, cargo }) =>
 			`the goods are now ${dotted(reference, cargo) || "not given"}`,
 	],
-	[["contactName", "contactPhone"], () => "new contact"],
+	[
+		["contactName", "contactPhone"],
+		({ contactName, contactPhone }) =>
+			`the contact is now ${dotted(contactName, contactPhone) || "not given"}`,
+	],
 	[["instructions"], ({ instructions = "none" }) => `new instructions, ${instructions}`],
 ];
 
@@ -54,7 +66,7 @@ const differ = (before, after, fields) =>
 const changesBy = (rules, before, after) =>
 	rules
 		.filter(([fields]) => differ(before, after, fields))
-		.map(([, words]) => words(after));
+		.map(([, words]) => words(after, before));
 
 const compare = (before, after) => {
 	const old = indexById(before);

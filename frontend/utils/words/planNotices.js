@@ -9,10 +9,15 @@ import { describePlanChanges, outlineOf } from "./planChanges.js";
 
 const planNoticeId = ({ id }) => `plan ${id}`;
 
+const whatBecameOf = ({ isLost, withdrawnAt }) => {
+	if (isLost) return "is missing at dispatch";
+	return withdrawnAt ? "was withdrawn" : "has changed";
+};
+
 const planNotice = (transport, lines) => ({
 	id: planNoticeId(transport),
 	transportId: transport.id,
-	title: `${transportTitle(transport)} ${transport.withdrawnAt ? "was withdrawn" : "has changed"}`,
+	title: `${transportTitle(transport)} ${whatBecameOf(transport)}`,
 	lines,
 });
 
@@ -49,8 +54,13 @@ const isNewOffer = (transport, before) =>
 
 /** A driver who knew that it was not theirs needs only the alert of a new offer. */
 const standingLine = (transport, known, isNew) => {
-	if (isNew)
-		return known.status && isOurs(known) && "Dispatch has offered it to you anew.";
+	if (isNew) {
+		const isAnew =
+			known.status &&
+			isOurs(known) &&
+			(!isOffer(known) || isOfferedAgain(known, transport));
+		return isAnew && "Dispatch has offered it to you anew.";
+	}
 	if (transport.withdrawnAt || transport.isLost) return undefined;
 	return known.withdrawnAt
 		? "It is yours again."
