@@ -43,6 +43,9 @@ export const settle = async () => {
 	for (let turn = 0; turn < SETTLING_TURNS; turn++) await nextTurn();
 };
 
+// While a wait is skipped, a new timer counts from there, or a retry would fire without end.
+let skippedTo = 0;
+
 /** Answers a function that skips what is left of `ms`, by running the app's timeouts early. */
 export const skippableWait = ms => {
 	const end = performance.now() + ms;
@@ -52,6 +55,7 @@ export const skippableWait = ms => {
 			const [next] = [...world.run.timers]
 				.filter(([, { dueAt }]) => dueAt <= end)
 				.sort(([, a], [, b]) => a.dueAt - b.dueAt);
+			skippedTo = next?.[1].dueAt ?? 0;
 			if (!next) return;
 			const [timer, { ring }] = next;
 			clear(timer);
@@ -80,7 +84,8 @@ const forApp = (start, { repeats }) => {
 		const ring = () =>
 			isFrozen(run) || ms > run.longestTimerMs ? run.overdue.set(timer, fire) : fire();
 		const timer = start(ring, ms);
-		run.timers.set(timer, { ring, dueAt: repeats ? Infinity : performance.now() + ms });
+		const dueAt = repeats ? Infinity : Math.max(performance.now(), skippedTo) + ms;
+		run.timers.set(timer, { ring, dueAt });
 		return timer;
 	};
 	return schedule;
