@@ -100,8 +100,8 @@ test("the outbox lists what waits and what failed, with Send now and Retry", asy
 
 	const [name] = phone.keptFiles;
 	const bytes = phone.readFile(name);
-	phone.deleteFile(name);
 	await driver.tap("Send now");
+	phone.deleteFile(name);
 	phone.setAirplaneMode(false);
 	await driver.sees("Failed to send", "The file is no longer on this phone.");
 	await require("../../device/files.js").files.keepBase64(bytes.toString("base64"), name);
