@@ -80,5 +80,5 @@ export const exportSignature = async ({ strokes, width, height }) => {
 		giveWay,
 	);
 	const bytes = Array.from(toPng(sheet), byte => String.fromCharCode(byte));
-	return { base64: btoa(bytes.join("")), mime: "image/png", extension: "png" };
+	return { base64: btoa(bytes.join("")), mime: "image/png" };
 };

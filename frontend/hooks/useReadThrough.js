@@ -7,9 +7,10 @@ const PAGE = 0.8;
 
 /**
  * Whether a text at the top of a scroll view has been on screen to its end. A new `version`
- * must be read anew, so give the scroll view that as its key.
+ * must be read anew, so give the scroll view that as its key. As the keyboard comes and goes,
+ * the view is taller for an instant, so nothing counts as read while `isTyping`.
  */
-export const useReadThrough = version => {
+export const useReadThrough = (version, isTyping) => {
 	const scroll = useRef(null);
 	const sizes = useRef({});
 	const [unread, setUnread] = useState();
@@ -20,7 +21,7 @@ export const useReadThrough = version => {
 		const { top, view, end } = (sizes.current = { ...before, ...changed });
 		if (!view || !end) return;
 		// Once read, it stays so, though a fold opens or the keyboard comes.
-		sizes.current.isRead ||= top + view + SLACK >= end;
+		sizes.current.isRead ||= !isTyping && top + view + SLACK >= end;
 		setUnread(sizes.current.isRead ? undefined : version);
 	};
 

@@ -49,10 +49,13 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 	const { keepFile } = useFileVerbs();
 	const signature = useSignature(task);
 	const { form, words, language, strokes, changedLines, asSigned } = signature;
-	const version = JSON.stringify([language, signature.facts]);
-	const { isUnread, scrollProps, onTextLayout, turnPage } = useReadThrough(version);
-	const { sideways, isShort, fieldsScroll, padWidth } = useLayout();
 	const isTyping = useKeyboardShown();
+	const version = JSON.stringify([language, signature.facts]);
+	const { isUnread, scrollProps, onTextLayout, turnPage } = useReadThrough(
+		version,
+		isTyping,
+	);
+	const { sideways, isShort, fieldsScroll, padWidth } = useLayout();
 	const [isAsking, setAsking] = useState(false);
 	const { earlier } = task;
 

@@ -116,6 +116,24 @@ test("a photo saves itself and leads on, and further pages can be added, removed
 	]);
 });
 
+test("a stop's last photo takes a further page, and is put right after Departed with no further attempt", async () => {
+	await driver.arriveWith(transportWith([task("photo", "photo")]));
+	for (const label of ["wrong", "wrong too", "right"]) phone.queuePhoto({ label });
+	await driver.tap("Take photo");
+	await driver.sees("Departed");
+	for (const name of ["Add page", "Keep 2 photos", "Departed"]) await driver.tap(name);
+	await driver.seesNo("Add page");
+	for (const name of [/^Photo/, "Take back", "Yes, take it back"]) await driver.tap(name);
+	await driver.seesNo("Keep 2 photos");
+	await driver.tap(/^Photo/);
+	const results = [{ voided: "replaced" }, { voided: "takenBack" }, {}];
+	const transport = await driver.dispatchShows({
+		status: "done",
+		stops: [{ attempts: [{}], tasks: [{ results }] }],
+	});
+	expect(await labelsOf(resultsOf(transport, "photo").at(-1))).toEqual(["right"]);
+});
+
 test("a stroke that Android takes for its back gesture does not close the pad", async () => {
 	await driver.arriveWith(transportWith([task("sign", "signature")]));
 	await driver.tap("Get signature");
@@ -283,7 +301,16 @@ test("the pad waits until the statement was on screen, what was signed stays in 
 	fireEvent(scroll, "layout", { nativeEvent: { layout: { height: 300 } } });
 	fireEvent(heading, "layout", { nativeEvent: { layout: { y: 16, height: 500 } } });
 	await driver.sees(german.readOn);
+	const { DeviceEventEmitter } = require("react-native");
+	const keyboard = event =>
+		act(() => DeviceEventEmitter.emit(event, { endCoordinates: {} }));
+	keyboard("keyboardDidShow");
+	await driver.sees(german.doneTyping);
 	await driver.type(german.name, "Ida Brnadt");
+	for (const height of [600, 300])
+		fireEvent(scroll, "layout", { nativeEvent: { layout: { height } } });
+	keyboard("keyboardDidHide");
+	await driver.sees(german.readOn);
 	await pause(UNTIL_THE_PAD_IS_TOLD_MS);
 	await driver.draw([10, 10], [80, 40]);
 	await driver.tap(german.save);

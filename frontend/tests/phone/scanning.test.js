@@ -227,8 +227,12 @@ test("a swapped pallet that is then refused keeps its own code, and its unsaved 
 	await driver.back();
 	await driver.back();
 	await driver.sees("1 of 2 labels", "Started, not saved");
+	phone.setAirplaneMode(true);
 	for (const name of ["Scan labels", /^PAL-1/, "Save"]) await driver.tap(name);
 	await driver.sees("Refused · PAL-999 · Expected PAL-1");
+	phone.deleteFile(phone.keptFiles[0]);
+	phone.setAirplaneMode(false);
+	await driver.sees("1 still missing", "Failed to send");
 	await driver.back();
 	await driver.sees("For 1 Quay Road: PAL-999");
 });
