@@ -10,13 +10,14 @@ const STALE_AFTER_MS = 2 * 60_000;
 // On an untried link a day's results go in one request, with the time that 24 kbit/s needs.
 const UNTRIED = { bytes: 30_000, ms: LONGEST_MS };
 const SLOW_BYTES_PER_MS = 3;
+// Its multiples spread evenly between whole numbers.
 const GOLDEN_RATIO = 0.618;
 
 const NO_STRETCH = { bytes: 0, ms: 0 };
 
 /**
  * The one rule for a request's size. Each request costs a round trip, and what is under way
- * when the link breaks is lost. The two cost least with √(2 × stretch × round trip) under way,
+ * when the link breaks is lost. The two cost least with about √(stretch × round trip) under way,
  * where a stretch is the time between breaks. A stretch that carries nothing halves it.
  */
 export const createLinkGauge = clock => {
@@ -36,11 +37,11 @@ export const createLinkGauge = clock => {
 		return bytes / ms;
 	};
 
-	/** How many bytes to have under way, in all. */
+	/** How many bytes to have under way, in all. The factors are tuned on drawn links. */
 	const budget = () => {
 		const stretchMs = Math.max(stretch.ms, earlierStretchMs);
 		const ms = Math.min(
-			Math.sqrt(2 * stretchMs * roundTripMs),
+			Math.sqrt(1.4 * stretchMs * roundTripMs),
 			0.7 * stretchMs,
 			Math.max(LONGEST_MS, 3 * roundTripMs),
 		);

@@ -160,6 +160,7 @@ export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 
 	/** What is under way went out over a link that is gone. */
 	const endAll = () => {
+		silentSince.clear();
 		for (const request of [...open]) request.end();
 		if (doubt) doubt.isWorthATry = true;
 	};
@@ -167,7 +168,10 @@ export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 	return {
 		run,
 		endAll,
-		socketConnected: () => noteLife(clock.now()),
+		socketConnected: () => {
+			noteLife(clock.now());
+			silentSince.clear();
+		},
 		stop: () => {
 			endAll();
 			clock.clearTimeout(timer);

@@ -89,10 +89,10 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 			.sort((a, b) => idHolds.triesOf(a.id) - idHolds.triesOf(b.id));
 	};
 
-	// A service that answers with errors gets one request at a time.
+	// A service that answers with errors gets one request at a time, and a slow link few.
 	const countAtOnce = (lane, first) => {
 		if (laneHolds.knows(lane) && !lane.waitsForLink) return 1;
-		const leastBytes = Math.max(lane.leastBytes?.(first) ?? 0, 2 * SMALLEST_REQUEST);
+		const leastBytes = Math.max(lane.leastBytes?.(first) ?? 0, 3 * SMALLEST_REQUEST);
 		return Math.min(lane.atOnce, Math.ceil(link.gauge.budget() / leastBytes));
 	};
 
