@@ -73,9 +73,9 @@ export const createLinkGauge = clock => {
 			// A small request shows the round trip, and a larger one the speed.
 			const isSmall = bytes < SMALLEST_REQUEST / 2;
 			roundTripMs = Math.min(tookMs, roundTripMs * (isSmall ? 1.1 : 1));
-			// A handshake explains three round trips. The rest is a slow service, which less would not help.
+			// If even the least takes long, the service is slow, and smaller requests would not help.
 			if (bytes < 1.25 * SMALLEST_REQUEST)
-				roundTripMs = Math.max(roundTripMs, tookMs / 3);
+				roundTripMs = Math.max(roundTripMs, tookMs / 2);
 			const { from = startedAt } = stretch;
 			stretch = { from, bytes: stretch.bytes + bytes, ms: msSince(from) };
 			ceiling += bytes / 2;

@@ -17,7 +17,7 @@ const isProbe = ({ kind }) => kind === PROBE;
  */
 export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 	const open = new Set();
-	// By kind of request, so that one which the service is slow to answer still gets through.
+	// The least time for each kind of request, so that one which the service is slow to answer still gets through.
 	const patience = new Map();
 	// Also by kind, so that the search ends even if only one path of the service is dead.
 	const silentSince = new Map();
@@ -79,7 +79,7 @@ export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 
 	const noteLife = askedAt => {
 		for (const request of overdueAt(askedAt)) {
-			if (!isProbe(request)) patience.set(request.kind, 2 * request.patience);
+			if (!isProbe(request)) patience.set(request.kind, 2 * request.allowedMs);
 			request.end();
 			if (doubt) doubt.isWorthATry = true;
 		}
@@ -101,7 +101,7 @@ export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 			let hasBegun = false;
 
 			const allow = ms => {
-				request.dueAt = Math.max(request.dueAt, clock.now() + request.patience * ms);
+				request.dueAt = Math.max(request.dueAt, clock.now() + ms);
 				lookWhenDue();
 			};
 
@@ -111,21 +111,19 @@ export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 					bytes: size,
 					startedAt: clock.now(),
 					dueAt: 0,
-					allowedMs: gauge.allowedMs(size * open.size),
-					patience: patience.get(kind) ?? 1,
+					allowedMs: Math.max(gauge.allowedMs(size * open.size), patience.get(kind) ?? 0),
 				});
 				allow(request.allowedMs);
 			};
 
 			const noteAnswer = carried => {
-				const { startedAt, allowedMs } = request;
+				const { startedAt } = request;
 				open.delete(request);
 				noteLife(startedAt);
 				gauge.answered(carried, startedAt);
 				silentSince.delete(kind);
 				if (isProbe(request)) silentSince.clear();
-				else
-					patience.set(kind, Math.max(1, (1.5 * (clock.now() - startedAt)) / allowedMs));
+				else patience.set(kind, 1.25 * (clock.now() - startedAt));
 			};
 
 			const settle = (report, note) => value => {

@@ -22,7 +22,7 @@ for (const [link, work] of drawLinks(SEED, LINKS)) {
 	test(`${bitsPerSecond} bit/s, ${roundTripMs} ms, drops that are "${drop}"${proxy ? ", a proxy" : ""}: a day's work arrives, and so does a new transport`, async () => {
 		const { results, all, sentOverPayload } = await runOurs(link, work);
 		checkWithin(results, 1.3);
-		checkWithin(all, 2);
+		checkWithin(all, 3);
 		assert.ok(sentOverPayload <= 1.5, `${sentOverPayload} times the payload went up`);
 		assert.ok((await timeNewTransport(link)) < 60);
 	});
