@@ -7,6 +7,7 @@ const eventOf = ({ id, kind, at, payload, driverId, clockErrorMs }) =>
 	definedFields({
 		start: at,
 		...payload,
+		enteredAt: payload.start < at ? at : undefined,
 		outcome: undefined,
 		id,
 		driverId,

@@ -1,4 +1,4 @@
-import { max, sum } from "d3-array";
+import { greatest, max, min, sum } from "d3-array";
 import { attemptKeyOf } from "../apply/attempts.js";
 import { isAnothers } from "../apply/makers.js";
 import { minutesBetween } from "../clocks.js";
@@ -13,19 +13,22 @@ export const lastSeenAt = (stop, { key, arrival }) => {
 	return max([arrival.at, ...own.map(({ doneAt }) => doneAt)]);
 };
 
-const minutesWaiting = (statuses, { at: from, driverId }, to) => {
-	const during = statuses.filter(
+const statusesBetween = (statuses, { at: from, driverId }, to) =>
+	statuses.filter(
 		status =>
 			status.start < to &&
 			!(status.end <= from) &&
 			(!driverId || (status.driverId ?? driverId) === driverId),
 	);
-	return sum(
-		timelineOf(during).filter(({ activity }) => activity === ACTIVITY.waiting),
+
+const minutesWaiting = (statuses, arrival, to) =>
+	sum(
+		timelineOf(statusesBetween(statuses, arrival, to)).filter(
+			({ activity }) => activity === ACTIVITY.waiting,
+		),
 		({ start, end = to }) =>
-			Math.max(minutesBetween(start > from ? start : from, end < to ? end : to), 0),
+			Math.max(minutesBetween(max([start, arrival.at]), min([end, to])), 0),
 	);
-};
 
 /** A phone has no former driver's statuses, only what that one's outcome said. */
 const waitOfAnother = (stop, arrival, statuses) =>
@@ -54,3 +57,12 @@ export const timeOnSite = (attempt, statuses, { until, stop } = {}) => {
 		isOpenEnded: !departure,
 	};
 };
+
+/** The last status to be given by hand since `signedAt`, for time on site before then. It can change the wait. */
+export const statusGivenSince = ({ arrival }, statuses, signedAt) =>
+	greatest(
+		statusesBetween(statuses, arrival, signedAt).filter(
+			({ enteredAt }) => enteredAt > signedAt,
+		),
+		({ enteredAt }) => enteredAt,
+	);

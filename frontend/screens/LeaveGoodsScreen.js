@@ -1,8 +1,8 @@
 import { difference } from "es-toolkit";
-import { z } from "zod";
+import { describeGoods, describeWhose } from "../../contract/words/onBoard.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
-import { Field, FieldError } from "../components/Field.js";
+import { Field, FieldError, NumberField } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
 import { GoodsPicker } from "../components/stop/GoodsPicker.js";
 import { DraftPhotos } from "../components/tasks/Photos.js";
@@ -13,24 +13,17 @@ import { usePhotos } from "../hooks/usePhotos.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useTransport, useTransportVerbs } from "../hooks/useTransports.js";
 import { DRAFT } from "../utils/draftKeys.js";
-import { typedText } from "../utils/forms/formFields.js";
+import {
+	amountField,
+	amountLeft,
+	leavingForm,
+	pickedIn,
+} from "../utils/forms/leavingForm.js";
 import { leftOversByStop } from "../utils/rules/cargoRules.js";
-import { describeGoods, describeWhose } from "../../contract/words/onBoard.js";
 
-const leavingForm = choices =>
-	z.object({
-		where: typedText.min(1, "Say where the goods are, or who has them."),
-		staying: z
-			.array(z.string())
-			.refine(
-				staying => difference(choices, staying).length > 0,
-				choices.length > 0
-					? "Pick what you left."
-					: "Nothing of this is on board any more.",
-			),
-	});
+// A withdrawn round can have hundreds. Of more, the driver leaves some at a time.
+const AMOUNTS_ASKED = 12;
 
-/** All goods start as picked, so the draft keeps those that are `staying`. */
 export const LeaveGoodsScreen = ({ navigation, route }) => {
 	const place = usePlace(route);
 	const transport = useTransport(place.transportId);
@@ -50,15 +43,14 @@ export const LeaveGoodsScreen = ({ navigation, route }) => {
 	);
 	const ids = choices.map(({ id }) => id);
 	const draft = useDraft(DRAFT.leaveGoods(place), { where: "", staying: [] });
-	const form = useForm(draft, leavingForm(ids));
+	const form = useForm(draft, leavingForm(choices, draft.values));
 	const photos = usePhotos(draft);
 
 	const save = () =>
-		form.submit(({ where, staying }, { id, files }) => {
-			const stays = new Set(staying);
-			const goods = choices.flatMap(choice => (stays.has(choice.id) ? [] : choice.one));
-			return leaveGoods(place.transportId, { id, goods, where, files });
-		}, navigation.goBack);
+		form.submit(
+			(left, { id, files }) => leaveGoods(place.transportId, { id, files, ...left }),
+			navigation.goBack,
+		);
 
 	return (
 		<Screen
@@ -83,6 +75,18 @@ export const LeaveGoodsScreen = ({ navigation, route }) => {
 				onChange={picked => draft.set({ staying: difference(ids, picked) })}
 			/>
 			<FieldError error={form.errors.staying} />
+			{pickedIn(choices, draft.values)
+				.filter(({ one }) => one.number && one.number !== 1)
+				.slice(0, AMOUNTS_ASKED)
+				.map(choice => (
+					<NumberField
+						key={choice.id}
+						label={`How much of the ${choice.title}?`}
+						rules={{ max: choice.one.number }}
+						{...form.field(amountField(choice))}
+						value={amountLeft(choice, draft.values)}
+					/>
+				))}
 		</Screen>
 	);
 };

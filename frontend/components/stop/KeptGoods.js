@@ -1,6 +1,6 @@
+import { describeGoods } from "../../../contract/words/onBoard.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { identifiedGoods } from "../../utils/rules/cargoRules.js";
-import { describeGoods } from "../../../contract/words/onBoard.js";
 import { GoodsPicker } from "./GoodsPicker.js";
 
 /** Of a failing attempt's draft: the goods that it says were kept, and that still can be. */

@@ -9,7 +9,6 @@ import { useClockError, usePhoneNow } from "../../hooks/useNow.js";
 import { useShareReceipt } from "../../hooks/useShareReceipt.js";
 import { useCalls, useTransports, useTransportVerbs } from "../../hooks/useTransports.js";
 import { ROUTE } from "../../utils/routes.js";
-import { identifiedGoods } from "../../utils/rules/cargoRules.js";
 import {
 	awaitsArrival,
 	canTryAgain,
@@ -19,6 +18,7 @@ import {
 	isOurs,
 	isPostponed,
 	nextTask,
+	recordedInAttempt,
 	skippedStop,
 } from "../../utils/rules/transportRules.js";
 import { nextPlace } from "../../utils/rules/workOrder.js";
@@ -77,7 +77,7 @@ export const StopFooter = ({ transport, stop, place, onOpenTask, onLeadOn }) => 
 	const leave = () => {
 		if (calls.next) setSheet("when");
 		else if (!task) run(leaveAndGoOn);
-		else if (isMoved && identifiedGoods(stop).length === 0)
+		else if (isMoved && recordedInAttempt(stop).length === 0)
 			run(() => leaveAndGoOn(MOVED));
 		else setSheet("why");
 	};

@@ -1,12 +1,12 @@
 import { group } from "d3-array";
-import { pick } from "es-toolkit";
+import { pick, uniqBy } from "es-toolkit";
 import { attemptsAt, currentAttempt, madeAt } from "../../../contract/apply/attempts.js";
 import { isAnothers } from "../../../contract/apply/makers.js";
 import { applyRecords } from "../../../contract/applyRecords.js";
 import { goodsOf } from "../../../contract/rules/goods.js";
 import { placeOf } from "../../../contract/rules/place.js";
 import { windowToKeep } from "../../../contract/rules/punctuality.js";
-import { findingsAt, isOpen } from "../../../contract/rules/results.js";
+import { findingsAt, isBlocked, isOpen } from "../../../contract/rules/results.js";
 import { isSignature } from "../../../contract/taskKinds/signature.js";
 import { ACTIVITY, KIND, REASON } from "../../../contract/vocabulary.js";
 import { activityAfter, activityAt } from "../../utils/rules/cargoRules.js";
@@ -271,20 +271,28 @@ const visitsUndoneBy = (step, { arrivals, departures, lastWord, leaving, leftAt 
 	return cameWithIt ? [...departures, ...arrivals] : departures;
 };
 
+// Format 1 kept no `departureId`, but a departure and its blocks are made in one tap.
+const isUnlinkedBlockOf = (visit, result) =>
+	isBlocked(result) && !result.departureId && result.doneAt === madeAt(visit);
+
 /** With `withResults`, what was saved in the attempt is taken back too. */
 export const undoStep = (place, step, { withResults } = {}) =>
 	onTap(place, context => {
 		const { stop, attempt, ids, calls } = context;
 		if (!attempt) return [];
 		const visits = visitsUndoneBy(step, attempt);
-		const isBlockOfArrival = ({ result }) =>
-			visits.includes(attempt.arrival) && result.reasonCode === REASON.notLoaded;
+		const cameWithThem = ({ result }) =>
+			result.reasonCode === REASON.notLoaded
+				? visits.includes(attempt.arrival)
+				: visits.some(visit => isUnlinkedBlockOf(visit, result));
 		const results = [
 			...(withResults ? recordedInAttempt(stop) : []),
-			...(stop ? findingsAt(stop).filter(isBlockOfArrival) : []),
+			...(stop ? findingsAt(stop).filter(cameWithThem) : []),
 		];
 		return [
-			...results.map(({ result }) => takeBackOf(ids, result)),
+			...uniqBy(results, ({ result }) => result.id).map(({ result }) =>
+				takeBackOf(ids, result),
+			),
 			...visits.map(visit => undoOf(ids, visit)),
 			...statusRecords(context, undone, { visits, calls }),
 		];

@@ -5,6 +5,7 @@ import { leftOversOf } from "../../../contract/rules/goods.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { selectOpenStatus } from "../../store/selectors/viewSelectors.js";
 import { phoneChanged } from "../../store/slices/phoneSlice.js";
+import { saveRecords } from "../../store/thunks/recordThunks.js";
 import {
 	blockTasks,
 	reportDamage,
@@ -20,6 +21,8 @@ import {
 	tryAgain,
 	undoStep,
 } from "../../store/thunks/visitThunks.js";
+import { readForm } from "../../utils/forms/formFields.js";
+import { amountField, leavingForm } from "../../utils/forms/leavingForm.js";
 import { identifiedGoods } from "../../utils/rules/cargoRules.js";
 import {
 	canTryAgain,
@@ -28,6 +31,7 @@ import {
 	isBeingCorrected,
 	isOffer,
 	nextTask,
+	shownPlace,
 	skippedStop,
 } from "../../utils/rules/transportRules.js";
 import { at, labels, roundOf, S1, S2, scan, SHUT, startRound } from "./support/round.js";
@@ -106,6 +110,19 @@ test("undoing a mistaken closure opens the tasks, and takes back an arrival that
 		],
 	);
 	assert.equal(hasProblems, false);
+});
+
+test("undoing a closure that format 1 stored opens what it blocked, and no earlier block", async () => {
+	const { tap, record } = await startRound({ tasks: labels("A", "B") });
+	const block = taskId => ({
+		kind: KIND.result,
+		payload: { ...S1, taskId, blockedReason: "Shut" },
+	});
+	const closure = { kind: KIND.departed, payload: { ...S1, closedReason: "Shut" } };
+	await tap(arriveAtStop(S1), saveRecords([block("A")]));
+	await tap(saveRecords([block("B"), closure]), undoStep(S1, "departed"));
+	const [stop] = (await record()).stops;
+	assert.deepEqual([stop.status, nextTask(stop)?.id], ["arrived", "B"]);
 });
 
 test("giving up from afar, and undoing that, leave the true attempt alone", async () => {
@@ -273,6 +290,33 @@ test("what a refusing receiver did not keep is on board until it is left somewhe
 	assert.deepEqual(codesOf(leftOvers(await record())), ["B", "C"]);
 });
 
+test("a part of a refused amount is left in one place, and the rest in another", async () => {
+	const { tap, record, shown } = await startRound({
+		kind: "unload",
+		tasks: [{ id: "count", kind: "quantity", expectedNumber: 10, unit: "crates" }],
+	});
+	await tap(departFromStop(S1, { ...REFUSED, closed: true }));
+	const fillIn = (where, typed) => {
+		const choices = [{ id: "crates", one: leftOvers(shown())[0] }];
+		const values = { where, staying: [], [amountField(choices[0])]: typed };
+		return readForm(leavingForm(choices, values), values);
+	};
+	await tap(leaveGoods("T1", fillIn("Depot", " 3").value));
+	assert.equal(leftOvers(await record())[0].number, 7);
+	assert.deepEqual(Object.values(fillIn("Yard", "8").errors), [
+		"The number can be at most 7.",
+	]);
+	await tap(leaveGoods("T1", fillIn("Yard").value));
+	const transport = await record();
+	assert.deepEqual(
+		[
+			leftOvers(transport),
+			transport.stops[0].goodsLeft.map(({ goods }) => goods[0].number),
+		],
+		[[], [3, 7]],
+	);
+});
+
 test("a refused amount can be tried again, and a missing one can't", async () => {
 	const tasks = id => [{ id, kind: "quantity", expectedNumber: 3 }];
 	const { tap, shown } = await startRound({ tasks: tasks("s1") }, { tasks: tasks("s2") });
@@ -310,6 +354,25 @@ test("a label that was missing at loading is not asked for at its drop, and is o
 	await tap(scan(S2, "drop B", "B"), departFromStop(S2));
 	const { status, stops } = await record();
 	assert.deepEqual([status, stops.map(kindsOf)], ["done", [["missing"], []]]);
+});
+
+test("goods that are delivered with no signal while dispatch moves the stop went to the old place", async () => {
+	const shop = { name: "Shop A", reference: "DN-1", kind: "unload", tasks: labels("A") };
+	const { tap, shown, dispatcher, goOnline, pass } = await startRound(shop);
+	dispatcher.putTransport(
+		roundOf([{ ...shop, name: "Shop B", reference: "DN-2", lat: 54.2 }]),
+	);
+	await tap(...serve(S1, "A"));
+	goOnline();
+	await pass(HOUR);
+	for (const transport of [shown(), dispatcher.getTransport("T1")]) {
+		const [stop] = transport.stops;
+		const { name, reference } = shownPlace(stop);
+		assert.deepEqual(
+			[name, reference, kindsOf(stop), currentStop(transport), leftOvers(transport)],
+			["Shop A", "DN-1", ["misplaced"], undefined, []],
+		);
+	}
 });
 
 test("a refused stop that dispatch moves is to do at its new place, and the refusal stays where it was", async () => {

@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { attemptsAt } from "../../../contract/apply/attempts.js";
 import { punctualityOf } from "../../../contract/rules/punctuality.js";
-import { timeOnSite } from "../../../contract/rules/timeOnSite.js";
+import { statusGivenSince, timeOnSite } from "../../../contract/rules/timeOnSite.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
+import { formatTime } from "../../../contract/words/times.js";
 import {
 	selectOpenStatus,
 	selectStatuses,
@@ -25,7 +26,6 @@ import {
 	forgottenCall,
 	timeLimits,
 } from "../../utils/rules/visitTimes.js";
-import { formatTime } from "../../../contract/words/times.js";
 import { at, labels, S1, S2, S3, S4, scan, SHUT, startRound } from "./support/round.js";
 import { HOUR, MINUTE } from "./support/world.js";
 
@@ -317,4 +317,18 @@ test("a stop that a wrong clock dated a year ahead does not count as later than 
 	);
 	await tap(depart(S2));
 	assert.equal(phone.select(selectOpenStatus).activity, ACTIVITY.drivingEmpty);
+});
+
+test("a wait that is given after signing says when, and one that was given before does not", async () => {
+	const { tap, record, dispatcher } = await startRound(UNLOAD);
+	const givenSince = async signedAt => {
+		const [attempt] = attemptsAt((await record()).stops[0]);
+		const { statuses } = dispatcher.getDriver("paid");
+		return statusGivenSince(attempt, statuses, at(signedAt))?.enteredAt;
+	};
+	await tap(arriveAtStop(S1), beginWork(S1, { at: at("06:15") }), WAITING);
+	assert.deepEqual(
+		[await givenSince("06:18"), await givenSince("06:25")],
+		[at("06:20"), undefined],
+	);
 });
