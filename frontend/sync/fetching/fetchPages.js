@@ -1,4 +1,4 @@
-import isEqual from "fast-deep-equal";
+import { isEqual } from "es-toolkit";
 import {
 	selectClockError,
 	selectServiceTime,
