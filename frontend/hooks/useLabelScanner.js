@@ -92,6 +92,8 @@ export const useLabelScanner = ({ place, stop, onComplete }) => {
 		seen: (...args) => scanner.current.session.seen(...args),
 		typed: code => scanner.current.session.typed(code),
 		count: (...args) => scanner.current.count(...args),
+		addExtra: ({ code, entry, symbology }) =>
+			verbs.addExtraLabel(place, { value: code, entry, symbology }),
 		scanAgain: () => {
 			scanner.current.session.reset();
 			setRemark({ afterId: scan?.result.id });

@@ -25,20 +25,21 @@ export const SignerFields = ({ form, words, lastSigner, isTight, hideLabel }) =>
 				/>
 			)}
 			<Column gap="sm" style={sharesLine && styles.line}>
-				<View style={sharesLine && styles.name}>
+				<View style={sharesLine && styles.half}>
 					<Field
 						{...labelled(words.name)}
 						autoCapitalize="words"
 						autoCorrect={false}
 						returnKeyType="done"
+						style={sharesLine && styles.narrow}
 						{...name}
 					/>
 				</View>
-				<View style={sharesLine && styles.emptyRemark}>
+				<View style={sharesLine && styles.half}>
 					<Field
 						{...labelled(words.remark)}
 						multiline
-						style={sharesLine ? styles.oneLine : styles.remark}
+						style={sharesLine ? [styles.narrow, styles.oneLine] : styles.remark}
 						{...note}
 					/>
 				</View>
@@ -49,8 +50,8 @@ export const SignerFields = ({ form, words, lastSigner, isTight, hideLabel }) =>
 
 const styles = StyleSheet.create({
 	line: { flexDirection: "row", alignItems: "flex-end" },
-	name: { flex: 5 },
-	emptyRemark: { flex: 4 },
+	half: { flex: 1 },
+	narrow: { paddingHorizontal: SPACE.sm },
 	oneLine: { height: TARGET.least, paddingTop: SPACE.lg, paddingBottom: 0 },
 	remark: { maxHeight: 104 },
 });

@@ -19,7 +19,7 @@ import { SPACE, TARGET } from "../../context/theme.js";
 import { useScreenAwake } from "../../device/keepAwake.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useLabelScanner } from "../../hooks/useLabelScanner.js";
-import { useStop, useTransportVerbs } from "../../hooks/useTransports.js";
+import { useStop } from "../../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../../utils/routes.js";
 import { isNotLoaded, labelTally, labelTasks } from "../../utils/rules/scanRules.js";
 import { describeVerdict } from "../../utils/words/scanVerdicts.js";
@@ -43,11 +43,10 @@ const listOf = stop => {
 export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 	const navigation = useNavigation();
 	const stop = useStop(place) ?? lastKnownStop;
-	const { addExtraLabel } = useTransportVerbs();
 	useScreenAwake();
 	const camera = useCamera();
 	const action = useAction();
-	const { verdict, seen, typed, count, scanAgain } = useLabelScanner({
+	const { verdict, seen, typed, count, addExtra, scanAgain } = useLabelScanner({
 		place,
 		stop,
 		onComplete: onSaved,
@@ -78,15 +77,7 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 			isEnough={stillRequired.length === 0}
 			onCount={(...counted) => action.run(() => count(...counted))}
 			onAccept={() => setSheet({ accept: verdict })}
-			onExtra={() =>
-				action.run(() =>
-					addExtraLabel(place, {
-						value: verdict?.code,
-						entry: verdict?.entry,
-						symbology: verdict?.symbology,
-					}),
-				)
-			}
+			onExtra={() => action.run(() => addExtra(verdict))}
 			onScanAgain={scanAgain}
 			onType={() => setSheet("type")}
 			onBlock={() => setSheet({ block: stillRequired })}

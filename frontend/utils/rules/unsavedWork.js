@@ -3,13 +3,17 @@ import { FORM } from "../draftKeys.js";
 import { ROUTE, taskParams } from "../routes.js";
 import { stopAt } from "./transportRules.js";
 
-const ofTask = (transports, transportId, taskId, route) => {
-	const stops = transports.find(({ id }) => id === transportId)?.stops ?? [];
-	const stop = stops.find(({ tasks }) => tasks.some(({ id }) => id === taskId));
-	const task = stop?.tasks.find(({ id }) => id === taskId) ?? route?.params.task;
-	const place = { transportId, stopId: stop?.id ?? route?.params.stopId };
-	return task && { title: taskTitle(task), place, params: taskParams(place, task) };
-};
+const ofTask =
+	name =>
+	([transportId, taskId], { route }, transports) => {
+		const stops = transports.find(({ id }) => id === transportId)?.stops ?? [];
+		const stop = stops.find(({ tasks }) => tasks.some(({ id }) => id === taskId));
+		const task = stop?.tasks.find(({ id }) => id === taskId) ?? route?.params.task;
+		const place = { transportId, stopId: stop?.id ?? route?.params.stopId };
+		return (
+			task && { name, title: taskTitle(task), place, params: taskParams(place, task) }
+		);
+	};
 
 const ofStop =
 	(name, title) =>
@@ -27,20 +31,12 @@ const onScreen =
 
 /* For each draft that holds a driver's work: the screen that it opens in. */
 const SCREENS = {
-	[FORM.task]: ([transportId, taskId], { route }, transports) => ({
-		name: ROUTE.task,
-		...ofTask(transports, transportId, taskId, route),
-	}),
-	[FORM.label]: ([transportId, taskId], { route }, transports) => ({
-		name: ROUTE.label,
-		...ofTask(transports, transportId, taskId, route),
-	}),
+	[FORM.task]: ofTask(ROUTE.task),
+	[FORM.label]: ofTask(ROUTE.label),
 	// A picked reason alone is not worth a question, but its photo is.
-	[FORM.block]: ([place, taskId], { route, files }, transports) =>
-		files.length > 0 && {
-			name: ROUTE.task,
-			...ofTask(transports, place.transportId, taskId, route),
-		},
+	[FORM.block]: ([place, taskId], draft, transports) =>
+		draft.files.length > 0 &&
+		ofTask(ROUTE.task)([place.transportId, taskId], draft, transports),
 	[FORM.damage]: ofStop(ROUTE.damage, "Damage report"),
 	[FORM.closeStop]: ofStop(ROUTE.closeStop, "Can't do this stop"),
 	[FORM.leaveGoods]: ofStop(ROUTE.leaveGoods, "Left it somewhere"),
