@@ -65,16 +65,18 @@ export const receiptName = (
 	return withoutMarks(`${title} ${place.reference ?? stopTitle(place, language)}`);
 };
 
+const attemptOf = (stop, result) => {
+	const [attempts, key] = [attemptsAt(stop), attemptKeyOf(stop, result)];
+	const index = attempts.findIndex(one => one.key === key);
+	return { attempt: attempts[index], number: attempts.length > 1 && index + 1 };
+};
+
 const whereSigned = ({ stop, language, tell }, signature) => {
 	if (!hasPosition(signature)) return undefined;
 	const { lat, lon, accuracyM } = signature;
 	const doubt = accuracyM > EXACT_METRES && formatDistance(accuracyM, language);
 	const position = joined([`${lat.toFixed(5)}, ${lon.toFixed(5)}`, doubt], " ± ");
-	const key = attemptKeyOf(stop, signature);
-	const place = attemptPlace(
-		stop,
-		attemptsAt(stop).find(one => one.key === key),
-	);
+	const place = attemptPlace(stop, attemptOf(stop, signature).attempt);
 	if (!hasPosition(place)) return position;
 	const distance = formatDistance(metresBetween(place, signature), language);
 	return tell("receipt.fromAddress", { position, distance });
@@ -83,8 +85,12 @@ const whereSigned = ({ stop, language, tell }, signature) => {
 const signedSection = (view, { task, result, first }) => {
 	const { transport, stop, language, tell, when } = view;
 	const lines = result.statement ?? factsAt(transport, stop, { language });
+	const { number } = attemptOf(stop, result);
 	return section(
-		tell(result.statement ? "receipt.signedFor" : "receipt.noStatement"),
+		dotted(
+			number && tell("receipt.attempt", { number }),
+			tell(result.statement ? "receipt.signedFor" : "receipt.noStatement"),
+		),
 		html`<div lang="${result.statement ? languageOf(result.language) : language}">
 				${readStatement(lines).map(fact)}
 			</div>
@@ -120,10 +126,10 @@ const unsignedSection = ({
 	const facts = readStatement(factsAt(transport, stop, { language })).filter(
 		({ text, isProblem }) => isProblem || !signedLines.has(text),
 	);
-	return section(
-		tell("receipt.unsigned"),
-		html`<div>${[...facts, ...whyNot].map(fact)}</div>`,
-		"statement",
+	const told = [...facts, ...whyNot].map(fact);
+	return (
+		told.length > 0 &&
+		section(tell("receipt.unsigned"), html`<div>${told}</div>`, "statement")
 	);
 };
 
@@ -165,6 +171,7 @@ export const receiptHtml = ({
 		currentAttempt(stop)?.arrival.id;
 	const changes = laterChanges(view);
 	const photos = photosAt(work.whole, language);
+	const isClean = !changes && stop.problems.length === 0 && attemptsAt(stop).length <= 1;
 
 	return String(
 		html`<!doctype html>
@@ -175,7 +182,7 @@ export const receiptHtml = ({
 					<title>${receiptName(transport, stop, language)}</title>
 					${RECEIPT_STYLE}
 				</head>
-				<body class="${photos.length === 1 && "lone"}">
+				<body class="${isClean && photos.length === 1 && "lone"}">
 					<header>
 						<h1>${tell(`proof.${proofKindOf(transport, stop)}`)}</h1>
 						${changes && html`<p class="badge">${tell("receipt.changedAfterSigning")}</p>`}
@@ -186,17 +193,21 @@ export const receiptHtml = ({
 						transport: reference !== transport.reference && transport.reference,
 					})}
 					${signatures.map(signature => signedSection(view, signature))}
-					${unsignedSection(view)} ${changes} ${attemptSections(view)}
-					${whereGoodsWent(view)} ${earlierPlan(view)}
-					<footer>
-						${dotted(
-							tell("receipt.notEcmr"),
-							recordId && tell("receipt.recordId", { id: recordId }),
-							tell("receipt.transportId", { id: transport.id }),
-							stop.id && tell("receipt.stopId", { id: stop.id }),
-						)}
-					</footer>
-					${photos.map(photo => figure(view, photo))}
+					${unsignedSection(view)} ${changes}
+					<main>
+						<aside>
+							${attemptSections(view)} ${whereGoodsWent(view)} ${earlierPlan(view)}
+							<footer>
+								${dotted(
+									tell("receipt.notEcmr"),
+									recordId && tell("receipt.recordId", { id: recordId }),
+									tell("receipt.transportId", { id: transport.id }),
+									stop.id && tell("receipt.stopId", { id: stop.id }),
+								)}
+							</footer>
+						</aside>
+						${photos.map(photo => figure(view, photo))}
+					</main>
 				</body>
 			</html>`,
 	);

@@ -1,9 +1,11 @@
 import { group } from "d3-array";
+import { attemptKeyOf } from "../apply/attempts.js";
 import { goodsOf } from "../rules/goods.js";
 import { linesAt } from "../rules/lines.js";
 import { visitedPlace } from "../rules/place.js";
 import { recordedStops } from "../rules/recordedStops.js";
 import { everyFinding, findingsAt, standingResults } from "../rules/results.js";
+import { waitsGivenSince } from "../rules/signedWait.js";
 import { joined } from "../words/direction.js";
 import { formatAmount } from "../words/numbers.js";
 import { stopTitle } from "../words/results.js";
@@ -16,12 +18,17 @@ import { forSigner } from "./signersView.js";
 
 const unsigned = findings => forSigner(findings).filter(finding => !isSigned(finding));
 
-export const laterChanges = ({ stop, signatures, language, tell, when }) => {
+export const laterChanges = ({ stop, signatures, statuses, language, tell, when }) => {
 	const changed = new Set(stop.changedAfterSigning);
 	const takeBacks = new Map(stop.takeBacks.map(one => [one.targetId, one]));
 	const noted = (key, made) => tell(`receipt.${key}`, { time: when(made) });
+	const signed = signatures.map(({ result }) => result);
+	// A further attempt that nobody signed for has a section of its own.
+	const signedKeys = new Set(signed.map(result => attemptKeyOf(stop, result)));
+	const isOfSigned = result =>
+		!result.arrivalId || signedKeys.has(attemptKeyOf(stop, result));
 	const results = unsigned(everyFinding(stop))
-		.filter(({ result }) => changed.has(result.id))
+		.filter(({ result }) => changed.has(result.id) && isOfSigned(result))
 		.map(finding => {
 			const { id, voided, replaces } = finding.result;
 			return [
@@ -31,19 +38,29 @@ export const laterChanges = ({ stop, signatures, language, tell, when }) => {
 					: noted(replaces ? "changed" : "added", finding.result),
 			];
 		});
+	const byHand = (key, { enteredAt, clockErrorMs }) => [
+		tell(`receipt.${key}`),
+		noted("changed", { at: enteredAt, clockErrorMs }),
+	];
 	const times = stop.visits
 		.filter(({ id }) => changed.has(id))
-		.map(({ step, enteredAt, clockErrorMs }) => [
-			tell(step === "arrived" ? "receipt.arrivalByHand" : "receipt.departureByHand"),
-			noted("changed", { at: enteredAt, clockErrorMs }),
-		]);
+		.map(one =>
+			byHand(one.step === "arrived" ? "arrivalByHand" : "departureByHand", one),
+		);
+	const waits = waitsGivenSince(stop, signed, statuses).map(status =>
+		byHand("waitByHand", status),
+	);
 	const names = signatures
 		.filter(({ result }) => result.signedAt)
 		.map(({ result, first: { signerName: name } }) => [
 			tell(name ? "receipt.nameCorrected" : "receipt.nameAdded", { name }),
 			noted("changed", result),
 		]);
-	return datedList(tell("receipt.later"), [...results, ...times, ...names], "amber");
+	return datedList(
+		tell("receipt.later"),
+		[...results, ...times, ...waits, ...names],
+		"amber",
+	);
 };
 
 /** What happened stays on the receipt, though the plan no longer asks for it. */

@@ -46,9 +46,7 @@ export const attemptSections = view => {
 		} = arrival;
 		const timeOf = visit => visit?.at && formatRecorded(visit, stop.timeZone, language);
 		const isSignedFor =
-			attempts.length === 1 &&
-			arrival.at &&
-			signedLines.has(describeArrival(arrival, stop.timeZone, language));
+			arrival.at && signedLines.has(describeArrival(arrival, stop.timeZone, language));
 		const stay = timeOnSite(attempt, statuses, { stop });
 		const lasted = minutes => {
 			const duration = formatMinutes(minutes, language);
@@ -62,7 +60,8 @@ export const attemptSections = view => {
 			}),
 			html`${notesOn(view, attempt, index === attempts.length - 1)}
 			${details(view, {
-				place: !isEqual(place, visitedPlace(stop)) && placeNamed(place),
+				place:
+					!attempt.isSigned && !isEqual(place, visitedPlace(stop)) && placeNamed(place),
 				window: windows[index] !== windows[index - 1] && windows[index],
 				arrived: !isSignedFor && timeOf(arrival),
 				departed: timeOf(departure),

@@ -7,6 +7,16 @@ import { say } from "../words/catalogue.js";
 import { findingTitle, reasonName } from "../words/results.js";
 import { forSigner } from "./signersView.js";
 
+// Mail adds a third, and many servers take no more than 10 MB.
+export const PICTURES_BYTES = 7_000_000;
+
+/** How to shrink a picture until it has its share of that. Print needs pixels more than colours. */
+export const SHRINKING_STEPS = [
+	{ scale: 1, compress: 0.4 },
+	{ scale: 0.8, compress: 0.3 },
+	{ scale: 0.5, compress: 0.3 },
+];
+
 export const isSigned = finding =>
 	isSignature(askedIn(finding)) && !finding.result.blockedReason;
 

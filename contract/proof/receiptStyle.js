@@ -1,7 +1,7 @@
 import { html } from "./html.js";
 
-// iOS ignores @page, and is given its margins by the call that prints. A lone photo gets
-// what the first page has left. Among several, what may be paper is printed large.
+// iOS ignores @page, and is given its margins by the call that prints. What may be paper
+// is printed large. A clean stop's lone photo must share the first page, so the rest makes room.
 export const RECEIPT_STYLE = html`<style>
 	@page {
 		size: A4;
@@ -162,11 +162,8 @@ export const RECEIPT_STYLE = html`<style>
 		max-width: 100%;
 		max-height: 112mm;
 	}
-	.paper,
-	.lone figure {
-		display: grid;
-		flex: 1;
-		grid-template-rows: auto 1fr;
+	.paper {
+		display: block;
 		width: 165mm;
 		max-width: 100%;
 	}
@@ -177,6 +174,34 @@ export const RECEIPT_STYLE = html`<style>
 		display: flex;
 		flex-direction: column;
 		min-height: 99vh;
+	}
+	.lone .statement:has(.signed) {
+		display: grid;
+		grid-template-columns: 1fr 56mm;
+		column-gap: 12px;
+	}
+	.lone .signed {
+		display: block;
+		grid-area: 1 / 2 / 3;
+		margin: 0;
+		padding: 0;
+		border: 0;
+	}
+	.lone .signed > :first-child {
+		display: block;
+		height: 60px;
+	}
+	.lone main {
+		display: grid;
+		flex: 1;
+		grid-template-columns: 40mm 1fr;
+		gap: 8px;
+	}
+	.lone figure {
+		display: grid;
+		grid-template-rows: auto 1fr;
+		width: auto;
+		padding: 0;
 	}
 	.lone figure div {
 		position: relative;

@@ -75,23 +75,29 @@ const workAt = (transport, stop, { asSigned, language }) => {
 	const isEarlier = result => attemptOf(result) !== current;
 	const signed = stop.tasks.flatMap(signaturesOf).filter(isEarlier);
 	const covered = new Set(signed.flatMap(({ covers = [] }) => covers));
-	const toSign = findings =>
-		forSigner(findings).filter(
-			({ result }) => !(covered.has(result?.id) && isEarlier(result)),
-		);
+	// Each arrival blocks what was not loaded anew.
+	const wasSignedFor = ({ task, result, notLoaded }) =>
+		notLoaded
+			? task.results.some(({ id }) => covered.has(id))
+			: covered.has(result?.id) && isEarlier(result);
+	const toSign = findings => forSigner(findings).filter(one => !wasSignedFor(one));
 
-	const { notLoaded } = goodsOf(transport);
+	const { notLoaded, returning } = goodsOf(transport);
 	const [labels, amounts] = partition(
-		toSign(linesAt(stop, { asSigned }))
-			.map(line => (notLoaded.has(line.taskId) ? { ...line, notLoaded: true } : line))
-			.filter(line => line.result || line.notLoaded || line.task.required),
+		toSign(
+			linesAt(stop, { asSigned }).map(line =>
+				!line.result && notLoaded.has(line.taskId) ? { ...line, notLoaded: true } : line,
+			),
+		).filter(line => line.result || line.notLoaded || line.task.required),
 		line => line.isLabel,
 	);
+	const { kind } = visitedPlace(stop);
+	const contextOf = ({ taskId }) => (returning?.has(taskId) ? "return" : kind);
 	const isAnswer = asked => !rulesOf(asked).isGoods && !isSignature(asked);
 	const isUndone = task =>
 		task.required && isOpen(task) && !isLabel(task) && !isSignature(task);
 	return [
-		...describeLabels(labels, visitedPlace(stop).kind, language),
+		...describeLabels(labels, contextOf, language),
 		...amounts
 			.filter(line => line.result)
 			.map(line => describeAmount(line, language, { namesEarlier: signed.length === 0 })),
@@ -120,12 +126,15 @@ export const factsAt = (transport, stop, options) => {
 	} = visitedPlace(stop);
 	const place = joined([name, address], ", ") || stopTitle(stop, options.language);
 	const goods = cargoOf(transport, { ...stop, kind, cargo });
+	const labels = stop.tasks.filter(isLabel);
+	const { returning } = goodsOf(transport);
+	const isReturn = labels.length > 0 && labels.every(({ id }) => returning?.has(id));
 	const [problems, clean] = partition(
 		workAt(transport, stop, options),
 		({ isProblem }) => isProblem,
 	);
 	return [
-		told("statement.heading", { place, context: kind }),
+		told("statement.heading", { place, context: isReturn ? "return" : kind }),
 		...problems,
 		reference && told("statement.reference", { reference }),
 		goods && told("statement.goods", { goods }),

@@ -20,18 +20,23 @@ const placeholdersIn = text => (text.match(/{{.*?}}/g) ?? []).sort();
 for (const [code, catalogue] of Object.entries(CATALOGUES))
 	test(`${code} has every sentence, plural form and placeholder, and no other`, () => {
 		const rules = new Intl.PluralRules(code);
-		const formsFrom = least =>
-			uniq(range(least, LIMITS.tasksPerStop).map(n => rules.select(n)));
+		const formsOf = counts => uniq(counts.map(n => rules.select(n)));
 		const keysFor = key =>
 			PLURAL.test(key)
-				? formsFrom(key.startsWith("labels.") ? 2 : 0).map(form =>
-						key.replace(PLURAL, `_${form}`),
-					)
+				? formsOf([
+						...range(key.startsWith("labels.") ? 2 : 0, LIMITS.tasksPerStop),
+						...(key.startsWith("unit.") ? [2.5] : []),
+					]).map(form => key.replace(PLURAL, `_${form}`))
 				: [key];
+		const sentences = flattenObject(omit(catalogue, ["crew"]));
+		const variantsOf = key =>
+			Object.keys(sentences).filter(own => own.replace(/_(load|first)/, "") === key);
 		const wanted = Object.entries(english).flatMap(([key, text]) =>
-			keysFor(key).map(own => [own, placeholdersIn(text)]),
+			keysFor(key)
+				.flatMap(own => [own, ...variantsOf(own)])
+				.map(own => [own, placeholdersIn(text)]),
 		);
-		const given = Object.entries(flattenObject(omit(catalogue, ["crew"])))
+		const given = Object.entries(sentences)
 			.filter(([, text]) => text.trim())
 			.map(([key, text]) => [key, placeholdersIn(text)]);
 		assert.deepEqual(Object.fromEntries(given), Object.fromEntries(wanted));
@@ -42,8 +47,9 @@ for (const [code, catalogue] of Object.entries(CATALOGUES))
 	});
 
 test("each kind of task and each reason that the rules know has its words", () => {
-	const { kind, reason, crew } = CATALOGUES.en;
+	const { kind, reason, problem, crew } = CATALOGUES.en;
 	assert.deepEqual(Object.keys(kind), Object.keys(TASK));
+	assert.deepEqual(Object.keys(crew.problem), Object.keys(problem));
 	assert.deepEqual(Object.keys(crew.action), Object.keys(TASK));
 	assert.deepEqual(
 		Object.values(REASON).filter(code => !reason[code]),
@@ -60,6 +66,10 @@ test("a language has its own plurals, decimal mark and dates", () => {
 		say("labels.handedOver", { count: 4, context: "unload" }, "pl"),
 		"Dostarczono 4 sztuki",
 	);
+	assert.match(
+		formatInFull("2030-05-01T07:05:00Z", "Europe/Paris", "fr"),
+		/^mer. 1er mai/,
+	);
 	assert.equal(formatAmount(-1250.5, "kg", "de"), "-1\u00a0250,5\u00a0kg");
 	assert.deepEqual(
 		["de", "fr", "es", "pl"].map(code =>
@@ -72,6 +82,20 @@ test("a language has its own plurals, decimal mark and dates", () => {
 			"pon., 4 marca 2030, 08:05 (UTC+1)",
 		],
 	);
+});
+
+test("a known unit is the signer's word for that number, and any other stays as written", () => {
+	const told = (language, unit, numbers) =>
+		numbers.map(number => formatAmount(number, unit, language).replace("\u00a0", " "));
+	assert.deepEqual(told("pl", "pallets", [1, 2, 5, 2.5]), [
+		"1 paleta",
+		"2 palety",
+		"5 palet",
+		"2,5 palety",
+	]);
+	assert.deepEqual(told("de", "Pallets", [1, 3]), ["1 Palette", "3 Paletten"]);
+	assert.deepEqual(told("en", "boxes", [0, 1]), ["0 boxes", "1 box"]);
+	assert.deepEqual(told("de", "IBC", [1, 3]), ["1 IBC", "3 IBC"]);
 });
 
 test("a tag is read as it is written, and one that we lack means English", () => {
@@ -106,7 +130,7 @@ test("a note that carries the picked reason's English does not say it again", ()
 	const told = (note, language) =>
 		describeReason({ reasonCode: "refused", note }, language);
 	assert.equal(told("Refused"), "Refused");
-	assert.equal(told("Refused", "de"), "Annahme verweigert");
-	assert.equal(told("Refused. Wet", "de"), "Annahme verweigert · Wet");
-	assert.equal(told("Refused by Kim", "de"), "Annahme verweigert · Refused by Kim");
+	assert.equal(told("Refused", "de"), "Ware zurückgewiesen");
+	assert.equal(told("Refused. Wet", "de"), "Ware zurückgewiesen · Wet");
+	assert.equal(told("Refused by Kim", "de"), "Ware zurückgewiesen · Refused by Kim");
 });

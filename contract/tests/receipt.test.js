@@ -293,6 +293,46 @@ test("a further attempt is signed for the rest alone, and the receipt has both s
 		"Quantity: 1 pallet",
 		"E. Kaya",
 	);
+	readsInOrder(day.receipt("shop"), "Attempt 1 · Signed for", "Attempt 2 · Signed for");
+	assert.equal(timesIn(day.receipt("shop"), "08:01"), 1);
+});
+
+test("a further attempt that fails changes nothing that was signed for", () => {
+	const { day, counted } = refusedOne();
+	day.arrive("shop");
+	day.count("count", 3, { replaces: counted });
+	day.close("closed", { closedReason: "Closed" });
+	const html = day.receipt("shop");
+	readsInOrder(
+		html,
+		"Proof of part delivery",
+		"Quantity: 2 pallets",
+		"with no signature Quantity: None · Expected 1 pallet · Not handed over: 1 pallet",
+		"Attempt 2 Not served: Closed",
+	);
+	assert.doesNotMatch(textOf(html), /Changed|Not done/);
+});
+
+test("a wait that is corrected after signing is marked, and one that ends after it is not", () => {
+	const day = proofDay(shop([pallets("count", 2)]));
+	const waiting = { id: "w", activity: "waiting", start: minute(1) };
+	const withWork = (start, enteredAt) =>
+		day.receipt("shop", {
+			statuses: [
+				{ ...waiting, end: start },
+				{ id: "u", activity: "unloading", start, enteredAt },
+			],
+		});
+	day.arrive("shop");
+	day.count("count", 2);
+	day.signAt("shop", { now: minute(3), statuses: [waiting] });
+	assert.doesNotMatch(textOf(withWork(minute(5))), /Changed/);
+	readsInOrder(
+		withWork(minute(2), minute(9)),
+		"Changed after signing",
+		"of which 2 min waiting",
+		"The waiting time was entered by hand Changed Fri 17 May 2030, 08:09",
+	);
 });
 
 test("both receipts say that a label was refused at one stop and returned at the other", () => {
@@ -351,13 +391,13 @@ test("an unattended drop is a delivery with its photo, and one who would not sig
 	readsInOrder(
 		unattended,
 		"Ablieferbeleg Wie erfasst",
-		"Menge: 2 pallets",
+		"Menge: 2 Paletten",
 		"In Abwesenheit abgestellt",
 	);
 	assert.match(unattended, /src="data:porch"/);
 	const declined = unsigned({ reasonCode: "would_not_sign", signerName: "K. Berg" });
-	readsInOrder(declined, "Menge: 2 pallets", "Wollte nicht unterschreiben: K. Berg");
-	assert.doesNotMatch(declined, /verweigert/);
+	readsInOrder(declined, "Menge: 2 Paletten", "Wollte nicht unterschreiben: K. Berg");
+	assert.doesNotMatch(declined, /verweigert|zurückgewiesen/);
 });
 
 test("a corrected name and a time by hand are marked as after signing", () => {

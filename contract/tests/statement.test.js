@@ -192,7 +192,7 @@ test("a shortfall says how much had which fate, whatever the note says", () => {
 	);
 	assert.equal(
 		told("missing", "de"),
-		"! Menge: 6 pallets · Soll: 10 pallets · Fehlmenge: 4 pallets · Wet",
+		"! Menge: 6 Paletten · Soll: 10 Paletten · Fehlmenge: 4 Paletten · Wet",
 	);
 });
 
@@ -203,6 +203,64 @@ test("a label that was missing at its load is not loaded at its drop", () => {
 	day.depart();
 	day.arrive("shop");
 	assert.equal(day.statement("shop")[1], "! Label PAL-001: Not loaded");
+});
+
+test("a further attempt's signer is not told again what was never loaded", () => {
+	const [first, second] = [label(1), label(2)];
+	const day = proofDay(
+		load("yard", [
+			{ ...first, id: "a" },
+			{ ...second, id: "b" },
+		]),
+		drop("shop", [first, second, signature("sign")]),
+	);
+	day.arrive("yard");
+	day.fate("a", "missing");
+	day.scan("b");
+	day.depart();
+	day.arrive("shop");
+	day.fate(first.id, "not_loaded");
+	day.fate(second.id, "refused");
+	day.signAt("shop");
+	day.depart();
+	day.arrive("shop");
+	day.fate(first.id, "not_loaded");
+	day.scan(second.id);
+	assert.deepEqual(day.statement("shop").slice(1, -1), ["Label PAL-002: delivered"]);
+});
+
+test("at a load it is the carrier who refuses, and German says so", () => {
+	const day = proofDay(load("yard", [LABEL, pallets("count", 2)], { language: "de" }));
+	day.arrive("yard");
+	day.fate(LABEL.id, "refused");
+	day.count("count", 1, { reasonCode: "refused" });
+	assert.deepEqual(day.statement("yard").slice(1, -1), [
+		"! Packstück PAL-001: Übernahme verweigert",
+		"! Menge: 1 Palette · Soll: 2 Paletten · Übernahme verweigert: 1 Palette",
+	]);
+});
+
+test("many labels with one fate are counted, and each keeps its own note", () => {
+	const labels = [1, 2, 3, 4].map(label);
+	const refusals = notes =>
+		labels.map((task, n) =>
+			answer(n + 2, task, {
+				blockedReason: "Refused",
+				reasonCode: "refused",
+				note: notes[n],
+			}),
+		);
+	assert.deepEqual(factsOf(labels, refusals(["Wet", "Torn"])), [
+		"! 4 labels refused",
+		"- PAL-001 (Wet)",
+		"- PAL-002 (Torn)",
+		"- PAL-003",
+		"- PAL-004",
+	]);
+	assert.deepEqual(factsOf(labels, refusals(Array(4).fill("Wet"))).slice(0, 2), [
+		"! 4 labels refused (Wet)",
+		"- PAL-001",
+	]);
 });
 
 test("the wait is signed for, and neither the clock nor the language changes the facts", () => {

@@ -39,34 +39,36 @@ const reasonFor = ({ result, refused, missing, damaged, isShort }, language) => 
 	return isTold ? ownWords(result) : describeReason(result, language);
 };
 
-/** `context` is the kind of stop. Labels with the same fate are counted, and named below. */
-export const describeLabels = (lines, context, language) => {
-	const labels = lines.map(line => {
-		const { result } = line;
-		const sentence = sentenceFor(line);
-		return {
-			sentence,
-			name: labelName(line, language),
-			standIn: result && standInOf(line),
-			why: reasonFor(line, language),
-		};
-	});
-	const fateOf = ({ sentence, standIn, why }) => [sentence, standIn, why].join("\n");
+/** `contextOf(line)` is the kind of stop, or "return". Labels with one fate are counted, and named below. */
+export const describeLabels = (lines, contextOf, language) => {
+	const labels = lines.map(line => ({
+		sentence: sentenceFor(line),
+		context: contextOf(line),
+		name: labelName(line, language),
+		standIn: line.result && standInOf(line),
+		why: reasonFor(line, language),
+	}));
+	const fateOf = ({ sentence, context, standIn }) => `${sentence} ${context} ${standIn}`;
 	return [...group(labels, fateOf).values()].flatMap(alike => {
-		const [{ sentence, standIn, why }] = alike;
+		const [{ sentence, context, standIn }] = alike;
 		const isProblem = !CLEAN.has(sentence) || Boolean(standIn);
-		const told = (key, values) =>
+		const told = (key, values, why) =>
 			bracketed(say(key, { ...values, context }, language), why);
-		if (alike.length > LABELS_NAMED_SINGLY && !standIn)
+		if (alike.length > LABELS_NAMED_SINGLY && !standIn) {
+			const shared = alike.every(({ why }) => why === alike[0].why) && alike[0].why;
 			return {
-				text: told(`labels.${sentence}`, { count: alike.length }),
+				text: told(`labels.${sentence}`, { count: alike.length }, shared),
 				isProblem,
-				items: alike.map(({ name }) => name),
+				items: alike.map(({ name, why }) => bracketed(name, !shared && why)),
 			};
+		}
 		const key = standIn
 			? [`standIn.${sentence}`, "standIn.handedOver"]
 			: `label.${sentence}`;
-		return alike.map(({ name }) => ({ text: told(key, { name, standIn }), isProblem }));
+		return alike.map(({ name, why }) => ({
+			text: told(key, { name, standIn }, why),
+			isProblem,
+		}));
 	});
 };
 
@@ -80,15 +82,16 @@ export const describeAmount = (line, language, { namesEarlier }) => {
 		Boolean(problem && problem !== "changed") || line.isShort || stays > 0;
 	const handedOver = line.handedOver + line.extra - before;
 	const amountOf = number => formatAmount(number, unit, language);
+	const context = line.isLoad ? "load" : undefined;
 	const part = (key, number) =>
-		number > 0 && say(`amount.${key}`, { amount: amountOf(number) }, language);
+		number > 0 && say(`amount.${key}`, { amount: amountOf(number), context }, language);
 	const isUncounted = result.blockedReason && !line.isShort;
 	const text = isUncounted
 		? describeFinding({ task, result, problem }, language)
 		: dotted(
 				handedOver > 0
 					? amountOf(handedOver)
-					: before === 0 && catalogueOf(language).result.none,
+					: (before === 0 || isProblem) && catalogueOf(language).result.none,
 				isProblem && describeExpected(rest, language),
 				part("refused", refused),
 				part("missing", missing),

@@ -14,12 +14,16 @@ export const formatNumber = (number, decimals, language) => {
 	return fraction ? grouped + catalogueOf(language).decimalMark + fraction : grouped;
 };
 
-// The units are the dispatcher's own words, so only these are known to be plurals.
-const PLURAL =
-	/^(box(?=es$)|(?:bag|barrel|bundle|cage|carton|case|container|crate|drum|item|keg|litre|package|pallet|parcel|piece|roll|sack|ton|tonne|unit)(?=s$))/i;
+const KNOWN_UNITS = new Map(
+	Object.entries(catalogueOf().unit).flatMap(([key, word]) => {
+		const [name, form] = key.split("_");
+		return form === "other" ? [[word, name]] : [];
+	}),
+);
 
 export const formatAmount = (number, unit, language) => {
-	const noun = (number === 1 && PLURAL.exec(unit)?.[1]) || unit;
+	const known = KNOWN_UNITS.get(unit?.toLowerCase());
+	const noun = known ? say(`unit.${known}`, { count: number }, language) : unit;
 	return joined([formatNumber(number, undefined, language), noun], NO_BREAK_SPACE);
 };
 

@@ -203,13 +203,10 @@ export const describeProblem = (stop, { kind, taskId, resultId, reason }) => {
 	const task = stop.tasks.find(({ id }) => id === taskId);
 	const result = task?.results.find(({ id }) => id === resultId);
 	const asked = result?.asked ?? task;
-	const name = problemName(kind);
 	const why =
 		result?.reasonCode && !result.blockedReason ? describeReason(result) : reason;
 	return bracketed(
-		asked
-			? say("result.titled", { title: taskTitle(asked), text: name.toLowerCase() })
-			: name,
+		asked ? say(`crew.problem.${kind}`, { title: taskTitle(asked) }) : problemName(kind),
 		why && printableCode(why),
 	);
 };

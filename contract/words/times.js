@@ -17,6 +17,7 @@ const dayAt = (time, zone, language) => {
 	return {
 		weekday: weekdays.split(" ")[date.getUTCDay()],
 		day: date.getUTCDate(),
+		context: date.getUTCDate() === 1 ? "first" : undefined,
 		month: months.split(" ")[date.getUTCMonth()],
 		year: date.getUTCFullYear(),
 	};

@@ -1,6 +1,7 @@
 import { group } from "d3-array";
 import { partition } from "es-toolkit";
-import { askedIn, everyFinding, standInOf } from "../rules/results.js";
+import { askedIn, everyFinding, signaturesAt, standInOf } from "../rules/results.js";
+import { waitsGivenSince } from "../rules/signedWait.js";
 import { isLabel } from "../taskKinds/barcode.js";
 import { askedOf } from "../taskKinds/kinds.js";
 import { say } from "./catalogue.js";
@@ -120,7 +121,10 @@ export const troubleIn = ({ stop, offPlan }, attempt) => {
 		unsigned.length > NAMED_SINGLY
 			? countOfTasks(unsigned)
 			: joined(unsigned.map(findingTitle), ", ");
-	const isRetimed = stop.visits.some(one => changed.has(one.id) && attempt.isOwn(one));
+	const isRetimed =
+		stop.visits.some(one => changed.has(one.id) && attempt.isOwn(one)) ||
+		waitsGivenSince(stop, signaturesAt(stop).filter(attempt.isOwn), attempt.statuses)
+			.length > 0;
 	const isSettled = ({ result, problem }) =>
 		problem && result.voided === "reopened" && !result.departureId;
 	return {

@@ -3,6 +3,7 @@ import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { SHRINKING_STEPS } from "../../contract/proof/receiptPictures.js";
 import { discardCacheCopy } from "./cacheCopy.js";
 import { files } from "./files.js";
 import { A4 } from "./paper.js";
@@ -10,12 +11,6 @@ import { copyForViewing } from "./viewer.js";
 
 const PNG_IN_BASE64 = "iVBOR";
 const PRINT_MS = 15_000;
-// Print needs the pixels more than the colours, so those go first.
-const SMALLER = [
-	{ scale: 1, compress: 0.4 },
-	{ scale: 0.8, compress: 0.3 },
-	{ scale: 0.5, compress: 0.3 },
-];
 
 const smallerCopy = async (uri, { scale, compress }) => {
 	const context = ImageManipulator.manipulate(uri);
@@ -32,7 +27,7 @@ const smallerCopy = async (uri, { scale, compress }) => {
 export const pictureSource = async (name, mostBytes) => {
 	const uri = await files.uri(name);
 	let file = new File(uri);
-	for (const step of SMALLER) {
+	for (const step of SHRINKING_STEPS) {
 		if (file.size <= mostBytes) break;
 		discardCacheCopy(file.uri);
 		file = await smallerCopy(uri, step);

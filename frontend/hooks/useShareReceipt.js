@@ -5,6 +5,7 @@ import {
 	receiptName,
 	receiptPictureIds,
 } from "../../contract/proof/receipt.js";
+import { PICTURES_BYTES } from "../../contract/proof/receiptPictures.js";
 import { pictureSource, shareAsPdf } from "../device/pdf.js";
 import { selectOwnFile } from "../store/selectors/outboxSelectors.js";
 import { selectStatuses, selectTransport } from "../store/selectors/viewSelectors.js";
@@ -15,8 +16,6 @@ import { useAction } from "./useAction.js";
 
 // Another phone's picture must be fetched, and the receiver is waiting.
 const PICTURE_MS = 4000;
-// Mail adds a third, and many servers take no more than 10 MB.
-const PICTURES_BYTES = 7_000_000;
 
 const picturesFor =
 	ids =>
@@ -44,6 +43,8 @@ const shareReceipt = place => async (dispatch, getState) => {
 	const transport = selectTransport(state, place.transportId);
 	const stop = stopAt(transport, place);
 	const { driver, vehicles } = selectAccount(state);
+	// Before the pictures are awaited, so that following the goods is a step of its own.
+	const name = receiptName(transport, stop);
 	const html = receiptHtml({
 		transport,
 		stop,
@@ -54,7 +55,7 @@ const shareReceipt = place => async (dispatch, getState) => {
 			vehicle: id => vehicles.find(vehicle => vehicle.id === id)?.plate,
 		},
 	});
-	await shareAsPdf(html, receiptName(transport, stop)).catch(cause => {
+	await shareAsPdf(html, name).catch(cause => {
 		throw new Error("The receipt could not be made. Try again.", { cause });
 	});
 };
