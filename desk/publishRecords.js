@@ -32,14 +32,8 @@ const notAfter = now => (record, index) =>
 		? { ...record, at: new Date(now + index).toISOString() }
 		: record;
 
+/** `entries` are part of a list, and those at its edges may change for that alone. */
 const changedBy = (records, list, entries = []) => {
-	const before = new Set(entries);
-	const after = applyRecords({ [list]: entries }, records)[list];
-	return after.filter(entry => !before.has(entry));
-};
-
-/** The same for part of a list. At its edges entries may change for that alone. */
-const changedInPart = (records, list, entries) => {
 	const settle = given => applyRecords({ [list]: entries }, given)[list];
 	const before = new Set(settle([]).map(entry => JSON.stringify(entry)));
 	return settle(records).filter(entry => !before.has(JSON.stringify(entry)));
@@ -49,7 +43,7 @@ const changedInPart = (records, list, entries) => {
 export const publishRecords = {
 	statuses: (desk, records, driverId) => {
 		const around = statusesAround(desk, records, driverId);
-		for (const status of changedInPart(records, "statuses", around)) {
+		for (const status of changedBy(records, "statuses", around)) {
 			publish(desk, ofDriver(driverId), "statuses", status);
 		}
 	},
@@ -86,11 +80,7 @@ export const publishRecords = {
 			const around = unitRecordsAround(desk, ofUnit, topic);
 			const added = indexById(ofUnit);
 			const earlier = around.filter(({ id }) => !added.has(id));
-			const couplings = changedInPart(
-				ofUnit,
-				"couplings",
-				changedBy(earlier, "couplings"),
-			);
+			const couplings = changedBy(ofUnit, "couplings", changedBy(earlier, "couplings"));
 			for (const coupling of couplings.filter(({ coupledAt }) => coupledAt)) {
 				publish(desk, ofVehicle(coupling.vehicleId), "couplings", coupling);
 			}

@@ -49,7 +49,7 @@ const heading = (text, ...marks) => row(strong(text, "grow"), marks);
 const link = (href, ...content) =>
 	html`<a href=${href} aria-current=${href === location.hash && "page"}>${content}</a>`;
 
-const vehicleItem = ({ plate, tacho, sensors }) =>
+const vehicleCard = ({ plate, tacho, sensors }) =>
 	box(
 		"",
 		heading(
@@ -72,7 +72,7 @@ const fleet = ({ transports, drivers, vehicles, unread }, found) => {
 	const hasWritten = new Set(unread.map(({ driverId }) => driverId));
 
 	// What was found may be some seconds old.
-	const transportItem = ({ matches, ...listed }) => {
+	const transportLink = ({ matches, ...listed }) => {
 		const transport = newest.get(listed.id) ?? listed;
 		const { id, reference = id, driverId, stopsDone, stopCount } = transport;
 		return link(
@@ -84,7 +84,7 @@ const fleet = ({ transports, drivers, vehicles, unread }, found) => {
 			matches?.map(matchLine),
 		);
 	};
-	const driverItem = driver =>
+	const driverLink = driver =>
 		link(
 			linkTo("driver", driver.id),
 			heading(
@@ -98,18 +98,18 @@ const fleet = ({ transports, drivers, vehicles, unread }, found) => {
 	const [shown, more] = newestOf("transports", transports);
 	const [writers, others] = partition(drivers, ({ id }) => hasWritten.has(id));
 	return [
-		writers.length > 0 && section("New messages", writers, driverItem),
+		writers.length > 0 && section("New messages", writers, driverLink),
 		found
 			? section(
 					"Found",
 					found.transports,
-					transportItem,
+					transportLink,
 					"No transport has that reference, place or label.",
 					found.more && muted("There are more. Type more to find another."),
 				)
-			: section("Transports", shown, transportItem, "None yet. Send the sample.", more),
-		section("Drivers", others, driverItem, "No other drivers."),
-		section("Vehicles", vehicles, vehicleItem, "No vehicles."),
+			: section("Transports", shown, transportLink, "None yet. Send the sample.", more),
+		section("Drivers", others, driverLink, "No other drivers."),
+		section("Vehicles", vehicles, vehicleCard, "No vehicles."),
 	];
 };
 
