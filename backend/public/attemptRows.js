@@ -96,7 +96,11 @@ export const readLine = (line, view) => {
 		const key = attemptKeyOf(stop, result);
 		return key === attempt?.key || (isLast && !attempts.some(other => other.key === key));
 	};
-	const { trouble, settled } = troubleIn(line, { isOwn, isLast });
+	const { trouble, settled } = troubleIn(line, {
+		isOwn,
+		isLast,
+		statuses: view.statuses,
+	});
 	const window = windowAt(stop, attempt?.arrival);
 	const state = stopState(stop);
 	const isUnfinished =

@@ -9,7 +9,7 @@ import { state, update } from "./state.js";
 const SEARCH_AGAIN_MS = 10_000;
 
 const LONGEST_REST_MS = 3000;
-// A page rests for some times as long as its load took, so that it can't keep the service busy.
+// Between loads in a row, a page rests this many times as long, or it could keep the service busy.
 const REST_FACTOR = 5;
 
 const search = async signal => {
@@ -73,7 +73,7 @@ export const refreshView = async () => {
 		isOverviewStale ||= mayPass && withOverview;
 		if (!signal.aborted) update({ isLoading: false, failure });
 		const restMs = mayPass ? Infinity : (performance.now() - started) * REST_FACTOR;
-		await delay(Math.min(restMs, LONGEST_REST_MS), { signal }).catch(noop);
+		if (isStale) await delay(Math.min(restMs, LONGEST_REST_MS), { signal }).catch(noop);
 	}
 	loading = undefined;
 };
