@@ -70,11 +70,11 @@ const afterwards = {
 
 	"What is malformed or not the driver's is refused alone": async ({ phone, job }) => {
 		const [malformed, foreign, sound] = await phone.send(
-			newRecord(KIND.result, {}),
+			newRecord(KIND.result),
 			newRecord(KIND.accepted, { transportId: randomUUID() }),
 			job.delivery[0],
 		);
-		expectRefused("A task.result with an empty payload", malformed);
+		expectRefused("A task.result with no payload", malformed);
 		expectRefused("Accepting a made-up transport", foreign);
 		expectStored("The sound record after them", sound);
 	},
@@ -87,6 +87,17 @@ const afterwards = {
 		const before = await countWork(context);
 		await roundTrip(context, [...repeats, report(LIMITS.textLength)]);
 		expect((await countWork(context)) === before + 2, "Repeats in a batch are doubled.");
+	},
+
+	// Even a service that sends only a stop's times can show this, by leaving one out.
+	"An undone departure does not come back": async ({ phone, job }) => {
+		const [undo, departure] = job.secondThoughts;
+		await phone.store(undo);
+		const { transports } = await phone.view();
+		await phone.store(departure);
+		const { stops } = transports.findLast(({ id }) => id === job.transport.id);
+		const { departedAt } = stops.find(({ id }) => id === undo.payload.stopId);
+		expect(!departedAt, `After ${KIND.undone}, /changes still has the stop as departed.`);
 	},
 
 	"A bad day comes back with every field": context =>

@@ -84,10 +84,15 @@ export const createTestJob = async ({ vehicleId, ...context }) => {
 		]),
 	];
 
+	const atStop = delivery.filter(({ payload }) => payload.stopId === stop.id);
+	const undo = (step, { id, at }) =>
+		full(KIND.undone, { step, targetId: id, targetAt: at });
+	const secondThoughts = [undo("departed", atStop.at(-1)), make(KIND.departed)];
+
 	/** A second attempt, which is corrected, closed, undone and at last done as planned. */
 	const badDay = () => {
-		const atStop = delivery.filter(({ payload }) => payload.stopId === stop.id);
-		const [first, result, departure] = [atStop[0], atStop[1], atStop.at(-1)];
+		const [first, result] = atStop;
+		const departure = secondThoughts.at(-1);
 		const afterFirst = { arrivalId: first.id, departureId: departure.id };
 		const reopening = full(KIND.reopened, afterFirst);
 		const arrival = full(KIND.arrived, { follows: departure.id });
@@ -98,13 +103,11 @@ export const createTestJob = async ({ vehicleId, ...context }) => {
 		const closure = full(KIND.departed, again);
 		const names = { replaces: result.id, covers: [result.id], departureId: closure.id };
 		const correction = full(KIND.result, { ...again, ...names });
-		const undo = (step, { id, at }) =>
-			full(KIND.undone, { step, targetId: id, targetAt: at });
 		return [
 			...[reopening, arrival, ...reports, closure, correction],
 			...[undo("departed", closure), undo("result", correction), ...visit(stop, again)],
 		];
 	};
 
-	return { transport, photoId, delivery, badDay, make, full, corrected };
+	return { transport, photoId, delivery, secondThoughts, badDay, make, full, corrected };
 };

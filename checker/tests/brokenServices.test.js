@@ -178,9 +178,8 @@ for (const [style, newService] of Object.entries(SERVICES)) {
 	});
 }
 
-test("one that sends only a stop's times and results passes, unless the results lose something", async () => {
-	const verdictsKeeping = fields => {
-		const api = workingService();
+test("one that sends only a stop's times and results passes, unless it loses a field or an undo", async () => {
+	const verdictsKeeping = (fields, api = workingService()) => {
 		const plain = ({ decisions, stops, ...transport }) => ({
 			...transport,
 			stops: stops.map(stop => ({
@@ -204,12 +203,18 @@ test("one that sends only a stop's times and results passes, unless the results 
 	assert.deepEqual(failed, []);
 	assert.match(lacking.join(), /stop.undone: all of it/);
 	assert.match((await verdictsKeeping(some)).failed.join(), /task.result: signerName/);
+	const deaf = changingRecords(workingService(), record =>
+		record.kind === KIND.undone ? { status: 201 } : record,
+	);
+	assert.deepEqual((await verdictsKeeping([...some, "signerName"], deaf)).failed, [
+		"After stop.undone, /changes still has the stop as departed.",
+	]);
 });
 
 const changingValues = change => api =>
 	changingRecords(api, ({ payload, ...record }) => ({
 		...record,
-		payload: JSON.parse(JSON.stringify(payload), change),
+		payload: payload && JSON.parse(JSON.stringify(payload), change),
 	}));
 
 const sending = send => api => ({
@@ -252,7 +257,7 @@ const FAULTS = {
 	],
 	"refuses a result before its photo": [
 		api =>
-			changingRecords(api, one => (one.payload.mediaIds?.[0] ? { status: 422 } : one)),
+			changingRecords(api, one => (one.payload?.mediaIds?.[0] ? { status: 422 } : one)),
 		/task.result got 422/,
 	],
 	"rounds numbers": [

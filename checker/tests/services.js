@@ -23,9 +23,11 @@ export const keepingService = () => {
 	const kept = new Map();
 	const keep = record => {
 		const { id, kind, at, payload } = record;
+		if (!payload) return 400;
 		const known = kept.get(id);
 		if (known) return known.kind === kind && known.at === at ? 200 : 409;
-		if (/^t/.test(kind) && payload.transportId !== TRANSPORT.id) return 403;
+		const { transportId = TRANSPORT.id } = payload;
+		if (/^t/.test(kind) && transportId !== TRANSPORT.id) return 403;
 		kept.set(id, { ...record, driverId: "paid" });
 		return 201;
 	};

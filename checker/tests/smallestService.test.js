@@ -19,17 +19,24 @@ import {
 	NOTHING_UNSENT,
 } from "../../frontend/tests/node/support/world.js";
 import { blocksUnder, shortenLike } from "../../scripts/tests/docExamples.js";
-import { createTestPhone, newRecord } from "../testPhone.js";
+import { createTestPhone, newPicture, newRecord, PICTURE } from "../testPhone.js";
 import { verdictsOn } from "./services.js";
 import { PLAN, SERVER, startSmallest } from "./startSmallest.js";
 
 const STOP = { transportId: PLAN.id, stopId: "s1" };
 const options = { timeout: 2 * MINUTE };
 
+const download = (url, headers) =>
+	axios.get(url, { headers, responseType: "arraybuffer", validateStatus: null });
+
 const signIn = async (service, username) => {
 	const api = createHttpApi({ address: service.url });
-	const { token } = await api.login(service.credentialsFor(username));
-	return createTestPhone({ api, token });
+	const { token } = await api.login({
+		...service.credentialsFor(username),
+		companyCode: "demo",
+	});
+	const upload = file => api.uploadMedia(token, file);
+	return { ...createTestPhone({ api, token, download }), upload };
 };
 
 /** The app's real runtime over HTTP. Its clock and the service's are one, which the test moves. */
@@ -78,8 +85,7 @@ test("it passes the checker, and lacks only what the docs call optional", async 
 	const { failed, lacking } = await verdictsOn(api, {
 		credentials: service.credentialsFor("anna"),
 		transportId: PLAN.id,
-		download: (url, headers) =>
-			axios.get(url, { headers, responseType: "arraybuffer", validateStatus: null }),
+		download,
 	});
 	assert.deepEqual(failed, []);
 	assert.match(
@@ -102,6 +108,17 @@ test("what it has acknowledged outlasts a kill, and comes back page by page", as
 	const { transports, records: more } = await phone.fetchAll(all.cursor);
 	assert.deepEqual([transports, more], [[], []]);
 	assert.deepEqual((await (await signIn(service, "ben")).fetchAll()).records, []);
+});
+
+test("a photo goes to another driver only once its transport does", async t => {
+	const service = await startSmallest(t);
+	const [anna, ben] = [await signIn(service, "anna"), await signIn(service, "ben")];
+	const report = newRecord("damage.reported", { ...STOP, value: "Torn" });
+	await anna.store(report);
+	const photo = await anna.upload(newPicture(report.kind, report.id));
+	await assert.rejects(ben.expectFile(photo, PICTURE), /got 404/);
+	service.putPlan({ ...PLAN, driverId: "ben" });
+	await ben.expectFile(photo, PICTURE);
 });
 
 test("the app has the manual's bad day, and a new phone shows it", options, async t => {

@@ -3,7 +3,7 @@ import { LIMITS } from "../limits.js";
 import { amount, optional } from "../schemas/fields.js";
 import { quantity } from "./amount.js";
 
-export const isOutOfBounds = ({ min = -Infinity, max = Infinity }, number) =>
+const isOutOfBounds = ({ min = -Infinity, max = Infinity }, number) =>
 	number < min || number > max;
 
 export const reading = {

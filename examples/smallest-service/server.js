@@ -7,7 +7,7 @@ import { DatabaseSync } from "@photostructure/sqlite";
 import express from "express";
 import multer from "multer";
 
-const { PASSWORD, PLANS = "plans", DATABASE = "dispatch.db", APP = "app" } = env;
+const { PASSWORD, APP = "app", PORT = 4100, HOST = "127.0.0.1" } = env;
 if (!PASSWORD) throw new Error("Set PASSWORD to the one that the drivers sign in with.");
 
 const COMPANY = { companyId: "DEMO", tier: "paid", allowRouteReject: true };
@@ -17,11 +17,11 @@ const AT_A_TRANSPORT = /^(transport|stop|task|damage|label|goods)\./;
 const PAGE = 200;
 
 // SQLite's default is to return from a write only once it is on disk.
-const db = new DatabaseSync(DATABASE);
+const db = new DatabaseSync("dispatch.db");
 db.exec(`
 	CREATE TABLE IF NOT EXISTS tokens (token PRIMARY KEY, driver);
 	CREATE TABLE IF NOT EXISTS records (id PRIMARY KEY, driver, transport, kind, at, json);
-	CREATE TABLE IF NOT EXISTS files (id PRIMARY KEY, driver, type, bytes)`);
+	CREATE TABLE IF NOT EXISTS files (id PRIMARY KEY, driver, record, type, bytes)`);
 const sql = (text, ...values) => db.prepare(text).all(...values);
 
 const refuse = (status, message) => {
@@ -30,9 +30,9 @@ const refuse = (status, message) => {
 
 const plansOf = ({ id }) =>
 	fs
-		.readdirSync(PLANS)
+		.readdirSync("plans")
 		.filter(name => name.endsWith(".json"))
-		.map(name => JSON.parse(fs.readFileSync(`${PLANS}/${name}`, "utf8")))
+		.map(name => JSON.parse(fs.readFileSync(`plans/${name}`, "utf8")))
 		.filter(plan => plan.driverId === id || plan.formerDrivers?.[id]);
 
 const keep = ({ id, kind, at, payload }, driver, plans) => {
@@ -60,8 +60,9 @@ const keep = ({ id, kind, at, payload }, driver, plans) => {
 const app = express().use(express.static(APP), express.json({ limit: "1mb" }));
 
 app.post("/auth/login", ({ body = {} }, res) => {
-	const driver = DRIVERS.find(({ id }) => id === body.username?.toLowerCase?.());
-	if (!driver || body.companyCode !== driver.companyId || body.password !== PASSWORD)
+	const typed = `${body.companyCode}/${body.username}`.toLowerCase();
+	const driver = DRIVERS.find(({ id }) => typed === `demo/${id}`);
+	if (!driver || body.password !== PASSWORD)
 		refuse(401, "The company, name or password is wrong.");
 	const token = randomUUID();
 	sql("INSERT INTO tokens VALUES (?, ?)", token, driver.id);
@@ -115,16 +116,18 @@ app.post("/records", ({ driver, body }, res) => {
 
 const upload = multer({ limits: { fileSize: 25 * 1024 * 1024 } }).single("file");
 
-app.post("/media", upload, ({ driver, body: { id } = {}, file }, res) => {
+app.post("/media", upload, ({ driver, body: { id, ownerId } = {}, file }, res) => {
 	if (typeof id !== "string" || !id || !file) refuse(400, "It needs an id and a file.");
-	const row = [id, driver.id, file.mimetype, file.buffer];
-	sql("INSERT OR IGNORE INTO files VALUES (?, ?, ?, ?)", ...row);
+	const row = [id, driver.id, String(ownerId), file.mimetype, file.buffer];
+	sql("INSERT OR IGNORE INTO files VALUES (?, ?, ?, ?, ?)", ...row);
 	res.status(201).json({ id, remoteUrl: `media/${encodeURIComponent(id)}` });
 });
 
 app.get("/media/:id", ({ driver, params: { id } }, res) => {
-	const [file] = sql("SELECT * FROM files WHERE id = ? AND driver = ?", id, driver.id);
-	if (!file) refuse(404, "There is no such file.");
+	const [file] = sql("SELECT * FROM files WHERE id = ?", id);
+	const [record] = sql("SELECT transport FROM records WHERE id = ?", file?.record ?? "");
+	const isShared = plansOf(driver).some(plan => String(plan.id) === record?.transport);
+	if (file?.driver !== driver.id && !isShared) refuse(404, "There is no such file.");
 	res.attachment().type(file.type).send(file.bytes);
 });
 
@@ -134,9 +137,7 @@ app.use((error, _req, res, _next) => {
 	res.status(status).json({ error: status === 500 ? "Try again." : error.message });
 });
 
-const server = app.listen(env.PORT ?? 4100, env.HOST ?? "127.0.0.1", error => {
+const server = app.listen(PORT, HOST, error => {
 	if (error) throw error;
-	console.error(
-		`Listening on http://${server.address().address}:${server.address().port}`,
-	);
+	console.error(`Listening on http://${HOST}:${server.address().port}`);
 });
