@@ -79,6 +79,7 @@ export const statusSchema = entity({
 	activity: name.describe(activity.description),
 	start: time.describe("When it began."),
 	end: optional(time, "Where the next one starts. The open status has none."),
+	enteredAt: optional(time, "The record's `at`, if its `start` is earlier."),
 	...optionalPoint,
 	note,
 	manual: flag.default(false).describe("It comes from status.entered."),
