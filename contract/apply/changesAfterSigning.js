@@ -1,5 +1,6 @@
 import { group } from "d3-array";
 import { indexById } from "../indexById.js";
+import { failureOf } from "../rules/handover.js";
 import { askedIn, saysTheSame, signaturesOf } from "../rules/results.js";
 import { isSignature } from "../taskKinds/signature.js";
 import { attemptKeyOf } from "./attempts.js";
@@ -49,9 +50,18 @@ export const changesAfterSigning = (stop, findings, attempts) => {
 		const covered = new Set(covers);
 		const isCovered = result =>
 			covers ? covered.has(result.id) : result.doneAt <= signedAt;
-		const unsigned = standing.filter(result => !isCovered(result));
+		const index = attempts.findIndex(({ key }) => key === attemptKeyOf(stop, signature));
+		const attempt = attempts[index];
+		// A later attempt that was given up has changed nothing that was signed for.
+		const givenUp = attempts
+			.slice(index + 1)
+			.filter(later => attempt && failureOf(stop, later));
+		const isOfGivenUp = result =>
+			givenUp.some(({ key }) => key === attemptKeyOf(stop, result));
+		const unsigned = standing.filter(
+			result => !isCovered(result) && !isOfGivenUp(result),
+		);
 		const takenBack = all.filter(({ voided }) => voided === "takenBack");
-		const attempt = attempts.find(({ key }) => key === attemptKeyOf(stop, signature));
 		const others = [
 			...(attempt ? timesGivenSince(attempt, signedAt) : []),
 			...(signature.signedAt ? [signature] : []),

@@ -195,6 +195,9 @@ const foldGoods = transport => {
 				fromStopId: from.stop.id,
 				toStopId: stop.id,
 			})),
+		returning: new Set(
+			followed.filter(({ from }) => !from.isLoad).map(({ line }) => line.taskId),
+		),
 		notLoaded: new Set(
 			followed
 				.filter(({ from }) => from.isLoad && from.line.isShort)
@@ -205,11 +208,12 @@ const foldGoods = transport => {
 };
 
 const folds = new WeakMap();
-const UNTROUBLED = { moves: [], notLoaded: new Set() };
+const UNTROUBLED = { moves: [], returning: new Set(), notLoaded: new Set() };
 
 /**
  *   onBoard    all that is on the truck, as `{stopId, taskId?, code?, number?, unit?, leftOver}`
  *   moves      labels that one stop refused and a later one took, as `{code, fromStopId, toStopId}`
+ *   returning  the ids of the deliveries' tasks whose label another stop refused
  *   notLoaded  the ids of the deliveries' tasks whose label never came aboard
  */
 export const goodsOf = transport => {
@@ -227,6 +231,9 @@ export const goodsOf = transport => {
 		},
 		get moves() {
 			return ifTroubled().moves;
+		},
+		get returning() {
+			return ifTroubled().returning;
 		},
 		get notLoaded() {
 			return ifTroubled().notLoaded;

@@ -164,6 +164,7 @@ test("a second attempt that fails takes nothing back from the first", () => {
 	day.close("refused");
 	assert.deepEqual(leftOver(day), ["shop: 4 pallets"]);
 	assert.equal(outcomeAt(day, "shop").goods[0].handedOver, 6);
+	assert.deepEqual(day.stop("shop").changedAfterSigning, []);
 });
 
 test("a refused pallet is returned by a later stop that takes its label", () => {
