@@ -1,5 +1,4 @@
 import { useSelector } from "react-redux";
-import { selectClockError } from "../store/selectors/clockSelectors.js";
 import {
 	selectOpenStatus,
 	selectStop,
@@ -24,9 +23,10 @@ import {
 	tryAgain,
 	undoStep,
 } from "../store/thunks/visitThunks.js";
+import { isSamePlace } from "../utils/rules/transportRules.js";
 import { asksWhenWorkBegan, callsAround } from "../utils/rules/visitTimes.js";
 import { nextPlace } from "../utils/rules/workOrder.js";
-import { usePhoneNow } from "./useNow.js";
+import { useClockError, usePhoneNow } from "./useNow.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = {
@@ -47,10 +47,6 @@ const VERBS = {
 	dismissNotice: noticeDismissed,
 	readStop: place => (_dispatch, getState) => selectStop(getState(), place),
 	readTransports: () => (_dispatch, getState) => selectTransports(getState()),
-	readNextPlace:
-		() =>
-		(_dispatch, getState, { clock }) =>
-			nextPlace(selectTransports(getState()), clock.now(), selectClockError(getState())),
 	readWaitToAskAbout:
 		place =>
 		(_dispatch, getState, { clock }) => {
@@ -65,6 +61,12 @@ export const useTransportVerbs = () => useVerbs(VERBS);
 export const useTransports = () => useSelector(selectTransports);
 
 export const useCalls = place => callsAround(useTransports(), place, usePhoneNow());
+
+/** Where the driver is to go, unless that is `place`. */
+export const useNextPlace = place => {
+	const next = nextPlace(useTransports(), usePhoneNow(), useClockError());
+	return next && !isSamePlace(next, place) ? next : undefined;
+};
 
 export const useTransport = id => useSelector(state => selectTransport(state, id));
 

@@ -81,7 +81,7 @@ export const LeaveGoodsScreen = ({ navigation, route }) => {
 				.map(choice => (
 					<NumberField
 						key={choice.id}
-						label={`How much of the ${choice.title}?`}
+						label={`${choice.detail}: how much of the ${choice.title}?`}
 						rules={{ max: choice.one.number }}
 						{...form.field(amountField(choice))}
 						value={amountLeft(choice, draft.values)}

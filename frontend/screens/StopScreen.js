@@ -23,13 +23,15 @@ import { ForgottenDeparture, WorkBeganSheet } from "../components/stop/TimeSheet
 import { AddPage } from "../components/tasks/AddPage.js";
 import { SavedMark } from "../components/tasks/SavedMark.js";
 import { SectionLabel } from "../components/Text.js";
+import { useGoodsInAdvance } from "../hooks/useGoodsInAdvance.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
-import { useTransport, useTransportVerbs } from "../hooks/useTransports.js";
+import { useNextPlace, useTransport, useTransportVerbs } from "../hooks/useTransports.js";
 import { ROUTE, taskParams } from "../utils/routes.js";
 import { isNotLoaded } from "../utils/rules/scanRules.js";
 import {
 	awaitsArrival,
+	isAtStop,
 	isBeingCorrected,
 	isDone,
 	isOurs,
@@ -160,6 +162,23 @@ const useTaskOpening = (transport, stop, place) => {
 	return { open, question: asked && ask(asked) };
 };
 
+/** Known from the tap on, so that the saved departure is drawn once, as the way to the `next` stop. */
+const useLeadingOn = (stop, place) => {
+	const { departFromStop } = useTransportVerbs();
+	const next = useNextPlace(place);
+	const [isLeaving, setLeaving] = useState(false);
+	const hasLeft = isLeaving && !(stop && isAtStop(stop));
+	if (hasLeft && !next) setLeaving(false);
+	const depart = how => {
+		setLeaving(true);
+		return departFromStop(place, how).catch(failure => {
+			setLeaving(false);
+			throw failure;
+		});
+	};
+	return { next, depart, leadsOn: hasLeft && Boolean(next) };
+};
+
 export const StopScreen = ({ navigation, route }) => {
 	useFixInAdvance();
 	const place = usePlace(route);
@@ -168,9 +187,9 @@ export const StopScreen = ({ navigation, route }) => {
 	const listed = useDeferredValue(transport);
 	const stop = stopAt(transport, place);
 	const { open, question } = useTaskOpening(transport, stop, place);
-	const [leadsTo, setLeadsTo] = useState(null);
-	if (leadsTo)
-		return <SavedMark onShown={() => navigation.replace(ROUTE.stop, leadsTo)} />;
+	const { next, depart, leadsOn } = useLeadingOn(stop, place);
+	useGoodsInAdvance(transport);
+	if (leadsOn) return <SavedMark onShown={() => navigation.replace(ROUTE.stop, next)} />;
 	if (!stop) return <GoneScreen {...place} />;
 	return (
 		<Frame
@@ -179,8 +198,9 @@ export const StopScreen = ({ navigation, route }) => {
 					transport={transport}
 					stop={stop}
 					place={place}
+					next={next}
 					onOpenTask={open}
-					onLeadOn={setLeadsTo}
+					onDepart={depart}
 				/>
 			}
 		>

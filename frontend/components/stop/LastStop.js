@@ -6,6 +6,7 @@ import { usePhoneNow } from "../../hooks/useNow.js";
 import { useShareReceipt } from "../../hooks/useShareReceipt.js";
 import { useTransports } from "../../hooks/useTransports.js";
 import { ROUTE } from "../../utils/routes.js";
+import { isSamePlace } from "../../utils/rules/transportRules.js";
 import { lastLeftCall } from "../../utils/rules/visitTimes.js";
 import { callTitle } from "../../utils/words/timeWords.js";
 import { Banner } from "../Banner.js";
@@ -25,8 +26,7 @@ export const LastStop = ({ ahead }) => {
 	const place = { transportId: call?.transportId, stopId: call?.stopId };
 	const receipt = useShareReceipt(place);
 	const [isUndoing, setUndoing] = useState(false);
-	if (!call || (call.stopId === ahead.stopId && call.transportId === ahead.transportId))
-		return null;
+	if (!call || isSamePlace(call, ahead)) return null;
 
 	const { stop, attempt } = call;
 	const { label, icon, tone } = stopLook(stop);

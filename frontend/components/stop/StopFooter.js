@@ -5,9 +5,8 @@ import { placeChange } from "../../../contract/rules/place.js";
 import { REASON } from "../../../contract/vocabulary.js";
 import { stopTitle, taskAction } from "../../../contract/words/results.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useClockError, usePhoneNow } from "../../hooks/useNow.js";
 import { useShareReceipt } from "../../hooks/useShareReceipt.js";
-import { useCalls, useTransports, useTransportVerbs } from "../../hooks/useTransports.js";
+import { useCalls, useTransportVerbs } from "../../hooks/useTransports.js";
 import { ROUTE } from "../../utils/routes.js";
 import {
 	awaitsArrival,
@@ -21,7 +20,6 @@ import {
 	recordedInAttempt,
 	skippedStop,
 } from "../../utils/rules/transportRules.js";
-import { nextPlace } from "../../utils/rules/workOrder.js";
 import { Banner } from "../Banner.js";
 import { Button, SHARE_WIDTH } from "../Button.js";
 import { Line } from "../Layout.js";
@@ -47,14 +45,13 @@ export const ShareReceiptButton = ({ receipt }) => (
 );
 
 /** The one next action at a stop. One button takes each in turn, and so keeps a screen reader's focus. */
-export const StopFooter = ({ transport, stop, place, onOpenTask, onLeadOn }) => {
+export const StopFooter = ({ transport, stop, place, next, onOpenTask, onDepart }) => {
 	const navigation = useNavigation();
-	const { arriveAtStop, departFromStop, tryAgain, readNextPlace } = useTransportVerbs();
+	const { arriveAtStop, tryAgain } = useTransportVerbs();
 	const { run, error } = useAction();
 	const receipt = useShareReceipt(place);
 	const unsaved = useUnsavedGuard(place);
 	const calls = useCalls(place);
-	const day = [useTransports(), usePhoneNow(), useClockError()];
 	// "arrive", "why" or "when"
 	const [sheet, setSheet] = useState(null);
 	if (isOffer(transport)) return <Decision transportId={transport.id} />;
@@ -63,22 +60,13 @@ export const StopFooter = ({ transport, stop, place, onOpenTask, onLeadOn }) => 
 	const mayArrive = awaitsArrival(stop) && isOurs(transport);
 	const task = (isHere || isBeingCorrected(stop)) && nextTask(stop);
 	const isMoved = isHere && placeChange(stop, calls.own?.attempt)?.isMoved;
-	const isElsewhere = to =>
-		to && (to.stopId !== place.stopId || to.transportId !== place.transportId);
-	const next = !isHere && nextPlace(...day);
 	// A stop to come back to leads on to the others first.
-	const isAhead = mayArrive && !task && !(isPostponed(stop) && isElsewhere(next));
+	const isAhead = mayArrive && !task && !(isPostponed(stop) && next);
 
-	const leaveAndGoOn = async how => {
-		await departFromStop(place, how);
-		const to = readNextPlace();
-		if (isElsewhere(to)) onLeadOn(to);
-	};
 	const leave = () => {
 		if (calls.next) setSheet("when");
-		else if (!task) run(leaveAndGoOn);
-		else if (isMoved && recordedInAttempt(stop).length === 0)
-			run(() => leaveAndGoOn(MOVED));
+		else if (!task) run(onDepart);
+		else if (isMoved && recordedInAttempt(stop).length === 0) run(() => onDepart(MOVED));
 		else setSheet("why");
 	};
 
@@ -106,7 +94,7 @@ export const StopFooter = ({ transport, stop, place, onOpenTask, onLeadOn }) => 
 			icon: "refresh",
 			onPress: () => run(() => tryAgain(place)),
 		};
-	const onward = isElsewhere(next)
+	const onward = next
 		? {
 				label: "Next stop",
 				icon: "arrow-forward",

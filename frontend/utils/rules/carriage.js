@@ -11,7 +11,7 @@ const LONGEST_AFTER_SIGNING_MS = millisecondsInHour;
 const byAt = (a, b) => a.at - b.at;
 const latest = times => Math.max(...times.filter(Boolean).map(Date.parse));
 
-const callsOf = ({ stops }) =>
+const arrivalsOf = ({ stops }) =>
 	stops
 		.flatMap(stop => attemptsAt(stop))
 		.filter(({ arrival }) => arrival.at)
@@ -23,7 +23,7 @@ const callsOf = ({ stops }) =>
 		}))
 		.sort(byAt);
 
-export const hasStarted = transport => callsOf(transport).length > 0;
+export const hasStarted = transport => arrivalsOf(transport).length > 0;
 
 const endOfStop = stop => {
 	const findings = findingsAt(stop);
@@ -50,8 +50,8 @@ const endOf = ({ status, withdrawnAt, stops }, from) => {
 };
 
 /** Each `{at, vehicleId}` that the records tie the goods to. A status narrows down when trucks changed. */
-const sightingsOf = (transport, calls, statuses, to) => {
-	const first = calls.find(
+const sightingsOf = (transport, arrivals, statuses, to) => {
+	const first = arrivals.find(
 		({ driverId = transport.driverId }) => driverId === transport.driverId,
 	);
 	const picked = statuses
@@ -60,7 +60,7 @@ const sightingsOf = (transport, calls, statuses, to) => {
 	const onTheWay = picked.filter(({ at }) => at >= first?.at && at <= to);
 	const before = !first?.vehicleId && picked.findLast(({ at }) => at < first?.at);
 
-	const ofCall = ({ at, leftAt, vehicleId }) => {
+	const ofArrival = ({ at, leftAt, vehicleId }) => {
 		const wasSwapped = onTheWay.some(
 			one => one.at > at && one.at <= leftAt && one.vehicleId !== vehicleId,
 		);
@@ -70,7 +70,7 @@ const sightingsOf = (transport, calls, statuses, to) => {
 		}));
 	};
 	return [
-		...calls.filter(({ vehicleId }) => vehicleId).flatMap(ofCall),
+		...arrivals.filter(({ vehicleId }) => vehicleId).flatMap(ofArrival),
 		...(before ? [{ ...before, at: first.at }] : []),
 		...onTheWay,
 	]
@@ -96,13 +96,13 @@ const legsOf = (sightings, { from, to }) => {
  * `vehicleId` is the truck that the driver is in now.
  */
 export const carriageOf = (transport, { statuses, vehicleId, now }) => {
-	const calls = callsOf(transport);
-	if (calls.length === 0) return undefined;
-	const from = calls[0].at;
+	const arrivals = arrivalsOf(transport);
+	if (arrivals.length === 0) return undefined;
+	const from = arrivals[0].at;
 	const end = endOf(transport, from);
 	const to = Math.max(from, end ?? now);
 	const isRunning = end === undefined;
-	const recorded = sightingsOf(transport, calls, statuses, to);
+	const recorded = sightingsOf(transport, arrivals, statuses, to);
 	const isTruckAssumed = recorded.length === 0;
 	const sightings =
 		isRunning || isTruckAssumed ? [...recorded, { at: to, vehicleId }] : recorded;

@@ -22,6 +22,9 @@ export const isUnderWay = transport => !isFinished(transport) && !isOffer(transp
 export const isOurs = transport =>
 	!transport.withdrawnAt && transport.status !== "rejected";
 
+export const isSamePlace = (a, b) =>
+	a.stopId === b.stopId && a.transportId === b.transportId;
+
 export const stopAt = (transport, { stopId }) =>
 	transport?.stops.find(({ id }) => id === stopId);
 

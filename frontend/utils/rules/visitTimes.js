@@ -1,20 +1,19 @@
 import { millisecondsInDay } from "date-fns/constants";
+import { memoize } from "es-toolkit";
 import { attemptsAt, madeAt } from "../../../contract/apply/attempts.js";
 import { isAnothers } from "../../../contract/apply/makers.js";
 import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
 import { recordedStops } from "../../../contract/rules/recordedStops.js";
 import { lastSeenAt } from "../../../contract/rules/timeOnSite.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
+import { isSamePlace } from "./transportRules.js";
 
 /*
  * The truck is at one stop at a time. A call is one of the driver's own attempts, on any
  * transport, as `{transportId, stopId, stop, attempt}`.
  */
 
-const remembering = read => {
-	const known = new WeakMap();
-	return key => known.get(key) ?? known.set(key, read(key)).get(key);
-};
+const remembering = read => memoize(read, { cache: new WeakMap() });
 
 const callsAt = remembering(stop =>
 	attemptsAt(stop)
@@ -44,11 +43,9 @@ export const lastCall = (transports, now) =>
 	callsOf(transports).findLast(call => isPast(call, now));
 
 /** The driver's last call at a stop, and the ones around it. With none there, it is yet to come. */
-export const callsAround = (transports, { transportId, stopId }, now = Infinity) => {
+export const callsAround = (transports, place, now = Infinity) => {
 	const calls = callsOf(transports);
-	const index = calls.findLastIndex(
-		call => call.stopId === stopId && call.transportId === transportId,
-	);
+	const index = calls.findLastIndex(call => isSamePlace(call, place));
 	if (index < 0) return { before: lastCall(transports, now) };
 	const next = calls.slice(index + 1).find(call => isPast(call, now));
 	return { before: calls[index - 1], own: calls[index], next };
