@@ -44,7 +44,9 @@ const STOP_CHANGES = [
 	[
 		["contactName", "contactPhone"],
 		({ contactName, contactPhone }) =>
-			`the contact is now ${dotted(contactName, contactPhone) || "not given"}`,
+			(contactName ?? contactPhone)
+				? `the contact is now ${dotted(contactName, contactPhone)}`
+				: "no contact any more",
 	],
 	[["instructions"], ({ instructions = "none" }) => `new instructions, ${instructions}`],
 ];
@@ -61,7 +63,9 @@ export const outlineOf = transport => ({
 });
 
 const differ = (before, after, fields) =>
-	fields.some(field => !isEqual(before[field], after[field]));
+	fields.some(
+		field => before[field] !== after[field] && !isEqual(before[field], after[field]),
+	);
 
 const changesBy = (rules, before, after) =>
 	rules

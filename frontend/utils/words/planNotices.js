@@ -89,9 +89,9 @@ export const readTransportNews = (received, before, openNotices) => {
 	const isRewritten = changes.length > 0 || isNew || !before;
 	// The way back to the old plan is told in just the lines that no longer hold.
 	const stillTrue = () =>
-		Boolean(transport.withdrawnAt) !== Boolean(known.withdrawnAt)
+		!open || Boolean(transport.withdrawnAt) !== Boolean(known.withdrawnAt)
 			? []
-			: difference(open?.lines ?? [], describePlanChanges(transport, known));
+			: difference(open.lines, describePlanChanges(transport, known));
 	const notice = isRewritten && planNotice(transport, union(stillTrue(), changes));
 	return {
 		news: isNew || lines.length === 0 ? offers : [{ kind: "change", transport, lines }],
