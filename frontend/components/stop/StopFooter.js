@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { hasReceipt } from "../../../contract/proof/receipt.js";
+import { wasServed } from "../../../contract/rules/handover.js";
 import { placeChange } from "../../../contract/rules/place.js";
 import { REASON } from "../../../contract/vocabulary.js";
 import { stopTitle, taskAction } from "../../../contract/words/results.js";
@@ -8,6 +9,7 @@ import { useAction } from "../../hooks/useAction.js";
 import { useShareReceipt } from "../../hooks/useShareReceipt.js";
 import { useCalls, useTransportVerbs } from "../../hooks/useTransports.js";
 import { ROUTE } from "../../utils/routes.js";
+import { identifiedGoods } from "../../utils/rules/cargoRules.js";
 import {
 	awaitsArrival,
 	canTryAgain,
@@ -17,7 +19,6 @@ import {
 	isOurs,
 	isPostponed,
 	nextTask,
-	recordedInAttempt,
 	skippedStop,
 } from "../../utils/rules/transportRules.js";
 import { Banner } from "../Banner.js";
@@ -66,7 +67,8 @@ export const StopFooter = ({ transport, stop, place, next, onOpenTask, onDepart 
 	const leave = () => {
 		if (calls.next) setSheet("when");
 		else if (!task) run(onDepart);
-		else if (isMoved && recordedInAttempt(stop).length === 0) run(() => onDepart(MOVED));
+		else if (isMoved && !wasServed(stop) && identifiedGoods(stop).length === 0)
+			run(() => onDepart(MOVED));
 		else setSheet("why");
 	};
 

@@ -1,4 +1,5 @@
 import { describeProblem } from "../../../contract/words/results.js";
+import { useWaitsGivenSinceSigning } from "../../hooks/useStatuses.js";
 import {
 	isBeingCorrected,
 	isPostponed,
@@ -11,6 +12,7 @@ const NAMED_PROBLEMS = 5;
 
 export const StopProblems = ({ stop }) => {
 	const { problems, changedAfterSigning } = stop;
+	const changes = changedAfterSigning.length + useWaitsGivenSinceSigning(stop);
 	const more = problems.length - NAMED_PROBLEMS;
 	return (
 		<>
@@ -35,11 +37,11 @@ export const StopProblems = ({ stop }) => {
 					]}
 				/>
 			)}
-			{changedAfterSigning.length > 0 && (
+			{changes > 0 && (
 				<Banner
 					title="Changed after signing"
 					lines={[
-						`${countOf(changedAfterSigning.length, "change")} not signed for. Dispatch sees this. Get a new signature if the signer is still there.`,
+						`${countOf(changes, "change")} not signed for. Dispatch sees this. Get a new signature if the signer is still there.`,
 					]}
 				/>
 			)}

@@ -100,7 +100,11 @@ export const WorkBeganSheet = ({ onAnswered, ...sheet }) => {
 		<TimeSheet
 			{...sheet}
 			title="When did the work begin?"
-			text="Your time here until then counts as waiting."
+			text={
+				onAnswered
+					? "The wait ends then."
+					: "A wait ends then. With none, your time here until then counts as waiting."
+			}
 			step="began"
 			calls={useCalls(place)}
 			likely={onAnswered && { label: "Just now" }}

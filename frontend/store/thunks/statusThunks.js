@@ -1,5 +1,7 @@
 import { KIND } from "../../../contract/vocabulary.js";
-import { isUnderWay } from "../../utils/rules/transportRules.js";
+import { isOffer } from "../../utils/rules/transportRules.js";
+import { workInOrder } from "../../utils/rules/workOrder.js";
+import { selectClockError } from "../selectors/clockSelectors.js";
 import { selectOpenStatus, selectTransports } from "../selectors/viewSelectors.js";
 import { selectVehicleId } from "../slices/sessionSlice.js";
 import { recentPosition, saveRecord, saveRecords } from "./recordThunks.js";
@@ -25,8 +27,13 @@ export const openStatus =
 	({ id, activity, note }) =>
 	(dispatch, getState, { clock }) => {
 		const state = getState();
-		const active = selectTransports(state).filter(isUnderWay);
-		const transport = active.find(({ status }) => status === "in_progress") ?? active[0];
+		const work = workInOrder(
+			selectTransports(state),
+			clock.now(),
+			selectClockError(state),
+		);
+		const accepted = work.filter(one => !isOffer(one));
+		const transport = accepted.find(({ status }) => status !== "accepted") ?? accepted[0];
 		const status = { id, activity, note, transportId: transport?.id };
 		return dispatch(saveRecords(statusOpening(state, clock.now(), status)));
 	};

@@ -1,6 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { selectTransports } from "../../store/selectors/viewSelectors.js";
+import {
+	selectOpenStatus,
+	selectTransports,
+} from "../../store/selectors/viewSelectors.js";
+import { openStatus } from "../../store/thunks/statusThunks.js";
 import { acceptTransport } from "../../store/thunks/transportThunks.js";
 import { arriveAtStop, departFromStop } from "../../store/thunks/visitThunks.js";
 import { nextPlace, workInOrder } from "../../utils/rules/workOrder.js";
@@ -27,7 +31,7 @@ const startWith = async jobs => {
 		workInOrder(day()[0], day()[1] + errorMs, errorMs)
 			.map(({ id }) => id)
 			.join(" ");
-	return { tap, order, next: () => nextPlace(...day()) };
+	return { phone, tap, order, next: () => nextPlace(...day()) };
 };
 
 const EVENING = { B: [open("18:00", "19:00"), {}], C: [open("20:00", "21:00"), {}] };
@@ -77,4 +81,11 @@ test("the stop that the driver is at comes first, until they arrive at another",
 	assert.deepEqual([order(), next()], ["urgent other", first("urgent")]);
 	await tap(departFromStop(first("urgent"), { ...SHUT, comeBack: true }));
 	assert.equal(order(), "other urgent");
+});
+
+test("a wait belongs to the job at whose stop the truck stands, with another on board", async () => {
+	const { phone, tap } = await startWith({ A: [{}, {}], B: [{}, {}] });
+	await tap(...load("A"));
+	await tap(arriveAtStop(first("B")), openStatus({ activity: "waiting" }));
+	assert.equal(phone.select(selectOpenStatus).transportId, "B");
 });

@@ -291,3 +291,20 @@ test("a stop keeps the place where it was served, and a job that is offered agai
 	await driver.tap(/1 Quay Road/);
 	await driver.sees("Dispatch has since changed this stop", "Now: 1 Key Road", "Done");
 });
+
+test("a driver who stands at a stop that dispatch moves leaves with no question, and is led to its new place", async () => {
+	const plan = deliveries([task("look", "damage"), count("goods")]);
+	await driver.arriveWith(plan);
+	await taps("Check for damage", "No damage");
+	await driver.field("Quantity");
+	await driver.back();
+	Object.assign(plan.stops[0], { address: "9 Mill Lane", lat: 51 });
+	await driver.dispatcher.putTransport(plan);
+	await driver.sees("Dispatch has since moved this stop");
+	await driver.tap("Departed");
+	await driver.sees("9 Mill Lane", "Arrived");
+	await driver.dispatchShows({
+		status: "in_progress",
+		stops: [{ status: "pending", attempts: [{ place: { address: "1 Quay Road" } }] }],
+	});
+});
