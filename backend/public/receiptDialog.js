@@ -4,11 +4,31 @@ import {
 	receiptLanguage,
 	receiptPictureIds,
 } from "../../contract/proof/receipt.js";
+import { PICTURES_BYTES, SHRINKING_STEPS } from "../../contract/proof/receiptPictures.js";
 import { visitedPlace } from "../../contract/rules/place.js";
 import { stopTitle } from "../../contract/words/results.js";
 import { forgetFailures, loadOf } from "./attachments.js";
 import { alert, button, html, row } from "./parts.js";
 import { closeDialog, nameOf, openDialog, plateOf, update } from "./state.js";
+
+const BYTES_A_CHARACTER = 3 / 4;
+
+const shrunk = async (src, mostBytes) => {
+	const image = Object.assign(new Image(), { src });
+	await image.decode();
+	let copy;
+	for (const { scale, compress } of SHRINKING_STEPS) {
+		const [width, height] = [image.width * scale, image.height * scale];
+		const canvas = Object.assign(document.createElement("canvas"), { width, height });
+		const context = canvas.getContext("2d");
+		// What is transparent would turn black.
+		Object.assign(context, { fillStyle: "#fff" }).fillRect(0, 0, width, height);
+		context.drawImage(image, 0, 0, width, height);
+		copy = canvas.toDataURL("image/jpeg", compress);
+		if (copy.length * BYTES_A_CHARACTER <= mostBytes) break;
+	}
+	return copy;
+};
 
 const picturesFor = async (transport, stop) => {
 	const wanted = new Set(receiptPictureIds(transport, stop));
@@ -16,12 +36,14 @@ const picturesFor = async (transport, stop) => {
 	forgetFailures();
 	const loads = files.map(loadOf);
 	await Promise.all(loads.map(({ ended }) => ended));
-	return {
-		pictures: new Map(
-			loads.flatMap(({ url }, index) => (url ? [[files[index].id, url]] : [])),
-		),
-		failure: loads.find(({ failure }) => failure)?.failure,
-	};
+	const share = PICTURES_BYTES / files.length;
+	const pictures = new Map();
+	for (const [index, { id, sizeBytes }] of files.entries()) {
+		const { url } = loads[index];
+		const isTooLarge = url && sizeBytes > share;
+		pictures.set(id, isTooLarge ? await shrunk(url, share).catch(() => url) : url);
+	}
+	return { pictures, failure: loads.find(({ failure }) => failure)?.failure };
 };
 
 const showReceipt = async ({ transport, statuses }, stop) => {

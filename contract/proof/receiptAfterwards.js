@@ -1,5 +1,4 @@
 import { group } from "d3-array";
-import { attemptKeyOf } from "../apply/attempts.js";
 import { goodsOf } from "../rules/goods.js";
 import { linesAt } from "../rules/lines.js";
 import { visitedPlace } from "../rules/place.js";
@@ -7,6 +6,7 @@ import { recordedStops } from "../rules/recordedStops.js";
 import { everyFinding, findingsAt, standingResults } from "../rules/results.js";
 import { waitsGivenSince } from "../rules/signedWait.js";
 import { joined } from "../words/direction.js";
+import { describeAmount } from "../words/goods.js";
 import { formatAmount } from "../words/numbers.js";
 import { stopTitle } from "../words/results.js";
 import { titledFinding } from "../words/trouble.js";
@@ -22,17 +22,14 @@ export const laterChanges = ({ stop, signatures, statuses, language, tell, when 
 	const changed = new Set(stop.changedAfterSigning);
 	const takeBacks = new Map(stop.takeBacks.map(one => [one.targetId, one]));
 	const noted = (key, made) => tell(`receipt.${key}`, { time: when(made) });
-	const signed = signatures.map(({ result }) => result);
-	// A further attempt that nobody signed for has a section of its own.
-	const signedKeys = new Set(signed.map(result => attemptKeyOf(stop, result)));
-	const isOfSigned = result =>
-		!result.arrivalId || signedKeys.has(attemptKeyOf(stop, result));
+	const amounts = forSigner(linesAt(stop).filter(line => !line.isLabel));
 	const results = unsigned(everyFinding(stop))
-		.filter(({ result }) => changed.has(result.id) && isOfSigned(result))
+		.filter(({ result }) => changed.has(result.id))
 		.map(finding => {
 			const { id, voided, replaces } = finding.result;
+			const line = amounts.find(({ result }) => result?.id === id);
 			return [
-				titledFinding(finding, language),
+				line ? describeAmount(line, language).text : titledFinding(finding, language),
 				voided
 					? noted("takenBack", takeBacks.get(id))
 					: noted(replaces ? "changed" : "added", finding.result),
@@ -47,9 +44,11 @@ export const laterChanges = ({ stop, signatures, statuses, language, tell, when 
 		.map(one =>
 			byHand(one.step === "arrived" ? "arrivalByHand" : "departureByHand", one),
 		);
-	const waits = waitsGivenSince(stop, signed, statuses).map(status =>
-		byHand("waitByHand", status),
-	);
+	const waits = waitsGivenSince(
+		stop,
+		signatures.map(({ result }) => result),
+		statuses,
+	).map(status => byHand("waitByHand", status));
 	const names = signatures
 		.filter(({ result }) => result.signedAt)
 		.map(({ result, first: { signerName: name } }) => [

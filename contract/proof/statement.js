@@ -92,7 +92,7 @@ const workAt = (transport, stop, { asSigned, language }) => {
 		line => line.isLabel,
 	);
 	const { kind } = visitedPlace(stop);
-	const contextOf = ({ taskId }) => (returning?.has(taskId) ? "return" : kind);
+	const contextOf = ({ taskId }) => (returning.has(taskId) ? "return" : kind);
 	const isAnswer = asked => !rulesOf(asked).isGoods && !isSignature(asked);
 	const isUndone = task =>
 		task.required && isOpen(task) && !isLabel(task) && !isSignature(task);
@@ -128,7 +128,7 @@ export const factsAt = (transport, stop, options) => {
 	const goods = cargoOf(transport, { ...stop, kind, cargo });
 	const labels = stop.tasks.filter(isLabel);
 	const { returning } = goodsOf(transport);
-	const isReturn = labels.length > 0 && labels.every(({ id }) => returning?.has(id));
+	const isReturn = labels.length > 0 && labels.every(({ id }) => returning.has(id));
 	const [problems, clean] = partition(
 		workAt(transport, stop, options),
 		({ isProblem }) => isProblem,

@@ -313,6 +313,16 @@ test("a further attempt that fails changes nothing that was signed for", () => {
 	assert.doesNotMatch(textOf(html), /Changed|Not done/);
 });
 
+test("a count that is corrected after signing says how much had which fate", () => {
+	const { day, counted } = refusedOne();
+	day.count("count", 1, { reasonCode: "refused", replaces: counted });
+	readsInOrder(
+		day.receipt("shop"),
+		"Changed later",
+		"1 pallet · Expected 3 pallets · Refused: 2 pallets",
+	);
+});
+
 test("a wait that is corrected after signing is marked, and one that ends after it is not", () => {
 	const day = proofDay(shop([pallets("count", 2)]));
 	const waiting = { id: "w", activity: "waiting", start: minute(1) };
@@ -339,6 +349,10 @@ test("both receipts say that a label was refused at one stop and returned at the
 	const { day } = refusedOne(drop("depot", [label("back", "P-2")], { name: "Depot" }));
 	day.arrive("depot");
 	day.scan("back");
+	assert.deepEqual(day.statement("depot").slice(0, -1), [
+		"Return to Depot, depot Road 1",
+		"Label P-2: returned",
+	]);
 	day.depart();
 	const told = "Refused at Shop A, and returned at Depot: P-2";
 	readsInOrder(day.receipt("shop"), "Proof of part delivery", told);

@@ -73,7 +73,7 @@ export const describeLabels = (lines, contextOf, language) => {
 };
 
 /** Of this attempt alone. With `namesEarlier`, it also says what earlier ones handed over. */
-export const describeAmount = (line, language, { namesEarlier }) => {
+export const describeAmount = (line, language, { namesEarlier } = {}) => {
 	const { task, result, unit, before, refused, missing, damaged, stays } = line;
 	const asked = askedIn(line);
 	const rest = { ...asked, expectedNumber: asked.expectedNumber - before };
