@@ -65,10 +65,11 @@ export const receiptName = (
 	return withoutMarks(`${title} ${place.reference ?? stopTitle(place, language)}`);
 };
 
-const attemptOf = (stop, result) => {
-	const [attempts, key] = [attemptsAt(stop), attemptKeyOf(stop, result)];
-	const index = attempts.findIndex(one => one.key === key);
-	return { attempt: attempts[index], number: attempts.length > 1 && index + 1 };
+/** Among several attempts, a heading says which it is of. */
+const headingOf = ({ stop, tell }, attemptKey, heading) => {
+	const keys = attemptsAt(stop).map(({ key }) => key);
+	const number = keys.length > 1 && keys.indexOf(attemptKey) + 1;
+	return dotted(number && tell("receipt.attempt", { number }), tell(heading));
 };
 
 const whereSigned = ({ stop, language, tell }, signature) => {
@@ -76,7 +77,9 @@ const whereSigned = ({ stop, language, tell }, signature) => {
 	const { lat, lon, accuracyM } = signature;
 	const doubt = accuracyM > EXACT_METRES && formatDistance(accuracyM, language);
 	const position = joined([`${lat.toFixed(5)}, ${lon.toFixed(5)}`, doubt], " ± ");
-	const place = attemptPlace(stop, attemptOf(stop, signature).attempt);
+	const key = attemptKeyOf(stop, signature);
+	const attempt = attemptsAt(stop).find(one => one.key === key);
+	const place = attemptPlace(stop, attempt);
 	if (!hasPosition(place)) return position;
 	const distance = formatDistance(metresBetween(place, signature), language);
 	return tell("receipt.fromAddress", { position, distance });
@@ -85,12 +88,9 @@ const whereSigned = ({ stop, language, tell }, signature) => {
 const signedSection = (view, { task, result, first }) => {
 	const { transport, stop, language, tell, when } = view;
 	const lines = result.statement ?? factsAt(transport, stop, { language });
-	const { number } = attemptOf(stop, result);
+	const heading = result.statement ? "receipt.signedFor" : "receipt.noStatement";
 	return section(
-		dotted(
-			number && tell("receipt.attempt", { number }),
-			tell(result.statement ? "receipt.signedFor" : "receipt.noStatement"),
-		),
+		headingOf(view, attemptKeyOf(stop, result), heading),
 		html`<div lang="${result.statement ? languageOf(result.language) : language}">
 				${readStatement(lines).map(fact)}
 			</div>
@@ -109,14 +109,8 @@ const signedSection = (view, { task, result, first }) => {
 };
 
 /** For a last attempt that nobody signed for. Why it failed, if it did, is told with its times. */
-const unsignedSection = ({
-	transport,
-	stop,
-	signatures,
-	signedLines,
-	language,
-	tell,
-}) => {
+const unsignedSection = view => {
+	const { transport, stop, signatures, signedLines, language } = view;
 	const key = currentAttempt(stop)?.key;
 	if (signatures.some(({ result }) => !key || attemptKeyOf(stop, result) === key))
 		return undefined;
@@ -129,7 +123,11 @@ const unsignedSection = ({
 	const told = [...facts, ...whyNot].map(fact);
 	return (
 		told.length > 0 &&
-		section(tell("receipt.unsigned"), html`<div>${told}</div>`, "statement")
+		section(
+			headingOf(view, key, "receipt.unsigned"),
+			html`<div>${told}</div>`,
+			"statement",
+		)
 	);
 };
 

@@ -307,7 +307,7 @@ test("a further attempt that fails changes nothing that was signed for", () => {
 		html,
 		"Proof of part delivery",
 		"Quantity: 2 pallets",
-		"with no signature Quantity: None · Expected 1 pallet · Not handed over: 1 pallet",
+		"Attempt 2 · As recorded, with no signature Quantity: None · Expected 1 pallet · Not handed over: 1 pallet",
 		"Attempt 2 Not served: Closed",
 	);
 	assert.doesNotMatch(textOf(html), /Changed|Not done/);
