@@ -138,9 +138,8 @@ export const createHttpApi = ({
 		fetchChanges: (token, params, signal, onProgress) =>
 			download(token, { url: "/changes", params, signal, onProgress }, readDatedChanges),
 
-		fetchTemperatures: async (token, { vehicleId, from, to }, signal, onProgress) => {
-			const params = { vehicleId, from, to };
-			const request = { url: "/temperatures", params, signal, onProgress };
+		fetchTemperatures: async (token, { vehicleId, from, to }) => {
+			const request = { url: "/temperatures", params: { vehicleId, from, to } };
 			return (await download(token, request, readTemperaturesInSteps)).temperatures;
 		},
 

@@ -65,19 +65,22 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 		return token;
 	};
 
-	const call = async (details, request) => {
+	const call = async (request, signal) => {
 		try {
 			await getToken();
-			const answer = await watch.run(details, request);
+			const answer = await request();
 			if (!closed) onReach((isReached = true));
 			return answer;
 		} catch (error) {
 			if (!closed && error.status === 401) onExpired();
-			else if (!closed && !details.signal?.aborted)
-				onReach((isReached = Boolean(error.reached)));
+			else if (!closed && !signal?.aborted) onReach((isReached = Boolean(error.reached)));
 			throw error;
 		}
 	};
+
+	/** Only for what is tried again if the watch ends it. */
+	const callWatched = (details, request) =>
+		call(() => watch.run(details, request), details.signal);
 
 	// A backlog goes in one request, which is sooner than one acknowledgement each.
 	const sendRecords = (records, { signal }) => {
@@ -99,20 +102,17 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 		sendRecords: records => {
 			const bytes = JSON.stringify(records).length;
 			const details = { kind: "records", bytes, isBulky: bytes > SMALLEST_REQUEST };
-			return call(details, hooks => sendRecords(records, hooks));
+			return callWatched(details, hooks => sendRecords(records, hooks));
 		},
 		uploadMedia: media =>
-			call({ kind: "file", isBulky: true }, ({ signal, ...hooks }) =>
+			callWatched({ kind: "file", isBulky: true }, ({ signal, ...hooks }) =>
 				api.uploadMedia(token, { ...media, ...hooks }, signal),
 			),
 		fetchChanges: (query, signal) =>
-			call({ kind: "changes", isBulky: true, signal }, hooks =>
+			callWatched({ kind: "changes", isBulky: true, signal }, hooks =>
 				api.fetchChanges(token, query, hooks.signal, hooks.onProgress),
 			),
-		fetchTemperatures: query =>
-			call({ kind: "temperatures" }, hooks =>
-				api.fetchTemperatures(token, query, hooks.signal, hooks.onProgress),
-			),
+		fetchTemperatures: query => call(() => api.fetchTemperatures(token, query)),
 		mediaRequest: async media => api.mediaRequest(await getToken(), media),
 		isSocketUp: () => Boolean(socket?.isConnected()),
 		reconnectSocket: () => socket?.reconnect(),

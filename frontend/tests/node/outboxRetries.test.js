@@ -4,6 +4,7 @@ import { statusError } from "../../../contract/apiError.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { sendNow } from "../../store/thunks/recordThunks.js";
+import { fetchTemperatures } from "../../store/thunks/vehicleThunks.js";
 import {
 	DAY,
 	HOUR,
@@ -241,6 +242,16 @@ test("a service that takes 15 s over each batch, and none over an empty one, sti
 	await phone.drive(1000);
 	await pass(5 * MINUTE);
 	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
+});
+
+test("temperatures that the service takes 15 s to find arrive, whatever is answered meanwhile", async () => {
+	const { api, phone, pass } = await startShift();
+	api.setFault({ delayMs: 15 * SECOND, only: ["fetchTemperatures"] });
+	const range = { from: "2030-05-10T00:00:00Z", to: "2030-05-11T00:00:00Z" };
+	const fetched = phone.dispatch(fetchTemperatures({ vehicleId: "truck-1", ...range }));
+	await pass(10 * SECOND);
+	await phone.saveResult(1);
+	await Promise.all([assert.doesNotReject(fetched), pass(10 * SECOND)]);
 });
 
 test("an answer ends a wait that the link caused, and not one for a service's errors", async () => {
