@@ -33,6 +33,8 @@ import { countOf } from "../utils/words/countOf.js";
 import { describeOutbox } from "../utils/words/outboxWords.js";
 
 const CARDS_OF_A_KIND = 3;
+// An offer that comes further down is named at the top.
+const CARDS_IN_VIEW = 2;
 const LOCKED = { label: "Paid", icon: "lock-closed-outline", tone: "grey" };
 
 const TILES = [
@@ -58,21 +60,26 @@ const Work = ({ now, navigation }) => {
 	}
 	const kinds = [...group(work, one => (isOffer(one) ? "new" : "active"))];
 	const shown = kinds.flatMap(([, cards]) => cards.slice(0, CARDS_OF_A_KIND));
-	const cardOf = transport => {
+	const cardOf = (transport, index) => {
 		const Card = isOffer(transport) ? TransportCard : CurrentStopCard;
-		return <Card key={transport.id} transport={transport} />;
+		return <Card key={transport.id} transport={transport} isFirst={index === 0} />;
 	};
-	const restOf = ([tab, { length }]) =>
-		length > CARDS_OF_A_KIND && (
+	const rowTo = (tab, count, what) =>
+		count > 0 && (
 			<Row
-				key={tab}
+				key={what}
 				icon="cube-outline"
 				tone="blue"
-				title={countOf(length - CARDS_OF_A_KIND, `more ${tab} transport`)}
+				title={countOf(count, `${what} transport`)}
 				onPress={() => navigation.navigate(ROUTE.transports, { tab })}
 			/>
 		);
-	return [work.filter(one => shown.includes(one)).map(cardOf), kinds.map(restOf)];
+	return [
+		work.findIndex(isOffer) >= CARDS_IN_VIEW &&
+			rowTo("new", work.filter(isOffer).length, "new"),
+		work.filter(one => shown.includes(one)).map(cardOf),
+		kinds.map(([tab, { length }]) => rowTo(tab, length - CARDS_OF_A_KIND, `more ${tab}`)),
+	];
 };
 
 const LeftOvers = ({ now }) =>

@@ -120,7 +120,7 @@ export const TransportCard = ({ transport, onAccepted }) => {
 };
 
 /** Home's card for a transport under way. It leads straight to the current stop. */
-export const CurrentStopCard = ({ transport }) => {
+export const CurrentStopCard = ({ transport, isFirst }) => {
 	const navigation = useNavigation();
 	const stop = currentStop(transport);
 	const place = shownPlace(stop);
@@ -150,7 +150,12 @@ export const CurrentStopCard = ({ transport }) => {
 				/>
 				<PlannedVehicle onlyIfOther transport={transport} />
 			</Heading>
-			<Button label="Open stop" icon="arrow-forward" onPress={open} />
+			<Button
+				tone={isFirst ? undefined : "blue"}
+				label="Open stop"
+				icon="arrow-forward"
+				onPress={open}
+			/>
 		</Card>
 	);
 };
