@@ -189,6 +189,11 @@ test("Home puts the job that is due next first, and warns of another truck", asy
 	for (const id of ["Third", "Fourth"]) await driver.dispatcher.putTransport(due(id, 60));
 	await driver.tap("1 more new transport");
 	await driver.sees("Transport Fourth");
+
+	await driver.back();
+	await taps("Accept", "Accept", "Accept", "Accept");
+	await driver.dispatcher.putTransport(due("Fifth", 70));
+	await driver.sees("1 new transport", "1 more active transport");
 });
 
 test("a typed 0 offers None, and a stop whose tasks are all answered can still be left to come back to", async () => {
