@@ -1,6 +1,7 @@
 import { codesMatch } from "../codes/codesMatch.js";
 import { cargoOf } from "../rules/goods.js";
 import { visitedPlace } from "../rules/place.js";
+import { say } from "./catalogue.js";
 import { joined } from "./direction.js";
 import { formatAmount } from "./numbers.js";
 import { stopTitle } from "./results.js";
@@ -13,7 +14,8 @@ export const describeGoods = ({ taskId, code, number, unit }, transport, stop) =
 	const { label, expectedCode } = stop.tasks.find(({ id }) => id === taskId) ?? {};
 	// A pallet that came in another's place goes by its own code.
 	if (label && (!code || !expectedCode || codesMatch(expectedCode, code))) return label;
-	return code ?? (taskId ? "A pallet" : (cargoOf(transport, stop) ?? "The goods"));
+	if (taskId) return code ?? say("crew.aPallet");
+	return code ?? cargoOf(transport, stop) ?? say("crew.theGoods");
 };
 
 export const listGoods = (goods, transport, stop, most = NAMED_GOODS) => {
@@ -21,10 +23,11 @@ export const listGoods = (goods, transport, stop, most = NAMED_GOODS) => {
 		describeGoods(one, transport, stop),
 	);
 	const more = goods.length - most;
-	return `${joined(named, ", ")}${more > 0 ? ` and ${more} more` : ""}`;
+	const list = joined(named, ", ");
+	return more > 0 ? say("crew.andMore", { goods: list, more }) : list;
 };
 
 export const describeWhose = stop => {
 	const place = visitedPlace(stop);
-	return `${place.kind === "load" ? "From" : "For"} ${stopTitle(place)}`;
+	return say("crew.whose", { context: place.kind, stop: stopTitle(place) });
 };

@@ -322,6 +322,11 @@ export const en = {
 		notSignedFor: "Not signed for: {{titles}}",
 		renamed: "Changed after signing: the signer's name",
 		retimed: "Changed after signing: a time, by hand",
+		aPallet: "A pallet",
+		theGoods: "The goods",
+		andMore: "{{goods}} and {{more}} more",
+		whose: "For {{stop}}",
+		whose_load: "From {{stop}}",
 		moreGoods_one: "goods of {{count}} more stop",
 		moreGoods_other: "goods of {{count}} more stops",
 		count: {
