@@ -37,8 +37,14 @@ import {
 	undone,
 	workBeganAt,
 } from "./visitStatuses.js";
+import { isCalledOff } from "./withOutcomes.js";
 
 const NOT_LOADED = { blockedReason: "Not loaded", reasonCode: REASON.notLoaded };
+const CALLED_OFF = {
+	closed: true,
+	reason: "Removed by dispatch",
+	reasonCode: REASON.other,
+};
 
 const iso = time => new Date(time).toISOString();
 
@@ -177,9 +183,12 @@ const statusesOnLeaving = (context, records, at) => {
  * the same. With `fromAfar`, the driver gives up a stop that they have left and were to come
  * back to.
  */
-export const departFromStop = (place, how = {}) =>
+export const departFromStop = (place, given = {}) =>
 	onTap(place, context => {
-		const { transport, stop, attempt, newId } = context;
+		const { state, transport, stop, attempt, newId } = context;
+		const how = isCalledOff(state, transport, place)
+			? { ...CALLED_OFF, ...given }
+			: given;
 		const { at, reason, reasonCode, note, closed, comeBack, files = [] } = how;
 		const fromAfar = (how.fromAfar && Boolean(attempt?.departure)) || undefined;
 		const arrives = stop && !fromAfar && awaitsArrival(stop);

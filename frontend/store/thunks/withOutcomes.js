@@ -4,6 +4,7 @@ import { isStatus } from "../../../contract/apply/applyToTransports.js";
 import { highestOf, outcomesIn } from "../../../contract/apply/lastOutcome.js";
 import { applyRecords } from "../../../contract/applyRecords.js";
 import { outcomeOf } from "../../../contract/rules/outcome.js";
+import { signaturesAt } from "../../../contract/rules/results.js";
 import { ACTIVITY, KIND } from "../../../contract/vocabulary.js";
 import {
 	openRequiredTasks,
@@ -50,20 +51,22 @@ const stopsWaitedAt = (state, statuses) => {
 const outcomesAt = (stop, records) =>
 	outcomesIn(records).filter(outcome => keyOf(outcome) === keyOf(stop));
 
+/** A stop that dispatch took away keeps no `lastOutcome`, so these are read from its records. */
+const outcomesAtRemoved = (state, { offPlan }, stop) =>
+	outcomesAt(stop, [...selectConfirmed(state), ...offPlan]);
+
+/** Whether dispatch took the stop away before it was finished or signed for. */
+export const isCalledOff = (state, transport, place) => {
+	const stop = !stopAt(transport, place) && removedStopAt(transport, place);
+	if (!stop || signaturesAt(stop).length > 0) return false;
+	const last = maxBy(outcomesAtRemoved(state, transport, stop), ({ version }) => version);
+	return (last?.state ?? "open") === "open";
+};
+
 /** After a restore the plan's revision can go back, and the new outcome must still be the last. */
 const numbered = (outcome, earlier) => {
 	const { waits, ...seen } = highestOf([...earlier, outcome]);
 	return { ...outcome, ...seen, version: (seen.version ?? 0) + 1 };
-};
-
-/** Unless it was finished or signed for, a stop that dispatch took away was called off, whatever was scanned. */
-const atRemovedStop = (state, { offPlan }, stop, outcome) => {
-	const earlier = outcomesAt(stop, [...selectConfirmed(state), ...offPlan]);
-	const wasFinished =
-		(maxBy(earlier, ({ version }) => version)?.state ?? "open") !== "open";
-	const calledOff = !wasFinished &&
-		!outcome.signerName && { state: "not_served", goods: [] };
-	return numbered({ ...outcome, ...calledOff }, earlier);
 };
 
 /** A tap's records, of which one carries the outcome of each stop whose outcome the tap changes. */
@@ -86,7 +89,7 @@ export const withOutcomes = (state, records) => {
 		if (!is || isEqual(is, was)) return undefined;
 		return transport.stops.includes(stop)
 			? numbered(is, [stop.lastOutcome, ...outcomesAt(stop, selectOwnRecords(state))])
-			: atRemovedStop(state, transport, stop, is);
+			: numbered(is, outcomesAtRemoved(state, transport, stop));
 	};
 
 	const atStop = group(

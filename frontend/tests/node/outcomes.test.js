@@ -153,12 +153,12 @@ test("a correction stands though a restore has taken the plan's revision back", 
 });
 
 for (const [scanned, sent] of [
-	[["A"], [[1, "not_served", 0, 20]]],
+	[["A"], [[1, "not_served", [0], 20]]],
 	[
 		["A", "B"],
 		[
-			[1, "served", 2, 0],
-			[2, "served", 2, 20],
+			[1, "served", [1, 1], 0],
+			[2, "served", [1, 1], 20],
 		],
 	],
 ]) {
@@ -178,10 +178,15 @@ for (const [scanned, sent] of [
 			outcomesAt(dispatcher).map(({ version, state, goods, attempts }) => [
 				version,
 				state,
-				goods.length,
+				goods.map(line => line.handedOver),
 				attempts[0].waitedMin,
 			]),
 			sent,
+		);
+		const { onBoard } = dispatcher.getTransport("T1");
+		assert.deepEqual(
+			onBoard.flatMap(({ code }) => code ?? []),
+			scanned.length < 2 ? scanned : [],
 		);
 	});
 }
