@@ -77,15 +77,15 @@ const goodsMoved = ({ transport, moves: all }, stop) => {
 	);
 	const wayOf = move =>
 		`refused at ${placeWith(move.fromStopId)}, returned at ${placeWith(move.toStopId)}`;
-	return [
-		...[...group(moves, wayOf)].map(
-			([way, goods]) => `${listGoods(goods, transport, stop)}: ${way}`,
-		),
-		...standingResults(stop.goodsLeft).map(
-			({ goods, where }) => `${listGoods(goods, transport, stop)}: left at ${where}`,
-		),
-	];
+	return [...group(moves, wayOf)].map(
+		([way, goods]) => `${listGoods(goods, transport, stop)}: ${way}`,
+	);
 };
+
+const goodsLeft = ({ transport }, stop, isOwn) =>
+	standingResults(stop.goodsLeft)
+		.filter(isOwn)
+		.map(({ goods, where }) => `${listGoods(goods, transport, stop)}: left at ${where}`);
 
 /** A line's figures and words. The `view` has the `transport`, its `moves`, and all its drivers' `statuses`. */
 export const readLine = (line, view) => {
@@ -124,6 +124,7 @@ export const readLine = (line, view) => {
 		notes: [
 			...settled,
 			...(isLast ? goodsMoved(view, stop) : []),
+			...goodsLeft(view, stop, isOwn),
 			...(number ? planChanges(line, isOwn, isLast, window) : [OFF_PLAN]),
 		].filter(Boolean),
 		signers: [...stop.tasks, ...(offPlan?.tasks ?? [])]

@@ -84,6 +84,8 @@ test("the app opening while a task runs shares its store, and nothing is doubled
 	phone.freezeTimers(false);
 	phone.goToForeground();
 	driver.open();
+	// An offer that is accepted first is no longer announced.
+	await eventually(() => expect(phone.spoken).not.toEqual([]));
 	await driver.tap("Accept");
 	await task;
 	await driver.dispatchShows({ status: "accepted" });
