@@ -152,7 +152,8 @@ export const createHttpApi = ({
 				// axios would otherwise parse the text again, to see that it is JSON.
 				transformRequest: [],
 				headers: { "Content-Type": "application/json" },
-				timeout: timeFor(data.length),
+				// A batch shrinks when it gets no answer, and a slow service must still have its time.
+				timeout: Math.max(timeFor(data.length), 3 * shortCallMs),
 				signal,
 			};
 			return (await call(token, request, readBatchReply)).results;

@@ -44,10 +44,10 @@ export const createUploader = ({ address, send, call, timeFor }) => {
 			url: "/media",
 			data,
 			timeout: timeFor(sizeBytes),
-			onUploadProgress: media.onProgress,
 			signal,
 		};
-		media.onRequest?.(sizeBytes);
+		// It can neither shrink nor resume, so it is not doubted before the slowest link would be done.
+		media.onRequest?.(sizeBytes, timeFor(sizeBytes) - timeFor(0));
 		const reply = await call(token, request, body => read(mediaReplySchema, body));
 		if (reply.id.toLowerCase() !== id.toLowerCase())
 			throw unreadableError("it names another file");

@@ -56,6 +56,8 @@ export const createConnection = (parts, app) => {
 					sender.linkIsBack();
 					fetcher.linkIsBack();
 				},
+				// A phone that says that it is offline will say when it is not.
+				mayLook: () => !phoneSaidOffline && !sender.isAskedToWait(),
 				onReadings: app.receiveReadings,
 				onNews: () => fetcher.fetchNow(),
 			});

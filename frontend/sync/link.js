@@ -10,7 +10,7 @@ const SOCKET_RETRY_MS = 60_000;
  * nothing and reports nothing, so a late answer can't touch the next driver's session.
  */
 export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) => {
-	const { onExpired, onReach, onBack, onNews, onReadings } = listeners;
+	const { onExpired, onReach, onBack, onNews, onReadings, mayLook } = listeners;
 	let socket;
 	let socketRetry;
 	let wasConnected = false;
@@ -22,6 +22,7 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 	const watch = createLinkWatch({
 		clock,
 		gauge,
+		mayLook,
 		probe: ({ signal }) => api.sendRecords(token, [], signal),
 		onBack: () => {
 			if (closed) return;
@@ -109,7 +110,7 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 				api.uploadMedia(token, { ...media, ...hooks }, signal),
 			),
 		fetchChanges: (query, signal) =>
-			callWatched({ kind: "changes", isBulky: true, signal }, hooks =>
+			callWatched({ kind: "changes", signal }, hooks =>
 				api.fetchChanges(token, query, hooks.signal, hooks.onProgress),
 			),
 		fetchTemperatures: query => call(() => api.fetchTemperatures(token, query)),

@@ -22,6 +22,8 @@ const NO_STRETCH = { bytes: 0, ms: 0 };
  */
 export const createLinkGauge = clock => {
 	let roundTripMs = 1000;
+	// What the service takes over records and files.
+	let serviceMs = 0;
 	let lately = UNTRIED;
 	let carriedAt = -Infinity;
 	let stretch = NO_STRETCH;
@@ -31,6 +33,7 @@ export const createLinkGauge = clock => {
 
 	// The driver can set the clock, either way.
 	const msSince = time => Math.max(Math.abs(clock.now() - time), 1);
+	const waitMs = () => roundTripMs + serviceMs;
 	const isUntried = () => msSince(carriedAt) > STALE_AFTER_MS;
 	const bytesPerMs = () => {
 		const { bytes, ms } = isUntried() ? UNTRIED : lately;
@@ -41,11 +44,18 @@ export const createLinkGauge = clock => {
 	const budget = () => {
 		const stretchMs = Math.max(stretch.ms, earlierStretchMs);
 		const ms = Math.min(
-			Math.sqrt(1.4 * stretchMs * roundTripMs),
-			0.7 * stretchMs,
-			Math.max(LONGEST_MS, 3 * roundTripMs),
+			Math.sqrt(1.4 * stretchMs * waitMs()),
+			Math.max(LONGEST_MS, 3 * waitMs()),
 		);
 		return Math.max(SMALLEST_REQUEST, Math.min(ms * bytesPerMs(), ceiling));
+	};
+
+	/** What not even a slow link explains is the service's time, which smaller requests would not save. */
+	const timeService = (tookMs, bytes) => {
+		const unexplainedMs = tookMs - 3 * roundTripMs - bytes / SLOW_BYTES_PER_MS;
+		serviceMs = Math.max(unexplainedMs, tookMs < serviceMs / 2 ? 0 : serviceMs);
+		// What looked like breaks was the wait for it.
+		if (unexplainedMs > 1000) earlierStretchMs = ceiling = Infinity;
 	};
 
 	return {
@@ -64,45 +74,35 @@ export const createLinkGauge = clock => {
 		/** With a new connection's two round trips and some to spare, more if the radio may sleep. */
 		allowedMs: bytes =>
 			3 * roundTripMs +
+			1.25 * serviceMs +
 			(isUntried()
 				? 3000 + bytes / SLOW_BYTES_PER_MS
 				: 500 + (1.25 * bytes) / bytesPerMs()),
 
-		answered: (bytes, startedAt) => {
+		answered: ({ bytes, sideBySide, startedAt, isUpload, isOverdue }) => {
 			const tookMs = msSince(startedAt);
 			// A small request shows the round trip, and a larger one the speed.
 			const isSmall = bytes < SMALLEST_REQUEST / 2;
 			roundTripMs = Math.min(tookMs, roundTripMs * (isSmall ? 1.1 : 1));
-			// If even the least takes long, the service is slow, and smaller requests would not help.
-			if (bytes < 1.25 * SMALLEST_REQUEST)
-				roundTripMs = Math.max(roundTripMs, tookMs / 2);
+			// One that is overdue may have stalled. Lone records are frequent, and soon put that right.
+			if (isUpload && (!isOverdue || (isSmall && bytes > 0)))
+				timeService(tookMs, bytes * sideBySide);
 			const { from = startedAt } = stretch;
 			stretch = { from, bytes: stretch.bytes + bytes, ms: msSince(from) };
 			ceiling += bytes / 2;
 			if (isSmall) return;
-			const ms = Math.min(
-				msSince(carriedAt),
-				Math.max(tookMs - roundTripMs, tookMs / 10),
-			);
+			const ms = Math.min(msSince(carriedAt), Math.max(tookMs - waitMs(), tookMs / 10));
 			const weight = isUntried() ? 0 : 0.75;
 			lately = { bytes: lately.bytes * weight + bytes, ms: lately.ms * weight + ms };
 			carriedAt = clock.now();
 		},
 
-		/**
-		 * The link broke with `lost` bytes under way, or none if it may have been down before they
-		 * set out. Answers whether another try could get further: this one got somewhere, or less can go.
-		 */
+		/** The link broke with `lost` bytes under way, or none if it may have been down before they set out. */
 		broke: lost => {
 			const [ended, tried] = [stretch, Math.min(lost, budget())];
 			stretch = NO_STRETCH;
-			if (lost > 0 && ended.bytes > SMALLEST_REQUEST / 2)
-				earlierStretchMs = Math.max(
-					ended.ms,
-					earlierStretchMs < Infinity ? earlierStretchMs / 2 : 0,
-				);
+			if (lost > 0 && ended.bytes > SMALLEST_REQUEST / 2) earlierStretchMs = ended.ms;
 			else if (tried > SMALLEST_REQUEST) ceiling = tried / 2;
-			return ended.bytes > 0 || tried > SMALLEST_REQUEST;
 		},
 	};
 };

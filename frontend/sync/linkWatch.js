@@ -5,6 +5,7 @@ import { unreachableError } from "../../contract/apiError.js";
 const CONNECTIONS = 5;
 const PROBES_AT_ONCE = 3;
 const LOOK_FOR_MS = 2 * 60_000;
+const QUICK_TRIES = 3;
 const PROBE = "probe";
 
 const isProbe = ({ kind }) => kind === PROBE;
@@ -13,26 +14,36 @@ const isProbe = ({ kind }) => kind === PROBE;
  * The one rule for doubting a request. A phone does not report a short drop, and a connection
  * can die with no sign. So once a request is overdue or has got no answer, `probe` looks for
  * the link. Any answer ends the requests that were overdue when it was asked for, and then
- * `onBack` says that what waits for the link is worth another try.
+ * `onBack` says that what waits for the link is worth another try. It looks only while it `mayLook`.
  */
-export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
+export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 	const open = new Set();
-	// The least time for each kind of request, so that one which the service is slow to answer still gets through.
-	const patience = new Map();
-	// Also by kind, so that the search ends even if only one path of the service is dead.
-	const silentSince = new Map();
-	// `{since, hasLoss?, isWorthATry?}`, until the next answer.
+	/*
+	 * By kind of request, since one path of a service can be slow or dead while the link is up:
+	 *   extraMs       the time that it gets beyond the usual
+	 *   strikes       its losses on a link that was up, since it last got somewhere
+	 *   silentSince   when the search that it caused began
+	 */
+	const paths = new Map();
+	// `{since, losers, wasDown?}`, until the next answer. The losers are paths.
 	let doubt = null;
 	let aliveAt = -Infinity;
 	let brokeAt = -Infinity;
 	let timer;
+
+	const pathOf = kind => {
+		if (!paths.has(kind)) paths.set(kind, { extraMs: 0, strikes: 0 });
+		return paths.get(kind);
+	};
+	const searchAfresh = () => paths.forEach(path => delete path.silentSince);
+	const hasTriesLeft = ({ strikes }) => strikes < QUICK_TRIES;
 
 	const overdueAt = time => [...open].filter(({ dueAt }) => dueAt <= time);
 	const countProbes = () => [...open].filter(isProbe).length;
 
 	const nextLookInMs = () => {
 		const ms = Math.abs(clock.now() - doubt.since);
-		return ms < LOOK_FOR_MS ? Math.min(150 + ms / 20, 1500) : Infinity;
+		return ms < LOOK_FOR_MS && mayLook() ? Math.min(150 + ms / 20, 1500) : Infinity;
 	};
 
 	const lookIn = ms => {
@@ -45,13 +56,14 @@ export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 		if (!doubt) lookIn(Math.min(...times) - clock.now());
 	};
 
-	const beginDoubt = ({ kind }) => {
-		if (!silentSince.has(kind)) silentSince.set(kind, clock.now());
-		doubt ??= { since: silentSince.get(kind) };
+	const beginDoubt = ({ path }) => {
+		path.silentSince ??= clock.now();
+		doubt ??= { since: path.silentSince, losers: new Set() };
 	};
 
 	const look = () => {
 		if (!doubt) beginDoubt(minBy([...open], ({ dueAt }) => dueAt));
+		if (!mayLook()) return;
 		lookIn(nextLookInMs());
 		const hasRoom = () => open.size < CONNECTIONS && countProbes() < PROBES_AT_ONCE;
 		// A slow service looks like a dead link, so only two probes take other requests' connections.
@@ -61,43 +73,62 @@ export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 	};
 
 	const noteLoss = (request, error) => {
-		if (isProbe(request)) return doubt && (doubt.isWorthATry = true);
+		if (isProbe(request)) return doubt && (doubt.wasDown = true);
 		if (!doubt) lookIn(0);
 		beginDoubt(request);
-		if (!doubt.hasLoss) {
+		if (doubt.losers.size === 0) {
 			const { startedAt } = request;
 			const setOutAlive =
 				startedAt >= brokeAt && startedAt - aliveAt < gauge.allowedMs(0);
-			const lost = setOutAlive ? sumBy([...open], ({ bytes }) => bytes) : 0;
-			if (gauge.broke(lost) || !setOutAlive) doubt.isWorthATry = true;
-			[doubt.hasLoss, brokeAt] = [true, clock.now()];
+			gauge.broke(setOutAlive ? sumBy([...open], ({ bytes }) => bytes) : 0);
+			brokeAt = clock.now();
 		}
+		doubt.losers.add(request.path);
 		// To wait for a probe's answer would cost a round trip of what may be a brief signal.
-		if (request.isBulky && doubt.isWorthATry && nextLookInMs() < Infinity)
+		if (request.isBulky && hasTriesLeft(request.path) && nextLookInMs() < Infinity)
 			error.retryInMs = nextLookInMs();
 	};
 
 	const noteLife = askedAt => {
 		for (const request of overdueAt(askedAt)) {
-			if (!isProbe(request)) patience.set(request.kind, 2 * request.allowedMs);
+			// Little after one ending, which is mostly the link's doing, and then much.
+			if (!isProbe(request) && !doubt?.wasDown)
+				request.path.extraMs = 4 * request.extraMs + 1000;
 			request.end();
-			if (doubt) doubt.isWorthATry = true;
 		}
+		const losers = [...(doubt?.losers ?? [])];
 		// Later, so that those who have just been told of a loss are waiting by then.
-		if (doubt?.hasLoss && doubt.isWorthATry) clock.setTimeout(onBack, 0);
+		if (losers.some(path => doubt.wasDown || hasTriesLeft(path)))
+			clock.setTimeout(onBack, 0);
+		for (const path of losers) path.strikes = doubt.wasDown ? 0 : path.strikes + 1;
 		[doubt, aliveAt] = [null, clock.now()];
 		lookWhenDue();
 	};
 
+	const noteAnswer = (request, { isError } = {}) => {
+		const bytes = isError ? 0 : request.bytes;
+		const { path, sideBySide, startedAt, usualMs, dueAt } = request;
+		const [tookMs, isOverdue] = [clock.now() - startedAt, clock.now() > dueAt];
+		open.delete(request);
+		noteLife(startedAt);
+		const isUpload = !isError && (bytes > 0 || request.isBulky);
+		gauge.answered({ bytes, sideBySide, startedAt, isUpload, isOverdue });
+		delete path.silentSince;
+		if (bytes > 0) path.strikes = 0;
+		if (isProbe(request)) searchAfresh();
+		else if (!isOverdue) path.extraMs = Math.max(0, 1.25 * tookMs - usualMs);
+	};
+
 	/**
 	 * Runs `work({signal, onRequest, onProgress})`. Work of several requests calls
-	 * `onRequest(bytes)` before each, and `onProgress` says that bytes are moving.
+	 * `onRequest(bytes, atLeastMs?)` before each, and `onProgress` says that bytes are moving.
 	 * If work that `isBulky` gets no answer, its error may have a `retryInMs`.
 	 */
 	const run = ({ kind, bytes = 0, isBulky, signal }, work) =>
 		new Promise((resolve, reject) => {
 			const aborter = new AbortController();
-			const request = { kind, isBulky, dueAt: 0 };
+			const path = pathOf(kind);
+			const request = { kind, path, isBulky };
 			let hasBegun = false;
 
 			const allow = ms => {
@@ -105,25 +136,18 @@ export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 				lookWhenDue();
 			};
 
-			const begin = size => {
+			const begin = (size, atLeastMs = 0) => {
+				const sideBySide = 1 + [...open].filter(other => other.bytes > 0).length;
 				open.add(request);
 				Object.assign(request, {
 					bytes: size,
+					sideBySide,
 					startedAt: clock.now(),
 					dueAt: 0,
-					allowedMs: Math.max(gauge.allowedMs(size * open.size), patience.get(kind) ?? 0),
+					usualMs: Math.max(gauge.allowedMs(size * sideBySide), atLeastMs),
+					extraMs: path.extraMs,
 				});
-				allow(request.allowedMs);
-			};
-
-			const noteAnswer = carried => {
-				const { startedAt } = request;
-				open.delete(request);
-				noteLife(startedAt);
-				gauge.answered(carried, startedAt);
-				silentSince.delete(kind);
-				if (isProbe(request)) silentSince.clear();
-				else patience.set(kind, 1.25 * (clock.now() - startedAt));
+				allow(request.usualMs + request.extraMs);
 			};
 
 			const settle = (report, note) => value => {
@@ -134,20 +158,26 @@ export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 				lookWhenDue();
 				report(value);
 			};
-			const succeed = settle(resolve, () => noteAnswer(request.bytes));
+			const succeed = settle(resolve, () => {
+				noteAnswer(request);
+				path.strikes = 0;
+			});
 			const fail = settle(reject, error =>
-				error.unanswered ? noteLoss(request, error) : noteAnswer(0),
+				error.unanswered
+					? noteLoss(request, error)
+					: noteAnswer(request, { isError: true }),
 			);
 
 			request.end = () => {
 				fail(unreachableError());
 				aborter.abort();
 			};
-			const onRequest = size => {
+			const onRequest = (size, atLeastMs) => {
 				if (!open.has(request)) return;
-				if (hasBegun) noteAnswer(request.bytes);
+				if (hasBegun) noteAnswer(request);
 				hasBegun = true;
-				begin(size);
+				open.delete(request);
+				begin(size, atLeastMs);
 			};
 			const onProgress = () => allow(2 * gauge.allowedMs(0));
 
@@ -158,9 +188,11 @@ export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 
 	/** What is under way went out over a link that is gone. */
 	const endAll = () => {
-		silentSince.clear();
+		searchAfresh();
 		for (const request of [...open]) request.end();
-		if (doubt) doubt.isWorthATry = true;
+		if (!doubt) return;
+		Object.assign(doubt, { since: clock.now(), wasDown: true });
+		lookIn(nextLookInMs());
 	};
 
 	return {
@@ -168,7 +200,7 @@ export const createLinkWatch = ({ clock, gauge, probe, onBack }) => {
 		endAll,
 		socketConnected: () => {
 			noteLife(clock.now());
-			silentSince.clear();
+			searchAfresh();
 		},
 		stop: () => {
 			endAll();

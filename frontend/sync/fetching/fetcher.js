@@ -57,7 +57,6 @@ export const createFetcher = (parts, link, app) => {
 		waitsForLink = Boolean(failure?.unanswered);
 		fetchedAt = clock.now();
 		dispatch(phoneChanged({ fetchError: failure?.message ?? null }));
-		if (failure?.retryInMs) return backoff.pause(FAILURE, failure.retryInMs);
 		if (failure) {
 			return backoff.hold(
 				failure.retryAfterMs ? RETRY_AFTER : FAILURE,

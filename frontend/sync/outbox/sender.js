@@ -92,7 +92,7 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 	// A service that answers with errors gets one request at a time, and a slow link few.
 	const countAtOnce = (lane, first) => {
 		if (laneHolds.knows(lane) && !lane.waitsForLink) return 1;
-		const leastBytes = Math.max(lane.leastBytes?.(first) ?? 0, 3 * SMALLEST_REQUEST);
+		const leastBytes = Math.max(lane.leastBytes?.(first) ?? 0, 6 * SMALLEST_REQUEST);
 		return Math.min(lane.atOnce, Math.ceil(link.gauge.budget() / leastBytes));
 	};
 
@@ -156,6 +156,8 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 			}
 			pump();
 		},
+
+		isAskedToWait: () => retryAfter.isHeld(SERVICE),
 
 		sendNow: () => {
 			laneHolds.forgetAll();

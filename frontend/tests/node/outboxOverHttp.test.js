@@ -188,10 +188,7 @@ for (const [form, headers] of Object.entries({
 		await phone.connection.sendAll();
 		answerRecords(forward => forward());
 		await clock.tickAsync(5 * MINUTE - 1);
-		const batches = phone
-			.requestsOf("sendRecords")
-			.filter(({ args }) => args[1].length > 0);
-		assert.equal(batches.length, 1);
+		assert.equal(phone.requestsOf("sendRecords").length, 1);
 		await untilSent(5 * SECOND);
 	});
 }

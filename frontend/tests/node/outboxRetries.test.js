@@ -240,7 +240,7 @@ test("a service that takes 15 s over each batch, and none over an empty one, sti
 	};
 	await phone.saveResult(1);
 	await phone.drive(1000);
-	await pass(5 * MINUTE);
+	await pass(90 * SECOND);
 	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
 });
 
@@ -268,6 +268,26 @@ test("an answer ends a wait that the link caused, and not one for a service's er
 		await pass(SECOND);
 		assert.equal(phone.counts().waiting, waiting);
 	}
+});
+
+test("photos that get no answer while records do follow the back-off", async () => {
+	const { api, phone, pass } = await startShift();
+	api.setFault({ breaksAfterBytes: 0, only: ["uploadMedia"] });
+	const files = await inTurn(3, () => phone.keepFile({ sizeBytes: 300_000 }));
+	await phone.saveResult(1, { files });
+	await pass(HOUR);
+	// The back-off has 11 tries in an hour, and each photo may have a few quick ones first.
+	const tries = phone.requestsOf("uploadMedia").length;
+	assert.ok(tries <= 3 * (11 + 6), `${tries} tries`);
+});
+
+test("a phone that says that it is offline does not look for the link", async () => {
+	const { api, phone, pass } = await startShift();
+	api.setFault({ offline: true });
+	phone.connection.networkChanged(false);
+	await phone.saveResult(1);
+	await pass(MINUTE);
+	assert.equal(phone.requestsOf("sendRecords").length, 4);
 });
 
 test("the search for the link ends after two minutes, even while fetches are answered", async () => {

@@ -83,7 +83,7 @@ test("a signature taken after 1,000 positions and a photo arrives before them", 
 	await pass();
 	phone.requests.length = 0;
 	api.setFault({ delayMs: 10 * SECOND });
-	await pass(5 * MINUTE);
+	await pass(MINUTE);
 
 	const uploads = phone.requests.filter(
 		({ operation, args }) => operation !== "fetchChanges" && args[1].length !== 0,

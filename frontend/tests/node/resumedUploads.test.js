@@ -132,7 +132,7 @@ test("an upload that never gets anywhere follows the back-off", async () => {
 		waits.filter(wait => wait > 1),
 		[5, 10, 20, 40, 80],
 	);
-	assert.ok(waits.length < 15);
+	assert.ok(waits.length < 10);
 });
 
 test("a long upload holds up neither a result nor another photo", async () => {

@@ -40,8 +40,8 @@ export const createVirtualLink = (clock, shape) => {
 		connections.delete(connection);
 		connection.isDead = true;
 		const left = connection.stop?.();
-		connection.stop = null;
-		if (left > 0) connection.onCut?.(left);
+		connection.onCut?.(left);
+		connection.stop = connection.onCut = null;
 	};
 
 	const connect = async connection => {
@@ -59,10 +59,18 @@ export const createVirtualLink = (clock, shape) => {
 		await (connections.has(connection) || connection.isDead
 			? whileAlive(connection)
 			: connect(connection));
-		connection.onCut = left => bodyBytes > left && servePart?.(bodyBytes - left);
-		await carry(connection, up, HEADER_BYTES + bodyBytes);
-		connection.onCut = null;
+		const [bytes, from] = [HEADER_BYTES + bodyBytes, clock.now];
+		let sentAt;
+		// What left in the last half round trip is still on its way.
+		connection.onCut = left => {
+			const share = (clock.now - roundTripMs / 2 - from) / ((sentAt ?? clock.now) - from);
+			const arrived = Math.floor((bytes - left) * Math.min(share, 1)) - HEADER_BYTES;
+			if (arrived > 0) servePart?.(arrived);
+		};
+		await carry(connection, up, bytes);
+		sentAt = clock.now;
 		await travel(connection, 0.5);
+		connection.onCut = null;
 		const reply = await serve();
 		await travel(connection, 0.5);
 		let left = HEADER_BYTES + JSON.stringify(reply.data ?? "").length;
