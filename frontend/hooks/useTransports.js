@@ -6,6 +6,7 @@ import {
 	selectTransports,
 } from "../store/selectors/viewSelectors.js";
 import { isHeld, noticeDismissed } from "../store/slices/copySlice.js";
+import { leaveGoods, takeBackLeaving } from "../store/thunks/goodsThunks.js";
 import {
 	addExtraLabel,
 	blockTasks,
@@ -19,7 +20,6 @@ import {
 	backdateStep,
 	beginWork,
 	departFromStop,
-	leaveGoods,
 	tryAgain,
 	undoStep,
 } from "../store/thunks/visitThunks.js";
@@ -44,6 +44,7 @@ const VERBS = {
 	tryAgain,
 	addExtraLabel,
 	takeBack,
+	takeBackLeaving,
 	dismissNotice: noticeDismissed,
 	readStop: place => (_dispatch, getState) => selectStop(getState(), place),
 	readTransports: () => (_dispatch, getState) => selectTransports(getState()),

@@ -46,7 +46,7 @@ export const OnBoard = ({ transport, stopId }) => {
 };
 
 export const GoodsLeft = ({ transport, stopId }) => {
-	const { takeBack } = useTransportVerbs();
+	const { takeBackLeaving } = useTransportVerbs();
 	const [opened, setOpened] = useState(null);
 	const leavings = recordedStops(transport)
 		.filter(({ stop }) => stop.id === (stopId ?? stop.id))
@@ -77,7 +77,10 @@ export const GoodsLeft = ({ transport, stopId }) => {
 					text="The goods then count as on board again. Dispatch sees that you took it back."
 					confirm={{ label: "Yes, take it back", tone: "red" }}
 					onConfirm={() =>
-						takeBack({ transportId: transport.id, stopId: opened.stop.id }, opened.left)
+						takeBackLeaving(
+							{ transportId: transport.id, stopId: opened.stop.id },
+							opened.left,
+						)
 					}
 					onClose={() => setOpened(null)}
 				>

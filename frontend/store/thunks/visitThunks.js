@@ -1,8 +1,6 @@
-import { group } from "d3-array";
 import { pick, uniqBy } from "es-toolkit";
 import { attemptsAt, currentAttempt, madeAt } from "../../../contract/apply/attempts.js";
 import { isAnothers } from "../../../contract/apply/makers.js";
-import { applyRecords } from "../../../contract/applyRecords.js";
 import { goodsOf } from "../../../contract/rules/goods.js";
 import { placeOf } from "../../../contract/rules/place.js";
 import { windowToKeep } from "../../../contract/rules/punctuality.js";
@@ -16,9 +14,8 @@ import {
 	openRequiredTasks,
 	recordedInAttempt,
 	skippedStop,
-	stopAt,
 } from "../../utils/rules/transportRules.js";
-import { callsAround, lastCall, timeLimits } from "../../utils/rules/visitTimes.js";
+import { lastCall, timeLimits } from "../../utils/rules/visitTimes.js";
 import { timeFault } from "../../utils/words/timeWords.js";
 import {
 	selectCoupledUnits,
@@ -26,9 +23,9 @@ import {
 	selectTransports,
 } from "../selectors/viewSelectors.js";
 import { selectVehicleId } from "../slices/sessionSlice.js";
-import { recentPosition, saveRecords } from "./recordThunks.js";
-import { statusOpening } from "./statusThunks.js";
-import { blockOf, idsOf, readStopContext, takeBackOf } from "./stopRecords.js";
+import { recentPosition } from "./recordThunks.js";
+import { blockOf, idsOf, takeBackOf } from "./stopRecords.js";
+import { after, iso, onTap, opening } from "./stopTaps.js";
 import {
 	activityOnArrival,
 	arrivedAt,
@@ -46,21 +43,6 @@ const CALLED_OFF = {
 	reasonCode: REASON.other,
 };
 
-const iso = time => new Date(time).toISOString();
-
-/**
- * Saves the records of one tap, which `make(context)` answers. They all get its time, by
- * which an undo finds the status that a visit opened.
- */
-const onTap =
-	(place, make) =>
-	async (dispatch, getState, { clock, newId }) => {
-		const [state, now] = [getState(), clock.now()];
-		const calls = callsAround(selectTransports(state), place, now);
-		const records = make({ ...readStopContext(state, place), calls, state, now, newId });
-		await dispatch(saveRecords(records.map(one => ({ ...one, at: one.at ?? iso(now) }))));
-	};
-
 const checkTime = ({ now, stop }, calls, step, at) => {
 	const fault = at && timeFault(at, timeLimits(calls, step, now), now, stop?.timeZone);
 	if (fault) throw new Error(fault);
@@ -73,24 +55,10 @@ const visitRecord = ({ state, now }, { at, payload, ...record }) => ({
 	payload: { ...payload, ...(at ? { enteredAt: iso(now) } : recentPosition(state, now)) },
 });
 
-const opening = ({ state, now, ids: { transportId } }, activity) =>
-	activity ? statusOpening(state, now, { activity, transportId }) : [];
-
 const undoOf = (ids, { id, step, at }) => ({
 	kind: KIND.undone,
 	payload: { ...ids, step, targetId: id, targetAt: at },
 });
-
-/** The transport and the stop as they will be with these records. */
-const after = ({ transport, ids, now, newId }, records) => {
-	const made = records.map(one => ({
-		...one,
-		id: one.id ?? newId(),
-		at: one.at ?? iso(now),
-	}));
-	const [changed] = applyRecords({ transports: [transport] }, made).transports;
-	return { transport: changed, stop: stopAt(changed, ids) };
-};
 
 /** The driver's own last attempt, even if they never left it, or else the last departure. */
 const visitToFollow = stop => {
@@ -306,26 +274,3 @@ export const undoStep = (place, step, { withResults } = {}) =>
 			...statusRecords(context, undone, { visits, calls }),
 		];
 	});
-
-/** Says `where` some of a transport's `onBoard` goods were left. Each stop's are a record of their own. */
-export const leaveGoods =
-	(transportId, { id, goods, where, files = [] }) =>
-	(dispatch, getState, { clock }) => {
-		const state = getState();
-		const records = [...group(goods, ({ stopId }) => stopId)].map(
-			([stopId, own], index) => ({
-				...(index === 0 && { id, files }),
-				kind: KIND.goodsLeft,
-				payload: {
-					...readStopContext(state, { transportId, stopId }).ids,
-					...recentPosition(state, clock.now()),
-					goods: own
-						.filter(one => one.code ?? one.number ?? one.taskId)
-						.map(one => pick(one, ["taskId", "code", "number", "unit"])),
-					where,
-					mediaIds: idsOf(files),
-				},
-			}),
-		);
-		return dispatch(saveRecords(records));
-	};

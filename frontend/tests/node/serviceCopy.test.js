@@ -7,12 +7,12 @@ import {
 	selectTransport,
 	selectTransports,
 } from "../../store/selectors/viewSelectors.js";
+import { leaveGoods } from "../../store/thunks/goodsThunks.js";
 import { saveResult } from "../../store/thunks/resultThunks.js";
 import { acceptTransport } from "../../store/thunks/transportThunks.js";
 import {
 	arriveAtStop,
 	departFromStop,
-	leaveGoods,
 	undoStep,
 } from "../../store/thunks/visitThunks.js";
 import { KEPT_DAYS } from "../../utils/rules/ageing.js";

@@ -5,6 +5,7 @@ import { leftOversOf } from "../../../contract/rules/goods.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { selectOpenStatus } from "../../store/selectors/viewSelectors.js";
 import { phoneChanged } from "../../store/slices/phoneSlice.js";
+import { leaveGoods, takeBackLeaving } from "../../store/thunks/goodsThunks.js";
 import { saveRecords } from "../../store/thunks/recordThunks.js";
 import {
 	blockTasks,
@@ -17,7 +18,6 @@ import {
 	arriveAtStop,
 	backdateStep,
 	departFromStop,
-	leaveGoods,
 	tryAgain,
 	undoStep,
 } from "../../store/thunks/visitThunks.js";
@@ -286,8 +286,15 @@ test("what a refusing receiver did not keep is on board until it is left somewhe
 		[codesOf(leftOvers(transport)), left.where, left.mediaIds],
 		[["B"], "Depot", [files[0].id]],
 	);
-	await tap(takeBack(S1, left));
+	assert.equal(phone.select(selectOpenStatus).activity, "driving_loaded");
+
+	const loaded = phone.select(selectOpenStatus);
+	await tap(leaveGoods("T1", { goods: leftOvers(shown()), where: "Yard" }));
+	assert.equal(phone.select(selectOpenStatus).activity, "driving_empty");
+	for (const leaving of shown().stops[0].goodsLeft)
+		await tap(takeBackLeaving(S1, leaving));
 	assert.deepEqual(codesOf(leftOvers(await record())), ["B", "C"]);
+	assert.deepEqual(phone.select(selectOpenStatus), loaded);
 });
 
 test("a part of a refused amount is left in one place, and the rest in another", async () => {

@@ -1,14 +1,16 @@
 import assert from "node:assert/strict";
 import { unreachableError } from "../../../../../contract/apiError.js";
+import { inStatusOrder } from "../../../../../contract/apply/applyToStatuses.js";
 import { leftOversOf, onBoardOf } from "../../../../../contract/rules/goods.js";
 import { latestOutcome, outcomeOf } from "../../../../../contract/rules/outcome.js";
-import { inStatusOrder } from "../../../../../contract/apply/applyToStatuses.js";
 import {
+	selectOpenStatus,
 	selectStatuses,
 	selectTransport,
 } from "../../../../store/selectors/viewSelectors.js";
+import { leaveGoods } from "../../../../store/thunks/goodsThunks.js";
 import { acceptTransport } from "../../../../store/thunks/transportThunks.js";
-import { leaveGoods, tryAgain } from "../../../../store/thunks/visitThunks.js";
+import { tryAgain } from "../../../../store/thunks/visitThunks.js";
 import { canTryAgain, currentStop } from "../../../../utils/rules/transportRules.js";
 import { createWorld, MINUTE, NOTHING_UNSENT, PLATFORMS } from "../../support/world.js";
 import { auditOnBoard, auditOutcome, auditStatuses } from "./audit.js";
@@ -118,8 +120,10 @@ const dealWithTheRest = async run => {
 		return true;
 	}
 	run.hasSignal = dice.oneIn(2);
+	await run.pass(25);
 	for (const pallet of palletsAt(day, TRUCK)) pallet.at = YARD;
 	await tap("Left it somewhere", leaveGoods("T1", { goods, where: YARD }));
+	assert.notEqual(run.phone.select(selectOpenStatus)?.activity, "driving_loaded");
 	return false;
 };
 
