@@ -50,9 +50,15 @@ export const createLinkGauge = clock => {
 		return Math.max(SMALLEST_REQUEST, Math.min(ms * bytesPerMs(), ceiling));
 	};
 
-	/** What not even a slow link explains is the service's time, which smaller requests would not save. */
+	/** The most that the link should take, with a new connection's two round trips. */
+	const linkMs = bytes =>
+		3 * roundTripMs +
+		500 +
+		bytes / (isUntried() ? SLOW_BYTES_PER_MS : bytesPerMs() / 1.25);
+
+	/** What the link does not explain is the service's time, which smaller requests would not save. */
 	const timeService = (tookMs, bytes) => {
-		const unexplainedMs = tookMs - 3 * roundTripMs - bytes / SLOW_BYTES_PER_MS;
+		const unexplainedMs = tookMs - linkMs(bytes);
 		serviceMs = Math.max(unexplainedMs, tookMs < serviceMs / 2 ? 0 : serviceMs);
 		// What looked like breaks was the wait for it.
 		if (unexplainedMs > 1000) earlierStretchMs = ceiling = Infinity;
@@ -71,13 +77,8 @@ export const createLinkGauge = clock => {
 			return Math.ceil(left ? left / Math.ceil(left / most) : most);
 		},
 
-		/** With a new connection's two round trips and some to spare, more if the radio may sleep. */
-		allowedMs: bytes =>
-			3 * roundTripMs +
-			1.25 * serviceMs +
-			(isUntried()
-				? 3000 + bytes / SLOW_BYTES_PER_MS
-				: 500 + (1.25 * bytes) / bytesPerMs()),
+		/** With some more if the radio may sleep. */
+		allowedMs: bytes => linkMs(bytes) + 1.25 * serviceMs + (isUntried() ? 2500 : 0),
 
 		answered: ({ bytes, sideBySide, startedAt, isUpload, isOverdue }) => {
 			const tookMs = msSince(startedAt);

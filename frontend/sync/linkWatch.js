@@ -1,4 +1,4 @@
-import { minBy, sumBy } from "es-toolkit";
+import { clamp, minBy, sumBy } from "es-toolkit";
 import { unreachableError } from "../../contract/apiError.js";
 
 // As many to one host as Android allows.
@@ -107,7 +107,7 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 
 	const noteAnswer = (request, { isError } = {}) => {
 		const bytes = isError ? 0 : request.bytes;
-		const { path, sideBySide, startedAt, usualMs, dueAt } = request;
+		const { path, sideBySide, startedAt, dueAt } = request;
 		const [tookMs, isOverdue] = [clock.now() - startedAt, clock.now() > dueAt];
 		open.delete(request);
 		noteLife(startedAt);
@@ -116,7 +116,7 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 		delete path.silentSince;
 		if (bytes > 0) path.strikes = 0;
 		if (isProbe(request)) searchAfresh();
-		else if (!isOverdue) path.extraMs = Math.max(0, 1.25 * tookMs - usualMs);
+		else path.extraMs = clamp(1.5 * tookMs - gauge.allowedMs(0), 0, path.extraMs);
 	};
 
 	/**
@@ -144,10 +144,9 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 					sideBySide,
 					startedAt: clock.now(),
 					dueAt: 0,
-					usualMs: Math.max(gauge.allowedMs(size * sideBySide), atLeastMs),
 					extraMs: path.extraMs,
 				});
-				allow(request.usualMs + request.extraMs);
+				allow(Math.max(gauge.allowedMs(size * sideBySide), atLeastMs) + path.extraMs);
 			};
 
 			const settle = (report, note) => value => {
