@@ -26,6 +26,7 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 		probe: ({ signal }) => api.sendRecords(token, [], signal),
 		onBack: () => {
 			if (closed) return;
+			onReach((isReached = true));
 			if (!socket.isConnected()) socket.reconnect();
 			onBack();
 		},

@@ -240,7 +240,9 @@ test("a service that takes 15 s over each batch, and none over an empty one, sti
 	};
 	await phone.saveResult(1);
 	await phone.drive(1000);
-	await pass(90 * SECOND);
+	await pass(10 * SECOND);
+	assert.equal(phone.state().phone.offline, false);
+	await pass(80 * SECOND);
 	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
 });
 
