@@ -54,7 +54,7 @@ export const createLinkGauge = clock => {
 	const linkMs = bytes =>
 		3 * roundTripMs +
 		500 +
-		bytes / (isUntried() ? SLOW_BYTES_PER_MS : bytesPerMs() / 1.25);
+		bytes / Math.max(SLOW_BYTES_PER_MS, isUntried() ? 0 : bytesPerMs() / 1.25);
 
 	/** What the link does not explain is the service's time, which smaller requests would not save. */
 	const timeService = (tookMs, bytes) => {

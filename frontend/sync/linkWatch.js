@@ -116,7 +116,10 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 		delete path.silentSince;
 		if (bytes > 0) path.strikes = 0;
 		if (isProbe(request)) searchAfresh();
-		else path.extraMs = clamp(1.5 * tookMs - gauge.allowedMs(0), 0, path.extraMs);
+		else {
+			const mostMs = isOverdue ? Infinity : path.extraMs;
+			path.extraMs = clamp(1.5 * tookMs - gauge.allowedMs(0), 0, mostMs);
+		}
 	};
 
 	/**

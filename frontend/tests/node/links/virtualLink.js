@@ -60,10 +60,11 @@ export const createVirtualLink = (clock, shape) => {
 			? whileAlive(connection)
 			: connect(connection));
 		const [bytes, from] = [HEADER_BYTES + bodyBytes, clock.now];
-		let sentAt;
+		let sentAt = Infinity;
 		// What left in the last half round trip is still on its way.
 		connection.onCut = left => {
-			const share = (clock.now - roundTripMs / 2 - from) / ((sentAt ?? clock.now) - from);
+			const share =
+				(clock.now - roundTripMs / 2 - from) / (Math.min(sentAt, clock.now) - from);
 			const arrived = Math.floor((bytes - left) * Math.min(share, 1)) - HEADER_BYTES;
 			if (arrived > 0) servePart?.(arrived);
 		};
