@@ -121,6 +121,18 @@ const inOrder = (stop, attempts) => {
 	return attempts.flatMap(({ key }) => withThoseBefore(key));
 };
 
+const readAttempts = stop => {
+	const standing = stop.visits.filter(visit => !isUndone(stop, visit));
+	const byKey = group(standing, visit => attemptKeyOf(stop, visit));
+	const keys = new Set(standing.filter(isArrival).map(one => keyOfArrival(stop, one)));
+	return inOrder(
+		stop,
+		[...keys].map(key => attemptFrom(stop, key, byKey.get(key))),
+	);
+};
+
+const remembered = new WeakMap();
+
 /**
  * A stop's attempts, oldest first. A driver's arrivals that follow the same attempt are
  * one, so that a second phone, or an earlier time by hand, makes no other.
@@ -134,13 +146,17 @@ const inOrder = (stop, attempts) => {
  *   comeBack              whether they mean to try again
  */
 export const attemptsAt = stop => {
-	const standing = stop.visits.filter(visit => !isUndone(stop, visit));
-	const byKey = group(standing, visit => attemptKeyOf(stop, visit));
-	const keys = new Set(standing.filter(isArrival).map(one => keyOfArrival(stop, one)));
-	return inOrder(
-		stop,
-		[...keys].map(key => attemptFrom(stop, key, byKey.get(key))),
-	);
+	const { visits, undos, reopenings, driverId } = stop;
+	const known = remembered.get(visits);
+	if (
+		known?.undos === undos &&
+		known.reopenings === reopenings &&
+		known.driverId === driverId
+	)
+		return known.attempts;
+	const attempts = readAttempts(stop);
+	remembered.set(visits, { undos, reopenings, driverId, attempts });
+	return attempts;
 };
 
 /** The attempt that the stop's own status and times are of: a former driver's only if there is no other. */

@@ -188,7 +188,7 @@ export const StopScreen = ({ navigation, route }) => {
 	const stop = stopAt(transport, place);
 	const { open, question } = useTaskOpening(transport, stop, place);
 	const { next, depart, leadsOn } = useLeadingOn(stop, place);
-	useGoodsInAdvance(transport);
+	useGoodsInAdvance(transport, stop?.status === "done" && isAtStop(stop));
 	if (leadsOn) return <SavedMark onShown={() => navigation.replace(ROUTE.stop, next)} />;
 	if (!stop) return <GoneScreen {...place} />;
 	return (

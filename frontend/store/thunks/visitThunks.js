@@ -131,7 +131,11 @@ const drivingOn = (context, records) => {
 	// By now the truck may have been emptied at the next stop.
 	if (calls.next?.stop.kind === "unload") return ACTIVITY.drivingLoaded;
 	const others = selectTransports(state).filter(other => other !== transport);
-	return activityAfter(after(context, records).transport, others, now);
+	// The goods pass when a stop is done, so just leaving it moves none.
+	const isJustLeaving =
+		context.stop?.status === "done" && !records.at(-1)?.payload.closedReason;
+	const left = isJustLeaving ? transport : after(context, records).transport;
+	return activityAfter(left, others, now);
 };
 
 const statusesOnLeaving = (context, records, at) => {
