@@ -70,6 +70,18 @@ const isLabelAboard = ({ stop, line, from, next, isGone }, isLegAboard) => {
 	return isLegAboard && (!from || isVisited(stop));
 };
 
+/** Where the loads counted fewer than these labels, nobody knows which of them are aboard. */
+const countInPlaceOf = (staying, stop, balances) => {
+	const count =
+		staying[0]?.isLabel &&
+		amountsAt(stop).find(
+			line =>
+				line.stays >= staying.length &&
+				balances.get(unitKeyOf(line))?.aboard < staying.length,
+		);
+	return count ? [count] : undefined;
+};
+
 /** The deliveries say what is aboard for them. One that lists no goods has all that was loaded. */
 const forLeg = ({ loads, deliveries }, { labels, balances, hasBegun }) => {
 	const isLoaded = loads.length > 0 ? loads.some(wasLoaded) : hasBegun;
@@ -83,18 +95,17 @@ const forLeg = ({ loads, deliveries }, { labels, balances, hasBegun }) => {
 			return loaded.length > 0 ? loaded : { stop, leftOver: isGivenUp(stop) };
 		}
 		const isGoingOn = stop.comeBack || stop.redirected;
-		return stayingAt(stop)
-			.filter(line =>
-				line.isLabel
-					? isLabelAboard(labels.get(line), isLegAboard)
-					: isLegAboard || balances.has(unitKeyOf(line)),
-			)
-			.map(line => ({
-				stop,
-				line,
-				number: line.stays,
-				leftOver: line.isShort && !isGoingOn,
-			}));
+		const staying = stayingAt(stop).filter(line =>
+			line.isLabel
+				? isLabelAboard(labels.get(line), isLegAboard)
+				: isLegAboard || balances.has(unitKeyOf(line)),
+		);
+		return (countInPlaceOf(staying, stop, balances) ?? staying).map(line => ({
+			stop,
+			line,
+			number: line.stays,
+			leftOver: line.isShort && !isGoingOn,
+		}));
 	});
 };
 

@@ -249,6 +249,18 @@ test("a pallet stays on the truck when another drop's went in its place", () => 
 	assert.deepEqual(leftOver(day), ["depot: X"]);
 });
 
+test("a closed drop's labels are no more than its load counted", () => {
+	const day = dayWith(
+		load("depot", [pallets("in", 2)]),
+		drop("shop", [label("P1"), label("P2"), pallets("out", 2)]),
+	);
+	day.arrive("depot");
+	day.count("in", 1, { reasonCode: "missing" });
+	day.arrive("shop");
+	day.close("closed");
+	assert.deepEqual(leftOver(day), ["shop: 1 pallets"]);
+});
+
 test("two cages with one code are two cages", () => {
 	const day = dayWith(
 		load("depot", [label("in1", "CAGE"), label("in2", "CAGE")]),
