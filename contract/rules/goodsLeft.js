@@ -9,9 +9,13 @@ import { standingResults } from "./results.js";
 /** What is unloaded elsewhere is off the truck until the stop is tried again, or the transport taken up anew. */
 export const lessWhatWasLeft = (parts, transport) =>
 	[...group(parts, ({ stop }) => stop)].flatMap(([stop, own]) => {
-		const attemptKey = stop.goodsLeft?.length > 0 && currentAttempt(stop)?.key;
+		const attempt = stop.goodsLeft?.length > 0 && currentAttempt(stop);
+		// By its time too, since a driver who took the truck over names no attempt of the last one's.
 		const leavings = standingResults(stop.goodsLeft ?? []).filter(
-			left => !attemptKey || attemptKeyOf(stop, left) === attemptKey,
+			left =>
+				!attempt ||
+				attemptKeyOf(stop, left) === attempt.key ||
+				left.doneAt > attempt.departure?.at,
 		);
 		return leavings.reduce((aboard, left) => {
 			const isTakenUp =

@@ -7,7 +7,11 @@ import { windowToKeep } from "../../../contract/rules/punctuality.js";
 import { findingsAt, isBlocked, isOpen } from "../../../contract/rules/results.js";
 import { isSignature } from "../../../contract/taskKinds/signature.js";
 import { ACTIVITY, KIND, REASON } from "../../../contract/vocabulary.js";
-import { activityAfter, activityAt } from "../../utils/rules/cargoRules.js";
+import {
+	activityAfter,
+	activityAt,
+	hasTakenGoods,
+} from "../../utils/rules/cargoRules.js";
 import {
 	awaitsArrival,
 	isAtStop,
@@ -129,7 +133,7 @@ export const beginWork = (place, { at, activity: picked } = {}) =>
 const drivingOn = (context, records) => {
 	const { state, now, transport, calls } = context;
 	// By now the truck may have been emptied at the next stop.
-	if (calls.next?.stop.kind === "unload") return ACTIVITY.drivingLoaded;
+	if (calls.next && hasTakenGoods(calls.next.stop)) return ACTIVITY.drivingLoaded;
 	const others = selectTransports(state).filter(other => other !== transport);
 	// The goods pass when a stop is done, so just leaving it moves none.
 	const isJustLeaving =

@@ -18,6 +18,10 @@ test(`after each of ${DAYS} days, phone and dispatch say where each pallet is, w
 test("the same days are as true with a service that has no rules", () =>
 	playDays(FIRST_DAY, DAYS, { createApi: createRuleFreeApi }));
 
+test("so are days with a short load before a closed drop, a third driver's leftovers, and a drive to a drop that has no goods", async () => {
+	for (const number of [645, 692, 861]) await playDay(number);
+});
+
 const planted = (kind, fault) => record =>
 	record.kind === kind
 		? { ...record, payload: { ...record.payload, ...fault(record.payload) } }

@@ -1,8 +1,8 @@
 import { group } from "d3-array";
 import { attemptKeyOf } from "../../../contract/apply/attempts.js";
 import { leftOversOf, onBoardOf } from "../../../contract/rules/goods.js";
-import { handoversAt } from "../../../contract/rules/handover.js";
-import { linesAt } from "../../../contract/rules/lines.js";
+import { handoversAt, wasServed } from "../../../contract/rules/handover.js";
+import { isHandedOver, linesAt } from "../../../contract/rules/lines.js";
 import { recordedStops } from "../../../contract/rules/recordedStops.js";
 import { signaturesOf } from "../../../contract/rules/results.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
@@ -11,6 +11,14 @@ const WORK_AT = { load: ACTIVITY.loading, unload: ACTIVITY.unloading };
 
 /** The status for working at a stop, if the stop says which. */
 export const activityAt = stop => WORK_AT[stop.kind];
+
+export const hasTakenGoods = stop => {
+	const lines = linesAt(stop);
+	return (
+		stop.kind === "unload" &&
+		(lines.length > 0 ? lines.some(isHandedOver) : wasServed(stop))
+	);
+};
 
 /** The status for driving on from a stop of `transport`, as it is after the departure. */
 export const activityAfter = (transport, others, now) => {
