@@ -10,9 +10,9 @@ const FAULTS_THAT_MEAN_AN_OUTAGE = 3;
 const verdictOn = result => {
 	if (!result) return { later: "Dispatch did not confirm it." };
 	const reason = () => reasonFor(result.status, result.error);
-	const outcome = meaningOfStatus(result.status);
-	if (outcome === "stored") return {};
-	return outcome === "refused" ? { error: reason() } : { later: reason() };
+	const meaning = meaningOfStatus(result.status);
+	if (meaning === "stored") return {};
+	return meaning === "refused" ? { error: reason() } : { later: reason() };
 };
 
 /**
@@ -35,7 +35,7 @@ export const sendBatch = async (records, { link, suspectsRecord }) => {
 		return emptyBatchPasses;
 	};
 
-	const deliver = async batch => {
+	const sendOrHalve = async batch => {
 		try {
 			const answered = await link.sendRecords(batch);
 			// Some databases give a UUID back in capitals.
@@ -50,8 +50,8 @@ export const sendBatch = async (records, { link, suspectsRecord }) => {
 			if (!refused && !(suspectsRecord && (await mayBeOneRecord(error)))) throw error;
 			if (batch.length > 1) {
 				const middle = Math.ceil(batch.length / 2);
-				await deliver(batch.slice(0, middle));
-				return deliver(batch.slice(middle));
+				await sendOrHalve(batch.slice(0, middle));
+				return sendOrHalve(batch.slice(middle));
 			}
 			verdicts[batch[0].id] = refused
 				? { error: error.message }
@@ -60,7 +60,7 @@ export const sendBatch = async (records, { link, suspectsRecord }) => {
 		}
 	};
 
-	return deliver(records).then(
+	return sendOrHalve(records).then(
 		() => ({ verdicts }),
 		failure => ({ verdicts, failure }),
 	);
