@@ -1,3 +1,4 @@
+import { extent } from "d3-array";
 import { clamp } from "es-toolkit";
 
 export const SMALLEST_REQUEST = 4 * 1024;
@@ -15,6 +16,16 @@ const GOLDEN_RATIO = 0.618;
 
 const NO_STRETCH = { bytes: 0, ms: 0 };
 
+/** The time that these uploads all took whatever their size, or 0 unless that is most of it. */
+const fixedMsOf = uploads => {
+	const [[leastMs, mostMs], ...sizes] = ["tookMs", "bytes", "underWay"].map(key =>
+		extent(uploads, upload => upload[key]),
+	);
+	const growth = Math.min(...sizes.map(([least, most]) => most / least - 1));
+	const fixedMs = leastMs - (mostMs - leastMs) / growth;
+	return growth > 0.25 && fixedMs > 0.7 * mostMs ? fixedMs : 0;
+};
+
 /**
  * The one rule for a request's size. Each request costs a round trip, and what is under way
  * when the link breaks is lost. The two cost least with about √(stretch × round trip) under way,
@@ -30,6 +41,7 @@ export const createLinkGauge = clock => {
 	let earlierStretchMs = Infinity;
 	let ceiling = Infinity;
 	let turn = 0;
+	let uploads = [];
 
 	// The driver can set the clock, either way.
 	const msSince = time => Math.max(Math.abs(clock.now() - time), 1);
@@ -64,15 +76,30 @@ export const createLinkGauge = clock => {
 		if (unexplainedMs > 1000) earlierStretchMs = ceiling = Infinity;
 	};
 
+	/** One answer can't tell a slow link from a slow service, but only a link takes longer over more. */
+	const compareUploads = upload => {
+		uploads = [...uploads.slice(-8), { ...upload, endedAt: clock.now() }];
+		// Back to one that ended before this set out, since a stall holds up all that is under way alike.
+		const from = uploads.findLastIndex(({ endedAt }) => endedAt <= upload.startedAt);
+		if (from === -1 || uploads.length < 3) return;
+		const fixedMs = fixedMsOf(uploads.slice(Math.min(from, uploads.length - 3)));
+		if (fixedMs < linkMs(0)) return;
+		serviceMs = Math.max(serviceMs, fixedMs - roundTripMs);
+		// The speed and the breaks that were measured were the wait for it.
+		earlierStretchMs = ceiling = Infinity;
+		lately = NO_STRETCH;
+	};
+
 	return {
 		budget,
 
 		/**
 		 * The size of one of `count` requests side by side, as an even part of the bytes `left`.
-		 * They differ in size, so that each fills the others' round trips.
+		 * They differ in size, so that each fills the others' round trips, and to show a slow service.
 		 */
 		share: (count, left) => {
-			const weight = count > 1 ? 0.5 + ((turn++ * GOLDEN_RATIO) % 1) : 1;
+			const seemsSlow = earlierStretchMs === Infinity && budget() < UNTRIED.bytes;
+			const weight = count > 1 || seemsSlow ? 0.5 + ((turn++ * GOLDEN_RATIO) % 1) : 1;
 			const most = clamp((budget() * weight) / count, SMALLEST_REQUEST, LARGEST_REQUEST);
 			return Math.ceil(left ? left / Math.ceil(left / most) : most);
 		},
@@ -80,7 +107,7 @@ export const createLinkGauge = clock => {
 		/** With some more if the radio may sleep. */
 		allowedMs: bytes => linkMs(bytes) + 1.25 * serviceMs + (isUntried() ? 2500 : 0),
 
-		answered: ({ bytes, sideBySide, startedAt, isUpload, isOverdue }) => {
+		answered: ({ bytes, sideBySide, underWay, startedAt, isUpload, isOverdue }) => {
 			const tookMs = msSince(startedAt);
 			// A small request shows the round trip, and a larger one the speed.
 			const isSmall = bytes < SMALLEST_REQUEST / 2;
@@ -92,6 +119,7 @@ export const createLinkGauge = clock => {
 			stretch = { from, bytes: stretch.bytes + bytes, ms: msSince(from) };
 			ceiling += bytes / 2;
 			if (isSmall) return;
+			compareUploads({ bytes, underWay, startedAt, tookMs });
 			const ms = Math.min(msSince(carriedAt), Math.max(tookMs - waitMs(), tookMs / 10));
 			const weight = isUntried() ? 0 : 0.75;
 			lately = { bytes: lately.bytes * weight + bytes, ms: lately.ms * weight + ms };

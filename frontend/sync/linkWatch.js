@@ -107,12 +107,12 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 
 	const noteAnswer = (request, { isError } = {}) => {
 		const bytes = isError ? 0 : request.bytes;
-		const { path, sideBySide, startedAt, dueAt } = request;
+		const { path, sideBySide, underWay, startedAt, dueAt } = request;
 		const [tookMs, isOverdue] = [clock.now() - startedAt, clock.now() > dueAt];
 		open.delete(request);
 		noteLife(startedAt);
 		const isUpload = !isError && (bytes > 0 || request.isBulky);
-		gauge.answered({ bytes, sideBySide, startedAt, isUpload, isOverdue });
+		gauge.answered({ bytes, sideBySide, underWay, startedAt, isUpload, isOverdue });
 		delete path.silentSince;
 		if (bytes > 0) path.strikes = 0;
 		if (isProbe(request)) searchAfresh();
@@ -141,10 +141,12 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 
 			const begin = (size, atLeastMs = 0) => {
 				const sideBySide = 1 + [...open].filter(other => other.bytes > 0).length;
+				const underWay = size + sumBy([...open], other => other.bytes);
 				open.add(request);
 				Object.assign(request, {
 					bytes: size,
 					sideBySide,
+					underWay,
 					startedAt: clock.now(),
 					dueAt: 0,
 					extraMs: path.extraMs,
