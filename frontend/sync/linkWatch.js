@@ -9,11 +9,14 @@ const QUICK_TRIES = 3;
 const PROBE = "probe";
 
 const isProbe = ({ kind }) => kind === PROBE;
+const isUpload = ({ bytes, isBulky }) => bytes > 0 || isBulky;
+const lookTimeOf = one =>
+	isProbe(one) ? Infinity : Math.max(Math.ceil(one.dueAt), one.lookAgainAt);
 
 /**
  * The one rule for doubting a request. A phone does not report a short drop, and a connection
- * can die with no sign. So once a request is overdue or has got no answer, `probe` looks for
- * the link. Any answer ends the requests that were overdue when it was asked for, and then
+ * can die with no sign. So once a request is overdue or an upload has got no answer, `probe` looks
+ * for the link. Any answer ends the requests that were overdue when it was asked for, and then
  * `onBack` says that what waits for the link is worth another try. It looks only while it `mayLook`.
  */
 export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
@@ -25,7 +28,7 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 	 *   silentSince   when the search that it caused began
 	 */
 	const paths = new Map();
-	// `{since, losers, wasDown?}`, until the next answer. The losers are paths.
+	// `{losers, since?, wasDown?}`, until the next answer. The losers are paths, and `since` is the search's start.
 	let doubt = null;
 	let aliveAt = -Infinity;
 	let brokeAt = -Infinity;
@@ -41,6 +44,8 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 	const overdueAt = time => [...open].filter(({ dueAt }) => dueAt <= time);
 	const countProbes = () => [...open].filter(isProbe).length;
 
+	const isSearching = () => doubt?.since !== undefined;
+
 	const nextLookInMs = () => {
 		const ms = Math.abs(clock.now() - doubt.since);
 		return ms < LOOK_FOR_MS && mayLook() ? Math.min(150 + ms / 20, 1500) : Infinity;
@@ -52,19 +57,26 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 	};
 
 	const lookWhenDue = () => {
-		const times = [...open].filter(one => !isProbe(one)).map(({ dueAt }) => dueAt);
-		if (!doubt) lookIn(Math.min(...times) - clock.now());
+		if (!isSearching()) lookIn(Math.min(...[...open].map(lookTimeOf)) - clock.now());
 	};
 
-	const beginDoubt = ({ path }) => {
-		path.silentSince ??= clock.now();
-		doubt ??= { since: path.silentSince, losers: new Set() };
+	// Only what waits to be sent is worth a search. For news, the socket's own tries are one.
+	const beginDoubt = request => {
+		doubt ??= { losers: new Set() };
+		if (!isUpload(request)) {
+			request.lookAgainAt = clock.now() + 2 * Math.abs(clock.now() - request.startedAt);
+			return;
+		}
+		if (!isSearching()) lookIn(0);
+		request.path.silentSince ??= clock.now();
+		doubt.since ??= request.path.silentSince;
 	};
 
 	const look = () => {
-		if (!doubt) beginDoubt(minBy([...open], ({ dueAt }) => dueAt));
+		if (!isSearching()) beginDoubt(minBy([...open], lookTimeOf));
+		if (isSearching()) lookIn(nextLookInMs());
+		else lookWhenDue();
 		if (!mayLook()) return;
-		lookIn(nextLookInMs());
 		const hasRoom = () => open.size < CONNECTIONS && countProbes() < PROBES_AT_ONCE;
 		// A slow service looks like a dead link, so only two probes take other requests' connections.
 		const mayGo = one => isProbe(one) || countProbes() < 2;
@@ -74,7 +86,6 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 
 	const noteLoss = (request, error) => {
 		if (isProbe(request)) return doubt && (doubt.wasDown = true);
-		if (!doubt) lookIn(0);
 		beginDoubt(request);
 		if (doubt.losers.size === 0) {
 			const { startedAt } = request;
@@ -111,8 +122,14 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 		const [tookMs, isOverdue] = [clock.now() - startedAt, clock.now() > dueAt];
 		open.delete(request);
 		noteLife(startedAt);
-		const isUpload = !isError && (bytes > 0 || request.isBulky);
-		gauge.answered({ bytes, sideBySide, underWay, startedAt, isUpload, isOverdue });
+		gauge.answered({
+			bytes,
+			sideBySide,
+			underWay,
+			startedAt,
+			isUpload: !isError && isUpload(request),
+			isOverdue,
+		});
 		delete path.silentSince;
 		if (bytes > 0) path.strikes = 0;
 		if (isProbe(request)) searchAfresh();
@@ -149,6 +166,7 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 					underWay,
 					startedAt: clock.now(),
 					dueAt: 0,
+					lookAgainAt: 0,
 					extraMs: path.extraMs,
 				});
 				allow(Math.max(gauge.allowedMs(size * sideBySide), atLeastMs) + path.extraMs);
@@ -195,7 +213,9 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 		searchAfresh();
 		for (const request of [...open]) request.end();
 		if (!doubt) return;
-		Object.assign(doubt, { since: clock.now(), wasDown: true });
+		doubt.wasDown = true;
+		if (!isSearching()) return;
+		doubt.since = clock.now();
 		lookIn(nextLookInMs());
 	};
 

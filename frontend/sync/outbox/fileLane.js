@@ -2,6 +2,9 @@ import { isRefusal } from "../../../contract/apiError.js";
 import { isPending, savedRecordsOf } from "../../store/slices/outboxRecords.js";
 import { outboxActions } from "../../store/slices/outboxSlice.js";
 
+// A try that is over so soon has found no signal, and cost none.
+const FAILS_AT_ONCE_MS = 1000;
+
 export const waitingFiles = (outbox, owner) =>
 	savedRecordsOf(outbox, owner).flatMap(record =>
 		record.files.filter(isPending).map(file => ({ ...file, record })),
@@ -23,7 +26,7 @@ export const openFile = async ({ files, dispatch }, { id, name, record, ...file 
 };
 
 export const fileLane = (parts, { signatures }) => {
-	const { dispatch, getOutbox, commit, way } = parts;
+	const { dispatch, getOutbox, commit, clock, way } = parts;
 	const getUploadUrl = () => (way.goesWhole ? undefined : parts.getUploadUrl());
 
 	const send = async ([waiting], { link, size, isLooking, onMoved }) => {
@@ -32,6 +35,7 @@ export const fileLane = (parts, { signatures }) => {
 		const [uploadUrl, learnFrom] = [getUploadUrl(), way.startTry()];
 		let { partUrl } = waiting;
 		let piece;
+		const startedAt = clock.now();
 
 		const onPartUrl = url => {
 			if (url === partUrl) return;
@@ -73,8 +77,9 @@ export const fileLane = (parts, { signatures }) => {
 		} catch (failure) {
 			if (parts.getUploadUrl() && learnFrom(failure, piece, () => link.sendRecords([])))
 				return { failure: Object.assign(failure, { retryInMs: 1 }) };
+			const wasCutOff = !uploadUrl && clock.now() - startedAt > FAILS_AT_ONCE_MS;
 			if (!isRefusal(failure))
-				return { later: new Map([[id, failure.message]]), failure };
+				return { later: new Map([[id, failure.message]]), failure, wasCutOff };
 			dispatch(outboxActions.fileAnswered({ ...which, error: failure.message }));
 			return {};
 		}

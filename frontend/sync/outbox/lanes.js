@@ -16,7 +16,7 @@ import { sendBatch } from "./sendBatch.js";
  *   atOnce                   the most requests side by side
  *   leastBytes(first)        what a request can't go below, if it can't shrink
  *   take(due, size)          what the next request is for; `size(left)` is in bytes
- *   send(taken, context)     answers {later?: Map of id to reason, failure?}
+ *   send(taken, context)     answers {later?: Map of id to reason, failure?, wasCutOff?: all that it sent is lost}
  */
 
 // A character can take three bytes, and the body must stay under the service's limit.

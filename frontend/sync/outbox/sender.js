@@ -6,6 +6,9 @@ import { createLanes } from "./lanes.js";
 import { createUploadWay } from "./uploadWay.js";
 
 const SERVICE = "service";
+// Rests go round, so that they do not keep step with a link and miss its long stretches.
+const REST_STEP_MS = 7000;
+const LONGEST_REST_MS = 45_000;
 
 /**
  * Sends what waits for the signed-in driver. A lane starts only while every lane above
@@ -21,6 +24,8 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 	const idHolds = createBackoff(clock, () => pumpSoon());
 	// What the service asked for with Retry-After, which "Send now" does not cut short.
 	const retryAfter = createBackoff(clock, () => pump());
+	// What can't shrink and is cut off again and again lets some stretches of signal pass.
+	const rests = createBackoff(clock, () => {});
 	let link = null;
 	let pumpTimer = null;
 	let whenIdle = [];
@@ -48,10 +53,19 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 		retryAfter.hold(SERVICE, failure.retryAfterMs);
 	};
 
-	const noteEnd = (lane, taken, { later = new Map(), failure }) => {
+	// The link's return ends the second half of the wait, so that a try has a whole stretch.
+	const rest = id => {
+		const cuts = rests.triesOf(id);
+		const ms = (cuts * REST_STEP_MS) % LONGEST_REST_MS;
+		rests.pause(id, ms, cuts + 1);
+		if (ms > 0) idHolds.pause(id, 2 * ms);
+	};
+
+	const noteEnd = (lane, taken, { later = new Map(), failure, wasCutOff }) => {
 		for (const { id } of taken) {
 			if (later.has(id) && !failure?.retryInMs) idHolds.hold(id);
-			else if (!failure) idHolds.forget(id);
+			else if (!failure) for (const holds of [idHolds, rests]) holds.forget(id);
+			if (wasCutOff && failure.retryInMs) rest(id);
 		}
 		if (failure) noteFailure(lane, failure);
 		else noteSuccess(lane);
@@ -130,7 +144,7 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 	const use = nextLink => {
 		link = nextLink;
 		for (const lane of lanes) lane.requests = [];
-		for (const holds of [laneHolds, idHolds, retryAfter]) holds.forgetAll();
+		for (const holds of [laneHolds, idHolds, rests, retryAfter]) holds.forgetAll();
 		explainWait(null);
 		// With no signal too, while the driver may still be where the photo was taken.
 		for (const file of waitingFiles(getOutbox(), link?.owner))
@@ -152,7 +166,8 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 		linkIsBack: () => {
 			for (const lane of lanes.filter(one => one.waitsForLink)) {
 				laneHolds.release(lane);
-				for (const { id } of lane.waiting(getOutbox(), link.owner)) idHolds.release(id);
+				for (const { id } of lane.waiting(getOutbox(), link.owner))
+					if (!rests.isHeld(id)) idHolds.release(id);
 			}
 			pump();
 		},

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { drawLinks, HARD_LINKS } from "./links/drawLinks.js";
-import { runOurs, timeNewTransport } from "./links/linkTrial.js";
+import { runOurs, startOnLink, timeNewTransport } from "./links/linkTrial.js";
+import { MINUTE } from "./support/world.js";
 
 const SEED = Number(process.env.SEED ?? 1);
 const LINKS = Number(process.env.LINKS ?? 3);
@@ -42,3 +43,23 @@ test("a 900 kB file through a buffering proxy, in stretches of 170 kB, costs und
 	checkWithin(all, 2);
 	assert.ok(sentOverPayload < 1.5, `${sentOverPayload}`);
 });
+
+const GOOD_LINK = { bitsPerSecond: 1_000_000, roundTripMs: 300, spells: [[3600, 1]] };
+
+for (const pieceMs of [3000, 5000]) {
+	test(`a service that takes ${pieceMs} ms over each piece is not taken for a slow link`, async () => {
+		const { all } = await runOurs({ ...GOOD_LINK, pieceMs }, { photos: 3 });
+		assert.ok(all.seconds < all.limit + (7 * pieceMs) / 1000, `${all.seconds} s`);
+	});
+}
+
+for (const drop of ["resets", "silent"]) {
+	test(`with nothing to send, drops that are "${drop}" cost a few empty batches at most`, async () => {
+		const { clock, link, phone } = await startOnLink({ ...GOOD_LINK, drop });
+		link.play([[10, 50]]);
+		await clock.tickAsync(10 * MINUTE);
+		phone.connection.close();
+		const { length } = phone.requestsOf("sendRecords");
+		assert.ok(length <= 3 * 10, `${length} in 10 drops`);
+	});
+}

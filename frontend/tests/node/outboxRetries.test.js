@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { statusError } from "../../../contract/apiError.js";
+import { statusError, unreachableError } from "../../../contract/apiError.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { sendNow } from "../../store/thunks/recordThunks.js";
@@ -281,6 +281,26 @@ test("photos that get no answer while records do follow the back-off", async () 
 	// The back-off has 11 tries in an hour, and each photo may have a few quick ones first.
 	const tries = phone.requestsOf("uploadMedia").length;
 	assert.ok(tries <= 3 * (11 + 6), `${tries} tries`);
+});
+
+test("a whole file that fits no stretch of signal leaves most of them unused, and goes soon after the signal holds", async () => {
+	const { phone, pass, wait, clock } = await startShift({ offersUploadUrl: false });
+	const start = clock.now;
+	let spentMs = 0;
+	phone.network = async (operation, proceed) => {
+		const signalLeftMs = 8 * SECOND - ((clock.now - start) % (12 * SECOND));
+		if (signalLeftMs <= 0) throw unreachableError();
+		if (operation !== "uploadMedia") return proceed();
+		spentMs += signalLeftMs;
+		await wait(signalLeftMs);
+		throw unreachableError();
+	};
+	await phone.saveResult(1, { files: [await phone.keepFile()] });
+	await pass(15 * MINUTE);
+	assert.ok(spentMs < 4 * MINUTE, `${spentMs} ms of 10 minutes of signal`);
+	phone.network = null;
+	await pass(90 * SECOND);
+	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
 });
 
 test("a phone that says that it is offline does not look for the link", async () => {

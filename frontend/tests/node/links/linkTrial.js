@@ -31,7 +31,8 @@ export const createLinkWorld = (shape, makeApi = createFakeApi) => {
 	const clock = createVirtualClock(Date.parse("2030-05-17T06:00:00Z"));
 	const api = makeApi({ now: () => clock.now });
 	const link = createVirtualLink(clock, shape);
-	const service = createVirtualService({ clock, link, api, proxy: shape.proxy });
+	const { proxy, pieceMs } = shape;
+	const service = createVirtualService({ clock, link, api, proxy, pieceMs });
 	return { clock, api, link, service, shape };
 };
 

@@ -5,9 +5,10 @@ const idIn = metadata => atob(/(?:^|,)id ([^,]+)/.exec(metadata)[1]);
 /**
  * Answers `{method, url, headers, data, params, …}` across a virtual link: records and changes by
  * `api`, and tus by counting bytes. A `proxy` passes on only whole requests. `confirmedAt` says
- * when the phone first heard that the service has each record and file.
+ * when the phone first heard that the service has each record and file. The service takes
+ * `pieceMs` over each tus request.
  */
-export const createVirtualService = ({ clock, link, api, proxy }) => {
+export const createVirtualService = ({ clock, link, api, proxy, pieceMs }) => {
 	const parts = new Map();
 	const confirmedAt = new Map();
 
@@ -44,7 +45,11 @@ export const createVirtualService = ({ clock, link, api, proxy }) => {
 			signal: call.signal,
 			timeoutMs: call.timeout,
 			onProgress: call.onDownloadProgress,
-			serve: () => (isTus ? answerTus(call, bodyBytes) : answerJson(call)),
+			serve: async () => {
+				if (!isTus) return answerJson(call);
+				if (pieceMs) await new Promise(resolve => clock.setTimeout(resolve, pieceMs));
+				return answerTus(call, bodyBytes);
+			},
 			servePart: isTus && !proxy ? bytes => answerTus(call, bytes) : undefined,
 		});
 		for (const id of confirms) if (!confirmedAt.has(id)) confirmedAt.set(id, clock.now);
