@@ -64,7 +64,14 @@ export const publishTransport = (desk, order) => {
 	const { offer, driverIds } = order;
 	const withdrawal = withdrawnAt && { id, withdrawnAt };
 	const isBare = withdrawal && !leavesGoodsWithDriver(desk, transport, records);
-	const marker = isBare ? withdrawal : { id, revision, records: records.length };
+	// A marker that has not changed is not sent again, and a withdrawal changes no revision.
+	const whole = {
+		id,
+		revision,
+		records: records.length,
+		isWithdrawn: Boolean(withdrawnAt),
+	};
+	const marker = isBare ? withdrawal : whole;
 	desk.store.put(OFFICE, "offers", id, { ...offer, driverId, driverIds, withdrawnAt });
 	publish(desk, ofDriver(driverId), "transports", marker);
 	retimeMarker(desk, transport);

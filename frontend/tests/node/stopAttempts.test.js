@@ -438,3 +438,19 @@ test("a driver who takes over a truck with refused goods can try that stop again
 	);
 	assert.deepEqual(leftOvers(dispatcher.getTransport("T1")), []);
 });
+
+test("a withdrawal reaches a loaded truck, also straight after a change of plan", async () => {
+	const stops = [{ kind: "load", tasks: labels("A") }, { kind: "unload" }];
+	const { tap, record, shown, dispatcher, goOnline, pass } = await startRound(...stops);
+	await tap(arriveAtStop(S1), scan(S1, "A"));
+	await record();
+	goOnline();
+	dispatcher.putTransport(roundOf(stops, { notes: "Ring first" }));
+	await pass(60_000);
+	dispatcher.withdraw("T1");
+	await pass(60_000);
+	assert.deepEqual(
+		[Boolean(shown().withdrawnAt), codesOf(leftOvers(shown()))],
+		[true, ["A"]],
+	);
+});
