@@ -22,6 +22,7 @@ export const checkNothingFlippedBack = ({ phone, ledger, driverId }) => {
 	if (!started || unreadableRows.outbox) return;
 	for (const { id, kind, payload, shownTo } of ledger.saved.values()) {
 		if (kind !== KIND.result || shownTo !== driverId()) continue;
+		if (ledger.refusedAndRedone.has(id)) continue;
 		const task = phone
 			.select(selectStop, payload)
 			?.tasks.find(one => one.id === payload.taskId);
@@ -32,14 +33,6 @@ export const checkNothingFlippedBack = ({ phone, ledger, driverId }) => {
 	}
 };
 
-// What dispatch refused, and the driver then did again, is kept but not sent once more.
-const refusedAndRedone = phone =>
-	phone
-		.state()
-		.outbox.items.flatMap(item => [item, ...item.files])
-		.filter(part => part.redone && part.state === "failed")
-		.map(part => part.id);
-
 const progressWithout =
 	leftOut =>
 	({ id, status, stops }) => ({
@@ -49,7 +42,7 @@ const progressWithout =
 			...fieldsOf([stop], "id", "status", "arrivedAt", "departedAt"),
 			stop.tasks.map(task =>
 				fieldsOf(
-					task.results.filter(result => !leftOut.includes(result.id)),
+					task.results.filter(result => !leftOut.has(result.id)),
 					"id",
 					"value",
 					"replaces",
@@ -58,9 +51,12 @@ const progressWithout =
 		]),
 	});
 
-export const checkPhoneAgrees = ({ phone, dispatcher, driverId }, { isTruckWhole }) => {
+export const checkPhoneAgrees = (
+	{ phone, dispatcher, driverId, ledger },
+	{ isTruckWhole },
+) => {
 	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
-	const progressOf = progressWithout(refusedAndRedone(phone));
+	const progressOf = progressWithout(ledger.refusedAndRedone);
 	const current = ({ driverId: id, withdrawnAt }) => id === driverId() && !withdrawnAt;
 	assert.deepEqual(
 		phone.select(selectTransports).filter(current).map(progressOf),
@@ -87,9 +83,8 @@ export const checkPhoneAgrees = ({ phone, dispatcher, driverId }, { isTruckWhole
 	}
 };
 
-export const checkAllArrived = async ({ phone, dispatcher, ledger }) => {
-	const leftOut = refusedAndRedone(phone);
-	const isDue = ({ id }) => !leftOut.includes(id);
+export const checkAllArrived = async ({ dispatcher, ledger }) => {
+	const isDue = ({ id }) => !ledger.refusedAndRedone.has(id);
 	const saved = [...ledger.saved.values()].filter(isDue);
 	const records = DRIVERS.flatMap(dispatcher.records);
 	const received = new Map(records.map(record => [record.id, record]));

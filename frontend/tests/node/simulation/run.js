@@ -8,6 +8,7 @@ const ignore = () => {};
 /**
  * A world with mishaps, and a ledger kept outside the app: `makers` says whose tap made
  * each id, `saved` holds what was shown as saved, and `positions` those that were stored.
+ * `refusedAndRedone` is what dispatch refused and the driver then did again, which leaves the phone.
  */
 export const createRun = ({ platform, plantFault }) => {
 	const world = createWorld({ platform });
@@ -15,6 +16,7 @@ export const createRun = ({ platform, plantFault }) => {
 		makers: new Map(),
 		saved: new Map(),
 		positions: new Set(),
+		refusedAndRedone: new Set(),
 	};
 	const newId = () => {
 		const id = world.newId();
@@ -46,6 +48,8 @@ export const createRun = ({ platform, plantFault }) => {
 		for (const item of phone.select(selectOwnRecords)) {
 			if (!ledger.saved.has(item.id))
 				ledger.saved.set(item.id, { ...item, shownTo: driverId() });
+			for (const { id, redone, state } of [item, ...item.files])
+				ledger.refusedAndRedone[redone && state === "failed" ? "add" : "delete"](id);
 		}
 	};
 
