@@ -57,9 +57,19 @@ export const checkPhoneAgrees = (
 ) => {
 	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
 	const progressOf = progressWithout(ledger.refusedAndRedone);
-	const current = ({ driverId: id, withdrawnAt }) => id === driverId() && !withdrawnAt;
+	const shown = phone.select(selectTransports);
+	// The phone goes on showing another driver's work that a restored service has yet to get back.
+	const showsAnothersWork = ({ stops }) =>
+		stops
+			.flatMap(stop => [...stop.visits, ...stop.tasks.flatMap(task => task.results)])
+			.some(entry => entry.driverId && entry.driverId !== driverId());
+	const unsettled = isTruckWhole
+		? []
+		: shown.filter(showsAnothersWork).map(({ id }) => id);
+	const current = ({ id, driverId: holder, withdrawnAt }) =>
+		holder === driverId() && !withdrawnAt && !unsettled.includes(id);
 	assert.deepEqual(
-		phone.select(selectTransports).filter(current).map(progressOf),
+		shown.filter(current).map(progressOf),
 		TRANSPORT_IDS.map(dispatcher.getTransport).filter(current).map(progressOf),
 	);
 
