@@ -1,10 +1,8 @@
 import { group } from "d3-array";
-import { attemptKeyOf } from "../../../contract/apply/attempts.js";
 import { leftOversOf, onBoardOf } from "../../../contract/rules/goods.js";
 import { handoversAt, wasServed } from "../../../contract/rules/handover.js";
 import { isHandedOver, linesAt } from "../../../contract/rules/lines.js";
 import { recordedStops } from "../../../contract/rules/recordedStops.js";
-import { signaturesOf } from "../../../contract/rules/results.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 
 const WORK_AT = { load: ACTIVITY.loading, unload: ACTIVITY.unloading };
@@ -41,10 +39,7 @@ export const leftOversByStop = (transport, now, stopId) => {
 /** The lines that the open attempt has scanned or counted and nobody has signed for, as `{id, line}`. */
 export const identifiedGoods = stop => {
 	const { current } = handoversAt(stop);
-	const isSigned = stop.tasks
-		.flatMap(signaturesOf)
-		.some(result => attemptKeyOf(stop, result) === current?.key);
-	if (!current || current.isLoad || current.departure || isSigned) return [];
+	if (!current || current.isLoad || current.departure || current.isSigned) return [];
 	return linesAt(stop, { asSigned: true })
 		.filter(line => line.result && line.handedOver + line.extra > line.before)
 		.map(line => ({ id: line.taskId ?? line.result.id, line }));
