@@ -44,6 +44,14 @@ export const largestAmount = task =>
 		? Math.floor(LIMITS.weightKg / (weightUnit(task.unit)?.kg ?? 1))
 		: LIMITS.quantity;
 
+export const amountFault = (asked, number) => {
+	if (number <= 0) return "must be greater than 0";
+	const most = largestAmount(asked);
+	return number > most
+		? `must be at most ${most} ${unitOf(asked) ?? ""}`.trim()
+		: undefined;
+};
+
 export const differsFromExpected = ({ expectedNumber, tolerance = 0 }, number) =>
 	Math.abs(number - expectedNumber) > tolerance + ROUNDING;
 
@@ -51,6 +59,8 @@ export const numberIn = result => result.number ?? (isNone(result) ? 0 : undefin
 
 export const quantity = {
 	icon: "layers-outline",
+	input: "amount",
+	reasons: [],
 	fields: {
 		expectedNumber: optional(amount(positive), "The planned quantity or weight."),
 		tolerance: optional(amount(notNegative), "How far off it may be and still be clean."),
@@ -64,13 +74,6 @@ export const quantity = {
 				? result.mismatch
 				: differsFromExpected(asked, number);
 		return differs ? "amount" : undefined;
-	},
-	numberFault: (asked, number) => {
-		if (number <= 0) return "must be greater than 0";
-		const most = largestAmount(asked);
-		return number > most
-			? `must be at most ${most} ${unitOf(asked) ?? ""}`.trim()
-			: undefined;
 	},
 	agree: (a, b) => a.number === b.number,
 };

@@ -1,10 +1,13 @@
 import { codesMatch } from "../codes/codesMatch.js";
 import { optional, text } from "../schemas/fields.js";
+import { REASON } from "../vocabulary.js";
 
 export const isLabel = ({ kind }) => kind === "barcode";
 
 export const barcode = {
 	icon: "barcode-outline",
+	input: "label",
+	reasons: [REASON.unreadable, REASON.noCamera],
 	fields: {
 		expectedCode: optional(text, "The right label or text. Another is a problem."),
 	},

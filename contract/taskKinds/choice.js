@@ -17,6 +17,7 @@ export const pickedOption = (asked, { value }) =>
 
 export const choice = {
 	icon: "checkbox-outline",
+	input: "option",
 	fields: {
 		options: optional(
 			atMost(LIMITS.optionsPerTask, "options", z.array(option)),

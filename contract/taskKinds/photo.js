@@ -1,4 +1,7 @@
+import { REASON } from "../vocabulary.js";
+
 export const photo = {
 	icon: "camera-outline",
-	problem: (_asked, { mismatch }) => (mismatch ? "mismatch" : undefined),
+	input: "photos",
+	reasons: [REASON.noCamera, "not_allowed"],
 };

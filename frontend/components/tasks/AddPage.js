@@ -6,7 +6,7 @@ import useLatestCallback from "use-latest-callback";
 import { byTime } from "../../../contract/apply/order.js";
 import { LIMITS } from "../../../contract/limits.js";
 import { findingsAt, isBlocked, isOpen } from "../../../contract/rules/results.js";
-import { TASK } from "../../../contract/taskKinds/kinds.js";
+import { rulesOf } from "../../../contract/taskKinds/kinds.js";
 import { SPACE } from "../../context/theme.js";
 import { ROUTE, taskParams } from "../../utils/routes.js";
 import { Icon } from "../Icon.js";
@@ -18,7 +18,8 @@ import { Text } from "../Text.js";
 const justPhotographed = stop => {
 	const last = greatest(findingsAt(stop), (a, b) => byTime("doneAt")(a.result, b.result));
 	const hasRoom =
-		last?.task?.kind === TASK.photo &&
+		last?.task &&
+		rulesOf(last.task).input === "photos" &&
 		!isBlocked(last.result) &&
 		last.result.mediaIds.length < LIMITS.filesPerRecord;
 	return hasRoom && !stop.departedAt && !isOpen(last.task) ? last.task : undefined;

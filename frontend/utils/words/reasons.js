@@ -27,24 +27,12 @@ export const REASONS = {
 	standIn: { ...named("relabelled", "replacement"), ...OTHER },
 };
 
-const OWN_REASONS = new Map([
-	["barcode", [REASON.unreadable, REASON.noCamera]],
-	["signature", [REASON.unattended, REASON.wouldNotSign]],
-	["photo", [REASON.noCamera, "not_allowed"]],
-	["reading", ["no_instrument", "unreachable"]],
-	["text", ["illegible", "unreachable"]],
-]);
-
-const isGoods = task => rulesOf(task).isGoods;
-
-const ownReasons = task =>
-	OWN_REASONS.get(task.kind) ?? (isGoods(task) ? [] : ["unreachable"]);
-
 /** Why these tasks can't be done. With `isLeaving`, the whole stop may have failed. */
 export const reasonsFor = (tasks, stop, { isLeaving } = {}) => {
-	const hasGoods = tasks.some(isGoods);
+	const kinds = tasks.map(rulesOf);
+	const hasGoods = kinds.some(({ isGoods }) => isGoods);
 	const mayHaveFailed = hasGoods || isLeaving;
-	const [first = [], ...others] = tasks.map(ownReasons);
+	const [first = [], ...others] = kinds.map(({ reasons }) => reasons);
 	const shared = first.filter(code => others.every(own => own.includes(code)));
 	return {
 		...(mayHaveFailed && stop.kind !== "load" && named(REASON.notDelivered)),
