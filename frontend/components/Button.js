@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { createContext, useContext, useState } from "react";
 import { ActivityIndicator, Animated, Platform } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { themedStyles, useInk, useTint } from "../context/ThemeContext.js";
@@ -6,10 +6,13 @@ import { RADIUS, SPACE, TARGET } from "../context/theme.js";
 import { useIsCramped } from "../hooks/useIsCramped.js";
 import { guardTap } from "./tapGuard.js";
 import { Icon } from "./Icon.js";
+import { Line } from "./Layout.js";
 import { Tappable } from "./Tappable.js";
 import { Text } from "./Text.js";
 
 const PRESSED_SCALE = 0.96;
+
+export const SharesWidth = createContext(false);
 
 const inkFor = tone => {
 	if (!tone) return "onFill";
@@ -36,6 +39,7 @@ export const Button = ({
 	const tint = useTint(tone) ?? styles.solid;
 	const ink = inkFor(tone);
 	const { color } = useInk(ink);
+	const frame = useContext(SharesWidth) ? styles.shared : styles.alone;
 	const showsIcon = !useIsCramped() || iconOnly;
 	// The same function each time, so that a new `onPress` redraws nothing.
 	const press = useLatestCallback(() => guardTap(onPress));
@@ -48,7 +52,7 @@ export const Button = ({
 		}).start();
 
 	return (
-		<Animated.View style={[!iconOnly && styles.frame, { transform: [{ scale }] }, style]}>
+		<Animated.View style={[!iconOnly && frame, { transform: [{ scale }] }, style]}>
 			<Tappable
 				aria-label={spokenLabel ?? label}
 				aria-busy={busy}
@@ -83,11 +87,19 @@ export const Button = ({
 	);
 };
 
+/** Buttons side by side, which share the width. With large text they go below each other. */
+export const Buttons = props => (
+	<SharesWidth value={true}>
+		<Line wrap {...props} />
+	</SharesWidth>
+);
+
 /** For buttons in a wrapping Line: they share its width. */
 export const SHARE_WIDTH = { flexGrow: 1, flexShrink: 1 };
 
 const useStyles = themedStyles(({ action }) => ({
-	frame: { alignSelf: "stretch" },
+	alone: { alignSelf: "stretch" },
+	shared: { alignSelf: "stretch", flexGrow: 1, flexShrink: 1 },
 	button: {
 		flexDirection: "row",
 		flexGrow: 1,

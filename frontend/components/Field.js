@@ -14,6 +14,7 @@ import { Text } from "./Text.js";
 const LONGEST_INPUT = 4 * LIMITS.textLength;
 
 export const AS_TYPED = { autoCapitalize: "none", autoCorrect: false };
+export const AS_CODE = { autoCapitalize: "characters", autoCorrect: false };
 
 export const FieldError = ({ error }) =>
 	error ? (

@@ -1,4 +1,4 @@
-import { Children, cloneElement } from "react";
+import { Children, createContext, useContext } from "react";
 import { View } from "react-native";
 import { themedStyles } from "../context/ThemeContext.js";
 import { RADIUS, SPACE, TARGET } from "../context/theme.js";
@@ -6,7 +6,16 @@ import { useIsCramped } from "../hooks/useIsCramped.js";
 import { Icon, IconTile } from "./Icon.js";
 import { Column, Fill } from "./Layout.js";
 import { Tappable } from "./Tappable.js";
-import { SectionLabel, Text } from "./Text.js";
+import { Detail, SectionLabel, Text } from "./Text.js";
+
+const GroupEnds = createContext({ first: true, last: true });
+
+/** Tells the Row within it where in its group it is. Only the ends are rounded. */
+export const InGroup = ({ index, count, children }) => {
+	const first = index === 0;
+	const last = index === count - 1;
+	return <GroupEnds value={{ first, last }}>{children}</GroupEnds>;
+};
 
 /** Whether a row is its group's first or last, for a virtualised list that has no RowGroup around it. */
 export const endsOfGroup = (index, count) => ({
@@ -22,13 +31,14 @@ export const Row = ({
 	detail,
 	onPress,
 	trailing,
-	first = true,
-	last = true,
+	first,
+	last,
 	children,
 	...props
 }) => {
 	const styles = useStyles();
 	const isCramped = useIsCramped();
+	const ends = useContext(GroupEnds);
 	const Frame = onPress ? Tappable : View;
 	return (
 		<Frame
@@ -36,19 +46,15 @@ export const Row = ({
 			style={[
 				styles.row,
 				isCramped && styles.stacked,
-				first && styles.first,
-				last && styles.last,
+				(first ?? ends.first) && styles.first,
+				(last ?? ends.last) && styles.last,
 			]}
 			{...props}
 		>
 			{!isCramped && (leading ?? (icon && <IconTile name={icon} tone={tone} />))}
 			<Fill style={isCramped && styles.whole}>
 				<Text variant="strong">{title}</Text>
-				{detail ? (
-					<Text variant="small" tone="muted">
-						{detail}
-					</Text>
-				) : null}
+				{detail ? <Detail>{detail}</Detail> : null}
 				{children ? <View style={styles.extra}>{children}</View> : null}
 			</Fill>
 			{trailing ??
@@ -64,7 +70,11 @@ export const RowGroup = ({ label, children, ...props }) => {
 		<Column gap="sm">
 			{label && <SectionLabel>{label}</SectionLabel>}
 			<View {...props}>
-				{rows.map((row, index) => cloneElement(row, endsOfGroup(index, rows.length)))}
+				{rows.map((row, index) => (
+					<InGroup key={row.key} index={index} count={rows.length}>
+						{row}
+					</InGroup>
+				))}
 			</View>
 		</Column>
 	);

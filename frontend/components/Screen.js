@@ -7,17 +7,20 @@ import { themedStyles } from "../context/ThemeContext.js";
 import { ListCell } from "../device/ListCell.js";
 import { useIsOverlaid } from "../device/Overlay.js";
 import { Banner } from "./Banner.js";
+import { Button } from "./Button.js";
 import { FormScroll, SCROLLING } from "./FormScroll.js";
 import { Column } from "./Layout.js";
+import { InGroup } from "./Row.js";
 
 /**
- * The page, clear of the keyboard and the phone's edges, over a sticky footer. `error` is a
- * failed save. Under a sheet it keeps its size, or a list could drop the row that opened it.
+ * The page, clear of the keyboard and the phone's edges, over a sticky footer. That shows a
+ * failed `action`, then any `footer`, then the `next` action, which is a Button's props.
+ * Under a sheet it keeps its size, or a list could drop the row that opened it.
  */
-export const Frame = ({ footer, error, children }) => {
+export const Frame = ({ action, error = action?.error, footer, next, children }) => {
 	const colours = useColours();
 	const { bottom, left, right } = useSafeAreaInsets();
-	const hasFooter = Boolean(footer || error);
+	const hasFooter = Boolean(error || footer || next);
 	return (
 		<KeyboardAvoidingView
 			behavior="padding"
@@ -38,6 +41,7 @@ export const Frame = ({ footer, error, children }) => {
 				>
 					{error ? <Banner tone="red" title={error} /> : null}
 					{footer}
+					{next && <Button busy={action?.busy} {...next} />}
 				</Column>
 			)}
 		</KeyboardAvoidingView>
@@ -61,6 +65,15 @@ export const Screen = ({ children, ...frame }) => (
 const idOf = entry => entry.id;
 const Gap = () => <View style={styles.gap} />;
 
+const inGroupOf = (count, renderItem) =>
+	function renderRow(row) {
+		return (
+			<InGroup index={row.index} count={count}>
+				{renderItem(row)}
+			</InGroup>
+		);
+	};
+
 // Not FlatList's props, or it would go through all its rows for each change above them.
 const ListEnds = createContext({});
 
@@ -77,10 +90,12 @@ const Below = () => (
 );
 
 /** A virtualised list. With `grouped`, its rows touch; else they are cards with gaps between. */
-export const List = ({ above, below, empty, grouped, ...list }) => (
+export const List = ({ above, below, empty, grouped, data, renderItem, ...list }) => (
 	<ListEnds value={{ above, below }}>
 		<FlatList
 			{...SCROLLING}
+			data={data}
+			renderItem={grouped ? inGroupOf(data.length, renderItem) : renderItem}
 			keyExtractor={idOf}
 			initialNumToRender={8}
 			maxToRenderPerBatch={6}

@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
 import { KeyboardAvoidingView, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE } from "../context/theme.js";
@@ -6,70 +7,87 @@ import { themedStyles } from "../context/ThemeContext.js";
 import { Overlay } from "../device/Overlay.js";
 import { useAction } from "../hooks/useAction.js";
 import { Banner } from "./Banner.js";
-import { Button } from "./Button.js";
+import { Button, SharesWidth } from "./Button.js";
 import { FormScroll } from "./FormScroll.js";
 import { Fill, Line } from "./Layout.js";
 import { Text } from "./Text.js";
 
-/** Open for as long as it is mounted, and shown while its screen is in front. */
-export const Sheet = ({ title, onClose, error, footer, children }) => {
+/**
+ * Open for as long as it is mounted, and shown while its screen is in front. It ends with any
+ * failure of `action`, and with the `next` action, which is a Button's props.
+ */
+export const Sheet = ({
+	title,
+	text,
+	onClose,
+	action,
+	error = action?.error,
+	footer,
+	next,
+	children,
+}) => {
 	const styles = useStyles();
 	const { top, bottom } = useSafeAreaInsets();
 	if (!useIsFocused()) return null;
 	return (
-		<Overlay label={title} onClose={onClose}>
-			<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-				<Pressable
-					accessible={false}
-					tabIndex={-1}
-					onPress={onClose}
-					style={[styles.outside, { minHeight: top + SPACE.lg }]}
-				/>
-				<View style={[styles.sheet, { paddingBottom: Math.max(bottom, SPACE.lg) }]}>
-					<FormScroll contentContainerStyle={styles.content}>
-						<Line>
-							<Fill>
-								<Text variant="heading" role="heading">
-									{title}
-								</Text>
-							</Fill>
-							<Button
-								iconOnly
-								icon="close"
-								label="Close"
-								tone="grey"
-								onPress={onClose}
-								style={styles.close}
-							/>
-						</Line>
-						{children}
-					</FormScroll>
-					{error ? <Banner tone="red" title={error} /> : null}
-					{footer}
-				</View>
-			</KeyboardAvoidingView>
-		</Overlay>
+		<SharesWidth value={false}>
+			<Overlay label={title} onClose={onClose}>
+				<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+					<Pressable
+						accessible={false}
+						tabIndex={-1}
+						onPress={onClose}
+						style={[styles.outside, { minHeight: top + SPACE.lg }]}
+					/>
+					<View style={[styles.sheet, { paddingBottom: Math.max(bottom, SPACE.lg) }]}>
+						<FormScroll contentContainerStyle={styles.content}>
+							<Line>
+								<Fill>
+									<Text variant="heading" role="heading">
+										{title}
+									</Text>
+								</Fill>
+								<Button
+									iconOnly
+									icon="close"
+									label="Close"
+									tone="grey"
+									onPress={onClose}
+									style={styles.close}
+								/>
+							</Line>
+							{text ? <Text>{text}</Text> : null}
+							{children}
+						</FormScroll>
+						{error ? <Banner tone="red" title={error} /> : null}
+						{footer}
+						{next && <Button busy={action?.busy} {...next} />}
+					</View>
+				</KeyboardAvoidingView>
+			</Overlay>
+		</SharesWidth>
 	);
 };
 
 /** Asks before `onConfirm`, and closes once that has worked. */
-export const ConfirmSheet = ({ title, text, confirm, onConfirm, onClose, children }) => {
+export const ConfirmSheet = ({ confirm, onConfirm, ...sheet }) => {
 	const action = useAction();
-	const run = () =>
+	const onPress = () =>
 		action.run(async () => {
 			await onConfirm();
-			onClose();
+			sheet.onClose();
 		});
+	return <Sheet {...sheet} action={action} next={{ ...confirm, onPress }} />;
+};
+
+/** A Button that opens a sheet. `children` makes the sheet, given the way to close it. */
+export const SheetButton = ({ startsOpen = false, children, ...button }) => {
+	const [isOpen, setOpen] = useState(startsOpen);
 	return (
-		<Sheet
-			title={title}
-			onClose={onClose}
-			error={action.error}
-			footer={<Button {...confirm} busy={action.busy} onPress={run} />}
-		>
-			{text ? <Text>{text}</Text> : null}
-			{children}
-		</Sheet>
+		<>
+			<Button {...button} onPress={() => setOpen(true)} />
+			{isOpen && children(() => setOpen(false))}
+		</>
 	);
 };
 

@@ -12,6 +12,8 @@ export const Text = ({ variant = "body", tone, center, style, ...props }) => (
 	/>
 );
 
+export const Detail = props => <Text variant="small" tone="muted" {...props} />;
+
 export const SectionLabel = props => (
 	<Text variant="label" tone="muted" role="heading" {...props} />
 );
