@@ -10,7 +10,7 @@ const MAY_IMPORT = {
 	hooks: ["store", "device", "utils"],
 	background: ["runtime", "store", "device"],
 	runtime: ["store", "sync", "services", "device", "utils"],
-	sync: [...STATE, "utils"],
+	sync: ["store", "utils"],
 	store: ["sync/storage", "utils"],
 	"sync/storage": ["utils"],
 	services: ["device", "utils"],
