@@ -1,7 +1,7 @@
 import { sortBy, uniqBy } from "es-toolkit";
 import { attemptsAt } from "../apply/attempts.js";
 import { askedIn, everyFinding, standingResults } from "../rules/results.js";
-import { TASK } from "../taskKinds/kinds.js";
+import { rulesOf } from "../taskKinds/kinds.js";
 import { isSignature } from "../taskKinds/signature.js";
 import { say } from "../words/catalogue.js";
 import { findingTitle, reasonName } from "../words/results.js";
@@ -36,7 +36,7 @@ export const photosAt = (stop, language) => {
 				(isSignature(askedIn(finding)) &&
 					reasonName(finding.result.reasonCode, language)) ||
 				findingTitle(finding, language),
-			mayBePaper: askedIn(finding).kind === TASK.photo,
+			mayBePaper: rulesOf(askedIn(finding)).input === "photos",
 		})),
 		...attemptsAt(stop)
 			.flatMap(({ departures }) => departures)

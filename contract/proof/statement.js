@@ -7,7 +7,7 @@ import { visitedPlace } from "../rules/place.js";
 import { askedIn, isOpen, signaturesOf } from "../rules/results.js";
 import { timeOnSite } from "../rules/timeOnSite.js";
 import { isLabel } from "../taskKinds/barcode.js";
-import { rulesOf, TASK } from "../taskKinds/kinds.js";
+import { rulesOf } from "../taskKinds/kinds.js";
 import { isSignature } from "../taskKinds/signature.js";
 import { say } from "../words/catalogue.js";
 import { bracketed, isolated, joined } from "../words/direction.js";
@@ -57,14 +57,14 @@ export const readStatement = lines => {
 
 const describeAnswer = (finding, language) => {
 	const { result, problem } = finding;
-	const { kind, label } = askedIn(finding);
-	if (kind !== TASK.damage || result.blockedReason)
+	const asked = askedIn(finding);
+	if (rulesOf(asked).input !== "damage" || result.blockedReason)
 		return titledFinding(finding, language);
 	const count = result.mediaIds.length;
 	const text = describeFinding(finding, language);
 	const untitled = problem ? say("statement.damage", { text }, language) : text;
 	return bracketed(
-		label ? titledFinding(finding, language) : untitled,
+		asked.label ? titledFinding(finding, language) : untitled,
 		count > 0 && say("result.photos", { count }, language),
 	);
 };

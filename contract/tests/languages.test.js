@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { flattenObject, omit, range, uniq } from "es-toolkit";
+import { flattenObject, omit, omitBy, range, uniq } from "es-toolkit";
 import { LIMITS } from "../limits.js";
 import { TASK } from "../taskKinds/kinds.js";
 import { REASON } from "../vocabulary.js";
@@ -9,11 +9,18 @@ import { REASON } from "../vocabulary.js";
 delete Intl.PluralRules;
 const { CATALOGUES, languageOf, say } = await import("../words/catalogue.js");
 const { formatAmount } = await import("../words/numbers.js");
-const { describeFinding, describeReason } = await import("../words/results.js");
+const { describeFinding, describeReason, kindName } = await import("../words/results.js");
 const { formatInFull } = await import("../words/times.js");
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
-const english = flattenObject(omit(CATALOGUES.en, ["crew"]));
+// A later kind of task may go by its English name until it is translated.
+const LATER_KIND =
+	/^kind\.(?!(photo|barcode|signature|quantity|weight|damage|reading|choice|text)$)/;
+
+const sentencesOf = catalogue =>
+	omitBy(flattenObject(omit(catalogue, ["crew"])), (_text, key) => LATER_KIND.test(key));
+
+const english = sentencesOf(CATALOGUES.en);
 
 const placeholdersIn = text => (text.match(/{{.*?}}/g) ?? []).sort();
 
@@ -28,7 +35,7 @@ for (const [code, catalogue] of Object.entries(CATALOGUES))
 						...(key.startsWith("unit.") ? [2.5] : []),
 					]).map(form => key.replace(PLURAL, `_${form}`))
 				: [key];
-		const sentences = flattenObject(omit(catalogue, ["crew"]));
+		const sentences = sentencesOf(catalogue);
 		const variantsOf = key =>
 			Object.keys(sentences).filter(own => own.replace(/_(load|first)/, "") === key);
 		const wanted = Object.entries(english).flatMap(([key, text]) =>
@@ -54,6 +61,15 @@ test("each kind of task and each reason that the rules know has its words", () =
 	assert.deepEqual(
 		Object.values(REASON).filter(code => !reason[code]),
 		[REASON.other],
+	);
+});
+
+test("a kind that a language has no name for yet goes by its English one", t => {
+	CATALOGUES.en.kind.tally = "Tally";
+	t.after(() => delete CATALOGUES.en.kind.tally);
+	assert.deepEqual(
+		["tally", "weight"].map(kind => kindName({ kind }, "de")),
+		["Tally", "Gewicht"],
 	);
 });
 

@@ -19,8 +19,9 @@ import { formatSpan, formatWhen } from "./times.js";
 
 const { crew } = catalogueOf();
 
+/** In English where a language has no name for it yet. */
 export const kindName = ({ kind }, language) =>
-	wordIn(catalogueOf(language).kind, kind) ??
+	wordIn({ ...catalogueOf().kind, ...catalogueOf(language).kind }, kind) ??
 	say("title.unknownKind", { kind }, language);
 
 export const dotted = (...parts) => joined(parts, " · ");
@@ -107,12 +108,11 @@ export const optionName = ({ label, value }, language) =>
 export const reasonName = (reasonCode, language) =>
 	wordIn(catalogueOf(language).reason, reasonCode);
 
-/** For services that read no codes, a note may be the picked reason's English, or start with it. */
+/** A note less the picked reason's English, which it may open with for services that read no codes. */
 export const ownWords = ({ note, reasonCode }) => {
-	const english = reasonName(reasonCode);
-	if (!english || !note?.startsWith(english)) return note;
-	const rest = note.slice(english.length);
-	return /^([.,:;]|$)/.test(rest) ? rest.slice(1).trim() : note;
+	const opening = note?.split(/[.,:;]/)[0];
+	const repeatsReason = opening && opening === reasonName(reasonCode);
+	return repeatsReason ? note.slice(opening.length + 1).trim() : note;
 };
 
 /** Why, and the driver's note. A stored reason is English, and may hold their own words. */
@@ -124,28 +124,20 @@ export const describeReason = (record, language) => {
 	return dotted(reason, ownWords(record));
 };
 
-/* What a result says, for the kinds of task that answer with no number or text of their own. */
-const VALUES = {
-	photo: ({ mediaIds }, language) =>
-		say("result.photos", { count: mediaIds.length }, language),
-	signature: ({ signerName: name }, language) =>
-		say(name ? "result.signedBy" : "result.signed", { name }, language),
-	damage: (result, language) =>
-		isNone(result)
-			? say("result.noDamage", {}, language)
-			: (result.value ?? say("result.seePhoto", {}, language)),
-	choice: (result, language, asked) =>
-		optionName(pickedOption(asked, result) ?? result, language),
-};
-
+/** What a result holds. It goes by the task's `input`, so a new kind needs no wording of its own. */
 const describeValue = (asked, result, language) => {
-	const { number, value, unit = asked.unit } = result;
+	const { number, value, unit = asked.unit, signerName: name } = result;
+	const { input, isGoods } = rulesOf(asked);
+	const tell = (key, values) => say(`result.${key}`, values, language);
 	if (number !== undefined)
 		return formatAmount(number, unitOf({ kind: asked.kind, unit }), language);
-	const ownWay = wordIn(VALUES, asked.kind);
-	if (ownWay) return ownWay(result, language, asked);
-	const { none, done } = catalogueOf(language).result;
-	return isNone(result) && rulesOf(asked).isGoods ? none : printableCode(value ?? done);
+	if (input === "photos") return tell("photos", { count: result.mediaIds.length });
+	if (input === "signature") return tell(name ? "signedBy" : "signed", { name });
+	if (input === "option")
+		return optionName(pickedOption(asked, result) ?? result, language);
+	if (input === "damage")
+		return isNone(result) ? tell("noDamage") : (value ?? tell("seePhoto"));
+	return isGoods && isNone(result) ? tell("none") : printableCode(value ?? tell("done"));
 };
 
 export const findingTitle = (finding, language) => {
