@@ -6,23 +6,10 @@ import {
 	selectTransports,
 } from "../store/selectors/viewSelectors.js";
 import { isHeld, noticeDismissed } from "../store/slices/copySlice.js";
-import { leaveGoods, takeBackLeaving } from "../store/thunks/goodsThunks.js";
-import {
-	addExtraLabel,
-	blockTasks,
-	reportDamage,
-	saveResult,
-	takeBack,
-} from "../store/thunks/resultThunks.js";
-import { acceptTransport, rejectTransport } from "../store/thunks/transportThunks.js";
-import {
-	arriveAtStop,
-	backdateStep,
-	beginWork,
-	departFromStop,
-	tryAgain,
-	undoStep,
-} from "../store/thunks/visitThunks.js";
+import * as goodsThunks from "../store/thunks/goodsThunks.js";
+import * as resultThunks from "../store/thunks/resultThunks.js";
+import * as transportThunks from "../store/thunks/transportThunks.js";
+import * as visitThunks from "../store/thunks/visitThunks.js";
 import { isSamePlace } from "../utils/rules/transportRules.js";
 import { asksWhenWorkBegan, callsAround } from "../utils/rules/visitTimes.js";
 import { nextPlace } from "../utils/rules/workOrder.js";
@@ -30,21 +17,10 @@ import { useClockError, usePhoneNow } from "./useNow.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = {
-	acceptTransport,
-	rejectTransport,
-	arriveAtStop,
-	departFromStop,
-	undoStep,
-	saveResult,
-	blockTasks,
-	reportDamage,
-	backdateStep,
-	beginWork,
-	leaveGoods,
-	tryAgain,
-	addExtraLabel,
-	takeBack,
-	takeBackLeaving,
+	...transportThunks,
+	...visitThunks,
+	...resultThunks,
+	...goodsThunks,
 	dismissNotice: noticeDismissed,
 	readStop: place => (_dispatch, getState) => selectStop(getState(), place),
 	readTransports: () => (_dispatch, getState) => selectTransports(getState()),

@@ -15,20 +15,20 @@ import { useOpenForm } from "../hooks/useLaunch.js";
 import { useSession } from "../hooks/useSession.js";
 import { SignInScreen } from "../screens/SignInScreen.js";
 import { VehicleScreen } from "../screens/VehicleScreen.js";
-import { FORM_ROUTES, ROUTE } from "../utils/routes.js";
+import { FORM_ROUTES } from "../utils/routes.js";
 import { RestWhileCovered } from "./RestWhileCovered.js";
 import { WORKING_SCREENS } from "./workingScreens.js";
 
 const Stack = createNativeStackNavigator();
 
 const SIGNED_OUT = {
-	[ROUTE.signIn]: {
+	SignIn: {
 		component: SignInScreen,
 		options: { title: "Sign in", headerShown: false },
 	},
 };
 const NO_VEHICLE = {
-	[ROUTE.vehicle]: { component: VehicleScreen, options: { title: "Pick your vehicle" } },
+	Vehicle: { component: VehicleScreen, options: { title: "Pick your vehicle" } },
 };
 
 const HEADER = {

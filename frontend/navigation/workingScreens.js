@@ -26,7 +26,6 @@ import { TransportScreen } from "../screens/TransportScreen.js";
 import { TransportsScreen } from "../screens/TransportsScreen.js";
 import { TruckNavigationScreen } from "../screens/TruckNavigationScreen.js";
 import { VehicleScreen } from "../screens/VehicleScreen.js";
-import { ROUTE } from "../utils/routes.js";
 
 const titled = (component, title) => ({ component, options: { title } });
 
@@ -41,41 +40,41 @@ const taskOptions = ({ route: { params } }) => ({
 
 /** The screens of a driver who has signed in and picked a vehicle. */
 export const WORKING_SCREENS = {
-	[ROUTE.home]: { component: HomeScreen, options: { title: "Home", headerShown: false } },
-	[ROUTE.changeVehicle]: titled(VehicleScreen, "Change vehicle"),
-	[ROUTE.location]: {
+	Home: { component: HomeScreen, options: { title: "Home", headerShown: false } },
+	ChangeVehicle: titled(VehicleScreen, "Change vehicle"),
+	Location: {
 		component: LocationScreen,
 		// Apple rejects a screen like this one if it offers a way round the question.
 		options: { title: "Your location", headerBackVisible: false, gestureEnabled: false },
 	},
-	[ROUTE.outbox]: titled(OutboxScreen, "Outbox"),
-	[ROUTE.transports]: titled(TransportsScreen, "Transports"),
-	[ROUTE.transport]: titled(TransportScreen, "Transport"),
-	[ROUTE.stop]: titled(StopScreen, "Stop"),
-	[ROUTE.task]: { component: TaskScreen, options: taskOptions },
-	[ROUTE.label]: {
+	Outbox: titled(OutboxScreen, "Outbox"),
+	Transports: titled(TransportsScreen, "Transports"),
+	Transport: titled(TransportScreen, "Transport"),
+	Stop: titled(StopScreen, "Stop"),
+	Task: { component: TaskScreen, options: taskOptions },
+	Label: {
 		component: LabelScreen,
 		options: ({ route }) => ({ title: taskTitle(route.params.task) }),
 	},
-	[ROUTE.damage]: titled(DamageScreen, "Report damage"),
-	[ROUTE.closeStop]: titled(CloseStopScreen, "Can't do this stop"),
-	[ROUTE.leaveGoods]: titled(LeaveGoodsScreen, "Left it somewhere"),
-	[ROUTE.picture]: titled(PictureScreen, "Picture"),
-	[ROUTE.truckNavigation]: titled(TruckNavigationScreen, "Truck navigation"),
-	[ROUTE.status]: titled(StatusScreen, "Status"),
-	[ROUTE.activityLog]: titled(ActivityLogScreen, "Activity log"),
-	[ROUTE.activityForm]: titled(ActivityFormScreen, "Activity record"),
-	[ROUTE.messages]: titled(MessagesScreen, "Messages"),
-	[ROUTE.refuel]: titled(RefuelScreen, "Refuel"),
-	[ROUTE.refuelForm]: {
+	Damage: titled(DamageScreen, "Report damage"),
+	CloseStop: titled(CloseStopScreen, "Can't do this stop"),
+	LeaveGoods: titled(LeaveGoodsScreen, "Left it somewhere"),
+	Picture: titled(PictureScreen, "Picture"),
+	TruckNavigation: titled(TruckNavigationScreen, "Truck navigation"),
+	Status: titled(StatusScreen, "Status"),
+	ActivityLog: titled(ActivityLogScreen, "Activity log"),
+	ActivityForm: titled(ActivityFormScreen, "Activity record"),
+	Messages: titled(MessagesScreen, "Messages"),
+	Refuel: titled(RefuelScreen, "Refuel"),
+	RefuelForm: {
 		component: RefuelFormScreen,
 		options: ({ route }) => ({
 			title: route.params?.refuelId ? "Correct refuel" : "Add refuel",
 		}),
 	},
-	[ROUTE.trailers]: titled(TrailersScreen, "Trailers"),
-	[ROUTE.couple]: titled(CoupleScreen, "Couple a unit"),
-	[ROUTE.tachograph]: titled(TachographScreen, "Tachograph"),
-	[ROUTE.temperature]: titled(TemperatureScreen, "Temperature"),
-	[ROUTE.settings]: titled(SettingsScreen, "Settings"),
+	Trailers: titled(TrailersScreen, "Trailers"),
+	Couple: titled(CoupleScreen, "Couple a unit"),
+	Tachograph: titled(TachographScreen, "Tachograph"),
+	Temperature: titled(TemperatureScreen, "Temperature"),
+	Settings: titled(SettingsScreen, "Settings"),
 };

@@ -32,29 +32,20 @@ export const CloseStopScreen = ({ navigation, route }) => {
 			return departFromStop(place, { id, files, ...how });
 		}, navigation.goBack);
 
-	const { busy } = form.action;
-	const footer = (
-		<>
-			{!fromAfar && (
-				<Button
-					tone="blue"
-					icon="refresh"
-					label="Come back later"
-					busy={busy}
-					onPress={leave(true)}
-				/>
-			)}
-			<Button
-				label={fromAfar ? "Give up the stop" : "Close stop and depart"}
-				busy={busy}
-				onPress={leave()}
-			/>
-		</>
+	const later = !fromAfar && (
+		<Button
+			tone="blue"
+			icon="refresh"
+			label="Come back later"
+			busy={form.action.busy}
+			onPress={leave(true)}
+		/>
 	);
+	const label = fromAfar ? "Give up the stop" : "Close stop and depart";
 
 	return (
 		<PlanWarning place={place} isRemoved={!stop} what="stop">
-			<Screen footer={footer} error={form.action.error}>
+			<Screen action={form.action} footer={later} next={{ label, onPress: leave() }}>
 				<Text>
 					{fromAfar
 						? "Dispatch will see that you are not going back, and why."

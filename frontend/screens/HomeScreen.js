@@ -24,7 +24,6 @@ import { useStatuses } from "../hooks/useStatuses.js";
 import { useTransports } from "../hooks/useTransports.js";
 import { useUnsavedWork } from "../hooks/useUnsavedWork.js";
 import { useDirectives } from "../hooks/useVehicle.js";
-import { ROUTE } from "../utils/routes.js";
 import { describeSpan } from "../utils/rules/activityRules.js";
 import { isStillAdvised } from "../utils/rules/directiveRules.js";
 import { isOffer } from "../utils/rules/transportRules.js";
@@ -38,14 +37,14 @@ const CARDS_IN_VIEW = 2;
 const LOCKED = { label: "Paid", icon: "lock-closed-outline", tone: "grey" };
 
 const TILES = [
-	{ route: ROUTE.status, icon: "pulse-outline", tone: "green" },
-	{ route: ROUTE.transports, icon: "cube-outline", tone: "blue", paid: true },
-	{ route: ROUTE.messages, icon: "chatbubbles-outline", tone: "blue" },
-	{ route: ROUTE.refuel, icon: "water-outline", tone: "amber" },
-	{ route: ROUTE.trailers, icon: "link-outline", tone: "amber" },
-	{ route: ROUTE.tachograph, icon: "speedometer-outline", tone: "green", paid: true },
-	{ route: ROUTE.temperature, icon: "thermometer-outline", tone: "blue" },
-	{ route: ROUTE.settings, icon: "settings-outline", tone: "grey" },
+	{ route: "Status", icon: "pulse-outline", tone: "green" },
+	{ route: "Transports", icon: "cube-outline", tone: "blue", paid: true },
+	{ route: "Messages", icon: "chatbubbles-outline", tone: "blue" },
+	{ route: "Refuel", icon: "water-outline", tone: "amber" },
+	{ route: "Trailers", icon: "link-outline", tone: "amber" },
+	{ route: "Tachograph", icon: "speedometer-outline", tone: "green", paid: true },
+	{ route: "Temperature", icon: "thermometer-outline", tone: "blue" },
+	{ route: "Settings", icon: "settings-outline", tone: "grey" },
 ];
 
 const Work = ({ now, navigation }) => {
@@ -71,7 +70,7 @@ const Work = ({ now, navigation }) => {
 				icon="cube-outline"
 				tone="blue"
 				title={countOf(count, `${what} transport`)}
-				onPress={() => navigation.navigate(ROUTE.transports, { tab })}
+				onPress={() => navigation.navigate("Transports", { tab })}
 			/>
 		);
 	return [
@@ -105,12 +104,12 @@ const OutboxRow = props => {
 const Tiles = ({ navigation, isPaid, offers }) => {
 	const unread = useUnreadCount();
 	const badges = {
-		[ROUTE.messages]: unread > 0 && {
+		Messages: unread > 0 && {
 			label: `${unread} unread`,
 			icon: "mail-unread-outline",
 			tone: "red",
 		},
-		[ROUTE.transports]: offers > 0 && {
+		Transports: offers > 0 && {
 			label: `${offers} new`,
 			icon: "sparkles-outline",
 			tone: "blue",
@@ -174,9 +173,9 @@ export const HomeScreen = ({ navigation }) => {
 						detail={
 							current ? describeSpan(current, phoneNow) : "Tap to say what you are doing"
 						}
-						onPress={() => navigation.navigate(ROUTE.status)}
+						onPress={() => navigation.navigate("Status")}
 					/>
-					<OutboxRow onPress={() => navigation.navigate(ROUTE.outbox)} />
+					<OutboxRow onPress={() => navigation.navigate("Outbox")} />
 				</RowGroup>
 				{directive && (
 					<Row
@@ -184,7 +183,7 @@ export const HomeScreen = ({ navigation }) => {
 						tone="amber"
 						title={`Refuel at ${directive.stationName}`}
 						detail={describeDirective(directive, now)}
-						onPress={() => navigation.navigate(ROUTE.refuel, { tab: "directives" })}
+						onPress={() => navigation.navigate("Refuel", { tab: "directives" })}
 					/>
 				)}
 				<Tiles navigation={navigation} isPaid={isPaid} offers={offers.length} />

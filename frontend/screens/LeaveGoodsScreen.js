@@ -1,6 +1,5 @@
 import { difference } from "es-toolkit";
 import { describeGoods, describeWhose } from "../../contract/words/onBoard.js";
-import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Field, FieldError, NumberField } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
@@ -54,9 +53,8 @@ export const LeaveGoodsScreen = ({ navigation, route }) => {
 
 	return (
 		<Screen
-			footer={
-				<Button label="Save" icon="checkmark" busy={form.action.busy} onPress={save} />
-			}
+			action={form.action}
+			next={{ label: "Save", icon: "checkmark", onPress: save }}
 			error={form.action.error ?? form.summary}
 		>
 			<Card>

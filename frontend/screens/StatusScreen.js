@@ -1,5 +1,4 @@
 import { activityName } from "../../contract/words/states.js";
-import { Button } from "../components/Button.js";
 import { LocationBanner } from "../components/day/PermissionBanners.js";
 import { Field } from "../components/Field.js";
 import { activityLook } from "../components/looks.js";
@@ -12,7 +11,6 @@ import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { DRAFT } from "../utils/draftKeys.js";
-import { ROUTE } from "../utils/routes.js";
 import { activitiesOf, noteForm } from "../utils/rules/activityRules.js";
 
 export const StatusScreen = ({ navigation }) => {
@@ -26,19 +24,15 @@ export const StatusScreen = ({ navigation }) => {
 			({ note }, { id }) => openStatus({ id, activity, note }),
 			() => navigation.popToTop(),
 		);
+	const toLog = {
+		tone: "blue",
+		icon: "list-outline",
+		label: "Activity log",
+		onPress: () => navigation.navigate("ActivityLog"),
+	};
 
 	return (
-		<Screen
-			error={form.action.error}
-			footer={
-				<Button
-					tone="blue"
-					icon="list-outline"
-					label="Activity log"
-					onPress={() => navigation.navigate(ROUTE.activityLog)}
-				/>
-			}
-		>
+		<Screen error={form.action.error} next={toLog}>
 			<LocationBanner effect="Your statuses are saved without coordinates." />
 			<Field label="Note (optional)" returnKeyType="done" {...form.field("note")} />
 			<TileGrid>

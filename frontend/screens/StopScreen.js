@@ -4,7 +4,7 @@ import useLatestCallback from "use-latest-callback";
 import { isOpen } from "../../contract/rules/results.js";
 import { isLabel } from "../../contract/taskKinds/barcode.js";
 import { dotted, transportTitle } from "../../contract/words/results.js";
-import { endsOfGroup, Row } from "../components/Row.js";
+import { Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
 import { ArriveSheet } from "../components/stop/ArriveSheet.js";
 import { GoneScreen } from "../components/stop/GoneScreen.js";
@@ -27,7 +27,7 @@ import { useGoodsInAdvance } from "../hooks/useGoodsInAdvance.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useNextPlace, useTransport, useTransportVerbs } from "../hooks/useTransports.js";
-import { ROUTE, taskParams } from "../utils/routes.js";
+import { taskParams } from "../utils/routes.js";
 import { isNotLoaded } from "../utils/rules/scanRules.js";
 import {
 	awaitsArrival,
@@ -38,13 +38,10 @@ import {
 	stopAt,
 } from "../utils/rules/transportRules.js";
 
-const LABELS = { id: "all labels", isLabels: true };
-
-const rowsOf = stop => {
-	const first = stop.tasks.find(isLabel);
-	return stop.tasks.flatMap(task =>
-		task === first ? LABELS : isLabel(task) ? [] : task,
-	);
+/** The first label's row stands for them all. */
+const rowsOf = ({ tasks }) => {
+	const first = tasks.find(isLabel);
+	return tasks.filter(task => task === first || !isLabel(task));
 };
 
 const describeProgress = stop => {
@@ -67,6 +64,12 @@ const Checklist = ({ transport, place, onOpenTask }) => {
 	const canWork = transport.status !== "new" && transport.status !== "rejected";
 	const onOpen = canWork ? onOpenTask : undefined;
 	const rows = rowsOf(stop);
+	const rowOf = ({ item }) =>
+		isLabel(item) ? (
+			<LabelsRow stop={stop} onOpen={onOpen} />
+		) : (
+			<TaskRow transportId={transportId} task={item} onOpen={onOpen} />
+		);
 
 	const above = (
 		<>
@@ -90,9 +93,7 @@ const Checklist = ({ transport, place, onOpenTask }) => {
 				icon="map-outline"
 				title="All stops and route"
 				detail={transportTitle(transport)}
-				onPress={() =>
-					navigation.navigate(ROUTE.transport, { transportId }, { pop: true })
-				}
+				onPress={() => navigation.navigate("Transport", { transportId }, { pop: true })}
 			/>
 		</>
 	);
@@ -104,18 +105,7 @@ const Checklist = ({ transport, place, onOpenTask }) => {
 			initialNumToRender={6}
 			above={above}
 			below={below}
-			renderItem={({ item, index }) =>
-				item.isLabels ? (
-					<LabelsRow stop={stop} onOpen={onOpen} {...endsOfGroup(index, rows.length)} />
-				) : (
-					<TaskRow
-						transportId={transportId}
-						task={item}
-						onOpen={onOpen}
-						{...endsOfGroup(index, rows.length)}
-					/>
-				)
-			}
+			renderItem={rowOf}
 		/>
 	);
 };
@@ -128,7 +118,7 @@ const useTaskOpening = (transport, stop, place) => {
 	const [answeredWaitId, setAnsweredWaitId] = useState(null);
 	const show = task => {
 		setAsked(null);
-		navigation.navigate(ROUTE.task, taskParams(place, task));
+		navigation.navigate("Task", taskParams(place, task));
 	};
 	const openOnSite = task => {
 		const wait = readWaitToAskAbout(place);
@@ -189,7 +179,7 @@ export const StopScreen = ({ navigation, route }) => {
 	const { open, question } = useTaskOpening(transport, stop, place);
 	const { next, depart, leadsOn } = useLeadingOn(stop, place);
 	useGoodsInAdvance(transport, stop?.status === "done" && isAtStop(stop));
-	if (leadsOn) return <SavedMark onShown={() => navigation.replace(ROUTE.stop, next)} />;
+	if (leadsOn) return <SavedMark onShown={() => navigation.replace("Stop", next)} />;
 	if (!stop) return <GoneScreen {...place} />;
 	return (
 		<Frame

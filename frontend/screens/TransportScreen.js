@@ -10,13 +10,13 @@ import {
 	transportTitle,
 } from "../../contract/words/results.js";
 import { Banner } from "../components/Banner.js";
-import { Button, SHARE_WIDTH } from "../components/Button.js";
+import { Button, Buttons } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Fact } from "../components/Fact.js";
 import { IconTile } from "../components/Icon.js";
-import { Column, Line } from "../components/Layout.js";
+import { Column } from "../components/Layout.js";
 import { stopLook } from "../components/looks.js";
-import { endsOfGroup, Row } from "../components/Row.js";
+import { Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
 import { Decision } from "../components/stop/Decision.js";
 import { GoneScreen } from "../components/stop/GoneScreen.js";
@@ -30,7 +30,6 @@ import { DoneAlready, TransportBadges } from "../components/stop/TransportCard.j
 import { SectionLabel, Text } from "../components/Text.js";
 import { useNow } from "../hooks/useNow.js";
 import { useTransport } from "../hooks/useTransports.js";
-import { ROUTE } from "../utils/routes.js";
 import {
 	currentStop,
 	isOffer,
@@ -41,7 +40,7 @@ import { countOf } from "../utils/words/countOf.js";
 
 const FOLDS_FROM = 3;
 
-const StopRow = ({ stop, number, now, isWithdrawn, onOpen, first, last }) => {
+const StopRow = ({ stop, number, now, onOpen }) => {
 	const { tone } = stopLook(stop);
 	const place = shownPlace(stop);
 	const when = dotted(stopKindName(stop), describeWindow(stop, now));
@@ -57,10 +56,8 @@ const StopRow = ({ stop, number, now, isWithdrawn, onOpen, first, last }) => {
 			title={stopTitle(place)}
 			detail={place.name ? `${place.address}\n${when}` : when}
 			onPress={() => onOpen(stop)}
-			first={first}
-			last={last}
 		>
-			<StopBadges stop={stop} now={now} isWithdrawn={isWithdrawn} />
+			<StopBadges stop={stop} now={now} />
 		</Row>
 	);
 };
@@ -70,7 +67,7 @@ export const TransportScreen = ({ navigation, route }) => {
 	const transport = useTransport(transportId);
 	const now = useNow();
 	const [showsAll, setShowsAll] = useState(false);
-	const open = stop => navigation.navigate(ROUTE.stop, { transportId, stopId: stop.id });
+	const open = stop => navigation.navigate("Stop", { transportId, stopId: stop.id });
 	if (!transport) return <GoneScreen transportId={transportId} />;
 
 	const { stops } = transport;
@@ -79,15 +76,14 @@ export const TransportScreen = ({ navigation, route }) => {
 		<Decision transportId={transportId} />
 	) : (
 		next && (
-			<Line wrap>
+			<Buttons>
 				<NavigateButton
 					to={next}
 					name={stopTitle(next)}
 					place={{ transportId, stopId: next.id }}
-					style={SHARE_WIDTH}
 				/>
-				<Button label="Open stop" onPress={() => open(next)} style={SHARE_WIDTH} />
-			</Line>
+				<Button label="Open stop" onPress={() => open(next)} />
+			</Buttons>
 		)
 	);
 
@@ -98,15 +94,8 @@ export const TransportScreen = ({ navigation, route }) => {
 			? []
 			: before.filter(stop => stop.status === "done");
 	const listed = stops.filter(stop => !folded.includes(stop));
-	const rowOf = (stop, ends) => (
-		<StopRow
-			stop={stop}
-			number={stops.indexOf(stop) + 1}
-			now={now}
-			isWithdrawn={Boolean(transport.withdrawnAt)}
-			onOpen={open}
-			{...ends}
-		/>
+	const rowOf = stop => (
+		<StopRow stop={stop} number={stops.indexOf(stop) + 1} now={now} onOpen={open} />
 	);
 	const offPlan = offPlanStops(transport).flatMap(stop =>
 		stop.problems.map(problem => describeProblem(stop, problem)),
@@ -163,7 +152,7 @@ export const TransportScreen = ({ navigation, route }) => {
 				data={listed}
 				above={above}
 				initialNumToRender={4}
-				renderItem={({ item, index }) => rowOf(item, endsOfGroup(index, listed.length))}
+				renderItem={({ item }) => rowOf(item)}
 			/>
 		</Frame>
 	);

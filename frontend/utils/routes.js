@@ -40,12 +40,12 @@ export const taskParams = (
 
 // A relaunch returns to these, with what was typed.
 export const FORM_ROUTES = new Set([
-	ROUTE.task,
-	ROUTE.label,
-	ROUTE.damage,
-	ROUTE.closeStop,
-	ROUTE.leaveGoods,
-	ROUTE.refuelForm,
-	ROUTE.activityForm,
-	ROUTE.couple,
+	"Task",
+	"Label",
+	"Damage",
+	"CloseStop",
+	"LeaveGoods",
+	"RefuelForm",
+	"ActivityForm",
+	"Couple",
 ]);

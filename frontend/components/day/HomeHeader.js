@@ -5,7 +5,6 @@ import { themedStyles } from "../../context/ThemeContext.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { useConnection } from "../../hooks/useOutbox.js";
 import { useSession } from "../../hooks/useSession.js";
-import { ROUTE } from "../../utils/routes.js";
 import { Button } from "../Button.js";
 import { Icon } from "../Icon.js";
 import { Column, Line } from "../Layout.js";
@@ -41,7 +40,7 @@ export const HomeHeader = () => {
 				label={vehicle?.plate}
 				aria-label={`${vehicle?.plate}, change vehicle`}
 				icon="truck"
-				onPress={() => navigation.navigate(ROUTE.changeVehicle)}
+				onPress={() => navigation.navigate("ChangeVehicle")}
 				style={styles.vehicle}
 			/>
 		</Line>

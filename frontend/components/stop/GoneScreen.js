@@ -2,9 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useAction } from "../../hooks/useAction.js";
 import { useTransport, useTransportVerbs } from "../../hooks/useTransports.js";
 import { isAtStop, removedStopAt } from "../../utils/rules/transportRules.js";
-import { Button, SHARE_WIDTH } from "../Button.js";
+import { Button, Buttons } from "../Button.js";
 import { EmptyState } from "../EmptyState.js";
-import { Line } from "../Layout.js";
 import { Screen } from "../Screen.js";
 import { Notices } from "./Notices.js";
 import { UnsavedBanner } from "./UnsavedWork.js";
@@ -17,23 +16,21 @@ export const GoneScreen = ({ transportId, stopId }) => {
 	const place = { transportId, stopId };
 	const stop = removedStopAt(useTransport(transportId), place);
 	const footer = (
-		<Line wrap gap="sm">
+		<Buttons gap="sm">
 			{stop && isAtStop(stop) && (
 				<Button
 					tone="blue"
 					label="Departed"
 					icon="exit-outline"
 					onPress={() => run(() => departFromStop(place))}
-					style={SHARE_WIDTH}
 				/>
 			)}
 			<Button
 				label="Back to Home"
 				icon="home-outline"
 				onPress={() => navigation.popToTop()}
-				style={SHARE_WIDTH}
 			/>
-		</Line>
+		</Buttons>
 	);
 	return (
 		<Screen footer={footer} error={error}>

@@ -2,7 +2,6 @@ import { group } from "d3-array";
 import { findingsOf, isOpen, standingResults } from "../../../contract/rules/results.js";
 import { dotted, problemName } from "../../../contract/words/results.js";
 import { useUnsavedWork } from "../../hooks/useUnsavedWork.js";
-import { ROUTE } from "../../utils/routes.js";
 import { labelTally, labelTasks } from "../../utils/rules/scanRules.js";
 import { countOf } from "../../utils/words/countOf.js";
 import { findingLook, taskIcon } from "../looks.js";
@@ -10,18 +9,15 @@ import { Row } from "../Row.js";
 import { UnsavedMark } from "./UnsavedWork.js";
 
 /** All of a stop's labels in one row, which opens the scanner and its list. */
-export const LabelsRow = ({ stop, onOpen, first, last }) => {
+export const LabelsRow = ({ stop, onOpen }) => {
 	const unsaved = useUnsavedWork({ transportId: stop.transportId, stopId: stop.id });
 	const labels = labelTasks(stop);
 	const { done, asked } = labelTally(stop);
-	const problems = labels
-		.flatMap(findingsOf)
-		.map(({ problem }) => problem)
-		.filter(Boolean);
-	const kinds = group(
-		[...problems, ...standingResults(stop.extras).map(() => "extra")],
-		kind => kind,
-	);
+	const problems = [
+		...labels.flatMap(findingsOf).flatMap(({ problem }) => problem || []),
+		...standingResults(stop.extras).map(() => "extra"),
+	];
+	const kinds = group(problems, kind => kind);
 	const isComplete =
 		!labels.some(task => task.required && isOpen(task)) && !labels.every(isOpen);
 	return (
@@ -35,10 +31,8 @@ export const LabelsRow = ({ stop, onOpen, first, last }) => {
 				asked < labels.length && `Not loaded: ${labels.length - asked}`,
 			)}
 			onPress={onOpen && (() => onOpen(labels.find(isOpen) ?? labels[0]))}
-			first={first}
-			last={last}
 		>
-			{unsaved.some(({ route }) => route.name === ROUTE.label) && <UnsavedMark />}
+			{unsaved.some(({ route }) => route.name === "Label") && <UnsavedMark />}
 		</Row>
 	);
 };

@@ -4,7 +4,6 @@ import { useToast } from "../../context/ToastContext.js";
 import { openMaps, shareTarget } from "../../device/links.js";
 import { useIsPaid } from "../../hooks/useSession.js";
 import { useSettings } from "../../hooks/useSettings.js";
-import { ROUTE } from "../../utils/routes.js";
 import { navigationFor } from "../../utils/rules/drivingRules.js";
 import { Button } from "../Button.js";
 
@@ -22,7 +21,7 @@ export const NavigateButton = ({ to: { lat, lon, address }, name, place, ...butt
 			isPaid,
 			canFollow: Boolean(place) && hasPosition(target),
 		});
-		if (way === "truck") navigation.navigate(ROUTE.truckNavigation, place);
+		if (way === "truck") navigation.navigate("TruckNavigation", place);
 		else if (way === "other") await shareTarget(target);
 		else if (!(await openMaps(target))) toast("No maps app could be opened.");
 	};

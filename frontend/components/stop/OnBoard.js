@@ -5,7 +5,6 @@ import { standingResults } from "../../../contract/rules/results.js";
 import { describeWhose, listGoods } from "../../../contract/words/onBoard.js";
 import { usePhoneNow } from "../../hooks/useNow.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
-import { ROUTE } from "../../utils/routes.js";
 import { leftOversByStop } from "../../utils/rules/cargoRules.js";
 import { Badges } from "../Badge.js";
 import { Banner } from "../Banner.js";
@@ -39,7 +38,7 @@ export const OnBoard = ({ transport, stopId }) => {
 			lines={[...lines, left.length > NAMED_STOPS && "And more, for other stops"]}
 			action={{
 				label: "Left it somewhere",
-				onPress: () => navigation.navigate(ROUTE.leaveGoods, params),
+				onPress: () => navigation.navigate("LeaveGoods", params),
 			}}
 		/>
 	);

@@ -13,6 +13,7 @@ import { formatWhen } from "../../../contract/words/times.js";
 import { useToast } from "../../context/ToastContext.js";
 import { callNumber } from "../../device/links.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useIsWithdrawn } from "../../hooks/useTransports.js";
 import {
 	awaitsArrival,
 	isAtStop,
@@ -44,7 +45,8 @@ const windowLook = (stop, now) => {
 		: undefined;
 };
 
-export const StopBadges = ({ stop, now, isWithdrawn }) => {
+export const StopBadges = ({ stop, now }) => {
+	const isWithdrawn = useIsWithdrawn(stop.transportId);
 	const window = !isWithdrawn && windowLook(stop, now);
 	return (
 		<Badges>
@@ -118,7 +120,7 @@ export const StopCard = ({ transport, stop }) => {
 					{stopTitle(place)}
 				</Text>
 			</Column>
-			<StopBadges stop={stop} now={now} isWithdrawn={Boolean(transport.withdrawnAt)} />
+			<StopBadges stop={stop} now={now} />
 			<Column gap="sm">
 				<Fact icon="location-outline" text={place.name && place.address} />
 				<Fact icon="time-outline" text={describeWindow(stop, now)} />

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useCalls } from "../../hooks/useTransports.js";
-import { ROUTE } from "../../utils/routes.js";
 import {
 	awaitsArrival,
 	isAtStop,
@@ -23,8 +22,8 @@ export const StopExceptions = ({ stop, place }) => {
 		unsaved.work.some(({ route, reportId }) => route.name === routeName && !reportId);
 	const closeStop = params =>
 		unsaved.beforeLeaving(
-			() => navigation.navigate(ROUTE.closeStop, { ...place, ...params }),
-			ROUTE.closeStop,
+			() => navigation.navigate("CloseStop", { ...place, ...params }),
+			"CloseStop",
 		);
 
 	return (
@@ -34,9 +33,9 @@ export const StopExceptions = ({ stop, place }) => {
 					icon="warning-outline"
 					tone="amber"
 					title="Report damage"
-					onPress={() => navigation.navigate(ROUTE.damage, place)}
+					onPress={() => navigation.navigate("Damage", place)}
 				>
-					{isStarted(ROUTE.damage) && <UnsavedMark />}
+					{isStarted("Damage") && <UnsavedMark />}
 				</Row>
 				{(isAtStop(stop) ? !next : stop.status !== "done") && (
 					<Row
@@ -46,7 +45,7 @@ export const StopExceptions = ({ stop, place }) => {
 						detail="Closed, nobody there or refused"
 						onPress={() => closeStop()}
 					>
-						{isStarted(ROUTE.closeStop) && <UnsavedMark />}
+						{isStarted("CloseStop") && <UnsavedMark />}
 					</Row>
 				)}
 				{isPostponed(stop) && (

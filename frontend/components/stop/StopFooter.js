@@ -8,7 +8,6 @@ import { stopTitle, taskAction } from "../../../contract/words/results.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useShareReceipt } from "../../hooks/useShareReceipt.js";
 import { useCalls, useTransportVerbs } from "../../hooks/useTransports.js";
-import { ROUTE } from "../../utils/routes.js";
 import { identifiedGoods } from "../../utils/rules/cargoRules.js";
 import {
 	awaitsArrival,
@@ -22,8 +21,7 @@ import {
 	skippedStop,
 } from "../../utils/rules/transportRules.js";
 import { Banner } from "../Banner.js";
-import { Button, SHARE_WIDTH } from "../Button.js";
-import { Line } from "../Layout.js";
+import { Button, Buttons } from "../Button.js";
 import { taskIcon } from "../looks.js";
 import { ArriveSheet } from "./ArriveSheet.js";
 import { Decision } from "./Decision.js";
@@ -41,7 +39,6 @@ export const ShareReceiptButton = ({ receipt }) => (
 		label="Share receipt"
 		busy={receipt.busy}
 		onPress={receipt.share}
-		style={SHARE_WIDTH}
 	/>
 );
 
@@ -100,7 +97,7 @@ export const StopFooter = ({ transport, stop, place, next, onOpenTask, onDepart 
 		? {
 				label: "Next stop",
 				icon: "arrow-forward",
-				onPress: () => navigation.replace(ROUTE.stop, next),
+				onPress: () => navigation.replace("Stop", next),
 			}
 		: {
 				label: "Back to Home",
@@ -114,19 +111,12 @@ export const StopFooter = ({ transport, stop, place, next, onOpenTask, onDepart 
 	return (
 		<>
 			{(error ?? receipt.error) && <Banner tone="red" title={error ?? receipt.error} />}
-			<Line wrap gap="sm">
+			<Buttons gap="sm">
 				{hasReceipt(stop) && !task && <ShareReceiptButton receipt={receipt} />}
-				{isAhead && (
-					<NavigateButton
-						to={stop}
-						name={stopTitle(stop)}
-						place={place}
-						style={SHARE_WIDTH}
-					/>
-				)}
-				{beside && <Button tone="blue" {...beside} style={SHARE_WIDTH} />}
-				<Button {...step} style={SHARE_WIDTH} />
-			</Line>
+				{isAhead && <NavigateButton to={stop} name={stopTitle(stop)} place={place} />}
+				{beside && <Button tone="blue" {...beside} />}
+				<Button {...step} />
+			</Buttons>
 			{sheet === "arrive" && <ArriveSheet transport={transport} {...open} />}
 			{sheet === "why" && <DepartSheet {...open} />}
 			{sheet === "when" && <DepartedEarlierSheet call={calls.own} {...open} />}

@@ -4,7 +4,6 @@ import { standingResults } from "../../../contract/rules/results.js";
 import { isNone } from "../../../contract/vocabulary.js";
 import { describeFinding } from "../../../contract/words/results.js";
 import { useUnsavedWork } from "../../hooks/useUnsavedWork.js";
-import { ROUTE } from "../../utils/routes.js";
 import { countOf } from "../../utils/words/countOf.js";
 import { Badge, Badges } from "../Badge.js";
 import { findingLook, UNSAVED_LOOK } from "../looks.js";
@@ -31,7 +30,7 @@ export const StopReports = ({ stop, place }) => {
 						detail={
 							report.mediaIds.length > 0 && countOf(report.mediaIds.length, "photo")
 						}
-						onPress={() => navigation.navigate(ROUTE.damage, { ...place, report })}
+						onPress={() => navigation.navigate("Damage", { ...place, report })}
 					>
 						<Badges>
 							<SyncMark recordId={report.id} />

@@ -8,7 +8,6 @@ import { useAction } from "../../hooks/useAction.js";
 import { usePhoneNow } from "../../hooks/useNow.js";
 import { useStatuses } from "../../hooks/useStatuses.js";
 import { useCalls } from "../../hooks/useTransports.js";
-import { ROUTE } from "../../utils/routes.js";
 import { activityAt } from "../../utils/rules/cargoRules.js";
 import { isAtStop } from "../../utils/rules/transportRules.js";
 import { Banner } from "../Banner.js";
@@ -52,7 +51,7 @@ export const StopStatus = ({ stop, place }) => {
 							onPress={() =>
 								other
 									? run(() => openStatus({ activity: other }))
-									: navigation.navigate(ROUTE.status)
+									: navigation.navigate("Status")
 							}
 						/>
 					)

@@ -14,7 +14,7 @@ import { findingLook, taskIcon, UNSAVED_LOOK } from "../looks.js";
 import { Row } from "../Row.js";
 import { SyncMark } from "./SyncMark.js";
 
-export const TaskRow = ({ transportId, task, onOpen, first, last }) => {
+export const TaskRow = ({ transportId, task, onOpen }) => {
 	const hasDraft = useHasDraft(DRAFT.task(transportId, task.id));
 	const findings = isOpen(task) ? [] : findingsOf(task);
 	const troubled = findings.findLast(({ problem }) => problem);
@@ -31,8 +31,6 @@ export const TaskRow = ({ transportId, task, onOpen, first, last }) => {
 			title={taskTitle(task)}
 			detail={isDone ? findings.map(describeFinding).join("\n") : toDo}
 			onPress={onOpen && (() => onOpen(task))}
-			first={first}
-			last={last}
 		>
 			{(isDone || hasDraft) && (
 				<Badges>

@@ -17,7 +17,6 @@ import { Chips } from "../Chips.js";
 import { SwitchRow } from "../ChoiceRows.js";
 import { AS_TYPED, Field } from "../Field.js";
 import { Sheet } from "../Sheet.js";
-import { Text } from "../Text.js";
 
 const BY_HAND = "Dispatch sees that you entered this time by hand.";
 const KINDS_OF_WORK = [ACTIVITY.loading, ACTIVITY.unloading].map(value => ({
@@ -26,34 +25,19 @@ const KINDS_OF_WORK = [ACTIVITY.loading, ACTIVITY.unloading].map(value => ({
 }));
 
 /** Asks for the time of a `step`. `likely` is the `{label, at}` that one tap saves while nothing is typed. */
-const TimeSheet = ({
-	stop,
-	place,
-	step,
-	calls,
-	text = BY_HAND,
-	likely,
-	onSave,
-	...sheet
-}) => {
-	const { title, onClose, onSaved = onClose, beside, children } = sheet;
+const TimeSheet = ({ stop, place, step, calls, likely, onSave, onSaved, ...sheet }) => {
 	const now = usePhoneNow();
 	const draft = useDraft(DRAFT.earlierTime(place, step), { time: "" });
 	const limits = timeLimits(calls, step, now);
 	const form = useForm(draft, earlierTimeForm(limits, now, stop.timeZone));
-	const saveLikely = () => form.action.run(() => onSave(likely.at).then(onSaved));
+	const then = onSaved ?? sheet.onClose;
+	const saveLikely = () => form.action.run(() => onSave(likely.at).then(then));
 	const save =
 		likely && !draft.values.time
 			? { label: likely.label, onPress: saveLikely }
-			: { label: "Save time", onPress: () => form.submit(onSave, onSaved) };
+			: { label: "Save time", onPress: () => form.submit(onSave, then) };
 	return (
-		<Sheet
-			title={title}
-			onClose={onClose}
-			error={form.action.error}
-			footer={<Button {...save} />}
-		>
-			<Text>{text}</Text>
+		<Sheet text={BY_HAND} {...sheet} action={form.action} next={save}>
 			<Field
 				label="Time at the stop"
 				placeholder="hh:mm"
@@ -62,18 +46,17 @@ const TimeSheet = ({
 				{...AS_TYPED}
 				{...form.field("time")}
 			/>
-			{children}
-			{beside && <Button tone="grey" {...beside} />}
+			{sheet.children}
 		</Sheet>
 	);
 };
 
 /** Corrects the last attempt's arrival, or makes the first. */
-export const ArrivedEarlierSheet = ({ isFirst, ...sheet }) => {
+export const ArrivedEarlierSheet = sheet => {
 	const { arriveAtStop, backdateStep } = useTransportVerbs();
 	const [waited, setWaited] = useState(false);
-	const { place } = sheet;
-	const calls = useCalls(isFirst ? {} : place);
+	const { stop, place } = sheet;
+	const calls = useCalls(stop.inherited ? {} : place);
 	return (
 		<TimeSheet
 			{...sheet}
@@ -81,9 +64,9 @@ export const ArrivedEarlierSheet = ({ isFirst, ...sheet }) => {
 			step="arrived"
 			calls={calls}
 			onSave={at =>
-				isFirst
-					? arriveAtStop(place, { at, waited })
-					: backdateStep(place, "arrived", at, { waited })
+				calls.own
+					? backdateStep(place, "arrived", at, { waited })
+					: arriveAtStop(place, { at, waited })
 			}
 		>
 			<SwitchRow title="I had to wait" value={waited} onChange={setWaited} />
@@ -108,7 +91,6 @@ export const WorkBeganSheet = ({ onAnswered, ...sheet }) => {
 			step="began"
 			calls={useCalls(place)}
 			likely={onAnswered && { label: "Just now" }}
-			beside={onAnswered && { label: "Still waiting", onPress: onAnswered }}
 			onSave={at => beginWork(place, { at, activity })}
 			onSaved={onAnswered}
 		>
@@ -120,6 +102,7 @@ export const WorkBeganSheet = ({ onAnswered, ...sheet }) => {
 					onChange={setActivity}
 				/>
 			)}
+			{onAnswered && <Button tone="grey" label="Still waiting" onPress={onAnswered} />}
 		</TimeSheet>
 	);
 };

@@ -11,7 +11,6 @@ import {
 import { formatSpan, formatWhen } from "../../../contract/words/times.js";
 import { SPACE } from "../../context/theme.js";
 import { usePhoneNow } from "../../hooks/useNow.js";
-import { ROUTE } from "../../utils/routes.js";
 import {
 	currentStop,
 	isBeingCorrected,
@@ -95,7 +94,7 @@ export const TransportCard = ({ transport, onAccepted }) => {
 		<Card>
 			<Heading
 				transport={transport}
-				onPress={() => navigation.navigate(ROUTE.transport, { transportId })}
+				onPress={() => navigation.navigate("Transport", { transportId })}
 			>
 				<Fact
 					icon="git-commit-outline"
@@ -128,7 +127,7 @@ export const CurrentStopCard = ({ transport, isFirst }) => {
 		one => isPostponed(one) && !isBeingCorrected(one),
 	);
 	const open = () =>
-		navigation.navigate(ROUTE.stop, { transportId: transport.id, stopId: stop.id });
+		navigation.navigate("Stop", { transportId: transport.id, stopId: stop.id });
 	return (
 		<Card>
 			<Heading transport={transport} onPress={open}>

@@ -83,8 +83,7 @@ export const CorrectionsSheet = sheet => {
 	const [picked, setPicked] = useState(null);
 	const { own } = useCalls(place);
 	const call = stop.inherited ? undefined : own;
-	if (!call || picked === "arrived")
-		return <ArrivedEarlierSheet {...sheet} isFirst={!call} />;
+	if (!call || picked === "arrived") return <ArrivedEarlierSheet {...sheet} />;
 	if (picked === "began") return <WorkBeganSheet {...sheet} />;
 	if (picked === "departed")
 		return <DepartedEarlierSheet call={call} onClose={onClose} />;
