@@ -1,8 +1,10 @@
 import { configureStore } from "@reduxjs/toolkit";
+import { mapValues } from "es-toolkit";
 import { persistReducer, persistStore } from "redux-persist";
+import { withExtraArgument } from "redux-thunk";
 import { copyReducer } from "../store/slices/copySlice.js";
 import { draftsReducer } from "../store/slices/draftsSlice.js";
-import { LAST_KNOWN_NAMES, lastKnownReducer } from "../store/slices/lastKnownSlice.js";
+import { lastKnownReducer } from "../store/slices/lastKnownSlice.js";
 import { outboxReducer } from "../store/slices/outboxSlice.js";
 import {
 	phoneChanged,
@@ -11,35 +13,32 @@ import {
 } from "../store/slices/phoneSlice.js";
 import { sentReducer } from "../store/slices/sentSlice.js";
 import { sessionReducer } from "../store/slices/sessionSlice.js";
-import { SETTING_NAMES, settingsReducer } from "../store/slices/settingsSlice.js";
+import { settingsReducer } from "../store/slices/settingsSlice.js";
+import { LAYOUTS } from "../sync/storage/layouts.js";
 import { FORMAT_VERSION, migrated } from "../sync/storage/migrations.js";
 import { createRowStorage } from "../sync/storage/rowStorage.js";
-import { TABLES } from "../sync/storage/tables.js";
 
-const STORED_SLICES = {
-	lastKnown: { reducer: lastKnownReducer, fields: LAST_KNOWN_NAMES },
-	outbox: { reducer: outboxReducer },
-	copy: {
-		reducer: copyReducer,
-		fields: ["owner", "cursor", "clockErrorMs", "raisedWarnings"],
-		movesEntries: true,
-		ownFiles: ["stops"],
-	},
-	sent: { reducer: sentReducer, movesEntries: true },
-	drafts: { reducer: draftsReducer, fields: ["openForm"] },
-	session: {
-		reducer: sessionReducer,
-		fields: ["account", "companyCode", "expired", "lapsed"],
-	},
-	settings: { reducer: settingsReducer, fields: SETTING_NAMES },
+const STORED_REDUCERS = {
+	lastKnown: lastKnownReducer,
+	outbox: outboxReducer,
+	copy: copyReducer,
+	sent: sentReducer,
+	drafts: draftsReducer,
+	session: sessionReducer,
+	settings: settingsReducer,
 };
 
 const never = () => new Promise(() => {});
 
-/** The stored state. It takes plain actions; the runtime adds the thunks. */
-export const createStore = ({ storage, clock, giveWay }) => {
-	const engines = {};
-	const reducer = { phone: phoneReducer };
+/** The stored state. Its thunks are given `parts`. */
+export const createStore = parts => {
+	const engines = mapValues(LAYOUTS, (layout, name) =>
+		createRowStorage(name, layout, {
+			...parts,
+			onReadFailure: () => store.dispatch(phoneChanged({ storageFailing: true })),
+			onUnreadable: count => store.dispatch(rowsUnreadable({ name, count })),
+		}),
+	);
 
 	// An older app would misread a newer one's rows, and then overwrite them. So it stops.
 	const migrate = async (name, stored) => {
@@ -49,46 +48,37 @@ export const createStore = ({ storage, clock, giveWay }) => {
 		return never();
 	};
 
-	for (const [name, slice] of Object.entries(STORED_SLICES)) {
-		const { reducer: ofSlice, fields = [], ...layout } = slice;
-		const tables = TABLES[name] ?? {};
-		engines[name] = createRowStorage({
-			name,
-			tables,
-			...layout,
-			storage,
-			clock,
-			giveWay,
-			onReadFailure: () => store.dispatch(phoneChanged({ storageFailing: true })),
-			onUnreadable: keys => store.dispatch(rowsUnreadable({ name, count: keys.length })),
-		});
+	const persisted = (reducer, name) => {
 		const config = {
 			key: name,
 			version: FORMAT_VERSION,
 			migrate: stored => migrate(name, stored),
 			storage: engines[name],
-			whitelist: [...Object.keys(tables), ...fields],
+			whitelist: LAYOUTS[name].whitelist,
 			serialize: false,
 			deserialize: false,
 			// With a timeout, a slow read would start the app empty.
 			timeout: 0,
 		};
-		reducer[name] = persistReducer(config, ofSlice);
-	}
+		return persistReducer(config, reducer);
+	};
 
-	const store = configureStore({ reducer, devTools: false, middleware: () => [] });
-
+	const store = configureStore({
+		reducer: { phone: phoneReducer, ...mapValues(STORED_REDUCERS, persisted) },
+		middleware: () => [withExtraArgument(parts)],
+		devTools: false,
+	});
 	let persistor;
 	const loaded = new Promise(resolve => {
 		persistor = persistStore(store, null, resolve);
 	});
 
 	/** Resolves once the slice is on disk, and rejects if it could not be written. */
-	const commit = name => {
+	const write = name => {
 		// redux-persist hands state to the engine from a timer, and Android freezes timers.
 		persistor.flush();
 		return engines[name].sync();
 	};
 
-	return { store, loaded, commit, dropUnreadableCopy: engines.copy.dropUnreadable };
+	return { store, loaded, write, dropUnreadableCopy: engines.copy.dropUnreadable };
 };

@@ -1,9 +1,10 @@
-import { mapValues } from "es-toolkit";
+import { isEqual, mapValues } from "es-toolkit";
 import { indexById } from "../../../contract/indexById.js";
-import { mergeIntoPages } from "../../sync/storage/pages.js";
+import { PAGED_LISTS } from "../../sync/storage/copyLists.js";
+import { changeEntries, mergeIntoPages } from "../../sync/storage/pages.js";
 import { changeTransports, putTransports } from "../../sync/storage/transportRows.js";
 import { isOlderThan, KEPT_DAYS, unlessIdleFor } from "../../utils/rules/ageing.js";
-import { PAGED_LISTS, sweepList } from "../../sync/storage/copyLists.js";
+import { clockErrorAfter } from "../../utils/rules/clockRules.js";
 import { createPlainSlice } from "./plainSlice.js";
 
 const sweepTransport = (head, now) => {
@@ -43,6 +44,11 @@ const withNotices = (notices, added, resolvedIds) => {
 	return [...byId.values()];
 };
 
+const asResent = ({ fields, ...head }) => ({
+	...head,
+	fields: { ...fields, leftOut: mapValues(fields.leftOut ?? {}, () => true) },
+});
+
 const slice = createPlainSlice({
 	name: "copy",
 	initialState,
@@ -66,13 +72,20 @@ const slice = createPlainSlice({
 			}),
 		}),
 
-		/**
-		 * `cursor` is `{byVehicle, isAtEnd}`, or null to fetch everything anew. Each vehicle has
-		 * its own place, so that the way back to one misses nothing that happened to it.
-		 */
-		cursorMoved: (_, cursor) => ({ cursor }),
+		/** Each vehicle has its own place, so that the way back to one misses nothing that happened to it. */
+		cursorMoved: ({ cursor }, { vehicleId, since, isAtEnd }) => {
+			const moved = {
+				byVehicle: { ...cursor?.byVehicle, [vehicleId ?? ""]: since },
+				isAtEnd,
+			};
+			return { cursor: isEqual(moved, cursor) ? cursor : moved };
+		},
 
-		clockErrorLearnt: (_, clockErrorMs) => ({ clockErrorMs }),
+		cursorForgotten: () => ({ cursor: null }),
+
+		replyDated: ({ clockErrorMs }, reply) => ({
+			clockErrorMs: clockErrorAfter(clockErrorMs, reply),
+		}),
 
 		changesReceived: (copy, { lists, notices = [], resolvedIds = [], now }) => ({
 			...putTransports(copy, lists.transports ?? [], now),
@@ -82,18 +95,8 @@ const slice = createPlainSlice({
 			notices: withNotices(copy.notices, notices, resolvedIds),
 		}),
 
-		leftOutResent: (copy, ids) => ({
-			transports: copy.transports.map(head =>
-				ids.includes(head.id)
-					? {
-							...head,
-							fields: {
-								...head.fields,
-								leftOut: mapValues(head.fields.leftOut ?? {}, () => true),
-							},
-						}
-					: head,
-			),
+		leftOutResent: ({ transports }, ids) => ({
+			transports: transports.map(head => (ids.includes(head.id) ? asResent(head) : head)),
 		}),
 
 		warningsRaised: (_, raisedWarnings) => ({ raisedWarnings }),
@@ -107,7 +110,9 @@ const slice = createPlainSlice({
 			...changeTransports(copy, head =>
 				keptTransportIds.has(head.id) ? head : sweepTransport(head, now),
 			),
-			...mapValues(PAGED_LISTS, (rules, list) => sweepList(copy[list], rules, now)),
+			...mapValues(PAGED_LISTS, ({ sweep }, list) =>
+				changeEntries(copy[list], sweep(now, copy[list])),
+			),
 			notices: copy.notices.flatMap(
 				notice => unlessIdleFor(KEPT_DAYS.notices, notice, now) ?? [],
 			),
@@ -121,7 +126,8 @@ export const {
 	copyEmptied,
 	copyClaimed,
 	cursorMoved,
-	clockErrorLearnt,
+	cursorForgotten,
+	replyDated,
 	changesReceived,
 	leftOutResent,
 	warningsRaised,

@@ -31,6 +31,5 @@ const slice = createSlice({
 	},
 });
 
-export const LAST_KNOWN_NAMES = Object.keys(initialState);
 export const lastKnownReducer = slice.reducer;
 export const { seenAt, contactMade, trailGapReported } = slice.actions;

@@ -8,6 +8,7 @@ const initialState = {
 	unreadableRows: {},
 	offline: false,
 	fetchError: null,
+	sweptAt: 0,
 	locationAccess: null,
 	lastFix: null,
 	lastPingTime: null,

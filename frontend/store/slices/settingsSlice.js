@@ -23,6 +23,5 @@ const slice = createSlice({
 	},
 });
 
-export const SETTING_NAMES = Object.keys(initialState);
 export const settingsReducer = slice.reducer;
 export const { settingsChanged, driverChanged } = slice.actions;

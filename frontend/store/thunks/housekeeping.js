@@ -1,15 +1,18 @@
-import { millisecondsInDay } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { leftOversOf } from "../../../contract/rules/goods.js";
 import { isFinished } from "../../../contract/vocabulary.js";
 import { KEPT_DAYS } from "../../utils/rules/ageing.js";
 import { isDownload } from "../../utils/rules/downloadRules.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
-import { copySwept, cursorMoved } from "../slices/copySlice.js";
+import { copySwept, cursorForgotten } from "../slices/copySlice.js";
 import { namesIn } from "../slices/outboxRecords.js";
+import { phoneChanged } from "../slices/phoneSlice.js";
 import { selectSent, sentKept } from "../slices/sentSlice.js";
 import { dropAbandonedDrafts, settleDrafts } from "./draftThunks.js";
 import { dropStrayDownloads } from "./fileThunks.js";
 import { dropSent } from "./sentThunks.js";
+
+const SWEEP_EVERY_MS = 6 * millisecondsInHour;
 
 const isPlannedAfter = (transport, time) =>
 	!isFinished(transport) &&
@@ -31,6 +34,8 @@ const transportIdsInUse = (state, now) =>
 
 /** Drops what is old by `now`, the service's time. Nothing unsent ever goes, whatever its age. */
 export const dropOld = now => async (dispatch, getState) => {
+	if (Math.abs(now - getState().phone.sweptAt) <= SWEEP_EVERY_MS) return;
+	dispatch(phoneChanged({ sweptAt: now }));
 	dispatch(dropAbandonedDrafts(now));
 	dispatch(copySwept({ now, keptTransportIds: transportIdsInUse(getState(), now) }));
 	await Promise.allSettled([
@@ -47,7 +52,7 @@ export const mendCopy =
 	() =>
 	async (dispatch, getState, { commit, dropUnreadableCopy }) => {
 		if (!getState().phone.unreadableRows.copy) return;
-		dispatch(cursorMoved(null));
+		dispatch(cursorForgotten());
 		await commit("copy");
 		await dropUnreadableCopy();
 	};

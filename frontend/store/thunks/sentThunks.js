@@ -27,8 +27,7 @@ const isSentWhole = (state, record) =>
 	(record.payload.mediaIds ?? []).every(id => selectFileSyncState(state, id) === "sent");
 
 /** What dispatch has acknowledged so far. A fetch that begins now will confirm it. */
-export const readAcknowledged = () => (_dispatch, getState) => {
-	const state = getState();
+export const selectAcknowledged = state => {
 	const own = selectOwnRecords(state);
 	// What was refused and redone goes only once dispatch has what took its place.
 	const awaited = new Set(
@@ -123,7 +122,7 @@ export const dropSent =
 	};
 
 /** Work on a transport that dispatch had lost was refused. It gets one more try when that comes again. */
-const retryRefusedWork =
+export const retryRefusedWork =
 	page =>
 	(dispatch, getState, { connection }) => {
 		const named = indexById(page.transports.filter(({ stops }) => stops));
@@ -146,12 +145,11 @@ const retryRefusedWork =
 	};
 
 /** Answers whether the page names another history, in which case what may be lost goes again. */
-export const resendLost =
+export const resendAfterRestore =
 	page =>
 	async (dispatch, getState, { commit }) => {
 		const owner = selectOwner(getState());
 		const { history } = page;
-		dispatch(retryRefusedWork(page));
 		if (history === undefined || history === selectHistory(getState(), owner))
 			return false;
 		await dispatch(

@@ -4,7 +4,7 @@ import { credentialsSchema } from "../../../contract/schemas/protocol.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 import { describeExpiry } from "../../utils/words/outboxWords.js";
 import { noticesToHold } from "../../utils/words/planNotices.js";
-import { describeSaveFailure } from "../../utils/words/saveFailure.js";
+import { throwSaveFailure } from "../../utils/words/saveFailure.js";
 import { selectCountsLeftBehind } from "../selectors/outboxSelectors.js";
 import { selectIsOffDuty, selectIsShiftHere } from "../selectors/shiftSelectors.js";
 import { selectCopiedTransports } from "../selectors/viewSelectors.js";
@@ -110,12 +110,9 @@ export const signIn =
 			});
 
 		const owner = ownerOf(api.address, driver);
-		try {
-			await dispatch(claimCopy(owner));
-			await (staySignedIn ? tokens.keep(owner, token) : tokens.forget());
-		} catch (cause) {
-			throw new Error(describeSaveFailure(cause), { cause });
-		}
+		await dispatch(claimCopy(owner))
+			.then(() => (staySignedIn ? tokens.keep(owner, token) : tokens.forget()))
+			.catch(throwSaveFailure);
 		const { username, companyCode } = credentials;
 		const account = {
 			owner,

@@ -1,6 +1,6 @@
 import { phoneChanged } from "../../store/slices/phoneSlice.js";
 import { createBackoff } from "../backoff.js";
-import { createFetchRound } from "./fetchRound.js";
+import { fetchRound } from "./fetchRound.js";
 
 const POLL_MS = 60_000;
 // With the socket down, polls are all that brings news to an app behind another.
@@ -15,12 +15,7 @@ const FAILURE = "failure";
 const RETRY_AFTER = "retry after";
 
 /** Decides when to fetch for one sign-in, and keeps it to one fetch at a time. */
-export const createFetcher = (parts, link, app) => {
-	const {
-		store: { dispatch },
-		clock,
-	} = parts;
-	const fetchRound = createFetchRound({ ...parts, link }, app);
+export const createFetcher = ({ store: { dispatch }, clock, downloads }, link) => {
 	const backoff = createBackoff(clock, () => fetchNow());
 	let run = null;
 	let timer;
@@ -43,14 +38,14 @@ export const createFetcher = (parts, link, app) => {
 
 	const keepFetching = async thisRun => {
 		const { signal } = thisRun.aborter;
+		const onReadings = () => (surprisedAt = clock.now());
 		let failure;
 		while (!signal.aborted && thisRun.wanted && !failure?.retryAfterMs) {
 			thisRun.wanted = false;
-			failure = await fetchRound({
-				signal,
-				isStopped: () => stopped,
-				onReadings: () => (surprisedAt = clock.now()),
-			}).catch(error => error);
+			failure = await dispatch(fetchRound({ link, signal, onReadings })).catch(
+				error => error,
+			);
+			if (!failure && !signal.aborted) downloads.fetchAhead();
 		}
 		if (signal.aborted) return;
 		run = null;

@@ -1,5 +1,4 @@
 import { min } from "d3-array";
-import { omit } from "es-toolkit";
 import { LIST_OF_KIND } from "../../../contract/applyRecords.js";
 import { isDecision, isFinished } from "../../../contract/vocabulary.js";
 import { selectServiceTime } from "../../store/selectors/clockSelectors.js";
@@ -9,6 +8,7 @@ import {
 } from "../../store/selectors/outboxSelectors.js";
 import { selectTransports } from "../../store/selectors/viewSelectors.js";
 import { cursorMoved } from "../../store/slices/copySlice.js";
+import { selectVehicleId } from "../../store/slices/sessionSlice.js";
 import { isOffer } from "../../utils/rules/transportRules.js";
 
 // A record is another object once it is refused anew, or set aside.
@@ -17,7 +17,7 @@ const lookedInto = new WeakSet();
 const isOfTheDay = ({ kind }) => LIST_OF_KIND[kind] !== "transports";
 
 /** For one fetch. No service can tell what it has lost, so the phone looks for what it leaves out. */
-export const watchForLosses = ({ dispatch, getState }, vehicleId = "") => {
+export const watchForLosses = (dispatch, getState) => {
 	const lastContact = selectServiceTime(getState(), getState().lastKnown.contactTime);
 	const [transportIds, recordIds] = [new Set(), new Set()];
 	let lastPage;
@@ -48,10 +48,7 @@ export const watchForLosses = ({ dispatch, getState }, vehicleId = "") => {
 			const isInDoubt = transport =>
 				hasGoneBack || refusedAnswers(transport).some(record => !lookedInto.has(record));
 			if (!unheardOf().some(isInDoubt)) return false;
-			const { cursor } = getState().copy;
-			dispatch(
-				cursorMoved({ ...cursor, byVehicle: omit(cursor.byVehicle, [vehicleId]) }),
-			);
+			dispatch(cursorMoved({ vehicleId: selectVehicleId(getState()), isAtEnd: true }));
 			return true;
 		},
 

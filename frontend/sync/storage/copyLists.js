@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { isUnread } from "../../../contract/vocabulary.js";
-import { changeEntries, entriesIn } from "./pages.js";
+import { entriesIn } from "./pages.js";
 import { KEPT_DAYS, unlessIdleFor } from "../../utils/rules/ageing.js";
 
 const byId = entry => entry.id;
@@ -44,6 +44,3 @@ export const PAGED_LISTS = {
 };
 
 export const entriesOfList = (pages, list) => entriesIn(pages, PAGED_LISTS[list].keyOf);
-
-export const sweepList = (pages, { sweep }, now) =>
-	changeEntries(pages, sweep(now, pages));

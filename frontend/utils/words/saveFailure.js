@@ -6,3 +6,7 @@ export const describeSaveFailure = error =>
 	isStorageFull(error)
 		? "Not saved: the phone's storage is full. Free some space, then try again."
 		: "Not saved: the phone could not write to its storage. Try again.";
+
+export const throwSaveFailure = cause => {
+	throw new Error(describeSaveFailure(cause), { cause });
+};

@@ -1,7 +1,7 @@
 import { readChanges } from "../../../contract/schemas/protocol.js";
-import { selectServiceTime } from "../selectors/clockSelectors.js";
-import { selectAccount } from "../slices/sessionSlice.js";
-import { announceNews } from "./alertThunks.js";
+import { selectServiceTime } from "../../store/selectors/clockSelectors.js";
+import { selectAccount } from "../../store/slices/sessionSlice.js";
+import { announceNews } from "../../store/thunks/alertThunks.js";
 import { receiveChanges } from "./receiveChanges.js";
 
 /** Takes readings that came by socket. The next fetch brings whatever is missed here. */
@@ -19,6 +19,6 @@ export const receiveReadings =
 		});
 		if (!value) return;
 		const serviceTime = selectServiceTime(getState(), clock.now());
-		dispatch(receiveChanges({ ...value, serviceTime }, vehicleId));
+		dispatch(receiveChanges({ ...value, serviceTime }));
 		await Promise.allSettled([dispatch(announceNews([])), commit("copy")]);
 	};
