@@ -1,15 +1,7 @@
 import { mapValues } from "es-toolkit";
-import { EVENT } from "../contract/vocabulary.js";
 import * as reads from "./reads.js";
+import { tryToStore } from "./tryToStore.js";
 import * as writes from "./writes.js";
-
-const EVENT_OF_LIST = {
-	transports: EVENT.transport,
-	messages: EVENT.message,
-	directives: EVENT.directive,
-	readings: EVENT.readings,
-	records: EVENT.records,
-};
 
 /**
  * A dispatch service's rules, with no I/O of their own. `store` has the methods of
@@ -17,16 +9,21 @@ const EVENT_OF_LIST = {
  * `onAlert(driverId, event, entry, exceptSession?)` and `onChange(movedDriverId?)` called;
  * that names a driver whose position is all that has changed. Bad input throws a Refusal.
  */
-export const createDesk = ({ store, companyId, now, newId, onAlert, onChange }) => {
-	const timeNow = () => new Date(now()).toISOString();
-	// The vehicle that each driver last fetched for. A phone fetches whenever it connects.
-	const vehicleOfDriver = new Map();
-	const desk = { store, companyId, now, newId, timeNow, vehicleOfDriver };
+export const createDesk = ({ onAlert, onChange, ...service }) => {
+	const { store, now } = service;
+	const desk = {
+		...service,
+		timeNow: () => new Date(now()).toISOString(),
+		// The vehicle that each driver last fetched for. A phone fetches whenever it connects.
+		vehicleOfDriver: new Map(),
+		// On a full disk, an answer that lags is better than none.
+		writeWhileReading: work =>
+			tryToStore("What was worked out for a read", () => store.transaction(work)),
+	};
 
 	const write = (operation, ...args) => {
 		const alerts = [];
-		const alert = (driverId, list, ...rest) =>
-			alerts.push([driverId, EVENT_OF_LIST[list], ...rest]);
+		const alert = (...details) => alerts.push(details);
 		let movedDriverId;
 		const noteOnlyMoved = driverId => (movedDriverId = driverId);
 		const answer = store.transaction(() =>

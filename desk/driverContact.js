@@ -8,7 +8,7 @@ import { describeFiles, shareFile } from "./files.js";
 import { listDrivers, requireDriver, sendToDriver } from "./fleet.js";
 import { positionOf } from "./publishRecords.js";
 import { readOrRefuse } from "./refusal.js";
-import { messageIdSchema, readMarkSchema } from "./requests.js";
+import { listQuerySchema, optionalIdSchema, readMarkSchema } from "./requests.js";
 
 const wordsOf = ({ text, attachmentIds, position }) =>
 	JSON.stringify([text, attachmentIds, position]);
@@ -17,7 +17,7 @@ const wordsOf = ({ text, attachmentIds, position }) =>
 export const sendMessage = (desk, driverId, body) => {
 	requireDriver(desk, driverId);
 	const content = readOrRefuse(PAYLOADS[KIND.message], body);
-	const { id = desk.newId() } = readOrRefuse(messageIdSchema, body);
+	const { id = desk.newId() } = readOrRefuse(optionalIdSchema, body);
 	const known = desk.store.get(ofDriver(driverId), "messages", id);
 	if (known && wordsOf(known) === wordsOf(content)) return known;
 	return sendToDriver(desk, driverId, "messages", {
@@ -33,7 +33,7 @@ export const sendMessage = (desk, driverId, body) => {
 /** Each driver's last message to arrive, where no dispatcher has seen it yet. */
 export const listUnread = desk =>
 	listDrivers(desk).flatMap(({ id: driverId }) => {
-		const [last] = desk.store.recordsOfDriver(driverId, { kind: KIND.message, last: 1 });
+		const [last] = desk.store.records({ driverId, kind: KIND.message }, 1);
 		const isUnread = last && last.id !== desk.store.get(OFFICE, "readMarks", driverId);
 		return isUnread ? { driverId, messageId: last.id } : [];
 	});
@@ -45,18 +45,20 @@ export const markRead = (desk, driverId, body) => {
 	return mark;
 };
 
-export const getRecords = (desk, driverId) =>
-	desk.store.recordsOfDriver(requireDriver(desk, driverId).id);
-
 /** What a driver has sent and been sent, oldest first; `last` shortens each list. */
-export const getDriver = (desk, driverId, { last } = {}) => {
+export const getDriver = (desk, driverId, query = {}) => {
 	const { store } = desk;
+	const { last } = readOrRefuse(listQuerySchema, query);
 	const driver = requireDriver(desk, driverId);
 	const own = list => store.list(ofDriver(driverId), list, { last });
-	const made = kind => store.recordsOfDriver(driverId, { kind, last }).sort(byTime("at"));
+	const made = kind => store.records({ driverId, kind }, last).sort(byTime("at"));
 
 	const messages = own("messages");
 	const refuels = own("refuels");
+	const asRecord = payload => ({
+		payload,
+		driverId: payload.from !== "dispatcher" && driverId,
+	});
 	return {
 		...driver,
 		statuses: timelineOf(inStatusOrder(own("statuses"))),
@@ -68,12 +70,6 @@ export const getDriver = (desk, driverId, { last } = {}) => {
 		couplings: made(KIND.coupled).map(({ id, payload }) =>
 			store.get(ofVehicle(payload.vehicleId), "couplings", id),
 		),
-		files: describeFiles(desk, [
-			...messages.map(payload => ({
-				payload,
-				driverId: payload.from === "driver" && driverId,
-			})),
-			...refuels.map(payload => ({ payload, driverId })),
-		]),
+		files: describeFiles(desk, [...messages, ...refuels].map(asRecord)),
 	};
 };

@@ -1,5 +1,6 @@
 import { LIMITS } from "../contract/limits.js";
 import { driverSchema, vehicleSchema } from "../contract/schemas/entities.js";
+import { EVENT } from "../contract/vocabulary.js";
 import { FLEET, isInPlan, ofDriver, OFFICE } from "./audiences.js";
 import { publish } from "./publish.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
@@ -19,17 +20,13 @@ export const requireVehicle = ({ store }, vehicleId) => {
 	return vehicle;
 };
 
-const DRIVER_FIELDS = Object.keys(driverSchema.out.shape);
-
 /** Adds a driver, or changes the given fields of one. */
 export const putDriver = ({ store, companyId }, id, fields) => {
-	const unknown = Object.keys(fields).find(field => !DRIVER_FIELDS.includes(field));
-	if (unknown !== undefined) {
-		throw new Refusal(
-			400,
-			`A driver has no field "${unknown.slice(0, LIMITS.nameLength)}".`,
-		);
-	}
+	const unknown = Object.keys(fields)
+		.find(field => !Object.hasOwn(driverSchema.out.shape, field))
+		?.slice(0, LIMITS.nameLength);
+	if (unknown !== undefined)
+		throw new Refusal(400, `A driver has no field "${unknown}".`);
 	const known = store.get(OFFICE, "drivers", id);
 	const driver = readOrRefuse(driverSchema, { ...known, ...fields, id, companyId });
 	store.put(OFFICE, "drivers", id, driver);
@@ -43,9 +40,16 @@ export const putVehicle = (desk, id, fields) => {
 	return vehicle;
 };
 
+const EVENT_OF_LIST = {
+	transports: EVENT.transport,
+	messages: EVENT.message,
+	directives: EVENT.directive,
+};
+
 /** Tells a driver of a new entry, unless their plan leaves its list out. */
 export const alertDriver = (desk, driverId, list, entry) => {
-	if (isInPlan(requireDriver(desk, driverId), list)) desk.alert(driverId, list, entry);
+	if (isInPlan(requireDriver(desk, driverId), list))
+		desk.alert(driverId, EVENT_OF_LIST[list], entry);
 };
 
 export const sendToDriver = (desk, driverId, list, entry) => {

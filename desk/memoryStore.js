@@ -1,10 +1,19 @@
+import { cloneDeep } from "es-toolkit";
 import { byTime } from "../contract/apply/order.js";
 import { KIND } from "../contract/vocabulary.js";
 import { trueMs } from "./phoneClocks.js";
 import { ALWAYS } from "./publish.js";
 
-const parsed = ({ json }) => JSON.parse(json);
-const newest = (rows, last) => (last ? rows.slice(-last) : rows);
+const keyOf = (...parts) => JSON.stringify(parts);
+const parsed = row => row && JSON.parse(row.json);
+const newest = (rows, last) => (last ? rows.slice(-last) : rows).map(parsed);
+
+const having = (rows, columns) => {
+	const names = Object.keys(columns);
+	return [...rows.values()].filter(row =>
+		names.every(name => row[name] === columns[name]),
+	);
+};
 
 /**
  * What a desk stores, held in memory: records as they arrived, and entries by audience,
@@ -14,8 +23,6 @@ export const createMemoryStore = () => {
 	let records = new Map();
 	let entries = new Map();
 	let latestChange = 0;
-	const keyOf = (...parts) => JSON.stringify(parts);
-	const where = (rows, fits) => [...rows.values()].filter(fits);
 
 	return {
 		id: "memory",
@@ -28,33 +35,23 @@ export const createMemoryStore = () => {
 			const arrival = records.size + 1;
 			records.set(id, { arrival, driverId, kind, topic, json: JSON.stringify(record) });
 		},
-		ownerOfRecord: id => records.get(id)?.driverId,
-		findRecord: id => (records.has(id) ? parsed(records.get(id)) : undefined),
-		latestRecord: () => [...records.values()].slice(-1).map(parsed)[0],
-		recordsOfTopic: (topic, { last } = {}) =>
-			newest(
-				where(records, row => row.topic === topic),
-				last,
-			).map(parsed),
+		findRecord: id => parsed(records.get(id)),
+		/** In order of arrival. `columns` may name a `topic`, a `driverId` and a `kind`. */
+		records: (columns, last) => newest(having(records, columns), last),
 		lastArrivalBy: (arrival, time) =>
-			where(records, row => row.arrival <= arrival && parsed(row).receivedAt <= time).at(
-				-1,
-			)?.arrival ?? 0,
-		/** As `{arrival, json}`. With no `driverId`, everyone's. */
-		recordsAfter: (arrival, count, driverId) =>
-			where(
-				records,
-				row => row.arrival > arrival && (driverId ?? row.driverId) === row.driverId,
-			).slice(0, count),
+			[...records.values()]
+				.slice(0, arrival)
+				.findLast(row => parsed(row).receivedAt <= time)?.arrival ?? 0,
+		/** As `{arrival, json}`. */
+		recordsAfter: (after, count, columns) =>
+			having(records, columns)
+				.filter(({ arrival }) => arrival > after)
+				.slice(0, count),
 		/** By the service's clock, in no order. */
 		positionsBetween: (driverId, fromMs, toMs) =>
-			where(records, row => row.driverId === driverId && row.kind === KIND.position)
+			having(records, { driverId, kind: KIND.position })
 				.map(parsed)
 				.filter(record => trueMs(record) >= fromMs && trueMs(record) <= toMs),
-		recordsOfDriver: (driverId, { kind, last } = {}) => {
-			const fits = row => row.driverId === driverId && (!kind || row.kind === kind);
-			return newest(where(records, fits), last).map(parsed);
-		},
 
 		put: (audience, list, id, entry, { at = "", currentUntil = 0 } = {}) => {
 			const key = keyOf(audience, list, id);
@@ -64,36 +61,29 @@ export const createMemoryStore = () => {
 			const number = ++latestChange;
 			entries.set(key, { audience, list, id, at, currentUntil, json, number });
 		},
-		remove: (...key) => void entries.delete(keyOf(...key)),
+		remove: (...key) => entries.delete(keyOf(...key)),
 		/** This alone is no change to the entry. */
-		setCurrentUntil: (audience, list, id, currentUntil) => {
-			const key = keyOf(audience, list, id);
-			entries.set(key, { ...entries.get(key), currentUntil });
-		},
-		get: (...key) => {
-			const row = entries.get(keyOf(...key));
-			return row && parsed(row);
-		},
+		setCurrentUntil: (until, ...key) => (entries.get(keyOf(...key)).currentUntil = until),
+		get: (...key) => parsed(entries.get(keyOf(...key))),
 		/** The entries whose JSON holds each of `parts`, where a quotation mark counts as a space. */
-		newestContaining: (audience, list, parts, count) =>
-			where(entries, row => row.audience === audience && row.list === list)
-				.filter(({ json }) =>
-					parts.every(part => json.replaceAll('"', " ").includes(part)),
-				)
-				.sort(byTime("at"))
-				.slice(-count)
-				.reverse()
-				.map(parsed),
+		newestContaining: (audience, list, parts, count) => {
+			const rows = having(entries, { audience, list })
+				.filter(row => parts.every(part => row.json.replaceAll('"', " ").includes(part)))
+				.sort(byTime("at"));
+			return newest(rows, count).reverse();
+		},
 		list: (audience, list, { from = "", to, last } = {}) => {
-			const rows = where(entries, row => row.audience === audience && row.list === list)
+			const rows = having(entries, { audience, list })
 				.filter(({ at }) => at >= from && (!to || at <= to))
 				.sort(byTime("at"));
-			return newest(rows, last).map(parsed);
+			return newest(rows, last);
 		},
 
 		latestChange: () => latestChange,
+		/** As `{number, audience, list, entry}`, in order. */
 		changes: ({ audiences, isOpen, after, horizon, now, onlyCurrent }) =>
-			where(entries, row => audiences.includes(row.audience) && row.number > after)
+			[...entries.values()]
+				.filter(row => audiences.includes(row.audience) && row.number > after)
 				.filter(row => (row.currentUntil === ALWAYS) === isOpen)
 				.filter(
 					row =>
@@ -104,11 +94,8 @@ export const createMemoryStore = () => {
 
 		/** Answers a function that puts back what is held now. */
 		backUp: () => {
-			const backup = [[...records], [...entries], latestChange];
-			return () => {
-				[records, entries] = backup.slice(0, 2).map(rows => new Map(rows));
-				latestChange = backup[2];
-			};
+			const backup = cloneDeep({ records, entries, latestChange });
+			return () => ({ records, entries, latestChange } = cloneDeep(backup));
 		},
 	};
 };

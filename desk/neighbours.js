@@ -1,4 +1,4 @@
-import { indexById } from "../contract/indexById.js";
+import { uniqBy } from "es-toolkit";
 import { KIND } from "../contract/vocabulary.js";
 import { ofDriver, ofVehicle } from "./audiences.js";
 import { trueTime } from "./phoneClocks.js";
@@ -8,18 +8,13 @@ import { trueTime } from "./phoneClocks.js";
 // Enough to reach past those that were taken back, or entered by hand.
 const BEFORE = 20;
 
+const statusIdsIn = ({ id, payload: { follows, replaces, targetId } }) =>
+	[id, follows, replaces, targetId].filter(Boolean);
+
 export const statusesAround = ({ store, now }, records, driverId) => {
 	const audience = ofDriver(driverId);
-	const find = ids =>
-		ids.flatMap(id => (id && store.get(audience, "statuses", id)) || []);
-	const named = find(
-		records.flatMap(({ id, payload }) => [
-			id,
-			payload.follows,
-			payload.replaces,
-			payload.targetId,
-		]),
-	);
+	const find = ids => ids.flatMap(id => store.get(audience, "statuses", id) ?? []);
+	const named = find(records.flatMap(statusIdsIn));
 	const [from] = [
 		...records.map(record => trueTime(record.payload.start ?? record.at, record, now())),
 		...named.flatMap(status =>
@@ -27,17 +22,14 @@ export const statusesAround = ({ store, now }, records, driverId) => {
 		),
 	].sort();
 	// Whatever their clocks said, the open one is among the last to arrive.
-	const lastOpened = store.recordsOfDriver(driverId, {
-		kind: KIND.statusOpened,
-		last: BEFORE,
-	});
+	const lastOpened = store.records({ driverId, kind: KIND.statusOpened }, BEFORE);
 	const around = [
 		...store.list(audience, "statuses", { to: from, last: BEFORE }),
 		...store.list(audience, "statuses", { from }),
 		...find(lastOpened.map(({ id }) => id)),
 		...named,
 	];
-	return [...indexById(around).values()];
+	return uniqBy(around, ({ id }) => id);
 };
 
 /** A unit's records that arrived since the earliest time that `records` touch, and some before. */
@@ -49,7 +41,7 @@ export const unitRecordsAround = ({ store }, records, topic) => {
 		.flatMap(({ at, payload }) => [at, coupledAt(payload)].flat())
 		.sort();
 	for (let last = records.length + 2 * BEFORE; ; last *= 4) {
-		const found = store.recordsOfTopic(topic, { last });
+		const found = store.records({ topic }, last);
 		if (found.length < last || found[BEFORE].receivedAt <= from) return found;
 	}
 };

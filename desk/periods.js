@@ -1,8 +1,8 @@
 import { group } from "d3-array";
+import { uniqBy } from "es-toolkit";
 import { inStatusOrder } from "../contract/apply/applyToStatuses.js";
 import { attemptsAt } from "../contract/apply/attempts.js";
 import { offPlanStops } from "../contract/apply/offPlanStops.js";
-import { indexById } from "../contract/indexById.js";
 import { findingsAt } from "../contract/rules/results.js";
 import { timelineOf } from "../contract/timeline.js";
 import { ofDriver } from "./audiences.js";
@@ -14,22 +14,21 @@ const LONGEST_SILENCE_MS = 7 * 24 * 60 * 60 * 1000;
 // Enough to reach back to the one that was open when the period began.
 const BEFORE = 30;
 
-export const entriesDuring = ({ store }, audience, list, { from, to }) => [
-	...indexById([
-		...store.list(audience, list, { to: from, last: BEFORE }),
-		...store.list(audience, list, { from, to }),
-	]).values(),
-];
+export const entriesDuring = (store, audience, list, { from, to }) => {
+	const earlier = store.list(audience, list, { to: from, last: BEFORE });
+	return uniqBy(
+		[...earlier, ...store.list(audience, list, { from, to })],
+		({ id }) => id,
+	);
+};
 
-const statusesIn = (desk, period) =>
-	timelineOf(
-		inStatusOrder(entriesDuring(desk, ofDriver(period.driverId), "statuses", period)),
-	).filter(status => {
-		const [start, end] = [status.start, status.end].map(
-			time => time && trueTime(time, status, desk.now()),
-		);
-		return start < period.to && !(end <= period.from);
+const statusesIn = ({ store, now }, period) => {
+	const around = entriesDuring(store, ofDriver(period.driverId), "statuses", period);
+	return timelineOf(inStatusOrder(around)).filter(status => {
+		const dated = time => time && trueTime(time, status, now());
+		return dated(status.start) < period.to && !(dated(status.end) <= period.from);
 	});
+};
 
 /** The arrivals and departures that stand, and the results made where the driver has not left. */
 const stepsAt = stop => [

@@ -14,13 +14,17 @@ import { findOrder, viewOfOrder } from "./transportViews.js";
 export const PLAN_SHAPE = z.toJSONSchema(planSchema, { io: "input" });
 export const KNOWN_KINDS = Object.values(TASK);
 
-function* unknownFields(value, { properties = {}, items }, path) {
+/* A doubt is the path to a field, and last what is wrong with it. */
+
+const within = (path, doubts) => Array.from(doubts, doubt => [...path, ...doubt]);
+
+function* unknownFields(value, { properties = {}, items }) {
 	if (typeof value !== "object" || value === null) return;
 	for (const [key, part] of Object.entries(value)) {
-		if (items) yield* unknownFields(part, items, [...path, Number(key)]);
+		if (items) yield* within([Number(key)], unknownFields(part, items));
 		else if (Object.hasOwn(properties, key))
-			yield* unknownFields(part, properties[key], [...path, key]);
-		else yield [[...path, key], "is not a known field, and is left out"];
+			yield* within([key], unknownFields(part, properties[key]));
+		else yield [key, "is not a known field, and is left out"];
 	}
 }
 
@@ -39,15 +43,14 @@ function* doubtsAboutStop(stop, visited, now) {
 	if (windowTo < windowFrom) yield ["windowTo", "is before windowFrom"];
 	else if (windowTo < now && !visited) yield ["windowTo", "is in the past"];
 	if ((lat ?? lon) !== undefined && !hasPosition(stop)) {
-		const given = `${lat ?? "missing"}, ${lon ?? "missing"}`;
-		yield [
-			"lat",
-			`and lon are ${given}, so the stop has no position and is found by its address`,
-		];
+		const given = `and lon are ${lat ?? "missing"}, ${lon ?? "missing"}`;
+		yield ["lat", `${given}, so the stop has no position and is found by its address`];
 	}
 	for (const field of visited ? uniq([stop, visited].flatMap(Object.keys)) : [])
 		if (field !== "seq" && !isEqual(stop[field], visited[field]))
 			yield [field, "has changed, though a driver has been to this stop"];
+	for (const [index, task] of stop.tasks.entries())
+		yield* within(["tasks", index], doubtsAboutTask(task));
 }
 
 const visitedStops = (desk, order) => {
@@ -59,36 +62,23 @@ const visitedStops = (desk, order) => {
 function* doubtsAboutStops(desk, input, plan) {
 	const planned = indexById(plan.stops);
 	const visited = indexById(visitedStops(desk, findOrder(desk, plan.id)));
-	const firstWithSeq = new Map();
-	for (const [s, given] of input.stops.entries()) {
-		const stop = planned.get(id.parse(given.id));
-		const { seq, tasks } = stop;
-		if (!firstWithSeq.has(seq)) firstWithSeq.set(seq, s);
-		else
-			yield [
-				["stops", s, "seq"],
-				`is ${seq}, the same as in stops[${firstWithSeq.get(seq)}]`,
-			];
-		for (const [field, fault] of doubtsAboutStop(
-			stop,
-			visited.get(stop.id),
-			desk.timeNow(),
-		))
-			yield [["stops", s, field], fault];
-		for (const [t, task] of tasks.entries())
-			for (const [field, fault] of doubtsAboutTask(task))
-				yield [["stops", s, "tasks", t, field], fault];
+	const stops = input.stops.map(given => planned.get(id.parse(given.id)));
+	const firstWithSeq = new Map(stops.map(({ seq }, index) => [seq, index]).reverse());
+	for (const [index, stop] of stops.entries()) {
+		const first = firstWithSeq.get(stop.seq);
+		if (first < index)
+			yield [index, "seq", `is ${stop.seq}, the same as in stops[${first}]`];
+		yield* within([index], doubtsAboutStop(stop, visited.get(stop.id), desk.timeNow()));
 	}
 	for (const stopId of visited.keys())
-		if (!planned.has(stopId))
-			yield [["stops"], `lacks "${stopId}", which a driver has been to`];
+		if (!planned.has(stopId)) yield [`lacks "${stopId}", which a driver has been to`];
 }
 
 function* doubtsAboutFleet(desk, { driverId, vehicleId }) {
 	if (!isInPlan(requireDriver(desk, driverId), "transports"))
-		yield [["driverId"], `"${driverId}" has the basic plan, and is sent no transports`];
+		yield ["driverId", `"${driverId}" has the basic plan, and is sent no transports`];
 	if (vehicleId && !indexById(listVehicles(desk)).has(vehicleId))
-		yield [["vehicleId"], `"${vehicleId}" is not a vehicle of this fleet`];
+		yield ["vehicleId", `"${vehicleId}" is not a vehicle of this fleet`];
 }
 
 /** What is probably a slip in a plan that would be taken, as `{path, message}`. */
@@ -96,7 +86,10 @@ export const doubtsAboutPlan = (desk, input) => {
 	const plan = readOrRefuse(planSchema, input);
 	return [
 		...doubtsAboutFleet(desk, plan),
-		...doubtsAboutStops(desk, input, plan),
-		...unknownFields(input, PLAN_SHAPE, []),
-	].map(([path, fault]) => ({ path, message: `${fieldName(path)} ${fault}` }));
+		...within(["stops"], doubtsAboutStops(desk, input, plan)),
+		...unknownFields(input, PLAN_SHAPE),
+	].map(doubt => {
+		const path = doubt.slice(0, -1);
+		return { path, message: `${fieldName(path)} ${doubt.at(-1)}` };
+	});
 };

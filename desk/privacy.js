@@ -9,7 +9,7 @@ export const isAnothersReading = (driverId, list, entry) =>
 export const asSeenBy = ({ store }, driverId, list, entry) => {
 	if (list !== "refuels" && list !== "couplings") return entry;
 	const seen = part =>
-		store.ownerOfRecord(part.id) === driverId ? part : omit(part, PRIVATE);
+		store.findRecord(part.id)?.driverId === driverId ? part : omit(part, PRIVATE);
 	const { uncoupling } = entry;
 	return { ...seen(entry), ...(uncoupling && { uncoupling: seen(uncoupling) }) };
 };

@@ -64,7 +64,7 @@ export const publishRecords = {
 			const audience = ofVehicle(record.payload.vehicleId);
 			for (const id of [record.id, amendedRefuelId(record)].filter(Boolean)) {
 				const known = desk.store.get(audience, "refuels", id) ?? { id };
-				const amendments = desk.store.recordsOfTopic(refuelTopic(id));
+				const amendments = desk.store.records({ topic: refuelTopic(id) });
 				const refuel = changedBy([record, ...amendments], "refuels", [known]).find(
 					entry => entry.id === id,
 				);

@@ -4,7 +4,7 @@ import { onBoardOf } from "../contract/rules/goods.js";
 import { isFinished, KIND } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE } from "./audiences.js";
 import { publish, timingOf } from "./publish.js";
-import { indexTransport, searchTransports } from "./search.js";
+import { indexTransport } from "./search.js";
 import {
 	findOffer,
 	findOrder,
@@ -12,7 +12,6 @@ import {
 	viewOfOrder,
 	wasMadeBefore,
 } from "./transportViews.js";
-import { writeWhileReading } from "./writeWhileReading.js";
 
 /*
  * Working out a transport costs as much as it is long, so the driver's ordinary work does
@@ -21,20 +20,11 @@ import { writeWhileReading } from "./writeWhileReading.js";
  * a marker: the transport is worked out when a phone is sent it.
  */
 
-const IN_SUMMARY = [
-	"id",
-	"reference",
-	"driverId",
-	"cargo",
-	"status",
-	"hasProblems",
-	"withdrawnAt",
-];
-
 const summarise = (desk, order, transport) => {
 	const { id, stops, createdAt } = transport;
 	const summary = {
-		...pick(transport, IN_SUMMARY),
+		...pick(transport, ["id", "reference", "driverId", "cargo"]),
+		...pick(transport, ["status", "hasProblems", "withdrawnAt"]),
 		stopCount: stops.length,
 		stopsDone: stops.filter(stop => stop.status === "done").length,
 	};
@@ -46,7 +36,7 @@ const summarise = (desk, order, transport) => {
 const retimeMarker = (desk, transport) => {
 	const { id, driverId } = transport;
 	const { currentUntil } = timingOf(desk, "transports", transport);
-	desk.store.setCurrentUntil(ofDriver(driverId), "transports", id, currentUntil);
+	desk.store.setCurrentUntil(currentUntil, ofDriver(driverId), "transports", id);
 };
 
 /** Then it still goes whole once withdrawn. A driver who never took it on learns nothing of another's work. */
@@ -115,40 +105,24 @@ export const settleTransports = (desk, driverId) => {
 };
 
 export const settleBeforeReading = (desk, driverId) =>
-	writeWhileReading(desk, () => settleTransports(desk, driverId));
-
-export const listTransports = (desk, { last } = {}) => {
-	settleBeforeReading(desk);
-	return desk.store.list(OFFICE, "summaries", { last }).reverse();
-};
-
-export const findTransports = (desk, text) => {
-	settleBeforeReading(desk);
-	return searchTransports(desk, text);
-};
+	desk.writeWhileReading(() => settleTransports(desk, driverId));
 
 /**
- * For one page: turns a stored marker or record into `{list, entry}` for the phone, or into
- * nothing where the transport that goes whole has it.
+ * For one page: turns a stored marker or record into what the phone gets, or into nothing
+ * where the transport that goes whole has it. Other changes stay as they are.
  */
 export const createTransportReader = desk => {
 	const sentWhole = new Set();
-
-	const whole = id => {
-		if (sentWhole.has(id)) return undefined;
-		sentWhole.add(id);
-		return {
-			list: "transports",
-			entry: viewOfOrder(desk, findOrder(desk, id)).transport,
-		};
-	};
-
 	return ({ list, entry }) => {
-		if (list === "transports")
-			return entry.withdrawnAt ? { list, entry } : whole(entry.id);
-		const id = transportIdOf(entry.record);
-		const { revision, withdrawnAt, driverId } = findOffer(desk, id);
-		if (revision !== entry.offered || withdrawnAt || sentWhole.has(id)) return undefined;
-		return { list, entry: { ...entry.record, driverId } };
+		if (list === "records") {
+			const id = transportIdOf(entry.record);
+			const { revision, withdrawnAt, driverId } = findOffer(desk, id);
+			if (revision !== entry.offered || withdrawnAt || sentWhole.has(id))
+				return undefined;
+			return { ...entry.record, driverId };
+		}
+		if (list !== "transports" || entry.withdrawnAt) return entry;
+		sentWhole.add(entry.id);
+		return viewOfOrder(desk, findOrder(desk, entry.id)).transport;
 	};
 };

@@ -1,6 +1,7 @@
 import { group } from "d3-array";
 import { byTime } from "../contract/apply/order.js";
 import { definedFields } from "../contract/definedFields.js";
+import { EVENT } from "../contract/vocabulary.js";
 import { isInPlan, OFFICE, ofVehicle } from "./audiences.js";
 import { requireDriver, requireVehicle } from "./fleet.js";
 import { isAnothersReading } from "./privacy.js";
@@ -25,7 +26,10 @@ const tellDrivers = (desk, vehicleId, list, readings) => {
 		if (driven !== vehicleId || !isInPlan(requireDriver(desk, driverId), list)) continue;
 		const own = inOrder.filter(reading => !isAnothersReading(driverId, list, reading));
 		if (own.length > 0)
-			desk.alert(driverId, "readings", { vehicleId, [list]: own.slice(-MOST_BY_SOCKET) });
+			desk.alert(driverId, EVENT.readings, {
+				vehicleId,
+				[list]: own.slice(-MOST_BY_SOCKET),
+			});
 	}
 };
 

@@ -1,12 +1,11 @@
 export { getChanges } from "./changes.js";
-export { getDriver, getRecords, listUnread } from "./driverContact.js";
+export { getDriver } from "./driverContact.js";
 export { admitFile, findOwnFile, getFile } from "./files.js";
 export { listDrivers, listVehicles, requireDriver } from "./fleet.js";
-export { versionOfPlan } from "./planConflicts.js";
+export { findTransports, getOverview } from "./overview.js";
 export { doubtsAboutPlan } from "./planDoubts.js";
-export { findTransports, listTransports } from "./publishTransports.js";
-export { getTemperatures, latestReading, latestTemperatures } from "./readings.js";
-export { followRecords } from "./recordFeed.js";
+export { getTemperatures, latestReading } from "./readings.js";
+export { followRecords, getRecords } from "./recordFeed.js";
 export { getRouteRecord, getTrail } from "./routeRecord.js";
 export { getPlan } from "./transportOrders.js";
 export { getTransport } from "./transportRecord.js";

@@ -1,11 +1,12 @@
 import { group } from "d3-array";
+import { memoize } from "es-toolkit";
 import { amendedRefuelId } from "../contract/apply/applyToRefuels.js";
 import { LIST_OF_KIND } from "../contract/applyRecords.js";
 import { definedFields } from "../contract/definedFields.js";
 import { batchSchema } from "../contract/schemas/protocol.js";
 import { recordSchema } from "../contract/schemas/records.js";
 import { numberFault } from "../contract/taskKinds/kinds.js";
-import { KIND } from "../contract/vocabulary.js";
+import { EVENT, KIND } from "../contract/vocabulary.js";
 import { noteFileUses } from "./files.js";
 import { requireDriver } from "./fleet.js";
 import { refuseDeepNesting, refuseHugeLists } from "./inputSize.js";
@@ -15,31 +16,34 @@ import { publishWork } from "./publishTransports.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
 import { findOffer, findOrder, transportIdOf, transportTopic } from "./transportViews.js";
 
-const taskOf = ({ plan, removed }, { taskId }) =>
+const taskOf = ({ plan, removed }, taskId) =>
 	[...plan.stops.flatMap(stop => stop.tasks), ...removed.tasks].find(
 		({ id }) => id === taskId,
 	);
 
-const checkTransportRecord = (driver, offer, { kind, payload }, findTask) => {
+const checkTransportRecord = (driver, offer, { kind, payload }, orderOf) => {
+	const { transportId, taskId, asked } = payload;
 	if (!offer?.driverIds.includes(driver.id)) {
 		// A restored backup may lack the transport, or that it was given to this driver.
 		throw new Refusal(
 			403,
-			`Dispatch has no transport "${payload.transportId}" for you. Ask your dispatcher to send it again; your work then goes by itself.`,
+			`Dispatch has no transport "${transportId}" for you. Ask your dispatcher to send it again; your work then goes by itself.`,
 		);
 	}
 	if (kind === KIND.rejected && !driver.allowRouteReject) {
 		throw new Refusal(403, "This driver may not reject transports.");
 	}
-	const fault = "number" in payload && numberFault(payload, payload.asked ?? findTask());
+	const fault =
+		"number" in payload &&
+		numberFault(payload, asked ?? taskOf(orderOf(transportId), taskId));
 	if (fault) throw new Refusal(400, `payload.number ${fault}`);
 };
 
 /** Any driver may dispute an odometer reading, since a wrong one stops them all. */
 const checkRefuelRecord = ({ store }, driver, record) => {
 	const targetId = record.kind !== KIND.odometerDisputed && amendedRefuelId(record);
-	const owner = targetId && store.ownerOfRecord(targetId);
-	if (owner && owner !== driver.id) {
+	const target = targetId && store.findRecord(targetId);
+	if (target && target.driverId !== driver.id) {
 		throw new Refusal(403, "This refuel is another driver's.");
 	}
 };
@@ -75,7 +79,7 @@ const alertOtherPhones = (desk, records, session) => {
 		late === "reassigned" ? findOffer(desk, payload.transportId).driverId : driverId;
 	const shown = records.filter(({ kind }) => kind !== KIND.position);
 	for (const driverId of new Set(shown.map(shownTo)))
-		desk.alert(driverId, "records", {}, session);
+		desk.alert(driverId, EVENT.records, {}, session);
 };
 
 /** Stores the records that are new, and answers a result for each, in order. `session` is the sender's. */
@@ -85,20 +89,9 @@ export const receiveRecords = (desk, driverId, body, session) => {
 	const driver = requireDriver(desk, driverId);
 	const receivedAt = desk.timeNow();
 	const clockErrorOf = clockJudge({ records, sentAt }, receivedAt);
-	const orders = new Map();
+	const orderOf = memoize(id => findOrder(desk, id));
 	const stored = [];
 	const work = [];
-
-	const lateStampFor = record => {
-		if (LIST_OF_KIND[record.kind] !== "transports") return undefined;
-		const { transportId } = record.payload;
-		const offer = findOffer(desk, transportId);
-		checkTransportRecord(driver, offer, record, () => {
-			if (!orders.has(transportId)) orders.set(transportId, findOrder(desk, transportId));
-			return taskOf(orders.get(transportId), record.payload);
-		});
-		return lateness(driver, offer);
-	};
 
 	const receive = input => {
 		refuseDeepNesting(input);
@@ -108,18 +101,20 @@ export const receiveRecords = (desk, driverId, body, session) => {
 			checkRepeat(driver, known, value);
 			return 200;
 		}
-		if (LIST_OF_KIND[value.kind] === "refuels") checkRefuelRecord(desk, driver, value);
+		const list = LIST_OF_KIND[value.kind];
+		const transportId = transportIdOf(value);
+		const offer = transportId && findOffer(desk, transportId);
+		if (list === "transports") checkTransportRecord(driver, offer, value, orderOf);
+		if (list === "refuels") checkRefuelRecord(desk, driver, value);
 		if (value.kind === KIND.uncoupled) checkUncoupling(desk, value.payload);
 		const record = definedFields({
 			...value,
 			driverId,
-			late: lateStampFor(value),
+			late: list === "transports" ? lateness(driver, offer) : undefined,
 			clockErrorMs: clockErrorOf(value),
 			receivedAt,
 		});
-		const transportId = transportIdOf(record);
-		const isWork =
-			transportId && findOffer(desk, transportId)?.driverIds.includes(driverId);
+		const isWork = offer?.driverIds.includes(driverId);
 		desk.store.addRecord(record, isWork ? transportTopic(transportId) : topicOf(record));
 		if (isWork) work.push(record);
 		noteFileUses(desk, record);

@@ -9,14 +9,13 @@ const PAGE_CHARACTERS = 1024 * 1024;
  * A page of the records in order of arrival, everyone's or one driver's. A cursor has the last
  * one's time beside its number, since after a restore later records take the same numbers.
  */
-export const followRecords = (desk, query, driverId) => {
-	if (driverId) requireDriver(desk, driverId);
+export const followRecords = (desk, query, columns = {}) => {
 	const { since } = readOrRefuse(feedQuerySchema, query);
 	const [arrival, ms = 0] = since.split("-").map(Number);
 	const after = desk.store.lastArrivalBy(arrival, new Date(ms).toISOString());
 	const page = { records: [], cursor: since, more: false };
 	let characters = 0;
-	for (const row of desk.store.recordsAfter(after, PAGE_RECORDS + 1, driverId)) {
+	for (const row of desk.store.recordsAfter(after, PAGE_RECORDS + 1, columns)) {
 		if (page.records.length === PAGE_RECORDS || characters > PAGE_CHARACTERS)
 			return { ...page, more: true };
 		const record = JSON.parse(row.json);
@@ -25,4 +24,12 @@ export const followRecords = (desk, query, driverId) => {
 		characters += row.json.length;
 	}
 	return page;
+};
+
+/** A driver's records: all at once, or a page where the query has `since`. */
+export const getRecords = (desk, driverId, query) => {
+	requireDriver(desk, driverId);
+	return query?.since === undefined
+		? desk.store.records({ driverId })
+		: followRecords(desk, query, { driverId });
 };

@@ -1,7 +1,16 @@
 import { z } from "zod";
 import { LIMITS } from "../contract/limits.js";
 import { tachoSnapshotSchema, temperatureSchema } from "../contract/schemas/entities.js";
-import { atMost, entity, id, text, time } from "../contract/schemas/fields.js";
+import {
+	atMost,
+	decimal,
+	entity,
+	flag,
+	id,
+	name,
+	text,
+	time,
+} from "../contract/schemas/fields.js";
 
 export const changesQuerySchema = entity({
 	since: text.optional(),
@@ -32,5 +41,8 @@ export const temperatureBatchSchema = entity({
 	temperatures: readings(temperatureSchema),
 });
 
-export const messageIdSchema = entity({ id: id.optional() });
+export const listQuerySchema = entity({ last: decimal(z.int().positive()).optional() });
+export const searchQuerySchema = entity({ q: name });
+export const withdrawalQuerySchema = entity({ spareDone: flag.optional() });
+export const optionalIdSchema = entity({ id: id.optional() });
 export const readMarkSchema = entity({ messageId: id });

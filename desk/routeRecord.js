@@ -16,14 +16,14 @@ import { readTransport } from "./transportRecord.js";
 
 const POINTS_PER_LINE = 1000;
 
-const couplingsIn = (desk, period) => {
+const couplingsIn = ({ store }, period) => {
 	const { steps, statuses, from } = period;
 	const named = steps.filter(step => step.vehicleId);
 	const vehicleIds = new Set(
 		(named.length > 0 ? named : statuses).map(({ vehicleId }) => vehicleId),
 	);
 	const found = [...vehicleIds]
-		.flatMap(id => entriesDuring(desk, ofVehicle(id), "couplings", period))
+		.flatMap(id => entriesDuring(store, ofVehicle(id), "couplings", period))
 		.filter(({ uncoupledAt }) => !(uncoupledAt <= from));
 	// A unit that was coupled long before is known from the arrivals alone.
 	const known = new Set(found.map(({ unitId }) => unitKey(unitId)));

@@ -12,35 +12,22 @@ const BEFORE_ALL = new Date(0).toISOString();
 export const currentRun = ({ store }) =>
 	store.get(OFFICE, "service", "run") ?? { id: store.id, startedAt: BEFORE_ALL };
 
+const saveRun = (store, run) => store.put(OFFICE, "service", "run", run);
+
 export const beginRun = ({ store, now, newId }) => {
-	const ended = currentRun({ store });
+	const { id, startedAt, stoppedAt } = currentRun({ store });
 	// After a crash, or in a copy of a running service, the last record is the last sign of life.
-	const signsOfLife = [
-		ended.startedAt,
-		ended.stoppedAt,
-		store.latestRecord()?.receivedAt,
-	];
-	const until = signsOfLife.filter(Boolean).sort().at(-1);
-	const lastChange = store.latestChange();
-	store.put(
-		OFFICE,
-		"endedRuns",
-		ended.id,
-		{ wholeUntil: until, lastChange },
-		{ at: ended.startedAt },
-	);
+	const signsOfLife = [startedAt, stoppedAt, store.records({}, 1)[0]?.receivedAt];
+	const wholeUntil = signsOfLife.filter(Boolean).sort().at(-1);
+	const ended = { wholeUntil, lastChange: store.latestChange() };
+	store.put(OFFICE, "endedRuns", id, ended, { at: startedAt });
 	const time = now();
-	store.put(OFFICE, "service", "run", {
-		id: `${time.toString(36)}-${newId().slice(-6)}`,
-		startedAt: new Date(time).toISOString(),
-	});
+	const nextId = `${time.toString(36)}-${newId().slice(-6)}`;
+	saveRun(store, { id: nextId, startedAt: new Date(time).toISOString() });
 };
 
 export const endRun = ({ store, now }) =>
-	store.put(OFFICE, "service", "run", {
-		...currentRun({ store }),
-		stoppedAt: new Date(now()).toISOString(),
-	});
+	saveRun(store, { ...currentRun({ store }), stoppedAt: new Date(now()).toISOString() });
 
 /** Whether the store holds all that happened up to this change of this run. */
 export const isInHistory = (desk, runId, change) =>
@@ -52,10 +39,12 @@ export const isInHistory = (desk, runId, change) =>
 const startOf = runId =>
 	new Date(parseInt(/^[0-9a-z]{1,9}(?=-)/.exec(runId)?.[0], 36) || 0).toISOString();
 
-/** For a phone that last heard from another run: what was acknowledged later may be lost. */
-export const wholeUntil = ({ store }, runId) => {
+/** A phone that last heard from another run is told since when its work may be lost. */
+export const historyFor = ({ store }, runId) => {
+	const history = currentRun({ store }).id;
+	if (!runId || runId === history) return { history };
 	const lastShared =
 		store.get(OFFICE, "endedRuns", runId) ??
 		store.list(OFFICE, "endedRuns", { to: startOf(runId), last: 1 })[0];
-	return lastShared?.wholeUntil ?? BEFORE_ALL;
+	return { history, resendSince: lastShared?.wholeUntil ?? BEFORE_ALL };
 };

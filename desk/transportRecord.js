@@ -4,7 +4,6 @@ import { OFFICE } from "./audiences.js";
 import { describeFiles } from "./files.js";
 import { periodsOf } from "./periods.js";
 import { requireOrder, viewOfOrder } from "./transportViews.js";
-import { writeWhileReading } from "./writeWhileReading.js";
 
 /** The dispatcher's record of a transport, and the `periods` in which it was worked on. */
 export const readTransport = (desk, id) => {
@@ -33,7 +32,7 @@ export const getTransport = (desk, id) => {
 		const told = store.get(OFFICE, toldList, stop.id);
 		return { ...stop, outcome: withVersion(outcome, told, stop.lastOutcome) };
 	});
-	writeWhileReading(desk, () => {
+	desk.writeWhileReading(() => {
 		for (const stop of stops)
 			if (stop.outcome) store.put(OFFICE, toldList, stop.id, stop.outcome);
 	});

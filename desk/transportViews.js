@@ -27,7 +27,7 @@ export const transportIdOf = ({ kind, payload }) =>
 
 export const transportTopic = id => `transport:${id}`;
 export const recordsOfTransport = ({ store }, id) =>
-	store.recordsOfTopic(transportTopic(id));
+	store.records({ topic: transportTopic(id) });
 
 // The phone's clock is the last resort, for a decision that names no revision.
 export const wasMadeBefore = (offer, record) =>
@@ -75,6 +75,3 @@ export const viewOfOrder = (desk, { plan, offer, withdrawnAt, driverIds, removed
 		records,
 	};
 };
-
-export const statusOfTransport = (desk, id) =>
-	viewOfOrder(desk, findOrder(desk, id)).transport.status;

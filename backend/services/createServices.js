@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { DEMO_COMPANY } from "../../desk/demoFleet.js";
 import { createDesk } from "../../desk/desk.js";
 import { beginRun, endRun } from "../../desk/runs.js";
+import { tryToStore } from "../../desk/tryToStore.js";
 import { closeDatabase, openDatabase } from "../config/database.js";
 import { createAccountModel } from "../models/account.model.js";
 import { createDeskStore } from "../models/deskStore.model.js";
@@ -22,11 +23,7 @@ export const createServices = ({ dataDir, passwordCost }, sockets) => {
 		hasBegun = true;
 		return store.transaction(work);
 	};
-	try {
-		transaction(() => {});
-	} catch (error) {
-		console.error(`Nothing can be stored for now: ${error.message}`);
-	}
+	tryToStore("The time of this start", () => transaction(() => {}));
 	const desk = createDesk({
 		...service,
 		store: { ...store, transaction },
@@ -49,11 +46,7 @@ export const createServices = ({ dataDir, passwordCost }, sockets) => {
 		uploads: createUploadStore({ dataDir, desk, media }),
 		transaction,
 		close: () => {
-			try {
-				if (hasBegun) endRun(service);
-			} catch (error) {
-				console.error(`The time of this stop is not noted: ${error.message}`);
-			}
+			if (hasBegun) tryToStore("The time of this stop", () => endRun(service));
 			closeDatabase(db);
 		},
 	};

@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { mkdirSync, readdirSync, rmSync } from "node:fs";
 import { open, rename, rm } from "node:fs/promises";
 import path from "node:path";
@@ -24,26 +25,20 @@ export const createMediaService = ({ dataDir, desk }) => {
 		mediaDir,
 
 		/** Resolves once the bytes, and after them the note of them, are on disk. */
-		keep: async (upload, fields) => {
-			const target = path.join(mediaDir, upload.filename);
-			await flush(upload.path);
-			await rename(upload.path, target);
+		keep: async (source, { filename, filetype, ...fields }) => {
+			const storedAs = randomBytes(16).toString("hex");
+			const target = path.join(mediaDir, storedAs);
+			await flush(source);
+			await rename(source, target);
 			let added;
 			try {
 				await flush(mediaDir);
-				added = desk.addFile({
-					...fields,
-					name: endOf(upload.originalname),
-					mime: upload.mimetype.slice(0, LIMITS.nameLength),
-					sizeBytes: upload.size,
-					storedAs: upload.filename,
-				});
+				const mime = filetype.slice(0, LIMITS.nameLength);
+				added = desk.addFile({ ...fields, name: endOf(filename), mime, storedAs });
 				return added;
 			} finally {
 				if (!added?.isNew) await rm(target);
 			}
 		},
-
-		discard: upload => rm(upload.path, { force: true }),
 	};
 };

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from "node:crypto";
+import { createHash } from "node:crypto";
 import { mkdirSync } from "node:fs";
 import { readdir, rm, stat } from "node:fs/promises";
 import path from "node:path";
@@ -28,15 +28,12 @@ export const createUploadStore = ({ dataDir, desk, media }) => {
 	const keepIfWhole = async key => {
 		const part = await parts.getUpload(diskName(key));
 		if (part.offset !== part.size) return part;
-		const { filename, filetype, ...fields } = part.metadata;
-		const upload = {
-			path: part.storage.path,
-			filename: randomBytes(16).toString("hex"),
-			originalname: filename,
-			mimetype: filetype,
-			size: part.size,
-		};
-		await media.keep(upload, { ...fields, driverId: JSON.parse(key)[0] });
+		const [driverId] = JSON.parse(key);
+		await media.keep(part.storage.path, {
+			...part.metadata,
+			driverId,
+			sizeBytes: part.size,
+		});
 		await parts.configstore.delete(part.id);
 		return part;
 	};

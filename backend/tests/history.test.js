@@ -25,7 +25,7 @@ const ids = entries => entries.map(({ id }) => id);
 const openDesk = () => {
 	const world = { now: Date.now(), read: 0 };
 	const store = createMemoryStore();
-	for (const name of ["list", "recordsOfTopic", "recordsOfDriver"]) {
+	for (const name of ["list", "records"]) {
 		const query = store[name];
 		store[name] = (...args) => {
 			const found = query(...args);

@@ -105,9 +105,7 @@ test("opening a former driver's photo reads the same few entries, however many t
 	for (let n = 0; n < 30; n++)
 		desk.putTransport(sampleTransport({ id: `T${n}`, driverId: "noreject" }));
 
-	const reads = ["get", "list", "recordsOfTopic"].map(
-		name => t.mock.method(store, name).mock,
-	);
+	const reads = ["get", "list", "records"].map(name => t.mock.method(store, name).mock);
 	assert.equal(desk.getFile(id, "noreject").id, id);
 	assert.deepEqual(
 		reads.map(read => read.callCount()),

@@ -22,7 +22,7 @@ const north = km => ({ lat: 53.5 + km / 111.195, lon: 10 });
 /** A desk whose clock stands at `world.minute`, and which counts the rows that it reads. */
 const openDesk = store => {
 	const world = { minute: 1000, read: 0 };
-	for (const name of ["list", "recordsOfTopic", "recordsOfDriver", "positionsBetween"]) {
+	for (const name of ["list", "records", "positionsBetween"]) {
 		const query = store[name];
 		store[name] = (...args) => {
 			const found = query(...args);
@@ -211,7 +211,8 @@ onBothStores(
 				stops: [{ id: "s", seq: 1, address: "Kiel", ...north(0) }],
 			});
 		}
-		const idsFor = text => desk.findTransports(text).transports.map(({ id }) => id);
+		const idsFor = text =>
+			desk.findTransports({ q: text }).transports.map(({ id }) => id);
 
 		for (const text of [
 			...[
@@ -235,11 +236,11 @@ onBothStores(
 			assert.deepEqual(idsFor(text), ["T1"], text);
 		for (const text of ["PAL-004", "kiel lübeck", "%", '"keys"', "_"])
 			assert.deepEqual(idsFor(text), [], text);
-		assert.deepEqual(desk.findTransports("pal 920").transports[0].matches, [
+		assert.deepEqual(desk.findTransports({ q: "pal 920" }).transports[0].matches, [
 			{ text: "PAL-920", stopNumber: 1 },
 		]);
 
-		const { transports, more } = desk.findTransports("kiel");
+		const { transports, more } = desk.findTransports({ q: "kiel" });
 		assert.deepEqual([transports[0].id, transports.length, more], ["N509", 50, true]);
 	},
 );
@@ -254,7 +255,7 @@ onBothStores("an exact match comes first, and a visited place is still found", w
 	put("exact", "2113");
 	put("word", "PO 2113");
 	for (let number = 1; number <= 200; number++) put(`N${number}`, `DN-${number}`);
-	const idsFor = text => desk.findTransports(text).transports.map(({ id }) => id);
+	const idsFor = text => desk.findTransports({ q: text }).transports.map(({ id }) => id);
 	assert.deepEqual(idsFor("dn 1").slice(0, 2), ["N1", "N199"]);
 	assert.equal(idsFor("hamburg DN-1")[0], "N1");
 	assert.deepEqual(idsFor("2113").slice(0, 3), ["exact", "word", "N200"]);
