@@ -19,21 +19,23 @@ export const toFix = ({
 });
 
 /** Tracking where there is no background service: it lasts while the app is open. */
-export const createPolledTracking = (currentFix, onFixes) => {
+export const createPolledTracking = currentFix => {
+	let onFixes = () => {};
 	let timer = null;
 	const poll = async () => {
 		const fix = await currentFix();
 		if (timer !== null) await onFixes(fix ? [fix] : []);
 	};
 	return {
-		start: async () => {
+		startTracking: async () => {
 			if (timer !== null) return;
 			timer = setInterval(poll, FIX_TIMING.trackEveryMs);
 			poll();
 		},
-		stop: async () => {
+		stopTracking: async () => {
 			clearInterval(timer);
 			timer = null;
 		},
+		onTrackedFixes: handler => (onFixes = handler),
 	};
 };

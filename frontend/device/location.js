@@ -44,8 +44,6 @@ const TRACKING = {
 	},
 };
 
-let onFixes = () => {};
-
 /**
  * "granted", "approximate", "off", "undetermined", "denied", or "askable": Android's
  * "denied" after a grant for one time or a first refusal, when it will still ask.
@@ -69,26 +67,28 @@ const currentFix = () =>
 		),
 	);
 
-const backgroundTracking = {
-	// Always started anew: a registered task says nothing of whether fixes are coming.
-	start: async () => {
-		if ((await access()) !== "granted") return;
-		if (IS_ANDROID && !lifecycle.isForeground()) return;
-		await startLocationUpdatesAsync(TASK, TRACKING);
-	},
-	stop: async () => {
-		if (await hasStartedLocationUpdatesAsync(TASK)) {
-			await stopLocationUpdatesAsync(TASK);
-		}
-	},
-};
-
-const tracking = isRunningInExpoGo()
-	? createPolledTracking(currentFix, fixes => onFixes(fixes))
-	: backgroundTracking;
-
 // In turn, so that a slow start cannot outlast the stop that followed it.
 const inTurn = pLimit(1);
+
+const backgroundTracking = {
+	// Always started anew: a registered task says nothing of whether fixes are coming.
+	startTracking: () =>
+		inTurn(async () => {
+			if ((await access()) !== "granted") return;
+			if (IS_ANDROID && !lifecycle.isForeground()) return;
+			await startLocationUpdatesAsync(TASK, TRACKING);
+		}),
+	stopTracking: () =>
+		inTurn(async () => {
+			if (await hasStartedLocationUpdatesAsync(TASK))
+				await stopLocationUpdatesAsync(TASK);
+		}),
+	/** Call it at module level: a fix for an undefined task unregisters the task. */
+	onTrackedFixes: handler =>
+		defineTask(TASK, async ({ data }) => {
+			await handler(data?.locations?.map(toFix) ?? []);
+		}),
+};
 
 export const location = {
 	access,
@@ -107,14 +107,5 @@ export const location = {
 		};
 	},
 
-	startTracking: () => inTurn(tracking.start),
-	stopTracking: () => inTurn(tracking.stop),
-
-	/** Call it at module level: a fix for an undefined task unregisters the task. */
-	onTrackedFixes: handler => {
-		onFixes = handler;
-		defineTask(TASK, async ({ data }) => {
-			await handler(data?.locations?.map(toFix) ?? []);
-		});
-	},
+	...(isRunningInExpoGo() ? createPolledTracking(currentFix) : backgroundTracking),
 };

@@ -5,7 +5,6 @@ const QUICK_MS = 200;
 const REPEAT_MS = 3000;
 const ACCESS = { granted: "granted", denied: "denied", prompt: "undetermined" };
 
-let onFixes = () => {};
 // While a watch is open, Chromium answers no other request until the position changes.
 const watched = new Map();
 
@@ -35,8 +34,6 @@ const locateUnasked = async timeout => {
 
 const currentFix = () => locateUnasked(FIX_TIMING.giveUpMs);
 
-const tracking = createPolledTracking(currentFix, fixes => onFixes(fixes));
-
 export const location = {
 	access,
 	requestAccess: async () => {
@@ -64,9 +61,5 @@ export const location = {
 			watched.delete(id);
 		};
 	},
-	startTracking: tracking.start,
-	stopTracking: tracking.stop,
-	onTrackedFixes: handler => {
-		onFixes = handler;
-	},
+	...createPolledTracking(currentFix),
 };

@@ -1,16 +1,9 @@
+import { attempt } from "es-toolkit";
 import { Platform } from "react-native";
 import app from "../app.json";
 
 const SETTING = "EXPO_PUBLIC_DISPATCH_URL";
 const IN_BROWSER = Platform.OS === "web";
-
-const parseUrl = text => {
-	try {
-		return new URL(text);
-	} catch {
-		return null;
-	}
-};
 
 const readAddress = text => {
 	if (!text) {
@@ -18,8 +11,8 @@ const readAddress = text => {
 			error: `This app was built without the dispatch service's address. Set ${SETTING} and build it again.`,
 		};
 	}
-	const url = /^https?:\/\/[^\s?#@]+$/i.test(text) && parseUrl(text);
-	if (!url) {
+	const [, url] = attempt(() => new URL(text));
+	if (!url || !/^https?:\/\/[^\s?#@]+$/i.test(text)) {
 		return {
 			error: `${SETTING} is not a plain web address, such as https://dispatch.example.com. Correct it and build the app again.`,
 		};
