@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { pickDocument } from "../../device/documents.js";
+import { useAction } from "../../hooks/useAction.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useMessageVerbs } from "../../hooks/useMessages.js";
@@ -10,7 +11,7 @@ import { usePosition } from "../../hooks/usePosition.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { typedText } from "../../utils/forms/formFields.js";
 import { positionOf } from "../../utils/rules/fixRules.js";
-import { Button, SHARE_WIDTH } from "../Button.js";
+import { Button, Buttons } from "../Button.js";
 import { Field, FieldError } from "../Field.js";
 import { Fill, Line } from "../Layout.js";
 import { Row, RowGroup } from "../Row.js";
@@ -19,11 +20,17 @@ import { CameraBanner, LocationBanner } from "./PermissionBanners.js";
 
 const MESSAGE_FORM = z.object({ text: typedText });
 const MOST_FILES = 5;
-const ARRIVING = {
-	icon: "hourglass-outline",
-	label: "Adding…",
-	"aria-label": "Stop adding the file",
-};
+
+const AttachedFile = ({ file: { name, fileName }, onRemove }) => (
+	<Button
+		tone="grey"
+		lines={2}
+		icon={name ? "close" : "hourglass-outline"}
+		label={name ? fileName : "Adding…"}
+		aria-label={name ? `Remove ${fileName}` : "Stop adding the file"}
+		onPress={onRemove}
+	/>
+);
 
 export const Composer = () => {
 	const { sendMessage } = useMessageVerbs();
@@ -31,13 +38,14 @@ export const Composer = () => {
 	const draft = useDraft(DRAFT.message(), { text: "" });
 	const form = useForm(draft, MESSAGE_FORM);
 	const photos = usePhotos(draft, { most: MOST_FILES });
+	const locating = useAction();
 	const [sheet, setSheet] = useState(null);
 	const close = () => setSheet(null);
 	const [lastTried, setLastTried] = useState("attach");
 	const { denied, error } = {
 		attach: photos,
 		send: form.errors.text ? {} : form.action,
-		position: form.action,
+		position: locating,
 	}[lastTried];
 
 	const send = () => {
@@ -46,13 +54,14 @@ export const Composer = () => {
 		form.submit(({ text }, record) => sendMessage({ ...record, text }));
 	};
 
-	const sendPosition = () =>
-		form.action.run(async () => {
-			setLastTried("position");
-			const fix = await refreshFix({ forNow: true });
-			if (!fix) throw new Error("The phone has no position yet. Try again in the open.");
-			await sendMessage({ position: positionOf(fix) });
-		});
+	const sendPosition = async () => {
+		setLastTried("position");
+		const fix = await refreshFix({ forNow: true });
+		if (fix) return sendMessage({ position: positionOf(fix) });
+		// Something else may have been tried during the wait.
+		setLastTried("position");
+		throw new Error("The phone has no position yet. Try again in the open.");
+	};
 
 	const sources = [
 		["camera-outline", "Take photo", photos.take],
@@ -72,33 +81,25 @@ export const Composer = () => {
 			)}
 			<FieldError error={error} />
 			{photos.count > 0 && (
-				<Line wrap gap="sm">
+				<Buttons gap="sm">
 					{[...draft.files, ...draft.arriving].map(file => (
-						<Button
+						<AttachedFile
 							key={file.id}
-							tone="grey"
-							lines={2}
-							{...(file.name
-								? {
-										icon: "close",
-										label: file.fileName,
-										"aria-label": `Remove ${file.fileName}`,
-									}
-								: ARRIVING)}
-							onPress={() => draft.removeFile(file)}
-							style={SHARE_WIDTH}
+							file={file}
+							onRemove={() => draft.removeFile(file)}
 						/>
 					))}
-				</Line>
+				</Buttons>
 			)}
-			<Line>
+			<Buttons wrap={false}>
 				<Button
 					tone="grey"
 					icon="location-outline"
 					label="Send my position"
-					busy={lastTried === "position" && form.action.busy}
-					onPress={access === "granted" ? sendPosition : () => setSheet("location")}
-					style={SHARE_WIDTH}
+					busy={locating.busy}
+					onPress={() =>
+						access === "granted" ? locating.run(sendPosition) : setSheet("location")
+					}
 				/>
 				{!photos.isFull && (
 					<Button
@@ -109,7 +110,7 @@ export const Composer = () => {
 						onPress={() => setSheet("attach")}
 					/>
 				)}
-			</Line>
+			</Buttons>
 			<Line style={styles.typing}>
 				<Fill>
 					<Field
@@ -124,7 +125,7 @@ export const Composer = () => {
 					iconOnly
 					icon="send"
 					label="Send"
-					busy={lastTried === "send" && form.action.busy}
+					busy={form.action.busy}
 					onPress={send}
 				/>
 			</Line>

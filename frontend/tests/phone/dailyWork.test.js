@@ -127,6 +127,16 @@ test("an old fix is not sent as the position, and the composer shows the error o
 	expect(driver.shows(/storage is full/)).toBe(false);
 });
 
+test("a message is sent while the phone is still looking for its position", async () => {
+	phone.hangPosition();
+	await driver.start();
+	await driver.tap("Messages");
+	await driver.tap("Send my position");
+	await driver.type("Message", "At gate 3");
+	await driver.tap("Send");
+	await driverShows({ messages: [{ text: "At gate 3" }] });
+});
+
 test("an unsent activity can be edited or deleted, also once it has left in the meantime", async () => {
 	const enter = async (activity, start, end) => {
 		await driver.tap(new RegExp(activity), "radio");
