@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { FIXED } from "../context/theme.js";
 import { themedStyles, usePalette } from "../context/ThemeContext.js";
 import { Icon } from "./Icon.js";
-import { Row } from "./Row.js";
+import { Row, RowGroup } from "./Row.js";
 
 // Drawn here because the whole row is the control, and a native switch inside would be a second one.
 const SwitchMark = ({ on }) => {
@@ -40,6 +40,20 @@ export const ChoiceRow = ({ selected, ...row }) => (
 		}
 		{...row}
 	/>
+);
+
+/** One of `options`, each a Row's props and its `value`. With `hideLabel`, only screen readers say it. */
+export const Choices = ({ label, hideLabel, options, value: current, onChange }) => (
+	<RowGroup label={!hideLabel && label} role="radiogroup" aria-label={label}>
+		{options.map(({ value, ...row }) => (
+			<ChoiceRow
+				key={value}
+				selected={value === current}
+				onPress={() => onChange(value)}
+				{...row}
+			/>
+		))}
+	</RowGroup>
 );
 
 const useStyles = themedStyles(({ action, outline }) => ({

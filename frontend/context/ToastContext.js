@@ -1,8 +1,9 @@
-import { createContext, useContext, useEffect, useState } from "react";
+import { createContext, useContext } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "../components/Text.js";
-import { FIXED, RADIUS, SPACE } from "./theme.js";
+import { useMoment } from "../hooks/useMoment.js";
+import { RADIUS, SPACE } from "./theme.js";
 import { themedStyles } from "./ThemeContext.js";
 
 const SHOWN_MS = 3000;
@@ -13,12 +14,7 @@ const ToastContext = createContext(null);
 export const ToastProvider = ({ children }) => {
 	const styles = useStyles();
 	const { top } = useSafeAreaInsets();
-	const [toast, setToast] = useState(null);
-
-	useEffect(() => {
-		const timer = toast && setTimeout(() => setToast(null), SHOWN_MS);
-		return () => clearTimeout(timer);
-	}, [toast]);
+	const [toast, setToast] = useMoment(SHOWN_MS);
 
 	const show = text => {
 		AccessibilityInfo.announceForAccessibility(text);
@@ -31,7 +27,9 @@ export const ToastProvider = ({ children }) => {
 			<View role="status" style={[styles.shelf, { top: top + SPACE.sm }]}>
 				{toast && (
 					<View style={styles.toast}>
-						<Text style={styles.text}>{toast.text}</Text>
+						<Text center tone="onFill">
+							{toast.text}
+						</Text>
 					</View>
 				)}
 			</View>
@@ -57,5 +55,4 @@ const useStyles = themedStyles(({ toast, outline }) => ({
 		backgroundColor: toast,
 		borderColor: outline,
 	},
-	text: { color: FIXED.onFill, textAlign: "center" },
 }));

@@ -1,11 +1,11 @@
 import { useEffect, useState } from "react";
 
-/** Like `useState(false)`, but true lasts only for `ms`. */
+/** Like `useState(false)`, but what is set lasts only for `ms`. */
 export const useMoment = ms => {
-	const [isOn, setOn] = useState(false);
+	const [value, setValue] = useState(false);
 	useEffect(() => {
-		const timer = isOn && setTimeout(() => setOn(false), ms);
+		const timer = value && setTimeout(() => setValue(false), ms);
 		return () => clearTimeout(timer);
-	}, [isOn, ms]);
-	return [isOn, setOn];
+	}, [value, ms]);
+	return [value, setValue];
 };

@@ -1,11 +1,11 @@
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { useEffect, useState } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { byTime } from "../../contract/apply/order.js";
 import { selectAllTemperatures } from "../store/selectors/viewSelectors.js";
 import { selectVehicleId } from "../store/slices/sessionSlice.js";
-import { fetchTemperatures } from "../store/thunks/vehicleThunks.js";
 import { bySensor, readingsIn } from "../utils/rules/temperatures.js";
+import { useVehicleVerbs } from "./useVehicle.js";
 
 const KEPT_ON_PHONE_MS = 7 * millisecondsInDay;
 
@@ -24,7 +24,7 @@ const queryFor = ({ vehicleId, from, to }) => ({
  * whose readings stay on screen while newer ones are fetched.
  */
 export const useTemperatures = (legs, subject, now) => {
-	const dispatch = useDispatch();
+	const { fetchTemperatures } = useVehicleVerbs();
 	const kept = useSelector(selectAllTemperatures);
 	const currentId = useSelector(selectVehicleId);
 	const isKept = ({ vehicleId, from }) =>
@@ -36,9 +36,7 @@ export const useTemperatures = (legs, subject, now) => {
 
 	useEffect(() => {
 		let isWanted = true;
-		Promise.all(
-			JSON.parse(queries).map(query => query && dispatch(fetchTemperatures(query))),
-		)
+		Promise.all(JSON.parse(queries).map(query => query && fetchTemperatures(query)))
 			.then(
 				ofLegs => ({ ofLegs: ofLegs.map(readings => readings?.sort(byTime("at"))) }),
 				error => ({ error: error.message }),
@@ -47,7 +45,7 @@ export const useTemperatures = (legs, subject, now) => {
 		return () => {
 			isWanted = false;
 		};
-	}, [dispatch, queries, request]);
+	}, [fetchTemperatures, queries, request]);
 
 	const { ofLegs, error } = fetched.request === request ? fetched : {};
 	if (error) return { error, retry: () => setTries(tries + 1) };

@@ -10,29 +10,15 @@ import {
 	selectTachoSnapshots,
 } from "../store/selectors/viewSelectors.js";
 import { selectIsPaid } from "../store/slices/sessionSlice.js";
-import {
-	correctRefuel,
-	coupleUnit,
-	disputeOdometer,
-	logRefuel,
-	takeBackRefuel,
-	uncoupleUnit,
-} from "../store/thunks/vehicleThunks.js";
+import * as vehicleThunks from "../store/thunks/vehicleThunks.js";
+import { useSession } from "./useSession.js";
 import { useVerbs } from "./useVerbs.js";
 
-const VERBS = {
-	logRefuel,
-	correctRefuel,
-	takeBackRefuel,
-	disputeOdometer,
-	coupleUnit,
-	uncoupleUnit,
-};
 const NONE = [];
 
 const ifPaid = select => state => (selectIsPaid(state) ? select(state) : NONE);
 
-export const useVehicleVerbs = () => useVerbs(VERBS);
+export const useVehicleVerbs = () => useVerbs(vehicleThunks);
 export const useVehicleRefuels = vehicleId =>
 	useSelector(state => selectRefuelsOf(state, vehicleId));
 export const useListedRefuels = () => useSelector(selectListedRefuels);
@@ -41,3 +27,8 @@ export const useDirectives = () => useSelector(ifPaid(selectAdvice));
 export const useCoupledUnits = () => useSelector(selectCoupledUnits);
 export const useTachoSnapshots = now =>
 	useSelector(ifPaid(state => selectTachoSnapshots(state, now)));
+
+export const usePlateOf = () => {
+	const { vehicles } = useSession();
+	return vehicleId => vehicles?.find(({ id }) => id === vehicleId)?.plate ?? vehicleId;
+};

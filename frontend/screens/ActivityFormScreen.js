@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
 import { activityName } from "../../contract/words/states.js";
-import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Chips } from "../components/Chips.js";
 import { DayStepper } from "../components/day/DayStepper.js";
@@ -8,7 +7,7 @@ import { EmptyState } from "../components/EmptyState.js";
 import { Fact } from "../components/Fact.js";
 import { AS_TYPED, Field, FieldError } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
-import { ConfirmSheet } from "../components/Sheet.js";
+import { ConfirmSheet, SheetButton } from "../components/Sheet.js";
 import { SectionLabel, Text } from "../components/Text.js";
 import { lifecycle } from "../device/lifecycle.js";
 import { useDraft } from "../hooks/useDraft.js";
@@ -22,7 +21,6 @@ import { ROUTE } from "../utils/routes.js";
 import {
 	activitiesOf,
 	comesTwice,
-	DAYS_BACK,
 	describeSpan,
 	LOCKED,
 	manualRecordForm,
@@ -55,7 +53,7 @@ const daysOf = ({ day, startDay, endDay }, { start, end } = {}) => ({
 	endDay: endDay ?? (end ? Date.parse(end) : day),
 });
 
-const Moment = ({ name, day, time, season, now }) => (
+const Moment = ({ name, day, time, season }) => (
 	<Card>
 		<Field
 			label={`${name} time`}
@@ -72,13 +70,7 @@ const Moment = ({ name, day, time, season, now }) => (
 				<Chips label={`${name}: which time?`} options={SEASON_OPTIONS} {...season} />
 			</>
 		)}
-		<DayStepper
-			label={name}
-			value={day.value}
-			onChange={day.onChange}
-			daysBack={DAYS_BACK}
-			now={now}
-		/>
+		<DayStepper label={name} {...day} />
 	</Card>
 );
 
@@ -97,7 +89,6 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 	const { statuses, enterActivity, correctStatus, removeStatus } = useStatuses();
 	const [original] = useState(() => statuses.find(({ id }) => id === params.statusId));
 	const isLocked = useIsLocked(params.statusId);
-	const [deleting, setDeleting] = useState(false);
 	const isPicked = original && !original.manual;
 
 	const draft = useDraft(DRAFT.activity(params.statusId), valuesOf(original));
@@ -136,8 +127,8 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 			form.action.run(() => draft.submit(() => {}, navigation.goBack));
 		return (
 			<Screen
-				footer={<Button tone="red" label="Discard my changes" onPress={discard} />}
-				error={form.action.error}
+				action={form.action}
+				next={{ tone: "red", label: "Discard my changes", onPress: discard }}
 			>
 				<EmptyState icon="lock-closed-outline" {...LOCKED} />
 			</Screen>
@@ -146,7 +137,7 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 
 	return (
 		<Screen
-			footer={<Button label="Save record" icon="checkmark" onPress={save} />}
+			next={{ label: "Save record", icon: "checkmark", onPress: save }}
 			error={form.action.error ?? form.summary}
 		>
 			<Fact
@@ -172,33 +163,27 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 						day={{ value: days.startDay, onChange: setStartDay }}
 						season={form.field("startSeason")}
 						time={form.field("startTime")}
-						now={now}
 					/>
 					<Moment
 						name="End"
 						day={{ value: days.endDay, onChange: setEndDay }}
 						season={form.field("endSeason")}
 						time={form.field("endTime")}
-						now={now}
 					/>
 				</>
 			)}
 			<Field label="Note (optional)" multiline {...form.field("note")} />
 			{original && (
-				<Button
-					tone="red"
-					icon="trash-outline"
-					label="Delete"
-					onPress={() => setDeleting(true)}
-				/>
-			)}
-			{deleting && (
-				<ConfirmSheet
-					title="Delete this record?"
-					confirm={{ label: "Delete record", tone: "red" }}
-					onConfirm={remove}
-					onClose={() => setDeleting(false)}
-				/>
+				<SheetButton tone="red" icon="trash-outline" label="Delete">
+					{close => (
+						<ConfirmSheet
+							title="Delete this record?"
+							confirm={{ label: "Delete record", tone: "red" }}
+							onConfirm={remove}
+							onClose={close}
+						/>
+					)}
+				</SheetButton>
 			)}
 		</Screen>
 	);

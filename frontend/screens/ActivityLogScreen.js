@@ -1,43 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { activityName } from "../../contract/words/states.js";
 import { Badge, Badges } from "../components/Badge.js";
-import { Button } from "../components/Button.js";
 import { DayStepper } from "../components/day/DayStepper.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { Icon } from "../components/Icon.js";
 import { activityLook } from "../components/looks.js";
-import { endsOfGroup, Row } from "../components/Row.js";
+import { Row } from "../components/Row.js";
 import { Frame, List } from "../components/Screen.js";
 import { Sheet } from "../components/Sheet.js";
 import { SyncMark } from "../components/stop/SyncMark.js";
-import { Text } from "../components/Text.js";
 import { usePhoneNow } from "../hooks/useNow.js";
 import { useSyncState } from "../hooks/useOutbox.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { ROUTE } from "../utils/routes.js";
-import {
-	DAYS_BACK,
-	describeSpan,
-	LOCKED,
-	statusesOn,
-} from "../utils/rules/activityRules.js";
+import { describeSpan, LOCKED, statusesOn } from "../utils/rules/activityRules.js";
 
-const StatusRow = ({ status, day, onEdit, onLocked, first, last }) => {
-	const recordId = status.partOf ?? status.id;
-	const isUnsent = useSyncState({ recordId }) !== "sent";
+const StatusRow = ({ status, day, onLocked }) => {
+	const navigation = useNavigation();
+	const statusId = status.partOf ?? status.id;
+	const isLocked = useSyncState({ recordId: statusId }) === "sent";
+	const edit = () => navigation.navigate(ROUTE.activityForm, { day, statusId });
 	return (
 		<Row
 			{...activityLook(status.activity)}
 			title={activityName(status.activity)}
 			detail={[describeSpan(status, day), status.note].filter(Boolean).join("\n")}
-			onPress={isUnsent ? () => onEdit(recordId) : onLocked}
-			trailing={isUnsent ? undefined : <Icon name="lock-closed-outline" tone="muted" />}
-			first={first}
-			last={last}
+			onPress={isLocked ? onLocked : edit}
+			trailing={isLocked ? <Icon name="lock-closed-outline" tone="muted" /> : undefined}
 		>
 			<Badges>
 				{status.manual && <Badge icon="pencil-outline" tone="grey" label="Manual" />}
-				<SyncMark recordId={recordId} />
+				<SyncMark recordId={statusId} />
 			</Badges>
 		</Row>
 	);
@@ -46,32 +40,17 @@ const StatusRow = ({ status, day, onEdit, onLocked, first, last }) => {
 export const ActivityLogScreen = ({ navigation, route }) => {
 	const now = usePhoneNow();
 	const { timeline } = useStatuses();
-	const day = route.params?.day ?? now;
-	const listed = statusesOn(timeline, day);
 	const [isLockShown, setLockShown] = useState(false);
+	const day = route.params?.day ?? now;
+	const showDay = next => navigation.setParams({ day: next });
+	const add = () => navigation.navigate(ROUTE.activityForm, { day });
 
 	return (
-		<Frame
-			footer={
-				<Button
-					label="New record"
-					icon="add"
-					onPress={() => navigation.navigate(ROUTE.activityForm, { day })}
-				/>
-			}
-		>
+		<Frame next={{ label: "New record", icon: "add", onPress: add }}>
 			<List
 				grouped
-				data={listed}
-				above={
-					<DayStepper
-						label="Log"
-						value={day}
-						onChange={next => navigation.setParams({ day: next })}
-						daysBack={DAYS_BACK}
-						now={now}
-					/>
-				}
+				data={statusesOn(timeline, day)}
+				above={<DayStepper label="Log" value={day} onChange={showDay} />}
 				empty={
 					<EmptyState
 						icon="list-outline"
@@ -79,22 +58,16 @@ export const ActivityLogScreen = ({ navigation, route }) => {
 						hint="Pick a status as you work, or add a record afterwards."
 					/>
 				}
-				renderItem={({ item, index }) => (
-					<StatusRow
-						status={item}
-						day={day}
-						onEdit={statusId =>
-							navigation.navigate(ROUTE.activityForm, { day, statusId })
-						}
-						{...endsOfGroup(index, listed.length)}
-						onLocked={() => setLockShown(true)}
-					/>
+				renderItem={({ item }) => (
+					<StatusRow status={item} day={day} onLocked={() => setLockShown(true)} />
 				)}
 			/>
 			{isLockShown && (
-				<Sheet title={LOCKED.title} onClose={() => setLockShown(false)}>
-					<Text>{LOCKED.hint}</Text>
-				</Sheet>
+				<Sheet
+					title={LOCKED.title}
+					text={LOCKED.hint}
+					onClose={() => setLockShown(false)}
+				/>
 			)}
 		</Frame>
 	);

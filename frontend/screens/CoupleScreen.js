@@ -1,12 +1,11 @@
 import { useRef } from "react";
 import { StyleSheet } from "react-native";
-import { Button } from "../components/Button.js";
 import { Chips } from "../components/Chips.js";
 import { CameraBanner } from "../components/day/PermissionBanners.js";
-import { Field } from "../components/Field.js";
+import { AS_CODE, Field } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
 import { useCamera, Viewfinder } from "../components/tasks/Viewfinder.js";
-import { Text } from "../components/Text.js";
+import { Detail } from "../components/Text.js";
 import { RADIUS } from "../context/theme.js";
 import { haptics } from "../device/haptics.js";
 import { useDraft } from "../hooks/useDraft.js";
@@ -41,23 +40,22 @@ export const CoupleScreen = ({ navigation }) => {
 
 	return (
 		<Screen
-			footer={<Button label="Couple unit" icon="link-outline" onPress={save} />}
-			error={form.action.error}
+			action={form.action}
+			next={{ label: "Couple unit", icon: "link-outline", onPress: save }}
 		>
 			<Viewfinder camera={camera} onCode={fillIn} style={styles.camera} />
 			{camera.denied && <CameraBanner instead="Or type the ID." />}
 			<Field
 				label="Unit ID"
-				autoCapitalize="characters"
-				autoCorrect={false}
+				{...AS_CODE}
 				returnKeyType="done"
 				{...form.field("unitId")}
 			/>
 			<Chips label="Kind of unit" options={TYPE_OPTIONS} {...form.field("unitType")} />
-			<Text variant="small" tone="muted">
+			<Detail>
 				It will be coupled to {vehicle.plate}. If it is on another vehicle, it is
 				uncoupled from that first.
-			</Text>
+			</Detail>
 		</Screen>
 	);
 };

@@ -1,4 +1,3 @@
-import { Button } from "../components/Button.js";
 import { PrivacyRow } from "../components/day/AboutRows.js";
 import { Row, RowGroup } from "../components/Row.js";
 import { Screen } from "../components/Screen.js";
@@ -13,7 +12,7 @@ export const LocationScreen = ({ navigation }) => {
 		askForLocation();
 	};
 	return (
-		<Screen footer={<Button label="Continue" icon="arrow-forward" onPress={ask} />}>
+		<Screen next={{ label: "Continue", icon: "arrow-forward", onPress: ask }}>
 			<Text variant="title">Fleet Driver shares your location with your dispatcher</Text>
 			<RowGroup>
 				<Row

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { Button } from "../components/Button.js";
 import { Composer } from "../components/day/Composer.js";
 import { MessageBubble } from "../components/day/MessageBubble.js";
@@ -18,10 +18,9 @@ export const MessagesScreen = () => {
 	const list = useRef(null);
 	// The list opens on its newest message. It needs one handler for its whole life.
 	const [idsInView, setIdsInView] = useState(newestFirst.slice(0, 1).map(({ id }) => id));
-	const [noteView] = useState(
-		() =>
-			({ viewableItems }) =>
-				setIdsInView(viewableItems.map(({ key }) => key)),
+	const noteView = useCallback(
+		view => setIdsInView(view.viewableItems.map(({ key }) => key)),
+		[],
 	);
 	const unseenIds = useReading(useIsFocused() ? idsInView : []);
 

@@ -1,21 +1,14 @@
 import { isEqual } from "es-toolkit";
 import { useState } from "react";
-import { Banner } from "../components/Banner.js";
-import { Button } from "../components/Button.js";
 import { RefuelForm } from "../components/day/RefuelForm.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { Screen } from "../components/Screen.js";
-import { ConfirmSheet } from "../components/Sheet.js";
+import { ConfirmSheet, SheetButton } from "../components/Sheet.js";
 import { useDraft, useHasDraft } from "../hooks/useDraft.js";
 import { useNow } from "../hooks/useNow.js";
 import { useRecentPosition } from "../hooks/usePosition.js";
 import { useSession } from "../hooks/useSession.js";
-import {
-	useDirectives,
-	useOwnRefuels,
-	useVehicleRefuels,
-	useVehicleVerbs,
-} from "../hooks/useVehicle.js";
+import { useDirectives, useOwnRefuels, useVehicleVerbs } from "../hooks/useVehicle.js";
 import { DRAFT } from "../utils/draftKeys.js";
 import { refuelAsTyped } from "../utils/forms/refuelForm.js";
 import { ROUTE } from "../utils/routes.js";
@@ -24,7 +17,7 @@ import { directiveAt, isStillAdvised } from "../utils/rules/directiveRules.js";
 const NewRefuel = ({ navigation, directiveId, ...params }) => {
 	const now = useNow();
 	const position = useRecentPosition();
-	const { vehicle, vehicles } = useSession();
+	const { vehicle } = useSession();
 	const { vehicleId = vehicle?.id } = params;
 	const { logRefuel } = useVehicleVerbs();
 	const directives = useDirectives();
@@ -36,16 +29,10 @@ const NewRefuel = ({ navigation, directiveId, ...params }) => {
 		directives.find(({ id }) => id === directiveId) ??
 		(wasBegun ? undefined : directiveAt(advised, position));
 	const draft = useDraft(key, refuelAsTyped({ stationName: here?.stationName }));
-	const plate = vehicles?.find(({ id }) => id === vehicleId)?.plate ?? vehicleId;
 	return (
 		<RefuelForm
 			draft={draft}
-			above={
-				vehicleId !== vehicle?.id && (
-					<Banner icon="truck" title={`This refuel is for ${plate}`} />
-				)
-			}
-			refuels={useVehicleRefuels(vehicleId)}
+			vehicleId={vehicleId}
 			directives={here ? [here, ...advised] : advised}
 			onSave={record => logRefuel({ ...record, vehicleId })}
 			onSaved={() => navigation.popTo(ROUTE.refuel, { tab: "refuels" })}
@@ -55,7 +42,6 @@ const NewRefuel = ({ navigation, directiveId, ...params }) => {
 
 const Correction = ({ navigation, original }) => {
 	const { correctRefuel, takeBackRefuel } = useVehicleVerbs();
-	const [isTakingBack, setTakingBack] = useState(false);
 	const saved = {
 		...refuelAsTyped(original),
 		keptMediaIds: original.receiptMediaId ? [original.receiptMediaId] : [],
@@ -78,33 +64,28 @@ const Correction = ({ navigation, original }) => {
 			correctRefuel(original, { ...record, keptMediaIds: values.keptMediaIds })
 		);
 	};
+	const takeBack = () => draft.submit(() => takeBackRefuel(original), navigation.goBack);
 
 	return (
 		<RefuelForm
 			draft={draft}
-			refuels={useVehicleRefuels(original.vehicleId)}
+			vehicleId={original.vehicleId}
 			corrected={original}
 			directives={directives}
 			onSave={save}
 			onSaved={navigation.goBack}
 		>
-			<Button
-				tone="red"
-				icon="trash-outline"
-				label="Take back"
-				onPress={() => setTakingBack(true)}
-			/>
-			{isTakingBack && (
-				<ConfirmSheet
-					title="Take this refuel back?"
-					text="It no longer counts. Dispatch still sees it, marked as taken back."
-					confirm={{ label: "Take it back", tone: "red" }}
-					onConfirm={() =>
-						draft.submit(() => takeBackRefuel(original), navigation.goBack)
-					}
-					onClose={() => setTakingBack(false)}
-				/>
-			)}
+			<SheetButton tone="red" icon="trash-outline" label="Take back">
+				{close => (
+					<ConfirmSheet
+						title="Take this refuel back?"
+						text="It no longer counts. Dispatch still sees it, marked as taken back."
+						confirm={{ label: "Take it back", tone: "red" }}
+						onConfirm={takeBack}
+						onClose={close}
+					/>
+				)}
+			</SheetButton>
 		</RefuelForm>
 	);
 };

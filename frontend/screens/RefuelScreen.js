@@ -1,4 +1,4 @@
-import { Button } from "../components/Button.js";
+import { partition } from "es-toolkit";
 import { Chips } from "../components/Chips.js";
 import { DirectiveCard } from "../components/day/DirectiveCard.js";
 import { RefuelList } from "../components/day/RefuelList.js";
@@ -18,9 +18,7 @@ const TABS = [
 const Directives = ({ tabs }) => {
 	const now = useNow();
 	const isPaid = useIsPaid();
-	const directives = useDirectives();
-	const advised = directives.filter(directive => isStillAdvised(directive, now));
-	const over = directives.filter(directive => !advised.includes(directive));
+	const [advised, over] = partition(useDirectives(), one => isStillAdvised(one, now));
 	const empty = isPaid ? (
 		<EmptyState
 			icon="water-outline"
@@ -32,7 +30,7 @@ const Directives = ({ tabs }) => {
 	);
 	return (
 		<List
-			data={[...advised, ...over.reverse()]}
+			data={[...advised, ...over.toReversed()]}
 			above={tabs}
 			empty={empty}
 			initialNumToRender={3}
@@ -53,16 +51,9 @@ export const RefuelScreen = ({ navigation, route }) => {
 			onChange={next => navigation.setParams({ tab: next })}
 		/>
 	);
+	const add = () => navigation.navigate(ROUTE.refuelForm);
 	return (
-		<Frame
-			footer={
-				<Button
-					label="Add refuel"
-					icon="add"
-					onPress={() => navigation.navigate(ROUTE.refuelForm)}
-				/>
-			}
-		>
+		<Frame next={{ label: "Add refuel", icon: "add", onPress: add }}>
 			{tab === "directives" ? <Directives tabs={tabs} /> : <RefuelList above={tabs} />}
 		</Frame>
 	);

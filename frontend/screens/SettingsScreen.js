@@ -1,10 +1,9 @@
-import { useState } from "react";
-import { Button } from "../components/Button.js";
-import { ChoiceRow, SwitchRow } from "../components/ChoiceRows.js";
+import { Choices, SwitchRow } from "../components/ChoiceRows.js";
 import { AboutRows } from "../components/day/AboutRows.js";
 import { SignOutSheet } from "../components/day/SignOutSheet.js";
 import { Row, RowGroup } from "../components/Row.js";
 import { Screen } from "../components/Screen.js";
+import { SheetButton } from "../components/Sheet.js";
 import { useAction } from "../hooks/useAction.js";
 import { useIsPaid, useSession } from "../hooks/useSession.js";
 import { useSettings } from "../hooks/useSettings.js";
@@ -38,25 +37,11 @@ const DISPLAY_MODES = [
 	{ value: "night", icon: "moon-outline", title: "Night" },
 ];
 
-const Choices = ({ label, options, value: current, onChange }) => (
-	<RowGroup label={label} role="radiogroup" aria-label={label}>
-		{options.map(({ value, ...row }) => (
-			<ChoiceRow
-				key={value}
-				selected={value === current}
-				onPress={() => onChange(value)}
-				{...row}
-			/>
-		))}
-	</RowGroup>
-);
-
 export const SettingsScreen = () => {
 	const isPaid = useIsPaid();
 	const action = useAction();
 	const { driver, companyCode } = useSession();
 	const { changeSettings, setStaySignedIn, ...settings } = useSettings();
-	const [signingOut, setSigningOut] = useState(false);
 
 	const setting = name => ({
 		value: settings[name],
@@ -64,7 +49,7 @@ export const SettingsScreen = () => {
 	});
 
 	return (
-		<Screen error={action.error}>
+		<Screen action={action}>
 			<Row
 				icon="person-outline"
 				title={driver.name}
@@ -101,13 +86,9 @@ export const SettingsScreen = () => {
 				/>
 			</RowGroup>
 			<AboutRows />
-			<Button
-				tone="red"
-				icon="log-out-outline"
-				label="Sign out"
-				onPress={() => setSigningOut(true)}
-			/>
-			{signingOut && <SignOutSheet onClose={() => setSigningOut(false)} />}
+			<SheetButton tone="red" icon="log-out-outline" label="Sign out">
+				{close => <SignOutSheet onClose={close} />}
+			</SheetButton>
 		</Screen>
 	);
 };

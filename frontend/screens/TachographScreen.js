@@ -8,7 +8,7 @@ import { EmptyState, NotInPlan } from "../components/EmptyState.js";
 import { Figure } from "../components/Fact.js";
 import { Line } from "../components/Layout.js";
 import { Screen } from "../components/Screen.js";
-import { Text } from "../components/Text.js";
+import { Detail } from "../components/Text.js";
 import { useNow } from "../hooks/useNow.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useTachoSnapshots } from "../hooks/useVehicle.js";
@@ -26,9 +26,7 @@ const Remaining = ({ snapshot, now }) => {
 					<Badge icon="warning-outline" tone="amber" label="Stale" />
 				)}
 				{snapshot.demo && <Badge icon="flask-outline" tone="grey" label="Demo data" />}
-				<Text variant="small" tone="muted">
-					Read {formatWhen(snapshot.at, now)}
-				</Text>
+				<Detail>Read {formatWhen(snapshot.at, now)}</Detail>
 			</Badges>
 			<Figure label="Next break due in" value={shown(untilBreak)} />
 			<Line wrap>
@@ -36,9 +34,7 @@ const Remaining = ({ snapshot, now }) => {
 				<Figure variant="title" label="Left this week" value={shown(week)} />
 			</Line>
 			{!snapshot.driverId && (
-				<Text variant="small" tone="muted">
-					These are the truck’s hours, whoever drove it. Yours may differ.
-				</Text>
+				<Detail>These are the truck’s hours, whoever drove it. Yours may differ.</Detail>
 			)}
 		</Card>
 	);

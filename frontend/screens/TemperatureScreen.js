@@ -3,7 +3,6 @@ import { ActivityIndicator } from "react-native";
 import { transportTitle } from "../../contract/words/results.js";
 import { formatSpan } from "../../contract/words/times.js";
 import { Banner } from "../components/Banner.js";
-import { Button } from "../components/Button.js";
 import { PeriodPicker } from "../components/day/PeriodPicker.js";
 import { SensorCard } from "../components/day/SensorCard.js";
 import { EmptyState } from "../components/EmptyState.js";
@@ -17,6 +16,7 @@ import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { useTemperatures } from "../hooks/useTemperatures.js";
 import { useTransports } from "../hooks/useTransports.js";
+import { usePlateOf } from "../hooks/useVehicle.js";
 import { hasStarted } from "../utils/rules/carriage.js";
 import { periodOf } from "../utils/rules/temperatures.js";
 import { isOffer, needsDriver } from "../utils/rules/transportRules.js";
@@ -41,7 +41,7 @@ const Leg = ({ leg: { plate, from, to, note, sensors } }) => (
 			/>
 		)}
 		{sensors.map(sensor => (
-			<SensorCard key={sensor.sensor} sensor={sensor} from={from} to={to} />
+			<SensorCard key={sensor.sensor} sensor={sensor} period={{ from, to }} />
 		))}
 	</>
 );
@@ -49,7 +49,8 @@ const Leg = ({ leg: { plate, from, to, note, sensors } }) => (
 export const TemperatureScreen = () => {
 	const now = useNow();
 	const action = useAction();
-	const { driver, vehicle, vehicles } = useSession();
+	const { driver, vehicle } = useSession();
+	const plateOf = usePlateOf();
 	const { statuses } = useStatuses();
 	const transports = useTransports().filter(wasTaken).reverse();
 	const [picked, setPicked] = useState(() => {
@@ -66,10 +67,11 @@ export const TemperatureScreen = () => {
 	const readings = useTemperatures(period?.legs ?? [], choice, now);
 	const legs = readings.legs?.map((leg, index) => ({
 		...leg,
-		plate: vehicles.find(({ id }) => id === leg.vehicleId)?.plate ?? leg.vehicleId,
+		plate: plateOf(leg.vehicleId),
 		note: truckNote(period, index),
 	}));
 
+	const hasReadings = legs?.some(({ sensors }) => sensors.length > 0);
 	const print = () =>
 		action.run(() =>
 			printHtml(temperatureReportHtml({ transport, period, legs, driver, now })),
@@ -77,11 +79,7 @@ export const TemperatureScreen = () => {
 
 	return (
 		<Screen
-			footer={
-				legs?.some(({ sensors }) => sensors.length > 0) && (
-					<Button label="Print" icon="print-outline" onPress={print} />
-				)
-			}
+			next={hasReadings && { label: "Print", icon: "print-outline", onPress: print }}
 			error={action.error}
 		>
 			<PeriodPicker {...{ transports, choice, period, now }} onChange={setPicked} />

@@ -1,61 +1,60 @@
-import { useState } from "react";
 import { formatWhen } from "../../contract/words/times.js";
 import { Badges } from "../components/Badge.js";
-import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { LocationBanner } from "../components/day/PermissionBanners.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { IconTile } from "../components/Icon.js";
 import { Fill, Line } from "../components/Layout.js";
 import { Frame, List } from "../components/Screen.js";
-import { ConfirmSheet } from "../components/Sheet.js";
+import { ConfirmSheet, SheetButton } from "../components/Sheet.js";
 import { SyncMark } from "../components/stop/SyncMark.js";
-import { Text } from "../components/Text.js";
+import { Detail, Text } from "../components/Text.js";
 import { useToast } from "../context/ToastContext.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useCoupledUnits, useVehicleVerbs } from "../hooks/useVehicle.js";
 import { ROUTE } from "../utils/routes.js";
 import { UNIT_TYPES } from "../utils/rules/unitRules.js";
 
-const UnitCard = ({ coupling, onUncouple }) => (
-	<Card>
-		<Line>
-			<IconTile name="link-outline" tone="amber" size={56} />
-			<Fill>
-				<Text variant="title">{coupling.unitId}</Text>
-				<Text variant="small" tone="muted">
-					{UNIT_TYPES[coupling.unitType]} · since {formatWhen(coupling.coupledAt)}
-				</Text>
-			</Fill>
-		</Line>
-		<Badges>
-			<SyncMark recordId={coupling.id} />
-		</Badges>
-		<Button tone="red" icon="unlink-outline" label="Uncouple" onPress={onUncouple} />
-	</Card>
-);
+const UnitCard = ({ coupling }) => {
+	const toast = useToast();
+	const { uncoupleUnit } = useVehicleVerbs();
+	const { id, unitId, unitType, coupledAt } = coupling;
+	return (
+		<Card>
+			<Line>
+				<IconTile name="link-outline" tone="amber" size={56} />
+				<Fill>
+					<Text variant="title">{unitId}</Text>
+					<Detail>
+						{UNIT_TYPES[unitType]} · since {formatWhen(coupledAt)}
+					</Detail>
+				</Fill>
+			</Line>
+			<Badges>
+				<SyncMark recordId={id} />
+			</Badges>
+			<SheetButton tone="red" icon="unlink-outline" label="Uncouple">
+				{close => (
+					<ConfirmSheet
+						title={`Uncouple ${unitId}?`}
+						text="Dispatch sees when and where you left it."
+						confirm={{ label: "Uncouple here" }}
+						onConfirm={() => uncoupleUnit(coupling).then(() => toast("Uncoupled"))}
+						onClose={close}
+					>
+						<LocationBanner effect="It is saved without coordinates." />
+					</ConfirmSheet>
+				)}
+			</SheetButton>
+		</Card>
+	);
+};
 
 export const TrailersScreen = ({ navigation }) => {
 	useFixInAdvance();
-	const toast = useToast();
-	const { uncoupleUnit } = useVehicleVerbs();
-	const [leaving, setLeaving] = useState(null);
-
-	const uncouple = async () => {
-		await uncoupleUnit(leaving);
-		toast("Uncoupled");
-	};
-
+	const couple = () => navigation.navigate(ROUTE.couple);
 	return (
-		<Frame
-			footer={
-				<Button
-					label="Couple"
-					icon="add"
-					onPress={() => navigation.navigate(ROUTE.couple)}
-				/>
-			}
-		>
+		<Frame next={{ label: "Couple", icon: "add", onPress: couple }}>
 			<List
 				data={useCoupledUnits()}
 				empty={
@@ -65,21 +64,8 @@ export const TrailersScreen = ({ navigation }) => {
 						hint="Couple a trailer or container by scanning or typing its ID."
 					/>
 				}
-				renderItem={({ item }) => (
-					<UnitCard coupling={item} onUncouple={() => setLeaving(item)} />
-				)}
+				renderItem={({ item }) => <UnitCard coupling={item} />}
 			/>
-			{leaving && (
-				<ConfirmSheet
-					title={`Uncouple ${leaving.unitId}?`}
-					text="Dispatch sees when and where you left it."
-					confirm={{ label: "Uncouple here" }}
-					onConfirm={uncouple}
-					onClose={() => setLeaving(null)}
-				>
-					<LocationBanner effect="It is saved without coordinates." />
-				</ConfirmSheet>
-			)}
 		</Frame>
 	);
 };

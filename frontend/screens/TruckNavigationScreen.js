@@ -2,10 +2,9 @@ import { StyleSheet } from "react-native";
 import { formatBearing, formatDistance } from "../../contract/words/numbers.js";
 import { stopTitle } from "../../contract/words/results.js";
 import { Banner } from "../components/Banner.js";
-import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { LocationBanner } from "../components/day/PermissionBanners.js";
-import { Frame, Scroll } from "../components/Screen.js";
+import { Screen } from "../components/Screen.js";
 import { GoneScreen } from "../components/stop/GoneScreen.js";
 import { RouteMap } from "../components/stop/RouteMap.js";
 import { Text } from "../components/Text.js";
@@ -23,7 +22,7 @@ const Guidance = ({ transport, stop }) => {
 	useScreenAwake();
 	const { fix, isLost, progress, camera } = useGuidance(transport, stop.id);
 	return (
-		<Scroll>
+		<>
 			{isLost && (
 				<Banner
 					icon="location-outline"
@@ -63,7 +62,7 @@ const Guidance = ({ transport, stop }) => {
 				aim={progress?.aim}
 				style={styles.map}
 			/>
-		</Scroll>
+		</>
 	);
 };
 
@@ -72,18 +71,11 @@ export const TruckNavigationScreen = ({ navigation, route }) => {
 	const transport = useTransport(place.transportId);
 	const stop = stopAt(transport, place);
 	if (!stop || transport.withdrawnAt) return <GoneScreen {...place} />;
+	const open = () => navigation.popTo(ROUTE.stop, place);
 	return (
-		<Frame
-			footer={
-				<Button
-					label="Open stop"
-					icon="flag-outline"
-					onPress={() => navigation.popTo(ROUTE.stop, place)}
-				/>
-			}
-		>
+		<Screen next={{ label: "Open stop", icon: "flag-outline", onPress: open }}>
 			<Guidance transport={transport} stop={stop} />
-		</Frame>
+		</Screen>
 	);
 };
 

@@ -1,16 +1,15 @@
 import { useState } from "react";
 import { unitKey } from "../../contract/vocabulary.js";
 import { Badge } from "../components/Badge.js";
-import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { EmptyState } from "../components/EmptyState.js";
-import { Field } from "../components/Field.js";
+import { AS_CODE, Field } from "../components/Field.js";
 import { IconTile } from "../components/Icon.js";
 import { Fill, Line } from "../components/Layout.js";
 import { Frame, List } from "../components/Screen.js";
+import { guardTap } from "../components/tapGuard.js";
 import { Text } from "../components/Text.js";
 import { useSession } from "../hooks/useSession.js";
-import { guardTap } from "../components/tapGuard.js";
 
 const SEARCH_FROM = 8;
 
@@ -24,22 +23,12 @@ export const VehicleScreen = ({ navigation }) => {
 	};
 
 	return (
-		<Frame
-			footer={
-				!current && <Button tone="grey" label="Sign out" onPress={() => signOut()} />
-			}
-		>
+		<Frame next={!current && { tone: "grey", label: "Sign out", onPress: signOut }}>
 			<List
 				data={vehicles.filter(({ plate }) => unitKey(plate).includes(unitKey(search)))}
 				above={
 					vehicles.length >= SEARCH_FROM && (
-						<Field
-							label="Plate"
-							autoCapitalize="characters"
-							autoCorrect={false}
-							value={search}
-							onChange={setSearch}
-						/>
+						<Field label="Plate" {...AS_CODE} value={search} onChange={setSearch} />
 					)
 				}
 				empty={

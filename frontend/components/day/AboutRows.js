@@ -6,7 +6,7 @@ import { Icon } from "../Icon.js";
 import { Row, RowGroup } from "../Row.js";
 
 /** Shows nothing where the operator has named no policy. */
-export const PrivacyRow = ends =>
+export const PrivacyRow = () =>
 	privacyUrl && (
 		<Row
 			icon="shield-checkmark-outline"
@@ -14,7 +14,6 @@ export const PrivacyRow = ends =>
 			title="Privacy policy"
 			trailing={<Icon name="open-outline" tone="muted" />}
 			onPress={() => openWebPage(privacyUrl)}
-			{...ends}
 		/>
 	);
 

@@ -2,6 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { formatDay } from "../../../contract/words/times.js";
 import { isSameDay, startOfDay } from "../../../contract/words/zones.js";
 import { TARGET } from "../../context/theme.js";
+import { usePhoneNow } from "../../hooks/useNow.js";
+import { DAYS_BACK } from "../../utils/rules/activityRules.js";
 import { Icon } from "../Icon.js";
 import { Fill, Line } from "../Layout.js";
 import { Tappable } from "../Tappable.js";
@@ -16,12 +18,13 @@ const Step = ({ label, icon, onPress }) =>
 		<View style={styles.step} />
 	);
 
-/** Steps through the days from `daysBack` ago to today. `value` is a time in ms on the day. */
-export const DayStepper = ({ label, value, onChange, daysBack, now }) => {
+/** Steps through the days from DAYS_BACK ago to today. `value` is a time in ms on the day. */
+export const DayStepper = ({ label, value, onChange }) => {
+	const now = usePhoneNow();
 	const day = startOfDay(value);
 	const stepBy = days => () => onChange(startOfDay(day, days));
 	const isToday = isSameDay(day, now);
-	const isFirst = day <= startOfDay(now, -daysBack);
+	const isFirst = day <= startOfDay(now, -DAYS_BACK);
 	return (
 		<Line>
 			<Step

@@ -11,7 +11,7 @@ import { Card } from "../Card.js";
 import { FieldError } from "../Field.js";
 import { SyncMark } from "../stop/SyncMark.js";
 import { Thumbnail } from "../tasks/Picture.js";
-import { Text } from "../Text.js";
+import { Detail, Text } from "../Text.js";
 
 const SHOWN_IN_APP = /^image\/(jpeg|png|gif|webp)$/;
 
@@ -53,9 +53,9 @@ export const MessageBubble = ({ message }) => {
 				/>
 			)}
 			<Badges>
-				<Text variant="small" tone="muted">
+				<Detail>
 					{isOwn ? "You" : "Dispatch"} · {formatWhen(sentAt)}
-				</Text>
+				</Detail>
 				{isOwn && <SyncMark recordId={id} />}
 			</Badges>
 		</Card>

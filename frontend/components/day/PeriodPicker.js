@@ -4,11 +4,9 @@ import { dayOf } from "../../../contract/words/zones.js";
 import { readForm } from "../../utils/forms/formFields.js";
 import { hasStarted } from "../../utils/rules/carriage.js";
 import { datesForm } from "../../utils/rules/temperatures.js";
-import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
-import { ChoiceRow } from "../ChoiceRows.js";
+import { Choices } from "../ChoiceRows.js";
 import { AS_TYPED, Field } from "../Field.js";
-import { RowGroup } from "../Row.js";
 import { Sheet } from "../Sheet.js";
 
 const DatesSheet = ({ period, now, onPick, onClose }) => {
@@ -33,7 +31,7 @@ const DatesSheet = ({ period, now, onPick, onClose }) => {
 		<Sheet
 			title="Date range"
 			onClose={onClose}
-			footer={<Button label="Show readings" onPress={show} />}
+			next={{ label: "Show readings", onPress: show }}
 		>
 			<Field label="First day" {...field("first")} />
 			<Field label="Last day" {...field("last")} />
@@ -43,17 +41,17 @@ const DatesSheet = ({ period, now, onPick, onClose }) => {
 
 const TransportSheet = ({ transports, choice, onPick, onClose }) => (
 	<Sheet title="Which transport?" onClose={onClose}>
-		<RowGroup role="radiogroup" aria-label="Transport">
-			{transports.map(transport => (
-				<ChoiceRow
-					key={transport.id}
-					title={transportTitle(transport)}
-					detail={!hasStarted(transport) && "Not started"}
-					selected={transport.id === choice.transportId}
-					onPress={() => onPick({ kind: "transport", transportId: transport.id })}
-				/>
-			))}
-		</RowGroup>
+		<Choices
+			hideLabel
+			label="Transport"
+			options={transports.map(transport => ({
+				value: transport.id,
+				title: transportTitle(transport),
+				detail: !hasStarted(transport) && "Not started",
+			}))}
+			value={choice.transportId}
+			onChange={transportId => onPick({ kind: "transport", transportId })}
+		/>
 	</Sheet>
 );
 

@@ -2,6 +2,8 @@ import { useState } from "react";
 import { formatNumber } from "../../../contract/words/numbers.js";
 import { useForm } from "../../hooks/useForm.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
+import { useSession } from "../../hooks/useSession.js";
+import { usePlateOf, useVehicleRefuels } from "../../hooks/useVehicle.js";
 import { readForm } from "../../utils/forms/formFields.js";
 import { readNumber } from "../../utils/forms/readNumber.js";
 import {
@@ -11,6 +13,7 @@ import {
 } from "../../utils/forms/refuelForm.js";
 import { directiveNamed } from "../../utils/rules/directiveRules.js";
 import { readingsAround } from "../../utils/rules/refuelRules.js";
+import { Banner } from "../Banner.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { Chips } from "../Chips.js";
@@ -28,17 +31,19 @@ const stationOptions = directives =>
 		.slice(0, STATIONS_OFFERED)
 		.map(name => ({ value: name, label: name }));
 
-/** `refuels` are the vehicle's. `onSave` gets `{id, files, values, fields}`. */
+/** `onSave` gets `{id, files, values, fields}`. */
 export const RefuelForm = ({
 	draft,
-	above,
-	refuels,
+	vehicleId,
 	corrected,
 	directives,
 	onSave,
 	onSaved,
 	children,
 }) => {
+	const { vehicle } = useSession();
+	const plateOf = usePlateOf();
+	const refuels = useVehicleRefuels(vehicleId);
 	const { previous, next } = readingsAround(refuels, corrected);
 	const schema = refuelForm(previous, next);
 	const form = useForm(draft, schema);
@@ -67,17 +72,13 @@ export const RefuelForm = ({
 
 	return (
 		<Screen
-			footer={
-				<Button
-					label="Save refuel"
-					icon="checkmark"
-					busy={form.action.busy}
-					onPress={save}
-				/>
-			}
+			action={form.action}
+			next={{ label: "Save refuel", icon: "checkmark", onPress: save }}
 			error={form.action.error ?? form.summary}
 		>
-			{above}
+			{vehicleId !== vehicle?.id && (
+				<Banner icon="truck" title={`This refuel is for ${plateOf(vehicleId)}`} />
+			)}
 			<Card>
 				<NumberField label="Litres" {...number("litres")} />
 				<NumberField

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatAmount, formatNumber } from "../../../contract/words/numbers.js";
+import { dotted } from "../../../contract/words/results.js";
 import { formatWhen } from "../../../contract/words/times.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useListedRefuels } from "../../hooks/useVehicle.js";
+import { useListedRefuels, usePlateOf } from "../../hooks/useVehicle.js";
 import { ROUTE } from "../../utils/routes.js";
 import { refuelsByMonth } from "../../utils/rules/refuelRules.js";
 import { Badge, Badges } from "../Badge.js";
@@ -43,41 +44,39 @@ const marksOf = ({ isOwn, fullTank, per100Km, replaces, dispute, isTooLow }) =>
 		isTooLow && ["warning-outline", "amber", "Odometer below the reading before"],
 	].filter(Boolean);
 
-const RefuelRow = ({ refuel, plate, onOpen }) => {
-	const { litres, pricePerLitre, stationName, at, odometerKm, receiptMediaId } = refuel;
-	const facts = [
-		formatWhen(at),
-		plate,
-		formatAmount(odometerKm, "km"),
-		pricePerLitre && `${pricePerLitre} a litre`,
-		receiptMediaId && "Receipt",
-	];
+const RefuelRow = ({ refuel }) => {
+	const navigation = useNavigation();
+	const { vehicle } = useSession();
+	const plateOf = usePlateOf();
+	const { id, isOwn, vehicleId, pricePerLitre } = refuel;
+	const correct = () => navigation.navigate(ROUTE.refuelForm, { refuelId: id });
 	return (
 		<Row
-			title={[formatAmount(litres, "L"), stationName].filter(Boolean).join(" · ")}
-			detail={facts.filter(Boolean).join(" · ")}
-			onPress={refuel.isOwn ? onOpen : undefined}
+			title={dotted(formatAmount(refuel.litres, "L"), refuel.stationName)}
+			detail={dotted(
+				formatWhen(refuel.at),
+				vehicleId !== vehicle?.id && plateOf(vehicleId),
+				formatAmount(refuel.odometerKm, "km"),
+				pricePerLitre && `${pricePerLitre} a litre`,
+				refuel.receiptMediaId && "Receipt",
+			)}
+			onPress={isOwn ? correct : undefined}
 		>
 			<Badges>
 				{marksOf(refuel).map(([icon, tone, label]) => (
 					<Badge key={label} icon={icon} tone={tone} label={label} />
 				))}
-				{refuel.isOwn && <SyncMark recordId={refuel.id} />}
+				{isOwn && <SyncMark recordId={id} />}
 			</Badges>
 		</Row>
 	);
 };
 
 export const RefuelList = ({ above }) => {
-	const navigation = useNavigation();
-	const refuels = useListedRefuels();
-	const { vehicle, vehicles } = useSession();
-	const rows = refuelsByMonth(refuels).flatMap(totals => [
+	const rows = refuelsByMonth(useListedRefuels()).flatMap(totals => [
 		{ id: totals.month, totals },
 		...totals.refuels,
 	]);
-	const otherPlate = ({ vehicleId }) =>
-		vehicleId !== vehicle?.id && vehicles?.find(({ id }) => id === vehicleId)?.plate;
 	return (
 		<List
 			data={rows}
@@ -90,15 +89,7 @@ export const RefuelList = ({ above }) => {
 				/>
 			}
 			renderItem={({ item }) =>
-				item.totals ? (
-					<MonthTotals {...item.totals} />
-				) : (
-					<RefuelRow
-						refuel={item}
-						plate={otherPlate(item)}
-						onOpen={() => navigation.navigate(ROUTE.refuelForm, { refuelId: item.id })}
-					/>
-				)
+				item.totals ? <MonthTotals {...item.totals} /> : <RefuelRow refuel={item} />
 			}
 		/>
 	);

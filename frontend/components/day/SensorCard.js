@@ -3,38 +3,33 @@ import { View } from "react-native";
 import { SvgXml } from "react-native-svg";
 import { FONT } from "../../context/theme.js";
 import { usePalette } from "../../context/ThemeContext.js";
-import { formatCelsius } from "../../utils/rules/temperatures.js";
 import { layOutChart } from "../../utils/temperatureChart.js";
 import { countOf } from "../../utils/words/countOf.js";
+import { formatCelsius } from "../../utils/words/temperatureWords.js";
 import { Card } from "../Card.js";
 import { Figure } from "../Fact.js";
 import { Line } from "../Layout.js";
-import { Text } from "../Text.js";
+import { Detail, Text } from "../Text.js";
 
 const HEIGHT = 170;
 
-export const SensorCard = ({ sensor, from, to }) => {
+const lookOf = ({ line, tones, muted }) => ({
+	grid: line,
+	line: tones.blue.text,
+	ink: muted,
+	font: FONT.regular,
+	fontSize: 14,
+});
+
+export const SensorCard = ({ sensor, period }) => {
 	const palette = usePalette();
 	const [width, setWidth] = useState(260);
-	const chart = layOutChart(
-		sensor,
-		{ from, to },
-		{ width, height: HEIGHT },
-		{
-			grid: palette.line,
-			line: palette.tones.blue.text,
-			ink: palette.muted,
-			font: FONT.regular,
-			fontSize: 14,
-		},
-	);
+	const chart = layOutChart(sensor, period, { width, height: HEIGHT }, lookOf(palette));
 	return (
 		<Card>
 			<Line wrap spread>
 				<Text variant="heading">{sensor.sensor}</Text>
-				<Text variant="small" tone="muted">
-					{countOf(sensor.readings.length, "reading")}
-				</Text>
+				<Detail>{countOf(sensor.readings.length, "reading")}</Detail>
 			</Line>
 			<View
 				accessible

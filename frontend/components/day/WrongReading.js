@@ -1,36 +1,31 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { formatAmount } from "../../../contract/words/numbers.js";
 import { formatWhen } from "../../../contract/words/times.js";
 import { useOwnRefuels, useVehicleVerbs } from "../../hooks/useVehicle.js";
 import { ROUTE } from "../../utils/routes.js";
 import { Button } from "../Button.js";
-import { ConfirmSheet } from "../Sheet.js";
+import { ConfirmSheet, SheetButton } from "../Sheet.js";
+
+const BUTTON = { tone: "grey", icon: "pencil-outline", label: "That reading is wrong" };
 
 /** The way past an odometer reading that is too high: the driver's own is corrected, another's disputed. */
 export const WrongReading = ({ refuel }) => {
 	const navigation = useNavigation();
 	const { disputeOdometer } = useVehicleVerbs();
 	const isOwn = useOwnRefuels().some(({ id }) => id === refuel.id);
-	const [isAsking, setAsking] = useState(false);
 	const correct = () => navigation.push(ROUTE.refuelForm, { refuelId: refuel.id });
+	if (isOwn) return <Button {...BUTTON} onPress={correct} />;
 	return (
-		<>
-			<Button
-				tone="grey"
-				icon="pencil-outline"
-				label="That reading is wrong"
-				onPress={isOwn ? correct : () => setAsking(true)}
-			/>
-			{isAsking && (
+		<SheetButton {...BUTTON}>
+			{close => (
 				<ConfirmSheet
 					title={`Is ${formatAmount(refuel.odometerKm, "km")} wrong?`}
 					text={`Another driver saved it (${formatWhen(refuel.at)}). That reading will no longer count, and dispatch sees that you said so.`}
 					confirm={{ label: "Report it as wrong" }}
 					onConfirm={() => disputeOdometer(refuel)}
-					onClose={() => setAsking(false)}
+					onClose={close}
 				/>
 			)}
-		</>
+		</SheetButton>
 	);
 };

@@ -7,8 +7,6 @@ import { carriageOf } from "./carriage.js";
 
 /* A period is `{from, to}` in ms. */
 
-export const formatCelsius = celsius => `${celsius.toFixed(1).replace("-0.0", "0.0")} °C`;
-
 const DAYS_SHOWN = { today: 1, week: 7 };
 
 /**

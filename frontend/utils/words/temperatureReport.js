@@ -6,9 +6,10 @@ import { RECEIPT_STYLE } from "../../../contract/proof/receiptStyle.js";
 import { transportTitle } from "../../../contract/words/results.js";
 import { formatInFull } from "../../../contract/words/times.js";
 import { offsetAt, onTheWall } from "../../../contract/words/zones.js";
-import { formatCelsius, summarise } from "../rules/temperatures.js";
+import { summarise } from "../rules/temperatures.js";
 import { layOutChart } from "../temperatureChart.js";
 import { countOf } from "./countOf.js";
+import { formatCelsius } from "./temperatureWords.js";
 
 const CHART = { width: 660, height: 170 };
 const MOST_SINGLE_READINGS = 300;

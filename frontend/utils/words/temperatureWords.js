@@ -1,5 +1,7 @@
 import { formatInFull } from "../../../contract/words/times.js";
 
+export const formatCelsius = celsius => `${celsius.toFixed(1).replace("-0.0", "0.0")} °C`;
+
 /** What a reader must know about the truck of one of a period's legs. */
 export const truckNote = ({ legs, isTruckAssumed }, index) => {
 	if (isTruckAssumed) {
