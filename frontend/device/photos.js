@@ -50,7 +50,7 @@ const toPhoto = async result => {
 	if (!original) return null;
 	const uri = await toSmallJpeg(original);
 	discardCacheCopy(original);
-	return { uri };
+	return { uri, fileName: "photo.jpg", mime: "image/jpeg" };
 };
 
 export const takePhoto = async () => {

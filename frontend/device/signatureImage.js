@@ -3,6 +3,9 @@ import encodeChunks from "png-chunks-encode";
 import { inTurns, mapInSteps } from "../../contract/steps.js";
 import { giveWay } from "./giveWay.js";
 
+// Strokes are kept in this box, whatever the pad's size, so turning the phone moves no ink.
+export const PAD = { width: 600, height: 320 };
+
 const LONG_SIDE = 600;
 const PEN_RADIUS = 2;
 const PEN_EDGE = PEN_RADIUS + 0.5;

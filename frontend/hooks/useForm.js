@@ -36,9 +36,5 @@ export const useForm = (draft, schema) => {
 			};
 			if (value) action.run(() => draft.submit(saveLatest, then));
 		},
-
-		/** For a button that is the whole answer: `save` gets these fields, whatever was typed. */
-		answer: (fields, save, then) =>
-			action.run(() => draft.submit(record => save(fields, record), then)),
 	};
 };

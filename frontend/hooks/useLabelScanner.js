@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
 import useLatestCallback from "use-latest-callback";
 import { isOpen } from "../../contract/rules/results.js";
 import { haptics } from "../device/haptics.js";
@@ -14,88 +14,71 @@ import { useTransportVerbs } from "./useTransports.js";
 
 const PASSING = new Set(["repeat", "contents"]);
 
-const createScanner = ({ verbs, place, getLatest, setRemark }) => {
-	const stopNow = () => verbs.readStop(place) ?? getLatest().stop;
-
-	const remark = verdict => {
-		const afterId = latestScan(stopNow())?.result.id;
-		// A counted pallet in view must not wipe a warning that waits for an answer.
-		const isWaiting = shown =>
-			shown.kind && !PASSING.has(shown.kind) && shown.afterId === afterId;
-		setRemark(shown =>
-			PASSING.has(verdict.kind) && verdict.entry !== "typed" && isWaiting(shown)
-				? shown
-				: { ...verdict, afterId },
-		);
-	};
-
-	const count = async (task, { code, entry, symbology }, { id, ...fields } = {}) => {
-		await verbs.saveResult(place, {
-			id,
-			taskId: task.id,
-			asked: task,
-			fields: { value: code, entry, symbology, ...fields },
-		});
-		haptics.success();
-		// Labels that were marked as not done are scanned one after another too.
-		const isLeft = isOpen(task) ? isOpen : awaitsScan;
-		const stop = verbs.readStop(place);
-		if (!stop || !labelTasks(stop).some(isLeft)) getLatest().onComplete();
-	};
-
-	const session = createScanSession({
-		clock: systemClock,
-		judge: ({ code, ...read }) =>
-			judgeScan(code, { stop: stopNow(), transports: verbs.readTransports(), ...read }),
-		act: async verdict => {
-			if (verdict.kind === "match" || verdict.kind === "free")
-				return count(verdict.task, verdict);
-			if (verdict.kind === "mismatch") haptics.warning();
-			remark(verdict);
-		},
-		onFailure: (code, error) => {
-			haptics.warning();
-			remark({ kind: "unsaved", code, error: error.message });
-		},
-	});
-	return { session, count };
+// "Counted" is read off the saved result, so that it shows in the same frame as the count.
+const verdictAfter = (scan, remark) => {
+	if (!scan || scan.result.id === remark.afterId) return remark;
+	return scan.result.voided
+		? {}
+		: { kind: "counted", task: scan.task, code: scan.result.value };
 };
 
 /**
  * One scanner for all of a stop's labels. `verdict` is the last from `judgeScan` with its
- * `code` and `entry`, or `{kind: "counted" | "unsaved"}`. `onComplete` runs when no label is left.
+ * `code` and `entry`, `{kind: "counted" | "unsaved"}`, or empty. `onComplete` runs when no label is left.
  */
 export const useLabelScanner = ({ place, stop, onComplete }) => {
-	const verbs = useTransportVerbs();
+	const { readStop, readTransports, saveResult, addExtraLabel } = useTransportVerbs();
 	const scan = latestScan(stop);
 	const [remark, setRemark] = useState({ afterId: scan?.result.id });
-	const getLatest = useLatestCallback(() => ({ stop, onComplete }));
-	const scanner = useRef(null);
+	// Codes come faster than renders.
+	const stopNow = useLatestCallback(() => readStop(place) ?? stop);
 
-	useEffect(() => {
-		scanner.current = createScanner({ verbs, place, getLatest, setRemark });
-		return scanner.current.session.reset;
-	}, [verbs, place, getLatest]);
+	const show = verdict => {
+		const afterId = latestScan(stopNow())?.result.id;
+		// A counted pallet in view must not wipe a warning that waits for an answer.
+		const isPassing = PASSING.has(verdict.kind) && verdict.entry !== "typed";
+		const isWaiting = shown =>
+			shown.kind && !PASSING.has(shown.kind) && shown.afterId === afterId;
+		setRemark(shown => (isPassing && isWaiting(shown) ? shown : { ...verdict, afterId }));
+	};
 
-	// "Counted" is read off the saved result, so that it shows in the same frame as the count.
-	const verdict =
-		scan && scan.result.id !== remark.afterId
-			? {
-					kind: !scan.result.voided && "counted",
-					task: scan.task,
-					code: scan.result.value,
-				}
-			: remark;
+	const count = useLatestCallback(async ({ task, code, entry, symbology, id, why }) => {
+		const fields = { value: code, entry, symbology, ...why };
+		await saveResult(place, { id, taskId: task.id, asked: task, fields });
+		haptics.success();
+		// Labels that were marked as not done are scanned one after another too.
+		const isLeft = isOpen(task) ? isOpen : awaitsScan;
+		const saved = readStop(place);
+		if (!saved || !labelTasks(saved).some(isLeft)) onComplete();
+	});
+
+	const [session] = useState(() =>
+		createScanSession({
+			clock: systemClock,
+			judge: ({ code, ...read }) =>
+				judgeScan(code, { stop: stopNow(), transports: readTransports(), ...read }),
+			act: async verdict => {
+				if (verdict.kind === "match" || verdict.kind === "free") return count(verdict);
+				if (verdict.kind === "mismatch") haptics.warning();
+				show(verdict);
+			},
+			onFailure: (code, error) => {
+				haptics.warning();
+				show({ kind: "unsaved", code, error: error.message });
+			},
+		}),
+	);
+	useEffect(() => session.reset, [session]);
 
 	return {
-		verdict: verdict.kind ? verdict : undefined,
-		seen: (...args) => scanner.current.session.seen(...args),
-		typed: code => scanner.current.session.typed(code),
-		count: (...args) => scanner.current.count(...args),
+		verdict: verdictAfter(scan, remark),
+		seen: session.seen,
+		typed: session.typed,
+		count,
 		addExtra: ({ code, entry, symbology }) =>
-			verbs.addExtraLabel(place, { value: code, entry, symbology }),
+			addExtraLabel(place, { value: code, entry, symbology }),
 		scanAgain: () => {
-			scanner.current.session.reset();
+			session.reset();
 			setRemark({ afterId: scan?.result.id });
 		},
 	};

@@ -1,3 +1,4 @@
+import { without } from "es-toolkit";
 import { useEffect, useEffectEvent } from "react";
 import useLatestCallback from "use-latest-callback";
 import { LIMITS } from "../../contract/limits.js";
@@ -13,24 +14,15 @@ const recoverOrExplain = async () => {
 };
 
 /**
- * Photos for a draft. One that was awaited when the app ended is claimed as the form opens.
+ * Photos for a draft, after those in its `keptMediaIds`, which a correction carries over.
+ * One that was awaited when the app ended is claimed as the form opens.
  * `onTaken` follows a photo that the driver has confirmed in the camera.
  */
 export const usePhotos = (
 	draft,
-	{ keptCount = 0, most = LIMITS.filesPerRecord, startAtOnce, onTaken } = {},
+	{ most = LIMITS.filesPerRecord, startAtOnce, onTaken } = {},
 ) => {
-	const add = getPhoto =>
-		draft.addFile(
-			async () => {
-				const photo = await getPhoto();
-				return photo?.uri
-					? { ...photo, fileName: "photo.jpg", mime: "image/jpeg" }
-					: photo;
-			},
-			{ isPhoto: true },
-		);
-
+	const add = getPhoto => draft.addFile(getPhoto, { isPhoto: true });
 	const tell = useLatestCallback(file => file && onTaken?.());
 	const take = () => add(takePhoto).then(tell);
 
@@ -47,11 +39,22 @@ export const usePhotos = (
 		return () => clearTimeout(timer);
 	}, []);
 
-	const count = keptCount + draft.files.length + draft.arriving.length;
+	const { keptMediaIds = [] } = draft.values;
+	const kept = keptMediaIds.map(id => ({
+		media: { id },
+		onRemove: () => draft.set({ keptMediaIds: without(keptMediaIds, id) }),
+	}));
+	const added = [...draft.files, ...draft.arriving].map(file => ({
+		media: { id: file.id, keptAs: file.name },
+		isArriving: !file.name,
+		onRemove: () => draft.removeFile(file),
+	}));
+	const pictures = [...kept, ...added];
 	return {
 		...draft.failure,
-		count,
-		isFull: count >= most,
+		pictures,
+		count: pictures.length,
+		isFull: pictures.length >= most,
 		take,
 		pick: () => add(pickPhoto),
 	};

@@ -3,7 +3,6 @@ import { useDeferredValue } from "react";
 import { EMPTY_LISTS } from "../../contract/apply/settleStop.js";
 import { currentResult, findingsOf, isBlocked } from "../../contract/rules/results.js";
 import { answers, askedOf } from "../../contract/taskKinds/kinds.js";
-import { resultOf } from "../utils/forms/taskForms.js";
 import { usePlace } from "./usePlace.js";
 import { useStop, useTransportVerbs } from "./useTransports.js";
 
@@ -38,7 +37,6 @@ export const usePlannedTask = route => {
 		findings: earlier ? findingsOf(task) : [],
 		isRemoved: !planned,
 		changedTo: isEqual(askedOf(task), askedOf(route.params.task)) ? undefined : task,
-		save: (fields, record) =>
-			saveResult(place, { ...resultOf(fields, record), taskId: task.id, asked }),
+		save: result => saveResult(place, { ...result, taskId: task.id, asked }),
 	};
 };

@@ -1,14 +1,17 @@
-import { difference, isEqual, mapValues } from "es-toolkit";
+import { difference, isEqual, mapValues, pick } from "es-toolkit";
 import { useState } from "react";
 import { factsToSign, statementOf, timesToSign } from "../../contract/proof/statement.js";
 import { languageOf, signerWords } from "../../contract/words/catalogue.js";
+import { exportSignature, PAD } from "../device/signatureImage.js";
 import { signatureForm } from "../utils/forms/taskForms.js";
 import { lastSignerAt } from "../utils/rules/lastSigner.js";
 import { stopAt } from "../utils/rules/transportRules.js";
 import { useDraft } from "./useDraft.js";
+import { useFileVerbs } from "./useFiles.js";
 import { useForm } from "./useForm.js";
 import { usePhoneNow } from "./useNow.js";
 import { useStatuses } from "./useStatuses.js";
+import { useTask } from "./useTask.js";
 import { useTransport, useTransports } from "./useTransports.js";
 
 // In the pad's own units, of which it is 600 wide.
@@ -27,9 +30,10 @@ const linesAdded = (transport, stop, { statement, language, times }) =>
 const AS_SIGNED = ["note", "statement", "language", "covers", "lat", "lon", "accuracyM"];
 
 /** A slip in the name is mended with all else as it was signed. */
-const asSigned = earlier => ({
+const renamed = (earlier, signerName) => ({
 	...Object.fromEntries(AS_SIGNED.map(field => [field, earlier[field]])),
 	signedAt: earlier.signedAt ?? earlier.doneAt,
+	signerName,
 });
 
 /**
@@ -37,7 +41,9 @@ const asSigned = earlier => ({
  * and the first one freezes its times. Strokes made under other facts than today's are not on
  * the pad: `changedLines` then says what is new.
  */
-export const useSignature = ({ place, stop: lastKnownStop, earlier, draftKey }) => {
+export const useSignature = () => {
+	const { place, stop: lastKnownStop, earlier, draftKey, save, onSaved } = useTask();
+	const { keepFile } = useFileVerbs();
 	const transport = useTransport(place.transportId) ?? {
 		id: place.transportId,
 		stops: [],
@@ -79,9 +85,24 @@ export const useSignature = ({ place, stop: lastKnownStop, earlier, draftKey }) 
 		signed.signerName !== (earlier.signerName ?? "") &&
 		signed.note === (earlier.note ?? "");
 	const schema = signatureForm(isRenaming ? undefined : words.emptyPad);
+	const form = useForm({ ...draft, values: { ...signed, strokes } }, schema);
+
+	const saveName = ({ signerName }, { id }) =>
+		save({ id, fields: renamed(earlier, signerName), keptMediaIds: earlier.mediaIds });
+	const saveInk = async ({ signerName, note }, { id, values }) => {
+		const image = await exportSignature({ strokes, ...PAD });
+		const file = await keepFile({
+			...image,
+			fileName: "signature.png",
+			isSignature: true,
+		});
+		const fields = { signerName, note, ...pick(values, ["statement", "language"]) };
+		await save({ id, fields, files: [file] });
+	};
 
 	return {
-		form: useForm({ ...draft, values: { ...signed, strokes } }, schema),
+		form,
+		save: () => form.submit(isRenaming ? saveName : saveInk, onSaved),
 		...shown,
 		words,
 		setLanguage,
@@ -90,7 +111,7 @@ export const useSignature = ({ place, stop: lastKnownStop, earlier, draftKey }) 
 		lastSigner: !earlier && !signed.signerName && lastSignerAt(stop, transports, now),
 		isUntouched: !draft.isStarted,
 		isDoubtful: strokes.length > 0 && !signed.signerName.trim() && isDot(strokes),
-		asSigned: isRenaming && asSigned(earlier),
+		isRenaming,
 		addStroke: stroke => draft.set({ ...shown, strokes: [...strokes, stroke] }),
 		clear: () => draft.set({ ...mapValues(shown, () => undefined), strokes: [] }),
 	};

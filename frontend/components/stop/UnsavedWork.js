@@ -5,9 +5,8 @@ import { useAction } from "../../hooks/useAction.js";
 import { useDraftVerbs, useUnsavedWork } from "../../hooks/useUnsavedWork.js";
 import { Badge, Badges } from "../Badge.js";
 import { Banner } from "../Banner.js";
-import { Button, SHARE_WIDTH } from "../Button.js";
+import { Button, Buttons } from "../Button.js";
 import { Card } from "../Card.js";
-import { Line } from "../Layout.js";
 import { UNSAVED_LOOK } from "../looks.js";
 import { Sheet } from "../Sheet.js";
 import { Text } from "../Text.js";
@@ -38,26 +37,28 @@ const UnsavedSheet = ({ work, onGoOn, onClose }) => {
 			onGoOn?.();
 		});
 	return (
-		<Sheet title="Save or discard?" error={error} onClose={onClose}>
-			<Text>Dispatch does not get what is not saved.</Text>
+		<Sheet
+			title="Save or discard?"
+			text="Dispatch does not get what is not saved."
+			error={error}
+			onClose={onClose}
+		>
 			{work.map(one => (
 				<Card key={one.id}>
 					<Text variant="strong">{describeWork(one)}</Text>
-					<Line wrap>
+					<Buttons>
 						<Button
 							tone="red"
 							label="Discard"
 							aria-label={`Discard ${one.title}`}
 							onPress={() => discard(one)}
-							style={SHARE_WIDTH}
 						/>
 						<Button
 							label="Open to save"
 							aria-label={`Open to save ${one.title}`}
 							onPress={() => open(one)}
-							style={SHARE_WIDTH}
 						/>
-					</Line>
+					</Buttons>
 				</Card>
 			))}
 		</Sheet>

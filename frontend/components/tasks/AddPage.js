@@ -8,7 +8,7 @@ import { LIMITS } from "../../../contract/limits.js";
 import { findingsAt, isBlocked, isOpen } from "../../../contract/rules/results.js";
 import { rulesOf } from "../../../contract/taskKinds/kinds.js";
 import { SPACE } from "../../context/theme.js";
-import { ROUTE, taskParams } from "../../utils/routes.js";
+import { taskParams } from "../../utils/routes.js";
 import { Icon } from "../Icon.js";
 import { guardTap } from "../tapGuard.js";
 import { Tappable } from "../Tappable.js";
@@ -32,7 +32,7 @@ export const AddPage = ({ place, stop, shownTaskId }) => {
 	const isOffered = Boolean(task) && task.id !== shownTaskId;
 	const press = useLatestCallback(() =>
 		guardTap(() =>
-			navigation.navigate(ROUTE.task, { ...taskParams(place, task), addsPage: true }),
+			navigation.navigate("Task", { ...taskParams(place, task), addsPage: true }),
 		),
 	);
 	useEffect(() => {

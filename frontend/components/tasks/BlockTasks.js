@@ -1,14 +1,15 @@
-import { useState } from "react";
 import { taskTitle } from "../../../contract/words/results.js";
 import { useDraft } from "../../hooks/useDraft.js";
+import { useTask } from "../../hooks/useTask.js";
 import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { countOf } from "../../utils/words/countOf.js";
 import { reasonsFor } from "../../utils/words/reasons.js";
-import { Button } from "../Button.js";
+import { SheetButton } from "../Sheet.js";
 import { ReasonSheet } from "./Reason.js";
 
-export const BlockSheet = ({ place, stop, tasks, ...sheet }) => {
+export const BlockSheet = ({ tasks, ...sheet }) => {
+	const { place, stop } = useTask();
 	const { blockTasks } = useTransportVerbs();
 	const what = tasks.length === 1 ? taskTitle(tasks[0]) : countOf(tasks.length, "task");
 	return (
@@ -24,27 +25,19 @@ export const BlockSheet = ({ place, stop, tasks, ...sheet }) => {
 	);
 };
 
-export const BlockButton = ({ place, stop, task, onSaved }) => {
+export const BlockButton = () => {
+	const { place, task, onSaved } = useTask();
 	// A relaunch returns to a photo that was being taken for the reason.
 	const { values, files } = useDraft(DRAFT.block(place, task.id), {});
-	const [isOpen, setOpen] = useState(Boolean(values.awaitsPhoto) || files.length > 0);
+	const startsOpen = Boolean(values.awaitsPhoto) || files.length > 0;
 	return (
-		<>
-			<Button
-				tone="grey"
-				icon="ban-outline"
-				label="Can't do this"
-				onPress={() => setOpen(true)}
-			/>
-			{isOpen && (
-				<BlockSheet
-					place={place}
-					stop={stop}
-					tasks={[task]}
-					onSaved={onSaved}
-					onClose={() => setOpen(false)}
-				/>
-			)}
-		</>
+		<SheetButton
+			tone="grey"
+			icon="ban-outline"
+			label="Can't do this"
+			startsOpen={startsOpen}
+		>
+			{close => <BlockSheet tasks={[task]} onSaved={onSaved} onClose={close} />}
+		</SheetButton>
 	);
 };

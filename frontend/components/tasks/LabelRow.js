@@ -16,7 +16,7 @@ const NOT_LOADED = {
 };
 
 /** A label on the scanner's list: a task, or with `extra` a pallet that no task asked for. */
-export const LabelRow = ({ transportId, task, extra, onOpen, first, last }) => {
+export const LabelRow = ({ transportId, task, extra, onOpen }) => {
 	const hasDraft = useHasDraft(DRAFT.label(transportId, task?.id));
 	const syncState = useSyncState({ recordId: extra?.id, transportId, taskId: task?.id });
 	const finding = extra
@@ -35,8 +35,6 @@ export const LabelRow = ({ transportId, task, extra, onOpen, first, last }) => {
 			detail={detail === title ? "Scanned" : detail}
 			{...(isAbsent && NOT_LOADED)}
 			onPress={() => onOpen({ task, extra })}
-			first={first}
-			last={last}
 		>
 			{hasDraft ? (
 				<UnsavedMark />

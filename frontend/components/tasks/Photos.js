@@ -3,10 +3,10 @@ import { RADIUS, SPACE } from "../../context/theme.js";
 import { themedStyles, useInk } from "../../context/ThemeContext.js";
 import { useFileSyncState } from "../../hooks/useOutbox.js";
 import { Banner } from "../Banner.js";
-import { Button, SHARE_WIDTH } from "../Button.js";
+import { Button, Buttons } from "../Button.js";
 import { CameraBanner } from "../day/PermissionBanners.js";
 import { Column, Line } from "../Layout.js";
-import { Text } from "../Text.js";
+import { Detail } from "../Text.js";
 import { Thumbnail } from "./Picture.js";
 import { RefusedMark } from "./RefusedMark.js";
 
@@ -15,9 +15,7 @@ const FileMark = ({ id }) => <RefusedMark syncState={useFileSyncState(id)} />;
 const Arriving = () => (
 	<View role="progressbar" aria-label="Adding the photo" style={useStyles().arriving}>
 		<ActivityIndicator aria-hidden color={useInk("muted").color} />
-		<Text variant="small" tone="muted" center>
-			Adding…
-		</Text>
+		<Detail center>Adding…</Detail>
 	</View>
 );
 
@@ -53,56 +51,35 @@ export const PhotoGrid = ({ pictures, whole }) => {
 	);
 };
 
-/** A draft's photos, with those in its `keptMediaIds`, which a correction carries over. */
+/** `photos` is from `usePhotos`. */
 export const DraftPhotos = ({
-	draft,
 	photos,
 	takeLabel,
 	withoutCamera = "You can go on without a photo.",
-}) => {
-	const { keptMediaIds = [] } = draft.values;
-	const pictures = [
-		...keptMediaIds.map(id => ({
-			media: { id },
-			onRemove: () =>
-				draft.set({ keptMediaIds: keptMediaIds.filter(kept => kept !== id) }),
-		})),
-		...draft.files.map(file => ({
-			media: { id: file.id, keptAs: file.name },
-			onRemove: () => draft.removeFile(file),
-		})),
-		...draft.arriving.map(file => ({
-			media: file,
-			isArriving: true,
-			onRemove: () => draft.removeFile(file),
-		})),
-	];
-	return (
-		<>
-			{photos.denied && <CameraBanner instead={withoutCamera} />}
-			{photos.error && <Banner tone="red" title={photos.error} />}
-			<PhotoGrid pictures={pictures} />
-			{takeLabel && !photos.isFull && (
-				<Line>
-					<Button
-						tone="blue"
-						icon="camera-outline"
-						label={takeLabel}
-						onPress={photos.take}
-						style={SHARE_WIDTH}
-					/>
-					<Button
-						tone="grey"
-						iconOnly
-						icon="images-outline"
-						label="Choose from gallery"
-						onPress={photos.pick}
-					/>
-				</Line>
-			)}
-		</>
-	);
-};
+}) => (
+	<>
+		{photos.denied && <CameraBanner instead={withoutCamera} />}
+		{photos.error && <Banner tone="red" title={photos.error} />}
+		<PhotoGrid pictures={photos.pictures} />
+		{takeLabel && !photos.isFull && (
+			<Buttons wrap={false}>
+				<Button
+					tone="blue"
+					icon="camera-outline"
+					label={takeLabel}
+					onPress={photos.take}
+				/>
+				<Button
+					tone="grey"
+					iconOnly
+					icon="images-outline"
+					label="Choose from gallery"
+					onPress={photos.pick}
+				/>
+			</Buttons>
+		)}
+	</>
+);
 
 const useStyles = themedStyles(({ inset }) => ({
 	grid: { alignItems: "flex-start" },

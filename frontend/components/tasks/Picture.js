@@ -3,7 +3,6 @@ import { Image, StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "../../context/theme.js";
 import { themedStyles } from "../../context/ThemeContext.js";
 import { usePictureUri } from "../../hooks/useFiles.js";
-import { ROUTE } from "../../utils/routes.js";
 import { Icon } from "../Icon.js";
 import { Tappable } from "../Tappable.js";
 import { Text } from "../Text.js";
@@ -39,7 +38,7 @@ export const Thumbnail = ({ media, label, whole, style }) => {
 	return (
 		<Tappable
 			aria-label={`Open ${label}`}
-			onPress={() => navigation.navigate(ROUTE.picture, { media, label })}
+			onPress={() => navigation.navigate("Picture", { media, label })}
 		>
 			<Picture
 				media={media}

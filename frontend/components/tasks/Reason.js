@@ -5,12 +5,11 @@ import { useForm } from "../../hooks/useForm.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
 import { typedName } from "../../utils/forms/formFields.js";
 import { NO_REASON, reasonForm } from "../../utils/forms/taskForms.js";
-import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
 import { Field, FieldError } from "../Field.js";
 import { Sheet } from "../Sheet.js";
 import { guardTap } from "../tapGuard.js";
-import { SectionLabel, Text } from "../Text.js";
+import { Detail, SectionLabel } from "../Text.js";
 import { DraftPhotos } from "./Photos.js";
 
 /** The form's `reasonCode`, picked from `choices`, and its `note`. `onPick` replaces the plain pick. */
@@ -33,9 +32,9 @@ export const ReasonField = ({ form, choices, question, label = "Reason", onPick 
 			/>
 			<FieldError error={error} />
 			{value === REASON.damaged && (
-				<Text variant="small" tone="muted">
+				<Detail>
 					Damaged goods count as handed over. If they stay on the truck, pick Refused.
-				</Text>
+				</Detail>
 			)}
 			<Field
 				label={isExplained ? "Note (optional)" : label}
@@ -80,12 +79,10 @@ export const ReasonSheet = ({
 		);
 	return (
 		<Sheet
-			title={title}
-			onClose={onClose}
-			error={form.action.error}
-			footer={<Button {...confirm} busy={form.action.busy} onPress={save} />}
+			{...{ title, text, onClose }}
+			action={form.action}
+			next={{ ...confirm, onPress: save }}
 		>
-			{text ? <Text>{text}</Text> : null}
 			{children}
 			<ReasonField form={form} onPick={pickReason} {...field} />
 			{asksWho && (
@@ -97,7 +94,7 @@ export const ReasonSheet = ({
 				/>
 			)}
 			{(reasonCode === REASON.unattended || photos.count > 0) && (
-				<DraftPhotos draft={draft} photos={photos} takeLabel="Photo of where it is" />
+				<DraftPhotos photos={photos} takeLabel="Photo of where it is" />
 			)}
 			{below}
 		</Sheet>

@@ -2,11 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { describeFinding, dotted } from "../../../contract/words/results.js";
 import { formatWhen } from "../../../contract/words/times.js";
 import { useOutbox } from "../../hooks/useOutbox.js";
-import { ROUTE } from "../../utils/routes.js";
+import { useTask } from "../../hooks/useTask.js";
 import { Banner } from "../Banner.js";
 import { SYNC_MARKS } from "../stop/SyncMark.js";
 
-const Saved = ({ stop, findings }) => {
+const Saved = () => {
+	const { stop, findings } = useTask();
 	const navigation = useNavigation();
 	const { result } = findings.at(-1);
 	const unsent = useOutbox().unsent.find(({ ids }) => ids.includes(result.id));
@@ -18,7 +19,7 @@ const Saved = ({ stop, findings }) => {
 			tone={isRefused ? "red" : "blue"}
 			icon={mark?.icon ?? "checkmark-circle-outline"}
 			title={dotted(
-				`Saved ${formatWhen(result.doneAt, undefined, stop.timeZone)}`,
+				`Saved ${formatWhen(result.doneAt, undefined, stop?.timeZone)}`,
 				mark?.label,
 			)}
 			lines={[
@@ -29,13 +30,13 @@ const Saved = ({ stop, findings }) => {
 					),
 				),
 				isRefused && dotted(`Dispatch ${lacks}`, unsent.failure),
-				stop.departedAt &&
+				stop?.departedAt &&
 					"Dispatch sees a change as made after Departed. That time stays.",
 			]}
 			action={
 				isRefused && {
 					label: "Open Outbox",
-					onPress: () => navigation.navigate(ROUTE.outbox),
+					onPress: () => navigation.navigate("Outbox"),
 				}
 			}
 		/>
@@ -43,4 +44,4 @@ const Saved = ({ stop, findings }) => {
 };
 
 /** What a form is about to correct, and whether dispatch has it. Two phones can each have saved a result. */
-export const SavedResult = props => props.findings.length > 0 && <Saved {...props} />;
+export const SavedResult = () => useTask().findings.length > 0 && <Saved />;

@@ -6,9 +6,8 @@ import { useForm } from "../../hooks/useForm.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { codeForm } from "../../utils/forms/taskForms.js";
 import { REASONS } from "../../utils/words/reasons.js";
-import { Button } from "../Button.js";
 import { Chips } from "../Chips.js";
-import { Field } from "../Field.js";
+import { AS_CODE, Field } from "../Field.js";
 import { Sheet } from "../Sheet.js";
 import { SectionLabel } from "../Text.js";
 import { ReasonSheet } from "./Reason.js";
@@ -20,14 +19,13 @@ export const TypeCodeSheet = ({ place, onCode, onClose }) => {
 		<Sheet
 			title="Type the code"
 			onClose={onClose}
-			error={form.action.error}
-			footer={<Button label="Check code" onPress={check} />}
+			action={form.action}
+			next={{ label: "Check code", onPress: check }}
 		>
 			<Field
 				label="Code"
 				autoFocus
-				autoCapitalize="characters"
-				autoCorrect={false}
+				{...AS_CODE}
 				returnKeyType="done"
 				onSubmitEditing={check}
 				{...form.field("code")}
@@ -36,15 +34,17 @@ export const TypeCodeSheet = ({ place, onCode, onClose }) => {
 	);
 };
 
-/** Accepts a wrong label in place of one of `candidates`. */
-export const AcceptLabelSheet = ({ place, code, candidates, onAccept, onClose }) => {
+/** Accepts a wrong label in place of one of its verdict's `candidates`. */
+export const AcceptLabelSheet = ({ place, verdict, onAccept, onClose }) => {
+	const { code, candidates } = verdict;
 	const [taskId, setTaskId] = useState(
 		candidates.length === 1 ? candidates[0].id : undefined,
 	);
 	const save = ({ reason, reasonCode, note }, { id }) => {
 		const task = candidates.find(candidate => candidate.id === taskId);
 		if (!task) throw new Error("Pick the label that this one stands for.");
-		return onAccept(task, { id, reasonCode, note: note ?? reason, mismatch: true });
+		const why = { reasonCode, note: note ?? reason, mismatch: true };
+		return onAccept({ ...verdict, task, id, why });
 	};
 	return (
 		<ReasonSheet

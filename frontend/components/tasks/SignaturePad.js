@@ -3,10 +3,8 @@ import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, State } from "react-native-gesture-handler";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
 import { FIXED, FONT } from "../../context/theme.js";
+import { PAD } from "../../device/signatureImage.js";
 import { useMoment } from "../../hooks/useMoment.js";
-
-// Strokes are kept in this box, whatever the pad's size, so turning the phone moves no ink.
-export const PAD = { width: 600, height: 320 };
 
 const UNTIL_THE_FINGER_LIFTS_MS = 2000;
 

@@ -4,7 +4,7 @@ import { readStatement } from "../../../contract/proof/statement.js";
 import { Icon } from "../Icon.js";
 import { Column, Fill, Line } from "../Layout.js";
 import { Tappable } from "../Tappable.js";
-import { SectionLabel, Text } from "../Text.js";
+import { Detail, SectionLabel, Text } from "../Text.js";
 
 // A line that starts with an Arabic name is still a sentence of the signer's language.
 const LEFT_TO_RIGHT = {
@@ -43,9 +43,7 @@ const Fact = ({ text, isProblem, items, isFolded: folds, isHeading }) => {
 				words
 			)}
 			{items.length > 0 && (isUnfolded || !folds) && (
-				<Text {...LEFT_TO_RIGHT} variant="small" tone="muted">
-					{items.join("\n")}
-				</Text>
+				<Detail {...LEFT_TO_RIGHT}>{items.join("\n")}</Detail>
 			)}
 		</>
 	);

@@ -7,6 +7,7 @@ import { Scanner, useCameraAccess } from "../../device/Scanner.js";
 import { useCloserHint } from "../../hooks/useCloserHint.js";
 import { Badge } from "../Badge.js";
 import { Button } from "../Button.js";
+import { CameraBanner } from "../day/PermissionBanners.js";
 
 /** `{works, denied, onError}` for a Viewfinder. A camera that won't start counts as denied. */
 export const useCamera = () => {
@@ -65,8 +66,17 @@ export const Viewfinder = ({ camera, onCode, tone, style }) => {
 	);
 };
 
+/** A small view in a form. The camera is asked for as it is shown. `instead` is the way on without it. */
+export const CodeCamera = ({ onCode, instead }) => {
+	const styles = useStyles();
+	const camera = useCamera();
+	if (camera.denied) return <CameraBanner instead={instead} />;
+	return <Viewfinder camera={camera} onCode={onCode} style={styles.small} />;
+};
+
 const useStyles = themedStyles(({ card }) => ({
 	view: { backgroundColor: FIXED.viewfinder, overflow: "hidden" },
+	small: { height: 200, borderRadius: RADIUS.control },
 	aim: {
 		flex: 1,
 		margin: SPACE.xxl,

@@ -1,38 +1,28 @@
 import { isOpen } from "../../../contract/rules/results.js";
 import { taskTitle } from "../../../contract/words/results.js";
-import { Button, SHARE_WIDTH } from "../../components/Button.js";
+import { Button, Buttons } from "../../components/Button.js";
 import { EmptyState } from "../../components/EmptyState.js";
-import { Line } from "../../components/Layout.js";
-import { Screen } from "../../components/Screen.js";
 import { DraftPhotos } from "../../components/tasks/Photos.js";
+import { TaskFrame } from "../../components/tasks/TaskFrame.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
+import { useTask } from "../../hooks/useTask.js";
 import { countOf } from "../../utils/words/countOf.js";
 
-export const PhotoTaskScreen = ({
-	task,
-	earlier,
-	addsPage,
-	draftKey,
-	save,
-	onSaved,
-	above,
-	below,
-}) => {
+export const PhotoTaskScreen = ({ addsPage }) => {
+	const { task, earlier, draftKey, save, onSaved } = useTask();
 	const draft = useDraft(draftKey, { keptMediaIds: earlier?.mediaIds ?? [] });
-	const { keptMediaIds } = draft.values;
 	const action = useAction();
 	const savePhotos = then =>
 		action.run(() =>
-			draft.submit(record => {
-				if (record.files.length + record.values.keptMediaIds.length === 0)
+			draft.submit(({ id, files, values: { keptMediaIds } }) => {
+				if (files.length + keptMediaIds.length === 0)
 					throw new Error("Take a photo first.");
-				return save({}, record);
+				return save({ id, files, keptMediaIds });
 			}, then),
 		);
 	const photos = usePhotos(draft, {
-		keptCount: keptMediaIds.length,
 		startAtOnce: isOpen(task) || addsPage,
 		// The first photo leads on. Who adds a second may well have a third.
 		onTaken: () => savePhotos(() => onSaved({ stays: Boolean(earlier) })),
@@ -44,27 +34,20 @@ export const PhotoTaskScreen = ({
 		count === 0 ? (
 			<Button label="Take photo" icon="camera-outline" onPress={photos.take} />
 		) : (
-			<Line wrap gap="sm">
+			<Buttons gap="sm">
 				{!photos.isFull && (
-					<Button
-						tone="blue"
-						label="Take another"
-						onPress={photos.take}
-						style={SHARE_WIDTH}
-					/>
+					<Button tone="blue" label="Take another" onPress={photos.take} />
 				)}
 				<Button
 					label={`${isUnchanged ? "Keep" : "Save"} ${countOf(count, "photo")}`}
 					busy={action.busy}
 					onPress={() => savePhotos(onSaved)}
-					style={SHARE_WIDTH}
 				/>
-			</Line>
+			</Buttons>
 		);
 
 	return (
-		<Screen footer={footer} error={action.error}>
-			{above}
+		<TaskFrame action={action} footer={footer}>
 			{count === 0 && !photos.denied && (
 				<EmptyState
 					icon="camera-outline"
@@ -73,7 +56,6 @@ export const PhotoTaskScreen = ({
 				/>
 			)}
 			<DraftPhotos
-				draft={draft}
 				photos={photos}
 				withoutCamera="Or choose a photo from the gallery, or mark the task as blocked."
 			/>
@@ -85,7 +67,6 @@ export const PhotoTaskScreen = ({
 					onPress={photos.pick}
 				/>
 			)}
-			{below}
-		</Screen>
+		</TaskFrame>
 	);
 };

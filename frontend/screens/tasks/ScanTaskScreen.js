@@ -6,21 +6,21 @@ import { findingsOf, isOpen, standingResults } from "../../../contract/rules/res
 import { Banner } from "../../components/Banner.js";
 import { CameraBanner } from "../../components/day/PermissionBanners.js";
 import { SCROLLING } from "../../components/FormScroll.js";
-import { endsOfGroup } from "../../components/Row.js";
 import { Frame, List } from "../../components/Screen.js";
 import { BlockSheet } from "../../components/tasks/BlockTasks.js";
 import { LabelRow } from "../../components/tasks/LabelRow.js";
 import { ScanFooter } from "../../components/tasks/ScanFooter.js";
 import { AcceptLabelSheet, TypeCodeSheet } from "../../components/tasks/ScanSheets.js";
-import { TakeBackSheet } from "../../components/tasks/TakeBack.js";
+import { TakeBackSheet } from "../../components/tasks/TakeBackSheet.js";
 import { useCamera, Viewfinder } from "../../components/tasks/Viewfinder.js";
 import { SectionLabel, Text } from "../../components/Text.js";
 import { SPACE, TARGET } from "../../context/theme.js";
 import { useScreenAwake } from "../../device/keepAwake.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useLabelScanner } from "../../hooks/useLabelScanner.js";
+import { useTask } from "../../hooks/useTask.js";
 import { useStop } from "../../hooks/useTransports.js";
-import { ROUTE, taskParams } from "../../utils/routes.js";
+import { taskParams } from "../../utils/routes.js";
 import { isNotLoaded, labelTally, labelTasks } from "../../utils/rules/scanRules.js";
 import { describeVerdict } from "../../utils/words/scanVerdicts.js";
 
@@ -40,32 +40,26 @@ const listOf = stop => {
 	return [...rows("open"), ...extras, ...rows("wrong"), ...rows("clean")];
 };
 
-export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
+export const ScanTaskScreen = () => {
+	const { place, stop: lastKnownStop, onSaved } = useTask();
 	const navigation = useNavigation();
 	const stop = useStop(place) ?? lastKnownStop;
 	useScreenAwake();
 	const camera = useCamera();
 	const action = useAction();
-	const { verdict, seen, typed, count, addExtra, scanAgain } = useLabelScanner({
-		place,
-		stop,
-		onComplete: onSaved,
-	});
+	const scanner = useLabelScanner({ place, stop, onComplete: onSaved });
 	// "type", {accept: verdict}, {block: tasks} or {extra: result}
 	const [sheet, setSheet] = useState(null);
 	const close = () => setSheet(null);
 
-	const feedback = verdict && describeVerdict(verdict, place);
+	const feedback = describeVerdict(scanner.verdict, place);
 	const { done, asked } = labelTally(stop);
 	const missing = labelTasks(stop).filter(isOpen);
-	const stillRequired = missing.filter(label => label.required);
 	// The count comes first; the list follows a frame later.
 	const listed = listOf(useDeferredValue(stop));
 
 	const open = ({ task, extra }) =>
-		extra
-			? setSheet({ extra })
-			: navigation.navigate(ROUTE.label, taskParams(place, task));
+		extra ? setSheet({ extra }) : navigation.navigate("Label", taskParams(place, task));
 	const afterBlocking = () => {
 		close();
 		if (missing.length === sheet?.block?.length) onSaved();
@@ -73,24 +67,21 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 
 	const footer = (
 		<ScanFooter
-			verdict={verdict}
-			isEnough={stillRequired.length === 0}
-			onCount={(...counted) => action.run(() => count(...counted))}
-			onAccept={() => setSheet({ accept: verdict })}
-			onExtra={() => action.run(() => addExtra(verdict))}
-			onScanAgain={scanAgain}
-			onType={() => setSheet("type")}
-			onBlock={() => setSheet({ block: stillRequired })}
-			onContinue={onSaved}
+			scanner={scanner}
+			required={missing.filter(label => label.required)}
+			run={action.run}
+			openSheet={setSheet}
 		/>
 	);
 
 	return (
-		<Frame footer={footer} error={action.error}>
+		<Frame footer={footer} action={action}>
 			<Viewfinder
 				camera={camera}
 				tone={feedback?.tone}
-				onCode={(code, symbology) => seen(code, { symbology, paused: Boolean(sheet) })}
+				onCode={(code, symbology) =>
+					scanner.seen(code, { symbology, paused: Boolean(sheet) })
+				}
 				style={styles.camera}
 			/>
 			<ScrollView
@@ -118,40 +109,33 @@ export const ScanTaskScreen = ({ place, stop: lastKnownStop, onSaved }) => {
 				}
 				initialNumToRender={5}
 				style={styles.list}
-				renderItem={({ item, index }) => (
+				renderItem={({ item }) => (
 					<LabelRow
 						transportId={place.transportId}
 						task={item.task}
 						extra={item.extra}
 						onOpen={open}
-						{...endsOfGroup(index, listed.length)}
 					/>
 				)}
 			/>
-			{sheet === "type" && <TypeCodeSheet place={place} onCode={typed} onClose={close} />}
+			{sheet === "type" && (
+				<TypeCodeSheet place={place} onCode={scanner.typed} onClose={close} />
+			)}
 			{sheet?.accept && (
 				<AcceptLabelSheet
 					place={place}
-					code={sheet.accept.code}
-					candidates={sheet.accept.candidates}
-					onAccept={(task, fields) => count(task, sheet?.accept, fields)}
+					verdict={sheet.accept}
+					onAccept={scanner.count}
 					onClose={close}
 				/>
 			)}
 			{sheet?.block && (
-				<BlockSheet
-					place={place}
-					stop={stop}
-					tasks={sheet.block}
-					onSaved={afterBlocking}
-					onClose={close}
-				/>
+				<BlockSheet tasks={sheet.block} onSaved={afterBlocking} onClose={close} />
 			)}
 			{sheet?.extra && (
 				<TakeBackSheet
-					place={place}
 					finding={{ result: sheet.extra, isExtra: true }}
-					onTaken={scanAgain}
+					onTaken={scanner.scanAgain}
 					onClose={close}
 				/>
 			)}

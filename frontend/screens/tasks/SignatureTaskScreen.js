@@ -3,24 +3,26 @@ import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { readStatement } from "../../../contract/proof/statement.js";
 import { Banner } from "../../components/Banner.js";
-import { Button, SHARE_WIDTH } from "../../components/Button.js";
+import { Button, Buttons } from "../../components/Button.js";
 import { FieldError } from "../../components/Field.js";
-import { Column, Line } from "../../components/Layout.js";
+import { Column } from "../../components/Layout.js";
 import { Frame, Scroll } from "../../components/Screen.js";
 import { ConfirmSheet } from "../../components/Sheet.js";
 import { LanguageButton } from "../../components/tasks/LanguageButton.js";
 import { PhotoGrid } from "../../components/tasks/Photos.js";
-import { PAD, SignaturePad } from "../../components/tasks/SignaturePad.js";
+import { SavedResult } from "../../components/tasks/SavedResult.js";
+import { SignaturePad } from "../../components/tasks/SignaturePad.js";
 import { SignerFields } from "../../components/tasks/SignerFields.js";
 import { Statement } from "../../components/tasks/Statement.js";
+import { WaysOut } from "../../components/tasks/TaskFrame.js";
 import { SPACE } from "../../context/theme.js";
 import { themedStyles } from "../../context/ThemeContext.js";
-import { exportSignature } from "../../device/signatureImage.js";
-import { useFileVerbs } from "../../hooks/useFiles.js";
+import { PAD } from "../../device/signatureImage.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { useKeyboardShown } from "../../hooks/useKeyboardShown.js";
 import { useReadThrough } from "../../hooks/useReadThrough.js";
 import { useSignature } from "../../hooks/useSignature.js";
+import { useTask } from "../../hooks/useTask.js";
 
 // What the header and the footer take of a phone held sideways.
 const BARS_HEIGHT = 190;
@@ -44,11 +46,11 @@ const useLayout = () => {
 	};
 };
 
-export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) => {
+export const SignatureTaskScreen = () => {
 	const styles = useStyles();
-	const { keepFile } = useFileVerbs();
-	const signature = useSignature(task);
-	const { form, words, language, strokes, changedLines, asSigned } = signature;
+	const { earlier, onSaved } = useTask();
+	const signature = useSignature();
+	const { form, words, language, strokes, changedLines, save } = signature;
 	const isTyping = useKeyboardShown();
 	const version = JSON.stringify([language, signature.facts]);
 	const { isUnread, scrollProps, onTextLayout, turnPage } = useReadThrough(
@@ -57,41 +59,19 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 	);
 	const { sideways, isShort, fieldsScroll, padWidth } = useLayout();
 	const [isAsking, setAsking] = useState(false);
-	const { earlier } = task;
-
-	const saveSignature = () =>
-		form.submit(async ({ signerName, note }, record) => {
-			const image = await exportSignature({ strokes, ...PAD });
-			const file = await keepFile({
-				...image,
-				fileName: "signature.png",
-				isSignature: true,
-			});
-			const { statement, language } = record.values;
-			await save({ signerName, note, statement, language }, { ...record, files: [file] });
-		}, onSaved);
-	const saveName = () =>
-		form.submit(
-			({ signerName }, { id }) =>
-				save(
-					{ ...asSigned, signerName },
-					{ id, values: { keptMediaIds: earlier.mediaIds } },
-				),
-			onSaved,
-		);
 
 	const nextStep = () => {
 		if (isTyping) return { label: words.doneTyping, onPress: Keyboard.dismiss };
 		if (earlier && signature.isUntouched)
 			return { label: "Keep signature", onPress: onSaved };
-		if (asSigned) return { label: "Correct the name", onPress: saveName };
+		if (signature.isRenaming) return { label: "Correct the name", onPress: save };
 		return {
 			label: words.save,
-			onPress: signature.isDoubtful ? () => setAsking(true) : saveSignature,
+			onPress: signature.isDoubtful ? () => setAsking(true) : save,
 		};
 	};
 	const footer = (
-		<Line gap="sm">
+		<Buttons gap="sm" wrap={false}>
 			{!isTyping && (
 				<>
 					<Button
@@ -108,8 +88,8 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 					/>
 				</>
 			)}
-			<Button {...nextStep()} style={SHARE_WIDTH} />
-		</Line>
+			<Button {...nextStep()} />
+		</Buttons>
 	);
 
 	// On a short phone, the offer of a name would push the statement out of view.
@@ -140,7 +120,7 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 								]}
 							/>
 						)}
-						{above}
+						<SavedResult />
 						{earlier && strokes.length === 0 && (
 							<PhotoGrid
 								whole
@@ -154,7 +134,7 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 						/>
 					</Column>
 					{fieldsScroll && fields}
-					{below}
+					<WaysOut />
 				</Scroll>
 				<View style={styles.desk}>
 					<Column gap="sm" style={[styles.fields, !fieldsScroll && styles.spaced]}>
@@ -184,7 +164,7 @@ export const SignatureTaskScreen = ({ save, onSaved, above, below, ...task }) =>
 					title="Only a dot, and no name"
 					text="This will hardly prove who took the goods. Ask for a signature or a name."
 					confirm={{ label: "Save it anyway", tone: "amber" }}
-					onConfirm={saveSignature}
+					onConfirm={save}
 					onClose={() => setAsking(false)}
 				/>
 			)}

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { attemptsAt } from "../../../contract/apply/attempts.js";
+import { LIMITS } from "../../../contract/limits.js";
 import { statementOf } from "../../../contract/proof/statement.js";
 import { leftOversOf } from "../../../contract/rules/goods.js";
 import { proofKindOf } from "../../../contract/rules/outcome.js";
@@ -25,6 +26,7 @@ import { readForm } from "../../utils/forms/formFields.js";
 import { numberAsTyped } from "../../utils/forms/readNumber.js";
 import {
 	amountForm,
+	answerForm,
 	NO_REASON,
 	reasonForm,
 	restOf,
@@ -64,7 +66,7 @@ const onBoard = transport =>
 	);
 const fillIn = (task, typed) => {
 	const values = { amount: "", ...NO_REASON, ...typed };
-	return readForm(amountForm(task, values), values);
+	return readForm(amountForm(task), values);
 };
 const counted = (task, typed) => save(task.id, fillIn(task, typed).value);
 
@@ -340,6 +342,19 @@ test("a shortfall's fate is picked, and no words of the driver's change it", asy
 	assert.deepEqual(onBoard(await record()), ["4 crates"]);
 	await tap(counted(COUNT, { amount: "6", reasonCode: "missing", note: "Refused" }));
 	assert.deepEqual(onBoard(await record()), []);
+});
+
+test("a note that is too long is refused while it shows, and stops no save once it is hidden", () => {
+	const note = "x".repeat(LIMITS.textLength + 1);
+	const reading = number =>
+		readForm(answerForm({ kind: "reading", max: 8 }), { number, note });
+	const short = fillIn(COUNT, { amount: "6", reasonCode: "missing", note });
+	for (const { errors } of [short, reading("9")]) assert.match(errors.note, /too long/);
+	assert.deepEqual(fillIn(COUNT, { amount: "10", note }).value, {
+		number: 10,
+		unit: "crates",
+	});
+	assert.deepEqual(reading("8").value, { number: 8, unit: undefined });
 });
 
 test("None, refused, is an attempted delivery that can be tried again", async () => {

@@ -11,7 +11,6 @@ import { useForm } from "../../hooks/useForm.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
 import { DRAFT } from "../../utils/draftKeys.js";
-import { ROUTE } from "../../utils/routes.js";
 import { planOf } from "../node/support/plans.js";
 import { MINUTE, startShift } from "../node/support/world.js";
 
@@ -57,7 +56,7 @@ const play = async steps => {
 			<Provider store={phone.runtime.store}>
 				<NavigationContainer>
 					<Stack.Navigator>
-						<Stack.Screen name={ROUTE.messages} component={Form} />
+						<Stack.Screen name="Messages" component={Form} />
 					</Stack.Navigator>
 				</NavigationContainer>
 			</Provider>,
@@ -67,7 +66,7 @@ const play = async steps => {
 	const actions = {
 		type: step => hands.current.type(`text ${step}`),
 		pick: (step, delayMs) => {
-			const photo = { uri: `photo ${step}` };
+			const photo = { uri: `photo ${step}`, fileName: "photo.jpg", mime: "image/jpeg" };
 			const { life } = phone;
 			pickPhoto.mockImplementationOnce(
 				life.mortal(() => wait(delayMs).then(() => photo)),

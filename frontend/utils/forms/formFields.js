@@ -18,12 +18,13 @@ export const typedWith = reader =>
 		return error ? refuse(context, error) : value;
 	});
 
+export const readOneNumber = (text, rules) => {
+	const reading = readNumber(text, rules);
+	return reading.choices ? { error: "Pick the number that you mean." } : reading;
+};
+
 export const typedNumber = ({ optional, ...rules }) =>
-	typedWith(text => {
-		if (optional && !text.trim()) return {};
-		const reading = readNumber(text, rules);
-		return reading.choices ? { error: "Pick the number that you mean." } : reading;
-	});
+	typedWith(text => (optional && !text.trim() ? {} : readOneNumber(text, rules)));
 
 const upTo = max =>
 	z

@@ -77,8 +77,8 @@ const readSigned = (text, rules) => {
 export const readNumber = (text, rules = {}) =>
 	(rules.signed ? readSigned : readUnsigned)(String(text ?? ""), rules);
 
-/** Text for a field that reads back as this number and no other. */
+/** Text for a field that reads back as this number and no other. For none, it is empty. */
 export const numberAsTyped = number => {
-	const text = String(number);
+	const text = String(number ?? "");
 	return GROUPED.test(String(Math.abs(number))) ? `${text}0` : text;
 };

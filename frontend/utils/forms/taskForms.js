@@ -1,3 +1,4 @@
+import { pick } from "es-toolkit";
 import { z } from "zod";
 import { LIMITS } from "../../../contract/limits.js";
 import { tidy } from "../../../contract/rules/lines.js";
@@ -6,17 +7,23 @@ import {
 	largestAmount,
 	unitOf,
 } from "../../../contract/taskKinds/amount.js";
-import { rulesOf } from "../../../contract/taskKinds/kinds.js";
+import { pickedOption } from "../../../contract/taskKinds/choice.js";
+import { answers, rulesOf } from "../../../contract/taskKinds/kinds.js";
 import { isNone, NONE, REASON } from "../../../contract/vocabulary.js";
 import { expectedAmount, reasonName } from "../../../contract/words/results.js";
 import { REASONS } from "../words/reasons.js";
-import { refuse, typedName, typedNumber, typedText } from "./formFields.js";
-import { numberAsTyped, readNumber } from "./readNumber.js";
+import {
+	readForm,
+	readOneNumber,
+	refuse,
+	typedName,
+	typedNumber,
+	typedText,
+} from "./formFields.js";
 
 /** The part of a draft that a ReasonField fills. */
 export const NO_REASON = { reasonCode: "", note: "" };
 
-const reasonFields = { reasonCode: z.string(), note: typedText };
 const PICK_FATE = "Pick what became of the goods.";
 
 /**
@@ -24,26 +31,29 @@ const PICK_FATE = "Pick what became of the goods.";
  * driver's own words. Where goods may be missing, words alone will not do: no rule reads them.
  */
 export const reasonForm = (choices, fields) =>
-	z.object({ ...reasonFields, ...fields }).transform((values, context) => {
-		const { reasonCode, note, ...rest } = values;
-		const picked = choices[reasonCode] ?? reasonName(reasonCode);
-		if (picked && reasonCode !== REASON.other)
-			return { ...rest, reasonCode, reason: picked, note: note || undefined };
-		if (!picked && REASON.missing in choices)
-			return refuse(context, PICK_FATE, "reasonCode");
-		const least = LIMITS.rejectReasonMinLength;
-		return note.length < least
-			? refuse(context, `Give a reason of at least ${least} characters.`, "note")
-			: { ...rest, reasonCode: reasonCode || undefined, reason: note };
-	});
+	z
+		.object({ reasonCode: z.string(), note: typedText, ...fields })
+		.transform((values, context) => {
+			const { reasonCode, note, ...rest } = values;
+			const picked = choices[reasonCode] ?? reasonName(reasonCode);
+			if (picked && reasonCode !== REASON.other)
+				return { ...rest, reasonCode, reason: picked, note: note || undefined };
+			if (!picked && REASON.missing in choices)
+				return refuse(context, PICK_FATE, "reasonCode");
+			const least = LIMITS.rejectReasonMinLength;
+			return note.length < least
+				? refuse(context, `Give a reason of at least ${least} characters.`, "note")
+				: { ...rest, reasonCode: reasonCode || undefined, reason: note };
+		});
 
-/** What `useForm` saves, as `saveResult` and `reportDamage` take it. */
-export const resultOf = (fields, { id, files, values }) => ({
-	id,
-	fields,
-	files,
-	keptMediaIds: values.keptMediaIds,
-});
+/** What became of a pallet. Unless it is missing, it keeps the code that `result` has of it. */
+export const fateForm = (task, result) =>
+	reasonForm(REASONS.labelFate).transform(({ reason, ...fate }) => {
+		const wasThere =
+			result && answers(task, result) && fate.reasonCode !== REASON.missing;
+		const scan = wasThere && pick(result, ["value", "entry", "symbology"]);
+		return { ...scan, blockedReason: reason, ...fate };
+	});
 
 /** The task as this attempt asks it: without what earlier ones handed over. */
 export const restOf = ({ handedOverBefore = 0, ...task }) => ({
@@ -64,80 +74,78 @@ export const amountFields = (task, amount) => {
 	return number > 0 ? { number, unit: unitOf(task) } : { value: NONE };
 };
 
+const readAmount = (task, { amount, isNone }) =>
+	isNone ? { value: 0 } : readOneNumber(amount, amountRules(task));
+
 /** "short", "over" or nothing, for an amount's draft. */
-export const differenceIn = (task, { amount, isNone }) => {
-	const number = isNone ? 0 : readNumber(amount, amountRules(task)).value;
+export const differenceIn = (task, values) => {
+	const { value } = readAmount(task, values);
 	const rest = restOf(task);
-	if (!differsFromExpected(rest, number)) return undefined;
-	return number < rest.expectedNumber ? "short" : "over";
+	if (!differsFromExpected(rest, value)) return undefined;
+	return value < rest.expectedNumber ? "short" : "over";
 };
 
+// A note that explains nothing is hidden and left out, so only one that stays is checked.
+const withNote = z.looseObject({ note: z.string().trim() });
+const withFittingNote = z.looseObject({ note: typedText.optional() });
+
 /** A fate and a note explain a difference, and go when the difference does. */
-export const amountForm = (task, values) =>
-	z
-		.object({
-			amount: values.isNone ? z.any().transform(() => 0) : typedNumber(amountRules(task)),
-			...reasonFields,
-		})
-		.transform(({ amount, note, ...picked }, context) => {
-			const fields = amountFields(task, amount);
-			const difference = differenceIn(task, { ...values, amount: numberAsTyped(amount) });
+export const amountForm = task =>
+	withNote
+		.transform(({ note, ...values }, context) => {
+			const { value, error } = readAmount(task, values);
+			if (error) return refuse(context, error, "amount");
+			const fields = amountFields(task, value);
+			const difference = differenceIn(task, values);
 			if (!difference) return fields;
-			const reasonCode = difference === "short" ? picked.reasonCode : undefined;
-			if (reasonCode !== undefined && !(reasonCode in REASONS.shortfall))
+			const reasonCode = difference === "short" ? values.reasonCode : undefined;
+			if (difference === "short" && !(reasonCode in REASONS.shortfall))
 				return refuse(context, PICK_FATE, "reasonCode");
-			if (!note && (reasonCode ?? REASON.other) === REASON.other)
-				return refuse(
-					context,
-					`Say why it is not ${expectedAmount(restOf(task))}.`,
-					"note",
-				);
 			// A service that reads no codes has only the note.
-			return {
-				...fields,
-				mismatch: true,
-				reasonCode,
-				note: note || reasonName(reasonCode),
-			};
-		});
+			const why = note || reasonName(reasonCode);
+			return why
+				? { ...fields, mismatch: true, reasonCode, note: why }
+				: refuse(context, `Say why it is not ${expectedAmount(restOf(task))}.`, "note");
+		})
+		.pipe(withFittingNote);
 
 export const READING_RULES = { signed: true, max: LIMITS.quantity };
 
-export const isProblem = (task, fields) => Boolean(rulesOf(task).problem(task, fields));
+const ANSWERS = {
+	number: ({ unit }) =>
+		z
+			.object({ number: typedNumber(READING_RULES) })
+			.transform(({ number }) => ({ number, unit })),
+	option: task =>
+		z.object({ value: z.string() }).refine(picked => pickedOption(task, picked)),
+	text: () =>
+		z
+			.object({ value: typedName.min(1, "Type it, or scan it."), symbology: z.string() })
+			.transform(({ value, symbology }) =>
+				symbology ? { value, symbology, entry: "scanned" } : { value, entry: "typed" },
+			),
+};
+
+const answerTo = task => ANSWERS[rulesOf(task).input](task);
+
+/** Whether a draft holds an answer, and one that is a problem. */
+export const isProblem = (task, values) => {
+	const answer = readForm(answerTo(task), values).value;
+	return Boolean(answer && rulesOf(task).problem(task, answer));
+};
 
 /** A note explains a problem, and goes when the problem does. `mismatch` tells a service that keeps no rules. */
-const explained = (task, { note, ...fields }) =>
-	isProblem(task, fields)
-		? { ...fields, mismatch: true, note: note || undefined }
-		: fields;
-
-export const readingForm = task =>
+export const answerForm = task =>
 	z
-		.object({ number: typedNumber(READING_RULES), note: typedText })
-		.transform(values => explained(task, { ...values, unit: task.unit }));
-
-export const choiceForm = task =>
-	z.object({ value: z.string(), note: typedText }).transform((values, context) => {
-		const fields = explained(task, values);
-		return fields.mismatch && !fields.note
-			? refuse(context, "Say what is wrong.", "note")
-			: fields;
-	});
-
-export const textForm = task =>
-	z
-		.object({
-			value: typedName.min(1, "Type it, or scan it."),
-			symbology: z.string(),
-			note: typedText,
+		.intersection(answerTo(task), z.object(withNote.shape))
+		.transform(({ note, ...answer }, context) => {
+			const { input, problem } = rulesOf(task);
+			if (!problem(task, answer)) return answer;
+			if (input === "option" && !note)
+				return refuse(context, "Say what is wrong.", "note");
+			return { ...answer, mismatch: true, note: note || undefined };
 		})
-		.transform(({ symbology, ...values }) =>
-			explained(task, {
-				...values,
-				entry: symbology ? "scanned" : "typed",
-				symbology: symbology || undefined,
-			}),
-		);
+		.pipe(withFittingNote);
 
 /** With no words for an empty pad, as when only the name is corrected, it may be empty. */
 export const signatureForm = emptyPad =>

@@ -1,6 +1,5 @@
 import { stopTitle, taskTitle } from "../../../contract/words/results.js";
-import { FORM } from "../draftKeys.js";
-import { ROUTE, taskParams } from "../routes.js";
+import { taskParams } from "../routes.js";
 import { stopAt } from "./transportRules.js";
 
 const ofTask =
@@ -29,28 +28,28 @@ const onScreen =
 	(name, title) =>
 	(_key, { route }) => ({ name, title, params: route?.params });
 
-/* For each draft that holds a driver's work: the screen that it opens in. */
+/* For each draft that holds a driver's work, by the first word of its key: the screen that it opens in. */
 const SCREENS = {
-	[FORM.task]: ofTask(ROUTE.task),
-	[FORM.label]: ofTask(ROUTE.label),
+	task: ofTask("Task"),
+	label: ofTask("Label"),
 	// A picked reason alone is not worth a question, but its photo is.
-	[FORM.block]: ([place, taskId], draft, transports) =>
+	block: ([place, taskId], draft, transports) =>
 		draft.files.length > 0 &&
-		ofTask(ROUTE.task)([place.transportId, taskId], draft, transports),
-	[FORM.damage]: ofStop(ROUTE.damage, "Damage report"),
-	[FORM.closeStop]: ofStop(ROUTE.closeStop, "Can't do this stop"),
-	[FORM.leaveGoods]: ofStop(ROUTE.leaveGoods, "Left it somewhere"),
-	[FORM.message]: onScreen(ROUTE.messages, "Message"),
-	[FORM.refuel]: ([vehicleId, directiveId]) => ({
-		name: ROUTE.refuelForm,
+		ofTask("Task")([place.transportId, taskId], draft, transports),
+	damage: ofStop("Damage", "Damage report"),
+	"close stop": ofStop("CloseStop", "Can't do this stop"),
+	"leave goods": ofStop("LeaveGoods", "Left it somewhere"),
+	message: onScreen("Messages", "Message"),
+	refuel: ([vehicleId, directiveId]) => ({
+		name: "RefuelForm",
 		title: "Refuel",
 		params: { vehicleId, directiveId },
 	}),
-	[FORM.correctRefuel]: onScreen(ROUTE.refuelForm, "Refuel correction"),
-	[FORM.couple]: onScreen(ROUTE.couple, "Coupling"),
+	"correct refuel": onScreen("RefuelForm", "Refuel correction"),
+	couple: onScreen("Couple", "Coupling"),
 	// Only its route has its day, and a draft of format 1 has none.
-	[FORM.activity]: (key, draft) =>
-		draft.route && onScreen(ROUTE.activityForm, "Activity record")(key, draft),
+	activity: (key, draft) =>
+		draft.route && onScreen("ActivityForm", "Activity record")(key, draft),
 };
 
 /** A draft as `{id, title, about, route, place?, reportId?}`, or nothing if it holds no work to save. */

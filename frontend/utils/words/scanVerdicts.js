@@ -60,8 +60,6 @@ const WORDS = {
 	}),
 };
 
-/** What the scanner made of the last label, for a Banner. */
-export const describeVerdict = (verdict, place) => ({
-	tone: "blue",
-	...WORDS[verdict.kind](verdict, place),
-});
+/** What the scanner made of the last label, if anything, for a Banner. */
+export const describeVerdict = (verdict, place) =>
+	verdict.kind && { tone: "blue", ...WORDS[verdict.kind](verdict, place) };
