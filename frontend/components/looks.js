@@ -1,6 +1,6 @@
 import { rulesOf } from "../../contract/taskKinds/kinds.js";
 import { ACTIVITY } from "../../contract/vocabulary.js";
-import { stopState, transportState } from "../../contract/words/states.js";
+import { activityName, stopState, transportState } from "../../contract/words/states.js";
 import { awaitsArrival, isBeingCorrected } from "../utils/rules/transportRules.js";
 
 /* The icon, tone and words that stand for each state, wherever it shows. */
@@ -63,3 +63,9 @@ const ACTIVITIES = new Map([
 
 export const activityLook = activity =>
 	ACTIVITIES.get(activity) ?? { icon: "pricetag-outline", tone: "blue" };
+
+/** For the row of the status that is open, if any is. */
+export const statusLook = status =>
+	status
+		? { ...activityLook(status.activity), title: activityName(status.activity) }
+		: { icon: "pulse-outline", tone: "grey", title: "No status yet" };

@@ -13,23 +13,11 @@ import { notifications } from "../device/notifications.js";
 import { OverlayHost } from "../device/Overlay.js";
 import { useOpenForm } from "../hooks/useLaunch.js";
 import { useSession } from "../hooks/useSession.js";
-import { SignInScreen } from "../screens/SignInScreen.js";
-import { VehicleScreen } from "../screens/VehicleScreen.js";
 import { FORM_ROUTES } from "../utils/routes.js";
 import { RestWhileCovered } from "./RestWhileCovered.js";
-import { WORKING_SCREENS } from "./workingScreens.js";
+import { NO_VEHICLE, SIGNED_OUT, WORKING } from "./screens.js";
 
 const Stack = createNativeStackNavigator();
-
-const SIGNED_OUT = {
-	SignIn: {
-		component: SignInScreen,
-		options: { title: "Sign in", headerShown: false },
-	},
-};
-const NO_VEHICLE = {
-	Vehicle: { component: VehicleScreen, options: { title: "Pick your vehicle" } },
-};
 
 const HEADER = {
 	headerTitleStyle: { fontFamily: FONT.strong, fontSize: 20, fontWeight: "normal" },
@@ -55,19 +43,18 @@ const layOutScreen = ({ children, navigation }) => (
 );
 
 export const RootNavigator = () => {
-	const palette = usePalette();
+	const theme = navigationTheme(usePalette());
 	const navigator = useNavigationContainerRef();
 	const { driver, vehicle } = useSession();
 	const { rememberedRoutes, rememberRoutes } = useOpenForm();
 	const [launchRoutes] = useState(rememberedRoutes);
 	const [isReady, setReady] = useState(false);
-	const theme = navigationTheme(palette);
-	const screens = !driver ? SIGNED_OUT : !vehicle ? NO_VEHICLE : WORKING_SCREENS;
+	const screens = !driver ? SIGNED_OUT : !vehicle ? NO_VEHICLE : WORKING;
 
 	useEffect(() => {
-		if (!isReady || screens !== WORKING_SCREENS) return undefined;
+		if (!isReady || screens !== WORKING) return undefined;
 		return notifications.onOpened(({ name, params }) => {
-			if (name in WORKING_SCREENS) navigator.navigate(name, params, { pop: true });
+			if (name in WORKING) navigator.navigate(name, params, { pop: true });
 		});
 	}, [isReady, screens, navigator]);
 

@@ -1,7 +1,7 @@
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { Screen } from "../components/Screen.js";
-import { KeptGoods, keptIn } from "../components/stop/KeptGoods.js";
+import { KeptGoods } from "../components/stop/KeptGoods.js";
 import { DraftPhotos } from "../components/tasks/Photos.js";
 import { PlanWarning } from "../components/tasks/PlanWarning.js";
 import { ReasonField } from "../components/tasks/Reason.js";
@@ -26,8 +26,7 @@ export const CloseStopScreen = ({ navigation, route }) => {
 	const photos = usePhotos(draft);
 
 	const leave = comeBack => () =>
-		form.submit((why, { id, files, values }) => {
-			const keptTaskIds = stop && keptIn(stop, values);
+		form.submit((why, { id, files, values: { keptTaskIds } }) => {
 			const how = { ...why, closed: true, comeBack, fromAfar, keptTaskIds };
 			return departFromStop(place, { id, files, ...how });
 		}, navigation.goBack);

@@ -1,12 +1,11 @@
 import { group } from "d3-array";
 import { useEffect, useRef } from "react";
 import { leftOversOf } from "../../contract/rules/goods.js";
-import { activityName } from "../../contract/words/states.js";
 import { describeDirective } from "../components/day/DirectiveCard.js";
 import { HomeBanners } from "../components/day/HomeBanners.js";
 import { HomeHeader } from "../components/day/HomeHeader.js";
 import { NotInPlan } from "../components/EmptyState.js";
-import { activityLook } from "../components/looks.js";
+import { statusLook } from "../components/looks.js";
 import { Row, RowGroup } from "../components/Row.js";
 import { Frame, Scroll } from "../components/Screen.js";
 import { NoTransports } from "../components/stop/NoTransports.js";
@@ -35,17 +34,8 @@ const CARDS_OF_A_KIND = 3;
 // An offer that comes further down is named at the top.
 const CARDS_IN_VIEW = 2;
 const LOCKED = { label: "Paid", icon: "lock-closed-outline", tone: "grey" };
-
-const TILES = [
-	{ route: "Status", icon: "pulse-outline", tone: "green" },
-	{ route: "Transports", icon: "cube-outline", tone: "blue", paid: true },
-	{ route: "Messages", icon: "chatbubbles-outline", tone: "blue" },
-	{ route: "Refuel", icon: "water-outline", tone: "amber" },
-	{ route: "Trailers", icon: "link-outline", tone: "amber" },
-	{ route: "Tachograph", icon: "speedometer-outline", tone: "green", paid: true },
-	{ route: "Temperature", icon: "thermometer-outline", tone: "blue" },
-	{ route: "Settings", icon: "settings-outline", tone: "grey" },
-];
+const NEW = { icon: "sparkles-outline", tone: "blue" };
+const UNREAD = { icon: "mail-unread-outline", tone: "red" };
 
 const Work = ({ now, navigation }) => {
 	const work = workInOrder(useTransports(), now, useClockError());
@@ -86,46 +76,35 @@ const LeftOvers = ({ now }) =>
 		.filter(transport => leftOversOf(transport, now).length > 0)
 		.map(transport => <OnBoard key={transport.id} transport={transport} />);
 
-const OutboxRow = props => {
+const OutboxRow = ({ onPress }) => {
 	const { syncState, title, detail } = describeOutbox(useOutboxCounts());
 	const { icon, tone } = SYNC_MARKS[syncState];
 	const isNotAll = useUnsavedWork().length > 0 && syncState === "sent";
-	return (
-		<Row
-			icon={icon}
-			tone={tone}
-			title={isNotAll ? "Dispatch has all that you saved" : title}
-			detail={detail}
-			{...props}
-		/>
-	);
+	const said = isNotAll ? "Dispatch has all that you saved" : title;
+	return <Row icon={icon} tone={tone} title={said} detail={detail} onPress={onPress} />;
 };
 
 const Tiles = ({ navigation, isPaid, offers }) => {
 	const unread = useUnreadCount();
-	const badges = {
-		Messages: unread > 0 && {
-			label: `${unread} unread`,
-			icon: "mail-unread-outline",
-			tone: "red",
-		},
-		Transports: offers > 0 && {
-			label: `${offers} new`,
-			icon: "sparkles-outline",
-			tone: "blue",
-		},
-	};
+	const locked = !isPaid && LOCKED;
+	const offered = offers > 0 && { ...NEW, label: `${offers} new` };
+	const messages = unread > 0 && { ...UNREAD, label: `${unread} unread` };
+	const to = name => ({ label: name, onPress: () => navigation.navigate(name) });
 	return (
 		<TileGrid>
-			{TILES.map(({ route, paid, ...look }) => (
-				<Tile
-					key={route}
-					label={route}
-					badge={paid && !isPaid ? LOCKED : badges[route]}
-					onPress={() => navigation.navigate(route)}
-					{...look}
-				/>
-			))}
+			<Tile {...to("Status")} icon="pulse-outline" tone="green" />
+			<Tile {...to("Transports")} icon="cube-outline" badge={locked || offered} />
+			<Tile {...to("Messages")} icon="chatbubbles-outline" badge={messages} />
+			<Tile {...to("Refuel")} icon="water-outline" tone="amber" />
+			<Tile {...to("Trailers")} icon="link-outline" tone="amber" />
+			<Tile
+				{...to("Tachograph")}
+				icon="speedometer-outline"
+				tone="green"
+				badge={locked}
+			/>
+			<Tile {...to("Temperature")} icon="thermometer-outline" />
+			<Tile {...to("Settings")} icon="settings-outline" tone="grey" />
 		</TileGrid>
 	);
 };
@@ -166,10 +145,7 @@ export const HomeScreen = ({ navigation }) => {
 				<UnsavedBanner />
 				<RowGroup>
 					<Row
-						{...(current
-							? activityLook(current.activity)
-							: { icon: "pulse-outline", tone: "grey" })}
-						title={current ? activityName(current.activity) : "No status yet"}
+						{...statusLook(current)}
 						detail={
 							current ? describeSpan(current, phoneNow) : "Tap to say what you are doing"
 						}

@@ -2,24 +2,14 @@ import { isFinished } from "../../../contract/vocabulary.js";
 import { useSession } from "../../hooks/useSession.js";
 import { Fact } from "../Fact.js";
 
-const usePlannedPlate = ({ vehicleId }) => {
-	const { vehicle, vehicles = [] } = useSession();
-	return {
-		planned: vehicles.find(({ id }) => id === vehicleId)?.plate ?? vehicleId,
-		other: vehicleId && vehicle?.id !== vehicleId ? vehicle?.plate : undefined,
-	};
-};
-
 /** With `onlyIfOther`, it shows nothing while the driver is in the planned vehicle. */
 export const PlannedVehicle = ({ transport, onlyIfOther }) => {
-	const { planned, other } = usePlannedPlate(transport);
-	if (other && !isFinished(transport))
-		return (
-			<Fact
-				icon="warning-outline"
-				tone="amber"
-				text={`Planned for ${planned}, but you are in ${other}`}
-			/>
-		);
-	return !onlyIfOther && <Fact icon="truck" text={planned} />;
+	const { vehicle, vehicles } = useSession();
+	const { vehicleId } = transport;
+	const planned = vehicles?.find(({ id }) => id === vehicleId)?.plate ?? vehicleId;
+	const isInOther = vehicleId && vehicle && vehicle.id !== vehicleId;
+	if (!isInOther || isFinished(transport))
+		return !onlyIfOther && <Fact icon="truck" text={planned} />;
+	const warning = `Planned for ${planned}, but you are in ${vehicle.plate}`;
+	return <Fact icon="warning-outline" tone="amber" text={warning} />;
 };

@@ -7,6 +7,9 @@ import { routeOf } from "../../../contract/geo/route.js";
 import { hasPosition } from "../../../contract/rules/place.js";
 import { RouteSketch } from "./RouteSketch.js";
 
+const pinColour = ({ status, problems }, { troubled, finished, action }) =>
+	problems?.length > 0 ? troubled : status === "done" ? finished : action;
+
 /**
  * `points` are `{id, lat, lon}` or stops, numbered in order, and left off if they have no position.
  * `follow` is the truck's fix; with `aim`, the view holds both, and a dotted line joins them.
@@ -17,18 +20,10 @@ export const RouteMap = ({ label, polyline = "", points, follow, aim, style }) =
 	const [hasTiles, setHasTiles] = useState(canDrawMapbox);
 	const route = routeOf(polyline, points);
 	const pins = points
-		.map(({ id, lat, lon, status, problems }, index) => ({
-			id,
-			lat,
-			lon,
-			label: points.length > 1 ? String(index + 1) : "•",
-			color:
-				problems?.length > 0
-					? palette.troubled
-					: status === "done"
-						? palette.finished
-						: palette.action,
-		}))
+		.map(({ id, lat, lon, ...stop }, index) => {
+			const label = points.length > 1 ? String(index + 1) : "•";
+			return { id, lat, lon, label, color: pinColour(stop, palette) };
+		})
 		.filter(hasPosition);
 	if (!follow && pins.length + route.line.length === 0) return null;
 	const drawing = { route, pins, follow, aim, style: styles.fill };

@@ -1,9 +1,9 @@
 import { range } from "es-toolkit";
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
 import { FIXED, FONT } from "../../context/theme.js";
-import { themedStyles, usePalette } from "../../context/ThemeContext.js";
+import { usePalette } from "../../context/ThemeContext.js";
 import {
 	frameAround,
 	frameFollowing,
@@ -12,6 +12,7 @@ import {
 } from "../../../contract/geo/sketch.js";
 
 const GRID_STEP = 40;
+const PIN_LABEL = { fontFamily: FONT.strong, fontSize: 15, fill: FIXED.onFill };
 
 const gridOf = ({ width, height }) => {
 	const steps = length => range(GRID_STEP / 2, length, GRID_STEP);
@@ -26,70 +27,47 @@ const frameFor = ({ route, pins, follow, aim }, size) => {
 	return aim ? frameAround([follow, aim], size) : frameFollowing(follow, size);
 };
 
+const Pin = ({ x, y, color, label }) => (
+	<G transform={`translate(${x} ${y})`}>
+		<Circle r={15} fill={color} stroke={FIXED.onFill} strokeWidth={2.5} />
+		<SvgText y={5} textAnchor="middle" {...PIN_LABEL}>
+			{label}
+		</SvgText>
+	</G>
+);
+
 /** The route and its pins with no map under them, for when there is no token or no tiles. */
 export const RouteSketch = ({ route, pins, follow, aim, style }) => {
-	const styles = useStyles();
 	const palette = usePalette();
 	const [size, setSize] = useState({ width: 320, height: 220 });
 	const frame = frameFor({ route, pins, follow, aim }, size);
-	const { toScreen } = frame;
 	const hasLine = route.line.length > 0;
-	const path = hasLine && pathOfRoute(route, frame);
+	const line = hasLine && pathOfRoute(route, frame);
 	const straightWay = aim ? [follow, aim] : !hasLine && pins.length > 1 && pins;
-	const stroke = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" };
-	const truck = follow && toScreen(follow);
+	const dotted = straightWay && pathThrough(straightWay.map(frame.toScreen));
+	const truck = follow && frame.toScreen(follow);
 
 	const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);
 
 	return (
-		<View onLayout={measure} style={[styles.ground, style]}>
-			<Svg width={size.width} height={size.height} style={styles.drawing}>
+		<View onLayout={measure} style={[style, { backgroundColor: palette.inset }]}>
+			<Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
 				<Path d={gridOf(size)} stroke={palette.line} />
-				{hasLine && (
-					<>
-						<Path
-							d={path}
-							{...stroke}
-							stroke={palette.tones.blue.border}
-							strokeWidth={12}
-						/>
-						<Path d={path} {...stroke} stroke={palette.action} strokeWidth={5} />
-					</>
-				)}
-				{straightWay && (
-					<Path
-						d={pathThrough(straightWay.map(toScreen))}
-						{...stroke}
-						stroke={palette.action}
-						strokeWidth={3}
-						strokeDasharray="2 8"
-					/>
-				)}
-				{pins.map(pin => {
-					const { x, y } = toScreen(pin);
-					return (
-						<G key={pin.id}>
-							<Circle
-								cx={x}
-								cy={y}
-								r={15}
-								fill={pin.color}
-								stroke={FIXED.onFill}
-								strokeWidth={2.5}
-							/>
-							<SvgText
-								x={x}
-								y={y + 5}
-								textAnchor="middle"
-								fontFamily={FONT.strong}
-								fontSize={15}
-								fill={FIXED.onFill}
-							>
-								{pin.label}
-							</SvgText>
-						</G>
-					);
-				})}
+				<G
+					fill="none"
+					stroke={palette.action}
+					strokeLinecap="round"
+					strokeLinejoin="round"
+				>
+					{hasLine && (
+						<Path d={line} stroke={palette.tones.blue.border} strokeWidth={12} />
+					)}
+					{hasLine && <Path d={line} strokeWidth={5} />}
+					{dotted && <Path d={dotted} strokeWidth={3} strokeDasharray="2 8" />}
+				</G>
+				{pins.map(pin => (
+					<Pin key={pin.id} {...pin} {...frame.toScreen(pin)} />
+				))}
 				{truck && (
 					<Path
 						d={`M${truck.x} ${truck.y - 20}l15 36-15-9-15 9z`}
@@ -104,8 +82,3 @@ export const RouteSketch = ({ route, pins, follow, aim, style }) => {
 		</View>
 	);
 };
-
-const useStyles = themedStyles(({ inset }) => ({
-	ground: { backgroundColor: inset },
-	drawing: { position: "absolute" },
-}));

@@ -13,28 +13,24 @@ const NAMED_PROBLEMS = 5;
 export const StopProblems = ({ stop }) => {
 	const { problems, changedAfterSigning } = stop;
 	const changes = changedAfterSigning.length + useWaitsGivenSinceSigning(stop);
-	const more = problems.length - NAMED_PROBLEMS;
+	const named = problems.slice(0, NAMED_PROBLEMS).map(one => describeProblem(stop, one));
+	const more = problems.length - named.length;
+	const open = isPostponed(stop) && !stop.comeBack ? openRequiredTasks(stop) : [];
+	const remedy = isBeingCorrected(stop)
+		? "Put it right from where you are."
+		: "Tap Arrived when you are there again.";
 	return (
 		<>
-			{isPostponed(stop) && !stop.comeBack && openRequiredTasks(stop).length > 0 && (
+			{open.length > 0 && (
 				<Banner
-					title={`${countOf(openRequiredTasks(stop).length, "task")} open since you left`}
-					lines={[
-						isBeingCorrected(stop)
-							? "Put it right from where you are."
-							: "Tap Arrived when you are there again.",
-					]}
+					title={`${countOf(open.length, "task")} open since you left`}
+					lines={[remedy]}
 				/>
 			)}
 			{problems.length > 0 && (
 				<Banner
 					title={countOf(problems.length, "problem")}
-					lines={[
-						...problems
-							.slice(0, NAMED_PROBLEMS)
-							.map(problem => describeProblem(stop, problem)),
-						more > 0 && `And ${more} more below`,
-					]}
+					lines={[...named, more > 0 && `And ${more} more below`]}
 				/>
 			)}
 			{changes > 0 && (

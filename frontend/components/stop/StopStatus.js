@@ -12,7 +12,7 @@ import { activityAt } from "../../utils/rules/cargoRules.js";
 import { isAtStop } from "../../utils/rules/transportRules.js";
 import { Banner } from "../Banner.js";
 import { Button } from "../Button.js";
-import { activityLook } from "../looks.js";
+import { statusLook } from "../looks.js";
 import { Row } from "../Row.js";
 
 /** The driver's status and time on site. Waiting is one tap, and so is going on. */
@@ -27,35 +27,27 @@ export const StopStatus = ({ stop, place }) => {
 	const isHere = isAtStop(stop) && !next;
 	const isWaiting = current?.activity === ACTIVITY.waiting;
 	const other = isWaiting ? activityAt(stop) : ACTIVITY.waiting;
-	const until = isHere ? now : undefined;
+	const change = other
+		? {
+				label: activityName(other),
+				onPress: () => run(() => openStatus({ activity: other })),
+			}
+		: { label: "Status", onPress: () => navigation.navigate("Status") };
 	const { onSiteMin, waitedMin, isOpenEnded } = timeOnSite(own.attempt, statuses, {
 		stop,
-		until,
+		until: isHere ? now : undefined,
 	});
 	const past = isOpenEnded ? "Was on site at least" : "Was on site";
 
 	return (
 		<>
 			<Row
-				{...activityLook(current?.activity)}
-				title={current ? activityName(current.activity) : "No status yet"}
+				{...statusLook(current)}
 				detail={dotted(
 					`${isHere ? "On site" : past} ${formatMinutes(onSiteMin)}`,
 					waitedMin > 0 && `waited ${formatMinutes(waitedMin)}`,
 				)}
-				trailing={
-					isHere && (
-						<Button
-							tone="grey"
-							label={other ? activityName(other) : "Status"}
-							onPress={() =>
-								other
-									? run(() => openStatus({ activity: other }))
-									: navigation.navigate("Status")
-							}
-						/>
-					)
-				}
+				trailing={isHere && <Button tone="grey" {...change} />}
 			/>
 			{error && <Banner tone="red" title={error} />}
 		</>

@@ -12,7 +12,7 @@ import { SwitchRow } from "../ChoiceRows.js";
 import { Row, RowGroup } from "../Row.js";
 import { ConfirmSheet, Sheet } from "../Sheet.js";
 import { ReasonSheet } from "../tasks/Reason.js";
-import { KeptGoods, keptIn } from "./KeptGoods.js";
+import { KeptGoods } from "./KeptGoods.js";
 import {
 	ArrivedEarlierSheet,
 	DepartedEarlierSheet,
@@ -60,7 +60,7 @@ export const DepartSheet = ({ stop, place, onClose }) => {
 	const open = openRequiredTasks(stop);
 	const draftKey = DRAFT.depart(place);
 	const depart = (why, { id, files, values }) => {
-		const keptTaskIds = isFailing(why.reasonCode) ? keptIn(stop, values) : undefined;
+		const keptTaskIds = isFailing(why.reasonCode) ? values.keptTaskIds : undefined;
 		return departFromStop(place, { id, files, ...why, keptTaskIds });
 	};
 	return (

@@ -1,34 +1,22 @@
 import { group } from "d3-array";
 import { pick } from "es-toolkit";
 import { ACTIVITY, KIND } from "../../../contract/vocabulary.js";
-import { activityAfter } from "../../utils/rules/cargoRules.js";
-import { selectOpenStatus, selectTransports } from "../selectors/viewSelectors.js";
-import { recentPosition } from "./recordThunks.js";
+import { selectOpenStatus } from "../selectors/viewSelectors.js";
 import { idsOf, readStopContext, takeBackOf } from "./stopRecords.js";
-import { after, onTap, opening } from "./stopTaps.js";
+import { drivingAfter, onTap, opening } from "./stopTaps.js";
 import { statusRecords, undone } from "./visitStatuses.js";
-
-/** A truck that was driving loaded drives on empty, if these records take the last goods off it. */
-const drivingOn = (context, records) => {
-	const { state, now, transport } = context;
-	if (!transport || selectOpenStatus(state)?.activity !== ACTIVITY.drivingLoaded)
-		return [];
-	const others = selectTransports(state).filter(other => other !== transport);
-	const activity = activityAfter(after(context, records).transport, others, now);
-	return activity === ACTIVITY.drivingEmpty ? opening(context, activity) : [];
-};
 
 /** Says `where` some of a transport's `onBoard` goods were left. Each stop's are a record of their own. */
 export const leaveGoods = (transportId, { id, goods, where, files = [] }) =>
 	onTap({ transportId }, context => {
-		const { state, now } = context;
+		const { state, transport, position } = context;
 		const records = [...group(goods, ({ stopId }) => stopId)].map(
 			([stopId, own], index) => ({
 				...(index === 0 && { id, files }),
 				kind: KIND.goodsLeft,
 				payload: {
 					...readStopContext(state, { transportId, stopId }).ids,
-					...recentPosition(state, now),
+					...position,
 					goods: own
 						.filter(one => one.code ?? one.number ?? one.taskId)
 						.map(one => pick(one, ["taskId", "code", "number", "unit"])),
@@ -37,7 +25,10 @@ export const leaveGoods = (transportId, { id, goods, where, files = [] }) =>
 				},
 			}),
 		);
-		return [...records, ...drivingOn(context, records)];
+		// A truck that was driving loaded drives on empty, if these were its last goods.
+		const wasLoaded = selectOpenStatus(state)?.activity === ACTIVITY.drivingLoaded;
+		const driving = transport && wasLoaded && drivingAfter(context, records);
+		return [...records, ...opening(context, driving)];
 	});
 
 /** The goods never left the truck, so the status that their leaving opened goes too. */

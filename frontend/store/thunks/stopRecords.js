@@ -8,7 +8,7 @@ import { selectTransport } from "../selectors/viewSelectors.js";
 
 /* The parts that a stop's records are made of. `place` is `{transportId, stopId}`. */
 
-export const idsOf = files => files.map(file => file.id);
+export const idsOf = list => list.map(({ id }) => id);
 
 /** The stop as it is now, if the plan still has it, and `ids` for the payload of a record made there. */
 export const readStopContext = (state, { transportId, stopId }) => {

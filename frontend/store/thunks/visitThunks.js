@@ -1,4 +1,4 @@
-import { pick, uniqBy } from "es-toolkit";
+import { intersection, pick, uniqBy } from "es-toolkit";
 import { attemptsAt, currentAttempt, madeAt } from "../../../contract/apply/attempts.js";
 import { isAnothers } from "../../../contract/apply/makers.js";
 import { goodsOf } from "../../../contract/rules/goods.js";
@@ -8,9 +8,9 @@ import { findingsAt, isBlocked, isOpen } from "../../../contract/rules/results.j
 import { isSignature } from "../../../contract/taskKinds/signature.js";
 import { ACTIVITY, KIND, REASON } from "../../../contract/vocabulary.js";
 import {
-	activityAfter,
 	activityAt,
 	hasTakenGoods,
+	identifiedGoods,
 } from "../../utils/rules/cargoRules.js";
 import {
 	awaitsArrival,
@@ -18,6 +18,7 @@ import {
 	openRequiredTasks,
 	recordedInAttempt,
 	skippedStop,
+	stopAt,
 } from "../../utils/rules/transportRules.js";
 import { lastCall, timeLimits } from "../../utils/rules/visitTimes.js";
 import { timeFault } from "../../utils/words/timeWords.js";
@@ -27,9 +28,8 @@ import {
 	selectTransports,
 } from "../selectors/viewSelectors.js";
 import { selectVehicleId } from "../slices/sessionSlice.js";
-import { recentPosition } from "./recordThunks.js";
 import { blockOf, idsOf, takeBackOf } from "./stopRecords.js";
-import { after, iso, onTap, opening } from "./stopTaps.js";
+import { drivingAfter, onTap, opening, transportAfter } from "./stopTaps.js";
 import {
 	activityOnArrival,
 	arrivedAt,
@@ -47,16 +47,18 @@ const CALLED_OFF = {
 	reasonCode: REASON.other,
 };
 
+const unlessEmpty = list => (list.length > 0 ? list : undefined);
+
 const checkTime = ({ now, stop }, calls, step, at) => {
 	const fault = at && timeFault(at, timeLimits(calls, step, now), now, stop?.timeZone);
 	if (fault) throw new Error(fault);
 };
 
 /** A time that the driver gives by hand is the record's own, and where the phone is now says nothing of it. */
-const visitRecord = ({ state, now }, { at, payload, ...record }) => ({
+const visitRecord = ({ tappedAt, position }, { at, payload, ...record }) => ({
 	...record,
 	at,
-	payload: { ...payload, ...(at ? { enteredAt: iso(now) } : recentPosition(state, now)) },
+	payload: { ...payload, ...(at ? { enteredAt: tappedAt } : position) },
 });
 
 const undoOf = (ids, { id, step, at }) => ({
@@ -75,9 +77,11 @@ const visitToFollow = stop => {
 
 const notLoadedTasks = (context, arrival) => {
 	if (!context.stop || !context.transport.hasProblems) return [];
-	const { transport, stop } = after(context, [arrival]);
+	const transport = transportAfter(context, [arrival]);
 	const { notLoaded } = goodsOf(transport);
-	return stop.tasks.filter(task => notLoaded.has(task.id) && isOpen(task));
+	return stopAt(transport, context.ids).tasks.filter(
+		task => notLoaded.has(task.id) && isOpen(task),
+	);
 };
 
 /** The records that open an attempt, the `ids` of what is made in it, and the `calls` before it. */
@@ -130,26 +134,19 @@ export const beginWork = (place, { at, activity: picked } = {}) =>
 			: opening(context, activity);
 	});
 
-const drivingOn = (context, records) => {
-	const { state, now, transport, calls } = context;
-	// By now the truck may have been emptied at the next stop.
-	if (calls.next && hasTakenGoods(calls.next.stop)) return ACTIVITY.drivingLoaded;
-	const others = selectTransports(state).filter(other => other !== transport);
-	// The goods pass when a stop is done, so just leaving it moves none.
-	const isJustLeaving =
-		context.stop?.status === "done" && !records.at(-1)?.payload.closedReason;
-	const left = isJustLeaving ? transport : after(context, records).transport;
-	return activityAfter(left, others, now);
-};
-
 const statusesOnLeaving = (context, records, at) => {
-	const { own, next } = context.calls;
-	const driving = drivingOn(context, records);
-	if (at && own)
-		return statusRecords(context, departedAt, { at, calls: context.calls, driving });
-	if (!at) return next && !next.attempt.departure ? [] : opening(context, driving);
-	const calls = { own: { stop: context.stop, attempt: { arrival: { at } } } };
-	return statusRecords(context, departedAt, { at, calls, driving });
+	const { stop, calls } = context;
+	if (!at && calls.next && !calls.next.attempt.departure) return [];
+	// The goods pass when a stop is done, so just leaving it moves none.
+	const isJustLeaving = stop?.status === "done" && !records.at(-1)?.payload.closedReason;
+	// By now the truck may have been emptied at the next stop.
+	const driving =
+		calls.next && hasTakenGoods(calls.next.stop)
+			? ACTIVITY.drivingLoaded
+			: drivingAfter(context, isJustLeaving ? [] : records);
+	if (!at) return opening(context, driving);
+	const own = calls.own ?? { stop, attempt: { arrival: { at } } };
+	return statusRecords(context, departedAt, { at, calls: { ...calls, own }, driving });
 };
 
 /**
@@ -173,14 +170,17 @@ export const departFromStop = (place, given = {}) =>
 
 		const id = how.id ?? newId();
 		const open =
-			stop && reason && !comeBack ? openRequiredTasks(after(context, first).stop) : [];
+			stop && reason && !comeBack
+				? openRequiredTasks(stopAt(transportAfter(context, first), place))
+				: [];
 		const why = { blockedReason: reason, reasonCode, note, departureId: id };
+		const keepable = stop && how.keptTaskIds ? idsOf(identifiedGoods(stop)) : [];
 		const payload = {
 			...ids,
 			...(closed && { closedReason: reason, reasonCode, note, comeBack }),
 			fromAfar,
-			keptTaskIds: how.keptTaskIds?.length > 0 ? how.keptTaskIds : undefined,
-			mediaIds: files.length > 0 ? idsOf(files) : undefined,
+			keptTaskIds: unlessEmpty(intersection(keepable, how.keptTaskIds ?? [])),
+			mediaIds: unlessEmpty(idsOf(files)),
 		};
 		const records = [
 			...first,
@@ -229,12 +229,11 @@ export const backdateStep = (place, step, at, { waited } = {}) =>
 		const { lat, lon, accuracyM, fromAfar, ...said } = isArrival
 			? attempt.arrival
 			: attempt.leaving;
-		const mediaIds = tooEarly.flatMap(visit => visit.mediaIds ?? []);
 		const payload = {
 			...said,
 			...ids,
 			comeBack: attempt.comeBack || undefined,
-			mediaIds: mediaIds.length > 0 ? mediaIds : undefined,
+			mediaIds: unlessEmpty(tooEarly.flatMap(visit => visit.mediaIds ?? [])),
 		};
 		const id = newId();
 		return [

@@ -18,13 +18,13 @@ export const hasTakenGoods = stop => {
 	);
 };
 
-/** The status for driving on from a stop of `transport`, as it is after the departure. */
-export const activityAfter = (transport, others, now) => {
+/** The status for driving on from a stop of `transport`, which stands in for its own among `all`. */
+export const activityAfter = (transport, all, now) => {
 	const aboard = one =>
-		one === transport || one.status === "in_progress"
-			? onBoardOf(one, now)
-			: leftOversOf(one, now);
-	const isLoaded = [transport, ...others].some(one => aboard(one).length > 0);
+		one.status === "in_progress" ? onBoardOf(one, now) : leftOversOf(one, now);
+	const isLoaded =
+		onBoardOf(transport, now).length > 0 ||
+		all.some(other => other.id !== transport.id && aboard(other).length > 0);
 	return isLoaded ? ACTIVITY.drivingLoaded : ACTIVITY.drivingEmpty;
 };
 

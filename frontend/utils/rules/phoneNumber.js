@@ -11,6 +11,10 @@ const NOT_DIALLED = [
 	/\b\d\d?[:h]\d\d\b|\b24\/7\b|(?<![\d.])\d\d?\.\d\d ?- ?\d\d?\.\d\d(?![\d.])/gi,
 	// What belongs to the word before it, as in "Gate 4" or "Mon-Fri 8-16", where a number follows.
 	/(?<=\p{L}\.? )[1-9]\d?(?: ?- ?\d\d?)?(?= \(?(?:0\d\d|\+))/gu,
+	// A date, unless it could be the end of a number.
+	/(?<!\d[ )./-]{0,3})(?:\d\d?[./]\d\d?[./](?:20)?\d\d|20\d\d-\d\d-\d\d)(?![./-]?\d)/g,
+	// What a word names, as in "Order 4500012345", where a number with a prefix follows.
+	/(?<=[\p{L}#][.:-]? ?)(?<!(?:tel|phone|fon)\W{0,2})[1-9]\d{5,}(?=\b.*(?:\+|\b0)\d[\d ()./-]{6})/giu,
 ];
 const UNDIALLED_ZERO = /((?:\+|\b00)[\d )]+)\(0\)/g;
 const RUN = /\+?\d[\d ()./-]*/g;

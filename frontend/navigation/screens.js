@@ -14,6 +14,7 @@ import { PictureScreen } from "../screens/PictureScreen.js";
 import { RefuelFormScreen } from "../screens/RefuelFormScreen.js";
 import { RefuelScreen } from "../screens/RefuelScreen.js";
 import { SettingsScreen } from "../screens/SettingsScreen.js";
+import { SignInScreen } from "../screens/SignInScreen.js";
 import { StatusScreen } from "../screens/StatusScreen.js";
 import { StopScreen } from "../screens/StopScreen.js";
 import { TachographScreen } from "../screens/TachographScreen.js";
@@ -27,7 +28,13 @@ import { TransportsScreen } from "../screens/TransportsScreen.js";
 import { TruckNavigationScreen } from "../screens/TruckNavigationScreen.js";
 import { VehicleScreen } from "../screens/VehicleScreen.js";
 
-const titled = (component, title) => ({ component, options: { title } });
+/* A screen's name is stored, with an open form and in notifications, so it must stay. */
+
+const titled = (component, title, more) => ({ component, options: { title, ...more } });
+
+const NO_HEADER = { headerShown: false };
+// Apple rejects a screen that asks for a permission, if it offers a way round the question.
+const NO_WAY_BACK = { headerBackVisible: false, gestureEnabled: false };
 
 const taskOptions = ({ route: { params } }) => ({
 	title: isLabel(params.task) ? "Scan labels" : taskTitle(params.task),
@@ -38,15 +45,14 @@ const taskOptions = ({ route: { params } }) => ({
 	}),
 });
 
-/** The screens of a driver who has signed in and picked a vehicle. */
-export const WORKING_SCREENS = {
-	Home: { component: HomeScreen, options: { title: "Home", headerShown: false } },
+export const SIGNED_OUT = { SignIn: titled(SignInScreen, "Sign in", NO_HEADER) };
+
+export const NO_VEHICLE = { Vehicle: titled(VehicleScreen, "Pick your vehicle") };
+
+export const WORKING = {
+	Home: titled(HomeScreen, "Home", NO_HEADER),
 	ChangeVehicle: titled(VehicleScreen, "Change vehicle"),
-	Location: {
-		component: LocationScreen,
-		// Apple rejects a screen like this one if it offers a way round the question.
-		options: { title: "Your location", headerBackVisible: false, gestureEnabled: false },
-	},
+	Location: titled(LocationScreen, "Your location", NO_WAY_BACK),
 	Outbox: titled(OutboxScreen, "Outbox"),
 	Transports: titled(TransportsScreen, "Transports"),
 	Transport: titled(TransportScreen, "Transport"),
