@@ -4,29 +4,25 @@ import { isNone } from "../vocabulary.js";
 
 // With the codes of UN/ECE Recommendation 20, which other systems write.
 const WEIGHT_UNITS = [
-	{ symbol: "g", kg: 0.001, code: "grm", words: ["g"] },
-	{ symbol: "oz", kg: 0.028349523125, code: "onz", words: ["oz"] },
-	{ symbol: "lb", kg: 0.45359237, code: "lbr", words: ["lb", "lbs", "pound", "pounds"] },
-	{ symbol: "kg", kg: 1, code: "kgm", words: ["kg", "kgs"] },
-	{ symbol: "dt", kg: 100, code: "dtn", words: ["dt"] },
-	{ symbol: "short tons", kg: 907.18474, code: "stn", words: ["short tons"] },
-	{ symbol: "long tons", kg: 1016.0469088, code: "ltn", words: ["long tons"] },
-	{
-		symbol: "t",
-		kg: 1000,
-		code: "tne",
-		words: ["t", "to", "ton", "tons", "tonne", "tonnes"],
-	},
+	{ symbol: "g", kg: 0.001, code: "grm" },
+	{ symbol: "oz", kg: 0.028349523125, code: "onz" },
+	{ symbol: "lb", kg: 0.45359237, code: "lbr", also: ["lbs", "pound", "pounds"] },
+	{ symbol: "kg", kg: 1, code: "kgm", also: ["kgs"] },
+	{ symbol: "dt", kg: 100, code: "dtn" },
+	{ symbol: "short tons", kg: 907.18474, code: "stn" },
+	{ symbol: "long tons", kg: 1016.0469088, code: "ltn" },
+	{ symbol: "t", kg: 1000, code: "tne", also: ["to", "ton", "tons", "tonne", "tonnes"] },
 ];
 // So that 10.3 is within 0.3 of 10.
 const ROUNDING = 1e-9;
 
-const weightUnit = unit => {
-	const written = unit?.toLowerCase();
-	return WEIGHT_UNITS.find(
-		({ code, words }) => code === written || words.includes(written),
-	);
-};
+const BY_NAME = new Map(
+	WEIGHT_UNITS.flatMap(one =>
+		[one.symbol, one.code, ...(one.also ?? [])].map(name => [name, one]),
+	),
+);
+
+const weightUnit = unit => BY_NAME.get(unit?.toLowerCase());
 
 /** The unit as people read it: the dispatcher's own word, but `LBR` as lb. */
 export const unitOf = ({ kind, unit = kind === "weight" ? "kg" : undefined }) => {

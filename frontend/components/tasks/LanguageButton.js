@@ -1,25 +1,23 @@
 import { LANGUAGES } from "../../../contract/words/catalogue.js";
-import { ChoiceRow } from "../ChoiceRows.js";
-import { RowGroup } from "../Row.js";
+import { Choices } from "../ChoiceRows.js";
 import { Sheet, SheetButton } from "../Sheet.js";
+
+const OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, title: name }));
 
 export const LanguageButton = ({ label, language, onChange }) => (
 	<SheetButton iconOnly tone="grey" icon="language" label={label}>
 		{close => (
 			<Sheet title={label} onClose={close}>
-				<RowGroup role="radiogroup" aria-label={label}>
-					{LANGUAGES.map(({ code, name }) => (
-						<ChoiceRow
-							key={code}
-							title={name}
-							selected={code === language}
-							onPress={() => {
-								close();
-								onChange(code);
-							}}
-						/>
-					))}
-				</RowGroup>
+				<Choices
+					hideLabel
+					label={label}
+					options={OPTIONS}
+					value={language}
+					onChange={code => {
+						close();
+						onChange(code);
+					}}
+				/>
 			</Sheet>
 		)}
 	</SheetButton>
