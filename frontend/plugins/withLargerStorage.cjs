@@ -1,14 +1,6 @@
-const { withGradleProperties } = require("expo/config-plugins");
+const { AndroidConfig } = require("expo/config-plugins");
 
-const KEY = "AsyncStorage_db_size_in_MB";
 // Android's default, 6 MB, is less than three weeks of unsent positions.
-const MEGABYTES = 200;
-
-module.exports = config =>
-	withGradleProperties(config, mod => {
-		mod.modResults = [
-			...mod.modResults.filter(({ key }) => key !== KEY),
-			{ type: "property", key: KEY, value: String(MEGABYTES) },
-		];
-		return mod;
-	});
+module.exports = AndroidConfig.BuildProperties.createBuildGradlePropsConfigPlugin([
+	{ propName: "AsyncStorage_db_size_in_MB", propValueGetter: () => "200" },
+]);
