@@ -1,11 +1,11 @@
-import { View } from "react-native";
 import { RADIUS, SPACE } from "../context/theme.js";
 import { themedStyles } from "../context/ThemeContext.js";
 import { IconTile } from "./Icon.js";
+import { Column } from "./Layout.js";
 import { Text } from "./Text.js";
 
 export const EmptyState = ({ icon, title, hint }) => (
-	<View style={useStyles().box}>
+	<Column gap="sm" style={useStyles().box}>
 		<IconTile name={icon} tone="grey" size={64} />
 		<Text variant="heading" center>
 			{title}
@@ -13,7 +13,7 @@ export const EmptyState = ({ icon, title, hint }) => (
 		<Text tone="muted" center>
 			{hint}
 		</Text>
-	</View>
+	</Column>
 );
 
 export const NotInPlan = ({ feature }) => (
@@ -27,7 +27,6 @@ export const NotInPlan = ({ feature }) => (
 const useStyles = themedStyles(({ outline }) => ({
 	box: {
 		alignItems: "center",
-		gap: SPACE.sm,
 		borderRadius: RADIUS.card,
 		borderWidth: 1,
 		borderStyle: "dashed",

@@ -1,5 +1,6 @@
 import { formatMinutes } from "../../contract/words/numbers.js";
 import { formatWhen } from "../../contract/words/times.js";
+import { startOfDay, startOfWeek } from "../../contract/words/zones.js";
 import { Badge, Badges } from "../components/Badge.js";
 import { Card } from "../components/Card.js";
 import { LimitBanners } from "../components/day/LimitBanners.js";
@@ -56,7 +57,13 @@ const Readings = () => {
 		<>
 			<LimitBanners now={now} />
 			<Remaining snapshot={snapshots.at(-1)} now={now} />
-			<TachoBars snapshots={snapshots} now={now} />
+			<TachoBars label="Today" from={startOfDay(now)} snapshots={snapshots} now={now} />
+			<TachoBars
+				label="This week, from Monday"
+				from={startOfWeek(now)}
+				snapshots={snapshots}
+				now={now}
+			/>
 		</>
 	);
 };

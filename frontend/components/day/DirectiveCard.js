@@ -24,38 +24,33 @@ const endingOf = ({ followed, cancelled }) =>
 			};
 
 export const DirectiveCard = ({ directive, now }) => {
-	const points = [directive];
 	const navigation = useNavigation();
-	const isOver = !isStillAdvised(directive, now);
-	const tone = isOver ? "muted" : undefined;
-	return (
-		<Card tone={isOver ? "grey" : undefined}>
-			<Text variant="heading" tone={tone}>
-				{directive.stationName}
-			</Text>
-			<Text tone={tone}>{describeDirective(directive, now)}</Text>
-			{isOver ? (
+	const { id, stationName } = directive;
+	if (!isStillAdvised(directive, now)) {
+		return (
+			<Card tone="grey">
+				<Text variant="heading" tone="muted">
+					{stationName}
+				</Text>
+				<Text tone="muted">{describeDirective(directive, now)}</Text>
 				<Badges>
 					<Badge {...endingOf(directive)} />
 				</Badges>
-			) : (
-				<>
-					<RouteMap
-						label={`Map with ${directive.stationName}`}
-						points={points}
-						style={styles.map}
-					/>
-					<NavigateButton to={directive} name={directive.stationName} />
-					<Button
-						tone="grey"
-						icon="water-outline"
-						label="Refuel here"
-						onPress={() =>
-							navigation.navigate(ROUTE.refuelForm, { directiveId: directive.id })
-						}
-					/>
-				</>
-			)}
+			</Card>
+		);
+	}
+	const refuel = () => navigation.navigate(ROUTE.refuelForm, { directiveId: id });
+	return (
+		<Card>
+			<Text variant="heading">{stationName}</Text>
+			<Text>{describeDirective(directive, now)}</Text>
+			<RouteMap
+				label={`Map with ${stationName}`}
+				points={[directive]}
+				style={styles.map}
+			/>
+			<NavigateButton to={directive} name={stationName} />
+			<Button tone="grey" icon="water-outline" label="Refuel here" onPress={refuel} />
 		</Card>
 	);
 };

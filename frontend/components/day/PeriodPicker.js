@@ -39,21 +39,11 @@ const DatesSheet = ({ period, now, onPick, onClose }) => {
 	);
 };
 
-const TransportSheet = ({ transports, choice, onPick, onClose }) => (
-	<Sheet title="Which transport?" onClose={onClose}>
-		<Choices
-			hideLabel
-			label="Transport"
-			options={transports.map(transport => ({
-				value: transport.id,
-				title: transportTitle(transport),
-				detail: !hasStarted(transport) && "Not started",
-			}))}
-			value={choice.transportId}
-			onChange={transportId => onPick({ kind: "transport", transportId })}
-		/>
-	</Sheet>
-);
+const transportOption = transport => ({
+	value: transport.id,
+	title: transportTitle(transport),
+	detail: !hasStarted(transport) && "Not started",
+});
 
 export const PeriodPicker = ({ transports, choice, period, now, onChange }) => {
 	const [sheet, setSheet] = useState(null);
@@ -78,7 +68,15 @@ export const PeriodPicker = ({ transports, choice, period, now, onChange }) => {
 			<Chips label="Period" options={options} value={choice.kind} onChange={pickKind} />
 			{sheet === "dates" && <DatesSheet {...{ period, now, onPick, onClose }} />}
 			{sheet === "transport" && (
-				<TransportSheet {...{ transports, choice, onPick, onClose }} />
+				<Sheet title="Which transport?" onClose={onClose}>
+					<Choices
+						hideLabel
+						label="Transport"
+						options={transports.map(transportOption)}
+						value={choice.transportId}
+						onChange={transportId => onPick({ kind: "transport", transportId })}
+					/>
+				</Sheet>
 			)}
 		</>
 	);

@@ -2,7 +2,6 @@ import { sum } from "es-toolkit";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { formatMinutes } from "../../../contract/words/numbers.js";
-import { startOfDay, startOfWeek } from "../../../contract/words/zones.js";
 import { themedStyles, usePalette } from "../../context/ThemeContext.js";
 import { minutesByState } from "../../utils/rules/tachograph.js";
 import { Card } from "../Card.js";
@@ -17,7 +16,7 @@ export const TACHO_STATES = {
 	unknown: { label: "Unknown" },
 };
 
-const Bar = ({ label, tone, minutes, share }) => {
+const Bar = ({ label, tone, minutes, total }) => {
 	const styles = useStyles();
 	const palette = usePalette();
 	return (
@@ -29,7 +28,7 @@ const Bar = ({ label, tone, minutes, share }) => {
 			<View aria-hidden style={styles.track}>
 				<Svg width="100%" height="100%">
 					<Rect
-						width={`${share * 100}%`}
+						width={`${(100 * minutes) / total}%`}
 						height="100%"
 						fill={palette.tones[tone]?.text ?? palette.outline}
 					/>
@@ -39,32 +38,19 @@ const Bar = ({ label, tone, minutes, share }) => {
 	);
 };
 
-const Period = ({ label, minutes }) => {
-	const total = sum(Object.values(minutes)) || 1;
+/** How the time from `from` until `now` was spent. */
+export const TachoBars = ({ label, snapshots, from, now }) => {
+	const spent = minutesByState(snapshots, from, now);
+	const total = sum(Object.values(spent)) || 1;
 	return (
 		<Card>
 			<SectionLabel>{label}</SectionLabel>
 			{Object.entries(TACHO_STATES).map(([state, look]) => (
-				<Bar
-					key={state}
-					{...look}
-					minutes={minutes[state]}
-					share={minutes[state] / total}
-				/>
+				<Bar key={state} {...look} minutes={spent[state]} total={total} />
 			))}
 		</Card>
 	);
 };
-
-export const TachoBars = ({ snapshots, now }) => (
-	<>
-		<Period label="Today" minutes={minutesByState(snapshots, startOfDay(now), now)} />
-		<Period
-			label="This week, from Monday"
-			minutes={minutesByState(snapshots, startOfWeek(now), now)}
-		/>
-	</>
-);
 
 const useStyles = themedStyles(({ line }) => ({
 	track: { height: 14, borderRadius: 7, overflow: "hidden", backgroundColor: line },
