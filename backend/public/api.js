@@ -1,71 +1,49 @@
-const TOKEN_KEY = "dispatcherToken";
+import { currentToken, setToken } from "./state.js";
+
 const ANSWER_MS = 10_000;
 const SLOWEST_BYTES_PER_MS = 12;
 
-export const session = new EventTarget();
-export const currentToken = () => sessionStorage.getItem(TOKEN_KEY);
-
-export const setToken = token => {
-	if (token) sessionStorage.setItem(TOKEN_KEY, token);
-	else sessionStorage.removeItem(TOKEN_KEY);
-	session.dispatchEvent(new Event("change"));
-};
-
-const NO_ANSWER = "The service does not answer. Check that it runs, then try again.";
-
-// The time limit also covers the answer's body, which `read` takes in.
-const exchange = async (path, { bytes = 0, signal, ...options }, read) => {
-	const timeLimit = AbortSignal.timeout(
-		Math.ceil(ANSWER_MS + bytes / SLOWEST_BYTES_PER_MS),
-	);
-	try {
-		const response = await fetch(path, {
-			...options,
-			signal: AbortSignal.any([timeLimit, signal ?? timeLimit]),
-		});
-		const data = await (response.ok ? read(response) : response.json().catch(() => ({})));
-		return { data, status: response.status, ok: response.ok, headers: response.headers };
-	} catch {
-		throw new Error(NO_ANSWER);
-	}
+const noAnswer = () => {
+	throw new Error("The service does not answer. Check that it runs, then try again.");
 };
 
 /** Answers `{data, headers}`. A failure has a `status` if the service answered. */
-export const request = async (
-	method,
-	path,
-	{ read = response => response.json(), ...options } = {},
-) => {
+export const request = async (method, path, options) => {
+	const { bytes = 0, read = response => response.json(), signal, ...init } = options;
 	const token = currentToken();
-	const headers = {
-		...options.headers,
-		...(token && { Authorization: `Bearer ${token}` }),
-	};
-	const reply = await exchange(path, { ...options, method, headers }, read);
-	if (reply.ok) return reply;
-	const { status, data } = reply;
+	const limit = AbortSignal.timeout(Math.ceil(ANSWER_MS + bytes / SLOWEST_BYTES_PER_MS));
+	const response = await fetch(path, {
+		...init,
+		method,
+		headers: { ...init.headers, ...(token && { Authorization: `Bearer ${token}` }) },
+		signal: AbortSignal.any([limit, signal ?? limit]),
+	}).catch(noAnswer);
+	const { ok, status, headers } = response;
+	if (ok) return { data: await read(response).catch(noAnswer), headers };
+	const { error } = await response.json().catch(() => ({}));
 	if (status === 401 && token && token === currentToken()) setToken(null);
-	throw Object.assign(new Error(data.error ?? `The service answered ${status}.`), {
-		status,
-	});
+	throw Object.assign(new Error(error ?? `The service answered ${status}.`), { status });
 };
 
-/** `body` is text to send as it stands, or data to send as JSON. */
-export const call = async (method, path, body, options) => {
-	const text = typeof body === "object" ? JSON.stringify(body) : body;
-	return (
-		await request(method, `/dispatch/${path}`, {
-			...options,
-			body: text,
-			bytes: text?.length,
-		})
-	).data;
+/** `content` is text to send as it stands, or data to send as JSON. */
+export const call = async (method, path, content, options) => {
+	const body = typeof content === "object" ? JSON.stringify(content) : content;
+	const sent = { ...options, body, bytes: body?.length };
+	return (await request(method, `/dispatch/${path}`, sent)).data;
 };
 
 export const get = (path, signal) => call("GET", path, undefined, { signal });
 
 export const transportPath = id => `transports/${encodeURIComponent(id)}`;
 export const driverPath = id => `drivers/${encodeURIComponent(id)}`;
+
+export const planText = plan => JSON.stringify(plan, null, 2);
+
+export const loadPlan = async (id, signal) => {
+	const path = `/dispatch/${transportPath(id)}/plan`;
+	const { data, headers } = await request("GET", path, { signal });
+	return { text: planText(data), version: headers.get("ETag") };
+};
 
 // crypto.randomUUID is missing on a plain-HTTP page.
 export const newUuid = () =>

@@ -1,7 +1,8 @@
 import { throttle } from "es-toolkit";
 import { request } from "./api.js";
-import { badge, button, html, row } from "./parts.js";
+import { button, html, row } from "./parts.js";
 import { update } from "./state.js";
+import { badge } from "./texts.js";
 
 const SHOWN_AS_PICTURE = /^image\/(jpeg|png|webp|gif)$/;
 
@@ -13,10 +14,8 @@ const drawSoon = throttle(() => update(), 100);
 export const loadOf = ({ id, sizeBytes }) => {
 	if (!loads.has(id)) {
 		const load = {};
-		load.ended = request("GET", `/media/${id}`, {
-			bytes: sizeBytes,
-			read: reply => reply.blob(),
-		})
+		const read = response => response.blob();
+		load.ended = request("GET", `/media/${id}`, { bytes: sizeBytes, read })
 			.then(({ data }) => (load.url = URL.createObjectURL(data)))
 			.catch(failure => (load.failure = failure))
 			.then(drawSoon);
@@ -51,20 +50,17 @@ const attachment = (file, description) => {
 			button("Load it again", forgetFailures),
 		];
 	if (!SHOWN_AS_PICTURE.test(file.mime))
-		return button(`Save ${file.name}`, () => save(file), "file");
+		return button(`Save ${file.name}`, () => save(file));
 	const { url = false } = loadOf(file);
 	const picture = html`<img class="picture" src=${url} alt=${description} />`;
 	return html`<a href=${url} target="_blank">${picture}</a>`;
 };
 
 /** `files` are those that have arrived. A record may come before its files. */
-export const attachments = (ids, files, description) =>
-	ids?.length > 0 &&
-	row(
-		ids.map((id, index) =>
-			attachment(
-				files.find(file => file.id === id),
-				ids.length > 1 ? `${description} ${index + 1}` : description,
-			),
-		),
-	);
+export const attachments = (ids = [], files, description) => {
+	const shown = ids.map((id, index) => {
+		const file = files.find(one => one.id === id);
+		return attachment(file, ids.length > 1 ? `${description} ${index + 1}` : description);
+	});
+	return shown.length > 0 && row(shown);
+};

@@ -23,15 +23,15 @@ import { OFF_PLAN, troubleIn } from "../../contract/words/trouble.js";
 
 /* The route record's table. A line is a stop's `attempt`, or a stop that is still to be reached. */
 
+/** As `recordedStops`, each with its `attempts`. */
+export const stopsOf = transport =>
+	recordedStops(transport).map(one => ({ ...one, attempts: attemptsAt(one.stop) }));
+
 const whenArrived = ({ attempt: { arrival } }) =>
 	Date.parse(arrival.at) - (arrival.clockErrorMs ?? 0);
 
 /** The attempts in the order of the day, then the stops that nobody has reached where they now are. */
-export const attemptLines = transport => {
-	const stops = recordedStops(transport).map(one => ({
-		...one,
-		attempts: attemptsAt(one.stop),
-	}));
+export const attemptLines = stops => {
 	const made = stops
 		.flatMap(recorded => recorded.attempts.map(attempt => ({ ...recorded, attempt })))
 		.sort((a, b) => whenArrived(a) - whenArrived(b));
@@ -87,7 +87,7 @@ const goodsLeft = ({ transport }, stop, isOwn) =>
 		.filter(isOwn)
 		.map(({ goods, where }) => `${listGoods(goods, transport, stop)}: left at ${where}`);
 
-/** A line's figures and words. The `view` has the `transport`, its `moves`, and all its drivers' `statuses`. */
+/** A line with its figures and words. The `view` has the `transport`, its `moves`, and all its drivers' `statuses`. */
 export const readLine = (line, view) => {
 	const { stop, number, offPlan, attempts, attempt } = line;
 	const isLast = attempt === attempts.at(-1);
@@ -96,30 +96,22 @@ export const readLine = (line, view) => {
 		const key = attemptKeyOf(stop, result);
 		return key === attempt?.key || (isLast && !attempts.some(other => other.key === key));
 	};
-	const { trouble, settled } = troubleIn(line, {
-		isOwn,
-		isLast,
-		statuses: view.statuses,
-	});
+	const { statuses } = view;
+	const { trouble, settled } = troubleIn(line, { isOwn, isLast, statuses });
 	const window = windowAt(stop, attempt?.arrival);
 	const state = stopState(stop);
-	const isUnfinished =
-		isLast &&
-		number &&
-		stop.status !== "done" &&
-		state.tone === "amber" &&
-		!stop.comeBack &&
-		!stop.redirected;
+	const isLeftOpen = stop.status !== "done" && state.tone === "amber" && !stop.comeBack;
 	return {
+		...line,
 		isLast,
 		place: attemptPlace(stop, attempt),
-		...(attempt && timeOnSite(attempt, view.statuses, { stop })),
+		...(attempt && timeOnSite(attempt, statuses, { stop })),
 		window,
 		punctuality: attempt && punctualityOf(stop, attempt.arrival),
 		trouble: [
 			attempt && describeLeaving(attempt, isLast),
 			...trouble,
-			isUnfinished && state.label,
+			isLast && number && isLeftOpen && state.label,
 		].filter(Boolean),
 		notes: [
 			...settled,

@@ -1,32 +1,18 @@
-import { group, sum } from "d3-array";
+import { groups, max, min, rollup, sum } from "d3-array";
 import { minutesBetween } from "../../contract/clocks.js";
 import { attemptPlace, hasPosition } from "../../contract/rules/place.js";
 import { formatDistance, formatMinutes } from "../../contract/words/numbers.js";
 import { dotted } from "../../contract/words/results.js";
 import { activityName } from "../../contract/words/states.js";
 import { formatDay, formatWhen } from "../../contract/words/times.js";
-import {
-	box,
-	card,
-	describeUncoupling,
-	empty,
-	facts,
-	html,
-	line,
-	lines,
-	muted,
-	paragraph,
-	strong,
-	unitName,
-	when,
-} from "./parts.js";
-import { sketch } from "./sketch.js";
-import { nameOf, plateOf } from "./state.js";
+import { couplingLine } from "./driverLines.js";
+import { box, card, facts, html, list } from "./parts.js";
+import { legendKey, sketch } from "./sketch.js";
+import { nameOf } from "./state.js";
 import { stateOf } from "./stopRecord.js";
+import { empty, muted, paragraph, strong } from "./texts.js";
 
 /* What happened between the stops: the way, the statuses and the couplings. */
-
-const key = (style, text) => box("row", html`<span class="key ${style}"></span>`, text);
 
 export const routeCard = (attempts, trail) => {
 	const { planned, driven, plannedMetres, drivenMetres, gapMetres } = trail;
@@ -35,84 +21,65 @@ export const routeCard = (attempts, trail) => {
 		number: one.number ?? "–",
 		tone: stateOf(one).tone,
 	}));
+	const label = "The way that was driven, over the planned line and the stops";
 	return card(
 		"Route",
 		facts({
 			Driven: driven.length > 0 ? formatDistance(drivenMetres) : "No positions",
 			Planned: planned.length > 0 ? formatDistance(plannedMetres) : "No line",
 		}),
-		sketch(
-			"The way that was driven, over the planned line and the stops",
-			trail,
-			pins.filter(hasPosition),
-		),
+		sketch(label, trail, pins.filter(hasPosition)),
 		box(
-			"row legend small",
-			planned.length > 0 && key("planned", "Planned"),
-			driven.length > 0 && key("driven", "Driven"),
+			"row facts small",
+			planned.length > 0 && legendKey("planned", "Planned"),
+			driven.length > 0 && legendKey("driven", "Driven"),
 			gapMetres > 0 &&
-				key("gap", `No positions: ${formatDistance(gapMetres)}, counted straight`),
+				legendKey("gap", `No positions: ${formatDistance(gapMetres)}, counted straight`),
 		),
 	);
 };
 
 const statusItem = ({ activity, start, minutes, note, manual }) => {
-	const name = paragraph(
-		"grow typed",
-		dotted(activityName(activity), manual && "Manual", note),
-	);
-	return html`<li>
-		${muted(formatWhen(start, start))}${name}${muted(formatMinutes(minutes))}
-	</li>`;
+	const name = paragraph(dotted(activityName(activity), manual && "Manual", note));
+	const [time, length] = [formatWhen(start, start), formatMinutes(minutes)].map(muted);
+	return html`<li>${time}${name}${length}</li>`;
 };
 
-const statusesOf = (view, { driverId, from, to, statuses }) => {
-	const until = to ?? new Date(view.now).toISOString();
-	// The period is by the service's clock, and a status by the phone's.
-	const parts = statuses.map(({ start, end = until, clockErrorMs = 0, ...status }) => {
-		const [first, last] = [from, until].map(time =>
-			new Date(Date.parse(time) + clockErrorMs).toISOString(),
-		);
-		const [begun, ended] = [start > first ? start : first, end < last ? end : last];
-		return {
-			...status,
-			start: begun,
-			minutes: Math.max(minutesBetween(begun, ended), 0),
-		};
-	});
-	const totals = [...group(parts, ({ activity }) => activityName(activity))].map(
-		([name, own]) => [name, formatMinutes(sum(own, ({ minutes }) => minutes))],
+/** The part of a status that lies in a period. That is by the service's clock, and a status by the phone's. */
+const partIn = ({ from, to = new Date().toISOString() }, status) => {
+	const [first, last] = [from, to].map(time =>
+		new Date(Date.parse(time) + (status.clockErrorMs ?? 0)).toISOString(),
 	);
+	const [start, end] = [max([status.start, first]), min([status.end ?? to, last])];
+	return { ...status, start, minutes: Math.max(minutesBetween(start, end), 0) };
+};
+
+const statusesIn = period => {
+	const parts = period.statuses.map(status => partIn(period, status));
+	const totals = rollup(
+		parts,
+		own => formatMinutes(sum(own, ({ minutes }) => minutes)),
+		({ activity }) => activityName(activity),
+	);
+	const days = groups(parts, ({ start }) => formatDay(start, Date.now()));
 	return [
-		(view.periods.length > 1 || driverId !== view.transport.driverId) &&
-			strong(nameOf(driverId)),
 		facts(Object.fromEntries(totals)),
-		[...group(parts, ({ start }) => formatDay(start, view.now))].map(([day, own]) => [
+		days.map(([day, own]) => [
 			html`<h4>${day}</h4>`,
-			html`<ol class="statuses small">
-				${own.map(statusItem)}
-			</ol>`,
+			list(own.map(statusItem), "statuses small"),
 		]),
 	];
 };
 
-export const statusCard = view => {
-	const periods = view.periods.filter(({ statuses }) => statuses.length > 0);
-	const drawn = periods.map(period => statusesOf(view, period));
-	return card("Statuses", periods.length > 0 ? drawn : empty("None in this time."));
+const NOTHING = empty("None in this time.");
+
+export const statusCard = ({ transport, periods }) => {
+	const isShared = periods.length > 1 || periods[0].driverId !== transport.driverId;
+	const drawn = periods
+		.filter(({ statuses }) => statuses.length > 0)
+		.map(period => [isShared && strong(nameOf(period.driverId)), statusesIn(period)]);
+	return card("Statuses", drawn.length > 0 ? drawn : NOTHING);
 };
 
-const couplingLine = coupling =>
-	line(
-		strong(unitName(coupling)),
-		muted(
-			dotted(
-				plateOf(coupling.vehicleId),
-				`Coupled ${when(coupling.coupledAt) ?? "earlier"}`,
-				describeUncoupling(coupling.uncoupledAt, coupling.uncoupling),
-			),
-		),
-	);
-
 export const couplingCard = ({ couplings }) =>
-	card("Couplings", lines(couplings.map(couplingLine), "None in this time."));
+	card("Couplings", couplings.length > 0 ? list(couplings.map(couplingLine)) : NOTHING);

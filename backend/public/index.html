@@ -8,6 +8,7 @@
 		<link rel="stylesheet" href="theme.css" />
 		<link rel="stylesheet" href="page.css" />
 		<link rel="stylesheet" href="record.css" />
+		<link rel="stylesheet" href="print.css" media="print" />
 		<script src="main.js" type="module"></script>
 	</head>
 	<body></body>

@@ -1,12 +1,13 @@
 import { keyed } from "lit-html/directives/keyed.js";
-import { call, currentToken, request, setToken } from "./api.js";
+import { call, request } from "./api.js";
 import { driverView } from "./driverRecord.js";
-import { actions, drafts, keptForm, labelled, submitButton } from "./forms.js";
+import { actions, drafts, field, keptForm, submitButton } from "./forms.js";
 import { overview } from "./overview.js";
-import { alert, badge, box, button, html, muted, row } from "./parts.js";
+import { box, button, html, row } from "./parts.js";
 import { changeView, sendView } from "./planForms.js";
-import { refreshNow } from "./refresh.js";
-import { state, update } from "./state.js";
+import { askFor } from "./refresh.js";
+import { currentToken, setToken, state, update } from "./state.js";
+import { alert, badge, muted } from "./texts.js";
 import { transportView } from "./transportRecord.js";
 
 const VIEWS = {
@@ -16,31 +17,23 @@ const VIEWS = {
 	driver: driverView,
 };
 
-const signIn = async ({ form }, fields) => {
+const signIn = async fields => {
 	const { token } = await call("POST", "login", fields);
-	form.elements.password.value = "";
+	drafts.get("sign-in").form.elements.password.value = "";
 	setToken(token);
 };
 
-const signInField = (name, type, value, autocomplete) =>
-	labelled(
-		name,
-		html`<input
-			name=${name}
-			type=${type}
-			value=${value}
-			autocomplete=${autocomplete}
-			required
-		/>`,
-	);
-
 const signInForm = draft => [
 	html`<h2>Sign in</h2>`,
-	signInField("companyCode", "text", "DEMO", "organization"),
-	signInField("username", "text", "dispatch", "username"),
-	signInField("password", "password", "", "current-password"),
+	field("companyCode", { value: "DEMO", autocomplete: "organization", required: true }),
+	field("username", { value: "dispatch", autocomplete: "username", required: true }),
+	field("password", {
+		type: "password",
+		autocomplete: "current-password",
+		required: true,
+	}),
 	muted("The service printed the password when it first started."),
-	actions(draft, submitButton("Sign in")),
+	actions(draft, submitButton("Sign in", signIn, "main")),
 ];
 
 // Drafts outlast a sign-in that merely runs out, and end here.
@@ -50,10 +43,7 @@ const signOut = () => {
 	setToken(null);
 };
 
-const retry = () => {
-	update({ isLoading: true, failure: undefined });
-	refreshNow();
-};
+const retry = () => askFor({ isLoading: true, failure: undefined });
 
 // "Live" means both that the last load worked and that the next change will be heard of.
 const freshness = ({ isConnected, isLoading, failure }) => {
@@ -63,9 +53,7 @@ const freshness = ({ isConnected, isLoading, failure }) => {
 };
 
 const signedOut = () =>
-	html`<main id="signed-out" class="card">
-		${keptForm("sign-in", signIn, signInForm)}
-	</main>`;
+	html`<main id="signed-out" class="card">${keptForm("sign-in", signInForm)}</main>`;
 
 // A dialog that has been opened again since hears of its earlier closing late.
 const onClose = ({ target }) => target.open || update({ dialog: undefined });
@@ -84,7 +72,7 @@ const signedIn = ({ opened, failure, dialog }) => html`
 export const layout = () => {
 	const isSignedIn = Boolean(currentToken());
 	return html`
-		<header class="top">
+		<header class="row">
 			<img src="logo.svg" alt="" width="36" height="36" />
 			<h1>Dispatcher</h1>
 			<span class="grow" role="status">${isSignedIn && freshness(state)}</span>

@@ -1,10 +1,9 @@
 import { render } from "lit-html";
 import { io } from "socket.io-client";
-import { currentToken, session } from "./api.js";
 import { forgetFiles } from "./attachments.js";
 import { layout } from "./layout.js";
-import { openView, refresh, refreshNow, refreshView } from "./refresh.js";
-import { forgetFleet, page, state, update } from "./state.js";
+import { openView, refresh, refreshView } from "./refresh.js";
+import { currentToken, page, state, update } from "./state.js";
 
 const TITLE = document.title;
 
@@ -13,7 +12,6 @@ const socket = io({ autoConnect: false, auth: send => send({ token: currentToken
 const showSession = () => {
 	socket.disconnect();
 	forgetFiles();
-	forgetFleet();
 	if (currentToken()) socket.connect();
 	openView();
 };
@@ -37,8 +35,7 @@ page.addEventListener("draw", () => {
 	document.title = unread ? `(${unread}) ${TITLE}` : TITLE;
 	render(layout(), document.body);
 });
-page.addEventListener("stale", refreshNow);
 document.addEventListener("visibilitychange", refresh);
 window.addEventListener("hashchange", openView);
-session.addEventListener("change", showSession);
+page.addEventListener("session", showSession);
 showSession();

@@ -3,22 +3,14 @@ import { repeat } from "lit-html/directives/repeat.js";
 import { printableCode } from "../../contract/codes/codesMatch.js";
 import { indexById } from "../../contract/indexById.js";
 import { dotted } from "../../contract/words/results.js";
-import { labelled } from "./forms.js";
+import { field } from "./forms.js";
+import { tierBadge, transportBadge, when } from "./marks.js";
 import { newestOf } from "./paging.js";
-import {
-	badge,
-	box,
-	empty,
-	html,
-	muted,
-	row,
-	strong,
-	tierBadge,
-	transportBadge,
-	when,
-} from "./parts.js";
+import { box, html, list, row } from "./parts.js";
+import { askFor } from "./refresh.js";
 import { linkTo } from "./route.js";
-import { askFor, state } from "./state.js";
+import { state } from "./state.js";
+import { badge, empty, muted, strong } from "./texts.js";
 
 const CELSIUS = new Intl.NumberFormat(undefined, {
 	minimumFractionDigits: 1,
@@ -26,21 +18,12 @@ const CELSIUS = new Intl.NumberFormat(undefined, {
 	signDisplay: "negative",
 });
 
-const section = (title, list, draw, emptyText, more) => {
-	const items = repeat(
-		list,
-		({ id }) => id,
-		one => html`<li>${draw(one)}</li>`,
-	);
+const section = (title, all, draw, emptyText, more) => {
+	const item = one => html`<li>${draw(one)}</li>`;
+	const items = repeat(all, ({ id }) => id, item);
 	return html`<section>
 		<h2 class="label">${title}</h2>
-		${
-			list.length > 0
-				? html`<ul>
-						${items}
-					</ul>`
-				: empty(emptyText)
-		}${more}
+		${all.length > 0 ? list(items, "card") : empty(emptyText)}${more}
 	</section>`;
 };
 
@@ -49,19 +32,15 @@ const heading = (text, ...marks) => row(strong(text, "grow"), marks);
 const link = (href, ...content) =>
 	html`<a href=${href} aria-current=${href === location.hash && "page"}>${content}</a>`;
 
-const vehicleCard = ({ plate, tacho, sensors }) =>
-	box(
-		"",
-		heading(
-			plate,
-			[tacho, ...sensors].some(one => one?.demo) && badge("grey", "Demo data"),
-		),
-		tacho && muted(dotted(upperFirst(tacho.state), when(tacho.at))),
-		sensors.map(({ sensor, celsius, at }) =>
-			muted(dotted(`${sensor} ${CELSIUS.format(celsius)} °C`, when(at))),
-		),
-		!tacho && sensors.length === 0 && muted("No readings"),
+const vehicleCard = ({ plate, tacho, sensors }) => {
+	const isDemo = [tacho, ...sensors].some(one => one?.demo);
+	const readings = sensors.map(({ sensor, celsius, at }) =>
+		dotted(`${sensor} ${CELSIUS.format(celsius)} °C`, when(at)),
 	);
+	if (tacho) readings.unshift(dotted(upperFirst(tacho.state), when(tacho.at)));
+	const text = readings.join("\n") || "No readings";
+	return box("", heading(plate, isDemo && badge("grey", "Demo data")), muted(text));
+};
 
 const matchLine = ({ text, stopNumber }) =>
 	stopNumber &&
@@ -84,15 +63,11 @@ const fleet = ({ transports, drivers, vehicles, unread }, found) => {
 			matches?.map(matchLine),
 		);
 	};
-	const driverLink = driver =>
+	const driverLink = ({ id, name, tier }) =>
 		link(
-			linkTo("driver", driver.id),
-			heading(
-				driver.name,
-				hasWritten.has(driver.id) && badge("red", "Unread"),
-				tierBadge(driver),
-			),
-			muted(`Signs in as ${driver.id}`),
+			linkTo("driver", id),
+			heading(name, hasWritten.has(id) && badge("red", "Unread"), tierBadge(tier)),
+			muted(`Signs in as ${id}`),
 		);
 
 	const [shown, more] = newestOf("transports", transports);
@@ -113,17 +88,17 @@ const fleet = ({ transports, drivers, vehicles, unread }, found) => {
 	];
 };
 
-const searchField = html`<input
-	type="search"
-	placeholder="Reference, place or label"
-	maxlength="200"
-	autocomplete="off"
-	@input=${({ target }) => askFor({ query: target.value.trim() })}
-/>`;
+const SEARCH = {
+	type: "search",
+	placeholder: "Reference, place or label",
+	maxLength: 200,
+	autocomplete: "off",
+	oninput: ({ target }) => askFor({ query: target.value.trim() }),
+};
 
 export const overview = () =>
-	html`<nav aria-label="Transports and drivers">
+	html`<nav class="stack" aria-label="Transports and drivers">
 		<a class="button main" href="#send">New transport</a>
-		${labelled("Find a transport", searchField)}
-		${state.overview && box("stack", fleet(state.overview, state.found))}
+		${field("Find a transport", SEARCH)}
+		${state.overview && fleet(state.overview, state.found)}
 	</nav>`;

@@ -1,71 +1,45 @@
-.top {
-	display: flex;
-	flex-wrap: wrap;
-	align-items: center;
-	gap: 12px;
+header {
 	min-height: 69px;
-	padding: 12px 24px;
-	border-bottom: 1px solid var(--line);
+	padding: 12px min(24px, 4vw);
+	border-bottom: var(--line);
 	background: var(--card);
 }
-
-.question > .notice {
-	display: grid;
-	gap: 8px;
-
-	li {
-		padding-block: 4px;
-	}
-	a {
-		color: inherit;
-	}
-	button {
-		justify-self: start;
-	}
-}
-
 #signed-out {
 	max-width: 420px;
 	margin: 10vh auto;
 }
-
 #signed-in {
 	display: grid;
 	grid-template-columns: 320px 1fr;
 	gap: 24px;
 	max-width: 1400px;
 	margin: auto;
-	padding: 24px;
+	padding: min(24px, 4vw);
 }
 
 nav {
-	overflow: auto;
-	max-height: calc(100vh - 48px);
 	position: sticky;
 	top: 24px;
+	overflow: auto;
+	grid-auto-rows: max-content;
+	max-height: calc(100vh - 48px);
+	/* Room for the focus ring. */
 	margin: -5px;
 	padding: 5px;
-	grid-auto-rows: max-content;
-	display: grid;
-	align-content: start;
-	gap: 20px;
 
-	section {
-		display: grid;
-		gap: 8px;
+	h2 {
+		margin-block: 6px;
 	}
-	ul {
+	.card {
 		overflow: hidden;
-		border: 1px solid var(--line);
-		border-radius: 18px;
-		background: var(--card);
+		gap: 0;
+		padding: 0;
 	}
 	li + li {
-		border-top: 1px solid var(--line);
+		border-top: var(--line);
 	}
 	li > * {
-		display: grid;
-		gap: 2px;
+		display: block;
 		padding: 12px 16px;
 		color: inherit;
 		text-decoration: none;
@@ -83,47 +57,36 @@ nav {
 .columns {
 	display: grid;
 	grid-template-columns: repeat(auto-fit, minmax(min(380px, 100%), 1fr));
-	gap: 16px;
+	gap: 14px;
 }
-.pairs {
-	display: grid;
+form .columns {
 	grid-template-columns: repeat(auto-fit, minmax(min(190px, 100%), 1fr));
-	gap: 12px;
 }
-
 .facts {
-	display: flex;
-	flex-wrap: wrap;
+	align-items: start;
 	gap: 12px 32px;
 }
-
-.lines > li {
+.line {
 	display: grid;
 	grid-template-columns: minmax(110px, 28%) 1fr;
 	gap: 4px 16px;
-	padding: 10px 0;
-	border-top: 1px solid var(--line);
+	padding-block: 10px;
+	border-top: var(--line);
 
-	> * {
-		display: grid;
-		align-content: start;
-		justify-items: start;
-		gap: 4px;
-	}
 	> :last-child {
 		gap: 10px;
 	}
 }
+.notice.entry {
+	gap: 8px;
 
-.entry {
-	display: grid;
-	justify-items: start;
-	gap: 4px;
-}
-.void {
-	color: var(--muted);
-	font-weight: 400;
-	text-decoration: line-through;
+	a {
+		color: inherit;
+		line-height: 2;
+	}
+	label {
+		width: 100%;
+	}
 }
 
 .picture {
@@ -140,22 +103,11 @@ nav {
 .thread {
 	overflow: auto;
 	max-height: 420px;
-}
-.thread ol {
-	display: grid;
-	gap: 8px;
-}
-.bubble {
-	display: grid;
-	justify-self: start;
-	gap: 4px;
-	max-width: 85%;
-	padding: 10px 14px;
-	border: 1px solid var(--line);
-	border-radius: 16px;
-	background: var(--inset);
 
-	&.dispatcher {
+	li {
+		max-width: 85%;
+	}
+	.dispatcher {
 		justify-self: end;
 		background: var(--blue-tint);
 	}
@@ -168,9 +120,22 @@ dialog {
 	border: 0;
 	background: none;
 	color: inherit;
+
+	&::backdrop {
+		background: light-dark(#1b191666, #00000099);
+	}
+	&:has(.receipt) {
+		width: 820px;
+		max-width: calc(100% - 16px);
+	}
 }
-dialog::backdrop {
-	background: var(--scrim);
+.receipt {
+	width: 100%;
+	height: calc(100dvh - 160px);
+	border: var(--line);
+	border-radius: 14px;
+	background: #ffffff;
+	color-scheme: light;
 }
 
 @media screen and (width < 860px) {
@@ -179,14 +144,8 @@ dialog::backdrop {
 		max-height: 40vh;
 		border-bottom: 1px solid var(--outline);
 	}
-	.top {
-		padding-inline: 16px;
-	}
-	#signed-in {
-		grid-template-columns: 1fr;
-		padding: 16px;
-	}
-	.lines > li {
+	#signed-in,
+	.line {
 		grid-template-columns: 1fr;
 	}
 }

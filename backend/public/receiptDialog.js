@@ -8,8 +8,9 @@ import { PICTURES_BYTES, SHRINKING_STEPS } from "../../contract/proof/receiptPic
 import { visitedPlace } from "../../contract/rules/place.js";
 import { stopTitle } from "../../contract/words/results.js";
 import { forgetFailures, loadOf } from "./attachments.js";
-import { alert, button, html, row } from "./parts.js";
+import { button, html, row } from "./parts.js";
 import { closeDialog, nameOf, openDialog, plateOf, update } from "./state.js";
+import { alert } from "./texts.js";
 
 const BYTES_A_CHARACTER = 3 / 4;
 
@@ -71,6 +72,7 @@ const showReceipt = async ({ transport, statuses }, stop) => {
 	// It runs no script. It shares our origin so that it can be printed and show our pictures.
 	const frame = () =>
 		html`<iframe
+			class="receipt"
 			title="Receipt"
 			sandbox="allow-same-origin allow-modals"
 			.srcdoc=${shown.page}
@@ -90,17 +92,16 @@ const showReceipt = async ({ transport, statuses }, stop) => {
 			shown.failure && alert(`A picture can't be loaded. ${shown.failure.message}`),
 			shown.page && frame(),
 		];
-		return html`<div class="card receipt" @keydown=${printOnKey}>${content}</div>`;
+		return html`<div class="card" @keydown=${printOnKey}>${content}</div>`;
 	});
 	Object.assign(shown, await picturesFor(transport, stop));
 	showIn(undefined);
 };
 
 /** A stop with no results still has its times to prove. */
-export const receiptButton = (view, { stop }, style = "") =>
-	(stop.attempts.length > 0 || hasReceipt(stop)) &&
-	button(
-		["Receipt", html`<span class="spoken"> for ${stopTitle(visitedPlace(stop))}</span>`],
-		() => showReceipt(view, stop),
-		`${style} screen-only`,
-	);
+export const receiptButton = (view, stop, style) => {
+	if (stop.attempts.length === 0 && !hasReceipt(stop)) return undefined;
+	const label = `Receipt for ${stopTitle(visitedPlace(stop))}`;
+	const show = () => showReceipt(view, stop);
+	return html`<button class=${style} aria-label=${label} @click=${show}>Receipt</button>`;
+};

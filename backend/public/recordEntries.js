@@ -18,19 +18,10 @@ import {
 	NOT_SIGNED_FOR,
 } from "../../contract/words/trouble.js";
 import { attachments } from "./attachments.js";
-import {
-	badge,
-	box,
-	clockMark,
-	coordinates,
-	mapLink,
-	muted,
-	paragraph,
-	row,
-	strong,
-	when,
-} from "./parts.js";
+import { clockMark, coordinates, mapLink, when } from "./marks.js";
+import { box, row } from "./parts.js";
 import { nameOf, plateOf } from "./state.js";
+import { badge, muted, paragraph, strong } from "./texts.js";
 
 /* What a driver recorded, entry by entry. At a stop, the `view` also has the `stop` and its `attempts`. */
 
@@ -64,20 +55,13 @@ const whereMade = (view, made) => {
 	return [" · ", mapLink(made), isAway && ` · ${formatDistance(metres)} from the stop`];
 };
 
-export const entry = (
-	view,
-	made,
-	{ text, isTrouble, isVoid, marks, about = [], details },
-) => {
+export const entry = (view, made, { text, style, marks, about = [], details }) => {
 	const time = when(made.doneAt ?? made.at, view.stop?.timeZone);
-	const style = `typed ${isTrouble ? "trouble" : ""} ${isVoid ? "void" : ""}`;
+	const stamps = [dotted(time, makerOf(view, made), ...about), whereMade(view, made)];
 	return box(
 		"entry",
-		row(strong(text, style), marks, lateMark(made, isVoid), clockMark(made)),
-		paragraph("muted small", [
-			dotted(time, makerOf(view, made), ...about),
-			whereMade(view, made),
-		]),
+		row(strong(text, style), marks, lateMark(made, style === "void"), clockMark(made)),
+		paragraph(stamps, "muted small"),
 		details,
 	);
 };
@@ -85,10 +69,10 @@ export const entry = (
 const statementOf = ({ statement }) =>
 	statement &&
 	box(
-		"statement",
-		paragraph("label", "Shown to the signer"),
+		"inset small",
+		paragraph("Shown to the signer", "label"),
 		readStatement(statement).map(({ text, isProblem, items }) => [
-			paragraph(isProblem ? "trouble" : "", text),
+			paragraph(text, isProblem && "trouble"),
 			muted(items.join(", ")),
 		]),
 	);
@@ -108,8 +92,7 @@ export const resultEntry = (view, finding) => {
 	const attempt = attempts.length > 1 && attempts.indexOf(attemptOf(view, result)) + 1;
 	return entry(view, result, {
 		text: describeInFull(finding),
-		isTrouble,
-		isVoid: result.voided && !isTrouble,
+		style: isTrouble ? "trouble" : result.voided && "void",
 		marks: [
 			result.replaces && badge("blue", "Correction"),
 			result.afterDeparture && badge("blue", "After Departed"),
@@ -129,7 +112,7 @@ export const resultEntry = (view, finding) => {
 export const goodsLeftEntry = (view, left) =>
 	entry(view, left, {
 		text: `Left at ${left.where}`,
-		isVoid: left.voided,
+		style: left.voided && "void",
 		marks: voidedMark(view, left),
 		details: [
 			muted(listGoods(left.goods, view.transport, view.stop, Infinity)),
@@ -141,20 +124,20 @@ export const goodsLeftEntry = (view, left) =>
 export const visitEntry = (view, visit, voided) =>
 	entry(view, visit, {
 		text: visit.fromAfar ? "Given up" : upperFirst(visit.step),
-		isVoid: voided,
+		style: voided && "void",
 		marks: [
 			visit.enteredAt &&
 				badge("blue", dotted(BY_HAND, when(visit.enteredAt, view.stop.timeZone))),
 			view.stop.changedAfterSigning.includes(visit.id) && badge("amber", AFTER_SIGNING),
 			visit.outOfOrder && badge("grey", "Out of order: warning overridden"),
-			voided && badge("grey", voided),
+			badge("grey", voided),
 		],
 		about: [truckAndUnits(visit)],
 		details: [
 			visit.closedReason &&
 				paragraph(
-					voided ? "typed muted" : "typed trouble",
 					describeLeaving({ leaving: visit, comeBack: visit.comeBack }, true),
+					voided ? "muted" : "trouble",
 				),
 			attachments(visit.mediaIds, view.transport.files, "Photo at the stop"),
 		],

@@ -1,9 +1,11 @@
 import { delay, noop } from "es-toolkit";
-import { call, currentToken, driverPath, get, transportPath } from "./api.js";
-import { newestQuery } from "./paging.js";
-import { loadPlan } from "./planForms.js";
+import { call, driverPath, get, loadPlan, transportPath } from "./api.js";
 import { currentRoute } from "./route.js";
-import { state, update } from "./state.js";
+import { currentToken, state, update } from "./state.js";
+
+export const ROWS_AT_FIRST = 500;
+// More is fetched than is shown, which tells whether there is more.
+const ROWS_BEYOND = 100;
 
 // A search reads every transport, and a busy fleet has the page refresh all the time.
 const SEARCH_AGAIN_MS = 10_000;
@@ -11,6 +13,9 @@ const SEARCH_AGAIN_MS = 10_000;
 const LONGEST_REST_MS = 3000;
 // Between loads in a row, a page rests this many times as long, or it could keep the service busy.
 const REST_FACTOR = 5;
+
+const newestQuery = () =>
+	`?last=${Math.max(ROWS_AT_FIRST, ...Object.values(state.rowsAsked)) + ROWS_BEYOND}`;
 
 const search = async signal => {
 	const { query: q, found } = state;
@@ -84,7 +89,8 @@ export const refresh = () => {
 };
 
 /** For what the dispatcher asks, which waits for no load that is under way. */
-export const refreshNow = () => {
+export const askFor = changes => {
+	update(changes);
 	loading?.abort();
 	refresh();
 };

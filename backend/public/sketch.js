@@ -19,9 +19,15 @@ export const sketch = (label, { planned = [], driven }, pins) => {
 		return svg`<g class=${tone}><circle cx=${x} cy=${y} r=${isNumbered ? 11 : 4} />${text}</g>`;
 	};
 	const viewBox = `0 0 ${SIZE.width} ${SIZE.height}`;
-	return html`<svg class="sketch" viewBox=${viewBox} role="img" aria-label=${label}>
+	return html`<svg class="sketch inset" viewBox=${viewBox} role="img" aria-label=${label}>
 		${planned.length > 0 ? path("planned", planned) : ""}
 		${driven.map(({ isGap, points }) => path(isGap ? "gap" : "driven", points))}
 		${pins.toReversed().map(pin)}
 	</svg>`;
 };
+
+/** Says what the sketch's lines of this `style` are. */
+export const legendKey = (style, text) =>
+	html`<span
+		><svg width="36" height="10"><path class=${style} d="M4 5H26" /></svg>${text}</span
+	>`;

@@ -1,20 +1,13 @@
+const TOKEN_KEY = "dispatcherToken";
+
 /*
- * All that the page is drawn from. `opened` is what has been loaded for the view in the
- * address, and `rowsAsked` how far each long list has been asked for.
+ * All that the page is drawn from. Once signed in, it gains the `overview`, what was `found`
+ * for the `query`, what has been `opened` for the view in the address, and any `dialog` or
+ * `failure`. `rowsAsked` is how far each long list has been asked for.
  */
-const signedOut = () => ({
-	overview: undefined,
-	opened: undefined,
-	dialog: undefined,
-	failure: undefined,
-	query: "",
-	found: undefined,
-	rowsAsked: {},
-});
+export let state = { rowsAsked: {} };
 
-export const state = { ...signedOut(), isConnected: false, isLoading: true };
-
-/** "draw" when the state has changed, and "stale" when it must be loaded again. */
+/** "draw" when the state has changed, and "session" at a sign-in or its end. */
 export const page = new EventTarget();
 
 export const update = changes => {
@@ -22,12 +15,14 @@ export const update = changes => {
 	page.dispatchEvent(new Event("draw"));
 };
 
-export const askFor = changes => {
-	Object.assign(state, changes);
-	page.dispatchEvent(new Event("stale"));
-};
+export const currentToken = () => sessionStorage.getItem(TOKEN_KEY);
 
-export const forgetFleet = () => update(signedOut());
+export const setToken = token => {
+	if (token) sessionStorage.setItem(TOKEN_KEY, token);
+	else sessionStorage.removeItem(TOKEN_KEY);
+	state = { rowsAsked: {} };
+	page.dispatchEvent(new Event("session"));
+};
 
 export const openDialog = dialog => {
 	update({ dialog });

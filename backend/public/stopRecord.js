@@ -1,7 +1,7 @@
 import { group } from "d3-array";
 import { xor } from "es-toolkit";
 import { repeat } from "lit-html/directives/repeat.js";
-import { attemptsAt, currentAttempt } from "../../contract/apply/attempts.js";
+import { currentAttempt } from "../../contract/apply/attempts.js";
 import { placeChange, visitedPlace } from "../../contract/rules/place.js";
 import { withOffPlanProblems } from "../../contract/rules/recordedStops.js";
 import { everyFinding } from "../../contract/rules/results.js";
@@ -18,23 +18,11 @@ import {
 } from "../../contract/words/results.js";
 import { stopState } from "../../contract/words/states.js";
 import { OFF_PLAN } from "../../contract/words/trouble.js";
-import {
-	badge,
-	box,
-	button,
-	facts,
-	html,
-	line,
-	lines,
-	muted,
-	notice,
-	row,
-	strong,
-	typed,
-} from "./parts.js";
+import { box, button, facts, html, line, list, notice, row } from "./parts.js";
 import { receiptButton } from "./receiptDialog.js";
 import { goodsLeftEntry, resultEntry } from "./recordEntries.js";
 import { state, update } from "./state.js";
+import { badge, muted, paragraph, strong } from "./texts.js";
 import { visitLines } from "./visitRecord.js";
 
 export const stateOf = recorded => {
@@ -44,26 +32,20 @@ export const stateOf = recorded => {
 };
 
 export const stopNumberTile = recorded =>
-	box(`stop-number ${stateOf(recorded).tone}`, recorded.number ?? "–");
+	badge(stateOf(recorded).tone, recorded.number ?? "–");
 
 const resultLines = (view, isOffPlan) => {
 	const byTask = group(everyFinding(view.stop), ({ task }) => task);
 	const entriesOf = own => own.map(finding => resultEntry(view, finding));
-	const taskLine = task =>
-		line(
-			[
-				strong(taskTitle(task)),
-				muted(
-					dotted(
-						(task.label || !task.expectedCode) && describeExpected(task),
-						task.required === false && "Optional",
-					),
-				),
-				isOffPlan && badge("grey", OFF_PLAN),
-			],
+	const taskLine = task => {
+		const expected = (task.label || !task.expectedCode) && describeExpected(task);
+		const asked = muted(dotted(expected, task.required === false && "Optional"));
+		return line(
+			[strong(taskTitle(task)), asked, isOffPlan && badge("grey", OFF_PLAN)],
 			byTask.has(task) ? entriesOf(byTask.get(task)) : muted("No result"),
 			task.askedAgain && muted("Asked again in this attempt"),
 		);
+	};
 	return [
 		view.stop.tasks.map(taskLine),
 		[...group(byTask.get(undefined) ?? [], findingTitle)].map(([title, own]) =>
@@ -75,14 +57,12 @@ const resultLines = (view, isOffPlan) => {
 const problemsOf = ({ stop, offPlan }) => {
 	const named = { tasks: [...stop.tasks, ...(offPlan?.tasks ?? [])] };
 	const { problems } = withOffPlanProblems({ stop, offPlan });
-	const described = problems.map(problem => typed(describeProblem(named, problem)));
+	const described = problems.map(problem => paragraph(describeProblem(named, problem)));
 	return problems.length > 0 && notice("amber", described);
 };
 
-const detailsOf = (whole, recorded) => {
-	const { stop, offPlan } = recorded;
-	const { transport } = whole;
-	const view = { ...whole, stop, attempts: attemptsAt(stop) };
+const detailsOf = view => {
+	const { transport, stop, offPlan } = view;
 	const place = visitedPlace(stop);
 	const leftOvers = transport.onBoard.filter(
 		one => one.leftOver && one.stopId === stop.id,
@@ -99,21 +79,21 @@ const detailsOf = (whole, recorded) => {
 				placeChange(stop, currentAttempt(stop)) &&
 				dotted(stop.name, stop.address, stop.reference, stop.cargo),
 			Customer: stop.customer,
-			"Time window": describeWindow(stop, view.now),
+			"Time window": describeWindow(stop, Date.now()),
 			"Time zone": stop.timeZone,
 			Contact: dotted(stop.contactName, stop.contactPhone),
 			Instructions: stop.instructions,
 			"Still on board":
 				leftOvers.length > 0 && listGoods(leftOvers, transport, stop, Infinity),
 		}),
-		problemsOf(recorded),
-		lines([
+		problemsOf(view),
+		list([
 			visitLines(view),
 			resultLines(view),
 			offPlan && resultLines({ ...view, stop: offPlan }, true),
 			left.length > 0 && line(strong("Left somewhere"), left),
 		]),
-		row(receiptButton(view, recorded)),
+		row(receiptButton(view, stop)),
 	);
 };
 
@@ -139,8 +119,8 @@ const foldedStop = (view, recorded) => {
 	];
 	return html`<section aria-label=${number ? `Stop ${number}` : `Removed: ${title}`}>
 		<details id=${elementIdOf(stop)} ?open=${isOpen} @toggle=${onToggle}>
-			<summary>${summary}</summary>
-			${isOpen && detailsOf(view, recorded)}
+			<summary class="stop-title">${summary}</summary>
+			${isOpen && detailsOf({ ...view, ...recorded })}
 		</details>
 	</section>`;
 };
@@ -160,7 +140,7 @@ export const stopDetails = view => {
 		button("Fold all", () => unfold([])),
 	);
 	const stops = repeat(view.stops, idOf, recorded => foldedStop(view, recorded));
-	return html`<section class="card folds" aria-label="Details">
+	return html`<section class="card" aria-label="Details">
 		${heading}
 		<div>${stops}</div>
 	</section>`;

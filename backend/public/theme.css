@@ -3,160 +3,131 @@
 	--page: light-dark(#f0ede7, #060b18);
 	--card: light-dark(#ffffff, #0d1424);
 	--inset: light-dark(#f7f4ef, #111827);
-	--line: light-dark(#e2ddd6, #ffffff12);
+	--line: 1px solid light-dark(#e2ddd6, #ffffff12);
 	--outline: light-dark(#948776, #556486);
-	--shadow: light-dark(#5c4a3a14, #00000040);
-	--scrim: light-dark(#1b191666, #00000099);
 	--text: light-dark(#1b1916, #ffffff);
 	--muted: light-dark(#554e46, #95a4bc);
-	--action: #004bd5;
 	--blue: light-dark(#003fb1, #78b3fb);
-	--green: light-dark(#07533a, #34d399);
-	--amber: light-dark(#6a4000, #f5a214);
-	--red: light-dark(#97211a, #f98686);
 	--blue-tint: light-dark(#1a6bff12, #1a6bff26);
-	--green-tint: light-dark(#0b7b5614, #34d3991a);
-	--amber-tint: light-dark(#b870001f, #f59e0b1f);
-	--red-tint: light-dark(#fef2f2, #ef444412);
 }
 
+:where(button, .button) {
+	color: var(--text);
+}
+/* A tone colours a badge, a notice, a button or a pin. */
+a:where(:not(.button)),
 .blue {
-	--tone: var(--blue);
-	--tint: var(--blue-tint);
+	color: var(--blue);
 }
 .green {
-	--tone: var(--green);
-	--tint: var(--green-tint);
+	color: light-dark(#07533a, #34d399);
 }
-.amber {
-	--tone: var(--amber);
-	--tint: var(--amber-tint);
+.amber,
+.trouble {
+	color: light-dark(#6a4000, #f5a214);
 }
-.red,
-.error,
-.danger {
-	--tone: var(--red);
-	--tint: var(--red-tint);
+.red {
+	color: light-dark(#97211a, #f98686);
 }
-.grey {
-	--tone: var(--muted);
-	--tint: var(--inset);
+.grey,
+.muted {
+	color: var(--muted);
 }
 
 * {
 	box-sizing: border-box;
-	margin: 0;
 	min-width: 0;
-}
-fieldset {
-	padding: 0;
-	border: 0;
+	margin: 0;
 }
 :focus-visible {
 	outline: 3px solid var(--blue);
 	outline-offset: 2px;
 }
-
 body {
 	background: var(--page);
 	color: var(--text);
-	font:
-		15px/1.45 Inter,
-		system-ui,
-		sans-serif;
-	font-variant-numeric: tabular-nums;
+	font: 15px/1.45 system-ui;
 	overflow-wrap: anywhere;
+}
+ul,
+ol,
+fieldset {
+	padding: 0;
+	border: 0;
+	list-style: none;
 }
 
 h1 {
 	font-size: 20px;
-	font-weight: 800;
-	letter-spacing: -0.3px;
 }
 h2 {
 	font-size: 26px;
-	font-weight: 800;
-	letter-spacing: -0.5px;
 }
-h3 {
-	font-size: 18px;
-}
-a {
-	color: var(--blue);
-}
-ul,
-ol {
-	list-style: none;
-	padding: 0;
-}
-.muted {
-	color: var(--muted);
-}
-.typed {
+/* People's own line breaks stay. */
+p,
+dd,
+strong {
 	white-space: pre-wrap;
 }
-
+.small {
+	font-size: 13px;
+}
 label,
 dt,
 .label {
 	color: var(--muted);
-	font-size: 12px;
-	font-weight: 700;
+	font: 700 12px/1.45 system-ui;
 	letter-spacing: 0.7px;
 	text-transform: uppercase;
-}
-label {
-	display: grid;
-	gap: 4px;
 }
 
 input,
 select,
-textarea {
-	width: 100%;
+textarea,
+button,
+.button {
 	min-height: 44px;
 	padding: 10px 12px;
-	border: 1.5px solid var(--outline);
-	border-radius: 14px;
+	border: 1px solid var(--outline);
+	border-radius: 16px;
 	background: var(--inset);
-	color: var(--text);
-	font:
-		400 16px Inter,
-		system-ui,
-		sans-serif;
 }
-textarea {
+label > * {
+	width: 100%;
+	margin-top: 4px;
+	color: var(--text);
+	font: 16px system-ui;
 	resize: vertical;
 }
 textarea.code {
 	height: 45vh;
-	font:
-		13px/1.5 ui-monospace,
-		monospace;
+	font: 13px/1.5 monospace;
 }
 
 button,
 .button {
-	min-height: 44px;
-	padding: 10px 20px;
-	border: 1px solid var(--tone, var(--outline));
-	border-radius: 16px;
-	background: var(--tint, var(--inset));
-	color: var(--tone, var(--text));
+	padding-inline: 20px;
 	font: inherit;
 	font-weight: 600;
 	text-align: center;
 	text-decoration: none;
-	white-space: nowrap;
 	cursor: pointer;
 
 	&.main {
-		border-color: var(--action);
-		background: var(--action);
+		border-color: transparent;
+		background: #004bd5;
 		color: #ffffff;
 	}
-	&.file {
-		white-space: normal;
+	&.plain {
+		min-height: 24px;
+		padding: 0;
+		border: 0;
+		border-radius: 4px;
+		background: none;
+		text-align: left;
+	}
+	&.plain:hover {
+		text-decoration: underline;
 	}
 	&:active {
 		scale: 0.97;
@@ -171,10 +142,13 @@ button,
 form {
 	display: grid;
 	align-content: start;
-	gap: 12px;
+	gap: 14px;
 }
-.stack {
-	gap: 16px;
+.entry {
+	display: grid;
+	place-content: start stretch;
+	justify-items: start;
+	gap: 4px;
 }
 .row {
 	display: flex;
@@ -188,34 +162,35 @@ form {
 
 .card {
 	padding: 20px;
-	border: 1px solid var(--line);
+	border: var(--line);
 	border-radius: 20px;
 	background: var(--card);
-	box-shadow: 0 4px 10px var(--shadow);
+	box-shadow: 0 4px 10px light-dark(#5c4a3a14, #00000040);
 }
-
+.inset,
+.notice,
+.empty {
+	padding: 10px 14px;
+	border-radius: 14px;
+}
+.inset {
+	border: var(--line);
+	background: var(--inset);
+}
+.empty {
+	border: 1.5px dashed var(--outline);
+	text-align: center;
+}
 .badge,
 .notice,
-.error {
-	border: 1px solid color-mix(in srgb, var(--tone) 25%, transparent);
-	border-radius: 10px;
-	background: var(--tint);
-	color: var(--tone);
+button.red {
+	border: 1px solid rgb(from currentColor r g b / 25%);
+	background: oklch(from currentColor max(l, 0.65) calc(c * 1.3) h / 11%);
 }
 .badge {
+	display: inline-block;
 	padding: 2px 8px;
+	border-radius: 10px;
 	font-size: 13px;
 	font-weight: 700;
-}
-.notice,
-.error {
-	padding: 10px 14px;
-}
-
-.empty {
-	padding: 16px;
-	border: 1.5px dashed var(--outline);
-	border-radius: 14px;
-	color: var(--muted);
-	text-align: center;
 }

@@ -3,39 +3,23 @@ import { partition, upperFirst } from "es-toolkit";
 import { byTime } from "../../contract/apply/order.js";
 import { indexById } from "../../contract/indexById.js";
 import { visitedPlace } from "../../contract/rules/place.js";
-import { recordedStops } from "../../contract/rules/recordedStops.js";
 import { KIND } from "../../contract/vocabulary.js";
 import { say } from "../../contract/words/catalogue.js";
 import { listGoods } from "../../contract/words/onBoard.js";
 import { dotted, stopTitle, taskTitle } from "../../contract/words/results.js";
 import { formatInFull } from "../../contract/words/times.js";
 import { call, transportPath } from "./api.js";
-import { attemptLines } from "./attemptRows.js";
+import { attemptLines, stopsOf } from "./attemptRows.js";
 import { couplingCard, routeCard, statusCard } from "./drivenRecord.js";
 import { actions, drafts, keptForm, submitButton } from "./forms.js";
-import {
-	badge,
-	box,
-	button,
-	card,
-	facts,
-	html,
-	line,
-	lines,
-	muted,
-	notice,
-	paragraph,
-	row,
-	strong,
-	transportBadge,
-	typed,
-	when,
-} from "./parts.js";
+import { transportBadge, when } from "./marks.js";
+import { box, button, card, facts, html, line, list, notice, row } from "./parts.js";
 import { entry, truckAndUnits } from "./recordEntries.js";
 import { attemptTable } from "./recordTable.js";
 import { linkTo } from "./route.js";
 import { closeDialog, driverWith, nameOf, openDialog, plateOf, state } from "./state.js";
 import { stopDetails } from "./stopRecord.js";
+import { badge, muted, paragraph, strong } from "./texts.js";
 
 const FIRST_SCREEN_ROWS = 16;
 const STOPS_NAMED = 6;
@@ -53,9 +37,9 @@ const decisionsOf = view => {
 		const isVoid = decision.isPast || decision.driverId !== driverId;
 		return entry(view, decision, {
 			text: upperFirst(decision.status),
-			isVoid,
+			style: isVoid && "void",
 			marks: isVoid && badge("grey", "Earlier offer"),
-			details: typed(decision.reason),
+			details: paragraph(decision.reason),
 		});
 	};
 	const all = [...pastDecisions.map(pastDecision), ...decisions].sort(byTime("at"));
@@ -85,15 +69,14 @@ const orderCard = view => {
 				...removed.tasks.filter(({ stopId }) => !removedStops.has(stopId)).map(taskTitle),
 			),
 		}),
-		lines([decisionsOf(view)]),
+		list([decisionsOf(view)]),
 	);
 };
 
 const viewOf = record => ({
 	...record,
-	stops: recordedStops(record.transport),
+	stops: stopsOf(record.transport),
 	statuses: record.periods.flatMap(({ statuses }) => statuses),
-	now: Date.now(),
 });
 
 const describeOnBoard = ({ transport, stops }, goods) => {
@@ -112,27 +95,25 @@ const describeOnBoard = ({ transport, stops }, goods) => {
 const withdrawDialog = () => {
 	const view = viewOf(state.opened.record);
 	const { id, onBoard } = view.transport;
-	const submit = async (_draft, _fields, button) => {
-		if (button !== "keep") await call("DELETE", `${transportPath(id)}?spareDone=true`);
-		closeDialog();
-	};
+	const withdraw = () =>
+		call("DELETE", `${transportPath(id)}?spareDone=true`).then(closeDialog);
 	const form = draft => [
 		html`<h2 id="dialog-title">Withdraw this transport?</h2>`,
-		typed("The driver is told, and work that is already done stays in the record."),
+		paragraph("The driver is told, and work that is already done stays in the record."),
 		onBoard.length > 0 &&
 			notice(
 				"amber",
 				strong("On board: "),
 				describeOnBoard(view, onBoard),
-				typed("These goods stay on the truck. Tell the driver where to take them."),
+				paragraph("These goods stay on the truck. Tell the driver where to take them."),
 			),
 		actions(
 			draft,
-			submitButton("Keep it", { name: "keep" }),
-			submitButton("Withdraw transport", { style: "danger" }),
+			button("Keep it", closeDialog),
+			submitButton("Withdraw transport", withdraw, "red"),
 		),
 	];
-	return box("card", keptForm("withdraw", submit, form));
+	return box("card", keptForm("withdraw", form));
 };
 
 const askToWithdraw = () => {
@@ -144,37 +125,30 @@ const heading = transport => {
 	const { id, reference = id, status, withdrawnAt } = transport;
 	const change = withdrawnAt || status === "rejected" ? "Offer again" : "Change";
 	return row(
-		paragraph("label print-only", "Route record"),
 		html`<h2>${reference}</h2>`,
 		box("grow", transportBadge(transport)),
-		box(
-			"row screen-only",
+		row(
 			button("Print", () => window.print()),
 			html`<a class="button" href=${linkTo("change", id)}>${change}</a>`,
-			!withdrawnAt && status !== "done" && button("Withdraw", askToWithdraw, "danger"),
+			!withdrawnAt && status !== "done" && button("Withdraw", askToWithdraw, "red"),
 		),
 	);
 };
 
-const mainFacts = (view, made, goods) => {
+const mainFacts = (view, attempts, goods) => {
 	const { transport, periods } = view;
 	const { driverId, vehicleId, status, withdrawnAt } = transport;
+	const made = attempts.filter(({ attempt }) => attempt);
 	const arrivals = made.map(({ attempt }) => attempt.arrival);
-	const isOtherTruck =
-		vehicleId && arrivals.some(one => (one.vehicleId ?? vehicleId) !== vehicleId);
+	const isOtherTruck = arrivals.some(one => one.vehicleId && one.vehicleId !== vehicleId);
 	const isOver = periods.every(({ to }) => to) && (status === "done" || withdrawnAt);
+	const end = max(periods, ({ to }) => to);
 	return facts({
 		Driver: html`<a href=${linkTo("driver", driverId)}>${nameOf(driverId)}</a>`,
 		Truck: dotted(...new Set(arrivals.map(truckAndUnits))),
-		"Planned for": isOtherTruck && plateOf(vehicleId),
+		"Planned for": vehicleId && isOtherTruck && plateOf(vehicleId),
 		Started: made.length > 0 && formatInFull(periods[0].from, made[0].stop.timeZone),
-		Ended:
-			made.length > 0 &&
-			isOver &&
-			formatInFull(
-				max(periods, ({ to }) => to),
-				made.at(-1).stop.timeZone,
-			),
+		Ended: made.length > 0 && isOver && formatInFull(end, made.at(-1).stop.timeZone),
 		"On board": !isOver && describeOnBoard(view, goods),
 	});
 };
@@ -183,15 +157,11 @@ const mainFacts = (view, made, goods) => {
 export const transportView = ({ record, trail }) => {
 	const view = viewOf(record);
 	const { driverId, rejectReason, onBoard } = view.transport;
-	const attempts = attemptLines(view.transport);
+	const attempts = attemptLines(view.stops);
 	const [leftOvers, underWay] = partition(onBoard, ({ leftOver }) => leftOver);
 	return [
 		heading(view.transport),
-		mainFacts(
-			view,
-			attempts.filter(({ attempt }) => attempt),
-			underWay,
-		),
+		mainFacts(view, attempts, underWay),
 		driverWith(driverId)?.tier === "basic" &&
 			notice("amber", "This driver's basic plan has no transports, so it is not sent."),
 		rejectReason && notice("red", strong("Rejected: "), rejectReason),

@@ -1,8 +1,9 @@
 import { upperFirst } from "es-toolkit";
 import { attemptKeyOf, isUndone, madeAt } from "../../contract/apply/attempts.js";
 import { compareText } from "../../contract/apply/order.js";
-import { line, muted, strong } from "./parts.js";
+import { line } from "./parts.js";
 import { entry, visitEntry } from "./recordEntries.js";
+import { muted, strong } from "./texts.js";
 
 const inOrderMade = steps => steps.toSorted((a, b) => compareText(madeAt(a), madeAt(b)));
 

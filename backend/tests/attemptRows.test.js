@@ -8,7 +8,7 @@ import { idOf, minute, planWith, record, worked } from "../../contract/tests/rec
 import { ACTIVITY, KIND, NONE, REASON } from "../../contract/vocabulary.js";
 import { formatTime } from "../../contract/words/times.js";
 import { describePunctuality } from "../../contract/words/results.js";
-import { attemptLines, readLine } from "../public/attemptRows.js";
+import { attemptLines, readLine, stopsOf } from "../public/attemptRows.js";
 
 const COUNT = { id: "count", kind: TASK.quantity, expectedNumber: 10, tolerance: 1 };
 const CHECK = { id: "check", kind: TASK.damage };
@@ -25,7 +25,7 @@ const answer = (number, task, payload, stamps) =>
 	at(number, KIND.result, { taskId: task.id, asked: askedOf(task), ...payload }, stamps);
 
 const rowsIn = (transport, statuses = []) =>
-	attemptLines(transport).map(line => ({
+	attemptLines(stopsOf(transport)).map(line => ({
 		stopId: line.stop.id,
 		...readLine(line, { transport, statuses, moves: goodsOf(transport).moves }),
 	}));

@@ -46,6 +46,7 @@ export const openPage = async (browser, t, { env, ...options } = {}) => {
 
 /** Set SCREENSHOT_DIR to keep a picture of each view that is checked. */
 export const isAccessible = async (page, name) => {
+	assert.doesNotMatch(await page.locator("body").innerText(), /^(false|undefined)$/m);
 	await page.evaluate(axe.source);
 	for (const colorScheme of ["dark", "light"]) {
 		await page.emulateMedia({ colorScheme });
@@ -71,7 +72,7 @@ export const readAttemptRows = async page => {
 		[...document.querySelector("table[aria-label=Attempts]").rows].map(row =>
 			row.innerText
 				.replace(/\s+/g, " ")
-				.replace(/ Receipt for.*/, "")
+				.replace(/ Receipt ?$/, "")
 				.trim(),
 		),
 	);
