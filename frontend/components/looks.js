@@ -1,7 +1,14 @@
+import { currentAttempt } from "../../contract/apply/attempts.js";
+import { punctualityOf } from "../../contract/rules/punctuality.js";
 import { rulesOf } from "../../contract/taskKinds/kinds.js";
 import { ACTIVITY } from "../../contract/vocabulary.js";
 import { activityName, stopState, transportState } from "../../contract/words/states.js";
-import { awaitsArrival, isBeingCorrected } from "../utils/rules/transportRules.js";
+import {
+	awaitsArrival,
+	isBeingCorrected,
+	isPostponed,
+	windowState,
+} from "../utils/rules/transportRules.js";
 
 /* The icon, tone and words that stand for each state, wherever it shows. */
 
@@ -43,10 +50,20 @@ export const UNSAVED_LOOK = {
 	tone: "grey",
 };
 
-export const WINDOW_LOOKS = {
+const WINDOWS = {
 	ahead: { label: "Not open yet", icon: "hourglass-outline", tone: "grey" },
 	open: { label: "Open now", icon: "time-outline", tone: "green" },
 	missed: { label: "Window missed", icon: "alert-circle-outline", tone: "red" },
+	late: { label: "Arrived late", icon: "alert-circle-outline", tone: "red" },
+};
+
+export const windowLook = (stop, now) => {
+	const state = windowState(stop, now);
+	if (awaitsArrival(stop) && !isPostponed(stop)) return WINDOWS[state];
+	// Once the driver has been there, the window can no longer be missed.
+	const arrival = currentAttempt(stop)?.arrival;
+	if (arrival && punctualityOf(stop, arrival)?.lateMin > 0) return WINDOWS.late;
+	return stop.status !== "done" && state === "ahead" ? WINDOWS.ahead : undefined;
 };
 
 export const taskIcon = task => rulesOf(task).icon;

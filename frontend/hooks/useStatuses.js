@@ -1,6 +1,4 @@
 import { useSelector } from "react-redux";
-import { signaturesAt } from "../../contract/rules/results.js";
-import { waitsGivenSince } from "../../contract/rules/signedWait.js";
 import {
 	selectIsOffDuty,
 	selectIsShiftHere,
@@ -23,10 +21,6 @@ export const useStatuses = () => ({
 	timeline: useSelector(selectTimeline),
 	current: useSelector(state => selectTimeline(state).findLast(({ manual }) => !manual)),
 });
-
-/** In how many of a stop's attempts the wait is no longer the one that was signed for. */
-export const useWaitsGivenSinceSigning = stop =>
-	waitsGivenSince(stop, signaturesAt(stop), useSelector(selectStatuses)).length;
 
 export const useShift = () => ({
 	isOffDuty: useSelector(selectIsOffDuty),

@@ -52,7 +52,7 @@ export const CloseStopScreen = ({ navigation, route }) => {
 				</Text>
 				<Card>
 					<ReasonField form={form} choices={REASONS.stop} />
-					<DraftPhotos draft={draft} photos={photos} takeLabel="Add photo" />
+					<DraftPhotos photos={photos} takeLabel="Add photo" />
 				</Card>
 				{stop && <KeptGoods stop={stop} draftKey={DRAFT.closeStop(place)} />}
 			</Screen>

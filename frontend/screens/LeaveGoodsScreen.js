@@ -64,7 +64,7 @@ export const LeaveGoodsScreen = ({ navigation, route }) => {
 					returnKeyType="done"
 					{...form.field("where")}
 				/>
-				<DraftPhotos draft={draft} photos={photos} takeLabel="Add photo" />
+				<DraftPhotos photos={photos} takeLabel="Add photo" />
 			</Card>
 			<GoodsPicker
 				label="What you left"

@@ -1,12 +1,14 @@
 import { isFinished } from "../../../contract/vocabulary.js";
 import { useSession } from "../../hooks/useSession.js";
+import { usePlateOf } from "../../hooks/useVehicle.js";
 import { Fact } from "../Fact.js";
 
 /** With `onlyIfOther`, it shows nothing while the driver is in the planned vehicle. */
 export const PlannedVehicle = ({ transport, onlyIfOther }) => {
-	const { vehicle, vehicles } = useSession();
+	const { vehicle } = useSession();
+	const plateOf = usePlateOf();
 	const { vehicleId } = transport;
-	const planned = vehicles?.find(({ id }) => id === vehicleId)?.plate ?? vehicleId;
+	const planned = plateOf(vehicleId);
 	const isInOther = vehicleId && vehicle && vehicle.id !== vehicleId;
 	if (!isInOther || isFinished(transport))
 		return !onlyIfOther && <Fact icon="truck" text={planned} />;

@@ -1,6 +1,5 @@
 import { attemptsAt, currentAttempt } from "../../../contract/apply/attempts.js";
 import { keptPlace, placeChange } from "../../../contract/rules/place.js";
-import { punctualityOf } from "../../../contract/rules/punctuality.js";
 import { joined } from "../../../contract/words/direction.js";
 import {
 	describeLeaving,
@@ -14,36 +13,17 @@ import { useToast } from "../../context/ToastContext.js";
 import { callNumber } from "../../device/links.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useIsWithdrawn } from "../../hooks/useTransports.js";
-import {
-	awaitsArrival,
-	isAtStop,
-	isPostponed,
-	shownPlace,
-	windowState,
-} from "../../utils/rules/transportRules.js";
+import { awaitsArrival, isAtStop, shownPlace } from "../../utils/rules/transportRules.js";
 import { Badge, Badges } from "../Badge.js";
 import { Banner } from "../Banner.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { Fact } from "../Fact.js";
 import { Column } from "../Layout.js";
-import { stopLook, WINDOW_LOOKS, WITHDRAWN_LOOK } from "../looks.js";
+import { stopLook, windowLook, WITHDRAWN_LOOK } from "../looks.js";
 import { Text } from "../Text.js";
 import { PlannedVehicle } from "./PlannedVehicle.js";
 import { SyncMark } from "./SyncMark.js";
-
-const LATE = { ...WINDOW_LOOKS.missed, label: "Arrived late" };
-
-// Once the driver has been there, the window can no longer be missed.
-const windowLook = (stop, now) => {
-	if (awaitsArrival(stop) && !isPostponed(stop))
-		return WINDOW_LOOKS[windowState(stop, now)];
-	const arrival = currentAttempt(stop)?.arrival;
-	if (arrival && punctualityOf(stop, arrival)?.lateMin > 0) return LATE;
-	return stop.status !== "done" && windowState(stop, now) === "ahead"
-		? WINDOW_LOOKS.ahead
-		: undefined;
-};
 
 export const StopBadges = ({ stop, now }) => {
 	const isWithdrawn = useIsWithdrawn(stop.transportId);

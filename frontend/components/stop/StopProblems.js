@@ -1,5 +1,7 @@
+import { signaturesAt } from "../../../contract/rules/results.js";
+import { waitsGivenSince } from "../../../contract/rules/signedWait.js";
 import { describeProblem } from "../../../contract/words/results.js";
-import { useWaitsGivenSinceSigning } from "../../hooks/useStatuses.js";
+import { useStatuses } from "../../hooks/useStatuses.js";
 import {
 	isBeingCorrected,
 	isPostponed,
@@ -12,7 +14,8 @@ const NAMED_PROBLEMS = 5;
 
 export const StopProblems = ({ stop }) => {
 	const { problems, changedAfterSigning } = stop;
-	const changes = changedAfterSigning.length + useWaitsGivenSinceSigning(stop);
+	const waits = waitsGivenSince(stop, signaturesAt(stop), useStatuses().statuses);
+	const changes = changedAfterSigning.length + waits.length;
 	const named = problems.slice(0, NAMED_PROBLEMS).map(one => describeProblem(stop, one));
 	const more = problems.length - named.length;
 	const open = isPostponed(stop) && !stop.comeBack ? openRequiredTasks(stop) : [];

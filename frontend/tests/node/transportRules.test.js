@@ -7,7 +7,7 @@ import { windowState } from "../../utils/rules/transportRules.js";
 
 test("quantity and weight are above 0, and weight is at most 60,000 kg in any unit", () => {
 	const errorFor = (task, amount) =>
-		readForm(amountForm(task, {}), { amount, note: "", reasonCode: "" }).errors.amount;
+		readForm(amountForm(task), { amount, note: "", reasonCode: "" }).errors.amount;
 	assert.equal(errorFor({ kind: "weight" }, "60000"), undefined);
 	assert.match(errorFor({ kind: "weight" }, "60000,1"), /at most/);
 	assert.match(errorFor({ kind: "weight", unit: "t" }, "61"), /at most 60\./);
