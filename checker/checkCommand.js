@@ -4,19 +4,10 @@ import { createHttpApi } from "../frontend/services/httpApi.js";
 import { runChecks } from "./runChecks.js";
 import { MARK } from "./testPhone.js";
 
-const LABELS = {
-	passed: "ok     ",
-	failed: "FAILED ",
-	skipped: "skipped",
-	lacking: "lacks  ",
-};
+const LABELS = { passed: "ok", failed: "FAILED", skipped: "skipped", lacking: "lacks" };
 
 const download = (url, headers) =>
-	axios.get(url, {
-		headers,
-		responseType: "arraybuffer",
-		validateStatus: null,
-	});
+	axios.get(url, { headers, responseType: "arraybuffer", validateStatus: null });
 
 const announcement = ({ address, credentials, transportId, testVehicleId }) =>
 	[
@@ -48,14 +39,10 @@ export const checkCommand = async ({ ask, ...target }) => {
 	if (ask && !(await isAgreed())) return false;
 
 	const counts = { passed: 0, failed: 0, skipped: 0, lacking: 0 };
-	const api = createHttpApi(target);
-	for await (const { title, verdict, detail } of runChecks({
-		...target,
-		api,
-		download,
-	})) {
+	const api = { ...createHttpApi(target), download };
+	for await (const { title, verdict, detail } of runChecks({ ...target, api })) {
 		counts[verdict] += 1;
-		console.log(`${LABELS[verdict]}  ${title}`);
+		console.log(`${LABELS[verdict].padEnd(8)} ${title}`);
 		if (detail) console.log(`         ${detail}`);
 	}
 	const tally = Object.entries(counts).map(([verdict, count]) => `${count} ${verdict}`);

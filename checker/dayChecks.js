@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { mapValues } from "es-toolkit";
 import { ACTIVITY, KIND } from "../contract/vocabulary.js";
 import {
 	expect,
@@ -9,17 +8,16 @@ import {
 	lacksUnless,
 	skipUnless,
 } from "./expect.js";
-import { afterDelivery, roundTrip } from "./jobChecks.js";
+import { roundTrip } from "./jobChecks.js";
 import { expectBack } from "./losses.js";
 import { named } from "./namedCalls.js";
-import { MARK, newPicture, trySocket } from "./testPhone.js";
+import { MARK, minutesAgo, newPicture } from "./testPhone.js";
 
 const NEEDS_VEHICLE = "Name a test vehicle with --vehicle.";
 const NOT_BACK = "They are not in /changes, so a new phone does not show them.";
 
-const minutesAgo = minutes => new Date(Date.now() - minutes * 60_000).toISOString();
-
-const checks = {
+/** The rest of a driver's day. A service may do without a part, but not keep half of one. */
+export const dayChecks = {
 	"Statuses come back with every field": async context => {
 		const { make, full, corrected } = context.job;
 		const { statuses } = await context.phone.view();
@@ -55,26 +53,23 @@ const checks = {
 		const early = job.make(KIND.message, { text: MARK, attachmentIds: [laterId] });
 		const read = job.full(KIND.messagesRead, { messageIds: [message.id] });
 		await roundTrip(context, [message, early, read], NOT_BACK);
-		await api.uploadMedia(token, newPicture(KIND.message, early.id, laterId));
+		await api.uploadMedia(token, newPicture({ id: laterId, ownerId: early.id }));
 	},
 
 	"A message by socket is acknowledged and stored once": async context => {
 		const { token, phone, job, timeoutMs } = context;
-		const { socket, state } = await trySocket(context, token);
 		const message = job.make(KIND.message, { text: MARK });
-		try {
+		await phone.withSocket(token, async (state, socket) => {
 			skipUnless(state === "connected", "It needs the socket above.");
 			const result = await named("message:send", socket.sendMessage(message), timeoutMs);
 			expect(result.id === message.id, "The acknowledgement must name the record's id.");
 			expectStored("message:send", result);
-		} finally {
-			socket.close();
-		}
+		});
 		expectStatus("The same by POST /records", (await phone.send(message))[0], 200);
 	},
 
 	"Refuels come back with every field": async context => {
-		skipUnless(context.isTestVehicle, NEEDS_VEHICLE);
+		skipUnless(context.testVehicleId, NEEDS_VEHICLE);
 		const { full } = context.job;
 		const { refuels } = await context.phone.view();
 		const standing = refuels.filter(({ removal, dispute }) => !removal && !dispute);
@@ -87,15 +82,15 @@ const checks = {
 	},
 
 	"Couplings come back with every field": context => {
-		skipUnless(context.isTestVehicle, NEEDS_VEHICLE);
+		skipUnless(context.testVehicleId, NEEDS_VEHICLE);
 		const unitId = "PROTOCOL-CHECK";
 		const coupling = context.job.full(KIND.coupled, { unitId });
 		const end = context.job.full(KIND.uncoupled, { unitId, couplingId: coupling.id });
 		return roundTrip(context, [coupling, end], NOT_BACK);
 	},
 
-	"A position is stored": async ({ phone, job, isTestVehicle }) => {
-		skipUnless(isTestVehicle, NEEDS_VEHICLE);
+	"A position is stored": async ({ phone, job, testVehicleId }) => {
+		skipUnless(testVehicleId, NEEDS_VEHICLE);
 		const ping = job.full(KIND.position);
 		const [result] = await phone.send(ping);
 		lacksUnless(!isRefused(result), `${ping.kind} is refused, and shows as failed.`);
@@ -103,6 +98,3 @@ const checks = {
 		await expectBack(phone, [ping], job);
 	},
 };
-
-/** The rest of a driver's day. A service may do without a part, but not keep half of one. */
-export const dayChecks = mapValues(checks, afterDelivery);

@@ -1,22 +1,18 @@
+import { noop } from "es-toolkit";
 import { meaningOfStatus } from "../contract/apiError.js";
 
-/** Thrown by a check that cannot run. The message says what it needs. */
-export class Skipped extends Error {}
-
-/** Thrown where a service does without an optional part. The message says what that costs. */
-export class Lacking extends Error {}
-
-export const lacksUnless = (condition, cost) => {
-	if (!condition) throw new Lacking(cost);
+/** Ends a check with that verdict. */
+const unless = verdict => (condition, detail) => {
+	if (!condition) throw Object.assign(new Error(detail), { verdict });
 };
 
-export const skipUnless = (condition, need) => {
-	if (!condition) throw new Skipped(need);
-};
+export const expect = unless("failed");
 
-export const expect = (condition, fault) => {
-	if (!condition) throw new Error(fault);
-};
+/** For an optional part. The detail says what it costs to do without. */
+export const lacksUnless = unless("lacking");
+
+/** For a check that cannot run. The detail says what it needs. */
+export const skipUnless = unless("skipped");
 
 const worded = ({ status, error }) => (error ? `${status} (${error})` : status);
 
@@ -34,11 +30,12 @@ export const isRefused = ({ status }) => meaningOfStatus(status) === "refused";
 export const expectRefused = (what, result) =>
 	expect(isRefused(result), `${what} got ${worded(result)}, not a 4xx.`);
 
+export const failureOf = call => call.then(noop, error => error);
+
 export const expectUnauthorised = async (what, call) => {
-	const error = await call.then(
-		() => new Error("It was accepted."),
-		failure => failure,
+	const { status, message = "It was accepted." } = (await failureOf(call)) ?? {};
+	expect(
+		status === 401,
+		`${what} must get 401. ${status ? `It got ${status}.` : message}`,
 	);
-	const outcome = error.status ? `It got ${error.status}.` : error.message;
-	expect(error.status === 401, `${what} must get 401. ${outcome}`);
 };

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { mapValues } from "es-toolkit";
 import { LIMITS } from "../contract/limits.js";
 import { KIND } from "../contract/vocabulary.js";
 import {
@@ -17,12 +16,6 @@ import { MARK, newPicture, newRecord, nextTime, PHOTO } from "./testPhone.js";
 
 // Just under 1 MB, however a service counts that.
 const BATCH_BYTES = 990_000;
-
-/** A check that goes on from the delivery, and is skipped without it. */
-export const afterDelivery = check => context => {
-	skipUnless(context.job, "It needs the delivery above.");
-	return check(context);
-};
 
 /** Stores the records and compares what comes back. `withoutAny` makes them an optional part. */
 export const roundTrip = async ({ phone, job: { transport } }, records, withoutAny) => {
@@ -43,10 +36,21 @@ const countWork = async ({ phone, transportId }) => {
 	return Math.max(entriesOf(transport).length, handedBack.length);
 };
 
-const afterwards = {
+export const deliveryCheck = {
+	"A delivery is stored before its photo, and comes back": async context => {
+		const job = await createTestJob(context);
+		const { cursor: since } = await context.phone.fetchAll();
+		await context.phone.store(...job.delivery);
+		context.job = job;
+		await expectBack(context.phone, job.delivery, { since, transport: job.transport });
+	},
+};
+
+export const jobChecks = {
 	"A photo of real size comes back whole, and only with a token": async context => {
 		const { api, token, job, phone } = context;
-		const photo = newPicture(KIND.result, job.delivery[2].id, job.photoId, PHOTO);
+		const owner = { ownerType: KIND.result, ownerId: job.delivery[2].id };
+		const photo = newPicture({ id: job.photoId, ...owner }, PHOTO);
 		const file = await api.uploadMedia(token, photo);
 		const again = await api.uploadMedia(token, photo);
 		expect(again.remoteUrl === file.remoteUrl, "The same file got two remoteUrls.");
@@ -121,19 +125,7 @@ const afterwards = {
 
 	"A rejection comes back": context => {
 		skipUnless(context.driver.allowRouteReject, "This driver may not reject transports.");
-		return roundTrip(context, [
-			context.job.full(KIND.rejected, { reasonCode: "no_time" }),
-		]);
+		const rejection = context.job.full(KIND.rejected, { reasonCode: "no_time" });
+		return roundTrip(context, [rejection]);
 	},
-};
-
-export const jobChecks = {
-	"A delivery is stored before its photo, and comes back": async context => {
-		const job = await createTestJob(context);
-		const { cursor: since } = await context.phone.fetchAll();
-		await context.phone.store(...job.delivery);
-		context.job = job;
-		await expectBack(context.phone, job.delivery, { since, transport: job.transport });
-	},
-	...mapValues(afterwards, afterDelivery),
 };

@@ -1,6 +1,7 @@
 import { group } from "d3-array";
 import { partition, pick, uniq } from "es-toolkit";
 import { applyRecords, LIST_OF_KIND } from "../contract/applyRecords.js";
+import { indexById } from "../contract/indexById.js";
 import { readChanges } from "../contract/schemas/protocol.js";
 import { KIND } from "../contract/vocabulary.js";
 import { expect, lacksUnless } from "./expect.js";
@@ -37,12 +38,10 @@ export const entriesOf = ({ decisions = [], stops = [] }) => [
 ];
 
 const entriesById = changes =>
-	new Map(
-		[
-			...changes.transports.flatMap(entriesOf),
-			...OF_A_DAY.flatMap(list => changes[list]),
-		].map(entry => [entry.id, entry]),
-	);
+	indexById([
+		...changes.transports.flatMap(entriesOf),
+		...OF_A_DAY.flatMap(list => changes[list]),
+	]);
 
 const differences = (sent, back, path = []) => {
 	if (typeof sent !== "object" || !back) return sent === back ? [] : [path.join(".")];
@@ -57,7 +56,7 @@ const lossesIn = (changes, sent, transport) => {
 	const applied = applyRecords({ ...lists, transports: [transport] }, sent);
 	const due = entriesById(readChanges({ ...applied, cursor: changes.cursor }).value);
 	const entries = entriesById(changes);
-	const records = new Map(changes.records.map(record => [record.id, record]));
+	const records = indexById(changes.records);
 	const handsBack = sent.some(({ id }) => records.has(id));
 
 	const lostOf = ({ id, kind, at, payload }) => {
@@ -73,9 +72,8 @@ const lossesIn = (changes, sent, transport) => {
 
 const isAddition = ({ kind, field }) => {
 	const [first, second] = field.split(".");
-	return [first, `${first}.${second}`, `${kind}.${first}`].some(one =>
-		ADDITIONS.has(one),
-	);
+	const names = [first, `${first}.${second}`, `${kind}.${first}`];
+	return names.some(name => ADDITIONS.has(name));
 };
 
 const sendsOnlyTimes = ({ transports }, { id }) =>

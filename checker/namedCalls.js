@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { mapValues } from "es-toolkit";
 
 const NAMES = {
 	login: () => "POST /auth/login",
@@ -6,6 +7,7 @@ const NAMES = {
 	fetchChanges: () => "GET /changes",
 	fetchTemperatures: () => "GET /temperatures",
 	sendRecords: () => "POST /records",
+	download: url => `GET ${url}`,
 	uploadMedia: (_token, { uploadUrl }) =>
 		uploadUrl ? `The upload to ${uploadUrl}` : "POST /media",
 };
@@ -20,12 +22,9 @@ export const named = (call, outcome, timeoutMs) => {
 	});
 };
 
-export const withNamedCalls = (api, timeoutMs) => ({
-	...api,
-	...Object.fromEntries(
-		Object.entries(NAMES).map(([operation, nameOf]) => [
-			operation,
-			(...input) => named(nameOf(...input), api[operation](...input), timeoutMs),
-		]),
-	),
-});
+export const withNamedCalls = (api, timeoutMs) =>
+	mapValues(api, (operation, key) =>
+		NAMES[key]
+			? (...input) => named(NAMES[key](...input), operation(...input), timeoutMs)
+			: operation,
+	);

@@ -1,6 +1,5 @@
 import { randomBytes, randomUUID } from "node:crypto";
-import { setTimeout as sleep } from "node:timers/promises";
-import { chunk, pick } from "es-toolkit";
+import { chunk } from "es-toolkit";
 import { applyRecords } from "../contract/applyRecords.js";
 import { LIMITS } from "../contract/limits.js";
 import { CHANGE_LISTS } from "../contract/schemas/protocol.js";
@@ -33,34 +32,19 @@ export const newRecord = (kind, payload) => ({
 	payload,
 });
 
-export const newPicture = (
-	ownerType = KIND.message,
-	ownerId = randomUUID(),
-	id = randomUUID(),
-	bytes = PICTURE,
-) => ({
-	id,
-	ownerType,
-	ownerId,
+export const minutesAgo = minutes =>
+	new Date(Date.now() - minutes * 60_000).toISOString();
+
+export const newPicture = (fields, bytes = PICTURE) => ({
+	id: randomUUID(),
+	ownerType: KIND.message,
+	ownerId: randomUUID(),
+	...fields,
 	file: new File([bytes], "check.png", { type: "image/png" }),
 });
 
-/** Resolves with the socket and its `state`: `connected`, `refused`, `absent` or `silent`. */
-export const trySocket = async ({ api, timeoutMs }, token) => {
-	let socket;
-	const answer = new Promise(resolve => {
-		socket = api.openSocket(token, {
-			onConnect: () => resolve("connected"),
-			onDrop: () => resolve("absent"),
-			onRefused: () => resolve("refused"),
-		});
-	});
-	const state = await Promise.race([answer, sleep(timeoutMs, "silent", { ref: false })]);
-	return { socket, state };
-};
-
 /** Does what the app does with a sign-in, and fails in plain words. */
-export const createTestPhone = ({ api, download, token, vehicleId }) => {
+export const createTestPhone = ({ api, token, vehicleId, timeoutMs }) => {
 	const fetchAll = async since => {
 		const all = { cursor: since, more: true };
 		const lists = [...Object.keys(CHANGE_LISTS), "unreadable"];
@@ -75,12 +59,9 @@ export const createTestPhone = ({ api, download, token, vehicleId }) => {
 	};
 
 	const view = async () => {
-		const { records, transports, ...lists } = await fetchAll();
+		const { records, transports, statuses, refuels } = await fetchAll();
 		const plans = transports.filter(({ stops }) => stops);
-		return applyRecords(
-			{ ...pick(lists, ["statuses", "refuels"]), transports: plans },
-			records,
-		);
+		return applyRecords({ statuses, refuels, transports: plans }, records);
 	};
 
 	const send = async (...records) => {
@@ -102,17 +83,39 @@ export const createTestPhone = ({ api, download, token, vehicleId }) => {
 		}
 	};
 
-	const expectFile = async (file, bytes) => {
-		skipUnless(download, "There is no HTTP service to download from.");
+	const fetchFile = async file => {
+		skipUnless(api.download, "There is no HTTP service to download from.");
 		const { url, headers } = api.mediaRequest(token, file);
-		const { status, data } = await download(url, headers);
+		return { ...(await api.download(url, headers)), url, headers };
+	};
+
+	const expectFile = async (file, bytes) => {
+		const { url, headers, status, data } = await fetchFile(file);
 		expect(status === 200, `GET ${url} got ${status} with the uploader's token.`);
 		expect(bytes.equals(data), "The file came back with other bytes.");
 		// A link at another origin carries no token.
 		if (!headers.Authorization) return;
-		const open = await download(url, {});
+		const open = await api.download(url, {});
 		expect(open.status === 401, `GET ${url} with no token got ${open.status}, not 401.`);
 	};
 
-	return { fetchAll, view, send, store, expectFile };
+	/** `check` gets the socket's state, which is `connected`, `refused`, `absent` or `silent`, and the socket. */
+	const withSocket = async (socketToken, check) => {
+		let socket;
+		const state = await new Promise(resolve => {
+			setTimeout(resolve, timeoutMs, "silent").unref();
+			socket = api.openSocket(socketToken, {
+				onConnect: () => resolve("connected"),
+				onDrop: () => resolve("absent"),
+				onRefused: () => resolve("refused"),
+			});
+		});
+		try {
+			return await check(state, socket);
+		} finally {
+			socket.close();
+		}
+	};
+
+	return { fetchAll, view, send, store, fetchFile, expectFile, withSocket };
 };

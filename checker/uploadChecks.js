@@ -1,24 +1,24 @@
 import { tusEndpointOf } from "../frontend/services/httpUploads.js";
-import { expect, expectUnauthorised, lacksUnless, skipUnless } from "./expect.js";
+import {
+	expect,
+	expectUnauthorised,
+	failureOf,
+	lacksUnless,
+	skipUnless,
+} from "./expect.js";
 import { newPicture, PICTURE } from "./testPhone.js";
 
 const FIRST_PIECE_BYTES = 20;
-
-const failureOf = call =>
-	call.then(
-		() => undefined,
-		error => error,
-	);
+const theRest = () => PICTURE.length;
 
 /** A picture's upload as the app makes it, which the link breaks after the first piece. */
 const beginUpload = async ({ api, token, uploadUrl }) => {
 	skipUnless(uploadUrl, "It needs an uploadUrl.");
 	const picture = newPicture();
 	let partUrl;
-	const send = (resume, withToken = token) => {
-		const onPartUrl = url => (partUrl = url);
-		const media = { ...picture, uploadUrl, resume: { onPartUrl, ...resume } };
-		return api.uploadMedia(withToken, media);
+	const send = (options, withToken = token) => {
+		const resume = { onPartUrl: url => (partUrl = url), pieceAt: theRest, ...options };
+		return api.uploadMedia(withToken, { ...picture, uploadUrl, resume });
 	};
 
 	let isBroken = false;
@@ -31,31 +31,26 @@ const beginUpload = async ({ api, token, uploadUrl }) => {
 	return { id: picture.id, partUrl, send };
 };
 
-const theRest = () => PICTURE.length;
-
 export const uploadChecks = {
 	"A refused call says why in JSON": async ({ api, token }) => {
-		const failure = await failureOf(api.uploadMedia(token, newPicture("", "", "")));
+		const failure = await failureOf(
+			api.uploadMedia(token, newPicture({ id: "", ownerType: "", ownerId: "" })),
+		);
 		expect(
 			!failure?.intercepted,
 			`POST /media with no id got ${failure?.status} without {"error": "…"}. The app takes that for a proxy's answer, and retries it for ever.`,
 		);
 	},
 
-	"An uploadUrl is in both answers, at the service's origin": async ({
-		api,
-		token,
-		uploadUrl,
-	}) => {
+	"An uploadUrl is in both answers, at the service's origin": async context => {
+		const { api, token, uploadUrl } = context;
 		const page = await api.fetchChanges(token, {});
 		lacksUnless(
 			uploadUrl || page.uploadUrl,
 			"No uploadUrl is offered, so a broken upload starts again.",
 		);
-		for (const [answer, url] of [
-			["the sign-in", uploadUrl],
-			["/changes", page.uploadUrl],
-		]) {
+		const offered = { "the sign-in": uploadUrl, "/changes": page.uploadUrl };
+		for (const [answer, url] of Object.entries(offered)) {
 			expect(url, `The answer to ${answer} has no uploadUrl.`);
 			expect(
 				tusEndpointOf(api.address, url),
@@ -65,24 +60,17 @@ export const uploadChecks = {
 	},
 
 	"A partial upload needs a token, and is not served": async context => {
-		const { api, token, download } = context;
 		const { id, partUrl, send } = await beginUpload(context);
-		await expectUnauthorised(
-			"A new upload with no token",
-			send({ pieceAt: theRest }, null),
-		);
+		await expectUnauthorised("A new upload with no token", send({}, null));
 		await expectUnauthorised(
 			"Going on with an upload with no token",
-			send({ partUrl, pieceAt: theRest }, null),
+			send({ partUrl }, null),
 		);
-		skipUnless(download, "There is no HTTP service to download from.");
-		const { url, headers } = api.mediaRequest(token, { id });
-		const { status } = await download(url, headers);
+		const { url, status } = await context.phone.fetchFile({ id });
 		expect(status === 404, `GET ${url} of half a file got ${status}, not 404.`);
 	},
 
 	"An upload resumes, may come twice, and comes back whole": async context => {
-		const { phone } = context;
 		const { id, partUrl, send } = await beginUpload(context);
 		let resumedAt;
 		const pieceAt = offset => {
@@ -94,7 +82,7 @@ export const uploadChecks = {
 			resumedAt === FIRST_PIECE_BYTES,
 			`After ${FIRST_PIECE_BYTES} bytes, the upload went on at byte ${resumedAt}.`,
 		);
-		await send({ pieceAt: theRest });
-		await phone.expectFile({ id }, PICTURE);
+		await send();
+		await context.phone.expectFile({ id }, PICTURE);
 	},
 };

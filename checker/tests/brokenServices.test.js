@@ -10,7 +10,6 @@ import { readChanges } from "../../contract/schemas/protocol.js";
 import { PAYLOADS, readRecord } from "../../contract/schemas/records.js";
 import { transportSchema } from "../../contract/schemas/transports.js";
 import { KIND } from "../../contract/vocabulary.js";
-import { Lacking } from "../expect.js";
 import { expectBack } from "../losses.js";
 import {
 	changingRecords,
@@ -97,7 +96,7 @@ test("any one field that a service drops is noticed", async () => {
 		const page = readChanges({ cursor: "all", ...answers[service.name](kept) }).value;
 		return expectBack({ fetchAll: async () => page }, records, { transport }).then(
 			() => "passed",
-			error => (error instanceof Lacking ? "lacking" : "failed"),
+			({ verdict = "failed" }) => verdict,
 		);
 	};
 	for (const [service, fields] of FIELDS_OF) {

@@ -36,7 +36,7 @@ const signIn = async (service, username) => {
 		companyCode: "demo",
 	});
 	const upload = file => api.uploadMedia(token, file);
-	return { ...createTestPhone({ api, token, download }), upload };
+	return { ...createTestPhone({ api: { ...api, download }, token }), upload };
 };
 
 /** The app's real runtime over HTTP. Its clock and the service's are one, which the test moves. */
@@ -115,7 +115,9 @@ test("a photo goes to another driver only once its transport does", async t => {
 	const [anna, ben] = [await signIn(service, "anna"), await signIn(service, "ben")];
 	const report = newRecord("damage.reported", { ...STOP, value: "Torn" });
 	await anna.store(report);
-	const photo = await anna.upload(newPicture(report.kind, report.id));
+	const photo = await anna.upload(
+		newPicture({ ownerType: report.kind, ownerId: report.id }),
+	);
 	await assert.rejects(ben.expectFile(photo, PICTURE), /got 404/);
 	service.putPlan({ ...PLAN, driverId: "ben" });
 	await ben.expectFile(photo, PICTURE);
