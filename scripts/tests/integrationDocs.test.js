@@ -11,7 +11,7 @@ import { OPENAPI_FILE, openapiDocument } from "../openapi.js";
 import { docPage, sectionOf, shortenLike } from "./docExamples.js";
 
 const PAGE = docPage("integration");
-const EXAMPLE = /```http\n(\w+) (\S+)\n([^`]*)```\s+```jsonl\n([^`]*)```/g;
+const EXAMPLE = /```http\n(\w+) (\S+)\n([^`]*)```\s+```json\n([^`]*)```/g;
 const TASK_ROW = /^\| `(\w+)` +\| `(\{.*\})` +\| `(\{.*\})` +\|$/gm;
 
 test("docs/openapi.json is current; `npm run openapi` writes it", () => {
