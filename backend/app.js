@@ -20,10 +20,10 @@ const appNotBuilt = (_req, res) =>
 		.type("text")
 		.send("The browser app is not built. Run npm start, or open /dispatcher/.");
 
-export const createApp = (services, { webDir, trustProxy }) =>
+export const createApp = (services, { WEB_DIR, TRUST_PROXY }) =>
 	express()
 		.set("etag", false)
-		.set("trust proxy", trustProxy)
+		.set("trust proxy", TRUST_PROXY)
 		.disable("x-powered-by")
 		.use(compression(SMALL_WINDOW), dataHeaders)
 		.use(protocolRoutes(services))
@@ -33,7 +33,9 @@ export const createApp = (services, { webDir, trustProxy }) =>
 		.get("/dispatcher/main.js", servePageScript)
 		.use("/dispatcher", express.static(PAGE_DIR))
 		.use(
-			express.static(webDir, { setHeaders: res => res.set("Cache-Control", "no-cache") }),
+			express.static(WEB_DIR, {
+				setHeaders: res => res.set("Cache-Control", "no-cache"),
+			}),
 		)
 		.get("/", appNotBuilt)
 		.use(notFound, answerErrors);

@@ -1,6 +1,5 @@
 import { group } from "d3-array";
 import { byTime } from "../contract/apply/order.js";
-import { definedFields } from "../contract/definedFields.js";
 import { EVENT } from "../contract/vocabulary.js";
 import { isInPlan, OFFICE, ofVehicle } from "./audiences.js";
 import { requireDriver, requireVehicle } from "./fleet.js";
@@ -14,53 +13,46 @@ import {
 } from "./requests.js";
 
 const MOST_READINGS = 100_000;
+const MOST_BY_SOCKET = 20;
 
 const sensorsOf = vehicleId => `sensors:${vehicleId}`;
 
-const MOST_BY_SOCKET = 20;
-
-/** So that phones need not poll. A longer run of readings is left to their next fetch. */
-const tellDrivers = (desk, vehicleId, list, readings) => {
+const addReadings = (desk, vehicleId, list, readings) => {
+	for (const reading of readings) {
+		// A vehicle has a reading at one time for each sensor, and for each of its crew.
+		const id = [reading.at, reading.sensor ?? reading.driverId].join(" ").trim();
+		publish(desk, ofVehicle(vehicleId), list, reading, id);
+	}
+	// So that phones need not poll. A longer run of readings is left to their next fetch.
 	const inOrder = [...readings].sort(byTime("at"));
 	for (const [driverId, driven] of desk.vehicleOfDriver) {
 		if (driven !== vehicleId || !isInPlan(requireDriver(desk, driverId), list)) continue;
 		const own = inOrder.filter(reading => !isAnothersReading(driverId, list, reading));
-		if (own.length > 0)
-			desk.alert(driverId, EVENT.readings, {
-				vehicleId,
-				[list]: own.slice(-MOST_BY_SOCKET),
-			});
+		const news = { vehicleId, [list]: own.slice(-MOST_BY_SOCKET) };
+		if (own.length > 0) desk.alert(driverId, EVENT.readings, news);
 	}
 };
 
 export const addTacho = (desk, vehicleId, body, { demo } = {}) => {
 	requireVehicle(desk, vehicleId);
 	const { snapshots } = readOrRefuse(tachoBatchSchema, body);
-	const entries = snapshots.map(snapshot => definedFields({ ...snapshot, demo }));
-	for (const entry of entries) {
-		// A crew of two has two readings at one time.
-		const id = [entry.at, entry.driverId].join(" ").trim();
-		publish(desk, ofVehicle(vehicleId), "tachoSnapshots", entry, id);
-	}
-	tellDrivers(desk, vehicleId, "tachoSnapshots", entries);
-	return { stored: snapshots.length };
+	const entries = snapshots.map(snapshot => ({ ...snapshot, demo }));
+	addReadings(desk, vehicleId, "tachoSnapshots", entries);
+	return { stored: entries.length };
 };
 
 export const addTemperatures = (desk, body, { demo } = {}) => {
 	const { temperatures } = readOrRefuse(temperatureBatchSchema, body);
-	const entries = temperatures.map(reading => definedFields({ ...reading, demo }));
+	const entries = temperatures.map(reading => ({ ...reading, demo }));
 	const byVehicle = group(entries, entry => entry.vehicleId);
 	for (const vehicleId of byVehicle.keys()) requireVehicle(desk, vehicleId);
-	for (const entry of entries) {
-		const { vehicleId, at, sensor } = entry;
-		publish(desk, ofVehicle(vehicleId), "temperatures", entry, `${at} ${sensor}`);
-		const newest = desk.store.get(OFFICE, sensorsOf(vehicleId), sensor);
-		if (!newest || newest.at <= at)
-			desk.store.put(OFFICE, sensorsOf(vehicleId), sensor, entry);
-	}
 	for (const [vehicleId, own] of byVehicle)
-		tellDrivers(desk, vehicleId, "temperatures", own);
-	return { stored: temperatures.length };
+		addReadings(desk, vehicleId, "temperatures", own);
+	for (const entry of entries) {
+		const key = [OFFICE, sensorsOf(entry.vehicleId), entry.sensor];
+		if (!(desk.store.get(...key)?.at > entry.at)) desk.store.put(...key, entry);
+	}
+	return { stored: entries.length };
 };
 
 export const getTemperatures = ({ store }, query) => {

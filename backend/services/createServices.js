@@ -11,7 +11,7 @@ import { createAuthService } from "./authService.js";
 import { createMediaService } from "./mediaService.js";
 import { createUploadStore } from "./uploadStore.js";
 
-export const createServices = ({ dataDir, passwordCost }, sockets) => {
+export const createServices = ({ DATA_DIR: dataDir, PASSWORD_COST }, sockets) => {
 	const db = openDatabase(dataDir);
 	const settings = createSettingModel(db);
 	const store = createDeskStore(db, settings.get("storeId"));
@@ -35,7 +35,7 @@ export const createServices = ({ dataDir, passwordCost }, sockets) => {
 		accounts: createAccountModel(db),
 		settings,
 		companyId: DEMO_COMPANY,
-		passwordCost,
+		passwordCost: PASSWORD_COST,
 		onSessionEnd: sockets.endSession,
 	});
 	const media = createMediaService({ dataDir, desk });

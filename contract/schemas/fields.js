@@ -81,9 +81,9 @@ export const amount = schema =>
 		schema,
 	);
 
-const between = (min, max) => {
+export const between = (min, max, number = z.number()) => {
 	const message = `must be between ${min} and ${max}`;
-	return decimal(z.number().min(min, message).max(max, message));
+	return decimal(number.min(min, message).max(max, message));
 };
 
 export const positive = z.number().positive("must be greater than 0");

@@ -1,3 +1,4 @@
+import { compact, mapValues } from "es-toolkit";
 import { z } from "zod";
 import { definedFields } from "../definedFields.js";
 import { LIMITS } from "../limits.js";
@@ -66,15 +67,12 @@ export const batchReplySchema = entity({
 	results: z.array(recordResultSchema).describe("One for each record."),
 });
 
-const unreadResults = entity({ results: z.array(z.unknown()) });
+const readableResults = entity({
+	results: z.array(recordResultSchema.catch(undefined)).transform(compact),
+});
 
 /** A result that can't be read confirms nothing, and spoils none of the others. */
-export const readBatchReply = input => {
-	const { value, error } = read(unreadResults, input);
-	if (error) return { error };
-	const results = value.results.flatMap(one => read(recordResultSchema, one).value ?? []);
-	return { value: { results } };
-};
+export const readBatchReply = input => read(readableResults, input);
 
 const mediaFields = {
 	id: uuid.describe("The id by which records name the file."),
@@ -108,8 +106,6 @@ export const CHANGE_LISTS = {
 	temperatures: temperatureSchema,
 };
 
-const unreadList = z.array(z.unknown()).default([]);
-
 export const pageFields = {
 	cursor: text.describe("Any text. It comes back as `since`."),
 	more: flag.default(false).describe("There is a further page."),
@@ -124,7 +120,7 @@ export const pageFields = {
 const changesSchema = entity({
 	...pageFields,
 	driver: z.unknown().optional(),
-	...Object.fromEntries(Object.keys(CHANGE_LISTS).map(list => [list, unreadList])),
+	...mapValues(CHANGE_LISTS, () => z.array(z.unknown()).default([])),
 });
 
 function* readEntry(list, entry) {
@@ -150,9 +146,8 @@ export function* readChangesInSteps(input) {
 		return [];
 	};
 
-	const { cursor, more, history, resendSince, driver } = page;
-	const value = { ...definedFields({ cursor, more, history, resendSince }), unreadable };
-	if (page.uploadUrl) value.uploadUrl = page.uploadUrl;
+	const { driver, ...rest } = page;
+	const value = { ...definedFields(rest), unreadable };
 	if (driver) [value.driver] = ifReadable("driver", driver, read(driverSchema, driver));
 	for (const list of Object.keys(CHANGE_LISTS)) {
 		value[list] = [];
@@ -166,12 +161,11 @@ export function* readChangesInSteps(input) {
 
 export const readChanges = input => atOnce(readChangesInSteps(input));
 
-const temperaturesReplyOf = reading =>
-	entity({ temperatures: z.array(reading).describe("Those in the range.") });
+export const temperaturesReplySchema = entity({
+	temperatures: z.array(temperatureSchema).describe("Those in the range."),
+});
 
-export const temperaturesReplySchema = temperaturesReplyOf(temperatureSchema);
-
-const unreadTemperatures = temperaturesReplyOf(z.unknown());
+const unreadTemperatures = entity({ temperatures: z.array(z.unknown()) });
 
 export const readTemperaturesInSteps = input =>
 	readInSteps(unreadTemperatures, input, "temperatures", temperatureSchema);
