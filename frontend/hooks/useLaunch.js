@@ -28,11 +28,7 @@ export const useLaunch = fonts => {
 	};
 };
 
-const VERBS = {
-	rememberRoutes: routes => (dispatch, getState) => {
-		if (routes || getState().drafts.openForm) dispatch(openFormChanged(routes));
-	},
-};
+const VERBS = { rememberRoutes: openFormChanged };
 
 /** The routes that led to the form on screen, so that a relaunch can return to it. */
 export const useOpenForm = () => {

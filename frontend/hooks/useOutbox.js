@@ -1,16 +1,16 @@
 import { useSelector } from "react-redux";
 import {
-	selectCountsLeftBehind,
-	selectSyncState,
 	selectFileSyncState,
 	selectOutboxCounts,
+	selectSyncState,
 	selectUnsent,
-	selectSetAsideCount,
 } from "../store/selectors/outboxSelectors.js";
 import { retryFailed, sendNow, setAside } from "../store/thunks/recordThunks.js";
 import { useVerbs } from "./useVerbs.js";
 
 const VERBS = { sendNow, retryFailed, setAside };
+
+export const useOutboxVerbs = () => useVerbs(VERBS);
 
 /** "pending", "failed", "aside" or "sent", for `{recordId}` or `{transportId, stopId?, taskId?}`. */
 export const useSyncState = subject =>
@@ -22,15 +22,9 @@ export const useFileSyncState = id =>
 /** Undefined until the file's upload has begun. */
 export const usePercentSent = id => useSelector(state => state.outbox.percentSent[id]);
 
-export const useOutboxCounts = () => ({
-	...useSelector(selectOutboxCounts),
-	setAside: useSelector(selectSetAsideCount),
-});
-
-export const useCountsLeftBehind = () => useSelector(selectCountsLeftBehind);
+export const useOutboxCounts = () => useSelector(selectOutboxCounts);
 
 export const useOutbox = () => ({
-	...useVerbs(VERBS),
 	unsent: useSelector(selectUnsent),
 	waitingReason: useSelector(state => state.outbox.waitingReason),
 });

@@ -3,7 +3,6 @@ import { location } from "../device/location.js";
 import { network } from "../device/network.js";
 import { periodicTask } from "../device/periodicTask.js";
 import { selectOwner } from "../store/slices/sessionSlice.js";
-import { dropStrayDownloads } from "../store/thunks/fileThunks.js";
 import {
 	checkLocationAccess,
 	selectShouldTrack,
@@ -38,11 +37,6 @@ export const followPhone = ({ store, connection }) => {
 			: attempt(periodicTask.stop());
 
 	watch(store, selectOwner, updateSession);
-	watch(
-		store,
-		state => state.copy.owner,
-		() => attempt(store.dispatch(dropStrayDownloads())),
-	);
 	watch(
 		store,
 		state => `${selectShouldTrack(state)} ${state.phone.locationAccess}`,

@@ -1,41 +1,26 @@
 import { Banner } from "../components/Banner.js";
-import { Button } from "../components/Button.js";
 import { OutboxCard } from "../components/day/OutboxCard.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { Frame, List } from "../components/Screen.js";
-import { useOutbox } from "../hooks/useOutbox.js";
-import { useTransports } from "../hooks/useTransports.js";
+import { useOutbox, useOutboxVerbs } from "../hooks/useOutbox.js";
 
 export const OutboxScreen = () => {
-	const { unsent, waitingReason, sendNow, retryFailed, setAside } = useOutbox();
-	const transports = useTransports();
+	const { unsent, waitingReason } = useOutbox();
+	const { sendNow, retryFailed } = useOutboxVerbs();
 	const [failed, waiting, aside] = ["failed", "pending", "aside"].map(syncState =>
 		unsent.filter(one => one.syncState === syncState),
 	);
 
-	// Retry all sends what waits too.
-	const footer =
-		failed.length > 1 ? (
-			<Button label="Retry all" icon="refresh" onPress={() => retryFailed()} />
-		) : (
-			waiting.length > 0 && (
-				<Button label="Send now" icon="cloud-upload-outline" onPress={() => sendNow()} />
-			)
-		);
+	const retryAll = { label: "Retry all", icon: "refresh", onPress: () => retryFailed() };
+	const send = { label: "Send now", icon: "cloud-upload-outline", onPress: sendNow };
 
+	// Retry all sends what waits too.
 	return (
-		<Frame footer={footer}>
+		<Frame next={failed.length > 1 ? retryAll : waiting.length > 0 && send}>
 			<List
 				data={[...failed, ...waiting, ...aside]}
 				keyExtractor={one => one.record?.id ?? one.syncState}
-				renderItem={({ item }) => (
-					<OutboxCard
-						unsent={item}
-						transports={transports}
-						onRetry={retryFailed}
-						onSetAside={setAside}
-					/>
-				)}
+				renderItem={({ item }) => <OutboxCard unsent={item} />}
 				above={
 					waiting.length > 0 &&
 					waitingReason && (

@@ -3,16 +3,15 @@ import { Image, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import logo from "../assets/logo.png";
 import { Banner } from "../components/Banner.js";
-import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { SwitchRow } from "../components/ChoiceRows.js";
-import { AS_TYPED, Field } from "../components/Field.js";
+import { AS_CODE, AS_TYPED, Field } from "../components/Field.js";
 import { Column } from "../components/Layout.js";
 import { Screen } from "../components/Screen.js";
 import { Text } from "../components/Text.js";
 import { RADIUS, SPACE } from "../context/theme.js";
 import { useForm } from "../hooks/useForm.js";
-import { useCountsLeftBehind } from "../hooks/useOutbox.js";
+import { useOutboxCounts } from "../hooks/useOutbox.js";
 import { useSession } from "../hooks/useSession.js";
 import { useSettings } from "../hooks/useSettings.js";
 import { signInForm } from "../utils/forms/signInForm.js";
@@ -23,7 +22,7 @@ const LEADS_ON = { returnKeyType: "next", submitBehavior: "submit" };
 export const SignInScreen = () => {
 	const { top } = useSafeAreaInsets();
 	const { signIn, companyCode, expired, lastUsername = "" } = useSession();
-	const expiry = describeExpiry(useCountsLeftBehind());
+	const expiry = describeExpiry(useOutboxCounts());
 	const { staySignedIn } = useSettings();
 	// Not a stored draft, since it holds the password.
 	const [values, setValues] = useState({
@@ -40,10 +39,7 @@ export const SignInScreen = () => {
 	const submit = () => form.submit(signIn);
 
 	return (
-		<Screen
-			error={form.action.error}
-			footer={<Button label="Sign in" busy={form.action.busy} onPress={submit} />}
-		>
+		<Screen action={form.action} next={{ label: "Sign in", onPress: submit }}>
 			<Column gap="sm" style={[styles.brand, { paddingTop: top + SPACE.xxl }]}>
 				<Image source={logo} aria-hidden style={styles.logo} />
 				<Text variant="figure" role="heading" center>
@@ -57,8 +53,7 @@ export const SignInScreen = () => {
 			<Card style={styles.form}>
 				<Field
 					label="Company code"
-					autoCapitalize="characters"
-					autoCorrect={false}
+					{...AS_CODE}
 					{...LEADS_ON}
 					onSubmitEditing={() => username.current.focus()}
 					{...form.field("companyCode")}

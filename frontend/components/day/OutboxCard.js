@@ -1,27 +1,31 @@
 import { View } from "react-native";
+import { dotted } from "../../../contract/words/results.js";
 import { formatWhen } from "../../../contract/words/times.js";
 import { TARGET } from "../../context/theme.js";
 import { themedStyles } from "../../context/ThemeContext.js";
-import { useFileSyncState, usePercentSent } from "../../hooks/useOutbox.js";
+import {
+	useFileSyncState,
+	useOutboxVerbs,
+	usePercentSent,
+} from "../../hooks/useOutbox.js";
+import { useTransports } from "../../hooks/useTransports.js";
 import { countOf } from "../../utils/words/countOf.js";
 import { fileTitle } from "../../utils/words/outboxWords.js";
 import { describeRecord } from "../../utils/words/recordWords.js";
 import { Badge, Badges } from "../Badge.js";
-import { Button, SHARE_WIDTH } from "../Button.js";
+import { Button, Buttons } from "../Button.js";
 import { Card } from "../Card.js";
 import { Column, Fill, Line } from "../Layout.js";
 import { SYNC_MARKS } from "../stop/SyncMark.js";
 import { Thumbnail } from "../tasks/Picture.js";
-import { Text } from "../Text.js";
+import { Detail, Text } from "../Text.js";
 
 const Progress = ({ id, title }) => {
 	const styles = useStyles();
 	const percent = usePercentSent(id);
 	return (
 		<>
-			<Text variant="small" tone="muted">
-				{percent === undefined ? "Waiting" : `${percent}% sent`}
-			</Text>
+			<Detail>{percent === undefined ? "Waiting" : `${percent}% sent`}</Detail>
 			<View
 				role="progressbar"
 				aria-label={title}
@@ -51,41 +55,39 @@ const UnsentFile = ({ file: { id, mime }, title }) => {
 				{syncState === "pending" ? (
 					<Progress id={id} title={title} />
 				) : (
-					<Text variant="small" tone={tone}>
-						{label}
-					</Text>
+					<Detail tone={tone}>{label}</Detail>
 				)}
 			</Fill>
 		</Line>
 	);
 };
 
-const wordsFor = ({ record, keptWords, positions, onlyFilesLeft }, transports) => {
-	if (!record) return { title: countOf(positions, "position") };
-	const { title, about } = describeRecord({ ...record, keptWords }, transports);
-	const detail = [
-		formatWhen(record.at),
-		about,
-		onlyFilesLeft && "Only its files are left",
-	];
-	return { title, detail: detail.filter(Boolean).join(" · ") };
+const RecordTitle = ({ record }) => {
+	const { title, about } = describeRecord(record, useTransports());
+	const filesLeft = record.state === "sent" && "Only its files are left";
+	return (
+		<>
+			<Text variant="strong">{title}</Text>
+			<Detail numberOfLines={3}>{dotted(formatWhen(record.at), about, filesLeft)}</Detail>
+		</>
+	);
 };
 
-export const OutboxCard = ({ unsent, transports, onRetry, onSetAside }) => {
-	const { ids, syncState, failure, record, files = [] } = unsent;
-	const { title, detail } = wordsFor(unsent, transports);
+export const OutboxCard = ({
+	unsent: { ids, syncState, failure, record, positions },
+}) => {
+	const { retryFailed, setAside } = useOutboxVerbs();
 	return (
 		<Card>
-			<Text variant="strong">{title}</Text>
-			{detail ? (
-				<Text variant="small" tone="muted" numberOfLines={3}>
-					{detail}
-				</Text>
-			) : null}
+			{record ? (
+				<RecordTitle record={record} />
+			) : (
+				<Text variant="strong">{countOf(positions, "position")}</Text>
+			)}
 			<Badges>
 				<Badge {...SYNC_MARKS[syncState]} />
 			</Badges>
-			{files.map(file => (
+			{record?.files.map(file => (
 				<UnsentFile key={file.id} file={file} title={fileTitle(record, file)} />
 			))}
 			{failure && (
@@ -94,24 +96,22 @@ export const OutboxCard = ({ unsent, transports, onRetry, onSetAside }) => {
 					{syncState === "aside" && (
 						<Text tone="muted">You set this aside. It stays on this phone.</Text>
 					)}
-					<Line wrap>
+					<Buttons>
 						<Button
 							tone="blue"
 							icon="refresh"
 							label="Retry"
-							onPress={() => onRetry(ids)}
-							style={SHARE_WIDTH}
+							onPress={() => retryFailed(ids)}
 						/>
 						{syncState === "failed" && (
 							<Button
 								tone="grey"
 								icon="archive-outline"
 								label="Set aside"
-								onPress={() => onSetAside(ids)}
-								style={SHARE_WIDTH}
+								onPress={() => setAside(ids)}
 							/>
 						)}
-					</Line>
+					</Buttons>
 				</Column>
 			)}
 		</Card>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { activityName } from "../../../contract/words/states.js";
-import { useOutbox, useOutboxCounts } from "../../hooks/useOutbox.js";
+import { useOutboxCounts, useOutboxVerbs } from "../../hooks/useOutbox.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useShift, useStatuses } from "../../hooks/useStatuses.js";
 import { describeOutbox } from "../../utils/words/outboxWords.js";
@@ -10,7 +10,7 @@ import { ConfirmSheet } from "../Sheet.js";
 
 export const SignOutSheet = ({ onClose }) => {
 	const { signOut } = useSession();
-	const { sendNow } = useOutbox();
+	const { sendNow } = useOutboxVerbs();
 	const { current } = useStatuses();
 	const { isOffDuty, isShiftHere } = useShift();
 	const [choice, setChoice] = useState();

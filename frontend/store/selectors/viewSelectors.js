@@ -1,12 +1,15 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { memoize } from "es-toolkit";
 import { byTime } from "../../../contract/apply/order.js";
-import { isUnread } from "../../../contract/vocabulary.js";
+import { applyRecords, LIST_OF_KIND } from "../../../contract/applyRecords.js";
+import { isDecision, isUnread } from "../../../contract/vocabulary.js";
 import { readingsThatCount } from "../../utils/rules/tachograph.js";
 import { stopAt } from "../../utils/rules/transportRules.js";
 import { entriesOfList } from "../../sync/storage/copyLists.js";
 import { assembleTransports } from "../../sync/storage/transportRows.js";
+import { onTheWire } from "../slices/outboxRecords.js";
 import { selectVehicleId } from "../slices/sessionSlice.js";
-import { createApplier, selectOwnRecordsFor } from "./outboxSelectors.js";
+import { createListSelector, selectOwnRecords } from "./outboxSelectors.js";
 
 /* What the screens show: the driver's records, applied to the service's copy. */
 
@@ -15,14 +18,33 @@ const selectCopied = (list, timeField) =>
 		entriesOfList(pages, list).sort(byTime(timeField)),
 	);
 
-const withOwnRecords = (list, selectCopy) =>
-	createSelector([selectCopy, selectOwnRecordsFor(list)], createApplier(list));
+// The payload stays the same object while the record's state changes.
+const stableRecordOf = memoize(onTheWire, {
+	cache: new WeakMap(),
+	getCacheKey: record => record.payload,
+});
 
-// A service may leave the vehicle out of what it sends for that vehicle; the fetch adds it.
-const ofThisVehicle = selectAll =>
-	createSelector([selectAll, selectVehicleId], (entries, vehicleId) =>
-		entries.filter(entry => entry.vehicleId === vehicleId),
+// A refused Accept or Reject did not happen: the driver must be able to decide again.
+const countsOnPhone = record =>
+	!record.fetchedAt && !(record.state === "failed" && isDecision(record));
+
+/** A list of the copy, with the records that it does not hold yet. When records were only added, just those are applied. */
+const withOwnRecords = (list, selectCopy) => {
+	const selectOwn = createListSelector([selectOwnRecords], records =>
+		records
+			.filter(record => LIST_OF_KIND[record.kind] === list && countsOnPhone(record))
+			.map(stableRecordOf),
 	);
+	let last = {};
+	return createSelector([selectCopy, selectOwn], (entries, own) => {
+		const goesOn = entries === last.entries && last.own.every((one, i) => one === own[i]);
+		const [base, added] = goesOn
+			? [last.applied, own.slice(last.own.length)]
+			: [entries, own];
+		last = { entries, own, applied: applyRecords({ [list]: base }, added)[list] };
+		return last.applied;
+	});
+};
 
 export const selectCopiedTransports = createSelector(
 	[state => state.copy.transports, state => state.copy.routes, state => state.copy.stops],
@@ -65,8 +87,11 @@ export const selectCouplings = withOwnRecords(
 );
 
 export const selectCoupledUnits = createSelector(
-	[ofThisVehicle(selectCouplings)],
-	couplings => couplings.filter(coupling => coupling.coupledAt && !coupling.uncoupledAt),
+	[selectCouplings, selectVehicleId],
+	(couplings, vehicleId) =>
+		couplings.filter(
+			one => one.vehicleId === vehicleId && one.coupledAt && !one.uncoupledAt,
+		),
 );
 
 export const selectTachoSnapshots = createSelector(

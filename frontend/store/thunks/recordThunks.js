@@ -1,9 +1,6 @@
 import { readRecord } from "../../../contract/schemas/records.js";
 import { positionOf } from "../../utils/rules/fixRules.js";
-import {
-	selectOwnRecords,
-	selectUnsentPositionRows,
-} from "../selectors/outboxSelectors.js";
+import { selectUnsent } from "../selectors/outboxSelectors.js";
 import { outboxActions } from "../slices/outboxSlice.js";
 import { selectOwner } from "../slices/sessionSlice.js";
 import { withOutcomes } from "./withOutcomes.js";
@@ -44,13 +41,9 @@ export const sendNow =
 export const retryFailed =
 	ids =>
 	async (dispatch, getState, { connection, commit }) => {
-		const all = [
-			...selectOwnRecords(getState()),
-			...selectUnsentPositionRows(getState()),
-		];
 		const which = ids
 			? { ids: [ids].flat(), syncStates: ["failed", "aside"] }
-			: { ids: all.map(({ id }) => id), syncStates: ["failed"] };
+			: { ids: selectUnsent(getState()).flatMap(one => one.ids), syncStates: ["failed"] };
 		dispatch(outboxActions.failuresReopened(which));
 		connection.sendAll();
 		await Promise.allSettled([commit("outbox")]);

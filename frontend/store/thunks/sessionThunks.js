@@ -3,12 +3,10 @@ import { read } from "../../../contract/read.js";
 import { credentialsSchema } from "../../../contract/schemas/protocol.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 import { describeExpiry } from "../../utils/words/outboxWords.js";
-import { noticesToHold } from "../../utils/words/planNotices.js";
 import { throwSaveFailure } from "../../utils/words/saveFailure.js";
-import { selectCountsLeftBehind } from "../selectors/outboxSelectors.js";
+import { selectOutboxCounts } from "../selectors/outboxSelectors.js";
 import { selectIsOffDuty, selectIsShiftHere } from "../selectors/shiftSelectors.js";
-import { selectCopiedTransports } from "../selectors/viewSelectors.js";
-import { copyClaimed, copyEmptied, copyReleased, isHeld } from "../slices/copySlice.js";
+import { copyEmptied } from "../slices/copySlice.js";
 import { phoneChanged } from "../slices/phoneSlice.js";
 import {
 	accountChanged,
@@ -17,41 +15,13 @@ import {
 	signedIn,
 	signedOut,
 } from "../slices/sessionSlice.js";
-import { driverChanged, settingsChanged } from "../slices/settingsSlice.js";
+import { settingsChanged } from "../slices/settingsSlice.js";
 import { presentAlert } from "./alertThunks.js";
-import { dropStrayDownloads } from "./fileThunks.js";
-import { keepWords } from "./keepWords.js";
+import { claimCopy } from "./claimCopy.js";
 import { retryFailed } from "./recordThunks.js";
 import { openStatus } from "./statusThunks.js";
 
 const LAST_SEND_MS = 4000;
-
-const ownerOf = (address, driver) =>
-	JSON.stringify([address, driver.companyId, driver.id]);
-
-/** The copy holds one driver's data. It is empty on disk before it gets a new owner. */
-const claimCopy =
-	owner =>
-	async (dispatch, getState, { commit, dropUnreadableCopy }) => {
-		const { copy } = getState();
-		if (copy.owner === owner) return;
-		await dispatch(keepWords());
-		dispatch(driverChanged());
-		await commit("settings");
-		const own = copy.notices.filter(notice => !isHeld(notice));
-		dispatch(
-			copyReleased(
-				copy.owner ? noticesToHold(selectCopiedTransports(getState()), own) : [],
-			),
-		);
-		await commit("copy");
-		dispatch(copyEmptied());
-		await commit("copy");
-		await dropUnreadableCopy();
-		await dispatch(dropStrayDownloads());
-		dispatch(copyClaimed(owner));
-		await commit("copy");
-	};
 
 /** The outbox, the drafts and the open status all stay. */
 export const endSession =
@@ -59,12 +29,12 @@ export const endSession =
 	(dispatch, getState, { connection, tokens, commit, alerts }) => {
 		connection.close();
 		dispatch(signedOut({ expired }));
-		dispatch(phoneChanged({ fetchError: null, lastPingTime: null }));
+		dispatch(phoneChanged({ fetchError: null, lastPingTime: null, sweptAt: 0 }));
 		// Sending and tracking have stopped, and the phone may be in a pocket.
 		const tellDriver = async () => {
 			await alerts.clear();
 			if (!expired) return;
-			const words = describeExpiry(selectCountsLeftBehind(getState()));
+			const words = describeExpiry(selectOutboxCounts(getState()));
 			await dispatch(presentAlert({ ...words, summary: words.title }));
 		};
 		return Promise.allSettled([
@@ -109,19 +79,13 @@ export const signIn =
 				throw new Error(explainRefusal(cause), { cause });
 			});
 
-		const owner = ownerOf(api.address, driver);
+		const { address } = api;
+		const owner = JSON.stringify([address, driver.companyId, driver.id]);
 		await dispatch(claimCopy(owner))
 			.then(() => (staySignedIn ? tokens.keep(owner, token) : tokens.forget()))
 			.catch(throwSaveFailure);
 		const { username, companyCode } = credentials;
-		const account = {
-			owner,
-			address: api.address,
-			username,
-			driver,
-			vehicles,
-			uploadUrl,
-		};
+		const account = { owner, address, username, driver, vehicles, uploadUrl };
 		dispatch(settingsChanged({ staySignedIn }));
 		dispatch(signedIn({ account, companyCode }));
 		connection.open({ owner, token });

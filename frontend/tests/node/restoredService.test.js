@@ -5,7 +5,7 @@ import { KIND } from "../../../contract/vocabulary.js";
 import { createFakeApi } from "../../services/fakeApi.js";
 import {
 	selectOwnSent,
-	selectSetAsideCount,
+	selectOutboxCounts,
 } from "../../store/selectors/outboxSelectors.js";
 import { selectStop, selectTransport } from "../../store/selectors/viewSelectors.js";
 import { sendMessage } from "../../store/thunks/messageThunks.js";
@@ -404,7 +404,7 @@ test("a restore in the middle of an upload loses no file, and sends nothing that
 		[whole, halfway].map(({ id, sizeBytes }) => [id, sizeBytes]),
 	);
 	assert.deepEqual(
-		[phone.counts(), phone.select(selectSetAsideCount)],
+		[phone.counts(), phone.select(selectOutboxCounts).setAside],
 		[NOTHING_UNSENT, 2],
 	);
 });

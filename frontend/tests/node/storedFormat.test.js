@@ -5,7 +5,7 @@ import { isOpen } from "../../../contract/rules/results.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { FORMAT_VERSION } from "../../sync/storage/migrations.js";
 import { selectUnsavedWork } from "../../store/selectors/draftSelectors.js";
-import { selectSetAsideCount } from "../../store/selectors/outboxSelectors.js";
+import { selectOutboxCounts } from "../../store/selectors/outboxSelectors.js";
 import {
 	selectMessages,
 	selectOpenStatus,
@@ -239,7 +239,7 @@ for (const platform of PLATFORMS) {
 		assert.equal(offsets[0], 20);
 		// The service has never heard of this phone's history, so what was sent goes again too.
 		assert.deepEqual(
-			[phone.counts(), phone.select(selectSetAsideCount)],
+			[phone.counts(), phone.select(selectOutboxCounts).setAside],
 			[NOTHING_UNSENT, 1],
 		);
 		assert.deepEqual(receivedIds(KIND.message), []);

@@ -1,17 +1,5 @@
 import { countOf } from "./countOf.js";
 
-const syncStateFor = ({
-	waiting,
-	failed,
-	waitingPositions,
-	failedPositions,
-	setAside,
-}) => {
-	if (failed + failedPositions > 0) return "failed";
-	if (waiting + waitingPositions > 0) return "pending";
-	return setAside > 0 ? "aside" : "sent";
-};
-
 const WITH_NOTHING_DUE = {
 	sent: "Dispatch has everything",
 	aside: "Nothing waiting to send",
@@ -19,8 +7,8 @@ const WITH_NOTHING_DUE = {
 
 /** `{syncState, title, detail?}` for the counts of what dispatch does not have. */
 export const describeOutbox = counts => {
-	const { waiting, failed, waitingPositions, failedPositions, setAside } = counts;
-	const syncState = syncStateFor(counts);
+	const { syncState, waiting, failed, waitingPositions, failedPositions, setAside } =
+		counts;
 	const [title, ...rest] = [
 		WITH_NOTHING_DUE[syncState],
 		failed > 0 && `${failed} failed to send`,
@@ -33,15 +21,10 @@ export const describeOutbox = counts => {
 };
 
 /** For a driver whose session has expired, with the counts of what they have not sent. */
-export const describeExpiry = ({
-	waiting,
-	failed,
-	waitingPositions,
-	failedPositions,
-}) => {
+export const describeExpiry = counts => {
 	const unsent = [
-		[waiting + failed, "record"],
-		[waitingPositions + failedPositions, "position"],
+		[counts.waiting + counts.failed, "record"],
+		[counts.waitingPositions + counts.failedPositions, "position"],
 	].flatMap(([count, noun]) => (count > 0 ? countOf(count, noun) : []));
 	const consequence =
 		unsent.length > 0

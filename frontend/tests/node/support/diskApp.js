@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createRuntime } from "../../../runtime/createRuntime.js";
-import { selectOutboxCounts } from "../../../store/selectors/outboxSelectors.js";
+import { selectUnsent } from "../../../store/selectors/outboxSelectors.js";
 import { selectVehicleId } from "../../../store/slices/sessionSlice.js";
 import { pickVehicle, signIn } from "../../../store/thunks/sessionThunks.js";
 import { systemClock } from "../../../device/systemClock.js";
@@ -27,7 +27,6 @@ export const launchDiskApp = async ({ folder, api, password }) => {
 		);
 		await store.dispatch(pickVehicle("truck-1"));
 	}
-	const unsent = () =>
-		Object.values(selectOutboxCounts(store.getState())).reduce((a, b) => a + b);
+	const unsent = () => selectUnsent(store.getState()).length;
 	return { dispatch: store.dispatch, connection, files, unsent };
 };

@@ -1,3 +1,4 @@
+import { omit } from "es-toolkit";
 import { createRuntime } from "../../../runtime/createRuntime.js";
 import { selectOutboxCounts } from "../../../store/selectors/outboxSelectors.js";
 import { logFixes } from "../../../store/thunks/positionThunks.js";
@@ -100,7 +101,7 @@ export const createNodePhone = ({
 		dispatch: action => phone.runtime.store.dispatch(action),
 		select: (selector, ...args) => selector(phone.runtime.store.getState(), ...args),
 		state: () => phone.runtime.store.getState(),
-		counts: () => phone.select(selectOutboxCounts),
+		counts: () => omit(phone.select(selectOutboxCounts), ["syncState", "setAside"]),
 		requestsOf: operation => phone.requests.filter(one => one.operation === operation),
 
 		signIn: async (username = "paid", { staySignedIn = true } = {}) => {
