@@ -1,4 +1,4 @@
-import { indexById } from "../../../contract/indexById.js";
+import { difference, differenceBy, omit } from "es-toolkit";
 import { LIMITS } from "../../../contract/limits.js";
 import {
 	addPositions,
@@ -20,33 +20,33 @@ const initialState = {
 	percentSent: {},
 };
 
-const without = (ids, removed) => ids.filter(id => !removed.includes(id));
+const idOf = ({ id }) => id;
+
+const withChanged = (list, ids, change) => {
+	const chosen = new Set(ids);
+	return list.map(one => (chosen.has(one.id) ? change(one) : one));
+};
 
 const withVerdict = ({ lastError, ...part }, { error }) =>
 	error ? { ...part, state: "failed", lastError: error } : { ...part, state: "sent" };
 
 const withFileChanged = (items, { recordId, fileId }, change) =>
-	items.map(record =>
-		record.id === recordId
-			? {
-					...record,
-					files: record.files.map(file => (file.id === fileId ? change(file) : file)),
-				}
-			: record,
-	);
+	withChanged(items, [recordId], record => ({
+		...record,
+		files: withChanged(record.files, [fileId], change),
+	}));
 
 /** Changes each part of the chosen records and rows whose sync state is one of `syncStates`, and `marks` the record. */
 const withPartsChanged = ({ items, positions }, { ids, syncStates, marks }, change) => {
-	const chosen = new Set(ids);
 	const isMeant = part => syncStates.includes(syncStateOfPart(part));
 	const changed = part => (isMeant(part) ? change(part) : part);
 	return {
-		items: items.map(record =>
-			chosen.has(record.id) && [record, ...record.files].some(isMeant)
+		items: withChanged(items, ids, record =>
+			[record, ...record.files].some(isMeant)
 				? { ...changed(record), ...marks, files: record.files.map(changed) }
 				: record,
 		),
-		positions: positions.map(row => (chosen.has(row.id) ? changed(row) : row)),
+		positions: withChanged(positions, ids, changed),
 	};
 };
 
@@ -75,35 +75,34 @@ const slice = createPlainSlice({
 	reducers: {
 		recordsStaged: ({ items, unsavedIds }, added) => ({
 			items: items.concat(added),
-			unsavedIds: [...unsavedIds, ...added.map(record => record.id)],
+			unsavedIds: [...unsavedIds, ...added.map(idOf)],
 		}),
 
 		recordsSaved: ({ items, unsavedIds }, ids) => ({
 			items: items.slice(-ids.length).reduce(markRedone, items),
-			unsavedIds: without(unsavedIds, ids),
+			unsavedIds: difference(unsavedIds, ids),
 		}),
 
 		recordsRemoved: ({ items, unsavedIds }, ids) => {
 			const removed = new Set(ids);
 			return {
 				items: items.filter(record => !removed.has(record.id)),
-				unsavedIds: without(unsavedIds, ids),
+				unsavedIds: difference(unsavedIds, ids),
 			};
 		},
 
 		/** `verdicts` maps an id to `{}` if the record was stored, or to `{error}`. */
 		recordsAnswered: ({ items }, verdicts) => ({
-			items: items.map(record =>
-				verdicts[record.id] ? withVerdict(record, verdicts[record.id]) : record,
+			items: withChanged(items, Object.keys(verdicts), record =>
+				withVerdict(record, verdicts[record.id]),
 			),
 		}),
 
 		wordsKept: ({ items }, wordsById) => ({
-			items: items.map(record =>
-				wordsById.has(record.id)
-					? { ...record, keptWords: wordsById.get(record.id) }
-					: record,
-			),
+			items: withChanged(items, wordsById.keys(), record => ({
+				...record,
+				keptWords: wordsById.get(record.id),
+			})),
 		}),
 
 		uploadBegun: ({ items }, { partUrl, ...which }) => ({
@@ -114,46 +113,34 @@ const slice = createPlainSlice({
 			percentSent: { ...percentSent, [fileId]: percent },
 		}),
 
-		fileAnswered: ({ items, percentSent }, { recordId, fileId, ...verdict }) => {
-			const { [fileId]: ended, ...others } = percentSent;
-			const answer = ({ partUrl, ...file }) => withVerdict(file, verdict);
-			return {
-				items: withFileChanged(items, { recordId, fileId }, answer),
-				percentSent: others,
-			};
-		},
+		fileAnswered: ({ items, percentSent }, { error, ...which }) => ({
+			items: withFileChanged(items, which, ({ partUrl, ...file }) =>
+				withVerdict(file, { error }),
+			),
+			percentSent: omit(percentSent, [which.fileId]),
+		}),
 
 		/** A record or a row of positions leaves once it is sent whole, and kept elsewhere. */
-		recordsFetched: (outbox, { records, leaving, at }) => {
-			const [fetched, left] = [indexById(records), indexById(leaving)];
-			const marked = record =>
-				fetched.has(record.id) && !record.fetchedAt
-					? { ...record, fetchedAt: at }
-					: record;
-			return {
-				items: outbox.items.filter(record => !left.has(record.id)).map(marked),
-				positions: outbox.positions.filter(row => !left.has(row.id)),
-			};
-		},
+		recordsFetched: ({ items, positions }, { records, leaving, at }) => ({
+			items: withChanged(differenceBy(items, leaving, idOf), records.map(idOf), record =>
+				record.fetchedAt ? record : { ...record, fetchedAt: at },
+			),
+			positions: differenceBy(positions, leaving, idOf),
+		}),
 
 		/** What was sent of `records` waits again, and before all else, so does what was `kept`. */
-		sentReopened: (outbox, { owner, records, kept }) => {
-			const [chosen, held] = [indexById(records), indexById(outbox.items)];
-			const back = kept.filter(({ id, payload }) => payload && !held.has(id));
-			const firstSeq = (outbox.items[0]?.seq ?? 1) - back.length;
-			const bundles = kept.filter(({ text }) => text);
-			const rows = outbox.positions.map(row =>
-				row.owner === owner ? markUnsent(row) : row,
-			);
+		sentReopened: ({ items, positions }, { owner, records, kept }) => {
+			const back = differenceBy(kept, items, idOf).filter(({ payload }) => payload);
+			const firstSeq = (items[0]?.seq ?? 1) - back.length;
+			const rows = positions.map(row => (row.owner === owner ? markUnsent(row) : row));
 			const shelf = { owner, state: "pending" };
+			const keptPositions = kept.filter(({ text }) => text).flatMap(positionsIn);
 			return {
 				items: [
 					...back.map((record, index) => unsent({ ...record, seq: firstSeq + index })),
-					...outbox.items.map(record =>
-						chosen.has(record.id) ? unsent(record) : record,
-					),
+					...withChanged(items, records.map(idOf), unsent),
 				],
-				positions: withinLimit(addPositions(rows, shelf, bundles.flatMap(positionsIn))),
+				positions: withinLimit(addPositions(rows, shelf, keptPositions)),
 			};
 		},
 
@@ -170,17 +157,11 @@ const slice = createPlainSlice({
 		}),
 
 		positionsAnswered: ({ positions }, { rowIds, ids }) => {
-			const answered = new Set(ids);
-			return {
-				positions: positions.map(row =>
-					rowIds.includes(row.id) ? markSent(row, answered) : row,
-				),
-			};
+			const sentIds = new Set(ids);
+			return { positions: withChanged(positions, rowIds, row => markSent(row, sentIds)) };
 		},
 
-		sentPositionsDropped: ({ positions }) => ({
-			positions: unsentRows(positions),
-		}),
+		sentPositionsDropped: ({ positions }) => ({ positions: unsentRows(positions) }),
 
 		positionsThinned: ({ positions }) => ({ positions: thinOldest(positions) }),
 

@@ -1,4 +1,3 @@
-import { ROUTE } from "../../utils/routes.js";
 import { isDriving } from "../../utils/rules/drivingRules.js";
 import { isStale, limitsReached } from "../../utils/rules/tachograph.js";
 import { isOffer } from "../../utils/rules/transportRules.js";
@@ -42,7 +41,7 @@ const announceLimits =
 				presentAlert({
 					...limit,
 					urgent: index === 0,
-					route: { name: ROUTE.tachograph },
+					route: { name: "Tachograph" },
 				}),
 			);
 		}

@@ -1,4 +1,6 @@
-import { isEqual } from "es-toolkit";
+import { weakMapMemoize } from "@reduxjs/toolkit";
+import { isEqual, partition } from "es-toolkit";
+import { hasSameEntries } from "../../utils/hasSameEntries.js";
 
 /*
  * A long list is stored in pages, `{id, seq, level?, entries}`, one row each. What is added
@@ -14,20 +16,16 @@ const LEVELS = [1, 2];
 
 export const isWholePage = page => Array.isArray(page.entries);
 
+const indexOf = weakMapMemoize(
+	(page, keyOf) => new Map(page.entries.map(entry => [keyOf(entry), entry])),
+);
+
 /** A kill in the middle of a join leaves some entries in two pages. */
 export const entriesIn = (pages, keyOf) => {
 	const byKey = new Map();
 	for (const page of pages)
 		indexOf(page, keyOf).forEach((entry, key) => byKey.set(key, entry));
 	return [...byKey.values()];
-};
-
-const indexes = new WeakMap();
-
-const indexOf = (page, keyOf) => {
-	if (!indexes.has(page))
-		indexes.set(page, new Map(page.entries.map(entry => [keyOf(entry), entry])));
-	return indexes.get(page);
 };
 
 const pagesAfter = (pages, entries, level) => {
@@ -47,12 +45,9 @@ const pagesAfter = (pages, entries, level) => {
 };
 
 const joinLevel = (pages, level, keyOf) => {
-	const small = pages.filter(page => page.level === level);
+	const [small, others] = partition(pages, page => page.level === level);
 	if (small.length < PAGES_JOINED) return pages;
-	return [
-		...pages.filter(page => page.level !== level),
-		...pagesAfter(pages, entriesIn(small, keyOf), level + 1),
-	];
+	return [...others, ...pagesAfter(pages, entriesIn(small, keyOf), level + 1)];
 };
 
 const isSame = ({ idleSince, ...kept }, { idleSince: _, ...newer }) =>
@@ -73,8 +68,7 @@ export const mergeIntoPages = (pages, entries, keyOf) => {
 		return { ...page, entries: [...next.values()] };
 	};
 	const updated = given.size > 0 ? pages.map(update) : pages;
-	if (unplaced.size === 0)
-		return updated.every((page, i) => page === pages[i]) ? pages : updated;
+	if (unplaced.size === 0) return hasSameEntries(updated, pages) ? pages : updated;
 	return LEVELS.reduce(
 		(joined, level) => joinLevel(joined, level, keyOf),
 		[...updated, ...pagesAfter(updated, unplaced.values(), LEVELS[0])],
@@ -85,6 +79,6 @@ export const mergeIntoPages = (pages, entries, keyOf) => {
 export const changeEntries = (pages, change) =>
 	pages.flatMap(page => {
 		const entries = page.entries.map(change);
-		if (entries.every((entry, i) => entry === page.entries[i])) return page;
+		if (hasSameEntries(entries, page.entries)) return page;
 		return entries.some(Boolean) ? { ...page, entries: entries.filter(Boolean) } : [];
 	});

@@ -1,4 +1,5 @@
 import { group } from "d3-array";
+import { chunk, difference, sumBy } from "es-toolkit";
 import { KIND } from "../../../contract/vocabulary.js";
 
 /*
@@ -39,7 +40,7 @@ const withLines = (row, lines) => ({
 
 export const positionsIn = row => linesIn(row).map(line => recordOf(JSON.parse(line)));
 
-export const countPositions = rows => rows.reduce((sum, row) => sum + row.count, 0);
+export const countPositions = rows => sumBy(rows, row => row.count);
 
 export const isWholeRow = row => {
 	try {
@@ -92,40 +93,23 @@ export const markUnsent = row =>
  * A bundle is some of one owner's positions that dispatch has, as `{id, owner, text}`. After
  * a torn write it is made again from other rows, and must then not replace the first.
  */
-const bundleOf = (owner, lines) => ({
-	id: [idIn(lines[0]), lines.length, idIn(lines.at(-1))].join(),
-	owner,
-	text: lines.join("\n"),
-});
-
-export const bundlesOf = rows => {
-	const lines = rows.flatMap(linesIn);
-	return Array.from({ length: Math.ceil(lines.length / POSITIONS_PER_ROW) }, (_, part) =>
-		bundleOf(
-			rows[0].owner,
-			lines.slice(part * POSITIONS_PER_ROW, (part + 1) * POSITIONS_PER_ROW),
-		),
-	);
-};
+export const bundlesOf = rows =>
+	chunk(rows.flatMap(linesIn), POSITIONS_PER_ROW).map(lines => ({
+		id: [idIn(lines[0]), lines.length, idIn(lines.at(-1))].join(),
+		owner: rows[0].owner,
+		text: lines.join("\n"),
+	}));
 
 const halve = rows => {
 	const kept = rows.flatMap(linesIn).filter((_, index) => index % 2 === 1);
-	return rows
-		.slice(0, Math.ceil(kept.length / POSITIONS_PER_ROW))
-		.map((row, index) =>
-			withLines(
-				row,
-				kept.slice(index * POSITIONS_PER_ROW, (index + 1) * POSITIONS_PER_ROW),
-			),
-		);
+	return chunk(kept, POSITIONS_PER_ROW).map((lines, index) =>
+		withLines(rows[index], lines),
+	);
 };
 
 /** Drops every other one of the oldest unsent positions, so that the trail keeps its shape. */
 export const thinOldest = rows => {
 	const oldest = unsentRows(rows).slice(0, ROWS_THINNED_AT_ONCE);
-	const shelves = group(oldest, shelfKey);
-	const thinned = [...shelves.values()].flatMap(halve);
-	return [...thinned, ...rows.filter(row => !oldest.includes(row))].sort(
-		(a, b) => a.seq - b.seq,
-	);
+	const thinned = [...group(oldest, shelfKey).values()].flatMap(halve);
+	return [...thinned, ...difference(rows, oldest)].sort((a, b) => a.seq - b.seq);
 };

@@ -17,7 +17,6 @@ import { selectVehicleId } from "../../store/slices/sessionSlice.js";
 import { retryFailed } from "../../store/thunks/recordThunks.js";
 import { saveResult } from "../../store/thunks/resultThunks.js";
 import { endSession } from "../../store/thunks/sessionThunks.js";
-import { ROUTE } from "../../utils/routes.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import { roundOf } from "./support/round.js";
 import { createWorld, HOUR, MINUTE, NOTHING_UNSENT, PLATFORMS } from "./support/world.js";
@@ -93,7 +92,7 @@ for (const platform of PLATFORMS) {
 const OLD_DRAFT = {
 	id: '["https://dispatch.invalid","DEMO","paid"] ["close stop",{"transportId":"T1","stopId":"s1"}]',
 	recordId: "702928a1-5a51-4e91-b1fd-97fa8c071a2d",
-	route: { name: ROUTE.closeStop, params: FIRST_STOP },
+	route: { name: "CloseStop", params: FIRST_STOP },
 	values: { reason: "Closed: gate locked" },
 	files: [],
 };
@@ -176,7 +175,7 @@ for (const platform of PLATFORMS) {
 			[lastKnown.region, lastKnown.contactTime],
 			[{ lat: 53.5, lon: 9.9 }, Date.parse("2030-05-17T06:14:00Z")],
 		);
-		const route = { name: ROUTE.damage, params: FIRST_STOP };
+		const route = { name: "Damage", params: FIRST_STOP };
 		assert.deepEqual(
 			drafts.drafts.map(draft => [draft.values, draft.files.length, draft.route]),
 			[[{ description: "Torn wrap" }, 1, route]],

@@ -1,17 +1,16 @@
 import { group } from "d3-array";
 import { stopTitle, transportTitle } from "../../../contract/words/results.js";
-import { ROUTE } from "../routes.js";
 import { countOf } from "./countOf.js";
 
 const transportRoute = ({ id }) => ({
-	name: ROUTE.transport,
+	name: "Transport",
 	params: { transportId: id },
 });
 
 const KINDS = {
 	transport: {
 		noun: "new transport",
-		listRoute: { name: ROUTE.transports, params: { tab: "new" } },
+		listRoute: { name: "Transports", params: { tab: "new" } },
 		describe: ({ transport }) => ({
 			title: `New transport: ${transportTitle(transport)}`,
 			body: `${stopTitle(transport.stops[0])} · ${countOf(transport.stops.length, "stop")}`,
@@ -21,7 +20,7 @@ const KINDS = {
 	},
 	change: {
 		noun: "changed transport",
-		listRoute: { name: ROUTE.home },
+		listRoute: { name: "Home" },
 		describe: ({ transport, lines }) => {
 			const summary = transport.withdrawnAt ? "Transport withdrawn" : "Transport changed";
 			return {
@@ -34,7 +33,7 @@ const KINDS = {
 	},
 	message: {
 		noun: "new message",
-		listRoute: { name: ROUTE.messages },
+		listRoute: { name: "Messages" },
 		describe: ({ message }) => ({
 			title: "New message from dispatch",
 			body: message.text || (message.position ? "A position" : "A file"),
@@ -44,7 +43,7 @@ const KINDS = {
 	},
 	directive: {
 		noun: "refuel directive",
-		listRoute: { name: ROUTE.refuel, params: { tab: "directives" } },
+		listRoute: { name: "Refuel", params: { tab: "directives" } },
 		describe: ({ directive }) => ({
 			title: `Refuel at ${directive.stationName}`,
 			body: `Up to ${directive.maxLitres} litres`,
@@ -64,6 +63,6 @@ export const describeNews = news => {
 			.join(", "),
 		body: "From dispatch",
 		summary: `${news.length} updates`,
-		route: groups.length === 1 ? KINDS[news[0].kind].listRoute : { name: ROUTE.home },
+		route: groups.length === 1 ? KINDS[news[0].kind].listRoute : { name: "Home" },
 	};
 };

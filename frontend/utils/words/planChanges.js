@@ -1,4 +1,4 @@
-import { isEqual, pick } from "es-toolkit";
+import { compact, differenceBy, intersectionBy, isEqual, pick } from "es-toolkit";
 import { indexById } from "../../../contract/indexById.js";
 import { askedFields } from "../../../contract/taskKinds/kinds.js";
 import {
@@ -72,17 +72,14 @@ const changesBy = (rules, before, after) =>
 		.filter(([fields]) => differ(before, after, fields))
 		.map(([, words]) => words(after, before));
 
-const compare = (before, after) => {
-	const old = indexById(before);
-	const current = indexById(after);
-	return {
-		old,
-		added: after.filter(({ id }) => !old.has(id)),
-		removed: before.filter(({ id }) => !current.has(id)),
-		kept: after.filter(({ id }) => old.has(id)),
-		keptInOldOrder: before.filter(({ id }) => current.has(id)),
-	};
-};
+const idOf = ({ id }) => id;
+
+const compare = (before, after) => ({
+	old: indexById(before),
+	added: differenceBy(after, before, idOf),
+	removed: differenceBy(before, after, idOf),
+	kept: intersectionBy(after, before, idOf),
+});
 
 /** A task's title, with what it expects where the title does not say so. */
 export const describeTask = task => {
@@ -101,16 +98,18 @@ const taskChanges = (before, after) => {
 		const [was, is] = [old.get(task.id), task].map(describeTask);
 		return was === is ? `${taskTitle(task)} changed` : `${was} is now ${is}`;
 	};
-	return [
-		...Object.entries({ added, removed })
-			.filter(([, tasks]) => tasks.length > 0)
-			.map(([verb, tasks]) => `${names(tasks)} ${verb}`),
+	return compact([
+		added.length > 0 && `${names(added)} added`,
+		removed.length > 0 && `${names(removed)} removed`,
 		...(changed.length > NAMED_TASKS
 			? [`${names(changed)} changed`]
 			: changed.map(describeChange)),
-	];
+	]);
 };
 
+const GONE = "It is no longer yours. All that you recorded still goes to dispatch.";
+const LOST =
+	"Dispatch no longer has this transport. If you expect it, ask your dispatcher to send it again.";
 const LOST_UNDER_WAY =
 	"Dispatch no longer has this transport. Ask your dispatcher to send it again. If it is called off, set your Accept aside in the Outbox.";
 
@@ -120,35 +119,23 @@ const isCalledDone = (before, after) =>
 
 /** What the dispatcher changed between two versions of a transport, a line each. */
 export const describePlanChanges = (before, after) => {
-	if (after.withdrawnAt) {
-		if (before.withdrawnAt) return [];
-		return after.isLost
-			? [
-					"Dispatch no longer has this transport. If you expect it, ask your dispatcher to send it again.",
-				]
-			: ["It is no longer yours. All that you recorded still goes to dispatch."];
-	}
-	const { old, added, removed, kept, keptInOldOrder } = compare(
-		before.stops,
-		after.stops,
-	);
-	const idsOf = stops => stops.map(stop => stop.id);
+	if (after.withdrawnAt) return before.withdrawnAt ? [] : [after.isLost ? LOST : GONE];
+	const { old, added, removed, kept } = compare(before.stops, after.stops);
+	const keptInOldOrder = intersectionBy(before.stops, after.stops, idOf);
 	const stopChanges = stop =>
-		[
+		compact([
 			...changesBy(STOP_CHANGES, old.get(stop.id), stop),
 			...taskChanges(old.get(stop.id), stop),
-			...(isCalledDone(old.get(stop.id), stop) ? ["dispatch has marked it done"] : []),
-		].map(change => `${stopTitle(stop)}: ${change}`);
+			isCalledDone(old.get(stop.id), stop) && "dispatch has marked it done",
+		]).map(change => `${stopTitle(stop)}: ${change}`);
 
-	return [
-		...(after.isLost && !before.isLost ? [LOST_UNDER_WAY] : []),
-		...(isCalledDone(before, after) ? ["Dispatch has marked it done."] : []),
+	return compact([
+		after.isLost && !before.isLost && LOST_UNDER_WAY,
+		isCalledDone(before, after) && "Dispatch has marked it done.",
 		...added.map(stop => `Stop added: ${stopTitle(stop)}`),
 		...removed.map(stop => `Stop removed: ${stopTitle(stop)}`),
-		...(isEqual(idsOf(kept), idsOf(keptInOldOrder))
-			? []
-			: ["The stops are in a new order."]),
+		!isEqual(kept.map(idOf), keptInOldOrder.map(idOf)) && "The stops are in a new order.",
 		...kept.filter(stop => stop !== old.get(stop.id)).flatMap(stopChanges),
 		...changesBy(TRANSPORT_CHANGES, before, after),
-	];
+	]);
 };

@@ -29,22 +29,19 @@ const lateWorkAt = stop =>
 /** A former driver who had no signal can have done the work already. */
 const lateWorkNotice = (transport, before) => {
 	const earlier = indexById(before.stops);
-	const worked = transport.stops
-		.filter(stop => stop !== earlier.get(stop.id))
-		.map(stop => ({ stop, work: lateWorkAt(stop) }))
-		.filter(
-			({ stop, work }) =>
-				work.length >
-				(earlier.has(stop.id) ? lateWorkAt(earlier.get(stop.id)).length : 0),
-		);
+	const hasMoreLateWork = stop => {
+		const old = earlier.get(stop.id);
+		return stop !== old && lateWorkAt(stop).length > (old ? lateWorkAt(old).length : 0);
+	};
+	const worked = transport.stops.filter(hasMoreLateWork);
 	if (worked.length === 0) return undefined;
-	const nameIn = ({ work }) => work.at(-1).driverName ?? "Another driver";
+	const nameAt = stop => lateWorkAt(stop).at(-1).driverName ?? "Another driver";
 	const isDoneByThem = transport.status === "done" && before.status !== "done";
 	return {
 		id: `late ${transport.id}`,
 		transportId: transport.id,
-		title: `${nameIn(worked[0])} has ${isDoneByThem ? "done" : "worked on"} ${transportTitle(transport)}`,
-		lines: worked.map(one => `${nameIn(one)} was at ${stopTitle(one.stop)}.`),
+		title: `${nameAt(worked[0])} has ${isDoneByThem ? "done" : "worked on"} ${transportTitle(transport)}`,
+		lines: worked.map(stop => `${nameAt(stop)} was at ${stopTitle(stop)}.`),
 	};
 };
 
