@@ -1,5 +1,6 @@
 import { useSelector } from "react-redux";
 import {
+	selectCountsLeftBehind,
 	selectFileSyncState,
 	selectOutboxCounts,
 	selectSyncState,
@@ -23,6 +24,8 @@ export const useFileSyncState = id =>
 export const usePercentSent = id => useSelector(state => state.outbox.percentSent[id]);
 
 export const useOutboxCounts = () => useSelector(selectOutboxCounts);
+
+export const useCountsLeftBehind = () => useSelector(selectCountsLeftBehind);
 
 export const useOutbox = () => ({
 	unsent: useSelector(selectUnsent),

@@ -11,7 +11,7 @@ import { Screen } from "../components/Screen.js";
 import { Text } from "../components/Text.js";
 import { RADIUS, SPACE } from "../context/theme.js";
 import { useForm } from "../hooks/useForm.js";
-import { useOutboxCounts } from "../hooks/useOutbox.js";
+import { useCountsLeftBehind } from "../hooks/useOutbox.js";
 import { useSession } from "../hooks/useSession.js";
 import { useSettings } from "../hooks/useSettings.js";
 import { signInForm } from "../utils/forms/signInForm.js";
@@ -22,7 +22,7 @@ const LEADS_ON = { returnKeyType: "next", submitBehavior: "submit" };
 export const SignInScreen = () => {
 	const { top } = useSafeAreaInsets();
 	const { signIn, companyCode, expired, lastUsername = "" } = useSession();
-	const expiry = describeExpiry(useOutboxCounts());
+	const expiry = describeExpiry(useCountsLeftBehind());
 	const { staySignedIn } = useSettings();
 	// Not a stored draft, since it holds the password.
 	const [values, setValues] = useState({

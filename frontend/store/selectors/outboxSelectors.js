@@ -13,6 +13,7 @@ import {
 	worseSyncState,
 } from "../slices/outboxRecords.js";
 import { selectSent } from "../slices/sentSlice.js";
+import { selectOwner } from "../slices/sessionSlice.js";
 
 /** Answers the same array as before while it holds the same entries. */
 export const createListSelector = (inputs, pick) =>
@@ -21,16 +22,13 @@ export const createListSelector = (inputs, pick) =>
 		memoizeOptions: { resultEqualityCheck: hasSameEntries },
 	});
 
-// A driver whose session has expired is told what they have not sent.
-const selectLastOwner = ({ session }) => (session.account ?? session.lapsed)?.owner;
-
 export const selectOwnRecords = createListSelector(
-	[state => state.outbox.items, state => state.outbox.unsavedIds, selectLastOwner],
+	[state => state.outbox.items, state => state.outbox.unsavedIds, selectOwner],
 	(items, unsavedIds, owner) => savedRecordsOf({ items, unsavedIds }, owner),
 );
 
 export const selectOwnSent = createSelector(
-	[state => state.sent, selectLastOwner],
+	[state => state.sent, selectOwner],
 	(sent, owner) => selectSent({ sent }).filter(entry => entry.owner === owner),
 );
 
@@ -52,48 +50,57 @@ const selectUnsentRecords = createListSelector([selectOwnRecords], records =>
 	records.filter(record => syncStateOf(record) !== "sent"),
 );
 
-const selectRecordCards = createSelector([selectUnsentRecords], records =>
+const recordCards = records =>
 	records.map(record => ({
 		ids: [record.id],
 		syncState: syncStateOf(record),
 		failure: failureOf(record),
 		record,
 		keptWords: record.keptWords,
-	})),
-);
+	}));
 
-const selectUnsentRows = createListSelector(
-	[state => state.outbox.positions, selectLastOwner],
-	(rows, owner) => unsentRows(rows).filter(row => row.owner === owner),
-);
+const positionCards = (rows, owner) => {
+	const own = unsentRows(rows).filter(row => row.owner === owner);
+	return [...group(own, syncStateOfPart)].map(([syncState, shelf]) => ({
+		ids: shelf.map(row => row.id),
+		syncState,
+		failure: shelf.at(-1).lastError,
+		positions: countPositions(shelf),
+	}));
+};
 
-/** What dispatch does not have whole: each record, and the positions by their sync state. */
+const selectRecordCards = createSelector([selectUnsentRecords], recordCards);
+
+/** What dispatch does not have whole: a card for each record, and for the positions of each sync state. */
 export const selectUnsent = createSelector(
-	[selectRecordCards, selectUnsentRows],
-	(cards, rows) => [
-		...cards,
-		...[...group(rows, syncStateOfPart)].map(([syncState, shelf]) => ({
-			ids: shelf.map(row => row.id),
-			syncState,
-			failure: shelf.at(-1).lastError,
-			positions: countPositions(shelf),
-		})),
-	],
+	[selectRecordCards, state => state.outbox.positions, selectOwner],
+	(cards, rows, owner) => [...cards, ...positionCards(rows, owner)],
 );
 
-export const selectOutboxCounts = createSelector([selectUnsent], unsent => {
-	const byState = groupBy(unsent, one => one.syncState);
+const countsOf = cards => {
+	const byState = groupBy(cards, card => card.syncState);
 	const { pending = [], failed = [], aside = [] } = byState;
 	return {
 		syncState: Object.keys(byState).reduce(worseSyncState, "sent"),
-		waiting: pending.filter(one => one.record).length,
-		failed: failed.filter(one => one.record).length,
-		waitingPositions: sumBy(pending, one => one.positions ?? 0),
-		failedPositions: sumBy(failed, one => one.positions ?? 0),
+		waiting: pending.filter(card => card.record).length,
+		failed: failed.filter(card => card.record).length,
+		waitingPositions: sumBy(pending, card => card.positions ?? 0),
+		failedPositions: sumBy(failed, card => card.positions ?? 0),
 		setAside: aside.length,
 	};
-});
-export const selectCountsLeftBehind = selectOutboxCounts;
+};
+
+export const selectOutboxCounts = createSelector([selectUnsent], countsOf);
+
+/** The counts of the driver whose session has expired. */
+export const selectCountsLeftBehind = createSelector(
+	[state => state.outbox, state => state.session.lapsed?.owner],
+	(outbox, owner) =>
+		countsOf([
+			...recordCards(savedRecordsOf(outbox, owner)),
+			...positionCards(outbox.positions, owner),
+		]),
+);
 
 const subjectKey = ({ recordId, transportId, stopId, taskId }) =>
 	recordId ??

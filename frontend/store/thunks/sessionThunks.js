@@ -4,7 +4,7 @@ import { credentialsSchema } from "../../../contract/schemas/protocol.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
 import { describeExpiry } from "../../utils/words/outboxWords.js";
 import { throwSaveFailure } from "../../utils/words/saveFailure.js";
-import { selectOutboxCounts } from "../selectors/outboxSelectors.js";
+import { selectCountsLeftBehind } from "../selectors/outboxSelectors.js";
 import { selectIsOffDuty, selectIsShiftHere } from "../selectors/shiftSelectors.js";
 import { copyEmptied } from "../slices/copySlice.js";
 import { phoneChanged } from "../slices/phoneSlice.js";
@@ -34,7 +34,7 @@ export const endSession =
 		const tellDriver = async () => {
 			await alerts.clear();
 			if (!expired) return;
-			const words = describeExpiry(selectOutboxCounts(getState()));
+			const words = describeExpiry(selectCountsLeftBehind(getState()));
 			await dispatch(presentAlert({ ...words, summary: words.title }));
 		};
 		return Promise.allSettled([
