@@ -17,12 +17,6 @@ export const InGroup = ({ index, count, children }) => {
 	return <GroupEnds value={{ first, last }}>{children}</GroupEnds>;
 };
 
-/** Whether a row is its group's first or last, for a virtualised list that has no RowGroup around it. */
-export const endsOfGroup = (index, count) => ({
-	first: index === 0,
-	last: index === count - 1,
-});
-
 export const Row = ({
 	icon,
 	tone,
@@ -31,14 +25,12 @@ export const Row = ({
 	detail,
 	onPress,
 	trailing,
-	first,
-	last,
 	children,
 	...props
 }) => {
 	const styles = useStyles();
 	const isCramped = useIsCramped();
-	const ends = useContext(GroupEnds);
+	const { first, last } = useContext(GroupEnds);
 	const Frame = onPress ? Tappable : View;
 	return (
 		<Frame
@@ -46,8 +38,8 @@ export const Row = ({
 			style={[
 				styles.row,
 				isCramped && styles.stacked,
-				(first ?? ends.first) && styles.first,
-				(last ?? ends.last) && styles.last,
+				first && styles.first,
+				last && styles.last,
 			]}
 			{...props}
 		>

@@ -22,7 +22,6 @@ export const Sheet = ({
 	onClose,
 	action,
 	error = action?.error,
-	footer,
 	next,
 	children,
 }) => {
@@ -60,7 +59,6 @@ export const Sheet = ({
 							{children}
 						</FormScroll>
 						{error ? <Banner tone="red" title={error} /> : null}
-						{footer}
 						{next && <Button busy={action?.busy} {...next} />}
 					</View>
 				</KeyboardAvoidingView>

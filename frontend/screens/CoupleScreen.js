@@ -1,12 +1,9 @@
 import { useRef } from "react";
-import { StyleSheet } from "react-native";
 import { Chips } from "../components/Chips.js";
-import { CameraBanner } from "../components/day/PermissionBanners.js";
 import { AS_CODE, Field } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
-import { useCamera, Viewfinder } from "../components/tasks/Viewfinder.js";
+import { CodeCamera } from "../components/tasks/Viewfinder.js";
 import { Detail } from "../components/Text.js";
-import { RADIUS } from "../context/theme.js";
 import { haptics } from "../device/haptics.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
@@ -22,7 +19,6 @@ const TYPE_OPTIONS = Object.entries(UNIT_TYPES).map(([value, label]) => ({
 
 export const CoupleScreen = ({ navigation }) => {
 	const { vehicle } = useSession();
-	const camera = useCamera();
 	const { coupleUnit } = useVehicleVerbs();
 	const draft = useDraft(DRAFT.couple(), { unitId: "", unitType: "trailer" });
 	const form = useForm(draft, coupleForm);
@@ -43,8 +39,7 @@ export const CoupleScreen = ({ navigation }) => {
 			action={form.action}
 			next={{ label: "Couple unit", icon: "link-outline", onPress: save }}
 		>
-			<Viewfinder camera={camera} onCode={fillIn} style={styles.camera} />
-			{camera.denied && <CameraBanner instead="Or type the ID." />}
+			<CodeCamera onCode={fillIn} instead="Or type the ID." />
 			<Field
 				label="Unit ID"
 				{...AS_CODE}
@@ -59,7 +54,3 @@ export const CoupleScreen = ({ navigation }) => {
 		</Screen>
 	);
 };
-
-const styles = StyleSheet.create({
-	camera: { height: 200, borderRadius: RADIUS.card },
-});

@@ -47,10 +47,7 @@ export const RefuelForm = ({
 	const { previous, next } = readingsAround(refuels, corrected);
 	const schema = refuelForm(previous, next);
 	const form = useForm(draft, schema);
-	const photos = usePhotos(draft, {
-		most: 1,
-		keptCount: draft.values.keptMediaIds?.length,
-	});
+	const photos = usePhotos(draft, { most: 1 });
 	const [doubts, setDoubts] = useState([]);
 
 	const submit = () =>
@@ -106,7 +103,7 @@ export const RefuelForm = ({
 				</Field>
 			</Card>
 			<SwitchRow title="Full tank" {...form.field("fullTank")} />
-			<DraftPhotos draft={draft} photos={photos} takeLabel="Photo of receipt" />
+			<DraftPhotos photos={photos} takeLabel="Photo of receipt" />
 			{children}
 			{doubts.length > 0 && (
 				<ConfirmSheet
