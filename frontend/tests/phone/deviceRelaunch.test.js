@@ -14,7 +14,7 @@ const startAppTimer = () => {
 	const { createPolledTracking, FIX_TIMING } = require("../../device/fixes.js");
 	FIX_TIMING.trackEveryMs = 1;
 	const tick = jest.fn(async () => null);
-	createPolledTracking(tick, () => {}).start();
+	createPolledTracking(tick).startTracking();
 	return async () => {
 		tick.mockClear();
 		await sleep(20);
