@@ -2,8 +2,8 @@ import { group } from "d3-array";
 import { pick } from "es-toolkit";
 import { ACTIVITY, KIND } from "../../../contract/vocabulary.js";
 import { selectOpenStatus } from "../selectors/viewSelectors.js";
-import { idsOf, readStopContext, takeBackOf } from "./stopRecords.js";
-import { drivingAfter, onTap, opening } from "./stopTaps.js";
+import { idsOf, takeBackOf } from "./stopRecords.js";
+import { drivingAfter, onTap, opening, readStopContext } from "./stopTaps.js";
 import { statusRecords, undone } from "./visitStatuses.js";
 
 /** Says `where` some of a transport's `onBoard` goods were left. Each stop's are a record of their own. */

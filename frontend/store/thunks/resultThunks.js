@@ -9,8 +9,8 @@ import {
 import { answers, askedOf } from "../../../contract/taskKinds/kinds.js";
 import { isSignature } from "../../../contract/taskKinds/signature.js";
 import { KIND } from "../../../contract/vocabulary.js";
-import { recentPosition, saveRecord, saveRecords } from "./recordThunks.js";
-import { blockOf, idsOf, readStopContext, takeBackOf } from "./stopRecords.js";
+import { blockOf, idsOf, takeBackOf } from "./stopRecords.js";
+import { onTap } from "./stopTaps.js";
 
 /** The amount that an earlier attempt handed over, which the running total replaces. */
 const totalSoFar = (stop, task) =>
@@ -40,17 +40,18 @@ const taskAt = (stop, taskId) => stop?.tasks.find(({ id }) => id === taskId);
  * nothing is recorded. `keptMediaIds` are the first one's files that still belong. `asked`
  * is the task as the driver saw it.
  */
-export const saveResult =
-	(place, { id, taskId, asked, fields, files = [], keptMediaIds = [] }) =>
-	async (dispatch, getState, { clock }) => {
-		const { stop, ids } = readStopContext(getState(), place);
+export const saveResult = (
+	place,
+	{ id, taskId, asked, fields, files = [], keptMediaIds = [] },
+) =>
+	onTap(place, ({ stop, ids, position }) => {
 		const task = taskAt(stop, taskId);
 		const earlier = task && currentResult(task);
 		const rivals = rivalsOf(stop, task);
 		const replaced = totalSoFar(stop, task) || earlier;
 		const payload = {
 			...ids,
-			...recentPosition(getState(), clock.now()),
+			...position,
 			taskId,
 			asked: (asked ?? task) && askedOf(asked ?? task),
 			covers:
@@ -61,61 +62,41 @@ export const saveResult =
 			mediaIds: [...keptMediaIds, ...idsOf(files)],
 			replaces: replaced?.id,
 		};
-		if (
-			earlier &&
-			rivals.length === 0 &&
-			answers(task, earlier) &&
-			saysTheSame(earlier, payload)
-		)
-			return;
+		const isSettled = earlier && rivals.length === 0 && answers(task, earlier);
+		if (isSettled && saysTheSame(earlier, payload)) return [];
 		const record = { id, kind: KIND.result, payload, files };
 		const outdone = earlier && earlier !== replaced ? [...rivals, earlier] : rivals;
-		await dispatch(saveRecords([...outdone.map(one => takeBackOf(ids, one)), record]));
-	};
+		return [...outdone.map(one => takeBackOf(ids, one)), record];
+	});
 
-export const blockTasks =
-	(place, tasks, { id, files = [], reason, ...why }) =>
-	(dispatch, getState, { clock }) => {
-		const { stop, ids } = readStopContext(getState(), place);
-		const fields = {
-			blockedReason: reason,
-			...why,
-			mediaIds: idsOf(files),
-			...recentPosition(getState(), clock.now()),
-		};
-		const recordsFor = (task, index) => [
+export const blockTasks = (place, tasks, { id, files = [], reason, ...why }) =>
+	onTap(place, ({ stop, ids, position }) => {
+		const fields = { blockedReason: reason, ...why, mediaIds: idsOf(files), ...position };
+		return tasks.flatMap((task, index) => [
 			...rivalsOf(stop, task).map(rival => takeBackOf(ids, rival)),
 			{ ...blockOf(ids, task, fields), ...(index === 0 && { id, files }) },
-		];
-		return dispatch(saveRecords(tasks.flatMap(recordsFor)));
-	};
+		]);
+	});
 
-export const reportDamage =
-	(place, { id, fields, earlier, files = [], keptMediaIds = [] }) =>
-	async (dispatch, getState, { clock }) => {
-		const payload = {
-			...readStopContext(getState(), place).ids,
-			...recentPosition(getState(), clock.now()),
-			...fields,
-			replaces: earlier?.id,
-			mediaIds: [...keptMediaIds, ...idsOf(files)],
-		};
-		if (earlier && saysTheSame(earlier, payload)) return;
-		await dispatch(saveRecord({ id, kind: KIND.damage, payload, files }));
-	};
+export const reportDamage = (
+	place,
+	{ id, fields, earlier, files = [], keptMediaIds = [] },
+) =>
+	onTap(place, ({ ids, position }) => {
+		const mediaIds = [...keptMediaIds, ...idsOf(files)];
+		const payload = { ...ids, ...position, ...fields, replaces: earlier?.id, mediaIds };
+		if (earlier && saysTheSame(earlier, payload)) return [];
+		return [{ id, kind: KIND.damage, payload, files }];
+	});
 
-export const addExtraLabel =
-	(place, fields) =>
-	(dispatch, getState, { clock }) => {
-		const { ids } = readStopContext(getState(), place);
-		const payload = { ...ids, ...recentPosition(getState(), clock.now()), ...fields };
-		return dispatch(saveRecord({ kind: KIND.extraLabel, payload }));
-	};
+export const addExtraLabel = (place, fields) =>
+	onTap(place, ({ ids, position }) => [
+		{ kind: KIND.extraLabel, payload: { ...ids, ...position, ...fields } },
+	]);
 
 /** Takes back a damage report, an extra label, or a task's result, which opens the task again. */
-export const takeBack = (place, result) => (dispatch, getState) => {
-	const { stop, ids } = readStopContext(getState(), place);
-	const task = taskAt(stop, result.taskId);
-	const results = [result, ...rivalsOf(stop, task)];
-	return dispatch(saveRecords(results.map(one => takeBackOf(ids, one))));
-};
+export const takeBack = (place, result) =>
+	onTap(place, ({ stop, ids }) => {
+		const rivals = rivalsOf(stop, taskAt(stop, result.taskId));
+		return [result, ...rivals].map(one => takeBackOf(ids, one));
+	});
