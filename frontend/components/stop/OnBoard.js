@@ -52,6 +52,8 @@ export const GoodsLeft = ({ transport, stopId }) => {
 		.flatMap(({ stop }) =>
 			standingResults(stop.goodsLeft ?? []).map(left => ({ stop, left })),
 		);
+	const takeBack = ({ stop, left }) =>
+		takeBackLeaving({ transportId: transport.id, stopId: stop.id }, left);
 	return (
 		<>
 			<RowGroup label="Left somewhere">
@@ -75,12 +77,7 @@ export const GoodsLeft = ({ transport, stopId }) => {
 					title={`Not left at ${opened.left.where}?`}
 					text="The goods then count as on board again. Dispatch sees that you took it back."
 					confirm={{ label: "Yes, take it back", tone: "red" }}
-					onConfirm={() =>
-						takeBackLeaving(
-							{ transportId: transport.id, stopId: opened.stop.id },
-							opened.left,
-						)
-					}
+					onConfirm={() => takeBack(opened)}
 					onClose={() => setOpened(null)}
 				>
 					<PhotoGrid pictures={opened.left.mediaIds.map(id => ({ media: { id } }))} />
