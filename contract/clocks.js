@@ -21,3 +21,6 @@ export const describeClockError = errorMs => {
 /** As a reader would count them from the two times shown. */
 export const minutesBetween = (from, to) =>
 	Math.floor(Date.parse(to) / MINUTE_MS) - Math.floor(Date.parse(from) / MINUTE_MS);
+
+/** Equal for one time, though a service may have dropped its milliseconds. */
+export const secondOf = time => time?.slice(0, "YYYY-MM-DDTHH:mm:ss".length);

@@ -1,10 +1,11 @@
+import { mapValues, partition } from "es-toolkit";
 import { definedFields } from "../definedFields.js";
 import { atOnce, mapInSteps } from "../steps.js";
-import { byTime } from "./order.js";
-import { settleStop } from "./settleStop.js";
+import { byEntryTime } from "./order.js";
+import { EMPTY_LISTS, settleStop } from "./settleStop.js";
 import { settleTransport } from "./settleTransport.js";
 
-const sorted = (list = [], timeField) => [...list].sort(byTime(timeField));
+const sorted = (list = []) => [...list].sort(byEntryTime);
 
 const impliedVisits = ({ status = "pending", arrivedAt, departedAt }) => [
 	...(arrivedAt || departedAt || status === "arrived"
@@ -30,49 +31,35 @@ export const keepingDone = (settle, given) => {
 		: settled;
 };
 
-const isTakeBack = undo => undo.step === "result";
-
-const adoptStop = (
-	{ undos = [], takeBacks = [], ...stop },
-	{ id: transportId, driverId },
-) =>
-	keepingDone(settleStop, {
+const adoptStop = (stop, { id: transportId, driverId }) => {
+	const [takeBacks, undos] = partition(stop.undos ?? [], ({ step }) => step === "result");
+	return keepingDone(settleStop, {
 		...stop,
+		...mapValues(EMPTY_LISTS, (_empty, list) => sorted(stop[list])),
 		transportId,
 		driverId,
-		visits: sorted(stop.visits?.length ? stop.visits : impliedVisits(stop), "at"),
-		undos: sorted(
-			undos.filter(undo => !isTakeBack(undo)),
-			"at",
-		),
-		takeBacks: sorted([...takeBacks, ...undos.filter(isTakeBack)], "at"),
-		reopenings: sorted(stop.reopenings, "at"),
-		extras: sorted(stop.extras, "doneAt"),
-		goodsLeft: sorted(stop.goodsLeft, "doneAt"),
-		damages: sorted(stop.damages, "doneAt"),
+		visits: sorted(stop.visits?.length ? stop.visits : impliedVisits(stop)),
+		undos: sorted(undos),
+		takeBacks: sorted([...(stop.takeBacks ?? []), ...takeBacks]),
 		tasks: stop.tasks.map(task => ({
 			...task,
 			stopId: stop.id,
-			results: sorted(task.results, "doneAt").map(result => ({
-				...result,
-				taskId: task.id,
-			})),
+			results: sorted(task.results).map(result => ({ ...result, taskId: task.id })),
 		})),
 	});
+};
 
 /**
  * Gives a plan, or a transport from a service that keeps only the plain statuses and
  * times, the lists that records are applied to.
  */
 export function* adoptInSteps(transport) {
+	const { decisions, offPlan, stops } = transport;
 	return keepingDone(settleTransport, {
 		...transport,
-		decisions: sorted(
-			transport.decisions?.length ? transport.decisions : impliedDecisions(transport),
-			"at",
-		),
-		offPlan: sorted(transport.offPlan, "at"),
-		stops: yield* mapInSteps(transport.stops, stop => adoptStop(stop, transport)),
+		decisions: sorted(decisions?.length ? decisions : impliedDecisions(transport)),
+		offPlan: sorted(offPlan),
+		stops: yield* mapInSteps(stops, stop => adoptStop(stop, transport)),
 	});
 }
 

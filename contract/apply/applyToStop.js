@@ -1,42 +1,10 @@
 import { group } from "d3-array";
-import { definedFields } from "../definedFields.js";
-import { KIND } from "../vocabulary.js";
+import { mapValues } from "es-toolkit";
+import { secondOf } from "../clocks.js";
+import { entryOf, listOf } from "./entries.js";
+import { mapKeeping } from "./marks.js";
 import { mergeInOrder } from "./mergeInOrder.js";
-import { settleStop } from "./settleStop.js";
-
-export const secondOf = time => time?.replace(/\.\d+Z$/, "");
-
-const STEPS = { [KIND.arrived]: "arrived", [KIND.departed]: "departed" };
-
-/** A record as an entry of a transport, with what the service stamped on it. */
-export const entryOf = ({ kind, at, payload, receivedAt, ...stamps }, fields) =>
-	definedFields({
-		...payload,
-		transportId: undefined,
-		stopId: undefined,
-		outcome: undefined,
-		...stamps,
-		...fields,
-	});
-
-const resultOf = record =>
-	entryOf(record, { doneAt: record.at, mediaIds: record.payload.mediaIds ?? [] });
-const stepOf = record =>
-	entryOf(record, { at: record.at, step: STEPS[record.kind] ?? record.payload.step });
-
-const LISTS = {
-	[KIND.arrived]: "visits",
-	[KIND.departed]: "visits",
-	[KIND.undone]: "undos",
-	[KIND.reopened]: "reopenings",
-	[KIND.result]: "results",
-	[KIND.damage]: "damages",
-	[KIND.extraLabel]: "extras",
-	[KIND.goodsLeft]: "goodsLeft",
-};
-
-const listOf = ({ kind, payload }) =>
-	payload.step === "result" ? "takeBacks" : LISTS[kind];
+import { EMPTY_LISTS, settleStop } from "./settleStop.js";
 
 // A service that keeps only a stop's two times gives visits with no id.
 const givesWay = (implied, visits) =>
@@ -54,30 +22,15 @@ const withoutImplied = visits =>
 
 export const applyToStop = (stop, records) => {
 	const byList = group(records, listOf);
-	const added = (list, makeEntry) => (byList.get(list) ?? []).map(makeEntry);
-	const withSteps = list => mergeInOrder(stop[list], added(list, stepOf), "at");
-	const withResults = list =>
-		mergeInOrder(stop[list] ?? [], added(list, resultOf), "doneAt");
-	const results = group(added("results", resultOf), result => result.taskId);
-	return settleStop({
-		...stop,
-		visits: withoutImplied(withSteps("visits")),
-		undos: withSteps("undos"),
-		reopenings: withSteps("reopenings"),
-		takeBacks: withSteps("takeBacks"),
-		damages: withResults("damages"),
-		extras: withResults("extras"),
-		goodsLeft: withResults("goodsLeft"),
-		tasks:
-			results.size === 0
-				? stop.tasks
-				: stop.tasks.map(task =>
-						results.has(task.id)
-							? {
-									...task,
-									results: mergeInOrder(task.results, results.get(task.id), "doneAt"),
-								}
-							: task,
-					),
-	});
+	const added = list => (byList.get(list) ?? []).map(entryOf);
+	const lists = mapValues(EMPTY_LISTS, (_empty, list) =>
+		mergeInOrder(stop[list], added(list)),
+	);
+	const byTask = group(added("results"), result => result.taskId);
+	const tasks = mapKeeping(stop.tasks, task =>
+		byTask.has(task.id)
+			? { ...task, results: mergeInOrder(task.results, byTask.get(task.id)) }
+			: task,
+	);
+	return settleStop({ ...stop, ...lists, visits: withoutImplied(lists.visits), tasks });
 };

@@ -2,15 +2,11 @@ import { group } from "d3-array";
 import { indexById } from "../indexById.js";
 import { atOnce, mapInSteps } from "../steps.js";
 import { isDecision, KIND } from "../vocabulary.js";
-import { applyToStop, entryOf } from "./applyToStop.js";
+import { applyToStop } from "./applyToStop.js";
+import { entryOf } from "./entries.js";
 import { outcomesIn, withLastOutcomes } from "./lastOutcome.js";
 import { mergeInOrder } from "./mergeInOrder.js";
 import { settleTransport } from "./settleTransport.js";
-
-const DECISIONS = { [KIND.accepted]: "accepted", [KIND.rejected]: "rejected" };
-
-const decisionOf = record =>
-	entryOf(record, { at: record.at, status: DECISIONS[record.kind] });
 
 /** The stop of the plan that a record belongs to. Only one that names none needs a search. */
 const createStopFinder = ({ stops }) => {
@@ -29,13 +25,6 @@ const createStopFinder = ({ stops }) => {
 	};
 };
 
-const withOffer =
-	({ offerRevision }) =>
-	record =>
-		record.payload.revision < offerRevision && !record.takenOver
-			? { ...record, earlierOffer: true }
-			: record;
-
 /** A status bears on a transport only by the outcome that it carries. */
 export const isStatus = ({ kind }) => kind.startsWith("status.");
 
@@ -44,7 +33,11 @@ export const transportIdOf = record =>
 
 export function* applyInSteps(given, bearing) {
 	const transport = withLastOutcomes(given, outcomesIn(bearing));
-	const records = bearing.filter(record => !isStatus(record)).map(withOffer(transport));
+	const withOffer = record =>
+		record.payload.revision < transport.offerRevision && !record.takenOver
+			? { ...record, earlierOffer: true }
+			: record;
+	const records = bearing.filter(record => !isStatus(record)).map(withOffer);
 	if (records.length === 0) return transport;
 	const decisions = records.filter(record => isDecision(record) && !record.earlierOffer);
 	const work = records.filter(record => !isDecision(record));
@@ -52,8 +45,8 @@ export function* applyInSteps(given, bearing) {
 	const workByStop = group(work, createStopFinder(transport));
 	return settleTransport({
 		...transport,
-		decisions: mergeInOrder(transport.decisions, decisions.map(decisionOf), "at"),
-		offPlan: mergeInOrder(transport.offPlan, workByStop.get(undefined) ?? [], "at"),
+		decisions: mergeInOrder(transport.decisions, decisions.map(entryOf)),
+		offPlan: mergeInOrder(transport.offPlan, workByStop.get(undefined) ?? []),
 		stops: yield* mapInSteps(transport.stops, stop =>
 			workByStop.has(stop.id) ? applyToStop(stop, workByStop.get(stop.id)) : stop,
 		),

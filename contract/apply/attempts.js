@@ -1,4 +1,6 @@
 import { group } from "d3-array";
+import { weakMapMemoize } from "reselect";
+import { secondOf } from "../clocks.js";
 import { indexById } from "../indexById.js";
 import {
 	cameLate,
@@ -8,9 +10,6 @@ import {
 	mayOverrule,
 } from "./makers.js";
 import { compareText } from "./order.js";
-
-const TO_THE_SECOND = "YYYY-MM-DDTHH:mm:ss".length;
-const secondOf = time => time?.slice(0, TO_THE_SECOND);
 
 // A service that keeps only `arrivedAt` and `departedAt` gives visits with no id.
 const undoes = (undo, visit) =>
@@ -28,13 +27,9 @@ const byTimeMade = (a, b) => compareText(madeAt(a), madeAt(b)) || compareText(a.
 
 const isArrival = ({ step }) => step === "arrived";
 
-const indexes = new WeakMap();
+const indexOf = weakMapMemoize(indexById);
 
-export const visitWith = ({ visits }, id) => {
-	if (!id) return undefined;
-	if (!indexes.has(visits)) indexes.set(visits, indexById(visits));
-	return indexes.get(visits).get(id);
-};
+export const visitWith = ({ visits }, id) => (id ? indexOf(visits).get(id) : undefined);
 
 const arrivalNamedBy = (stop, entry) =>
 	isArrival(entry) ? entry : visitWith(stop, entry.arrivalId);
@@ -121,17 +116,15 @@ const inOrder = (stop, attempts) => {
 	return attempts.flatMap(({ key }) => withThoseBefore(key));
 };
 
-const readAttempts = stop => {
-	const standing = stop.visits.filter(visit => !isUndone(stop, visit));
+// Remembered by what it reads, since every result makes the stop another object.
+const readAttempts = weakMapMemoize((visits, undos, reopenings, driverId) => {
+	const stop = { visits, undos, reopenings, driverId };
+	const standing = visits.filter(visit => !isUndone(stop, visit));
 	const byKey = group(standing, visit => attemptKeyOf(stop, visit));
 	const keys = new Set(standing.filter(isArrival).map(one => keyOfArrival(stop, one)));
-	return inOrder(
-		stop,
-		[...keys].map(key => attemptFrom(stop, key, byKey.get(key))),
-	);
-};
-
-const remembered = new WeakMap();
+	const attempts = [...keys].map(key => attemptFrom(stop, key, byKey.get(key)));
+	return inOrder(stop, attempts);
+});
 
 /**
  * A stop's attempts, oldest first. A driver's arrivals that follow the same attempt are
@@ -145,22 +138,12 @@ const remembered = new WeakMap();
  *   leftAt                when the driver first said that they had left
  *   comeBack              whether they mean to try again
  */
-export const attemptsAt = stop => {
-	const { visits, undos, reopenings, driverId } = stop;
-	const known = remembered.get(visits);
-	if (
-		known?.undos === undos &&
-		known.reopenings === reopenings &&
-		known.driverId === driverId
-	)
-		return known.attempts;
-	const attempts = readAttempts(stop);
-	remembered.set(visits, { undos, reopenings, driverId, attempts });
-	return attempts;
-};
+export const attemptsAt = ({ visits, undos, reopenings, driverId }) =>
+	readAttempts(visits, undos, reopenings, driverId);
 
 /** The attempt that the stop's own status and times are of: a former driver's only if there is no other. */
-export const currentAttempt = (stop, attempts = attemptsAt(stop)) => {
+export const currentAttempt = stop => {
+	const attempts = attemptsAt(stop);
 	const hasOwn = attempts.some(({ arrival }) => !isAnothers(stop, arrival));
 	const givesWay = ({ arrival }) =>
 		hasOwn && isAnothers(stop, arrival) && cameLate(arrival);

@@ -1,11 +1,10 @@
 import { group } from "d3-array";
 import { indexById } from "../indexById.js";
-import { failureOf } from "../rules/handover.js";
-import { askedIn, saysTheSame, signaturesOf } from "../rules/results.js";
+import { handoversAt } from "../rules/handover.js";
+import { askedIn, saysTheSame, signaturesOf, standingResults } from "../rules/results.js";
 import { isSignature } from "../taskKinds/signature.js";
-import { attemptKeyOf } from "./attempts.js";
 
-/** The id of the first of a report's or a result's corrections, or its task's. */
+/** The id of a result's task, or else of the first of a report's corrections. */
 const subjectOf = (result, byId) => {
 	const seen = new Set();
 	let first = result;
@@ -17,16 +16,35 @@ const subjectOf = (result, byId) => {
 };
 
 /** A signer reads the arrival time, and was there after any departure that is given as earlier. */
-const timesGivenSince = (attempt, signedAt) =>
-	[...attempt.arrivals, ...attempt.departures.filter(({ at }) => at < signedAt)].filter(
+const timesGivenSince = ({ arrivals = [], departures = [] } = {}, signedAt) =>
+	[...arrivals, ...departures.filter(({ at }) => at < signedAt)].filter(
 		({ enteredAt }) => enteredAt > signedAt,
 	);
 
-/**
- * The ids of what a signature does not cover: results that say something else than was
- * signed for, those taken back since, times given by hand, and a corrected name.
- */
-export const changesAfterSigning = (stop, findings, attempts) => {
+/** The results that say something else than was signed for, and those taken back since. */
+const resultsChanged = (results, { covers, doneAt, signedAt = doneAt }, isOfGivenUp) => {
+	const covered = new Set(covers);
+	const isCovered = one => (covers ? covered.has(one.id) : one.doneAt <= signedAt);
+	const unsigned = standingResults(results).filter(
+		one => !isCovered(one) && !isOfGivenUp(one),
+	);
+	const takenBack = results.filter(({ voided }) => voided === "takenBack");
+	if (unsigned.length + takenBack.length === 0) return [];
+
+	const byId = indexById(results);
+	const bySubject = some => group(some, result => subjectOf(result, byId));
+	const signed = bySubject(results.filter(({ id }) => covered.has(id)));
+	const signedFor = result => signed.get(subjectOf(result, byId)) ?? [];
+	const isAsSigned = result => signedFor(result).some(one => saysTheSame(one, result));
+	const restored = bySubject(unsigned.filter(isAsSigned));
+	const isLoss = result =>
+		signedFor(result).some(one => one.voided && one.doneAt <= result.doneAt) &&
+		!restored.has(subjectOf(result, byId));
+	return [...unsigned.filter(result => !isAsSigned(result)), ...takenBack.filter(isLoss)];
+};
+
+/** The ids of what a signature does not cover: results, times given by hand, and a corrected name. */
+export const changesAfterSigning = (stop, findings) => {
 	const willSignAgain = task => task.askedAgain && !stop.departedAt;
 	const signatures = stop.tasks
 		.filter(task => task.results.length > 0 && !willSignAgain(task))
@@ -34,51 +52,18 @@ export const changesAfterSigning = (stop, findings, attempts) => {
 	if (signatures.length === 0) return [];
 
 	const isShown = asked => !isSignature(asked) && !asked.internal;
-	const standing = findings.filter(one => isShown(askedIn(one))).map(one => one.result);
-	const all = [
-		...stop.tasks.flatMap(task =>
-			task.results.filter(result => isShown(result.asked ?? task)),
-		),
-		...stop.damages,
-		...stop.extras,
-	];
-	const byId = indexById(all);
-	const subjectsOf = results => group(results, result => subjectOf(result, byId));
-
+	const shown = findings.filter(one => isShown(askedIn(one))).map(one => one.result);
+	const { attempts, attemptOf } = handoversAt(stop);
 	const changes = signatures.flatMap(signature => {
-		const { covers, doneAt, signedAt = doneAt } = signature;
-		const covered = new Set(covers);
-		const isCovered = result =>
-			covers ? covered.has(result.id) : result.doneAt <= signedAt;
-		const index = attempts.findIndex(({ key }) => key === attemptKeyOf(stop, signature));
-		const attempt = attempts[index];
+		const attempt = attemptOf(signature);
 		// A later attempt that was given up has changed nothing that was signed for.
-		const givenUp = attempts
-			.slice(index + 1)
-			.filter(later => attempt && failureOf(stop, later));
+		const later = attempt ? attempts.slice(attempts.indexOf(attempt) + 1) : [];
 		const isOfGivenUp = result =>
-			givenUp.some(({ key }) => key === attemptKeyOf(stop, result));
-		const unsigned = standing.filter(
-			result => !isCovered(result) && !isOfGivenUp(result),
-		);
-		const takenBack = all.filter(({ voided }) => voided === "takenBack");
-		const others = [
-			...(attempt ? timesGivenSince(attempt, signedAt) : []),
-			...(signature.signedAt ? [signature] : []),
-		];
-		if (unsigned.length + takenBack.length === 0) return others;
-
-		const signed = subjectsOf(all.filter(({ id }) => covered.has(id)));
-		const signedFor = result => signed.get(subjectOf(result, byId)) ?? [];
-		const isAsSigned = result => signedFor(result).some(one => saysTheSame(one, result));
-		const restored = subjectsOf(unsigned.filter(isAsSigned));
-		const isLoss = result =>
-			signedFor(result).some(one => one.voided && one.doneAt <= result.doneAt) &&
-			!restored.has(subjectOf(result, byId));
+			later.some(one => one.failure && one === attemptOf(result));
 		return [
-			...unsigned.filter(result => !isAsSigned(result)),
-			...takenBack.filter(isLoss),
-			...others,
+			...resultsChanged(shown, signature, isOfGivenUp),
+			...timesGivenSince(attempt, signature.signedAt ?? signature.doneAt),
+			...(signature.signedAt ? [signature] : []),
 		];
 	});
 	return [...new Set(changes.map(({ id }) => id))];

@@ -2,7 +2,13 @@ import { group } from "d3-array";
 import { isBlocked } from "../rules/results.js";
 import { answers } from "../taskKinds/kinds.js";
 import { askForTheRest } from "./askForTheRest.js";
-import { attemptKeyOf, isUndone, visitWith } from "./attempts.js";
+import {
+	attemptKeyOf,
+	attemptsAt,
+	currentAttempt,
+	isUndone,
+	visitWith,
+} from "./attempts.js";
 import { cameLate, isOfEarlierOffer, mayOverrule } from "./makers.js";
 import { mapKeeping, withMarks } from "./marks.js";
 
@@ -18,7 +24,9 @@ import { mapKeeping, withMarks } from "./marks.js";
  * One that was made after its attempt's departure is marked `afterDeparture`.
  */
 
-const createJudge = (stop, attempts, current) => {
+/** A stop's `tasks`, `damages`, `extras` and `goodsLeft`, with each result marked. */
+export const judgeResults = stop => {
+	const [attempts, current] = [attemptsAt(stop), currentAttempt(stop)];
 	const takeBacks = group(stop.takeBacks, ({ targetId }) => targetId);
 	const attemptOf = result => {
 		const key = attemptKeyOf(stop, result);
@@ -26,14 +34,23 @@ const createJudge = (stop, attempts, current) => {
 	};
 	const hasLeftForGood = current?.departure && !current.comeBack;
 
+	const isNamedIn = (byTarget, result) =>
+		byTarget.get(result.id)?.some(entry => mayOverrule(stop, entry, result));
 	const stillBlocks = result => {
 		const departure = visitWith(stop, result.departureId);
 		if (isOfEarlierOffer(stop, result) || (departure && isUndone(stop, departure)))
 			return false;
 		return !current?.isOfThisOffer || attemptOf(result) === current;
 	};
+	const isOutdated = (task, result, standing) =>
+		!answers(task, result) &&
+		(!hasLeftForGood || standing.some(one => answers(task, one)));
+	const overrules = (other, result) =>
+		!cameLate(other) &&
+		!mayOverrule(stop, result, other) &&
+		!(other.departureId && !isBlocked(result));
 
-	const judgeList = (results, voidTheRest = () => {}) => {
+	const judge = (results, task) => {
 		const corrections = group(results, ({ replaces }) => replaces);
 		const voided = new Map();
 		const voidIf = (why, applies) => {
@@ -41,57 +58,33 @@ const createJudge = (stop, attempts, current) => {
 			for (const result of standing)
 				if (applies(result, standing)) voided.set(result, why);
 		};
-		const namedIn = byTarget => result =>
-			byTarget.get(result.id)?.some(entry => mayOverrule(stop, entry, result));
-		voidIf("takenBack", namedIn(takeBacks));
-		voidIf("replaced", namedIn(corrections));
-		voidTheRest(voidIf);
-		return mapKeeping(results, result =>
-			withMarks(result, {
-				voided: voided.get(result),
-				afterDeparture:
-					(!result.departureId && attemptOf(result)?.leftAt < result.doneAt) || undefined,
-			}),
-		);
-	};
-
-	const judgeTask = task => {
-		if (task.results.length === 0) return task;
-		const results = judgeList(task.results, voidIf => {
+		voidIf("takenBack", result => isNamedIn(takeBacks, result));
+		voidIf("replaced", result => isNamedIn(corrections, result));
+		if (task) {
 			voidIf("reopened", result => isBlocked(result) && !stillBlocks(result));
-			voidIf(
-				"planChanged",
-				(result, standing) =>
-					!answers(task, result) &&
-					(!hasLeftForGood || standing.some(other => answers(task, other))),
-			);
+			voidIf("planChanged", (result, standing) => isOutdated(task, result, standing));
 			voidIf("overruled", (result, standing) =>
-				standing.some(
-					other =>
-						!cameLate(other) &&
-						!mayOverrule(stop, result, other) &&
-						!(other.departureId && !isBlocked(result)),
-				),
+				standing.some(one => overrules(one, result)),
 			);
+		}
+		return mapKeeping(results, result => {
+			const isAfter = !result.departureId && attemptOf(result)?.leftAt < result.doneAt;
+			const afterDeparture = isAfter || undefined;
+			return withMarks(result, { voided: voided.get(result), afterDeparture });
 		});
-		return withMarks(task, {
-			results,
+	};
+	const judgeTask = task =>
+		withMarks(task, {
+			results: judge(task.results, task),
 			askedAgain: undefined,
 			handedOverBefore: undefined,
 		});
-	};
 
-	return { judgeList, judgeTask };
-};
-
-/** A stop's `tasks`, `damages`, `extras` and `goodsLeft`, with each result marked. */
-export const judgeResults = (stop, attempts, current) => {
-	const { judgeList, judgeTask } = createJudge(stop, attempts, current);
 	const judged = {
-		tasks: mapKeeping(stop.tasks, judgeTask),
-		damages: judgeList(stop.damages),
-		extras: judgeList(stop.extras),
-		goodsLeft: judgeList(stop.goodsLeft ?? []),
+		tasks: mapKeeping(stop.tasks, task => (task.results.length ? judgeTask(task) : task)),
+		damages: judge(stop.damages),
+		extras: judge(stop.extras),
+		goodsLeft: judge(stop.goodsLeft),
 	};
 	return attempts.length > 1
 		? { ...judged, ...askForTheRest({ ...stop, ...judged }) }

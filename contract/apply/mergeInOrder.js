@@ -1,5 +1,5 @@
 import { isEqual, pickBy } from "es-toolkit";
-import { byTime } from "./order.js";
+import { byEntryTime } from "./order.js";
 
 const filledIn = (known, entry) => {
 	// An empty list is what reading makes of one that a service left out.
@@ -11,7 +11,7 @@ const filledIn = (known, entry) => {
 };
 
 /** Adds entries in time order. One that is there is filled in, since a service may keep only part of it. */
-export const mergeInOrder = (list, entries, timeField) => {
+export const mergeInOrder = (list, entries) => {
 	if (entries.length === 0) return list;
 	const byId = new Map(list.map(entry => [entry.id ?? entry, entry]));
 	for (const entry of entries)
@@ -19,5 +19,5 @@ export const mergeInOrder = (list, entries, timeField) => {
 	const merged = [...byId.values()];
 	return merged.every((entry, index) => entry === list[index])
 		? list
-		: merged.sort(byTime(timeField));
+		: merged.sort(byEntryTime);
 };

@@ -1,12 +1,12 @@
 import { isEqual } from "es-toolkit";
+import { secondOf } from "../clocks.js";
 import { indexById } from "../indexById.js";
 import { mapInSteps } from "../steps.js";
 import { isDecision, KIND } from "../vocabulary.js";
 import { keepingDone } from "./adoptTransport.js";
-import { secondOf } from "./applyToStop.js";
 import { applyInSteps, isStatus } from "./applyToTransports.js";
+import { recordsIn } from "./entries.js";
 import { withLastOutcomes } from "./lastOutcome.js";
-import { recordsIn } from "./recordsIn.js";
 import { settleStop } from "./settleStop.js";
 import { settleTransport } from "./settleTransport.js";
 

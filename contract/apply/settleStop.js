@@ -2,7 +2,7 @@ import { definedFields } from "../definedFields.js";
 import { handoversAt } from "../rules/handover.js";
 import { isHandedOver, linesAt } from "../rules/lines.js";
 import { attemptPlace, placeChange } from "../rules/place.js";
-import { findingsAt, isOpen } from "../rules/results.js";
+import { everyFinding, isOpen } from "../rules/results.js";
 import { attemptsAt, currentAttempt } from "./attempts.js";
 import { changesAfterSigning } from "./changesAfterSigning.js";
 import { judgeResults } from "./judgeResults.js";
@@ -40,10 +40,10 @@ const summaryOf = (stop, attempt) =>
 	});
 
 /** Where dispatch has moved the stop, what was handed over is misplaced, and the rest is to do there. */
-const afterMove = (stop, attempts) => {
+const afterMove = stop => {
 	const isMoved = attempt => placeChange(stop, attempt)?.isMoved;
-	if (!attempts.some(isMoved)) return {};
-	const { attempts: judged, current, attemptOf } = handoversAt(stop);
+	if (!attemptsAt(stop).some(isMoved)) return {};
+	const { attempts, current, attemptOf } = handoversAt(stop);
 	const lines = linesAt(stop);
 	const handedOverAny = attempt =>
 		lines.length === 0
@@ -56,30 +56,29 @@ const afterMove = (stop, attempts) => {
 	const isLeft = line => (current.isLoad ? line.isShort : line.stays > 0);
 	const hasRest = lines.length === 0 ? !current?.isServed : lines.some(isLeft);
 	return {
-		isMisplaced: judged.filter(isMoved).some(handedOverAny),
+		isMisplaced: attempts.filter(isMoved).some(handedOverAny),
 		isRedirected: isMoved(current) && current.departure && hasRest,
 	};
 };
 
 /** Works out every field of a stop that follows from its lists. */
 export const settleStop = given => {
-	const attempts = attemptsAt(given);
-	const current = currentAttempt(given, attempts);
+	const current = currentAttempt(given);
 	const stop = {
 		...given,
-		...judgeResults(given, attempts, current),
+		...judgeResults(given),
 		arrivedAt: current?.arrival.at,
 		departedAt: current?.departure?.at,
 	};
 	const leaving =
 		current?.leaving && !isOfEarlierOffer(stop, current.leaving) && current.leaving;
-	const findings = findingsAt(stop);
-	const { isMisplaced, isRedirected } = afterMove(stop, attempts);
+	const findings = everyFinding(stop);
+	const { isMisplaced, isRedirected } = afterMove(stop);
 	const redirected = Boolean(isRedirected) && !stop.closedByDispatch;
 	return definedFields({
 		...stop,
 		status: redirected ? "pending" : statusOf(stop, current),
-		attempts: attempts.map(attempt => summaryOf(stop, attempt)),
+		attempts: attemptsAt(stop).map(attempt => summaryOf(stop, attempt)),
 		outOfOrder: current?.arrivals.some(arrival => arrival.outOfOrder) || undefined,
 		comeBack: (leaving && current.comeBack) || undefined,
 		redirected: redirected || undefined,
@@ -88,6 +87,6 @@ export const settleStop = given => {
 			...(isMisplaced ? [{ kind: "misplaced" }] : []),
 			...problemsAt(stop, findings, leaving?.closedReason && leaving),
 		],
-		changedAfterSigning: changesAfterSigning(stop, findings, attempts),
+		changedAfterSigning: changesAfterSigning(stop, findings),
 	});
 };

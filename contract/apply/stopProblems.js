@@ -1,6 +1,6 @@
 import { group } from "d3-array";
 import { definedFields } from "../definedFields.js";
-import { problemWith, standingResults } from "../rules/results.js";
+import { standingResults } from "../rules/results.js";
 import { rulesOf } from "../taskKinds/kinds.js";
 import { madeAt } from "./attempts.js";
 
@@ -23,11 +23,8 @@ const disagrees = task => {
 // What happened to the goods stays true when dispatch makes the task another.
 const LASTING = new Set(["amount", "damage", "refused", "missing"]);
 
-const outlastingThePlan = task =>
-	task.results
-		.filter(({ voided }) => voided === "planChanged")
-		.map(result => ({ task, result, problem: problemWith(task, result) }))
-		.filter(({ problem }) => LASTING.has(problem));
+const isProblem = ({ result: { voided }, problem }) =>
+	voided ? voided === "planChanged" && LASTING.has(problem) : problem;
 
 // Format 1 kept no `departureId`, but a departure and its blocks are made in one tap.
 const isToldBy = (closure, { problem, result }) =>
@@ -37,8 +34,8 @@ const isToldBy = (closure, { problem, result }) =>
 /** `closure` is the departure that left the stop unserved, which speaks for the tasks that it blocked. */
 export const problemsAt = (stop, findings, closure) => [
 	...(closure ? [{ kind: "closed", reason: closure.closedReason }] : []),
-	...[...findings, ...stop.tasks.flatMap(outlastingThePlan)]
-		.filter(finding => finding.problem && !(closure && isToldBy(closure, finding)))
+	...findings
+		.filter(finding => isProblem(finding) && !(closure && isToldBy(closure, finding)))
 		.map(finding =>
 			definedFields({
 				kind: finding.problem,

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "reselect";
 import { attemptKeyOf, attemptsAt, currentAttempt } from "../apply/attempts.js";
 import { REASON } from "../vocabulary.js";
 import { attemptPlace } from "./place.js";
@@ -19,14 +20,8 @@ export const isFailing = reasonCode => FAILING.has(reasonCode);
 /** Whether the driver's last word is that the stop could not be served. */
 export const isClosed = stop => stop.problems.some(({ kind }) => kind === "closed");
 
-const firstResult = ({ tasks }, fits) => {
-	for (const { results } of tasks)
-		for (const result of results) if (fits(result)) return result;
-	return undefined;
-};
-
 /** The code of why an attempt failed: it was closed, or left with tasks open for a failing reason. */
-export const failureOf = (stop, { leaving, departures }) => {
+const failureOf = (stop, { leaving, departures }) => {
 	if (!leaving) return undefined;
 	if (leaving.closedReason) return leaving.reasonCode ?? REASON.other;
 	const onSite = new Set(departures.filter(one => !one.fromAfar).map(({ id }) => id));
@@ -35,8 +30,39 @@ export const failureOf = (stop, { leaving, departures }) => {
 		onSite.has(departureId) &&
 		isFailing(reasonCode) &&
 		voided === "reopened";
-	return firstResult(stop, failsIt)?.reasonCode;
+	return stop.tasks.find(task => task.results.some(failsIt))?.results.find(failsIt)
+		.reasonCode;
 };
+
+const readHandovers = weakMapMemoize((stop, asSigned) => {
+	const currentKey = currentAttempt(stop)?.key;
+	const signedKeys = new Set(
+		signaturesAt(stop).map(result => attemptKeyOf(stop, result)),
+	);
+	const isAllDone = () => {
+		const required = stop.tasks.filter(task => task.required);
+		return required.length > 0 && !required.some(isOpen);
+	};
+
+	const attempts = attemptsAt(stop).map(attempt => {
+		const isCurrent = attempt.key === currentKey;
+		const isLoad = attemptPlace(stop, attempt).kind === "load";
+		const failure = failureOf(stop, attempt);
+		const hasEnded =
+			attempt.departure || (isCurrent && (isAllDone() || stop.closedByDispatch));
+		const isSigned = signedKeys.has(attempt.key) || Boolean(isCurrent && asSigned);
+		const isServed = isSigned || Boolean(hasEnded && !failure);
+		const kept = new Set(attempt.departures.flatMap(one => one.keptTaskIds ?? []));
+		const passes = id => isLoad || isServed || kept.has(id);
+		return { ...attempt, isLoad, failure, isSigned, isServed, passes };
+	});
+	const byKey = new Map(attempts.map(attempt => [attempt.key, attempt]));
+	return {
+		attempts,
+		current: byKey.get(currentKey),
+		attemptOf: result => byKey.get(attemptKeyOf(stop, result)),
+	};
+});
 
 /**
  * A stop's attempts, each with:
@@ -49,36 +75,7 @@ export const failureOf = (stop, { leaving, departures }) => {
  *
  * With `asSigned`, the current attempt counts as signed for.
  */
-export const handoversAt = (stop, { asSigned } = {}) => {
-	const attempts = attemptsAt(stop);
-	const currentKey = currentAttempt(stop, attempts)?.key;
-	const signedKeys = new Set(
-		signaturesAt(stop).map(result => attemptKeyOf(stop, result)),
-	);
-	const isAllDone = () => {
-		const required = stop.tasks.filter(task => task.required);
-		return required.length > 0 && !required.some(isOpen);
-	};
-
-	const judged = attempts.map(attempt => {
-		const isCurrent = attempt.key === currentKey;
-		const isLoad = attemptPlace(stop, attempt).kind === "load";
-		const failure = failureOf(stop, attempt);
-		const hasEnded =
-			attempt.departure || (isCurrent && (isAllDone() || stop.closedByDispatch));
-		const isSigned = signedKeys.has(attempt.key) || Boolean(isCurrent && asSigned);
-		const isServed = isSigned || Boolean(hasEnded && !failure);
-		const kept = new Set(attempt.departures.flatMap(one => one.keptTaskIds ?? []));
-		const passes = id => isLoad || isServed || kept.has(id);
-		return { ...attempt, isLoad, failure, isSigned, isServed, passes };
-	});
-	const byKey = new Map(judged.map(attempt => [attempt.key, attempt]));
-	return {
-		attempts: judged,
-		current: byKey.get(currentKey),
-		attemptOf: result => byKey.get(attemptKeyOf(stop, result)),
-	};
-};
+export const handoversAt = (stop, { asSigned } = {}) => readHandovers(stop, asSigned);
 
 /** Whether some attempt got as far as the goods, whatever is left to do there. */
 export const wasServed = stop =>

@@ -1,4 +1,5 @@
 import { group } from "d3-array";
+import { weakMapMemoize } from "reselect";
 import { codesMatch, gs1KeysOf } from "../codes/codesMatch.js";
 import { normaliseCode } from "../vocabulary.js";
 import { isHandedOver, linesAt } from "./lines.js";
@@ -9,15 +10,14 @@ const askedCode = line => line.expectedCode ?? line.code;
 const SSCC = /^(?:\(00\)|00)?(\d{18})$/;
 const PLAIN = /^[A-Z]+-\d+$/;
 
-const shelves = new WeakMap();
+const readShelf = weakMapMemoize(
+	line => gs1KeysOf(askedCode(line))[0] ?? normaliseCode(askedCode(line)),
+);
 
 /** Equal for the spellings of one code, so that none is compared with all the others. */
 const shelfOf = ({ line }) => {
 	const code = askedCode(line);
-	const plain = SSCC.exec(code)?.[1] ?? (PLAIN.test(code) && code);
-	if (plain) return plain;
-	if (!shelves.has(line)) shelves.set(line, gs1KeysOf(code)[0] ?? normaliseCode(code));
-	return shelves.get(line);
+	return SSCC.exec(code)?.[1] ?? (PLAIN.test(code) ? code : readShelf(line));
 };
 
 /** Of two codes on one shelf. */
@@ -29,10 +29,10 @@ const append = (map, key, value) => map.get(key)?.push(value) ?? map.set(key, [v
 const SOURCES = { loaded: 0, refused: 1, notLoaded: 2 };
 
 /** Of the labels that wait, a delivery takes one that was loaded for it before one that another refused. */
-const bestOf = (labels, fits) => {
+const bestOf = (labels = [], fits = () => true) => {
 	let best;
-	while (labels?.[0]?.next) labels.shift();
-	for (const label of labels ?? []) {
+	while (labels[0]?.next) labels.shift();
+	for (const label of labels) {
 		if (label.next || !(label.source < (best?.source ?? Infinity)) || !fits(label))
 			continue;
 		best = label;
@@ -40,8 +40,6 @@ const bestOf = (labels, fits) => {
 	}
 	return best;
 };
-
-const always = () => true;
 
 /** Labels that wait for a later stop. One code may be on several, and each is taken once. */
 const createPool = () => {
@@ -71,7 +69,7 @@ const createPool = () => {
 		takeFor: label => {
 			label.isGone = byCode.has(label.line.code);
 			if (waiting === 0) return;
-			label.from = bestOf(byCode.get(label.line.code), always) ?? spelledOtherwise(label);
+			label.from = bestOf(byCode.get(label.line.code)) ?? spelledOtherwise(label);
 			if (!label.from) return;
 			label.isGone = false;
 			label.from.next = label;

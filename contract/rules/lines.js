@@ -1,4 +1,5 @@
 import { round } from "es-toolkit";
+import { weakMapMemoize } from "reselect";
 import { printableCode } from "../codes/codesMatch.js";
 import { differsFromExpected, isWeighed, numberIn, unitOf } from "../taskKinds/amount.js";
 import { isLabel } from "../taskKinds/barcode.js";
@@ -165,8 +166,8 @@ const outlastsItsTask = (stop, { id, voided, reasonCode }) =>
 	(reasonCode === REASON.refused ||
 		signaturesAt(stop).some(({ covers }) => covers?.includes(id)));
 
-const readLines = (stop, options) => {
-	const handovers = handoversAt(stop, options);
+const readLines = weakMapMemoize((stop, asSigned) => {
+	const handovers = handoversAt(stop, { asSigned });
 	const lines = [];
 	const add = (task, result) => {
 		if (rulesOf(result?.asked ?? task).isGoods)
@@ -180,16 +181,10 @@ const readLines = (stop, options) => {
 	for (const result of standingResults(stop.extras))
 		lines.push(lineOf({ result, isExtra: true }, stop, handovers));
 	return lines;
-};
-
-const remembered = new WeakMap();
+});
 
 /** A stop's lines, in its tasks' order. With `asSigned`, as they will be once it is signed for. */
-export const linesAt = (stop, { asSigned } = {}) => {
-	if (asSigned) return readLines(stop, { asSigned });
-	if (!remembered.has(stop)) remembered.set(stop, readLines(stop));
-	return remembered.get(stop);
-};
+export const linesAt = (stop, { asSigned } = {}) => readLines(stop, asSigned);
 
 export const totalOf = ({ handedOver, extra }) => handedOver + extra;
 

@@ -72,37 +72,37 @@ const findingOf = (task, result) => ({
 export const findingsOf = task =>
 	standingResults(task.results).map(result => findingOf(task, result));
 
-const findingsAmong = (stop, pick) => [
-	...stop.tasks.flatMap(task =>
-		pick(task.results).map(result => findingOf(task, result)),
-	),
-	...pick(stop.damages).map(result => ({
-		result,
-		problem: problemWith(undefined, result),
-	})),
-	...pick(stop.extras).map(result => ({ result, problem: "extra", isExtra: true })),
+/** The tasks' results, then damage reports and extra labels, whether or not they still count. */
+export const everyFinding = stop => [
+	...stop.tasks.flatMap(task => task.results.map(result => findingOf(task, result))),
+	...stop.damages.map(result => findingOf(undefined, result)),
+	...stop.extras.map(result => ({ result, problem: "extra", isExtra: true })),
 ];
 
-/** What stands at a stop: the tasks' results, then damage reports and extra labels. */
-export const findingsAt = stop => findingsAmong(stop, standingResults);
+/** Those that count. */
+export const findingsAt = stop =>
+	everyFinding(stop).filter(({ result }) => !result.voided);
 
-/** Like `findingsAt`, with the results that no longer count. */
-export const everyFinding = stop => findingsAmong(stop, results => results);
+/** Those that are among the stop's `problems`, which may outlast the result. */
+export const troubledFindings = stop => {
+	const ids = new Set(stop.problems.map(({ resultId }) => resultId));
+	return ids.size > 0
+		? everyFinding(stop).filter(({ result }) => ids.has(result.id))
+		: [];
+};
 
-const isSigned = (task, result) =>
-	isSignature(result.asked ?? task) && !result.voided && !result.blockedReason;
+/** Whether a task asks for something other than goods or a signature. */
+export const isQuestion = asked => !rulesOf(asked).isGoods && !isSignature(asked);
 
 /** The signatures that stand for a task, one for each attempt that had one. */
-export const signaturesOf = task => task.results.filter(result => isSigned(task, result));
+export const signaturesOf = task =>
+	task.results.filter(
+		one => isSignature(one.asked ?? task) && !one.voided && !one.blockedReason,
+	);
 
 /** Oldest first. */
-export const signaturesAt = stop => {
-	const signatures = [];
-	for (const task of stop.tasks)
-		for (const result of task.results)
-			if (isSigned(task, result)) signatures.push(result);
-	return signatures.sort(byTime("doneAt"));
-};
+export const signaturesAt = stop =>
+	stop.tasks.flatMap(signaturesOf).sort(byTime("doneAt"));
 
 const SAID = [
 	"value",
