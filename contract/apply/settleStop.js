@@ -1,6 +1,6 @@
 import { definedFields } from "../definedFields.js";
 import { handoversAt } from "../rules/handover.js";
-import { isHandedOver, linesAt } from "../rules/lines.js";
+import { handedOverAt, isHandedOver, linesAt } from "../rules/lines.js";
 import { attemptPlace, placeChange } from "../rules/place.js";
 import { everyFinding, isOpen } from "../rules/results.js";
 import { attemptsAt, currentAttempt } from "./attempts.js";
@@ -43,16 +43,14 @@ const summaryOf = (stop, attempt) =>
 const afterMove = stop => {
 	const isMoved = attempt => placeChange(stop, attempt)?.isMoved;
 	if (!attemptsAt(stop).some(isMoved)) return {};
-	const { attempts, current, attemptOf } = handoversAt(stop);
+	const handovers = handoversAt(stop);
+	const { attempts, current, attemptOf } = handovers;
 	const lines = linesAt(stop);
+	const passedAt = attempt => line =>
+		(line.task && line.before > 0 && handedOverAt(line.task, attempt, handovers) > 0) ||
+		(line.result && isHandedOver(line) && attemptOf(line.result) === attempt);
 	const handedOverAny = attempt =>
-		lines.length === 0
-			? attempt.isServed
-			: lines.some(
-					line =>
-						(line.before > 0 && attempt !== current && attempt.passes(line.taskId)) ||
-						(line.result && isHandedOver(line) && attemptOf(line.result) === attempt),
-				);
+		lines.length === 0 ? attempt.isServed : lines.some(passedAt(attempt));
 	const isLeft = line => (current.isLoad ? line.isShort : line.stays > 0);
 	const hasRest = lines.length === 0 ? !current?.isServed : lines.some(isLeft);
 	return {

@@ -1,9 +1,9 @@
-import { attemptKeyOf, attemptsAt, currentAttempt } from "../apply/attempts.js";
 import { byTime } from "../apply/order.js";
 import { metresBetween } from "../geo/geometry.js";
+import { handoversAt } from "../rules/handover.js";
 import { proofKindOf } from "../rules/outcome.js";
 import { attemptPlace, hasPosition, visitedPlace } from "../rules/place.js";
-import { recordedStops, withOffPlanWork } from "../rules/recordedStops.js";
+import { recordedStopWith, withOffPlanWork } from "../rules/recordedStops.js";
 import { askedIn, findingsAt, signaturesOf } from "../rules/results.js";
 import { isSignature } from "../taskKinds/signature.js";
 import { languageOf, say } from "../words/catalogue.js";
@@ -25,7 +25,7 @@ const EXACT_METRES = 50;
 
 /** With the tasks that dispatch has removed since. `first` is a signature before its name was corrected. */
 const workAt = (transport, stop) => {
-	const { offPlan } = recordedStops(transport).find(one => one.stop.id === stop.id) ?? {};
+	const { offPlan } = recordedStopWith(transport, stop.id) ?? {};
 	const whole = withOffPlanWork({ stop, offPlan });
 	const signatures = forSigner(
 		whole.tasks.flatMap(task => signaturesOf(task).map(result => ({ task, result }))),
@@ -66,31 +66,28 @@ export const receiptName = (
 };
 
 /** Among several attempts, a heading says which it is of. */
-const headingOf = ({ stop, tell }, attemptKey, heading) => {
-	const keys = attemptsAt(stop).map(({ key }) => key);
-	const number = keys.length > 1 && keys.indexOf(attemptKey) + 1;
+const headingOf = ({ attempts, tell }, attempt, heading) => {
+	const number = attempts.length > 1 && attempts.indexOf(attempt) + 1;
 	return dotted(number && tell("receipt.attempt", { number }), tell(heading));
 };
 
-const whereSigned = ({ stop, language, tell }, signature) => {
+const whereSigned = ({ stop, attemptOf, language, tell }, signature) => {
 	if (!hasPosition(signature)) return undefined;
 	const { lat, lon, accuracyM } = signature;
 	const doubt = accuracyM > EXACT_METRES && formatDistance(accuracyM, language);
 	const position = joined([`${lat.toFixed(5)}, ${lon.toFixed(5)}`, doubt], " ± ");
-	const key = attemptKeyOf(stop, signature);
-	const attempt = attemptsAt(stop).find(one => one.key === key);
-	const place = attemptPlace(stop, attempt);
+	const place = attemptPlace(stop, attemptOf(signature));
 	if (!hasPosition(place)) return position;
 	const distance = formatDistance(metresBetween(place, signature), language);
 	return tell("receipt.fromAddress", { position, distance });
 };
 
 const signedSection = (view, { task, result, first }) => {
-	const { transport, stop, language, tell, when } = view;
+	const { transport, stop, attemptOf, language, tell, when } = view;
 	const lines = result.statement ?? factsAt(transport, stop, { language });
 	const heading = result.statement ? "receipt.signedFor" : "receipt.noStatement";
 	return section(
-		headingOf(view, attemptKeyOf(stop, result), heading),
+		headingOf(view, attemptOf(result), heading),
 		html`<div lang="${result.statement ? languageOf(result.language) : language}">
 				${readStatement(lines).map(fact)}
 			</div>
@@ -110,10 +107,8 @@ const signedSection = (view, { task, result, first }) => {
 
 /** For a last attempt that nobody signed for. Why it failed, if it did, is told with its times. */
 const unsignedSection = view => {
-	const { transport, stop, signatures, signedLines, language } = view;
-	const key = currentAttempt(stop)?.key;
-	if (signatures.some(({ result }) => !key || attemptKeyOf(stop, result) === key))
-		return undefined;
+	const { transport, stop, current, attemptOf, signatures, signedLines, language } = view;
+	if (signatures.some(({ result }) => attemptOf(result) === current)) return undefined;
 	const whyNot = forSigner(unfailedFindingsAt(stop))
 		.filter(finding => isSignature(askedIn(finding)) && finding.problem === "blocked")
 		.map(finding => ({ text: titledFinding(finding, language), isProblem: true }));
@@ -121,14 +116,8 @@ const unsignedSection = view => {
 		({ text, isProblem }) => isProblem || !signedLines.has(text),
 	);
 	const told = [...facts, ...whyNot].map(fact);
-	return (
-		told.length > 0 &&
-		section(
-			headingOf(view, key, "receipt.unsigned"),
-			html`<div>${told}</div>`,
-			"statement",
-		)
-	);
+	const heading = headingOf(view, current, "receipt.unsigned");
+	return told.length > 0 && section(heading, html`<div>${told}</div>`, "statement");
 };
 
 const figure = (view, { id, title, made, mayBePaper }) =>
@@ -145,31 +134,26 @@ const figure = (view, { id, title, made, mayBePaper }) =>
  *   statuses  the driver's, for the wait
  *   language  the frame's. A statement stays as it was signed
  */
-export const receiptHtml = ({
-	transport,
-	stop,
-	pictures,
-	names,
-	statuses = [],
-	...asked
-}) => {
-	const language = languageOf(asked.language ?? receiptLanguage(transport, stop));
+export const receiptHtml = given => {
+	const { transport, stop, pictures, names, statuses = [] } = given;
+	const language = languageOf(given.language ?? receiptLanguage(transport, stop));
+	const { attempts, current, attemptOf } = handoversAt(stop);
 	const work = workAt(transport, stop);
 	const { signatures } = work;
 	const tell = (key, values) => say(key, values, language);
 	const view = {
-		...{ transport, stop, pictures, names, statuses, language, tell, ...work },
+		...{ transport, stop, pictures, names, statuses, language, tell },
+		...{ attempts, current, attemptOf, ...work },
 		signedLines: new Set(signatures.flatMap(({ result }) => result.statement ?? [])),
 		when: ({ doneAt, at = doneAt, clockErrorMs }) =>
 			formatRecorded({ at, clockErrorMs }, stop.timeZone, language),
 	};
 	const { reference = transport.reference } = visitedPlace(stop);
 	const recordId =
-		(signatures.at(-1) ?? findingsAt(stop).at(-1))?.result.id ??
-		currentAttempt(stop)?.arrival.id;
+		(signatures.at(-1) ?? findingsAt(stop).at(-1))?.result.id ?? current?.arrival.id;
 	const changes = laterChanges(view);
 	const photos = photosAt(work.whole, language);
-	const isClean = !changes && stop.problems.length === 0 && attemptsAt(stop).length <= 1;
+	const isClean = !changes && stop.problems.length === 0 && attempts.length <= 1;
 
 	return String(
 		html`<!doctype html>

@@ -2,8 +2,13 @@ import { group } from "d3-array";
 import { goodsOf } from "../rules/goods.js";
 import { linesAt } from "../rules/lines.js";
 import { visitedPlace } from "../rules/place.js";
-import { recordedStops } from "../rules/recordedStops.js";
-import { everyFinding, findingsAt, standingResults } from "../rules/results.js";
+import { recordedStopWith } from "../rules/recordedStops.js";
+import {
+	everyFinding,
+	findingsAt,
+	standingResults,
+	troubledFindings,
+} from "../rules/results.js";
 import { waitsGivenSince } from "../rules/signedWait.js";
 import { joined } from "../words/direction.js";
 import { describeAmount } from "../words/goods.js";
@@ -35,39 +40,27 @@ export const laterChanges = ({ stop, signatures, statuses, language, tell, when 
 					: noted(replaces ? "changed" : "added", finding.result),
 			];
 		});
-	const byHand = (key, { enteredAt, clockErrorMs }) => [
-		tell(`receipt.${key}`),
+	const byHand = (what, { enteredAt, clockErrorMs }) => [
+		tell(`receipt.byHand.${what}`),
 		noted("changed", { at: enteredAt, clockErrorMs }),
 	];
-	const times = stop.visits
-		.filter(({ id }) => changed.has(id))
-		.map(one =>
-			byHand(one.step === "arrived" ? "arrivalByHand" : "departureByHand", one),
-		);
-	const waits = waitsGivenSince(
-		stop,
-		signatures.map(({ result }) => result),
-		statuses,
-	).map(status => byHand("waitByHand", status));
+	const signed = signatures.map(({ result }) => result);
+	const times = [
+		...stop.visits.filter(({ id }) => changed.has(id)).map(one => byHand(one.step, one)),
+		...waitsGivenSince(stop, signed, statuses).map(status => byHand("waited", status)),
+	];
 	const names = signatures
 		.filter(({ result }) => result.signedAt)
 		.map(({ result, first: { signerName: name } }) => [
 			tell(name ? "receipt.nameCorrected" : "receipt.nameAdded", { name }),
 			noted("changed", result),
 		]);
-	return datedList(
-		tell("receipt.later"),
-		[...results, ...times, ...waits, ...names],
-		"amber",
-	);
+	return datedList(tell("receipt.later"), [...results, ...times, ...names], "amber");
 };
 
 /** What happened stays on the receipt, though the plan no longer asks for it. */
 export const earlierPlan = ({ stop, offPlan, language, tell, when }) => {
-	const troubled = new Set(stop.problems.map(({ resultId }) => resultId));
-	const outdated = everyFinding(stop).filter(
-		({ result }) => result.voided && troubled.has(result.id),
-	);
+	const outdated = troubledFindings(stop).filter(({ result }) => result.voided);
 	return datedList(
 		tell("receipt.offPlan"),
 		unsigned([...outdated, ...(offPlan ? findingsAt(offPlan) : [])]).map(finding => [
@@ -81,7 +74,7 @@ const returnsAt = ({ transport, stop, language, tell }) => {
 	const moves = goodsOf(transport).moves.filter(({ fromStopId, toStopId }) =>
 		[fromStopId, toStopId].includes(stop.id),
 	);
-	const stopWith = id => recordedStops(transport).find(one => one.stop.id === id).stop;
+	const stopWith = id => recordedStopWith(transport, id).stop;
 	return [...group(moves, move => `${move.fromStopId}\n${move.toStopId}`).values()].map(
 		alike => {
 			const stops = [alike[0].fromStopId, alike[0].toStopId].map(stopWith);
@@ -100,7 +93,7 @@ export const whereGoodsWent = view => {
 	const { stop, language, tell, when } = view;
 	const named = ({ code, number, unit }) =>
 		code ?? (number && formatAmount(number, unit, language));
-	const left = standingResults(stop.goodsLeft ?? []).map(leaving => {
+	const left = standingResults(stop.goodsLeft).map(leaving => {
 		const goods = joined(leaving.goods.map(named), ", ");
 		const key = goods ? "receipt.left" : "receipt.allLeft";
 		return [tell(key, { goods, where: leaving.where }), when(leaving)];

@@ -1,5 +1,4 @@
 import { isEqual, pick } from "es-toolkit";
-import { handoversAt } from "../rules/handover.js";
 import { attemptPlace, placeChange, visitedPlace } from "../rules/place.js";
 import { windowAt } from "../rules/punctuality.js";
 import { timeOnSite } from "../rules/timeOnSite.js";
@@ -29,21 +28,23 @@ const notesOn = ({ stop, language, tell }, attempt, isLast) => {
 	];
 };
 
+const crewOf = ({ transport, names }, arrival) => {
+	const { driverId = transport.driverId, driverName, vehicleId, unitIds = [] } = arrival;
+	return {
+		truck: vehicleId && (names.vehicle(vehicleId) ?? vehicleId),
+		coupled: joined(unitIds, ", "),
+		driver: names.driver(driverId) ?? driverName ?? driverId,
+	};
+};
+
 /** Each attempt's times and crew, less what a statement above has said already. */
 export const attemptSections = view => {
-	const { transport, stop, names, statuses, language, tell, signedLines } = view;
-	const { attempts } = handoversAt(stop);
+	const { stop, attempts, statuses, language, tell, signedLines } = view;
 	const windows = attempts.map(({ arrival }) =>
 		formatWindowInFull(windowAt(stop, arrival), language),
 	);
 	return attempts.map((attempt, index) => {
 		const { arrival, departure } = attempt;
-		const {
-			driverId = transport.driverId,
-			driverName,
-			vehicleId,
-			unitIds = [],
-		} = arrival;
 		const timeOf = visit => visit?.at && formatRecorded(visit, stop.timeZone, language);
 		const isSignedFor =
 			arrival.at && signedLines.has(describeArrival(arrival, stop.timeZone, language));
@@ -67,9 +68,7 @@ export const attemptSections = view => {
 				departed: timeOf(departure),
 				onSite: arrival.at && lasted(stay.onSiteMin),
 				waiting: stay.waitedMin > 0 && lasted(stay.waitedMin),
-				truck: vehicleId && (names.vehicle(vehicleId) ?? vehicleId),
-				coupled: joined(unitIds, ", "),
-				driver: names.driver(driverId) ?? driverName ?? driverId,
+				...crewOf(view, arrival),
 			})}`,
 		);
 	});

@@ -41,7 +41,7 @@ export const photosAt = (stop, language) => {
 		...attemptsAt(stop)
 			.flatMap(({ departures }) => departures)
 			.map(titled("receipt.onLeaving")),
-		...standingResults(stop.goodsLeft ?? []).map(titled("receipt.whereLeft")),
+		...standingResults(stop.goodsLeft).map(titled("receipt.whereLeft")),
 	];
 	const photos = sets.flatMap(({ made, ids = made.mediaIds ?? [], ...set }) =>
 		ids.map(id => ({ id, made, ...set })),

@@ -3,24 +3,18 @@ import { findingsAt } from "../rules/results.js";
 
 /* A finding, a line or a `{task}`, as the statement and the receipt may show it. */
 
-const askedOf = ({ task, result }) => result?.asked ?? task ?? {};
-
-const isInternal = finding =>
-	Boolean(askedOf(finding).internal || finding.task?.internal);
-
-const renamed = asked => ({ ...asked, label: asked.signerLabel });
-
 /** Without what is `internal`, and each task under its `signerLabel`. */
 export const forSigner = findings =>
-	findings
-		.filter(finding => !isInternal(finding))
-		.map(finding => {
-			const asked = askedOf(finding);
-			if (!asked.signerLabel) return finding;
-			return finding.result
-				? { ...finding, result: { ...finding.result, asked: renamed(asked) } }
-				: { ...finding, task: renamed(asked) };
-		});
+	findings.flatMap(finding => {
+		const { task, result } = finding;
+		const asked = result?.asked ?? task;
+		if (asked?.internal || task?.internal) return [];
+		if (!asked?.signerLabel) return finding;
+		const renamed = { ...asked, label: asked.signerLabel };
+		return result
+			? { ...finding, result: { ...result, asked: renamed } }
+			: { ...finding, task: renamed };
+	});
 
 /** Without the tasks that a failed attempt left undone, since its one reason speaks for them all. */
 export const unfailedFindingsAt = stop => {

@@ -4,7 +4,7 @@ import { cargoOf, goodsOf } from "../rules/goods.js";
 import { handoversAt } from "../rules/handover.js";
 import { linesAt } from "../rules/lines.js";
 import { visitedPlace } from "../rules/place.js";
-import { askedIn, isOpen, signaturesOf } from "../rules/results.js";
+import { askedIn, isOpen, isQuestion, signaturesOf } from "../rules/results.js";
 import { timeOnSite } from "../rules/timeOnSite.js";
 import { isLabel } from "../taskKinds/barcode.js";
 import { rulesOf } from "../taskKinds/kinds.js";
@@ -39,20 +39,14 @@ const toLines = ({ text, isProblem, items = [] }) =>
 export const readStatement = lines => {
 	const facts = [];
 	for (const line of lines) {
-		const isProblem = line.startsWith(PROBLEM);
-		if (line.startsWith(ITEM) && facts.length > 0)
-			facts.at(-1).items.push(line.slice(ITEM.length));
-		else
-			facts.push({
-				text: isProblem ? line.slice(PROBLEM.length) : line,
-				isProblem,
-				items: [],
-			});
+		const [above, isProblem] = [facts.at(-1), line.startsWith(PROBLEM)];
+		const text = isProblem ? line.slice(PROBLEM.length) : line;
+		if (above && line.startsWith(ITEM)) {
+			above.items.push(line.slice(ITEM.length));
+			above.isFolded = !above.isProblem;
+		} else facts.push({ text, isProblem, items: [], isFolded: false });
 	}
-	return facts.map(fact => ({
-		...fact,
-		isFolded: fact.items.length > 0 && !fact.isProblem,
-	}));
+	return facts;
 };
 
 const describeAnswer = (finding, language) => {
@@ -93,7 +87,6 @@ const workAt = (transport, stop, { asSigned, language }) => {
 	);
 	const { kind } = visitedPlace(stop);
 	const contextOf = ({ taskId }) => (returning.has(taskId) ? "return" : kind);
-	const isAnswer = asked => !rulesOf(asked).isGoods && !isSignature(asked);
 	const isUndone = task =>
 		task.required && isOpen(task) && !isLabel(task) && !isSignature(task);
 	return [
@@ -101,7 +94,7 @@ const workAt = (transport, stop, { asSigned, language }) => {
 		...amounts
 			.filter(line => line.result)
 			.map(line => describeAmount(line, language, { namesEarlier: signed.length === 0 })),
-		...toSign(unfailedFindingsAt(stop).filter(one => isAnswer(askedIn(one)))).map(
+		...toSign(unfailedFindingsAt(stop).filter(one => isQuestion(askedIn(one)))).map(
 			finding => ({
 				text: describeAnswer(finding, language),
 				isProblem: Boolean(finding.problem),
@@ -117,13 +110,8 @@ const workAt = (transport, stop, { asSigned, language }) => {
 /** A statement with no times: where, then the problems, then the rest. */
 export const factsAt = (transport, stop, options) => {
 	const told = (key, values) => ({ text: say(key, values, options.language) });
-	const {
-		name,
-		address,
-		kind,
-		reference = transport.reference,
-		cargo,
-	} = visitedPlace(stop);
+	const { name, address, kind, cargo, ...visited } = visitedPlace(stop);
+	const reference = visited.reference ?? transport.reference;
 	const place = joined([name, address], ", ") || stopTitle(stop, options.language);
 	const goods = cargoOf(transport, { ...stop, kind, cargo });
 	const labels = stop.tasks.filter(isLabel);
@@ -162,19 +150,14 @@ export const describeArrival = (arrival, zone, language) =>
 	say("statement.arrived", { time: formatRecorded(arrival, zone, language) }, language);
 
 const describeStay = ({ onSiteMin, waitedMin }, language) => {
-	const [onSite, waited] = [onSiteMin, waitedMin].map(min =>
-		formatMinutes(min, language),
-	);
+	const onSite = formatMinutes(onSiteMin, language);
 	const key = waitedMin > 0 ? "statement.onSiteWaiting" : "statement.onSite";
-	return say(key, { onSite, waited }, language);
+	return say(key, { onSite, waited: formatMinutes(waitedMin, language) }, language);
 };
 
 /** What a signature at this stop would confirm now. `times` are from `timesToSign`. */
-export const statementOf = (
-	transport,
-	stop,
-	{ language = stop.language, times } = {},
-) => {
+export const statementOf = (transport, stop, options = {}) => {
+	const { language = stop.language, times } = options;
 	const { arrival } = times ?? currentAttempt(stop) ?? {};
 	return [
 		...factsAt(transport, stop, { asSigned: true, language }),

@@ -1,4 +1,5 @@
-import { once } from "es-toolkit";
+import { once, partition } from "es-toolkit";
+import { weakMapMemoize } from "reselect";
 import { currentAttempt } from "../apply/attempts.js";
 import { definedFields } from "../definedFields.js";
 import { isFinished } from "../vocabulary.js";
@@ -21,11 +22,36 @@ const UNPLACED_GOODS_MS = 24 * 60 * 60 * 1000;
 const isVisited = stop => stop.visits.length > 0 && Boolean(currentAttempt(stop));
 const isGivenUp = stop => stop.status === "done" && !wasServed(stop);
 
-/** A stop's labels and amounts may be the same goods, so where it has labels, those speak for both. */
-const labelsElseAmounts = lines =>
-	lines.some(line => line.isLabel) ? lines.filter(line => line.isLabel) : lines;
+const listsNoGoods = stop => linesAt(stop).every(line => !line.planned && !line.extra);
 
-const loadedAt = stop => labelsElseAmounts(linesAt(stop).filter(isHandedOver));
+const namesAllItsGoods = stop => {
+	const count = linesAt(stop).filter(line => line.isLabel && line.expectedCode).length;
+	return (
+		count > 0 && amountsAt(stop).every(line => line.isWeighed || line.planned <= count)
+	);
+};
+
+/**
+ * The lines that `tell` of goods which are aboard. A stop's labels and amounts may be the same
+ * goods, so only one of the two speaks: the labels, unless they have nothing to tell, or the
+ * loads counted so few that nobody knows which of them came.
+ */
+const labelsOrAmounts = (stop, { tell, isAboard = () => true, balances }) => {
+	const [labels, amounts] = partition(linesAt(stop), line => line.isLabel);
+	const aboard = lines => lines.filter(line => tell(line) && isAboard(line));
+	const rest = labels.filter(line => !isHandedOver(line));
+	const isRestMissing = rest.length > 0 && rest.every(line => line.missing > 0);
+	if (!labels.some(tell) && !(isRestMissing && namesAllItsGoods(stop)))
+		return aboard(amounts);
+	const named = aboard(labels);
+	const fewer = amounts.find(
+		line =>
+			line.stays >= named.length && balances?.get(unitKeyOf(line))?.aboard < named.length,
+	);
+	return fewer ? [fewer] : named;
+};
+
+const loadedAt = stop => labelsOrAmounts(stop, { tell: isHandedOver });
 
 const asLoaded = (loads, labels, only) =>
 	loads.flatMap(load =>
@@ -37,28 +63,6 @@ const asLoaded = (loads, labels, only) =>
 		})),
 	);
 
-const listsNoGoods = stop => linesAt(stop).every(line => !line.planned && !line.extra);
-
-const namesAllItsGoods = stop => {
-	const count = linesAt(stop).filter(line => line.isLabel && line.expectedCode).length;
-	return (
-		count > 0 && amountsAt(stop).every(line => line.isWeighed || line.planned <= count)
-	);
-};
-
-/** Where labels name all of a stop's goods and one is not handed over, it is what the amounts lack too. */
-const stayingAt = stop => {
-	const lines = linesAt(stop);
-	const staying = lines.filter(line => line.stays > 0);
-	const isToldByLabels =
-		staying.length > 0 &&
-		lines.some(line => line.isLabel && !isHandedOver(line)) &&
-		namesAllItsGoods(stop);
-	return isToldByLabels
-		? staying.filter(line => line.isLabel)
-		: labelsElseAmounts(staying);
-};
-
 /** A label that a later stop asks for stays its refusing stop's, until that one has dealt with it. */
 const isLabelAboard = ({ stop, line, from, next, isGone }, isLegAboard) => {
 	if (next?.line.open === 0) return false;
@@ -68,18 +72,6 @@ const isLabelAboard = ({ stop, line, from, next, isGone }, isLegAboard) => {
 	if (isGone || from?.line.isShort)
 		return Boolean(line.result && !line.result.departureId);
 	return isLegAboard && (!from || isVisited(stop));
-};
-
-/** Where the loads counted fewer than these labels, nobody knows which of them are aboard. */
-const countInPlaceOf = (staying, stop, balances) => {
-	const count =
-		staying[0]?.isLabel &&
-		amountsAt(stop).find(
-			line =>
-				line.stays >= staying.length &&
-				balances.get(unitKeyOf(line))?.aboard < staying.length,
-		);
-	return count ? [count] : undefined;
 };
 
 /** The deliveries say what is aboard for them. One that lists no goods has all that was loaded. */
@@ -95,12 +87,12 @@ const forLeg = ({ loads, deliveries }, { labels, balances, hasBegun }) => {
 			return loaded.length > 0 ? loaded : { stop, leftOver: isGivenUp(stop) };
 		}
 		const isGoingOn = stop.comeBack || stop.redirected;
-		const staying = stayingAt(stop).filter(line =>
+		const isAboard = line =>
 			line.isLabel
 				? isLabelAboard(labels.get(line), isLegAboard)
-				: isLegAboard || balances.has(unitKeyOf(line)),
-		);
-		return (countInPlaceOf(staying, stop, balances) ?? staying).map(line => ({
+				: isLegAboard || balances.has(unitKeyOf(line));
+		const tell = line => line.stays > 0;
+		return labelsOrAmounts(stop, { tell, isAboard, balances }).map(line => ({
 			stop,
 			line,
 			number: line.stays,
@@ -108,6 +100,9 @@ const forLeg = ({ loads, deliveries }, { labels, balances, hasBegun }) => {
 		}));
 	});
 };
+
+/** The deliveries' labels that came from a load or a refusal. */
+const followed = labels => [...labels.values()].filter(({ from }) => from);
 
 /**
  * What was loaded and no delivery asks for. A load's tasks may be for papers or empties too,
@@ -127,18 +122,13 @@ const unaskedFor = (legs, { labels, balances }, transport) => {
 	const surplus = [...balances.values()]
 		.filter(one => one.surplus > 0)
 		.map(one => ({ ...one.last, number: one.surplus }));
-	const swappedOut = once(
-		() =>
-			new Set(
-				[...labels.values()]
-					.filter(({ from }) => from)
-					.map(({ line }) => line.expectedCode),
-			),
+	const askedFor = once(
+		() => new Set(followed(labels).map(({ line }) => line.expectedCode)),
 	);
 	const hasSign = ({ line }) =>
 		line.extra > 0 ||
 		line.result?.revision < transport.revision ||
-		swappedOut().has(line.code);
+		askedFor().has(line.code);
 	return (unclaimed.length > 0 ? unclaimed : surplus)
 		.filter(hasSign)
 		.map(part => ({ ...part, leftOver: isFinished(transport) }));
@@ -151,104 +141,69 @@ const collected = ({ loads, deliveries }, labels) =>
 		.flatMap(stop => (loadedAt(stop).length > 0 ? asLoaded([stop], labels) : { stop }));
 
 const partsAboard = (transport, legs, labels) => {
-	const [loads, deliveries] = ["loads", "deliveries"].map(name =>
-		legs.flatMap(leg => leg[name]),
-	);
+	const loads = legs.flatMap(leg => leg.loads);
+	const deliveries = legs.flatMap(leg => leg.deliveries);
 	const loaded = loads.filter(wasLoaded);
 	// Until a delivery is tried, the loads say best what is aboard.
 	const isAsLoaded =
 		legs[0].loads.length > 0 &&
 		!deliveries.some(isVisited) &&
 		loaded.every(stop => loadedAt(stop).length > 0);
-	if (isAsLoaded)
-		return asLoaded(
-			loaded,
-			labels,
-			deliveries.length === 1 && legs.length === 1 ? deliveries[0] : undefined,
-		);
+	const only = deliveries.length === 1 && legs.length === 1 ? deliveries[0] : undefined;
+	if (isAsLoaded) return asLoaded(loaded, labels, only);
 
 	const delivering = legs.filter(leg => leg.deliveries.length > 0);
-	const known = {
-		labels,
-		balances: balancesOf(delivering),
-		hasBegun: [...loads, ...deliveries].some(isVisited),
-	};
+	const balances = balancesOf(delivering);
+	const known = { labels, balances, hasBegun: [...loads, ...deliveries].some(isVisited) };
+	const asked = delivering.flatMap(leg => forLeg(leg, known));
 	return [
-		...capped(
-			delivering.flatMap(leg => forLeg(leg, known)),
-			known.balances,
-		),
+		...capped(asked, balances),
 		...unaskedFor(delivering, known, transport),
 		...collected(legs.at(-1), labels),
 	];
 };
 
-const foldGoods = transport => {
+const fold = weakMapMemoize(transport => {
 	const legs = legsOf(transport);
 	const labels = followLabels(legs);
-	const followed = [...labels.values()].filter(({ from }) => from);
+	const parts = lessWhatWasLeft(partsAboard(transport, legs, labels), transport);
+	const onBoard = parts.map(({ stop, line, number, leftOver }) =>
+		definedFields({
+			stopId: stop.id,
+			taskId: line?.taskId,
+			code: line?.code,
+			number: line && !line.isLabel ? number : undefined,
+			unit: line?.unit,
+			leftOver: Boolean(leftOver || transport.withdrawnAt),
+		}),
+	);
+	return { onBoard, troubled: followed(labels).filter(({ from }) => from.line.isShort) };
+});
+
+/**
+ * What one stop's problem with a label means for a later delivery that asks for it:
+ *
+ *   moves      labels that one stop refused and a later one took, as `{code, fromStopId, toStopId}`
+ *   returning  the ids of the tasks whose label another stop refused
+ *   notLoaded  the ids of the tasks whose label never came aboard
+ */
+export const goodsOf = transport => {
+	// A scan on a day with no problem does not wait for the fold.
+	const troubled = transport.hasProblems ? fold(transport).troubled : [];
+	const [neverAboard, refused] = partition(troubled, ({ from }) => from.isLoad);
+	const taskIdsOf = labels => new Set(labels.map(({ line }) => line.taskId));
 	return {
-		onBoard: lessWhatWasLeft(partsAboard(transport, legs, labels), transport).map(
-			({ stop, line, number, leftOver }) =>
-				definedFields({
-					stopId: stop.id,
-					taskId: line?.taskId,
-					code: line?.code,
-					number: line && !line.isLabel ? number : undefined,
-					unit: line?.unit,
-					leftOver: Boolean(leftOver || transport.withdrawnAt),
-				}),
-		),
-		moves: followed
-			.filter(({ line, from }) => !from.isLoad && isHandedOver(line))
+		moves: refused
+			.filter(({ line }) => isHandedOver(line))
 			.map(({ stop, line, from }) => ({
 				code: line.code,
 				fromStopId: from.stop.id,
 				toStopId: stop.id,
 			})),
-		returning: new Set(
-			followed.filter(({ from }) => !from.isLoad).map(({ line }) => line.taskId),
+		returning: taskIdsOf(refused),
+		notLoaded: taskIdsOf(
+			neverAboard.filter(({ line }) => !line.result || line.notLoaded),
 		),
-		notLoaded: new Set(
-			followed
-				.filter(({ from }) => from.isLoad && from.line.isShort)
-				.filter(({ line }) => !line.result || line.notLoaded)
-				.map(({ line }) => line.taskId),
-		),
-	};
-};
-
-const folds = new WeakMap();
-const UNTROUBLED = { moves: [], returning: new Set(), notLoaded: new Set() };
-
-/**
- *   onBoard    all that is on the truck, as `{stopId, taskId?, code?, number?, unit?, leftOver}`
- *   moves      labels that one stop refused and a later one took, as `{code, fromStopId, toStopId}`
- *   returning  the ids of the deliveries' tasks whose label another stop refused
- *   notLoaded  the ids of the deliveries' tasks whose label never came aboard
- */
-export const goodsOf = transport => {
-	if (!folds.has(transport))
-		folds.set(
-			transport,
-			once(() => foldGoods(transport)),
-		);
-	const fold = folds.get(transport);
-	// A scan on a day with no problem does not wait for the fold.
-	const ifTroubled = () => (transport.hasProblems ? fold() : UNTROUBLED);
-	return {
-		get onBoard() {
-			return fold().onBoard;
-		},
-		get moves() {
-			return ifTroubled().moves;
-		},
-		get returning() {
-			return ifTroubled().returning;
-		},
-		get notLoaded() {
-			return ifTroubled().notLoaded;
-		},
 	};
 };
 
@@ -256,18 +211,14 @@ export const goodsOf = transport => {
 const isForgotten = (transport, now) => {
 	if (!isFinished(transport)) return false;
 	const attempts = transport.stops.flatMap(stop => currentAttempt(stop) ?? []);
-	const times = attempts.map(
-		({ arrival, departure = arrival }) => Date.parse(departure.at) || 0,
-	);
-	return (
-		attempts.length > 0 &&
-		!attempts.some(keptPlace) &&
-		now - Math.max(...times) > UNPLACED_GOODS_MS
-	);
+	const isRecent = ({ arrival, departure = arrival }) =>
+		now - Date.parse(departure.at) <= UNPLACED_GOODS_MS;
+	return attempts.length > 0 && !attempts.some(keptPlace) && !attempts.some(isRecent);
 };
 
+/** All that is on the truck, as `{stopId, taskId?, code?, number?, unit?, leftOver}`. */
 export const onBoardOf = (transport, now) =>
-	isForgotten(transport, now) ? [] : goodsOf(transport).onBoard;
+	isForgotten(transport, now) ? [] : fold(transport).onBoard;
 
 /** What is on the truck with no stop to go to. */
 export const leftOversOf = (transport, now) =>

@@ -1,45 +1,59 @@
-import { group } from "d3-array";
-import { sumBy } from "es-toolkit";
-import { attemptKeyOf, currentAttempt } from "../apply/attempts.js";
+import { group, rollup, sum } from "d3-array";
 import { isOfEarlierOffer } from "../apply/makers.js";
+import { REASON } from "../vocabulary.js";
 import { unitKeyOf } from "./amounts.js";
 import { tidy } from "./lines.js";
 import { standingResults } from "./results.js";
 
-/** What is unloaded elsewhere is off the truck until the stop is tried again, or the transport taken up anew. */
-export const lessWhatWasLeft = (parts, transport) =>
-	[...group(parts, ({ stop }) => stop)].flatMap(([stop, own]) => {
-		const attempt = stop.goodsLeft?.length > 0 && currentAttempt(stop);
-		// By its time too, since a driver who took the truck over names no attempt of the last one's.
-		const leavings = standingResults(stop.goodsLeft ?? []).filter(
-			left =>
-				!attempt ||
-				attemptKeyOf(stop, left) === attempt.key ||
-				left.doneAt > attempt.departure?.at,
-		);
-		return leavings.reduce((aboard, left) => {
-			const isTakenUp =
-				transport.status === "in_progress" && isOfEarlierOffer(stop, left);
-			// A load's count may have been listed then, where a delivery's is now.
-			const taskIds = new Set(aboard.map(({ line }) => line?.taskId));
-			const named = new Set(
-				left.goods.map(({ taskId }) => taskId).filter(id => id && taskIds.has(id)),
-			);
-			const keyOfGoods = goods =>
-				goods.code ?? (named.has(goods.taskId) ? goods.taskId : unitKeyOf(goods));
-			const gone = new Map(
-				[...group(left.goods, keyOfGoods)].map(([key, alike]) => [
-					key,
-					sumBy(alike, ({ number = 1 }) => number),
-				]),
-			);
-			return aboard.flatMap(part => {
-				if (isTakenUp && !part.leftOver) return part;
-				if (left.goods.length === 0) return [];
-				const [key, number] = [keyOfGoods(part.line ?? {}), part.number ?? 1];
-				const less = Math.min(gone.get(key) ?? 0, number);
-				gone.set(key, gone.get(key) - less || 0);
-				return less < number ? { ...part, number: tidy(number - less) } : [];
-			});
-		}, own);
+/** The driver's last word on these goods at an attempt since. What a departure blocks says nothing new. */
+const wordSince = ({ line }, left) =>
+	(line?.task?.results ?? [line?.result]).findLast(
+		result =>
+			result?.doneAt > left.doneAt &&
+			result.arrivalId !== left.arrivalId &&
+			!result.departureId &&
+			result.voided !== "takenBack",
+	);
+
+/** `isBack(part)` says which parts the leaving no longer counts for. */
+const less = (parts, left, isBack = () => false) => {
+	// A load's count may have been listed then, where a delivery's is now.
+	const listed = new Set(parts.map(({ line }) => line?.taskId));
+	const named = new Set(
+		left.goods.map(one => one.taskId).filter(id => id && listed.has(id)),
+	);
+	const keyOf = goods =>
+		goods.code ?? (named.has(goods.taskId) ? goods.taskId : unitKeyOf(goods));
+	const gone = rollup(left.goods, alike => sum(alike, one => one.number ?? 1), keyOf);
+	return parts.flatMap(part => {
+		if (isBack(part)) return part;
+		if (left.goods.length === 0) return [];
+		const [key, number] = [keyOf(part.line ?? {}), part.number ?? 1];
+		const off = Math.min(gone.get(key) ?? 0, number);
+		gone.set(key, gone.get(key) - off || 0);
+		return off < number ? { ...part, number: tidy(number - off) } : [];
 	});
+};
+
+const lessAt = (stop, parts, transport) => {
+	const leavings = standingResults(stop.goodsLeft);
+	const earlier = leavings.filter(left => isOfEarlierOffer(stop, left));
+	// Whoever takes up a new offer, and finds none of a stop's goods on the truck, collects them.
+	const isHandedOn = earlier.reduce((rest, left) => less(rest, left), parts).length === 0;
+	const isBackSince = left => part => {
+		const word = wordSince(part, left);
+		// A count that found some missing has taken those off already, while it stands.
+		if (word) return word.reasonCode !== REASON.missing || word === part.line.result;
+		const isUnderWay = transport.status === "in_progress" && !part.leftOver;
+		return (
+			isHandedOn && earlier.includes(left) && (isUnderWay || stop.arrivedAt > left.doneAt)
+		);
+	};
+	return leavings.reduce((rest, left) => less(rest, left, isBackSince(left)), parts);
+};
+
+/** What was unloaded elsewhere is off the truck until it is seen to be back. Arriving again does not show that. */
+export const lessWhatWasLeft = (parts, transport) =>
+	[...group(parts, ({ stop }) => stop)].flatMap(([stop, own]) =>
+		lessAt(stop, own, transport),
+	);

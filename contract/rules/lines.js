@@ -44,16 +44,17 @@ const identifiedBy = (asked, result) => {
 	return isDamaged ? Math.max(number, asked.expectedNumber ?? 0) : number;
 };
 
-/** The running total with which the last attempt before `attempt` handed a task's goods over. */
-export const handedOverBefore = (task, attempt, { attempts, attemptOf }) => {
+/** The running total with which an attempt handed a task's goods over, or 0. */
+export const handedOverAt = (task, attempt, { attemptOf }) => {
+	const result = task.results.findLast(made => attemptOf(made) === attempt);
+	const counts = result && !RETRACTED.has(result.voided) && attempt.passes(task.id);
+	return counts ? identifiedBy(askedIn({ task, result }), result) : 0;
+};
+
+export const handedOverBefore = (task, attempt, handovers) => {
+	const { attempts } = handovers;
 	const earlier = attempts.slice(0, Math.max(attempts.indexOf(attempt), 0));
-	for (const one of earlier.reverse().filter(({ passes }) => passes(task.id))) {
-		const result = task.results.findLast(made => attemptOf(made) === one);
-		const counts = result && !RETRACTED.has(result.voided);
-		const total = counts ? identifiedBy(askedIn({ task, result }), result) : 0;
-		if (total > 0) return total;
-	}
-	return 0;
+	return earlier.map(one => handedOverAt(task, one, handovers)).findLast(Boolean) ?? 0;
 };
 
 /** The fate of what was there to hand over, and was not. */

@@ -1,18 +1,20 @@
 import { group } from "d3-array";
-import { omit, pick, pickBy, sortBy, sumBy, uniq } from "es-toolkit";
+import { omit, pick, sortBy, sumBy, uniq } from "es-toolkit";
 import { definedFields } from "../definedFields.js";
-import { isSignature } from "../taskKinds/signature.js";
-import { rulesOf } from "../taskKinds/kinds.js";
 import { goodsOf } from "./goods.js";
 import { handoversAt, wasServed } from "./handover.js";
 import { isHandedOver, linesAt, tidy } from "./lines.js";
 import { attemptPlace, visitedPlace } from "./place.js";
-import { recordedStops, withOffPlanWork } from "./recordedStops.js";
-import { askedIn, findingsAt, signaturesAt, standingResults } from "./results.js";
+import { recordedStopWith, withOffPlanWork } from "./recordedStops.js";
+import {
+	askedIn,
+	findingsAt,
+	isQuestion,
+	signaturesAt,
+	standingResults,
+} from "./results.js";
 import { timeOnSite } from "./timeOnSite.js";
 
-const ALWAYS_GIVEN = ["planned", "handedOver", "refused", "missing"];
-const GIVEN_IF_ANY = ["other", "open", "extra", "damaged"];
 const LARGEST_BYTES = 4000;
 const SHORTENED_TEXT = 120;
 
@@ -23,8 +25,6 @@ const progressAt = stop => {
 	if (lines.some(isHandedOver)) return isShort ? "partly" : "served";
 	return wasServed(stop) && !isShort ? "served" : "not_served";
 };
-
-export const stateOf = stop => (stop.status === "done" ? progressAt(stop) : "open");
 
 const PROOFS = {
 	load: {
@@ -40,10 +40,8 @@ const PROOFS = {
 };
 const ANY_PROOF = { served: "stop", partly: "stop", not_served: "attempted_stop" };
 
-const withRemovedTasks = (transport, stop) => {
-	const offPlan = recordedStops(transport).find(one => one.stop.id === stop.id)?.offPlan;
-	return withOffPlanWork({ stop, offPlan });
-};
+const withRemovedTasks = (transport, stop) =>
+	withOffPlanWork({ ...recordedStopWith(transport, stop.id), stop });
 
 /** What a stop's receipt proves. It is a return if all the labels that it took were refused elsewhere. */
 export const proofKindOf = (transport, stop) => {
@@ -56,31 +54,32 @@ export const proofKindOf = (transport, stop) => {
 	return (PROOFS[visitedPlace(stop).kind] ?? ANY_PROOF)[progressAt(whole)];
 };
 
-const numbersOf = line => ({
-	...pick(line, ALWAYS_GIVEN),
-	...pickBy(pick(line, GIVEN_IF_ANY), Boolean),
-});
+/** One line, or the total of several. */
+const numbersOf = lines => {
+	const total = name => tidy(sumBy(lines, line => line[name]));
+	return {
+		planned: total("planned"),
+		handedOver: total("handedOver"),
+		refused: total("refused"),
+		missing: total("missing"),
+		other: total("other") || undefined,
+		open: total("open") || undefined,
+		extra: total("extra") || undefined,
+		damaged: total("damaged") || undefined,
+	};
+};
 
-const goodsLineOf = line => ({
-	...definedFields(pick(line, ["taskId", "code", "unit"])),
-	...numbersOf(line),
-});
+const goodsLineOf = line =>
+	definedFields({ ...pick(line, ["taskId", "code", "unit"]), ...numbersOf([line]) });
 
 // Labels and amounts may be the same goods, so they are never added up.
 const totalsOf = lines =>
-	[...group(lines, line => (line.isLabel ? "labels" : line.unit))].map(
-		([unit, alike]) => {
-			const sums = [...ALWAYS_GIVEN, ...GIVEN_IF_ANY].map(name => [
-				name,
-				tidy(sumBy(alike, line => line[name])),
-			]);
-			return definedFields({
-				unit,
-				lines: alike.length,
-				...numbersOf(Object.fromEntries(sums)),
-			});
-		},
+	[...group(lines, line => (line.isLabel ? "labels" : line.unit))].map(([unit, alike]) =>
+		definedFields({ unit, lines: alike.length, ...numbersOf(alike) }),
 	);
+
+const isAnswer = ({ task, result: { asked = task, value, number, blockedReason } }) =>
+	task && isQuestion(asked) && !blockedReason && (value ?? number) !== undefined;
 
 const isClean = line => line.handedOver === line.planned && !line.extra && !line.damaged;
 
@@ -123,25 +122,13 @@ export const outcomeOf = (transport, planned, statuses = []) => {
 	const lines = linesAt(stop);
 	const findings = findingsAt(stop);
 	const signatures = signaturesAt(stop);
-	const leavings = standingResults(stop.goodsLeft ?? []);
-	const isAnswer = finding => {
-		const asked = askedIn(finding);
-		const { blockedReason, value, number } = finding.result;
-		const says = value !== undefined || number !== undefined;
-		return (
-			finding.task &&
-			says &&
-			!blockedReason &&
-			!rulesOf(asked).isGoods &&
-			!isSignature(asked)
-		);
-	};
+	const leavings = standingResults(stop.goodsLeft);
 
 	const outcome = definedFields({
 		transportId: transport.id,
 		stopId: stop.id,
 		revision: transport.revision,
-		state: stateOf(stop),
+		state: stop.status === "done" ? progressAt(stop) : "open",
 		place,
 		attempts: attempts.map(attempt => {
 			const own = attemptPlace(stop, attempt);
@@ -154,13 +141,10 @@ export const outcomeOf = (transport, planned, statuses = []) => {
 			});
 		}),
 		goods: lines.map(goodsLineOf),
-		answers: findings.filter(isAnswer).map(finding =>
-			definedFields({
-				taskId: finding.task.id,
-				...pick(finding.result, ["number", "value"]),
-				unit: finding.result.unit ?? askedIn(finding).unit,
-			}),
-		),
+		answers: findings.filter(isAnswer).map(({ task, result }) => {
+			const { number, value, unit = askedIn({ task, result }).unit } = result;
+			return definedFields({ taskId: task.id, number, value, unit });
+		}),
 		leftAt: leavings.length > 0 ? uniq(leavings.map(({ where }) => where)) : undefined,
 		signerName: signatures.at(-1)?.signerName,
 		mediaIds: uniq(
@@ -180,7 +164,7 @@ export const outcomeOf = (transport, planned, statuses = []) => {
 	}
 };
 
-/** Of the outcomes that a stop's records carry, the one that stands. */
+/** Of the outcomes that a stop's records carry, the one that an operator is told to take. */
 export const latestOutcome = records =>
 	sortBy(
 		records.filter(({ payload }) => payload.outcome),

@@ -19,6 +19,9 @@ export const recordedStops = transport => {
 	];
 };
 
+export const recordedStopWith = (transport, id) =>
+	recordedStops(transport).find(({ stop }) => stop.id === id);
+
 /** The stop as it is judged with the work on its removed tasks. */
 export const withOffPlanProblems = ({ stop, offPlan }) => ({
 	...stop,

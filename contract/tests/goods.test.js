@@ -198,6 +198,61 @@ test("a part of an amount can be left somewhere", () => {
 	assert.deepEqual(leftOver(day), ["shop: 7 pallets"]);
 });
 
+test("a further attempt does not put what was left somewhere back on the truck", () => {
+	const day = labelledDrop();
+	day.close("refused");
+	day.add(KIND.goodsLeft, { goods: [{ code: "P2" }], where: "Yard" });
+	day.arrive("shop");
+	assert.deepEqual(aboard(day), ["shop: P1"]);
+	day.close("closed");
+	assert.deepEqual(leftOver(day), ["shop: P1"]);
+
+	day.arrive("shop");
+	day.scan("P2");
+	assert.deepEqual(aboard(day), ["shop: P1", "shop: P2"]);
+	day.close("refused");
+	day.arrive("shop");
+	assert.deepEqual(aboard(day), ["shop: P1", "shop: P2"]);
+});
+
+test("of an amount that was partly left, a further attempt has the rest, or what it counts", () => {
+	for (const [number, reasonCode] of [
+		[7, "missing"],
+		[10, undefined],
+	]) {
+		const day = countedDrop(10);
+		day.close("closed");
+		day.add(KIND.goodsLeft, { goods: [{ number: 3, unit: "pallets" }], where: "Yard" });
+		day.arrive("shop");
+		assert.deepEqual(aboard(day), ["shop: 7 pallets"]);
+		day.count("count", number, { reasonCode });
+		day.close("refused");
+		assert.deepEqual(leftOver(day), [`shop: ${number} pallets`]);
+		day.arrive("shop");
+		assert.deepEqual(aboard(day), [`shop: ${number} pallets`]);
+	}
+});
+
+test("goods that were left for a new offer are on board once that is tried", () => {
+	const day = labelledDrop();
+	day.close("closed");
+	day.add(KIND.goodsLeft, { where: "With the night driver" });
+	day.plan.offerRevision = ++day.plan.revision;
+	assert.deepEqual(aboard(day), []);
+	day.arrive("shop");
+	day.close("closed");
+	assert.deepEqual(leftOver(day), ["shop: P1", "shop: P2"]);
+});
+
+test("a refused count is on board beside a label that was skipped for another reason", () => {
+	const day = dayWith(drop("shop", [label("P1"), label("P2"), pallets("count", 2)]));
+	day.arrive("shop");
+	day.scan("P1");
+	day.fate("P2", "other");
+	day.count("count", 1, { reasonCode: "refused" });
+	assert.deepEqual(leftOver(day), ["shop: 1 pallets"]);
+});
+
 test("a label that was missing at its load is one exception, and not on the truck", () => {
 	const day = dayWith(
 		load("depot", [label("in1", "P1"), label("in2", "(00)340123450000000017")]),
@@ -485,6 +540,21 @@ test("a refusal stays where it was made, and the new place is to do", () => {
 	const { state, place, attempts, problems } = outcomeAt(day, "shop");
 	assert.deepEqual([state, place.name, problems], ["served", "Warehouse", []]);
 	assert.deepEqual([attempts[0].place.name, attempts[0].reasonCode], ["shop", "refused"]);
+});
+
+test("goods that were signed for as refused before a move, and taken after it, are not misplaced", () => {
+	const day = dayWith(drop("shop", [label("P1"), signature("sign")]));
+	day.arrive("shop");
+	day.fate("P1", "refused");
+	day.sign("sign");
+	day.depart();
+	day.change("shop", ELSEWHERE);
+	day.arrive("shop");
+	day.scan("P1");
+	day.sign("sign");
+	day.depart();
+	day.arrive("shop");
+	assert.deepEqual(problemsAt(day, "shop"), []);
 });
 
 test("an amount that dispatch raises afterwards is no shortage", () => {

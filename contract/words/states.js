@@ -1,20 +1,25 @@
 import { ACTIVITY } from "../vocabulary.js";
 
-/* The words and the tone of each state. Amber is kept for trouble. */
+/* The words, icon and tone of each state. Amber is kept for trouble. */
 
-const DONE = { label: "Done", tone: "green" };
-const WITH_PROBLEMS = { label: "Done, with problems", tone: "amber" };
+const DONE = { label: "Done", icon: "checkmark-circle-outline", tone: "green" };
+const WITH_PROBLEMS = {
+	label: "Done, with problems",
+	icon: "warning-outline",
+	tone: "amber",
+};
 
 const TRANSPORTS = {
-	new: { label: "New", tone: "blue" },
-	accepted: { label: "Accepted", tone: "blue" },
-	in_progress: { label: "In progress", tone: "blue" },
-	rejected: { label: "Rejected", tone: "grey" },
+	new: { label: "New", icon: "sparkles-outline", tone: "blue" },
+	accepted: { label: "Accepted", icon: "thumbs-up-outline", tone: "blue" },
+	in_progress: { label: "In progress", icon: "play-outline", tone: "blue" },
+	rejected: { label: "Rejected", icon: "close-circle-outline", tone: "grey" },
 	done: DONE,
 };
 
 export const transportState = ({ status, withdrawnAt, hasProblems }) => {
-	if (withdrawnAt) return { label: "Withdrawn", tone: "grey" };
+	if (withdrawnAt)
+		return { label: "Withdrawn", icon: "remove-circle-outline", tone: "grey" };
 	return status === "done" && hasProblems ? WITH_PROBLEMS : TRANSPORTS[status];
 };
 
@@ -22,9 +27,11 @@ export const stopState = stop => {
 	const { status, problems, departedAt, comeBack, inherited, redirected } = stop;
 	if (status === "done") return problems.length > 0 ? WITH_PROBLEMS : DONE;
 	if (inherited || redirected || (status === "pending" && !departedAt))
-		return { label: "To do", tone: "grey" };
-	if (status === "arrived") return { label: "At the stop", tone: "blue" };
-	return { label: comeBack ? "Come back later" : "Needs another attempt", tone: "amber" };
+		return { label: "To do", icon: "ellipse-outline", tone: "grey" };
+	if (status === "arrived")
+		return { label: "At the stop", icon: "location-outline", tone: "blue" };
+	const label = comeBack ? "Come back later" : "Needs another attempt";
+	return { label, icon: "refresh", tone: "amber" };
 };
 
 export const ACTIVITY_NAMES = new Map([

@@ -1,6 +1,12 @@
 import { group } from "d3-array";
 import { partition } from "es-toolkit";
-import { askedIn, everyFinding, signaturesAt, standInOf } from "../rules/results.js";
+import {
+	askedIn,
+	everyFinding,
+	signaturesAt,
+	standInOf,
+	troubledFindings,
+} from "../rules/results.js";
 import { waitsGivenSince } from "../rules/signedWait.js";
 import { isLabel } from "../taskKinds/barcode.js";
 import { askedOf } from "../taskKinds/kinds.js";
@@ -75,13 +81,10 @@ export const describeAsked = ({ task, result: { asked } }) =>
 		? say("crew.askedThen", { asked: dotted(taskTitle(asked), describeExpected(asked)) })
 		: undefined;
 
-const countOfTasks = findings =>
-	say(
-		findings.every(finding => isLabel(askedIn(finding)))
-			? "crew.count.label"
-			: "crew.count.result",
-		{ count: findings.length },
-	);
+const countOfTasks = findings => {
+	const noun = findings.every(finding => isLabel(askedIn(finding))) ? "label" : "result";
+	return say(`crew.count.${noun}`, { count: findings.length });
+};
 
 const inBrief = (findings, note) =>
 	[...group(findings, ({ problem }) => problem)].flatMap(([problem, alike]) =>
@@ -92,16 +95,10 @@ const inBrief = (findings, note) =>
 	);
 
 const troubleAt = (stop, { isOwn, isLast }, note) => {
-	if (stop.problems.length === 0) return [];
-	const resultIds = new Set(stop.problems.map(({ resultId }) => resultId));
+	const ofResults = troubledFindings(stop).filter(({ result }) => isOwn(result));
 	const ofStop = stop.problems.filter(({ kind }) => isLast && OF_WHOLE_STOP.has(kind));
 	return [
-		...inBrief(
-			everyFinding(stop).filter(
-				({ result }) => resultIds.has(result.id) && isOwn(result),
-			),
-			note,
-		),
+		...inBrief(ofResults, note),
 		...ofStop.map(problem => dotted(describeProblem(stop, problem), note)),
 	];
 };

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { latestOutcome } from "../../../contract/rules/outcome.js";
+import { latestOutcome } from "../../../contract/tests/latestOutcome.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { createFakeApi } from "../../services/fakeApi.js";
 import { selectStatuses, selectStop } from "../../store/selectors/viewSelectors.js";

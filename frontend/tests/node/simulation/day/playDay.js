@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { unreachableError } from "../../../../../contract/apiError.js";
 import { inStatusOrder } from "../../../../../contract/apply/applyToStatuses.js";
 import { leftOversOf, onBoardOf } from "../../../../../contract/rules/goods.js";
-import { latestOutcome, outcomeOf } from "../../../../../contract/rules/outcome.js";
+import { outcomeOf } from "../../../../../contract/rules/outcome.js";
+import { latestOutcome } from "../../../../../contract/tests/latestOutcome.js";
 import {
 	selectOpenStatus,
 	selectStatuses,
@@ -111,6 +112,14 @@ const dealWithTheRest = async run => {
 	if (!run.isWithdrawn && !hasReturns(day) && dice.oneIn(2)) {
 		const stop = run.shown().stops.find(({ id }) => id === goods[0].stopId);
 		assert.ok(canTryAgain(stop), `${stop.id} does not offer Try again`);
+		const spare = goods.slice(1).find(one => one.code && one.stopId === stop.id);
+		if (spare) {
+			day.pallets.find(({ code }) => code === spare.code).at = YARD;
+			await tap(
+				`leaves ${spare.code}`,
+				leaveGoods("T1", { goods: [spare], where: YARD }),
+			);
+		}
 		await tap("Try again", tryAgain({ transportId: "T1", stopId: stop.id }));
 		return true;
 	}

@@ -23,7 +23,6 @@ import {
 	palletsFor,
 	RETURNS,
 	TRUCK,
-	YARD,
 } from "./physicalDay.js";
 
 /* One call at a stop: what happens there, and how a truthful driver taps it in. */
@@ -179,11 +178,6 @@ export const callAt = async (run, stopId, forgotten) => {
 	const stop = () => run.shown().stops.find(({ id }) => id === stopId);
 	const place = { transportId: "T1", stopId };
 	const pallets = palletsFor(day, stop());
-	// What was left in the yard is fetched on the way.
-	move(
-		pallets.filter(({ at }) => at === YARD),
-		TRUCK,
-	);
 
 	await pass(20 + dice.below(20));
 	const visit = {
