@@ -12,6 +12,7 @@ import { Text } from "./Text.js";
 
 const PRESSED_SCALE = 0.96;
 
+/** True within Buttons. A sheet resets it for its own. */
 export const SharesWidth = createContext(false);
 
 const inkFor = tone => {
@@ -93,9 +94,6 @@ export const Buttons = props => (
 		<Line wrap {...props} />
 	</SharesWidth>
 );
-
-/** For buttons in a wrapping Line: they share its width. */
-export const SHARE_WIDTH = { flexGrow: 1, flexShrink: 1 };
 
 const useStyles = themedStyles(({ action }) => ({
 	alone: { alignSelf: "stretch" },
