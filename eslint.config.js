@@ -3,6 +3,7 @@ import globals from "globals";
 import { hermesRules, throwingImports } from "./lint/phoneRules.js";
 import { hashImportGraph } from "./lint/importGraph.js";
 import { layerZones } from "./lint/layers.js";
+import { noCycle } from "./lint/noCycle.js";
 
 const TESTS = ["**/tests/**"];
 const withoutUi = {
@@ -15,11 +16,12 @@ export default [
 	...expo,
 	{
 		languageOptions: { ecmaVersion: "latest" },
+		plugins: { local: { rules: { "no-cycle": noCycle } } },
 		settings: { importGraph: hashImportGraph(import.meta.dirname) },
 		rules: {
 			"no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
 			"prefer-const": "error",
-			"import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
+			"local/no-cycle": "error",
 			"import/named": "error",
 			"import/default": "error",
 			"import/no-named-as-default": "off",
