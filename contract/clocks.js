@@ -1,6 +1,8 @@
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
 const UNITS = [
-	["day", 24 * 60 * MINUTE_MS],
+	["day", DAY_MS],
 	["hour", 60 * MINUTE_MS],
 	["minute", MINUTE_MS],
 ];

@@ -1,6 +1,7 @@
 import { once, partition } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 import { currentAttempt } from "../apply/attempts.js";
+import { DAY_MS } from "../clocks.js";
 import { definedFields } from "../definedFields.js";
 import { isFinished } from "../vocabulary.js";
 import { amountsAt, balancesOf, capped, unitKeyOf } from "./amounts.js";
@@ -17,8 +18,6 @@ import { keptPlace } from "./place.js";
  * stop's goods. It is left over when no stop is going to take it.
  */
 
-const UNPLACED_GOODS_MS = 24 * 60 * 60 * 1000;
-
 const isVisited = stop => stop.visits.length > 0 && Boolean(currentAttempt(stop));
 const isGivenUp = stop => stop.status === "done" && !wasServed(stop);
 
@@ -31,19 +30,23 @@ const namesAllItsGoods = stop => {
 	);
 };
 
+const lacksOnlyMissingLabels = stop => {
+	const rest = linesAt(stop).filter(line => line.isLabel && !isHandedOver(line));
+	return rest.length > 0 && rest.every(line => line.missing) && namesAllItsGoods(stop);
+};
+
 /**
  * The lines that `tell` of goods which are aboard. A stop's labels and amounts may be the same
- * goods, so only one of the two speaks: the labels, unless they have nothing to tell, or the
- * loads counted so few that nobody knows which of them came.
+ * goods, so only one of the two speaks: the labels, unless they have nothing to say of those
+ * goods, or the loads counted so few that nobody knows which of them came.
  */
 const labelsOrAmounts = (stop, { tell, isAboard = () => true, balances }) => {
-	const [labels, amounts] = partition(linesAt(stop), line => line.isLabel);
-	const aboard = lines => lines.filter(line => tell(line) && isAboard(line));
-	const rest = labels.filter(line => !isHandedOver(line));
-	const isRestMissing = rest.length > 0 && rest.every(line => line.missing > 0);
-	if (!labels.some(tell) && !(isRestMissing && namesAllItsGoods(stop)))
-		return aboard(amounts);
-	const named = aboard(labels);
+	const [labels, amounts] = partition(linesAt(stop).filter(tell), line => line.isLabel);
+	if (labels.length === 0)
+		return amounts.length > 0 && lacksOnlyMissingLabels(stop)
+			? []
+			: amounts.filter(isAboard);
+	const named = labels.filter(isAboard);
 	const fewer = amounts.find(
 		line =>
 			line.stays >= named.length && balances?.get(unitKeyOf(line))?.aboard < named.length,
@@ -212,7 +215,7 @@ const isForgotten = (transport, now) => {
 	if (!isFinished(transport)) return false;
 	const attempts = transport.stops.flatMap(stop => currentAttempt(stop) ?? []);
 	const isRecent = ({ arrival, departure = arrival }) =>
-		now - Date.parse(departure.at) <= UNPLACED_GOODS_MS;
+		now - Date.parse(departure.at) <= DAY_MS;
 	return attempts.length > 0 && !attempts.some(keptPlace) && !attempts.some(isRecent);
 };
 

@@ -54,28 +54,30 @@ export const proofKindOf = (transport, stop) => {
 	return (PROOFS[visitedPlace(stop).kind] ?? ANY_PROOF)[progressAt(whole)];
 };
 
-/** One line, or the total of several. */
-const numbersOf = lines => {
-	const total = name => tidy(sumBy(lines, line => line[name]));
-	return {
-		planned: total("planned"),
-		handedOver: total("handedOver"),
-		refused: total("refused"),
-		missing: total("missing"),
-		other: total("other") || undefined,
-		open: total("open") || undefined,
-		extra: total("extra") || undefined,
-		damaged: total("damaged") || undefined,
-	};
-};
+const numbersOf = numberOf => ({
+	planned: numberOf("planned"),
+	handedOver: numberOf("handedOver"),
+	refused: numberOf("refused"),
+	missing: numberOf("missing"),
+	other: numberOf("other") || undefined,
+	open: numberOf("open") || undefined,
+	extra: numberOf("extra") || undefined,
+	damaged: numberOf("damaged") || undefined,
+});
 
 const goodsLineOf = line =>
-	definedFields({ ...pick(line, ["taskId", "code", "unit"]), ...numbersOf([line]) });
+	definedFields({
+		...pick(line, ["taskId", "code", "unit"]),
+		...numbersOf(name => line[name]),
+	});
 
 // Labels and amounts may be the same goods, so they are never added up.
 const totalsOf = lines =>
-	[...group(lines, line => (line.isLabel ? "labels" : line.unit))].map(([unit, alike]) =>
-		definedFields({ unit, lines: alike.length, ...numbersOf(alike) }),
+	[...group(lines, line => (line.isLabel ? "labels" : line.unit))].map(
+		([unit, alike]) => {
+			const numbers = numbersOf(name => tidy(sumBy(alike, line => line[name])));
+			return definedFields({ unit, lines: alike.length, ...numbers });
+		},
 	);
 
 const isAnswer = ({ task, result: { asked = task, value, number, blockedReason } }) =>

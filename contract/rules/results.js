@@ -94,15 +94,21 @@ export const troubledFindings = stop => {
 /** Whether a task asks for something other than goods or a signature. */
 export const isQuestion = asked => !rulesOf(asked).isGoods && !isSignature(asked);
 
+const isSigned = (task, result) =>
+	isSignature(result.asked ?? task) && !result.voided && !result.blockedReason;
+
 /** The signatures that stand for a task, one for each attempt that had one. */
-export const signaturesOf = task =>
-	task.results.filter(
-		one => isSignature(one.asked ?? task) && !one.voided && !one.blockedReason,
-	);
+export const signaturesOf = task => task.results.filter(result => isSigned(task, result));
 
 /** Oldest first. */
-export const signaturesAt = stop =>
-	stop.tasks.flatMap(signaturesOf).sort(byTime("doneAt"));
+export const signaturesAt = stop => {
+	// With no JIT, a list for each of 4,000 tasks is slow.
+	const signatures = [];
+	for (const task of stop.tasks)
+		for (const result of task.results)
+			if (isSigned(task, result)) signatures.push(result);
+	return signatures.sort(byTime("doneAt"));
+};
 
 const SAID = [
 	"value",

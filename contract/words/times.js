@@ -1,12 +1,10 @@
 import { isEqual } from "es-toolkit";
+import { DAY_MS, MINUTE_MS } from "../clocks.js";
 import { catalogueOf, say } from "./catalogue.js";
 import { formatMinutes } from "./numbers.js";
 import { isSameDay, offsetAt, onTheWall, timesShowing } from "./zones.js";
 
 /* Times in words. With a `zone`, an IANA name, they are that place's; else this device's. */
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const formatTime = (time, zone) =>
 	onTheWall(time, zone).toISOString().slice(11, 16);
@@ -91,20 +89,15 @@ export const formatRecorded = ({ at, enteredAt, clockErrorMs = 0 }, zone, langua
 
 /** Nothing if there is no window. */
 export const formatWindowInFull = ({ windowFrom, windowTo, timeZone }, language) => {
-	const [from, to] = [windowFrom, windowTo].map(
-		time => time && formatInFull(time, timeZone, language),
-	);
+	const both = format =>
+		[windowFrom, windowTo].map(time => time && format(time, timeZone, language));
+	const [from, to] = both(formatInFull);
 	if (!to) return from && say("time.from", { from }, language);
 	if (!from) return say("time.by", { to }, language);
-	const [first, last] = [windowFrom, windowTo].map(time =>
-		dated(time, timeZone, language),
-	);
-	if (!isEqual(first, last)) return say("time.between", { from, to }, language);
-	const times = {
-		from: formatTime(windowFrom, timeZone),
-		to: formatTime(windowTo, timeZone),
-	};
-	return say("time.span", { ...first, ...times }, language);
+	const [firstDay, lastDay] = both(dated);
+	if (!isEqual(firstDay, lastDay)) return say("time.between", { from, to }, language);
+	const [start, end] = both(formatTime);
+	return say("time.span", { ...firstDay, from: start, to: end }, language);
 };
 
 /** The last time up to `latest`, both in ms, at which the clock on the wall showed this. */

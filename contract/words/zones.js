@@ -1,9 +1,8 @@
+import { memoize } from "es-toolkit";
+import { DAY_MS, MINUTE_MS } from "../clocks.js";
+
 /* What the clocks show. With a `zone`, an IANA name, they are that place's; else this device's. */
 
-import { memoize } from "es-toolkit";
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const ZONE_READ_EVERY_MS = 1000;
 const IN_DIGITS = {
 	year: "numeric",
