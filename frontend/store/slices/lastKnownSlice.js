@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
-
-const MINUTE_MS = 60_000;
+import { millisecondsInMinute } from "date-fns/constants";
+import { round } from "es-toolkit";
 
 /** What the next run of the app should know of this one. Each is coarse, so it is seldom written. */
 const initialState = {
@@ -15,15 +15,13 @@ const slice = createSlice({
 	initialState,
 	reducers: {
 		seenAt: (state, { payload }) => {
-			const [lat, lon] = [payload.lat, payload.lon].map(
-				degrees => Math.round(degrees * 10) / 10,
-			);
+			const [lat, lon] = [round(payload.lat, 1), round(payload.lon, 1)];
 			if (state.region?.lat !== lat || state.region.lon !== lon)
 				state.region = { lat, lon };
 			state.isTrailGapReported = false;
 		},
 		contactMade: (state, { payload: time }) => {
-			state.contactTime = time - (time % MINUTE_MS);
+			state.contactTime = time - (time % millisecondsInMinute);
 		},
 		trailGapReported: state => {
 			state.isTrailGapReported = true;
