@@ -22,6 +22,10 @@ test("so are days with a short load before a closed drop, a third driver's lefto
 	for (const number of [645, 692, 861]) await playDay(number);
 });
 
+test("so are days on which a pallet stays in the yard through a further attempt and a new offer", async () => {
+	for (const number of [119, 204]) await playDay(number);
+});
+
 const planted = (kind, fault) => record =>
 	record.kind === kind
 		? { ...record, payload: { ...record.payload, ...fault(record.payload) } }
