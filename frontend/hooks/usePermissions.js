@@ -6,7 +6,6 @@ import {
 	checkLocationAccess,
 	selectShouldTrack,
 } from "../store/thunks/positionThunks.js";
-import { ROUTE } from "../utils/routes.js";
 
 // One system question at a time: Android drops the second of two.
 const askInTurn =
@@ -25,7 +24,7 @@ export const useAskForPermissions = () => {
 	const navigation = useNavigation();
 	useEffect(() => {
 		let isOpen = true;
-		const explain = () => isOpen && navigation.navigate(ROUTE.location);
+		const explain = () => isOpen && navigation.navigate("Location");
 		dispatch(askInTurn(explain)).catch(() => {});
 		return () => void (isOpen = false);
 	}, [dispatch, navigation]);

@@ -17,7 +17,6 @@ import { useSyncState } from "../hooks/useOutbox.js";
 import { useSession } from "../hooks/useSession.js";
 import { useStatuses } from "../hooks/useStatuses.js";
 import { DRAFT } from "../utils/draftKeys.js";
-import { ROUTE } from "../utils/routes.js";
 import {
 	activitiesOf,
 	comesTwice,
@@ -108,7 +107,7 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 					? correctStatus(original, { id, ...fields })
 					: enterActivity({ id, ...fields, replaces: original?.id }),
 			() =>
-				navigation.popTo(ROUTE.activityLog, {
+				navigation.popTo("ActivityLog", {
 					day: isPicked ? params.day : days.startDay,
 				}),
 		);

@@ -13,14 +13,13 @@ import { SyncMark } from "../components/stop/SyncMark.js";
 import { usePhoneNow } from "../hooks/useNow.js";
 import { useSyncState } from "../hooks/useOutbox.js";
 import { useStatuses } from "../hooks/useStatuses.js";
-import { ROUTE } from "../utils/routes.js";
 import { describeSpan, LOCKED, statusesOn } from "../utils/rules/activityRules.js";
 
 const StatusRow = ({ status, day, onLocked }) => {
 	const navigation = useNavigation();
 	const statusId = status.partOf ?? status.id;
 	const isLocked = useSyncState({ recordId: statusId }) === "sent";
-	const edit = () => navigation.navigate(ROUTE.activityForm, { day, statusId });
+	const edit = () => navigation.navigate("ActivityForm", { day, statusId });
 	return (
 		<Row
 			{...activityLook(status.activity)}
@@ -43,7 +42,7 @@ export const ActivityLogScreen = ({ navigation, route }) => {
 	const [isLockShown, setLockShown] = useState(false);
 	const day = route.params?.day ?? now;
 	const showDay = next => navigation.setParams({ day: next });
-	const add = () => navigation.navigate(ROUTE.activityForm, { day });
+	const add = () => navigation.navigate("ActivityForm", { day });
 
 	return (
 		<Frame next={{ label: "New record", icon: "add", onPress: add }}>

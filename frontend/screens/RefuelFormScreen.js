@@ -11,7 +11,6 @@ import { useSession } from "../hooks/useSession.js";
 import { useDirectives, useOwnRefuels, useVehicleVerbs } from "../hooks/useVehicle.js";
 import { DRAFT } from "../utils/draftKeys.js";
 import { refuelAsTyped } from "../utils/forms/refuelForm.js";
-import { ROUTE } from "../utils/routes.js";
 import { directiveAt, isStillAdvised } from "../utils/rules/directiveRules.js";
 
 const NewRefuel = ({ navigation, directiveId, ...params }) => {
@@ -35,7 +34,7 @@ const NewRefuel = ({ navigation, directiveId, ...params }) => {
 			vehicleId={vehicleId}
 			directives={here ? [here, ...advised] : advised}
 			onSave={record => logRefuel({ ...record, vehicleId })}
-			onSaved={() => navigation.popTo(ROUTE.refuel, { tab: "refuels" })}
+			onSaved={() => navigation.popTo("Refuel", { tab: "refuels" })}
 		/>
 	);
 };

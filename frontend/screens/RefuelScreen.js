@@ -7,7 +7,6 @@ import { Frame, List } from "../components/Screen.js";
 import { useNow } from "../hooks/useNow.js";
 import { useIsPaid } from "../hooks/useSession.js";
 import { useDirectives } from "../hooks/useVehicle.js";
-import { ROUTE } from "../utils/routes.js";
 import { isStillAdvised } from "../utils/rules/directiveRules.js";
 
 const TABS = [
@@ -51,7 +50,7 @@ export const RefuelScreen = ({ navigation, route }) => {
 			onChange={next => navigation.setParams({ tab: next })}
 		/>
 	);
-	const add = () => navigation.navigate(ROUTE.refuelForm);
+	const add = () => navigation.navigate("RefuelForm");
 	return (
 		<Frame next={{ label: "Add refuel", icon: "add", onPress: add }}>
 			{tab === "directives" ? <Directives tabs={tabs} /> : <RefuelList above={tabs} />}

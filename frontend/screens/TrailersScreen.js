@@ -12,7 +12,6 @@ import { Detail, Text } from "../components/Text.js";
 import { useToast } from "../context/ToastContext.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
 import { useCoupledUnits, useVehicleVerbs } from "../hooks/useVehicle.js";
-import { ROUTE } from "../utils/routes.js";
 import { UNIT_TYPES } from "../utils/rules/unitRules.js";
 
 const UnitCard = ({ coupling }) => {
@@ -52,7 +51,7 @@ const UnitCard = ({ coupling }) => {
 
 export const TrailersScreen = ({ navigation }) => {
 	useFixInAdvance();
-	const couple = () => navigation.navigate(ROUTE.couple);
+	const couple = () => navigation.navigate("Couple");
 	return (
 		<Frame next={{ label: "Couple", icon: "add", onPress: couple }}>
 			<List

@@ -12,7 +12,6 @@ import { useScreenAwake } from "../device/keepAwake.js";
 import { useGuidance } from "../hooks/useGuidance.js";
 import { usePlace } from "../hooks/usePlace.js";
 import { useTransport } from "../hooks/useTransports.js";
-import { ROUTE } from "../utils/routes.js";
 import { stopAt } from "../utils/rules/transportRules.js";
 
 const describeWay = ({ metres, bearing, onLine }) =>
@@ -71,7 +70,7 @@ export const TruckNavigationScreen = ({ navigation, route }) => {
 	const transport = useTransport(place.transportId);
 	const stop = stopAt(transport, place);
 	if (!stop || transport.withdrawnAt) return <GoneScreen {...place} />;
-	const open = () => navigation.popTo(ROUTE.stop, place);
+	const open = () => navigation.popTo("Stop", place);
 	return (
 		<Screen next={{ label: "Open stop", icon: "flag-outline", onPress: open }}>
 			<Guidance transport={transport} stop={stop} />

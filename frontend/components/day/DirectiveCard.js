@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { formatAmount } from "../../../contract/words/numbers.js";
 import { formatWhen } from "../../../contract/words/times.js";
-import { ROUTE } from "../../utils/routes.js";
 import { isStillAdvised } from "../../utils/rules/directiveRules.js";
 import { Badge, Badges } from "../Badge.js";
 import { Button } from "../Button.js";
@@ -39,7 +38,7 @@ export const DirectiveCard = ({ directive, now }) => {
 			</Card>
 		);
 	}
-	const refuel = () => navigation.navigate(ROUTE.refuelForm, { directiveId: id });
+	const refuel = () => navigation.navigate("RefuelForm", { directiveId: id });
 	return (
 		<Card>
 			<Text variant="heading">{stationName}</Text>

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { openAppSettings, openLocationSwitch } from "../../device/links.js";
 import { usePosition } from "../../hooks/usePosition.js";
-import { ROUTE } from "../../utils/routes.js";
 import { Banner } from "../Banner.js";
 
 const OPEN_SETTINGS = {
@@ -33,7 +32,7 @@ export const LocationBanner = ({ effect }) => {
 	};
 	const problem = {
 		off: SWITCHED_OFF,
-		undetermined: allow(() => navigation.navigate(ROUTE.location)),
+		undetermined: allow(() => navigation.navigate("Location")),
 		askable: allow(askForLocation),
 		approximate: {
 			title: "The app has only your approximate location",

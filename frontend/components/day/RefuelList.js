@@ -4,7 +4,6 @@ import { dotted } from "../../../contract/words/results.js";
 import { formatWhen } from "../../../contract/words/times.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useListedRefuels, usePlateOf } from "../../hooks/useVehicle.js";
-import { ROUTE } from "../../utils/routes.js";
 import { refuelsByMonth } from "../../utils/rules/refuelRules.js";
 import { Badge, Badges } from "../Badge.js";
 import { Card } from "../Card.js";
@@ -49,7 +48,7 @@ const RefuelRow = ({ refuel }) => {
 	const { vehicle } = useSession();
 	const plateOf = usePlateOf();
 	const { id, isOwn, vehicleId, pricePerLitre } = refuel;
-	const correct = () => navigation.navigate(ROUTE.refuelForm, { refuelId: id });
+	const correct = () => navigation.navigate("RefuelForm", { refuelId: id });
 	return (
 		<Row
 			title={dotted(formatAmount(refuel.litres, "L"), refuel.stationName)}

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { formatAmount } from "../../../contract/words/numbers.js";
 import { formatWhen } from "../../../contract/words/times.js";
 import { useOwnRefuels, useVehicleVerbs } from "../../hooks/useVehicle.js";
-import { ROUTE } from "../../utils/routes.js";
 import { Button } from "../Button.js";
 import { ConfirmSheet, SheetButton } from "../Sheet.js";
 
@@ -13,7 +12,7 @@ export const WrongReading = ({ refuel }) => {
 	const navigation = useNavigation();
 	const { disputeOdometer } = useVehicleVerbs();
 	const isOwn = useOwnRefuels().some(({ id }) => id === refuel.id);
-	const correct = () => navigation.push(ROUTE.refuelForm, { refuelId: refuel.id });
+	const correct = () => navigation.push("RefuelForm", { refuelId: refuel.id });
 	if (isOwn) return <Button {...BUTTON} onPress={correct} />;
 	return (
 		<SheetButton {...BUTTON}>

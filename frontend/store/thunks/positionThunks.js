@@ -1,6 +1,5 @@
 import { definedFields } from "../../../contract/definedFields.js";
 import { ACTIVITY, KIND } from "../../../contract/vocabulary.js";
-import { ROUTE } from "../../utils/routes.js";
 import { isDriving, isPingDue } from "../../utils/rules/drivingRules.js";
 import { believe } from "../../utils/rules/fixRules.js";
 import { selectOpenStatus } from "../selectors/viewSelectors.js";
@@ -104,7 +103,7 @@ export const reportTrailGap =
 				title: "Open Fleet Driver",
 				body: "You are on duty, and dispatch gets no position until you open the app.",
 				summary: "Open Fleet Driver",
-				route: { name: ROUTE.home },
+				route: { name: "Home" },
 			}),
 		);
 		await commit("lastKnown");
