@@ -2,7 +2,7 @@ import { currentAttempt } from "../../contract/apply/attempts.js";
 import { punctualityOf } from "../../contract/rules/punctuality.js";
 import { rulesOf } from "../../contract/taskKinds/kinds.js";
 import { ACTIVITY } from "../../contract/vocabulary.js";
-import { activityName, stopState, transportState } from "../../contract/words/states.js";
+import { activityName, stopState } from "../../contract/words/states.js";
 import {
 	awaitsArrival,
 	isBeingCorrected,
@@ -12,32 +12,10 @@ import {
 
 /* The icon, tone and words that stand for each state, wherever it shows. */
 
-const ICONS = {
-	new: "sparkles-outline",
-	accepted: "thumbs-up-outline",
-	in_progress: "play-outline",
-	rejected: "close-circle-outline",
-	pending: "ellipse-outline",
-	arrived: "location-outline",
-	done: "checkmark-circle-outline",
-};
-
-const withIcon = (state, status) => {
-	const troubled = status === "done" ? "warning-outline" : "refresh";
-	return { ...state, icon: state.tone === "amber" ? troubled : ICONS[status] };
-};
-
-export const transportLook = transport =>
-	transport.withdrawnAt
-		? { ...transportState(transport), icon: "remove-circle-outline" }
-		: withIcon(transportState(transport), transport.status);
-
 export const stopLook = stop =>
 	isBeingCorrected(stop)
 		? { label: "Being corrected", icon: "pencil-outline", tone: "amber" }
-		: withIcon(stopState(stop), awaitsArrival(stop) ? "pending" : stop.status);
-
-export const WITHDRAWN_LOOK = transportLook({ withdrawnAt: true });
+		: stopState(stop);
 
 export const findingLook = ({ problem }) =>
 	problem

@@ -49,9 +49,7 @@ export const GoodsLeft = ({ transport, stopId }) => {
 	const [opened, setOpened] = useState(null);
 	const leavings = recordedStops(transport)
 		.filter(({ stop }) => stop.id === (stopId ?? stop.id))
-		.flatMap(({ stop }) =>
-			standingResults(stop.goodsLeft ?? []).map(left => ({ stop, left })),
-		);
+		.flatMap(({ stop }) => standingResults(stop.goodsLeft).map(left => ({ stop, left })));
 	const takeBack = ({ stop, left }) =>
 		takeBackLeaving({ transportId: transport.id, stopId: stop.id }, left);
 	return (

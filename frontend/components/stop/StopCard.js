@@ -8,6 +8,7 @@ import {
 	stopHeading,
 	stopTitle,
 } from "../../../contract/words/results.js";
+import { transportState } from "../../../contract/words/states.js";
 import { formatWhen } from "../../../contract/words/times.js";
 import { useToast } from "../../context/ToastContext.js";
 import { callNumber } from "../../device/links.js";
@@ -20,7 +21,7 @@ import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { Fact } from "../Fact.js";
 import { Column } from "../Layout.js";
-import { stopLook, windowLook, WITHDRAWN_LOOK } from "../looks.js";
+import { stopLook, windowLook } from "../looks.js";
 import { Text } from "../Text.js";
 import { PlannedVehicle } from "./PlannedVehicle.js";
 import { SyncMark } from "./SyncMark.js";
@@ -30,7 +31,7 @@ export const StopBadges = ({ stop, now }) => {
 	const window = !isWithdrawn && windowLook(stop, now);
 	return (
 		<Badges>
-			{isWithdrawn && <Badge {...WITHDRAWN_LOOK} />}
+			{isWithdrawn && <Badge {...transportState({ withdrawnAt: true })} />}
 			{!(isWithdrawn && awaitsArrival(stop)) && <Badge {...stopLook(stop)} />}
 			{window && <Badge {...window} />}
 			<SyncMark

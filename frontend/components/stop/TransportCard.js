@@ -8,6 +8,7 @@ import {
 	stopTitle,
 	transportTitle,
 } from "../../../contract/words/results.js";
+import { transportState } from "../../../contract/words/states.js";
 import { formatSpan, formatWhen } from "../../../contract/words/times.js";
 import { SPACE } from "../../context/theme.js";
 import { usePhoneNow } from "../../hooks/useNow.js";
@@ -26,7 +27,6 @@ import { Card } from "../Card.js";
 import { Fact } from "../Fact.js";
 import { Icon } from "../Icon.js";
 import { Column, Fill, Line } from "../Layout.js";
-import { transportLook } from "../looks.js";
 import { Tappable } from "../Tappable.js";
 import { Text } from "../Text.js";
 import { Decision } from "./Decision.js";
@@ -35,7 +35,7 @@ import { SyncMark } from "./SyncMark.js";
 
 export const TransportBadges = ({ transport }) => (
 	<Badges>
-		<Badge {...transportLook(transport)} />
+		<Badge {...transportState(transport)} />
 		<SyncMark transportId={transport.id} hideIfSent={isOffer(transport)} />
 	</Badges>
 );
