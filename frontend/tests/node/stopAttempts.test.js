@@ -272,7 +272,9 @@ test("what a refusing receiver did not keep is on board until it is left somewhe
 		identifiedGoods(shown().stops[0]).map(({ id }) => id),
 		["A", "B"],
 	);
-	await tap(departFromStop(S1, { ...REFUSED, closed: true, keptTaskIds: ["A"] }));
+	// A draft can still name C, if its scan was taken back after it was ticked.
+	await tap(departFromStop(S1, { ...REFUSED, closed: true, keptTaskIds: ["A", "C"] }));
+	assert.deepEqual(attemptsAt(shown().stops[0])[0].departure.keptTaskIds, ["A"]);
 	assert.deepEqual(codesOf(leftOvers(await record())), ["B", "C"]);
 	assert.equal(phone.select(selectOpenStatus).activity, "driving_loaded");
 
