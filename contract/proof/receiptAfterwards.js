@@ -1,8 +1,5 @@
-import { group } from "d3-array";
 import { goodsOf } from "../rules/goods.js";
 import { linesAt } from "../rules/lines.js";
-import { visitedPlace } from "../rules/place.js";
-import { recordedStopWith } from "../rules/recordedStops.js";
 import {
 	everyFinding,
 	findingsAt,
@@ -13,7 +10,7 @@ import { waitsGivenSince } from "../rules/signedWait.js";
 import { joined } from "../words/direction.js";
 import { describeAmount } from "../words/goods.js";
 import { formatAmount } from "../words/numbers.js";
-import { stopTitle } from "../words/results.js";
+import { describeReturns } from "../words/onBoard.js";
 import { titledFinding } from "../words/trouble.js";
 import { datedList } from "./receiptParts.js";
 import { isSigned } from "./receiptPictures.js";
@@ -70,27 +67,8 @@ export const earlierPlan = ({ stop, offPlan, language, tell, when }) => {
 	);
 };
 
-const returnsAt = ({ transport, stop, language, tell }) => {
-	const moves = goodsOf(transport).moves.filter(({ fromStopId, toStopId }) =>
-		[fromStopId, toStopId].includes(stop.id),
-	);
-	const stopWith = id => recordedStopWith(transport, id).stop;
-	return [...group(moves, move => `${move.fromStopId}\n${move.toStopId}`).values()].map(
-		alike => {
-			const stops = [alike[0].fromStopId, alike[0].toStopId].map(stopWith);
-			const [from, to] = stops.map(one => stopTitle(visitedPlace(one), language));
-			const codes = new Set(alike.map(({ code }) => code));
-			const wasRefused = linesAt(stops[0]).some(
-				line => codes.has(line.code) && line.refused > 0,
-			);
-			const key = wasRefused ? "receipt.refusedAndReturned" : "receipt.returned";
-			return [tell(key, { from, to, goods: joined([...codes], ", ") })];
-		},
-	);
-};
-
-export const whereGoodsWent = view => {
-	const { stop, language, tell, when } = view;
+export const whereGoodsWent = ({ transport, stop, language, tell, when }) => {
+	const returns = describeReturns(transport, goodsOf(transport).moves, stop, language);
 	const named = ({ code, number, unit }) =>
 		code ?? (number && formatAmount(number, unit, language));
 	const left = standingResults(stop.goodsLeft).map(leaving => {
@@ -98,5 +76,5 @@ export const whereGoodsWent = view => {
 		const key = goods ? "receipt.left" : "receipt.allLeft";
 		return [tell(key, { goods, where: leaving.where }), when(leaving)];
 	});
-	return datedList(tell("receipt.afterwards"), [...returnsAt(view), ...left]);
+	return datedList(tell("receipt.afterwards"), [...returns.map(text => [text]), ...left]);
 };

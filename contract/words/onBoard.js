@@ -1,6 +1,9 @@
+import { group } from "d3-array";
 import { codesMatch } from "../codes/codesMatch.js";
 import { cargoOf } from "../rules/goods.js";
+import { linesAt } from "../rules/lines.js";
 import { visitedPlace } from "../rules/place.js";
+import { recordedStopWith } from "../rules/recordedStops.js";
 import { say } from "./catalogue.js";
 import { joined } from "./direction.js";
 import { formatAmount } from "./numbers.js";
@@ -30,4 +33,21 @@ export const listGoods = (goods, transport, stop, most = NAMED_GOODS) => {
 export const describeWhose = stop => {
 	const place = visitedPlace(stop);
 	return say("crew.whose", { context: place.kind, stop: stopTitle(place) });
+};
+
+/** Of the `moves` of `goodsOf`: where goods went that this stop did not take, and whose it did. */
+export const describeReturns = (transport, moves, stop, language) => {
+	const own = moves.filter(move => [move.fromStopId, move.toStopId].includes(stop.id));
+	const stopWith = id => recordedStopWith(transport, id).stop;
+	const byWay = group(own, move => `${move.fromStopId}\n${move.toStopId}`);
+	return [...byWay.values()].map(alike => {
+		const stops = [alike[0].fromStopId, alike[0].toStopId].map(stopWith);
+		const [from, to] = stops.map(one => stopTitle(visitedPlace(one), language));
+		const codes = new Set(alike.map(({ code }) => code));
+		const wasRefused = linesAt(stops[0]).some(
+			line => codes.has(line.code) && line.refused,
+		);
+		const key = wasRefused ? "receipt.refusedAndReturned" : "receipt.returned";
+		return say(key, { from, to, goods: joined([...codes], ", ") }, language);
+	});
 };
