@@ -37,7 +37,12 @@ const project = platform => {
 				support("compileOnce.cjs"),
 				{
 					...babelOptions,
-					caller: { ...babelOptions.caller, supportsReactCompiler: true },
+					// As Metro. With no engine, Babel also rewrites syntax that today's Hermes has.
+					caller: {
+						...babelOptions.caller,
+						engine: "hermes",
+						supportsReactCompiler: true,
+					},
 					configFile: path.join(__dirname, "babel.config.cjs"),
 				},
 			],

@@ -43,7 +43,10 @@ const signOut = () => {
 	setToken(null);
 };
 
-const retry = () => askFor({ isLoading: true, failure: undefined });
+const retry = () => {
+	update({ isLoading: true, failure: undefined });
+	askFor({});
+};
 
 // "Live" means both that the last load worked and that the next change will be heard of.
 const freshness = ({ isConnected, isLoading, failure }) => {

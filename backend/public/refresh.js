@@ -90,7 +90,7 @@ export const refresh = () => {
 
 /** For what the dispatcher asks, which waits for no load that is under way. */
 export const askFor = changes => {
-	update(changes);
+	Object.assign(state, changes);
 	loading?.abort();
 	refresh();
 };

@@ -35,7 +35,13 @@ const sharedBetweenWorkers = (file, compile) => {
 
 /** babel-jest, but a file is compiled once for both platforms, and only if it needs to be. */
 exports.createTransformer = options => {
-	const babel = babelJest.createTransformer(options);
+	// Metro also tells the preset which files are libraries, and those skip the React Compiler.
+	const [forLibrary, forApp] = [true, false].map(isNodeModule =>
+		babelJest.createTransformer({
+			...options,
+			caller: { ...options.caller, isNodeModule },
+		}),
+	);
 	const { platform, ...caller } = options.caller;
 	const setUp = hash(
 		JSON.stringify(caller),
@@ -52,6 +58,7 @@ exports.createTransformer = options => {
 		getCacheKey,
 		process: (source, file, context) => {
 			if (runsAsItIs(source, file)) return { code: source };
+			const babel = file.includes("node_modules") ? forLibrary : forApp;
 			const folder = path.join(context.config.cacheDirectory, "compiled-once");
 			fs.mkdirSync(folder, { recursive: true });
 			return sharedBetweenWorkers(
