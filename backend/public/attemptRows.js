@@ -1,6 +1,5 @@
-import { group } from "d3-array";
 import { attemptKeyOf, attemptsAt } from "../../contract/apply/attempts.js";
-import { attemptPlace, placeChange, visitedPlace } from "../../contract/rules/place.js";
+import { attemptPlace, placeChange } from "../../contract/rules/place.js";
 import { punctualityOf, windowAt } from "../../contract/rules/punctuality.js";
 import { recordedStops } from "../../contract/rules/recordedStops.js";
 import {
@@ -9,13 +8,12 @@ import {
 	standingResults,
 } from "../../contract/rules/results.js";
 import { timeOnSite } from "../../contract/rules/timeOnSite.js";
-import { listGoods } from "../../contract/words/onBoard.js";
+import { describeReturns, listGoods } from "../../contract/words/onBoard.js";
 import {
 	describeLeaving,
 	describeWindow,
 	dotted,
 	expectedAmount,
-	stopTitle,
 	taskTitle,
 } from "../../contract/words/results.js";
 import { stopState } from "../../contract/words/states.js";
@@ -68,27 +66,13 @@ const planChanges = ({ stop, attempt }, isOwn, isLast, window) => {
 	];
 };
 
-/** Where goods went that this stop did not take, and where those came from that it did. */
-const goodsMoved = ({ transport, moves: all }, stop) => {
-	const placeWith = id =>
-		stopTitle(visitedPlace(transport.stops.find(one => one.id === id) ?? stop));
-	const moves = all.filter(({ fromStopId, toStopId }) =>
-		[fromStopId, toStopId].includes(stop.id),
-	);
-	const wayOf = move =>
-		`refused at ${placeWith(move.fromStopId)}, returned at ${placeWith(move.toStopId)}`;
-	return [...group(moves, wayOf)].map(
-		([way, goods]) => `${listGoods(goods, transport, stop)}: ${way}`,
-	);
-};
-
-const goodsLeft = ({ transport }, stop, isOwn) =>
+const goodsLeft = (transport, stop, isOwn) =>
 	standingResults(stop.goodsLeft)
 		.filter(isOwn)
 		.map(({ goods, where }) => `${listGoods(goods, transport, stop)}: left at ${where}`);
 
-/** A line with its figures and words. The `view` has the `transport`, its `moves`, and all its drivers' `statuses`. */
-export const readLine = (line, view) => {
+/** A line with its figures and words. The `statuses` are those of all the transport's drivers. */
+export const readLine = (line, { transport, moves, statuses }) => {
 	const { stop, number, offPlan, attempts, attempt } = line;
 	const isLast = attempt === attempts.at(-1);
 	// What was recorded with no arrival that stands goes with the last attempt.
@@ -96,7 +80,6 @@ export const readLine = (line, view) => {
 		const key = attemptKeyOf(stop, result);
 		return key === attempt?.key || (isLast && !attempts.some(other => other.key === key));
 	};
-	const { statuses } = view;
 	const { trouble, settled } = troubleIn(line, { isOwn, isLast, statuses });
 	const window = windowAt(stop, attempt?.arrival);
 	const state = stopState(stop);
@@ -115,8 +98,8 @@ export const readLine = (line, view) => {
 		].filter(Boolean),
 		notes: [
 			...settled,
-			...(isLast ? goodsMoved(view, stop) : []),
-			...goodsLeft(view, stop, isOwn),
+			...(isLast ? describeReturns(transport, moves, stop) : []),
+			...goodsLeft(transport, stop, isOwn),
 			...(number ? planChanges(line, isOwn, isLast, window) : [OFF_PLAN]),
 		].filter(Boolean),
 		signers: [...stop.tasks, ...(offPlan?.tasks ?? [])]

@@ -223,9 +223,24 @@ test("refused goods are followed to the stop that took them, or to where they we
 	day.arrive("Depot");
 	day.scan("back");
 	day.depart();
-	const returned = "P1: refused at Shop, returned at Depot";
+	const returned = "Refused at Shop, and returned at Depot: P1";
 	assert.deepEqual(
 		toldOf(day).map(([, , notes]) => notes),
 		[[returned, "P2: left at Cold store 3"], [returned]],
 	);
+});
+
+test("goods that come back from a closed stop are not called refused", () => {
+	const day = goods.dayWith(
+		goods.drop("Shop", [goods.label("P1")]),
+		goods.drop("Depot", [goods.label("back", "P1")]),
+	);
+	day.arrive("Shop");
+	day.close(REASON.closed);
+	day.arrive("Depot");
+	day.scan("back");
+	day.depart();
+	assert.deepEqual(toldOf(day)[1][2], [
+		"Not handed over at Shop, and returned at Depot: P1",
+	]);
 });
