@@ -15,8 +15,18 @@ const wordSince = ({ line }, left) =>
 			result.voided !== "takenBack",
 	);
 
-/** `isBack(part)` says which parts the leaving no longer counts for. */
-const less = (parts, left, isBack = () => false) => {
+const isBackOnBoard = (part, left, { status }) => {
+	const { stop, line, leftOver } = part;
+	const word = wordSince(part, left);
+	// A count that found some missing has taken those off already, while it stands.
+	if (word) return word.reasonCode !== REASON.missing || word === line.result;
+	// What was unloaded because the transport was taken away is collected by whoever takes it up.
+	const isTakenUp =
+		(status === "in_progress" && !leftOver) || stop.arrivedAt > left.doneAt;
+	return left.late && isOfEarlierOffer(stop, left) && isTakenUp;
+};
+
+const less = (parts, left, transport) => {
 	// A load's count may have been listed then, where a delivery's is now.
 	const listed = new Set(parts.map(({ line }) => line?.taskId));
 	const named = new Set(
@@ -26,7 +36,7 @@ const less = (parts, left, isBack = () => false) => {
 		goods.code ?? (named.has(goods.taskId) ? goods.taskId : unitKeyOf(goods));
 	const gone = rollup(left.goods, alike => sum(alike, one => one.number ?? 1), keyOf);
 	return parts.flatMap(part => {
-		if (isBack(part)) return part;
+		if (isBackOnBoard(part, left, transport)) return part;
 		if (left.goods.length === 0) return [];
 		const [key, number] = [keyOf(part.line ?? {}), part.number ?? 1];
 		const off = Math.min(gone.get(key) ?? 0, number);
@@ -35,25 +45,11 @@ const less = (parts, left, isBack = () => false) => {
 	});
 };
 
-const lessAt = (stop, parts, transport) => {
-	const leavings = standingResults(stop.goodsLeft);
-	const earlier = leavings.filter(left => isOfEarlierOffer(stop, left));
-	// Whoever takes up a new offer, and finds none of a stop's goods on the truck, collects them.
-	const isHandedOn = earlier.reduce((rest, left) => less(rest, left), parts).length === 0;
-	const isBackSince = left => part => {
-		const word = wordSince(part, left);
-		// A count that found some missing has taken those off already, while it stands.
-		if (word) return word.reasonCode !== REASON.missing || word === part.line.result;
-		const isUnderWay = transport.status === "in_progress" && !part.leftOver;
-		return (
-			isHandedOn && earlier.includes(left) && (isUnderWay || stop.arrivedAt > left.doneAt)
-		);
-	};
-	return leavings.reduce((rest, left) => less(rest, left, isBackSince(left)), parts);
-};
-
 /** What was unloaded elsewhere is off the truck until it is seen to be back. Arriving again does not show that. */
 export const lessWhatWasLeft = (parts, transport) =>
 	[...group(parts, ({ stop }) => stop)].flatMap(([stop, own]) =>
-		lessAt(stop, own, transport),
+		standingResults(stop.goodsLeft).reduce(
+			(rest, left) => less(rest, left, transport),
+			own,
+		),
 	);

@@ -34,7 +34,7 @@ export const dayWith = (...stops) => {
 
 	const stop = id => plan.stops.find(one => one.id === id);
 	const task = id => stop(here).tasks.find(one => one.id === id);
-	const add = (kind, fields) => {
+	const add = (kind, fields, stamps) => {
 		const { arrivalId } = visits.get(here) ?? {};
 		const payload = {
 			transportId: "T1",
@@ -43,7 +43,7 @@ export const dayWith = (...stops) => {
 			arrivalId,
 			...fields,
 		};
-		records.push(record(records.length + 1, kind, payload));
+		records.push(record(records.length + 1, kind, payload, stamps));
 		return records.at(-1).id;
 	};
 	const answer = (id, fields) =>

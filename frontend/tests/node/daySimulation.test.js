@@ -23,7 +23,7 @@ test("so are days with a short load before a closed drop, a third driver's lefto
 });
 
 test("so are days on which a pallet stays in the yard through a further attempt and a new offer", async () => {
-	for (const number of [119, 204]) await playDay(number);
+	for (const number of [119, 204, 464]) await playDay(number);
 });
 
 const planted = (kind, fault) => record =>

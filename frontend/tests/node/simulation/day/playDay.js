@@ -16,7 +16,15 @@ import { canTryAgain, currentStop } from "../../../../utils/rules/transportRules
 import { createWorld, MINUTE, NOTHING_UNSENT, PLATFORMS } from "../../support/world.js";
 import { auditOnBoard, auditOutcome, auditStatuses } from "./audit.js";
 import { addReturns, OFFICE_MOVES, sendPlan } from "./office.js";
-import { createDay, createDice, palletsAt, RETURNS, TRUCK, YARD } from "./physicalDay.js";
+import {
+	createDay,
+	createDice,
+	hasLabels,
+	palletsAt,
+	RETURNS,
+	TRUCK,
+	YARD,
+} from "./physicalDay.js";
 import { callAt } from "./visit.js";
 
 const MOST_VISITS = 9;
@@ -113,7 +121,8 @@ const dealWithTheRest = async run => {
 		const stop = run.shown().stops.find(({ id }) => id === goods[0].stopId);
 		assert.ok(canTryAgain(stop), `${stop.id} does not offer Try again`);
 		const spare = goods.slice(1).find(one => one.code && one.stopId === stop.id);
-		if (spare) {
+		// Only a stop that lists its labels lets the driver say that one did not come.
+		if (spare && hasLabels(stop)) {
 			day.pallets.find(({ code }) => code === spare.code).at = YARD;
 			await tap(
 				`leaves ${spare.code}`,
