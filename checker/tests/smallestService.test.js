@@ -5,7 +5,7 @@ import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import axios from "axios";
-import { latestOutcome } from "../../contract/rules/outcome.js";
+import { latestOutcome } from "../../contract/tests/latestOutcome.js";
 import { createHttpApi } from "../../frontend/services/httpApi.js";
 import { selectTransport } from "../../frontend/store/selectors/viewSelectors.js";
 import { blockTasks, saveResult } from "../../frontend/store/thunks/resultThunks.js";
