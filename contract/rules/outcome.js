@@ -1,5 +1,5 @@
 import { group } from "d3-array";
-import { omit, pick, sortBy, sumBy, uniq } from "es-toolkit";
+import { omit, pick, sumBy, uniq } from "es-toolkit";
 import { definedFields } from "../definedFields.js";
 import { goodsOf } from "./goods.js";
 import { handoversAt, wasServed } from "./handover.js";
@@ -165,15 +165,3 @@ export const outcomeOf = (transport, planned, statuses = []) => {
 		if (most === 0 || fits(shorter)) return shorter;
 	}
 };
-
-/** Of the outcomes that a stop's records carry, the one that an operator is told to take. */
-export const latestOutcome = records =>
-	sortBy(
-		records.filter(({ payload }) => payload.outcome),
-		[
-			({ payload }) => payload.outcome.revision ?? 0,
-			({ payload }) => payload.outcome.version,
-			"at",
-			"id",
-		],
-	).at(-1)?.payload.outcome;
