@@ -30,12 +30,14 @@ export const openService = async environment => {
 	const server = createServer(SERVER_OPTIONS, createApp(services, settings));
 	server.setTimeout(QUIET_LINK_MS);
 	sockets.serve(server, services);
+	const demo = await prepareDemo(services, settings.DEMO_PASSWORD);
 	await once(
 		server.listen(settings.PORT, settings.HOST, WAITING_CONNECTIONS),
 		"listening",
 	);
-	// Only now, so that a start that fails cannot make a password that nobody sees.
-	const demo = await prepareDemo(services, settings.DEMO_PASSWORD);
+	// Any earlier, a start that fails could make a password that nobody sees. Any later, a
+	// request could meet the old password, or no accounts.
+	demo.save();
 	return { url: urlOf(server.address()), server, services, settings, demo };
 };
 

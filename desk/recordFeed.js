@@ -9,7 +9,7 @@ const PAGE_CHARACTERS = 1024 * 1024;
  * A page of the records in order of arrival, everyone's or one driver's. A cursor has the last
  * one's time beside its number, since after a restore later records take the same numbers.
  */
-export const followRecords = (desk, query, columns = {}) => {
+const pageOf = (desk, query, columns) => {
 	const { since } = readOrRefuse(feedQuerySchema, query);
 	const [arrival, ms = 0] = since.split("-").map(Number);
 	const after = desk.store.lastArrivalBy(arrival, new Date(ms).toISOString());
@@ -26,10 +26,12 @@ export const followRecords = (desk, query, columns = {}) => {
 	return page;
 };
 
+export const followRecords = (desk, query) => pageOf(desk, query, {});
+
 /** A driver's records: all at once, or a page where the query has `since`. */
 export const getRecords = (desk, driverId, query) => {
 	requireDriver(desk, driverId);
 	return query?.since === undefined
 		? desk.store.records({ driverId })
-		: followRecords(desk, query, { driverId });
+		: pageOf(desk, query, { driverId });
 };

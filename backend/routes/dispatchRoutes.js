@@ -5,11 +5,9 @@ import { checkPlan } from "../controllers/planHelpController.js";
 import { readJson, readPastedJson } from "../middleware/readJson.js";
 import { requireRole } from "../middleware/requireRole.js";
 
-/** Gives one of the desk's operations the ids in the address, and then the body or else the query. */
-const answer = operation => (req, res) => {
-	const input = req.body === undefined ? req.query : req.body;
-	res.json(operation(...Object.values(req.params), input));
-};
+/** Gives one of the desk's operations the ids in the address, and then that `part` of the request. */
+const answer = (operation, part) => (req, res) =>
+	res.json(operation(...Object.values(req.params), req[part]));
 
 /** The dispatcher's side, which only the bundled service has. */
 export const dispatchRoutes = services => {
@@ -25,21 +23,21 @@ export const dispatchRoutes = services => {
 		.post("/plan-check", readPastedJson, checkPlan(desk))
 		.get("/transports/:id/plan", plans.get)
 		.get("/sample", plans.sample)
-		.get("/overview", answer(desk.getOverview))
-		.get("/transports", answer(desk.findTransports))
+		.get("/overview", answer(desk.getOverview, "query"))
+		.get("/transports", answer(desk.findTransports, "query"))
 		.get("/transports/:id", answer(desk.getTransport))
 		.get("/transports/:id/record", answer(desk.getRouteRecord))
 		.get("/transports/:id/trail", answer(desk.getTrail))
-		.delete("/transports/:id", answer(desk.withdrawTransport))
+		.delete("/transports/:id", answer(desk.withdrawTransport, "query"))
 		.put("/drivers/:id", readJson, putDriver)
-		.get("/drivers/:id", answer(desk.getDriver))
-		.get("/drivers/:id/records", answer(desk.getRecords))
-		.get("/records", answer(desk.followRecords))
-		.post("/drivers/:id/messages", readJson, answer(desk.sendMessage))
-		.post("/drivers/:id/directives", readJson, answer(desk.sendDirective))
+		.get("/drivers/:id", answer(desk.getDriver, "query"))
+		.get("/drivers/:id/records", answer(desk.getRecords, "query"))
+		.get("/records", answer(desk.followRecords, "query"))
+		.post("/drivers/:id/messages", readJson, answer(desk.sendMessage, "body"))
+		.post("/drivers/:id/directives", readJson, answer(desk.sendDirective, "body"))
 		.delete("/drivers/:id/directives/:directiveId", answer(desk.cancelDirective))
-		.post("/drivers/:id/read", readJson, answer(desk.markRead))
-		.put("/vehicles/:id", readJson, answer(desk.putVehicle))
-		.post("/vehicles/:id/tacho", readJson, answer(desk.addTacho))
-		.post("/temperatures", readJson, answer(desk.addTemperatures));
+		.post("/drivers/:id/read", readJson, answer(desk.markRead, "body"))
+		.put("/vehicles/:id", readJson, answer(desk.putVehicle, "body"))
+		.post("/vehicles/:id/tacho", readJson, answer(desk.addTacho, "body"))
+		.post("/temperatures", readJson, answer(desk.addTemperatures, "body"));
 };

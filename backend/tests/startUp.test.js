@@ -3,6 +3,7 @@ import { writeFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { install } from "@sinonjs/fake-timers";
+import { retry } from "es-toolkit";
 import { createDesk } from "../../desk/desk.js";
 import { addDemoFleet } from "../../desk/demoFleet.js";
 import { createMemoryStore } from "../../desk/memoryStore.js";
@@ -45,6 +46,19 @@ test("a new DEMO_PASSWORD ends the old one and its sign-ins, and spares a driver
 	await assert.rejects(second.signIn("basic"), { status: 401 });
 	await signInDriver(second.api, "basic", "only mine");
 	assert.match(second.output(), /as before for basic;/);
+});
+
+test("an old password's sign-in has ended by the first request that is answered", async t => {
+	const first = await useService(t, { dataDir: scratchDir() });
+	await first.stop();
+	const env = { DEMO_PASSWORD: "a new password", PASSWORD_COST: "11" };
+	const starting = useService(t, { dataDir: first.dataDir, port: first.port, env });
+	const headers = { Authorization: `Bearer ${first.dispatcher.token}` };
+	const ask = () => fetch(`${first.url}/dispatch/overview`, { headers });
+
+	const answer = await retry(ask, { delay: 5, signal: AbortSignal.timeout(30_000) });
+	await starting;
+	assert.equal(answer.status, 401);
 });
 
 test("a start that can't work says why", async t => {
