@@ -26,12 +26,12 @@ const verdictAfter = (scan, remark) => {
  * One scanner for all of a stop's labels. `verdict` is the last from `judgeScan` with its
  * `code` and `entry`, `{kind: "counted" | "unsaved"}`, or empty. `onComplete` runs when no label is left.
  */
-export const useLabelScanner = ({ place, stop, onComplete }) => {
+export const useLabelScanner = ({ stopKey, stop, onComplete }) => {
 	const { readStop, readTransports, saveResult, addExtraLabel } = useTransportVerbs();
 	const scan = latestScan(stop);
 	const [remark, setRemark] = useState({ afterId: scan?.result.id });
 	// Codes come faster than renders.
-	const stopNow = useLatestCallback(() => readStop(place) ?? stop);
+	const stopNow = useLatestCallback(() => readStop(stopKey) ?? stop);
 
 	const show = verdict => {
 		const afterId = latestScan(stopNow())?.result.id;
@@ -44,11 +44,11 @@ export const useLabelScanner = ({ place, stop, onComplete }) => {
 
 	const count = useLatestCallback(async ({ task, code, entry, symbology, id, why }) => {
 		const fields = { value: code, entry, symbology, ...why };
-		await saveResult(place, { id, taskId: task.id, asked: task, fields });
+		await saveResult(stopKey, { id, taskId: task.id, asked: task, fields });
 		haptics.success();
 		// Labels that were marked as not done are scanned one after another too.
 		const isLeft = isOpen(task) ? isOpen : awaitsScan;
-		const saved = readStop(place);
+		const saved = readStop(stopKey);
 		if (!saved || !labelTasks(saved).some(isLeft)) onComplete();
 	});
 
@@ -76,7 +76,7 @@ export const useLabelScanner = ({ place, stop, onComplete }) => {
 		typed: session.typed,
 		count,
 		addExtra: ({ code, entry, symbology }) =>
-			addExtraLabel(place, { value: code, entry, symbology }),
+			addExtraLabel(stopKey, { value: code, entry, symbology }),
 		scanAgain: () => {
 			session.reset();
 			setRemark({ afterId: scan?.result.id });

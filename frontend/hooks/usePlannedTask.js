@@ -3,7 +3,7 @@ import { useDeferredValue } from "react";
 import { EMPTY_LISTS } from "../../contract/apply/settleStop.js";
 import { currentResult, findingsOf, isBlocked } from "../../contract/rules/results.js";
 import { answers, askedOf } from "../../contract/taskKinds/kinds.js";
-import { usePlace } from "./usePlace.js";
+import { useStopKey } from "./useStopKey.js";
 import { useStop, useTransportVerbs } from "./useTransports.js";
 
 /**
@@ -12,16 +12,16 @@ import { useStop, useTransportVerbs } from "./useTransports.js";
  * if dispatch has changed it since the form was opened.
  */
 export const usePlannedTask = route => {
-	const place = usePlace(route);
+	const stopKey = useStopKey(route);
 	const { saveResult } = useTransportVerbs();
 	// Deferred, so that a form is not redrawn for its own save just before it closes.
-	const plannedStop = useDeferredValue(useStop(place));
+	const plannedStop = useDeferredValue(useStop(stopKey));
 	const planned = plannedStop?.tasks.find(({ id }) => id === route.params.task.id);
 	const task = planned ?? { ...route.params.task, results: [] };
 	const stop = plannedStop ?? {
 		...EMPTY_LISTS,
-		id: place.stopId,
-		transportId: place.transportId,
+		id: stopKey.stopId,
+		transportId: stopKey.transportId,
 		tasks: [task],
 	};
 	const earlier = currentResult(task);
@@ -30,13 +30,13 @@ export const usePlannedTask = route => {
 	const asked =
 		isCorrection && earlier.asked ? { ...task, ...askedOf(earlier.asked) } : task;
 	return {
-		place,
+		stopKey,
 		stop,
 		task: asked,
 		earlier: isCorrection ? earlier : undefined,
 		findings: earlier ? findingsOf(task) : [],
 		isRemoved: !planned,
 		changedTo: isEqual(askedOf(task), askedOf(route.params.task)) ? undefined : task,
-		save: result => saveResult(place, { ...result, taskId: task.id, asked }),
+		save: result => saveResult(stopKey, { ...result, taskId: task.id, asked }),
 	};
 };

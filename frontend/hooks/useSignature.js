@@ -42,10 +42,10 @@ const renamed = (earlier, signerName) => ({
  * the pad: `changedLines` then says what is new.
  */
 export const useSignature = () => {
-	const { place, stop: lastKnownStop, earlier, draftKey, save, onSaved } = useTask();
+	const { stopKey, stop: lastKnownStop, earlier, draftKey, save, onSaved } = useTask();
 	const { keepFile } = useFileVerbs();
-	const transport = useTransport(place.transportId) ?? {
-		id: place.transportId,
+	const transport = useTransport(stopKey.transportId) ?? {
+		id: stopKey.transportId,
 		stops: [],
 	};
 	const transports = useTransports();
@@ -57,7 +57,7 @@ export const useSignature = () => {
 		strokes: [],
 	});
 	const signed = draft.values;
-	const planned = stopAt(transport, place);
+	const planned = stopAt(transport, stopKey);
 	const stop = planned ?? lastKnownStop;
 	const [language, setLanguage] = useState(languageOf(signed.language ?? stop.language));
 

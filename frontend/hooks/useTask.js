@@ -4,11 +4,11 @@ import { useForm } from "./useForm.js";
 
 /*
  * What the form on screen is about:
- *   place, stop, task  where the driver is. A damage report has no task
- *   findings, earlier  what is saved, and the result that the form corrects, if any
- *   draftKey           from DRAFT
- *   save(result)       records `{id, fields, files, keptMediaIds}`
- *   onSaved()          leads on, or with `{stays}` shows the same task anew
+ *   stopKey, stop, task  where the driver is. A damage report has no task
+ *   findings, earlier    what is saved, and the result that the form corrects, if any
+ *   draftKey             from DRAFT
+ *   save(result)         records `{id, fields, files, keptMediaIds}`
+ *   onSaved()            leads on, or with `{stays}` shows the same task anew
  */
 export const TaskContext = createContext(null);
 

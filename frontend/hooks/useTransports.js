@@ -10,9 +10,9 @@ import * as goodsThunks from "../store/thunks/goodsThunks.js";
 import * as resultThunks from "../store/thunks/resultThunks.js";
 import * as transportThunks from "../store/thunks/transportThunks.js";
 import * as visitThunks from "../store/thunks/visitThunks.js";
-import { isSamePlace } from "../utils/rules/transportRules.js";
+import { isSameStop } from "../utils/rules/transportRules.js";
 import { asksWhenWorkBegan, callsAround } from "../utils/rules/visitTimes.js";
-import { nextPlace } from "../utils/rules/workOrder.js";
+import { nextStopKey } from "../utils/rules/workOrder.js";
 import { useClockError, usePhoneNow } from "./useNow.js";
 import { useVerbs } from "./useVerbs.js";
 
@@ -22,13 +22,13 @@ const VERBS = {
 	...resultThunks,
 	...goodsThunks,
 	dismissNotice: noticeDismissed,
-	readStop: place => (_dispatch, getState) => selectStop(getState(), place),
+	readStop: stopKey => (_dispatch, getState) => selectStop(getState(), stopKey),
 	readTransports: () => (_dispatch, getState) => selectTransports(getState()),
 	readWaitToAskAbout:
-		place =>
+		stopKey =>
 		(_dispatch, getState, { clock }) => {
 			const open = selectOpenStatus(getState());
-			const calls = callsAround(selectTransports(getState()), place, clock.now());
+			const calls = callsAround(selectTransports(getState()), stopKey, clock.now());
 			return asksWhenWorkBegan(calls, open) ? open : undefined;
 		},
 };
@@ -37,12 +37,12 @@ export const useTransportVerbs = () => useVerbs(VERBS);
 
 export const useTransports = () => useSelector(selectTransports);
 
-export const useCalls = place => callsAround(useTransports(), place, usePhoneNow());
+export const useCalls = stopKey => callsAround(useTransports(), stopKey, usePhoneNow());
 
-/** Where the driver is to go, unless that is `place`. */
-export const useNextPlace = place => {
-	const next = nextPlace(useTransports(), usePhoneNow(), useClockError());
-	return next && !isSamePlace(next, place) ? next : undefined;
+/** Where the driver is to go, unless that is `stopKey`. */
+export const useNextStopKey = stopKey => {
+	const next = nextStopKey(useTransports(), usePhoneNow(), useClockError());
+	return next && !isSameStop(next, stopKey) ? next : undefined;
 };
 
 export const useTransport = id => useSelector(state => selectTransport(state, id));
@@ -50,7 +50,7 @@ export const useTransport = id => useSelector(state => selectTransport(state, id
 export const useIsWithdrawn = id =>
 	useSelector(state => Boolean(selectTransport(state, id)?.withdrawnAt));
 
-export const useStop = place => useSelector(state => selectStop(state, place));
+export const useStop = stopKey => useSelector(state => selectStop(state, stopKey));
 
 export const useNotices = () =>
 	useSelector(state => state.copy.notices).filter(

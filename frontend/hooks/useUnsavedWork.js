@@ -10,7 +10,7 @@ export const useDraftVerbs = () => useVerbs(VERBS);
 /** The forms that the driver has started and not saved: all, or those of a transport or a stop. */
 export const useUnsavedWork = ({ transportId, stopId } = {}) =>
 	useSelector(selectUnsavedWork).filter(
-		({ place }) =>
+		({ stopKey }) =>
 			!transportId ||
-			(place?.transportId === transportId && (!stopId || place.stopId === stopId)),
+			(stopKey?.transportId === transportId && (!stopId || stopKey.stopId === stopId)),
 	);

@@ -9,7 +9,7 @@ import { Text } from "../components/Text.js";
 import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
 import { usePhotos } from "../hooks/usePhotos.js";
-import { usePlace } from "../hooks/usePlace.js";
+import { useStopKey } from "../hooks/useStopKey.js";
 import { useStop, useTransportVerbs } from "../hooks/useTransports.js";
 import { DRAFT } from "../utils/draftKeys.js";
 import { NO_REASON, reasonForm } from "../utils/forms/taskForms.js";
@@ -17,18 +17,18 @@ import { REASONS } from "../utils/words/reasons.js";
 
 /** With `fromAfar` in the route, it gives up a stop that the driver has already left. */
 export const CloseStopScreen = ({ navigation, route }) => {
-	const place = usePlace(route);
-	const stop = useStop(place);
+	const stopKey = useStopKey(route);
+	const stop = useStop(stopKey);
 	const { fromAfar } = route.params;
 	const { departFromStop } = useTransportVerbs();
-	const draft = useDraft(DRAFT.closeStop(place), NO_REASON);
+	const draft = useDraft(DRAFT.closeStop(stopKey), NO_REASON);
 	const form = useForm(draft, reasonForm(REASONS.stop));
 	const photos = usePhotos(draft);
 
 	const leave = comeBack => () =>
 		form.submit((why, { id, files, values: { keptTaskIds } }) => {
 			const how = { ...why, closed: true, comeBack, fromAfar, keptTaskIds };
-			return departFromStop(place, { id, files, ...how });
+			return departFromStop(stopKey, { id, files, ...how });
 		}, navigation.goBack);
 
 	const later = !fromAfar && (
@@ -43,7 +43,7 @@ export const CloseStopScreen = ({ navigation, route }) => {
 	const label = fromAfar ? "Give up the stop" : "Close stop and depart";
 
 	return (
-		<PlanWarning place={place} isRemoved={!stop} what="stop">
+		<PlanWarning stopKey={stopKey} isRemoved={!stop} what="stop">
 			<Screen action={form.action} footer={later} next={{ label, onPress: leave() }}>
 				<Text>
 					{fromAfar
@@ -54,7 +54,7 @@ export const CloseStopScreen = ({ navigation, route }) => {
 					<ReasonField form={form} choices={REASONS.stop} />
 					<DraftPhotos photos={photos} takeLabel="Add photo" />
 				</Card>
-				{stop && <KeptGoods stop={stop} draftKey={DRAFT.closeStop(place)} />}
+				{stop && <KeptGoods stop={stop} draftKey={DRAFT.closeStop(stopKey)} />}
 			</Screen>
 		</PlanWarning>
 	);

@@ -9,7 +9,7 @@ import { useDraft } from "../hooks/useDraft.js";
 import { useForm } from "../hooks/useForm.js";
 import { usePhoneNow } from "../hooks/useNow.js";
 import { usePhotos } from "../hooks/usePhotos.js";
-import { usePlace } from "../hooks/usePlace.js";
+import { useStopKey } from "../hooks/useStopKey.js";
 import { useTransport, useTransportVerbs } from "../hooks/useTransports.js";
 import { DRAFT } from "../utils/draftKeys.js";
 import {
@@ -24,11 +24,11 @@ import { leftOversByStop } from "../utils/rules/cargoRules.js";
 const AMOUNTS_ASKED = 12;
 
 export const LeaveGoodsScreen = ({ navigation, route }) => {
-	const place = usePlace(route);
-	const transport = useTransport(place.transportId);
+	const stopKey = useStopKey(route);
+	const transport = useTransport(stopKey.transportId);
 	const now = usePhoneNow();
 	const { leaveGoods } = useTransportVerbs();
-	const stopId = route.params.ofAllStops ? undefined : place.stopId;
+	const stopId = route.params.ofAllStops ? undefined : stopKey.stopId;
 	const choices = (transport ? leftOversByStop(transport, now, stopId) : []).flatMap(
 		({ stop, goods }) => {
 			const detail = describeWhose(stop);
@@ -41,13 +41,13 @@ export const LeaveGoodsScreen = ({ navigation, route }) => {
 		},
 	);
 	const ids = choices.map(({ id }) => id);
-	const draft = useDraft(DRAFT.leaveGoods(place), { where: "", staying: [] });
+	const draft = useDraft(DRAFT.leaveGoods(stopKey), { where: "", staying: [] });
 	const form = useForm(draft, leavingForm(choices, draft.values));
 	const photos = usePhotos(draft);
 
 	const save = () =>
 		form.submit(
-			(left, { id, files }) => leaveGoods(place.transportId, { id, files, ...left }),
+			(left, { id, files }) => leaveGoods(stopKey.transportId, { id, files, ...left }),
 			navigation.goBack,
 		);
 

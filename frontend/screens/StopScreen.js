@@ -11,9 +11,13 @@ import { ForgottenDeparture, WorkBeganSheet } from "../components/stop/TimeSheet
 import { AddPage } from "../components/tasks/AddPage.js";
 import { SavedMark } from "../components/tasks/SavedMark.js";
 import { useGoodsInAdvance } from "../hooks/useGoodsInAdvance.js";
-import { usePlace } from "../hooks/usePlace.js";
+import { useStopKey } from "../hooks/useStopKey.js";
 import { useFixInAdvance } from "../hooks/usePosition.js";
-import { useNextPlace, useTransport, useTransportVerbs } from "../hooks/useTransports.js";
+import {
+	useNextStopKey,
+	useTransport,
+	useTransportVerbs,
+} from "../hooks/useTransports.js";
 import { taskParams } from "../utils/routes.js";
 import {
 	awaitsArrival,
@@ -24,17 +28,17 @@ import {
 } from "../utils/rules/transportRules.js";
 
 /** Opens a task, after the one question that it may need: whether the driver has arrived, or when a wait ended. */
-const useTaskOpening = (transport, stop, place) => {
+const useTaskOpening = (transport, stop, stopKey) => {
 	const navigation = useNavigation();
 	const { readWaitToAskAbout } = useTransportVerbs();
 	const [asked, setAsked] = useState(null);
 	const [answeredWaitId, setAnsweredWaitId] = useState(null);
 	const show = task => {
 		setAsked(null);
-		navigation.navigate("Task", taskParams(place, task));
+		navigation.navigate("Task", taskParams(stopKey, task));
 	};
 	const openOnSite = task => {
-		const wait = readWaitToAskAbout(place);
+		const wait = readWaitToAskAbout(stopKey);
 		if (wait && wait.id !== answeredWaitId) setAsked({ task, wait });
 		else show(task);
 	};
@@ -50,7 +54,10 @@ const useTaskOpening = (transport, stop, place) => {
 			show(task);
 		};
 		// Closing one question leaves the one that it led to.
-		const sheet = { place, onClose: () => setAsked(now => (now === asked ? null : now)) };
+		const sheet = {
+			stopKey,
+			onClose: () => setAsked(now => (now === asked ? null : now)),
+		};
 		return wait ? (
 			<WorkBeganSheet {...sheet} stop={stop} onAnswered={goOn} />
 		) : (
@@ -66,15 +73,15 @@ const useTaskOpening = (transport, stop, place) => {
 };
 
 /** Known from the tap on, so that the saved departure is drawn once, as the way to the `next` stop. */
-const useLeadingOn = (stop, place) => {
+const useLeadingOn = (stop, stopKey) => {
 	const { departFromStop } = useTransportVerbs();
-	const next = useNextPlace(place);
+	const next = useNextStopKey(stopKey);
 	const [isLeaving, setLeaving] = useState(false);
 	const hasLeft = isLeaving && !(stop && isAtStop(stop));
 	if (hasLeft && !next) setLeaving(false);
 	const depart = how => {
 		setLeaving(true);
-		return departFromStop(place, how).catch(failure => {
+		return departFromStop(stopKey, how).catch(failure => {
 			setLeaving(false);
 			throw failure;
 		});
@@ -84,32 +91,32 @@ const useLeadingOn = (stop, place) => {
 
 export const StopScreen = ({ navigation, route }) => {
 	useFixInAdvance();
-	const place = usePlace(route);
-	const transport = useTransport(place.transportId);
+	const stopKey = useStopKey(route);
+	const transport = useTransport(stopKey.transportId);
 	// The footer answers a tap at once; the long list follows a frame later.
 	const listed = useDeferredValue(transport);
-	const stop = stopAt(transport, place);
-	const { open, question } = useTaskOpening(transport, stop, place);
-	const { next, depart, leadsOn } = useLeadingOn(stop, place);
+	const stop = stopAt(transport, stopKey);
+	const { open, question } = useTaskOpening(transport, stop, stopKey);
+	const { next, depart, leadsOn } = useLeadingOn(stop, stopKey);
 	useGoodsInAdvance(transport, stop?.status === "done" && isAtStop(stop));
 	if (leadsOn) return <SavedMark onShown={() => navigation.replace("Stop", next)} />;
-	if (!stop) return <GoneScreen {...place} />;
+	if (!stop) return <GoneScreen {...stopKey} />;
 	return (
 		<Frame
 			footer={
 				<StopFooter
 					transport={transport}
 					stop={stop}
-					place={place}
+					stopKey={stopKey}
 					next={next}
 					onOpenTask={open}
 					onDepart={depart}
 				/>
 			}
 		>
-			<AddPage place={place} stop={stop} />
-			<Checklist transport={listed} place={place} onOpenTask={open} />
-			{question ?? <ForgottenDeparture place={place} />}
+			<AddPage stopKey={stopKey} stop={stop} />
+			<Checklist transport={listed} stopKey={stopKey} onOpenTask={open} />
+			{question ?? <ForgottenDeparture stopKey={stopKey} />}
 		</Frame>
 	);
 };

@@ -80,7 +80,7 @@ export const TransportScreen = ({ navigation, route }) => {
 				<NavigateButton
 					to={next}
 					name={stopTitle(next)}
-					place={{ transportId, stopId: next.id }}
+					stopKey={{ transportId, stopId: next.id }}
 				/>
 				<Button label="Open stop" onPress={() => open(next)} />
 			</Buttons>

@@ -10,7 +10,7 @@ import { RouteMap } from "../components/stop/RouteMap.js";
 import { Text } from "../components/Text.js";
 import { useScreenAwake } from "../device/keepAwake.js";
 import { useGuidance } from "../hooks/useGuidance.js";
-import { usePlace } from "../hooks/usePlace.js";
+import { useStopKey } from "../hooks/useStopKey.js";
 import { useTransport } from "../hooks/useTransports.js";
 import { stopAt } from "../utils/rules/transportRules.js";
 
@@ -66,11 +66,11 @@ const Guidance = ({ transport, stop }) => {
 };
 
 export const TruckNavigationScreen = ({ navigation, route }) => {
-	const place = usePlace(route);
-	const transport = useTransport(place.transportId);
-	const stop = stopAt(transport, place);
-	if (!stop || transport.withdrawnAt) return <GoneScreen {...place} />;
-	const open = () => navigation.popTo("Stop", place);
+	const stopKey = useStopKey(route);
+	const transport = useTransport(stopKey.transportId);
+	const stop = stopAt(transport, stopKey);
+	if (!stop || transport.withdrawnAt) return <GoneScreen {...stopKey} />;
+	const open = () => navigation.popTo("Stop", stopKey);
 	return (
 		<Screen next={{ label: "Open stop", icon: "flag-outline", onPress: open }}>
 			<Guidance transport={transport} stop={stop} />

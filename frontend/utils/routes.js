@@ -1,9 +1,9 @@
 /** The task's plan travels along, so that its form still works if dispatch removes it meanwhile. */
 export const taskParams = (
-	place,
+	stopKey,
 	{ results, askedAgain, handedOverBefore, ...task },
 ) => ({
-	...place,
+	...stopKey,
 	task,
 });
 

@@ -5,11 +5,11 @@ import { Button } from "../Button.js";
 import { ConfirmSheet } from "../Sheet.js";
 
 /** Asks before an arrival that skips a stop, or that the driver has not tapped. `onSkip` goes on without one. */
-export const ArriveSheet = ({ transport, place, onArrived, onSkip, onClose }) => {
+export const ArriveSheet = ({ transport, stopKey, onArrived, onSkip, onClose }) => {
 	const { arriveAtStop } = useTransportVerbs();
-	const skipped = skippedStop(transport, place.stopId);
+	const skipped = skippedStop(transport, stopKey.stopId);
 	const arrive = async () => {
-		await arriveAtStop(place);
+		await arriveAtStop(stopKey);
 		onArrived?.();
 	};
 	const words = skipped

@@ -36,10 +36,10 @@ const describeProgress = stop => {
 };
 
 /** All that scrolls on the Stop screen: its tasks, between its card and its exceptions. */
-export const Checklist = ({ transport, place, onOpenTask }) => {
+export const Checklist = ({ transport, stopKey, onOpenTask }) => {
 	const navigation = useNavigation();
-	const { transportId } = place;
-	const stop = stopAt(transport, place);
+	const { transportId } = stopKey;
+	const stop = stopAt(transport, stopKey);
 	if (!stop) return null;
 
 	const canWork = transport.status !== "new" && transport.status !== "rejected";
@@ -56,9 +56,9 @@ export const Checklist = ({ transport, place, onOpenTask }) => {
 		<>
 			<Notices transportId={transportId} />
 			{canWork && stop.arrivedAt && !stop.inherited && !stop.redirected && (
-				<StopStatus stop={stop} place={place} />
+				<StopStatus stop={stop} stopKey={stopKey} />
 			)}
-			{canWork && awaitsArrival(stop) && <LastStop ahead={place} />}
+			{canWork && awaitsArrival(stop) && <LastStop ahead={stopKey} />}
 			<StopCard transport={transport} stop={stop} />
 			<StopProblems stop={stop} />
 			<OnBoard transport={transport} stopId={stop.id} />
@@ -67,9 +67,9 @@ export const Checklist = ({ transport, place, onOpenTask }) => {
 	);
 	const below = (
 		<>
-			<StopReports stop={stop} place={place} />
+			<StopReports stop={stop} stopKey={stopKey} />
 			<GoodsLeft transport={transport} stopId={stop.id} />
-			{canWork && <StopExceptions stop={stop} place={place} />}
+			{canWork && <StopExceptions stop={stop} stopKey={stopKey} />}
 			<Row
 				icon="map-outline"
 				title="All stops and route"

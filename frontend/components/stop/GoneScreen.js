@@ -13,8 +13,8 @@ export const GoneScreen = ({ transportId, stopId }) => {
 	const navigation = useNavigation();
 	const { departFromStop } = useTransportVerbs();
 	const { run, error } = useAction();
-	const place = { transportId, stopId };
-	const stop = removedStopAt(useTransport(transportId), place);
+	const stopKey = { transportId, stopId };
+	const stop = removedStopAt(useTransport(transportId), stopKey);
 	const footer = (
 		<Buttons gap="sm">
 			{stop && isAtStop(stop) && (
@@ -22,7 +22,7 @@ export const GoneScreen = ({ transportId, stopId }) => {
 					tone="blue"
 					label="Departed"
 					icon="exit-outline"
-					onPress={() => run(() => departFromStop(place))}
+					onPress={() => run(() => departFromStop(stopKey))}
 				/>
 			)}
 			<Button

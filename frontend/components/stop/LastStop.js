@@ -4,7 +4,7 @@ import { formatWhen } from "../../../contract/words/times.js";
 import { usePhoneNow } from "../../hooks/useNow.js";
 import { useShareReceipt } from "../../hooks/useShareReceipt.js";
 import { useTransports } from "../../hooks/useTransports.js";
-import { isSamePlace } from "../../utils/rules/transportRules.js";
+import { isSameStop } from "../../utils/rules/transportRules.js";
 import { lastLeftCall } from "../../utils/rules/visitTimes.js";
 import { callTitle } from "../../utils/words/timeWords.js";
 import { Banner } from "../Banner.js";
@@ -22,13 +22,13 @@ export const LastStop = ({ ahead }) => {
 	const navigation = useNavigation();
 	const now = usePhoneNow();
 	const call = lastLeftCall(useTransports(), now);
-	const place = { transportId: call?.transportId, stopId: call?.stopId };
-	const receipt = useShareReceipt(place);
-	if (!call || isSamePlace(call, ahead)) return null;
+	const stopKey = { transportId: call?.transportId, stopId: call?.stopId };
+	const receipt = useShareReceipt(stopKey);
+	if (!call || isSameStop(call, ahead)) return null;
 
 	const { stop, attempt } = call;
 	const { label, icon, tone } = stopLook(stop);
-	const goBack = () => navigation.replace("Stop", place);
+	const goBack = () => navigation.replace("Stop", stopKey);
 	return (
 		<Column gap="sm">
 			<Row
@@ -36,7 +36,7 @@ export const LastStop = ({ ahead }) => {
 				tone={tone}
 				title={`Left ${callTitle(call)}`}
 				detail={`${formatWhen(attempt.departure.at, now, stop.timeZone)} · ${label}`}
-				trailing={<SyncMark {...place} />}
+				trailing={<SyncMark {...stopKey} />}
 				onPress={goBack}
 			/>
 			<Buttons gap="sm">
@@ -48,7 +48,7 @@ export const LastStop = ({ ahead }) => {
 					aria-label="Undo Departed"
 				>
 					{close => (
-						<UndoSheet stop={stop} place={place} onUndone={goBack} onClose={close} />
+						<UndoSheet stop={stop} stopKey={stopKey} onUndone={goBack} onClose={close} />
 					)}
 				</SheetButton>
 			</Buttons>

@@ -7,8 +7,13 @@ import { useSettings } from "../../hooks/useSettings.js";
 import { navigationFor } from "../../utils/rules/drivingRules.js";
 import { Button } from "../Button.js";
 
-/** Opens the navigation that the driver has chosen. `place` is the stop, if `to` is one. */
-export const NavigateButton = ({ to: { lat, lon, address }, name, place, ...button }) => {
+/** Opens the navigation that the driver has chosen. `stopKey` is the stop, if `to` is one. */
+export const NavigateButton = ({
+	to: { lat, lon, address },
+	name,
+	stopKey,
+	...button
+}) => {
 	const navigation = useNavigation();
 	const toast = useToast();
 	const isPaid = useIsPaid();
@@ -19,9 +24,9 @@ export const NavigateButton = ({ to: { lat, lon, address }, name, place, ...butt
 		const way = navigationFor({
 			navType,
 			isPaid,
-			canFollow: Boolean(place) && hasPosition(target),
+			canFollow: Boolean(stopKey) && hasPosition(target),
 		});
-		if (way === "truck") navigation.navigate("TruckNavigation", place);
+		if (way === "truck") navigation.navigate("TruckNavigation", stopKey);
 		else if (way === "other") await shareTarget(target);
 		else if (!(await openMaps(target))) toast("No maps app could be opened.");
 	};

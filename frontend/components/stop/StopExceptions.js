@@ -11,10 +11,10 @@ import { UnsavedMark, useUnsavedGuard } from "./UnsavedWork.js";
 import { CorrectionsSheet } from "./VisitSheets.js";
 
 /** All that can go differently at a stop: damage, closing it, and a tap that was wrong or late. */
-export const StopExceptions = ({ stop, place }) => {
+export const StopExceptions = ({ stop, stopKey }) => {
 	const navigation = useNavigation();
-	const unsaved = useUnsavedGuard(place);
-	const { next } = useCalls(place);
+	const unsaved = useUnsavedGuard(stopKey);
+	const { next } = useCalls(stopKey);
 	const [isCorrecting, setCorrecting] = useState(false);
 
 	const hasVisited = Boolean(stop.arrivedAt) && !stop.inherited;
@@ -22,7 +22,7 @@ export const StopExceptions = ({ stop, place }) => {
 		unsaved.work.some(({ route, reportId }) => route.name === routeName && !reportId);
 	const closeStop = params =>
 		unsaved.beforeLeaving(
-			() => navigation.navigate("CloseStop", { ...place, ...params }),
+			() => navigation.navigate("CloseStop", { ...stopKey, ...params }),
 			"CloseStop",
 		);
 
@@ -33,7 +33,7 @@ export const StopExceptions = ({ stop, place }) => {
 					icon="warning-outline"
 					tone="amber"
 					title="Report damage"
-					onPress={() => navigation.navigate("Damage", place)}
+					onPress={() => navigation.navigate("Damage", stopKey)}
 				>
 					{isStarted("Damage") && <UnsavedMark />}
 				</Row>
@@ -69,7 +69,7 @@ export const StopExceptions = ({ stop, place }) => {
 			{isCorrecting && (
 				<CorrectionsSheet
 					stop={stop}
-					place={place}
+					stopKey={stopKey}
 					onClose={() => setCorrecting(false)}
 				/>
 			)}

@@ -43,13 +43,13 @@ export const ShareReceiptButton = ({ receipt }) => (
 );
 
 /** The one next action at a stop. One button takes each in turn, and so keeps a screen reader's focus. */
-export const StopFooter = ({ transport, stop, place, next, onOpenTask, onDepart }) => {
+export const StopFooter = ({ transport, stop, stopKey, next, onOpenTask, onDepart }) => {
 	const navigation = useNavigation();
 	const { arriveAtStop, tryAgain } = useTransportVerbs();
 	const { run, error } = useAction();
-	const receipt = useShareReceipt(place);
-	const unsaved = useUnsavedGuard(place);
-	const calls = useCalls(place);
+	const receipt = useShareReceipt(stopKey);
+	const unsaved = useUnsavedGuard(stopKey);
+	const calls = useCalls(stopKey);
 	// "arrive", "why" or "when"
 	const [sheet, setSheet] = useState(null);
 	if (isOffer(transport)) return <Decision transportId={transport.id} />;
@@ -75,7 +75,7 @@ export const StopFooter = ({ transport, stop, place, next, onOpenTask, onDepart 
 		onPress: () =>
 			skippedStop(transport, stop.id)
 				? setSheet("arrive")
-				: run(() => arriveAtStop(place)),
+				: run(() => arriveAtStop(stopKey)),
 	};
 	const depart = isHere && {
 		label: "Departed",
@@ -91,7 +91,7 @@ export const StopFooter = ({ transport, stop, place, next, onOpenTask, onDepart 
 		canTryAgain(stop) && {
 			label: "Try again",
 			icon: "refresh",
-			onPress: () => run(() => tryAgain(place)),
+			onPress: () => run(() => tryAgain(stopKey)),
 		};
 	const onward = next
 		? {
@@ -106,14 +106,14 @@ export const StopFooter = ({ transport, stop, place, next, onOpenTask, onDepart 
 			};
 	const step = (isAhead && arrive) || (isMoved && depart) || work || depart || onward;
 	const beside = [arrive, depart, work, again].find(one => one && one !== step);
-	const open = { stop, place, onClose: () => setSheet(null) };
+	const open = { stop, stopKey, onClose: () => setSheet(null) };
 
 	return (
 		<>
 			{(error ?? receipt.error) && <Banner tone="red" title={error ?? receipt.error} />}
 			<Buttons gap="sm">
 				{hasReceipt(stop) && !task && <ShareReceiptButton receipt={receipt} />}
-				{isAhead && <NavigateButton to={stop} name={stopTitle(stop)} place={place} />}
+				{isAhead && <NavigateButton to={stop} name={stopTitle(stop)} stopKey={stopKey} />}
 				{beside && <Button tone="blue" {...beside} />}
 				<Button {...step} />
 			</Buttons>

@@ -13,9 +13,9 @@ import { SectionLabel } from "../Text.js";
 import { SyncMark } from "./SyncMark.js";
 
 /** The evidence that belongs to no task: damage reports, and photos that went with a departure. */
-export const StopReports = ({ stop, place }) => {
+export const StopReports = ({ stop, stopKey }) => {
 	const navigation = useNavigation();
-	const unsaved = useUnsavedWork(place);
+	const unsaved = useUnsavedWork(stopKey);
 	const photoIds = attemptsAt(stop)
 		.flatMap(attempt => attempt.departures)
 		.flatMap(({ mediaIds = [] }) => mediaIds);
@@ -30,7 +30,7 @@ export const StopReports = ({ stop, place }) => {
 						detail={
 							report.mediaIds.length > 0 && countOf(report.mediaIds.length, "photo")
 						}
-						onPress={() => navigation.navigate("Damage", { ...place, report })}
+						onPress={() => navigation.navigate("Damage", { ...stopKey, report })}
 					>
 						<Badges>
 							<SyncMark recordId={report.id} />

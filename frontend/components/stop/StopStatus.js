@@ -16,12 +16,12 @@ import { statusLook } from "../looks.js";
 import { Row } from "../Row.js";
 
 /** The driver's status and time on site. Waiting is one tap, and so is going on. */
-export const StopStatus = ({ stop, place }) => {
+export const StopStatus = ({ stop, stopKey }) => {
 	const navigation = useNavigation();
 	const now = usePhoneNow();
 	const { current, statuses, openStatus } = useStatuses();
 	const { run, error } = useAction();
-	const { own, next } = useCalls(place);
+	const { own, next } = useCalls(stopKey);
 	if (!own) return null;
 
 	const isHere = isAtStop(stop) && !next;

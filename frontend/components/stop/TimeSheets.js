@@ -25,9 +25,9 @@ const KINDS_OF_WORK = [ACTIVITY.loading, ACTIVITY.unloading].map(value => ({
 }));
 
 /** Asks for the time of a `step`. `likely` is the `{label, at}` that one tap saves while nothing is typed. */
-const TimeSheet = ({ stop, place, step, calls, likely, onSave, onSaved, ...sheet }) => {
+const TimeSheet = ({ stop, stopKey, step, calls, likely, onSave, onSaved, ...sheet }) => {
 	const now = usePhoneNow();
-	const draft = useDraft(DRAFT.earlierTime(place, step), { time: "" });
+	const draft = useDraft(DRAFT.earlierTime(stopKey, step), { time: "" });
 	const limits = timeLimits(calls, step, now);
 	const form = useForm(draft, earlierTimeForm(limits, now, stop.timeZone));
 	const then = onSaved ?? sheet.onClose;
@@ -55,8 +55,8 @@ const TimeSheet = ({ stop, place, step, calls, likely, onSave, onSaved, ...sheet
 export const ArrivedEarlierSheet = sheet => {
 	const { arriveAtStop, backdateStep } = useTransportVerbs();
 	const [waited, setWaited] = useState(false);
-	const { stop, place } = sheet;
-	const calls = useCalls(stop.inherited ? {} : place);
+	const { stop, stopKey } = sheet;
+	const calls = useCalls(stop.inherited ? {} : stopKey);
 	return (
 		<TimeSheet
 			{...sheet}
@@ -65,8 +65,8 @@ export const ArrivedEarlierSheet = sheet => {
 			calls={calls}
 			onSave={at =>
 				calls.own
-					? backdateStep(place, "arrived", at, { waited })
-					: arriveAtStop(place, { at, waited })
+					? backdateStep(stopKey, "arrived", at, { waited })
+					: arriveAtStop(stopKey, { at, waited })
 			}
 		>
 			<SwitchRow title="I had to wait" value={waited} onChange={setWaited} />
@@ -77,7 +77,7 @@ export const ArrivedEarlierSheet = sheet => {
 /** With `onAnswered`, it is the question of a task that is opened during a wait. */
 export const WorkBeganSheet = ({ onAnswered, ...sheet }) => {
 	const { beginWork } = useTransportVerbs();
-	const { stop, place } = sheet;
+	const { stop, stopKey } = sheet;
 	const [activity, setActivity] = useState(activityAt(stop) ?? ACTIVITY.unloading);
 	return (
 		<TimeSheet
@@ -89,9 +89,9 @@ export const WorkBeganSheet = ({ onAnswered, ...sheet }) => {
 					: "A wait ends then. With none, your time here until then counts as waiting."
 			}
 			step="began"
-			calls={useCalls(place)}
+			calls={useCalls(stopKey)}
 			likely={onAnswered && { label: "Just now" }}
-			onSave={at => beginWork(place, { at, activity })}
+			onSave={at => beginWork(stopKey, { at, activity })}
 			onSaved={onAnswered}
 		>
 			{!activityAt(stop) && (
@@ -111,15 +111,15 @@ export const WorkBeganSheet = ({ onAnswered, ...sheet }) => {
 export const DepartedEarlierSheet = ({ call, onClose }) => {
 	const { departFromStop, backdateStep } = useTransportVerbs();
 	const { transportId, stopId, stop, attempt } = call;
-	const place = { transportId, stopId };
-	const calls = useCalls(place);
+	const stopKey = { transportId, stopId };
+	const calls = useCalls(stopKey);
 	const at = lastSeenAt(stop, attempt);
 	const when = formatWhen(at, undefined, stop.timeZone);
 	const isLikely =
 		!attempt.departure && at > attempt.arrival.at && at <= calls.next?.attempt.arrival.at;
 	return (
 		<TimeSheet
-			{...{ stop, place, calls, onClose }}
+			{...{ stop, stopKey, calls, onClose }}
 			title={`When did you leave ${callTitle(call)}?`}
 			text={
 				isLikely
@@ -130,16 +130,16 @@ export const DepartedEarlierSheet = ({ call, onClose }) => {
 			likely={isLikely && { label: `I left at ${when}`, at }}
 			onSave={time =>
 				attempt.departure
-					? backdateStep(place, "departed", time)
-					: departFromStop(place, { at: time })
+					? backdateStep(stopKey, "departed", time)
+					: departFromStop(stopKey, { at: time })
 			}
 		/>
 	);
 };
 
 /** Once the arrival is saved, asks about a stop before it that was never left. */
-export const ForgottenDeparture = ({ place }) => {
-	const call = forgottenCall(useCalls(place));
+export const ForgottenDeparture = ({ stopKey }) => {
+	const call = forgottenCall(useCalls(stopKey));
 	const [isPutOff, setPutOff] = useState(false);
 	return (
 		call &&

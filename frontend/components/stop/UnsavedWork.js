@@ -66,8 +66,8 @@ const UnsavedSheet = ({ work, onGoOn, onClose }) => {
 };
 
 /** `beforeLeaving(goOn)` first asks about the stop's unsaved forms, but for the one that it leads to. */
-export const useUnsavedGuard = place => {
-	const work = useUnsavedWork(place);
+export const useUnsavedGuard = stopKey => {
+	const work = useUnsavedWork(stopKey);
 	const [asked, setAsked] = useState(null);
 	const workBefore = routeName => work.filter(({ route }) => route.name !== routeName);
 	return {

@@ -22,7 +22,7 @@ import {
 const undoTitle = stop => (stop.departedAt ? "Undo Departed" : "Undo Arrived");
 
 /** Undoes the stop's last step. */
-export const UndoSheet = ({ stop, place, onUndone, onClose }) => {
+export const UndoSheet = ({ stop, stopKey, onUndone, onClose }) => {
 	const { undoStep } = useTransportVerbs();
 	const [withResults, setWithResults] = useState(true);
 	const step = stop.departedAt ? "departed" : "arrived";
@@ -31,7 +31,7 @@ export const UndoSheet = ({ stop, place, onUndone, onClose }) => {
 		step === "departed" &&
 		(isClosed(stop) || stop.problems.some(({ kind }) => kind === "blocked"));
 	const undo = async () => {
-		await undoStep(place, step, { withResults: withResults && saved.length > 0 });
+		await undoStep(stopKey, step, { withResults: withResults && saved.length > 0 });
 		onUndone?.();
 	};
 	return (
@@ -55,13 +55,13 @@ export const UndoSheet = ({ stop, place, onUndone, onClose }) => {
 };
 
 /** Departed with required tasks open. */
-export const DepartSheet = ({ stop, place, onClose }) => {
+export const DepartSheet = ({ stop, stopKey, onClose }) => {
 	const { departFromStop } = useTransportVerbs();
 	const open = openRequiredTasks(stop);
-	const draftKey = DRAFT.depart(place);
+	const draftKey = DRAFT.depart(stopKey);
 	const depart = (why, { id, files, values }) => {
 		const keptTaskIds = isFailing(why.reasonCode) ? values.keptTaskIds : undefined;
-		return departFromStop(place, { id, files, ...why, keptTaskIds });
+		return departFromStop(stopKey, { id, files, ...why, keptTaskIds });
 	};
 	return (
 		<ReasonSheet
@@ -79,9 +79,9 @@ export const DepartSheet = ({ stop, place, onClose }) => {
 
 /** The ways to put right a tap that was wrong, late or forgotten. */
 export const CorrectionsSheet = sheet => {
-	const { stop, place, onClose } = sheet;
+	const { stop, stopKey, onClose } = sheet;
 	const [picked, setPicked] = useState(null);
-	const { own } = useCalls(place);
+	const { own } = useCalls(stopKey);
 	const call = stop.inherited ? undefined : own;
 	if (!call || picked === "arrived") return <ArrivedEarlierSheet {...sheet} />;
 	if (picked === "began") return <WorkBeganSheet {...sheet} />;

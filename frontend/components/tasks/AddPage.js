@@ -26,13 +26,13 @@ const justPhotographed = stop => {
 };
 
 /** The way back to a photo that has just saved itself. In the header, it takes no room from what follows. */
-export const AddPage = ({ place, stop, shownTaskId }) => {
+export const AddPage = ({ stopKey, stop, shownTaskId }) => {
 	const navigation = useNavigation();
 	const task = justPhotographed(stop);
 	const isOffered = Boolean(task) && task.id !== shownTaskId;
 	const press = useLatestCallback(() =>
 		guardTap(() =>
-			navigation.navigate("Task", { ...taskParams(place, task), addsPage: true }),
+			navigation.navigate("Task", { ...taskParams(stopKey, task), addsPage: true }),
 		),
 	);
 	useEffect(() => {

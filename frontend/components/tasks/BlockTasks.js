@@ -9,7 +9,7 @@ import { SheetButton } from "../Sheet.js";
 import { ReasonSheet } from "./Reason.js";
 
 export const BlockSheet = ({ tasks, ...sheet }) => {
-	const { place, stop } = useTask();
+	const { stopKey, stop } = useTask();
 	const { blockTasks } = useTransportVerbs();
 	const what = tasks.length === 1 ? taskTitle(tasks[0]) : countOf(tasks.length, "task");
 	return (
@@ -17,18 +17,18 @@ export const BlockSheet = ({ tasks, ...sheet }) => {
 			title="Why can't it be done?"
 			text={`Dispatch will see this as not done: ${what}.`}
 			choices={reasonsFor(tasks, stop)}
-			draftKey={DRAFT.block(place, tasks[0].id)}
+			draftKey={DRAFT.block(stopKey, tasks[0].id)}
 			confirm={{ label: "Mark as blocked" }}
-			onSave={(why, { id, files }) => blockTasks(place, tasks, { ...why, id, files })}
+			onSave={(why, { id, files }) => blockTasks(stopKey, tasks, { ...why, id, files })}
 			{...sheet}
 		/>
 	);
 };
 
 export const BlockButton = () => {
-	const { place, task, onSaved } = useTask();
+	const { stopKey, task, onSaved } = useTask();
 	// A relaunch returns to a photo that was being taken for the reason.
-	const { values, files } = useDraft(DRAFT.block(place, task.id), {});
+	const { values, files } = useDraft(DRAFT.block(stopKey, task.id), {});
 	const startsOpen = Boolean(values.awaitsPhoto) || files.length > 0;
 	return (
 		<SheetButton

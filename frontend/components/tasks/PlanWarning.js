@@ -23,9 +23,12 @@ const warningOf = ({ isWithdrawn, isRemoved, changedTo, what }) => {
 };
 
 /** Above a form, where it stays in view: what dispatch has changed or taken away while the driver works. */
-export const PlanWarning = ({ place, children, ...plan }) => {
+export const PlanWarning = ({ stopKey, children, ...plan }) => {
 	const styles = useStyles();
-	const warning = warningOf({ ...plan, isWithdrawn: useIsWithdrawn(place.transportId) });
+	const warning = warningOf({
+		...plan,
+		isWithdrawn: useIsWithdrawn(stopKey.transportId),
+	});
 	return (
 		<View style={styles.page}>
 			{warning && (

@@ -12,8 +12,8 @@ import { Sheet } from "../Sheet.js";
 import { SectionLabel } from "../Text.js";
 import { ReasonSheet } from "./Reason.js";
 
-export const TypeCodeSheet = ({ place, onCode, onClose }) => {
-	const form = useForm(useDraft(DRAFT.code(place), { code: "" }), codeForm);
+export const TypeCodeSheet = ({ stopKey, onCode, onClose }) => {
+	const form = useForm(useDraft(DRAFT.code(stopKey), { code: "" }), codeForm);
 	const check = () => form.submit(({ code }) => onCode(code), onClose);
 	return (
 		<Sheet
@@ -35,7 +35,7 @@ export const TypeCodeSheet = ({ place, onCode, onClose }) => {
 };
 
 /** Accepts a wrong label in place of one of its verdict's `candidates`. */
-export const AcceptLabelSheet = ({ place, verdict, onAccept, onClose }) => {
+export const AcceptLabelSheet = ({ stopKey, verdict, onAccept, onClose }) => {
 	const { code, candidates } = verdict;
 	const [taskId, setTaskId] = useState(
 		candidates.length === 1 ? candidates[0].id : undefined,
@@ -52,7 +52,7 @@ export const AcceptLabelSheet = ({ place, verdict, onAccept, onClose }) => {
 			question="Why"
 			label="Note"
 			choices={REASONS.standIn}
-			draftKey={DRAFT.acceptLabel(place, code)}
+			draftKey={DRAFT.acceptLabel(stopKey, code)}
 			confirm={{ label: "Accept label" }}
 			onSave={save}
 			onClose={onClose}

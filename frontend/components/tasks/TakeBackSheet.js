@@ -4,10 +4,10 @@ import { useTransportVerbs } from "../../hooks/useTransports.js";
 import { ConfirmSheet } from "../Sheet.js";
 
 export const TakeBackSheet = ({ finding, onTaken, onClose }) => {
-	const { place } = useTask();
+	const { stopKey } = useTask();
 	const { takeBack } = useTransportVerbs();
 	const confirm = async () => {
-		await takeBack(place, finding.result);
+		await takeBack(stopKey, finding.result);
 		onTaken();
 	};
 	return (

@@ -10,7 +10,7 @@ import { TakeBackSheet } from "./TakeBackSheet.js";
 
 /** Gives the form inside its `useTask`, under any warning that the plan has changed. */
 export const TaskScope = ({ what, isRemoved, changedTo, children, ...about }) => (
-	<PlanWarning {...{ what, isRemoved, changedTo }} place={about.place}>
+	<PlanWarning {...{ what, isRemoved, changedTo }} stopKey={about.stopKey}>
 		<TaskContext value={about}>{children}</TaskContext>
 	</PlanWarning>
 );

@@ -6,7 +6,7 @@ import { DraftPhotos } from "../../components/tasks/Photos.js";
 import { TaskFrame, TaskScope } from "../../components/tasks/TaskFrame.js";
 import { Text } from "../../components/Text.js";
 import { usePhotos } from "../../hooks/usePhotos.js";
-import { usePlace } from "../../hooks/usePlace.js";
+import { useStopKey } from "../../hooks/useStopKey.js";
 import { useTask, useTaskForm } from "../../hooks/useTask.js";
 import { useStop, useTransportVerbs } from "../../hooks/useTransports.js";
 import { DRAFT } from "../../utils/draftKeys.js";
@@ -69,20 +69,20 @@ export const DamageTaskScreen = () => {
 
 /** Damage that no task asked about. With `report` in the route, it corrects that report. */
 export const DamageScreen = ({ navigation, route }) => {
-	const place = usePlace(route);
-	const stop = useStop(place);
+	const stopKey = useStopKey(route);
+	const stop = useStop(stopKey);
 	const { report } = route.params;
 	const { reportDamage } = useTransportVerbs();
 	return (
 		<TaskScope
 			what="stop"
-			place={place}
+			stopKey={stopKey}
 			stop={stop}
 			isRemoved={!stop}
 			earlier={report}
 			findings={report ? [{ result: report }] : []}
-			draftKey={DRAFT.damage(place, report?.id)}
-			save={result => reportDamage(place, { ...result, earlier: report })}
+			draftKey={DRAFT.damage(stopKey, report?.id)}
+			save={result => reportDamage(stopKey, { ...result, earlier: report })}
 			onSaved={navigation.goBack}
 		>
 			<DamageTaskScreen />

@@ -52,7 +52,7 @@ const Fate = () => {
 /** What became of one pallet, scanned or not. */
 export const LabelScreen = ({ navigation, route }) => {
 	const planned = usePlannedTask(route);
-	const draftKey = DRAFT.label(planned.place.transportId, planned.task.id);
+	const draftKey = DRAFT.label(planned.stopKey.transportId, planned.task.id);
 	return (
 		<TaskScope {...planned} what="label" draftKey={draftKey} onSaved={navigation.goBack}>
 			<Fate />

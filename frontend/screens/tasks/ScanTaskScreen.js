@@ -41,25 +41,25 @@ const listOf = stop => {
 };
 
 export const ScanTaskScreen = () => {
-	const { place, stop: lastKnownStop, onSaved } = useTask();
+	const { stopKey, stop: lastKnownStop, onSaved } = useTask();
 	const navigation = useNavigation();
-	const stop = useStop(place) ?? lastKnownStop;
+	const stop = useStop(stopKey) ?? lastKnownStop;
 	useScreenAwake();
 	const camera = useCamera();
 	const action = useAction();
-	const scanner = useLabelScanner({ place, stop, onComplete: onSaved });
+	const scanner = useLabelScanner({ stopKey, stop, onComplete: onSaved });
 	// "type", {accept: verdict}, {block: tasks} or {extra: result}
 	const [sheet, setSheet] = useState(null);
 	const close = () => setSheet(null);
 
-	const feedback = describeVerdict(scanner.verdict, place);
+	const feedback = describeVerdict(scanner.verdict, stopKey);
 	const { done, asked } = labelTally(stop);
 	const missing = labelTasks(stop).filter(isOpen);
 	// The count comes first; the list follows a frame later.
 	const listed = listOf(useDeferredValue(stop));
 
 	const open = ({ task, extra }) =>
-		extra ? setSheet({ extra }) : navigation.navigate("Label", taskParams(place, task));
+		extra ? setSheet({ extra }) : navigation.navigate("Label", taskParams(stopKey, task));
 	const afterBlocking = () => {
 		close();
 		if (missing.length === sheet?.block?.length) onSaved();
@@ -111,7 +111,7 @@ export const ScanTaskScreen = () => {
 				style={styles.list}
 				renderItem={({ item }) => (
 					<LabelRow
-						transportId={place.transportId}
+						transportId={stopKey.transportId}
 						task={item.task}
 						extra={item.extra}
 						onOpen={open}
@@ -119,11 +119,11 @@ export const ScanTaskScreen = () => {
 				)}
 			/>
 			{sheet === "type" && (
-				<TypeCodeSheet place={place} onCode={scanner.typed} onClose={close} />
+				<TypeCodeSheet stopKey={stopKey} onCode={scanner.typed} onClose={close} />
 			)}
 			{sheet?.accept && (
 				<AcceptLabelSheet
-					place={place}
+					stopKey={stopKey}
 					verdict={sheet.accept}
 					onAccept={scanner.count}
 					onClose={close}

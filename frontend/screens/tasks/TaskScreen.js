@@ -44,16 +44,16 @@ const UnknownTaskScreen = () => (
 
 export const TaskScreen = ({ navigation, route }) => {
 	const planned = usePlannedTask(route);
-	const { place, stop, task } = planned;
+	const { stopKey, stop, task } = planned;
 	const { readStop } = useTransportVerbs();
 	const [saved, setSaved] = useState(null);
 
 	const leadOn = ({ stays }) => {
-		const stopNow = readStop(place);
+		const stopNow = readStop(stopKey);
 		const next = stays ? task : stopNow && !stopNow.departedAt && nextTask(stopNow);
 		if (!next) return navigation.goBack();
 		// The screen stays and only its task changes, which spares a transition.
-		navigation.setParams({ ...taskParams(place, next), addsPage: undefined });
+		navigation.setParams({ ...taskParams(stopKey, next), addsPage: undefined });
 		setSaved(null);
 	};
 	if (saved) return <SavedMark onShown={() => leadOn(saved)} />;
@@ -63,10 +63,10 @@ export const TaskScreen = ({ navigation, route }) => {
 		<TaskScope
 			{...planned}
 			what="task"
-			draftKey={DRAFT.task(place.transportId, task.id)}
+			draftKey={DRAFT.task(stopKey.transportId, task.id)}
 			onSaved={(how = {}) => setSaved(how)}
 		>
-			<AddPage place={place} stop={stop} shownTaskId={task.id} />
+			<AddPage stopKey={stopKey} stop={stop} shownTaskId={task.id} />
 			<Form key={task.id} addsPage={route.params.addsPage} />
 		</TaskScope>
 	);

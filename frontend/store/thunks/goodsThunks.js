@@ -32,8 +32,8 @@ export const leaveGoods = (transportId, { id, goods, where, files = [] }) =>
 	});
 
 /** The goods never left the truck, so the status that their leaving opened goes too. */
-export const takeBackLeaving = (place, left) =>
-	onTap(place, context => [
+export const takeBackLeaving = (stopKey, left) =>
+	onTap(stopKey, context => [
 		takeBackOf(context.ids, left),
 		...statusRecords(context, undone, { visits: [{ at: left.doneAt }], calls: {} }),
 	]);

@@ -41,10 +41,10 @@ const taskAt = (stop, taskId) => stop?.tasks.find(({ id }) => id === taskId);
  * is the task as the driver saw it.
  */
 export const saveResult = (
-	place,
+	stopKey,
 	{ id, taskId, asked, fields, files = [], keptMediaIds = [] },
 ) =>
-	onTap(place, ({ stop, ids, position }) => {
+	onTap(stopKey, ({ stop, ids, position }) => {
 		const task = taskAt(stop, taskId);
 		const earlier = task && currentResult(task);
 		const rivals = rivalsOf(stop, task);
@@ -69,8 +69,8 @@ export const saveResult = (
 		return [...outdone.map(one => takeBackOf(ids, one)), record];
 	});
 
-export const blockTasks = (place, tasks, { id, files = [], reason, ...why }) =>
-	onTap(place, ({ stop, ids, position }) => {
+export const blockTasks = (stopKey, tasks, { id, files = [], reason, ...why }) =>
+	onTap(stopKey, ({ stop, ids, position }) => {
 		const fields = { blockedReason: reason, ...why, mediaIds: idsOf(files), ...position };
 		return tasks.flatMap((task, index) => [
 			...rivalsOf(stop, task).map(rival => takeBackOf(ids, rival)),
@@ -79,24 +79,24 @@ export const blockTasks = (place, tasks, { id, files = [], reason, ...why }) =>
 	});
 
 export const reportDamage = (
-	place,
+	stopKey,
 	{ id, fields, earlier, files = [], keptMediaIds = [] },
 ) =>
-	onTap(place, ({ ids, position }) => {
+	onTap(stopKey, ({ ids, position }) => {
 		const mediaIds = [...keptMediaIds, ...idsOf(files)];
 		const payload = { ...ids, ...position, ...fields, replaces: earlier?.id, mediaIds };
 		if (earlier && saysTheSame(earlier, payload)) return [];
 		return [{ id, kind: KIND.damage, payload, files }];
 	});
 
-export const addExtraLabel = (place, fields) =>
-	onTap(place, ({ ids, position }) => [
+export const addExtraLabel = (stopKey, fields) =>
+	onTap(stopKey, ({ ids, position }) => [
 		{ kind: KIND.extraLabel, payload: { ...ids, ...position, ...fields } },
 	]);
 
 /** Takes back a damage report, an extra label, or a task's result, which opens the task again. */
-export const takeBack = (place, result) =>
-	onTap(place, ({ stop, ids }) => {
+export const takeBack = (stopKey, result) =>
+	onTap(stopKey, ({ stop, ids }) => {
 		const rivals = rivalsOf(stop, taskAt(stop, result.taskId));
 		return [result, ...rivals].map(one => takeBackOf(ids, one));
 	});

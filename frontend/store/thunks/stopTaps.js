@@ -37,11 +37,11 @@ const stamped = ({ tappedAt, newId }, { id = newId(), at = tappedAt, ...record }
  * They all get its time, by which an undo finds the status that a visit opened.
  */
 export const onTap =
-	(place, make) =>
+	(stopKey, make) =>
 	async (dispatch, getState, { clock, newId }) => {
 		const [state, now] = [getState(), clock.now()];
 		const context = {
-			...readStopContext(state, place),
+			...readStopContext(state, stopKey),
 			state,
 			now,
 			tappedAt: new Date(now).toISOString(),
@@ -49,7 +49,7 @@ export const onTap =
 			newId,
 			// Only when asked, since it reads every stop and a scan does not need it.
 			get calls() {
-				return callsAround(selectTransports(state), place, now);
+				return callsAround(selectTransports(state), stopKey, now);
 			},
 		};
 		const records = make(context).map(one => stamped(context, one));

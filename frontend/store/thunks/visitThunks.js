@@ -111,8 +111,8 @@ const arriving = (context, at) => {
 };
 
 /** Opens an attempt. `at` is an earlier time, for a driver who forgot to tap, and may have `waited` since. */
-export const arriveAtStop = (place, { at, waited } = {}) =>
-	onTap(place, context => {
+export const arriveAtStop = (stopKey, { at, waited } = {}) =>
+	onTap(stopKey, context => {
 		const { state, stop } = context;
 		if (stop && isAtStop(stop)) return [];
 		const { records, calls } = arriving(context, at);
@@ -123,8 +123,8 @@ export const arriveAtStop = (place, { at, waited } = {}) =>
 	});
 
 /** Says when the work began: now, or `at` an earlier time. `activity` is for a stop with no kind. */
-export const beginWork = (place, { at, activity: picked } = {}) =>
-	onTap(place, context => {
+export const beginWork = (stopKey, { at, activity: picked } = {}) =>
+	onTap(stopKey, context => {
 		const { stop, calls } = context;
 		const activity = activityAt(stop ?? {}) ?? picked;
 		if (!calls.own || !activity) return [];
@@ -156,10 +156,10 @@ const statusesOnLeaving = (context, records, at) => {
  * the same. With `fromAfar`, the driver gives up a stop that they have left and were to come
  * back to.
  */
-export const departFromStop = (place, given = {}) =>
-	onTap(place, context => {
+export const departFromStop = (stopKey, given = {}) =>
+	onTap(stopKey, context => {
 		const { state, transport, stop, attempt, newId } = context;
-		const how = isCalledOff(state, transport, place)
+		const how = isCalledOff(state, transport, stopKey)
 			? { ...CALLED_OFF, ...given }
 			: given;
 		const { at, reason, reasonCode, note, closed, comeBack, files = [] } = how;
@@ -171,7 +171,7 @@ export const departFromStop = (place, given = {}) =>
 		const id = how.id ?? newId();
 		const open =
 			stop && reason && !comeBack
-				? openRequiredTasks(stopAt(transportAfter(context, first), place))
+				? openRequiredTasks(stopAt(transportAfter(context, first), stopKey))
 				: [];
 		const why = { blockedReason: reason, reasonCode, note, departureId: id };
 		const keepable = stop && how.keptTaskIds ? idsOf(identifiedGoods(stop)) : [];
@@ -198,8 +198,8 @@ export const departFromStop = (place, given = {}) =>
 	});
 
 /** Puts a stop that this driver or a former one gave up back among those to do. */
-export const tryAgain = place =>
-	onTap(place, ({ ids, stop }) => {
+export const tryAgain = stopKey =>
+	onTap(stopKey, ({ ids, stop }) => {
 		const { lastWord, comeBack } = (stop && currentAttempt(stop)) ?? {};
 		const payload = { ...ids, departureId: lastWord?.id };
 		return lastWord && !comeBack ? [{ kind: KIND.reopened, payload }] : [];
@@ -217,8 +217,8 @@ const blocksMoved = ({ stop, ids }, visits, departureId) =>
 		);
 
 /** Gives the earlier time of a step that was tapped late. The tap stays on the record. */
-export const backdateStep = (place, step, at, { waited } = {}) =>
-	onTap(place, context => {
+export const backdateStep = (stopKey, step, at, { waited } = {}) =>
+	onTap(stopKey, context => {
 		const { stop, attempt, ids, calls, newId } = context;
 		const isArrival = step === "arrived";
 		const visits = (isArrival ? attempt?.arrivals : attempt?.departures) ?? [];
@@ -260,8 +260,8 @@ const isUnlinkedBlockOf = (visit, result) =>
 	isBlocked(result) && !result.departureId && result.doneAt === madeAt(visit);
 
 /** With `withResults`, what was saved in the attempt is taken back too. */
-export const undoStep = (place, step, { withResults } = {}) =>
-	onTap(place, context => {
+export const undoStep = (stopKey, step, { withResults } = {}) =>
+	onTap(stopKey, context => {
 		const { stop, attempt, ids, calls } = context;
 		if (!attempt) return [];
 		const visits = visitsUndoneBy(step, attempt);

@@ -59,18 +59,18 @@ test("what is typed after a save that failed stays, though its record reached th
 });
 
 test("a draft of format 2 keeps its picked reason, and the driver's words apart from it", () => {
-	const place = { transportId: "T1", stopId: "s1" };
+	const stopKey = { transportId: "T1", stopId: "s1" };
 	const opened = (key, values) =>
 		withCodedReason({ id: draftId("paid", key), values }).values;
 	const task = DRAFT.task("T1", "t1");
 	const drafts = [
 		[
-			DRAFT.closeStop(place),
+			DRAFT.closeStop(stopKey),
 			{ reason: "Closed: gate locked" },
 			{ reasonCode: "closed", note: "gate locked" },
 		],
 		[
-			DRAFT.depart(place),
+			DRAFT.depart(stopKey),
 			{ reason: "Customer refused" },
 			{ reasonCode: "refused", note: "" },
 		],

@@ -38,10 +38,10 @@ import { at, labels, roundOf, S1, S2, scan, SHUT, startRound } from "./support/r
 import { HOUR } from "./support/world.js";
 
 const LATER = { ...SHUT, comeBack: true };
-const serve = (place, code) => [
-	arriveAtStop(place),
-	...(code ? [scan(place, code)] : []),
-	departFromStop(place),
+const serve = (stopKey, code) => [
+	arriveAtStop(stopKey),
+	...(code ? [scan(stopKey, code)] : []),
+	departFromStop(stopKey),
 ];
 const timesOf = ({ attempts }) =>
 	attempts.map(({ arrivedAt, departedAt = "", closedReason = "" }) =>
@@ -329,15 +329,15 @@ test("a part of a refused amount is left in one place, and the rest in another",
 test("a refused amount can be tried again, and a missing one can't", async () => {
 	const tasks = id => [{ id, kind: "quantity", expectedNumber: 3 }];
 	const { tap, shown } = await startRound({ tasks: tasks("s1") }, { tasks: tasks("s2") });
-	for (const [place, reasonCode] of [
+	for (const [stopKey, reasonCode] of [
 		[S1, "refused"],
 		[S2, "missing"],
 	]) {
 		const fields = { number: 2, mismatch: true, reasonCode };
 		await tap(
-			arriveAtStop(place),
-			saveResult(place, { taskId: place.stopId, fields }),
-			departFromStop(place),
+			arriveAtStop(stopKey),
+			saveResult(stopKey, { taskId: stopKey.stopId, fields }),
+			departFromStop(stopKey),
 		);
 	}
 	assert.deepEqual(shown().stops.map(canTryAgain), [true, false]);

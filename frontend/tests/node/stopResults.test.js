@@ -52,8 +52,8 @@ import { HOUR, MINUTE, startShift } from "./support/world.js";
 const COUNT = { id: "count", kind: "quantity", expectedNumber: 10, unit: "crates" };
 const SIGN = { id: "sign", kind: "signature" };
 const save = (taskId, fields, more) => saveResult(S1, { taskId, fields, ...more });
-const fate = (place, taskId, reasonCode, more) =>
-	saveResult(place, {
+const fate = (stopKey, taskId, reasonCode, more) =>
+	saveResult(stopKey, {
 		taskId,
 		fields: { blockedReason: reasonCode, reasonCode },
 		...more,
@@ -220,7 +220,9 @@ test("a delivery that is given up stays on board, unless it was never loaded", a
 		departFromStop(S1),
 	);
 	await tap(
-		...[S2, S3, S4, { ...S1, stopId: "s5" }].map(place => departFromStop(place, SHUT)),
+		...[S2, S3, S4, { ...S1, stopId: "s5" }].map(stopKey =>
+			departFromStop(stopKey, SHUT),
+		),
 	);
 	assert.deepEqual(onBoard(await record()), ["A", "all for s3"]);
 });

@@ -47,7 +47,7 @@ test("Arrived and Departed set the status, and end Off duty", async () => {
 	const round = await startRound(LOAD, UNLOAD);
 	await round.tap(
 		openStatus({ activity: ACTIVITY.offDuty }),
-		...[S1, S2].flatMap(place => [arriveAtStop(place), departFromStop(place)]),
+		...[S1, S2].flatMap(stopKey => [arriveAtStop(stopKey), departFromStop(stopKey)]),
 	);
 	assert.deepEqual(await statusesOf(round), [
 		"06:10 off_duty",
@@ -100,8 +100,8 @@ for (const [what, stops, departures, expected] of [
 		const { tap, phone } = await startRound(...stops);
 		const driving = [];
 		for (const [index, how] of departures.entries()) {
-			const place = [S1, S2, S3, S4][index];
-			await tap(arriveAtStop(place), departFromStop(place, how));
+			const stopKey = [S1, S2, S3, S4][index];
+			await tap(arriveAtStop(stopKey), departFromStop(stopKey, how));
 			driving.push(phone.select(selectOpenStatus).activity.replace("driving_", ""));
 		}
 		assert.equal(driving.join(" "), expected);
@@ -141,7 +141,8 @@ test("an undo leaves a status that the driver picked, and finds its own on a clo
 });
 
 const WAITING = openStatus({ activity: ACTIVITY.waiting });
-const callsAt = ({ phone }, place) => callsAround(phone.select(selectTransports), place);
+const callsAt = ({ phone }, stopKey) =>
+	callsAround(phone.select(selectTransports), stopKey);
 
 /** Minutes on site and of waiting at a stop, from what dispatch has. */
 const minutesAt = ({ dispatcher }, index) => {
@@ -172,8 +173,8 @@ test("a task that is opened during a wait asks once when the work began, which e
 	assert.deepEqual(minutesAt(round, 0), [70, 30, false]);
 });
 
-const earlier = (place, step, time, how) => backdateStep(place, step, at(time), how);
-const began = (place, time) => beginWork(place, { at: at(time) });
+const earlier = (stopKey, step, time, how) => backdateStep(stopKey, step, at(time), how);
+const began = (stopKey, time) => beginWork(stopKey, { at: at(time) });
 const [arrive, depart] = [arriveAtStop, departFromStop];
 const pick = activity => openStatus({ activity });
 

@@ -7,7 +7,7 @@ import {
 import { openStatus } from "../../store/thunks/statusThunks.js";
 import { acceptTransport } from "../../store/thunks/transportThunks.js";
 import { arriveAtStop, departFromStop } from "../../store/thunks/visitThunks.js";
-import { nextPlace, workInOrder } from "../../utils/rules/workOrder.js";
+import { nextStopKey, workInOrder } from "../../utils/rules/workOrder.js";
 import { at, labels, roundOf, scan, SHUT } from "./support/round.js";
 import { HOUR, MINUTE, startShift } from "./support/world.js";
 
@@ -31,7 +31,7 @@ const startWith = async jobs => {
 		workInOrder(day()[0], day()[1] + errorMs, errorMs)
 			.map(({ id }) => id)
 			.join(" ");
-	return { phone, tap, order, next: () => nextPlace(...day()) };
+	return { phone, tap, order, next: () => nextStopKey(...day()) };
 };
 
 const EVENING = { B: [open("18:00", "19:00"), {}], C: [open("20:00", "21:00"), {}] };

@@ -22,15 +22,15 @@ export const isUnderWay = transport => !isFinished(transport) && !isOffer(transp
 export const isOurs = transport =>
 	!transport.withdrawnAt && transport.status !== "rejected";
 
-export const isSamePlace = (a, b) =>
+export const isSameStop = (a, b) =>
 	a.stopId === b.stopId && a.transportId === b.transportId;
 
 export const stopAt = (transport, { stopId }) =>
 	transport?.stops.find(({ id }) => id === stopId);
 
 /** What the driver has recorded at a stop that the plan no longer has. */
-export const removedStopAt = (transport, place) =>
-	transport && stopAt({ stops: offPlanStops(transport) }, place);
+export const removedStopAt = (transport, stopKey) =>
+	transport && stopAt({ stops: offPlanStops(transport) }, stopKey);
 
 /** Whether the task's result is work that was done, and is what the plan asks for now. */
 export const isDone = task => {

@@ -8,20 +8,20 @@ const ofTask =
 		const stops = transports.find(({ id }) => id === transportId)?.stops ?? [];
 		const stop = stops.find(({ tasks }) => tasks.some(({ id }) => id === taskId));
 		const task = stop?.tasks.find(({ id }) => id === taskId) ?? route?.params.task;
-		const place = { transportId, stopId: stop?.id ?? route?.params.stopId };
+		const stopKey = { transportId, stopId: stop?.id ?? route?.params.stopId };
 		return (
-			task && { name, title: taskTitle(task), place, params: taskParams(place, task) }
+			task && { name, title: taskTitle(task), stopKey, params: taskParams(stopKey, task) }
 		);
 	};
 
 const ofStop =
 	(name, title) =>
-	([place, reportId], { route }) => ({
+	([stopKey, reportId], { route }) => ({
 		name,
 		title,
-		place,
+		stopKey,
 		reportId,
-		params: route?.params ?? place,
+		params: route?.params ?? stopKey,
 	});
 
 const onScreen =
@@ -33,9 +33,9 @@ const SCREENS = {
 	task: ofTask("Task"),
 	label: ofTask("Label"),
 	// A picked reason alone is not worth a question, but its photo is.
-	block: ([place, taskId], draft, transports) =>
+	block: ([stopKey, taskId], draft, transports) =>
 		draft.files.length > 0 &&
-		ofTask("Task")([place.transportId, taskId], draft, transports),
+		ofTask("Task")([stopKey.transportId, taskId], draft, transports),
 	damage: ofStop("Damage", "Damage report"),
 	"close stop": ofStop("CloseStop", "Can't do this stop"),
 	"leave goods": ofStop("LeaveGoods", "Left it somewhere"),
@@ -52,12 +52,12 @@ const SCREENS = {
 		draft.route && onScreen("ActivityForm", "Activity record")(key, draft),
 };
 
-/** A draft as `{id, title, about, route, place?, reportId?}`, or nothing if it holds no work to save. */
+/** A draft as `{id, title, about, route, stopKey?, reportId?}`, or nothing if it holds no work to save. */
 export const unsavedWorkOf = ([kind, ...key], draft, transports) => {
-	const { name, params, title, place, reportId } =
+	const { name, params, title, stopKey, reportId } =
 		SCREENS[kind]?.(key, draft, transports) || {};
 	if (!title) return [];
-	const transport = transports.find(({ id }) => id === place?.transportId);
-	const about = place && stopTitle(stopAt(transport, place) ?? {});
-	return [{ id: draft.id, title, about, place, reportId, route: { name, params } }];
+	const transport = transports.find(({ id }) => id === stopKey?.transportId);
+	const about = stopKey && stopTitle(stopAt(transport, stopKey) ?? {});
+	return [{ id: draft.id, title, about, stopKey, reportId, route: { name, params } }];
 };

@@ -6,7 +6,7 @@ import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
 import { recordedStops } from "../../../contract/rules/recordedStops.js";
 import { lastSeenAt } from "../../../contract/rules/timeOnSite.js";
 import { ACTIVITY } from "../../../contract/vocabulary.js";
-import { isSamePlace } from "./transportRules.js";
+import { isSameStop } from "./transportRules.js";
 
 /*
  * The truck is at one stop at a time. A call is one of the driver's own attempts, on any
@@ -43,9 +43,9 @@ export const lastCall = (transports, now) =>
 	callsOf(transports).findLast(call => isPast(call, now));
 
 /** The driver's last call at a stop, and the ones around it. With none there, it is yet to come. */
-export const callsAround = (transports, place, now = Infinity) => {
+export const callsAround = (transports, stopKey, now = Infinity) => {
 	const calls = callsOf(transports);
-	const index = calls.findLastIndex(call => isSamePlace(call, place));
+	const index = calls.findLastIndex(call => isSameStop(call, stopKey));
 	if (index < 0) return { before: lastCall(transports, now) };
 	const next = calls.slice(index + 1).find(call => isPast(call, now));
 	return { before: calls[index - 1], own: calls[index], next };

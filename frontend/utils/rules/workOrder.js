@@ -54,8 +54,8 @@ export const workInOrder = (transports, now, clockErrorMs = 0) => {
 	return [...here, ...sortBy(ranked, order).map(({ transport }) => transport)];
 };
 
-/** The `{transportId, stopId}` to go to, of the first job that the driver has accepted. */
-export const nextPlace = (...day) => {
+/** The stop to go to, of the first job that the driver has accepted. */
+export const nextStopKey = (...day) => {
 	const transport = workInOrder(...day).find(one => !isOffer(one));
 	return transport && { transportId: transport.id, stopId: currentStop(transport).id };
 };

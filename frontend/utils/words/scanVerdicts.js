@@ -13,9 +13,9 @@ const standInFor = task =>
 
 const nameOf = (task, code) => task?.label ?? task?.expectedCode ?? printableCode(code);
 
-const describeHome = ({ transport, stop }, place) =>
+const describeHome = ({ transport, stop }, stopKey) =>
 	`It belongs to stop ${stopNumber(transport, stop.id)}, ${stopTitle(stop)}` +
-	(transport.id === place.transportId ? "." : `, of ${transportTitle(transport)}.`);
+	(transport.id === stopKey.transportId ? "." : `, of ${transportTitle(transport)}.`);
 
 const describeWanted = candidates => {
 	if (candidates.length === 0) return "This stop needs no more labels.";
@@ -53,13 +53,13 @@ const WORDS = {
 		title: "This code is for what is on the pallet",
 		lines: ["Scan the SSCC, the one that starts with (00)."],
 	}),
-	mismatch: ({ code, home, candidates }, place) => ({
+	mismatch: ({ code, home, candidates }, stopKey) => ({
 		tone: "amber",
 		title: `Wrong label: ${nameOf(home?.task, code)}`,
-		lines: [home ? describeHome(home, place) : describeWanted(candidates)],
+		lines: [home ? describeHome(home, stopKey) : describeWanted(candidates)],
 	}),
 };
 
 /** What the scanner made of the last label, if anything, for a Banner. */
-export const describeVerdict = (verdict, place) =>
-	verdict.kind && { tone: "blue", ...WORDS[verdict.kind](verdict, place) };
+export const describeVerdict = (verdict, stopKey) =>
+	verdict.kind && { tone: "blue", ...WORDS[verdict.kind](verdict, stopKey) };

@@ -62,8 +62,8 @@ export const startRound = async (...stops) => {
 	return { ...world, tap, shown, record };
 };
 
-export const scan = (place, taskId, value = taskId) =>
-	saveResult(place, { taskId, fields: { value, entry: "scanned" } });
+export const scan = (stopKey, taskId, value = taskId) =>
+	saveResult(stopKey, { taskId, fields: { value, entry: "scanned" } });
 
 export const labels = (...codes) =>
 	codes.map(code => ({ id: code, kind: "barcode", expectedCode: code }));
