@@ -27,8 +27,9 @@ export const leaveGoods = (transportId, { id, goods, where, files = [] }) =>
 		);
 		// A truck that was driving loaded drives on empty, if these were its last goods.
 		const wasLoaded = selectOpenStatus(state)?.activity === ACTIVITY.drivingLoaded;
-		const driving = transport && wasLoaded && drivingAfter(context, records);
-		return [...records, ...opening(context, driving)];
+		const isEmptied =
+			transport && wasLoaded && drivingAfter(context, records) === ACTIVITY.drivingEmpty;
+		return isEmptied ? [...records, ...opening(context, ACTIVITY.drivingEmpty)] : records;
 	});
 
 /** The goods never left the truck, so the status that their leaving opened goes too. */

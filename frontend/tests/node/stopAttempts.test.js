@@ -13,6 +13,7 @@ import {
 	saveResult,
 	takeBack,
 } from "../../store/thunks/resultThunks.js";
+import { pickVehicle } from "../../store/thunks/sessionThunks.js";
 import { acceptTransport } from "../../store/thunks/transportThunks.js";
 import {
 	arriveAtStop,
@@ -296,6 +297,19 @@ test("what a refusing receiver did not keep is on board until it is left somewhe
 	for (const leaving of shown().stops[0].goodsLeft)
 		await tap(takeBackLeaving(S1, leaving));
 	assert.deepEqual(codesOf(leftOvers(await record())), ["B", "C"]);
+	assert.deepEqual(phone.select(selectOpenStatus), loaded);
+});
+
+test("leaving some of the goods opens no status, also in another truck", async () => {
+	const { phone, tap, shown } = await startRound({
+		kind: "unload",
+		tasks: [{ id: "count", kind: "quantity", expectedNumber: 10 }],
+	});
+	await tap(departFromStop(S1, { ...REFUSED, closed: true }), pickVehicle("truck-2"));
+	const loaded = phone.select(selectOpenStatus);
+	const goods = [{ ...leftOvers(shown())[0], number: 3 }];
+	await tap(leaveGoods("T1", { goods, where: "Depot" }));
+	assert.equal(loaded.activity, "driving_loaded");
 	assert.deepEqual(phone.select(selectOpenStatus), loaded);
 });
 
