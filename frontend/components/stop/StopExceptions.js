@@ -20,11 +20,11 @@ export const StopExceptions = ({ stop, stopKey }) => {
 	const hasVisited = Boolean(stop.arrivedAt) && !stop.inherited;
 	const isStarted = routeName =>
 		unsaved.work.some(({ route, reportId }) => route.name === routeName && !reportId);
-	const closeStop = params =>
-		unsaved.beforeLeaving(
-			() => navigation.navigate("CloseStop", { ...stopKey, ...params }),
-			"CloseStop",
-		);
+	const closeStop = params => {
+		const routeName = "CloseStop";
+		const goOn = () => navigation.navigate(routeName, { ...stopKey, ...params });
+		unsaved.beforeLeaving(goOn, routeName);
+	};
 
 	return (
 		<>
