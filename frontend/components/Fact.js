@@ -16,14 +16,12 @@ export const Fact = ({ icon, tone, text, lines }) =>
 		</Line>
 	) : null;
 
-export const Figure = ({ label, value, variant = "figure", tone }) => (
+export const Figure = ({ label, value, variant = "figure" }) => (
 	<Column gap="xs" style={styles.figure}>
 		<Text variant="label" tone="muted">
 			{label}
 		</Text>
-		<Text variant={variant} tone={tone}>
-			{value}
-		</Text>
+		<Text variant={variant}>{value}</Text>
 	</Column>
 );
 

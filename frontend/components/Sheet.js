@@ -89,6 +89,13 @@ export const SheetButton = ({ startsOpen = false, children, ...button }) => {
 	);
 };
 
+/** A button, with these `button` props, that asks in a ConfirmSheet before it acts. */
+export const ConfirmButton = ({ button, ...sheet }) => (
+	<SheetButton {...button}>
+		{close => <ConfirmSheet {...sheet} onClose={close} />}
+	</SheetButton>
+);
+
 const useStyles = themedStyles(({ scrim, card }) => ({
 	scrim: { flex: 1, backgroundColor: scrim },
 	outside: { flexGrow: 1 },

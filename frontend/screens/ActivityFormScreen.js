@@ -7,7 +7,7 @@ import { EmptyState } from "../components/EmptyState.js";
 import { Fact } from "../components/Fact.js";
 import { AS_TYPED, Field, FieldError } from "../components/Field.js";
 import { Screen } from "../components/Screen.js";
-import { ConfirmSheet, SheetButton } from "../components/Sheet.js";
+import { ConfirmButton } from "../components/Sheet.js";
 import { SectionLabel, Text } from "../components/Text.js";
 import { lifecycle } from "../device/lifecycle.js";
 import { useDraft } from "../hooks/useDraft.js";
@@ -173,16 +173,12 @@ export const ActivityFormScreen = ({ navigation, route: { params } }) => {
 			)}
 			<Field label="Note (optional)" multiline {...form.field("note")} />
 			{original && (
-				<SheetButton tone="red" icon="trash-outline" label="Delete">
-					{close => (
-						<ConfirmSheet
-							title="Delete this record?"
-							confirm={{ label: "Delete record", tone: "red" }}
-							onConfirm={remove}
-							onClose={close}
-						/>
-					)}
-				</SheetButton>
+				<ConfirmButton
+					button={{ tone: "red", icon: "trash-outline", label: "Delete" }}
+					title="Delete this record?"
+					confirm={{ label: "Delete record", tone: "red" }}
+					onConfirm={remove}
+				/>
 			)}
 		</Screen>
 	);

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { RefuelForm } from "../components/day/RefuelForm.js";
 import { EmptyState } from "../components/EmptyState.js";
 import { Screen } from "../components/Screen.js";
-import { ConfirmSheet, SheetButton } from "../components/Sheet.js";
+import { ConfirmButton } from "../components/Sheet.js";
 import { useDraft, useHasDraft } from "../hooks/useDraft.js";
 import { useNow } from "../hooks/useNow.js";
 import { useRecentPosition } from "../hooks/usePosition.js";
@@ -74,17 +74,13 @@ const Correction = ({ navigation, original }) => {
 			onSave={save}
 			onSaved={navigation.goBack}
 		>
-			<SheetButton tone="red" icon="trash-outline" label="Take back">
-				{close => (
-					<ConfirmSheet
-						title="Take this refuel back?"
-						text="It no longer counts. Dispatch still sees it, marked as taken back."
-						confirm={{ label: "Take it back", tone: "red" }}
-						onConfirm={takeBack}
-						onClose={close}
-					/>
-				)}
-			</SheetButton>
+			<ConfirmButton
+				button={{ tone: "red", icon: "trash-outline", label: "Take back" }}
+				title="Take this refuel back?"
+				text="It no longer counts. Dispatch still sees it, marked as taken back."
+				confirm={{ label: "Take it back", tone: "red" }}
+				onConfirm={takeBack}
+			/>
 		</RefuelForm>
 	);
 };

@@ -6,7 +6,7 @@ import { EmptyState } from "../components/EmptyState.js";
 import { IconTile } from "../components/Icon.js";
 import { Fill, Line } from "../components/Layout.js";
 import { Frame, List } from "../components/Screen.js";
-import { ConfirmSheet, SheetButton } from "../components/Sheet.js";
+import { ConfirmButton } from "../components/Sheet.js";
 import { SyncMark } from "../components/stop/SyncMark.js";
 import { Detail, Text } from "../components/Text.js";
 import { useToast } from "../context/ToastContext.js";
@@ -32,19 +32,15 @@ const UnitCard = ({ coupling }) => {
 			<Badges>
 				<SyncMark recordId={id} />
 			</Badges>
-			<SheetButton tone="red" icon="unlink-outline" label="Uncouple">
-				{close => (
-					<ConfirmSheet
-						title={`Uncouple ${unitId}?`}
-						text="Dispatch sees when and where you left it."
-						confirm={{ label: "Uncouple here" }}
-						onConfirm={() => uncoupleUnit(coupling).then(() => toast("Uncoupled"))}
-						onClose={close}
-					>
-						<LocationBanner effect="It is saved without coordinates." />
-					</ConfirmSheet>
-				)}
-			</SheetButton>
+			<ConfirmButton
+				button={{ tone: "red", icon: "unlink-outline", label: "Uncouple" }}
+				title={`Uncouple ${unitId}?`}
+				text="Dispatch sees when and where you left it."
+				confirm={{ label: "Uncouple here" }}
+				onConfirm={() => uncoupleUnit(coupling).then(() => toast("Uncoupled"))}
+			>
+				<LocationBanner effect="It is saved without coordinates." />
+			</ConfirmButton>
 		</Card>
 	);
 };

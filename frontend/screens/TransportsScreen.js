@@ -38,7 +38,7 @@ export const TransportsScreen = ({ navigation, route }) => {
 		!transports.some(isOffer) && transports.some(isUnderWay) ? "active" : "new",
 	);
 	const showTab = tab => navigation.setParams({ tab });
-	const showActive = () => navigation.setParams({ tab: "active" });
+	const showActive = () => showTab("active");
 
 	if (!isPaid) {
 		return (

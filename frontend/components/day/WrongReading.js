@@ -3,7 +3,7 @@ import { formatAmount } from "../../../contract/words/numbers.js";
 import { formatWhen } from "../../../contract/words/times.js";
 import { useOwnRefuels, useVehicleVerbs } from "../../hooks/useVehicle.js";
 import { Button } from "../Button.js";
-import { ConfirmSheet, SheetButton } from "../Sheet.js";
+import { ConfirmButton } from "../Sheet.js";
 
 const BUTTON = { tone: "grey", icon: "pencil-outline", label: "That reading is wrong" };
 
@@ -15,16 +15,12 @@ export const WrongReading = ({ refuel }) => {
 	const correct = () => navigation.push("RefuelForm", { refuelId: refuel.id });
 	if (isOwn) return <Button {...BUTTON} onPress={correct} />;
 	return (
-		<SheetButton {...BUTTON}>
-			{close => (
-				<ConfirmSheet
-					title={`Is ${formatAmount(refuel.odometerKm, "km")} wrong?`}
-					text={`Another driver saved it (${formatWhen(refuel.at)}). That reading will no longer count, and dispatch sees that you said so.`}
-					confirm={{ label: "Report it as wrong" }}
-					onConfirm={() => disputeOdometer(refuel)}
-					onClose={close}
-				/>
-			)}
-		</SheetButton>
+		<ConfirmButton
+			button={BUTTON}
+			title={`Is ${formatAmount(refuel.odometerKm, "km")} wrong?`}
+			text={`Another driver saved it (${formatWhen(refuel.at)}). That reading will no longer count, and dispatch sees that you said so.`}
+			confirm={{ label: "Report it as wrong" }}
+			onConfirm={() => disputeOdometer(refuel)}
+		/>
 	);
 };

@@ -3,6 +3,7 @@ import { printableCode } from "../../../contract/codes/codesMatch.js";
 import { taskTitle } from "../../../contract/words/results.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTask } from "../../hooks/useTask.js";
 import { DRAFT } from "../../utils/draftKeys.js";
 import { codeForm } from "../../utils/forms/taskForms.js";
 import { REASONS } from "../../utils/words/reasons.js";
@@ -12,7 +13,8 @@ import { Sheet } from "../Sheet.js";
 import { SectionLabel } from "../Text.js";
 import { ReasonSheet } from "./Reason.js";
 
-export const TypeCodeSheet = ({ stopKey, onCode, onClose }) => {
+export const TypeCodeSheet = ({ onCode, onClose }) => {
+	const { stopKey } = useTask();
 	const form = useForm(useDraft(DRAFT.code(stopKey), { code: "" }), codeForm);
 	const check = () => form.submit(({ code }) => onCode(code), onClose);
 	return (
@@ -35,7 +37,8 @@ export const TypeCodeSheet = ({ stopKey, onCode, onClose }) => {
 };
 
 /** Accepts a wrong label in place of one of its verdict's `candidates`. */
-export const AcceptLabelSheet = ({ stopKey, verdict, onAccept, onClose }) => {
+export const AcceptLabelSheet = ({ verdict, onAccept, onClose }) => {
+	const { stopKey } = useTask();
 	const { code, candidates } = verdict;
 	const [taskId, setTaskId] = useState(
 		candidates.length === 1 ? candidates[0].id : undefined,

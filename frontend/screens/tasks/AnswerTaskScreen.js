@@ -23,7 +23,7 @@ import { useTask, useTaskForm } from "../../hooks/useTask.js";
 import { numberAsTyped, withOtherSign } from "../../utils/forms/readNumber.js";
 import { answerForm, isProblem, READING_RULES } from "../../utils/forms/taskForms.js";
 
-const NumberInput = ({ task, form }) => (
+const NumberAnswer = ({ task, form }) => (
 	<NumberField
 		large
 		autoFocus={!useTask().earlier}
@@ -43,7 +43,7 @@ const NumberInput = ({ task, form }) => (
 	/>
 );
 
-const OptionInput = ({ task, form }) => {
+const OptionAnswer = ({ task, form }) => {
 	const pick = ({ value, problem }) => {
 		form.set({ value });
 		if (!problem) form.answer({ value });
@@ -62,7 +62,7 @@ const OptionInput = ({ task, form }) => {
 	);
 };
 
-const TextInput = ({ task, form }) => {
+const TextAnswer = ({ task, form }) => {
 	const [isScanning, setScanning] = useState(false);
 	const fillIn = (value, symbology) => {
 		haptics.success();
@@ -93,10 +93,10 @@ const TextInput = ({ task, form }) => {
 	);
 };
 
-const INPUTS = {
-	number: { Input: NumberInput, warning: "This is out of range" },
-	option: { Input: OptionInput, warning: "Dispatch will see this as a problem" },
-	text: { Input: TextInput, warning: "This is not the expected one" },
+const BY_INPUT = {
+	number: { Answer: NumberAnswer, warning: "This is out of range" },
+	option: { Answer: OptionAnswer, warning: "Dispatch will see this as a problem" },
+	text: { Answer: TextAnswer, warning: "This is not the expected one" },
 };
 
 /** A task that asks for one number, option or text. An answer that is a problem takes a note too. */
@@ -108,7 +108,7 @@ export const AnswerTaskScreen = () => {
 		answerForm(task),
 	);
 	const { input } = rulesOf(task);
-	const { Input, warning } = INPUTS[input];
+	const { Answer, warning } = BY_INPUT[input];
 	const isWrong = isProblem(task, form.values);
 	// A clean option saves itself.
 	const isPicked = input === "option";
@@ -119,7 +119,7 @@ export const AnswerTaskScreen = () => {
 			<Card>
 				{task.label ? <Text variant="heading">{taskTitle(task)}</Text> : null}
 				{expected && <Text tone="muted">{expected}</Text>}
-				<Input task={task} form={form} />
+				<Answer task={task} form={form} />
 				{isWrong && (
 					<>
 						<Banner title={warning} />

@@ -118,12 +118,9 @@ export const ScanTaskScreen = () => {
 					/>
 				)}
 			/>
-			{sheet === "type" && (
-				<TypeCodeSheet stopKey={stopKey} onCode={scanner.typed} onClose={close} />
-			)}
+			{sheet === "type" && <TypeCodeSheet onCode={scanner.typed} onClose={close} />}
 			{sheet?.accept && (
 				<AcceptLabelSheet
-					stopKey={stopKey}
 					verdict={sheet.accept}
 					onAccept={scanner.count}
 					onClose={close}

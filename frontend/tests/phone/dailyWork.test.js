@@ -127,6 +127,24 @@ test("an old fix is not sent as the position, and the composer shows the error o
 	expect(driver.shows(/storage is full/)).toBe(false);
 });
 
+test("an uncoupling that can't be saved says so, and is saved at the next try", async () => {
+	await driver.start();
+	await driver.tap("Trailers");
+	await driver.tap("Couple");
+	await driver.type("Unit ID", "T1");
+	await driver.tap("Couple unit");
+	await driverShows({ couplings: [{ unitId: "T1" }] });
+
+	phone.storage.capBytes = 0;
+	await driver.tap("Uncouple");
+	await driver.tap("Uncouple here");
+	await driver.sees(/storage is full/);
+	phone.storage.capBytes = Infinity;
+	await driver.tap("Uncouple here");
+	await driver.sees("Nothing coupled");
+	await driverShows({ couplings: [{ unitId: "T1", uncoupledAt: expect.any(String) }] });
+});
+
 test("a message is sent while the phone is still looking for its position", async () => {
 	phone.hangPosition();
 	await driver.start();

@@ -27,6 +27,7 @@ describe("photos", () => {
 		phone.queuePhoto({ width, height });
 		const photo = await takePhoto();
 		expect(photo.uri).toMatch(/\.jpeg$/);
+		expect(photo).toMatchObject({ fileName: "photo.jpg", mime: "image/jpeg" });
 		expect(await keptPicture(photo)).toEqual({ width: size[0], height: size[1] });
 		expect(phone.cachedFiles).toEqual([]);
 	});
