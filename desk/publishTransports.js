@@ -1,17 +1,12 @@
 import { group } from "d3-array";
 import { pick } from "es-toolkit";
+import { transportIdOf } from "../contract/apply/applyToTransports.js";
 import { onBoardOf } from "../contract/rules/goods.js";
 import { isFinished, KIND } from "../contract/vocabulary.js";
 import { ofDriver, OFFICE } from "./audiences.js";
 import { publish, timingOf } from "./publish.js";
 import { indexTransport } from "./search.js";
-import {
-	findOffer,
-	findOrder,
-	transportIdOf,
-	viewOfOrder,
-	wasMadeBefore,
-} from "./transportViews.js";
+import { findOffer, findOrder, viewOfOrder, wasMadeBefore } from "./transportViews.js";
 
 /*
  * Working out a transport costs as much as it is long, so the driver's ordinary work does

@@ -1,6 +1,7 @@
 import { group } from "d3-array";
 import { memoize } from "es-toolkit";
 import { amendedRefuelId } from "../contract/apply/applyToRefuels.js";
+import { transportIdOf } from "../contract/apply/applyToTransports.js";
 import { LIST_OF_KIND } from "../contract/applyRecords.js";
 import { definedFields } from "../contract/definedFields.js";
 import { batchSchema } from "../contract/schemas/protocol.js";
@@ -14,7 +15,7 @@ import { clockJudge } from "./phoneClocks.js";
 import { publishRecords, topicOf } from "./publishRecords.js";
 import { publishWork } from "./publishTransports.js";
 import { readOrRefuse, Refusal } from "./refusal.js";
-import { findOffer, findOrder, transportIdOf, transportTopic } from "./transportViews.js";
+import { findOffer, findOrder, transportTopic } from "./transportViews.js";
 
 const taskOf = ({ plan, removed }, taskId) =>
 	[...plan.stops.flatMap(stop => stop.tasks), ...removed.tasks].find(

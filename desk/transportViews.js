@@ -1,6 +1,6 @@
 import { adoptTransport } from "../contract/apply/adoptTransport.js";
 import { offPlanStops } from "../contract/apply/offPlanStops.js";
-import { applyRecords, LIST_OF_KIND } from "../contract/applyRecords.js";
+import { applyRecords } from "../contract/applyRecords.js";
 import { definedFields } from "../contract/definedFields.js";
 import { isDecision } from "../contract/vocabulary.js";
 import { OFFICE } from "./audiences.js";
@@ -18,12 +18,6 @@ export const requireOrder = (desk, id) => {
 	if (!order) throw new Refusal(404, `There is no transport "${id}".`);
 	return order;
 };
-
-/** A status has to do with a transport only through the outcome that it may carry. */
-export const transportIdOf = ({ kind, payload }) =>
-	LIST_OF_KIND[kind] === "transports"
-		? payload.transportId
-		: payload.outcome?.transportId;
 
 export const transportTopic = id => `transport:${id}`;
 export const recordsOfTransport = ({ store }, id) =>
