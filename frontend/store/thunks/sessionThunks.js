@@ -119,6 +119,7 @@ export const pickVehicle =
 	vehicleId =>
 	(dispatch, _getState, { connection, commit }) => {
 		dispatch(accountChanged({ vehicleId }));
+		// A page that is still on its way would be taken for this vehicle's.
 		connection.fetchNow({ afresh: true });
 		return Promise.allSettled([commit("session")]);
 	};

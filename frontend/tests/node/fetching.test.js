@@ -8,6 +8,7 @@ import {
 	selectAllTemperatures,
 	selectCoupledUnits,
 	selectRefuels,
+	selectTachoSnapshots,
 	selectTransport,
 } from "../../store/selectors/viewSelectors.js";
 import { pickVehicle } from "../../store/thunks/sessionThunks.js";
@@ -69,6 +70,29 @@ test("back in a vehicle after a month, a trailer that another driver has dropped
 	await phone.dispatch(pickVehicle("truck-1"));
 	await pass();
 	assert.deepEqual(phone.select(selectCoupledUnits), []);
+});
+
+test("a slow page for the last vehicle gives the next one neither its readings nor its cursor", async () => {
+	const { api, phone, dispatcher, pass, clock } = await startShift();
+	phone.isSocketDeaf = true;
+	const at = new Date(clock.now).toISOString();
+	const rested = { at, state: "rest", continuousDrivingMin: 0, restDueInMin: 270 };
+	const driven = min => [{ ...rested, drivenTodayMin: min, drivenWeekMin: min }];
+	dispatcher.addTacho("truck-1", driven(100));
+	dispatcher.addTacho("truck-2", driven(200));
+	api.setFault({ replyDelayMs: 5 * SECOND, only: ["fetchChanges"], times: 1 });
+	phone.connection.fetchNow();
+	await pass(SECOND);
+
+	const shownIn = async vehicleId => {
+		await phone.dispatch(pickVehicle(vehicleId));
+		await pass(10 * SECOND);
+		return phone.select(selectTachoSnapshots, clock.now).map(one => one.drivenTodayMin);
+	};
+	api.setFault({ offline: true });
+	assert.deepEqual(await shownIn("truck-2"), []);
+	api.setFault();
+	assert.deepEqual([await shownIn("truck-1"), await shownIn("truck-2")], [[100], [200]]);
 });
 
 test("a service that always says there is more gets a pause, and the driver an error", async () => {

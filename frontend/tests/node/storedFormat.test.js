@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
+import { difference, uniq } from "es-toolkit";
 import { isOpen } from "../../../contract/rules/results.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { FORMAT_VERSION } from "../../sync/storage/migrations.js";
@@ -19,7 +20,14 @@ import { saveResult } from "../../store/thunks/resultThunks.js";
 import { endSession } from "../../store/thunks/sessionThunks.js";
 import { FIRST_STOP, planOf } from "./support/plans.js";
 import { roundOf } from "./support/round.js";
-import { createWorld, HOUR, MINUTE, NOTHING_UNSENT, PLATFORMS } from "./support/world.js";
+import {
+	createWorld,
+	HOUR,
+	MINUTE,
+	NOTHING_UNSENT,
+	PLATFORMS,
+	startShift,
+} from "./support/world.js";
 
 // A fixture is never edited. A new format gets a new one, and the old ones must still open.
 const fixtureOf = version =>
@@ -325,6 +333,22 @@ for (const platform of PLATFORMS) {
 		);
 	});
 }
+
+test("a shift stores no field that the newest format's sample lacks", async () => {
+	const { phone, pass, goOffline } = await startShift();
+	await phone.saveResult(1, { files: [await phone.keepFile()] });
+	await pass(10 * MINUTE);
+	goOffline();
+	await phone.saveResult(2);
+	await phone.drive(3);
+	await pass(MINUTE);
+
+	const fieldsOf = keys => uniq(keys.map(key => key.split("/", 2).join("/")));
+	const stored = fieldsOf(await phone.storage.getAllKeys());
+	const sampled = fieldsOf(Object.keys(fixtureOf(FORMAT_VERSION).rows));
+	assert.ok(stored.includes("outbox/items"));
+	assert.deepEqual(difference(stored, sampled), []);
+});
 
 test("a transport that a former driver's closure finished in format 1 stays finished", async () => {
 	const fixture = fixtureOf(1);

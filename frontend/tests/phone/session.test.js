@@ -213,3 +213,11 @@ test("speed camera warnings stay with the driver who switched them on", async ()
 	await driver.signOut();
 	expect(await areOnFor("basic")).toBe(false);
 });
+
+test("on an Outbox card, a message that runs from right to left cannot turn its time", async () => {
+	await driver.start();
+	phone.setAirplaneMode(true);
+	await sendMessage("رصيف 4");
+	await driver.tap(/1 waiting to send/);
+	await driver.sees(/\d · \u2068رصيف 4\u2069$/);
+});
