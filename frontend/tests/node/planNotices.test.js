@@ -74,24 +74,30 @@ for (const platform of PLATFORMS) {
 	});
 }
 
-test("a driver is told who did the transport that they were given", async () => {
-	const { phone, addPhone, dispatcher, pass } = await startShift({ plan: PLAN });
-	const next = addPhone();
-	await next.launch();
-	await next.signIn("noreject");
-	phone.network = () => Promise.reject(unreachableError());
-	await phone.dispatch(arriveAtStop(FIRST_STOP));
-	await phone.saveResult(1);
-	dispatcher.putTransport({ ...PLAN, driverId: "noreject" });
-	await pass(MINUTE);
+for (const [name, shown] of [
+	["Marta Keller", "Marta Keller"],
+	["ليلى", "\u2068ليلى\u2069"],
+]) {
+	test(`a driver is told that ${name} did the transport that they were given`, async () => {
+		const { phone, addPhone, dispatcher, pass } = await startShift({ plan: PLAN });
+		dispatcher.updateDriver("paid", { name });
+		const next = addPhone();
+		await next.launch();
+		await next.signIn("noreject");
+		phone.network = () => Promise.reject(unreachableError());
+		await phone.dispatch(arriveAtStop(FIRST_STOP));
+		await phone.saveResult(1);
+		dispatcher.putTransport({ ...PLAN, driverId: "noreject" });
+		await pass(MINUTE);
 
-	phone.network = null;
-	await pass(11 * MINUTE);
-	assert.deepEqual(noticesOn(next), [
-		["Marta Keller has done Transport T1", "Marta Keller was at Dock Road 1."],
-	]);
-	assert.equal(next.alerts.shown.at(-1).body, "Marta Keller was at Dock Road 1.");
-});
+		phone.network = null;
+		await pass(11 * MINUTE);
+		assert.deepEqual(noticesOn(next), [
+			[`${shown} has done Transport T1`, `${shown} was at Dock Road 1.`],
+		]);
+		assert.equal(next.alerts.shown.at(-1).body, `${shown} was at Dock Road 1.`);
+	});
+}
 
 test("a transport that was withdrawn and offered again out of signal raises an alert, and tells what is new", async () => {
 	const { phone, dispatcher, pass, goOffline, goOnline } = await startShift({

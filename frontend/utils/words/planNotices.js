@@ -3,6 +3,7 @@ import { cameLate, isAnothers } from "../../../contract/apply/makers.js";
 import { isOfferedAgain } from "../../../contract/apply/mergeTransport.js";
 import { indexById } from "../../../contract/indexById.js";
 import { isFinished } from "../../../contract/vocabulary.js";
+import { isolated } from "../../../contract/words/direction.js";
 import { stopTitle, transportTitle } from "../../../contract/words/results.js";
 import { isOffer, isOurs } from "../rules/transportRules.js";
 import { describePlanChanges, outlineOf } from "./planChanges.js";
@@ -35,7 +36,7 @@ const lateWorkNotice = (transport, before) => {
 	};
 	const worked = transport.stops.filter(hasMoreLateWork);
 	if (worked.length === 0) return undefined;
-	const nameAt = stop => lateWorkAt(stop).at(-1).driverName ?? "Another driver";
+	const nameAt = stop => isolated(lateWorkAt(stop).at(-1).driverName) ?? "Another driver";
 	const isDoneByThem = transport.status === "done" && before.status !== "done";
 	return {
 		id: `late ${transport.id}`,
