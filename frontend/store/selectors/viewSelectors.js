@@ -56,8 +56,8 @@ export const selectTransports = withOwnRecords("transports", selectCopiedTranspo
 export const selectTransport = (state, id) =>
 	selectTransports(state).find(transport => transport.id === id);
 
-export const selectStop = (state, place) =>
-	stopAt(selectTransport(state, place.transportId), place);
+export const selectStop = (state, stopKey) =>
+	stopAt(selectTransport(state, stopKey.transportId), stopKey);
 
 export const selectStatuses = createSelector(
 	[withOwnRecords("statuses", selectCopied("statuses", "start"))],

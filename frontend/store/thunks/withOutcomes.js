@@ -21,8 +21,8 @@ import {
 // Every stop whose Departed was forgotten seems to last until now.
 const MOST_STOPS_WAITED_AT = 4;
 
-const visitedStopAt = (transport, place) =>
-	stopAt(transport, place) ?? removedStopAt(transport, place);
+const visitedStopAt = (transport, stopKey) =>
+	stopAt(transport, stopKey) ?? removedStopAt(transport, stopKey);
 
 const keyOf = ({ transportId, id, stopId = id }) => JSON.stringify([transportId, stopId]);
 
@@ -56,8 +56,8 @@ const outcomesAtRemoved = (state, { offPlan }, stop) =>
 	outcomesAt(stop, [...selectConfirmed(state), ...offPlan]);
 
 /** Whether dispatch took the stop away before it was finished or signed for. */
-export const isCalledOff = (state, transport, place) => {
-	const stop = !stopAt(transport, place) && removedStopAt(transport, place);
+export const isCalledOff = (state, transport, stopKey) => {
+	const stop = !stopAt(transport, stopKey) && removedStopAt(transport, stopKey);
 	if (!stop || signaturesAt(stop).length > 0) return false;
 	const last = maxBy(outcomesAtRemoved(state, transport, stop), ({ version }) => version);
 	return (last?.state ?? "open") === "open";

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { selectUnreadIds } from "../../store/selectors/viewSelectors.js";
 import { obtainFile } from "../../store/thunks/fileThunks.js";
 import { markMessagesRead } from "../../store/thunks/messageThunks.js";
 import { endSession } from "../../store/thunks/sessionThunks.js";
@@ -34,7 +35,7 @@ const shiftWithPaper = async answer => {
 test("a file from dispatch is fetched ahead, opens after a restart with no signal, and goes with its message", async () => {
 	const world = await shiftWithPaper(() => PAPER);
 	const { phone, pass, clock, goOffline, goOnline } = world;
-	await phone.dispatch(markMessagesRead());
+	await phone.dispatch(markMessagesRead(phone.select(selectUnreadIds)));
 	await pass(HOUR);
 	goOffline();
 	world.answer = () => assert.fail("There is no signal");

@@ -380,15 +380,15 @@ for (const [shape, plan] of Object.entries({
 	test(`no stored value nears 2 MB when a 1 MB transport with ${shape} is fully worked`, async () => {
 		const { phone, pass, goOnline } = await offlineShift({ plan, capBytes: 50 * MB });
 		for (const { id: stopId, tasks } of plan.stops) {
-			const place = { transportId: plan.id, stopId };
-			await phone.dispatch(arriveAtStop(place));
+			const stopKey = { transportId: plan.id, stopId };
+			await phone.dispatch(arriveAtStop(stopKey));
 			for (const { id: taskId, expectedCode } of tasks) {
 				const fields = {
 					value: expectedCode,
 					mismatch: true,
 					note: "ü".repeat(LIMITS.textLength),
 				};
-				await phone.dispatch(saveResult(place, { taskId, fields }));
+				await phone.dispatch(saveResult(stopKey, { taskId, fields }));
 			}
 		}
 		goOnline();

@@ -365,9 +365,9 @@ test("a result that was sent and then corrected is on the record again after a r
 	const [restore, plan] = [api.backUp(), planOf({ id: "T2" })];
 	dispatcher.putTransport(plan);
 	await pass(SECOND);
-	const place = { ...FIRST_STOP, transportId: "T2" };
+	const stopKey = { ...FIRST_STOP, transportId: "T2" };
 	for (const value of ["PAL-1", "PAL-2"])
-		await phone.dispatch(saveResult(place, { taskId: "s1-1", fields: { value } }));
+		await phone.dispatch(saveResult(stopKey, { taskId: "s1-1", fields: { value } }));
 	await pass(HOUR);
 	const both = receivedIds(KIND.result);
 	restore();
