@@ -104,7 +104,8 @@ svg {
 		vector-effect: non-scaling-stroke;
 	}
 	.planned {
-		stroke: rgb(from var(--outline) r g b / 55%);
+		stroke: var(--outline);
+		stroke-opacity: 0.55;
 		stroke-width: 8;
 	}
 	.gap {
@@ -149,7 +150,12 @@ details {
 		cursor: pointer;
 	}
 	summary::after {
-		content: "▸" / "";
+		content: "";
+		flex: none;
+		margin: 7px 4px;
+		border: 5px solid transparent;
+		border-left-color: var(--muted);
+		border-right: 0;
 	}
 	&[open] summary::after {
 		rotate: 90deg;

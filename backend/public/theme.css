@@ -17,20 +17,25 @@
 /* A tone colours a badge, a notice, a button or a pin. */
 a:where(:not(.button)),
 .blue {
+	--tint: var(--blue-tint);
 	color: var(--blue);
 }
 .green {
+	--tint: light-dark(#0b7b5614, #34d3991a);
 	color: light-dark(#07533a, #34d399);
 }
 .amber,
 .trouble {
+	--tint: light-dark(#b870001f, #f59e0b1f);
 	color: light-dark(#6a4000, #f5a214);
 }
 .red {
+	--tint: light-dark(#fef2f2, #ef444412);
 	color: light-dark(#97211a, #f98686);
 }
 .grey,
 .muted {
+	--tint: var(--inset);
 	color: var(--muted);
 }
 
@@ -184,8 +189,8 @@ form {
 .badge,
 .notice,
 button.red {
-	border: 1px solid rgb(from currentColor r g b / 25%);
-	background: oklch(from currentColor max(l, 0.65) calc(c * 1.3) h / 11%);
+	border: 1px solid color-mix(in srgb, currentColor 25%, transparent);
+	background: var(--tint);
 }
 .badge {
 	display: inline-block;
