@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
-import { describeSaveFailure, isStorageFull } from "../utils/words/saveFailure.js";
+import { isStorageFull, throwSaveFailure } from "../utils/words/saveFailure.js";
 import { discardCacheCopy } from "./cacheCopy.js";
 import { mayOpenPicker } from "./mayOpenPicker.js";
 import { askIfOpen } from "./permission.js";
@@ -38,7 +38,7 @@ const toSmallJpeg = async uri => {
 		if (scale < 1) context.resize({ width: Math.round(width * scale) });
 		return (await (await render()).saveAsync(JPEG)).uri;
 	} catch (cause) {
-		if (isStorageFull(cause)) throw new Error(describeSaveFailure(cause), { cause });
+		if (isStorageFull(cause)) throwSaveFailure(cause);
 		throw new Error("This picture cannot be read. Take or pick another.", { cause });
 	} finally {
 		held.forEach(native => native.release());

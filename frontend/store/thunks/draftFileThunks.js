@@ -1,5 +1,5 @@
 import { LIMITS } from "../../../contract/limits.js";
-import { describeSaveFailure } from "../../utils/words/saveFailure.js";
+import { throwSaveFailure } from "../../utils/words/saveFailure.js";
 import {
 	fileAwaited,
 	fileFailed,
@@ -18,11 +18,8 @@ export const keepFile =
 	async (_dispatch, _getState, { files, newId }) => {
 		const id = newId();
 		const name = id + (/\.\w{1,8}$/.exec(fileName)?.[0] ?? "");
-		const sizeBytes = await (
-			uri ? files.keep(uri, name) : files.keepBase64(base64, name)
-		).catch(cause => {
-			throw new Error(describeSaveFailure(cause), { cause });
-		});
+		const keeping = uri ? files.keep(uri, name) : files.keepBase64(base64, name);
+		const sizeBytes = await keeping.catch(throwSaveFailure);
 		if (sizeBytes > LIMITS.fileBytes) {
 			await files.remove(name);
 			throw new Error(
