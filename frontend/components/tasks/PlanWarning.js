@@ -17,7 +17,7 @@ const warningOf = ({ isWithdrawn, isRemoved, changedTo, what }) => {
 	return (
 		changedTo && {
 			title: `Dispatch has changed this ${what}`,
-			lines: [`It is now ${describeTask(changedTo)}.`],
+			lines: [`Now: ${describeTask(changedTo)}`],
 		}
 	);
 };

@@ -53,10 +53,7 @@ test("a form says that its task has changed, a shortage outlasts the plan, and a
 	await driver.arriveWith(plan);
 	await driver.tap("Enter quantity");
 	await replan([count("count", 12)], [count("later")]);
-	await driver.sees(
-		"Dispatch has changed this task",
-		"It is now Quantity (Expected 12).",
-	);
+	await driver.sees("Dispatch has changed this task", "Now: Quantity (Expected 12)");
 	await driver.type("Quantity", "8");
 	await driver.tap(/Missing/, "radio");
 	await taps("Save", "Got it");
