@@ -3,7 +3,7 @@ import { CLOCK_TOLERANCE_MS } from "../../../contract/clocks.js";
 import { LIMITS } from "../../../contract/limits.js";
 import { KIND } from "../../../contract/vocabulary.js";
 import { selectServiceTime } from "../selectors/clockSelectors.js";
-import { selectMessages, selectUnreadIds } from "../selectors/viewSelectors.js";
+import { selectMessages } from "../selectors/viewSelectors.js";
 import { saveRecord, saveRecords } from "./recordThunks.js";
 
 /** A thread mixes both sides' messages, so these go by the service's clock, and after all that the driver has seen. */
@@ -34,13 +34,10 @@ export const sendMessage =
 			}),
 		);
 
-/** With no `ids`, all that are unread. */
-export const markMessagesRead = ids => (dispatch, getState) =>
-	dispatch(
-		saveRecords(
-			chunk(ids ?? selectUnreadIds(getState()), LIMITS.batchRecords).map(messageIds => ({
-				kind: KIND.messagesRead,
-				payload: { messageIds },
-			})),
-		),
+export const markMessagesRead = ids =>
+	saveRecords(
+		chunk(ids, LIMITS.batchRecords).map(messageIds => ({
+			kind: KIND.messagesRead,
+			payload: { messageIds },
+		})),
 	);

@@ -3,6 +3,7 @@ import { ACTIVITY } from "../../../../contract/vocabulary.js";
 import {
 	selectCoupledUnits,
 	selectTransports,
+	selectUnreadIds,
 } from "../../../store/selectors/viewSelectors.js";
 import { markMessagesRead, sendMessage } from "../../../store/thunks/messageThunks.js";
 import { retryFailed } from "../../../store/thunks/recordThunks.js";
@@ -66,23 +67,29 @@ const DRIVER = {
 				: rejectTransport({ transportId, reason: "Too far" }),
 		),
 	),
-	arrive: atStop((run, place, stop) =>
-		run.tap(stop.arrivedAt ? undoStep(place, "arrived") : arriveAtStop(place)),
+	arrive: atStop((run, stopKey, stop) =>
+		run.tap(stop.arrivedAt ? undoStep(stopKey, "arrived") : arriveAtStop(stopKey)),
 	),
-	depart: atStop((run, place) =>
-		run.submit(form => departFromStop(place, { ...form, reason: "Nobody there" }), [{}]),
+	depart: atStop((run, stopKey) =>
+		run.submit(
+			form => departFromStop(stopKey, { ...form, reason: "Nobody there" }),
+			[{}],
+		),
 	),
-	result: atStop((run, place, stop, n) => {
+	result: atStop((run, stopKey, stop, n) => {
 		// iOS stores a row with a long note in another way.
 		const fields = { value: `code ${run.newId()}`, note: "n".repeat(n % 2 ? 1500 : 1) };
 		const taskId = choose(stop.tasks, n).id;
 		const files = choose([[], [{}], [{ isSignature: true }], [{}, {}], []], n);
-		return run.submit(form => saveResult(place, { ...form, taskId, fields }), files);
+		return run.submit(form => saveResult(stopKey, { ...form, taskId, fields }), files);
 	}),
 	status: (run, a) =>
 		run.tap(openStatus({ activity: choose(Object.values(ACTIVITY), a) })),
 	message: (run, a) => run.submit(form => sendMessage({ ...form, text: `text ${a}` })),
-	read: run => run.tap(markMessagesRead()),
+	read: run =>
+		run.tap((dispatch, getState) =>
+			dispatch(markMessagesRead(selectUnreadIds(getState()))),
+		),
 	refuel: (run, a) => {
 		const fields = { litres: a + 1, odometerKm: 1000, fullTank: true };
 		return run.submit(form => logRefuel({ ...form, fields }), [{}]);
