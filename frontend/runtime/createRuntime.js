@@ -3,9 +3,8 @@ import { createLocalPushChannel } from "../services/pushChannel.js";
 import { phoneChanged } from "../store/slices/phoneSlice.js";
 import { presentAlert } from "../store/thunks/alertThunks.js";
 import { mendCopy, tidyAfterLaunch } from "../store/thunks/housekeeping.js";
-import { endSession, restoreSession } from "../store/thunks/sessionThunks.js";
+import { restoreSession } from "../store/thunks/sessionThunks.js";
 import { createConnection } from "../sync/connection.js";
-import { receiveReadings } from "../sync/fetching/receiveReadings.js";
 import { createWriter } from "../sync/outbox/writer.js";
 import { joinStopsAhead } from "../sync/storage/transportRows.js";
 import { createTokenKeeper } from "../sync/tokenKeeper.js";
@@ -42,10 +41,7 @@ export const createRuntime = hardware => {
 			newId: hardware.newId,
 		}),
 	});
-	parts.connection = createConnection(parts, {
-		onExpired: () => dispatch(endSession({ expired: true })),
-		receiveReadings: event => dispatch(receiveReadings(event)),
-	});
+	parts.connection = createConnection(parts);
 
 	const started = loaded.then(async () => {
 		await Promise.allSettled([

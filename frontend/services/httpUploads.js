@@ -3,7 +3,7 @@ import { read } from "../../contract/read.js";
 import { mediaReplySchema } from "../../contract/schemas/protocol.js";
 import { uploadByTus } from "./tusUpload.js";
 
-// A piece is sized to take a few seconds, and little is lost by giving one up.
+// A piece is sized to take some seconds, and little is lost by giving one up.
 const LONGEST_PIECE_MS = 45_000;
 
 /** Undefined unless the service offers an endpoint at its own origin, the only one that gets the token. */
@@ -25,7 +25,7 @@ export const createUploader = ({ address, send, call, timeFor }) => {
 			return send(token, {
 				...details,
 				url: new URL(address).origin + pathname + search,
-				timeout: Math.min(timeFor(details.data?.byteLength ?? 0), LONGEST_PIECE_MS),
+				timeout: LONGEST_PIECE_MS,
 				signal,
 			});
 		};

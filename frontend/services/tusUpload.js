@@ -78,7 +78,7 @@ const asApiError = ({ causingError }) => {
 /**
  * One try at a tus upload, which resolves once the service has the whole file.
  * `request({method, url, headers, data?})` answers `{status, headers}` or rejects
- * with an ApiError, and the media's `onRequest` is told each one's size first. `resume` is:
+ * with an ApiError, and the media's `onRequest(bytes)` and `onAnswer` are told of each. `resume` is:
  *
  * - `partUrl`: the partial upload to go on with, if any; `onPartUrl` is told of it
  * - `pieceAt(offset)`: how many bytes to send next, now that the service has that many
@@ -86,15 +86,17 @@ const asApiError = ({ causingError }) => {
  */
 export const uploadByTus = (request, endpoint, media) =>
 	new Promise((resolve, reject) => {
-		const { id, ownerType, ownerId, file, resume, onRequest } = media;
+		const { id, ownerType, ownerId, file, resume, onRequest, onAnswer } = media;
 		const upload = new Upload(file, {
 			endpoint,
 			uploadUrl: resume.partUrl,
 			metadata: { id, ownerType, ownerId, filename: file.name, filetype: file.type },
 			uploadDataDuringCreation: resume.startsWithBytes,
-			httpStack: httpStackOver(call => {
+			httpStack: httpStackOver(async call => {
 				onRequest?.(call.data?.byteLength ?? 0);
-				return request(call);
+				const reply = await request(call);
+				onAnswer?.();
+				return reply;
 			}),
 			fileReader: readerOfPieces(resume.pieceAt),
 			// The outbox keeps the address and does the retries, whose timers Android would freeze.

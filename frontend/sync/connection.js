@@ -1,14 +1,13 @@
 import { phoneChanged } from "../store/slices/phoneSlice.js";
+import { endSession } from "../store/thunks/sessionThunks.js";
 import { createDownloads } from "./fetching/downloads.js";
 import { createFetcher } from "./fetching/fetcher.js";
+import { receiveReadings } from "./fetching/receiveReadings.js";
 import { createLink } from "./link.js";
 import { createSender } from "./outbox/sender.js";
 
-/**
- * Sends and fetches for whoever is signed in, and restarts both when the signal returns.
- * `app` is what the rest of the app does about an expired session or a fetch.
- */
-export const createConnection = (parts, app) => {
+/** Sends and fetches for whoever is signed in, and restarts both when the signal returns. */
+export const createConnection = parts => {
 	const { store, commit, files, clock } = parts;
 	let link = null;
 	let fetcher = null;
@@ -50,7 +49,7 @@ export const createConnection = (parts, app) => {
 		open: session => {
 			close();
 			link = createLink(parts, session, {
-				onExpired: app.onExpired,
+				onExpired: () => store.dispatch(endSession({ expired: true })),
 				onReach: reached => setOffline(!reached),
 				onBack: () => {
 					sender.linkIsBack();
@@ -58,11 +57,11 @@ export const createConnection = (parts, app) => {
 				},
 				// A phone that says that it is offline will say when it is not.
 				mayLook: () => !phoneSaidOffline && !sender.isAskedToWait(),
-				onReadings: app.receiveReadings,
+				onReadings: event => store.dispatch(receiveReadings(event)),
 				onNews: () => fetcher.fetchNow(),
 			});
 			downloads = createDownloads(parts, link);
-			fetcher = createFetcher({ ...parts, downloads }, link, app);
+			fetcher = createFetcher({ ...parts, downloads }, link);
 			sender.use(link);
 			fetcher.fetchNow();
 		},

@@ -99,7 +99,13 @@ export const createLink = ({ api, tokens, clock }, { owner, token }, listeners) 
 	return {
 		owner,
 		getToken,
-		gauge,
+		budget: gauge.budget,
+		sizeOf: ({ isKeptIfCut, ...request }) =>
+			gauge.share({
+				...request,
+				isFreeToCut: isKeptIfCut && watch.areBreaksPlain("file"),
+			}),
+		isLooking: watch.isLooking,
 		endRequests: watch.endAll,
 		sendRecords: records => {
 			const bytes = JSON.stringify(records).length;

@@ -1,234 +1,239 @@
-import { clamp, minBy, sumBy } from "es-toolkit";
+import { sumBy, takeWhile } from "es-toolkit";
 import { unreachableError } from "../../contract/apiError.js";
+import { createLinkSearch } from "./linkSearch.js";
 
 // As many to one host as Android allows.
 const CONNECTIONS = 5;
-const PROBES_AT_ONCE = 3;
-const LOOK_FOR_MS = 2 * 60_000;
 const QUICK_TRIES = 3;
-const PROBE = "probe";
+const LEAST_SECOND_CHANCE_MS = 2000;
+// A request that follows an answer so soon gets that one's connection.
+const FOLLOWS_WITHIN_MS = 500;
+const AT_ONCE = { retryInMs: 1 };
 
-const isProbe = ({ kind }) => kind === PROBE;
-const isUpload = ({ bytes, isBulky }) => bytes > 0 || isBulky;
-const lookTimeOf = one =>
-	isProbe(one) ? Infinity : Math.max(Math.ceil(one.dueAt), one.lookAgainAt);
+const isProbe = ({ kind }) => kind === "probe";
+const isFetch = ({ kind }) => kind === "changes";
+const isUpload = request => !isProbe(request) && !isFetch(request);
+
+/*
+ * What is known of a request that waits for its answer:
+ *   isLate     it has taken longer than the gauge allows
+ *   isCaught   the link has been down since it set out
+ *   hasHeard   something else has been answered, since the last of these or its start
+ */
+const UNDOUBTED = { isLate: false, isCaught: false, hasHeard: false };
 
 /**
- * The one rule for doubting a request. A phone does not report a short drop, and a connection
- * can die with no sign. So once a request is overdue or an upload has got no answer, `probe` looks
- * for the link. Any answer ends the requests that were overdue when it was asked for, and then
- * `onBack` says that what waits for the link is worth another try. It looks only while it `mayLook`.
+ * The one rule for doubting a request. A phone does not report a short drop, and a connection can die
+ * with no sign. So a request that is late sends a `probe`, and is ended once the link has answered
+ * and it has not. If the probe is lost too, or an upload is, probes search for the link while they
+ * `mayLook`. `onBack` says that what waits for the link is worth another try.
  */
 export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
+	// In the order that they set out.
 	const open = new Set();
 	/*
 	 * By kind of request, since one path of a service can be slow or dead while the link is up:
-	 *   extraMs       the time that it gets beyond the usual
-	 *   strikes       its losses on a link that was up, since it last got somewhere
-	 *   silentSince   when the search that it caused began
+	 *   extraMs   the time that it gets beyond the link's
+	 *   strikes   its losses since it last got somewhere, or the link was seen to be at fault
 	 */
 	const paths = new Map();
-	// `{losers, since?, wasDown?}`, until the next answer. The losers are paths, and `since` is the search's start.
-	let doubt = null;
 	let aliveAt = -Infinity;
-	let brokeAt = -Infinity;
-	let timer;
+	let wasDown = false;
+	let isWaitedFor = false;
+	// Whether the last break left connections dead with no sign. If not, a break may only stall them.
+	let areBreaksSilent = false;
 
-	const pathOf = kind => {
-		if (!paths.has(kind)) paths.set(kind, { extraMs: 0, strikes: 0 });
-		return paths.get(kind);
-	};
-	const searchAfresh = () => paths.forEach(path => delete path.silentSince);
-	const hasTriesLeft = ({ strikes }) => strikes < QUICK_TRIES;
+	const uploads = () => [...open].filter(isUpload);
+	const sendProbe = () => run({ kind: "probe" }, probe).catch(() => {});
+	const msSince = time => Math.abs(clock.now() - time);
+	const clearStrikes = () => paths.forEach(path => (path.strikes = 0));
 
-	const overdueAt = time => [...open].filter(({ dueAt }) => dueAt <= time);
-	const countProbes = () => [...open].filter(isProbe).length;
+	/** Counts a loss, and says whether it still earns a quick try. */
+	const strike = ({ path }) => ++path.strikes <= QUICK_TRIES;
 
-	const isSearching = () => doubt?.since !== undefined;
-
-	const nextLookInMs = () => {
-		const ms = Math.abs(clock.now() - doubt.since);
-		return ms < LOOK_FOR_MS && mayLook() ? Math.min(150 + ms / 20, 1500) : Infinity;
-	};
-
-	const lookIn = ms => {
-		clock.clearTimeout(timer);
-		if (ms < Infinity) timer = clock.setTimeout(look, Math.max(ms, 0));
-	};
-
-	const lookWhenDue = () => {
-		if (!isSearching()) lookIn(Math.min(...[...open].map(lookTimeOf)) - clock.now());
-	};
-
-	// Only what waits to be sent is worth a search. For news, the socket's own tries are one.
-	const beginDoubt = request => {
-		doubt ??= { losers: new Set() };
-		if (!isUpload(request)) {
-			request.lookAgainAt = clock.now() + 2 * Math.abs(clock.now() - request.startedAt);
-			return;
-		}
-		if (!isSearching()) lookIn(0);
-		request.path.silentSince ??= clock.now();
-		doubt.since ??= request.path.silentSince;
-	};
-
+	// Probes use up the idle connections first, which have died too, so that a new try gets a new one.
 	const look = () => {
-		if (!isSearching()) beginDoubt(minBy([...open], lookTimeOf));
-		if (isSearching()) lookIn(nextLookInMs());
-		else lookWhenDue();
-		if (!mayLook()) return;
-		const hasRoom = () => open.size < CONNECTIONS && countProbes() < PROBES_AT_ONCE;
-		// A slow service looks like a dead link, so only two probes take other requests' connections.
-		const mayGo = one => isProbe(one) || countProbes() < 2;
-		if (!hasRoom()) overdueAt(clock.now()).find(mayGo)?.end();
-		if (hasRoom()) run({ kind: PROBE }, probe).catch(() => {});
+		if (open.size < CONNECTIONS) return sendProbe();
+		const spared = areBreaksSilent ? 0 : CONNECTIONS - 2;
+		uploads()
+			.slice(spared)
+			.find(({ isBulky, isLate }) => isBulky && isLate)
+			?.end(AT_ONCE);
+	};
+	const search = createLinkSearch({ clock, mayLook, look });
+
+	const beginSearch = ({ startedAt }) => {
+		if (search.hasBegun()) return;
+		const setOutAlive = startedAt - aliveAt < gauge.allowedMs({ load: 0 });
+		const lost = setOutAlive ? uploads().filter(({ isCaught }) => !isCaught) : [];
+		gauge.broke(sumBy(lost, ({ bytes }) => bytes));
+		isWaitedFor = true;
+		search.begin();
+	};
+
+	const doubtIn = (request, ms) => {
+		clock.clearTimeout(request.timer);
+		request.timer = clock.setTimeout(() => doubt(request), ms);
+	};
+
+	const endCaught = () => {
+		areBreaksSilent = true;
+		for (const request of [...open])
+			if (request.isCaught && request.isLate) request.end({ ...AT_ONCE, reached: true });
+	};
+
+	// Either a break was too short to see, or the service is slow.
+	const endStuck = request => {
+		gauge.halve(request.load);
+		request.path.extraMs = 2 * msSince(request.startedAt);
+		request.end({ ...(strike(request) && AT_ONCE), reached: true });
+	};
+
+	const doubt = request => {
+		const { isLate, isCaught, hasHeard, startedAt } = request;
+		request.isLate = true;
+		if (hasHeard && isCaught) return endCaught();
+		if (hasHeard && isLate) return endStuck(request);
+		if (isProbe(request)) {
+			// The first stays open. Once the link is back, it shows at once whether connections have lived.
+			request.isCaught = !hasHeard && !wasDown && !areBreaksSilent;
+			noteLostProbe(request);
+			return request.isCaught || request.end();
+		}
+		request.hasHeard = false;
+		doubtIn(request, Math.max(msSince(startedAt), LEAST_SECOND_CHANCE_MS));
+		if (mayLook() && !search.isLooking()) sendProbe();
+	};
+
+	const noteLife = () => {
+		for (const request of open) {
+			// If it has only stalled, it now has its time again.
+			if (request.isCaught && !request.hasHeard && !areBreaksSilent)
+				doubtIn(request, request.allowedMs);
+			request.hasHeard = true;
+		}
+		if (areBreaksSilent) endCaught();
+		// Later, so that those who have just been told of a loss are waiting by then.
+		if (isWaitedFor) clock.setTimeout(onBack, 0);
+		[aliveAt, wasDown, isWaitedFor] = [clock.now(), false, false];
+		search.end();
+	};
+
+	const noteLostProbe = lost => {
+		if (lost.hasHeard) return;
+		wasDown = true;
+		const late = uploads().find(({ isLate }) => isLate);
+		if (late) beginSearch(late);
+		for (const request of takeWhile([...open], one => one !== lost))
+			Object.assign(request, { isCaught: true, hasHeard: false });
 	};
 
 	const noteLoss = (request, error) => {
-		if (isProbe(request)) return doubt && (doubt.wasDown = true);
-		beginDoubt(request);
-		if (doubt.losers.size === 0) {
-			const { startedAt } = request;
-			const setOutAlive =
-				startedAt >= brokeAt && startedAt - aliveAt < gauge.allowedMs(0);
-			gauge.broke(setOutAlive ? sumBy([...open], ({ bytes }) => bytes) : 0);
-			brokeAt = clock.now();
-		}
-		doubt.losers.add(request.path);
+		if (isProbe(request)) return noteLostProbe(request);
+		if (!search.hasBegun() && !strike(request)) return;
+		isWaitedFor = true;
+		if (isFetch(request)) return;
+		if (!search.hasBegun() && !request.isLate) areBreaksSilent = false;
+		beginSearch(request);
 		// To wait for a probe's answer would cost a round trip of what may be a brief signal.
-		if (request.isBulky && hasTriesLeft(request.path) && nextLookInMs() < Infinity)
-			error.retryInMs = nextLookInMs();
+		if (request.isBulky && search.isLooking()) error.retryInMs = search.gapMs();
 	};
 
-	const noteLife = askedAt => {
-		for (const request of overdueAt(askedAt)) {
-			// Little after one ending, which is mostly the link's doing, and then much.
-			if (!isProbe(request) && !doubt?.wasDown)
-				request.path.extraMs = 4 * request.extraMs + 1000;
-			request.end();
-		}
-		const losers = [...(doubt?.losers ?? [])];
-		// Later, so that those who have just been told of a loss are waiting by then.
-		if (losers.some(path => doubt.wasDown || hasTriesLeft(path)))
-			clock.setTimeout(onBack, 0);
-		for (const path of losers) path.strikes = doubt.wasDown ? 0 : path.strikes + 1;
-		[doubt, aliveAt] = [null, clock.now()];
-		lookWhenDue();
+	const noteRequest = (request, bytes, atLeastMs = 0) => {
+		if (!open.delete(request)) return;
+		open.add(request);
+		const startedAt = clock.now();
+		const isConnected =
+			!search.hasBegun() && (isProbe(request) || msSince(aliveAt) < FOLLOWS_WITHIN_MS);
+		const load = bytes * uploads().length;
+		// In a search they get longer, since the link that returns may be a slower one.
+		const allowedMs =
+			Math.max(gauge.allowedMs({ load, isConnected }), atLeastMs) +
+			request.path.extraMs +
+			search.ageMs() / 20;
+		Object.assign(request, UNDOUBTED, { bytes, load, startedAt, isConnected, allowedMs });
+		request.isAnswered = false;
+		doubtIn(request, allowedMs);
 	};
 
-	const noteAnswer = (request, { isError } = {}) => {
-		const bytes = isError ? 0 : request.bytes;
-		const { path, sideBySide, underWay, startedAt, dueAt } = request;
-		const [tookMs, isOverdue] = [clock.now() - startedAt, clock.now() > dueAt];
-		open.delete(request);
-		noteLife(startedAt);
-		gauge.answered({
-			bytes,
-			sideBySide,
-			underWay,
-			startedAt,
-			isUpload: !isError && isUpload(request),
-			isOverdue,
-		});
-		delete path.silentSince;
+	const noteAnswer = request => {
+		if (request.isAnswered || !open.has(request)) return;
+		clock.clearTimeout(request.timer);
+		const { path, bytes, startedAt } = request;
+		if (wasDown && !isFetch(request)) clearStrikes();
 		if (bytes > 0) path.strikes = 0;
-		if (isProbe(request)) searchAfresh();
-		else {
-			const mostMs = isOverdue ? Infinity : path.extraMs;
-			path.extraMs = clamp(1.5 * tookMs - gauge.allowedMs(0), 0, mostMs);
-		}
+		const beyondMs = isProbe(request) ? 0 : msSince(startedAt) - gauge.allowedMs(request);
+		path.extraMs = Math.max(1.5 * beyondMs, path.extraMs / 2);
+		gauge.answered(request);
+		Object.assign(request, UNDOUBTED, { isAnswered: true });
+		noteLife();
 	};
 
 	/**
-	 * Runs `work({signal, onRequest, onProgress})`. Work of several requests calls
-	 * `onRequest(bytes, atLeastMs?)` before each, and `onProgress` says that bytes are moving.
-	 * If work that `isBulky` gets no answer, its error may have a `retryInMs`.
+	 * Runs `work({signal, onRequest, onAnswer, onProgress})`. Work of several requests calls
+	 * `onRequest(bytes, atLeastMs?)` before each and `onAnswer` after it, and `onProgress` says that
+	 * bytes are coming in. An error with `retryInMs` is worth a try that soon. Only work that
+	 * `isBulky` gets one while the link is down.
 	 */
 	const run = ({ kind, bytes = 0, isBulky, signal }, work) =>
 		new Promise((resolve, reject) => {
 			const aborter = new AbortController();
-			const path = pathOf(kind);
-			const request = { kind, path, isBulky };
-			let hasBegun = false;
-
-			const allow = ms => {
-				request.dueAt = Math.max(request.dueAt, clock.now() + ms);
-				lookWhenDue();
-			};
-
-			const begin = (size, atLeastMs = 0) => {
-				const sideBySide = 1 + [...open].filter(other => other.bytes > 0).length;
-				const underWay = size + sumBy([...open], other => other.bytes);
-				open.add(request);
-				Object.assign(request, {
-					bytes: size,
-					sideBySide,
-					underWay,
-					startedAt: clock.now(),
-					dueAt: 0,
-					lookAgainAt: 0,
-					extraMs: path.extraMs,
-				});
-				allow(Math.max(gauge.allowedMs(size * sideBySide), atLeastMs) + path.extraMs);
-			};
+			if (!paths.has(kind)) paths.set(kind, { extraMs: 0, strikes: 0 });
+			const request = { kind, isBulky, path: paths.get(kind) };
 
 			const settle = (report, note) => value => {
 				if (!open.has(request)) return;
-				if (!signal?.aborted) note(value);
+				note?.(value);
 				open.delete(request);
-				signal?.removeEventListener("abort", request.end);
-				lookWhenDue();
+				clock.clearTimeout(request.timer);
+				signal?.removeEventListener("abort", cancel);
 				report(value);
 			};
 			const succeed = settle(resolve, () => {
 				noteAnswer(request);
-				path.strikes = 0;
+				request.path.strikes = 0;
 			});
 			const fail = settle(reject, error =>
 				error.unanswered
 					? noteLoss(request, error)
-					: noteAnswer(request, { isError: true }),
+					: noteAnswer(Object.assign(request, { bytes: 0, load: 0 })),
 			);
-
-			request.end = () => {
-				fail(unreachableError());
+			request.end = details => {
+				settle(reject)(Object.assign(unreachableError(), details));
 				aborter.abort();
 			};
-			const onRequest = (size, atLeastMs) => {
-				if (!open.has(request)) return;
-				if (hasBegun) noteAnswer(request);
-				hasBegun = true;
-				open.delete(request);
-				begin(size, atLeastMs);
-			};
-			const onProgress = () => allow(2 * gauge.allowedMs(0));
+			const cancel = () => request.end();
 
-			begin(bytes);
-			signal?.addEventListener("abort", request.end);
-			work({ signal: aborter.signal, onRequest, onProgress }).then(succeed, fail);
+			open.add(request);
+			noteRequest(request, bytes);
+			signal?.addEventListener("abort", cancel);
+			work({
+				signal: aborter.signal,
+				onRequest: (size, atLeastMs) => noteRequest(request, size, atLeastMs),
+				onAnswer: () => noteAnswer(request),
+				onProgress: () =>
+					open.has(request) &&
+					doubtIn(Object.assign(request, UNDOUBTED), 2 * request.allowedMs),
+			}).then(succeed, fail);
 		});
 
 	/** What is under way went out over a link that is gone. */
 	const endAll = () => {
-		searchAfresh();
-		for (const request of [...open]) request.end();
-		if (!doubt) return;
-		doubt.wasDown = true;
-		if (!isSearching()) return;
-		doubt.since = clock.now();
-		lookIn(nextLookInMs());
+		for (const request of [...open]) request.end(AT_ONCE);
+		clearStrikes();
+		if (search.hasBegun()) search.begin();
 	};
 
 	return {
 		run,
 		endAll,
-		socketConnected: () => {
-			noteLife(clock.now());
-			searchAfresh();
-		},
+		socketConnected: noteLife,
+		isLooking: search.isLooking,
+		/** Whether the link was what last cut a request of that kind, and said so at once. */
+		areBreaksPlain: kind => !areBreaksSilent && !paths.get(kind)?.strikes,
 		stop: () => {
 			endAll();
-			clock.clearTimeout(timer);
+			search.end();
 		},
 	};
 };

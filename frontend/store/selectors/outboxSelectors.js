@@ -56,7 +56,6 @@ const recordCards = records =>
 		syncState: syncStateOf(record),
 		failure: failureOf(record),
 		record,
-		keptWords: record.keptWords,
 	}));
 
 const positionCards = (rows, owner) => {

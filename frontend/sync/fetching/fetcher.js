@@ -52,6 +52,7 @@ export const createFetcher = ({ store: { dispatch }, clock, downloads }, link) =
 		waitsForLink = Boolean(failure?.unanswered);
 		fetchedAt = clock.now();
 		dispatch(phoneChanged({ fetchError: failure?.message ?? null }));
+		if (failure?.retryInMs) return fetchAfter(failure.retryInMs);
 		if (failure) {
 			return backoff.hold(
 				failure.retryAfterMs ? RETRY_AFTER : FAILURE,

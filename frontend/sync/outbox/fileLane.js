@@ -29,10 +29,10 @@ export const fileLane = (parts, { signatures }) => {
 	const { dispatch, getOutbox, commit, clock, way } = parts;
 	const getUploadUrl = () => (way.goesWhole ? undefined : parts.getUploadUrl());
 
-	const send = async ([waiting], { link, size, isLooking, onMoved }) => {
+	const send = async ([waiting], { link, size, onMoved }) => {
 		const { id, sizeBytes, wasSent, record } = waiting;
 		const which = { recordId: record.id, fileId: id };
-		const [uploadUrl, learnFrom] = [getUploadUrl(), way.startTry()];
+		const [uploadUrl, learnFrom] = [getUploadUrl(), way.startTry(id)];
 		let { partUrl } = waiting;
 		let piece;
 		const startedAt = clock.now();
@@ -50,8 +50,11 @@ export const fileLane = (parts, { signatures }) => {
 			if (percent > 0 && percent !== getOutbox().percentSent[id])
 				dispatch(outboxActions.uploadProgressed({ fileId: id, percent }));
 			if (piece) way.pieceAnswered(piece, offset);
+			else way.resumed(id, offset);
 			if (offset > piece?.offset) onMoved();
-			const bytes = Math.min(size(sizeBytes - offset), way.largestPiece);
+			// A creation that is cut leaves no address to resume at.
+			const isKeptIfCut = Boolean(partUrl) && way.keepsCutPieces;
+			const bytes = Math.min(size(sizeBytes - offset, isKeptIfCut), way.largestPiece);
 			piece = { offset, bytes, isPatch: Boolean(partUrl) };
 			return bytes;
 		};
@@ -60,7 +63,8 @@ export const fileLane = (parts, { signatures }) => {
 			const file = await openFile(parts, waiting);
 			if (!file) return {};
 			// Quick tries on a link that is down must not each read and encode a photo.
-			const startsWithBytes = way.startsWithBytes && (!isLooking || waiting.isSignature);
+			const startsWithBytes =
+				way.startsWithBytes && (!link.isLooking() || waiting.isSignature);
 			const resume = { partUrl, startsWithBytes, pieceAt, onPartUrl };
 			const owner = { ownerType: record.kind, ownerId: record.id };
 			await link.uploadMedia({

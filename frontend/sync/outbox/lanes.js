@@ -15,7 +15,7 @@ import { sendBatch } from "./sendBatch.js";
  *   waiting(outbox, owner)   what is unsent, in the order made
  *   atOnce                   the most requests side by side
  *   leastBytes(first)        what a request can't go below, if it can't shrink
- *   take(due, size)          what the next request is for; `size(left)` is in bytes
+ *   take(due, size)          what the next request is for; `size(left, isKeptIfCut?)` is in bytes
  *   send(taken, context)     answers {later?: Map of id to reason, failure?, wasCutOff?: all that it sent is lost}
  */
 

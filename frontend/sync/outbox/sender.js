@@ -78,8 +78,8 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 		requests.push(taken);
 		const ending = await lane.send(taken, {
 			link,
-			isLooking: lane.triesSoon,
-			size: left => ownLink.gauge.share(requests.length, left),
+			size: (left, isKeptIfCut) =>
+				ownLink.sizeOf({ count: requests.length, left, isKeptIfCut }),
 			suspectsRecord:
 				lane.wasTurnedAway || taken.some(({ id }) => idHolds.triesOf(id) > 0),
 			// An upload that moves forward is not one of the tries that the back-off counts.
@@ -106,8 +106,8 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 	// A service that answers with errors gets one request at a time, and a slow link few.
 	const countAtOnce = (lane, first) => {
 		if (laneHolds.knows(lane) && !lane.waitsForLink) return 1;
-		const leastBytes = Math.max(lane.leastBytes?.(first) ?? 0, 6 * SMALLEST_REQUEST);
-		return Math.min(lane.atOnce, Math.ceil(link.gauge.budget() / leastBytes));
+		const leastBytes = Math.max(lane.leastBytes?.(first) ?? 0, 2 * SMALLEST_REQUEST);
+		return Math.min(lane.atOnce, Math.ceil(link.budget() / leastBytes));
 	};
 
 	const fill = lane => {
@@ -115,7 +115,7 @@ export const createSender = ({ onRecordsSent, ...parts }) => {
 		let due = dueIn(lane);
 		while (due.length > 0 && lane.requests.length < countAtOnce(lane, due[0])) {
 			const taken = lane.take(due, left =>
-				link.gauge.share(countAtOnce(lane, due[0]), left),
+				link.sizeOf({ count: countAtOnce(lane, due[0]), left }),
 			);
 			due = due.slice(taken.length);
 			send(lane, taken);

@@ -10,11 +10,20 @@ const isTooLargeForProxy = ({ status, intercepted }) => status === 413 && interc
  */
 export const createUploadWay = () => {
 	let havePiecesFailed = false;
+	const cutPieces = new Map();
 
 	const way = {
 		goesWhole: false,
 		startsWithBytes: true,
 		largestPiece: LARGEST_REQUEST,
+		// Not behind a proxy that passes on only whole requests.
+		keepsCutPieces: false,
+
+		resumed: (fileId, offset) => {
+			const cut = cutPieces.get(fileId);
+			way.keepsCutPieces ||= offset > cut?.offset && offset < cut.offset + cut.bytes;
+			cutPieces.delete(fileId);
+		},
 
 		/** A `piece` is `{offset, bytes, isPatch}`, and `offset` what the service has after it. */
 		pieceAnswered: (piece, offset) => {
@@ -26,9 +35,10 @@ export const createUploadWay = () => {
 		 * Answers a function for the try's failure, which says whether to try again at once.
 		 * `reachDispatch` rejects if nothing gets through.
 		 */
-		startTry: () => {
+		startTry: fileId => {
 			const [isWhole, isSecondTry] = [way.goesWhole, havePiecesFailed];
 			return (failure, piece, reachDispatch) => {
+				if (piece) cutPieces.set(fileId, piece);
 				const canShrink = piece?.bytes > SMALLEST_REQUEST;
 				if (isWhole) {
 					way.goesWhole = false;

@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 import { outboxActions } from "../../store/slices/outboxSlice.js";
-import { describeSaveFailure, isStorageFull } from "../../utils/words/saveFailure.js";
+import { isStorageFull, throwSaveFailure } from "../../utils/words/saveFailure.js";
 
 const {
 	recordsStaged,
@@ -59,7 +59,7 @@ export const createWriter = ({ dispatch, getOutbox, commit, newId }) => {
 		} catch (cause) {
 			dispatch(recordsRemoved(ids));
 			await commit().catch(() => {});
-			throw new Error(describeSaveFailure(cause), { cause });
+			throwSaveFailure(cause);
 		}
 		dispatch(recordsSaved(ids));
 	};

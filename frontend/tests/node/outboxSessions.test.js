@@ -211,10 +211,7 @@ test("on a shared phone, unsent work on a withdrawn transport keeps its names", 
 	dispatcher.withdraw("T1");
 	const goOnline = () => api.setFault({ status: 503, only: ["sendRecords"] });
 	await switchTo({ ...world, goOnline }, "paid");
-	const [{ record, keptWords }] = phone.select(selectUnsent);
-	const { about } = describeRecord(
-		{ ...record, keptWords },
-		phone.select(selectTransports),
-	);
+	const [{ record }] = phone.select(selectUnsent);
+	const { about } = describeRecord(record, phone.select(selectTransports));
 	assert.match(about, /Dock Road 1.*DN-701/);
 });
