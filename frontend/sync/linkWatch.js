@@ -17,15 +17,16 @@ const isUpload = request => !isProbe(request) && !isFetch(request);
 /*
  * What is known of a request that waits for its answer:
  *   isLate     it has taken longer than the gauge allows
+ *   isStuck    it has taken as long again, or is a fetch, of which nothing has come
  *   isCaught   the link has been down since it set out
- *   hasHeard   something else has been answered, since the last of these or its start
+ *   hasHeard   something else has been answered since then, or since it set out
  */
-const UNDOUBTED = { isLate: false, isCaught: false, hasHeard: false };
+const UNDOUBTED = { isLate: false, isStuck: false, isCaught: false, hasHeard: false };
 
 /**
  * The one rule for doubting a request. A phone does not report a short drop, and a connection can die
- * with no sign. So a request that is late sends a `probe`, and is ended once the link has answered
- * and it has not. If the probe is lost too, or an upload is, probes search for the link while they
+ * with no sign. So a request that is late sends a `probe`, and once it is stuck, any answer ends
+ * it. If the probe is lost too, or an upload is, probes search for the link while they
  * `mayLook`. `onBack` says that what waits for the link is worth another try.
  */
 export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
@@ -62,10 +63,14 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 	};
 	const search = createLinkSearch({ clock, mayLook, look });
 
-	const beginSearch = ({ startedAt }) => {
+	const setOutAlive = ({ startedAt }) =>
+		startedAt - aliveAt < gauge.allowedMs({ load: 0 });
+
+	const beginSearch = request => {
 		if (search.hasBegun()) return;
-		const setOutAlive = startedAt - aliveAt < gauge.allowedMs({ load: 0 });
-		const lost = setOutAlive ? uploads().filter(({ isCaught }) => !isCaught) : [];
+		const lost = setOutAlive(request)
+			? uploads().filter(({ isCaught }) => !isCaught)
+			: [];
 		gauge.broke(sumBy(lost, ({ bytes }) => bytes));
 		isWaitedFor = true;
 		search.begin();
@@ -82,35 +87,34 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 			if (request.isCaught && request.isLate) request.end({ ...AT_ONCE, reached: true });
 	};
 
-	// Either a break was too short to see, or the service is slow.
+	// The first time, that is mostly a break too short to see. After that, the service may be slow.
 	const endStuck = request => {
 		gauge.halve(request.load);
-		request.path.extraMs = 2 * msSince(request.startedAt);
+		request.path.extraMs = 4 * request.extraMs + 1000;
 		request.end({ ...(strike(request) && AT_ONCE), reached: true });
 	};
 
 	const doubt = request => {
 		const { isLate, isCaught, hasHeard, startedAt } = request;
-		request.isLate = true;
-		if (hasHeard && isCaught) return endCaught();
-		if (hasHeard && isLate) return endStuck(request);
+		Object.assign(request, { isLate: true, isStuck: isLate || isFetch(request) });
+		if (isCaught && hasHeard) return endCaught();
 		if (isProbe(request)) {
 			// The first stays open. Once the link is back, it shows at once whether connections have lived.
 			request.isCaught = !hasHeard && !wasDown && !areBreaksSilent;
 			noteLostProbe(request);
 			return request.isCaught || request.end();
 		}
-		request.hasHeard = false;
 		doubtIn(request, Math.max(msSince(startedAt), LEAST_SECOND_CHANCE_MS));
 		if (mayLook() && !search.isLooking()) sendProbe();
 	};
 
 	const noteLife = () => {
-		for (const request of open) {
-			// If it has only stalled, it now has its time again.
-			if (request.isCaught && !request.hasHeard && !areBreaksSilent)
-				doubtIn(request, request.allowedMs);
+		for (const request of [...open]) {
+			const { isStuck, isCaught, hasHeard, allowedMs } = request;
 			request.hasHeard = true;
+			if (isStuck && !isCaught) endStuck(request);
+			// If it has only stalled, it now has its time again.
+			else if (isCaught && !hasHeard && !areBreaksSilent) doubtIn(request, allowedMs);
 		}
 		if (areBreaksSilent) endCaught();
 		// Later, so that those who have just been told of a loss are waiting by then.
@@ -122,7 +126,10 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 	const noteLostProbe = lost => {
 		if (lost.hasHeard) return;
 		wasDown = true;
-		const late = uploads().find(({ isLate }) => isLate);
+		// For news on a link that has long been quiet, the socket's own tries are search enough.
+		const late = [...open].find(
+			one => one.isLate && (isUpload(one) || (isFetch(one) && setOutAlive(one))),
+		);
 		if (late) beginSearch(late);
 		for (const request of takeWhile([...open], one => one !== lost))
 			Object.assign(request, { isCaught: true, hasHeard: false });
@@ -142,18 +149,21 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 	const noteRequest = (request, bytes, atLeastMs = 0) => {
 		if (!open.delete(request)) return;
 		open.add(request);
-		const startedAt = clock.now();
-		const isConnected =
-			!search.hasBegun() && (isProbe(request) || msSince(aliveAt) < FOLLOWS_WITHIN_MS);
-		const load = bytes * uploads().length;
+		const followsAnswer = isUpload(request) && msSince(aliveAt) < FOLLOWS_WITHIN_MS;
+		Object.assign(request, UNDOUBTED, {
+			bytes,
+			load: bytes * uploads().length,
+			startedAt: clock.now(),
+			isConnected: !wasDown && !search.hasBegun() && (followsAnswer || isProbe(request)),
+			extraMs: request.path.extraMs,
+			isAnswered: false,
+		});
 		// In a search they get longer, since the link that returns may be a slower one.
-		const allowedMs =
-			Math.max(gauge.allowedMs({ load, isConnected }), atLeastMs) +
-			request.path.extraMs +
+		request.allowedMs =
+			Math.max(gauge.allowedMs(request), atLeastMs) +
+			request.extraMs +
 			search.ageMs() / 20;
-		Object.assign(request, UNDOUBTED, { bytes, load, startedAt, isConnected, allowedMs });
-		request.isAnswered = false;
-		doubtIn(request, allowedMs);
+		doubtIn(request, request.allowedMs);
 	};
 
 	const noteAnswer = request => {

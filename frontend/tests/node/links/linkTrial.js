@@ -91,7 +91,7 @@ export const startOnLink = async (shape, taskCount = 1) => {
 	return { ...world, phone };
 };
 
-const fileOf = (sizeBytes, isSignature) => {
+export const fileOf = (sizeBytes, isSignature) => {
 	const id = randomUUID();
 	return { id, name: `${sizeBytes} ${id}`, mime: "image/jpeg", sizeBytes, isSignature };
 };
