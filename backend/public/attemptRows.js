@@ -98,7 +98,7 @@ export const readLine = (line, { transport, moves, statuses }) => {
 		].filter(Boolean),
 		notes: [
 			...settled,
-			...(isLast ? describeReturns(transport, moves, stop) : []),
+			...(isLast ? describeReturns(transport, moves, stop, { inBrief: true }) : []),
 			...goodsLeft(transport, stop, isOwn),
 			...(number ? planChanges(line, isOwn, isLast, window) : [OFF_PLAN]),
 		].filter(Boolean),

@@ -244,3 +244,25 @@ test("goods that come back from a closed stop are not called refused", () => {
 		"Not handed over at Shop, and returned at Depot: P1",
 	]);
 });
+
+test("the table names the first few labels of a whole load that came back", () => {
+	const codes = Array.from({ length: 40 }, (_, index) => `P${index + 1}`);
+	const day = goods.dayWith(
+		goods.drop(
+			"Shop",
+			codes.map(code => goods.label(code)),
+		),
+		goods.drop(
+			"Depot",
+			codes.map(code => goods.label(`back ${code}`, code)),
+		),
+	);
+	day.arrive("Shop");
+	day.close(REASON.refused);
+	day.arrive("Depot");
+	day.scan(...codes.map(code => `back ${code}`));
+	day.depart();
+	assert.deepEqual(toldOf(day)[1][2], [
+		"Refused at Shop, and returned at Depot: P1, P2, P3, P4, P5, P6 and 34 more",
+	]);
+});

@@ -68,7 +68,9 @@ export const earlierPlan = ({ stop, offPlan, language, tell, when }) => {
 };
 
 export const whereGoodsWent = ({ transport, stop, language, tell, when }) => {
-	const returns = describeReturns(transport, goodsOf(transport).moves, stop, language);
+	const returns = describeReturns(transport, goodsOf(transport).moves, stop, {
+		language,
+	});
 	const named = ({ code, number, unit }) =>
 		code ?? (number && formatAmount(number, unit, language));
 	const left = standingResults(stop.goodsLeft).map(leaving => {

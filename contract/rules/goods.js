@@ -5,7 +5,7 @@ import { DAY_MS } from "../clocks.js";
 import { definedFields } from "../definedFields.js";
 import { isFinished } from "../vocabulary.js";
 import { amountsAt, balancesOf, capped, unitKeyOf } from "./amounts.js";
-import { lessWhatWasLeft } from "./goodsLeft.js";
+import { lessWhatWasLeft, wasLeft, wasSeen } from "./goodsLeft.js";
 import { wasServed } from "./handover.js";
 import { followLabels } from "./labels.js";
 import { legsOf, wasLoaded } from "./legs.js";
@@ -35,26 +35,29 @@ const lacksOnlyMissingLabels = stop => {
 	return rest.length > 0 && rest.every(line => line.missing) && namesAllItsGoods(stop);
 };
 
-/**
- * The lines that `tell` of goods which are aboard. A stop's labels and amounts may be the same
- * goods, so only one of the two speaks: the labels, unless they have nothing to say of those
- * goods, or the loads counted so few that nobody knows which of them came.
- */
-const labelsOrAmounts = (stop, { tell, isAboard = () => true, balances }) => {
-	const [labels, amounts] = partition(linesAt(stop).filter(tell), line => line.isLabel);
+/* A stop's labels and amounts may be the same goods, so only one of the two speaks for them. */
+
+const loadedAt = stop => {
+	const loaded = linesAt(stop).filter(isHandedOver);
+	return loaded.some(line => line.isLabel) ? loaded.filter(line => line.isLabel) : loaded;
+};
+
+/** What a delivery has not taken, of the lines that `isAboard`. */
+const stayingAt = (stop, isAboard, balances) => {
+	const staying = linesAt(stop).filter(line => line.stays > 0);
+	const [labels, amounts] = partition(staying, line => line.isLabel);
 	if (labels.length === 0)
 		return amounts.length > 0 && lacksOnlyMissingLabels(stop)
 			? []
 			: amounts.filter(isAboard);
 	const named = labels.filter(isAboard);
+	// Where the loads counted fewer than these labels, nobody knows which of them came.
 	const fewer = amounts.find(
 		line =>
-			line.stays >= named.length && balances?.get(unitKeyOf(line))?.aboard < named.length,
+			line.stays >= named.length && balances.get(unitKeyOf(line))?.aboard < named.length,
 	);
 	return fewer ? [fewer] : named;
 };
-
-const loadedAt = stop => labelsOrAmounts(stop, { tell: isHandedOver });
 
 const asLoaded = (loads, labels, only) =>
 	loads.flatMap(load =>
@@ -67,9 +70,12 @@ const asLoaded = (loads, labels, only) =>
 	);
 
 /** A label that a later stop asks for stays its refusing stop's, until that one has dealt with it. */
-const isLabelAboard = ({ stop, line, from, next, isGone }, isLegAboard) => {
-	if (next?.line.open === 0) return false;
-	if (from && !from.isLoad) return line.open === 0;
+const isPassedOn = ({ line, from }) => (wasLeft(from) ? wasSeen(line) : line.open === 0);
+
+const isLabelAboard = (label, isLegAboard) => {
+	const { stop, line, from, next, isGone } = label;
+	if (next && isPassedOn(next)) return false;
+	if (from && !from.isLoad) return isPassedOn(label);
 	if (from && isHandedOver(from.line)) return true;
 	// The driver's own word on this pallet outweighs what other stops say.
 	if (isGone || from?.line.isShort)
@@ -94,8 +100,7 @@ const forLeg = ({ loads, deliveries }, { labels, balances, hasBegun }) => {
 			line.isLabel
 				? isLabelAboard(labels.get(line), isLegAboard)
 				: isLegAboard || balances.has(unitKeyOf(line));
-		const tell = line => line.stays > 0;
-		return labelsOrAmounts(stop, { tell, isAboard, balances }).map(line => ({
+		return stayingAt(stop, isAboard, balances).map(line => ({
 			stop,
 			line,
 			number: line.stays,
@@ -190,7 +195,7 @@ const fold = weakMapMemoize(transport => {
  *   returning  the ids of the tasks whose label another stop refused
  *   notLoaded  the ids of the tasks whose label never came aboard
  */
-export const goodsOf = transport => {
+export const goodsOf = weakMapMemoize(transport => {
 	// A scan on a day with no problem does not wait for the fold.
 	const troubled = transport.hasProblems ? fold(transport).troubled : [];
 	const [neverAboard, refused] = partition(troubled, ({ from }) => from.isLoad);
@@ -208,7 +213,7 @@ export const goodsOf = transport => {
 			neverAboard.filter(({ line }) => !line.result || line.notLoaded),
 		),
 	};
-};
+});
 
 /** Before arrivals kept their place, a driver could not say where goods were left, so those drop off after a day. */
 const isForgotten = (transport, now) => {

@@ -1,32 +1,38 @@
 import { group, rollup, sum } from "d3-array";
+import { weakMapMemoize } from "reselect";
 import { isOfEarlierOffer } from "../apply/makers.js";
 import { REASON } from "../vocabulary.js";
 import { unitKeyOf } from "./amounts.js";
-import { tidy } from "./lines.js";
+import { handoversAt } from "./handover.js";
+import { linesAt, tidy } from "./lines.js";
 import { standingResults } from "./results.js";
 
-/** The driver's last word on these goods at an attempt since. What a departure blocks says nothing new. */
-const wordSince = ({ line }, left) =>
-	(line?.task?.results ?? [line?.result]).findLast(
-		result =>
-			result?.doneAt > left.doneAt &&
-			result.arrivalId !== left.arrivalId &&
-			!result.departureId &&
-			result.voided !== "takenBack",
+const codesLeftAt = weakMapMemoize(stop => {
+	const goods = standingResults(stop.goodsLeft).flatMap(left => left.goods);
+	return new Set(goods.map(({ code }) => code));
+});
+
+export const wasLeft = ({ stop, line }) => codesLeftAt(stop).has(line.code);
+
+/** What the driver has said of a line's goods. What a departure blocks says nothing new. */
+const reportsOn = line =>
+	(line?.task?.results ?? [line?.result]).filter(
+		result => result && !result.departureId && result.voided !== "takenBack",
 	);
 
-const isBackOnBoard = (part, left, { status }) => {
-	const { stop, line, leftOver } = part;
-	const word = wordSince(part, left);
-	// A count that found some missing has taken those off already, while it stands.
-	if (word) return word.reasonCode !== REASON.missing || word === line.result;
-	// What was unloaded because the transport was taken away is collected by whoever takes it up.
-	const isTakenUp =
-		(status === "in_progress" && !leftOver) || stop.arrivedAt > left.doneAt;
-	return left.late && isOfEarlierOffer(stop, left) && isTakenUp;
-};
+export const wasSeen = line =>
+	reportsOn(line).some(({ reasonCode }) => reasonCode !== REASON.missing);
 
-const less = (parts, left, transport) => {
+/** The last one at an attempt since the leaving. */
+const reportSince = ({ stop, line }, left) =>
+	reportsOn(line).findLast(
+		result =>
+			result.doneAt > left.doneAt &&
+			!(handoversAt(stop).attemptOf(result)?.arrival.at <= left.doneAt),
+	);
+
+/** Takes a leaving's goods off the parts, but for those that `isBack`. */
+const less = (parts, left, isBack = () => false) => {
 	// A load's count may have been listed then, where a delivery's is now.
 	const listed = new Set(parts.map(({ line }) => line?.taskId));
 	const named = new Set(
@@ -36,7 +42,7 @@ const less = (parts, left, transport) => {
 		goods.code ?? (named.has(goods.taskId) ? goods.taskId : unitKeyOf(goods));
 	const gone = rollup(left.goods, alike => sum(alike, one => one.number ?? 1), keyOf);
 	return parts.flatMap(part => {
-		if (isBackOnBoard(part, left, transport)) return part;
+		if (isBack(part)) return part;
 		if (left.goods.length === 0) return [];
 		const [key, number] = [keyOf(part.line ?? {}), part.number ?? 1];
 		const off = Math.min(gone.get(key) ?? 0, number);
@@ -45,11 +51,40 @@ const less = (parts, left, transport) => {
 	});
 };
 
-/** What was unloaded elsewhere is off the truck until it is seen to be back. Arriving again does not show that. */
+/** Whether a leaving took the last that the truck had for a stop. */
+const wasAllItHad = (stop, parts, left) => {
+	const aboard = new Set(parts.map(({ line }) => line));
+	const isGoneSince = line =>
+		line.isLabel &&
+		!aboard.has(line) &&
+		!wasLeft({ stop, line }) &&
+		(line.stays > 0 || reportSince({ stop, line }, left));
+	return less(parts, left).length === 0 && !linesAt(stop).some(isGoneSince);
+};
+
+const afterLeaving = ({ status }, stop, parts, left) => {
+	const cameAgain = stop.arrivedAt > left.doneAt;
+	// Nobody drives to a stop with nothing for it.
+	const isFetched = cameAgain && wasAllItHad(stop, parts, left);
+	// What was unloaded because the transport was taken away is collected by whoever takes it up.
+	const isTakenUp = ({ leftOver }) =>
+		left.late &&
+		isOfEarlierOffer(stop, left) &&
+		(cameAgain || (status === "in_progress" && !leftOver));
+	return less(parts, left, part => {
+		const report = reportSince(part, left);
+		// A count that found some missing has taken those off already, while it stands.
+		if (report)
+			return report.reasonCode !== REASON.missing || report === part.line.result;
+		return isFetched || isTakenUp(part);
+	});
+};
+
+/** What was unloaded elsewhere is off the truck until something shows that it is back. */
 export const lessWhatWasLeft = (parts, transport) =>
 	[...group(parts, ({ stop }) => stop)].flatMap(([stop, own]) =>
 		standingResults(stop.goodsLeft).reduce(
-			(rest, left) => less(rest, left, transport),
+			(rest, left) => afterLeaving(transport, stop, rest, left),
 			own,
 		),
 	);

@@ -236,17 +236,108 @@ test("of an amount that was partly left, a further attempt has the rest, or what
 test("a new offer collects what was left on a withdrawal, and not what was left before it", () => {
 	for (const [late, collected] of [
 		["withdrawn", ["shop: P1", "shop: P2"]],
-		[undefined, []],
+		[undefined, ["shop: P1"]],
 	]) {
 		const day = labelledDrop();
 		day.close("closed");
-		day.add(KIND.goodsLeft, { where: "Depot" }, { late });
+		day.add(KIND.goodsLeft, { goods: [{ code: "P2" }], where: "Depot" }, { late });
 		day.plan.offerRevision = ++day.plan.revision;
-		assert.deepEqual(aboard(day), []);
+		assert.deepEqual(aboard(day), ["shop: P1"]);
 		day.arrive("shop");
 		day.close("closed");
 		assert.deepEqual(leftOver(day), collected);
 	}
+});
+
+test("a driver who left all of a stop's goods, and finds it shut again, has fetched them", () => {
+	for (const [tasks, goods, fetched] of [
+		[
+			[label("P1"), label("P2")],
+			[{ code: "P1" }, { code: "P2" }],
+			["shop: P1", "shop: P2"],
+		],
+		[[pallets("count", 10)], [{ number: 10, unit: "pallets" }], ["shop: 10 pallets"]],
+		[[signature("sign")], [], ["shop: all"]],
+	]) {
+		const day = dayWith(drop("shop", tasks));
+		day.arrive("shop");
+		day.close("closed");
+		day.add(KIND.goodsLeft, { goods, where: "Depot" });
+		assert.deepEqual(aboard(day), []);
+		day.arrive("shop");
+		day.close("closed");
+		assert.deepEqual(leftOver(day), fetched);
+		day.add(KIND.goodsLeft, { goods, where: "Depot" });
+		assert.deepEqual(aboard(day), []);
+	}
+});
+
+test("of goods that were left on two days, only the last come to the next attempt", () => {
+	const day = labelledDrop();
+	for (const code of ["P2", "P1"]) {
+		day.close("closed");
+		day.add(KIND.goodsLeft, { goods: [{ code }], where: `Yard of ${code}` });
+		day.arrive("shop");
+		assert.deepEqual(aboard(day), ["shop: P1"]);
+	}
+});
+
+test("a pallet stays in the yard while a further attempt delivers the other", () => {
+	const day = labelledDrop();
+	day.close("closed");
+	day.add(KIND.goodsLeft, { goods: [{ code: "P2" }], where: "Yard" });
+	day.arrive("shop");
+	day.scan("P1");
+	day.sign("sign");
+	assert.deepEqual(aboard(day), []);
+});
+
+test("a pallet that was left before its drop was first reached is back once it is scanned there", () => {
+	const day = dayWith(
+		load("depot", [label("in1", "P1"), label("in2", "P2")]),
+		drop("shop", [label("P1"), label("P2"), signature("sign")]),
+	);
+	day.arrive("depot");
+	day.scan("in1", "in2");
+	day.depart();
+	day.add(KIND.goodsLeft, { stopId: "shop", goods: [{ code: "P2" }], where: "Yard" });
+	day.arrive("shop");
+	assert.deepEqual(aboard(day), ["shop: P1"]);
+	day.scan("P1", "P2");
+	day.close("refused");
+	assert.deepEqual(leftOver(day), ["shop: P1", "shop: P2"]);
+});
+
+test("a pallet stays in the yard when the return stop that asks for it is shut", () => {
+	const day = labelledDrop();
+	day.close("refused");
+	day.add(KIND.goodsLeft, { goods: [{ code: "P2" }], where: "Yard" });
+	day.plan.stops.push(
+		drop("depot", [label("back1", "P1"), label("back2", "P2"), signature("clerk")]),
+	);
+	day.arrive("depot");
+	day.close("closed");
+	assert.deepEqual(leftOver(day), ["depot: P1"]);
+
+	day.arrive("depot");
+	day.scan("back1", "back2");
+	day.close("refused");
+	assert.deepEqual(leftOver(day), ["depot: P1", "depot: P2"]);
+	day.arrive("depot");
+	assert.deepEqual(aboard(day).sort(), ["depot: P2", "shop: P1"]);
+});
+
+test("pallets that a load counted are on board, though their labels were missing", () => {
+	const day = dayWith(
+		load("depot", [label("P1"), label("P2"), pallets("count", 2)]),
+		drop("shop", [signature("sign")]),
+	);
+	day.arrive("depot");
+	day.fate("P1", "missing");
+	day.fate("P2", "missing");
+	day.count("count", 2);
+	day.depart();
+	assert.deepEqual(aboard(day), ["shop: 2 pallets"]);
 });
 
 test("a refused count is on board beside a label that was skipped for another reason", () => {

@@ -35,8 +35,11 @@ export const describeWhose = stop => {
 	return say("crew.whose", { context: place.kind, stop: stopTitle(place) });
 };
 
-/** Of the `moves` of `goodsOf`: where goods went that this stop did not take, and whose it did. */
-export const describeReturns = (transport, moves, stop, language) => {
+/**
+ * Of the `moves` of `goodsOf`: where goods went that this stop did not take, and whose it did.
+ * With `inBrief`, which is for the crew, only the first few are named.
+ */
+export const describeReturns = (transport, moves, stop, { language, inBrief }) => {
 	const own = moves.filter(move => [move.fromStopId, move.toStopId].includes(stop.id));
 	const stopWith = id => recordedStopWith(transport, id).stop;
 	const byWay = group(own, move => `${move.fromStopId}\n${move.toStopId}`);
@@ -48,6 +51,7 @@ export const describeReturns = (transport, moves, stop, language) => {
 			line => codes.has(line.code) && line.refused,
 		);
 		const key = wasRefused ? "receipt.refusedAndReturned" : "receipt.returned";
-		return say(key, { from, to, goods: joined([...codes], ", ") }, language);
+		const goods = inBrief ? listGoods(alike, transport, stop) : joined([...codes], ", ");
+		return say(key, { from, to, goods }, language);
 	});
 };

@@ -21,7 +21,8 @@ const { crew } = catalogueOf();
 
 /** In English where a language has no name for it yet. */
 export const kindName = ({ kind }, language) =>
-	wordIn({ ...catalogueOf().kind, ...catalogueOf(language).kind }, kind) ??
+	wordIn(catalogueOf(language).kind, kind) ??
+	wordIn(catalogueOf().kind, kind) ??
 	say("title.unknownKind", { kind }, language);
 
 export const dotted = (...parts) => joined(parts, " · ");

@@ -38,10 +38,10 @@ const picturesFor =
 		return pictures;
 	};
 
-const shareReceipt = place => async (dispatch, getState) => {
+const shareReceipt = stopKey => async (dispatch, getState) => {
 	const state = getState();
-	const transport = selectTransport(state, place.transportId);
-	const stop = stopAt(transport, place);
+	const transport = selectTransport(state, stopKey.transportId);
+	const stop = stopAt(transport, stopKey);
 	const { driver, vehicles } = selectAccount(state);
 	// Before the pictures are awaited, so that following the goods is a step of its own.
 	const name = receiptName(transport, stop);
@@ -60,8 +60,8 @@ const shareReceipt = place => async (dispatch, getState) => {
 	});
 };
 
-export const useShareReceipt = place => {
+export const useShareReceipt = stopKey => {
 	const dispatch = useDispatch();
 	const { run, busy, error } = useAction();
-	return { busy, error, share: () => run(() => dispatch(shareReceipt(place))) };
+	return { busy, error, share: () => run(() => dispatch(shareReceipt(stopKey))) };
 };

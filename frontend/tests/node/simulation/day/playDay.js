@@ -21,6 +21,7 @@ import {
 	createDice,
 	hasLabels,
 	palletsAt,
+	palletsFor,
 	RETURNS,
 	TRUCK,
 	YARD,
@@ -128,6 +129,12 @@ const dealWithTheRest = async run => {
 				`leaves ${spare.code}`,
 				leaveGoods("T1", { goods: [spare], where: YARD }),
 			);
+		} else if (!palletsFor(day, stop).some(({ at }) => at === YARD)) {
+			await run.pass(25);
+			for (const pallet of palletsFor(day, stop))
+				if (pallet.at === TRUCK) pallet.at = YARD;
+			const all = goods.filter(({ stopId }) => stopId === stop.id);
+			await tap("leaves them all", leaveGoods("T1", { goods: all, where: YARD }));
 		}
 		await tap("Try again", tryAgain({ transportId: "T1", stopId: stop.id }));
 		return true;

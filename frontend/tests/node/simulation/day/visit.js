@@ -23,13 +23,14 @@ import {
 	palletsFor,
 	RETURNS,
 	TRUCK,
+	YARD,
 } from "./physicalDay.js";
 
 /* One call at a stop: what happens there, and how a truthful driver taps it in. */
 
 const why = reasonCode => ({ reason: "The driver's words", reasonCode });
 
-const arriveAndWait = async ({ run, place, visit }) => {
+const arriveAndWait = async ({ run, stopKey, visit }) => {
 	const { dice, tap, pass, now } = run;
 	const isTappedLate = visit.waitedMin > 0 && dice.oneIn(3);
 	const isWaitTapped = visit.waitedMin > 0 && !isTappedLate && !dice.oneIn(3);
@@ -39,37 +40,37 @@ const arriveAndWait = async ({ run, place, visit }) => {
 	if (isTappedLate) {
 		await pass(visit.waitedMin);
 		if (dice.oneIn(2)) {
-			await tap("Arrived", arriveAtStop(place));
+			await tap("Arrived", arriveAtStop(stopKey));
 			await tap(
 				"arrival by hand",
-				backdateStep(place, "arrived", visit.arrivedAt, { waited: true }),
+				backdateStep(stopKey, "arrived", visit.arrivedAt, { waited: true }),
 			);
 		} else
 			await tap(
 				"Arrived earlier",
-				arriveAtStop(place, { at: visit.arrivedAt, waited: true }),
+				arriveAtStop(stopKey, { at: visit.arrivedAt, waited: true }),
 			);
-		return tap("work begins", beginWork(place));
+		return tap("work begins", beginWork(stopKey));
 	}
 	if (isWaitingAtGate) await wait();
-	await tap("Arrived", arriveAtStop(place));
+	await tap("Arrived", arriveAtStop(stopKey));
 	if (isWaitTapped && !isWaitingAtGate) await wait();
 	if (visit.waitedMin === 0) return undefined;
 
 	await pass(visit.waitedMin);
 	const at = now();
-	if (isWaitTapped && dice.oneIn(2)) return tap("work begins", beginWork(place));
+	if (isWaitTapped && dice.oneIn(2)) return tap("work begins", beginWork(stopKey));
 	await pass(5);
-	return tap(`work began ${at}`, beginWork(place, { at }));
+	return tap(`work began ${at}`, beginWork(stopKey, { at }));
 };
 
 /** Scans and counts what is open. `going` are the pallets that are to change hands. */
-const identify = async ({ run, place, stop, pallets }, going) => {
+const identify = async ({ run, stopKey, stop, pallets }, going) => {
 	const { dice, tap, pass } = run;
 	const save = (task, fields) =>
 		tap(
 			`${task.id} ${JSON.stringify(fields)}`,
-			saveResult(place, { taskId: task.id, fields }),
+			saveResult(stopKey, { taskId: task.id, fields }),
 		);
 	const fateOf = kept =>
 		kept.some(({ at }) => at === TRUCK) ? REASON.refused : REASON.missing;
@@ -81,13 +82,13 @@ const identify = async ({ run, place, stop, pallets }, going) => {
 			if (!isGoing && dice.oneIn(4)) {
 				await save(task, { value: pallet.code });
 				const slip = currentResult(stop().tasks.find(({ id }) => id === task.id));
-				await tap("takes that back", takeBack(place, slip));
+				await tap("takes that back", takeBack(stopKey, slip));
 			}
 			if (isGoing) await save(task, { value: pallet.code });
 			else
 				await tap(
 					`${task.id} ${fateOf([pallet])}`,
-					blockTasks(place, [task], why(fateOf([pallet]))),
+					blockTasks(stopKey, [task], why(fateOf([pallet]))),
 				);
 		} else if (task.kind === "quantity") {
 			const rest = pallets.filter(
@@ -105,17 +106,17 @@ const identify = async ({ run, place, stop, pallets }, going) => {
 	}
 };
 
-const sign = async ({ run, place, stop, visit }) => {
+const sign = async ({ run, stopKey, stop, visit }) => {
 	const task = stop().tasks.find(one => one.kind === "signature" && isOpen(one));
 	if (!task) return;
 	if (run.dice.oneIn(6)) {
 		const reasonCode = run.dice.pick([REASON.unattended, REASON.wouldNotSign]);
-		await run.tap(reasonCode, blockTasks(place, [task], why(reasonCode)));
+		await run.tap(reasonCode, blockTasks(stopKey, [task], why(reasonCode)));
 		return;
 	}
 	visit.signer = `Receiver ${run.day.visits.length}`;
 	const fields = { signerName: visit.signer };
-	await run.tap("signed", saveResult(place, { taskId: task.id, fields }));
+	await run.tap("signed", saveResult(stopKey, { taskId: task.id, fields }));
 };
 
 const move = (pallets, to) => pallets.forEach(pallet => (pallet.at = to));
@@ -149,14 +150,14 @@ const SCENES = {
 		return {
 			...why(REASON.refused),
 			closed: scene.run.dice.oneIn(2),
-			keptTaskIds: kept.map(({ code }) => `${scene.place.stopId}-${code}`),
+			keptTaskIds: kept.map(({ code }) => `${scene.stopKey.stopId}-${code}`),
 		};
 	},
 };
 
 const work = async scene => {
-	const { run, place, pallets } = scene;
-	if (place.stopId === LOAD) {
+	const { run, stopKey, pallets } = scene;
+	if (stopKey.stopId === LOAD) {
 		const ready = palletsAt(run.day, DEPOT);
 		await identify(scene, ready);
 		await sign(scene);
@@ -164,7 +165,7 @@ const work = async scene => {
 		return {};
 	}
 	const aboard = pallets.filter(({ at }) => at === TRUCK);
-	const isSure = place.stopId === RETURNS;
+	const isSure = stopKey.stopId === RETURNS;
 	const name = isSure
 		? "allTaken"
 		: run.dice.pick(["allTaken", "allTaken", "someRefused", ...Object.keys(SCENES)]);
@@ -176,8 +177,14 @@ const work = async scene => {
 export const callAt = async (run, stopId, forgotten) => {
 	const { day, dice, tap, pass, now } = run;
 	const stop = () => run.shown().stops.find(({ id }) => id === stopId);
-	const place = { transportId: "T1", stopId };
+	const stopKey = { transportId: "T1", stopId };
 	const pallets = palletsFor(day, stop());
+	// A driver with nothing for the stop fetches it from the yard on the way.
+	if (!pallets.some(({ at }) => at === TRUCK))
+		move(
+			pallets.filter(({ at }) => at === YARD),
+			TRUCK,
+		);
 
 	await pass(20 + dice.below(20));
 	const visit = {
@@ -190,14 +197,14 @@ export const callAt = async (run, stopId, forgotten) => {
 	run.log(`at ${stopId}, ${visit.place}, to wait ${visit.waitedMin}`);
 	const isRememberedFirst = dice.oneIn(2);
 	if (isRememberedFirst) await forgotten?.();
-	const scene = { run, place, stop, visit, pallets };
+	const scene = { run, stopKey, stop, visit, pallets };
 	await arriveAndWait(scene);
 	if (!isRememberedFirst) await forgotten?.();
 
 	await pass(3);
 	if (dice.oneIn(8)) {
-		await tap("Departed, by mistake", departFromStop(place, why(REASON.refused)));
-		await tap("undoes that", undoStep(place, "departed"));
+		await tap("Departed, by mistake", departFromStop(stopKey, why(REASON.refused)));
+		await tap("undoes that", undoStep(stopKey, "departed"));
 	}
 	await run.meanwhile();
 	const how = await work(scene);
@@ -207,11 +214,11 @@ export const callAt = async (run, stopId, forgotten) => {
 
 	if (!how.reason && dice.oneIn(4))
 		return () =>
-			tap(`left ${stopId} earlier`, departFromStop(place, { at: visit.departedAt }));
+			tap(`left ${stopId} earlier`, departFromStop(stopKey, { at: visit.departedAt }));
 	if (dice.oneIn(6)) {
 		await pass(7);
-		await tap("Departed, late", departFromStop(place, how));
-		await tap("departure by hand", backdateStep(place, "departed", visit.departedAt));
-	} else await tap(`Departed ${JSON.stringify(how)}`, departFromStop(place, how));
+		await tap("Departed, late", departFromStop(stopKey, how));
+		await tap("departure by hand", backdateStep(stopKey, "departed", visit.departedAt));
+	} else await tap(`Departed ${JSON.stringify(how)}`, departFromStop(stopKey, how));
 	return undefined;
 };
