@@ -174,7 +174,7 @@ const partsAboard = (transport, legs, labels) => {
 const fold = weakMapMemoize(transport => {
 	const legs = legsOf(transport);
 	const labels = followLabels(legs);
-	const parts = lessWhatWasLeft(partsAboard(transport, legs, labels), transport);
+	const parts = lessWhatWasLeft(partsAboard(transport, legs, labels), transport, labels);
 	const onBoard = parts.map(({ stop, line, number, leftOver }) =>
 		definedFields({
 			stopId: stop.id,

@@ -4,7 +4,7 @@ import { isOfEarlierOffer } from "../apply/makers.js";
 import { REASON } from "../vocabulary.js";
 import { unitKeyOf } from "./amounts.js";
 import { handoversAt } from "./handover.js";
-import { linesAt, tidy } from "./lines.js";
+import { isHandedOver, linesAt, tidy } from "./lines.js";
 import { standingResults } from "./results.js";
 
 const codesLeftAt = weakMapMemoize(stop => {
@@ -52,20 +52,21 @@ const less = (parts, left, isBack = () => false) => {
 };
 
 /** Whether a leaving took the last that the truck had for a stop. */
-const wasAllItHad = (stop, parts, left) => {
+const wasAllItHad = (stop, parts, left, labels) => {
 	const aboard = new Set(parts.map(({ line }) => line));
-	const isGoneSince = line =>
-		line.isLabel &&
-		!aboard.has(line) &&
-		!wasLeft({ stop, line }) &&
-		(line.stays > 0 || reportSince({ stop, line }, left));
-	return less(parts, left).length === 0 && !linesAt(stop).some(isGoneSince);
+	const wentSince = label =>
+		label.next || (isHandedOver(label.line) && reportSince(label, left));
+	const others = linesAt(stop)
+		.filter(line => line.isLabel && !aboard.has(line))
+		.map(line => labels.get(line))
+		.filter(label => !wasLeft(label));
+	return less(parts, left).length === 0 && !others.some(wentSince);
 };
 
-const afterLeaving = ({ status }, stop, parts, left) => {
+const afterLeaving = (stop, parts, left, { status, labels }) => {
 	const cameAgain = stop.arrivedAt > left.doneAt;
 	// Nobody drives to a stop with nothing for it.
-	const isFetched = cameAgain && wasAllItHad(stop, parts, left);
+	const isFetched = cameAgain && wasAllItHad(stop, parts, left, labels);
 	// What was unloaded because the transport was taken away is collected by whoever takes it up.
 	const isTakenUp = ({ leftOver }) =>
 		left.late &&
@@ -81,10 +82,10 @@ const afterLeaving = ({ status }, stop, parts, left) => {
 };
 
 /** What was unloaded elsewhere is off the truck until something shows that it is back. */
-export const lessWhatWasLeft = (parts, transport) =>
+export const lessWhatWasLeft = (parts, { status }, labels) =>
 	[...group(parts, ({ stop }) => stop)].flatMap(([stop, own]) =>
 		standingResults(stop.goodsLeft).reduce(
-			(rest, left) => afterLeaving(transport, stop, rest, left),
+			(rest, left) => afterLeaving(stop, rest, left, { status, labels }),
 			own,
 		),
 	);

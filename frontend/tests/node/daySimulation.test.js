@@ -26,6 +26,10 @@ test("so are days on which a pallet stays in the yard through a further attempt 
 	for (const number of [119, 204, 464]) await playDay(number);
 });
 
+test("so are days on which a stop's goods are fetched from the yard, though one was never loaded", async () => {
+	for (const number of [808, 954]) await playDay(number);
+});
+
 const planted = (kind, fault) => record =>
 	record.kind === kind
 		? { ...record, payload: { ...record.payload, ...fault(record.payload) } }

@@ -101,6 +101,7 @@ export const createDay = dice => {
 	return {
 		pallets,
 		visits: [],
+		toFetch: new Map(),
 		places: drops.length + 1,
 		plan: { id: "T1", driverId: "paid", stops: load ? [load, ...drops] : drops },
 	};

@@ -131,8 +131,9 @@ const dealWithTheRest = async run => {
 			);
 		} else if (!palletsFor(day, stop).some(({ at }) => at === YARD)) {
 			await run.pass(25);
-			for (const pallet of palletsFor(day, stop))
-				if (pallet.at === TRUCK) pallet.at = YARD;
+			const overnight = palletsFor(day, stop).filter(({ at }) => at === TRUCK);
+			for (const pallet of overnight) pallet.at = YARD;
+			day.toFetch.set(stop.id, overnight);
 			const all = goods.filter(({ stopId }) => stopId === stop.id);
 			await tap("leaves them all", leaveGoods("T1", { goods: all, where: YARD }));
 		}

@@ -23,7 +23,6 @@ import {
 	palletsFor,
 	RETURNS,
 	TRUCK,
-	YARD,
 } from "./physicalDay.js";
 
 /* One call at a stop: what happens there, and how a truthful driver taps it in. */
@@ -179,12 +178,8 @@ export const callAt = async (run, stopId, forgotten) => {
 	const stop = () => run.shown().stops.find(({ id }) => id === stopId);
 	const stopKey = { transportId: "T1", stopId };
 	const pallets = palletsFor(day, stop());
-	// A driver with nothing for the stop fetches it from the yard on the way.
-	if (!pallets.some(({ at }) => at === TRUCK))
-		move(
-			pallets.filter(({ at }) => at === YARD),
-			TRUCK,
-		);
+	move(day.toFetch.get(stopId) ?? [], TRUCK);
+	day.toFetch.delete(stopId);
 
 	await pass(20 + dice.below(20));
 	const visit = {
