@@ -9,24 +9,31 @@ const SLOW_BYTES_PER_MS = 2.5;
 const LONGEST_MS = 12_000;
 const UNTRIED_AFTER_MS = 2 * 60_000;
 const RADIO_WAKES_MS = 1500;
+const JITTER_MS = 100;
+const MARGIN = 1.25;
 // Its multiples spread evenly between whole numbers.
 const GOLDEN_RATIO = 0.618;
 
 const isSmall = bytes => bytes < SMALLEST_REQUEST / 2;
+
+// A new connection takes two round trips more.
+const tripsOf = ({ isConnected }) => (isConnected ? 1 : 3);
 
 /**
  * The one rule for a request's size. Each request costs a round trip, and what is under way when
  * the link breaks is lost. The two cost least when a request takes √(2 × stretch × round trip), where
  * a stretch is the time between breaks. A stretch that carries nothing halves what is under way.
  *
+ * A small request shows the round trip and the service's own time, and a larger one the speed.
  * A request's `load` is its `bytes` times the number of uploads that share the link.
  */
 export const createLinkGauge = clock => {
 	let roundTripMs = 2000;
+	let lastTrip = { ms: 0, at: -Infinity };
 	let serviceMs = 0;
 	let speed = { bytesPerMs: 0, at: -Infinity };
 	let stretch = null;
-	let usualStretchMs = null;
+	let lastStretchMs = Infinity;
 	let ceiling = Infinity;
 	let turn = 0;
 
@@ -38,35 +45,30 @@ export const createLinkGauge = clock => {
 	const waitMs = () => roundTripMs + serviceMs;
 	const bytesIn = ms => Math.max(Math.min(ms, LONGEST_MS), 2 * waitMs()) * bytesPerMs();
 
+	const linkMs = request =>
+		tripsOf(request) * (roundTripMs + JITTER_MS) +
+		2 * JITTER_MS +
+		(isUntried() ? RADIO_WAKES_MS : 0) +
+		(MARGIN * request.load) / bytesPerMs();
+
 	/** How many bytes to have under way. Side by side, `count` requests fill each other's round trips. */
 	const budget = (count = 1) => {
-		const stretchMs = Math.max(stretch?.ms ?? 0, usualStretchMs ?? Infinity);
+		const stretchMs = Math.max(stretch?.ms ?? 0, lastStretchMs);
 		return Math.min(bytesIn(Math.sqrt((2 * stretchMs * waitMs()) / count)), ceiling);
 	};
 
-	const halve = lostBytes => {
-		const tried = Math.min(lostBytes, budget());
-		if (tried > SMALLEST_REQUEST) ceiling = tried / 2;
-	};
-
-	// A new connection takes two round trips more.
-	const linkMs = ({ load, isConnected }) =>
-		(isConnected ? roundTripMs + 300 : 3 * roundTripMs + 500) +
-		(isUntried() ? RADIO_WAKES_MS : 0) +
-		(1.25 * load) / bytesPerMs();
-
-	// The round trip rises by steps, since one answer may have stalled.
-	const timeSmall = (tookMs, { load, isConnected }) => {
+	const timeSmall = (request, tookMs) => {
+		const { load, startedAt } = request;
 		if (load > 0) serviceMs = Math.max(tookMs - linkMs({ load }), 0);
-		roundTripMs = clamp(
-			tookMs / 3,
-			(isConnected ? 1.1 : 1) * roundTripMs,
-			2 * roundTripMs,
-		);
+		// A stall holds up all that is under way, so only two slow answers in turn lengthen the round trip.
+		if (startedAt < lastTrip.at) return;
+		const ms = tookMs / tripsOf(request);
+		roundTripMs = Math.max(roundTripMs, Math.min(ms, lastTrip.ms));
+		lastTrip = { ms, at: clock.now() };
 	};
 
 	// The speed rises at once, and falls by steps.
-	const timeLarge = (tookMs, { load }) => {
+	const timeLarge = ({ load }, tookMs) => {
 		if (tookMs < serviceMs / 2) serviceMs = 0;
 		const seen = load / Math.max(tookMs - serviceMs, tookMs / 4);
 		speed = {
@@ -77,8 +79,9 @@ export const createLinkGauge = clock => {
 
 	return {
 		budget,
-		halve,
-		allowedMs: request => linkMs(request) + (request.load > 0 ? serviceMs : 0),
+
+		/** The most that a request should take. */
+		allowedMs: request => linkMs(request) + (request.load > 0 ? MARGIN * serviceMs : 0),
 
 		/**
 		 * The size of one of `count` requests, as an even part of the bytes `left`. They differ, so
@@ -93,11 +96,17 @@ export const createLinkGauge = clock => {
 
 		answered: request => {
 			const tookMs = msSince(request.startedAt);
-			(isSmall(request.bytes) ? timeSmall : timeLarge)(tookMs, request);
+			(isSmall(request.bytes) ? timeSmall : timeLarge)(request, tookMs);
 			roundTripMs = Math.min(roundTripMs, tookMs);
 			const { from, bytes } = stretch ?? { from: request.startedAt, bytes: 0 };
 			stretch = { from, bytes: bytes + request.bytes, ms: msSince(from) };
 			ceiling += request.bytes;
+		},
+
+		/** The link is up and this has not arrived, so the link is no faster than that. */
+		lagged: ({ bytes, load, startedAt }) => {
+			if (isSmall(bytes)) return;
+			speed.bytesPerMs = Math.min(speed.bytesPerMs, load / msSince(startedAt));
 		},
 
 		/** The link broke with `lostBytes` under way, or none if it may have been down before they set out. */
@@ -105,8 +114,9 @@ export const createLinkGauge = clock => {
 			const { bytes, ms } = stretch ?? { bytes: 0, ms: 0 };
 			stretch = null;
 			if (lostBytes === 0) return;
-			if (isSmall(bytes)) halve(lostBytes);
-			usualStretchMs = ((usualStretchMs ?? ms) + ms) / 2;
+			const tried = Math.min(lostBytes, budget());
+			if (isSmall(bytes) && tried > SMALLEST_REQUEST) ceiling = tried / 2;
+			lastStretchMs = ms;
 		},
 	};
 };

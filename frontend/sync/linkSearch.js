@@ -25,7 +25,6 @@ export const createLinkSearch = ({ clock, mayLook, look }) => {
 	return {
 		hasBegun: () => since !== null,
 		isLooking,
-		ageMs,
 		gapMs,
 		begin: () => {
 			since = clock.now();

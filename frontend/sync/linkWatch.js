@@ -6,6 +6,8 @@ import { createLinkSearch } from "./linkSearch.js";
 const CONNECTIONS = 5;
 const QUICK_TRIES = 3;
 const LEAST_SECOND_CHANCE_MS = 2000;
+// Also since an answer seems to take hours if the clock was set, or the app slept.
+const MOST_EXTRA_MS = 30_000;
 // A request that follows an answer so soon gets that one's connection.
 const FOLLOWS_WITHIN_MS = 500;
 const AT_ONCE = { retryInMs: 1 };
@@ -14,9 +16,12 @@ const isProbe = ({ kind }) => kind === "probe";
 const isFetch = ({ kind }) => kind === "changes";
 const isUpload = request => !isProbe(request) && !isFetch(request);
 
+/** Counts a loss, and says whether it still earns a quick try. */
+const strike = ({ path }) => ++path.strikes <= QUICK_TRIES;
+
 /*
  * What is known of a request that waits for its answer:
- *   isLate     it has taken longer than the gauge allows
+ *   isLate     it has taken longer than it is allowed
  *   isStuck    it has taken as long again, or is a fetch, of which nothing has come
  *   isCaught   the link has been down since it set out
  *   hasHeard   something else has been answered since then, or since it set out
@@ -34,7 +39,7 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 	const open = new Set();
 	/*
 	 * By kind of request, since one path of a service can be slow or dead while the link is up:
-	 *   extraMs   the time that it gets beyond the link's
+	 *   extraMs   the time that it gets beyond the gauge's
 	 *   strikes   its losses since it last got somewhere, or the link was seen to be at fault
 	 */
 	const paths = new Map();
@@ -46,11 +51,11 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 
 	const uploads = () => [...open].filter(isUpload);
 	const sendProbe = () => run({ kind: "probe" }, probe).catch(() => {});
-	const msSince = time => Math.abs(clock.now() - time);
 	const clearStrikes = () => paths.forEach(path => (path.strikes = 0));
-
-	/** Counts a loss, and says whether it still earns a quick try. */
-	const strike = ({ path }) => ++path.strikes <= QUICK_TRIES;
+	// The driver can set the clock, either way.
+	const msSince = time => Math.abs(clock.now() - time);
+	const setOutAlive = ({ startedAt }) =>
+		startedAt - aliveAt < gauge.allowedMs({ load: 0 });
 
 	// Probes use up the idle connections first, which have died too, so that a new try gets a new one.
 	const look = () => {
@@ -63,22 +68,11 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 	};
 	const search = createLinkSearch({ clock, mayLook, look });
 
-	const setOutAlive = ({ startedAt }) =>
-		startedAt - aliveAt < gauge.allowedMs({ load: 0 });
-
 	const beginSearch = request => {
 		if (search.hasBegun()) return;
-		const lost = setOutAlive(request)
-			? uploads().filter(({ isCaught }) => !isCaught)
-			: [];
-		gauge.broke(sumBy(lost, ({ bytes }) => bytes));
+		gauge.broke(setOutAlive(request) ? sumBy(uploads(), ({ bytes }) => bytes) : 0);
 		isWaitedFor = true;
 		search.begin();
-	};
-
-	const doubtIn = (request, ms) => {
-		clock.clearTimeout(request.timer);
-		request.timer = clock.setTimeout(() => doubt(request), ms);
 	};
 
 	const endCaught = () => {
@@ -89,32 +83,42 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 
 	// The first time, that is mostly a break too short to see. After that, the service may be slow.
 	const endStuck = request => {
-		gauge.halve(request.load);
 		request.path.extraMs = 4 * request.extraMs + 1000;
 		request.end({ ...(strike(request) && AT_ONCE), reached: true });
 	};
 
+	const doubtProbe = request => {
+		const { path, extraMs, allowedMs, hasHeard } = request;
+		// The link may have become slower, and only a probe that is answered can show that.
+		path.extraMs = Math.max(path.extraMs, extraMs + allowedMs / 4);
+		// The first stays open. Once the link is back, it shows at once whether connections have lived.
+		request.isCaught = !hasHeard && !wasDown;
+		noteLostProbe(request);
+		if (!request.isCaught) request.end();
+	};
+
 	const doubt = request => {
-		const { isLate, isCaught, hasHeard, startedAt } = request;
-		Object.assign(request, { isLate: true, isStuck: isLate || isFetch(request) });
-		if (isCaught && hasHeard) return endCaught();
-		if (isProbe(request)) {
-			// The first stays open. Once the link is back, it shows at once whether connections have lived.
-			request.isCaught = !hasHeard && !wasDown && !areBreaksSilent;
-			noteLostProbe(request);
-			return request.isCaught || request.end();
-		}
-		doubtIn(request, Math.max(msSince(startedAt), LEAST_SECOND_CHANCE_MS));
+		request.isStuck = request.isLate || isFetch(request);
+		request.isLate = true;
+		if (request.isCaught && request.hasHeard) return endCaught();
+		if (isProbe(request)) return doubtProbe(request);
+		doubtIn(request, Math.max(msSince(request.startedAt), LEAST_SECOND_CHANCE_MS));
 		if (mayLook() && !search.isLooking()) sendProbe();
+	};
+
+	const doubtIn = (request, ms) => {
+		clock.clearTimeout(request.timer);
+		request.timer = clock.setTimeout(() => doubt(request), ms);
 	};
 
 	const noteLife = () => {
 		for (const request of [...open]) {
-			const { isStuck, isCaught, hasHeard, allowedMs } = request;
+			const { isLate, isStuck, isCaught, hasHeard, allowedMs } = request;
 			request.hasHeard = true;
+			if (isLate && !isCaught) gauge.lagged(request);
 			if (isStuck && !isCaught) endStuck(request);
 			// If it has only stalled, it now has its time again.
-			else if (isCaught && !hasHeard && !areBreaksSilent) doubtIn(request, allowedMs);
+			if (isCaught && !hasHeard && !areBreaksSilent) doubtIn(request, allowedMs);
 		}
 		if (areBreaksSilent) endCaught();
 		// Later, so that those who have just been told of a loss are waiting by then.
@@ -146,34 +150,34 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 		if (request.isBulky && search.isLooking()) error.retryInMs = search.gapMs();
 	};
 
-	const noteRequest = (request, bytes, atLeastMs = 0) => {
-		if (!open.delete(request)) return;
+	const findsConnection = request =>
+		isProbe(request)
+			? !wasDown && !search.hasBegun()
+			: isUpload(request) && msSince(aliveAt) < FOLLOWS_WITHIN_MS;
+
+	const noteStart = (request, bytes, atLeastMs = 0) => {
+		open.delete(request);
 		open.add(request);
-		const followsAnswer = isUpload(request) && msSince(aliveAt) < FOLLOWS_WITHIN_MS;
 		Object.assign(request, UNDOUBTED, {
 			bytes,
 			load: bytes * uploads().length,
 			startedAt: clock.now(),
-			isConnected: !wasDown && !search.hasBegun() && (followsAnswer || isProbe(request)),
-			extraMs: request.path.extraMs,
+			isConnected: findsConnection(request),
+			extraMs: Math.min(request.path.extraMs, MOST_EXTRA_MS),
 			isAnswered: false,
 		});
-		// In a search they get longer, since the link that returns may be a slower one.
-		request.allowedMs =
-			Math.max(gauge.allowedMs(request), atLeastMs) +
-			request.extraMs +
-			search.ageMs() / 20;
+		request.allowedMs = Math.max(gauge.allowedMs(request), atLeastMs) + request.extraMs;
 		doubtIn(request, request.allowedMs);
 	};
 
 	const noteAnswer = request => {
-		if (request.isAnswered || !open.has(request)) return;
+		const { path, bytes, startedAt, extraMs, isCaught, isAnswered } = request;
+		if (isAnswered) return;
 		clock.clearTimeout(request.timer);
-		const { path, bytes, startedAt } = request;
 		if (wasDown && !isFetch(request)) clearStrikes();
 		if (bytes > 0) path.strikes = 0;
-		const beyondMs = isProbe(request) ? 0 : msSince(startedAt) - gauge.allowedMs(request);
-		path.extraMs = Math.max(1.5 * beyondMs, path.extraMs / 2);
+		const beyondMs = isCaught ? 0 : msSince(startedAt) - gauge.allowedMs(request);
+		path.extraMs = Math.max(1.5 * beyondMs, isProbe(request) ? 0 : extraMs / 2);
 		gauge.answered(request);
 		Object.assign(request, UNDOUBTED, { isAnswered: true });
 		noteLife();
@@ -187,44 +191,49 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 	 */
 	const run = ({ kind, bytes = 0, isBulky, signal }, work) =>
 		new Promise((resolve, reject) => {
-			const aborter = new AbortController();
 			if (!paths.has(kind)) paths.set(kind, { extraMs: 0, strikes: 0 });
 			const request = { kind, isBulky, path: paths.get(kind) };
+			const aborter = new AbortController();
 
-			const settle = (report, note) => value => {
-				if (!open.has(request)) return;
-				note?.(value);
+			const close = () => {
 				open.delete(request);
 				clock.clearTimeout(request.timer);
 				signal?.removeEventListener("abort", cancel);
-				report(value);
 			};
-			const succeed = settle(resolve, () => {
-				noteAnswer(request);
-				request.path.strikes = 0;
-			});
-			const fail = settle(reject, error =>
-				error.unanswered
-					? noteLoss(request, error)
-					: noteAnswer(Object.assign(request, { bytes: 0, load: 0 })),
-			);
 			request.end = details => {
-				settle(reject)(Object.assign(unreachableError(), details));
+				close();
+				reject(Object.assign(unreachableError(), details));
 				aborter.abort();
 			};
 			const cancel = () => request.end();
+			const succeed = answer => {
+				noteAnswer(request);
+				request.path.strikes = 0;
+				close();
+				resolve(answer);
+			};
+			const fail = error => {
+				if (error.unanswered) noteLoss(request, error);
+				else noteAnswer(Object.assign(request, { bytes: 0, load: 0 }));
+				close();
+				reject(error);
+			};
+			// Work may still report after it was ended.
+			const whileOpen =
+				step =>
+				(...args) =>
+					open.has(request) && step(...args);
 
-			open.add(request);
-			noteRequest(request, bytes);
+			noteStart(request, bytes);
 			signal?.addEventListener("abort", cancel);
 			work({
 				signal: aborter.signal,
-				onRequest: (size, atLeastMs) => noteRequest(request, size, atLeastMs),
-				onAnswer: () => noteAnswer(request),
-				onProgress: () =>
-					open.has(request) &&
+				onRequest: whileOpen((size, atLeastMs) => noteStart(request, size, atLeastMs)),
+				onAnswer: whileOpen(() => noteAnswer(request)),
+				onProgress: whileOpen(() =>
 					doubtIn(Object.assign(request, UNDOUBTED), 2 * request.allowedMs),
-			}).then(succeed, fail);
+				),
+			}).then(whileOpen(succeed), whileOpen(fail));
 		});
 
 	/** What is under way went out over a link that is gone. */

@@ -61,6 +61,16 @@ test("photos arrive through a service that takes 22 s over each piece", async ()
 	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
 });
 
+test("a link that returns from a silent break with 30 times the round trip is soon found and filled", async () => {
+	const spells = [
+		[7, 2],
+		[3600, 1],
+	];
+	const link = { ...GOOD_LINK, roundTripMs: 100, laterRoundTripMs: 3000, spells };
+	const { all } = await runOurs({ ...link, drop: "silent" }, { photos: 10 });
+	assert.ok(all.seconds < 150, `${all.seconds} s`);
+});
+
 test("a stall costs no bytes, even behind a proxy", async () => {
 	const link = { ...GOOD_LINK, bitsPerSecond: 100_000, spells: [[7, 20]] };
 	const stalling = { ...link, drop: "stalls", proxy: true };

@@ -246,6 +246,24 @@ test("a service that takes 15 s over each batch, and none over an empty one, sti
 	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
 });
 
+test("a service that takes 15 s over everything gets a backlog in a few large batches", async () => {
+	const { api, phone, pass } = await offlineShift();
+	await phone.drive(2000);
+	api.setFault({ delayMs: 15 * SECOND });
+	await pass(4 * MINUTE);
+	assert.deepEqual(phone.counts(), NOTHING_UNSENT);
+});
+
+test("a service that answers fetches and never a batch is not flooded with empty ones", async () => {
+	const { phone, pass } = await startShift();
+	phone.network = (operation, proceed) =>
+		operation === "sendRecords" ? never() : proceed();
+	await phone.saveResult(1);
+	await pass(10 * MINUTE);
+	const { length } = phone.requestsOf("sendRecords");
+	assert.ok(length < 120, `${length} in 10 minutes`);
+});
+
 test("temperatures that the service takes 15 s to find arrive, whatever is answered meanwhile", async () => {
 	const { api, phone, pass } = await startShift();
 	api.setFault({ delayMs: 15 * SECOND, only: ["fetchTemperatures"] });

@@ -14,13 +14,15 @@ const never = () => new Promise(() => {});
  * A mobile link on a virtual clock, as `{bitsPerSecond, roundTripMs, handshakeTrips, drop}`.
  * A drop "resets" every connection, "stalls" them until it is over, or is "silent": open
  * connections are dead for good, idle ones too, and a new one repeats its SYN after 1, 3, 7… s.
+ * With `laterRoundTripMs`, that is the round trip from the first drop that `play` makes.
  */
 export const createVirtualLink = (clock, shape) => {
-	const { bitsPerSecond, roundTripMs, handshakeTrips = 2, drop = "resets" } = shape;
+	const { bitsPerSecond, handshakeTrips = 2, drop = "resets" } = shape;
 	const [up, down] = [1, DOWNLINK_TIMES].map(times =>
 		createPipe(clock, (times * bitsPerSecond) / 8000),
 	);
 	const [connections, idle, queue, stalled] = [new Set(), [], [], []];
+	let { roundTripMs } = shape;
 	let running = 0;
 	let isUp = true;
 
@@ -144,6 +146,7 @@ export const createVirtualLink = (clock, shape) => {
 		/** `spells` are seconds `[up, down]`, which come round again. */
 		play: async spells => {
 			for (let index = 0; ; index++) {
+				if (index === 1) roundTripMs = shape.laterRoundTripMs ?? roundTripMs;
 				setUp(index % 2 === 0);
 				await wait(1000 * spells.flat()[index % (2 * spells.length)]);
 			}
