@@ -53,7 +53,7 @@ export const createLinkGauge = clock => {
 
 	/** How many bytes to have under way. Side by side, `count` requests fill each other's round trips. */
 	const budget = (count = 1) => {
-		const stretchMs = Math.max(stretch?.ms ?? 0, lastStretchMs);
+		const stretchMs = isUntried() ? Infinity : Math.max(stretch?.ms ?? 0, lastStretchMs);
 		return Math.min(bytesIn(Math.sqrt((2 * stretchMs * waitMs()) / count)), ceiling);
 	};
 
@@ -113,7 +113,7 @@ export const createLinkGauge = clock => {
 		broke: lostBytes => {
 			const { bytes, ms } = stretch ?? { bytes: 0, ms: 0 };
 			stretch = null;
-			if (lostBytes === 0) return;
+			if (isSmall(lostBytes)) return;
 			const tried = Math.min(lostBytes, budget());
 			if (isSmall(bytes) && tried > SMALLEST_REQUEST) ceiling = tried / 2;
 			lastStretchMs = ms;

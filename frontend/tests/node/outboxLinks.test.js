@@ -71,6 +71,15 @@ test("a link that returns from a silent break with 30 times the round trip is so
 	assert.ok(all.seconds < 150, `${all.seconds} s`);
 });
 
+test("a lone record that is lost just after sign-in does not slow a later backlog", async () => {
+	const link = { ...GOOD_LINK, handshakeTrips: 0, signedInMs: 1500 };
+	const before = ({ phone, clock }) =>
+		Promise.all([phone.saveResult(1), clock.tickAsync(MINUTE)]);
+	const { results, all } = await runOurs(link, { before, results: 111, positions: 1000 });
+	checkWithin(results, 1.3);
+	checkWithin(all, 1.4);
+});
+
 test("a stall costs no bytes, even behind a proxy", async () => {
 	const link = { ...GOOD_LINK, bitsPerSecond: 100_000, spells: [[7, 20]] };
 	const stalling = { ...link, drop: "stalls", proxy: true };

@@ -87,7 +87,7 @@ export const startOnLink = async (shape, taskCount = 1) => {
 	const stops = Math.ceil(taskCount / TASKS_PER_STOP);
 	api.dispatcher.putTransport(planOf({ stops, tasks: TASKS_PER_STOP }));
 	await phone.launch();
-	await Promise.all([phone.signIn(), clock.tickAsync(2 * MINUTE)]);
+	await Promise.all([phone.signIn(), clock.tickAsync(shape.signedInMs ?? 2 * MINUTE)]);
 	return { ...world, phone };
 };
 
@@ -104,6 +104,7 @@ export const runOurs = async (shape, work) => {
 	const { clock, link, phone } = world;
 	link.setUp(false);
 	phone.connection.networkChanged(false);
+	await work.before?.(world);
 
 	const files = [
 		...times(signatures, () => fileOf(10_000, true)),
