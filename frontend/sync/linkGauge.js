@@ -1,4 +1,5 @@
 import { clamp } from "es-toolkit";
+import { msSince } from "./msSince.js";
 
 export const SMALLEST_REQUEST = 4 * 1024;
 // Under the 1 MB that proxies allow by default, and quick for a phone to read and encode.
@@ -37,9 +38,9 @@ export const createLinkGauge = clock => {
 	let ceiling = Infinity;
 	let turn = 0;
 
-	// The driver can set the clock, either way.
-	const msSince = time => Math.max(Math.abs(clock.now() - time), 1);
-	const isUntried = () => msSince(speed.at) > UNTRIED_AFTER_MS;
+	// Never 0, since speeds are divided by it.
+	const elapsedMs = time => Math.max(msSince(clock, time), 1);
+	const isUntried = () => elapsedMs(speed.at) > UNTRIED_AFTER_MS;
 	const bytesPerMs = () =>
 		Math.max(isUntried() ? 0 : speed.bytesPerMs, SLOW_BYTES_PER_MS);
 	const waitMs = () => roundTripMs + serviceMs;
@@ -95,18 +96,18 @@ export const createLinkGauge = clock => {
 		},
 
 		answered: request => {
-			const tookMs = msSince(request.startedAt);
+			const tookMs = elapsedMs(request.startedAt);
 			(isSmall(request.bytes) ? timeSmall : timeLarge)(request, tookMs);
 			roundTripMs = Math.min(roundTripMs, tookMs);
 			const { from, bytes } = stretch ?? { from: request.startedAt, bytes: 0 };
-			stretch = { from, bytes: bytes + request.bytes, ms: msSince(from) };
+			stretch = { from, bytes: bytes + request.bytes, ms: elapsedMs(from) };
 			ceiling += request.bytes;
 		},
 
 		/** The link is up and this has not arrived, so the link is no faster than that. */
 		lagged: ({ bytes, load, startedAt }) => {
 			if (isSmall(bytes)) return;
-			speed.bytesPerMs = Math.min(speed.bytesPerMs, load / msSince(startedAt));
+			speed.bytesPerMs = Math.min(speed.bytesPerMs, load / elapsedMs(startedAt));
 		},
 
 		/** The link broke with `lostBytes` under way, or none if it may have been down before they set out. */

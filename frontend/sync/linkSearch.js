@@ -1,3 +1,5 @@
+import { msSince } from "./msSince.js";
+
 const SEARCH_MS = 2 * 60_000;
 const FIRST_GAP_MS = 150;
 const LONGEST_GAP_MS = 1500;
@@ -7,9 +9,7 @@ export const createLinkSearch = ({ clock, mayLook, look }) => {
 	let since = null;
 	let timer;
 
-	// The driver can set the clock, either way.
-	const ageMs = () =>
-		since === null ? 0 : Math.min(Math.abs(clock.now() - since), SEARCH_MS);
+	const ageMs = () => (since === null ? 0 : Math.min(msSince(clock, since), SEARCH_MS));
 	const isLooking = () => since !== null && ageMs() < SEARCH_MS && mayLook();
 	const gapMs = () => Math.min(FIRST_GAP_MS + ageMs() / 20, LONGEST_GAP_MS);
 

@@ -1,6 +1,7 @@
 import { sumBy, takeWhile } from "es-toolkit";
 import { unreachableError } from "../../contract/apiError.js";
 import { createLinkSearch } from "./linkSearch.js";
+import { msSince } from "./msSince.js";
 
 // As many to one host as Android allows.
 const CONNECTIONS = 5;
@@ -52,8 +53,6 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 	const uploads = () => [...open].filter(isUpload);
 	const sendProbe = () => run({ kind: "probe" }, probe).catch(() => {});
 	const clearStrikes = () => paths.forEach(path => (path.strikes = 0));
-	// The driver can set the clock, either way.
-	const msSince = time => Math.abs(clock.now() - time);
 	const setOutAlive = ({ startedAt }) =>
 		startedAt - aliveAt < gauge.allowedMs({ load: 0 });
 
@@ -102,7 +101,7 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 		request.isLate = true;
 		if (request.isCaught && request.hasHeard) return endCaught();
 		if (isProbe(request)) return doubtProbe(request);
-		doubtIn(request, Math.max(msSince(request.startedAt), LEAST_SECOND_CHANCE_MS));
+		doubtIn(request, Math.max(msSince(clock, request.startedAt), LEAST_SECOND_CHANCE_MS));
 		if (mayLook() && !search.isLooking()) sendProbe();
 	};
 
@@ -153,7 +152,7 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 	const findsConnection = request =>
 		isProbe(request)
 			? !wasDown && !search.hasBegun()
-			: isUpload(request) && msSince(aliveAt) < FOLLOWS_WITHIN_MS;
+			: isUpload(request) && msSince(clock, aliveAt) < FOLLOWS_WITHIN_MS;
 
 	const noteStart = (request, bytes, atLeastMs = 0) => {
 		open.delete(request);
@@ -176,7 +175,7 @@ export const createLinkWatch = ({ clock, gauge, probe, mayLook, onBack }) => {
 		clock.clearTimeout(request.timer);
 		if (wasDown && !isFetch(request)) clearStrikes();
 		if (bytes > 0) path.strikes = 0;
-		const beyondMs = isCaught ? 0 : msSince(startedAt) - gauge.allowedMs(request);
+		const beyondMs = isCaught ? 0 : msSince(clock, startedAt) - gauge.allowedMs(request);
 		path.extraMs = Math.max(1.5 * beyondMs, isProbe(request) ? 0 : extraMs / 2);
 		gauge.answered(request);
 		Object.assign(request, UNDOUBTED, { isAnswered: true });

@@ -10,6 +10,7 @@ import {
 	downloadName,
 	isTheFile,
 } from "../../utils/rules/downloadRules.js";
+import { msSince } from "../msSince.js";
 
 const FETCHED_AHEAD_DAYS = 7;
 
@@ -47,7 +48,7 @@ export const createDownloads = ({ store: { getState }, files, clock }, link) => 
 	// A broken download starts again, so the waits grow without end, to spare the data plan.
 	const isDue = ({ id }) => {
 		const { tries = 0, at = -Infinity } = failures.get(id) ?? {};
-		return tries < 2 || Math.abs(clock.now() - at) >= millisecondsInMinute * 2 ** tries;
+		return tries < 2 || msSince(clock, at) >= millisecondsInMinute * 2 ** tries;
 	};
 
 	const noteFailure = ({ id }) =>

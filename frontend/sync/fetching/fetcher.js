@@ -1,5 +1,6 @@
 import { phoneChanged } from "../../store/slices/phoneSlice.js";
 import { createBackoff } from "../backoff.js";
+import { msSince } from "../msSince.js";
 import { fetchRound } from "./fetchRound.js";
 
 const POLL_MS = 60_000;
@@ -25,11 +26,10 @@ export const createFetcher = ({ store: { dispatch }, clock, downloads }, link) =
 	let waitsForLink = false;
 	let stopped = false;
 
-	// The driver can set the clock, either way.
-	const msSince = time => Math.abs(clock.now() - time);
-
 	const pollMs = () =>
-		link.isSocketUp() && msSince(surprisedAt) > CALM_AFTER_MS ? CALM_POLL_MS : POLL_MS;
+		link.isSocketUp() && msSince(clock, surprisedAt) > CALM_AFTER_MS
+			? CALM_POLL_MS
+			: POLL_MS;
 
 	const fetchAfter = ms => {
 		clock.clearTimeout(timer);
@@ -85,7 +85,7 @@ export const createFetcher = ({ store: { dispatch }, clock, downloads }, link) =
 		linkIsBack: () => waitsForLink && fetchNow(),
 
 		recordsSent: () => {
-			const untilPollMs = Math.max(0, pollMs() - msSince(fetchedAt));
+			const untilPollMs = Math.max(0, pollMs() - msSince(clock, fetchedAt));
 			fetchAfter(run ? AFTER_SEND_MS : Math.min(AFTER_SEND_MS, untilPollMs));
 		},
 
@@ -94,7 +94,7 @@ export const createFetcher = ({ store: { dispatch }, clock, downloads }, link) =
 			if (run) return run.done;
 			if (backoff.isHeld(FAILURE)) return undefined;
 			const everyMs = link.isSocketUp() ? pollMs() : BACKGROUND_POLL_MS;
-			return msSince(fetchedAt) >= everyMs ? fetchNow() : undefined;
+			return msSince(clock, fetchedAt) >= everyMs ? fetchNow() : undefined;
 		},
 
 		stop: () => {
